@@ -1,0 +1,64 @@
+import { GROUPS, type PadId, type PadNumber, type Slot } from '../types/ids';
+import type { MidiPitch } from '../types/units';
+import { LAST_SLOT, numbersUpTo, PADS_PER_GROUP } from './limits';
+import type { Pad, Project } from './project';
+
+export const PAD_NUMBERS: readonly PadNumber[] = numbersUpTo(PADS_PER_GROUP);
+
+export const ALL_PADS: readonly PadId[] = GROUPS.flatMap(group =>
+  PAD_NUMBERS.map(pad => ({ group, pad })),
+);
+
+// Pads are numbered from the top left, but their MIDI notes run from the bottom left.
+const KEYS = ['7', '8', '9', '4', '5', '6', '1', '2', '3', '.', '0', '↵'];
+const GROUP_A_NOTES = [45, 46, 47, 42, 43, 44, 39, 40, 41, 36, 37, 38];
+
+export const BLANK_PAD: Pad = {
+  slot: 0,
+  midiChannel: 0,
+  trimStart: 0,
+  trimLength: 0,
+  tempo: 120,
+  volume: 100,
+  pitch: 0,
+  pan: 0,
+  attack: 0,
+  release: 255,
+  timeMode: 'off',
+  stretchBars: 1,
+  inMuteGroup: false,
+  playMode: 'oneshot',
+  root: 60,
+  knobs: null,
+};
+
+export function padAt(project: Project, { group, pad }: PadId): Pad {
+  return project.pads[group][pad - 1];
+}
+
+/** What is printed on the pad. */
+export function padKey(pad: PadNumber): string {
+  return KEYS[pad - 1];
+}
+
+/** Such as `A7`. */
+export function padName({ group, pad }: PadId): string {
+  return group + padKey(pad);
+}
+
+/** The MIDI note that hits this pad at its root pitch. */
+export function mapNote({ group, pad }: PadId): MidiPitch {
+  return GROUP_A_NOTES[pad - 1] + GROUPS.indexOf(group) * PADS_PER_GROUP;
+}
+
+export function isSupertone(pad: Pad): boolean {
+  return pad.slot > LAST_SLOT;
+}
+
+/** The sound slots that the project's pads name, in order. Some may have been deleted. */
+export function slotsUsed(project: Project): Slot[] {
+  const slots = ALL_PADS.map(id => padAt(project, id))
+    .filter(pad => pad.slot > 0 && !isSupertone(pad))
+    .map(pad => pad.slot);
+  return [...new Set(slots)].sort((a, b) => a - b);
+}

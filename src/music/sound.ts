@@ -1,0 +1,63 @@
+import type { ByteCount, Frames, Hertz } from '../types/units';
+
+/** One note of a multi-sample. `sample.end` is excluded. */
+export interface SoundRegion {
+  'sample.start': Frames;
+  'sample.end': Frames;
+  'sample.lokey': number;
+  'sample.hikey': number;
+  'sound.rootnote': number;
+  'sound.loopstart': Frames;
+  'sound.loopend': Frames;
+}
+
+/** A sound's settings under the unit's own keys, so that unknown ones travel with it. */
+export interface SoundSettings {
+  /** -1 for no loop. */
+  'sound.loopstart'?: Frames;
+  'sound.loopend'?: Frames;
+  'sound.amplitude'?: number;
+  'sound.playmode'?: string;
+  'sound.pan'?: number;
+  'sound.pitch'?: number;
+  'sound.rootnote'?: number;
+  'sound.bpm'?: number;
+  'sound.bars'?: number;
+  'time.mode'?: string;
+  'envelope.attack'?: number;
+  'envelope.release'?: number;
+  'sample.start'?: Frames;
+  'sample.end'?: Frames;
+  'sample.mode'?: string;
+  regions?: SoundRegion[];
+  [key: string]: unknown;
+}
+
+/** All that there is to know of a sound without its audio. */
+export interface SoundInfo {
+  /** May be empty. */
+  name: string;
+  channels: 1 | 2;
+  sampleRate: Hertz;
+  /** The size of the PCM. */
+  size: ByteCount;
+  /** The unsigned CRC-32 of the PCM. Two sounds may share one. */
+  crc: number;
+  settings: SoundSettings;
+}
+
+export interface Sound extends SoundInfo {
+  /** Interleaved 16-bit little-endian samples, as the unit holds them. */
+  pcm: Uint8Array;
+}
+
+const MEMORY_BLOCK: ByteCount = 4092;
+
+export function framesOf(sound: SoundInfo): Frames {
+  return Math.floor(sound.size / (2 * sound.channels));
+}
+
+/** The free memory that a file of this size takes on a unit. */
+export function memoryCost(size: ByteCount): ByteCount {
+  return Math.ceil(size / MEMORY_BLOCK) * MEMORY_BLOCK;
+}

@@ -1,0 +1,29 @@
+import type { Unsubscribe } from '../types/work';
+import type { FileWriter, ReadableFile } from './FileStore';
+
+/** A folder of the user's, outside the storage that a browser may evict. */
+export interface KeepFolder {
+  /** The picked folder's name and whether it can be written now; null until one is picked. */
+  current(): Promise<{ name: string; allowed: boolean } | null>;
+  /** Resolves false if the user backs out. */
+  pick(): Promise<boolean>;
+  /** Asks again for leave to write, which a browser forgets. Call it from a press. */
+  allow(): Promise<boolean>;
+  /** Never replaces a file: a taken name gets a number. */
+  create(name: string): Promise<FileWriter>;
+}
+
+/** Files that come from, and go to, the user's own places. */
+export interface Documents {
+  /** Empty if the user backs out. */
+  pick(): Promise<ReadableFile[]>;
+  /** Files dropped on the window. Null where nothing can be dropped. */
+  drops: {
+    onHover(listener: (hovering: boolean) => void): Unsubscribe;
+    onFiles(listener: (files: ReadableFile[]) => void): Unsubscribe;
+  } | null;
+  /** Hands over a file of the `FileStore` under a name: the share sheet, or a download. */
+  share(path: string, name: string, mimeType: string): Promise<void>;
+  /** Null where the app's own storage is safe. */
+  keepFolder: KeepFolder | null;
+}

@@ -1,0 +1,38 @@
+import type { ContentId } from '../types/ids';
+import type { ByteCount } from '../types/units';
+
+/** A file that is read in ranges, so that a large one never sits in memory. */
+export interface ReadableFile {
+  name: string;
+  size: ByteCount;
+  read(offset: ByteCount, length: ByteCount): Promise<Uint8Array>;
+}
+
+/** A file written piece by piece. It appears whole at `close`, or not at all. */
+export interface FileWriter {
+  append(bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+  abort(): Promise<void>;
+}
+
+export interface StoredFile {
+  name: string;
+  size: ByteCount;
+}
+
+/** The app's private files. Paths are relative, such as `content/ab12`. Failures have the code `storage`. */
+export interface FileStore {
+  read(path: string): Promise<Uint8Array>;
+  /** Durable once it resolves, and never leaves half a file. Makes the folders that it needs. */
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  create(path: string): Promise<FileWriter>;
+  /** Null when there is no such file. */
+  sizeOf(path: string): Promise<ByteCount | null>;
+  remove(path: string): Promise<void>;
+  list(folder: string): Promise<StoredFile[]>;
+  /** By the platform's own SHA-256. */
+  digest(bytes: Uint8Array): Promise<ContentId>;
+  freeSpace(): Promise<ByteCount>;
+  /** Asks the platform never to evict the app's data, and says whether it agreed. */
+  keepForever(): Promise<boolean>;
+}

@@ -1,0 +1,39 @@
+import type { Unsubscribe } from '../types/work';
+
+export interface KeyPress {
+  /** As `KeyboardEvent.key` names it. */
+  key: string;
+  /** Command or Control. */
+  command: boolean;
+  shift: boolean;
+  alt: boolean;
+}
+
+export interface WheelTurn {
+  /** Points, within the view. */
+  x: number;
+  y: number;
+  deltaX: number;
+  deltaY: number;
+  /** Command or Control is held, or a trackpad is pinched. */
+  zoom: boolean;
+  shift: boolean;
+  alt: boolean;
+}
+
+/** The small things that the phone, tablet or computer does for the app. */
+export interface Host {
+  deviceClass: 'phone' | 'tablet' | 'desktop';
+  /** Keeps the screen on and the app running until released. Holds may overlap. */
+  stayAwake(): Unsubscribe;
+  /** The app came to the front or left it. */
+  onForeground(listener: (inFront: boolean) => void): Unsubscribe;
+  /** A light tick under the finger. */
+  haptic(): void;
+  /** Hardware keys pressed outside text fields. The newest listener is asked first, and returns true to take the key. */
+  onKey(listener: (press: KeyPress) => boolean): Unsubscribe;
+  /** The modifier keys held now, for clicks and drags. */
+  modifiers(): Omit<KeyPress, 'key'>;
+  /** Takes the mouse wheel over a mounted view, given by its ref's value. */
+  onWheel(view: unknown, listener: (turn: WheelTurn) => void): Unsubscribe;
+}
