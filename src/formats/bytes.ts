@@ -1,0 +1,22 @@
+import { buf as signedCrc } from 'crc-32';
+
+export function viewOf(bytes: Uint8Array): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+export function joinBytes(pieces: readonly Uint8Array[]): Uint8Array {
+  const joined = new Uint8Array(
+    pieces.reduce((size, piece) => size + piece.length, 0),
+  );
+  let offset = 0;
+  for (const piece of pieces) {
+    joined.set(piece, offset);
+    offset += piece.length;
+  }
+  return joined;
+}
+
+/** The unsigned CRC-32. Give the CRC of the bytes before these to carry on from them. */
+export function crcOf(bytes: Uint8Array, soFar: number = 0): number {
+  return signedCrc(bytes, soFar) >>> 0;
+}
