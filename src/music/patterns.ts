@@ -1,16 +1,19 @@
-import type {
-  Group,
-  PatternId,
-  PatternNumber,
-  SceneNumber,
+import {
+  GROUPS,
+  type Group,
+  type PatternId,
+  type PatternNumber,
+  type SceneNumber,
 } from '../types/ids';
-import type { Ticks } from '../types/units';
+import type { Bars, Ticks } from '../types/units';
+import { scenesOf } from './blankProject';
 import type {
   FaderPoint,
   Note,
   Pattern,
   PatternEvent,
   Project,
+  Scene,
 } from './project';
 
 const NO_EVENTS: readonly PatternEvent[] = [];
@@ -27,17 +30,39 @@ export function numberOfPattern(id: PatternId): PatternNumber {
   return Number(id.slice(1));
 }
 
-/** The pattern, or the empty one that the unit shows for a number never edited. */
+export function patternsOfScene(scene: Scene): PatternId[] {
+  return GROUPS.map(group => patternId(group, scene.patterns[group]));
+}
+
+/** Patterns that were never edited take no time, unless there is nothing else. */
+export function longestBars(project: Project, ids: readonly PatternId[]): Bars {
+  const bars = ids.map(id => project.patterns[id]?.bars ?? 0);
+  return Math.max(...bars) || project.newPatternBars;
+}
+
+/** No longer than any scene that uses it, so that its first note never lengthens a song. */
+function barsOfUnedited(project: Project, id: PatternId): Bars {
+  const scenes = scenesOf(project);
+  const lengths = scenesUsing(project, id).map(number =>
+    longestBars(project, patternsOfScene(scenes[number - 1])),
+  );
+  return Math.min(project.newPatternBars, ...lengths);
+}
+
+/** The pattern, or an empty one for a number that was never edited. */
 export function patternAt(project: Project, id: PatternId): Pattern {
   return (
-    project.patterns[id] ?? { bars: project.newPatternBars, events: NO_EVENTS }
+    project.patterns[id] ?? {
+      bars: barsOfUnedited(project, id),
+      events: NO_EVENTS,
+    }
   );
 }
 
 export function scenesUsing(project: Project, id: PatternId): SceneNumber[] {
   const group = groupOfPattern(id);
   const number = numberOfPattern(id);
-  return project.scenes.flatMap((scene, index) =>
+  return scenesOf(project).flatMap((scene, index) =>
     scene.patterns[group] === number ? [index + 1] : [],
   );
 }

@@ -1,16 +1,12 @@
-import {
-  GROUPS,
-  type Group,
-  type PatternId,
-  type SceneNumber,
-} from '../types/ids';
+import type { Group, PatternId, SceneNumber } from '../types/ids';
 import type { Bars, Ticks } from '../types/units';
 import { scenesOf } from './blankProject';
 import {
   eventsBetween,
   groupOfPattern,
+  longestBars,
   patternAt,
-  patternId,
+  patternsOfScene,
   scenesUsing,
 } from './patterns';
 import type {
@@ -70,16 +66,6 @@ export interface PlacedEvent<Event extends PatternEvent = PatternEvent> {
   tick: Ticks;
   event: Event;
   pass: Pass;
-}
-
-function patternsOfScene(scene: Scene): PatternId[] {
-  return GROUPS.map(group => patternId(group, scene.patterns[group]));
-}
-
-/** Patterns that were never edited take no time, unless there is nothing else. */
-function longestBars(project: Project, ids: readonly PatternId[]): Bars {
-  const bars = ids.map(id => project.patterns[id]?.bars ?? 0);
-  return Math.max(...bars) || project.newPatternBars;
 }
 
 export function sceneBars(project: Project, scene: Scene): Bars {
