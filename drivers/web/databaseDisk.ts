@@ -1,0 +1,125 @@
+import type { DatabaseAdapter, RawRecord } from '@nozbe/watermelondb';
+import { openDB } from 'idb';
+import type { DBSchema, IDBPDatabase, IDBPTransaction } from 'idb';
+import { storageError } from '../../src/text/storageErrors';
+
+export type Batch = Parameters<DatabaseAdapter['batch']>[0];
+export type StoredRow = [table: string, raw: RawRecord];
+
+export interface OpenDisk {
+  rows(): Promise<StoredRow[]>;
+  /** All or nothing, and durable once it resolves. Refused once the disk has been opened again. */
+  save(batch: Batch): Promise<void>;
+  close(): void;
+}
+
+/** Where the browser's database keeps its rows. */
+export interface Disk {
+  storedVersion(): Promise<number | null>;
+  open(version: number): Promise<OpenDisk>;
+}
+
+interface Stores extends DBSchema {
+  rows: { key: [table: string, id: string]; value: StoredRow };
+  facts: { key: 'schemaVersion' | 'timesOpened'; value: number };
+}
+
+type Connection = IDBPDatabase<Stores>;
+type Transaction = IDBPTransaction<Stores, ('rows' | 'facts')[], 'readwrite'>;
+
+export function indexedDbDisk(name = 'padloft'): Disk {
+  return {
+    async storedVersion() {
+      const connection = await connect(name);
+      try {
+        return await readVersion(connection);
+      } finally {
+        connection.close();
+      }
+    },
+    async open(version) {
+      const connection = await connect(name);
+      const opening = await claim(connection, version);
+      return {
+        rows: () => connection.getAll('rows'),
+        save: batch => save(connection, opening, batch),
+        close: () => connection.close(),
+      };
+    },
+  };
+}
+
+async function connect(name: string): Promise<Connection> {
+  const connection: Connection = await openDB<Stores>(name, 1, {
+    upgrade(created) {
+      created.createObjectStore('rows');
+      created.createObjectStore('facts');
+    },
+    blocking: () => connection.close(),
+  });
+  return connection;
+}
+
+async function readVersion(connection: Connection): Promise<number | null> {
+  const version = await connection.get('facts', 'schemaVersion');
+  if (version === undefined && (await connection.count('rows')) > 0) {
+    throw storageError('notRead', 'Rows without a schema version');
+  }
+  return version ?? null;
+}
+
+/** Counts this opening, which shuts out every window that opened the disk before. */
+function claim(connection: Connection, version: number): Promise<number> {
+  return durably(connection, async transaction => {
+    const facts = transaction.objectStore('facts');
+    const opening = ((await facts.get('timesOpened')) ?? 0) + 1;
+    await facts.put(opening, 'timesOpened');
+    await facts.put(version, 'schemaVersion');
+    return opening;
+  });
+}
+
+function save(
+  connection: Connection,
+  opening: number,
+  batch: Batch,
+): Promise<void> {
+  return durably(connection, async transaction => {
+    // A window that thaws may write before it hears that it lost the lock.
+    const latest = await transaction.objectStore('facts').get('timesOpened');
+    if (latest !== opening) {
+      throw storageError('closed');
+    }
+    await Promise.all(batch.map(operation => apply(transaction, operation)));
+  });
+}
+
+async function apply(
+  transaction: Transaction,
+  [, table, rawOrId]: Batch[number],
+): Promise<void> {
+  const rows = transaction.objectStore('rows');
+  if (typeof rawOrId === 'string') {
+    await rows.delete([table, rawOrId]);
+  } else {
+    await rows.put([table, rawOrId], [table, rawOrId.id]);
+  }
+}
+
+async function durably<Result>(
+  connection: Connection,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const transaction = connection.transaction(['rows', 'facts'], 'readwrite', {
+    durability: 'strict',
+  });
+  const worked = work(transaction).catch(error => {
+    // A failed request aborts the transaction, but a thrown error would let half of it commit.
+    if (!transaction.error) {
+      transaction.abort();
+    }
+    throw error;
+  });
+  const [result] = await Promise.all([worked, transaction.done]);
+  return result;
+}

@@ -1,0 +1,114 @@
+import type { FileStore } from '../services/FileStore';
+import { storageError } from '../text/storageErrors';
+import type { ContentId } from '../types/ids';
+import type { ByteCount } from '../types/units';
+import { Turns } from './Turns';
+
+const CONTENT_FOLDER = 'content';
+/** For files that matter only until the app closes, such as an export on its way out. It has no subfolders. */
+export const SCRATCH_FOLDER = 'scratch';
+
+/** Where the `FileStore` keeps a content file. */
+export function contentPath(id: ContentId): string {
+  return `${CONTENT_FOLDER}/${id}`;
+}
+
+/** Sounds, projects and other bytes, each stored once under its SHA-256. */
+export class ContentStore {
+  private readonly files: FileStore;
+  private readonly referred: () => Promise<Set<ContentId>>;
+  /** Ids that running work has seen, and so may be about to put in a record. */
+  private readonly spared = new Set<ContentId>();
+  /** Keeps a file from being found or written while it is being removed. */
+  private readonly turns = new Turns();
+  private sweepsUnderWay = 0;
+  private maySweep = true;
+
+  constructor(files: FileStore, referred: () => Promise<Set<ContentId>>) {
+    this.files = files;
+    this.referred = referred;
+  }
+
+  /** Durable once it resolves. A damaged copy is replaced. */
+  async put(bytes: Uint8Array): Promise<ContentId> {
+    const id = await this.files.digest(bytes);
+    this.spared.add(id);
+    await this.turns.take(async () => {
+      await this.get(id).catch(() => this.files.write(contentPath(id), bytes));
+    });
+    return id;
+  }
+
+  async get(id: ContentId): Promise<Uint8Array> {
+    this.spared.add(id);
+    const path = contentPath(id);
+    if ((await this.files.sizeOf(path)) === null) {
+      throw storageError('missing', path);
+    }
+    const bytes = await this.files.read(path);
+    if ((await this.files.digest(bytes)) !== id) {
+      throw storageError('damaged', path);
+    }
+    return bytes;
+  }
+
+  /** Whether the file is there. Only `get` and `put` check what is in it. */
+  async has(id: ContentId): Promise<boolean> {
+    this.spared.add(id);
+    const size = await this.turns.take(() =>
+      this.files.sizeOf(contentPath(id)),
+    );
+    return size !== null;
+  }
+
+  async usedBytes(): Promise<ByteCount> {
+    const stored = await this.files.list(CONTENT_FOLDER);
+    return stored.reduce((sum, file) => sum + file.size, 0);
+  }
+
+  spare(ids: readonly ContentId[]): void {
+    ids.forEach(id => this.spared.add(id));
+  }
+
+  /** Removes the files that no record refers to and no work has seen. Safe at any time. */
+  async sweep(): Promise<void> {
+    this.sweepsUnderWay++;
+    try {
+      const referred = await this.referred();
+      for (const { name } of await this.files.list(CONTENT_FOLDER)) {
+        if (!referred.has(name)) {
+          await this.turns.take(() => this.removeUnlessSpared(name));
+        }
+      }
+    } finally {
+      this.sweepsUnderWay--;
+    }
+  }
+
+  /** A sweep that also frees what finished work has seen. Start it only while no job is running. */
+  sweepWhileIdle(): Promise<void> {
+    // An earlier sweep knows only earlier records, and relies on what was spared since.
+    if (this.sweepsUnderWay === 0) {
+      this.spared.clear();
+    }
+    return this.sweep();
+  }
+
+  /** For a window that hands over, whose records will no longer tell what is in use. */
+  stopSweeping(): Promise<void> {
+    this.maySweep = false;
+    return this.turns.take(async () => undefined);
+  }
+
+  async emptyScratch(): Promise<void> {
+    for (const { name } of await this.files.list(SCRATCH_FOLDER)) {
+      await this.files.remove(`${SCRATCH_FOLDER}/${name}`);
+    }
+  }
+
+  private async removeUnlessSpared(id: ContentId): Promise<void> {
+    if (this.maySweep && !this.spared.has(id)) {
+      await this.files.remove(contentPath(id));
+    }
+  }
+}

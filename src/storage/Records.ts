@@ -1,0 +1,175 @@
+import { strFromU8, strToU8 } from 'fflate';
+import type { DatabasePort, OpenDatabase } from '../services/DatabasePort';
+import type { FileStore } from '../services/FileStore';
+import { failingAs, storageError } from '../text/storageErrors';
+import type { ContentId } from '../types/ids';
+import { ContentStore } from './ContentStore';
+import { migrations } from './migrations';
+import { openDatabase } from './openDatabase';
+import { Rows, toKey } from './Rows';
+import type { Row, RowChange, RowFilter } from './Rows';
+import { schema, TABLE_NAMES } from './schema';
+import type { TableName } from './schema';
+import { Turns } from './Turns';
+
+/** Android cannot read a row over 2 MB, and a character takes up to 3 bytes. */
+const MOST_CHARACTERS_IN_ROW = 250_000;
+
+/** A change that does nothing until it is given to `Records.write`. */
+export type Operation = RowChange;
+
+export interface TableDefinition<Value> {
+  name: TableName;
+  idOf(value: Value): string;
+  ownerOf?(value: Value): string;
+  /** The content files that must stay for as long as this record does. */
+  contentsOf?(value: Value): readonly ContentId[];
+}
+
+/** Records of one kind. Values are plain JSON; bytes go in the `ContentStore`. */
+export interface Table<Value> {
+  get(id: string): Promise<Value | null>;
+  all(): Promise<Value[]>;
+  ownedBy(owner: string): Promise<Value[]>;
+  put(value: Value): Operation;
+  remove(id: string): Operation;
+}
+
+interface Save {
+  writes: Operation[][];
+  done: Promise<void>;
+}
+
+/** The app's database. Reads and writes take effect in call order, and reads see only what is durable. */
+export class Records {
+  readonly contents: ContentStore;
+  private readonly database: OpenDatabase;
+  private readonly rows: Rows;
+  private readonly turns = new Turns();
+  /** The save that waits last in line, which further writes can still join. */
+  private nextSave: Save | null = null;
+  private isClosed = false;
+
+  constructor(database: OpenDatabase, files: FileStore) {
+    this.database = database;
+    this.rows = new Rows(database.adapter);
+    this.contents = new ContentStore(files, () => this.referredContents());
+  }
+
+  table<Value>(definition: TableDefinition<Value>): Table<Value> {
+    const { name } = definition;
+    const where = (column: 'id' | 'owner', text: string): Promise<Value[]> =>
+      this.values(name, { column, key: toKey(text) });
+    return {
+      get: async id => (await where('id', id))[0] ?? null,
+      all: () => this.values(name),
+      ownedBy: owner => where('owner', owner),
+      put: value => {
+        const row = toRow(definition, value);
+        return { table: name, id: row.id, row };
+      },
+      remove: id => ({ table: name, id: toKey(id), row: null }),
+    };
+  }
+
+  /** Applies all of the operations or none, and resolves once they are durable. */
+  write(operations: readonly Operation[]): Promise<void> {
+    if (this.isClosed) {
+      return Promise.reject(storageError('closed'));
+    }
+    this.contents.spare(operations.flatMap(({ row }) => contentsOfRow(row)));
+    this.nextSave ??= this.queueSave();
+    this.nextSave.writes.push([...operations]);
+    return this.nextSave.done;
+  }
+
+  /** Finishes the writes already asked for, and refuses any more. */
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.contents.stopSweeping();
+    await this.turns.take(async () => this.database.close());
+  }
+
+  private queueSave(): Save {
+    const writes: Operation[][] = [];
+    const done = this.turns.take(() => {
+      if (this.nextSave?.writes === writes) {
+        this.nextSave = null;
+      }
+      return failingAs('notSaved', async () => {
+        const changes = writes.flat().map(change => this.fitted(change));
+        await this.rows.save(await Promise.all(changes));
+      });
+    });
+    return { writes, done };
+  }
+
+  private async fitted(change: RowChange): Promise<RowChange> {
+    const { row } = change;
+    if (!row || row.json.length <= MOST_CHARACTERS_IN_ROW) {
+      return change;
+    }
+    const file = await this.contents.put(strToU8(row.json));
+    return { ...change, row: { ...row, json: '', json_file: file } };
+  }
+
+  private readInTurn<Result>(read: () => Promise<Result>): Promise<Result> {
+    this.nextSave = null;
+    return this.turns.take(() => failingAs('notRead', read));
+  }
+
+  private values<Value>(
+    table: TableName,
+    filter?: RowFilter,
+  ): Promise<Value[]> {
+    return this.readInTurn(async () => {
+      const rows = await this.rows.read(table, filter);
+      this.contents.spare(rows.flatMap(contentsOfRow));
+      // SQLite and LokiJS would each give an order of their own.
+      const sorted = [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
+      return Promise.all(sorted.map(row => this.parse<Value>(row)));
+    });
+  }
+
+  private async parse<Value>(row: Row): Promise<Value> {
+    const json = row.json_file
+      ? strFromU8(await this.contents.get(row.json_file))
+      : row.json;
+    return JSON.parse(json);
+  }
+
+  private referredContents(): Promise<Set<ContentId>> {
+    return this.readInTurn(async () => {
+      const tables = TABLE_NAMES.map(name => this.rows.read(name));
+      const rows = (await Promise.all(tables)).flat();
+      return new Set(rows.flatMap(contentsOfRow));
+    });
+  }
+}
+
+function toRow<Value>(definition: TableDefinition<Value>, value: Value): Row {
+  return {
+    id: toKey(definition.idOf(value)),
+    owner: toKey(definition.ownerOf?.(value) ?? ''),
+    json: JSON.stringify(value),
+    json_file: null,
+    contents: [...new Set(definition.contentsOf?.(value))].join(' '),
+  };
+}
+
+function contentsOfRow(row: Row | null): ContentId[] {
+  const ids = row?.contents ? row.contents.split(' ') : [];
+  return row?.json_file ? [...ids, row.json_file] : ids;
+}
+
+/** Opens the database and empties `scratch/`, or refuses with a `storage` error and changes nothing. */
+export async function openRecords(ports: {
+  database: DatabasePort;
+  files: FileStore;
+}): Promise<Records> {
+  const database = await openDatabase(ports.database, { schema, migrations });
+  const records = new Records(database, ports.files);
+  // A leftover file that will not go is no reason to keep someone from their music.
+  await records.contents.emptyScratch().catch(console.warn);
+  return records;
+}

@@ -1,0 +1,88 @@
+import type { KeyValueStore } from '../services/KeyValueStore';
+import { failingAs } from '../text/storageErrors';
+import { MODELS } from '../types/ids';
+import type { Model } from '../types/ids';
+import { Turns } from './Turns';
+
+export interface Settings {
+  /** Null follows the connected unit. */
+  themeOverride: Model | null;
+  lastModel: Model | null;
+  largeSceneGrid: boolean;
+  playFromApp: boolean;
+  soundCheckDone: boolean;
+  connectAtStart: boolean;
+  lastProjectId: string | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  themeOverride: null,
+  lastModel: null,
+  largeSceneGrid: false,
+  playFromApp: false,
+  soundCheckDone: false,
+  connectAtStart: false,
+  lastProjectId: null,
+};
+
+type Check = (value: unknown) => boolean;
+
+const isBoolean: Check = value => typeof value === 'boolean';
+const isText: Check = value => typeof value === 'string';
+const isModel: Check = value => MODELS.some(model => model === value);
+
+/** A stored value that fails its check gives way to the default. */
+const CHECKS: Record<keyof Settings, Check> = {
+  themeOverride: isModel,
+  lastModel: isModel,
+  largeSceneGrid: isBoolean,
+  playFromApp: isBoolean,
+  soundCheckDone: isBoolean,
+  connectAtStart: isBoolean,
+  lastProjectId: isText,
+};
+
+export const SETTINGS_KEY = 'padloft.settings';
+
+export class SettingsStore {
+  private readonly store: KeyValueStore;
+  private readonly turns = new Turns();
+
+  constructor(store: KeyValueStore) {
+    this.store = store;
+  }
+
+  load(): Promise<Settings> {
+    return this.turns.take(async () => withDefaults(await this.stored()));
+  }
+
+  /** Keeps every other key, even those that only a newer Padloft knows. */
+  update(changes: Partial<Settings>): Promise<Settings> {
+    return this.turns.take(async () => {
+      const updated = { ...(await this.stored()), ...changes };
+      await failingAs('notSaved', () =>
+        this.store.setItem(SETTINGS_KEY, JSON.stringify(updated)),
+      );
+      return withDefaults(updated);
+    });
+  }
+
+  private async stored(): Promise<Record<string, unknown>> {
+    const json = await failingAs('notRead', () =>
+      this.store.getItem(SETTINGS_KEY),
+    );
+    try {
+      return { ...JSON.parse(json ?? '{}') };
+    } catch {
+      // Settings are quickly made again, so damaged ones do not stop the app.
+      return {};
+    }
+  }
+}
+
+function withDefaults(stored: Record<string, unknown>): Settings {
+  const valid = Object.entries(CHECKS)
+    .filter(([key, check]) => check(stored[key]))
+    .map(([key]) => [key, stored[key]]);
+  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(valid) };
+}

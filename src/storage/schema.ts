@@ -1,0 +1,29 @@
+import { appSchema, tableSchema } from '@nozbe/watermelondb';
+import type { ColumnSchema } from '@nozbe/watermelondb';
+
+export const TABLE_NAMES = [
+  'units',
+  'projects',
+  'staged_edits',
+  'pending_writes',
+  'earlier_versions',
+  'unit_sounds',
+  'sounds',
+  'backups',
+  'restores',
+] as const;
+
+export type TableName = (typeof TABLE_NAMES)[number];
+
+/** Every table has these columns. `Row` says what they hold. */
+export const COLUMNS: ColumnSchema[] = [
+  { name: 'owner', type: 'string', isIndexed: true },
+  { name: 'json', type: 'string' },
+  { name: 'json_file', type: 'string', isOptional: true },
+  { name: 'contents', type: 'string' },
+];
+
+export const schema = appSchema({
+  version: 1,
+  tables: TABLE_NAMES.map(name => tableSchema({ name, columns: COLUMNS })),
+});

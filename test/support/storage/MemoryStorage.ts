@@ -1,0 +1,21 @@
+import { openRecords } from '../../../src/storage/Records';
+import { MemoryDatabase } from './MemoryDatabase';
+import { MemoryFiles } from './MemoryFiles';
+import { MemoryKeyValues } from './MemoryKeyValues';
+
+/** Everything that one install keeps. */
+export class MemoryStorage {
+  readonly database = new MemoryDatabase();
+  readonly files = new MemoryFiles();
+  readonly keyValues = new MemoryKeyValues();
+
+  /** Each further call is a reload: it finds what was durable, and earlier `Records` can write no more. */
+  open() {
+    return openRecords(this);
+  }
+
+  setDiskFull(isFull: boolean) {
+    this.database.diskFull = isFull;
+    this.files.diskFull = isFull;
+  }
+}
