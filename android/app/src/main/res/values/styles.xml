@@ -1,8 +1,7 @@
 <resources>
 
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+        <item name="android:windowBackground">@color/page</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
     </style>
 

@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#111214</color>
+</resources>
