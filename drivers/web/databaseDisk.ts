@@ -21,9 +21,10 @@ export interface Disk {
 
 interface Stores extends DBSchema {
   rows: { key: [table: string, id: string]; value: StoredRow };
-  facts: { key: 'schemaVersion' | 'timesOpened'; value: number };
+  facts: { key: 'schemaVersion' | 'writer'; value: number };
 }
 
+type WriterMark = number | undefined;
 type Connection = IDBPDatabase<Stores>;
 type Transaction = IDBPTransaction<Stores, ('rows' | 'facts')[], 'readwrite'>;
 
@@ -39,10 +40,11 @@ export function indexedDbDisk(name = 'padloft'): Disk {
     },
     async open(version) {
       const connection = await connect(name);
-      const opening = await claim(connection, version);
+      await raiseVersion(connection, version);
+      const writer = await becomeWriter(connection);
       return {
         rows: () => connection.getAll('rows'),
-        save: batch => save(connection, opening, batch),
+        save: batch => save(connection, writer, batch),
         close: () => connection.close(),
       };
     },
@@ -68,26 +70,37 @@ async function readVersion(connection: Connection): Promise<number | null> {
   return version ?? null;
 }
 
-/** Counts this opening, which shuts out every window that opened the disk before. */
-function claim(connection: Connection, version: number): Promise<number> {
+function raiseVersion(connection: Connection, version: number): Promise<void> {
   return durably(connection, async transaction => {
     const facts = transaction.objectStore('facts');
-    const opening = ((await facts.get('timesOpened')) ?? 0) + 1;
-    await facts.put(opening, 'timesOpened');
-    await facts.put(version, 'schemaVersion');
-    return opening;
+    if (((await facts.get('schemaVersion')) ?? 0) < version) {
+      await facts.put(version, 'schemaVersion');
+    }
   });
+}
+
+/** Replaces the mark that every save checks, which shuts out the windows that opened the disk before. */
+async function becomeWriter(connection: Connection): Promise<WriterMark> {
+  try {
+    const writer = Math.random();
+    await connection.put('facts', writer, 'writer');
+    return writer;
+  } catch {
+    // A full disk allows only deleting, and the app must open for the user to make room.
+    await connection.delete('facts', 'writer');
+    return undefined;
+  }
 }
 
 function save(
   connection: Connection,
-  opening: number,
+  writer: WriterMark,
   batch: Batch,
 ): Promise<void> {
   return durably(connection, async transaction => {
     // A window that thaws may write before it hears that it lost the lock.
-    const latest = await transaction.objectStore('facts').get('timesOpened');
-    if (latest !== opening) {
+    const latest = await transaction.objectStore('facts').get('writer');
+    if (latest !== writer) {
       throw storageError('closed');
     }
     await Promise.all(batch.map(operation => apply(transaction, operation)));

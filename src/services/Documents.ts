@@ -22,7 +22,7 @@ export interface Documents {
     onHover(listener: (hovering: boolean) => void): Unsubscribe;
     onFiles(listener: (files: ReadableFile[]) => void): Unsubscribe;
   } | null;
-  /** Hands over a file of the `FileStore` under a name: the share sheet, or a download. */
+  /** Hands over a file of the `FileStore` under a name: the share sheet, or a download. A download outlasts this call, so leave the file in place. */
   share(path: string, name: string, mimeType: string): Promise<void>;
   /** Null where the app's own storage is safe. */
   keepFolder: KeepFolder | null;

@@ -101,9 +101,13 @@ export class ContentStore {
   }
 
   async emptyScratch(): Promise<void> {
-    for (const { name } of await this.files.list(SCRATCH_FOLDER)) {
-      await this.files.remove(`${SCRATCH_FOLDER}/${name}`);
-    }
+    const leftovers = await this.files.list(SCRATCH_FOLDER);
+    // A frozen window may still hold one open. It goes at a later start.
+    await Promise.allSettled(
+      leftovers.map(({ name }) =>
+        this.files.remove(`${SCRATCH_FOLDER}/${name}`),
+      ),
+    );
   }
 
   private async removeUnlessSpared(id: ContentId): Promise<void> {

@@ -169,7 +169,6 @@ export async function openRecords(ports: {
 }): Promise<Records> {
   const database = await openDatabase(ports.database, { schema, migrations });
   const records = new Records(database, ports.files);
-  // A leftover file that will not go is no reason to keep someone from their music.
-  await records.contents.emptyScratch().catch(console.warn);
+  await records.contents.emptyScratch();
   return records;
 }

@@ -12,6 +12,10 @@ const MESSAGES = {
     'Your data was saved by a newer Padloft, and has been left as it is. Update Padloft to open it.',
   tooOld:
     'This Padloft cannot open data from the version that saved yours, and has left it as it is. Update Padloft to open it.',
+  document:
+    'Padloft could not read the file. If it has been moved or changed, choose it again.',
+  folder:
+    'Padloft cannot save to your folder. Nothing in it has changed. Allow access to it, or choose it again.',
   closed:
     'Padloft is now open in another window, so this one can no longer save. Carry on there.',
 };

@@ -1,0 +1,62 @@
+import type { FileWriter } from '../../src/services/FileStore';
+import { storageError } from '../../src/text/storageErrors';
+
+export function isDomError(error: unknown, name: string): boolean {
+  return error instanceof DOMException && error.name === name;
+}
+
+export async function orNullIfMissing<Result>(
+  work: () => Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await work();
+  } catch (error) {
+    if (isDomError(error, 'NotFoundError')) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** Writes a new file, and removes it again if any step fails. */
+export async function openWriter(
+  folder: FileSystemDirectoryHandle,
+  name: string,
+  onWhole?: (handle: FileSystemFileHandle) => Promise<void>,
+): Promise<FileWriter> {
+  const handle = await folder.getFileHandle(name, { create: true });
+  const stream = await handle.createWritable().catch(async error => {
+    await folder.removeEntry(name);
+    throw error;
+  });
+  let isFinished = false;
+
+  async function abort(): Promise<void> {
+    if (!isFinished) {
+      isFinished = true;
+      // A failure to tidy up must not hide the failure that led here.
+      await stream.abort().catch(console.warn);
+      await folder.removeEntry(name).catch(console.warn);
+    }
+  }
+
+  async function step(work: () => Promise<void>): Promise<void> {
+    try {
+      await work();
+    } catch (error) {
+      await abort();
+      throw storageError('notSaved', error);
+    }
+  }
+
+  return {
+    append: bytes => step(() => stream.write(bytes as BufferSource)),
+    close: () =>
+      step(async () => {
+        await stream.close();
+        await onWhole?.(handle);
+        isFinished = true;
+      }),
+    abort,
+  };
+}
