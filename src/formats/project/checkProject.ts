@@ -1,0 +1,112 @@
+import { BLANK_PROJECT } from '../../music/blankProject';
+import type { Target } from '../../music/models';
+import { memoryCost } from '../../music/sound';
+import { formatSize } from '../../text/quantities';
+import { AppError, hasCode } from '../../types/errors';
+import type { PatternId } from '../../types/ids';
+import type { ByteCount } from '../../types/units';
+import { MAX_ARCHIVE_SIZE, readArchive } from './archive';
+import type { CheckedArchive } from './checkedArchive';
+import { checkPads } from './checks/checkPads';
+import { checkPatterns } from './checks/checkPatterns';
+import { checkScenes } from './checks/checkScenes';
+import { checkSettings } from './checks/checkSettings';
+import type { Contents, Inspection } from './checks/inspection';
+import { PHASER } from './members/effects';
+import { decodeProject } from './projectFile';
+import { unsafe } from './refusals';
+
+export interface CheckOptions {
+  target: Target;
+  /**
+   * The archive that this one was encoded from, or the same bytes if the app changed nothing.
+   * Without it, everything counts as set by the app.
+   */
+  original?: Uint8Array;
+  freeBytes?: ByteCount;
+}
+
+const NO_CONTENTS: Contents = { files: new Map(), project: BLANK_PROJECT };
+
+function contentsOf(bytes: Uint8Array): Contents {
+  try {
+    const archive = readArchive(bytes);
+    return { files: archive.files, project: decodeProject(archive) };
+  } catch (error) {
+    if (hasCode(error, 'damagedProject')) {
+      const message = `${error.message} Nothing was written.`;
+      throw new AppError('unsafeProject', message, error.detail);
+    }
+    throw error;
+  }
+}
+
+function inspect(
+  bytes: Uint8Array,
+  { target, original }: CheckOptions,
+): Inspection {
+  const contents = contentsOf(bytes);
+  if (!original) {
+    return { ...contents, target, original: NO_CONTENTS };
+  }
+  const source = original === bytes ? contents : contentsOf(original);
+  return { ...contents, target, original: source };
+}
+
+function checkModelFeatures({ project, target }: Inspection): void {
+  if (target.model === 'ep40') {
+    return;
+  }
+  if (project.hasLiveLoops) {
+    throw unsafe('Loops that start by themselves need an EP-40');
+  }
+  if (project.effects?.effect === PHASER) {
+    throw unsafe('This project uses the phaser, which needs an EP-40');
+  }
+}
+
+function checkLiveLoops({ project, original }: Inspection): void {
+  const { hasLiveLoops, patterns } = original.project;
+  const added = (Object.keys(project.patterns) as PatternId[]).find(
+    id => !(hasLiveLoops && patterns[id]),
+  );
+  if (project.hasLiveLoops && added) {
+    throw unsafe(
+      `Pattern ${added} is in a project whose loops start by themselves`,
+    );
+  }
+}
+
+function checkMemory(size: ByteCount, freeBytes: ByteCount): void {
+  const needed = memoryCost(size);
+  if (needed > freeBytes) {
+    throw new AppError(
+      'notEnoughMemory',
+      `This project needs ${formatSize(needed - freeBytes)} more memory than the sampler has free. Nothing was written. Delete a sound and try again.`,
+    );
+  }
+}
+
+/**
+ * The gate for every project on its way to a unit or into an exported backup: a bad one reads
+ * back perfectly and then crashes the unit. Throws `unsafeProject` or `notEnoughMemory`.
+ */
+export function checkProject(
+  bytes: Uint8Array,
+  options: CheckOptions,
+): CheckedArchive {
+  if (bytes.length >= MAX_ARCHIVE_SIZE) {
+    throw unsafe(
+      'This project holds so much that it is over the limit of 1 MB',
+    );
+  }
+  const inspection = inspect(bytes, options);
+  checkPatterns(inspection);
+  checkModelFeatures(inspection);
+  checkPads(inspection);
+  checkScenes(inspection);
+  checkSettings(inspection);
+  checkLiveLoops(inspection);
+  checkMemory(bytes.length, options.freeBytes ?? Infinity);
+  return { model: options.target.model, bytes } as CheckedArchive;
+}

@@ -1,0 +1,14 @@
+import type { Target } from '../../../music/models';
+import type { Project } from '../../../music/project';
+import type { Files } from '../archive';
+
+export interface Contents {
+  files: Files;
+  project: Project;
+}
+
+/** What every check looks at: the project to be written, and what it was made from. */
+export interface Inspection extends Contents {
+  original: Contents;
+  target: Target;
+}

@@ -1,0 +1,79 @@
+import { BLANK_PROJECT } from '../../music/blankProject';
+import { byGroup } from '../../music/groups';
+import { BLANK_PAD, PAD_NUMBERS } from '../../music/pads';
+import type { Pad, Pattern, Project } from '../../music/project';
+import type { PadId, PatternId } from '../../types/ids';
+import {
+  archiveOfFolders,
+  readArchive,
+  type Archive,
+  type Files,
+} from './archive';
+import { decodeEffects } from './members/effects';
+import {
+  EFFECTS,
+  FOLDERS,
+  isKnownMember,
+  LIVE,
+  padMember,
+  PATTERN_OF_MEMBER,
+  SCENES,
+  SETTINGS,
+} from './members/names';
+import { decodePad } from './members/pad';
+import { decodePattern } from './members/pattern';
+import { decodeScenes } from './members/scenes';
+import { decodeSettings } from './members/settings';
+import { damaged } from './refusals';
+
+/** A project with the bytes that it was read from, which hold all that the model leaves out. */
+export interface ProjectFile {
+  bytes: Uint8Array;
+  project: Project;
+}
+
+function padIn(files: Files, id: PadId): Pad {
+  const stored = files.get(padMember(id));
+  return stored ? decodePad(stored, id) : BLANK_PAD;
+}
+
+function patternsIn(files: Files): Project['patterns'] {
+  const patterns: Partial<Record<PatternId, Pattern>> = {};
+  for (const [name, stored] of files) {
+    const id = PATTERN_OF_MEMBER.get(name);
+    if (id) {
+      patterns[id] = decodePattern(stored, id);
+    }
+  }
+  return patterns;
+}
+
+export function decodeProject({ members, files }: Archive): Project {
+  if (members.length > 0 && !members.some(({ name }) => isKnownMember(name))) {
+    throw damaged('It holds no pads, patterns or scenes');
+  }
+  const settings = files.get(SETTINGS);
+  const scenes = files.get(SCENES);
+  const effects = files.get(EFFECTS);
+  return {
+    ...BLANK_PROJECT,
+    ...(settings && decodeSettings(settings)),
+    ...(scenes && decodeScenes(scenes)),
+    effects: effects ? decodeEffects(effects) : null,
+    pads: byGroup(group =>
+      PAD_NUMBERS.map(pad => padIn(files, { group, pad })),
+    ),
+    patterns: patternsIn(files),
+    hasLiveLoops: files.has(LIVE),
+  };
+}
+
+/** Throws `damagedProject`. A project that opens may still fail the checks before a write. */
+export function openProject(bytes: Uint8Array): ProjectFile {
+  return { bytes, project: decodeProject(readArchive(bytes)) };
+}
+
+/** What an unused project slot holds. */
+export function blankProjectFile(): ProjectFile {
+  return { bytes: archiveOfFolders(FOLDERS), project: BLANK_PROJECT };
+}
