@@ -1,0 +1,28 @@
+import type { Clock } from '../../src/services/Clock';
+import type { UnitEvent } from '../../src/services/DeviceLink';
+import type { MidiAccess } from '../../src/services/MidiAccess';
+import type { TransferJournal } from '../../src/services/TransferJournal';
+import type { Serial } from '../../src/types/ids';
+import type { Listeners } from '../../src/types/Listeners';
+import type { Milliseconds } from '../../src/types/units';
+import type { ConnectionLog } from './ConnectionLog';
+
+export type TransportMessage = 'start' | 'continue' | 'stop';
+
+export interface LinkPorts {
+  midi: MidiAccess;
+  clock: Clock;
+  journal: TransferJournal;
+}
+
+/** What lasts from one connection to the next. */
+export interface LinkContext extends LinkPorts {
+  log: ConnectionLog;
+  events: Listeners<[UnitEvent]>;
+  pulses: Listeners<[Milliseconds]>;
+  transport: Listeners<[TransportMessage, Milliseconds]>;
+  /** When each unit can take notes again. Connecting afresh does not shorten the wait. */
+  settledAt: Map<Serial, Milliseconds>;
+  /** One for each caller that holds background reads back. */
+  reservations: Set<symbol>;
+}

@@ -1,0 +1,70 @@
+import type { DeviceLink } from '../../src/services/DeviceLink';
+import { Listeners } from '../../src/types/Listeners';
+import type { Connection, Runner } from './Connection';
+import { ConnectionLog } from './ConnectionLog';
+import { Connector } from './Connector';
+import { noDevice } from './failures';
+import { unitFiles } from './files/unitFiles';
+import type { Lane } from './JobQueue';
+import type { LinkContext, LinkPorts } from './LinkContext';
+import { orderedJournal } from './StreamMark';
+
+/** The link to a sampler, over any platform's MIDI bytes. */
+export function createDeviceLink({
+  midi,
+  clock,
+  journal,
+}: LinkPorts): DeviceLink {
+  const context: LinkContext = {
+    midi,
+    clock,
+    journal: orderedJournal(journal),
+    log: new ConnectionLog(),
+    events: new Listeners(),
+    pulses: new Listeners(),
+    transport: new Listeners(),
+    settledAt: new Map(),
+    reservations: new Set(),
+  };
+  const connector = new Connector(context);
+
+  function connected(): Connection {
+    if (!connector.connection) {
+      throw noDevice();
+    }
+    return connector.connection;
+  }
+
+  function runner(lane: Lane): Runner {
+    return async (job, signal) => connected().runner(lane)(job, signal);
+  }
+
+  return {
+    connect: serial => connector.connect(serial),
+    disconnect: () => connector.disconnect(),
+    confirmRestart: () => connector.confirmRestart(),
+    status: () => connector.status,
+    onStatus: connector.statuses.add,
+
+    ...unitFiles(runner('user')),
+    background: unitFiles(runner('background')),
+    exclusive: async work => connected().exclusive(run => work(unitFiles(run))),
+
+    notesReadyAt: () => connector.connection?.notesReadyAt() ?? Infinity,
+    reserveForNotes() {
+      const reservation = Symbol();
+      context.reservations.add(reservation);
+      return () => {
+        context.reservations.delete(reservation);
+        connector.connection?.resumeBackground();
+      };
+    },
+    preview: notes => connector.connection?.preview(notes) ?? false,
+    silence: () => connector.connection?.notes.silence(),
+
+    onClock: context.pulses.add,
+    onStartStop: context.transport.add,
+    onEvent: context.events.add,
+    log: () => context.log.lines(),
+  };
+}

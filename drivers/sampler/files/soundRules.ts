@@ -1,0 +1,110 @@
+import { buf as crc32 } from 'crc-32';
+import isEqual from 'fast-deep-equal';
+import { MAX_SOUND_NAME } from '../../../src/music/limits';
+import { firmwareAtLeast } from '../../../src/music/models';
+import { framesOf, type Sound } from '../../../src/music/sound';
+import type { UnitIdentity } from '../../../src/services/DeviceLink';
+import { AppError } from '../../../src/types/errors';
+import type { Hertz, Seconds } from '../../../src/types/units';
+import { isWholeUpTo } from '../wire/nodes';
+import type { Metadata } from '../wire/replies';
+
+const HIGHEST_RATE: Hertz = 65535;
+const LONGEST_SOUND: Seconds = 20;
+const LONGEST_MONO_FROM_2_5: Seconds = 40;
+/** A unit reports fractions to two places. */
+const PRECISION = 0.0051;
+
+/** The settings of a sound that nobody has changed. */
+const PLAIN_SETTINGS: Metadata = {
+  'sound.loopstart': -1,
+  'sound.loopend': -1,
+  'sound.amplitude': 100,
+  'sound.playmode': 'oneshot',
+  'sound.pan': 0,
+  'sound.pitch': 0,
+  'sound.rootnote': 60,
+  'sound.bars': 1,
+  'time.mode': 'off',
+  'envelope.attack': 0,
+  'envelope.release': 255,
+};
+const COMMON_KEYS = ['name', 'sound.bpm', ...Object.keys(PLAIN_SETTINGS)];
+const TRIM_KEYS = ['sample.start', 'sample.end'];
+const MULTI_SAMPLE_KEYS = ['sample.mode', 'regions'];
+
+function only(
+  values: Metadata,
+  isKept: (key: string, value: unknown) => boolean,
+): Metadata {
+  return Object.fromEntries(
+    Object.entries(values).filter(([key, value]) => isKept(key, value)),
+  );
+}
+
+export function checkName(name: string): void {
+  // Nobody has seen whether a unit escapes a quote or a backslash when it reports the name.
+  if (name.length > MAX_SOUND_NAME || /[^ -~]|["\\]/.test(name)) {
+    throw new AppError(
+      'limit',
+      `A sound's name can have up to ${MAX_SOUND_NAME} characters, with no accents, quotation marks or backslashes.`,
+    );
+  }
+}
+
+export function checkSound(sound: Sound, { firmware }: UnitIdentity): void {
+  const { pcm, size, channels, sampleRate } = sound;
+  checkName(sound.name);
+  if (!isWholeUpTo(sampleRate, HIGHEST_RATE)) {
+    const message = `The sampler cannot play a sound at ${sampleRate} Hz.`;
+    throw new AppError('limit', message);
+  }
+  const longest =
+    channels === 1 && firmwareAtLeast(firmware, 2, 5)
+      ? LONGEST_MONO_FROM_2_5
+      : LONGEST_SOUND;
+  if (framesOf(sound) > longest * sampleRate) {
+    throw new AppError(
+      'limit',
+      `This sound is longer than the ${longest} seconds that the sampler takes. Trim it and try again.`,
+    );
+  }
+  const isWhole = size > 0 && size === pcm.length && size % (2 * channels) === 0;
+  if (!isWhole || crc32(pcm) >>> 0 !== sound.crc) {
+    throw new AppError(
+      'damagedSound',
+      'This sound is empty or damaged, so it was not sent to the sampler.',
+    );
+  }
+}
+
+/** One key that a unit does not take makes it refuse all the others with it. */
+export function acceptedBy(unit: UnitIdentity, values: Metadata): Metadata {
+  const keys = [
+    ...COMMON_KEYS,
+    ...(firmwareAtLeast(unit.firmware, 2, 5) ? TRIM_KEYS : []),
+    ...(unit.model === 'ep133' ? [] : MULTI_SAMPLE_KEYS),
+  ];
+  return only(
+    values,
+    (key, value) =>
+      keys.includes(key) &&
+      value !== undefined &&
+      !(key === 'sound.bpm' && value === 0),
+  );
+}
+
+/** The values of `wanted` that `held` lacks. */
+export function differences(wanted: Metadata, held: Metadata): Metadata {
+  return only(wanted, (key, value) => {
+    const heldValue = held[key];
+    return typeof value === 'number' && typeof heldValue === 'number'
+      ? Math.abs(value - heldValue) > PRECISION
+      : !isEqual(value, heldValue);
+  });
+}
+
+/** Settings can outlive a deleted sound. These keep the slot's next sound from inheriting them. */
+export function resetsFor(held: Metadata): Metadata {
+  return only(PLAIN_SETTINGS, key => key in held);
+}

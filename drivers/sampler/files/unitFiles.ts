@@ -1,0 +1,46 @@
+import type { UnitFiles } from '../../../src/services/DeviceLink';
+import type { Runner } from '../Connection';
+import { changePad, readPad } from './pads';
+import { openProject, readInfo, readProject, writeProject } from './projects';
+import {
+  auditionSound,
+  describeSound,
+  listSounds,
+  readSound,
+  readWaveform,
+} from './readSounds';
+import { changeSound, deleteSound, writeSound } from './writeSounds';
+
+/** Each call is one job of the queue behind `run`. */
+export function unitFiles(run: Runner): UnitFiles {
+  const runWrite: Runner = (job, signal) =>
+    run(async link => {
+      await link.guard.beforeWrite();
+      return job(link);
+    }, signal);
+
+  return {
+    info: () => run(readInfo),
+    readProject: (project, options = {}) =>
+      run(link => readProject(link, project, options), options.signal),
+    listSamples: () => run(listSounds),
+    describeSample: sound => run(link => describeSound(link, sound)),
+    readSample: (slot, options = {}) =>
+      run(link => readSound(link, slot, options), options.signal),
+    readWaveform: (slot, sound, points) =>
+      run(link => readWaveform(link, slot, sound, points)),
+    auditionSample: slot => run(link => auditionSound(link, slot)),
+    readPad: (project, pad) => run(link => readPad(link, project, pad)),
+
+    write: (stagedSet, options = {}) =>
+      runWrite(link => writeProject(link, stagedSet, options), options.signal),
+    openProject: project => runWrite(link => openProject(link, project)),
+    writeSample: (slot, sound, options = {}) =>
+      runWrite(link => writeSound(link, slot, sound, options), options.signal),
+    changeSample: (slot, changes) =>
+      runWrite(link => changeSound(link, slot, changes)),
+    deleteSample: slot => runWrite(link => deleteSound(link, slot)),
+    changePad: (project, pad, values) =>
+      runWrite(link => changePad(link, project, pad, values)),
+  };
+}
