@@ -1,0 +1,94 @@
+import type * as Picker from '@react-native-documents/picker';
+import type Share from 'react-native-share';
+import type { Documents } from '../../src/services/Documents';
+import type { ReadableFile } from '../../src/services/FileStore';
+import { safeFileName } from '../../src/text/fileNames';
+import { failingAs } from '../../src/text/storageErrors';
+import {
+  folderOf,
+  readRange,
+  removeIfThere,
+  temporaryPaths,
+  type FileSystem,
+} from './disk';
+import { locate } from './files';
+
+interface Libraries {
+  fs: FileSystem;
+  picker: typeof Picker;
+  shareSheet: typeof Share;
+}
+
+export function createNativeDocuments({
+  fs,
+  picker,
+  shareSheet,
+}: Libraries): Documents {
+  // An import, or the app that was shared to, may read a copy at any time, so each stays
+  // until the next start.
+  const copyPath = temporaryPaths(fs, `${fs.CachesDirectoryPath}/copies`);
+
+  async function choose(): Promise<Picker.DocumentPickerResponse[]> {
+    try {
+      return await picker.pick({ allowMultiSelection: true });
+    } catch (error) {
+      const backedOut =
+        picker.isErrorWithCode(error) &&
+        error.code === picker.errorCodes.OPERATION_CANCELED;
+      if (backedOut) {
+        return [];
+      }
+      throw error;
+    }
+  }
+
+  /** What Android picks is a stream, perhaps from a cloud drive, and cannot be read in ranges. */
+  async function copyIn({
+    uri,
+    name,
+  }: Picker.DocumentPickerResponse): Promise<ReadableFile> {
+    const [copy] = await picker.keepLocalCopy({
+      files: [{ uri, fileName: 'picked' }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status === 'error') {
+      throw new Error(copy.copyError);
+    }
+    const kept = decodeURIComponent(copy.localUri);
+    const path = await copyPath();
+    await fs.moveFile(kept, path);
+    await removeIfThere(fs, folderOf(kept));
+
+    const { size } = await fs.stat(path);
+    return {
+      name: name ?? 'Untitled',
+      size,
+      read: (offset, length) =>
+        failingAs('document', () =>
+          readRange(fs, { path, size }, offset, length),
+        ),
+    };
+  }
+
+  return {
+    pick: () =>
+      failingAs('document', async () =>
+        Promise.all((await choose()).map(copyIn)),
+      ),
+    // The sheet shows a file's own name, and on Android it can only reach the caches.
+    share: (path, name, mimeType) =>
+      failingAs('notSaved', async () => {
+        const folder = await copyPath();
+        const fileName = safeFileName(name);
+        await fs.mkdir(folder);
+        await fs.copyFile(locate(fs, path), `${folder}/${fileName}`);
+        await shareSheet.open({
+          url: `file://${encodeURI(folder)}/${encodeURIComponent(fileName)}`,
+          type: mimeType,
+          failOnCancel: false,
+        });
+      }),
+    drops: null,
+    keepFolder: null,
+  };
+}
