@@ -58,7 +58,7 @@ export class NativeMidiAccess implements MidiAccess {
     } catch (error) {
       port.close();
       throw new AppError(
-        'noDevice',
+        'noAnswer',
         'Padloft could not open the sampler. Close other music apps, then plug it in again.',
         String(error),
       );

@@ -1,0 +1,60 @@
+import { rmSync } from 'node:fs';
+import { hermesAvailable, NO_HERMES } from '../../bench/harness/hermes';
+import { buildFolder } from '../../bench/harness/paths';
+import { checkBytecode, checkDevBundle, checkReleaseBundle } from './bundles';
+import { checkKotlinModules, checkObjCModules, runCodegen } from './codegen';
+import { checkAndroidProject, checkXcodeProject } from './projects';
+import { checkSameBytes } from './sameBytes';
+import { checkKotlinSyntax, checkSwiftSyntax } from './syntax';
+
+interface Check {
+  name: string;
+  run: () => unknown;
+  needsHermes?: boolean;
+}
+
+const CHECKS: Check[] = [
+  { name: 'Kotlin syntax', run: checkKotlinSyntax },
+  { name: 'Swift syntax', run: checkSwiftSyntax },
+  { name: 'codegen', run: runCodegen },
+  { name: 'Kotlin methods match codegen', run: checkKotlinModules },
+  { name: 'iOS methods match codegen and Swift', run: checkObjCModules },
+  { name: 'Android project', run: checkAndroidProject },
+  { name: 'Xcode project', run: checkXcodeProject },
+  ...['ios', 'android'].flatMap(platform => [
+    {
+      name: `${platform} release bundle holds only phone code`,
+      run: () => checkReleaseBundle(platform),
+    },
+    {
+      name: `${platform} bytecode`,
+      run: () => checkBytecode(platform),
+      needsHermes: true,
+    },
+  ]),
+  { name: 'dev entry bundles', run: checkDevBundle },
+  {
+    name: 'Hermes and Node give the same bytes',
+    run: checkSameBytes,
+    needsHermes: true,
+  },
+];
+
+async function main() {
+  rmSync(buildFolder('phone'), { recursive: true });
+  for (const { name, run, needsHermes } of CHECKS) {
+    if (needsHermes && !hermesAvailable) {
+      console.log(`skipped  ${name}: ${NO_HERMES}`);
+      continue;
+    }
+    try {
+      await run();
+      console.log(`ok       ${name}`);
+    } catch (error) {
+      console.error(`FAILED   ${name}\n${error}\n`);
+      process.exitCode = 1;
+    }
+  }
+}
+
+main();

@@ -1,0 +1,45 @@
+import { XcodeProject } from '@bacons/xcode';
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { parse as parsePlist } from 'plist';
+import { ROOT } from '../../bench/harness/paths';
+import { captured, filesIn, IOS_FOLDER, KOTLIN_FOLDER, textOf } from './tools';
+
+const FONTS = path.join(ROOT, 'assets/fonts');
+
+export function checkAndroidProject() {
+  const manifest = textOf('android/app/src/main/AndroidManifest.xml');
+  assert.ok(!manifest.includes('INTERNET'), 'The release asks for the network');
+  for (const name of captured(manifest, /android:name="\.([\w.]+)"/g)) {
+    const file = `${path.join(ROOT, KOTLIN_FOLDER, ...name.split('.'))}.kt`;
+    assert.ok(existsSync(file), `The manifest names ${name}, which is missing`);
+  }
+}
+
+export function checkXcodeProject() {
+  const project = XcodeProject.open(
+    path.join(ROOT, 'ios/Padloft.xcodeproj/project.pbxproj'),
+  );
+  const app = project.rootObject.getMainAppTarget('ios')!;
+  const [sources, resources] = [
+    app.getSourcesBuildPhase(),
+    app.getResourcesBuildPhase(),
+  ].map(phase =>
+    phase.props.files.map(file => file.props.fileRef.getRealPath()).sort(),
+  );
+
+  const onDisk = ['.swift', '.mm'].flatMap(end => filesIn(IOS_FOLDER, end));
+  assert.deepEqual(sources, onDisk.sort());
+  assert.deepEqual(resources.filter(existsSync), resources);
+  assert.ok(resources.includes(FONTS), 'The fonts are not copied into the app');
+
+  const info = parsePlist(textOf(`${IOS_FOLDER}/Info.plist`));
+  const fonts = filesIn(FONTS, '.ttf').map(font => path.basename(font));
+  assert.deepEqual(
+    info.UIAppFonts,
+    fonts.map(font => `fonts/${font}`),
+  );
+  const privacy = parsePlist(textOf(`${IOS_FOLDER}/PrivacyInfo.xcprivacy`));
+  assert.equal(privacy.NSPrivacyTracking, false);
+}
