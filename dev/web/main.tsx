@@ -1,0 +1,4 @@
+import App from '../../App';
+import { paintPage, showPage } from '../../desktop/page';
+
+showPage(<App onTheme={paintPage} />);

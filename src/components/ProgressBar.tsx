@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Bar } from 'react-native-progress';
+import { useReducedMotion } from 'react-native-reanimated';
+import { clamp } from '../music/limits';
+import { useTheme, type Tone } from '../theme';
+import { METER_HEIGHT } from './Meter';
+
+interface Props {
+  label: string;
+  /** From 0 to 1, or null while the length of the work is unknown. */
+  value: number | null;
+  tone?: Tone;
+}
+
+export function ProgressBar({
+  label,
+  value,
+  tone = 'accent',
+}: Props): ReactElement {
+  const { colours } = useTheme();
+  const moves = !useReducedMotion();
+  const done = clamp(value || 0, 0, 1);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={value === null ? undefined : Math.round(done * 100)}
+    >
+      <Bar
+        progress={done}
+        indeterminate={value === null && moves}
+        animated={moves}
+        width={null}
+        height={METER_HEIGHT}
+        borderWidth={0}
+        borderRadius={METER_HEIGHT / 2}
+        color={colours[tone]}
+        unfilledColor={colours.line}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SPACE } from '../theme';
+import { Button, type Action } from './Button';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  action?: Action;
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A small caption over its content. */
+export function Section({
+  title,
+  action,
+  children,
+  style,
+}: Props): ReactElement {
+  return (
+    <View style={[styles.section, style]}>
+      <View style={styles.head}>
+        <Text
+          variant="caption"
+          role="heading"
+          aria-level={2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {action && <Button variant="link" style={styles.action} {...action} />}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.s },
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  title: { flex: 1 },
+  // The target reaches into the gaps above and below, so that the caption stays near its content.
+  action: { marginVertical: -SPACE.s },
+});

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles, SPACE } from '../theme';
+import { useArrowFocus } from './keyboard';
+import type { Option } from './Option';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Tabs switch what is shown; radios set a value. */
+  role?: 'tab' | 'radio';
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Segmented<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  role = 'tab',
+  disabled,
+  style,
+}: Props<Value>): ReactElement {
+  const styles = useStyles();
+  const focusProps = useArrowFocus(options.length, index =>
+    onChange(options[index].value),
+  );
+  return (
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, style]}
+    >
+      {options.map((option, index) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role={role}
+            label={option.name ?? option.label}
+            selected={selected}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+            {...focusProps(index)}
+          >
+            {selected && <View style={styles.thumb} />}
+            <Text
+              variant={selected ? 'button' : 'label'}
+              tone={selected ? 'text' : 'soft'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours, radius }) => ({
+  track: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colours.line,
+    borderRadius: radius.button,
+    backgroundColor: colours.well,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Over the border, so that the control is as high as a button.
+    margin: -1,
+    paddingHorizontal: 12,
+    borderRadius: radius.button,
+  },
+  thumb: {
+    position: 'absolute',
+    inset: SPACE.xs,
+    borderRadius: radius.button - 2,
+    backgroundColor: colours.raised,
+  },
+}));

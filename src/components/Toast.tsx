@@ -1,0 +1,78 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { makeStyles, SPACE } from '../theme';
+import type { Milliseconds } from '../types/units';
+import { Button, type Action } from './Button';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+interface Props {
+  message: string;
+  /** Such as Undo. Pressing it also dismisses the toast. */
+  action?: Action;
+  onDismiss: () => void;
+}
+
+const TIME_TO_READ: Milliseconds = 5000;
+const TIME_TO_ACT: Milliseconds = 10000;
+
+/** A passing message, which waits while it has the pointer or the focus. Give each new one a new `key`. */
+export function Toast({ message, action, onDismiss }: Props): ReactElement {
+  const styles = useStyles();
+  const [held, setHeld] = useState(false);
+  const expire = useEffectEvent(onDismiss);
+  const lifetime = action ? TIME_TO_ACT : TIME_TO_READ;
+  useAnnouncement(message);
+
+  useEffect(() => {
+    if (!held) {
+      const timer = setTimeout(() => expire(), lifetime);
+      return () => clearTimeout(timer);
+    }
+  }, [held, lifetime, message]);
+
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      onPointerEnter={() => setHeld(true)}
+      onPointerLeave={() => setHeld(false)}
+      onFocus={() => setHeld(true)}
+      onBlur={() => setHeld(false)}
+      style={styles.toast}
+    >
+      <Text variant="label" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          {...action}
+          variant="link"
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        />
+      )}
+      <IconButton icon={X} label="Dismiss" onPress={onDismiss} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours, radius, shadow }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    padding: SPACE.xs,
+    paddingLeft: SPACE.m,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    borderRadius: radius.card,
+    backgroundColor: colours.card,
+    boxShadow: shadow,
+  },
+  message: { flex: 1, paddingVertical: SPACE.s },
+}));

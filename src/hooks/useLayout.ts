@@ -1,0 +1,25 @@
+import { useWindowDimensions } from 'react-native';
+
+export type LayoutSize = 'phone' | 'tablet' | 'desktop';
+
+export interface Layout {
+  size: LayoutSize;
+  /** Too low for stacked bars, as a phone on its side is. */
+  short: boolean;
+}
+
+const TABLET_WIDTH = 700;
+const DESKTOP_WIDTH = 1100;
+const FULL_HEIGHT = 500;
+
+function sizeFor(width: number): LayoutSize {
+  if (width >= DESKTOP_WIDTH) {
+    return 'desktop';
+  }
+  return width >= TABLET_WIDTH ? 'tablet' : 'phone';
+}
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  return { size: sizeFor(width), short: height < FULL_HEIGHT };
+}

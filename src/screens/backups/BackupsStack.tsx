@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { STACK_PROPS } from '../navigation/stackProps';
+import { BackupsScreen } from './BackupsScreen';
+import type { BackupsRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<BackupsRoutes>();
+
+export function BackupsStack(): ReactElement {
+  return (
+    <Stack.Navigator {...STACK_PROPS}>
+      <Stack.Screen name="Backups" component={BackupsScreen} />
+    </Stack.Navigator>
+  );
+}

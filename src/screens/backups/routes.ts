@@ -1,0 +1,3 @@
+export type BackupsRoutes = {
+  Backups: undefined;
+};

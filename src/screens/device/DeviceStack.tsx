@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { STACK_PROPS } from '../navigation/stackProps';
+import { DeviceScreen } from './DeviceScreen';
+import type { DeviceRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<DeviceRoutes>();
+
+export function DeviceStack(): ReactElement {
+  return (
+    <Stack.Navigator {...STACK_PROPS}>
+      <Stack.Screen name="Device" component={DeviceScreen} />
+    </Stack.Navigator>
+  );
+}

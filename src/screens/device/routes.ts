@@ -1,0 +1,3 @@
+export type DeviceRoutes = {
+  Device: undefined;
+};

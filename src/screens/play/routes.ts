@@ -1,0 +1,3 @@
+export type PlayRoutes = {
+  Play: undefined;
+};

@@ -1,0 +1,3 @@
+export type SamplesRoutes = {
+  Samples: undefined;
+};

@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { STACK_PROPS } from '../navigation/stackProps';
+import { ScenesScreen } from './ScenesScreen';
+import type { ScenesRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<ScenesRoutes>();
+
+export function ScenesStack(): ReactElement {
+  return (
+    <Stack.Navigator {...STACK_PROPS}>
+      <Stack.Screen name="Scenes" component={ScenesScreen} />
+    </Stack.Navigator>
+  );
+}

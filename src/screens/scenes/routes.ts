@@ -1,0 +1,3 @@
+export type ScenesRoutes = {
+  Scenes: undefined;
+};

@@ -1,0 +1,13 @@
+export { makeStyles } from './makeStyles';
+export {
+  DISABLED_OPACITY,
+  FONTS,
+  SPACE,
+  TOUCH_TARGET,
+  TYPE,
+  type TextVariant,
+} from './scales';
+export type { Surface, Theme, Tone } from './Theme';
+export { ThemeProvider, useTheme } from './ThemeProvider';
+export { LABEL_COLOUR_NAMES, THEMES } from './themes';
+export { withAlpha } from './withAlpha';
