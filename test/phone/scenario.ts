@@ -2,14 +2,16 @@ import { fromByteArray } from 'base64-js';
 import { createDeviceLink } from '../../drivers/sampler/createDeviceLink';
 import { checkProject } from '../../src/formats/project/checkProject';
 import { encodeProject } from '../../src/formats/project/encodeProject';
-import { openProject } from '../../src/formats/project/projectFile';
+import {
+  blankProjectFile,
+  openProject,
+} from '../../src/formats/project/projectFile';
 import { applyChanges } from '../../src/music/edits/applyEdit';
 import { changeEvents } from '../../src/music/edits/changes';
 import { patternAt } from '../../src/music/patterns';
 import { fakeUnit } from '../support/fakeUnit';
 import { noiseSound } from '../support/backups/sounds';
 import {
-  archiveOf,
   faderPoint,
   note,
   padsWith,
@@ -53,7 +55,10 @@ export default async function scenario(): Promise<Outputs> {
   const { clock, cable, sampler } = fakeUnit({ splitReplies: true });
   const journal = { isMarked: async () => false, setMarked: async () => {} };
   const link = createDeviceLink({ midi: cable, clock, journal });
-  sampler.setProject(PROJECT, archiveOf(SONG));
+  sampler.setProject(
+    PROJECT,
+    encodeProject(SONG, blankProjectFile(), TARGETS.ep133),
+  );
 
   await clock.run(link.connect());
   await clock.run(link.writeSample(SLOT, SOUND));
