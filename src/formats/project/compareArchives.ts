@@ -1,9 +1,10 @@
 import equal from 'fast-deep-equal';
 import { BLANK_PROJECT, scenesOf } from '../../music/blankProject';
 import { hasCode } from '../../types/errors';
-import { readArchive } from './archive';
+import { MAX_ARCHIVE_SIZE, readArchive } from './archive';
 import { sameBytes } from './sameBytes';
 import { decodeEffects } from './members/effects';
+import { bytesOf } from './members/fields';
 import {
   EFFECTS,
   LIVE,
@@ -12,8 +13,7 @@ import {
   SCENES,
   SETTINGS,
 } from './members/names';
-import { decodePad } from './members/pad';
-import { PAD_LAYOUT, PAD_SIZES } from './members/padLayout';
+import { PAD_FIELDS, PAD_LAYOUT, PAD_SIZES } from './members/padLayout';
 import { splitPattern } from './members/pattern';
 import { decodeScenes } from './members/scenes';
 import { decodeSettings, DEFAULT_SETTINGS } from './members/settings';
@@ -43,11 +43,21 @@ function isFilledInPad(name: string, stored: Uint8Array): boolean {
   );
 }
 
+function isSameMember(
+  name: string,
+  a: Uint8Array | undefined,
+  b: Uint8Array | undefined,
+): boolean {
+  if (a && b) {
+    return sameBytes(a, b);
+  }
+  return [a, b].every(stored => !stored || isFilledInPad(name, stored));
+}
+
 /** Whether a unit could have saved this for a project in which nobody made anything. */
 function holdsNoMusic(name: string, stored: Uint8Array): boolean {
-  const pad = PAD_OF_MEMBER.get(name);
-  if (pad) {
-    return decodePad(stored, pad).slot === 0;
+  if (PAD_OF_MEMBER.has(name)) {
+    return !bytesOf(stored, PAD_FIELDS.slot).some(Boolean);
   }
   const pattern = PATTERN_OF_MEMBER.get(name);
   if (pattern) {
@@ -76,14 +86,10 @@ function holdsNoMusic(name: string, stored: Uint8Array): boolean {
 export function differingMembers(a: Uint8Array, b: Uint8Array): string[] {
   const first = readArchive(a).files;
   const second = readArchive(b).files;
-  const differing: string[] = [];
-  for (const [name, stored] of new Map([...first, ...second])) {
-    const other = second.has(name) ? first.get(name) : undefined;
-    if (!(other ? sameBytes(stored, other) : isFilledInPad(name, stored))) {
-      differing.push(name);
-    }
-  }
-  return differing.sort();
+  const names = new Set([...first.keys(), ...second.keys()]);
+  return [...names]
+    .filter(name => !isSameMember(name, first.get(name), second.get(name)))
+    .sort();
 }
 
 export function holdsSameProject(a: Uint8Array, b: Uint8Array): boolean {
@@ -92,6 +98,10 @@ export function holdsSameProject(a: Uint8Array, b: Uint8Array): boolean {
 
 /** Whether `found` could be what a cut write of `intended` left, with no other music in it. */
 export function isRemnantOf(found: Uint8Array, intended: Uint8Array): boolean {
+  // Too large to open is not the same as broken, and is more than was ever sent.
+  if (found.length >= MAX_ARCHIVE_SIZE) {
+    return false;
+  }
   const sentFiles = readArchive(intended).files;
   const foundFiles = unlessDamaged(() => readArchive(found).files) ?? [];
   return [...foundFiles].every(([name, stored]) => {

@@ -76,25 +76,32 @@ function withOwnPattern(
 export function completeScenes(project: Project, original: Project): Project {
   const lengths = project.scenes.map(scene => sceneBars(project, scene));
   const references = referencesOf(project);
-  // Any longer, and the pattern would stretch one of the scenes that share it.
-  const roomFor = (id: PatternId): Bars =>
-    Math.min(...scenesUsing(project, id).map(scene => lengths[scene - 1]));
+  // The length that it showed while absent, unless that would stretch a scene that plays it.
+  const barsFor = (id: PatternId): Bars =>
+    Math.min(
+      project.newPatternBars,
+      ...scenesUsing(project, id).map(scene => lengths[scene - 1]),
+    );
 
   let result = project;
   for (const reference of references) {
     const { index, group } = reference;
     if (project.scenes[index].patterns[group] === NO_PATTERN) {
-      result = withOwnPattern(result, reference, lengths[index]);
+      result = withOwnPattern(
+        result,
+        reference,
+        Math.min(project.newPatternBars, lengths[index]),
+      );
     }
   }
   for (const { id } of newlyDangling(result, original)) {
-    result = withEmptyPattern(result, id, roomFor(id));
+    result = withEmptyPattern(result, id, barsFor(id));
   }
   // A scene of absent patterns shrinks when it shares one with a shorter scene.
   lengths.forEach((bars, index) => {
     if (sceneBars(result, result.scenes[index]) < bars) {
       const own = references.filter(reference => reference.index === index);
-      const roomy = own.find(({ id }) => roomFor(id) === bars);
+      const roomy = own.find(({ id }) => barsFor(id) === bars);
       result = roomy
         ? withEmptyPattern(result, roomy.id, bars)
         : withOwnPattern(result, own[own.length - 1], bars);

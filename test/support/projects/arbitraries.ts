@@ -83,12 +83,10 @@ export function patternOfBars(bars: number): fc.Arbitrary<Pattern> {
     { weight: 2, arbitrary: faderPointAt(tick) },
     { weight: 1, arbitrary: keptEventAt(tick) },
   );
-  return fc
-    .array(event, { maxLength: 16, size: 'max' })
-    .map(events => ({
-      bars,
-      events: [...events].sort((a, b) => a.tick - b.tick),
-    }));
+  return fc.array(event, { maxLength: 16, size: 'max' }).map(events => ({
+    bars,
+    events: [...events].sort((a, b) => a.tick - b.tick),
+  }));
 }
 
 export const anyPattern = fc.oneof(...[1, 2, 3, 4, 5, 7, 8].map(patternOfBars));

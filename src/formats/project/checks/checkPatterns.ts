@@ -21,9 +21,9 @@ import {
 import { unsafe } from '../refusals';
 import type { Inspection } from './inspection';
 
-/** What lies between a header's bars and its record count. */
+/** A header without its bars and its record count. */
 function markOf(header: Uint8Array): Uint8Array {
-  return header.subarray(2, -2);
+  return Uint8Array.of(header[0], ...header.subarray(2, -2));
 }
 
 function checkValues(records: Uint8Array, owner: string): void {

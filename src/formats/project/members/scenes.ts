@@ -6,11 +6,11 @@ import {
   numbersUpTo,
 } from '../../../music/limits';
 import type { Project, Scene } from '../../../music/project';
-import { FOUR_FOUR, TICKS_PER_QUARTER } from '../../../music/time';
+import { FOUR_FOUR } from '../../../music/time';
 import { GROUPS, type SceneNumber } from '../../../types/ids';
 import { sameBytes } from '../sameBytes';
 import { damaged } from '../refusals';
-import { field, readField, whole, type Range } from './fields';
+import { field, readField, whole } from './fields';
 
 export type SceneList = Pick<Project, 'scenes' | 'selectedScene' | 'song'>;
 
@@ -22,13 +22,8 @@ const OLD_FILLER = Uint8Array.of(1, 1, 1, 1, 4, 4);
 const SCENE_SIZE = 6;
 
 const PATTERN = whole('pattern number', 1, MAX_PATTERNS);
-const BEAT_BYTE = whole('beat value', 1, 0xff);
-// A beat must last a whole number of ticks.
-const BEAT_VALUE: Range = {
-  ...BEAT_BYTE,
-  accepts: value =>
-    BEAT_BYTE.accepts(value) && (4 * TICKS_PER_QUARTER) % value === 0,
-};
+const BEAT_COUNT = whole('beat count', 1, 99);
+const BEAT_VALUE = whole('beat value', 1, 99);
 
 /** The member's opening bytes read as a scene 0, which holds the project's first filler. */
 export function sceneOffset(scene: SceneNumber): number {
@@ -42,7 +37,7 @@ export const SCENE_FIELDS = numbersUpTo(MAX_SCENES)
     patterns: byGroup(group =>
       field('Uint8', offset + GROUPS.indexOf(group), PATTERN),
     ),
-    numerator: field('Uint8', offset + 4, whole('beat count', 1, 99)),
+    numerator: field('Uint8', offset + 4, BEAT_COUNT),
     denominator: field('Uint8', offset + 5, BEAT_VALUE),
   }));
 
