@@ -1,0 +1,24 @@
+import type { AudioEngine } from './AudioEngine';
+import type { Clock } from './Clock';
+import type { DatabasePort } from './DatabasePort';
+import type { DeviceLink } from './DeviceLink';
+import type { Documents } from './Documents';
+import type { FileStore } from './FileStore';
+import type { Host } from './Host';
+import type { KeyValueStore } from './KeyValueStore';
+import type { TransferJournal } from './TransferJournal';
+import type { WindowLock } from './WindowLock';
+
+/** All that the app needs from outside. Each entry point builds its own. */
+export interface Services {
+  clock: Clock;
+  host: Host;
+  database: DatabasePort;
+  files: FileStore;
+  keyValues: KeyValueStore;
+  documents: Documents;
+  windowLock: WindowLock | null;
+  /** Called once storage is open, since the link must record an open stream there. */
+  createLink(journal: TransferJournal): DeviceLink;
+  audioEngine: AudioEngine;
+}

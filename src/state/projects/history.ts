@@ -1,0 +1,95 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { StagedEdit } from '../../music/edits/edit';
+import type { ProjectId } from '../../storage/ProjectStore';
+import type { RootState } from '../store';
+import { selectChosenView } from './slice';
+
+type Edits = readonly StagedEdit[];
+
+/** A linked stack, so that a step costs the same however long the history is. */
+interface Stack {
+  edits: Edits;
+  below: Stack | null;
+}
+
+/** The lists of edits that Undo and Redo lead to from `present`. */
+export interface History {
+  past: Stack | null;
+  present: Edits;
+  future: Stack | null;
+}
+
+export const historySlice = createSlice({
+  name: 'history',
+  initialState: {} as Partial<Record<ProjectId, History>>,
+  reducers: {
+    historyChanged(
+      state,
+      { payload }: PayloadAction<{ id: ProjectId; history: History }>,
+    ) {
+      Object.assign(state, { [payload.id]: Object.freeze(payload.history) });
+    },
+  },
+});
+
+export const { historyChanged } = historySlice.actions;
+
+/** A list that something else has changed, such as a commit, starts afresh: written edits must not come back. */
+export function historyAt(
+  state: RootState,
+  id: ProjectId,
+  edits: Edits,
+): History {
+  const history = state.history[id];
+  return history?.present === edits
+    ? history
+    : { past: null, present: edits, future: null };
+}
+
+export function movedOn({ past, present }: History, edits: Edits): History {
+  return {
+    past: { edits: present, below: past },
+    present: edits,
+    future: null,
+  };
+}
+
+/** After a restart there is no past, and Undo takes back the last edit. */
+export function undone({ past, present, future }: History): History | null {
+  if (!past && present.length === 0) {
+    return null;
+  }
+  return {
+    past: past?.below ?? null,
+    present: past?.edits ?? present.slice(0, -1),
+    future: { edits: present, below: future },
+  };
+}
+
+export function redone({ past, present, future }: History): History | null {
+  return (
+    future && {
+      past: { edits: present, below: past },
+      present: future.edits,
+      future: future.below,
+    }
+  );
+}
+
+function selectHistory(state: RootState): History | null {
+  const view = selectChosenView(state);
+  return view?.draft
+    ? historyAt(state, view.record.id, view.draft.edits)
+    : null;
+}
+
+export function selectCanUndo(state: RootState): boolean {
+  const history = selectHistory(state);
+  return (
+    history !== null && (history.past !== null || history.present.length > 0)
+  );
+}
+
+export function selectCanRedo(state: RootState): boolean {
+  return Boolean(selectHistory(state)?.future);
+}

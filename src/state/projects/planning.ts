@@ -1,0 +1,58 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Edit } from '../../music/edits/edit';
+import {
+  endingLiveLoops,
+  wouldEndLiveLoops,
+} from '../../music/edits/liveLoops';
+import type { Project } from '../../music/project';
+import type { Thunk } from '../store';
+import { showFailure } from '../toast';
+import { selectChosenView } from './slice';
+import { stage } from './staging';
+
+/** Gives null when there is nothing to change, and throws an `AppError` to say why it cannot be done. */
+export type EditPlan = (project: Project) => Edit | null;
+
+/** An edit that waits for the user to agree that the project's loops will no longer start by themselves. */
+export const heldEditSlice = createSlice({
+  name: 'heldEdit',
+  initialState: { edit: null } as { edit: Edit | null },
+  reducers: {
+    editHeld: (_state, { payload }: PayloadAction<Edit | null>) => ({
+      edit: payload,
+    }),
+  },
+});
+
+const { editHeld } = heldEditSlice.actions;
+
+export function stagePlanned(plan: EditPlan): Thunk<boolean> {
+  return (dispatch, getState) => {
+    const project = selectChosenView(getState())?.draft?.staged;
+    try {
+      const edit = project && plan(project);
+      if (!edit) {
+        return false;
+      }
+      if (wouldEndLiveLoops(project, edit)) {
+        dispatch(editHeld(edit));
+        return false;
+      }
+      dispatch(stage(edit));
+      return true;
+    } catch (error) {
+      dispatch(showFailure(error));
+      return false;
+    }
+  };
+}
+
+export function answerLiveLoops(agreed: boolean): Thunk {
+  return async (dispatch, getState) => {
+    const { edit } = getState().heldEdit;
+    dispatch(editHeld(null));
+    if (edit && agreed) {
+      await dispatch(stage(endingLiveLoops(edit)));
+    }
+  };
+}

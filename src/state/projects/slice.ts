@@ -1,0 +1,63 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  idOfHome,
+  type ProjectHome,
+  type ProjectId,
+} from '../../storage/ProjectStore';
+import type { Failure } from '../../types/errors';
+import type { ProjectView } from '../../workflows/projects/Drafts';
+import type { RootState } from '../store';
+
+/** A project that can be chosen before it has been read. */
+export interface ProjectChoice {
+  id: ProjectId;
+  home: ProjectHome | null;
+}
+
+interface ProjectsState {
+  chosen: ProjectChoice | null;
+  views: Partial<Record<ProjectId, ProjectView>>;
+  /** Why a project could not be read, until it has been. */
+  failures: Partial<Record<ProjectId, Failure | null>>;
+}
+
+const initialState: ProjectsState = { chosen: null, views: {}, failures: {} };
+
+export const projectsSlice = createSlice({
+  name: 'projects',
+  initialState,
+  reducers: {
+    projectChosen(state, { payload }: PayloadAction<ProjectChoice>) {
+      state.chosen = { id: payload.id, home: payload.home };
+    },
+    projectChanged(state, { payload }: PayloadAction<ProjectView>) {
+      // Immer leaves a frozen value alone, and would otherwise walk all of its notes.
+      Object.assign(state.views, {
+        [payload.record.id]: Object.freeze(payload),
+      });
+    },
+    projectRemoved(state, { payload }: PayloadAction<ProjectId>) {
+      delete state.views[payload];
+      if (state.chosen?.id === payload) {
+        state.chosen = null;
+      }
+    },
+    readEnded(
+      state,
+      { payload }: PayloadAction<{ id: ProjectId; failure: Failure | null }>,
+    ) {
+      state.failures[payload.id] = payload.failure;
+    },
+  },
+});
+
+export const { projectChosen, projectChanged, projectRemoved, readEnded } =
+  projectsSlice.actions;
+
+export function choiceOfHome(home: ProjectHome): ProjectChoice {
+  return { id: idOfHome(home), home };
+}
+
+export function selectChosenView({ projects }: RootState): ProjectView | null {
+  return (projects.chosen && projects.views[projects.chosen.id]) ?? null;
+}

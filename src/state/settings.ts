@@ -1,0 +1,30 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { DEFAULT_SETTINGS, type Settings } from '../storage/SettingsStore';
+import type { Model } from '../types/ids';
+import type { RootState, Thunk } from './store';
+import { toastingFailure } from './toast';
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    settingsChanged: (
+      state,
+      { payload }: PayloadAction<Partial<Settings>>,
+    ) => ({ ...state, ...payload }),
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;
+
+export function changeSettings(changes: Partial<Settings>): Thunk {
+  return toastingFailure(async (dispatch, _getState, { settings }) => {
+    dispatch(settingsChanged(changes));
+    await settings.update(changes);
+  });
+}
+
+/** Connecting a unit sets `lastModel`, so the theme follows it and stays after it has gone. */
+export function selectThemeModel({ settings }: RootState): Model {
+  return settings.themeOverride ?? settings.lastModel ?? 'ep133';
+}

@@ -1,0 +1,59 @@
+import type { Services } from '../services/Services';
+import type { Unsubscribe } from '../types/work';
+import { closeContext, openContext, type Context } from '../workflows/Context';
+import { connect, followStatus } from './connection/thunks';
+import { jobsChanged } from './jobs';
+import { chooseProject } from './projects/reading';
+import { projectChanged, projectRemoved } from './projects/slice';
+import { settingsChanged } from './settings';
+import { soundsSeen } from './sounds';
+import { createStore, type AppDispatch, type AppStore } from './store';
+
+export interface RunningApp {
+  store: AppStore;
+  context: Context;
+  stop(): Promise<void>;
+}
+
+/** Keeps the store in step with what the workflows hold. */
+function mirror(context: Context, dispatch: AppDispatch): Unsubscribe[] {
+  const { drafts, jobs, link, soundCache } = context;
+  drafts.views().forEach(view => dispatch(projectChanged(view)));
+  dispatch(soundsSeen(soundCache.all()));
+  return [
+    drafts.onChange((id, view) =>
+      dispatch(view ? projectChanged(view) : projectRemoved(id)),
+    ),
+    soundCache.onChange((serial, slot, sound) =>
+      dispatch(soundsSeen([{ serial, slot, info: sound?.info ?? null }])),
+    ),
+    jobs.onChange(running => dispatch(jobsChanged(running))),
+    link.onStatus(status => dispatch(followStatus(status))),
+  ];
+}
+
+/** Opens storage, and picks up where the user left off. */
+export async function startApp(services: Services): Promise<RunningApp> {
+  const context = await openContext(services);
+  const store = createStore(context);
+  const settings = await context.settings.load();
+  store.dispatch(settingsChanged(settings));
+  const subscriptions = mirror(context, store.dispatch);
+
+  const lastProject =
+    settings.lastProjectId && context.drafts.record(settings.lastProjectId);
+  if (lastProject) {
+    await store.dispatch(chooseProject(lastProject));
+  }
+  if (settings.connectAtStart) {
+    store.dispatch(connect());
+  }
+  // A file that will not go now is tried again at the next start.
+  context.content.sweep().catch(() => {});
+
+  const stop = async (): Promise<void> => {
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    await closeContext(context);
+  };
+  return { store, context, stop };
+}

@@ -1,0 +1,54 @@
+import {
+  combineSlices,
+  configureStore,
+  type EnhancedStore,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Context } from '../workflows/Context';
+import { connectionSlice } from './connection/slice';
+import { editorSlice } from './editor';
+import { jobsSlice } from './jobs';
+import { historySlice } from './projects/history';
+import { heldEditSlice } from './projects/planning';
+import { projectsSlice } from './projects/slice';
+import { settingsSlice } from './settings';
+import { soundsSlice } from './sounds';
+import { toastSlice } from './toast';
+
+const reducer = combineSlices(
+  connectionSlice,
+  editorSlice,
+  heldEditSlice,
+  historySlice,
+  jobsSlice,
+  projectsSlice,
+  settingsSlice,
+  soundsSlice,
+  toastSlice,
+);
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<RootState, Context, UnknownAction>;
+export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
+export type Thunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  Context,
+  UnknownAction
+>;
+
+export function createStore(context: Context): AppStore {
+  return configureStore({
+    reducer,
+    devTools: false,
+    middleware: defaults =>
+      // Both checks would walk every note of every project on each action.
+      defaults({
+        thunk: { extraArgument: context },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}

@@ -1,0 +1,51 @@
+import type { Sound, SoundInfo } from '../music/sound';
+import type { ContentId, Slot } from '../types/ids';
+import type { Records, Table } from './Records';
+
+/** A sound whose audio the app holds. The record that it is part of keeps the file alive. */
+export interface StoredSound {
+  slot: Slot;
+  info: SoundInfo;
+  /** The PCM. */
+  content: ContentId;
+}
+
+type Fingerprint = Pick<SoundInfo, 'crc' | 'size'>;
+
+interface IndexEntry extends Fingerprint {
+  content: ContentId;
+}
+
+function keyOf({ crc, size }: Fingerprint): string {
+  return `${crc}/${size}`;
+}
+
+/** Audio kept once by content, and found again by what a unit can tell of it without sending it. */
+export class SoundStore {
+  private readonly index: Table<IndexEntry>;
+
+  constructor(private readonly records: Records) {
+    // The index names no contents, so it keeps no file that nothing else wants.
+    this.index = records.table<IndexEntry>({ name: 'sounds', idOf: keyOf });
+  }
+
+  async put(slot: Slot, sound: Sound): Promise<StoredSound> {
+    const { pcm, ...info } = sound;
+    const content = await this.records.contents.put(pcm);
+    await this.records.write([
+      this.index.put({ crc: info.crc, size: info.size, content }),
+    ]);
+    return { slot, info, content };
+  }
+
+  async find(sound: Fingerprint): Promise<ContentId | null> {
+    const entry = await this.index.get(keyOf(sound));
+    return entry && (await this.records.contents.has(entry.content))
+      ? entry.content
+      : null;
+  }
+
+  async get({ info, content }: StoredSound): Promise<Sound> {
+    return { ...info, pcm: await this.records.contents.get(content) };
+  }
+}

@@ -1,0 +1,160 @@
+import {
+  openProject,
+  type ProjectFile,
+} from '../../formats/project/projectFile';
+import { draftOf, type Draft } from '../../music/edits/draft';
+import type { StagedEdit } from '../../music/edits/edit';
+import { withKept } from '../../music/keptByApp';
+import type { ContentStore } from '../../storage/ContentStore';
+import {
+  projectStore,
+  type ProjectId,
+  type ProjectRecord,
+} from '../../storage/ProjectStore';
+import type { Operation, Records, Table } from '../../storage/Records';
+import { AppError } from '../../types/errors';
+import { Listeners } from '../../types/Listeners';
+import { EditRows } from './EditRows';
+
+/** A project with its bytes decoded and its edits applied. */
+export interface LoadedProject {
+  record: ProjectRecord;
+  file: ProjectFile;
+  draft: Draft;
+}
+
+/** A project as the screens see it: without bytes, and without a draft until it is loaded. */
+export interface ProjectView {
+  record: ProjectRecord;
+  editCount: number;
+  draft: Draft | null;
+}
+
+export function loadedFrom(
+  record: ProjectRecord,
+  file: ProjectFile,
+  edits: readonly StagedEdit[],
+): LoadedProject {
+  return {
+    record,
+    file,
+    draft: draftOf(withKept(file.project, record.kept), edits),
+  };
+}
+
+/**
+ * The one place where projects and their staged edits change. A change shows at once and is
+ * stored in order, so an edit made while a commit is finishing is never lost.
+ */
+export class Drafts {
+  private readonly loaded = new Map<ProjectId, LoadedProject>();
+  private readonly changes = new Listeners<[ProjectId, ProjectView | null]>();
+
+  /** The view is null for a project that was removed. */
+  readonly onChange = this.changes.add;
+
+  private constructor(
+    private readonly records: Records,
+    private readonly content: ContentStore,
+    private readonly table: Table<ProjectRecord>,
+    private readonly known: Map<ProjectId, ProjectRecord>,
+    private readonly editRows: EditRows,
+  ) {}
+
+  static async open(records: Records, content: ContentStore): Promise<Drafts> {
+    const table = projectStore(records);
+    const known = new Map(
+      (await table.all()).map(record => [record.id, record]),
+    );
+    return new Drafts(
+      records,
+      content,
+      table,
+      known,
+      await EditRows.open(records),
+    );
+  }
+
+  views(): ProjectView[] {
+    return [...this.known.values()].map(record => this.viewOf(record));
+  }
+
+  record(id: ProjectId): ProjectRecord | null {
+    return this.known.get(id) ?? null;
+  }
+
+  /** The project as it is this instant. Take it again after every wait. */
+  current(id: ProjectId): LoadedProject {
+    const project = this.loaded.get(id);
+    if (!project) {
+      throw new AppError('unexpected', 'That project is no longer in Padloft.');
+    }
+    return project;
+  }
+
+  async load(id: ProjectId): Promise<void> {
+    const record = this.known.get(id);
+    if (!record || this.loaded.has(id)) {
+      return;
+    }
+    const file = openProject(await this.content.get(record.content));
+    if (this.known.get(id) === record && !this.loaded.has(id)) {
+      this.loaded.set(id, loadedFrom(record, file, this.editRows.editsOf(id)));
+      this.changes.emit(id, this.viewOf(record));
+    }
+  }
+
+  /** Shows the project at once, and resolves when it and `alongside` are stored, as one. */
+  save(project: LoadedProject, alongside: Operation[] = []): Promise<void> {
+    const { record, draft } = project;
+    const rows = this.editRows.replace(record.id, draft.edits);
+    this.known.set(record.id, record);
+    this.loaded.set(record.id, project);
+    const stored = this.store(record.id, [
+      this.table.put(record),
+      ...rows,
+      ...alongside,
+    ]);
+    this.changes.emit(record.id, this.viewOf(record));
+    return stored;
+  }
+
+  saveRecord(
+    id: ProjectId,
+    changed: Partial<ProjectRecord>,
+    alongside: Operation[] = [],
+  ): Promise<void> {
+    const project = this.current(id);
+    return this.save(
+      { ...project, record: { ...project.record, ...changed } },
+      alongside,
+    );
+  }
+
+  remove(id: ProjectId): Promise<void> {
+    const rows = this.editRows.replace(id, []);
+    this.known.delete(id);
+    this.loaded.delete(id);
+    const stored = this.store(id, [this.table.remove(id), ...rows]);
+    this.changes.emit(id, null);
+    return stored;
+  }
+
+  private async store(id: ProjectId, operations: Operation[]): Promise<void> {
+    try {
+      await this.records.write(operations);
+    } catch (error) {
+      this.editRows.distrust(id);
+      throw error;
+    }
+  }
+
+  private viewOf(record: ProjectRecord): ProjectView {
+    const draft = this.loaded.get(record.id)?.draft ?? null;
+    return {
+      record,
+      draft,
+      editCount: this.editRows.editsOf(record.id).length,
+    };
+  }
+}

@@ -1,0 +1,80 @@
+import {
+  draftOf,
+  projectBefore,
+  withEdit,
+  withoutEdit,
+  type Draft,
+} from '../../music/edits/draft';
+import type { Edit, StagedEdit } from '../../music/edits/edit';
+import { refitEdit } from '../../music/edits/refitEdit';
+import type { ProjectId } from '../../storage/ProjectStore';
+import { AppError } from '../../types/errors';
+import { timeNow, withNewId } from '../stamps';
+import type { Drafts } from './Drafts';
+
+// Each of these changes the draft at once, and resolves when the change is stored.
+
+async function changeDraft(
+  drafts: Drafts,
+  id: ProjectId,
+  change: (draft: Draft) => Draft,
+): Promise<void> {
+  const { record, file, draft: previous } = drafts.current(id);
+  const draft = change(previous);
+  const nothingLeftToWrite = draft.edits.length === 0 && !record.pending;
+  const notWritten = nothingLeftToWrite ? null : record.notWritten;
+  await drafts.save({
+    file,
+    draft,
+    record: { ...record, notWritten, updatedAt: timeNow() },
+  });
+}
+
+export function stageEdit(
+  drafts: Drafts,
+  id: ProjectId,
+  edit: Edit,
+): Promise<void> {
+  return changeDraft(drafts, id, draft => {
+    const next = withEdit(draft, withNewId(edit));
+    if (next.conflicts !== draft.conflicts) {
+      throw new AppError(
+        'conflict',
+        'The project changed just then, so that edit was not made. Try it again.',
+      );
+    }
+    return next;
+  });
+}
+
+/** Undo, redo and Discard all put another list of edits in place. */
+export function replaceEdits(
+  drafts: Drafts,
+  id: ProjectId,
+  edits: readonly StagedEdit[],
+): Promise<void> {
+  return changeDraft(drafts, id, draft => draftOf(draft.stored, edits));
+}
+
+export function dropEdit(
+  drafts: Drafts,
+  id: ProjectId,
+  editId: string,
+): Promise<void> {
+  return changeDraft(drafts, id, draft => withoutEdit(draft, editId));
+}
+
+/** Settles a conflict in favour of the staged edit. Dropping the edit settles it for the unit. */
+export function insistOnEdit(
+  drafts: Drafts,
+  id: ProjectId,
+  editId: string,
+): Promise<void> {
+  return changeDraft(drafts, id, draft => {
+    const project = projectBefore(draft, editId);
+    const edits = draft.edits.map(edit =>
+      edit.id === editId ? withNewId(refitEdit(project, edit)) : edit,
+    );
+    return draftOf(draft.stored, edits);
+  });
+}

@@ -1,0 +1,119 @@
+import equal from 'fast-deep-equal';
+import type { ListedSound, UnitFiles } from '../../services/DeviceLink';
+import type { Records, Table } from '../../storage/Records';
+import type { SoundStore, StoredSound } from '../../storage/SoundStore';
+import {
+  idOfUnitSound,
+  unitSoundStore,
+  type UnitSound,
+} from '../../storage/UnitSoundStore';
+import type { Serial, Slot } from '../../types/ids';
+import { Listeners } from '../../types/Listeners';
+import type { WorkOptions } from '../../types/work';
+
+/** A connected unit, reached in the foreground, in the background or inside a visit. */
+export interface SoundSource {
+  serial: Serial;
+  files: Pick<UnitFiles, 'listSamples' | 'describeSample' | 'readSample'>;
+}
+
+/** What each unit's slots hold, with the audio that has been fetched from them. */
+export class SoundCache {
+  private readonly changes = new Listeners<[Serial, Slot, UnitSound | null]>();
+
+  readonly onChange = this.changes.add;
+
+  private constructor(
+    private readonly records: Records,
+    private readonly store: SoundStore,
+    private readonly table: Table<UnitSound>,
+    private readonly known: Map<string, UnitSound>,
+  ) {}
+
+  static async open(records: Records, store: SoundStore): Promise<SoundCache> {
+    const table = unitSoundStore(records);
+    const known = new Map(
+      (await table.all()).map(sound => [idOfUnitSound(sound), sound]),
+    );
+    return new SoundCache(records, store, table, known);
+  }
+
+  all(): UnitSound[] {
+    return [...this.known.values()];
+  }
+
+  /** As last seen, so it answers without the unit. */
+  lastSeen(serial: Serial, slot: Slot): UnitSound | null {
+    return this.known.get(idOfUnitSound({ serial, slot })) ?? null;
+  }
+
+  /** Asks the unit what exists, and forgets the sounds that have gone. */
+  async list({ serial, files }: SoundSource): Promise<ListedSound[]> {
+    const listed = await files.listSamples();
+    const slots = new Set(listed.map(sound => sound.slot));
+    const gone = this.all().filter(
+      sound => sound.serial === serial && !slots.has(sound.slot),
+    );
+    for (const sound of gone) {
+      this.known.delete(idOfUnitSound(sound));
+      this.changes.emit(serial, sound.slot, null);
+    }
+    if (gone.length > 0) {
+      await this.records.write(
+        gone.map(sound => this.table.remove(idOfUnitSound(sound))),
+      );
+    }
+    return listed;
+  }
+
+  /** Asks the unit about a sound. `content` is set if the app holds that audio, from anywhere. */
+  async describe(
+    { serial, files }: SoundSource,
+    listed: ListedSound,
+  ): Promise<UnitSound> {
+    const info = await files.describeSample(listed);
+    return this.remember({
+      serial,
+      slot: listed.slot,
+      info,
+      content: await this.store.find(info),
+    });
+  }
+
+  /** Makes sure that the app holds the sound as the unit has it now, downloading it only if it must. */
+  async fetch(
+    source: SoundSource,
+    listed: ListedSound,
+    options?: WorkOptions,
+  ): Promise<StoredSound> {
+    const { slot, info, content } = await this.describe(source, listed);
+    return content
+      ? { slot, info, content }
+      : this.download(source, slot, options);
+  }
+
+  /** Also mends a cached file that has been damaged. */
+  async download(
+    { serial, files }: SoundSource,
+    slot: Slot,
+    options?: WorkOptions,
+  ): Promise<StoredSound> {
+    const stored = await this.store.put(
+      slot,
+      await files.readSample(slot, options),
+    );
+    this.remember({ serial, ...stored });
+    return stored;
+  }
+
+  private remember(sound: UnitSound): UnitSound {
+    const id = idOfUnitSound(sound);
+    if (!equal(this.known.get(id), sound)) {
+      this.known.set(id, sound);
+      this.changes.emit(sound.serial, sound.slot, sound);
+      // The cable does not wait for the disk: a lost row only means asking the unit again.
+      this.records.write([this.table.put(sound)]).catch(() => {});
+    }
+    return sound;
+  }
+}

@@ -1,0 +1,85 @@
+import { holdsSong } from '../../formats/project/compareArchives';
+import { openProject } from '../../formats/project/projectFile';
+import { NOTHING_KEPT } from '../../music/keptByApp';
+import type { UnitIdentity } from '../../services/DeviceLink';
+import { idOfHome, type ProjectRecord } from '../../storage/ProjectStore';
+import type { ProjectNumber } from '../../types/ids';
+import type { Context } from '../Context';
+import { loadedFrom, type LoadedProject } from '../projects/Drafts';
+import { timeNow } from '../stamps';
+import { settlePendingWrite, type Reading } from './settlePendingWrite';
+
+function firstSight(
+  unit: UnitIdentity,
+  number: ProjectNumber,
+  found: Reading,
+): LoadedProject {
+  const home = { serial: unit.serial, number };
+  const record: ProjectRecord = {
+    id: idOfHome(home),
+    home,
+    name: '',
+    model: unit.model,
+    firmware: unit.firmware,
+    content: found.content,
+    kept: NOTHING_KEPT,
+    sounds: [],
+    pending: null,
+    notWritten: null,
+    updatedAt: timeNow(),
+  };
+  return loadedFrom(record, openProject(found.bytes), []);
+}
+
+function rebased(project: LoadedProject, found: Reading): LoadedProject {
+  if (found.content === project.record.content) {
+    return project;
+  }
+  const record = {
+    ...project.record,
+    content: found.content,
+    updatedAt: timeNow(),
+  };
+  return loadedFrom(record, openProject(found.bytes), project.draft.edits);
+}
+
+/**
+ * Makes bytes just read from a unit the stored version of their project, with its staged edits
+ * on top. Every read goes through here, so an unproved write is settled by whichever comes first.
+ * Call it while holding the link, so that no write comes between the read and this.
+ */
+export async function adoptReading(
+  context: Context,
+  unit: UnitIdentity,
+  number: ProjectNumber,
+  bytes: Uint8Array,
+): Promise<void> {
+  const { content, drafts, units } = context;
+  const id = idOfHome({ serial: unit.serial, number });
+  const found = { bytes, content: await content.put(bytes) };
+  await drafts.load(id);
+  const known = drafts.record(id);
+  let project: LoadedProject;
+  if (!known) {
+    project = firstSight(unit, number, found);
+  } else if (known.pending) {
+    const intended = await content.get(known.pending.intended);
+    project = settlePendingWrite(
+      drafts.current(id),
+      known.pending,
+      intended,
+      found,
+    );
+  } else {
+    project = rebased(drafts.current(id), found);
+  }
+  if (project.record !== known || known.firmware !== unit.firmware) {
+    await drafts.save({
+      ...project,
+      record: { ...project.record, firmware: unit.firmware },
+    });
+  }
+  if (holdsSong(project.file) && !units.get(unit.serial).holdsSongs) {
+    await units.update(unit.serial, { holdsSongs: true });
+  }
+}

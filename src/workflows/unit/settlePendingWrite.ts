@@ -1,0 +1,112 @@
+import {
+  holdsSameProject,
+  isRemnantOf,
+} from '../../formats/project/compareArchives';
+import {
+  openProject,
+  type ProjectFile,
+} from '../../formats/project/projectFile';
+import type { StagedEdit } from '../../music/edits/edit';
+import { alreadyHolds, editsBetween } from '../../music/edits/editsBetween';
+import {
+  isRecordedOverRemnant,
+  recordedSince,
+} from '../../music/edits/recordedSince';
+import { withKept } from '../../music/keptByApp';
+import type { PendingWrite } from '../../storage/ProjectStore';
+import type { ContentId } from '../../types/ids';
+import { loadedFrom, type LoadedProject } from '../projects/Drafts';
+import { withNewId } from '../stamps';
+
+/** A project's bytes as just read from a unit. They may be broken. */
+export interface Reading {
+  bytes: Uint8Array;
+  content: ContentId;
+}
+
+/** The write went through: its edits are no longer staged, and later ones still are. */
+function afterLanding(
+  project: LoadedProject,
+  pending: PendingWrite,
+  found: Reading,
+): LoadedProject {
+  const { edits, staged } = project.draft;
+  const file = openProject(found.bytes);
+  const record = {
+    ...project.record,
+    content: found.content,
+    kept: pending.kept,
+    pending: null,
+    notWritten: null,
+  };
+  if (pending.editIds.every((id, index) => edits[index]?.id === id)) {
+    return loadedFrom(record, file, edits.slice(pending.editIds.length));
+  }
+  // Some were undone meanwhile, so stage what it takes to get from the unit's to the user's.
+  const corrections = editsBetween(
+    withKept(file.project, pending.kept),
+    staged,
+  );
+  return loadedFrom(record, file, corrections.map(withNewId));
+}
+
+/** Whether the write went through cannot be told, so only what is not there yet stays staged. */
+function afterNewerMusic(
+  project: LoadedProject,
+  pending: PendingWrite,
+  file: ProjectFile,
+  content: ContentId,
+): LoadedProject {
+  const { draft, record } = project;
+  const theirs = withKept(file.project, record.kept);
+  let edits: readonly StagedEdit[] = draft.edits;
+  if (pending.editIds.length > 0) {
+    const net = editsBetween(draft.stored, draft.staged);
+    edits = net.filter(edit => !alreadyHolds(theirs, edit)).map(withNewId);
+  }
+  const notWritten = edits.length > 0 ? record.notWritten : null;
+  return loadedFrom(
+    { ...record, content, pending: null, notWritten },
+    file,
+    edits,
+  );
+}
+
+/**
+ * Works out what became of an unproved write from what the unit holds now. While the result
+ * still has `pending`, the unit's copy is spoilt and the stored version is the true one.
+ */
+export function settlePendingWrite(
+  project: LoadedProject,
+  pending: PendingWrite,
+  intended: Uint8Array,
+  found: Reading,
+): LoadedProject {
+  const { record, file, draft } = project;
+  if (holdsSameProject(intended, found.bytes)) {
+    return afterLanding(project, pending, found);
+  }
+  if (holdsSameProject(file.bytes, found.bytes)) {
+    const notWritten = draft.edits.length > 0 ? record.notWritten : null;
+    return { ...project, record: { ...record, pending: null, notWritten } };
+  }
+  const spoilt = {
+    ...record,
+    pending: { ...pending, replaced: found.content },
+  };
+  if (
+    found.content === pending.replaced ||
+    isRemnantOf(found.bytes, intended)
+  ) {
+    return { ...project, record: spoilt };
+  }
+  const newer = openProject(found.bytes);
+  const ours = openProject(intended).project;
+  if (isRecordedOverRemnant(newer.project, file.project, ours)) {
+    const recorded = recordedSince(newer.project, ours, draft.staged).map(
+      withNewId,
+    );
+    return loadedFrom(spoilt, file, [...draft.edits, ...recorded]);
+  }
+  return afterNewerMusic(project, pending, newer, found.content);
+}
