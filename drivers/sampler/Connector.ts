@@ -8,6 +8,7 @@ import type { Milliseconds } from '../../src/types/units';
 import type { Unsubscribe } from '../../src/types/work';
 import type { Connection } from './Connection';
 import { openConnection } from './discovery';
+import { disconnected } from './failures';
 import type { LinkContext } from './LinkContext';
 import { findUnit, type Search } from './search';
 import { takeTurns } from './waiting';
@@ -85,7 +86,8 @@ export class Connector {
       }
       return this.status;
     } catch (error) {
-      return this.fail(error);
+      const wasPulledOut = search.newDevices && hasCode(error, 'noDevice');
+      return this.fail(wasPulledOut ? disconnected() : error);
     }
   }
 

@@ -1,7 +1,4 @@
-import type {
-  RestartCause,
-  UnitIdentity,
-} from '../../src/services/DeviceLink';
+import type { RestartCause, UnitIdentity } from '../../src/services/DeviceLink';
 import { AppError, hasCode } from '../../src/types/errors';
 import { Listeners } from '../../src/types/Listeners';
 import type { Milliseconds } from '../../src/types/units';
@@ -61,7 +58,7 @@ export class Guard {
   notesReadyAt(): Milliseconds {
     return this.areNotesHeld || this.restartCause()
       ? Infinity
-      : this.context.settledAt.get(this.unit.serial) ?? 0;
+      : (this.context.settledAt.get(this.unit.serial) ?? 0);
   }
 
   /** Comes before anything that changes the unit. */

@@ -43,20 +43,24 @@ function isPlayable(note: TimedNote): boolean {
 /** Fits a note among those of its pitch, so that no note's end can cut a later one. */
 function place(voices: Voice[], note: TimedNote, now: Milliseconds): void {
   let start = Math.max(note.at, now);
+  const endBefore = (next: Voice | undefined): Milliseconds =>
+    Math.min(
+      Math.max(note.at + note.duration, start + SHORTEST),
+      (next?.start ?? Infinity) - SHORTEST,
+    );
   let index = 0;
   for (; index < voices.length && voices[index].start <= start; index++) {
     const earlier = voices[index];
     if (earlier.sent === 'both') {
       start = Math.max(start, earlier.end);
     } else if (earlier.start === start) {
-      earlier.end = Math.max(earlier.end, note.at + note.duration);
+      earlier.end = Math.max(earlier.end, endBefore(voices[index + 1]));
       return;
     } else {
       earlier.end = Math.min(earlier.end, start);
     }
   }
-  const ownEnd = Math.max(note.at + note.duration, start + SHORTEST);
-  const end = Math.min(ownEnd, (voices[index]?.start ?? Infinity) - SHORTEST);
+  const end = endBefore(voices[index]);
   if (end > start) {
     voices.splice(index, 0, { note, start, end, sent: 'nothing' });
   }

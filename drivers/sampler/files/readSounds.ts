@@ -1,4 +1,4 @@
-import { buf as crc32 } from 'crc-32';
+import { crcOf } from '../../../src/formats/bytes';
 import { clamp } from '../../../src/music/limits';
 import { framesOf, type Sound, type SoundInfo } from '../../../src/music/sound';
 import type { ListedSound } from '../../../src/services/DeviceLink';
@@ -45,7 +45,7 @@ export async function readSound(
 ): Promise<Sound> {
   const pcm = await download(link, openToRead(soundNode(slot)), options);
   const info = await describeSound(link, { slot, size: pcm.length });
-  const crc = crc32(pcm) >>> 0;
+  const crc = crcOf(pcm);
   if (crc !== info.crc) {
     throw new AppError(
       'damagedSound',

@@ -1,5 +1,5 @@
-import { buf as crc32 } from 'crc-32';
 import isEqual from 'fast-deep-equal';
+import { crcOf } from '../../../src/formats/bytes';
 import { MAX_SOUND_NAME } from '../../../src/music/limits';
 import { firmwareAtLeast } from '../../../src/music/models';
 import { framesOf, type Sound } from '../../../src/music/sound';
@@ -69,8 +69,9 @@ export function checkSound(sound: Sound, { firmware }: UnitIdentity): void {
       `This sound is longer than the ${longest} seconds that the sampler takes. Trim it and try again.`,
     );
   }
-  const isWhole = size > 0 && size === pcm.length && size % (2 * channels) === 0;
-  if (!isWhole || crc32(pcm) >>> 0 !== sound.crc) {
+  const isWhole =
+    size > 0 && size === pcm.length && size % (2 * channels) === 0;
+  if (!isWhole || crcOf(pcm) !== sound.crc) {
     throw new AppError(
       'damagedSound',
       'This sound is empty or damaged, so it was not sent to the sampler.',
@@ -104,7 +105,20 @@ export function differences(wanted: Metadata, held: Metadata): Metadata {
   });
 }
 
+/** What to send so that a sound holds `wanted`. A play mode never goes without a release. */
+export function changesFor(wanted: Metadata, held: Metadata): Metadata {
+  const changes = differences(wanted, held);
+  if ('sound.playmode' in changes) {
+    changes['envelope.release'] ??= held['envelope.release'];
+  }
+  return changes;
+}
+
 /** Settings can outlive a deleted sound. These keep the slot's next sound from inheriting them. */
-export function resetsFor(held: Metadata): Metadata {
-  return only(PLAIN_SETTINGS, key => key in held);
+export function resetsFor(sound: Sound, held: Metadata): Metadata {
+  const untrimmed = { 'sample.start': 0, 'sample.end': framesOf(sound) };
+  return {
+    ...only(PLAIN_SETTINGS, key => key in held),
+    ...only(untrimmed, key => Number(held[key]) > 0),
+  };
 }

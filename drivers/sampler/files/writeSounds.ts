@@ -11,6 +11,7 @@ import { refreshMemory, requireRoom } from './memory';
 import { readMetadata } from './metadata';
 import {
   acceptedBy,
+  changesFor,
   checkName,
   checkSound,
   differences,
@@ -51,7 +52,7 @@ export async function changeSound(
   values: Metadata,
 ): Promise<void> {
   const held = await readMetadata(link.channel, soundNode(slot));
-  const changes = differences(acceptedBy(link.unit, values), held);
+  const changes = changesFor(acceptedBy(link.unit, values), held);
   if (typeof changes.name === 'string') {
     checkName(changes.name);
   }
@@ -71,13 +72,13 @@ export async function deleteSound(link: Connection, slot: Slot): Promise<void> {
 async function describeNewSound(
   link: Connection,
   slot: Slot,
-  { channels, sampleRate }: Sound,
+  sound: Sound,
   wanted: Metadata,
 ): Promise<void> {
   const held = await readMetadata(link.channel, slot);
-  const changes = differences({ ...resetsFor(held), ...wanted }, held);
+  const changes = changesFor({ ...resetsFor(sound, held), ...wanted }, held);
   try {
-    const format = { channels, samplerate: sampleRate };
+    const format = { channels: sound.channels, samplerate: sound.sampleRate };
     await writeMetadata(link, slot, { ...format, ...changes });
   } catch (error) {
     // After a harmless refusal, reading back tells what is missing.
