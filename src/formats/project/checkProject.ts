@@ -13,6 +13,7 @@ import { checkScenes } from './checks/checkScenes';
 import { checkSettings } from './checks/checkSettings';
 import type { Contents, Inspection } from './checks/inspection';
 import { PHASER } from './members/effects';
+import { decodeOutline } from './members/pattern';
 import { decodeProject } from './projectFile';
 import { unsafe } from './refusals';
 
@@ -31,7 +32,10 @@ const NO_CONTENTS: Contents = { files: new Map(), project: BLANK_PROJECT };
 function contentsOf(bytes: Uint8Array): Contents {
   try {
     const archive = readArchive(bytes);
-    return { files: archive.files, project: decodeProject(archive) };
+    return {
+      files: archive.files,
+      project: decodeProject(archive, decodeOutline),
+    };
   } catch (error) {
     if (hasCode(error, 'damagedProject')) {
       const message = `${error.message} Nothing was written.`;

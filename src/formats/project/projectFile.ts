@@ -32,23 +32,31 @@ export interface ProjectFile {
   project: Project;
 }
 
+type PatternReader = (stored: Uint8Array, id: PatternId) => Pattern;
+
 function padIn(files: Files, id: PadId): Pad {
   const stored = files.get(padMember(id));
   return stored ? decodePad(stored, id) : BLANK_PAD;
 }
 
-function patternsIn(files: Files): Project['patterns'] {
+function patternsIn(
+  files: Files,
+  readPattern: PatternReader,
+): Project['patterns'] {
   const patterns: Partial<Record<PatternId, Pattern>> = {};
   for (const [name, stored] of files) {
     const id = PATTERN_OF_MEMBER.get(name);
     if (id) {
-      patterns[id] = decodePattern(stored, id);
+      patterns[id] = readPattern(stored, id);
     }
   }
   return patterns;
 }
 
-export function decodeProject({ members, files }: Archive): Project {
+export function decodeProject(
+  { members, files }: Archive,
+  readPattern: PatternReader,
+): Project {
   if (members.length > 0 && !members.some(({ name }) => isKnownMember(name))) {
     throw damaged('It holds no pads, patterns or scenes');
   }
@@ -63,14 +71,14 @@ export function decodeProject({ members, files }: Archive): Project {
     pads: byGroup(group =>
       PAD_NUMBERS.map(pad => padIn(files, { group, pad })),
     ),
-    patterns: patternsIn(files),
+    patterns: patternsIn(files, readPattern),
     hasLiveLoops: files.has(LIVE),
   };
 }
 
 /** Throws `damagedProject`. A project that opens may still fail the checks before a write. */
 export function openProject(bytes: Uint8Array): ProjectFile {
-  return { bytes, project: decodeProject(readArchive(bytes)) };
+  return { bytes, project: decodeProject(readArchive(bytes), decodePattern) };
 }
 
 /** What an unused project slot holds. */

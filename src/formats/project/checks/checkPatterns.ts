@@ -6,16 +6,16 @@ import {
   claimedEvent,
   FADER_PARAMETER,
   FADER_VALUE,
+  PAD,
   RECORD_SIZE,
   VELOCITY,
 } from '../members/event';
-import { inRange, storedValue } from '../members/fields';
+import { checkField, inRange } from '../members/fields';
 import { PATTERN_OF_MEMBER } from '../members/names';
 import {
   BARS,
   blankHeader,
   checkTickOrder,
-  readEvents,
   splitPattern,
 } from '../members/pattern';
 import { unsafe } from '../refusals';
@@ -31,6 +31,7 @@ function checkValues(records: Uint8Array, owner: string): void {
   for (let at = 0; at < records.length; at += RECORD_SIZE) {
     const event = claimedEvent(view, at);
     if (event?.kind === 'note') {
+      inRange(event.pad, PAD, owner);
       inRange(event.velocity, VELOCITY, owner);
     } else if (event) {
       inRange(event.parameter, FADER_PARAMETER, owner);
@@ -48,8 +49,8 @@ function checkPattern(stored: Uint8Array, id: PatternId, model: Model): void {
   if (surplus.length > 0) {
     throw unsafe(`${owner} holds more than the notes that it counts`);
   }
-  inRange(storedValue(header, BARS), BARS, owner);
-  checkTickOrder(readEvents(records), id);
+  checkField(header, BARS, owner);
+  checkTickOrder(records, id);
   checkValues(records, owner);
 }
 

@@ -1,7 +1,7 @@
 import { FOUR_FOUR } from '../../../music/time';
 import { GROUPS } from '../../../types/ids';
 import { newlyDangling } from '../completeScenes';
-import { inRange, storedValue, type Field } from '../members/fields';
+import { checkField, storedValue, type Field } from '../members/fields';
 import { SCENES } from '../members/names';
 import {
   isLongForm,
@@ -14,10 +14,6 @@ import {
 import { unsafe } from '../refusals';
 import type { Inspection } from './inspection';
 
-function checked(stored: Uint8Array, source: Field, owner: string): number {
-  return inRange(storedValue(stored, source), source, owner);
-}
-
 function checkSceneInUse(stored: Uint8Array, index: number): void {
   const owner = `Scene ${index + 1}`;
   const { patterns, numerator, denominator } = SCENE_FIELDS[index];
@@ -25,10 +21,10 @@ function checkSceneInUse(stored: Uint8Array, index: number): void {
     if (storedValue(stored, patterns[group]) === NO_PATTERN) {
       throw unsafe(`${owner} has no pattern for group ${group}`);
     }
-    checked(stored, patterns[group], owner);
+    checkField(stored, patterns[group], owner);
   }
-  checked(stored, numerator, owner);
-  checked(stored, denominator, owner);
+  checkField(stored, numerator, owner);
+  checkField(stored, denominator, owner);
 }
 
 function checkUnusedScene(stored: Uint8Array, index: number): void {
@@ -46,7 +42,7 @@ function checkNamesScene(
   source: Field,
   owner: string,
 ): void {
-  const scene = checked(stored, source, owner);
+  const scene = checkField(stored, source, owner);
   const patterns = Object.values(SCENE_FIELDS[scene - 1].patterns);
   if (patterns.every(each => storedValue(stored, each) === NO_PATTERN)) {
     throw unsafe(`${owner} is scene ${scene}, which does not exist`);
@@ -54,7 +50,7 @@ function checkNamesScene(
 }
 
 function checkSong(stored: Uint8Array): void {
-  const length = checked(stored, SONG_LENGTH, 'The song');
+  const length = checkField(stored, SONG_LENGTH, 'The song');
   SONG_FIELDS.slice(0, length).forEach((position, index) =>
     checkNamesScene(stored, position, `Song position ${index + 1}`),
   );

@@ -1,6 +1,11 @@
 import { BLANK_PROJECT } from '../../../music/blankProject';
 import { sameBytes } from '../sameBytes';
-import { bytesOf, checkChangedFields, longestForm } from '../members/fields';
+import {
+  bytesOf,
+  checkChangedFields,
+  checkField,
+  longestForm,
+} from '../members/fields';
 import { SETTINGS } from '../members/names';
 import {
   DEFAULT_SETTINGS,
@@ -8,6 +13,7 @@ import {
   SETTINGS_FIELDS,
   SETTINGS_LAYOUT,
   SETTINGS_OWNER,
+  TEMPO,
 } from '../members/settings';
 import { unsafe } from '../refusals';
 import type { Inspection } from './inspection';
@@ -26,6 +32,8 @@ function checkPatched(stored: Uint8Array, own: Uint8Array): void {
   ) {
     throw unsafe("The tempo and fader settings are not this project's own");
   }
+  // No unit can be set to such a tempo, so it is refused even if it came with the project.
+  checkField(stored, TEMPO, SETTINGS_OWNER);
   checkChangedFields(
     longestForm(stored, SETTINGS_LAYOUT),
     longestForm(own, SETTINGS_LAYOUT),

@@ -4,6 +4,7 @@ import type { Files } from '../archive';
 
 export interface Contents {
   files: Files;
+  /** Its patterns have no events: the checks read the records themselves. */
   project: Project;
 }
 

@@ -17,6 +17,7 @@ import { inRange, whole } from './fields';
 
 export const RECORD_SIZE: ByteCount = 8;
 
+export const PAD = whole('pad', 1, PADS_PER_GROUP);
 export const VELOCITY = whole('velocity', 1, MAX_VELOCITY);
 export const FADER_VALUE = whole('fader value', 0, MAX_FADER_VALUE);
 export const FADER_PARAMETER = whole(
@@ -26,7 +27,6 @@ export const FADER_PARAMETER = whole(
 );
 
 const TICK = whole('position', 0, LAST_TICK);
-const PAD = whole('pad', 1, PADS_PER_GROUP);
 const PITCH = whole('pitch', 0, MAX_PITCH);
 const LENGTH = whole('note length', 0, 0xffff);
 const KEPT_BYTE = whole('recorded value', 0, 0xff);

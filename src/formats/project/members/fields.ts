@@ -71,6 +71,14 @@ export function storedValue(bytes: Uint8Array, source: Field): number {
   return viewOf(bytes)[`get${source.type}`](source.offset, true) + 0;
 }
 
+export function checkField(
+  bytes: Uint8Array,
+  source: Field,
+  owner: string,
+): number {
+  return inRange(storedValue(bytes, source), source, owner);
+}
+
 /** Gives `fallback` for a value that the model has no meaning for. */
 export function readField(
   bytes: Uint8Array,
@@ -103,7 +111,7 @@ export function checkChangedFields(
 ): void {
   for (const each of fields) {
     if (!sameBytes(bytesOf(bytes, each), bytesOf(before, each))) {
-      inRange(storedValue(bytes, each), each, owner);
+      checkField(bytes, each, owner);
     }
   }
 }

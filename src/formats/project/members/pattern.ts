@@ -46,38 +46,39 @@ export function splitPattern(stored: Uint8Array, id: PatternId): PatternParts {
   };
 }
 
-/** In the order in which they are stored. */
-export function readEvents(records: Uint8Array): PatternEvent[] {
+function isInTickOrder(records: Uint8Array): boolean {
+  const view = viewOf(records);
+  for (let at = RECORD_SIZE; at < records.length; at += RECORD_SIZE) {
+    if (view.getUint16(at, true) < view.getUint16(at - RECORD_SIZE, true)) {
+      return false;
+    }
+  }
+  return true;
+}
+
+export function checkTickOrder(records: Uint8Array, id: PatternId): void {
+  if (!isInTickOrder(records)) {
+    throw unsafe(`Pattern ${id} has its notes out of order`);
+  }
+}
+
+/** The pattern without its events, which are nearly all the work of reading a project. */
+export function decodeOutline(stored: Uint8Array, id: PatternId): Pattern {
+  const { header } = splitPattern(stored, id);
+  return { bars: clamp(storedValue(header, BARS), 1, MAX_BARS), events: [] };
+}
+
+export function decodePattern(stored: Uint8Array, id: PatternId): Pattern {
+  const { records } = splitPattern(stored, id);
   const view = viewOf(records);
   const events: PatternEvent[] = [];
   for (let at = 0; at < records.length; at += RECORD_SIZE) {
     events.push(readEvent(view, at));
   }
-  return events;
-}
-
-function isInTickOrder(events: readonly PatternEvent[]): boolean {
-  return !events.some(
-    (event, index) => index > 0 && event.tick < events[index - 1].tick,
-  );
-}
-
-export function checkTickOrder(
-  events: readonly PatternEvent[],
-  id: PatternId,
-): void {
-  if (!isInTickOrder(events)) {
-    throw unsafe(`Pattern ${id} has its notes out of order`);
-  }
-}
-
-export function decodePattern(stored: Uint8Array, id: PatternId): Pattern {
-  const { header, records } = splitPattern(stored, id);
-  const events = readEvents(records);
-  if (!isInTickOrder(events)) {
+  if (!isInTickOrder(records)) {
     events.sort((a, b) => a.tick - b.tick);
   }
-  return { bars: clamp(storedValue(header, BARS), 1, MAX_BARS), events };
+  return { ...decodeOutline(stored, id), events };
 }
 
 export function encodePattern(
@@ -87,7 +88,6 @@ export function encodePattern(
   model: Model,
 ): Uint8Array {
   const owner = `Pattern ${id}`;
-  checkTickOrder(events, id);
   const parts = stored && splitPattern(stored, id);
   const blank = blankHeader(model);
   const header = new Uint8Array(
@@ -100,5 +100,6 @@ export function encodePattern(
   events.forEach((event, index) =>
     writeEvent(records, index * RECORD_SIZE, event, owner),
   );
+  checkTickOrder(records, id);
   return joinBytes([header, records, parts?.surplus ?? new Uint8Array(0)]);
 }

@@ -23,11 +23,17 @@ import {
 
 export const SETTINGS_OWNER = 'Project settings';
 
+export const TEMPO = field(
+  'Float32',
+  4,
+  decimal('tempo', MIN_TEMPO, MAX_TEMPO),
+);
+
 const SIZES = { old: 220, usual: 222, withScale: 224 };
 const NEVER_MOVED = -1;
 
 const FIELDS = {
-  tempo: field('Float32', 4, decimal('tempo', MIN_TEMPO, MAX_TEMPO)),
+  tempo: TEMPO,
   swing: field('Uint8', 220, whole('swing', 0, 12)),
   newPatternBars: field('Uint8', 221, whole('new pattern length', 1, MAX_BARS)),
   scale: field('Uint8', 222, whole('scale', 0, SCALES.length - 1)),

@@ -51,6 +51,7 @@ describe('patterns', () => {
     ['bar count 0', rawPattern(0, [])],
     ['bar count 100', rawPattern(100, [])],
     ['out of order', rawPattern(1, [rawNote(256), rawNote(255)])],
+    ['pad 13', rawPattern(1, [rawNote(0, 13)])],
     ['velocity 0', rawPattern(1, [rawNote(0, 1, 0)])],
     ['velocity 128', rawPattern(1, [rawNote(0, 1, 128)])],
     ['fader value 32768', rawPattern(1, [[0, 0, 1, 0, 0, 0, 128, 0]])],
@@ -147,6 +148,10 @@ describe('scenes', () => {
 });
 
 describe('settings', () => {
+  test('hold a tempo that a unit can be set to', () => {
+    expect(check({ settings: rawSettings(0) })).toMatch(refusal('tempo 0'));
+  });
+
   test('are the exact default where there were none', () => {
     const asNew = (settings: Uint8Array) =>
       check({ settings }, { original: {} });
