@@ -14,6 +14,9 @@ interface MovableHandle extends FileSystemFileHandle {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 }
 
+/** Finding a folder again would take as long as reading a small file. */
+const openedFolders = new Map<string, FileSystemDirectoryHandle>();
+
 /** The app's files, in the browser's origin-private storage. */
 export function createWebFiles(): FileStore {
   return {
@@ -113,9 +116,14 @@ async function openFolder(
   names: string[],
   options?: FileSystemGetDirectoryOptions,
 ): Promise<FileSystemDirectoryHandle> {
-  let folder = await navigator.storage.getDirectory();
-  for (const name of names) {
-    folder = await folder.getDirectoryHandle(name, options);
+  const path = names.join('/');
+  let folder = openedFolders.get(path);
+  if (!folder) {
+    folder = await navigator.storage.getDirectory();
+    for (const name of names) {
+      folder = await folder.getDirectoryHandle(name, options);
+    }
+    openedFolders.set(path, folder);
   }
   return folder;
 }

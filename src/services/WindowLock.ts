@@ -1,6 +1,6 @@
 /** What the window that holds the lock does when another wants it. */
 export interface LockHolder {
-  /** True in the middle of a transfer, when the lock is not handed over. */
+  /** True while starting up or in the middle of a transfer, when the lock is not handed over. */
   isBusy(): boolean;
   /** The lock is lost: close the database, let go of the unit and say so. The other window waits for this. */
   onLost(): Promise<void>;

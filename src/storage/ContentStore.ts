@@ -19,8 +19,9 @@ export class ContentStore {
   private readonly referred: () => Promise<Set<ContentId>>;
   /** Ids that running work has seen, and so may be about to put in a record. */
   private readonly spared = new Set<ContentId>();
-  /** Keeps a file from being found or written while it is being removed. */
-  private readonly turns = new Turns();
+  /** Sparing cannot stop a removal that has begun, so `put` and `has` wait for it. */
+  private readonly removals = new Turns();
+  private readonly storing = new Map<ContentId, Promise<void>>();
   private sweepsUnderWay = 0;
   private maySweep = true;
 
@@ -29,13 +30,15 @@ export class ContentStore {
     this.referred = referred;
   }
 
-  /** Durable once it resolves. A damaged copy is replaced. */
+  /** Durable once it resolves. A damaged copy is replaced. Several at once are quicker than one by one. */
   async put(bytes: Uint8Array): Promise<ContentId> {
     const id = await this.files.digest(bytes);
     this.spared.add(id);
-    await this.turns.take(async () => {
-      await this.get(id).catch(() => this.files.write(contentPath(id), bytes));
-    });
+    const stored =
+      this.storing.get(id) ??
+      this.store(id, bytes).finally(() => this.storing.delete(id));
+    this.storing.set(id, stored);
+    await stored;
     return id;
   }
 
@@ -55,10 +58,8 @@ export class ContentStore {
   /** Whether the file is there. Only `get` and `put` check what is in it. */
   async has(id: ContentId): Promise<boolean> {
     this.spared.add(id);
-    const size = await this.turns.take(() =>
-      this.files.sizeOf(contentPath(id)),
-    );
-    return size !== null;
+    await this.removals.finished();
+    return (await this.files.sizeOf(contentPath(id))) !== null;
   }
 
   async usedBytes(): Promise<ByteCount> {
@@ -77,7 +78,7 @@ export class ContentStore {
       const referred = await this.referred();
       for (const { name } of await this.files.list(CONTENT_FOLDER)) {
         if (!referred.has(name)) {
-          await this.turns.take(() => this.removeUnlessSpared(name));
+          await this.removals.take(() => this.removeUnlessSpared(name));
         }
       }
     } finally {
@@ -97,7 +98,7 @@ export class ContentStore {
   /** For a window that hands over, whose records will no longer tell what is in use. */
   stopSweeping(): Promise<void> {
     this.maySweep = false;
-    return this.turns.take(async () => undefined);
+    return this.removals.finished();
   }
 
   async emptyScratch(): Promise<void> {
@@ -108,6 +109,11 @@ export class ContentStore {
         this.files.remove(`${SCRATCH_FOLDER}/${name}`),
       ),
     );
+  }
+
+  private async store(id: ContentId, bytes: Uint8Array): Promise<void> {
+    await this.removals.finished();
+    await this.get(id).catch(() => this.files.write(contentPath(id), bytes));
   }
 
   private async removeUnlessSpared(id: ContentId): Promise<void> {

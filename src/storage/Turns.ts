@@ -7,4 +7,9 @@ export class Turns {
     this.last = result.catch(() => undefined);
     return result;
   }
+
+  /** Resolves once all the work given so far is over. */
+  async finished(): Promise<void> {
+    await this.last;
+  }
 }

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { toKey } from '../../../src/storage/Rows';
 import { MemoryStorage } from '../../support/storage/MemoryStorage';
 import { VirtualClock } from '../../support/VirtualClock';
-import { saveTakes, storageFailure, takesIn } from './takes';
-import type { Take } from './takes';
+import { saveTakes, takesIn } from '../../support/storage/takes';
+import type { Take } from '../../support/storage/takes';
+import { storageFailure } from './storageFailure';
 
 const anyText = fc.oneof(
   fc.constantFrom('', '1', '01', '1.0', 'a', 'A', '_0020', ' ', "'", '\0'),

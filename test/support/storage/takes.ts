@@ -19,8 +19,3 @@ export const takesIn = (records: Records, name: TableName = 'projects') =>
 
 export const saveTakes = (records: Records, ...takes: Take[]) =>
   records.write(takes.map(takesIn(records).put));
-
-export const storageFailure = (words: RegExp) => ({
-  code: 'storage',
-  message: expect.stringMatching(words),
-});

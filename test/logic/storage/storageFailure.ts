@@ -1,0 +1,4 @@
+export const storageFailure = (words: RegExp) => ({
+  code: 'storage',
+  message: expect.stringMatching(words),
+});
