@@ -86,12 +86,12 @@ export function folkDance(harp: Harp): Score {
       A: DRUM_KIT,
       B: { 10: { sound: 'finger bass', volume: 64, release: 40, channel: 2 } },
       C: {
-        10: { sound: harp, volume: 62, release: 128, pan: -4, channel: 3 },
-        11: { sound: 'choir', volume: 50, release: 100, pan: 3 },
+        10: { sound: harp, volume: 58, release: 128, pan: -4, channel: 3 },
+        11: { sound: 'choir', volume: 46, release: 100, pan: 3 },
       },
       D: {
         7: { sound: 'wind chimes', volume: 46 },
-        10: { sound: 'flute', volume: 55, release: 44, pan: 2, channel: 4 },
+        10: { sound: 'flute', volume: 51, release: 44, pan: 2, channel: 4 },
         11: { sound: 'marimba', volume: 66, release: 110 },
       },
     },

@@ -95,7 +95,7 @@ export const LO_FI: Score = {
       7: { sound: 'vinyl dust', volume: 44 },
       8: { sound: 'wind chimes', volume: 42 },
       10: { sound: 'kalimba', volume: 62, release: 128, pan: 3 },
-      11: { sound: 'flute', volume: 52, release: 56, pan: -3 },
+      11: { sound: 'flute', volume: 48, release: 56, pan: -3 },
     },
   },
   faders: { C: { LPF: 0.85, FX: 0.35 }, D: { FX: 0.45 } },

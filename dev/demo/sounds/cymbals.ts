@@ -6,7 +6,7 @@ import type { Mode } from '../synth/oscillators';
 import { decay, render, rise } from '../synth/signal';
 import type { Audio, Source } from '../synth/signal';
 
-const MODE_COUNT = 64;
+const MODE_COUNT = 48;
 const HIGHEST: Hertz = 15000;
 
 interface Plate {
@@ -35,7 +35,7 @@ function plate(length: Seconds, { seed, lowest, ring, wash }: Plate): Source {
     metal() + wash * (sizzle() * sizzleLevel() + 0.7 * body() * bodyLevel());
 }
 
-const HI_HAT = { seed: 11, lowest: 3100, wash: 1.3 };
+const HI_HAT = { seed: 11, lowest: 3100, wash: 0.7 };
 
 export function closedHat(): Audio {
   return render(0.13, plate(0.13, { ...HI_HAT, ring: 0.13 }));
@@ -60,7 +60,7 @@ export function ride(): Audio {
 /** Each side is a plate of its own, and the sound blooms just after the stick. */
 export function crash(): Audio {
   const sides = [31, 41].map(seed => {
-    const cymbal = plate(2.4, { seed, lowest: 380, ring: 3, wash: 2 });
+    const cymbal = plate(2.4, { seed, lowest: 380, ring: 3, wash: 0.9 });
     return (time: Seconds) => cymbal() * (0.6 + 0.4 * rise(time, 0.04));
   });
   return render(2.4, ...sides);

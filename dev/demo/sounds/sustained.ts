@@ -21,7 +21,7 @@ export function warmPad(pitch: MidiPitch): Audio {
     const saws = ensemble(pitch, cents);
     const lowPass = filter('low', 0.9);
     return (time: Seconds) =>
-      lowPass(saws(), 600 + 1100 * rise(time, 1.2)) * rise(time, 0.25);
+      lowPass(saws(), 600 + 1100 * rise(time, 0.8)) * rise(time, 0.25);
   });
   return render(4, ...sides);
 }

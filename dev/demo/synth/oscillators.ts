@@ -26,9 +26,10 @@ export function noise(seed: number): Source {
 /** The jump of each cycle is rounded over two frames, which keeps aliasing down. */
 export function sawtooth(frequency: Hertz, startPhase = 0.5): Source {
   const step = frequency / RATE;
-  let phase = startPhase;
+  const state = { phase: startPhase };
   return () => {
-    phase += phase + step < 1 ? step : step - 1;
+    const { phase } = state;
+    state.phase += phase + step < 1 ? step : step - 1;
     const afterJump = phase < step ? (1 - phase / step) ** 2 : 0;
     const beforeJump = phase > 1 - step ? (1 - (1 - phase) / step) ** 2 : 0;
     return 2 * phase - 1 + afterJump - beforeJump;

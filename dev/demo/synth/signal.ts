@@ -1,12 +1,14 @@
 import type { Hertz, MidiPitch, Seconds } from '../../../src/types/units';
 
+const { sqrt } = Math;
+
 /** The rate that the samplers record at. All synthesis runs at it. */
 export const RATE: Hertz = 46875;
 
 /** One array of samples for each channel. */
 export type Audio = Float32Array[];
 
-/** Gives its next sample on each call. */
+/** Gives its next sample on each call. Its state is in an object, which V8 changes without allocating. */
 export type Source = () => number;
 
 export function framesIn(duration: Seconds): number {
@@ -49,9 +51,9 @@ export function fallPerFrame(duration: Seconds): number {
 /** An envelope that starts at 1 and has fallen by 60 dB after `duration`. */
 export function decay(duration: Seconds): Source {
   const fall = fallPerFrame(duration);
-  let level = 1;
+  const state = { level: 1 };
   // Stops at zero, because arithmetic on vanishing numbers is slow.
-  return () => (level = level > 1e-9 ? level * fall : 0);
+  return () => (state.level = state.level > 1e-9 ? state.level * fall : 0);
 }
 
 /** Goes smoothly from 0 to 1 over `duration`, and stays there. */
@@ -62,5 +64,5 @@ export function rise(time: Seconds, duration: Seconds): number {
 
 /** Rounds off peaks, as tape does. */
 export function saturate(sample: number): number {
-  return sample / (1 + sample * sample) ** 0.5;
+  return sample / sqrt(1 + sample * sample);
 }
