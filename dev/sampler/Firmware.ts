@@ -94,6 +94,7 @@ export class Firmware {
 
   private enter(state: PowerState): void {
     this.state = state;
+    this.unit.transport.isHalted = state !== 'running';
     this.stateChanged.emit(state);
   }
 

@@ -12,6 +12,8 @@ const PULSES_PER_BEAT = 24;
 export class Transport {
   readonly changed = new Listeners<[isPlaying: boolean]>();
   isPlaying = false;
+  /** A failed unit keeps its clock setting, but sends no pulses. */
+  isHalted = false;
   /** Null while no clock is sent. */
   clockTempo: Bpm | null = null;
 
@@ -53,7 +55,9 @@ export class Transport {
     const due = last + interval;
     this.cancelPulse = this.clock.after(due - this.clock.now(), () => {
       this.pulseAfter(due, interval);
-      this.socket.send(Uint8Array.of(REAL_TIME.clock), due);
+      if (!this.isHalted) {
+        this.socket.send(Uint8Array.of(REAL_TIME.clock), due);
+      }
     });
   }
 }

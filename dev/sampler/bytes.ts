@@ -51,6 +51,10 @@ export function startsWith(
   return prefix.every((byte, index) => bytes[index] === byte);
 }
 
+export function sameBytes(a: Uint8Array, b: Uint8Array | undefined): boolean {
+  return a.length === b?.length && a.every((byte, index) => byte === b[index]);
+}
+
 export function digits(value: number, width: number): string {
   return String(value).padStart(width, '0');
 }

@@ -1,6 +1,6 @@
-import isEqual from 'fast-deep-equal';
 import { GROUPS } from '../../../src/types/ids';
 import type { ProjectNumber } from '../../../src/types/ids';
+import { sameBytes } from '../bytes';
 import { outside } from './flaws';
 import { isPadPath, isPatternPath, patternPath } from './layout';
 import { isSupertone, readPad } from './padRecord';
@@ -58,14 +58,20 @@ function hasDefaultSettings({ files }: Archive): boolean {
   const settings = files.get('settings');
   return (
     settings?.length === 222 &&
-    isEqual(settings, defaultSettings(tempoOf(settings)))
+    sameBytes(settings, defaultSettings(tempoOf(settings)))
   );
 }
 
-function withoutSequences({ files }: Archive): Record<string, Uint8Array> {
-  const isSequence = (path: string): boolean =>
-    isPatternPath(path) || ['scenes', 'settings', 'live'].includes(path);
-  return Object.fromEntries([...files].filter(([path]) => !isSequence(path)));
+function isSequence(path: string): boolean {
+  return isPatternPath(path) || ['scenes', 'settings', 'live'].includes(path);
+}
+
+function changesOnlySequences(held: Archive, sent: Archive): boolean {
+  return [...sent.files, ...held.files].every(
+    ([path, file]) =>
+      isSequence(path) ||
+      [held, sent].every(({ files }) => sameBytes(file, files.get(path))),
+  );
 }
 
 /** Tells the oddities that units leave, which may stay, from those that a host makes up. */
@@ -83,7 +89,7 @@ export class Provenance {
   inventions(project: ProjectNumber, held: Archive, sent: Archive): string[] {
     const oddities = oddPadValues(sent);
     // With other pads or effects it may be a restore, whose past this unit cannot know.
-    if (isEqual(withoutSequences(held), withoutSequences(sent))) {
+    if (changesOnlySequences(held, sent)) {
       oddities.push(...missingPatterns(project, sent));
       if (!hasDefaultSettings(sent)) {
         oddities.push(...settingsOrigin(project, sent));

@@ -62,7 +62,7 @@ export class Streams {
     this.current = null;
   }
 
-  /** A message was lost, so the host is not to blame if it gives the stream up. */
+  /** A message was lost or is late, so the host is not to blame if it gives the stream up. */
   excuse(): void {
     this.mayBeDropped = true;
   }

@@ -66,6 +66,7 @@ function answer(unit: Unit, program: Program, request: Request): void {
   const outcome = handle(kind, { unit, program, body, view: viewOf(body) });
   if (mishap?.type === 'stillWorking') {
     keepWaiting(unit, request, mishap.seconds);
+    unit.streams.excuse();
   }
   const doneAt = unit.pace.book(outcome.takes ?? MEASURED.request);
   if (outcome.settles !== undefined) {
