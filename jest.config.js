@@ -3,6 +3,9 @@ const plainNode = {
   setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
 };
 
+// Prefixes of the packages that give React Native their source or ES modules.
+const untranspiled = ['react-native', '@react-native', '@react-navigation', '@shopify/flash-list', 'lucide-react-native', '@reduxjs/toolkit', 'react-redux', 'immer'];
+
 module.exports = {
   testTimeout: 60000,
   projects: [
@@ -19,7 +22,13 @@ module.exports = {
     {
       displayName: 'screens',
       preset: '@react-native/jest-preset',
-      testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
+      testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      // The icons are published as `.mjs`.
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
+      setupFiles: [...plainNode.setupFiles, 'react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/screens/setUp.ts'],
     },
   ],
 };

@@ -29,12 +29,20 @@ body {
   outline: 2px solid var(--focus);
   /* Drawn inside, so that no scrolling or clipped parent cuts it off. */
   outline-offset: -2px;
+  /* Parts the ring from a filled control. */
+  box-shadow: inset 0 0 0 4px var(--page) !important;
 }
 
-/* A field shows focus on its frame. */
-input:focus-visible,
-textarea:focus-visible {
+[role='slider']:focus-visible {
+  outline-offset: 4px;
+  border-radius: 2px;
+  box-shadow: none !important;
+}
+
+/* A field shows focus on its frame, and a backdrop is no control. */
+:is(input, textarea, [tabindex='-1']:not([role])):focus-visible {
   outline: none;
+  box-shadow: none !important;
 }
 
 /* Covered screens keep their layout, but need no painting. */

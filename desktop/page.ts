@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import icon from '../assets/icon.svg';
 import type { Theme } from '../src/theme';
-import './fonts.css';
+import { addTooltip, enterDialog } from './access';
+import { addFonts } from './fonts';
 import './page.css';
 
 /** Colours what the browser draws itself: scrollbars, focus rings and the caret. */
@@ -15,20 +16,13 @@ export function paintPage({ colours, dark }: Theme): void {
   style.setProperty('--scrollbar', colours.outline);
 }
 
-/** The sheet and dropdown libraries give their modals no name, so each takes its content's. */
-function nameDialog({ target }: FocusEvent): void {
-  const dialog = (target as Element).closest('[aria-modal]');
-  const title = dialog?.querySelector('[role=heading], [role=menu]');
-  if (dialog && title) {
-    dialog.ariaLabel = title.ariaLabel ?? title.textContent;
-  }
-}
-
 export function showPage(app: ReactNode): void {
   const link = document.createElement('link');
   link.rel = 'icon';
   link.href = icon;
   document.head.append(link);
-  document.addEventListener('focusin', nameDialog);
+  addFonts();
+  document.addEventListener('focusin', enterDialog);
+  document.addEventListener('pointerover', addTooltip);
   createRoot(document.getElementById('root')!).render(app);
 }

@@ -51,6 +51,12 @@ function placeList(x: number, y: number, pillWidth: number): Placement {
   };
 }
 
+/** Scrolls a long list so that the choice is in its middle. */
+function offsetOf<Item>(chosen: Item, all: readonly Item[]): number {
+  const middle = (all.indexOf(chosen) + 0.5) * TOUCH_TARGET - LIST_HEIGHT / 2;
+  return clamp(middle, 0, Math.max(all.length * TOUCH_TARGET - LIST_HEIGHT, 0));
+}
+
 /** A pill that opens a list. The library places the list; its own trigger has no role, so it lies unseen beneath ours. */
 export function Dropdown<Value>({
   label,
@@ -118,6 +124,7 @@ export function Dropdown<Value>({
             accessibilityLabel: label,
             CellRendererComponent: DropdownItem,
             initialNumToRender: options.length,
+ contentOffset: { x: 0, y: offsetOf(chosen, options) },
           }}
         />
       )}
@@ -144,7 +151,7 @@ const useStyles = makeStyles(({ colours, radius, shadow }) => ({
   list: {
     overflow: 'hidden',
     borderWidth: 1,
-    borderColor: colours.line,
+    borderColor: colours.outline,
     borderRadius: radius.card,
     backgroundColor: colours.card,
     boxShadow: shadow,

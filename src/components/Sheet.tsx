@@ -1,10 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useLayout } from '../hooks/useLayout';
 import { makeStyles, SPACE } from '../theme';
 import { IconButton } from './IconButton';
-import { BottomFrame, CentredFrame } from './SheetFrames';
+import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -38,12 +37,11 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement | null {
   const styles = useStyles();
-  const Frame = useLayout().size === 'phone' ? BottomFrame : CentredFrame;
   if (!visible) {
     return null;
   }
   return (
-    <Frame onDismiss={dismissible ? onClose : undefined} wide={wide}>
+    <SheetFrame onDismiss={dismissible ? onClose : undefined} wide={wide}>
       <View style={styles.head}>
         <View style={styles.words}>
           <Text
@@ -74,7 +72,7 @@ export function Sheet({
         <View style={[styles.content, styles.box]}>{children}</View>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </Frame>
+    </SheetFrame>
   );
 }
 

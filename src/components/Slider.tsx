@@ -79,6 +79,7 @@ export function Slider({
   const drag = usePanGesture({
     disableReanimated: true,
     enabled: !disabled,
+    testID: label,
     activeOffsetX: SIDEWAYS,
     onActivate: ({ x }) => move(valueAt(x)),
     onUpdate: ({ x }) => move(valueAt(x)),

@@ -1,5 +1,5 @@
 import { byGroup } from '../music/groups';
-import { MAX_PITCH } from '../music/limits';
+import { clamp, MAX_PITCH } from '../music/limits';
 import { indexAtTick, isNote } from '../music/patterns';
 import { TICKS_PER_STEP } from '../music/time';
 import { passesBetween, type Pass, type Timeline } from '../music/timeline';
@@ -12,7 +12,9 @@ export const MARK_SIZE = 2.4;
 const COLUMN_WIDTH = 4;
 const MAX_COLUMNS = 128;
 const EVENTS_READ = 32;
-const MARKS_IN_COLUMN = 3;
+const MAX_STACK = 4;
+// A low band shows only the lowest of the notes that start together.
+const HEIGHT_FOR_A_MARK = 10;
 const MARGIN = 5;
 const DASH_GAP = 2;
 
@@ -31,17 +33,17 @@ function marksInColumn(pass: Pass, from: Ticks, to: Ticks): Mark[] {
   const notes = events.slice(first, first + EVENTS_READ).filter(isNote);
   return notes
     .filter(note => note.tick < end && note.tick === notes[0].tick)
-    .slice(0, MARKS_IN_COLUMN)
     .map(note => ({
       tick: pass.start + note.tick,
       length: note.length > TICKS_PER_STEP ? note.length : 0,
       lane: note.pad * (MAX_PITCH + 1) - note.pitch,
-    }));
+    })).sort((a, b) => b.lane - a.lane);
 }
 
-function sampleMarks(timeline: Timeline, width: number): Record<Group, Mark[]> {
+function sampleMarks(timeline: Timeline, width: number, height: number): Record<Group, Mark[]> {
   const marks = byGroup((): Mark[] => []);
   const columns = Math.min(MAX_COLUMNS, Math.ceil(width / COLUMN_WIDTH));
+  const stack = clamp(Math.floor(height / HEIGHT_FOR_A_MARK), 1, MAX_STACK);
   // Whole steps, so that an even rhythm is drawn evenly.
   const span =
     Math.ceil(timeline.length / columns / TICKS_PER_STEP) * TICKS_PER_STEP;
@@ -49,7 +51,7 @@ function sampleMarks(timeline: Timeline, width: number): Record<Group, Mark[]> {
     for (const pass of passesBetween(timeline, from, from + span)) {
       const drawn = marks[pass.part.group];
       if ((drawn.at(-1)?.tick ?? -1) < from) {
-        drawn.push(...marksInColumn(pass, from, from + span));
+        drawn.push(...marksInColumn(pass, from, from + span).slice(0, stack));
       }
     }
   }
@@ -95,7 +97,7 @@ export function thumbnailPaths(
   if (band.width <= 0) {
     return [];
   }
-  const marks = sampleMarks(timeline, band.width);
+  const marks = sampleMarks(timeline, band.width, band.height);
   return groups.map((group, index) =>
     drawMarks(marks[group], { ...band, top: MARGIN / 2 + index * band.height }),
   );

@@ -17,6 +17,7 @@ import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useLayout } from '../hooks/useLayout';
 import { makeStyles, SPACE, useTheme, withAlpha } from '../theme';
 
 interface Props {
@@ -30,7 +31,13 @@ const SCRIM_OPACITY = 0.6;
 // The Close button and Escape do the same for keyboards and screen readers.
 const BACKDROP = { accessible: false, tabIndex: -1 } as const;
 
-export function BottomFrame({ onDismiss, children }: Props): ReactElement {
+export function SheetFrame(props: Props): ReactElement {
+  // Chosen once: a change of frame, as when a phone is turned, would lose typed text.
+  const [openedOn] = useState(useLayout().size);
+  return openedOn === 'phone' ? <BottomFrame {...props} /> : <CentredFrame {...props} />;
+}
+
+function BottomFrame({ onDismiss, children }: Props): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
   const sheet = useRef<ActionSheetRef>(null);
@@ -65,7 +72,7 @@ export function BottomFrame({ onDismiss, children }: Props): ReactElement {
   );
 }
 
-export function CentredFrame({
+function CentredFrame({
   onDismiss,
   wide,
   children,
