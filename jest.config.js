@@ -4,7 +4,16 @@ const plainNode = {
 };
 
 // Prefixes of the packages that give React Native their source or ES modules.
-const untranspiled = ['react-native', '@react-native', '@react-navigation', '@shopify/flash-list', 'lucide-react-native', '@reduxjs/toolkit', 'react-redux', 'immer'];
+const untranspiled = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+];
 
 module.exports = {
   testTimeout: 60000,
@@ -27,7 +36,11 @@ module.exports = {
       // The icons are published as `.mjs`.
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
-      setupFiles: [...plainNode.setupFiles, 'react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFiles: [
+        ...plainNode.setupFiles,
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+      ],
       setupFilesAfterEnv: ['<rootDir>/test/support/screens/setUp.ts'],
     },
   ],

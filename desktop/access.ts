@@ -16,7 +16,11 @@ export function enterDialog({ target }: FocusEvent): void {
   if (dialog) {
     nameAndFocus(dialog);
     // A sheet's content comes after its modal, and its title can change.
-    new MutationObserver(() => nameAndFocus(dialog)).observe(dialog, { childList: true, characterData: true, subtree: true });
+    new MutationObserver(() => nameAndFocus(dialog)).observe(dialog, {
+      childList: true,
+      characterData: true,
+      subtree: true,
+    });
   }
 }
 

@@ -1,6 +1,9 @@
 import { FONTS } from '../src/theme';
 
-const FILES = import.meta.glob<string>('../assets/fonts/*.ttf', { eager: true, import: 'default' });
+const FILES = import.meta.glob<string>('../assets/fonts/*.ttf', {
+  eager: true,
+  import: 'default',
+});
 
 // A `fontFamily` that phones can read names no fallback, so without this a
 // character that our fonts lack, such as ↵, ♭ or Cyrillic, would be set in Times.

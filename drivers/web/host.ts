@@ -12,7 +12,10 @@ function onForeground(listener: (inFront: boolean) => void): Unsubscribe {
   return () => document.removeEventListener('visibilitychange', report);
 }
 
-function onWheel(view: unknown, listener: (turn: WheelTurn) => void): Unsubscribe {
+function onWheel(
+  view: unknown,
+  listener: (turn: WheelTurn) => void,
+): Unsubscribe {
   // In a browser, a view's ref is its element.
   const element = view as HTMLElement;
   const report = (event: WheelEvent): void => {

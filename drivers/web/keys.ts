@@ -4,11 +4,21 @@ type Modifiers = Omit<KeyPress, 'key'>;
 
 const NO_MODIFIERS: Modifiers = { command: false, shift: false, alt: false };
 const PRESSING_KEYS = [' ', 'Enter'];
-const PRESSABLE = 'a, button, summary, [role=button], [role=tab], [role=checkbox], [role=radio], [role=switch], [role=menuitem], [role=option]';
-const EVENTS_WITH_MODIFIERS = ['keydown', 'keyup', 'pointerdown', 'pointermove'] as const;
+const PRESSABLE =
+  'a, button, summary, [role=button], [role=tab], [role=checkbox], [role=radio], [role=switch], [role=menuitem], [role=option]';
+const EVENTS_WITH_MODIFIERS = [
+  'keydown',
+  'keyup',
+  'pointerdown',
+  'pointermove',
+] as const;
 
 export function modifiersOf(event: KeyboardEvent | MouseEvent): Modifiers {
-  return { command: event.metaKey || event.ctrlKey, shift: event.shiftKey, alt: event.altKey };
+  return {
+    command: event.metaKey || event.ctrlKey,
+    shift: event.shiftKey,
+    alt: event.altKey,
+  };
 }
 
 function isFreeForShortcuts(event: KeyboardEvent): boolean {
@@ -20,17 +30,31 @@ function isFreeForShortcuts(event: KeyboardEvent): boolean {
 function watchModifiers(): Host['modifiers'] {
   let held = NO_MODIFIERS;
   for (const type of EVENTS_WITH_MODIFIERS) {
-    window.addEventListener(type, event => { held = modifiersOf(event); }, { capture: true });
+    window.addEventListener(
+      type,
+      event => {
+        held = modifiersOf(event);
+      },
+      { capture: true },
+    );
   }
   // A key let go in another window sends no event.
-  window.addEventListener('blur', () => { held = NO_MODIFIERS; });
+  window.addEventListener('blur', () => {
+    held = NO_MODIFIERS;
+  });
   return () => held;
 }
 
 /** Tells whether the focus is only left over from a click. `:focus-visible` cannot, once a key is down. */
 function watchClickedFocus(): () => boolean {
   let usingPointer = false;
-  window.addEventListener('pointerdown', () => { usingPointer = true; }, { capture: true });
+  window.addEventListener(
+    'pointerdown',
+    () => {
+      usingPointer = true;
+    },
+    { capture: true },
+  );
   window.addEventListener('focusin', ({ target }) => {
     usingPointer &&= !(target as Element).matches(':focus-visible');
   });
@@ -54,7 +78,10 @@ export function createKeys(): Pick<Host, 'onKey' | 'modifiers'> {
   // click they are shortcuts, or Space would press the clicked button again.
   function beforeControls(event: KeyboardEvent): void {
     const onControl = document.activeElement?.matches(PRESSABLE);
-    if (PRESSING_KEYS.includes(event.key) && (!onControl || focusIsFromClick())) {
+    if (
+      PRESSING_KEYS.includes(event.key) &&
+      (!onControl || focusIsFromClick())
+    ) {
       offer(event);
     }
   }

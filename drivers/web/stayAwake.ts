@@ -28,7 +28,9 @@ export function stayAwake(): Unsubscribe {
   }
 
   document.addEventListener('visibilitychange', lockAgain, { signal });
-  window.addEventListener('beforeunload', event => event.preventDefault(), { signal });
+  window.addEventListener('beforeunload', event => event.preventDefault(), {
+    signal,
+  });
   return () => {
     hold.abort();
     unlock();

@@ -124,7 +124,7 @@ export function Dropdown<Value>({
             accessibilityLabel: label,
             CellRendererComponent: DropdownItem,
             initialNumToRender: options.length,
- contentOffset: { x: 0, y: offsetOf(chosen, options) },
+            contentOffset: { x: 0, y: offsetOf(chosen, options) },
           }}
         />
       )}

@@ -91,7 +91,7 @@ const Drawing = memo(function Marks({
           key={groups[index]}
           d={path}
           stroke={colours[groups[index]]}
-          strokeWidth={MARK_SIZE}
+          strokeWidth={groups.length > 1 ? MARK_SIZE : MARK_SIZE * 1.5}
           strokeLinecap="round"
         />
       ))}

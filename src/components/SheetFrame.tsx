@@ -34,7 +34,11 @@ const BACKDROP = { accessible: false, tabIndex: -1 } as const;
 export function SheetFrame(props: Props): ReactElement {
   // Chosen once: a change of frame, as when a phone is turned, would lose typed text.
   const [openedOn] = useState(useLayout().size);
-  return openedOn === 'phone' ? <BottomFrame {...props} /> : <CentredFrame {...props} />;
+  return openedOn === 'phone' ? (
+    <BottomFrame {...props} />
+  ) : (
+    <CentredFrame {...props} />
+  );
 }
 
 function BottomFrame({ onDismiss, children }: Props): ReactElement {
@@ -72,11 +76,7 @@ function BottomFrame({ onDismiss, children }: Props): ReactElement {
   );
 }
 
-function CentredFrame({
-  onDismiss,
-  wide,
-  children,
-}: Props): ReactElement {
+function CentredFrame({ onDismiss, wide, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Modal

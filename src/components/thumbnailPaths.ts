@@ -37,10 +37,15 @@ function marksInColumn(pass: Pass, from: Ticks, to: Ticks): Mark[] {
       tick: pass.start + note.tick,
       length: note.length > TICKS_PER_STEP ? note.length : 0,
       lane: note.pad * (MAX_PITCH + 1) - note.pitch,
-    })).sort((a, b) => b.lane - a.lane);
+    }))
+    .sort((a, b) => b.lane - a.lane);
 }
 
-function sampleMarks(timeline: Timeline, width: number, height: number): Record<Group, Mark[]> {
+function sampleMarks(
+  timeline: Timeline,
+  width: number,
+  height: number,
+): Record<Group, Mark[]> {
   const marks = byGroup((): Mark[] => []);
   const columns = Math.min(MAX_COLUMNS, Math.ceil(width / COLUMN_WIDTH));
   const stack = clamp(Math.floor(height / HEIGHT_FOR_A_MARK), 1, MAX_STACK);

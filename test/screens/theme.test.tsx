@@ -6,13 +6,23 @@ import { GROUPS, MODELS } from '../../src/types/ids';
 import { setWindow } from '../support/screens/window';
 
 const SURFACES = ['page', 'bar', 'card', 'well'] as const;
-const TONES = ['text', 'soft', 'accent', 'good', 'warning', 'bad', ...GROUPS] as const;
+const TONES = [
+  'text',
+  'soft',
+  'accent',
+  'good',
+  'warning',
+  'bad',
+  ...GROUPS,
+] as const;
 
 // As WCAG 2 defines them.
 function luminance(colour: string) {
   const [red, green, blue] = [1, 3, 5]
     .map(at => parseInt(colour.slice(at, at + 2), 16) / 255)
-    .map(part => (part <= 0.04045 ? part / 12.92 : ((part + 0.055) / 1.055) ** 2.4));
+    .map(part =>
+      part <= 0.04045 ? part / 12.92 : ((part + 0.055) / 1.055) ** 2.4,
+    );
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
@@ -42,8 +52,12 @@ test.each(Object.values(FONTS))('%s is shipped', font => {
 });
 
 test('components with one theme share one set of styles', () => {
-  const useStyles = makeStyles(({ colours }) => ({ box: { color: colours.text } }));
-  expect(renderHook(useStyles).result.current).toBe(renderHook(useStyles).result.current);
+  const useStyles = makeStyles(({ colours }) => ({
+    box: { color: colours.text },
+  }));
+  expect(renderHook(useStyles).result.current).toBe(
+    renderHook(useStyles).result.current,
+  );
 });
 
 test.each([

@@ -10,26 +10,41 @@ import { Switch } from '../../../src/components/Switch';
 import { TextField } from '../../../src/components/TextField';
 import { keyDown, renderInFrame } from '../../support/screens/render';
 
-const OPTIONS = [{ value: 0, label: 'Off' }, { value: 24, label: '1/16' }, { value: 48, label: '1/8' }];
+const OPTIONS = [
+  { value: 0, label: 'Off' },
+  { value: 24, label: '1/16' },
+  { value: 48, label: '1/8' },
+];
 const changed = jest.fn();
 
 beforeEach(() => changed.mockClear());
 
-test.each([[{}, 1], [{ disabled: true }, 0], [{ busy: true }, 0]])('a button with %j is pressed %i times', (state, times) => {
+test.each([
+  [{}, 1],
+  [{ disabled: true }, 0],
+  [{ busy: true }, 0],
+])('a button with %j is pressed %i times', (state, times) => {
   renderInFrame(<Button label="Commit" onPress={changed} {...state} />);
   fireEvent.press(screen.getByRole('button', { name: 'Commit', ...state }));
   expect(changed).toHaveBeenCalledTimes(times);
 });
 
 test('segments are chosen by touch and by the arrow keys, which wrap', () => {
-  renderInFrame(<Segmented label="Snap" options={OPTIONS} value={0} onChange={changed} />);
+  renderInFrame(
+    <Segmented label="Snap" options={OPTIONS} value={0} onChange={changed} />,
+  );
   fireEvent.press(screen.getByRole('tab', { name: '1/16', selected: false }));
-  keyDown(screen.getByRole('tab', { name: 'Off', selected: true }), 'ArrowLeft');
+  keyDown(
+    screen.getByRole('tab', { name: 'Off', selected: true }),
+    'ArrowLeft',
+  );
   expect(changed.mock.calls).toEqual([[24], [48]]);
 });
 
 test('groups are named with their details', () => {
-  renderInFrame(<GroupPicker value="A" details={{ B: '02' }} onChange={changed} />);
+  renderInFrame(
+    <GroupPicker value="A" details={{ B: '02' }} onChange={changed} />,
+  );
   expect(screen.getByRole('tab', { name: 'Group A' })).toBeSelected();
   fireEvent.press(screen.getByRole('tab', { name: 'Group B, 02' }));
   expect(changed).toHaveBeenCalledWith('B');
@@ -37,7 +52,10 @@ test('groups are named with their details', () => {
 
 test('Space turns a switch off', () => {
   renderInFrame(<Switch label="Large grid" value onChange={changed} />);
-  keyDown(screen.getByRole('switch', { name: 'Large grid', checked: true }), ' ');
+  keyDown(
+    screen.getByRole('switch', { name: 'Large grid', checked: true }),
+    ' ',
+  );
   expect(changed.mock.calls).toEqual([[false]]);
 });
 
@@ -48,7 +66,16 @@ test('a partly ticked checkbox becomes ticked', () => {
 });
 
 test('a stepper stops at its end, and its fractions stay exact', () => {
-  renderInFrame(<Stepper label="Pitch" value={0.4} min={0} max={0.4} step={0.1} onChange={changed} />);
+  renderInFrame(
+    <Stepper
+      label="Pitch"
+      value={0.4}
+      min={0}
+      max={0.4}
+      step={0.1}
+      onChange={changed}
+    />,
+  );
   expect(screen.getByRole('button', { name: 'Increase Pitch' })).toBeDisabled();
   keyDown(screen.getByRole('spinbutton'), 'ArrowUp');
   fireEvent.press(screen.getByRole('button', { name: 'Decrease Pitch' }));
@@ -56,7 +83,16 @@ test('a stepper stops at its end, and its fractions stay exact', () => {
 });
 
 test('a field shows its count, and its error in place of its hint', () => {
-  renderInFrame(<TextField label="Name" value="kick" limit={16} hint="Short" error="Taken" onChange={changed} />);
+  renderInFrame(
+    <TextField
+      label="Name"
+      value="kick"
+      limit={16}
+      hint="Short"
+      error="Taken"
+      onChange={changed}
+    />,
+  );
   expect(screen.getByText('4/16')).toBeOnTheScreen();
   expect(screen.getByRole('alert')).toHaveTextContent('Taken');
   expect(screen.queryByText('Short')).toBeNull();
@@ -71,7 +107,9 @@ test('a search can be cleared', () => {
 });
 
 test('a dropdown opens, marks the choice and closes on another', () => {
-  renderInFrame(<Dropdown label="Snap" options={OPTIONS} value={24} onChange={changed} />);
+  renderInFrame(
+    <Dropdown label="Snap" options={OPTIONS} value={24} onChange={changed} />,
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Snap, 1/16' }));
   expect(screen.getByRole('menuitem', { name: '1/16' })).toBeSelected();
   fireEvent.press(screen.getByRole('menuitem', { name: 'Off' }));

@@ -12,7 +12,15 @@ import { renderInFrame } from '../../support/screens/render';
 const SCENE = { kind: 'scene', scene: 1 } as const;
 
 function pattern(bars: number, ticks: number[], length = 24) {
-  const events = ticks.map((tick): Note => ({ kind: 'note', tick, length, pad: 1, pitch: 60, velocity: 100, spare: 0 }));
+  const events = ticks.map((tick): Note => ({
+    kind: 'note',
+    tick,
+    length,
+    pad: 1,
+    pitch: 60,
+    velocity: 100,
+    spare: 0,
+  }));
   return { bars, events };
 }
 
@@ -30,8 +38,13 @@ function draw(patterns: Project['patterns']) {
 }
 
 test('hits are dots, held notes are dashes, and a short pattern repeats', () => {
-  expect(draw({ A01: pattern(1, [0, 400]), C01: pattern(2, [384], 192) })).toEqual([
-    [{ x: 5, y: 7.5, length: 0.1 }, { x: 85, y: 7.5, length: 0.1 }],
+  expect(
+    draw({ A01: pattern(1, [0, 400]), C01: pattern(2, [384], 192) }),
+  ).toEqual([
+    [
+      { x: 5, y: 7.5, length: 0.1 },
+      { x: 85, y: 7.5, length: 0.1 },
+    ],
     [],
     [{ x: 85, y: 27.5, length: 35.6 }],
     [],
@@ -48,7 +61,11 @@ test('a thumbnail of 38,000 notes has no more marks than fit, from end to end', 
 test('a thumbnail is redrawn only for an edit to a pattern that it shows', () => {
   const A01 = pattern(1, [0]);
   const thumbnail = (patterns: Project['patterns']) => (
-    <NoteThumbnail project={{ ...BLANK_PROJECT, patterns }} passage={{ ...SCENE }} height={45} />
+    <NoteThumbnail
+      project={{ ...BLANK_PROJECT, patterns }}
+      passage={{ ...SCENE }}
+      height={45}
+    />
   );
   const drawing = () => screen.UNSAFE_getByType(Svg).props.children;
   renderInFrame(thumbnail({ A01 }));
@@ -60,7 +77,8 @@ test('a thumbnail is redrawn only for an edit to a pattern that it shows', () =>
 });
 
 test('each bar of a waveform is the loudest peak under it', () => {
-  const heights = (peaks: number[]) => strokesOf(waveformPath(peaks, 6, 22)).map(bar => bar.length);
+  const heights = (peaks: number[]) =>
+    strokesOf(waveformPath(peaks, 6, 22)).map(bar => bar.length);
   expect(heights([0, 1, 0.5, 0.25])).toEqual([20, 10]);
   expect(heights([0.5])).toEqual([10, 10]);
   expect(heights([])).toEqual([0.1, 0.1]);

@@ -8,7 +8,9 @@ import { renderInFrame } from '../../support/screens/render';
 import { setWindow } from '../../support/screens/window';
 
 const calls: string[] = [];
-const record = (name: string) => () => { calls.push(name); };
+const record = (name: string) => () => {
+  calls.push(name);
+};
 
 beforeEach(() => {
   calls.length = 0;
@@ -20,7 +22,14 @@ describe.each(['phone', 'desktop'] as const)('on a %s', window => {
 
   test('a question is asked only while visible, and gets one answer', () => {
     const question = (visible: boolean) => (
-      <ConfirmDialog visible={visible} title="Replace project 3?" message="Night bus will go." confirmLabel="Replace" onConfirm={record('confirm')} onCancel={record('cancel')} />
+      <ConfirmDialog
+        visible={visible}
+        title="Replace project 3?"
+        message="Night bus will go."
+        confirmLabel="Replace"
+        onConfirm={record('confirm')}
+        onCancel={record('cancel')}
+      />
     );
     renderInFrame(question(true));
     fireEvent.press(screen.getByRole('button', { name: 'Replace' }));
@@ -31,13 +40,27 @@ describe.each(['phone', 'desktop'] as const)('on a %s', window => {
   });
 
   test('a menu closes before its action runs', () => {
-    renderInFrame(<ActionMenu visible title="Scene 2" onClose={record('close')} actions={[{ label: 'Delete', onPress: record('delete') }]} />);
+    renderInFrame(
+      <ActionMenu
+        visible
+        title="Scene 2"
+        onClose={record('close')}
+        actions={[{ label: 'Delete', onPress: record('delete') }]}
+      />,
+    );
     fireEvent.press(screen.getByRole('menuitem', { name: 'Delete' }));
     expect(calls).toEqual(['close', 'delete']);
   });
 
   test('Back asks a sheet to close, and its owner can keep it', () => {
-    renderInFrame(<ActionMenu visible title="Scene 2" onClose={record('close')} actions={[]} />);
+    renderInFrame(
+      <ActionMenu
+        visible
+        title="Scene 2"
+        onClose={record('close')}
+        actions={[]}
+      />,
+    );
     fireEvent(screen.getByText('Scene 2'), 'requestClose');
     act(() => jest.advanceTimersByTime(1000));
     expect(calls).toEqual(['close']);
@@ -46,7 +69,13 @@ describe.each(['phone', 'desktop'] as const)('on a %s', window => {
 });
 
 test('a toast offers Undo', () => {
-  renderInFrame(<Toast message="Deleted" action={{ label: 'Undo', onPress: record('undo') }} onDismiss={record('dismiss')} />);
+  renderInFrame(
+    <Toast
+      message="Deleted"
+      action={{ label: 'Undo', onPress: record('undo') }}
+      onDismiss={record('dismiss')}
+    />,
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
   expect(calls).toEqual(['dismiss', 'undo']);
 });
@@ -70,7 +99,11 @@ test('a screen that fails can be left or tried again', () => {
     }
     return <Text>Mended</Text>;
   }
-  renderInFrame(<ErrorBoundary onBack={record('back')}><Fragile /></ErrorBoundary>);
+  renderInFrame(
+    <ErrorBoundary onBack={record('back')}>
+      <Fragile />
+    </ErrorBoundary>,
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Go back' }));
   expect(calls).toEqual(['back']);
   broken = false;

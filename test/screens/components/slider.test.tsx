@@ -1,13 +1,25 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import { Slider } from '../../../src/components/Slider';
 import { keyDown, layOut, renderInFrame } from '../../support/screens/render';
 
 function showSlider() {
   const onChange = jest.fn();
   const onCommit = jest.fn();
-  renderInFrame(<Slider label="Level" value={50} min={0} max={100} onChange={onChange} onCommit={onCommit} />);
+  renderInFrame(
+    <Slider
+      label="Level"
+      value={50}
+      min={0}
+      max={100}
+      onChange={onChange}
+      onCommit={onCommit}
+    />,
+  );
   const slider = screen.getByRole('slider', { name: 'Level' });
   // The thumb travels from 8 to 108.
   layOut(slider, 116, 44);
@@ -51,6 +63,8 @@ test('a held key commits once, when it is let go', () => {
 
 test('a screen reader moves it by a step', () => {
   const { slider, onCommit } = showSlider();
-  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+  fireEvent(slider, 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
   expect(onCommit.mock.calls).toEqual([[49]]);
 });

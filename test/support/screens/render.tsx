@@ -14,7 +14,9 @@ export function renderInFrame(element: ReactElement) {
 
 /** Nothing is laid out under Jest, so a view that measures itself must be told its size. */
 export function layOut(element: Element, width: number, height: number) {
-  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+  fireEvent(element, 'layout', {
+    nativeEvent: { layout: { x: 0, y: 0, width, height } },
+  });
 }
 
 export function keyDown(element: Element, key: string) {

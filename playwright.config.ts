@@ -1,0 +1,50 @@
+import {
+  defineConfig,
+  type PlaywrightTestConfig,
+  type Project,
+} from '@playwright/test';
+import path from 'node:path';
+import { chromiumLaunch } from './test/support/chromium';
+
+const PORT = Number(process.env.PADLOFT_TEST_PORT ?? 4173);
+const ADDRESS = `http://127.0.0.1:${PORT}`;
+
+export const PHONE: Project = {
+  name: 'phone',
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+  },
+};
+
+export const DESKTOP: Project = {
+  name: 'desktop',
+  use: { viewport: { width: 1400, height: 900 } },
+};
+
+/** Builds the desktop app as it ships, and serves that. */
+export const SHIPPED_BUILD: PlaywrightTestConfig = {
+  testMatch: '*.spec.ts',
+  outputDir: path.join(__dirname, 'build/playwright'),
+  reporter: 'list',
+  timeout: 120000,
+  expect: { timeout: 20000 },
+  use: {
+    baseURL: ADDRESS,
+    launchOptions: chromiumLaunch(),
+    screenshot: 'only-on-failure',
+  },
+  webServer: {
+    command: `npm run build && npx vite preview --config desktop/vite.config.mts --host 127.0.0.1 --port ${PORT} --strictPort`,
+    cwd: __dirname,
+    url: ADDRESS,
+    timeout: 300000,
+  },
+};
+
+export default defineConfig({
+  ...SHIPPED_BUILD,
+  testDir: 'test/browser',
+  projects: [PHONE, DESKTOP],
+});
