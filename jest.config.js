@@ -1,6 +1,19 @@
 const plainNode = {
   testEnvironment: 'node',
   setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
+  // These tests load no React Native code, and SWC compiles them much faster than its Babel preset.
+  transform: {
+    '\\.[jt]s$': [
+      '@swc/jest',
+      {
+        jsc: {
+          target: 'es2022',
+          parser: { syntax: 'typescript' },
+          transform: { useDefineForClassFields: false },
+        },
+      },
+    ],
+  },
 };
 
 // Prefixes of the packages that give React Native their source or ES modules.
