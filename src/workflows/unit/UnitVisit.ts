@@ -1,5 +1,8 @@
 import { checkProject } from '../../formats/project/checkProject';
-import { holdsSameProject } from '../../formats/project/compareArchives';
+import {
+  holdsSameProject,
+  isRemnantOf,
+} from '../../formats/project/compareArchives';
 import type { WriteTarget } from '../../formats/project/encodeProject';
 import {
   blankProjectFile,
@@ -15,6 +18,7 @@ import {
 } from '../../storage/ProjectStore';
 import { AppError, hasCode, type Failure } from '../../types/errors';
 import type { ProjectNumber } from '../../types/ids';
+import { throwIfCancelled } from '../../types/work';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { writeTargetOf } from '../projects/writeTarget';
@@ -48,6 +52,19 @@ export interface ProjectWrite {
   editIds?: string[];
 }
 
+/** The true project, and the unit's own copy too if that differs and holds any music. */
+function versionsReplaced(
+  { found, file }: FreshProject,
+  write: ProjectWrite,
+): Uint8Array[] {
+  if (!file) {
+    return [found];
+  }
+  const addsNothing =
+    holdsSameProject(found, file.bytes) || isRemnantOf(found, write.bytes);
+  return addsNothing ? [file.bytes] : [found, file.bytes];
+}
+
 /** A job's time alone with a unit. Every read and write of a project goes through it. */
 export class UnitVisit {
   constructor(
@@ -77,9 +94,9 @@ export class UnitVisit {
     job: Job,
     produce: (fresh: FreshProject) => ProjectWrite,
   ): Promise<void> {
+    // The only pause: during a later one, the user could record into what is about to be replaced.
     await job.checkpoint();
     await this.projectSwitch.leave(number);
-    await job.checkpoint();
     const fresh = await this.read(
       number,
       job.part(0.3, 0.45, `Reading Project ${number}`),
@@ -114,13 +131,15 @@ export class UnitVisit {
       target: this.target,
       original: write.original,
     });
-    await job.checkpoint();
+    throwIfCancelled(job.signal);
     if (holdsSameProject(write.bytes, fresh.found)) {
       await this.storeIntent(fresh, write);
       await adoptReading(this.context, this.unit, number, fresh.found);
       return;
     }
-    await this.storeEarlierVersion(fresh, write.reason);
+    for (const bytes of versionsReplaced(fresh, write)) {
+      await this.storeEarlierVersion(number, bytes, write.reason);
+    }
     const pending = await this.storeIntent(fresh, write);
 
     const writing = job.part(0, 0.7, `Writing Project ${number}`);
@@ -147,12 +166,13 @@ export class UnitVisit {
   }
 
   private async storeEarlierVersion(
-    { number, found, file }: FreshProject,
+    number: ProjectNumber,
+    bytes: Uint8Array,
     replacedBy: string,
   ): Promise<void> {
     const { content, drafts, records } = this.context;
     const id = this.idOf(number);
-    const contentId = await content.put(file?.bytes ?? found);
+    const contentId = await content.put(bytes);
     const version = {
       // Named by content, so that a retried write does not list the same version twice.
       id: `${id}/${contentId}`,

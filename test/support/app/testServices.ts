@@ -1,0 +1,27 @@
+import { createDeviceLink } from '../../../drivers/sampler/createDeviceLink';
+import type { Clock } from '../../../src/services/Clock';
+import type { MidiAccess } from '../../../src/services/MidiAccess';
+import type { Services } from '../../../src/services/Services';
+import { FixedAudioEngine } from '../audio/FixedAudioEngine';
+import { MemoryStorage } from '../storage/MemoryStorage';
+import { TestDocuments } from './TestDocuments';
+import { TestHost } from './TestHost';
+
+/** The real link and database over stand-ins for the cable, the disk and the speaker. */
+export function testServices(
+  clock: Clock,
+  midi: MidiAccess,
+  storage = new MemoryStorage(),
+) {
+  return {
+    clock,
+    host: new TestHost(),
+    database: storage.database,
+    files: storage.files,
+    keyValues: storage.keyValues,
+    documents: new TestDocuments(storage.files),
+    windowLock: null,
+    createLink: journal => createDeviceLink({ midi, clock, journal }),
+    audioEngine: new FixedAudioEngine(),
+  } satisfies Services;
+}
