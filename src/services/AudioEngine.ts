@@ -37,7 +37,7 @@ export interface RenderRequest extends RenderContent {
   sampleRate: Hertz;
   output: RenderOutput;
   ending: RenderEnding;
-  /** Where in the passage to begin. Notes that are already ringing there are heard. */
+  /** Where to begin, if not at the passage's or the loop's start. Notes already ringing there are heard. */
   startTick?: Ticks;
   /** Plays Supertone pads on a plain tone instead of leaving them out. */
   plainSupertone?: boolean;
@@ -67,11 +67,15 @@ export interface RenderStream {
   /** Known before the first read, and kept up to date by `update`. */
   readonly unrendered: readonly UnrenderedPad[];
   /**
-   * The next block, of at most `frames` frames, or null at the end. Calls may overlap and
-   * are answered in order. Fails with the code `cancelled` once the signal is aborted.
+   * The next `frames` frames (fewer at the loop point and the end, and at most 2¹⁸), or null at
+   * the end. Calls may overlap and are answered in order. Fails with the code `cancelled` once
+   * the signal is aborted.
    */
   read(frames?: Frames): Promise<RenderedBlock | null>;
-  /** Applies, without a click, to every later read. The place in the passage is kept. */
+  /**
+   * Applies, without a click, to all that is not rendered yet: within a sixth of a second of
+   * where the last read ended. The place in the passage is kept.
+   */
   update(changes: Partial<RenderContent>): void;
   /** Frees a stream that was not read to its end. Later reads give null. */
   close(): void;

@@ -1,0 +1,46 @@
+import type { RenderedBlock } from '../../src/services/AudioEngine';
+import { AppError } from '../../src/types/errors';
+import type { Frames } from '../../src/types/units';
+import type { Steps } from '../../src/types/work';
+import { unpackSounds, type PackedContent } from './content';
+import type { RenderPlan } from './render/course';
+import { Renderer } from './render/Renderer';
+
+interface ReadOrder {
+  id: number;
+  frames: Frames;
+  /** Comes with a stream's first read. */
+  plan?: RenderPlan;
+  /** Comes with the first read, and the first after each update. */
+  packed?: PackedContent;
+}
+
+/** The streams that are open on this thread. */
+const renderers = new Map<number, Renderer>();
+
+export function* readRender(
+  { id, frames, plan, packed }: ReadOrder,
+  shared: readonly Uint8Array[],
+): Steps<RenderedBlock | null> {
+  if (packed) {
+    const { project, pads } = packed;
+    const sounds = unpackSounds(packed, shared);
+    if (plan && project) {
+      renderers.set(id, new Renderer(plan, { project, pads, sounds }));
+    } else {
+      renderers.get(id)?.update({ project, pads, sounds });
+    }
+  }
+  const renderer = renderers.get(id);
+  if (!renderer) {
+    throw new AppError(
+      'audio',
+      'The sound engine had to restart. Nothing was lost. Try again.',
+    );
+  }
+  return yield* renderer.read(frames);
+}
+
+export function* endRender(id: number): Steps<void> {
+  renderers.delete(id);
+}

@@ -1,0 +1,18 @@
+import type { WorkOptions } from '../../src/types/work';
+import type { TaskInput, TaskName, TaskResult } from './tasks';
+
+export interface RunOptions extends WorkOptions {
+  /** Large arrays that never change, given to the task as its second argument. A worker is sent each once. */
+  shared?: readonly Uint8Array[];
+  /** Buffers in the input that the caller has finished with. A worker takes them without a copy. */
+  transfer?: readonly ArrayBuffer[];
+}
+
+/** Runs heavy work without holding up the interface. Tasks that overlap take turns. */
+export interface WorkRunner {
+  run<Name extends TaskName>(
+    name: Name,
+    input: TaskInput<Name>,
+    options?: RunOptions,
+  ): Promise<TaskResult<Name>>;
+}
