@@ -1,5 +1,8 @@
 import type { Steps } from './work';
 
+/** How a caller has heavy work done: in slices of time, and with its own Cancel. */
+export type RunSteps = <Result>(steps: Steps<Result>) => Promise<Result>;
+
 /** Runs every step at once. For work that is known to be small. */
 export function finishSteps<Result>(steps: Steps<Result>): Result {
   let step = steps.next();

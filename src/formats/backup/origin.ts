@@ -1,0 +1,112 @@
+import { strToU8 } from 'fflate';
+import {
+  MODEL_NAMES,
+  MODEL_SKUS,
+  modelOfSku,
+  type Target,
+} from '../../music/models';
+import { type Model, MODELS } from '../../types/ids';
+import { parseJsonObject } from '../jsonObject';
+import { readArchive } from '../project/archive';
+import {
+  LIVE,
+  PAD_OF_MEMBER,
+  PATTERN_OF_MEMBER,
+} from '../project/members/names';
+import { PAD_SIZES } from '../project/members/padLayout';
+import { blankHeader } from '../project/members/pattern';
+import type { ProjectFile } from '../project/projectFile';
+import type { BackupOrigin } from './outline';
+import { unrecognised } from './refusals';
+
+const INFO = 'teenage engineering - pak file';
+const LONGEST_VALUE = 40;
+
+/** An export must name a version, so one whose origin is silent names the newest known. */
+const NEWEST_FIRMWARE: Record<Model, string> = {
+  ep133: '2.5.1',
+  ep40: '2.5.1',
+  ep1320: '1.0.3',
+};
+
+/** What a backup's projects are checked against on their way into an export. */
+export function targetOf({ model, firmware }: BackupOrigin): Target {
+  return { model, firmware: firmware ?? NEWEST_FIRMWARE[model] };
+}
+
+/** Null unless it names a sampler. */
+export function readMeta(bytes: Uint8Array): BackupOrigin | null {
+  const values = parseJsonObject(bytes) ?? {};
+  const text = (key: string): string | null => {
+    const value = values[key];
+    return typeof value === 'string' && value
+      ? value.slice(0, LONGEST_VALUE)
+      : null;
+  };
+  const [name, sku, baseSku] = ['device_name', 'device_sku', 'base_sku'].map(
+    text,
+  );
+  const model =
+    modelOfSku(sku ?? '') ?? MODELS.find(each => MODEL_NAMES[each] === name);
+  if (!model && name && text('info') === INFO) {
+    // Its projects could be of a form that would crash the samplers that we know.
+    throw unrecognised(
+      `This backup is from a model that Padloft does not know: ${name}.`,
+    );
+  }
+  if (!model) {
+    return null;
+  }
+  const time = new Date(text('generated_at') ?? NaN);
+  return {
+    kind: text('pak_type') === 'project' ? 'project' : 'system',
+    model,
+    sku,
+    baseSku,
+    firmware: text('device_version'),
+    madeAt: Number.isNaN(time.getTime()) ? null : time.toISOString(),
+  };
+}
+
+/** Key for key as the official tool writes it. */
+export function makeMeta(origin: BackupOrigin, now: Date): Uint8Array {
+  const [usualSku] = MODEL_SKUS[origin.model];
+  const meta = {
+    info: INFO,
+    pak_version: 1,
+    pak_type: origin.kind === 'project' ? 'project' : 'user',
+    pak_release: '1.2.0',
+    device_name: MODEL_NAMES[origin.model],
+    device_sku: origin.sku ?? usualSku,
+    device_version: targetOf(origin).firmware,
+    generated_at: origin.madeAt ?? now.toISOString(),
+    author: 'computer',
+    base_sku: origin.baseSku ?? usualSku,
+  };
+  return strToU8(JSON.stringify(meta, null, 2));
+}
+
+function isFromEp40({ bytes }: ProjectFile): boolean {
+  return [...readArchive(bytes).files].some(
+    ([name, stored]) =>
+      name === LIVE ||
+      (PAD_OF_MEMBER.has(name) && stored.length >= PAD_SIZES.ep40) ||
+      (PATTERN_OF_MEMBER.has(name) && stored[0] === blankHeader('ep40')[0]),
+  );
+}
+
+/** An EP-1320's projects have an EP-133's form, and pass for one's. */
+export function originToldFrom(
+  projects: readonly ProjectFile[],
+  kind: BackupOrigin['kind'],
+): BackupOrigin {
+  const model = projects.some(isFromEp40) ? 'ep40' : 'ep133';
+  return {
+    kind,
+    model,
+    sku: null,
+    baseSku: null,
+    firmware: null,
+    madeAt: null,
+  };
+}

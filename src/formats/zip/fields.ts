@@ -1,0 +1,18 @@
+/** A number as the bytes that a record holds, lowest first. */
+export type Field = readonly number[];
+
+export function u8(value: number): Field {
+  return [value & 0xff];
+}
+
+export function u16(value: number): Field {
+  return [...u8(value), ...u8(value >>> 8)];
+}
+
+export function u32(value: number): Field {
+  return [...u16(value), ...u16(value >>> 16)];
+}
+
+export function littleEndian(fields: readonly Field[]): Uint8Array {
+  return Uint8Array.from(fields.flat());
+}

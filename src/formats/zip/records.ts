@@ -1,0 +1,91 @@
+import { strFromU8 } from 'fflate';
+import type { ByteCount } from '../../types/units';
+import { viewOf } from '../bytes';
+import type { RangedBytes } from './rangedBytes';
+
+interface RecordKind {
+  signature: number;
+  /** Of its fixed part. */
+  size: ByteCount;
+}
+
+export const LOCAL_HEADER: RecordKind = { signature: 0x04034b50, size: 30 };
+export const DIRECTORY_HEADER: RecordKind = { signature: 0x02014b50, size: 46 };
+export const END_RECORD: RecordKind = { signature: 0x06054b50, size: 22 };
+export const ZIP64_END_RECORD: RecordKind = { signature: 0x06064b50, size: 56 };
+export const ZIP64_LOCATOR: RecordKind = { signature: 0x07064b50, size: 20 };
+
+export const METHOD = { stored: 0, deflated: 8 };
+export const FLAG = { encrypted: 0x1, descriptor: 0x8, utf8: 0x800 };
+
+export interface ZipEntry {
+  /** With forward slashes. */
+  name: string;
+  method: number;
+  encrypted: boolean;
+  crc: number;
+  packedSize: ByteCount;
+  size: ByteCount;
+  /** Of its local header. */
+  offset: ByteCount;
+}
+
+export type ZipFaultReason =
+  | 'notZip'
+  | 'incomplete'
+  | 'damaged'
+  | 'encrypted'
+  | 'unknownMethod'
+  | 'tooManyEntries';
+
+/** Something wrong with the archive itself, as opposed to a failed read. Callers put it into words. */
+export class ZipFault extends Error {
+  readonly reason: ZipFaultReason;
+
+  constructor(reason: ZipFaultReason) {
+    super(reason);
+    this.name = 'ZipFault';
+    this.reason = reason;
+  }
+}
+
+export function isRecordAt(
+  bytes: Uint8Array,
+  offset: ByteCount,
+  { signature, size }: RecordKind,
+): boolean {
+  return (
+    bytes[offset] === (signature & 0xff) &&
+    offset + size <= bytes.length &&
+    viewOf(bytes).getUint32(offset, true) === signature
+  );
+}
+
+export function getUint64(view: DataView, offset: ByteCount): number {
+  return (
+    view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32
+  );
+}
+
+/** For a range that the archive itself gave, which may lie anywhere. */
+export async function readStated(
+  zip: RangedBytes,
+  offset: ByteCount,
+  length: ByteCount,
+): Promise<Uint8Array> {
+  if (offset + length > zip.size) {
+    throw new ZipFault('damaged');
+  }
+  return length === 0 ? new Uint8Array(0) : zip.read(offset, length);
+}
+
+const UTF8 =
+  /^(?:[^\x80-\xff]|[\xc2-\xdf][\x80-\xbf]|[\xe0-\xef][\x80-\xbf]{2}|[\xf0-\xf4][\x80-\xbf]{3})*$/;
+
+export function decodeName(bytes: Uint8Array): string {
+  // A Mac writes UTF-8 without setting the flag for it, so the bytes decide.
+  const plain = strFromU8(bytes, true);
+  const name = UTF8.test(plain) ? strFromU8(bytes) : plain;
+  // Some Windows programs divide folders with backslashes.
+  return name.includes('/') ? name : name.replace(/\\/g, '/');
+}

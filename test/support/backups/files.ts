@@ -1,0 +1,78 @@
+import { BackupWriter } from '../../../src/formats/backup/BackupWriter';
+import { openBackupFile } from '../../../src/formats/backup/openBackupFile';
+import type {
+  BackupOrigin,
+  BackupOutline,
+} from '../../../src/formats/backup/outline';
+import { joinBytes } from '../../../src/formats/bytes';
+import { numberedEntries } from '../../../src/music/backup';
+import type { Sound } from '../../../src/music/sound';
+import { hasCode } from '../../../src/types/errors';
+import { finishSteps, type RunSteps } from '../../../src/types/steps';
+import { checkedArchiveOf } from '../projects/builders';
+
+export const runAtOnce: RunSteps = async steps => finishSteps(steps);
+
+export const ORIGIN: BackupOrigin = {
+  kind: 'system',
+  model: 'ep133',
+  sku: 'TE032AS001',
+  baseSku: 'TE032AS001',
+  firmware: '2.5.1',
+  madeAt: '2026-03-01T10:00:00.000Z',
+};
+
+/** A picked file that counts what is read from it, and fails a read outside it. */
+export function pickedFile(bytes: Uint8Array, name = 'backup.pak') {
+  const file = {
+    name,
+    size: bytes.length,
+    bytesRead: 0,
+    async read(offset: number, length: number) {
+      if (offset < 0 || length < 0 || offset + length > bytes.length) {
+        throw new RangeError(`Read ${length} at ${offset} of ${bytes.length}`);
+      }
+      file.bytesRead += length;
+      return bytes.subarray(offset, offset + length);
+    },
+  };
+  return file;
+}
+
+export function openBytes(bytes: Uint8Array, name?: string) {
+  return openBackupFile(pickedFile(bytes, name), runAtOnce);
+}
+
+/** A backup file of project archives by number, and sounds by slot. */
+export function pakOf(
+  projects: Record<number, Uint8Array>,
+  sounds: Record<number, Sound> = {},
+  origin = ORIGIN,
+) {
+  const writer = new BackupWriter(origin, new Date(ORIGIN.madeAt!));
+  const entries = [
+    ...numberedEntries(projects).map(([number, bytes]) =>
+      writer.project(number, checkedArchiveOf(bytes, origin.model)),
+    ),
+    ...numberedEntries(sounds).map(([slot, sound]) =>
+      writer.sound(slot, sound),
+    ),
+  ];
+  return joinBytes([...entries.map(finishSteps), writer.finish()]);
+}
+
+export async function readAllSounds(outline: BackupOutline) {
+  const sounds: Record<number, Sound> = {};
+  const damagedSounds: number[] = [];
+  for (const { slot } of outline.sounds) {
+    try {
+      sounds[slot] = (await outline.readSound(slot)).sound;
+    } catch (error) {
+      if (!hasCode(error, 'damagedSound')) {
+        throw error;
+      }
+      damagedSounds.push(slot);
+    }
+  }
+  return { sounds, damagedSounds };
+}

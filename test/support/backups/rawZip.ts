@@ -1,0 +1,68 @@
+import { crc32, deflateRawSync } from 'node:zlib';
+
+export interface RawEntry {
+  name: string;
+  content: Uint8Array | string;
+  /** The rest are what the archive says, where that is not the usual or not the truth. */
+  method?: number;
+  flags?: number;
+  size?: number;
+  crc?: number;
+}
+
+const u16 = (value: number) => Buffer.from(Uint16Array.of(value).buffer);
+const u32 = (value: number) => Buffer.from(Uint32Array.of(value).buffer);
+const u64 = (value: number) =>
+  Buffer.from(BigUint64Array.of(BigInt(value)).buffer);
+const join = (...parts: Uint8Array[]) => Buffer.concat(parts);
+const zeros = (length: number) => Buffer.alloc(length);
+
+/** An archive made with none of the app's code. */
+export function rawZip(
+  entries: RawEntry[],
+  { zip64 = false, comment = zeros(0) } = {},
+) {
+  const narrow = (value: number) => u32(zip64 ? 0xffffffff : value);
+  const bodies: Buffer[] = [];
+  const headers: Buffer[] = [];
+  let offset = 0;
+  for (const { method = 8, flags = 0, ...entry } of entries) {
+    const [name, content] = [
+      Buffer.from(entry.name),
+      Buffer.from(entry.content),
+    ];
+    const { size = content.length, crc = crc32(content) } = entry;
+    const packed = method === 8 ? deflateRawSync(content) : content;
+    const extra = zip64
+      ? join(u16(1), u16(24), u64(size), u64(packed.length), u64(offset))
+      : zeros(0);
+    const shared = join(
+      join(u16(45), u16(flags), u16(method), u32(0), u32(crc)),
+      join(narrow(packed.length), narrow(size)),
+      join(u16(name.length), u16(extra.length)),
+    );
+    const body = join(u32(0x04034b50), shared, name, extra, packed);
+    const place = join(zeros(10), narrow(offset));
+    headers.push(join(u32(0x02014b50), u16(45), shared, place, name, extra));
+    bodies.push(body);
+    offset += body.length;
+  }
+  const directory = Buffer.concat(headers);
+  const { length } = entries;
+  const zip64End = join(
+    join(u32(0x06064b50), u64(44), u16(45), u16(45), zeros(8)),
+    join(u64(length), u64(length), u64(directory.length), u64(offset)),
+    join(u32(0x07064b50), u32(0), u64(offset + directory.length), u32(1)),
+  );
+  const count = u16(zip64 ? 0xffff : length);
+  const end = join(
+    join(zip64 ? zip64End : zeros(0), u32(0x06054b50), u32(0), count, count),
+    join(
+      narrow(directory.length),
+      narrow(offset),
+      u16(comment.length),
+      comment,
+    ),
+  );
+  return new Uint8Array(join(Buffer.concat(bodies), directory, end));
+}
