@@ -1,0 +1,93 @@
+import equal from 'fast-deep-equal';
+import { listed } from '../../text/quantities';
+import type { PadId } from '../../types/ids';
+import { soundLabel } from '../backup';
+import { LAST_SLOT } from '../limits';
+import { ALL_PADS, isSupertone, padAt, padName } from '../pads';
+import type { Pad } from '../project';
+import {
+  type Difference,
+  onEachSide,
+  type PadField,
+  type ProjectSide,
+  type ProjectWithSounds,
+} from './comparison';
+import { sameSound } from './sameSound';
+
+const FIELD_NAMES: Record<keyof Pad, string> = {
+  slot: 'slot',
+  trimStart: 'trim start',
+  trimLength: 'trim length',
+  volume: 'volume',
+  pitch: 'pitch',
+  pan: 'pan',
+  attack: 'attack',
+  release: 'release',
+  playMode: 'play mode',
+  timeMode: 'time mode',
+  tempo: 'tempo',
+  stretchBars: 'stretch length',
+  inMuteGroup: 'mute group',
+  root: 'root note',
+  midiChannel: 'MIDI channel',
+  knobs: 'Supertone knobs',
+};
+
+/** A sound that one side lacks may well be the same, so then the slots decide. */
+export function differingPadFields(
+  first: ProjectWithSounds,
+  second: ProjectWithSounds,
+  id: PadId,
+): PadField[] {
+  const [a, b] = [padAt(first.project, id), padAt(second.project, id)];
+  const [soundA, soundB] = [first.sounds[a.slot], second.sounds[b.slot]];
+  const fields = (Object.keys(FIELD_NAMES) as (keyof Pad)[]).filter(
+    field => !equal(a[field], b[field]),
+  );
+  const playsTheSame =
+    soundA && soundB ? sameSound(soundA, soundB) : a.slot === b.slot;
+  return playsTheSame
+    ? fields
+    : ['sound', ...fields.filter(field => field !== 'slot')];
+}
+
+function soundOnPad({ project, sounds }: ProjectWithSounds, id: PadId): string {
+  const pad = padAt(project, id);
+  if (isSupertone(pad)) {
+    return `Supertone ${pad.slot - LAST_SLOT - 1}`;
+  }
+  const sound = sounds[pad.slot];
+  const label = soundLabel(pad.slot, sound?.name);
+  if (pad.slot === 0) {
+    return 'nothing';
+  }
+  return sound ? label : `missing sound ${label}`;
+}
+
+export function describePadDifference(
+  sides: readonly [ProjectSide, ProjectSide],
+  id: PadId,
+  fields: readonly PadField[],
+): string {
+  const names = fields.flatMap(field =>
+    field === 'sound' ? [] : [FIELD_NAMES[field]],
+  );
+  const said = fields.includes('sound')
+    ? `plays ${onEachSide(sides, side => soundOnPad(side, id))}`
+    : `differs in ${listed(names)}`;
+  return `Pad ${padName(id)} ${said}.`;
+}
+
+export function comparePads(
+  first: ProjectSide,
+  second: ProjectSide,
+): Difference[] {
+  return ALL_PADS.flatMap((pad): Difference[] => {
+    const fields = differingPadFields(first, second, pad);
+    if (fields.length === 0) {
+      return [];
+    }
+    const words = describePadDifference([first, second], pad, fields);
+    return [{ part: 'pad', pad, fields, status: 'changed', words }];
+  });
+}

@@ -1,0 +1,91 @@
+import equal from 'fast-deep-equal';
+import { UNNAMED_SOUND } from '../backup';
+import { framesOf, type SoundInfo, type SoundSettings } from '../sound';
+
+/** A sound on a unit, of which only the size is known until it has been described. */
+export type KnownSound = Pick<SoundInfo, 'size'> & Partial<SoundInfo>;
+
+/** The settings that only matter when the sound is next put on a pad, with their names. */
+export const PAD_DEFAULT_NAMES = {
+  'sound.amplitude': 'volume',
+  'sound.pitch': 'pitch',
+  'sound.pan': 'pan',
+  'sound.playmode': 'play mode',
+  'sound.rootnote': 'root note',
+  'envelope.attack': 'attack',
+  'envelope.release': 'release',
+  'time.mode': 'time mode',
+  'sound.bpm': 'tempo',
+  'sound.bars': 'stretch length',
+  'sample.start': 'trim start',
+  'sample.end': 'trim end',
+} as const;
+
+export type PadDefault = keyof typeof PAD_DEFAULT_NAMES;
+
+/** A backup file leaves out settings that a unit spells out. */
+function spelledOut(sound: SoundInfo): SoundSettings {
+  return {
+    'sound.loopstart': -1,
+    'sound.loopend': -1,
+    regions: [],
+    'sound.amplitude': 100,
+    'sound.pitch': 0,
+    'sound.pan': 0,
+    'sound.playmode': 'oneshot',
+    'sound.rootnote': 60,
+    'envelope.attack': 0,
+    'envelope.release': 255,
+    'time.mode': 'off',
+    'sound.bpm': 0,
+    'sound.bars': 1,
+    'sample.start': 0,
+    'sample.end': framesOf(sound),
+    ...sound.settings,
+  };
+}
+
+export function isDescribed(sound: KnownSound | undefined): sound is SoundInfo {
+  return sound?.settings !== undefined;
+}
+
+/** What makes two sounds play differently from the same pad, by name. */
+export function audibleDifferences(a: SoundInfo, b: SoundInfo): string[] {
+  const [first, second] = [spelledOut(a), spelledOut(b)];
+  const differ = (key: string): boolean => !equal(first[key], second[key]);
+  const found = {
+    audio: a.crc !== b.crc || a.size !== b.size || a.channels !== b.channels,
+    'sample rate': a.sampleRate !== b.sampleRate,
+    loop: differ('sound.loopstart') || differ('sound.loopend'),
+    zones: differ('regions'),
+  };
+  return Object.entries(found).flatMap(([name, is]) => (is ? [name] : []));
+}
+
+/** Whether one can stand in for the other on any pad. */
+export function sameSound(
+  a: KnownSound | undefined,
+  b: KnownSound | undefined,
+): boolean {
+  return (
+    isDescribed(a) &&
+    isDescribed(b) &&
+    a.crc === b.crc &&
+    audibleDifferences(a, b).length === 0
+  );
+}
+
+/** The pad defaults of `wanted` that `other` does not share. */
+export function differingDefaults(
+  wanted: SoundInfo,
+  other: SoundInfo,
+): [PadDefault, unknown][] {
+  const [first, second] = [spelledOut(wanted), spelledOut(other)];
+  return (Object.keys(PAD_DEFAULT_NAMES) as PadDefault[])
+    .filter(key => first[key] !== second[key])
+    .map(key => [key, first[key]]);
+}
+
+export function sameName(a: SoundInfo, b: SoundInfo): boolean {
+  return (a.name || UNNAMED_SOUND) === (b.name || UNNAMED_SOUND);
+}
