@@ -34,6 +34,7 @@ export const SHIPPED_BUILD: PlaywrightTestConfig = {
     baseURL: ADDRESS,
     launchOptions: chromiumLaunch(),
     screenshot: 'only-on-failure',
+    actionTimeout: 20000,
   },
   webServer: {
     command: `npm run build && npx vite preview --config desktop/vite.config.mts --host 127.0.0.1 --port ${PORT} --strictPort`,

@@ -1,4 +1,8 @@
 import App from '../App';
+import { createWebServices } from '../drivers/web/createServices';
+import { createWebMidi } from '../drivers/web/midi';
 import { paintPage, showPage } from './page';
 
-showPage(<App onTheme={paintPage} />);
+const services = createWebServices(createWebMidi());
+
+showPage(<App services={services} onTheme={paintPage} />);

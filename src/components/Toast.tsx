@@ -1,15 +1,18 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, SPACE } from '../theme';
 import type { Milliseconds } from '../types/units';
 import { Button, type Action } from './Button';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   message: string;
+  isError?: boolean;
   /** Such as Undo. Pressing it also dismisses the toast. */
   action?: Action;
   onDismiss: () => void;
@@ -19,11 +22,16 @@ const TIME_TO_READ: Milliseconds = 5000;
 const TIME_TO_ACT: Milliseconds = 10000;
 
 /** A passing message, which waits while it has the pointer or the focus. Give each new one a new `key`. */
-export function Toast({ message, action, onDismiss }: Props): ReactElement {
+export function Toast({
+  message,
+  isError = false,
+  action,
+  onDismiss,
+}: Props): ReactElement {
   const styles = useStyles();
   const [held, setHeld] = useState(false);
   const expire = useEffectEvent(onDismiss);
-  const lifetime = action ? TIME_TO_ACT : TIME_TO_READ;
+  const lifetime = action || isError ? TIME_TO_ACT : TIME_TO_READ;
   useAnnouncement(message);
 
   useEffect(() => {
@@ -43,6 +51,7 @@ export function Toast({ message, action, onDismiss }: Props): ReactElement {
       onBlur={() => setHeld(false)}
       style={styles.toast}
     >
+      {isError && <Icon icon={CircleAlert} tone="bad" />}
       <Text variant="label" style={styles.message}>
         {message}
       </Text>

@@ -5,7 +5,6 @@ export const TABLE_NAMES = [
   'units',
   'projects',
   'staged_edits',
-  'pending_writes',
   'earlier_versions',
   'unit_sounds',
   'sounds',

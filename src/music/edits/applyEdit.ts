@@ -115,14 +115,16 @@ export function applyChanges(
   return result;
 }
 
-/** A new scene counts too, since each pattern that it names gets stored. */
+/** A changed scene or song counts too, because encoding stores every pattern that it references. */
 export function putsPatternsBesideLiveLoops(
   before: Project,
   after: Project,
 ): boolean {
   return (
     after.hasLiveLoops &&
-    (after.patterns !== before.patterns || after.scenes !== before.scenes)
+    (after.patterns !== before.patterns ||
+      after.scenes !== before.scenes ||
+      after.song !== before.song)
   );
 }
 

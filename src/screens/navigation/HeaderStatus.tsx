@@ -1,18 +1,36 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { StatusPill } from '../../components/StatusPill';
+import { useConnection } from '../../hooks/useConnection';
+import type { LinkStatus } from '../../services/DeviceLink';
 import { SPACE } from '../../theme';
+
+function describeConnection(
+  status: LinkStatus,
+): ComponentProps<typeof StatusPill> {
+  if (status.state === 'connected') {
+    const label = status.unit.product;
+    return status.restart
+      ? { label: 'Restart', tone: 'warning', name: `${label} needs a restart` }
+      : { label, tone: 'good', name: `${label} connected` };
+  }
+  if (status.state === 'connecting' || status.state === 'choosing') {
+    return { label: 'Connecting', tone: 'warning' };
+  }
+  return { label: 'No device', tone: 'soft' };
+}
 
 /** The end of every header: the connection, and the way to Settings. */
 export function HeaderStatus(): ReactElement {
   const navigation = useNavigation();
+  const { status } = useConnection();
   const inSettings = useRoute().name === 'Settings';
   return (
     <View style={styles.status}>
-      <StatusPill label="No device" tone="soft" />
+      <StatusPill {...describeConnection(status)} />
       {!inSettings && (
         <IconButton
           icon={Settings}

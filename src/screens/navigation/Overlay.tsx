@@ -1,19 +1,46 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  createContext,
-  useContext,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { JobProgress } from '../../components/JobProgress';
+import { Toast } from '../../components/Toast';
+import { useJobs } from '../../hooks/useJobs';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { toastDismissed, undoFromToast } from '../../state/toast';
 import { SPACE } from '../../theme';
 
-export const OverlayContext = createContext<ReactNode>(null);
+interface Props {
+  /** Kinds of job to omit, because the screen renders their progress itself. */
+  inlineJobKinds?: readonly string[];
+}
 
-/** Shows the app's overlay at the foot of a screen's content, while that screen is in front. */
-export function Overlay(): ReactElement | null {
-  const overlay = useContext(OverlayContext);
-  return useIsFocused() ? <View style={styles.overlay}>{overlay}</View> : null;
+/** Renders the current toast and the running jobs over the focused screen's content. */
+export function Overlay({ inlineJobKinds = [] }: Props): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const { id: toastId, shown: toast } = useAppSelector(state => state.toast);
+  const jobs = useJobs().filter(job => !inlineJobKinds.includes(job.kind));
+  const undoAction = {
+    label: 'Undo',
+    onPress: () => dispatch(undoFromToast()),
+  };
+  if (!useIsFocused()) {
+    return null;
+  }
+  return (
+    <View style={styles.overlay}>
+      {toast && (
+        <Toast
+          key={toastId}
+          message={toast.message}
+          isError={toast.tone === 'bad'}
+          action={toast.canUndo ? undoAction : undefined}
+          onDismiss={() => dispatch(toastDismissed())}
+        />
+      )}
+      {jobs.map(job => (
+        <JobProgress key={job.id} job={job} floating />
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

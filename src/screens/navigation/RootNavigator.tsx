@@ -5,18 +5,12 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTheme, type Theme } from '../../theme';
 import { SettingsScreen } from '../settings/SettingsScreen';
-import { OverlayContext } from './Overlay';
 import type { RootRoutes } from './routes';
 import { STACK_PROPS } from './stackProps';
 import { TabNavigator } from './TabNavigator';
-
-interface Props {
-  /** Floats above the footer of whichever screen is in front: toasts, and work in progress. */
-  overlay?: ReactNode;
-}
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -40,20 +34,15 @@ function toNavigationTheme({ dark, colours }: Theme): NavigationTheme {
   };
 }
 
-export function RootNavigator({ overlay }: Props): ReactElement {
+export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   return (
-    <OverlayContext value={overlay}>
-      <NavigationContainer
-        theme={navigationTheme}
-        documentTitle={DOCUMENT_TITLE}
-      >
-        <Stack.Navigator {...STACK_PROPS}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </OverlayContext>
+    <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator {...STACK_PROPS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
   );
 }

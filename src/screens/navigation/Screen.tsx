@@ -27,6 +27,8 @@ interface Props extends HeaderProps {
   width?: 'column' | 'wide' | 'full';
   /** Stays in view below the content, from edge to edge. Usually a `FooterBar`. */
   footer?: ReactNode;
+  /** Kinds of job whose progress this screen renders itself. The overlay omits them. */
+  inlineJobKinds?: readonly string[];
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -46,6 +48,7 @@ export function Screen({
   scrolls = true,
   width = scrolls ? 'wide' : 'full',
   footer,
+  inlineJobKinds,
   contentStyle,
   children,
   ...header
@@ -71,7 +74,7 @@ export function Screen({
           ) : (
             <View style={[styles.fixed, content]}>{children}</View>
           )}
-          <Overlay />
+          <Overlay inlineJobKinds={inlineJobKinds} />
         </View>
         {footer}
       </SafeAreaView>

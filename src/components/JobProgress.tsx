@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCancelJob } from '../hooks/useJobs';
+import { formatDuration } from '../text/quantities';
+import { makeStyles, SPACE } from '../theme';
+import type { JobStatus } from '../workflows/jobs/Job';
+import { Button } from './Button';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+
+interface Props {
+  job: JobStatus;
+  /** Adds a card background and a shadow, for use over other content. */
+  floating?: boolean;
+}
+
+function describeProgress({ step, timeLeft, cancelling }: JobStatus): string {
+  if (cancelling) {
+    return 'Stopping at a safe point';
+  }
+  const remaining = timeLeft === null ? '' : `${formatDuration(timeLeft)} left`;
+  return [step, remaining].filter(Boolean).join(' · ');
+}
+
+/** A running job's title, step, remaining time, progress bar and Cancel button. */
+export function JobProgress({ job, floating = false }: Props): ReactElement {
+  const styles = useStyles();
+  const cancelJob = useCancelJob();
+  const detail = describeProgress(job);
+  return (
+    <View style={[styles.container, floating && styles.floating]}>
+      <View style={styles.header}>
+        <View style={styles.labels}>
+          <Text variant="strong" numberOfLines={1}>
+            {job.title}
+          </Text>
+          {detail !== '' && (
+            <Text variant="small" tone="soft" numberOfLines={1}>
+              {detail}
+            </Text>
+          )}
+        </View>
+        <Button
+          label="Cancel"
+          variant="link"
+          disabled={job.cancelling}
+          onPress={() => cancelJob(job.id)}
+        />
+      </View>
+      <ProgressBar label={job.title} value={job.done} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours, radius, shadow }) => ({
+  container: { gap: SPACE.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  labels: { flex: 1 },
+  floating: {
+    paddingTop: SPACE.s,
+    paddingBottom: SPACE.m,
+    paddingHorizontal: SPACE.m,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    borderRadius: radius.card,
+    backgroundColor: colours.card,
+    boxShadow: shadow,
+  },
+}));
