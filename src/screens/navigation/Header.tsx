@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE, TOUCH_TARGET } from '../../theme';
 import { HeaderStatus } from './HeaderStatus';
+import { ShortcutsHelp } from './ShortcutsHelp';
 import { useGoBack } from './useGoBack';
 
 export interface HeaderProps {
@@ -65,6 +66,7 @@ export function Header({
           {actions}
         </View>
       ) : null}
+      <ShortcutsHelp />
       <HeaderStatus />
     </View>
   );

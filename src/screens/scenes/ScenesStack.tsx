@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { STACK_PROPS } from '../navigation/stackProps';
+import { SceneScreen } from './editor/SceneScreen';
 import { ScenesScreen } from './ScenesScreen';
 import type { ScenesRoutes } from './routes';
 
@@ -10,6 +11,7 @@ export function ScenesStack(): ReactElement {
   return (
     <Stack.Navigator {...STACK_PROPS}>
       <Stack.Screen name="Scenes" component={ScenesScreen} />
+      <Stack.Screen name="Scene" component={SceneScreen} />
     </Stack.Navigator>
   );
 }

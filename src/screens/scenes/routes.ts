@@ -1,3 +1,5 @@
 export type ScenesRoutes = {
   Scenes: undefined;
+  /** Shows the editor slice's scene: dispatch `editorMoved` before navigating. */
+  Scene: undefined;
 };

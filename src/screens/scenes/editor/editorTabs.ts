@@ -1,0 +1,10 @@
+import type { ComponentType } from 'react';
+import type { Option } from '../../../components/Option';
+import type { EditorTab } from '../../../state/editor';
+
+interface TabDefinition extends Option<EditorTab> {
+  Component: ComponentType;
+}
+
+/** In display order: Notes, Pitch, Steps, Fader. */
+export const EDITOR_TABS: readonly TabDefinition[] = [];
