@@ -5,6 +5,7 @@ import { openRecords, type Records } from '../storage/Records';
 import { SettingsStore } from '../storage/SettingsStore';
 import { SoundStore } from '../storage/SoundStore';
 import { UnitStore } from '../storage/UnitStore';
+import { ClockFollower } from './clock/ClockFollower';
 import { JobRunner } from './jobs/JobRunner';
 import { Drafts } from './projects/Drafts';
 import { SoundCache } from './sounds/SoundCache';
@@ -13,6 +14,7 @@ import { SoundCache } from './sounds/SoundCache';
 export interface Context {
   services: Services;
   link: DeviceLink;
+  clockFollower: ClockFollower;
   jobs: JobRunner;
   records: Records;
   content: ContentStore;
@@ -26,10 +28,12 @@ export interface Context {
 export async function openContext(services: Services): Promise<Context> {
   const records = await openRecords(services);
   const units = await UnitStore.open(records);
+  const link = services.createLink(units);
   const sounds = new SoundStore(records);
   return {
     services,
-    link: services.createLink(units),
+    link,
+    clockFollower: new ClockFollower(link, services.clock),
     jobs: new JobRunner(services.clock, services.host),
     records,
     content: records.contents,
