@@ -7,25 +7,25 @@ type Numbered<Value> = Readonly<Partial<Record<number, Value>>>;
 export type ByProject<Value> = Numbered<Value>;
 export type BySlot<Value> = Numbered<Value>;
 
-/** What a backup or a unit holds, without the audio. */
+/** Projects and sound metadata of a backup or a unit. Excludes PCM. */
 export interface Contents<Sound = SoundInfo> {
   projects: ByProject<Project>;
   sounds: BySlot<Sound>;
 }
 
-/** What a project lost on being converted for another model or older firmware, in sentences. */
-export interface Losses {
+/** User-facing messages for the data dropped by conversion to another model or older firmware. */
+export interface ConversionLosses {
   whole: readonly string[];
   pads: readonly { pad: PadId; words: string }[];
 }
 
 export interface BackupContents extends Contents {
   model: Model;
-  /** These are absent from `sounds`. */
+  /** Slots excluded from `sounds` because they are unreadable. */
   damagedSounds?: readonly Slot[];
-  /** These are absent from `projects`. */
+  /** Numbers excluded from `projects` because they are unreadable. */
   damagedProjects?: readonly ProjectNumber[];
-  losses?: ByProject<Losses>;
+  losses?: ByProject<ConversionLosses>;
 }
 
 export interface MissingSound {
@@ -33,11 +33,11 @@ export interface MissingSound {
   pads: PadId[];
 }
 
-/** What a backup file calls a sound that has no name. */
+/** Entry name that backup files use for a sound with an empty name. */
 export const UNNAMED_SOUND = 'sample';
 
-/** In rising order. */
-export function numberedEntries<Value>(
+/** Returns the defined entries in ascending key order. */
+export function getNumberedEntries<Value>(
   values: Numbered<Value>,
 ): [number, Value][] {
   return Object.entries(values).flatMap(([key, value]): [number, Value][] =>
@@ -45,31 +45,34 @@ export function numberedEntries<Value>(
   );
 }
 
-export function numberedKeys(values: Numbered<unknown>): number[] {
-  return numberedEntries(values).map(([number]) => number);
+export function getNumberedKeys(values: Numbered<unknown>): number[] {
+  return getNumberedEntries(values).map(([number]) => number);
 }
 
-export function mapNumbered<Value, Result>(
+export function mapNumberedValues<Value, Result>(
   values: Numbered<Value>,
-  change: (value: Value) => Result,
+  transform: (value: Value) => Result,
 ): Numbered<Result> {
   return Object.fromEntries(
-    numberedEntries(values).map(([number, value]) => [number, change(value)]),
+    getNumberedEntries(values).map(([number, value]) => [
+      number,
+      transform(value),
+    ]),
   );
 }
 
-/** Such as `004`, as the unit shows it. */
-export function slotDigits(slot: Slot): string {
+/** Zero-pads `slot` to three digits, as the unit displays it. */
+export function formatSlot(slot: Slot): string {
   return String(slot).padStart(3, '0');
 }
 
-/** Such as `100 “dry snare”`. */
-export function soundLabel(slot: Slot, name: string | undefined): string {
-  return name ? `${slotDigits(slot)} “${name}”` : slotDigits(slot);
+/** Example: `100 “dry snare”`. */
+export function formatSoundLabel(slot: Slot, name: string | undefined): string {
+  return name ? `${formatSlot(slot)} “${name}”` : formatSlot(slot);
 }
 
-/** The sounds that the project's pads name but that are not there. */
-export function missingSounds(
+/** Returns the slots that pads of `project` reference but `sounds` does not contain. */
+export function findMissingSounds(
   project: Project,
   sounds: BySlot<unknown>,
 ): MissingSound[] {
@@ -81,7 +84,7 @@ export function missingSounds(
     }));
 }
 
-/** One project with just the sounds that it uses. Null if there is no such project. */
+/** Returns project `number` with only the sounds it references, or null if it does not exist. */
 export function extractProject<Sound>(
   { projects, sounds }: Contents<Sound>,
   number: ProjectNumber,
@@ -94,14 +97,14 @@ export function extractProject<Sound>(
   return {
     projects: { [number]: project },
     sounds: Object.fromEntries(
-      numberedEntries(sounds).filter(([slot]) => used.includes(slot)),
+      getNumberedEntries(sounds).filter(([slot]) => used.includes(slot)),
     ),
-    missing: missingSounds(project, sounds),
+    missing: findMissingSounds(project, sounds),
   };
 }
 
 /** Whether a pad has a sound or anything is recorded. */
-export function holdsMusic(project: Project): boolean {
+export function hasMusic(project: Project): boolean {
   return (
     ALL_PADS.some(id => padAt(project, id).slot > 0) ||
     Object.values(project.patterns).some(pattern => pattern?.events.length)

@@ -3,9 +3,12 @@ import type { Hertz, Seconds } from '../types/units';
 import { MAX_SOUND_NAME } from './limits';
 import { firmwareAtLeast } from './models';
 
-export const HIGHEST_RATE: Hertz = 65535;
+export const MAX_SAMPLE_RATE: Hertz = 65535;
 
-export function longestSound(channels: 1 | 2, firmware: string): Seconds {
+export function getMaxSoundDuration(
+  channels: 1 | 2,
+  firmware: string,
+): Seconds {
   return channels === 1 && firmwareAtLeast(firmware, 2, 5) ? 40 : 20;
 }
 
@@ -13,9 +16,9 @@ export function hasMultiSamples(model: Model): boolean {
   return model !== 'ep133';
 }
 
-/** The first 16 characters that a unit takes. Accents are dropped from their letters. */
-export function allowedSoundName(name: string): string {
-  // Nobody has seen whether a unit escapes a quote or a backslash when it reports the name.
+/** Strips diacritics and unsupported characters from `name` and truncates it to `MAX_SOUND_NAME`. */
+export function sanitizeSoundName(name: string): string {
+  // It is unverified whether the firmware escapes quotes and backslashes in metadata JSON.
   return name
     .normalize('NFD')
     .replace(/[^ -~]|["\\]/g, '')

@@ -12,10 +12,10 @@ import { encodeProject } from '../../src/formats/project/encodeProject';
 import { openProject } from '../../src/formats/project/projectFile';
 import {
   extractProject,
-  mapNumbered,
-  missingSounds,
-  numberedEntries,
-  numberedKeys,
+  mapNumberedValues,
+  findMissingSounds,
+  getNumberedEntries,
+  getNumberedKeys,
 } from '../../src/music/backup';
 import { scenesOf } from '../../src/music/blankProject';
 import { compareContents } from '../../src/music/compare/compareContents';
@@ -26,7 +26,7 @@ import { framesOf } from '../../src/music/sound';
 import { MODELS } from '../../src/types/ids';
 import { finishSteps } from '../../src/types/steps';
 import { openBytes, readAllSounds } from '../support/backups/files';
-import { carryOut, unitWith } from '../support/backups/units';
+import { applyWork, createUnit } from '../support/backups/units';
 import { note, TARGETS } from '../support/projects/builders';
 import { readFixture, readJsonFixture } from './fixtures';
 
@@ -46,7 +46,7 @@ async function importAll(path) {
       outline,
       where: `in ${outline.name}`,
       model: outline.origin.model,
-      projects: mapNumbered(outline.projects, file => file.project),
+      projects: mapNumberedValues(outline.projects, file => file.project),
       ...(await readAllSounds(outline)),
     })),
   );
@@ -61,10 +61,14 @@ async function importOne(path) {
 async function exported(outline, now = new Date()) {
   const writer = new BackupWriter(outline.origin, now);
   const target = targetOf(outline.origin);
-  const pieces = numberedEntries(outline.projects).map(([number, { bytes }]) =>
-    finishSteps(
-      writer.project(number, checkProject(bytes, { target, original: bytes })),
-    ),
+  const pieces = getNumberedEntries(outline.projects).map(
+    ([number, { bytes }]) =>
+      finishSteps(
+        writer.project(
+          number,
+          checkProject(bytes, { target, original: bytes }),
+        ),
+      ),
   );
   for (const { slot } of outline.sounds) {
     const parts = await outline.readSound(slot);
@@ -83,9 +87,11 @@ describe('importing', () => {
     const expected = readJsonFixture('expected.json')[path];
     const { outline, projects, sounds } = await importOne(path);
     expect(outline.origin).toMatchObject({ kind, model });
-    expect(numberedKeys(projects)).toEqual(numberedKeys(expected.projects));
+    expect(getNumberedKeys(projects)).toEqual(
+      getNumberedKeys(expected.projects),
+    );
     expect(
-      mapNumbered(sounds, sound => ({
+      mapNumberedValues(sounds, sound => ({
         name: sound.name,
         rate: sound.sampleRate,
         channels: sound.channels,
@@ -97,20 +103,22 @@ describe('importing', () => {
 
   test('a project names its missing sounds', async () => {
     const { projects, sounds } = await importOne(EP1320);
-    const slots = missingSounds(projects[7], sounds).map(({ slot }) => slot);
+    const slots = findMissingSounds(projects[7], sounds).map(
+      ({ slot }) => slot,
+    );
     expect(slots).toEqual([100, 200, 218, 400, 500]);
   });
 
   test('both projects of a .zip import', async () => {
     const backups = await importAll('synthetic/two-projects.zip');
     expect(backups.map(({ outline }) => outline.name)).toEqual(['P01', 'P02']);
-    expect(backups.map(({ projects }) => numberedKeys(projects))).toEqual([
+    expect(backups.map(({ projects }) => getNumberedKeys(projects))).toEqual([
       [1],
       [2],
     ]);
-    expect(backups.map(({ sounds }) => numberedKeys(sounds).length)).toEqual([
-      8, 8,
-    ]);
+    expect(backups.map(({ sounds }) => getNumberedKeys(sounds).length)).toEqual(
+      [8, 8],
+    );
   });
 
   test('a copy zipped again on a Mac imports like the original', async () => {
@@ -127,11 +135,11 @@ describe('importing', () => {
     await expect(backup.outline.readSound(100)).rejects.toThrow(
       '100 “dry snare” is damaged',
     );
-    const plan = planRestore(backup, unitWith(), { kind: 'everything' });
+    const plan = planRestore(backup, createUnit(), { kind: 'everything' });
     expect(plan.uploads.map(({ to }) => to)).toEqual([
       1, 4, 200, 218, 400, 500, 935,
     ]);
-    expect(plan.words.warnings[0]).toMatch('Sound 100 is damaged');
+    expect(plan.messages.warnings[0]).toMatch('Sound 100 is damaged');
   });
 
   test.each([
@@ -200,7 +208,7 @@ describe('restoring', () => {
     const held = openProject(encodeProject(edited, original, TARGETS.ep133));
     const plan = planRestore(
       { ...extractProject(system, 1), model: 'ep133' },
-      unitWith({
+      createUnit({
         projects: { ...system.projects, 1: held.project },
         sounds: system.sounds,
       }),
@@ -227,9 +235,9 @@ describe('restoring', () => {
       TARGETS[model],
     );
     const backup = { ...imported, ...converted };
-    const unit = unitWith({ model });
+    const unit = createUnit({ model });
     const plan = planRestore(backup, unit, { kind: 'everything' });
-    const after = carryOut(plan, unit);
+    const after = applyWork(plan, unit);
     for (const write of plan.writes) {
       const files = { backup: converted.files, unit: {} };
       const { bytes } = encodeWrite(write, files, TARGETS[model]);
@@ -238,7 +246,9 @@ describe('restoring', () => {
         expect(hex(bytes)).toBe(hex(imported.outline.projects[write.to].bytes));
       }
     }
-    expect(numberedKeys(after.sounds)).toEqual(numberedKeys(backup.sounds));
+    expect(getNumberedKeys(after.sounds)).toEqual(
+      getNumberedKeys(backup.sounds),
+    );
     expect(planRestore(backup, after, { kind: 'everything' }).nothingToDo).toBe(
       true,
     );
@@ -249,10 +259,10 @@ describe('restoring', () => {
     async path => {
       const backup = await importOne(path);
       const { model, projects, sounds, outline } = backup;
-      const unit = unitWith({ model, projects, sounds });
+      const unit = createUnit({ model, projects, sounds });
       const files = { backup: outline.projects, unit: outline.projects };
-      for (const [from, source] of numberedEntries(projects)) {
-        for (const to of numberedKeys(projects)) {
+      for (const [from, source] of getNumberedEntries(projects)) {
+        for (const to of getNumberedKeys(projects)) {
           const scenes = numbersUpTo(scenesOf(source).length);
           const request = {
             kind: 'parts',
@@ -262,7 +272,7 @@ describe('restoring', () => {
             withOldSounds: true,
           };
           const plan = planRestore(backup, unit, request);
-          const after = carryOut(plan, unit);
+          const after = applyWork(plan, unit);
           for (const write of plan.writes) {
             const { bytes } = encodeWrite(write, files, TARGETS[model]);
             after.projects[to] = openProject(bytes).project;

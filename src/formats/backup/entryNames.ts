@@ -1,4 +1,4 @@
-import { slotDigits, UNNAMED_SOUND } from '../../music/backup';
+import { formatSlot, UNNAMED_SOUND } from '../../music/backup';
 import type { ProjectNumber, Slot } from '../../types/ids';
 
 /** What an entry is to a backup. `folder` encloses that backup, and is empty at the top. */
@@ -18,7 +18,7 @@ export function projectEntry(number: ProjectNumber): string {
 export function soundEntry(slot: Slot, name: string): string {
   // Whoever unzips the file must get one file for each sound, inside its folder.
   const plain = name.replace(/[/\\]/g, '_') || UNNAMED_SOUND;
-  return `/sounds/${slotDigits(slot)} ${plain}.wav`;
+  return `/sounds/${formatSlot(slot)} ${plain}.wav`;
 }
 
 const LONGEST_NAME = 1024;

@@ -1,4 +1,4 @@
-import { soundLabel } from '../../music/backup';
+import { formatSoundLabel } from '../../music/backup';
 import { AppError } from '../../types/errors';
 import type { ProjectNumber, Slot } from '../../types/ids';
 import type { RunSteps } from '../../types/steps';
@@ -61,7 +61,7 @@ async function readSound(
     const state = listed ? 'damaged in' : 'not in';
     throw new AppError(
       'damagedSound',
-      `Sound ${soundLabel(slot, listed?.name)} is ${state} this backup.`,
+      `Sound ${formatSoundLabel(slot, listed?.name)} is ${state} this backup.`,
     );
   }
   return parts;

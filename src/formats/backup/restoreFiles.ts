@@ -1,4 +1,8 @@
-import { type ByProject, type Losses, mapNumbered } from '../../music/backup';
+import {
+  type ByProject,
+  type ConversionLosses,
+  mapNumberedValues,
+} from '../../music/backup';
 import { ALL_PADS, padAt, padName } from '../../music/pads';
 import type { Project } from '../../music/project';
 import type { ProjectWrite } from '../../music/restore/plan';
@@ -14,10 +18,13 @@ export interface ConvertedProjects {
   files: ByProject<ProjectFile>;
   /** These two go into the `BackupContents` that a restore is planned from. */
   projects: ByProject<Project>;
-  losses: ByProject<Losses>;
+  losses: ByProject<ConversionLosses>;
 }
 
-function padLosses(project: Project, target: WriteTarget): Losses['pads'] {
+function padLosses(
+  project: Project,
+  target: WriteTarget,
+): ConversionLosses['pads'] {
   return padFeaturesMissingFrom(target).flatMap(
     ({ name, needs, outcome, isUsedBy }) =>
       ALL_PADS.filter(pad => isUsedBy(padAt(project, pad))).map(pad => ({
@@ -32,14 +39,14 @@ export function convertProjects(
   originals: ByProject<ProjectFile>,
   target: WriteTarget,
 ): ConvertedProjects {
-  const converted = mapNumbered(originals, original => ({
+  const converted = mapNumberedValues(originals, original => ({
     ...convertProject(original, target),
     pads: padLosses(original.project, target),
   }));
   return {
-    files: mapNumbered(converted, ({ file }) => file),
-    projects: mapNumbered(converted, ({ file }) => file.project),
-    losses: mapNumbered(converted, ({ losses, pads }) => ({
+    files: mapNumberedValues(converted, ({ file }) => file),
+    projects: mapNumberedValues(converted, ({ file }) => file.project),
+    losses: mapNumberedValues(converted, ({ losses, pads }) => ({
       whole: losses,
       pads,
     })),

@@ -1,6 +1,6 @@
 import { count, listed } from '../../text/quantities';
 import type { ProjectNumber } from '../../types/ids';
-import { holdsMusic, numberedKeys } from '../backup';
+import { hasMusic, getNumberedKeys } from '../backup';
 import { compareProjects } from './compareProjects';
 import { compareSounds } from './compareSounds';
 import {
@@ -18,7 +18,7 @@ function compareSlot(
   const subject = `Project ${project}`;
   const [a, b] = [first, second].map(({ projects }) => {
     const held = projects[project];
-    return held && holdsMusic(held) ? held : null;
+    return held && hasMusic(held) ? held : null;
   });
   if (!a && !b) {
     const words = `${subject} is empty.`;
@@ -51,7 +51,7 @@ function differing(
 /** Each side is a backup or a unit. For a project backup, extract that project from the other. */
 export function compareContents(first: Side, second: Side): Comparison {
   const numbers = new Set(
-    [first, second].flatMap(side => numberedKeys(side.projects)),
+    [first, second].flatMap(side => getNumberedKeys(side.projects)),
   );
   const projects = [...numbers]
     .sort((a, b) => a - b)

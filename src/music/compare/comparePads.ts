@@ -1,7 +1,7 @@
 import equal from 'fast-deep-equal';
 import { listed } from '../../text/quantities';
 import type { PadId } from '../../types/ids';
-import { soundLabel } from '../backup';
+import { formatSoundLabel } from '../backup';
 import { LAST_SLOT } from '../limits';
 import { ALL_PADS, isSupertone, padAt, padName } from '../pads';
 import type { Pad } from '../project';
@@ -57,7 +57,7 @@ function soundOnPad({ project, sounds }: ProjectWithSounds, id: PadId): string {
     return `Supertone ${pad.slot - LAST_SLOT - 1}`;
   }
   const sound = sounds[pad.slot];
-  const label = soundLabel(pad.slot, sound?.name);
+  const label = formatSoundLabel(pad.slot, sound?.name);
   if (pad.slot === 0) {
     return 'nothing';
   }

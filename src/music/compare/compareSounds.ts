@@ -1,6 +1,6 @@
 import { listed } from '../../text/quantities';
 import type { Slot } from '../../types/ids';
-import { numberedEntries, slotDigits, soundLabel } from '../backup';
+import { getNumberedEntries, formatSlot, formatSoundLabel } from '../backup';
 import type { SoundInfo } from '../sound';
 import { onlyOnOneSide, type Side, type SoundComparison } from './comparison';
 import {
@@ -16,7 +16,7 @@ type Placed = [Slot, SoundInfo];
 
 /** From each slot of the first side to the slot that holds its counterpart. */
 function pairUp(first: Side, second: Side): Map<Slot, Slot> {
-  const unpaired = new SoundShelf(numberedEntries(second.sounds));
+  const unpaired = new SoundShelf(getNumberedEntries(second.sounds));
   const pairs = new Map<Slot, Slot>();
   // The surest come first, so that a copy never takes the partner of an untouched sound.
   const rules: ((placed: Placed) => Slot | undefined)[] = [
@@ -29,7 +29,7 @@ function pairUp(first: Side, second: Side): Map<Slot, Slot> {
     ([slot]) => unpaired.at(slot) && slot,
   ];
   for (const partnerOf of rules) {
-    for (const [slot, sound] of numberedEntries(first.sounds)) {
+    for (const [slot, sound] of getNumberedEntries(first.sounds)) {
       const partner = pairs.has(slot) ? undefined : partnerOf([slot, sound]);
       if (partner !== undefined) {
         pairs.set(slot, partner);
@@ -51,7 +51,7 @@ function comparePair(
   ];
   const naming = b.name ? `is called “${b.name}”` : 'has no name';
   const possible = [
-    ['moved', first !== second, `is in slot ${slotDigits(second)} ${where}`],
+    ['moved', first !== second, `is in slot ${formatSlot(second)} ${where}`],
     ['changed', differences.length > 0, `differs in ${listed(differences)}`],
     ['renamed', !sameName(a, b), `${naming} ${where}`],
   ] as const;
@@ -61,7 +61,7 @@ function comparePair(
     status: found[0]?.[0] ?? 'same',
     first,
     second,
-    words: `Sound ${soundLabel(first, a.name)} ${said || 'is the same'}.`,
+    words: `Sound ${formatSoundLabel(first, a.name)} ${said || 'is the same'}.`,
   };
 }
 
@@ -71,7 +71,7 @@ function alone(
   isFirst: boolean,
 ): SoundComparison {
   return {
-    ...onlyOnOneSide(`Sound ${soundLabel(slot, name)}`, side, isFirst),
+    ...onlyOnOneSide(`Sound ${formatSoundLabel(slot, name)}`, side, isFirst),
     first: isFirst ? slot : null,
     second: isFirst ? null : slot,
   };
@@ -81,14 +81,14 @@ function alone(
 export function compareSounds(first: Side, second: Side): SoundComparison[] {
   const pairs = pairUp(first, second);
   const partners = new Set(pairs.values());
-  const ofFirst = numberedEntries(first.sounds).map(placed => {
+  const ofFirst = getNumberedEntries(first.sounds).map(placed => {
     const slot = pairs.get(placed[0]);
     const partner = slot && second.sounds[slot];
     return partner
       ? comparePair(placed, [slot, partner], second.where)
       : alone(placed, first, true);
   });
-  const onlySecond = numberedEntries(second.sounds)
+  const onlySecond = getNumberedEntries(second.sounds)
     .filter(([slot]) => !partners.has(slot))
     .map(placed => alone(placed, second, false));
   const slotOf = (each: SoundComparison): Slot =>

@@ -1,18 +1,18 @@
 import type { ProjectNumber } from '../../types/ids';
-import { holdsMusic, numberedKeys } from '../backup';
+import { hasMusic, getNumberedKeys } from '../backup';
 import { padName } from '../pads';
-import { changedPads, projectsEndingLiveLoops } from './consequences';
-import { about, type Line } from './phrases';
-import type { Placement, ProjectWrite, RestoreFacts } from './plan';
-import type { Situation, UnitContents } from './request';
-import { hasPad } from './slotUsers';
+import { findChangedPads, findProjectsLosingLiveLoops } from './sideEffects';
+import { buildLines, type Line } from './messages';
+import type { Placement, ProjectWrite, RestoreAnalysis } from './plan';
+import type { PlanInput, UnitContents } from './request';
+import { hasPad } from './slotReferences';
 
 function hasMusicIn(
   { projects }: UnitContents,
   number: ProjectNumber,
 ): boolean {
   const project = projects[number];
-  return project !== undefined && holdsMusic(project);
+  return project !== undefined && hasMusic(project);
 }
 
 function describePlacements(
@@ -20,21 +20,25 @@ function describePlacements(
   placements: readonly Placement<string | number>[],
   project: ProjectNumber,
 ): Line[] {
-  const say = (list: Line[0], saying: string, isThere: boolean): Line[] => {
-    const these = placements.filter(
+  const describeItems = (
+    list: Line[0],
+    template: string,
+    isThere: boolean,
+  ): Line[] => {
+    const matching = placements.filter(
       ({ outcome }) => (outcome === 'alreadyThere') === isThere,
     );
-    const inPlace = these.filter(({ from, to }) => from === to);
-    const moved = these.filter(({ from, to }) => from !== to);
+    const inPlace = matching.filter(({ from, to }) => from === to);
+    const moved = matching.filter(({ from, to }) => from !== to);
     return [
-      ...about(
+      ...buildLines(
         list,
         noun,
         inPlace.map(({ to }) => to),
-        saying,
+        template,
       ),
       ...moved.flatMap(({ from, to }) =>
-        about(list, noun, [from], `${saying} as ${noun} ${to}`),
+        buildLines(list, noun, [from], `${template} as ${noun} ${to}`),
       ),
     ];
   };
@@ -42,9 +46,13 @@ function describePlacements(
     .filter(({ outcome }) => outcome === 'replaces')
     .map(({ to }) => to);
   return [
-    ...say('changes', `{goes|go} into project ${project}`, false),
-    ...say('alreadyThere', `{is|are} already in project ${project}`, true),
-    ...about(
+    ...describeItems('changes', `{goes|go} into project ${project}`, false),
+    ...describeItems(
+      'alreadyThere',
+      `{is|are} already in project ${project}`,
+      true,
+    ),
+    ...buildLines(
       'replaced',
       noun,
       replaced,
@@ -55,10 +63,10 @@ function describePlacements(
 
 function describeParts(
   write: ProjectWrite,
-  { backup, unit }: Situation,
+  { backup, unit }: PlanInput,
 ): Line[] {
   const { from, to, pads } = write;
-  const changed = changedPads(write, unit);
+  const changed = findChangedPads(write, unit);
   const same = pads.filter(id => !hasPad(changed, id));
   const inUse = changed.filter(
     ({ group, pad }) => unit.projects[to]?.pads[group][pad - 1].slot,
@@ -67,19 +75,19 @@ function describeParts(
   return [
     ...describePlacements('pattern', write.patterns, to),
     ...describePlacements('scene', write.scenes, to),
-    ...about(
+    ...buildLines(
       'changes',
       'pad',
       changed.map(padName),
       `{goes|go} into project ${to}`,
     ),
-    ...about(
+    ...buildLines(
       'replaced',
       'pad',
       inUse.map(padName),
       `of project ${to} {is|are} replaced`,
     ),
-    ...about(
+    ...buildLines(
       'alreadyThere',
       'pad',
       same.map(padName),
@@ -91,43 +99,52 @@ function describeParts(
   ];
 }
 
-function describeWhole(
-  facts: RestoreFacts,
-  { backup, unit }: Situation,
+function describeWholeProjects(
+  analysis: RestoreAnalysis,
+  { backup, unit }: PlanInput,
 ): Line[] {
-  const say = (
+  const describeItems = (
     list: Line[0],
     writes: ProjectWrite[],
-    saying: string,
+    template: string,
   ): Line[] => {
     const whole = writes.filter(({ base }) => base === 'backup');
     // Only a project that is restored alone can change its number.
     const moved = whole.find(({ from, to }) => from !== to);
-    const as = moved ? ` as project ${moved.to}` : '';
-    return about(
+    const suffix = moved ? ` as project ${moved.to}` : '';
+    return buildLines(
       list,
       'project',
       whole.map(({ from }) => from),
-      saying + as,
+      template + suffix,
     );
   };
-  const written = (base: ProjectWrite['base']): ProjectWrite[] =>
-    facts.writes.filter(write => write.base === base);
-  const overMusic = written('backup')
+  const getWritesByBase = (base: ProjectWrite['base']): ProjectWrite[] =>
+    analysis.writes.filter(write => write.base === base);
+  const overMusic = getWritesByBase('backup')
     .map(({ to }) => to)
     .filter(to => hasMusicIn(unit, to));
-  const emptied = written('blank').map(({ to }) => to);
+  const emptied = getWritesByBase('blank').map(({ to }) => to);
   return [
-    ...say('changes', facts.writes, '{goes|go} onto the sampler'),
-    ...say('alreadyThere', facts.matching, '{is|are} already on the sampler'),
-    ...about(
+    ...describeItems('changes', analysis.writes, '{goes|go} onto the sampler'),
+    ...describeItems(
+      'alreadyThere',
+      analysis.matching,
+      '{is|are} already on the sampler',
+    ),
+    ...buildLines(
       'replaced',
       'project',
       overMusic,
       'on the sampler {is|are} replaced',
     ),
-    ...about('replaced', 'project', emptied, 'on the sampler {is|are} emptied'),
-    ...written('backup').flatMap(({ from }) =>
+    ...buildLines(
+      'replaced',
+      'project',
+      emptied,
+      'on the sampler {is|are} emptied',
+    ),
+    ...getWritesByBase('backup').flatMap(({ from }) =>
       (backup.losses?.[from]?.whole ?? []).map((words): Line => [
         'warnings',
         `Project ${from}: ${words}`,
@@ -136,25 +153,27 @@ function describeWhole(
   ];
 }
 
-/** "Everything" that leaves some of the unit's projects alone says which. */
-function describeUntouched(
-  facts: RestoreFacts,
-  { backup, unit }: Situation,
+/** Lists the projects that a full restore leaves unchanged. */
+function describeSkippedProjects(
+  analysis: RestoreAnalysis,
+  { backup, unit }: PlanInput,
 ): Line[] {
   const damaged = backup.damagedProjects ?? [];
-  const covered = [...facts.writes, ...facts.matching].map(({ to }) => to);
-  const untouched = numberedKeys(unit.projects)
+  const covered = [...analysis.writes, ...analysis.matching].map(
+    ({ to }) => to,
+  );
+  const untouched = getNumberedKeys(unit.projects)
     .filter(number => !covered.includes(number) && !damaged.includes(number))
     .filter(number => hasMusicIn(unit, number));
   const stay = 'so the sampler keeps its own';
   return [
-    ...about(
+    ...buildLines(
       'warnings',
       'project',
       damaged,
       `{is|are} damaged in the backup, ${stay}`,
     ),
-    ...about(
+    ...buildLines(
       'warnings',
       'project',
       untouched,
@@ -164,19 +183,19 @@ function describeUntouched(
 }
 
 export function describeProjects(
-  facts: RestoreFacts,
-  situation: Situation,
+  analysis: RestoreAnalysis,
+  input: PlanInput,
 ): Line[] {
-  const { unit, request } = situation;
+  const { unit, request } = input;
   return [
-    ...[...facts.writes, ...facts.matching]
+    ...[...analysis.writes, ...analysis.matching]
       .filter(({ base }) => base === 'unit')
-      .flatMap(write => describeParts(write, situation)),
-    ...describeWhole(facts, situation),
+      .flatMap(write => describeParts(write, input)),
+    ...describeWholeProjects(analysis, input),
     ...(request.kind === 'everything'
-      ? describeUntouched(facts, situation)
+      ? describeSkippedProjects(analysis, input)
       : []),
-    ...projectsEndingLiveLoops(facts, unit).map((number): Line => [
+    ...findProjectsLosingLiveLoops(analysis, unit).map((number): Line => [
       'warnings',
       `The loops of project ${number} will no longer start by themselves.`,
     ]),

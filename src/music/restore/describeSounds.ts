@@ -1,37 +1,48 @@
 import { count } from '../../text/quantities';
 import type { Slot } from '../../types/ids';
-import { slotDigits, soundLabel } from '../backup';
+import { formatSlot, formatSoundLabel } from '../backup';
 import { padAt } from '../pads';
 import { hasMultiSamples } from '../soundLimits';
-import { zonesOf } from './multiSamples';
-import { about, type Line, named, namedPads, sentence } from './phrases';
-import type { AbsentSound, Move, RestoreFacts } from './plan';
-import type { Situation } from './request';
-import { whyUnfit } from './suitToUnit';
+import { getZones } from './multiSamples';
+import {
+  buildLines,
+  type Line,
+  formatNames,
+  formatPadNames,
+  formatSentence,
+} from './messages';
+import type { AbsentSound, Move, RestoreAnalysis } from './plan';
+import type { PlanInput } from './request';
+import { getUnsupportedReason } from './adaptToUnit';
 
 const CAUSES: Record<AbsentSound['cause'], string> = {
   missing: 'not in the backup',
   damaged: 'damaged in the backup',
 };
 
-function describeAbsent(
+function describeAbsentSound(
   { slot, cause, pads, outcome }: AbsentSound,
-  { backup, unit }: Situation,
+  { backup, unit }: PlanInput,
 ): Line {
-  const unfit = backup.sounds[slot];
-  const why = unfit ? whyUnfit(unfit, unit.firmware) : CAUSES[cause];
-  const held = `the sampler’s sound ${soundLabel(slot, unit.sounds[slot]?.name)}`;
+  const unsupported = backup.sounds[slot];
+  const reason = unsupported
+    ? getUnsupportedReason(unsupported, unit.firmware)
+    : CAUSES[cause];
+  const existing = `the sampler’s sound ${formatSoundLabel(slot, unit.sounds[slot]?.name)}`;
   const outcomes: Record<AbsentSound['outcome'], string> = {
     silent: 'will be silent',
-    unitsSound: `will play ${held}`,
-    emptied: `will be left empty rather than play ${held}`,
+    unitsSound: `will play ${existing}`,
+    emptied: `will be left empty rather than play ${existing}`,
   };
-  const so =
-    pads.length > 0 ? `, so ${namedPads(pads)} ${outcomes[outcome]}` : '';
-  return ['warnings', `Sound ${soundLabel(slot, unfit?.name)} is ${why}${so}.`];
+  const consequence =
+    pads.length > 0 ? `, so ${formatPadNames(pads)} ${outcomes[outcome]}` : '';
+  return [
+    'warnings',
+    `Sound ${formatSoundLabel(slot, unsupported?.name)} is ${reason}${consequence}.`,
+  ];
 }
 
-function describePads({ writes, revived }: RestoreFacts): Line[] {
+function describePads({ writes, revived }: RestoreAnalysis): Line[] {
   const following = writes.flatMap(({ repointed, result }) =>
     repointed.filter(id => padAt(result, id).slot > 0),
   );
@@ -44,66 +55,78 @@ function describePads({ writes, revived }: RestoreFacts): Line[] {
     ]);
   }
   if (revived.length > 0) {
-    lines.push(['changes', sentence(`${namedPads(revived)} will play again`)]);
+    lines.push([
+      'changes',
+      formatSentence(`${formatPadNames(revived)} will play again`),
+    ]);
   }
   return lines;
 }
 
-/** `situation` has the backup as it is, before it was suited to the unit. */
+/** `input.backup` must be the original backup, not the result of `adaptToUnit`. */
 export function describeSounds(
-  facts: RestoreFacts,
-  situation: Situation,
+  analysis: RestoreAnalysis,
+  input: PlanInput,
 ): Line[] {
-  const { backup, unit } = situation;
-  const label = ({ from }: Move<Slot>): string =>
-    soundLabel(from, backup.sounds[from]?.name);
-  const onUnit = (slot: Slot): string =>
-    soundLabel(slot, unit.sounds[slot]?.name);
-  const say = (list: Line[0], moves: Move<Slot>[], saying: string): Line[] => {
+  const { backup, unit } = input;
+  const formatSourceLabel = ({ from }: Move<Slot>): string =>
+    formatSoundLabel(from, backup.sounds[from]?.name);
+  const formatUnitLabel = (slot: Slot): string =>
+    formatSoundLabel(slot, unit.sounds[slot]?.name);
+  const describeItems = (
+    list: Line[0],
+    moves: Move<Slot>[],
+    template: string,
+  ): Line[] => {
     const inPlace = moves.filter(({ from, to }) => from === to);
     const moved = moves.filter(({ from, to }) => from !== to);
-    const slots = named(
+    const slots = formatNames(
       'slot',
-      moved.map(({ to }) => slotDigits(to)),
+      moved.map(({ to }) => formatSlot(to)),
     );
     return [
-      ...about(list, 'sound', inPlace.map(label), saying),
-      ...about(list, 'sound', moved.map(label), `${saying}, in ${slots}`),
+      ...buildLines(list, 'sound', inPlace.map(formatSourceLabel), template),
+      ...buildLines(
+        list,
+        'sound',
+        moved.map(formatSourceLabel),
+        `${template}, in ${slots}`,
+      ),
     ];
   };
-  const sentTo = new Set(facts.uploads.map(({ to }) => to));
-  const sharing = facts.reused.filter(({ to }) => sentTo.has(to));
-  const there = facts.reused.filter(({ to }) => !sentTo.has(to));
-  const updated = facts.updates.map(({ slot }) => onUnit(slot));
-  const flattened = [...facts.uploads, ...facts.reused].filter(
+  const sentTo = new Set(analysis.uploads.map(({ to }) => to));
+  const sharing = analysis.reused.filter(({ to }) => sentTo.has(to));
+  const there = analysis.reused.filter(({ to }) => !sentTo.has(to));
+  const updated = analysis.updates.map(({ slot }) => formatUnitLabel(slot));
+  const flattened = [...analysis.uploads, ...analysis.reused].filter(
     ({ from }) =>
-      !hasMultiSamples(unit.model) && zonesOf(backup.sounds[from]).length > 0,
+      !hasMultiSamples(unit.model) && getZones(backup.sounds[from]).length > 0,
   );
   return [
-    ...say(
+    ...describeItems(
       'changes',
-      [...facts.uploads, ...sharing],
+      [...analysis.uploads, ...sharing],
       '{goes|go} onto the sampler',
     ),
-    ...say('alreadyThere', there, '{is|are} already on the sampler'),
-    ...about(
+    ...describeItems('alreadyThere', there, '{is|are} already on the sampler'),
+    ...buildLines(
       'changes',
       'sound',
       updated,
       '{gets its|get their} name and settings back',
     ),
-    ...about(
+    ...buildLines(
       'replaced',
       'sound',
-      facts.removals.map(onUnit),
+      analysis.removals.map(formatUnitLabel),
       '{is|are} removed from the sampler',
     ),
-    ...describePads(facts),
-    ...facts.absent.map(each => describeAbsent(each, situation)),
-    ...about(
+    ...describePads(analysis),
+    ...analysis.absent.map(each => describeAbsentSound(each, input)),
+    ...buildLines(
       'warnings',
       'sound',
-      flattened.map(label),
+      flattened.map(formatSourceLabel),
       '{is a multi-sample|are multi-samples}, which this sampler cannot play. {It arrives|Each arrives} as a plain sound, and its pads play one of its notes',
     ),
   ];

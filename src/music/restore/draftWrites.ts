@@ -1,33 +1,36 @@
 import { AppError } from '../../types/errors';
 import type { PadId, ProjectNumber } from '../../types/ids';
-import { holdsMusic } from '../backup';
+import { hasMusic } from '../backup';
 import { BLANK_PROJECT, scenesOf } from '../blankProject';
 import { numbersUpTo, PROJECT_COUNT } from '../limits';
 import { ALL_PADS, padAt } from '../pads';
 import type { Project } from '../project';
-import { placePatterns } from './placePatterns';
-import { placeScenes } from './placeScenes';
+import { assignPatterns } from './assignPatterns';
+import { assignScenes } from './assignScenes';
 import type { Move, ProjectWrite } from './plan';
 import {
   type PartsSelection,
   replacesContents,
-  type Situation,
+  type PlanInput,
 } from './request';
-import { withPads } from './withPads';
+import { replacePads } from './replacePads';
 
-function notInBackup(what: string): AppError {
-  return new AppError('conflict', `This backup has no ${what}.`);
+function createMissingItemError(item: string): AppError {
+  return new AppError('conflict', `This backup has no ${item}.`);
 }
 
-function projectOf({ backup }: Situation, number: ProjectNumber): Project {
+function getSourceProject(
+  { backup }: PlanInput,
+  number: ProjectNumber,
+): Project {
   const project = backup.projects[number];
   if (!project) {
-    throw notInBackup(`project ${number} that can be read`);
+    throw createMissingItemError(`project ${number} that can be read`);
   }
   return project;
 }
 
-function wholeProject(
+function buildWholeProjectWrite(
   move: Move<ProjectNumber>,
   result: Project,
 ): ProjectWrite {
@@ -35,8 +38,8 @@ function wholeProject(
   return { ...move, ...parts, base: 'backup', result };
 }
 
-function someParts(
-  situation: Situation,
+function buildPartsWrite(
+  input: PlanInput,
   selection: PartsSelection,
   oldSoundPads: readonly PadId[],
 ): ProjectWrite {
@@ -47,9 +50,10 @@ function someParts(
     scenes = [],
     groups = [],
   } = selection;
-  const { numbers = from === to ? 'own' : 'free', withOldSounds } = selection;
-  const source = projectOf(situation, from);
-  const target = situation.unit.projects[to];
+  const { numbers = from === to ? 'own' : 'free', includeOldSounds } =
+    selection;
+  const source = getSourceProject(input, from);
+  const target = input.unit.projects[to];
   if (!target) {
     throw new AppError(
       'damagedProject',
@@ -58,70 +62,72 @@ function someParts(
   }
   const unknown = scenes.find(number => !scenesOf(source)[number - 1]);
   if (unknown !== undefined) {
-    throw notInBackup(`scene ${unknown} in project ${from}`);
+    throw createMissingItemError(`scene ${unknown} in project ${from}`);
   }
-  const withPatterns = placePatterns(source, target, patterns, numbers);
-  const withScenes = placeScenes(source, withPatterns, scenes, numbers);
+  const patternResult = assignPatterns(source, target, patterns, numbers);
+  const sceneResult = assignScenes(source, patternResult, scenes, numbers);
   const pads = [
     ...ALL_PADS.filter(({ group }) => groups.includes(group)),
-    ...(withOldSounds ? oldSoundPads : []),
+    ...(includeOldSounds ? oldSoundPads : []),
   ];
-  // Patterns or scenes beside loops that start by themselves have crashed a unit.
-  const hasLiveLoops = target.hasLiveLoops && withScenes.project === target;
-  const arranged = { ...withScenes.project, hasLiveLoops };
+  // A project with both live loops and patterns or scenes can crash the firmware.
+  const hasLiveLoops = target.hasLiveLoops && sceneResult.project === target;
+  const arranged = { ...sceneResult.project, hasLiveLoops };
   return {
     from,
     to,
     base: 'unit',
-    result: withPads(arranged, pads, id => padAt(source, id)),
-    patterns: withPatterns.placements,
-    scenes: withScenes.placements,
+    result: replacePads(arranged, pads, id => padAt(source, id)),
+    patterns: patternResult.placements,
+    scenes: sceneResult.placements,
     pads,
     repointed: [],
   };
 }
 
-function partOfEverything(
-  { backup, unit, request }: Situation,
+function buildFullRestoreWrite(
+  { backup, unit, request }: PlanInput,
   number: ProjectNumber,
 ): ProjectWrite[] {
   const move = { from: number, to: number };
-  const [source, held] = [backup.projects[number], unit.projects[number]];
-  const heldMusic = held !== undefined && holdsMusic(held);
+  const [source, existing] = [backup.projects[number], unit.projects[number]];
+  const existingHasMusic = existing !== undefined && hasMusic(existing);
   if (source) {
-    // Only replacing the unit's contents puts an empty project over someone's music.
-    const wipes = heldMusic && !holdsMusic(source);
+    // An empty source project overwrites music only when `request.replace` is set.
+    const wipes = existingHasMusic && !hasMusic(source);
     return wipes && !replacesContents(request)
       ? []
-      : [wholeProject(move, source)];
+      : [buildWholeProjectWrite(move, source)];
   }
   const empties =
     replacesContents(request) &&
     !backup.damagedProjects?.includes(number) &&
-    (heldMusic || !held);
+    (existingHasMusic || !existing);
   return empties
-    ? [{ ...wholeProject(move, BLANK_PROJECT), base: 'blank' }]
+    ? [{ ...buildWholeProjectWrite(move, BLANK_PROJECT), base: 'blank' }]
     : [];
 }
 
-/** The projects as they will be, except that restored pads still name the backup's slots. */
-export function draftWrites(
-  situation: Situation,
+/** Builds the project writes. Restored pads still reference the backup's slots. */
+export function buildDraftWrites(
+  input: PlanInput,
   oldSoundPads: readonly PadId[],
 ): ProjectWrite[] {
-  const { request } = situation;
+  const { request } = input;
   switch (request.kind) {
     case 'sounds':
       return [];
     case 'parts':
-      return [someParts(situation, request, oldSoundPads)];
+      return [buildPartsWrite(input, request, oldSoundPads)];
     case 'project': {
       const { from, to = from } = request;
-      return [wholeProject({ from, to }, projectOf(situation, from))];
+      return [
+        buildWholeProjectWrite({ from, to }, getSourceProject(input, from)),
+      ];
     }
     case 'everything':
       return numbersUpTo(PROJECT_COUNT).flatMap(number =>
-        partOfEverything(situation, number),
+        buildFullRestoreWrite(input, number),
       );
   }
 }

@@ -6,16 +6,16 @@ import {
 import type { PadField, ProjectSide } from '../compare/comparison';
 import { isSupertone, padAt } from '../pads';
 import { patternsOfScene } from '../patterns';
-import type { RestoreFacts } from './plan';
-import type { Situation } from './request';
-import { padsPlayedBy } from './sceneMusic';
+import type { RestoreAnalysis } from './plan';
+import type { PlanInput } from './request';
+import { getPlayedPads } from './sceneContent';
 
-/** The changed pads that the selected notes play, where the backup can put them back. */
-export function offerOldSounds({
+/** Returns the restorable pads that the selected notes play and that differ on the unit. */
+export function findOldSounds({
   backup,
   unit,
   request,
-}: Situation): RestoreFacts['oldSounds'] {
+}: PlanInput): RestoreAnalysis['oldSounds'] {
   if (request.kind !== 'parts') {
     return [];
   }
@@ -32,7 +32,7 @@ export function offerOldSounds({
     .filter((_, index) => scenes.includes(index + 1))
     .flatMap(patternsOfScene);
 
-  return padsPlayedBy(source, [...patterns, ...inScenes])
+  return getPlayedPads(source, [...patterns, ...inScenes])
     .filter(({ group }) => !groups.includes(group))
     .flatMap(pad => {
       const old = padAt(source, pad);
@@ -41,9 +41,9 @@ export function offerOldSounds({
         isInBackup && !unit.sounds[padAt(target, pad).slot]
           ? ['sound']
           : differingPadFields(...sides, pad);
-      const canComeBack =
+      const isRestorable =
         isInBackup || isSupertone(old) || !fields.includes('sound');
-      return fields.length > 0 && canComeBack
+      return fields.length > 0 && isRestorable
         ? [{ pad, words: describePadDifference(sides, pad, fields) }]
         : [];
     });

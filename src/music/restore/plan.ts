@@ -10,7 +10,7 @@ import type { ByteCount, Seconds } from '../../types/units';
 import type { Project } from '../project';
 import type { SoundInfo, SoundSettings } from '../sound';
 
-/** From its number in the backup to its number on the unit. */
+/** Maps an id in the backup to an id on the unit. */
 export interface Move<Id> {
   from: Id;
   to: Id;
@@ -22,8 +22,8 @@ export interface Placement<Id> extends Move<Id> {
 
 export interface ProjectWrite extends Move<ProjectNumber> {
   /**
-   * Whose bytes `result` is encoded over: the unit's project, the backup's (which goes whole,
-   * with some pads repointed), or an unused slot's.
+   * The archive that `result` is encoded over: the unit's project, the backup's project (with
+   * some pads repointed), or a blank project.
    */
   base: 'unit' | 'backup' | 'blank';
   result: Project;
@@ -32,7 +32,7 @@ export interface ProjectWrite extends Move<ProjectNumber> {
   scenes: Placement<SceneNumber>[];
   /** The pads that come from the backup. */
   pads: readonly PadId[];
-  /** Those of them that name another slot than they do there. */
+  /** The subset of `pads` whose slot differs from the backup. */
   repointed: PadId[];
 }
 
@@ -42,7 +42,7 @@ export interface ProjectPad {
 }
 
 export interface Upload extends Move<Slot> {
-  /** To be written with the PCM of the backup's sound. Its settings suit the unit. */
+  /** Metadata adapted to the unit; the PCM comes from backup slot `from`. */
   sound: SoundInfo;
 }
 
@@ -51,31 +51,30 @@ export interface SoundUpdate {
   changes: SoundSettings & { name?: string };
 }
 
-/** A sound that was asked for, or that a restored pad names, and that the backup cannot give. */
+/** A selected or referenced sound that the backup cannot provide. */
 export interface AbsentSound {
   slot: Slot;
-  /** One that the unit would not take counts as missing. */
+  /** A sound that the unit does not support counts as missing. */
   cause: 'missing' | 'damaged';
   pads: ProjectPad[];
   /**
-   * What becomes of those pads: they name an empty slot, play the unit's sound in that slot,
-   * or are emptied so that they do not.
+   * Whether `pads` reference an empty slot, play the unit's sound in that slot, or are cleared.
    */
   outcome: 'silent' | 'unitsSound' | 'emptied';
 }
 
-/** What to do, in the order in which to do it. */
+/** The operations of a restore, in execution order. */
 export interface RestoreWork {
-  /** Only when the unit's contents are replaced. Back them up first. */
+  /** Empty unless `request.replace` is set. Requires a full backup first. */
   removals: Slot[];
-  /** Only then too: sounds that stay, and get the backup's name or settings. */
+  /** Empty unless `request.replace` is set: metadata changes to retained sounds. */
   updates: SoundUpdate[];
-  /** Each goes to a slot that is empty by then. */
+  /** Each destination slot is empty after `removals`. */
   uploads: Upload[];
   writes: ProjectWrite[];
 }
 
-export interface RestoreFacts extends RestoreWork {
+export interface RestoreAnalysis extends RestoreWork {
   /** Writes that would change no music. A whole project may still differ in unexplained bytes. */
   matching: ProjectWrite[];
   /** Sounds that need no upload of their own. */
@@ -83,19 +82,19 @@ export interface RestoreFacts extends RestoreWork {
   absent: AbsentSound[];
   /** Pads that are not restored, and get back a sound that had been deleted. */
   revived: ProjectPad[];
-  /** The offer: pads that the selected notes play, and that have changed since. */
+  /** Pads that the selected notes play and that differ on the unit. */
   oldSounds: { pad: PadId; words: string }[];
 }
 
-export interface MemoryNeed {
+export interface MemoryRequirement {
   needed: ByteCount;
-  /** Once the removals are done. */
+  /** Free memory after `removals`. */
   available: ByteCount;
   shortfall: ByteCount;
 }
 
-/** In sentences. */
-export interface PlanWords {
+/** User-facing sentences, by category. */
+export interface PlanMessages {
   changes: string[];
   replaced: string[];
   alreadyThere: string[];
@@ -107,7 +106,7 @@ export interface ChangedScenes {
   scenes: SceneNumber[];
 }
 
-export interface RestorePlan extends RestoreFacts {
+export interface RestorePlan extends RestoreAnalysis {
   /** Nothing may be transferred unless this is null. */
   refusal: Failure | null;
   nothingToDo: boolean;
@@ -115,8 +114,8 @@ export interface RestorePlan extends RestoreFacts {
   changedScenes: ChangedScenes[];
   /** The user must agree that a project's loops will no longer start by themselves. */
   endsLiveLoops: boolean;
-  memory: MemoryNeed;
-  /** On the cable, without a backup made first. */
+  memory: MemoryRequirement;
+  /** Estimated transfer time, excluding any preceding backup. */
   duration: Seconds;
-  words: PlanWords;
+  messages: PlanMessages;
 }

@@ -4,28 +4,32 @@ import { AppError, type Failure, toFailure } from '../../types/errors';
 import type { Slot } from '../../types/ids';
 import type { BackupContents } from '../backup';
 import { padAt } from '../pads';
-import { changedScenes, projectsEndingLiveLoops } from './consequences';
-import { memoryNeed, restoreDuration } from './cost';
+import { findChangedScenes, findProjectsLosingLiveLoops } from './sideEffects';
+import { getMemoryRequirement, estimateRestoreDuration } from './cost';
 import { describeProjects } from './describeProjects';
 import { describeSounds } from './describeSounds';
-import { draftWrites } from './draftWrites';
-import { offerOldSounds } from './oldSounds';
-import { about } from './phrases';
+import { buildDraftWrites } from './draftWrites';
+import { findOldSounds } from './oldSounds';
+import { buildLines } from './messages';
 import type {
   ChangedScenes,
-  MemoryNeed,
-  PlanWords,
+  MemoryRequirement,
+  PlanMessages,
   ProjectWrite,
-  RestoreFacts,
+  RestoreAnalysis,
   RestorePlan,
 } from './plan';
-import { planSounds, type SoundFacts } from './planSounds';
-import type { RestoreRequest, Situation, UnitContents } from './request';
-import { suitToUnit } from './suitToUnit';
-import { withPads } from './withPads';
+import { planSounds, type SoundAnalysis } from './planSounds';
+import type { RestoreRequest, PlanInput, UnitContents } from './request';
+import { adaptToUnit } from './adaptToUnit';
+import { replacePads } from './replacePads';
 
-/** From the backup's slots to the unit's, where they differ. */
-function newSlots({ uploads, reused, absent }: SoundFacts): Map<Slot, Slot> {
+/** Maps backup slots to unit slots, omitting identical pairs. */
+function buildSlotMapping({
+  uploads,
+  reused,
+  absent,
+}: SoundAnalysis): Map<Slot, Slot> {
   const emptied = absent
     .filter(({ outcome }) => outcome === 'emptied')
     .map(({ slot }) => ({ from: slot, to: 0 }));
@@ -36,42 +40,45 @@ function newSlots({ uploads, reused, absent }: SoundFacts): Map<Slot, Slot> {
   );
 }
 
-function repoint(draft: ProjectWrite, slots: Map<Slot, Slot>): ProjectWrite {
+function repointPads(
+  draft: ProjectWrite,
+  slots: Map<Slot, Slot>,
+): ProjectWrite {
   const repointed = draft.pads.filter(id =>
     slots.has(padAt(draft.result, id).slot),
   );
-  const result = withPads(draft.result, repointed, id => {
+  const result = replacePads(draft.result, repointed, id => {
     const pad = padAt(draft.result, id);
     return { ...pad, slot: slots.get(pad.slot) ?? pad.slot };
   });
   return { ...draft, result, repointed };
 }
 
-function workOut(given: Situation): RestoreFacts {
-  const { unit } = given;
-  const situation = { ...given, backup: suitToUnit(given.backup, unit) };
-  const oldSounds = offerOldSounds(situation);
-  const drafts = draftWrites(
-    situation,
+function analyzeRestore(original: PlanInput): RestoreAnalysis {
+  const { unit } = original;
+  const input = { ...original, backup: adaptToUnit(original.backup, unit) };
+  const oldSounds = findOldSounds(input);
+  const drafts = buildDraftWrites(
+    input,
     oldSounds.map(({ pad }) => pad),
   );
-  const sounds = planSounds(situation, drafts);
-  const slots = newSlots(sounds);
-  const projects = drafts.map(draft => repoint(draft, slots));
-  // Scene names live in the app, so they are no reason to write.
-  const matches = ({ to, result }: ProjectWrite): boolean =>
+  const sounds = planSounds(input, drafts);
+  const slots = buildSlotMapping(sounds);
+  const projects = drafts.map(draft => repointPads(draft, slots));
+  // Scene labels are stored in the app only and do not require a write.
+  const isUnchanged = ({ to, result }: ProjectWrite): boolean =>
     equal({ ...unit.projects[to], sceneLabels: result.sceneLabels }, result);
   return {
     ...sounds,
-    writes: projects.filter(write => !matches(write)),
-    matching: projects.filter(matches),
+    writes: projects.filter(write => !isUnchanged(write)),
+    matching: projects.filter(isUnchanged),
     oldSounds,
   };
 }
 
-function memoryRefusal(
-  { shortfall }: MemoryNeed,
-  { backup, unit, request }: Situation,
+function getMemoryRefusal(
+  { shortfall }: MemoryRequirement,
+  { backup, unit, request }: PlanInput,
 ): Failure | null {
   if (shortfall === 0) {
     return null;
@@ -80,31 +87,31 @@ function memoryRefusal(
     request.kind === 'everything' &&
     !request.replace &&
     planRestore(backup, unit, { ...request, replace: true }).refusal === null;
-  const wayOut = replacingFits
+  const alternative = replacingFits
     ? 'replace the sampler’s contents'
     : 'restore less';
   return {
     code: 'notEnoughMemory',
-    message: `This needs ${formatSize(shortfall)} more memory than the sampler has free. Nothing was written. Delete some sounds, or ${wayOut}.`,
+    message: `This needs ${formatSize(shortfall)} more memory than the sampler has free. Nothing was written. Delete some sounds, or ${alternative}.`,
   };
 }
 
-function inWords(
-  facts: RestoreFacts,
+function buildMessages(
+  analysis: RestoreAnalysis,
   changed: readonly ChangedScenes[],
-  situation: Situation,
-): PlanWords {
-  const words: PlanWords = {
+  input: PlanInput,
+): PlanMessages {
+  const messages: PlanMessages = {
     changes: [],
     replaced: [],
     alreadyThere: [],
     warnings: [],
   };
   const lines = [
-    ...describeProjects(facts, situation),
-    ...describeSounds(facts, situation),
+    ...describeProjects(analysis, input),
+    ...describeSounds(analysis, input),
     ...changed.flatMap(({ project, scenes }) =>
-      about(
+      buildLines(
         'changes',
         'scene',
         scenes,
@@ -112,39 +119,39 @@ function inWords(
       ),
     ),
   ];
-  lines.forEach(([list, sentence]) => words[list].push(sentence));
-  return words;
+  lines.forEach(([list, sentence]) => messages[list].push(sentence));
+  return messages;
 }
 
-function planOf(facts: RestoreFacts, situation: Situation): RestorePlan {
-  const { unit } = situation;
-  const { removals, updates, uploads, writes } = facts;
-  const memory = memoryNeed(facts, unit);
-  const changed = changedScenes(facts, unit);
+function buildPlan(analysis: RestoreAnalysis, input: PlanInput): RestorePlan {
+  const { unit } = input;
+  const { removals, updates, uploads, writes } = analysis;
+  const memory = getMemoryRequirement(analysis, unit);
+  const changed = findChangedScenes(analysis, unit);
   return {
-    ...facts,
-    refusal: memoryRefusal(memory, situation),
+    ...analysis,
+    refusal: getMemoryRefusal(memory, input),
     nothingToDo: [removals, updates, uploads, writes].flat().length === 0,
     changedScenes: changed,
-    endsLiveLoops: projectsEndingLiveLoops(facts, unit).length > 0,
+    endsLiveLoops: findProjectsLosingLiveLoops(analysis, unit).length > 0,
     memory,
-    duration: restoreDuration(facts, unit),
-    words: inWords(facts, changed, situation),
+    duration: estimateRestoreDuration(analysis, unit),
+    messages: buildMessages(analysis, changed, input),
   };
 }
 
 /**
- * What a restore would do. The backup's projects must already be converted for the unit.
- * Planning again after any part of the work gives only what is left of it.
+ * Plans a restore. `backup.projects` must already be converted for `unit`.
+ * Planning again after partial execution returns only the remaining operations.
  */
 export function planRestore(
   backup: BackupContents,
   unit: UnitContents,
   request: RestoreRequest,
 ): RestorePlan {
-  const situation = { backup, unit, request };
+  const input = { backup, unit, request };
   try {
-    return planOf(workOut(situation), situation);
+    return buildPlan(analyzeRestore(input), input);
   } catch (error) {
     if (!(error instanceof AppError)) {
       throw error;

@@ -1,5 +1,5 @@
 import type { Slot } from '../../types/ids';
-import { numberedEntries, numberedKeys } from '../backup';
+import { getNumberedEntries, getNumberedKeys } from '../backup';
 import {
   differingDefaults,
   isDescribed,
@@ -8,75 +8,80 @@ import {
   sameSound,
 } from '../compare/sameSound';
 import { SoundShelf } from '../compare/SoundShelf';
-import { placeSounds, type WantedSound } from './placeSounds';
+import { assignSlots, type RequiredSound } from './assignSlots';
 import type {
   AbsentSound,
   ProjectWrite,
-  RestoreFacts,
+  RestoreAnalysis,
   SoundUpdate,
   Upload,
 } from './plan';
-import { inOrder, replacesContents, type Situation } from './request';
+import { sortUnique, replacesContents, type PlanInput } from './request';
 import {
-  namesSlot,
-  restoredUsers,
-  type SlotUsers,
-  stayingUsers,
-} from './slotUsers';
+  referencesSlot,
+  getRestoredReferences,
+  type SlotReferences,
+  getRetainedReferences,
+} from './slotReferences';
 
-export type SoundFacts = Omit<
-  RestoreFacts,
+export type SoundAnalysis = Omit<
+  RestoreAnalysis,
   'writes' | 'matching' | 'oldSounds'
 >;
 
-interface Job extends Situation {
+interface PlanState extends PlanInput {
   drafts: readonly ProjectWrite[];
-  chosen: ReadonlySet<Slot>;
-  restored: SlotUsers;
-  staying: SlotUsers;
+  selected: ReadonlySet<Slot>;
+  restored: SlotReferences;
+  retained: SlotReferences;
 }
 
-function chosenSlots({ backup, request }: Situation): readonly Slot[] {
+function getSelectedSlots({ backup, request }: PlanInput): readonly Slot[] {
   if (request.kind === 'everything') {
-    return [...numberedKeys(backup.sounds), ...(backup.damagedSounds ?? [])];
+    return [...getNumberedKeys(backup.sounds), ...(backup.damagedSounds ?? [])];
   }
   return request.kind === 'project' ? [] : (request.sounds ?? []);
 }
 
-/** Whether the unit's sound is likely to be the very one that the backup lacks. */
-function standsIn(job: Job, slot: Slot): boolean {
-  const { backup, unit, request, drafts, restored } = job;
+/** True if the unit's sound in `slot` is probably the one missing from the backup. */
+function isSubstituteSound(state: PlanState, slot: Slot): boolean {
+  const { backup, unit, request, drafts, restored } = state;
   const users = backup.sounds[slot] ? [] : (restored.get(slot) ?? []);
   // The EP-1320's factory sounds are fixed, so they are the same on every one.
   const sharesFactory = backup.model === 'ep1320' && unit.model === 'ep1320';
   return users.some(({ project, pad }) => {
     const origin = drafts.find(({ to }) => to === project)?.from ?? project;
     const playsItNow = [project, origin].some(number =>
-      namesSlot(unit.projects, { project: number, pad }, slot),
+      referencesSlot(unit.projects, { project: number, pad }, slot),
     );
     return playsItNow || sharesFactory || request.useUnitsSounds;
   });
 }
 
-function soundsThatStay(job: Job): [Slot, KnownSound][] {
-  const { backup, unit, request, staying } = job;
-  return numberedEntries(unit.sounds).filter(
+function getRetainedSounds(state: PlanState): [Slot, KnownSound][] {
+  const { backup, unit, request, retained } = state;
+  return getNumberedEntries(unit.sounds).filter(
     ([slot, sound]) =>
       !replacesContents(request) ||
       sameSound(sound, backup.sounds[slot]) ||
-      staying.has(slot) ||
-      standsIn(job, slot) ||
+      retained.has(slot) ||
+      isSubstituteSound(state, slot) ||
       // It may be the only good copy.
       backup.damagedSounds?.includes(slot),
   );
 }
 
-function absentSounds(job: Job, kept: ReadonlySet<Slot>): AbsentSound[] {
-  const { backup, chosen, restored } = job;
-  return inOrder([...chosen, ...restored.keys()])
+function findAbsentSounds(
+  state: PlanState,
+  kept: ReadonlySet<Slot>,
+): AbsentSound[] {
+  const { backup, selected, restored } = state;
+  return sortUnique([...selected, ...restored.keys()])
     .filter(slot => !backup.sounds[slot])
     .map(slot => {
-      const ifOccupied = standsIn(job, slot) ? 'unitsSound' : 'emptied';
+      const ifOccupied = isSubstituteSound(state, slot)
+        ? 'unitsSound'
+        : 'emptied';
       return {
         slot,
         cause: backup.damagedSounds?.includes(slot) ? 'damaged' : 'missing',
@@ -86,55 +91,60 @@ function absentSounds(job: Job, kept: ReadonlySet<Slot>): AbsentSound[] {
     });
 }
 
-function wantedSounds(job: Job): WantedSound[] {
-  const { backup, chosen, restored, staying } = job;
-  const isAwaited = (slot: Slot): boolean =>
-    staying.get(slot)?.every(user => namesSlot(backup.projects, user, slot)) ??
-    false;
-  return numberedEntries(backup.sounds)
-    .filter(([slot]) => chosen.has(slot) || restored.has(slot))
+function getRequiredSounds(state: PlanState): RequiredSound[] {
+  const { backup, selected, restored, retained } = state;
+  const isExpectedByPads = (slot: Slot): boolean =>
+    retained
+      .get(slot)
+      ?.every(user => referencesSlot(backup.projects, user, slot)) ?? false;
+  return getNumberedEntries(backup.sounds)
+    .filter(([slot]) => selected.has(slot) || restored.has(slot))
     .map(([slot, sound]) => ({
       slot,
       sound,
-      chosen: chosen.has(slot),
-      awaited: chosen.has(slot) && isAwaited(slot),
+      selected: selected.has(slot),
+      expectedByPads: selected.has(slot) && isExpectedByPads(slot),
     }));
 }
 
-function updateFor({ to, sound }: Upload, held?: KnownSound): SoundUpdate[] {
-  if (!isDescribed(held)) {
+function buildSoundUpdate(
+  { to, sound }: Upload,
+  existing?: KnownSound,
+): SoundUpdate[] {
+  if (!isDescribed(existing)) {
     return [];
   }
   // A unit refuses a tempo of 0, so it cannot be told to forget one.
-  const settings = differingDefaults(sound, held).filter(
+  const settings = differingDefaults(sound, existing).filter(
     ([key, value]) => key !== 'sound.bpm' || value !== 0,
   );
-  const name = sameName(sound, held) ? [] : [['name', sound.name]];
+  const name = sameName(sound, existing) ? [] : [['name', sound.name]];
   const changes = [...settings, ...name];
   return changes.length > 0
     ? [{ slot: to, changes: Object.fromEntries(changes) }]
     : [];
 }
 
-function destinations(
-  job: Job,
+function assignDestinations(
+  state: PlanState,
   kept: [Slot, KnownSound][],
   absent: readonly AbsentSound[],
 ): Upload[] {
-  const { backup, unit, request, staying } = job;
+  const { backup, unit, request, retained } = state;
   const absentSlots = new Set(absent.map(({ slot }) => slot));
-  // Until its project is written, and again after an Undo, a replaced pad names its old slot.
-  const namedNow = replacesContents(request)
-    ? staying
-    : stayingUsers(unit.projects, []);
-  return placeSounds(wantedSounds(job), new SoundShelf(kept), {
-    isNamed: slot => staying.has(slot) || absentSlots.has(slot),
-    isBetterLeft: slot => namedNow.has(slot) || slot in backup.sounds,
+  // Until its project is written, and again after an Undo, a replaced pad references its old slot.
+  const currentReferences = replacesContents(request)
+    ? retained
+    : getRetainedReferences(unit.projects, []);
+  return assignSlots(getRequiredSounds(state), new SoundShelf(kept), {
+    reusesCopies: !replacesContents(request),
+    isReferenced: slot => retained.has(slot) || absentSlots.has(slot),
+    isReserved: slot => currentReferences.has(slot) || slot in backup.sounds,
   });
 }
 
-/** Of the sounds that share a slot, the one whose name and settings it gets. */
-function ownersAmong(moves: readonly Upload[]): Map<Slot, Upload> {
+/** Maps each destination slot to the move that supplies its name and settings. */
+function findSlotOwners(moves: readonly Upload[]): Map<Slot, Upload> {
   const owners = new Map<Slot, Upload>();
   for (const move of moves) {
     if (move.from === move.to || !owners.has(move.to)) {
@@ -145,29 +155,29 @@ function ownersAmong(moves: readonly Upload[]): Map<Slot, Upload> {
 }
 
 export function planSounds(
-  situation: Situation,
+  input: PlanInput,
   drafts: readonly ProjectWrite[],
-): SoundFacts {
-  const { unit, request } = situation;
-  const job: Job = {
-    ...situation,
+): SoundAnalysis {
+  const { unit, request } = input;
+  const state: PlanState = {
+    ...input,
     drafts,
-    chosen: new Set(chosenSlots(situation)),
-    restored: restoredUsers(drafts),
-    staying: stayingUsers(unit.projects, drafts),
+    selected: new Set(getSelectedSlots(input)),
+    restored: getRestoredReferences(drafts),
+    retained: getRetainedReferences(unit.projects, drafts),
   };
-  const kept = soundsThatStay(job);
+  const kept = getRetainedSounds(state);
   const keptSlots = new Set(kept.map(([slot]) => slot));
-  const absent = absentSounds(job, keptSlots);
-  const moves = destinations(job, kept, absent);
-  const owners = ownersAmong(moves);
+  const absent = findAbsentSounds(state, keptSlots);
+  const moves = assignDestinations(state, kept, absent);
+  const owners = findSlotOwners(moves);
   const isThere = (slot: Slot): boolean =>
     sameSound(owners.get(slot)?.sound, unit.sounds[slot]);
   const uploads = new Set(
     [...owners.values()].filter(({ to }) => !isThere(to)),
   );
   return {
-    removals: numberedKeys(unit.sounds).filter(
+    removals: getNumberedKeys(unit.sounds).filter(
       slot => !keptSlots.has(slot) && !isThere(slot),
     ),
     updates: moves
@@ -175,12 +185,12 @@ export function planSounds(
         ({ from, to }) =>
           replacesContents(request) && from === to && isThere(to),
       )
-      .flatMap(move => updateFor(move, unit.sounds[move.to])),
+      .flatMap(move => buildSoundUpdate(move, unit.sounds[move.to])),
     uploads: [...uploads],
     reused: moves
       .filter(move => !uploads.has(move))
       .map(({ from, to }) => ({ from, to })),
     absent,
-    revived: [...uploads].flatMap(({ to }) => job.staying.get(to) ?? []),
+    revived: [...uploads].flatMap(({ to }) => state.retained.get(to) ?? []),
   };
 }

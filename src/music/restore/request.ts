@@ -6,13 +6,17 @@ import type {
   Slot,
 } from '../../types/ids';
 import type { ByteCount } from '../../types/units';
-import { type BackupContents, type Contents, numberedEntries } from '../backup';
+import {
+  type BackupContents,
+  type Contents,
+  getNumberedEntries,
+} from '../backup';
 import type { KnownSound } from '../compare/sameSound';
 import type { Target } from '../models';
 
 /**
- * All nine projects, but for any that cannot be read, and every listed sound. Only the sounds
- * that `worthDescribing` picks need more than their size.
+ * Every readable project and every listed sound. Only the sounds returned by
+ * `filterBySourceSizes` need full metadata; the others need only `size`.
  */
 export interface UnitContents extends Contents<KnownSound>, Target {
   freeBytes: ByteCount;
@@ -21,7 +25,7 @@ export interface UnitContents extends Contents<KnownSound>, Target {
 
 interface FromProject {
   from: ProjectNumber;
-  /** Where it came from, unless given. */
+  /** Defaults to `from`. */
   to?: ProjectNumber;
 }
 
@@ -34,12 +38,12 @@ export interface PartsSelection extends FromProject {
   groups?: readonly Group[];
   sounds?: readonly Slot[];
   /**
-   * Whether patterns and scenes go over those with their own numbers, or to free numbers.
-   * Unless given, `own` in the project that they came from and `free` in another.
+   * `own` overwrites the same numbers; `free` uses unused numbers.
+   * Defaults to `own` if `to` equals `from`, otherwise `free`.
    */
   numbers?: Numbering;
-  /** Takes up the plan's `oldSounds`. */
-  withOldSounds?: boolean;
+  /** Also restores the pads in the plan's `oldSounds`. */
+  includeOldSounds?: boolean;
 }
 
 export type Numbering = 'own' | 'free';
@@ -56,8 +60,7 @@ export type RestoreRequest = Selection & {
   useUnitsSounds?: boolean;
 };
 
-/** All that a plan is made from. */
-export interface Situation {
+export interface PlanInput {
   backup: BackupContents;
   unit: UnitContents;
   request: RestoreRequest;
@@ -67,18 +70,17 @@ export function replacesContents(request: RestoreRequest): boolean {
   return request.kind === 'everything' && request.replace === true;
 }
 
-/** The listed sounds that could be one of the backup's. Describing all takes seconds. */
-export function worthDescribing<Listed extends { size: ByteCount }>(
+/** Returns the `listed` sounds whose size occurs in `backup`; reading all metadata takes seconds. */
+export function filterBySourceSizes<Listed extends { size: ByteCount }>(
   listed: readonly Listed[],
   backup: Pick<Contents, 'sounds'>,
 ): Listed[] {
   const sizes = new Set(
-    numberedEntries(backup.sounds).map(([, { size }]) => size),
+    getNumberedEntries(backup.sounds).map(([, { size }]) => size),
   );
   return listed.filter(({ size }) => sizes.has(size));
 }
 
-/** Each once, lowest first. */
-export function inOrder(numbers: readonly number[]): number[] {
+export function sortUnique(numbers: readonly number[]): number[] {
   return [...new Set(numbers)].sort((a, b) => a - b);
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 import { openBackupFile } from '../../../src/formats/backup/openBackupFile';
 import { makeMeta, readMeta } from '../../../src/formats/backup/origin';
-import { mapNumbered, numberedKeys } from '../../../src/music/backup';
+import { mapNumberedValues, getNumberedKeys } from '../../../src/music/backup';
 import { AppError } from '../../../src/types/errors';
 import {
   openBytes,
@@ -40,7 +40,7 @@ const openOne = async (bytes, name) =>
 
 async function expectWhole(outline) {
   expect(outline.origin).toEqual(ORIGIN);
-  expect(numberedKeys(outline.projects)).toEqual([1, 3]);
+  expect(getNumberedKeys(outline.projects)).toEqual([1, 3]);
   expect(Buffer.compare(outline.projects[3].bytes, PROJECT)).toBe(0);
   expect(await readAllSounds(outline)).toEqual({
     sounds: SOUNDS,
@@ -176,7 +176,7 @@ describe('what opens', () => {
     ['ep133 loop2.tar', 1],
   ])('the bare project %s is project %i', async (name, number) => {
     const outline = await openOne(PROJECT, name);
-    expect(numberedKeys(outline.projects)).toEqual([number]);
+    expect(getNumberedKeys(outline.projects)).toEqual([number]);
     expect(outline).toMatchObject({ sounds: [], origin: { kind: 'project' } });
   });
 
@@ -208,7 +208,7 @@ describe('damage', () => {
     const { projects, damagedProjects } = await openOne(
       changing('P01', changes),
     );
-    expect([numberedKeys(projects), damagedProjects]).toEqual([[3], [1]]);
+    expect([getNumberedKeys(projects), damagedProjects]).toEqual([[3], [1]]);
   });
 
   test.each(kinds)('a meta.json with %j costs only itself', async changes => {
@@ -251,10 +251,10 @@ describe('damage', () => {
           expect(Buffer.compare(file.bytes, PROJECT)).toBe(0);
         }
         if (leftOut.length === 0) {
-          const names = mapNumbered(sounds, ({ name }) => ({ name }));
+          const names = mapNumberedValues(sounds, ({ name }) => ({ name }));
           expect(SOUNDS).toMatchObject(names);
           expect([
-            ...[sounds, outline.projects].flatMap(numberedKeys),
+            ...[sounds, outline.projects].flatMap(getNumberedKeys),
             ...damagedSounds,
             ...outline.damagedProjects,
           ]).toHaveLength(4);

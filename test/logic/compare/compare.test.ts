@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { numberedKeys } from '../../../src/music/backup';
+import { getNumberedKeys } from '../../../src/music/backup';
 import { BLANK_PROJECT } from '../../../src/music/blankProject';
 import { compareContents } from '../../../src/music/compare/compareContents';
 import { withPad, withPattern } from '../../../src/music/edits/applyEdit';
@@ -183,8 +183,8 @@ test('contents equal themselves, each sound is told once, and swapping sides fin
       const found = compare(a, b);
       const slots = side =>
         found.sounds.flatMap(each => each[side] ?? []).sort();
-      expect(slots('first')).toEqual(numberedKeys(a.sounds));
-      expect(slots('second')).toEqual(numberedKeys(b.sounds));
+      expect(slots('first')).toEqual(getNumberedKeys(a.sounds));
+      expect(slots('second')).toEqual(getNumberedKeys(b.sounds));
       expect(parts(compare(b, a))).toEqual(parts(found));
     }),
   );

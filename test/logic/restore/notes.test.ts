@@ -1,6 +1,6 @@
 import { withPad, withPattern } from '../../../src/music/edits/applyEdit';
 import { BLANK_PAD } from '../../../src/music/pads';
-import { patternIdsOf } from '../../../src/music/restore/placePatterns';
+import { getPatternIds } from '../../../src/music/restore/assignPatterns';
 import { planRestore } from '../../../src/music/restore/planRestore';
 import {
   BEAT,
@@ -10,26 +10,33 @@ import {
   SNARE_PAD,
   VOICE,
 } from '../../support/backups/music';
-import { carryOut, unitWith } from '../../support/backups/units';
+import { applyWork, createUnit } from '../../support/backups/units';
 import { projectWith, scene } from '../../support/projects/builders';
 
 const NEW_TAKE = hits(2, 7);
 const EDITED = withPattern(BEAT, 'A02', NEW_TAKE);
 
-const holding = projects =>
-  unitWith({ projects, sounds: { ...BEAT_BACKUP.sounds, 7: VOICE } });
-const plan = (projects, parts, backup = BEAT_BACKUP) =>
-  planRestore(backup, holding(projects), { kind: 'parts', from: 1, ...parts });
+const createUnitWithProjects = projects =>
+  createUnit({ projects, sounds: { ...BEAT_BACKUP.sounds, 7: VOICE } });
+const planParts = (projects, parts, backup = BEAT_BACKUP) =>
+  planRestore(backup, createUnitWithProjects(projects), {
+    kind: 'parts',
+    from: 1,
+    ...parts,
+  });
 
 describe('a pattern', () => {
   test('goes back where it came from, and nothing else changes', () => {
-    const held = withPattern(EDITED, 'B01', NEW_TAKE);
-    const { writes, uploads, words } = plan({ 1: held }, { patterns: ['A02'] });
+    const existing = withPattern(EDITED, 'B01', NEW_TAKE);
+    const { writes, uploads, messages } = planParts(
+      { 1: existing },
+      { patterns: ['A02'] },
+    );
     expect(uploads).toEqual([]);
     expect(writes.map(({ result }) => result)).toEqual([
       withPattern(BEAT, 'B01', NEW_TAKE),
     ]);
-    expect(words).toEqual({
+    expect(messages).toEqual({
       changes: [
         'Pattern A02 goes into project 1.',
         'Scenes 2 and 3 of project 1 will sound different.',
@@ -41,26 +48,32 @@ describe('a pattern', () => {
   });
 
   test('that is already there needs nothing', () => {
-    expect(plan({ 1: BEAT }, { patterns: ['A02'] })).toMatchObject({
+    expect(planParts({ 1: BEAT }, { patterns: ['A02'] })).toMatchObject({
       nothingToDo: true,
       duration: 0,
-      words: { alreadyThere: ['Pattern A02 is already in project 1.'] },
+      messages: { alreadyThere: ['Pattern A02 is already in project 1.'] },
     });
   });
 
   test('can go to a free number, which no scene names', () => {
-    const held = { ...EDITED, scenes: [...BEAT.scenes, scene([3, 1, 1, 1])] };
-    const { words } = plan({ 1: held }, { patterns: ['A02'], numbers: 'free' });
-    expect(words.changes).toEqual([
+    const existing = {
+      ...EDITED,
+      scenes: [...BEAT.scenes, scene([3, 1, 1, 1])],
+    };
+    const { messages } = planParts(
+      { 1: existing },
+      { patterns: ['A02'], numbers: 'free' },
+    );
+    expect(messages.changes).toEqual([
       'Pattern A02 goes into project 1 as pattern A04.',
     ]);
   });
 
   test('replaces nothing in another project unless asked to', () => {
     const parts = { to: 2, patterns: ['A02'] };
-    expect(plan({ 2: EDITED }, parts).words.replaced).toEqual([]);
+    expect(planParts({ 2: EDITED }, parts).messages.replaced).toEqual([]);
     expect(
-      plan({ 2: EDITED }, { ...parts, numbers: 'own' }).writes[0].result,
+      planParts({ 2: EDITED }, { ...parts, numbers: 'own' }).writes[0].result,
     ).toEqual(BEAT);
   });
 
@@ -68,7 +81,7 @@ describe('a pattern', () => {
     const other = { ...BLANK_PAD, slot: 7 };
     const newKick = withPad(BEAT, KICK_PAD, other);
     const projects = { 1: withPad(newKick, SNARE_PAD, other) };
-    expect(plan(projects, { patterns: ['A02'] })).toMatchObject({
+    expect(planParts(projects, { patterns: ['A02'] })).toMatchObject({
       writes: [],
       oldSounds: [
         {
@@ -78,19 +91,22 @@ describe('a pattern', () => {
         },
       ],
     });
-    const taken = plan(projects, { patterns: ['A02'], withOldSounds: true });
+    const taken = planParts(projects, {
+      patterns: ['A02'],
+      includeOldSounds: true,
+    });
     expect(taken.writes[0].result).toEqual(newKick);
 
     const without = { ...BEAT_BACKUP, sounds: {} };
-    expect(plan(projects, { patterns: ['A02'] }, without).oldSounds).toEqual(
-      [],
-    );
+    expect(
+      planParts(projects, { patterns: ['A02'] }, without).oldSounds,
+    ).toEqual([]);
   });
 });
 
 describe('a scene', () => {
   test('leaves alone a pattern that another scene uses', () => {
-    const { writes, changedScenes } = plan({ 1: EDITED }, { scenes: [2] });
+    const { writes, changedScenes } = planParts({ 1: EDITED }, { scenes: [2] });
     expect(writes[0].result).toEqual({
       ...withPattern(EDITED, 'A03', BEAT.patterns.A02),
       scenes: [BEAT.scenes[0], scene([3, 1, 1, 1]), BEAT.scenes[2]],
@@ -99,32 +115,34 @@ describe('a scene', () => {
   });
 
   test('restored with all that share its pattern gives the project as it was', () => {
-    expect(plan({ 1: EDITED }, { scenes: [3, 2] }).writes[0].result).toEqual(
-      BEAT,
-    );
+    expect(
+      planParts({ 1: EDITED }, { scenes: [3, 2] }).writes[0].result,
+    ).toEqual(BEAT);
   });
 
   test('leaves alone a pattern that no scene uses', () => {
-    const held = { ...EDITED, scenes: [scene(), scene()], song: [1] };
+    const existing = { ...EDITED, scenes: [scene(), scene()], song: [1] };
     expect(
-      plan({ 1: held }, { scenes: [2] }).writes[0].result.patterns.A02,
+      planParts({ 1: existing }, { scenes: [2] }).writes[0].result.patterns.A02,
     ).toBe(NEW_TAKE);
   });
 
   test('becomes scene 1 of an unused project', () => {
-    const { writes, words } = plan({}, { to: 5, scenes: [3] });
+    const { writes, messages } = planParts({}, { to: 5, scenes: [3] });
     expect(writes[0].result.scenes).toEqual([BEAT.scenes[2]]);
-    expect(words.replaced).toEqual([]);
+    expect(messages.replaced).toEqual([]);
   });
 
   test('past the last one is added at the end, once', () => {
     const longer = { ...BEAT, scenes: [scene(), ...BEAT.scenes] };
     const backup = { ...BEAT_BACKUP, projects: { 1: longer } };
-    const unit = holding({ 1: { ...BEAT, scenes: [scene()] } });
-    const first = plan(unit.projects, { scenes: [3, 4] }, backup);
+    const unit = createUnitWithProjects({ 1: { ...BEAT, scenes: [scene()] } });
+    const first = planParts(unit.projects, { scenes: [3, 4] }, backup);
     expect(first.writes[0].result).toEqual(BEAT);
-    const { projects } = carryOut(first, unit);
-    expect(plan(projects, { scenes: [3, 4] }, backup).nothingToDo).toBe(true);
+    const { projects } = applyWork(first, unit);
+    expect(planParts(projects, { scenes: [3, 4] }, backup).nothingToDo).toBe(
+      true,
+    );
   });
 });
 
@@ -134,16 +152,16 @@ describe('loops that start by themselves', () => {
   test.each([{ patterns: ['A01'] }, { scenes: [1] }])(
     'end with %j, and the plan says so',
     parts => {
-      expect(plan(projects, parts)).toMatchObject({
+      expect(planParts(projects, parts)).toMatchObject({
         endsLiveLoops: true,
         writes: [{ result: { hasLiveLoops: false } }],
-        words: { warnings: [expect.stringContaining('no longer start')] },
+        messages: { warnings: [expect.stringContaining('no longer start')] },
       });
     },
   );
 
   test("go on with a group's pads", () => {
-    expect(plan(projects, { groups: ['A'] })).toMatchObject({
+    expect(planParts(projects, { groups: ['A'] })).toMatchObject({
       endsLiveLoops: false,
       writes: [{ result: { hasLiveLoops: true } }],
     });
@@ -152,7 +170,7 @@ describe('loops that start by themselves', () => {
 
 describe('refusals', () => {
   const allPatterns = Object.fromEntries(
-    patternIdsOf('A').map(id => [id, NEW_TAKE]),
+    getPatternIds('A').map(id => [id, NEW_TAKE]),
   );
 
   test.each([
@@ -174,9 +192,9 @@ describe('refusals', () => {
     ['cannot be read', undefined, { scenes: [1] }],
     ['has no scene 4', BEAT, { scenes: [4] }],
     ['has no project 8', BEAT, { from: 8 }],
-  ])('%s', (words, held, parts) => {
-    expect(plan({ 2: held }, { to: 2, ...parts })).toMatchObject({
-      refusal: { message: expect.stringContaining(words) },
+  ])('%s', (expectedText, existing, parts) => {
+    expect(planParts({ 2: existing }, { to: 2, ...parts })).toMatchObject({
+      refusal: { message: expect.stringContaining(expectedText) },
       writes: [],
       nothingToDo: false,
     });

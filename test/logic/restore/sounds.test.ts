@@ -4,7 +4,7 @@ import { extractProject } from '../../../src/music/backup';
 import { BLANK_PROJECT } from '../../../src/music/blankProject';
 import { padAt, slotsUsed } from '../../../src/music/pads';
 import { planRestore } from '../../../src/music/restore/planRestore';
-import { worthDescribing } from '../../../src/music/restore/request';
+import { filterBySourceSizes } from '../../../src/music/restore/request';
 import {
   BASS,
   BEAT,
@@ -15,7 +15,7 @@ import {
   VOICE,
 } from '../../support/backups/music';
 import { zonesAt } from '../../support/backups/sounds';
-import { carryOut, unitWith } from '../../support/backups/units';
+import { applyWork, createUnit } from '../../support/backups/units';
 import {
   liveArchive,
   padsWith,
@@ -27,13 +27,14 @@ const PROJECT = { kind: 'project', from: 1 };
 const EVERYTHING = { kind: 'everything' };
 const REPLACE = { kind: 'everything', replace: true };
 
-const naming = slot => projectWith({ pads: padsWith({ D: { 1: { slot } } }) });
-const withSnare = sound => ({
+const createProjectUsingSlot = slot =>
+  projectWith({ pads: padsWith({ D: { 1: { slot } } }) });
+const replaceSnare = sound => ({
   ...BEAT_BACKUP,
   sounds: { ...BEAT_BACKUP.sounds, 100: sound },
 });
-const sentTo = ({ uploads }) => uploads.map(({ to }) => to);
-const snarePadIn = ({ writes }) => padAt(writes[0].result, SNARE_PAD);
+const getUploadSlots = ({ uploads }) => uploads.map(({ to }) => to);
+const getSnarePad = ({ writes }) => padAt(writes[0].result, SNARE_PAD);
 
 describe('where sounds go', () => {
   test('one that is on the unit is reused, whatever its slot, name and defaults', () => {
@@ -42,15 +43,19 @@ describe('where sounds go', () => {
       name: 'x',
       settings: { 'sound.loopstart': -1, 'sound.pan': 3 },
     };
-    const plan = planRestore(BEAT_BACKUP, unitWith({ sounds: { 55: copy } }), {
-      ...PROJECT,
-      to: 4,
-    });
-    expect(sentTo(plan)).toEqual([1, 400]);
+    const plan = planRestore(
+      BEAT_BACKUP,
+      createUnit({ sounds: { 55: copy } }),
+      {
+        ...PROJECT,
+        to: 4,
+      },
+    );
+    expect(getUploadSlots(plan)).toEqual([1, 400]);
     expect(plan.writes).toMatchObject([
       { base: 'backup', from: 1, to: 4, repointed: [SNARE_PAD] },
     ]);
-    expect(plan.words).toMatchObject({
+    expect(plan.messages).toMatchObject({
       changes: [
         'Project 1 goes onto the sampler as project 4.',
         'Sounds 001 “kick” and 400 “bass” go onto the sampler.',
@@ -70,14 +75,19 @@ describe('where sounds go', () => {
     ['loop', { settings: { 'sound.loopstart': 0, 'sound.loopend': 9 } }],
     ['zones', { settings: zonesAt(60) }],
   ])('one with other %s is not', (_, changes) => {
-    const unit = unitWith({ sounds: { 100: { ...SNARE, ...changes } } });
-    expect(snarePadIn(planRestore(BEAT_BACKUP, unit, PROJECT)).slot).toBe(101);
+    const unit = createUnit({ sounds: { 100: { ...SNARE, ...changes } } });
+    expect(getSnarePad(planRestore(BEAT_BACKUP, unit, PROJECT)).slot).toBe(101);
   });
 
   test('an empty slot that another project names is not free', () => {
-    const unit = unitWith({ projects: { 2: naming(100), 3: naming(101) } });
+    const unit = createUnit({
+      projects: {
+        2: createProjectUsingSlot(100),
+        3: createProjectUsingSlot(101),
+      },
+    });
     const plan = planRestore(BEAT_BACKUP, unit, PROJECT);
-    expect(sentTo(plan)).toEqual([1, 102, 400]);
+    expect(getUploadSlots(plan)).toEqual([1, 102, 400]);
     expect(slotsUsed(plan.writes[0].result)).toEqual([1, 102, 400]);
   });
 
@@ -85,35 +95,37 @@ describe('where sounds go', () => {
     const request = { kind: 'sounds', sounds: [100] };
     const plan = planRestore(
       BEAT_BACKUP,
-      unitWith({ projects: { 1: BEAT } }),
+      createUnit({ projects: { 1: BEAT } }),
       request,
     );
-    expect(plan.words.changes).toEqual([
+    expect(plan.messages.changes).toEqual([
       'Sound 100 “snare” goes onto the sampler.',
       'Pad A8 of project 1 will play again.',
       'Scenes 2 and 3 of project 1 will sound different.',
     ]);
-    const withStranger = unitWith({ projects: { 1: BEAT, 2: naming(100) } });
-    expect(sentTo(planRestore(BEAT_BACKUP, withStranger, request))).toEqual([
-      101,
-    ]);
+    const unitWithOtherReference = createUnit({
+      projects: { 1: BEAT, 2: createProjectUsingSlot(100) },
+    });
+    expect(
+      getUploadSlots(planRestore(BEAT_BACKUP, unitWithOtherReference, request)),
+    ).toEqual([101]);
   });
 
   test('with every slot taken it is refused', () => {
     const sounds = { ...Array(1000).fill({ size: 2 }), 0: undefined };
     expect(
-      planRestore(BEAT_BACKUP, unitWith({ sounds }), PROJECT).refusal.code,
+      planRestore(BEAT_BACKUP, createUnit({ sounds }), PROJECT).refusal.code,
     ).toBe('limit');
   });
 
   test("only sounds of the backup's sizes need describing", () => {
     const listed = [{ size: SNARE.size }, { size: 6 }];
-    expect(worthDescribing(listed, BEAT_BACKUP)).toEqual([listed[0]]);
+    expect(filterBySourceSizes(listed, BEAT_BACKUP)).toEqual([listed[0]]);
   });
 });
 
 describe('a pad whose sound the backup lacks', () => {
-  const backup = withSnare(undefined);
+  const backup = replaceSnare(undefined);
   const occupied = { sounds: { 100: VOICE } };
   const playing = 'will play the sampler’s sound 100 “voice”';
 
@@ -127,22 +139,22 @@ describe('a pad whose sound the backup lacks', () => {
     ],
     [playing, occupied, { useUnitsSounds: true }, 100],
     [playing, { ...occupied, projects: { 1: BEAT } }, {}, 100],
-  ])('%s', (words, unit, options, slot) => {
-    const plan = planRestore(backup, unitWith(unit), {
+  ])('%s', (expectedText, unit, options, slot) => {
+    const plan = planRestore(backup, createUnit(unit), {
       ...PROJECT,
       to: 2,
       ...options,
     });
-    expect(snarePadIn(plan).slot).toBe(slot);
-    expect(plan.words.warnings).toEqual([
-      `Sound 100 is not in the backup, so pad A8 of project 2 ${words}.`,
+    expect(getSnarePad(plan).slot).toBe(slot);
+    expect(plan.messages.warnings).toEqual([
+      `Sound 100 is not in the backup, so pad A8 of project 2 ${expectedText}.`,
     ]);
   });
 
   test("keeps an EP-1320's factory sound", () => {
-    const unit = unitWith({ ...occupied, model: 'ep1320' });
+    const unit = createUnit({ ...occupied, model: 'ep1320' });
     expect(
-      snarePadIn(planRestore({ ...backup, model: 'ep1320' }, unit, PROJECT))
+      getSnarePad(planRestore({ ...backup, model: 'ep1320' }, unit, PROJECT))
         .slot,
     ).toBe(100);
   });
@@ -150,38 +162,44 @@ describe('a pad whose sound the backup lacks', () => {
 
 describe('another model or firmware', () => {
   test('an EP-133 gets a multi-sample as a plain sound, trimmed and tuned to one note', () => {
-    const backup = withSnare({ ...SNARE, settings: zonesAt(45, 57, 69) });
-    const plan = planRestore(backup, unitWith(), PROJECT);
+    const backup = replaceSnare({ ...SNARE, settings: zonesAt(45, 57, 69) });
+    const plan = planRestore(backup, createUnit(), PROJECT);
     expect(plan.uploads[1].sound.settings).toEqual({ 'sound.playmode': 'key' });
-    expect(snarePadIn(plan)).toMatchObject({
+    expect(getSnarePad(plan)).toMatchObject({
       trimStart: 10,
       trimLength: 10,
       pitch: 3,
     });
-    expect(plan.words.warnings).toEqual([
+    expect(plan.messages.warnings).toEqual([
       expect.stringContaining('is a multi-sample'),
     ]);
 
-    const onEp40 = planRestore(backup, unitWith({ model: 'ep40' }), PROJECT);
+    const onEp40 = planRestore(backup, createUnit({ model: 'ep40' }), PROJECT);
     expect(onEp40.uploads[1].sound).toEqual(backup.sounds[100]);
     expect(onEp40.writes[0].result).toBe(BEAT);
   });
 
   test('a sound too long for older firmware is named and left out', () => {
-    const backup = withSnare({ ...SNARE, size: 30 * 46875 * 2 });
-    const plan = planRestore(backup, unitWith({ firmware: '2.0.5' }), PROJECT);
-    expect(sentTo(plan)).toEqual([1, 400]);
-    expect(plan.words.warnings[0]).toMatch(
+    const backup = replaceSnare({ ...SNARE, size: 30 * 46875 * 2 });
+    const plan = planRestore(
+      backup,
+      createUnit({ firmware: '2.0.5' }),
+      PROJECT,
+    );
+    expect(getUploadSlots(plan)).toEqual([1, 400]);
+    expect(plan.messages.warnings[0]).toMatch(
       '100 “snare” is longer than the 20 seconds',
     );
-    expect(sentTo(planRestore(backup, unitWith(), PROJECT))).toContain(100);
+    expect(
+      getUploadSlots(planRestore(backup, createUnit(), PROJECT)),
+    ).toContain(100);
   });
 
   test('a name is made one that a unit takes', () => {
-    const backup = withSnare({ ...SNARE, name: 'Café "live" at the docks' });
-    expect(planRestore(backup, unitWith(), PROJECT).uploads[1].sound.name).toBe(
-      'Cafe live at the',
-    );
+    const backup = replaceSnare({ ...SNARE, name: 'Café "live" at the docks' });
+    expect(
+      planRestore(backup, createUnit(), PROJECT).uploads[1].sound.name,
+    ).toBe('Cafe live at the');
   });
 
   test('only the losses of what is restored are listed', () => {
@@ -190,10 +208,10 @@ describe('another model or firmware', () => {
       TARGETS.ep133,
     );
     const backup = { ...converted, model: 'ep40', sounds: { 500: VOICE } };
-    const warningsOf = request =>
-      planRestore(backup, unitWith(), request).words.warnings;
-    expect(warningsOf(PROJECT)).toHaveLength(3);
-    expect(warningsOf({ kind: 'parts', from: 1, groups: ['B'] })).toEqual([
+    const getWarnings = request =>
+      planRestore(backup, createUnit(), request).messages.warnings;
+    expect(getWarnings(PROJECT)).toHaveLength(3);
+    expect(getWarnings({ kind: 'parts', from: 1, groups: ['B'] })).toEqual([
       'Supertone needs an EP-40, so pad B1 will be empty.',
     ]);
   });
@@ -201,8 +219,8 @@ describe('another model or firmware', () => {
 
 describe('everything', () => {
   const backup = { ...BEAT_BACKUP, projects: { 1: BEAT, 2: BLANK_PROJECT } };
-  const unit = unitWith({
-    projects: { 2: naming(1) },
+  const unit = createUnit({
+    projects: { 2: createProjectUsingSlot(1) },
     sounds: {
       1: { ...VOICE, size: 3e6 },
       400: { ...BASS, name: 'low', settings: { 'sound.pan': 4 } },
@@ -216,7 +234,7 @@ describe('everything', () => {
       updates: [],
       writes: [{ to: 1 }],
     });
-    expect(plan.words.warnings).toEqual([
+    expect(plan.messages.warnings).toEqual([
       'Project 2 has no music in the backup, so the sampler keeps its own.',
     ]);
   });
@@ -224,31 +242,31 @@ describe('everything', () => {
   test("or replaces the unit's contents, sending only what differs", () => {
     const plan = planRestore(backup, unit, REPLACE);
     expect(plan.removals).toEqual([1]);
-    expect(sentTo(plan)).toEqual([1, 100]);
+    expect(getUploadSlots(plan)).toEqual([1, 100]);
     expect(plan.updates).toEqual([
       { slot: 400, changes: { name: 'bass', 'sound.pan': 0 } },
     ]);
-    expect(carryOut(plan, unit).projects).toMatchObject(backup.projects);
+    expect(applyWork(plan, unit).projects).toMatchObject(backup.projects);
   });
 
   test('replacing spares what is damaged in the backup', () => {
     const damaged = {
-      ...withSnare(undefined),
+      ...replaceSnare(undefined),
       damagedSounds: [100],
       damagedProjects: [2],
     };
-    const held = unitWith({
-      projects: { 2: naming(7) },
+    const existing = createUnit({
+      projects: { 2: createProjectUsingSlot(7) },
       sounds: { 7: VOICE, 100: SNARE },
     });
-    expect(planRestore(damaged, held, REPLACE)).toMatchObject({
+    expect(planRestore(damaged, existing, REPLACE)).toMatchObject({
       removals: [],
       writes: [{ to: 1 }],
     });
   });
 
   test('short memory is refused with the shortfall and the way out', () => {
-    const large = withSnare({ ...SNARE, size: 2e6 });
+    const large = replaceSnare({ ...SNARE, size: 2e6 });
     const full = { ...unit, freeBytes: 5e5 };
     const { refusal, memory } = planRestore(large, full, EVERYTHING);
     expect(refusal.code).toBe('notEnoughMemory');
@@ -262,8 +280,8 @@ describe('everything', () => {
 });
 
 test('a long sound is reckoned at about the 88 kB a second that a unit takes', () => {
-  const backup = withSnare({ ...SNARE, size: 1.76e6 });
-  const { duration } = planRestore(backup, unitWith(), {
+  const backup = replaceSnare({ ...SNARE, size: 1.76e6 });
+  const { duration } = planRestore(backup, createUnit(), {
     kind: 'sounds',
     sounds: [100],
   });
@@ -272,7 +290,7 @@ test('a long sound is reckoned at about the 88 kB a second that a unit takes', (
 
 test('an extracted project has just the sounds that it uses, and names the missing', () => {
   const system = {
-    projects: { 1: naming(7), 3: BEAT },
+    projects: { 1: createProjectUsingSlot(7), 3: BEAT },
     sounds: { 1: KICK, 7: VOICE, 400: BASS },
   };
   expect(extractProject(system, 3)).toEqual({

@@ -5,7 +5,7 @@ import type {
   BackupOutline,
 } from '../../../src/formats/backup/outline';
 import { joinBytes } from '../../../src/formats/bytes';
-import { numberedEntries } from '../../../src/music/backup';
+import { getNumberedEntries } from '../../../src/music/backup';
 import type { Sound } from '../../../src/music/sound';
 import { hasCode } from '../../../src/types/errors';
 import { finishSteps, type RunSteps } from '../../../src/types/steps';
@@ -51,10 +51,10 @@ export function pakOf(
 ) {
   const writer = new BackupWriter(origin, new Date(ORIGIN.madeAt!));
   const entries = [
-    ...numberedEntries(projects).map(([number, bytes]) =>
+    ...getNumberedEntries(projects).map(([number, bytes]) =>
       writer.project(number, checkedArchiveOf(bytes, origin.model)),
     ),
-    ...numberedEntries(sounds).map(([slot, sound]) =>
+    ...getNumberedEntries(sounds).map(([slot, sound]) =>
       writer.sound(slot, sound),
     ),
   ];

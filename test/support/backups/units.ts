@@ -1,4 +1,4 @@
-import { numberedEntries } from '../../../src/music/backup';
+import { getNumberedEntries } from '../../../src/music/backup';
 import { BLANK_PROJECT } from '../../../src/music/blankProject';
 import { numbersUpTo } from '../../../src/music/limits';
 import type { RestoreWork } from '../../../src/music/restore/plan';
@@ -6,7 +6,7 @@ import type { UnitContents } from '../../../src/music/restore/request';
 import { memoryCost } from '../../../src/music/sound';
 
 /** An EP-133 whose other projects are unused. */
-export function unitWith({
+export function createUnit({
   projects = {},
   sounds = {},
   capacityBytes = 64e6,
@@ -19,7 +19,7 @@ export function unitWith({
     projects: { ...Object.fromEntries(unused), ...projects },
     sounds,
     capacityBytes,
-    freeBytes: numberedEntries(sounds).reduce(
+    freeBytes: getNumberedEntries(sounds).reduce(
       (free, [, { size }]) => free - memoryCost(size),
       capacityBytes,
     ),
@@ -27,8 +27,8 @@ export function unitWith({
   };
 }
 
-/** The unit after the first `steps` of a plan's work. */
-export function carryOut(
+/** Returns `unit` after the first `steps` operations of `work`. */
+export function applyWork(
   work: RestoreWork,
   unit: UnitContents,
   steps = Infinity,
@@ -55,5 +55,5 @@ export function carryOut(
   ];
   actions.slice(0, steps).forEach(action => action());
   const { model, firmware, capacityBytes } = unit;
-  return unitWith({ model, firmware, capacityBytes, projects, sounds });
+  return createUnit({ model, firmware, capacityBytes, projects, sounds });
 }

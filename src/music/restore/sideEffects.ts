@@ -1,6 +1,6 @@
 import equal from 'fast-deep-equal';
 import type { PadId, ProjectNumber } from '../../types/ids';
-import { type BySlot, numberedEntries } from '../backup';
+import { type BySlot, getNumberedEntries } from '../backup';
 import { scenesOf } from '../blankProject';
 import { type KnownSound, sameSound } from '../compare/sameSound';
 import { isSupertone, padAt } from '../pads';
@@ -8,9 +8,9 @@ import { patternsOfScene } from '../patterns';
 import type { Project } from '../project';
 import type { ChangedScenes, ProjectWrite, RestoreWork } from './plan';
 import type { UnitContents } from './request';
-import { padsPlayedBy, playsTheSame } from './sceneMusic';
+import { getPlayedPads, isSameSceneContent } from './sceneContent';
 
-export function soundsAfter(
+export function getResultingSounds(
   { removals, uploads }: Pick<RestoreWork, 'removals' | 'uploads'>,
   before: BySlot<KnownSound>,
 ): BySlot<KnownSound> {
@@ -22,37 +22,43 @@ export function soundsAfter(
   return sounds;
 }
 
-/** The restored pads that are not already as they will be. */
-export function changedPads(
+/** Returns the restored pads whose values differ from the unit's. */
+export function findChangedPads(
   { to, pads, result }: ProjectWrite,
   unit: UnitContents,
 ): PadId[] {
-  const held = unit.projects[to];
-  return pads.filter(id => !held || !equal(padAt(held, id), padAt(result, id)));
+  const existing = unit.projects[to];
+  return pads.filter(
+    id => !existing || !equal(padAt(existing, id), padAt(result, id)),
+  );
 }
 
-export function changedScenes(
+export function findChangedScenes(
   work: RestoreWork,
   unit: UnitContents,
 ): ChangedScenes[] {
-  const sounds = soundsAfter(work, unit.sounds);
-  const padSoundsSame = (
+  const sounds = getResultingSounds(work, unit.sounds);
+  const isPadEquivalent = (
     before: Project,
     after: Project,
     id: PadId,
   ): boolean => {
-    const [was, is] = [padAt(before, id), padAt(after, id)];
-    const [old, now] = [unit.sounds[was.slot], sounds[is.slot]];
-    if (isSupertone(was) || isSupertone(is)) {
-      return equal(was, is);
+    const [oldPad, newPad] = [padAt(before, id), padAt(after, id)];
+    const [oldSound, newSound] = [
+      unit.sounds[oldPad.slot],
+      sounds[newPad.slot],
+    ];
+    if (isSupertone(oldPad) || isSupertone(newPad)) {
+      return equal(oldPad, newPad);
     }
-    const sameSettings = equal({ ...was, slot: is.slot }, is);
+    const sameSettings = equal({ ...oldPad, slot: newPad.slot }, newPad);
     return (
-      (!old && !now) || (sameSettings && (old === now || sameSound(old, now)))
+      (!oldSound && !newSound) ||
+      (sameSettings && (oldSound === newSound || sameSound(oldSound, newSound)))
     );
   };
 
-  return numberedEntries(unit.projects).flatMap(([project, before]) => {
+  return getNumberedEntries(unit.projects).flatMap(([project, before]) => {
     const write = work.writes.find(({ to }) => to === project);
     if (write && write.base !== 'unit') {
       return [];
@@ -60,9 +66,9 @@ export function changedScenes(
     const after = write?.result ?? before;
     const scenes = scenesOf(before).flatMap((scene, index) => {
       const isSame =
-        playsTheSame([before, scene], [after, scenesOf(after)[index]]) &&
-        padsPlayedBy(before, patternsOfScene(scene)).every(id =>
-          padSoundsSame(before, after, id),
+        isSameSceneContent([before, scene], [after, scenesOf(after)[index]]) &&
+        getPlayedPads(before, patternsOfScene(scene)).every(id =>
+          isPadEquivalent(before, after, id),
         );
       return isSame ? [] : [index + 1];
     });
@@ -70,7 +76,7 @@ export function changedScenes(
   });
 }
 
-export function projectsEndingLiveLoops(
+export function findProjectsLosingLiveLoops(
   { writes }: RestoreWork,
   unit: UnitContents,
 ): ProjectNumber[] {

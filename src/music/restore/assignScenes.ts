@@ -16,65 +16,69 @@ import { sceneBars } from '../timeline';
 import {
   isFreePattern,
   isSilent,
-  noFreePattern,
-  patternIdsOf,
-  type Placed,
-} from './placePatterns';
+  createPatternLimitError,
+  getPatternIds,
+  type AssignmentResult,
+} from './assignPatterns';
 import type { Move, Placement } from './plan';
-import { inOrder, type Numbering } from './request';
-import { playsTheSame, soundingPatterns } from './sceneMusic';
+import { sortUnique, type Numbering } from './request';
+import { isSameSceneContent, getAudiblePatterns } from './sceneContent';
 
-interface Job {
+interface PlanState {
   source: Project;
-  /** Patterns that this restore has placed for their own sake. */
+  /** Destinations of explicitly selected patterns; never overwritten. */
   pinned: readonly PatternId[];
-  /** The unit's scenes that are still to be replaced, so that their patterns may go. */
-  leaving: Set<SceneNumber>;
+  /** Target scenes not yet replaced; patterns that only they reference may be overwritten. */
+  pendingReplacements: Set<SceneNumber>;
 }
 
-/** Where one group of a scene finds its pattern, and what must first be stored there. */
-function homeForPattern(
-  { source, pinned, leaving }: Job,
+/** Returns the destination pattern for `group`, and the pattern to store there, if any. */
+function assignScenePattern(
+  { source, pinned, pendingReplacements }: PlanState,
   project: Project,
   scene: Scene,
   group: Group,
 ): { id: PatternId; store: Pattern | null } {
-  const ids = patternIdsOf(group);
+  const ids = getPatternIds(group);
   const ownId = patternId(group, scene.patterns[group]);
   const bars = sceneBars(source, scene);
-  const wanted = source.patterns[ownId] ?? { bars, events: [] };
-  const isRest = wanted.events.length === 0;
-  const notesSetLength = soundingPatterns(source, scene).some(
+  const required = source.patterns[ownId] ?? { bars, events: [] };
+  const isRest = required.events.length === 0;
+  const notesSetLength = getAudiblePatterns(source, scene).some(
     pattern => pattern?.bars === bars,
   );
 
-  const fits = (id: PatternId): boolean =>
+  const isEquivalent = (id: PatternId): boolean =>
     isRest && notesSetLength
       ? isSilent(project, id) && (project.patterns[id]?.bars ?? 0) <= bars
-      : equal(project.patterns[id], wanted);
+      : equal(project.patterns[id], required);
   const isFree = (id: PatternId): boolean =>
     !pinned.includes(id) && isFreePattern(project, id);
-  const isLeaving = (id: PatternId): boolean => {
+  const isReplaceable = (id: PatternId): boolean => {
     const users = pinned.includes(id) ? [] : scenesUsing(project, id);
-    return users.length > 0 && users.every(user => leaving.has(user));
+    return (
+      users.length > 0 && users.every(user => pendingReplacements.has(user))
+    );
   };
 
   const id =
     ids.find(
-      each => each === ownId && (fits(each) || isFree(each) || isLeaving(each)),
+      each =>
+        each === ownId &&
+        (isEquivalent(each) || isFree(each) || isReplaceable(each)),
     ) ??
-    // A rest gets a pattern of its own, or recording into it would change another scene.
-    ids.find(each => !isRest && fits(each)) ??
+    // An empty pattern is not shared, because recording into it would change another scene.
+    ids.find(each => !isRest && isEquivalent(each)) ??
     ids.find(isFree) ??
-    ids.find(fits);
+    ids.find(isEquivalent);
   if (!id) {
-    throw noFreePattern(group);
+    throw createPatternLimitError(group);
   }
-  return { id, store: fits(id) ? null : wanted };
+  return { id, store: isEquivalent(id) ? null : required };
 }
 
-function withScene(
-  job: Job,
+function writeScene(
+  state: PlanState,
   target: Project,
   { from, to }: Move<SceneNumber>,
 ): Project {
@@ -84,50 +88,57 @@ function withScene(
       `A project holds at most ${MAX_SCENES} scenes. Remove one, or restore to another project.`,
     );
   }
-  const scene = scenesOf(job.source)[from - 1];
+  const scene = scenesOf(state.source)[from - 1];
   let project = target;
   const patterns = byGroup(group => {
-    const { id, store } = homeForPattern(job, project, scene, group);
+    const { id, store } = assignScenePattern(state, project, scene, group);
     project = store ? withPattern(project, id, store) : project;
     return numberOfPattern(id);
   });
   const scenes = [...project.scenes];
   scenes[to - 1] = { patterns, signature: scene.signature };
-  const label = job.source.sceneLabels[from];
+  const label = state.source.sceneLabels[from];
   const sceneLabels = { ...project.sceneLabels, ...(label && { [to]: label }) };
   return { ...project, scenes, sceneLabels };
 }
 
-/** The scene that plays what the source's does, or 0. */
+/** Returns the number of the scene in `project` equal to source scene `from`, or 0. */
 function findCopy(
   source: Project,
   project: Project,
   from: SceneNumber,
 ): SceneNumber {
-  const wanted = scenesOf(source)[from - 1];
+  const required = scenesOf(source)[from - 1];
   const index = project.scenes.findIndex(scene =>
-    playsTheSame([source, wanted], [project, scene]),
+    isSameSceneContent([source, required], [project, scene]),
   );
   return index + 1;
 }
 
-function outcomeIn(
+function getSceneOutcome(
   source: Project,
   project: Project,
   { from, to }: Move<SceneNumber>,
 ): Placement<SceneNumber>['outcome'] {
-  const held: Scene | undefined = project.scenes[to - 1];
-  if (!held) {
+  const existing: Scene | undefined = project.scenes[to - 1];
+  if (!existing) {
     return 'added';
   }
-  if (playsTheSame([source, scenesOf(source)[from - 1]], [project, held])) {
+  if (
+    isSameSceneContent(
+      [source, scenesOf(source)[from - 1]],
+      [project, existing],
+    )
+  ) {
     return 'alreadyThere';
   }
-  return soundingPatterns(project, held).some(Boolean) ? 'replaces' : 'added';
+  return getAudiblePatterns(project, existing).some(Boolean)
+    ? 'replaces'
+    : 'added';
 }
 
-/** The scenes to be replaced, by the scene that replaces each. The rest are added at the end. */
-function scenesToReplace(
+/** Maps source scenes to the target scenes they replace. Unmapped scenes are appended. */
+function findScenesToReplace(
   source: Project,
   project: Project,
   selected: readonly SceneNumber[],
@@ -138,11 +149,11 @@ function scenesToReplace(
     scenes.length === 1 &&
     patternsOfScene(scenes[0]).every(id => !patterns[id])
   ) {
-    // Nobody has used the scene that every project begins with.
+    // The default first scene is unused.
     return new Map([[selected[0], 1]]);
   }
   const existing = selected.filter(number => number <= scenes.length);
-  // Scenes added at the end can get lower numbers, which restoring again must not replace.
+  // Appended scenes can get lower numbers; a repeated restore must not replace them.
   const wereAdded =
     existing.length < selected.length &&
     selected.every(number => findCopy(source, project, number) > 0);
@@ -150,20 +161,20 @@ function scenesToReplace(
   return new Map(replaced.map(number => [number, number]));
 }
 
-/** No scene but those that are replaced sounds any different afterwards. */
-export function placeScenes(
+/** Copies scenes `numbers` into `target`. Scenes that are not replaced keep their content. */
+export function assignScenes(
   source: Project,
-  target: Placed<PatternId>,
+  target: AssignmentResult<PatternId>,
   numbers: readonly SceneNumber[],
   numbering: Numbering,
-): Placed<SceneNumber> {
-  const selected = inOrder(numbers);
+): AssignmentResult<SceneNumber> {
+  const selected = sortUnique(numbers);
   const start = { ...target.project, scenes: scenesOf(target.project) };
-  const replacing = scenesToReplace(source, start, selected, numbering);
-  const job: Job = {
+  const replacing = findScenesToReplace(source, start, selected, numbering);
+  const state: PlanState = {
     source,
     pinned: target.placements.map(({ to }) => to),
-    leaving: new Set(replacing.values()),
+    pendingReplacements: new Set(replacing.values()),
   };
   let project: Project = start;
   const placements: Placement<SceneNumber>[] = [];
@@ -172,11 +183,11 @@ export function placeScenes(
       replacing.get(from) ??
       (findCopy(source, project, from) || project.scenes.length + 1);
     const move = { from, to };
-    if (outcomeIn(source, project, move) !== 'alreadyThere') {
-      project = withScene(job, project, move);
+    if (getSceneOutcome(source, project, move) !== 'alreadyThere') {
+      project = writeScene(state, project, move);
     }
-    job.leaving.delete(to);
-    placements.push({ ...move, outcome: outcomeIn(source, start, move) });
+    state.pendingReplacements.delete(to);
+    placements.push({ ...move, outcome: getSceneOutcome(source, start, move) });
   }
   return { project: project === start ? target.project : project, placements };
 }

@@ -1,15 +1,15 @@
 import type { PadId, ProjectNumber, Slot } from '../../types/ids';
-import { type ByProject, numberedEntries } from '../backup';
+import { type ByProject, getNumberedEntries } from '../backup';
 import { ALL_PADS, isSupertone, padAt } from '../pads';
 import type { Project } from '../project';
 import type { ProjectPad, ProjectWrite } from './plan';
 
-/** The pads that name each slot. */
-export type SlotUsers = ReadonlyMap<Slot, ProjectPad[]>;
+/** The pads that reference each slot. */
+export type SlotReferences = ReadonlyMap<Slot, ProjectPad[]>;
 
-function usersAmong(
+function collectReferences(
   projects: readonly [ProjectNumber, Project, readonly PadId[]][],
-): SlotUsers {
+): SlotReferences {
   const users = new Map<Slot, ProjectPad[]>();
   for (const [number, project, ids] of projects) {
     for (const id of ids) {
@@ -27,29 +27,33 @@ export function hasPad(ids: readonly PadId[], id: PadId): boolean {
   return ids.some(({ group, pad }) => group === id.group && pad === id.pad);
 }
 
-/** By the backup's slots. */
-export function restoredUsers(drafts: readonly ProjectWrite[]): SlotUsers {
-  return usersAmong(drafts.map(({ to, result, pads }) => [to, result, pads]));
+/** Returns the restored pads, keyed by backup slot. */
+export function getRestoredReferences(
+  drafts: readonly ProjectWrite[],
+): SlotReferences {
+  return collectReferences(
+    drafts.map(({ to, result, pads }) => [to, result, pads]),
+  );
 }
 
-/** The unit's pads that the drafts leave alone, by the unit's slots. */
-export function stayingUsers(
+/** Returns the pads that `drafts` do not change, keyed by unit slot. */
+export function getRetainedReferences(
   projects: ByProject<Project>,
   drafts: readonly ProjectWrite[],
-): SlotUsers {
-  return usersAmong(
-    numberedEntries(projects).map(([number, project]) => {
+): SlotReferences {
+  return collectReferences(
+    getNumberedEntries(projects).map(([number, project]) => {
       const restored = drafts.find(({ to }) => to === number)?.pads ?? [];
       return [number, project, ALL_PADS.filter(id => !hasPad(restored, id))];
     }),
   );
 }
 
-export function namesSlot(
+export function referencesSlot(
   projects: ByProject<Project>,
   { project, pad }: ProjectPad,
   slot: Slot,
 ): boolean {
-  const held = projects[project];
-  return held !== undefined && padAt(held, pad).slot === slot;
+  const existing = projects[project];
+  return existing !== undefined && padAt(existing, pad).slot === slot;
 }

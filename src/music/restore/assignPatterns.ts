@@ -9,12 +9,12 @@ import type { Project } from '../project';
 import type { Placement } from './plan';
 import type { Numbering } from './request';
 
-export interface Placed<Id> {
+export interface AssignmentResult<Id> {
   project: Project;
   placements: Placement<Id>[];
 }
 
-export function patternIdsOf(group: Group): PatternId[] {
+export function getPatternIds(group: Group): PatternId[] {
   return numbersUpTo(MAX_PATTERNS).map(number => patternId(group, number));
 }
 
@@ -22,7 +22,7 @@ export function isSilent(project: Project, id: PatternId): boolean {
   return patternAt(project, id).events.length === 0;
 }
 
-/** Filling it loses nothing and changes no scene. */
+/** True if pattern `id` has no events and no scene references it. */
 export function isFreePattern(project: Project, id: PatternId): boolean {
   return (
     isSilent(project, id) &&
@@ -30,43 +30,43 @@ export function isFreePattern(project: Project, id: PatternId): boolean {
   );
 }
 
-export function noFreePattern(group: Group): AppError {
+export function createPatternLimitError(group: Group): AppError {
   return new AppError(
     'limit',
     `All ${MAX_PATTERNS} patterns of group ${group} are in use. Clear one, or restore to another project.`,
   );
 }
 
-export function placePatterns(
+export function assignPatterns(
   source: Project,
   target: Project,
   ids: readonly PatternId[],
   numbering: Numbering,
-): Placed<PatternId> {
+): AssignmentResult<PatternId> {
   let project = target;
   const placements: Placement<PatternId>[] = [];
-  const holds = (from: PatternId, to: PatternId): boolean =>
+  const isIdentical = (from: PatternId, to: PatternId): boolean =>
     source.patterns[from]
       ? equal(source.patterns[from], project.patterns[to])
       : isSilent(project, to);
 
-  // A copy that is already there counts, so that restoring again adds no second one.
-  const copyOrFree = (from: PatternId): PatternId | undefined => {
-    const candidates = [from, ...patternIdsOf(groupOfPattern(from))];
+  // Reusing an existing copy makes the restore idempotent.
+  const findCopyOrFreePattern = (from: PatternId): PatternId | undefined => {
+    const candidates = [from, ...getPatternIds(groupOfPattern(from))];
     const isTaken = (id: PatternId): boolean =>
       placements.some(({ to }) => to === id);
     return (
-      candidates.find(id => holds(from, id)) ??
+      candidates.find(id => isIdentical(from, id)) ??
       candidates.find(id => isFreePattern(project, id) && !isTaken(id))
     );
   };
 
   for (const from of [...new Set(ids)].sort()) {
-    const to = numbering === 'own' ? from : copyOrFree(from);
+    const to = numbering === 'own' ? from : findCopyOrFreePattern(from);
     if (!to) {
-      throw noFreePattern(groupOfPattern(from));
+      throw createPatternLimitError(groupOfPattern(from));
     }
-    if (holds(from, to)) {
+    if (isIdentical(from, to)) {
       placements.push({ from, to, outcome: 'alreadyThere' });
     } else {
       const outcome = isSilent(project, to) ? 'added' : 'replaces';

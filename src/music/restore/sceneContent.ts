@@ -10,8 +10,8 @@ import {
 import type { Pattern, Project, Scene } from '../project';
 import { sceneBars } from '../timeline';
 
-/** By group; null where it is silent. */
-export function soundingPatterns(
+/** Returns one pattern per group, or null for a group with no events. */
+export function getAudiblePatterns(
   project: Project,
   scene: Scene,
 ): (Pattern | null)[] {
@@ -20,19 +20,19 @@ export function soundingPatterns(
     .map(pattern => (pattern.events.length > 0 ? pattern : null));
 }
 
-/** The same notes for as long, whatever numbers the patterns have. */
-export function playsTheSame(
+/** Compares signature, length and events, ignoring pattern numbers. */
+export function isSameSceneContent(
   [projectA, a]: [Project, Scene],
   [projectB, b]: [Project, Scene],
 ): boolean {
   return (
     equal(a.signature, b.signature) &&
     sceneBars(projectA, a) === sceneBars(projectB, b) &&
-    equal(soundingPatterns(projectA, a), soundingPatterns(projectB, b))
+    equal(getAudiblePatterns(projectA, a), getAudiblePatterns(projectB, b))
   );
 }
 
-export function padsPlayedBy(
+export function getPlayedPads(
   project: Project,
   patterns: readonly PatternId[],
 ): PadId[] {

@@ -4,14 +4,14 @@ import { withPad } from '../edits/applyEdit';
 import { padAt } from '../pads';
 import type { Pad, Project } from '../project';
 
-/** A pad that is already as wanted stays the very same object. */
-export function withPads(
+/** Replaces pads `ids`. An unchanged pad keeps its object identity. */
+export function replacePads(
   project: Project,
   ids: readonly PadId[],
-  padFor: (id: PadId) => Pad,
+  getPad: (id: PadId) => Pad,
 ): Project {
   return ids.reduce((result, id) => {
-    const pad = padFor(id);
+    const pad = getPad(id);
     return equal(pad, padAt(result, id)) ? result : withPad(result, id, pad);
   }, project);
 }
