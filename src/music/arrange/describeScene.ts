@@ -1,0 +1,36 @@
+import equal from 'fast-deep-equal';
+import type { SceneNumber } from '../../types/ids';
+import { scenesOf } from '../blankProject';
+import type { Draft } from '../edits/draft';
+import { patternsOfScene } from '../patterns';
+import type { Project, TimeSignature } from '../project';
+
+/** The scene's label, or "Scene 3" if it has none. */
+export function getSceneName(
+  project: Project,
+  sceneNumber: SceneNumber,
+): string {
+  return project.sceneLabels[sceneNumber]?.name || `Scene ${sceneNumber}`;
+}
+
+export function formatSignature({
+  numerator,
+  denominator,
+}: TimeSignature): string {
+  return `${numerator}/${denominator}`;
+}
+
+/** Whether the staged edits change the scene, its label or one of its patterns. */
+export function isSceneStaged(
+  { stored, staged }: Draft,
+  sceneNumber: SceneNumber,
+): boolean {
+  const scene = scenesOf(staged)[sceneNumber - 1];
+  return (
+    !equal(scene, scenesOf(stored)[sceneNumber - 1]) ||
+    !equal(staged.sceneLabels[sceneNumber], stored.sceneLabels[sceneNumber]) ||
+    patternsOfScene(scene).some(
+      id => staged.patterns[id] !== stored.patterns[id],
+    )
+  );
+}

@@ -1,0 +1,158 @@
+import { AppError } from '../../types/errors';
+import {
+  GROUPS,
+  type Group,
+  type PatternNumber,
+  type SceneNumber,
+} from '../../types/ids';
+import { scenesOf } from '../blankProject';
+import { changeArrangement, changePattern } from '../edits/changes';
+import type { Change, Edit } from '../edits/edit';
+import { MAX_PATTERNS, numbersUpTo } from '../limits';
+import { patternId, scenesUsing } from '../patterns';
+import type { Pattern, Project, Scene } from '../project';
+import { sceneBars } from '../timeline';
+
+export type PatternsByGroup = Partial<Record<Group, Pattern>>;
+
+/** Throws an `AppError` if `sceneNumber` is out of range, as it can be after an undo. */
+export function getScene(project: Project, sceneNumber: SceneNumber): Scene {
+  const scene = scenesOf(project)[sceneNumber - 1];
+  if (!scene) {
+    throw new AppError(
+      'conflict',
+      `Scene ${sceneNumber} is no longer in this project.`,
+    );
+  }
+  return scene;
+}
+
+/** The pattern that `scene` plays in `group`. An absent pattern gets a length that preserves the scene's. */
+export function getScenePattern(
+  project: Project,
+  scene: Scene,
+  group: Group,
+): Pattern {
+  return (
+    project.patterns[patternId(group, scene.patterns[group])] ?? {
+      bars: Math.min(project.newPatternBars, sceneBars(project, scene)),
+      events: [],
+    }
+  );
+}
+
+/** The lowest pattern number in `group` that has no events and no scene. Throws `limit` if there is none. */
+export function findFreePatternNumber(
+  project: Project,
+  group: Group,
+): PatternNumber {
+  const referencedNumbers = new Set(
+    scenesOf(project).map(scene => scene.patterns[group]),
+  );
+  const freeNumber = numbersUpTo(MAX_PATTERNS).find(
+    number =>
+      !referencedNumbers.has(number) &&
+      !project.patterns[patternId(group, number)]?.events.length,
+  );
+  if (freeNumber === undefined) {
+    throw new AppError(
+      'limit',
+      `All ${MAX_PATTERNS} patterns of group ${group} are in use. Clear one that no scene plays.`,
+    );
+  }
+  return freeNumber;
+}
+
+/** The groups in which another scene plays the same pattern as `sceneNumber`. */
+export function findSharedGroups(
+  project: Project,
+  sceneNumber: SceneNumber,
+): Group[] {
+  const { patterns } = getScene(project, sceneNumber);
+  return GROUPS.filter(
+    group => scenesUsing(project, patternId(group, patterns[group])).length > 1,
+  );
+}
+
+/** A length-only change is a `BarsChange`, which still applies after the unit records more notes. */
+function buildInPlaceChange(
+  project: Project,
+  group: Group,
+  number: PatternNumber,
+  pattern: Pattern,
+): Change {
+  const id = patternId(group, number);
+  const current = project.patterns[id];
+  if (current?.events === pattern.events) {
+    return {
+      target: 'bars',
+      pattern: id,
+      before: current.bars,
+      after: pattern.bars,
+    };
+  }
+  return changePattern(project, id, pattern);
+}
+
+/** Makes a scene play `replacements`. A shared pattern is written to a free number, so no other scene changes. */
+export function replaceScenePatterns(
+  project: Project,
+  sceneNumber: SceneNumber,
+  replacements: PatternsByGroup,
+): Change[] {
+  const scene = getScene(project, sceneNumber);
+  const sharedGroups = findSharedGroups(project, sceneNumber);
+  const patterns = { ...scene.patterns };
+  const changes: Change[] = [];
+  for (const group of GROUPS) {
+    const replacement = replacements[group];
+    if (!replacement) {
+      continue;
+    }
+    // Pattern number 0 means "no pattern" and cannot be written.
+    if (sharedGroups.includes(group) || patterns[group] === 0) {
+      patterns[group] = findFreePatternNumber(project, group);
+      changes.push(
+        changePattern(project, patternId(group, patterns[group]), replacement),
+      );
+    } else {
+      changes.push(
+        buildInPlaceChange(project, group, patterns[group], replacement),
+      );
+    }
+  }
+  if (GROUPS.some(group => patterns[group] !== scene.patterns[group])) {
+    const scenes = [...scenesOf(project)];
+    scenes[sceneNumber - 1] = { ...scene, patterns };
+    changes.push(changeArrangement(project, { scenes }));
+  }
+  return changes;
+}
+
+/** Gives a scene its own copy of the shared pattern in `group`, or in every group. Null if none is shared. */
+export function planMakeUnique(
+  project: Project,
+  sceneNumber: SceneNumber,
+  group?: Group,
+): Edit | null {
+  const scene = getScene(project, sceneNumber);
+  const groups = findSharedGroups(project, sceneNumber).filter(
+    sharedGroup => group === undefined || sharedGroup === group,
+  );
+  if (groups.length === 0) {
+    return null;
+  }
+  const copies: PatternsByGroup = {};
+  for (const sharedGroup of groups) {
+    copies[sharedGroup] = getScenePattern(project, scene, sharedGroup);
+  }
+  const sourceIds = groups.map(sharedGroup =>
+    patternId(sharedGroup, scene.patterns[sharedGroup]),
+  );
+  return {
+    title:
+      groups.length === 1 ? 'Made a pattern unique' : 'Made patterns unique',
+    detail: `Scene ${sceneNumber} · ${sourceIds.join(', ')}`,
+    changes: replaceScenePatterns(project, sceneNumber, copies),
+  };
+}

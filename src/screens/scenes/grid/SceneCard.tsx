@@ -1,0 +1,101 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { NoteThumbnail } from '../../../components/NoteThumbnail';
+import { spokenName } from '../../../components/spokenName';
+import { Text } from '../../../components/Text';
+import type { TouchableProps } from '../../../components/Touchable';
+import { formatSignature } from '../../../music/arrange/describeScene';
+import { getScene } from '../../../music/arrange/makeUnique';
+import type { Project } from '../../../music/project';
+import { sceneBars } from '../../../music/timeline';
+import { count } from '../../../text/quantities';
+import { makeStyles, SPACE } from '../../../theme';
+import type { SceneNumber } from '../../../types/ids';
+import { SceneBadge, MAX_FONT_SCALE } from './SceneBadge';
+
+interface Props extends Partial<Omit<TouchableProps, 'children'>> {
+  project: Project;
+  sceneNumber: SceneNumber;
+  thumbnailHeight: number;
+  isStaged?: boolean;
+  /** Width at the end of the title row that the parent covers with a control. */
+  titleInset?: number;
+}
+
+/** A scene's thumbnail, number, label, length and time signature. */
+export const SceneCard = memo(function SceneCardView({
+  project,
+  sceneNumber,
+  thumbnailHeight,
+  isStaged = false,
+  titleInset = 0,
+  style,
+  ...touchable
+}: Props): ReactElement {
+  const styles = useStyles();
+  const scene = getScene(project, sceneNumber);
+  const label = project.sceneLabels[sceneNumber];
+  const bars = count(sceneBars(project, scene), 'bar');
+  const signature = formatSignature(scene.signature);
+  return (
+    <Card
+      padding="s"
+      label={spokenName(
+        `Scene ${sceneNumber}`,
+        label?.name,
+        bars,
+        signature,
+        isStaged ? 'staged' : undefined,
+      )}
+      style={[isStaged && styles.staged, style]}
+      {...touchable}
+    >
+      <NoteThumbnail
+        project={project}
+        passage={{ kind: 'scene', scene: sceneNumber }}
+        height={thumbnailHeight}
+      />
+      <View style={[styles.title, { marginRight: titleInset }]}>
+        <SceneBadge
+          sceneNumber={sceneNumber}
+          colourIndex={label?.colour ?? null}
+        />
+        <Text
+          variant="strong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.fill}
+        >
+          {label?.name}
+        </Text>
+      </View>
+      <View style={styles.figures}>
+        <Text
+          variant="mono"
+          tone="soft"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.fill}
+        >
+          {bars}
+        </Text>
+        <Text variant="mono" tone="soft" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {signature}
+        </Text>
+      </View>
+    </Card>
+  );
+});
+
+const useStyles = makeStyles(({ colours }) => ({
+  staged: { borderStyle: 'dashed', borderColor: colours.text },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    marginTop: 6,
+  },
+  figures: { flexDirection: 'row' },
+  fill: { flex: 1 },
+}));

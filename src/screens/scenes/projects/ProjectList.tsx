@@ -1,0 +1,53 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../../components/Notice';
+import { Section } from '../../../components/Section';
+import { useConnection } from '../../../hooks/useConnection';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { loadStoredProjects } from '../../../state/projects/catalog';
+import type { ProjectChoice } from '../../../state/projects/slice';
+import { SPACE } from '../../../theme';
+import { buildProjectSections } from './projectSections';
+import { ProjectTile } from './ProjectTile';
+
+interface Props {
+  onChoose: (choice: ProjectChoice) => void;
+}
+
+/** Every project that the app can open, in a section per unit. */
+export function ProjectList({ onChoose }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const { unit } = useConnection();
+  const views = useAppSelector(state => state.projects.views);
+  const records = Object.values(views).flatMap(view =>
+    view ? [view.record] : [],
+  );
+
+  useEffect(() => {
+    dispatch(loadStoredProjects());
+  }, [dispatch]);
+
+  return (
+    <>
+      {!unit && (
+        <Notice message="Connect a device to read its projects. Those read before can be edited without it." />
+      )}
+      {buildProjectSections(records, unit).map(({ title, choices }) => (
+        <Section key={title} title={title}>
+          <View style={styles.grid}>
+            {choices.map(choice => (
+              <View key={choice.id} style={styles.cell}>
+                <ProjectTile choice={choice} onPress={() => onChoose(choice)} />
+              </View>
+            ))}
+          </View>
+        </Section>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
+  cell: { width: '33.3%', padding: SPACE.xs },
+});

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import Cable from 'lucide-react-native/icons/cable';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { useConnection } from '../../../hooks/useConnection';
+import { useProjectRecord } from '../../../hooks/useProject';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { chooseProject } from '../../../state/projects/reading';
+import { useTheme } from '../../../theme';
+import { formatProjectTitle } from './describeProject';
+
+function NoDeviceState(): ReactElement {
+  const navigation = useNavigation();
+  const { status, connect } = useConnection();
+  const connectAction = {
+    label: 'Connect',
+    onPress: connect,
+    busy: status.state === 'connecting',
+  };
+  const deviceAction = {
+    label: status.state === 'choosing' ? 'Choose a unit' : 'Cabling advice',
+    onPress: () =>
+      navigation.navigate('Tabs', {
+        screen: 'DeviceTab',
+        params: { screen: 'Device', pop: true },
+      }),
+  };
+  const needsDeviceScreen =
+    status.state === 'error' || status.state === 'choosing';
+  return (
+    <EmptyState
+      icon={Cable}
+      title="Connect a device"
+      message={
+        status.state === 'error'
+          ? status.failure.message
+          : 'Plug in your sampler to open its projects. Once read, they can be edited without it.'
+      }
+      actions={
+        needsDeviceScreen ? [connectAction, deviceAction] : [connectAction]
+      }
+    />
+  );
+}
+
+/** The no-device, loading or failed state of a screen whose `useDraft` is null. */
+export function ProjectPlaceholder(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { colours } = useTheme();
+  const { unit } = useConnection();
+  const { chosen, failures } = useAppSelector(state => state.projects);
+  const record = useProjectRecord();
+  if (!unit && !record) {
+    return <NoDeviceState />;
+  }
+  if (!chosen) {
+    return (
+      <EmptyState
+        icon={LayoutGrid}
+        title="No project is open"
+        message="Choose one above."
+      />
+    );
+  }
+  const title = formatProjectTitle(chosen.home, record?.name);
+  const failure = failures[chosen.id];
+  if (failure) {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        title={`${title} could not be read`}
+        message={failure.message}
+        actions={[
+          { label: 'Retry', onPress: () => dispatch(chooseProject(chosen)) },
+        ]}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      picture={
+        <ActivityIndicator
+          aria-label="Reading"
+          size="large"
+          color={colours.accent}
+        />
+      }
+      title={`Reading ${title}`}
+      message="This takes a few seconds, and changes nothing on the unit."
+    />
+  );
+}

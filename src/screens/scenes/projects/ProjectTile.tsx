@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { NoteThumbnail } from '../../../components/NoteThumbnail';
+import { spokenName } from '../../../components/spokenName';
+import { Text } from '../../../components/Text';
+import { useAppSelector } from '../../../hooks/useStore';
+import { scenesOf } from '../../../music/blankProject';
+import { patternsOfScene } from '../../../music/patterns';
+import type { Project } from '../../../music/project';
+import type { ProjectChoice } from '../../../state/projects/slice';
+import { count } from '../../../text/quantities';
+import { makeStyles, SPACE, type Tone } from '../../../theme';
+import type { SceneNumber } from '../../../types/ids';
+import type { ProjectView } from '../../../workflows/projects/Drafts';
+import { formatProjectTitle } from './describeProject';
+
+interface Props {
+  choice: ProjectChoice;
+  onPress: () => void;
+}
+
+const THUMBNAIL_HEIGHT = 52;
+
+function getStatus(
+  view: ProjectView | undefined,
+  hasFailed: boolean,
+): { text: string; tone: Tone } {
+  if (view?.record.notWritten) {
+    return { text: 'not written', tone: 'bad' };
+  }
+  if (view && view.editCount > 0) {
+    return { text: `${view.editCount} staged`, tone: 'accent' };
+  }
+  if (hasFailed) {
+    return { text: 'Unreadable', tone: 'bad' };
+  }
+  if (!view?.draft) {
+    return { text: 'Reading…', tone: 'soft' };
+  }
+  const project = view.draft.staged;
+  const hasEvents = Object.values(project.patterns).some(
+    pattern => pattern?.events.length,
+  );
+  return {
+    text: hasEvents ? count(scenesOf(project).length, 'scene') : 'No notes',
+    tone: 'soft',
+  };
+}
+
+function findSceneWithMostEvents(project: Project): SceneNumber {
+  const eventCounts = scenesOf(project).map(scene =>
+    patternsOfScene(scene).reduce(
+      (sum, id) => sum + (project.patterns[id]?.events.length ?? 0),
+      0,
+    ),
+  );
+  return eventCounts.indexOf(Math.max(...eventCounts)) + 1;
+}
+
+export function ProjectTile({
+  choice: { id, home },
+  onPress,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const view = useAppSelector(state => state.projects.views[id]);
+  const hasFailed = useAppSelector(state =>
+    Boolean(state.projects.failures[id]),
+  );
+  const isChosen = useAppSelector(state => state.projects.chosen?.id === id);
+  const project = view?.draft?.staged;
+  const name = view?.record.name;
+  const title = formatProjectTitle(home, name);
+  const status = getStatus(view, hasFailed);
+  return (
+    <Card
+      padding="s"
+      label={spokenName(title, status.text)}
+      selected={isChosen}
+      onPress={onPress}
+    >
+      {project ? (
+        <NoteThumbnail
+          project={project}
+          passage={{ kind: 'scene', scene: findSceneWithMostEvents(project) }}
+          height={THUMBNAIL_HEIGHT}
+        />
+      ) : (
+        <View style={styles.placeholder} />
+      )}
+      <Text variant="strong" numberOfLines={1} style={styles.title}>
+        {home && name ? `${home.number} ${name}` : title}
+      </Text>
+      <Text variant="mono" tone={status.tone} numberOfLines={1}>
+        {status.text}
+      </Text>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colours, radius }) => ({
+  placeholder: {
+    height: THUMBNAIL_HEIGHT,
+    borderRadius: radius.inner,
+    backgroundColor: colours.well,
+  },
+  title: { marginTop: SPACE.xs },
+}));
