@@ -15,7 +15,7 @@ const EVENTS_READ = 32;
 const MAX_STACK = 4;
 // A low band shows only the lowest of the notes that start together.
 const HEIGHT_FOR_A_MARK = 10;
-const MARGIN = 5;
+export const THUMBNAIL_MARGIN = 5;
 const DASH_GAP = 2;
 
 interface Mark {
@@ -77,7 +77,7 @@ function drawMarks(marks: readonly Mark[], band: Band): string {
   const pointsPerTick = band.width / band.ticks;
   return marks
     .map(({ tick, length, lane }) => {
-      const x = MARGIN + tick * pointsPerTick;
+      const x = THUMBNAIL_MARGIN + tick * pointsPerTick;
       const y =
         band.top + (band.height * (lanes.indexOf(lane) + 0.5)) / lanes.length;
       const held = Math.min(length, band.ticks - tick) * pointsPerTick;
@@ -95,8 +95,8 @@ export function thumbnailPaths(
   height: number,
 ): string[] {
   const band = {
-    width: width - 2 * MARGIN,
-    height: (height - MARGIN) / groups.length,
+    width: width - 2 * THUMBNAIL_MARGIN,
+    height: (height - THUMBNAIL_MARGIN) / groups.length,
     ticks: timeline.length,
   };
   if (band.width <= 0) {
@@ -104,6 +104,9 @@ export function thumbnailPaths(
   }
   const marks = sampleMarks(timeline, band.width, band.height);
   return groups.map((group, index) =>
-    drawMarks(marks[group], { ...band, top: MARGIN / 2 + index * band.height }),
+    drawMarks(marks[group], {
+      ...band,
+      top: THUMBNAIL_MARGIN / 2 + index * band.height,
+    }),
   );
 }

@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
+import { Section } from '../../../components/Section';
+import { Stepper } from '../../../components/Stepper';
+import { useStage } from '../../../hooks/useStage';
+import { findLimitMessage } from '../../../music/arrange/findLimitMessage';
+import { getScene } from '../../../music/arrange/makeUnique';
+import { getMaxBars } from '../../../music/bars/barLimits';
+import {
+  countUncoveredNotes,
+  getTargetBars,
+  planBars,
+  type BarsTarget,
+} from '../../../music/bars/planBars';
+import type { Project } from '../../../music/project';
+import type { EditPlan } from '../../../state/projects/planning';
+import { count } from '../../../text/quantities';
+import { SPACE } from '../../../theme';
+
+interface Props {
+  project: Project;
+  target: BarsTarget;
+}
+
+/** Extend and Double, each with its result or the limit that prevents it. */
+export function LengthControls({ project, target }: Props): ReactElement {
+  const stage = useStage();
+  const [requestedBars, setRequestedBars] = useState(1);
+  const bars = getTargetBars(project, target);
+  const maxAddedBars = Math.max(
+    1,
+    getMaxBars(getScene(project, target.scene).signature) - bars,
+  );
+  const addedBars = Math.min(requestedBars, maxAddedBars);
+  const planExtend: EditPlan = current =>
+    planBars(current, target, { kind: 'extend', addedBars });
+  const planDouble: EditPlan = current =>
+    planBars(current, target, { kind: 'double' });
+  const extendLimit = findLimitMessage(project, planExtend);
+  const doubleLimit = findLimitMessage(project, planDouble);
+  const uncoveredCount = extendLimit
+    ? 0
+    : countUncoveredNotes(project, target, addedBars);
+  return (
+    <Section title="Make it longer">
+      <RowGroup>
+        <Row
+          title={`To ${bars + addedBars} bars`}
+          actions={
+            <>
+              <Stepper
+                label="Bars to add"
+                value={addedBars}
+                min={1}
+                max={maxAddedBars}
+                format={value => `+${value}`}
+                onChange={setRequestedBars}
+                style={styles.stepper}
+              />
+              <Button
+                label="Extend"
+                disabled={extendLimit !== undefined}
+                onPress={() => stage(planExtend)}
+              />
+            </>
+          }
+        />
+        <Row
+          title={`To ${bars * 2} bars`}
+          detail={doubleLimit ?? 'Notes and fader moves play twice.'}
+          detailTone={doubleLimit ? 'warning' : 'soft'}
+          actions={
+            <Button
+              label="Double"
+              disabled={doubleLimit !== undefined}
+              onPress={() => stage(planDouble)}
+            />
+          }
+        />
+      </RowGroup>
+      {extendLimit && <Notice tone="warning" message={extendLimit} />}
+      {uncoveredCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`Extending uncovers ${count(uncoveredCount, 'note')} hidden past bar ${bars}.`}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { marginRight: SPACE.s },
+});
