@@ -14,6 +14,7 @@ import safeguards from '../../src/specs/NativeSafeguards';
 import { createAudioEngine } from '../audio/createAudioEngine';
 import { createDeviceLink } from '../sampler/createDeviceLink';
 import { systemClock } from '../systemClock';
+import { createBackupCodec } from '../work/createBackupCodec';
 import { createSlicedRunner } from '../work/slicedRunner';
 import { createNativeDatabase } from './database';
 import { createNativeDocuments } from './documents';
@@ -31,6 +32,7 @@ export function createNativeServices(midi: MidiAccess): Services {
   const workRunner = createSlicedRunner(clock);
   return {
     audioEngine: createAudioEngine(workRunner),
+    backupCodec: createBackupCodec(workRunner),
     clock,
     createLink: journal => createDeviceLink({ midi, clock, journal }),
     database: createNativeDatabase(files),

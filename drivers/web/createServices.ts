@@ -4,6 +4,7 @@ import type { Services } from '../../src/services/Services';
 import { createAudioEngine } from '../audio/createAudioEngine';
 import { createDeviceLink } from '../sampler/createDeviceLink';
 import { systemClock } from '../systemClock';
+import { createBackupCodec } from '../work/createBackupCodec';
 import { createWebDatabase } from './database';
 import { createWebDocuments } from './documents';
 import { createWebFiles } from './files';
@@ -17,6 +18,7 @@ export function createWebServices(midi: MidiAccess): Services {
   const workRunner = createWorkerRunner(startWorker);
   return {
     audioEngine: createAudioEngine(workRunner),
+    backupCodec: createBackupCodec(workRunner),
     clock,
     createLink: journal => createDeviceLink({ midi, clock, journal }),
     database: createWebDatabase(),

@@ -1,4 +1,5 @@
 import type { AudioEngine } from './AudioEngine';
+import type { BackupCodec } from './BackupCodec';
 import type { Clock } from './Clock';
 import type { DatabasePort } from './DatabasePort';
 import type { DeviceLink } from './DeviceLink';
@@ -17,6 +18,7 @@ export interface Services {
   files: FileStore;
   keyValues: KeyValueStore;
   documents: Documents;
+  backupCodec: BackupCodec;
   windowLock: WindowLock | null;
   /** Called once storage is open, since the link must record an open stream there. */
   createLink(journal: TransferJournal): DeviceLink;

@@ -1,6 +1,7 @@
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../types/work';
 import { closeContext, openContext, type Context } from '../workflows/Context';
+import { backupRemoved, backupsChanged } from './backups/slice';
 import { connect, followStatus } from './connection/thunks';
 import { jobsChanged } from './jobs';
 import { chooseProject } from './projects/reading';
@@ -17,10 +18,14 @@ export interface RunningApp {
 
 /** Keeps the store in step with what the workflows hold. */
 function mirror(context: Context, dispatch: AppDispatch): Unsubscribe[] {
-  const { drafts, jobs, link, soundCache } = context;
+  const { backups, drafts, jobs, link, soundCache } = context;
   drafts.views().forEach(view => dispatch(projectChanged(view)));
   dispatch(soundsSeen(soundCache.all()));
+  dispatch(backupsChanged(backups.getSummaries()));
   return [
+    backups.onChange((id, summary) =>
+      dispatch(summary ? backupsChanged([summary]) : backupRemoved(id)),
+    ),
     drafts.onChange((id, view) =>
       dispatch(view ? projectChanged(view) : projectRemoved(id)),
     ),

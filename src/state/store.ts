@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Context } from '../workflows/Context';
+import { backupsSlice } from './backups/slice';
 import { connectionSlice } from './connection/slice';
 import { editorSlice } from './editor';
 import { jobsSlice } from './jobs';
@@ -18,6 +19,7 @@ import { soundsSlice } from './sounds';
 import { toastSlice } from './toast';
 
 const reducer = combineSlices(
+  backupsSlice,
   connectionSlice,
   editorSlice,
   heldEditSlice,

@@ -9,6 +9,7 @@ export const TABLE_NAMES = [
   'unit_sounds',
   'sounds',
   'backups',
+  'backup_manifests',
   'restores',
 ] as const;
 

@@ -6,6 +6,7 @@ import { SettingsStore } from '../storage/SettingsStore';
 import { SoundStore } from '../storage/SoundStore';
 import { UnitStore } from '../storage/UnitStore';
 import { ClockFollower } from './clock/ClockFollower';
+import { BackupLibrary } from './backups/BackupLibrary';
 import { JobRunner } from './jobs/JobRunner';
 import { Drafts } from './projects/Drafts';
 import { SoundCache } from './sounds/SoundCache';
@@ -20,6 +21,7 @@ export interface Context {
   content: ContentStore;
   settings: SettingsStore;
   units: UnitStore;
+  backups: BackupLibrary;
   drafts: Drafts;
   sounds: SoundStore;
   soundCache: SoundCache;
@@ -39,6 +41,7 @@ export async function openContext(services: Services): Promise<Context> {
     content: records.contents,
     settings: new SettingsStore(services.keyValues),
     units,
+    backups: await BackupLibrary.open(records),
     drafts: await Drafts.open(records, records.contents),
     sounds,
     soundCache: await SoundCache.open(records, sounds),

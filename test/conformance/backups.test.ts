@@ -1,11 +1,14 @@
 import { unzipSync } from 'fflate';
-import { BackupWriter } from '../../src/formats/backup/BackupWriter';
-import { makeMeta, targetOf } from '../../src/formats/backup/origin';
+import {
+  createMetaEntry,
+  createProjectEntry,
+  createSoundEntry,
+} from '../../src/formats/backup/backupEntries';
+import { encodeMeta, getOriginTarget } from '../../src/formats/backup/origin';
 import {
   convertProjects,
   encodeWrite,
 } from '../../src/formats/backup/restoreFiles';
-import { joinBytes } from '../../src/formats/bytes';
 import { checkProject } from '../../src/formats/project/checkProject';
 import { differingMembers } from '../../src/formats/project/compareArchives';
 import { encodeProject } from '../../src/formats/project/encodeProject';
@@ -24,8 +27,7 @@ import { numbersUpTo } from '../../src/music/limits';
 import { planRestore } from '../../src/music/restore/planRestore';
 import { framesOf } from '../../src/music/sound';
 import { MODELS } from '../../src/types/ids';
-import { finishSteps } from '../../src/types/steps';
-import { openBytes, readAllSounds } from '../support/backups/files';
+import { openBytes, readAllSounds, writeZip } from '../support/backups/files';
 import { applyWork, createUnit } from '../support/backups/units';
 import { note, TARGETS } from '../support/projects/builders';
 import { readFixture, readJsonFixture } from './fixtures';
@@ -59,22 +61,19 @@ async function importOne(path) {
 }
 
 async function exported(outline, now = new Date()) {
-  const writer = new BackupWriter(outline.origin, now);
-  const target = targetOf(outline.origin);
-  const pieces = getNumberedEntries(outline.projects).map(
-    ([number, { bytes }]) =>
-      finishSteps(
-        writer.project(
-          number,
-          checkProject(bytes, { target, original: bytes }),
-        ),
-      ),
+  const target = getOriginTarget(outline.origin);
+  const entries = Object.entries(outline.projects).map(([number, { bytes }]) =>
+    createProjectEntry(
+      number,
+      checkProject(bytes, { target, original: bytes }),
+    ),
   );
   for (const { slot } of outline.sounds) {
     const parts = await outline.readSound(slot);
-    pieces.push(finishSteps(writer.sound(slot, parts.sound, parts)));
+    entries.push(createSoundEntry(slot, parts.sound, parts));
   }
-  return joinBytes([...pieces, writer.finish(outline.meta)]);
+  entries.push(createMetaEntry(outline.origin, now, outline.meta));
+  return writeZip(entries, now);
 }
 
 describe('importing', () => {
@@ -169,7 +168,7 @@ describe('exporting', () => {
 
   test("a meta.json of our own is the official tool's, byte for byte", async () => {
     const { outline } = await importOne(OFFICIAL);
-    expect(hex(makeMeta(outline.origin, new Date()))).toBe(hex(outline.meta));
+    expect(hex(encodeMeta(outline.origin, new Date()))).toBe(hex(outline.meta));
   });
 
   test("an entry is framed as the official tool's", async () => {

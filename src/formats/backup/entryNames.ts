@@ -9,13 +9,13 @@ export type EntryRole = { folder: string } & (
 );
 
 // The official tool calls a file empty if its names lack the leading slash.
-export const META_ENTRY = '/meta.json';
+export const META_PATH = '/meta.json';
 
-export function projectEntry(number: ProjectNumber): string {
+export function formatProjectPath(number: ProjectNumber): string {
   return `/projects/P0${number}.tar`;
 }
 
-export function soundEntry(slot: Slot, name: string): string {
+export function formatSoundPath(slot: Slot, name: string): string {
   // Whoever unzips the file must get one file for each sound, inside its folder.
   const plain = name.replace(/[/\\]/g, '_') || UNNAMED_SOUND;
   return `/sounds/${formatSlot(slot)} ${plain}.wav`;

@@ -30,7 +30,7 @@ const NEWEST_FIRMWARE: Record<Model, string> = {
 };
 
 /** What a backup's projects are checked against on their way into an export. */
-export function targetOf({ model, firmware }: BackupOrigin): Target {
+export function getOriginTarget({ model, firmware }: BackupOrigin): Target {
   return { model, firmware: firmware ?? NEWEST_FIRMWARE[model] };
 }
 
@@ -69,7 +69,7 @@ export function readMeta(bytes: Uint8Array): BackupOrigin | null {
 }
 
 /** Key for key as the official tool writes it. */
-export function makeMeta(origin: BackupOrigin, now: Date): Uint8Array {
+export function encodeMeta(origin: BackupOrigin, now: Date): Uint8Array {
   const [usualSku] = MODEL_SKUS[origin.model];
   const meta = {
     info: INFO,
@@ -78,7 +78,7 @@ export function makeMeta(origin: BackupOrigin, now: Date): Uint8Array {
     pak_release: '1.2.0',
     device_name: MODEL_NAMES[origin.model],
     device_sku: origin.sku ?? usualSku,
-    device_version: targetOf(origin).firmware,
+    device_version: getOriginTarget(origin).firmware,
     generated_at: origin.madeAt ?? now.toISOString(),
     author: 'computer',
     base_sku: origin.baseSku ?? usualSku,

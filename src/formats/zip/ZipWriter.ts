@@ -1,8 +1,8 @@
-import { Deflate, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
 import type { ByteCount } from '../../types/units';
-import type { Steps } from '../../types/work';
-import { crcOf, joinBytes } from '../bytes';
-import { type Field, littleEndian, u16, u32 } from './fields';
+import { joinBytes } from '../bytes';
+import type { DeflatedEntry } from './deflateEntry';
+import { encodeFields, type Field, u16, u32 } from './fields';
 import {
   DIRECTORY_HEADER,
   END_RECORD,
@@ -10,92 +10,78 @@ import {
   LOCAL_HEADER,
   METHOD,
 } from './records';
-import { dosTime, timeFields } from './timestamps';
+import { encodeDosTime, encodeTimeFields } from './timestamps';
 
 const VERSION = u16(20);
 const FIRST_DISK = u16(0);
 const NO_COMMENT = u16(0);
 const NO_ATTRIBUTES = [u16(0), u32(0)];
-const NOT_KNOWN_YET = [u32(0), u32(0), u32(0)];
-const STEP_SIZE: ByteCount = 16384;
-
-function* deflate(
-  content: Uint8Array,
-): Steps<{ packed: Uint8Array; crc: number }> {
-  const pieces: Uint8Array[] = [];
-  const stream = new Deflate(piece => pieces.push(piece));
-  let crc = 0;
-  for (let at = 0; at < content.length; at += STEP_SIZE) {
-    const bite = content.subarray(at, at + STEP_SIZE);
-    stream.push(bite);
-    crc = crcOf(bite, crc);
-    yield at / content.length;
-  }
-  stream.push(new Uint8Array(0), true);
-  return { packed: joinBytes(pieces), crc };
-}
+const EMPTY_DESCRIPTOR = [u32(0), u32(0), u32(0)];
 
 /**
- * Makes an archive as pieces to append to a file, in the official tool's layout: every entry
- * deflated, with its CRC and sizes after it in a descriptor that has no signature.
+ * Produces an archive as chunks to append to a file, in the official tool's layout: every entry
+ * is deflated, and followed by a data descriptor without a signature.
  */
 export class ZipWriter {
   private readonly directory: Uint8Array[] = [];
-  private written: ByteCount = 0;
+  private offset: ByteCount = 0;
 
   constructor(private readonly time: Date) {}
 
-  *add(name: string, content: Uint8Array): Steps<Uint8Array> {
-    const { packed, crc } = yield* deflate(content);
+  /** Returns the entry's local header, data and descriptor. */
+  addEntry(name: string, { compressed, crc, size }: DeflatedEntry): Uint8Array {
     const nameBytes = strToU8(name);
-    const extra = timeFields(this.time);
-    const descriptor = [u32(crc), u32(packed.length), u32(content.length)];
-    const describe = (crcAndSizes: Field[]): Field[] => [
+    const extra = encodeTimeFields(this.time);
+    const descriptor = [u32(crc), u32(compressed.length), u32(size)];
+    const getCommonFields = (crcAndSizes: Field[]): Field[] => [
       VERSION,
       u16(FLAG.descriptor | FLAG.utf8),
       u16(METHOD.deflated),
-      u32(dosTime(this.time)),
+      u32(encodeDosTime(this.time)),
       ...crcAndSizes,
       u16(nameBytes.length),
       u16(extra.length),
     ];
-    const header = (fields: Field[]): Uint8Array =>
-      joinBytes([littleEndian(fields), nameBytes, extra]);
+    const encodeHeader = (fields: Field[]): Uint8Array =>
+      joinBytes([encodeFields(fields), nameBytes, extra]);
 
     this.directory.push(
-      header([
+      encodeHeader([
         u32(DIRECTORY_HEADER.signature),
         VERSION,
-        ...describe(descriptor),
+        ...getCommonFields(descriptor),
         NO_COMMENT,
         FIRST_DISK,
         ...NO_ATTRIBUTES,
-        u32(this.written),
+        u32(this.offset),
       ]),
     );
-    const piece = joinBytes([
-      header([u32(LOCAL_HEADER.signature), ...describe(NOT_KNOWN_YET)]),
-      packed,
-      littleEndian(descriptor),
+    const chunk = joinBytes([
+      encodeHeader([
+        u32(LOCAL_HEADER.signature),
+        ...getCommonFields(EMPTY_DESCRIPTOR),
+      ]),
+      compressed,
+      encodeFields(descriptor),
     ]);
-    this.written += piece.length;
-    return piece;
+    this.offset += chunk.length;
+    return chunk;
   }
 
-  /** The last piece. */
+  /** Returns the central directory and the end record. */
   finish(): Uint8Array {
     const directory = joinBytes(this.directory);
-    const count = u16(this.directory.length);
-    const end = littleEndian([
+    const entryCount = u16(this.directory.length);
+    const endRecord = encodeFields([
       u32(END_RECORD.signature),
       FIRST_DISK,
       FIRST_DISK,
-      count,
-      count,
+      entryCount,
+      entryCount,
       u32(directory.length),
-      u32(this.written),
+      u32(this.offset),
       NO_COMMENT,
     ]);
-    return joinBytes([directory, end]);
+    return joinBytes([directory, endRecord]);
   }
 }

@@ -13,6 +13,6 @@ export function u32(value: number): Field {
   return [...u16(value), ...u16(value >>> 16)];
 }
 
-export function littleEndian(fields: readonly Field[]): Uint8Array {
+export function encodeFields(fields: readonly Field[]): Uint8Array {
   return Uint8Array.from(fields.flat());
 }

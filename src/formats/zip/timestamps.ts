@@ -1,13 +1,13 @@
 import { clamp } from '../../music/limits';
 import type { Milliseconds } from '../../types/units';
-import { littleEndian, u16, u32, u8 } from './fields';
+import { encodeFields, u16, u32, u8 } from './fields';
 
 const FROM_1601_TO_1970: Milliseconds = 11644473600000;
 const NTFS_TICKS_PER_MILLISECOND = 10000;
 const WORD = 2 ** 32;
 
 /** Local time in two-second steps, under the date. */
-export function dosTime(time: Date): number {
+export function encodeDosTime(time: Date): number {
   const year = clamp(time.getFullYear() - 1980, 0, 127);
   const day = (year << 9) | ((time.getMonth() + 1) << 5) | time.getDate();
   const clock =
@@ -18,7 +18,7 @@ export function dosTime(time: Date): number {
 }
 
 /** The Unix and NTFS time fields that the official tool gives every entry. */
-export function timeFields(time: Date): Uint8Array {
+export function encodeTimeFields(time: Date): Uint8Array {
   // In two halves, because the whole is too large for a number to hold exactly.
   const since1601 = time.getTime() + FROM_1601_TO_1970;
   const low = (since1601 % WORD) * NTFS_TICKS_PER_MILLISECOND;
@@ -28,5 +28,5 @@ export function timeFields(time: Date): Uint8Array {
 
   const unix = [u16(0x5455), u16(5), u8(1), u32(seconds)];
   const ntfs = [u16(0x000a), u16(32), u32(0), u16(1), u16(24)];
-  return littleEndian([...unix, ...ntfs, ...ticks, ...ticks, ...ticks]);
+  return encodeFields([...unix, ...ntfs, ...ticks, ...ticks, ...ticks]);
 }

@@ -2,7 +2,7 @@ import { crc32 } from 'node:zlib';
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 import { openBackupFile } from '../../../src/formats/backup/openBackupFile';
-import { makeMeta, readMeta } from '../../../src/formats/backup/origin';
+import { encodeMeta, readMeta } from '../../../src/formats/backup/origin';
 import { mapNumberedValues, getNumberedKeys } from '../../../src/music/backup';
 import { AppError } from '../../../src/types/errors';
 import {
@@ -71,7 +71,7 @@ describe('writing', () => {
       firmware: null,
       madeAt: null,
     };
-    const meta = JSON.parse(Buffer.from(makeMeta(silent, new Date(0))));
+    const meta = JSON.parse(Buffer.from(encodeMeta(silent, new Date(0))));
     expect(Object.values(meta)).not.toContain(null);
     expect(meta).toMatchObject({
       pak_type: 'project',
@@ -273,14 +273,14 @@ describe('damage', () => {
 
   test('a mutated meta.json gives an origin that can be written again, or none', () => {
     fc.assert(
-      fc.property(mutationsOf(makeMeta(ORIGIN, new Date())), bytes => {
+      fc.property(mutationsOf(encodeMeta(ORIGIN, new Date())), bytes => {
         let origin;
         try {
           origin = readMeta(bytes);
         } catch (error) {
           expect(error.code).toBe('unrecognisedBackup');
         }
-        const again = origin && readMeta(makeMeta(origin, new Date(0)));
+        const again = origin && readMeta(encodeMeta(origin, new Date(0)));
         expect(again?.model).toBe(origin?.model);
       }),
       { numRuns: 1000 },

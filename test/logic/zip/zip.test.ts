@@ -5,9 +5,8 @@ import { InnerFiles } from '../../../src/formats/zip/InnerFiles';
 import { listZip } from '../../../src/formats/zip/listZip';
 import { ZipFault } from '../../../src/formats/zip/records';
 import { readPacked, unpackEntry } from '../../../src/formats/zip/unpackEntry';
-import { ZipWriter } from '../../../src/formats/zip/ZipWriter';
 import { finishSteps } from '../../../src/types/steps';
-import { pickedFile, runAtOnce } from '../../support/backups/files';
+import { pickedFile, runAtOnce, writeZip } from '../../support/backups/files';
 import { mutationsOf } from '../../support/backups/mutations';
 import { rawZip } from '../../support/backups/rawZip';
 import { noiseSound } from '../../support/backups/sounds';
@@ -160,12 +159,12 @@ test('another library reads what is written', () =>
     fc.asyncProperty(
       fc.array(fc.oneof(fc.nat(3), fc.nat(300000)), { maxLength: 3 }),
       async sizes => {
-        const writer = new ZipWriter(new Date(2026, 3, 26, 12, 30, 58));
         const contents = sizes.map(noise);
-        const pieces = contents.map((each, index) =>
-          finishSteps(writer.add(`/é/${index}`, each)),
-        );
-        const bytes = joinBytes([...pieces, writer.finish()]);
+        const entries = contents.map((content, index) => ({
+          name: `/é/${index}`,
+          content,
+        }));
+        const bytes = writeZip(entries, new Date(2026, 3, 26, 12, 30, 58));
         const zip = await JSZip.loadAsync(bytes, { checkCRC32: true });
         expect(Object.keys(zip.files)).toHaveLength(sizes.length);
         for (const [index, each] of contents.entries()) {

@@ -1,4 +1,6 @@
 import { createDeviceLink } from '../../../drivers/sampler/createDeviceLink';
+import { createBackupCodec } from '../../../drivers/work/createBackupCodec';
+import { createSlicedRunner } from '../../../drivers/work/slicedRunner';
 import type { Clock } from '../../../src/services/Clock';
 import type { MidiAccess } from '../../../src/services/MidiAccess';
 import type { Services } from '../../../src/services/Services';
@@ -20,6 +22,7 @@ export function testServices(
     files: storage.files,
     keyValues: storage.keyValues,
     documents: new TestDocuments(storage.files),
+    backupCodec: createBackupCodec(createSlicedRunner(clock)),
     windowLock: null,
     createLink: journal => createDeviceLink({ midi, clock, journal }),
     audioEngine: new FixedAudioEngine(),

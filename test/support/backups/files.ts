@@ -1,10 +1,17 @@
-import { BackupWriter } from '../../../src/formats/backup/BackupWriter';
+import {
+  type BackupEntry,
+  createMetaEntry,
+  createProjectEntry,
+  createSoundEntry,
+} from '../../../src/formats/backup/backupEntries';
 import { openBackupFile } from '../../../src/formats/backup/openBackupFile';
 import type {
   BackupOrigin,
   BackupOutline,
 } from '../../../src/formats/backup/outline';
 import { joinBytes } from '../../../src/formats/bytes';
+import { deflateEntry } from '../../../src/formats/zip/deflateEntry';
+import { ZipWriter } from '../../../src/formats/zip/ZipWriter';
 import { getNumberedEntries } from '../../../src/music/backup';
 import type { Sound } from '../../../src/music/sound';
 import { hasCode } from '../../../src/types/errors';
@@ -43,22 +50,30 @@ export function openBytes(bytes: Uint8Array, name?: string) {
   return openBackupFile(pickedFile(bytes, name), runAtOnce);
 }
 
+export function writeZip(entries: BackupEntry[], time: Date) {
+  const writer = new ZipWriter(time);
+  const chunks = entries.map(({ name, content }) =>
+    writer.addEntry(name, finishSteps(deflateEntry(content))),
+  );
+  return joinBytes([...chunks, writer.finish()]);
+}
+
 /** A backup file of project archives by number, and sounds by slot. */
 export function pakOf(
   projects: Record<number, Uint8Array>,
   sounds: Record<number, Sound> = {},
   origin = ORIGIN,
 ) {
-  const writer = new BackupWriter(origin, new Date(ORIGIN.madeAt!));
+  const time = new Date(ORIGIN.madeAt!);
   const entries = [
     ...getNumberedEntries(projects).map(([number, bytes]) =>
-      writer.project(number, checkedArchiveOf(bytes, origin.model)),
+      createProjectEntry(number, checkedArchiveOf(bytes, origin.model)),
     ),
     ...getNumberedEntries(sounds).map(([slot, sound]) =>
-      writer.sound(slot, sound),
+      createSoundEntry(slot, sound),
     ),
   ];
-  return joinBytes([...entries.map(finishSteps), writer.finish()]);
+  return writeZip([...entries, createMetaEntry(origin, time)], time);
 }
 
 export async function readAllSounds(outline: BackupOutline) {

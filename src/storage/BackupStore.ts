@@ -1,0 +1,193 @@
+import { strFromU8, strToU8 } from 'fflate';
+import type { BackupOrigin } from '../formats/backup/outline';
+import type { KeptByApp } from '../music/keptByApp';
+import type { ContentId, ProjectNumber, Serial, Slot } from '../types/ids';
+import type { ByteCount, IsoTime } from '../types/units';
+import type { Operation, Records, Table } from './Records';
+import type { StoredSound } from './SoundStore';
+
+export type BackupId = string;
+
+export interface BackupHeader extends BackupOrigin {
+  id: BackupId;
+  source: 'device' | 'import';
+  name: string;
+  notes: string;
+  /** Null for an import: the official files do not record it. */
+  serial: Serial | null;
+  /** When the record was added. `madeAt` is when the unit was read. */
+  createdAt: IsoTime;
+  updatedAt: IsoTime;
+}
+
+export interface BackupProject {
+  number: ProjectNumber;
+  /** The project archive. */
+  content: ContentId;
+  size: ByteCount;
+  /** Scene labels and the app-only song. An import has none. */
+  kept?: KeptByApp;
+}
+
+export interface BackupSound extends StoredSound {
+  /** Base64 of the bytes around an imported WAV's PCM, so that an export reproduces the file. */
+  wav?: { before: string; after: string };
+}
+
+/** `pending`: not read yet. `damaged`: read but invalid. `unreadable`: the unit did not send it. */
+export type AbsenceReason = 'pending' | 'damaged' | 'unreadable';
+
+export interface AbsentProject {
+  number: ProjectNumber;
+  reason: AbsenceReason;
+}
+
+export interface AbsentSound {
+  slot: Slot;
+  /** Empty if unknown. */
+  name: string;
+  reason: AbsenceReason;
+}
+
+/** Every project and sound of the source is listed once, as stored or as absent. */
+export interface BackupManifest {
+  projects: BackupProject[];
+  sounds: BackupSound[];
+  absentProjects: AbsentProject[];
+  absentSounds: AbsentSound[];
+  /** Base64 of an import's `meta.json`, so that an export reproduces it. */
+  meta?: string;
+}
+
+export interface BackupRecord extends BackupHeader, BackupManifest {}
+
+/** The part of a backup that is loaded at start-up. Its size does not depend on the sound count. */
+export interface BackupSummary extends BackupHeader {
+  sizeBytes: ByteCount;
+  projectNumbers: ProjectNumber[];
+  soundCount: number;
+  /** Projects and sounds that have not been read yet. */
+  pendingCount: number;
+  /** Projects and sounds that are damaged or unreadable. */
+  failedCount: number;
+}
+
+export interface SoundName {
+  slot: Slot;
+  name: string;
+}
+
+/** The content files that hold the large parts of a backup, as JSON. */
+interface ManifestRow {
+  id: BackupId;
+  manifest: ContentId;
+  /** Separate from the manifest, so that a search reads a few kB per backup. */
+  soundNames: ContentId;
+}
+
+function splitRecord(record: BackupRecord): [BackupHeader, BackupManifest] {
+  const { projects, sounds, absentProjects, absentSounds, meta, ...header } =
+    record;
+  return [header, { projects, sounds, absentProjects, absentSounds, meta }];
+}
+
+export function summarizeBackup(record: BackupRecord): BackupSummary {
+  const [header, { projects, sounds }] = splitRecord(record);
+  const absent = [...record.absentProjects, ...record.absentSounds];
+  const pendingCount = absent.filter(item => item.reason === 'pending').length;
+  const sizes = [
+    ...projects.map(project => project.size),
+    ...sounds.map(sound => sound.info.size),
+  ];
+  return {
+    ...header,
+    sizeBytes: sizes.reduce((total, size) => total + size, 0),
+    projectNumbers: projects.map(project => project.number),
+    soundCount: sounds.length,
+    pendingCount,
+    failedCount: absent.length - pendingCount,
+  };
+}
+
+export function listSoundNames({ sounds }: BackupManifest): SoundName[] {
+  return sounds.map(({ slot, info }) => ({ slot, name: info.name }));
+}
+
+/** Stores a backup as a small summary row and a manifest that is read on demand. */
+export class BackupStore {
+  private readonly summaries: Table<BackupSummary>;
+
+  constructor(private readonly records: Records) {
+    this.summaries = records.table<BackupSummary>({
+      name: 'backups',
+      idOf: summary => summary.id,
+    });
+  }
+
+  readSummaries(): Promise<BackupSummary[]> {
+    return this.summaries.all();
+  }
+
+  async readManifest(id: BackupId): Promise<BackupManifest | null> {
+    const row = await this.getManifestTable().get(id);
+    return row && this.readJson<BackupManifest>(row.manifest);
+  }
+
+  async readSoundNames(id: BackupId): Promise<SoundName[]> {
+    const row = await this.getManifestTable().get(id);
+    return row ? this.readJson<SoundName[]>(row.soundNames) : [];
+  }
+
+  /** Writes the record and `extraOperations` in one transaction. */
+  async writeRecord(
+    record: BackupRecord,
+    extraOperations: readonly Operation[],
+  ): Promise<void> {
+    const [, contents] = splitRecord(record);
+    const [manifest, soundNames] = await Promise.all([
+      this.writeJson(contents),
+      this.writeJson(listSoundNames(contents)),
+    ]);
+    const manifests = this.getManifestTable([
+      manifest,
+      soundNames,
+      ...record.projects.map(project => project.content),
+      ...record.sounds.map(sound => sound.content),
+    ]);
+    await this.records.write([
+      this.summaries.put(summarizeBackup(record)),
+      manifests.put({ id: record.id, manifest, soundNames }),
+      ...extraOperations,
+    ]);
+  }
+
+  writeSummary(summary: BackupSummary): Promise<void> {
+    return this.records.write([this.summaries.put(summary)]);
+  }
+
+  removeRecord(id: BackupId): Promise<void> {
+    return this.records.write([
+      this.summaries.remove(id),
+      this.getManifestTable().remove(id),
+    ]);
+  }
+
+  /** A row that is put through this table protects `referencedIds` from a sweep. */
+  private getManifestTable(
+    referencedIds: ContentId[] = [],
+  ): Table<ManifestRow> {
+    return this.records.table<ManifestRow>({
+      name: 'backup_manifests',
+      idOf: row => row.id,
+      contentsOf: () => referencedIds,
+    });
+  }
+
+  private async readJson<Value>(id: ContentId): Promise<Value> {
+    return JSON.parse(strFromU8(await this.records.contents.get(id)));
+  }
+
+  private writeJson(value: unknown): Promise<ContentId> {
+    return this.records.contents.put(strToU8(JSON.stringify(value)));
+  }
+}
