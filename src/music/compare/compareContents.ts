@@ -5,27 +5,27 @@ import { compareProjects } from './compareProjects';
 import { compareSounds } from './compareSounds';
 import {
   type Comparison,
-  onlyOnOneSide,
+  describeOneSided,
   type ProjectComparison,
   type Side,
 } from './comparison';
 
-function compareSlot(
+function compareProjectSlot(
   first: Side,
   second: Side,
   project: ProjectNumber,
 ): ProjectComparison {
   const subject = `Project ${project}`;
   const [a, b] = [first, second].map(({ projects }) => {
-    const held = projects[project];
-    return held && hasMusic(held) ? held : null;
+    const candidate = projects[project];
+    return candidate && hasMusic(candidate) ? candidate : null;
   });
   if (!a && !b) {
-    const words = `${subject} is empty.`;
-    return { project, status: 'same', words, differences: [] };
+    const description = `${subject} is empty.`;
+    return { project, status: 'same', description, differences: [] };
   }
   if (!a || !b) {
-    const only = onlyOnOneSide(subject, a ? first : second, !b);
+    const only = describeOneSided(subject, a ? first : second, !b);
     return { project, ...only, differences: [] };
   }
   const differences = compareProjects(
@@ -33,19 +33,19 @@ function compareSlot(
     { ...second, project: b },
   );
   if (differences.length === 0) {
-    const words = `${subject} is the same.`;
-    return { project, status: 'same', words, differences };
+    const description = `${subject} is the same.`;
+    return { project, status: 'same', description, differences };
   }
-  const words = `${subject} has ${count(differences.length, 'difference')}.`;
-  return { project, status: 'changed', words, differences };
+  const description = `${subject} has ${count(differences.length, 'difference')}.`;
+  return { project, status: 'changed', description, differences };
 }
 
-function differing(
+function describeChangedCount(
   items: readonly { status: string }[],
   noun: string,
 ): string[] {
-  const amount = items.filter(({ status }) => status !== 'same').length;
-  return amount > 0 ? [count(amount, noun)] : [];
+  const matchCount = items.filter(({ status }) => status !== 'same').length;
+  return matchCount > 0 ? [count(matchCount, noun)] : [];
 }
 
 /** Each side is a backup or a unit. For a project backup, extract that project from the other. */
@@ -55,11 +55,11 @@ export function compareContents(first: Side, second: Side): Comparison {
   );
   const projects = [...numbers]
     .sort((a, b) => a - b)
-    .map(number => compareSlot(first, second, number));
+    .map(number => compareProjectSlot(first, second, number));
   const sounds = compareSounds(first, second);
   const found = [
-    ...differing(projects, 'project'),
-    ...differing(sounds, 'sound'),
+    ...describeChangedCount(projects, 'project'),
+    ...describeChangedCount(sounds, 'sound'),
   ];
   const same = found.length === 0;
   const summary = same ? 'No differences.' : `Differences in ${listed(found)}.`;

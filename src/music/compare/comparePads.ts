@@ -7,12 +7,12 @@ import { ALL_PADS, isSupertone, padAt, padName } from '../pads';
 import type { Pad } from '../project';
 import {
   type Difference,
-  onEachSide,
+  describeEachSide,
   type PadField,
   type ProjectSide,
   type ProjectWithSounds,
 } from './comparison';
-import { sameSound } from './sameSound';
+import { isSameSound } from './isSameSound';
 
 const FIELD_NAMES: Record<keyof Pad, string> = {
   slot: 'slot',
@@ -33,8 +33,8 @@ const FIELD_NAMES: Record<keyof Pad, string> = {
   knobs: 'Supertone knobs',
 };
 
-/** A sound that one side lacks may well be the same, so then the slots decide. */
-export function differingPadFields(
+/** If either side lacks the pad’s sound, the slots are compared instead. */
+export function findDifferingPadFields(
   first: ProjectWithSounds,
   second: ProjectWithSounds,
   id: PadId,
@@ -44,14 +44,17 @@ export function differingPadFields(
   const fields = (Object.keys(FIELD_NAMES) as (keyof Pad)[]).filter(
     field => !equal(a[field], b[field]),
   );
-  const playsTheSame =
-    soundA && soundB ? sameSound(soundA, soundB) : a.slot === b.slot;
-  return playsTheSame
+  const hasSameSound =
+    soundA && soundB ? isSameSound(soundA, soundB) : a.slot === b.slot;
+  return hasSameSound
     ? fields
     : ['sound', ...fields.filter(field => field !== 'slot')];
 }
 
-function soundOnPad({ project, sounds }: ProjectWithSounds, id: PadId): string {
+function describePadSound(
+  { project, sounds }: ProjectWithSounds,
+  id: PadId,
+): string {
   const pad = padAt(project, id);
   if (isSupertone(pad)) {
     return `Supertone ${pad.slot - LAST_SLOT - 1}`;
@@ -72,10 +75,10 @@ export function describePadDifference(
   const names = fields.flatMap(field =>
     field === 'sound' ? [] : [FIELD_NAMES[field]],
   );
-  const said = fields.includes('sound')
-    ? `plays ${onEachSide(sides, side => soundOnPad(side, id))}`
+  const predicate = fields.includes('sound')
+    ? `plays ${describeEachSide(sides, side => describePadSound(side, id))}`
     : `differs in ${listed(names)}`;
-  return `Pad ${padName(id)} ${said}.`;
+  return `Pad ${padName(id)} ${predicate}.`;
 }
 
 export function comparePads(
@@ -83,11 +86,11 @@ export function comparePads(
   second: ProjectSide,
 ): Difference[] {
   return ALL_PADS.flatMap((pad): Difference[] => {
-    const fields = differingPadFields(first, second, pad);
+    const fields = findDifferingPadFields(first, second, pad);
     if (fields.length === 0) {
       return [];
     }
-    const words = describePadDifference([first, second], pad, fields);
-    return [{ part: 'pad', pad, fields, status: 'changed', words }];
+    const description = describePadDifference([first, second], pad, fields);
+    return [{ part: 'pad', pad, fields, status: 'changed', description }];
   });
 }

@@ -6,8 +6,8 @@ import { patternAt } from '../patterns';
 import type { PatternEvent } from '../project';
 import {
   type Difference,
-  onEachSide,
-  onlyOnOneSide,
+  describeEachSide,
+  describeOneSided,
   type ProjectSide,
 } from './comparison';
 
@@ -18,10 +18,13 @@ const EVENT_NAMES: Record<PatternEvent['kind'], string> = {
 };
 
 /** Such as "3 notes and 1 fader point changed"; nothing if there are no events. */
-function tally(events: readonly PatternEvent[], ending: string): string[] {
+function describeEventCounts(
+  events: readonly PatternEvent[],
+  ending: string,
+): string[] {
   const counts = Object.entries(EVENT_NAMES).flatMap(([kind, name]) => {
-    const amount = events.filter(event => event.kind === kind).length;
-    return amount > 0 ? [count(amount, name)] : [];
+    const matchCount = events.filter(event => event.kind === kind).length;
+    return matchCount > 0 ? [count(matchCount, name)] : [];
   });
   return counts.length > 0 ? [`${listed(counts)} ${ending}`] : [];
 }
@@ -38,14 +41,14 @@ function describeChanges(
     unequal.missing,
     sameSpot,
   );
-  const lengths = onEachSide([first, second], ({ project }) =>
+  const lengths = describeEachSide([first, second], ({ project }) =>
     count(patternAt(project, id).bars, 'bar'),
   );
   return [
     ...(a.bars === b.bars ? [] : [lengths]),
-    ...tally(taken, 'changed'),
-    ...tally(rest, `only ${first.where}`),
-    ...tally(missing, `only ${second.where}`),
+    ...describeEventCounts(taken, 'changed'),
+    ...describeEventCounts(rest, `only ${first.where}`),
+    ...describeEventCounts(missing, `only ${second.where}`),
   ];
 }
 
@@ -58,15 +61,15 @@ function comparePattern(
   const b = second.project.patterns[pattern];
   const subject = `Pattern ${pattern}`;
   if (!a || !b) {
-    const only = onlyOnOneSide(subject, a ? first : second, !b);
+    const only = describeOneSided(subject, a ? first : second, !b);
     return (a ?? b)?.events.length
       ? [{ part: 'pattern', pattern, ...only }]
       : [];
   }
   const changes = describeChanges(first, second, pattern);
-  const words = `${subject}: ${changes.join('; ')}.`;
+  const description = `${subject}: ${changes.join('; ')}.`;
   return changes.length > 0
-    ? [{ part: 'pattern', pattern, status: 'changed', words }]
+    ? [{ part: 'pattern', pattern, status: 'changed', description }]
     : [];
 }
 

@@ -9,8 +9,8 @@ import { comparePads } from './comparePads';
 import { comparePatterns } from './comparePatterns';
 import {
   type Difference,
-  onEachSide,
-  onlyOnOneSide,
+  describeEachSide,
+  describeOneSided,
   type ProjectSide,
   type SettingField,
 } from './comparison';
@@ -28,12 +28,12 @@ const SETTING_NAMES: Record<SettingField, string> = {
 };
 
 function compareTempo(sides: Sides): Difference[] {
-  const tempoOf = ({ project }: ProjectSide): string =>
+  const describeTempo = ({ project }: ProjectSide): string =>
     `${formatTempo(project.tempo)} BPM`;
-  const words = `The tempo is ${onEachSide(sides, tempoOf)}.`;
-  return tempoOf(sides[0]) === tempoOf(sides[1])
+  const description = `The tempo is ${describeEachSide(sides, describeTempo)}.`;
+  return describeTempo(sides[0]) === describeTempo(sides[1])
     ? []
-    : [{ part: 'tempo', status: 'changed', words }];
+    : [{ part: 'tempo', status: 'changed', description }];
 }
 
 function compareSettings([first, second]: Sides): Difference[] {
@@ -41,9 +41,9 @@ function compareSettings([first, second]: Sides): Difference[] {
     field => !equal(first.project[field], second.project[field]),
   );
   const names = listed(fields.map(field => SETTING_NAMES[field]));
-  const words = `The settings differ in ${names}.`;
+  const description = `The settings differ in ${names}.`;
   return fields.length > 0
-    ? [{ part: 'settings', fields, status: 'changed', words }]
+    ? [{ part: 'settings', fields, status: 'changed', description }]
     : [];
 }
 
@@ -55,16 +55,19 @@ function compareSong(sides: Sides): Difference[] {
   if (position === undefined) {
     return [];
   }
-  const lengths = onEachSide(sides, ({ project }) =>
+  const lengths = describeEachSide(sides, ({ project }) =>
     count(songOf(project).length, 'position'),
   );
   const more = a.length === b.length ? '' : ` It has ${lengths}.`;
-  const words = `The song first differs at position ${position}.${more}`;
-  return [{ part: 'song', status: 'changed', words }];
+  const description = `The song first differs at position ${position}.${more}`;
+  return [{ part: 'song', status: 'changed', description }];
 }
 
-/** Its four patterns and its time signature, as they are shown. */
-function makeUpOf({ project }: ProjectSide, number: SceneNumber): string[] {
+/** The scene’s four pattern ids and its time signature, as displayed. */
+function getSceneFields(
+  { project }: ProjectSide,
+  number: SceneNumber,
+): string[] {
   const { patterns, signature } = scenesOf(project)[number - 1];
   return [
     ...GROUPS.map(group => patternId(group, patterns[group])),
@@ -74,24 +77,30 @@ function makeUpOf({ project }: ProjectSide, number: SceneNumber): string[] {
 
 function compareScene(sides: Sides, scene: SceneNumber): Difference[] {
   const subject = `Scene ${scene}`;
-  const holders = sides.filter(side => scenesOf(side.project).length >= scene);
-  if (holders.length === 1) {
-    const only = onlyOnOneSide(subject, holders[0], holders[0] === sides[0]);
+  const sidesWithScene = sides.filter(
+    side => scenesOf(side.project).length >= scene,
+  );
+  if (sidesWithScene.length === 1) {
+    const only = describeOneSided(
+      subject,
+      sidesWithScene[0],
+      sidesWithScene[0] === sides[0],
+    );
     return [{ part: 'scene', scene, ...only }];
   }
-  const [a, b] = sides.map(side => makeUpOf(side, scene));
-  const has = onEachSide(sides, side =>
-    makeUpOf(side, scene)
+  const [a, b] = sides.map(side => getSceneFields(side, scene));
+  const has = describeEachSide(sides, side =>
+    getSceneFields(side, scene)
       .filter((_, index) => a[index] !== b[index])
       .join(', '),
   );
-  const words = `${subject} has ${has}.`;
+  const description = `${subject} has ${has}.`;
   return equal(a, b)
     ? []
-    : [{ part: 'scene', scene, status: 'changed', words }];
+    : [{ part: 'scene', scene, status: 'changed', description }];
 }
 
-/** The two need not have the same number, so a project can be held against a copy of it. */
+/** The two need not have the same number, so a project can be candidate against a copy of it. */
 export function compareProjects(
   first: ProjectSide,
   second: ProjectSide,

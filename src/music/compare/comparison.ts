@@ -7,21 +7,21 @@ import type {
 } from '../../types/ids';
 import type { BySlot, Contents } from '../backup';
 import type { Pad, Project } from '../project';
-import type { KnownSound } from './sameSound';
+import type { KnownSound } from './isSameSound';
 
-export interface Place {
+export interface SideLabel {
   /** Ends a sentence, such as "in the backup" or "on the sampler". */
   where: string;
 }
 
-export interface Side extends Contents, Place {}
+export interface Side extends Contents, SideLabel {}
 
 export interface ProjectWithSounds {
   project: Project;
   sounds: BySlot<KnownSound>;
 }
 
-export interface ProjectSide extends ProjectWithSounds, Place {}
+export interface ProjectSide extends ProjectWithSounds, SideLabel {}
 
 export type Status = 'changed' | 'onlyFirst' | 'onlySecond';
 
@@ -37,7 +37,7 @@ export type SettingField =
   | 'effects'
   | 'hasLiveLoops';
 
-export type Difference = { status: Status; words: string } & (
+export type Difference = { status: Status; description: string } & (
   | { part: 'tempo' | 'song' }
   | { part: 'settings'; fields: SettingField[] }
   | { part: 'scene'; scene: SceneNumber }
@@ -48,7 +48,7 @@ export type Difference = { status: Status; words: string } & (
 export interface ProjectComparison {
   project: ProjectNumber;
   status: Status | 'same';
-  words: string;
+  description: string;
   /** Empty unless the status is `changed`. */
   differences: Difference[];
 }
@@ -58,7 +58,7 @@ export interface SoundComparison {
   /** Its slot on each side. */
   first: Slot | null;
   second: Slot | null;
-  words: string;
+  description: string;
 }
 
 export interface Comparison {
@@ -68,21 +68,21 @@ export interface Comparison {
   summary: string;
 }
 
-export function onlyOnOneSide(
+export function describeOneSided(
   subject: string,
-  side: Place,
+  side: SideLabel,
   isFirst: boolean,
-): { status: Status; words: string } {
+): { status: Status; description: string } {
   return {
     status: isFirst ? 'onlyFirst' : 'onlySecond',
-    words: `${subject} is only ${side.where}.`,
+    description: `${subject} is only ${side.where}.`,
   };
 }
 
 /** Such as "2 bars in the backup and 4 bars on the sampler". */
-export function onEachSide<Each extends Place>(
+export function describeEachSide<Each extends SideLabel>(
   sides: readonly [Each, Each],
-  say: (side: Each) => string,
+  describe: (side: Each) => string,
 ): string {
-  return sides.map(side => `${say(side)} ${side.where}`).join(' and ');
+  return sides.map(side => `${describe(side)} ${side.where}`).join(' and ');
 }

@@ -1,5 +1,5 @@
 import { type BackupContents, getNumberedEntries } from '../backup';
-import { sameSound } from '../compare/sameSound';
+import { isSameSound } from '../compare/isSameSound';
 import { framesOf, type SoundInfo } from '../sound';
 import {
   sanitizeSoundName,
@@ -34,7 +34,7 @@ export function adaptToUnit(
     .filter(
       ([slot, sound]) =>
         !getUnsupportedReason(sound, unit.firmware) ||
-        sameSound(sound, unit.sounds[slot]),
+        isSameSound(sound, unit.sounds[slot]),
     )
     .map(([slot, sound]) => [
       slot,

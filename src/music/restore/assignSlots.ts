@@ -1,7 +1,7 @@
 import { AppError } from '../../types/errors';
 import type { Slot } from '../../types/ids';
-import { sameSound } from '../compare/sameSound';
-import type { SoundShelf } from '../compare/SoundShelf';
+import { isSameSound } from '../compare/isSameSound';
+import type { SoundIndex } from '../compare/SoundIndex';
 import { LAST_SLOT } from '../limits';
 import type { SoundInfo } from '../sound';
 import type { Upload } from './plan';
@@ -41,7 +41,7 @@ function findNextSlot(
 /** Assigns a unit slot to each sound in `required`, and adds the sounds to upload to `soundIndex`. */
 export function assignSlots(
   required: readonly RequiredSound[],
-  soundIndex: SoundShelf,
+  soundIndex: SoundIndex,
   rules: SlotRules,
 ): Upload[] {
   const isFree = (slot: Slot): boolean =>
@@ -56,15 +56,15 @@ export function assignSlots(
     const isElsewhere =
       rules.reusesCopies &&
       soundIndex
-        .slotsHolding(sound)
-        .some(other => !sameSound(selectedBySlot.get(other), sound));
+        .findMatchingSlots(sound)
+        .some(other => !isSameSound(selectedBySlot.get(other), sound));
     if (expectedByPads ? !soundIndex.at(slot) : isFree(slot) && !isElsewhere) {
       soundIndex.put(slot, sound);
     }
   }
 
   const assignSlot = ({ slot, sound }: RequiredSound): Slot => {
-    const copies = soundIndex.slotsHolding(sound);
+    const copies = soundIndex.findMatchingSlots(sound);
     if (copies.length > 0) {
       return copies.includes(slot) ? slot : copies[0];
     }

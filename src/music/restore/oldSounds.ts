@@ -1,7 +1,7 @@
 import { scenesOf } from '../blankProject';
 import {
   describePadDifference,
-  differingPadFields,
+  findDifferingPadFields,
 } from '../compare/comparePads';
 import type { PadField, ProjectSide } from '../compare/comparison';
 import { isSupertone, padAt } from '../pads';
@@ -40,7 +40,7 @@ export function findOldSounds({
       const fields: PadField[] =
         isInBackup && !unit.sounds[padAt(target, pad).slot]
           ? ['sound']
-          : differingPadFields(...sides, pad);
+          : findDifferingPadFields(...sides, pad);
       const isRestorable =
         isInBackup || isSupertone(old) || !fields.includes('sound');
       return fields.length > 0 && isRestorable

@@ -1,13 +1,13 @@
 import type { Slot } from '../../types/ids';
 import { getNumberedEntries, getNumberedKeys } from '../backup';
 import {
-  differingDefaults,
+  findDifferingDefaults,
   isDescribed,
   type KnownSound,
-  sameName,
-  sameSound,
-} from '../compare/sameSound';
-import { SoundShelf } from '../compare/SoundShelf';
+  hasSameName,
+  isSameSound,
+} from '../compare/isSameSound';
+import { SoundIndex } from '../compare/SoundIndex';
 import { assignSlots, type RequiredSound } from './assignSlots';
 import type {
   AbsentSound,
@@ -63,7 +63,7 @@ function getRetainedSounds(state: PlanState): [Slot, KnownSound][] {
   return getNumberedEntries(unit.sounds).filter(
     ([slot, sound]) =>
       !replacesContents(request) ||
-      sameSound(sound, backup.sounds[slot]) ||
+      isSameSound(sound, backup.sounds[slot]) ||
       retained.has(slot) ||
       isSubstituteSound(state, slot) ||
       // It may be the only good copy.
@@ -115,10 +115,10 @@ function buildSoundUpdate(
     return [];
   }
   // A unit refuses a tempo of 0, so it cannot be told to forget one.
-  const settings = differingDefaults(sound, existing).filter(
+  const settings = findDifferingDefaults(sound, existing).filter(
     ([key, value]) => key !== 'sound.bpm' || value !== 0,
   );
-  const name = sameName(sound, existing) ? [] : [['name', sound.name]];
+  const name = hasSameName(sound, existing) ? [] : [['name', sound.name]];
   const changes = [...settings, ...name];
   return changes.length > 0
     ? [{ slot: to, changes: Object.fromEntries(changes) }]
@@ -136,7 +136,7 @@ function assignDestinations(
   const currentReferences = replacesContents(request)
     ? retained
     : getRetainedReferences(unit.projects, []);
-  return assignSlots(getRequiredSounds(state), new SoundShelf(kept), {
+  return assignSlots(getRequiredSounds(state), new SoundIndex(kept), {
     reusesCopies: !replacesContents(request),
     isReferenced: slot => retained.has(slot) || absentSlots.has(slot),
     isReserved: slot => currentReferences.has(slot) || slot in backup.sounds,
@@ -172,7 +172,7 @@ export function planSounds(
   const moves = assignDestinations(state, kept, absent);
   const owners = findSlotOwners(moves);
   const isThere = (slot: Slot): boolean =>
-    sameSound(owners.get(slot)?.sound, unit.sounds[slot]);
+    isSameSound(owners.get(slot)?.sound, unit.sounds[slot]);
   const uploads = new Set(
     [...owners.values()].filter(({ to }) => !isThere(to)),
   );

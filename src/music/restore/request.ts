@@ -11,7 +11,7 @@ import {
   type Contents,
   getNumberedEntries,
 } from '../backup';
-import type { KnownSound } from '../compare/sameSound';
+import type { KnownSound } from '../compare/isSameSound';
 import type { Target } from '../models';
 
 /**

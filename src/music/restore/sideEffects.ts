@@ -2,7 +2,7 @@ import equal from 'fast-deep-equal';
 import type { PadId, ProjectNumber } from '../../types/ids';
 import { type BySlot, getNumberedEntries } from '../backup';
 import { scenesOf } from '../blankProject';
-import { type KnownSound, sameSound } from '../compare/sameSound';
+import { type KnownSound, isSameSound } from '../compare/isSameSound';
 import { isSupertone, padAt } from '../pads';
 import { patternsOfScene } from '../patterns';
 import type { Project } from '../project';
@@ -54,7 +54,8 @@ export function findChangedScenes(
     const sameSettings = equal({ ...oldPad, slot: newPad.slot }, newPad);
     return (
       (!oldSound && !newSound) ||
-      (sameSettings && (oldSound === newSound || sameSound(oldSound, newSound)))
+      (sameSettings &&
+        (oldSound === newSound || isSameSound(oldSound, newSound)))
     );
   };
 

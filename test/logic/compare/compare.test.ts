@@ -22,12 +22,13 @@ const compare = (first, second) =>
     { ...first, where: 'in the backup' },
     { ...second, where: 'on the sampler' },
   );
-const against = changes => compare(BEAT_BACKUP, { ...BEAT_BACKUP, ...changes });
-const withSnarePad = changes =>
+const compareWithBackup = changes =>
+  compare(BEAT_BACKUP, { ...BEAT_BACKUP, ...changes });
+const changeSnarePad = changes =>
   withPad(BEAT, SNARE_PAD, { ...padAt(BEAT, SNARE_PAD), ...changes });
 
 describe('projects', () => {
-  const reworked = {
+  const editedPattern = {
     bars: 2,
     events: [
       faderPoint(),
@@ -80,38 +81,46 @@ describe('projects', () => {
     ],
     [
       'Pattern A02: 1 bar in the backup and 2 bars on the sampler; 1 note changed; 1 note only in the backup; 1 note and 1 fader point only on the sampler.',
-      withPattern(BEAT, 'A02', reworked),
+      withPattern(BEAT, 'A02', editedPattern),
       { status: 'changed' },
     ],
     [
       'Pad A8 differs in volume and pan.',
-      withSnarePad({ volume: 5, pan: 1 }),
+      changeSnarePad({ volume: 5, pan: 1 }),
       { fields: ['volume', 'pan'] },
     ],
     [
       'Pad A8 plays 100 “snare” in the backup and nothing on the sampler.',
-      withSnarePad({ slot: 0 }),
+      changeSnarePad({ slot: 0 }),
       { pad: SNARE_PAD, fields: ['sound'] },
     ],
-  ])('%s', (words, project, facts) => {
-    expect(against({ projects: { 1: project } })).toMatchObject({
+  ])('%s', (description, project, expected) => {
+    expect(compareWithBackup({ projects: { 1: project } })).toMatchObject({
       summary: 'Differences in 1 project.',
       projects: [
-        { project: 1, status: 'changed', differences: [{ ...facts, words }] },
+        {
+          project: 1,
+          status: 'changed',
+          differences: [{ ...expected, description }],
+        },
       ],
     });
   });
 
   test('empty patterns and unused projects are no difference', () => {
-    const withRest = withPattern(BEAT, 'D01', hits(1));
-    expect(against({ projects: { 1: withRest, 2: BLANK_PROJECT } }).same).toBe(
-      true,
-    );
+    const projectWithEmptyPattern = withPattern(BEAT, 'D01', hits(1));
+    expect(
+      compareWithBackup({
+        projects: { 1: projectWithEmptyPattern, 2: BLANK_PROJECT },
+      }).same,
+    ).toBe(true);
   });
 
   test('a project that one side lacks is one line', () => {
-    const { projects } = against({ projects: { 1: BLANK_PROJECT, 2: BEAT } });
-    expect(projects.map(({ words }) => words)).toEqual([
+    const { projects } = compareWithBackup({
+      projects: { 1: BLANK_PROJECT, 2: BEAT },
+    });
+    expect(projects.map(({ description }) => description)).toEqual([
       'Project 1 is only in the backup.',
       'Project 2 is only on the sampler.',
     ]);
@@ -120,17 +129,20 @@ describe('projects', () => {
   test.each([
     ['sound', 100, { 100: VOICE }],
     ['slot', 7, { 7: SNARE }],
-  ])('a pad is told by what it plays: %s', (field, slot, sounds) => {
-    const { projects } = against({
-      projects: { 1: withSnarePad({ slot }) },
-      sounds: { 1: KICK, 400: BASS, ...sounds },
-    });
-    expect(projects[0].differences).toMatchObject([{ fields: [field] }]);
-  });
+  ])(
+    'a pad is compared by the sound that it plays: %s',
+    (field, slot, sounds) => {
+      const { projects } = compareWithBackup({
+        projects: { 1: changeSnarePad({ slot }) },
+        sounds: { 1: KICK, 400: BASS, ...sounds },
+      });
+      expect(projects[0].differences).toMatchObject([{ fields: [field] }]);
+    },
+  );
 });
 
 describe('sounds', () => {
-  const soundsOf = (first, second) =>
+  const compareSoundTables = (first, second) =>
     compare({ projects: {}, sounds: first }, { projects: {}, sounds: second })
       .sounds;
   const spelledOut = { 'sound.loopstart': -1, 'sound.bpm': 0, 'sound.bars': 1 };
@@ -150,23 +162,23 @@ describe('sounds', () => {
     ],
     ['moved', 'is in slot 020 on the sampler', { 20: KICK }],
     ['onlyFirst', 'is only in the backup', {}],
-  ])('%s: %s', (status, words, second) => {
-    expect(soundsOf({ 5: KICK }, second)).toMatchObject([
-      { status, words: `Sound 005 “kick” ${words}.` },
+  ])('%s: %s', (status, description, second) => {
+    expect(compareSoundTables({ 5: KICK }, second)).toMatchObject([
+      { status, description: `Sound 005 “kick” ${description}.` },
     ]);
   });
 
-  test('two that changed places have both moved', () => {
+  test('two sounds that swapped slots are both reported as moved', () => {
     expect(
-      soundsOf({ 1: KICK, 2: SNARE }, { 1: SNARE, 2: KICK }),
+      compareSoundTables({ 1: KICK, 2: SNARE }, { 1: SNARE, 2: KICK }),
     ).toMatchObject([
       { status: 'moved', first: 1, second: 2 },
       { status: 'moved', first: 2, second: 1 },
     ]);
   });
 
-  test('a nameless one is not renamed by being saved as "sample"', () => {
-    const [{ status }] = soundsOf(
+  test('an unnamed sound is not renamed by being saved as "sample"', () => {
+    const [{ status }] = compareSoundTables(
       { 1: { ...KICK, name: 'sample' } },
       { 1: { ...KICK, name: '' } },
     );
@@ -174,18 +186,32 @@ describe('sounds', () => {
   });
 });
 
-test('contents equal themselves, each sound is told once, and swapping sides finds the same', () => {
-  const parts = ({ projects }) =>
-    projects.map(({ differences }) => differences.map(({ part }) => part));
-  fc.assert(
-    fc.property(anyContents, anyContents, (a, b) => {
-      expect(compare(a, a).same).toBe(true);
-      const found = compare(a, b);
-      const slots = side =>
-        found.sounds.flatMap(each => each[side] ?? []).sort();
-      expect(slots('first')).toEqual(getNumberedKeys(a.sounds));
-      expect(slots('second')).toEqual(getNumberedKeys(b.sounds));
-      expect(parts(compare(b, a))).toEqual(parts(found));
-    }),
-  );
+describe('properties', () => {
+  test('contents equal themselves', () => {
+    fc.assert(
+      fc.property(anyContents, contents => compare(contents, contents).same),
+    );
+  });
+
+  test('each sound of each side is reported once', () => {
+    fc.assert(
+      fc.property(anyContents, anyContents, (a, b) => {
+        const { sounds } = compare(a, b);
+        const getSlots = side =>
+          sounds.flatMap(sound => sound[side] ?? []).sort();
+        expect(getSlots('first')).toEqual(getNumberedKeys(a.sounds));
+        expect(getSlots('second')).toEqual(getNumberedKeys(b.sounds));
+      }),
+    );
+  });
+
+  test('swapping the sides reports the same parts', () => {
+    const getParts = ({ projects }) =>
+      projects.map(({ differences }) => differences.map(({ part }) => part));
+    fc.assert(
+      fc.property(anyContents, anyContents, (a, b) => {
+        expect(getParts(compare(b, a))).toEqual(getParts(compare(a, b)));
+      }),
+    );
+  });
 });

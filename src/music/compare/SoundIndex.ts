@@ -1,9 +1,9 @@
 import type { Slot } from '../../types/ids';
 import type { SoundInfo } from '../sound';
-import { type KnownSound, sameSound } from './sameSound';
+import { type KnownSound, isSameSound } from './isSameSound';
 
-/** Sounds by slot, whose copies can be found without going through them all. */
-export class SoundShelf {
+/** Sounds by slot, indexed by CRC so that duplicates are found without a scan. */
+export class SoundIndex {
   private readonly bySlot = new Map<Slot, KnownSound>();
   private readonly byCrc = new Map<number | undefined, Slot[]>();
 
@@ -22,14 +22,14 @@ export class SoundShelf {
     this.bySlot.set(slot, sound);
   }
 
-  take(slot: Slot): void {
+  delete(slot: Slot): void {
     this.bySlot.delete(slot);
   }
 
-  /** Lowest first. */
-  slotsHolding(sound: SoundInfo): Slot[] {
+  /** In ascending order. */
+  findMatchingSlots(sound: SoundInfo): Slot[] {
     return (this.byCrc.get(sound.crc) ?? [])
-      .filter(slot => sameSound(this.at(slot), sound))
+      .filter(slot => isSameSound(this.at(slot), sound))
       .sort((a, b) => a - b);
   }
 }

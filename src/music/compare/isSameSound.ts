@@ -23,8 +23,8 @@ export const PAD_DEFAULT_NAMES = {
 
 export type PadDefault = keyof typeof PAD_DEFAULT_NAMES;
 
-/** A backup file leaves out settings that a unit spells out. */
-function spelledOut(sound: SoundInfo): SoundSettings {
+/** A backup file omits default settings that a unit reports explicitly. */
+function applyDefaultSettings(sound: SoundInfo): SoundSettings {
   return {
     'sound.loopstart': -1,
     'sound.loopend': -1,
@@ -49,21 +49,23 @@ export function isDescribed(sound: KnownSound | undefined): sound is SoundInfo {
   return sound?.settings !== undefined;
 }
 
-/** What makes two sounds play differently from the same pad, by name. */
-export function audibleDifferences(a: SoundInfo, b: SoundInfo): string[] {
-  const [first, second] = [spelledOut(a), spelledOut(b)];
-  const differ = (key: string): boolean => !equal(first[key], second[key]);
+/** The names of the properties that make `a` and `b` play differently on the same pad. */
+export function findAudibleDifferences(a: SoundInfo, b: SoundInfo): string[] {
+  const [first, second] = [applyDefaultSettings(a), applyDefaultSettings(b)];
+  const isDifferent = (key: string): boolean => !equal(first[key], second[key]);
   const found = {
     audio: a.crc !== b.crc || a.size !== b.size || a.channels !== b.channels,
     'sample rate': a.sampleRate !== b.sampleRate,
-    loop: differ('sound.loopstart') || differ('sound.loopend'),
-    zones: differ('regions'),
+    loop: isDifferent('sound.loopstart') || isDifferent('sound.loopend'),
+    zones: isDifferent('regions'),
   };
-  return Object.entries(found).flatMap(([name, is]) => (is ? [name] : []));
+  return Object.entries(found).flatMap(([name, differs]) =>
+    differs ? [name] : [],
+  );
 }
 
-/** Whether one can stand in for the other on any pad. */
-export function sameSound(
+/** Whether `a` and `b` are interchangeable on any pad. */
+export function isSameSound(
   a: KnownSound | undefined,
   b: KnownSound | undefined,
 ): boolean {
@@ -71,21 +73,24 @@ export function sameSound(
     isDescribed(a) &&
     isDescribed(b) &&
     a.crc === b.crc &&
-    audibleDifferences(a, b).length === 0
+    findAudibleDifferences(a, b).length === 0
   );
 }
 
-/** The pad defaults of `wanted` that `other` does not share. */
-export function differingDefaults(
-  wanted: SoundInfo,
+/** The pad defaults of `expected` that `other` does not share. */
+export function findDifferingDefaults(
+  expected: SoundInfo,
   other: SoundInfo,
 ): [PadDefault, unknown][] {
-  const [first, second] = [spelledOut(wanted), spelledOut(other)];
+  const [first, second] = [
+    applyDefaultSettings(expected),
+    applyDefaultSettings(other),
+  ];
   return (Object.keys(PAD_DEFAULT_NAMES) as PadDefault[])
     .filter(key => first[key] !== second[key])
     .map(key => [key, first[key]]);
 }
 
-export function sameName(a: SoundInfo, b: SoundInfo): boolean {
+export function hasSameName(a: SoundInfo, b: SoundInfo): boolean {
   return (a.name || UNNAMED_SOUND) === (b.name || UNNAMED_SOUND);
 }
