@@ -62,3 +62,16 @@ export function slotsUsed(project: Project): Slot[] {
     .map(pad => pad.slot);
   return [...new Set(slots)].sort((a, b) => a - b);
 }
+
+/** The name of the pad's sound, falling back to its slot while `sounds` lacks it. */
+export function getPadSoundName(
+  pad: Pad,
+  sounds: Partial<Record<Slot, { name: string }>>,
+): string {
+  if (isSupertone(pad)) {
+    return `Supertone ${pad.slot - LAST_SLOT - 1}`;
+  }
+  return pad.slot === 0
+    ? 'no sound'
+    : (sounds[pad.slot]?.name ?? `sound ${pad.slot}`);
+}

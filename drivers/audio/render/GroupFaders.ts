@@ -1,26 +1,14 @@
-import { FADER_PARAMETERS, type FaderName } from '../../../src/music/faders';
+import {
+  FADER_PARAMETERS,
+  getRestingPosition,
+  type FaderName,
+} from '../../../src/music/faders';
 import { clamp, MAX_FADER_VALUE } from '../../../src/music/limits';
 import { isFaderPoint } from '../../../src/music/patterns';
 import type { Fader, FaderPoint, Pattern } from '../../../src/music/project';
 import type { Frames, Hertz } from '../../../src/types/units';
 import { Line, type Span } from '../Line';
 import { FADER_GLIDE } from '../response';
-
-/** Where each fader leaves the sound alone, which is where one that never moved stands. */
-export const NEUTRAL: Record<FaderName, number> = {
-  LVL: 1,
-  PTC: 0.5,
-  TIM: 0.5,
-  LPF: 1,
-  HPF: 0,
-  FX: 0,
-  ATK: 0.5,
-  REL: 0.5,
-  PAN: 0.5,
-  TUNE: 0.5,
-  VEL: 1,
-  MOD: 0,
-};
 
 /** How often the sound follows a moving fader. */
 const CONTROL_PERIOD: Frames = 256;
@@ -32,11 +20,6 @@ export function controlFrames({ from, to }: Span): Frames[] {
     frames.push(frame);
   }
   return frames;
-}
-
-function restingPosition(fader: Fader, parameter: number): number {
-  const neutral = NEUTRAL[FADER_PARAMETERS[parameter]];
-  return clamp(fader.resting[parameter] ?? neutral, 0, 1);
 }
 
 /** The positions of a group's twelve faders through time, each from 0 to 1. */
@@ -52,7 +35,7 @@ export class GroupFaders {
   ) {
     this.glide = FADER_GLIDE * sampleRate;
     FADER_PARAMETERS.forEach((name, parameter) => {
-      this.lines[name] = new Line(restingPosition(fader, parameter));
+      this.lines[name] = new Line(getRestingPosition(fader, parameter));
     });
   }
 
@@ -68,7 +51,12 @@ export class GroupFaders {
     FADER_PARAMETERS.forEach((name, parameter) => {
       if (!this.automated.has(parameter) || !inPattern.has(parameter)) {
         this.automated.delete(parameter);
-        this.glideTo(name, restingPosition(fader, parameter), span.from, span);
+        this.glideTo(
+          name,
+          getRestingPosition(fader, parameter),
+          span.from,
+          span,
+        );
       }
     });
   }

@@ -1,3 +1,4 @@
+import { NEUTRAL_POSITIONS } from '../../../src/music/faders';
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames, Hertz } from '../../../src/types/units';
 import { onePoleHighPass, tuningFor, twoPole } from '../kernels/filters';
@@ -5,7 +6,7 @@ import { edgesOf } from '../layers';
 import type { Line, Span } from '../Line';
 import { highPassHertz, lowPassHertz } from '../response';
 import { isMono, Scratch, silence } from '../stereo';
-import { controlFrames, NEUTRAL, type GroupFaders } from './GroupFaders';
+import { controlFrames, type GroupFaders } from './GroupFaders';
 
 const LOW_PASS = { dry: 0, low: 1, high: 0 };
 const INAUDIBLE = 1e-7;
@@ -54,7 +55,8 @@ export class GroupFilters {
     const { left, right } = this;
     const { LPF, HPF } = this.faders.lines;
     const isOpen =
-      LPF.restsAt(NEUTRAL.LPF, span) && HPF.restsAt(NEUTRAL.HPF, span);
+      LPF.restsAt(NEUTRAL_POSITIONS.LPF, span) &&
+      HPF.restsAt(NEUTRAL_POSITIONS.HPF, span);
     if ((isOpen || !voices) && !this.isRinging) {
       return voices;
     }
@@ -91,11 +93,11 @@ export class GroupFilters {
   ): void {
     const { LPF } = this.faders.lines;
     inPieces(LPF, span, (from, to, position) => {
-      if (position === NEUTRAL.LPF) {
+      if (position === NEUTRAL_POSITIONS.LPF) {
         state.fill(0);
         return;
       }
-      if (LPF.at(span.from + from) === NEUTRAL.LPF) {
+      if (LPF.at(span.from + from) === NEUTRAL_POSITIONS.LPF) {
         // A filter that closes on a sound takes it up where it is, or it would click.
         state[1] = samples[from];
       }
@@ -110,7 +112,7 @@ export class GroupFilters {
     span: Span,
   ): void {
     inPieces(this.faders.lines.HPF, span, (from, to, position) => {
-      const depth = position === NEUTRAL.HPF ? 0 : 1;
+      const depth = position === NEUTRAL_POSITIONS.HPF ? 0 : 1;
       if (depth > 0 || state.some(isAudible)) {
         // Left unwarped, the slope stays right for a corner near or past half the sample rate.
         const tuning = (Math.PI * highPassHertz(position)) / this.sampleRate;

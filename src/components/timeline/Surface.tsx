@@ -1,0 +1,89 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useHost } from '../../hooks/useWorkflows';
+import type { WheelTurn } from '../../services/Host';
+import type { Interaction, Pointer } from './interaction';
+import { getPointer } from './pressTracker';
+import { scrollAxis, zoomAxis, type Viewport } from './useAxis';
+import { useSurfaceGesture } from './useSurfaceGesture';
+import { getMaxOffset } from './axis';
+
+interface Props {
+  /** The accessible name. */
+  label: string;
+  viewport: Viewport;
+  /** Called on pointer down. Returns the handlers for that press. */
+  onPress?: (pointer: Pointer) => Interaction;
+  /** Called as the mouse moves with no button down, and with null when it leaves. */
+  onHover?: (pointer: Pointer | null) => void;
+  children: ReactNode;
+}
+
+/** The wheel distance that doubles or halves the scale. */
+const WHEEL_ZOOM_DISTANCE = 240;
+
+function applyWheel({ x, y }: Viewport, turn: WheelTurn): void {
+  const factor = 2 ** (-turn.deltaY / WHEEL_ZOOM_DISTANCE);
+  const canScrollY = getMaxOffset(y.scale.get(), y.limits) >= 1;
+  if (turn.alt) {
+    zoomAxis(y, factor, turn.y);
+  } else if (turn.zoom) {
+    zoomAxis(x, factor, turn.x);
+  } else if (turn.shift || !canScrollY) {
+    scrollAxis(x, turn.deltaX + turn.deltaY);
+  } else {
+    scrollAxis(x, turn.deltaX);
+    scrollAxis(y, turn.deltaY);
+  }
+}
+
+/** A clipped view of the viewport's size that scrolls and zooms by drag, pinch and wheel. */
+export function Surface({
+  label,
+  viewport,
+  onPress,
+  onHover,
+  children,
+}: Props): ReactElement {
+  const host = useHost();
+  const view = useRef<View>(null);
+  const gesture = useSurfaceGesture(viewport, onPress);
+  useEffect(
+    () => host.onWheel(view.current, turn => applyWheel(viewport, turn)),
+    [host, viewport],
+  );
+
+  return (
+    <View
+      ref={view}
+      role="group"
+      aria-label={label}
+      style={[
+        styles.surface,
+        { width: viewport.x.limits.size, height: viewport.y.limits.size },
+      ]}
+    >
+      {children}
+      <GestureDetector gesture={gesture}>
+        <View
+          collapsable={false}
+          style={styles.input}
+          onPointerMove={({ nativeEvent: { offsetX, offsetY, buttons } }) =>
+            onHover?.(
+              buttons === 0
+                ? getPointer(viewport, { x: offsetX, y: offsetY }, false)
+                : null,
+            )
+          }
+          onPointerLeave={() => onHover?.(null)}
+        />
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { overflow: 'hidden' },
+  input: { width: '100%', height: '100%' },
+});

@@ -1,0 +1,113 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import type { Painter } from './shapes';
+import { getTileAxis, listTileIndices } from './tiles';
+import type { Viewport } from './useAxis';
+import { useTileRange } from './useTileRange';
+
+interface Props {
+  viewport: Viewport;
+  /** Must be memoised: every tile is painted again when it changes. */
+  paint: Painter;
+  /** Translates the layer along x, in content units, without painting it again. */
+  shiftX?: number;
+}
+
+interface TileProps {
+  paint: Painter;
+  column: number;
+  row: number;
+  width: number;
+  height: number;
+  scaleX: number;
+  scaleY: number;
+}
+
+function TileView({
+  paint,
+  column,
+  row,
+  width,
+  height,
+  scaleX,
+  scaleY,
+}: TileProps): ReactElement | null {
+  const x = getTileAxis(scaleX, width, column);
+  const y = getTileAxis(scaleY, height, row);
+  const shapes = paint({ x, y }).filter(shape => shape.d !== '');
+  if (shapes.length === 0) {
+    return null;
+  }
+  return (
+    <Svg
+      width={width}
+      height={height}
+      style={[styles.tile, { left: x.offset, top: y.offset }]}
+    >
+      {shapes.map((shape, index) => (
+        <Path key={index} fill="none" {...shape} />
+      ))}
+    </Svg>
+  );
+}
+
+const MemoizedTile = memo(TileView);
+
+/** Paints the tiles in view. Scrolling and zooming transform them on the UI thread. */
+export function TileLayer({
+  viewport: { x, y },
+  paint,
+  shiftX = 0,
+}: Props): ReactElement {
+  const columns = useTileRange(x);
+  const rows = useTileRange(y);
+  const scaleX = columns.scale;
+  const scaleY = rows.scale;
+  const transformStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: Math.round(shiftX * x.scale.get() - x.offset.get()) },
+      { translateY: -Math.round(y.offset.get()) },
+      { scaleX: x.scale.get() / x.initial.scale },
+      { scaleY: y.scale.get() / y.initial.scale },
+    ],
+  }));
+  // React commits this inverse scale together with the tiles, so no frame shows one without the other.
+  const inverseScale = [
+    { scaleX: x.initial.scale / scaleX },
+    { scaleY: y.initial.scale / scaleY },
+  ];
+
+  return (
+    <Animated.View aria-hidden style={[styles.layer, transformStyle]}>
+      <View style={[styles.layer, { transform: inverseScale }]}>
+        {listTileIndices(rows).flatMap(row =>
+          listTileIndices(columns).map(column => (
+            <MemoizedTile
+              key={`${column}:${row}`}
+              paint={paint}
+              column={column}
+              row={row}
+              width={columns.tileSize}
+              height={rows.tileSize}
+              scaleX={scaleX}
+              scaleY={scaleY}
+            />
+          )),
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    transformOrigin: 'left top',
+    pointerEvents: 'none',
+  },
+  tile: { position: 'absolute' },
+});

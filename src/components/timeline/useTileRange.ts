@@ -1,0 +1,51 @@
+import equal from 'fast-deep-equal';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { AxisTransform } from './axis';
+import { getTileRange, type TileRange } from './tiles';
+import { readAxis, type Axis } from './useAxis';
+
+/** During a zoom, tiles are stretched up to this ratio before they are rendered again. */
+const MAX_STRETCH = 2;
+const ZOOM_DEBOUNCE_MS = 140;
+
+/** Tracks `axis`, and re-renders only when a tile enters or leaves the view or a zoom ends. */
+export function useTileRange(axis: Axis): TileRange {
+  const { initial, limits } = axis;
+  const [range, setRange] = useState(() =>
+    getTileRange(initial, limits, initial.scale),
+  );
+  const latestRange = useRef(range);
+  const debounceTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const handleChange = useCallback(
+    (transform: AxisTransform) => {
+      function renderAtScale(scale: number): void {
+        const next = getTileRange(transform, limits, scale);
+        if (!equal(next, latestRange.current)) {
+          latestRange.current = next;
+          setRange(next);
+        }
+      }
+      clearTimeout(debounceTimer.current);
+      const stretch = transform.scale / latestRange.current.scale;
+      const canStretch = stretch < MAX_STRETCH && stretch > 1 / MAX_STRETCH;
+      renderAtScale(canStretch ? latestRange.current.scale : transform.scale);
+      if (latestRange.current.scale !== transform.scale) {
+        debounceTimer.current = setTimeout(
+          () => renderAtScale(transform.scale),
+          ZOOM_DEBOUNCE_MS,
+        );
+      }
+    },
+    [limits],
+  );
+
+  useAnimatedReaction(
+    () => readAxis(axis),
+    transform => scheduleOnRN(handleChange, transform),
+  );
+  useEffect(() => () => clearTimeout(debounceTimer.current), []);
+  return range;
+}
