@@ -3,12 +3,15 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import * as picker from '@react-native-documents/picker';
 import * as keepAwake from '@sayem314/react-native-keep-awake';
 import { AppRegistry, AppState, Platform, TextInput } from 'react-native';
+import { AudioManager, AudioRecorder } from 'react-native-audio-api';
 import { isTablet } from 'react-native-device-info';
 import haptics from 'react-native-haptic-feedback';
+import * as permissions from 'react-native-permissions';
 import shareSheet from 'react-native-share';
 import type { MidiAccess } from '../../src/services/MidiAccess';
 import type { Services } from '../../src/services/Services';
 import keys from '../../src/specs/NativeKeys';
+import media from '../../src/specs/NativeMedia';
 import midiModule from '../../src/specs/NativeMidi';
 import safeguards from '../../src/specs/NativeSafeguards';
 import { createAudioEngine } from '../audio/createAudioEngine';
@@ -16,10 +19,12 @@ import { createDeviceLink } from '../sampler/createDeviceLink';
 import { systemClock } from '../systemClock';
 import { createBackupCodec } from '../work/createBackupCodec';
 import { createSlicedRunner } from '../work/slicedRunner';
+import { NativeAudioInput } from './audioInput';
 import { createNativeDatabase } from './database';
 import { createNativeDocuments } from './documents';
 import { NativeFiles } from './files';
 import { createNativeHost } from './host';
+import { createNativeMediaConverter } from './mediaConverter';
 import { NativeMidiAccess } from './midi';
 
 export function createNativeMidi(): MidiAccess {
@@ -28,18 +33,26 @@ export function createNativeMidi(): MidiAccess {
 
 export function createNativeServices(midi: MidiAccess): Services {
   const clock = systemClock;
+  const system = Platform.OS === 'ios' ? 'ios' : 'android';
   const files = new NativeFiles(fs, safeguards);
   const workRunner = createSlicedRunner(clock);
   return {
     audioEngine: createAudioEngine(workRunner),
     backupCodec: createBackupCodec(workRunner),
+    audioInput: new NativeAudioInput({
+      system,
+      clock,
+      permissions,
+      audioManager: AudioManager,
+      createRecorder: () => new AudioRecorder(),
+    }),
     clock,
     createLink: journal => createDeviceLink({ midi, clock, journal }),
     database: createNativeDatabase(files),
     documents: createNativeDocuments({ fs, picker, shareSheet }),
     files,
     host: createNativeHost({
-      system: Platform.OS === 'ios' ? 'ios' : 'android',
+      system,
       isTablet: isTablet(),
       isTyping: () => Boolean(TextInput.State.currentlyFocusedInput()),
       appRegistry: AppRegistry,
@@ -50,6 +63,7 @@ export function createNativeServices(midi: MidiAccess): Services {
       safeguards,
     }),
     keyValues: createAsyncStorage('padloft-settings'),
+    mediaConverter: createNativeMediaConverter({ fs, media, safeguards }),
     windowLock: null,
   };
 }

@@ -1,6 +1,6 @@
 import type * as Picker from '@react-native-documents/picker';
 import type Share from 'react-native-share';
-import type { Documents } from '../../src/services/Documents';
+import type { Documents, SharedFile } from '../../src/services/Documents';
 import type { ReadableFile } from '../../src/services/FileStore';
 import { safeFileName } from '../../src/text/fileNames';
 import { failingAs } from '../../src/text/storageErrors';
@@ -70,23 +70,29 @@ export function createNativeDocuments({
     };
   }
 
+  /** Returns the copy's URL. The sheet shows a file's own name, and on Android it can read only the caches. */
+  async function copyForSharing({ path, name }: SharedFile): Promise<string> {
+    const directory = await copyPath();
+    const fileName = safeFileName(name);
+    await fs.mkdir(directory);
+    await fs.copyFile(locate(fs, path), `${directory}/${fileName}`);
+    return `file://${encodeURI(directory)}/${encodeURIComponent(fileName)}`;
+  }
+
   return {
     pick: () =>
       failingAs('document', async () =>
         Promise.all((await choose()).map(copyIn)),
       ),
-    // The sheet shows a file's own name, and on Android it can only reach the caches.
     share: (path, name, mimeType) =>
       failingAs('notSaved', async () => {
-        const folder = await copyPath();
-        const fileName = safeFileName(name);
-        await fs.mkdir(folder);
-        await fs.copyFile(locate(fs, path), `${folder}/${fileName}`);
-        await shareSheet.open({
-          url: `file://${encodeURI(folder)}/${encodeURIComponent(fileName)}`,
-          type: mimeType,
-          failOnCancel: false,
-        });
+        const url = await copyForSharing({ path, name });
+        await shareSheet.open({ url, type: mimeType, failOnCancel: false });
+      }),
+    shareAll: (files, mimeType) =>
+      failingAs('notSaved', async () => {
+        const urls = await Promise.all(files.map(copyForSharing));
+        await shareSheet.open({ urls, type: mimeType, failOnCancel: false });
       }),
     drops: null,
     keepFolder: null,

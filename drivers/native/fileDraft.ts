@@ -1,4 +1,5 @@
-import type { FileWriter } from '../../src/services/FileStore';
+import { fromByteArray } from 'base64-js';
+import type { SeekableFileWriter } from '../../src/services/FileStore';
 import { failingAs, storageError } from '../../src/text/storageErrors';
 import { appendBytes, removeIfThere, type FileSystem } from './disk';
 
@@ -7,7 +8,7 @@ export async function openDraft(
   fs: FileSystem,
   path: string,
   finish: () => Promise<void>,
-): Promise<FileWriter> {
+): Promise<SeekableFileWriter> {
   let lastStep = Promise.resolve();
   let isOpen = true;
 
@@ -26,6 +27,8 @@ export async function openDraft(
   await step(() => fs.writeFile(path, ''));
   return {
     append: bytes => step(() => appendBytes(fs, path, bytes)),
+    overwrite: (offset, bytes) =>
+      step(() => fs.write(path, fromByteArray(bytes), offset, 'base64')),
     close() {
       const finished = step(finish);
       isOpen = false;

@@ -1,6 +1,7 @@
 import type {
   FileStore,
-  FileWriter,
+  ReadableFile,
+  SeekableFileWriter,
   StoredFile,
 } from '../../src/services/FileStore';
 import type { Spec as Safeguards } from '../../src/specs/NativeSafeguards';
@@ -37,12 +38,22 @@ export class NativeFiles implements FileStore {
   }
 
   async read(path: string): Promise<Uint8Array> {
+    const file = await this.open(path);
+    return file.read(0, file.size);
+  }
+
+  async open(path: string): Promise<ReadableFile> {
     const size = await this.sizeOf(path);
     if (size === null) {
       throw storageError('missing', path);
     }
     const file = { path: locate(this.fs, path), size };
-    return failingAs('notRead', () => readRange(this.fs, file, 0, size));
+    return {
+      name: path.slice(path.lastIndexOf('/') + 1),
+      size,
+      read: (offset, length) =>
+        failingAs('notRead', () => readRange(this.fs, file, offset, length)),
+    };
   }
 
   async write(path: string, bytes: Uint8Array): Promise<void> {
@@ -51,7 +62,7 @@ export class NativeFiles implements FileStore {
     await writer.close();
   }
 
-  create(path: string): Promise<FileWriter> {
+  create(path: string): Promise<SeekableFileWriter> {
     return failingAs('notSaved', async () => {
       const target = locate(this.fs, path);
       const draft = await this.draftPath();

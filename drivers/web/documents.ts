@@ -10,7 +10,13 @@ import { createKeepFolder } from './keepFolder';
 const DOWNLOAD_ADDRESS_MS = 60_000;
 
 export function createWebDocuments(): Documents {
-  return { pick, drops: watchDrops(), share, keepFolder: createKeepFolder() };
+  return {
+    pick,
+    drops: watchDrops(),
+    share,
+    shareAll: null,
+    keepFolder: createKeepFolder(),
+  };
 }
 
 function pick(): Promise<ReadableFile[]> {

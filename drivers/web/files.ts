@@ -1,9 +1,10 @@
 import type {
   FileStore,
-  FileWriter,
+  SeekableFileWriter,
   StoredFile,
 } from '../../src/services/FileStore';
 import { failingAs, storageError } from '../../src/text/storageErrors';
+import { toReadableFile } from './documentsReadable';
 import { openWriter, orNullIfMissing } from './filesHandles';
 
 /** The app empties this folder when it starts, which clears what a closed window left. */
@@ -25,6 +26,7 @@ export function createWebFiles(): FileStore {
         const file = await storedFile(path);
         return new Uint8Array(await file.arrayBuffer());
       }),
+    open: async path => toReadableFile(await storedFile(path)),
     async write(path, bytes) {
       const writer = await create(path);
       await writer.append(bytes);
@@ -68,7 +70,7 @@ function findFile(path: string): Promise<File | null> {
 }
 
 /** A new file is there, empty, before anything is written to it, so it is made elsewhere and moved. */
-function create(path: string): Promise<FileWriter> {
+function create(path: string): Promise<SeekableFileWriter> {
   return failingAs('notSaved', async () => {
     const [target, unfinished] = await Promise.all([
       locate(path, { create: true }),

@@ -1,4 +1,4 @@
-import type { FileWriter } from '../../src/services/FileStore';
+import type { SeekableFileWriter } from '../../src/services/FileStore';
 import { storageError } from '../../src/text/storageErrors';
 
 export function isDomError(error: unknown, name: string): boolean {
@@ -23,13 +23,14 @@ export async function openWriter(
   folder: FileSystemDirectoryHandle,
   name: string,
   onWhole?: (handle: FileSystemFileHandle) => Promise<void>,
-): Promise<FileWriter> {
+): Promise<SeekableFileWriter> {
   const handle = await folder.getFileHandle(name, { create: true });
   const stream = await handle.createWritable().catch(async error => {
     await folder.removeEntry(name);
     throw error;
   });
   let isFinished = false;
+  let size = 0;
 
   async function abort(): Promise<void> {
     if (!isFinished) {
@@ -49,8 +50,16 @@ export async function openWriter(
     }
   }
 
+  function writeAt(position: number, bytes: Uint8Array): Promise<void> {
+    size = Math.max(size, position + bytes.length);
+    return step(() =>
+      stream.write({ type: 'write', position, data: bytes as BufferSource }),
+    );
+  }
+
   return {
-    append: bytes => step(() => stream.write(bytes as BufferSource)),
+    append: bytes => writeAt(size, bytes),
+    overwrite: writeAt,
     close: () =>
       step(async () => {
         await stream.close();

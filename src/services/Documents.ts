@@ -13,6 +13,12 @@ export interface KeepFolder {
   create(name: string): Promise<FileWriter>;
 }
 
+export interface SharedFile {
+  /** A `FileStore` path. */
+  path: string;
+  name: string;
+}
+
 /** Files that come from, and go to, the user's own places. */
 export interface Documents {
   /** Empty if the user backs out. */
@@ -24,6 +30,9 @@ export interface Documents {
   } | null;
   /** Hands over a file of the `FileStore` under a name: the share sheet, or a download. A download outlasts this call, so leave the file in place. */
   share(path: string, name: string, mimeType: string): Promise<void>;
+  /** Shares several files in one share sheet. Null where the caller must archive them as one download. */
+  shareAll:
+    ((files: readonly SharedFile[], mimeType: string) => Promise<void>) | null;
   /** Null where the app's own storage is safe. */
   keepFolder: KeepFolder | null;
 }

@@ -15,6 +15,11 @@ export interface FileWriter {
   abort(): Promise<void>;
 }
 
+export interface SeekableFileWriter extends FileWriter {
+  /** Replaces bytes that were already appended, such as a header whose sizes were unknown. */
+  overwrite(offset: ByteCount, bytes: Uint8Array): Promise<void>;
+}
+
 export interface StoredFile {
   name: string;
   size: ByteCount;
@@ -23,9 +28,11 @@ export interface StoredFile {
 /** The app's private files. Paths are relative, such as `content/ab12`. Failures have the code `storage`. */
 export interface FileStore {
   read(path: string): Promise<Uint8Array>;
+  /** For ranged reads of a file that is too large for `read`. */
+  open(path: string): Promise<ReadableFile>;
   /** Durable once it resolves, and never leaves half a file. Makes the folders that it needs. */
   write(path: string, bytes: Uint8Array): Promise<void>;
-  create(path: string): Promise<FileWriter>;
+  create(path: string): Promise<SeekableFileWriter>;
   /** Null when there is no such file. */
   sizeOf(path: string): Promise<ByteCount | null>;
   remove(path: string): Promise<void>;

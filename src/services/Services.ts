@@ -1,5 +1,6 @@
 import type { AudioEngine } from './AudioEngine';
 import type { BackupCodec } from './BackupCodec';
+import type { AudioInput } from './AudioInput';
 import type { Clock } from './Clock';
 import type { DatabasePort } from './DatabasePort';
 import type { DeviceLink } from './DeviceLink';
@@ -7,6 +8,7 @@ import type { Documents } from './Documents';
 import type { FileStore } from './FileStore';
 import type { Host } from './Host';
 import type { KeyValueStore } from './KeyValueStore';
+import type { MediaConverter } from './MediaConverter';
 import type { TransferJournal } from './TransferJournal';
 import type { WindowLock } from './WindowLock';
 
@@ -23,4 +25,6 @@ export interface Services {
   /** Called once storage is open, since the link must record an open stream there. */
   createLink(journal: TransferJournal): DeviceLink;
   audioEngine: AudioEngine;
+  audioInput: AudioInput;
+  mediaConverter: MediaConverter;
 }

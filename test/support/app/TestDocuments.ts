@@ -6,6 +6,7 @@ export class TestDocuments implements Documents {
   toPick: ReadableFile[] = [];
   readonly shared: { name: string; mimeType: string; bytes: Uint8Array }[] = [];
   drops: Documents['drops'] = null;
+  shareAll: Documents['shareAll'] = null;
   keepFolder: Documents['keepFolder'] = null;
 
   constructor(private readonly files: FileStore) {}

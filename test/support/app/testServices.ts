@@ -5,6 +5,8 @@ import type { Clock } from '../../../src/services/Clock';
 import type { MidiAccess } from '../../../src/services/MidiAccess';
 import type { Services } from '../../../src/services/Services';
 import { FixedAudioEngine } from '../audio/FixedAudioEngine';
+import { TestAudioInput } from '../audio/TestAudioInput';
+import { TestMediaConverter } from '../audio/TestMediaConverter';
 import { MemoryStorage } from '../storage/MemoryStorage';
 import { TestDocuments } from './TestDocuments';
 import { TestHost } from './TestHost';
@@ -26,5 +28,7 @@ export function testServices(
     windowLock: null,
     createLink: journal => createDeviceLink({ midi, clock, journal }),
     audioEngine: new FixedAudioEngine(),
+    audioInput: new TestAudioInput(clock),
+    mediaConverter: new TestMediaConverter(storage.files),
   } satisfies Services;
 }

@@ -17,6 +17,16 @@ export class MemoryFiles implements FileStore {
     return new Uint8Array(bytes);
   }
 
+  async open(path: string) {
+    const bytes = await this.read(path);
+    return {
+      name: path.slice(path.lastIndexOf('/') + 1),
+      size: bytes.length,
+      read: async (offset: number, length: number) =>
+        bytes.slice(offset, offset + length),
+    };
+  }
+
   async write(path: string, bytes: Uint8Array) {
     this.checkRoom();
     this.stored.set(path, new Uint8Array(bytes));
@@ -28,6 +38,11 @@ export class MemoryFiles implements FileStore {
       append: async (bytes: Uint8Array) => {
         this.checkRoom();
         pieces.push(new Uint8Array(bytes));
+      },
+      overwrite: async (offset: number, bytes: Uint8Array) => {
+        const content = Buffer.concat(pieces.splice(0));
+        content.set(bytes, offset);
+        pieces.push(content);
       },
       close: () => this.write(path, Buffer.concat(pieces)),
       abort: async () => {

@@ -1,0 +1,182 @@
+import type {
+  AudioDeviceInfo,
+  AudioManager,
+  AudioRecorder,
+} from 'react-native-audio-api';
+import type * as Permissions from 'react-native-permissions';
+import {
+  INPUT_SAMPLE_RATE,
+  type AudioInput,
+  type InputDevice,
+  type InputListener,
+  type InputPermission,
+  type InputStream,
+} from '../../src/services/AudioInput';
+import type { Clock } from '../../src/services/Clock';
+import { CaptureTimestamper } from '../CaptureTimestamper';
+import { createInputLostError, createInputOpenError } from '../mediaErrors';
+
+interface Dependencies {
+  system: 'ios' | 'android';
+  clock: Clock;
+  audioManager: typeof AudioManager;
+  permissions: typeof Permissions;
+  createRecorder(): AudioRecorder;
+}
+
+const BLOCK_FORMAT = {
+  sampleRate: INPUT_SAMPLE_RATE,
+  bufferLength: 2048,
+  channelCount: 2,
+};
+
+/** In react-native-permissions, `denied` means that the prompt can still be shown. */
+const PERMISSION_BY_STATUS: Record<
+  Permissions.PermissionStatus,
+  InputPermission
+> = {
+  granted: 'granted',
+  limited: 'granted',
+  denied: 'undetermined',
+  blocked: 'denied',
+  unavailable: 'denied',
+};
+
+const BUILT_IN_CATEGORIES = ['MicrophoneBuiltIn', 'Built-in Mic'];
+/** Android's own routing order. 22 and 11 are `TYPE_USB_HEADSET` and `TYPE_USB_DEVICE`. */
+const ANDROID_ROUTING_ORDER = [
+  'Wired Headset',
+  'Other (22)',
+  'Other (11)',
+  'Built-in Mic',
+];
+
+function toInputDevice({ id, name, category }: AudioDeviceInfo): InputDevice {
+  return {
+    id,
+    name,
+    isBuiltInMicrophone: BUILT_IN_CATEGORIES.includes(category),
+  };
+}
+
+export class NativeAudioInput implements AudioInput {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  async getPermission(): Promise<InputPermission> {
+    const status = await this.dependencies.permissions.check(
+      this.getPermissionName(),
+    );
+    return PERMISSION_BY_STATUS[status];
+  }
+
+  async requestPermission(): Promise<InputPermission> {
+    const status = await this.dependencies.permissions.request(
+      this.getPermissionName(),
+    );
+    return PERMISSION_BY_STATUS[status];
+  }
+
+  readonly openSystemSettings = (): Promise<void> =>
+    this.dependencies.permissions.openSettings('application');
+
+  async listDevices(): Promise<InputDevice[]> {
+    const { audioManager, system } = this.dependencies;
+    const { availableInputs } = await audioManager.getDevicesInfo();
+    if (system === 'ios') {
+      return availableInputs.map(toInputDevice);
+    }
+    // The library cannot select an input on Android, so only the routed one is listed.
+    const byPriority = ANDROID_ROUTING_ORDER.flatMap(category =>
+      availableInputs.filter(input => input.category === category),
+    );
+    return byPriority.slice(0, 1).map(toInputDevice);
+  }
+
+  async open(
+    deviceId: string | null,
+    listener: InputListener,
+  ): Promise<InputStream> {
+    const { audioManager, createRecorder } = this.dependencies;
+    const recorder = createRecorder();
+    const close = async (): Promise<void> => {
+      recorder.clearOnAudioReady();
+      recorder.clearOnError();
+      await recorder.stop();
+      audioManager.setAudioSessionOptions({
+        iosCategory: 'playback',
+        iosMode: 'default',
+      });
+    };
+    try {
+      const device = await this.activateDevice(deviceId);
+      await this.startRecorder(recorder, listener);
+      return { device, close };
+    } catch (error) {
+      await close();
+      throw createInputOpenError(error);
+    }
+  }
+
+  private getPermissionName(): Permissions.Permission {
+    const { IOS, ANDROID } = this.dependencies.permissions.PERMISSIONS;
+    return this.dependencies.system === 'ios'
+      ? IOS.MICROPHONE
+      : ANDROID.RECORD_AUDIO;
+  }
+
+  private async activateDevice(deviceId: string | null): Promise<InputDevice> {
+    const [device] =
+      this.dependencies.system === 'ios'
+        ? await this.activateIosSession(deviceId)
+        : await this.listDevices();
+    if (!device) {
+      throw new Error(`No input is routed for deviceId ${deviceId}`);
+    }
+    return device;
+  }
+
+  /** Resolves with the inputs of the resulting route. */
+  private async activateIosSession(
+    deviceId: string | null,
+  ): Promise<InputDevice[]> {
+    const { audioManager } = this.dependencies;
+    // The measurement mode disables the system's input processing.
+    audioManager.setAudioSessionOptions({
+      iosCategory: 'playAndRecord',
+      iosMode: 'measurement',
+      iosOptions: ['defaultToSpeaker'],
+    });
+    await audioManager.setAudioSessionActivity(true);
+    if (deviceId !== null) {
+      await audioManager.setInputDevice(deviceId);
+    }
+    const { currentInputs } = await audioManager.getDevicesInfo();
+    return currentInputs.map(toInputDevice);
+  }
+
+  private async startRecorder(
+    recorder: AudioRecorder,
+    listener: InputListener,
+  ): Promise<void> {
+    const timestamper = new CaptureTimestamper(this.dependencies.clock);
+    recorder.onError(({ message }) =>
+      listener.onError(createInputLostError(message)),
+    );
+    const subscription = recorder.onAudioReady(
+      BLOCK_FORMAT,
+      ({ buffer, numFrames }) => {
+        const rightChannel = Math.min(1, buffer.numberOfChannels - 1);
+        listener.onBlock({
+          left: buffer.getChannelData(0).slice(0, numFrames),
+          right: buffer.getChannelData(rightChannel).slice(0, numFrames),
+          at: timestamper.stampBlock(numFrames),
+        });
+      },
+    );
+    const result =
+      subscription.status === 'error' ? subscription : await recorder.start();
+    if (result.status === 'error') {
+      throw new Error(result.message);
+    }
+  }
+}

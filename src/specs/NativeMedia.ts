@@ -1,0 +1,12 @@
+import type { TurboModule } from 'react-native';
+import { TurboModuleRegistry } from 'react-native';
+
+/** File-to-file audio conversion with the system's codecs. Paths are absolute. */
+export interface Spec extends TurboModule {
+  /** Encodes a WAV file as 256 kbit/s AAC. `outputPath` must end in `.m4a`. */
+  encodeM4a(inputPath: string, outputPath: string): Promise<void>;
+  /** Decodes the first audio track to 16-bit PCM. `outputPath` must end in `.wav`. */
+  extractAudio(inputPath: string, outputPath: string): Promise<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('PadloftMedia');
