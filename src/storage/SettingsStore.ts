@@ -12,6 +12,7 @@ export interface Settings {
   playFromApp: boolean;
   soundCheckDone: boolean;
   connectAtStart: boolean;
+  storageNoticeDismissed: boolean;
   lastProjectId: string | null;
 }
 
@@ -22,6 +23,7 @@ export const DEFAULT_SETTINGS: Settings = {
   playFromApp: false,
   soundCheckDone: false,
   connectAtStart: false,
+  storageNoticeDismissed: false,
   lastProjectId: null,
 };
 
@@ -39,6 +41,7 @@ const CHECKS: Record<keyof Settings, Check> = {
   playFromApp: isBoolean,
   soundCheckDone: isBoolean,
   connectAtStart: isBoolean,
+  storageNoticeDismissed: isBoolean,
   lastProjectId: isText,
 };
 

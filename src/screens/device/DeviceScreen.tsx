@@ -1,28 +1,62 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/EmptyState';
-import { UnitPicture } from '../../components/UnitPicture';
+import { StyleSheet, View } from 'react-native';
+import { RestartNotice } from '../../components/RestartNotice';
 import { useConnection } from '../../hooks/useConnection';
+import { useLayout } from '../../hooks/useLayout';
+import { SPACE } from '../../theme';
 import { Screen } from '../navigation/Screen';
+import { ClockSection } from './ClockSection';
+import { ConnectCard } from './ConnectCard';
+import { ConnectionAdvice } from './ConnectionAdvice';
+import { DisconnectButton } from './DisconnectButton';
+import { ProjectGrid } from './ProjectGrid';
+import { SafetySection } from './SafetySection';
+import { StorageNotice } from './StorageNotice';
+import { SupportedModels } from './SupportedModels';
+import { ToolTiles } from './ToolTiles';
+import { UnitCard } from './UnitCard';
 
 export function DeviceScreen(): ReactElement {
-  const { status, unit, connect, disconnect } = useConnection();
-  const isConnecting = status.state === 'connecting';
+  const { unit } = useConnection();
+  const { size } = useLayout();
+  // Beside the project grid, the two overview columns stack to form a sidebar.
+  const hasSidebar = size === 'desktop' && unit !== null;
+  const isStacked = size === 'phone' || hasSidebar;
+  const columnStyle = [styles.stack, !isStacked && styles.fill];
   return (
     <Screen title="Device">
-      <EmptyState
-        picture={<UnitPicture model={unit?.model ?? 'ep133'} />}
-        title={unit?.product ?? 'Connect a device'}
-        message={
-          unit
-            ? `OS ${unit.firmware}`
-            : 'Plug in your sampler with a USB-C cable and switch it on.'
-        }
-        actions={[
-          unit
-            ? { label: 'Disconnect', onPress: disconnect }
-            : { label: 'Connect', onPress: connect, busy: isConnecting },
-        ]}
-      />
+      <RestartNotice />
+      <View style={hasSidebar ? styles.row : styles.stack}>
+        <View
+          style={[
+            isStacked ? styles.stack : styles.row,
+            hasSidebar && styles.sidebar,
+          ]}
+        >
+          <View style={columnStyle}>
+            {unit ? <UnitCard unit={unit} /> : <ConnectCard />}
+            <ToolTiles />
+            {!unit && !isStacked && <SupportedModels />}
+          </View>
+          <View style={columnStyle}>
+            {unit ? <SafetySection /> : <ConnectionAdvice />}
+            {unit && <ClockSection />}
+            {unit && size !== 'phone' && <DisconnectButton />}
+          </View>
+        </View>
+        <View style={[styles.stack, hasSidebar && styles.fill]}>
+          {unit && <ProjectGrid unit={unit} />}
+          <StorageNotice />
+          {unit && size === 'phone' && <DisconnectButton />}
+        </View>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.m },
+  stack: { gap: SPACE.m },
+  sidebar: { width: 400 },
+  fill: { flex: 1 },
+});

@@ -4,9 +4,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { StatusPill } from '../../components/StatusPill';
+import { Touchable } from '../../components/Touchable';
 import { useConnection } from '../../hooks/useConnection';
 import type { LinkStatus } from '../../services/DeviceLink';
-import { SPACE } from '../../theme';
+import { SPACE, TOUCH_TARGET } from '../../theme';
 
 function describeConnection(
   status: LinkStatus,
@@ -27,11 +28,31 @@ function describeConnection(
 export function HeaderStatus(): ReactElement {
   const navigation = useNavigation();
   const { status } = useConnection();
-  const inSettings = useRoute().name === 'Settings';
+  const routeName = useRoute().name;
+
+  function openDeviceScreen(): void {
+    navigation.navigate(
+      'Tabs',
+      { screen: 'DeviceTab', params: { screen: 'Device', pop: true } },
+      { pop: true },
+    );
+  }
+
   return (
     <View style={styles.status}>
-      <StatusPill {...describeConnection(status)} />
-      {!inSettings && (
+      <View style={styles.pill}>
+        <StatusPill {...describeConnection(status)} />
+        {routeName !== 'Device' && (
+          // A sibling of the pill, because a status nested in a button is not announced.
+          <Touchable
+            label="Show device"
+            onPress={openDeviceScreen}
+            style={StyleSheet.absoluteFill}
+            highlightStyle={styles.pillHighlight}
+          />
+        )}
+      </View>
+      {routeName !== 'Settings' && (
         <IconButton
           icon={Settings}
           label="Settings"
@@ -45,5 +66,7 @@ export function HeaderStatus(): ReactElement {
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center' },
+  pill: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  pillHighlight: { marginVertical: SPACE.s, borderRadius: SPACE.l },
   settings: { marginRight: -SPACE.s },
 });

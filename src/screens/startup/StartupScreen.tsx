@@ -16,7 +16,7 @@ interface Props {
 const OTHER_WINDOW_IDLE =
   'One window at a time can use your music and your sampler. Staged edits come along when you switch.';
 const OTHER_WINDOW_BUSY =
-  'The other window is in the middle of a transfer. Let it finish, then try again.';
+  'The other window is starting up or in the middle of a transfer. Let it finish, then try again.';
 
 export function StartupScreen({
   phase,

@@ -1,0 +1,46 @@
+import { scenesOf } from '../../music/blankProject';
+import { slotsUsed } from '../../music/pads';
+import type { Project } from '../../music/project';
+import { count, formatTempo } from '../../text/quantities';
+import type { Tone } from '../../theme';
+import type { ProjectView } from '../../workflows/projects/Drafts';
+
+interface ProjectState {
+  /** Most important first, since a narrow card shows only one. */
+  details: string[];
+  tone: Tone;
+}
+
+function describeContents(project: Project): string[] {
+  const soundCount = slotsUsed(project).length;
+  const hasEvents = Object.values(project.patterns).some(
+    pattern => pattern?.events.length,
+  );
+  if (soundCount === 0 && !hasEvents) {
+    return ['Empty'];
+  }
+  return [
+    `${formatTempo(project.tempo)} BPM`,
+    count(scenesOf(project).length, 'scene'),
+    count(soundCount, 'sound'),
+  ];
+}
+
+export function describeProjectState(
+  view: ProjectView | undefined,
+  hasReadFailed: boolean,
+): ProjectState {
+  if (view?.record.notWritten) {
+    return { details: ['Needs Retry'], tone: 'warning' };
+  }
+  if (hasReadFailed) {
+    return { details: ['Not read'], tone: 'bad' };
+  }
+  if (!view?.draft) {
+    return { details: ['Not read yet'], tone: 'soft' };
+  }
+  const contents = describeContents(view.draft.staged);
+  return view.editCount > 0
+    ? { details: [`${view.editCount} to commit`, ...contents], tone: 'accent' }
+    : { details: contents, tone: 'soft' };
+}
