@@ -72,6 +72,8 @@ export class Connection {
     return this.queue.add('user', async () => {
       const queue = new JobQueue(this.context.clock);
       this.exclusiveQueue = queue;
+      // `work` often only stores the preceding read, and a reload then cuts no stream.
+      this.mark.clear();
       try {
         return await work(this.runner('user', queue));
       } finally {

@@ -56,9 +56,11 @@ export class Guard {
 
   /** A stream that was cut may still be open on the unit, so it bars notes too. */
   notesReadyAt(): Milliseconds {
-    return this.areNotesHeld || this.restartCause()
-      ? Infinity
-      : (this.context.settledAt.get(this.unit.serial) ?? 0);
+    if (this.areNotesHeld || this.restartCause()) {
+      return Infinity;
+    }
+    const { settledAt, createdAt } = this.context;
+    return settledAt.get(this.unit.serial) ?? createdAt + SETTLING_TIME;
   }
 
   /** Comes before anything that changes the unit. */

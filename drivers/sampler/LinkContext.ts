@@ -21,6 +21,9 @@ export interface LinkContext extends LinkPorts {
   events: Listeners<[UnitEvent]>;
   pulses: Listeners<[Milliseconds]>;
   transport: Listeners<[TransportMessage, Milliseconds]>;
+  transfers: Listeners<[isActive: boolean]>;
+  /** An earlier run of the app may have transferred a project until this time. */
+  createdAt: Milliseconds;
   /** When each unit can take notes again. Connecting afresh does not shorten the wait. */
   settledAt: Map<Serial, Milliseconds>;
   /** One for each caller that holds background reads back. */

@@ -43,6 +43,7 @@ export class StreamMark {
   /** Resolves once the mark is stored durably. */
   async set(): Promise<void> {
     this.cancelClearing?.();
+    this.context.transfers.emit(true);
     if (this.isSet) {
       return;
     }
@@ -57,7 +58,9 @@ export class StreamMark {
   }
 
   clearAfterBurst(): void {
-    if (this.isSet && !this.isCut) {
+    if (this.isCut) {
+      this.context.transfers.emit(false);
+    } else if (this.isSet) {
       this.cancelClearing = this.context.clock.after(BURST_GAP, () =>
         this.clear(),
       );
@@ -66,13 +69,15 @@ export class StreamMark {
 
   /** Only while no stream is open. If it fails, the worst outcome is a needless restart. */
   async clear(): Promise<void> {
-    const { journal, log } = this.context;
+    const { journal, log, transfers } = this.context;
     this.cancelClearing?.();
     if (this.isSet && !this.isCut) {
       this.isSet = false;
       await journal
         .setMarked(this.serial, false)
         .catch(error => log.addFailure(error));
+      // Another stream may have set the mark during the write.
+      transfers.emit(this.isSet && !this.isCut);
     }
   }
 }

@@ -23,6 +23,8 @@ export function createDeviceLink({
     events: new Listeners(),
     pulses: new Listeners(),
     transport: new Listeners(),
+    transfers: new Listeners(),
+    createdAt: clock.now(),
     settledAt: new Map(),
     reservations: new Set(),
   };
@@ -45,6 +47,7 @@ export function createDeviceLink({
     confirmRestart: () => connector.confirmRestart(),
     status: () => connector.status,
     onStatus: connector.statuses.add,
+    onTransfer: context.transfers.add,
 
     ...unitFiles(runner('user')),
     background: unitFiles(runner('background')),

@@ -129,6 +129,8 @@ export interface DeviceLink extends UnitFiles {
   disconnect(): Promise<void>;
   status(): LinkStatus;
   onStatus(listener: (status: LinkStatus) => void): Unsubscribe;
+  /** `isActive` is true for as long as ending the app would leave the unit needing a restart. */
+  onTransfer(listener: (isActive: boolean) => void): Unsubscribe;
   /** The user says that the unit was switched off and on. */
   confirmRestart(): Promise<LinkStatus>;
 

@@ -7,7 +7,7 @@ import { startApp, type RunningApp } from './startApp';
 export type StartupPhase =
   | { name: 'opening' }
   | { name: 'running'; app: RunningApp }
-  /** `busy`: the other window was asked, and is in the middle of a transfer. */
+  /** `busy`: the other window was asked, and is starting up or transferring. */
   | { name: 'openElsewhere'; busy: boolean }
   | { name: 'failed'; failure: Failure };
 
@@ -16,8 +16,7 @@ export class Startup {
   phase: StartupPhase = { name: 'opening' };
   private readonly changes = new Listeners();
   private readonly holder: LockHolder = {
-    isBusy: () =>
-      this.phase.name === 'running' && this.phase.app.context.jobs.isBusy(),
+    isBusy: () => this.isBusy(),
     onLost: () => this.leave({ name: 'openElsewhere', busy: false }),
   };
   private opening: Promise<void> = Promise.resolve();
@@ -55,6 +54,14 @@ export class Startup {
 
   stop(): Promise<void> {
     return this.leave({ name: 'opening' });
+  }
+
+  private isBusy(): boolean {
+    if (this.phase.name !== 'running') {
+      return this.phase.name === 'opening';
+    }
+    const { jobs, transferGuard } = this.phase.app.context;
+    return jobs.isBusy() || transferGuard.isTransferring();
   }
 
   private async leave(next: StartupPhase): Promise<void> {

@@ -10,12 +10,14 @@ import { BackupLibrary } from './backups/BackupLibrary';
 import { JobRunner } from './jobs/JobRunner';
 import { Drafts } from './projects/Drafts';
 import { SoundCache } from './sounds/SoundCache';
+import { TransferGuard } from './unit/TransferGuard';
 
 /** What every workflow works with: the services, and the storage opened on them. */
 export interface Context {
   services: Services;
   link: DeviceLink;
   clockFollower: ClockFollower;
+  transferGuard: TransferGuard;
   jobs: JobRunner;
   records: Records;
   content: ContentStore;
@@ -36,6 +38,7 @@ export async function openContext(services: Services): Promise<Context> {
     services,
     link,
     clockFollower: new ClockFollower(link, services.clock),
+    transferGuard: new TransferGuard(link, services.host),
     jobs: new JobRunner(services.clock, services.host),
     records,
     content: records.contents,

@@ -178,7 +178,7 @@ it("hears the unit's pads, clock, start and stop", async () => {
   ]);
   expect(onClock.mock.calls[25][0] - onClock.mock.calls[1][0]).toBeCloseTo(480);
   expect(onStartStop.mock.calls).toEqual([
-    ['start', 1200],
-    ['stop', 2200],
+    ['start', 6000],
+    ['stop', 7000],
   ]);
 });

@@ -92,7 +92,7 @@ export function rig(options: FakeUnitOptions = {}) {
 export async function connectedRig(options: FakeUnitOptions = {}) {
   const parts = rig(options);
   await parts.run(parts.link.connect());
-  await parts.clock.advance(1200);
+  await parts.clock.advance(6000);
   parts.tap.sent = [];
   parts.sampler.resetCounters();
   return parts;
