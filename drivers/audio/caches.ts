@@ -1,5 +1,5 @@
 import type { StereoAudio } from '../../src/services/AudioEngine';
-import { BoundedCache } from '../work/BoundedCache';
+import { BoundedCache } from '../../src/types/BoundedCache';
 import type { Hit } from './voices/hits';
 import type { Tape } from './voices/tape';
 

@@ -3,7 +3,11 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import * as picker from '@react-native-documents/picker';
 import * as keepAwake from '@sayem314/react-native-keep-awake';
 import { AppRegistry, AppState, Platform, TextInput } from 'react-native';
-import { AudioManager, AudioRecorder } from 'react-native-audio-api';
+import {
+  AudioContext,
+  AudioManager,
+  AudioRecorder,
+} from 'react-native-audio-api';
 import { isTablet } from 'react-native-device-info';
 import haptics from 'react-native-haptic-feedback';
 import * as permissions from 'react-native-permissions';
@@ -20,6 +24,7 @@ import { systemClock } from '../systemClock';
 import { createBackupCodec } from '../work/createBackupCodec';
 import { createSlicedRunner } from '../work/slicedRunner';
 import { NativeAudioInput } from './audioInput';
+import { createNativeAudioOutput } from './audioOutput';
 import { createNativeDatabase } from './database';
 import { createNativeDocuments } from './documents';
 import { NativeFiles } from './files';
@@ -46,6 +51,10 @@ export function createNativeServices(midi: MidiAccess): Services {
       audioManager: AudioManager,
       createRecorder: () => new AudioRecorder(),
     }),
+    audioOutput: createNativeAudioOutput(
+      { createGraph: () => new AudioContext(), audioManager: AudioManager },
+      clock,
+    ),
     clock,
     createLink: journal => createDeviceLink({ midi, clock, journal }),
     database: createNativeDatabase(files),

@@ -6,6 +6,7 @@ import { createDeviceLink } from '../sampler/createDeviceLink';
 import { systemClock } from '../systemClock';
 import { createBackupCodec } from '../work/createBackupCodec';
 import { createWebAudioInput } from './audioInput';
+import { createWebAudioOutput } from './audioOutput';
 import { createWebDatabase } from './database';
 import { createWebDocuments } from './documents';
 import { createWebFiles } from './files';
@@ -23,6 +24,7 @@ export function createWebServices(midi: MidiAccess): Services {
     audioEngine: createAudioEngine(workRunner),
     backupCodec: createBackupCodec(workRunner),
     audioInput: createWebAudioInput(clock),
+    audioOutput: createWebAudioOutput(clock),
     clock,
     createLink: journal => createDeviceLink({ midi, clock, journal }),
     database: createWebDatabase(),

@@ -1,5 +1,5 @@
 import type { ByteCount } from '../../src/types/units';
-import { BoundedCache } from '../work/BoundedCache';
+import { BoundedCache } from '../../src/types/BoundedCache';
 import type { SharedArrays } from './workerMessages';
 
 /** The page's record of which shared arrays a worker holds. */

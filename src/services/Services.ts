@@ -1,6 +1,7 @@
 import type { AudioEngine } from './AudioEngine';
 import type { BackupCodec } from './BackupCodec';
 import type { AudioInput } from './AudioInput';
+import type { AudioOutput } from './AudioOutput';
 import type { Clock } from './Clock';
 import type { DatabasePort } from './DatabasePort';
 import type { DeviceLink } from './DeviceLink';
@@ -27,4 +28,5 @@ export interface Services {
   audioEngine: AudioEngine;
   audioInput: AudioInput;
   mediaConverter: MediaConverter;
+  audioOutput: AudioOutput;
 }

@@ -8,7 +8,11 @@ import { UnitStore } from '../storage/UnitStore';
 import { ClockFollower } from './clock/ClockFollower';
 import { BackupLibrary } from './backups/BackupLibrary';
 import { JobRunner } from './jobs/JobRunner';
+import { Player } from './playback/Player';
+import { NoteAudition } from './preview/NoteAudition';
+import { Preview } from './preview/Preview';
 import { Drafts } from './projects/Drafts';
+import { ProjectSounds } from './sounds/ProjectSounds';
 import { SoundCache } from './sounds/SoundCache';
 import { TransferGuard } from './unit/TransferGuard';
 
@@ -27,6 +31,10 @@ export interface Context {
   drafts: Drafts;
   sounds: SoundStore;
   soundCache: SoundCache;
+  projectSounds: ProjectSounds;
+  player: Player;
+  preview: Preview;
+  noteAudition: NoteAudition;
 }
 
 export async function openContext(services: Services): Promise<Context> {
@@ -34,6 +42,11 @@ export async function openContext(services: Services): Promise<Context> {
   const units = await UnitStore.open(records);
   const link = services.createLink(units);
   const sounds = new SoundStore(records);
+  const soundCache = await SoundCache.open(records, sounds);
+  const drafts = await Drafts.open(records, records.contents);
+  const projectSounds = new ProjectSounds(link, soundCache, sounds);
+  const player = new Player(services);
+  const previewContext = { services, link, drafts, projectSounds, player };
   return {
     services,
     link,
@@ -45,13 +58,26 @@ export async function openContext(services: Services): Promise<Context> {
     settings: new SettingsStore(services.keyValues),
     units,
     backups: await BackupLibrary.open(records),
-    drafts: await Drafts.open(records, records.contents),
+    drafts,
     sounds,
-    soundCache: await SoundCache.open(records, sounds),
+    soundCache,
+    projectSounds,
+    player,
+    preview: new Preview(previewContext),
+    noteAudition: new NoteAudition(previewContext),
   };
 }
 
-export async function closeContext({ link, records }: Context): Promise<void> {
+export async function closeContext({
+  link,
+  noteAudition,
+  player,
+  preview,
+  records,
+}: Context): Promise<void> {
+  noteAudition.stop();
+  player.stop();
+  preview.stop();
   await link.disconnect();
   await records.close();
 }

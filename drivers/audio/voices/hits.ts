@@ -1,6 +1,6 @@
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames } from '../../../src/types/units';
-import type { BoundedCache } from '../../work/BoundedCache';
+import type { BoundedCache } from '../../../src/types/BoundedCache';
 import { FRAMES_AFTER, FRAMES_BEFORE, resample } from '../kernels/resample';
 import type { Span } from '../Line';
 import { bytesOf, channelsOf, copyInto, excerpt, silence } from '../stereo';

@@ -118,6 +118,7 @@ export async function commit(
   home: ProjectHome,
   job: Job,
 ): Promise<CommitOutcome> {
+  context.preview.stop();
   try {
     if (await keepInAppIfEnough(context, home)) {
       return { state: 'keptInApp' };

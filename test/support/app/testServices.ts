@@ -7,6 +7,7 @@ import type { Services } from '../../../src/services/Services';
 import { FixedAudioEngine } from '../audio/FixedAudioEngine';
 import { TestAudioInput } from '../audio/TestAudioInput';
 import { TestMediaConverter } from '../audio/TestMediaConverter';
+import { TestAudioOutput } from '../audio/TestAudioOutput';
 import { MemoryStorage } from '../storage/MemoryStorage';
 import { TestDocuments } from './TestDocuments';
 import { TestHost } from './TestHost';
@@ -30,5 +31,6 @@ export function testServices(
     audioEngine: new FixedAudioEngine(),
     audioInput: new TestAudioInput(clock),
     mediaConverter: new TestMediaConverter(storage.files),
+    audioOutput: new TestAudioOutput(clock),
   } satisfies Services;
 }

@@ -1,13 +1,13 @@
 import type { ByteCount } from '../../src/types/units';
 
-/** Holds values up to a budget, and forgets first what was used longest ago. */
+/** A least-recently-used cache whose entries total at most `budget` bytes. */
 export class BoundedCache<Key, Value> {
   private readonly entries = new Map<Key, { value: Value; size: ByteCount }>();
   private size: ByteCount = 0;
 
   constructor(
     private readonly budget: ByteCount,
-    private readonly onForget?: (value: Value) => void,
+    private readonly onEvict?: (value: Value) => void,
   ) {}
 
   get(key: Key): Value | undefined {
@@ -27,7 +27,7 @@ export class BoundedCache<Key, Value> {
     while (this.size > this.budget) {
       const [[oldestKey, oldest]] = this.entries;
       this.remove(oldestKey);
-      this.onForget?.(oldest.value);
+      this.onEvict?.(oldest.value);
     }
   }
 

@@ -1,0 +1,76 @@
+import type { MidiLimitation } from '../../../music/midiRouting';
+import { padName } from '../../../music/pads';
+import type { UnrenderedPad } from '../../../services/AudioEngine';
+import { listed } from '../../../text/quantities';
+import type {
+  PreviewState,
+  UnitObstacle,
+} from '../../../workflows/preview/PreviewState';
+
+const OBSTACLE_MESSAGES: Record<UnitObstacle, string> = {
+  noUnit: 'Playing from the app: the unit is not connected',
+  appProject: 'Playing from the app: this project is not on a unit',
+  projectNotOpen: 'Playing from the app: another project is open on the unit',
+  needsRestart: 'Playing from the app until the unit is restarted',
+  preference: 'Playing everything from the app',
+};
+
+const LIMITATION_NAMES: Record<MidiLimitation, string> = {
+  faders: 'fader moves',
+  pitches: 'pitched notes',
+  padSettings: 'pad settings',
+};
+
+/** The one line that says where Preview is heard. */
+export function formatRouting({
+  routing,
+  device,
+  fetchProgress,
+}: PreviewState): string {
+  if (fetchProgress !== null) {
+    return 'Fetching sounds from the unit';
+  }
+  if (!routing) {
+    return 'Getting ready';
+  }
+  const { appGroups, unitGroups, pendingGroups, obstacle, limitations } =
+    routing;
+  if (appGroups.length === 0) {
+    return unitGroups.length > 0 ? 'Playing on the unit' : 'No notes to play';
+  }
+  if (obstacle) {
+    return OBSTACLE_MESSAGES[obstacle];
+  }
+  if (pendingGroups.length > 0) {
+    return 'Playing from the app until the unit is ready';
+  }
+  const reasons = limitations.map(limitation => LIMITATION_NAMES[limitation]);
+  const source = device === 'sampler' ? 'the app over USB' : 'the app';
+  const appPart = `${listed(appGroups)} from ${source} (${reasons.join(', ')})`;
+  return unitGroups.length > 0
+    ? `${listed(unitGroups)} on the unit · ${appPart}`
+    : `Playing ${appPart}`;
+}
+
+/** Returns an empty string if every pad plays its real sound. */
+export function formatUnrenderedPads({
+  unrendered,
+  routing,
+}: PreviewState): string {
+  const formatPads = (cause: UnrenderedPad['cause']): string =>
+    listed(unrendered.filter(pad => pad.cause === cause).map(padName));
+  const supertonePads = formatPads('supertone');
+  const silentPads = formatPads('missingSound');
+  const sentences: string[] = [];
+  if (supertonePads) {
+    sentences.push(`A plain tone stands in for Supertone on ${supertonePads}.`);
+  }
+  if (silentPads) {
+    sentences.push(
+      routing?.obstacle === 'noUnit'
+        ? `Connect a device to fetch the sounds for ${silentPads}.`
+        : `The sound is missing on ${silentPads}.`,
+    );
+  }
+  return sentences.join(' ');
+}

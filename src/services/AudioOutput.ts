@@ -1,0 +1,26 @@
+import type { Frames, Hertz, Milliseconds } from '../types/units';
+import type { StereoAudio } from './AudioEngine';
+
+/** `sampler` is the unit's USB audio interface; `system` is the platform's default output. */
+export type OutputDevice = 'system' | 'sampler';
+
+/** One stream of audio to an output device. Frames count on the device's sample clock. */
+export interface AudioSink {
+  readonly device: OutputDevice;
+  readonly sampleRate: Hertz;
+  /** The earliest frame at which `schedule` can still start audio on time. */
+  getEarliestFrame(): Frames;
+  /** The `Clock` time at which `frame` is audible. It follows the drift between the two clocks. */
+  getFrameTime(frame: Frames): Milliseconds;
+  /** `audio` must be at `sampleRate` and hold at least one frame. */
+  schedule(audio: StereoAudio, frame: Frames): void;
+  /** Fades out at `frame`, or immediately, and discards the audio scheduled after that. */
+  close(frame?: Frames): void;
+}
+
+export interface AudioOutput {
+  /** Opens the system output if `preferredDevice` is unavailable. Open sinks are mixed. */
+  open(preferredDevice: OutputDevice): Promise<AudioSink>;
+  /** Prompts for the permission needed to find the sampler's output. Null where none is needed. */
+  requestDeviceAccess: (() => Promise<void>) | null;
+}

@@ -1,0 +1,53 @@
+import type { AuditionedNote } from '../workflows/preview/NoteAudition';
+import type { PreviewTarget } from '../workflows/preview/PreviewState';
+import { selectChosenView } from './projects/slice';
+import { changeSettings } from './settings';
+import type { Thunk } from './store';
+import { toastingFailure } from './toast';
+
+/** Previews the chosen project. Resolves when Preview stops. */
+export function playPreview(target: PreviewTarget): Thunk {
+  return toastingFailure(async (_dispatch, getState, context) => {
+    const view = selectChosenView(getState());
+    if (view?.draft) {
+      const { playFromApp } = getState().settings;
+      context.noteAudition.stop();
+      await context.preview.play({
+        ...target,
+        projectId: view.record.id,
+        playFromApp,
+      });
+    }
+  });
+}
+
+export function auditionNote(note: AuditionedNote): Thunk {
+  return toastingFailure(async (_dispatch, getState, { noteAudition }) => {
+    const view = selectChosenView(getState());
+    if (view?.draft) {
+      const { playFromApp } = getState().settings;
+      await noteAudition.play(view.record.id, note, playFromApp);
+    }
+  });
+}
+
+/** Stores the preference and applies it to a running Preview. */
+export function setPlayFromApp(playFromApp: boolean): Thunk {
+  return (dispatch, _getState, { preview }) => {
+    preview.updateRequest({ playFromApp });
+    return dispatch(changeSettings({ playFromApp }));
+  };
+}
+
+export function requestSamplerOutput(): Thunk {
+  return toastingFailure(
+    async (_dispatch, _getState, { preview, services }) => {
+      await services.audioOutput.requestDeviceAccess?.();
+      const tick = preview.getTickAtTime(services.clock.now());
+      if (tick !== null) {
+        // Seeking reopens the output, which can now find the sampler.
+        preview.seek(tick);
+      }
+    },
+  );
+}
