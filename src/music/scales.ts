@@ -1,4 +1,5 @@
 import type { MidiPitch } from '../types/units';
+import { MAX_PITCH } from './limits';
 
 export interface Scale {
   name: string;
@@ -41,4 +42,34 @@ export const KEY_NAMES: readonly string[] = [
 /** Such as `C4` for 60. */
 export function pitchName(pitch: MidiPitch): string {
   return `${KEY_NAMES[pitch % 12]}${Math.floor(pitch / 12) - 1}`;
+}
+
+/** Indices into `KEY_NAMES` and `SCALES`. */
+export interface Tonality {
+  key: number;
+  scale: number;
+}
+
+export const CHROMATIC: Tonality = { key: 0, scale: 0 };
+const C_MAJOR: Tonality = { key: 0, scale: 1 };
+
+export function isInScale(pitch: MidiPitch, { key, scale }: Tonality): boolean {
+  return SCALES[scale].degrees.includes((pitch + 12 - key) % 12);
+}
+
+export function isWhiteKey(pitch: MidiPitch): boolean {
+  return isInScale(pitch, C_MAJOR);
+}
+
+/** Every MIDI pitch in the scale, ascending. */
+export function listScalePitches(tonality: Tonality): MidiPitch[] {
+  const pitches = Array.from({ length: MAX_PITCH + 1 }, (_, pitch) => pitch);
+  return pitches.filter(pitch => isInScale(pitch, tonality));
+}
+
+/** Such as "A minor". */
+export function formatTonality({ key, scale }: Tonality): string {
+  return scale === CHROMATIC.scale
+    ? 'Chromatic'
+    : `${KEY_NAMES[key]} ${SCALES[scale].name}`;
 }

@@ -10,6 +10,7 @@ import type { Context } from '../workflows/Context';
 import { backupsSlice } from './backups/slice';
 import { connectionSlice } from './connection/slice';
 import { editorSlice } from './editor';
+import { editorToolsSlice } from './editorTools';
 import { jobsSlice } from './jobs';
 import { historySlice } from './projects/history';
 import { heldEditSlice } from './projects/planning';
@@ -22,6 +23,7 @@ const reducer = combineSlices(
   backupsSlice,
   connectionSlice,
   editorSlice,
+  editorToolsSlice,
   heldEditSlice,
   historySlice,
   jobsSlice,

@@ -27,7 +27,7 @@ export function useViewportShortcuts({ x, y }: Viewport): void {
     { section, keys: '0', label: 'Show every bar', run: () => zoomAxis(x, 0) },
     {
       section,
-      keys: ['PageUp', 'PageDown'],
+      keys: ['Alt+PageUp', 'Alt+PageDown'],
       label: 'Scroll up or down',
       run: ({ key }) => scrollByPage(y, key),
     },
