@@ -11,6 +11,8 @@ export const TABLE_NAMES = [
   'backups',
   'backup_manifests',
   'restores',
+  'pad_overrides',
+  'bounces',
 ] as const;
 
 export type TableName = (typeof TABLE_NAMES)[number];

@@ -1,6 +1,7 @@
 import type { DeviceLink } from '../services/DeviceLink';
 import type { Services } from '../services/Services';
 import type { ContentStore } from '../storage/ContentStore';
+import { PadOverrideStore } from '../storage/PadOverrideStore';
 import { openRecords, type Records } from '../storage/Records';
 import { SettingsStore } from '../storage/SettingsStore';
 import { SoundStore } from '../storage/SoundStore';
@@ -11,6 +12,7 @@ import { JobRunner } from './jobs/JobRunner';
 import { Player } from './playback/Player';
 import { NoteAudition } from './preview/NoteAudition';
 import { Preview } from './preview/Preview';
+import { PadOverrides } from './pads/PadOverrides';
 import { Drafts } from './projects/Drafts';
 import { ProjectSounds } from './sounds/ProjectSounds';
 import { SoundCache } from './sounds/SoundCache';
@@ -29,6 +31,7 @@ export interface Context {
   units: UnitStore;
   backups: BackupLibrary;
   drafts: Drafts;
+  padOverrides: PadOverrides;
   sounds: SoundStore;
   soundCache: SoundCache;
   projectSounds: ProjectSounds;
@@ -59,6 +62,11 @@ export async function openContext(services: Services): Promise<Context> {
     units,
     backups: await BackupLibrary.open(records),
     drafts,
+    padOverrides: new PadOverrides(
+      link,
+      await PadOverrideStore.open(records),
+      services.clock,
+    ),
     sounds,
     soundCache,
     projectSounds,

@@ -16,6 +16,10 @@ export function readSavedProject(
 ): Promise<void> {
   return context.link.exclusive(async files => {
     const unit = requireUnit(context.link, home.serial);
+    // Temporary pad values must not become the stored version of the project.
+    if (context.padOverrides.hasOverrides(home)) {
+      return;
+    }
     await adoptReading(
       context,
       unit,
@@ -49,14 +53,22 @@ async function readInBackground(
   context: Context,
   home: ProjectHome,
 ): Promise<void> {
-  const { drafts, link } = context;
+  const { drafts, link, padOverrides } = context;
+  if (padOverrides.hasOverrides(home)) {
+    return;
+  }
+  const overrideRevision = padOverrides.revision;
   const before = drafts.record(idOfHome(home));
   const unit = requireUnit(link, home.serial);
   const bytes = await link.background.readProject(home.number);
   await link.exclusive(async () => {
     const now = drafts.record(idOfHome(home));
-    // A job that came in between knows better than these bytes.
-    if (now?.content === before?.content && now?.pending === before?.pending) {
+    // A write or a pad override since the request makes `bytes` stale.
+    const isCurrent =
+      now?.content === before?.content &&
+      now?.pending === before?.pending &&
+      (!now || padOverrides.revision === overrideRevision);
+    if (isCurrent) {
       await adoptReading(context, unit, home.number, bytes);
     }
   });

@@ -105,6 +105,8 @@ export class UnitVisit {
   }
 
   private async read(number: ProjectNumber, job: Job): Promise<FreshProject> {
+    const home = { serial: this.unit.serial, number };
+    await this.context.padOverrides.suspendProject(this.files, home);
     const found = await this.files.readProject(number, job);
     try {
       await adoptReading(this.context, this.unit, number, found);

@@ -56,8 +56,12 @@ export function visitUnit<Result>(
       const result = await work(
         new UnitVisit(context, projectSwitch, files, unit),
       );
+      // Queued behind this visit. It reapplies the overrides that reads suspended.
+      context.padOverrides.trySyncPads();
       return { result, leftShut: (await goBack()) ? null : projectSwitch.home };
     } catch (error) {
+      // Overrides must not be reapplied to a project whose write may be incomplete.
+      context.padOverrides.clearAllLayers();
       await goBack();
       throw error;
     }

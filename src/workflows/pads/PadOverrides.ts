@@ -1,0 +1,202 @@
+import isEqual from 'fast-deep-equal';
+import type { Clock } from '../../services/Clock';
+import type {
+  DeviceLink,
+  LinkStatus,
+  UnitFiles,
+} from '../../services/DeviceLink';
+import type {
+  PadAddress,
+  PadOverrideStore,
+} from '../../storage/PadOverrideStore';
+import type { ProjectHome } from '../../storage/ProjectStore';
+import { AppError } from '../../types/errors';
+import type { Serial } from '../../types/ids';
+import { Listeners } from '../../types/Listeners';
+import { IdleDetector } from './IdleDetector';
+import { OverrideLayers, type OverrideLayer } from './OverrideLayers';
+import { writeOverrides, type PadTarget } from './writeOverrides';
+
+interface SyncOptions {
+  /** The user has just confirmed that nothing plays. Without it, Supertone pads change only after a Stop message. */
+  isUnitStopped?: boolean;
+}
+
+interface QueuedSync {
+  isUnitStopped: boolean;
+  result: Promise<boolean>;
+}
+
+/**
+ * Temporary pad values on the connected unit, as named layers such as `solo` or `mute`. Callers
+ * declare the state that they want, and calls that arrive during a write are coalesced into one.
+ * A disconnect drops every layer, and the next connection restores the original values.
+ */
+export class PadOverrides {
+  /** Increments whenever pad values may have changed. */
+  revision = 0;
+  private readonly layers = new OverrideLayers();
+  private readonly changes = new Listeners();
+  private readonly idleDetector: IdleDetector;
+  private writableSerial: Serial | null = null;
+  private queuedSync: QueuedSync | null = null;
+  private pendingSyncCount = 0;
+
+  readonly onChange = this.changes.add;
+
+  constructor(
+    private readonly link: DeviceLink,
+    private readonly store: PadOverrideStore,
+    clock: Clock,
+  ) {
+    this.idleDetector = new IdleDetector(link, clock);
+    this.idleDetector.onChange(() => this.handleActivity());
+    link.onStatus(status => this.handleStatus(status));
+  }
+
+  /** Adds or replaces a layer. Resolves as `syncPads` does. */
+  setLayer(
+    name: string,
+    layer: OverrideLayer,
+    options?: SyncOptions,
+  ): Promise<boolean> {
+    if (layer.home.serial !== this.writableSerial) {
+      return Promise.reject(new AppError('noDevice', 'Connect a device'));
+    }
+    this.layers.layersByName.set(name, layer);
+    return this.syncPads(options);
+  }
+
+  /** Never rejects: a pad that cannot be restored now stays stored, and is counted by `countUnrestoredPads`. */
+  clearLayer(name: string): Promise<void> {
+    this.layers.layersByName.delete(name);
+    return this.trySyncPads();
+  }
+
+  clearAllLayers(): Promise<void> {
+    this.layers.layersByName.clear();
+    return this.trySyncPads();
+  }
+
+  /** Brings the unit in line with the layers. Resolves false if a Supertone pad had to be deferred. */
+  syncPads({ isUnitStopped = false }: SyncOptions = {}): Promise<boolean> {
+    this.queuedSync ??= { isUnitStopped, result: this.runQueuedSync() };
+    this.queuedSync.isUnitStopped ||= isUnitStopped;
+    return this.queuedSync.result;
+  }
+
+  /** `syncPads` for callers that cannot handle a failure. The stored values are retried later. */
+  async trySyncPads(): Promise<void> {
+    if (this.pendingSyncCount > 0 || this.listDirtyTargets().length > 0) {
+      await this.syncPads().catch(() => false);
+    }
+  }
+
+  waitForRelease(): Promise<void> {
+    return this.idleDetector.waitForRelease();
+  }
+
+  hasOverrides(home: ProjectHome): boolean {
+    return this.listStoredPads(home).length > 0;
+  }
+
+  /** Pads of the connected unit that hold a temporary value which no layer wants and no automatic write will remove. */
+  readonly countUnrestoredPads = (): number => {
+    if (
+      this.pendingSyncCount > 0 ||
+      this.idleDetector.activity === 'releasing'
+    ) {
+      return 0;
+    }
+    return this.listDirtyTargets().filter(
+      target => target.overrides.length === 0,
+    ).length;
+  };
+
+  /**
+   * Restores one project's pads until the next sync, so that a read gives their true values.
+   * The caller holds the link, and the project must not be playing on the unit.
+   */
+  async suspendProject(files: UnitFiles, home: ProjectHome): Promise<void> {
+    this.layers.markAllUnknown();
+    const targets = this.listStoredPads(home).map(({ pad }) => ({
+      home,
+      pad,
+      overrides: [],
+    }));
+    await this.writeTargets(files, targets, () => true);
+  }
+
+  private async runQueuedSync(): Promise<boolean> {
+    let hasStarted = false;
+    this.pendingSyncCount += 1;
+    try {
+      // Yield first, so that `queuedSync` is assigned and calls in the same tick join it.
+      await Promise.resolve();
+      return await this.link.exclusive(files => {
+        const isUnitStopped = this.queuedSync?.isUnitStopped ?? false;
+        hasStarted = true;
+        this.queuedSync = null;
+        return this.writeTargets(files, this.listDirtyTargets(), () =>
+          this.idleDetector.isSilent(isUnitStopped),
+        );
+      });
+    } finally {
+      if (!hasStarted) {
+        this.queuedSync = null;
+      }
+      this.pendingSyncCount -= 1;
+      this.changes.emit();
+    }
+  }
+
+  private async writeTargets(
+    files: UnitFiles,
+    targets: readonly PadTarget[],
+    canChangeSupertone: () => boolean,
+  ): Promise<boolean> {
+    if (targets.length === 0) {
+      return true;
+    }
+    this.revision += 1;
+    this.layers.markUnknown(targets);
+    const reachedTargets = await writeOverrides(
+      { files, store: this.store, canChangeSupertone },
+      targets,
+    );
+    this.layers.markApplied(reachedTargets);
+    return reachedTargets.length === targets.length;
+  }
+
+  private listStoredPads(home: ProjectHome): PadAddress[] {
+    return this.store
+      .listRecords()
+      .filter(record => isEqual(record.home, home));
+  }
+
+  private listDirtyTargets(): PadTarget[] {
+    return this.layers
+      .listDirtyTargets(this.store.listRecords())
+      .filter(target => target.home.serial === this.writableSerial);
+  }
+
+  private handleActivity(): void {
+    if (this.idleDetector.activity === 'idle') {
+      this.trySyncPads();
+    }
+    this.changes.emit();
+  }
+
+  private handleStatus(status: LinkStatus): void {
+    const serial =
+      status.state === 'connected' && !status.restart
+        ? status.unit.serial
+        : null;
+    if (serial !== this.writableSerial) {
+      this.writableSerial = serial;
+      this.layers.markAllUnknown();
+      this.clearAllLayers();
+      this.changes.emit();
+    }
+  }
+}
