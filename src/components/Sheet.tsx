@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles, SPACE } from '../theme';
+import { DialogOutlet } from './DialogHost';
 import { IconButton } from './IconButton';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
@@ -72,6 +73,7 @@ export function Sheet({
         <View style={[styles.content, styles.box]}>{children}</View>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <DialogOutlet />
     </SheetFrame>
   );
 }

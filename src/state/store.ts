@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Context } from '../workflows/Context';
+import { backupOfferSlice } from './backups/backupOffer';
 import { backupsSlice } from './backups/slice';
 import { connectionSlice } from './connection/slice';
 import { editorSlice } from './editor';
@@ -20,6 +21,7 @@ import { soundsSlice } from './sounds';
 import { toastSlice } from './toast';
 
 const reducer = combineSlices(
+  backupOfferSlice,
   backupsSlice,
   connectionSlice,
   editorSlice,

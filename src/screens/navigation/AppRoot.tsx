@@ -1,9 +1,11 @@
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
+import { DialogHost } from '../../components/DialogHost';
 import { WorkflowsContext } from '../../hooks/useWorkflows';
 import { selectThemeModel } from '../../state/settings';
 import type { RunningApp } from '../../state/startApp';
 import type { Theme } from '../../theme';
+import { BackupOfferDialog } from '../backups/create/BackupOfferDialog';
 import { AppFrame } from './AppFrame';
 import { RootNavigator } from './RootNavigator';
 
@@ -22,7 +24,9 @@ export function AppRoot({ app, onTheme, children }: Props): ReactElement {
     <Provider store={store}>
       <WorkflowsContext value={context}>
         <AppFrame model={model} onTheme={onTheme}>
-          <RootNavigator />
+          <DialogHost dialogs={<BackupOfferDialog />}>
+            <RootNavigator />
+          </DialogHost>
           {children}
         </AppFrame>
       </WorkflowsContext>

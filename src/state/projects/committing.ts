@@ -1,5 +1,6 @@
 import type { ProjectHome } from '../../storage/ProjectStore';
-import { commit } from '../../workflows/projects/commit';
+import { commit, hasUnitChanges } from '../../workflows/projects/commit';
+import { offerFirstBackup } from '../backups/backupOffer';
 import type { Thunk } from '../store';
 import { showToast } from '../toast';
 
@@ -8,6 +9,12 @@ export const COMMIT_JOB = 'commit';
 /** Commit and Retry. A failure shows on the project itself, as "not written". */
 export function commitProject(home: ProjectHome): Thunk {
   return async (dispatch, getState, context) => {
+    if (
+      hasUnitChanges(context, home) &&
+      !(await dispatch(offerFirstBackup()))
+    ) {
+      return;
+    }
     if (getState().jobs.some(job => job.kind === COMMIT_JOB)) {
       return;
     }

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import { holdsSameProject } from '../../formats/project/compareArchives';
 import {
   encodeProject,
@@ -43,6 +44,23 @@ function stagedWrite(
     kept: keptOf(draft.staged, target.hasSongs),
     editIds: draft.edits.map(edit => edit.id),
   };
+}
+
+/** False if the staged edits change only scene labels, which are not stored on the unit. */
+export function hasUnitChanges(
+  { drafts }: Context,
+  home: ProjectHome,
+): boolean {
+  const draft = drafts
+    .views()
+    .find(({ record }) => record.id === idOfHome(home))?.draft;
+  return (
+    !draft ||
+    !equal(
+      { ...draft.staged, sceneLabels: draft.stored.sceneLabels },
+      draft.stored,
+    )
+  );
 }
 
 /** Spares the unit a stop and a write when none of its bytes would change. */

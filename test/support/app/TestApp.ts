@@ -1,3 +1,4 @@
+import { answerBackupOffer } from '../../../src/state/backups/backupOffer';
 import { confirmRestart, connect } from '../../../src/state/connection/thunks';
 import { commitProject } from '../../../src/state/projects/committing';
 import {
@@ -22,6 +23,8 @@ export class TestApp {
   readonly storage = new MemoryStorage();
   services!: ReturnType<typeof testServices>;
   running!: RunningApp;
+  /** Set to false to leave the offer of a first backup for the test to answer. */
+  skipsBackupOffer = true;
 
   constructor(options: FakeUnitOptions = {}) {
     const unit = fakeUnit(options);
@@ -57,6 +60,12 @@ export class TestApp {
   async start() {
     this.services = testServices(this.clock, this.cable, this.storage);
     this.running = await this.clock.run(startApp(this.services));
+    const { store } = this.running;
+    store.subscribe(() => {
+      if (this.skipsBackupOffer && store.getState().backupOffer.isOpen) {
+        store.dispatch(answerBackupOffer('skip'));
+      }
+    });
   }
 
   /** Opens the app again on what was durable. The old one is not told, as in a closed window. */

@@ -1,7 +1,10 @@
 import { test as base, expect } from '@playwright/test';
 import { MidiBridge } from './MidiBridge';
+import { skipBackupOffer } from './skipBackupOffer';
 
 interface Fixtures {
+  /** `test.use({ skipsBackupOffer: false })` leaves the offer of a first backup for the test to answer. */
+  skipsBackupOffer: boolean;
   /** Starts with nothing plugged in. The test fails if one of its samplers crashes. */
   bridge: MidiBridge;
   /** Uncaught errors, console errors and warnings. The test fails unless it ends empty. */
@@ -9,7 +12,11 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  bridge: async ({ context }, runTest) => {
+  skipsBackupOffer: [true, { option: true }],
+  bridge: async ({ context, skipsBackupOffer }, runTest) => {
+    if (skipsBackupOffer) {
+      await skipBackupOffer(context);
+    }
     const bridge = await MidiBridge.attach(context);
     await runTest(bridge);
     const crashes = bridge.samplers.flatMap(sampler => sampler.crashes);

@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import { formatSoundLabel } from '../music/backup';
+import { formatNames } from '../music/restore/messages';
+import type { BackupManifest, BackupSummary } from '../storage/BackupStore';
+import { count } from '../text/quantities';
+import { useWorkflows } from './useWorkflows';
+
+function formatFailedItems({
+  absentProjects,
+  absentSounds,
+}: BackupManifest): string {
+  const projects = absentProjects.map(({ number }) => number);
+  const sounds = absentSounds
+    .filter(({ reason }) => reason !== 'pending')
+    .map(({ slot, name }) => formatSoundLabel(slot, name));
+  return [
+    projects.length > 0 && formatNames('project', projects),
+    sounds.length > 0 && formatNames('sound', sounds),
+  ]
+    .filter(Boolean)
+    .join(' or ');
+}
+
+/** Names the damaged and unreadable items of `backup`; a count until its manifest has loaded. */
+export function useAbsentItems({
+  id,
+  failedCount,
+}: BackupSummary): string | null {
+  const { backups } = useWorkflows();
+  const [names, setNames] = useState('');
+
+  useEffect(() => {
+    if (failedCount > 0) {
+      backups
+        .loadRecord(id)
+        .then(formatFailedItems)
+        .then(setNames, () => setNames(''));
+    }
+  }, [backups, id, failedCount]);
+
+  return failedCount > 0 ? names || count(failedCount, 'item') : null;
+}

@@ -1,0 +1,82 @@
+import { createSlice } from '@reduxjs/toolkit';
+import type { Context } from '../../workflows/Context';
+import type { Thunk } from '../store';
+import {
+  backUpUnit,
+  getDefaultBackupName,
+  selectLastFullBackup,
+  BACKUP_JOB,
+} from './backUp';
+
+export type BackupOfferAnswer = 'backUp' | 'skip' | 'cancel';
+
+export const backupOfferSlice = createSlice({
+  name: 'backupOffer',
+  initialState: { isOpen: false },
+  reducers: {
+    offerOpened: () => ({ isOpen: true }),
+    offerClosed: () => ({ isOpen: false }),
+  },
+});
+
+const { offerOpened, offerClosed } = backupOfferSlice.actions;
+
+// Functions stay out of the store.
+const resolvers = new WeakMap<Context, (answer: BackupOfferAnswer) => void>();
+
+export function answerBackupOffer(answer: BackupOfferAnswer): Thunk<void> {
+  return (dispatch, _getState, context) => {
+    dispatch(offerClosed());
+    resolvers.get(context)?.(answer);
+  };
+}
+
+/**
+ * Call before any write to a unit, outside the job; the write may proceed if it resolves true.
+ * Offers a full backup once per unit, and waits for the backup if the user accepts.
+ */
+export function offerFirstBackup(): Thunk<Promise<boolean>> {
+  return async (dispatch, getState, context) => {
+    const state = getState();
+    const { connection } = state;
+    // In these states the write fails with its own, more specific error.
+    if (
+      connection.state !== 'connected' ||
+      connection.restart ||
+      !connection.unit.model
+    ) {
+      return true;
+    }
+    const { serial, product } = connection.unit;
+    // A write queues behind a running backup.
+    const isBackingUp = state.jobs.some(job => job.kind === BACKUP_JOB);
+    if (
+      context.units.get(serial).backupOffered ||
+      selectLastFullBackup(state, serial) ||
+      isBackingUp
+    ) {
+      return true;
+    }
+    if (state.backupOffer.isOpen) {
+      return false;
+    }
+
+    const answer = await new Promise<BackupOfferAnswer>(resolve => {
+      resolvers.set(context, resolve);
+      dispatch(offerOpened());
+    });
+    const scope = { kind: 'system' } as const;
+    const request = { scope, name: getDefaultBackupName(product, scope) };
+    const mayProceed =
+      answer === 'backUp'
+        ? await dispatch(backUpUnit(request, serial))
+        : answer === 'skip';
+    if (mayProceed) {
+      // If the flag cannot be stored, the only effect is a second offer after a reload.
+      await context.units
+        .update(serial, { backupOffered: true })
+        .catch(() => {});
+    }
+    return mayProceed;
+  };
+}

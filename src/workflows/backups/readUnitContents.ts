@@ -1,0 +1,124 @@
+import type { ProjectFile } from '../../formats/project/projectFile';
+import type { ByProject, Contents } from '../../music/backup';
+import type { KnownSound } from '../../music/compare/isSameSound';
+import { numbersUpTo, PROJECT_COUNT } from '../../music/limits';
+import type { Project } from '../../music/project';
+import {
+  filterBySourceSizes,
+  type UnitContents,
+} from '../../music/restore/request';
+import type { UnitFiles } from '../../services/DeviceLink';
+import { idOfHome } from '../../storage/ProjectStore';
+import { hasCode } from '../../types/errors';
+import type { ProjectNumber, Serial, Slot } from '../../types/ids';
+import { throwIfCancelled, type WorkOptions } from '../../types/work';
+import type { Context } from '../Context';
+import { readSavedProject } from '../projects/reading';
+import { writeTargetOf } from '../projects/writeTarget';
+import { requireUnit } from '../unit/visitUnit';
+
+/** Fraction of the progress range that the project reads take. */
+const PROJECTS_FRACTION = 0.6;
+
+/** A unit's projects and sound metadata at one point in time. Damaged projects are omitted. */
+export interface UnitSnapshot extends UnitContents {
+  serial: Serial;
+  hasSongs: boolean;
+  files: ByProject<ProjectFile>;
+}
+
+export interface SnapshotOptions extends WorkOptions {
+  /** Limits metadata reads to the sounds that could equal one of these. Defaults to every sound. */
+  candidates?: Pick<Contents, 'sounds'>;
+}
+
+export interface SnapshotReader {
+  serial: Serial;
+  files: UnitFiles;
+  /** Brings the stored copy of project `number` up to date. Resolves false if it is damaged. */
+  updateProject(number: ProjectNumber): Promise<boolean>;
+}
+
+async function readSounds(
+  { soundCache }: Context,
+  reader: SnapshotReader,
+  { candidates, signal, onProgress }: SnapshotOptions,
+): Promise<Record<Slot, KnownSound>> {
+  const listing = await soundCache.list(reader);
+  const sounds: Record<Slot, KnownSound> = {};
+  for (const { slot, size } of listing) {
+    const cached = soundCache.lastSeen(reader.serial, slot)?.info;
+    sounds[slot] = { size, name: cached?.size === size ? cached.name : '' };
+  }
+  const toDescribe = candidates
+    ? filterBySourceSizes(listing, candidates)
+    : listing;
+  for (const [index, entry] of toDescribe.entries()) {
+    throwIfCancelled(signal);
+    sounds[entry.slot] = (await soundCache.describe(reader, entry)).info;
+    const fraction = (index + 1) / toDescribe.length;
+    onProgress?.(PROJECTS_FRACTION + (1 - PROJECTS_FRACTION) * fraction);
+  }
+  return sounds;
+}
+
+export async function readSnapshot(
+  context: Context,
+  reader: SnapshotReader,
+  options: SnapshotOptions,
+): Promise<UnitSnapshot> {
+  const { serial } = reader;
+  const target = writeTargetOf(
+    context.units,
+    requireUnit(context.link, serial),
+  );
+  const files: Record<ProjectNumber, ProjectFile> = {};
+  const projects: Record<ProjectNumber, Project> = {};
+  for (const number of numbersUpTo(PROJECT_COUNT)) {
+    throwIfCancelled(options.signal);
+    if (await reader.updateProject(number)) {
+      const stored = context.drafts.current(idOfHome({ serial, number }));
+      files[number] = stored.file;
+      projects[number] = stored.draft.stored;
+    }
+    options.onProgress?.((PROJECTS_FRACTION * number) / PROJECT_COUNT);
+  }
+  const sounds = await readSounds(context, reader, options);
+  const { freeBytes, capacityBytes } = await reader.files.info();
+  return {
+    ...target,
+    serial,
+    files,
+    projects,
+    sounds,
+    freeBytes,
+    capacityBytes,
+  };
+}
+
+/**
+ * Reads the connected unit's projects as it last saved them, and its sound metadata.
+ * It does not switch projects, so playback continues and an unsaved take is not included.
+ */
+export async function readUnitContents(
+  context: Context,
+  options: SnapshotOptions = {},
+): Promise<UnitSnapshot> {
+  const { serial } = requireUnit(context.link);
+  const updateProject = async (number: ProjectNumber): Promise<boolean> => {
+    try {
+      await readSavedProject(context, { serial, number });
+      return true;
+    } catch (error) {
+      if (hasCode(error, 'damagedProject')) {
+        return false;
+      }
+      throw error;
+    }
+  };
+  return readSnapshot(
+    context,
+    { serial, files: context.link, updateProject },
+    options,
+  );
+}
