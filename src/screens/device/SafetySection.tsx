@@ -1,14 +1,12 @@
 import type { ComponentType, ReactElement } from 'react';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { EarlierVersionsRow } from '../scenes/versions/EarlierVersionsRow';
 
 /** Each renders one `Row`. */
-const ROWS: ComponentType[] = [];
+const ROWS: ComponentType[] = [EarlierVersionsRow];
 
-export function SafetySection(): ReactElement | null {
-  if (ROWS.length === 0) {
-    return null;
-  }
+export function SafetySection(): ReactElement {
   return (
     <Section title="Keep it safe">
       <RowGroup>

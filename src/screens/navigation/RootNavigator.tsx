@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useTheme, type Theme } from '../../theme';
+import { EarlierVersionsScreen } from '../scenes/versions/EarlierVersionsScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import type { RootRoutes } from './routes';
 import { STACK_PROPS } from './stackProps';
@@ -42,6 +43,10 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator {...STACK_PROPS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen
+          name="EarlierVersions"
+          component={EarlierVersionsScreen}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ProjectHome } from '../../storage/ProjectStore';
 import type { BackupsRoutes } from '../backups/routes';
 import type { DeviceRoutes } from '../device/routes';
 import type { PlayRoutes } from '../play/routes';
@@ -17,6 +18,8 @@ export type TabRoutes = {
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Settings: undefined;
+  /** Without `home` it lists the versions of every project. */
+  EarlierVersions: { home: ProjectHome } | undefined;
 };
 
 // Types `useNavigation()` everywhere.

@@ -1,36 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
-import { GroupPicker } from '../../../components/GroupPicker';
-import { Segmented } from '../../../components/Segmented';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { editorMoved } from '../../../state/editor';
+import { EmptyState } from '../../../components/EmptyState';
+import { useDraft } from '../../../hooks/useProject';
+import { useAppSelector } from '../../../hooks/useStore';
 import { Screen } from '../../navigation/Screen';
+import { ProjectPlaceholder } from '../projects/ProjectPlaceholder';
 import { STAGED_BAR_JOB_KINDS, StagedBar } from '../staging/StagedBar';
-import { EDITOR_TABS } from './editorTabs';
+import { SceneEditor } from './SceneEditor';
 import { useEditorTarget } from './useEditorTarget';
 
 export function SceneScreen(): ReactElement {
-  const dispatch = useAppDispatch();
-  const { scene, tab, group } = useAppSelector(state => state.editor);
+  const navigation = useNavigation();
+  const sceneNumber = useAppSelector(state => state.editor.scene);
+  const draft = useDraft();
   const target = useEditorTarget();
-  const Tab = EDITOR_TABS.find(({ value }) => value === tab)?.Component;
+  if (target) {
+    return <SceneEditor target={target} />;
+  }
   return (
     <Screen
-      title={`Scene ${scene}`}
-      scrolls={false}
+      title={`Scene ${sceneNumber}`}
       inlineJobKinds={STAGED_BAR_JOB_KINDS}
-      footer={<StagedBar passage={{ kind: 'scene', scene }} />}
+      footer={<StagedBar passage={{ kind: 'song' }} />}
     >
-      <Segmented
-        label="Editor"
-        options={EDITOR_TABS}
-        value={tab}
-        onChange={value => dispatch(editorMoved({ tab: value }))}
-      />
-      <GroupPicker
-        value={group}
-        onChange={value => dispatch(editorMoved({ group: value }))}
-      />
-      {target && Tab && <Tab />}
+      {draft ? (
+        <EmptyState
+          icon={LayoutGrid}
+          title={`There is no Scene ${sceneNumber} now`}
+          message="It was undone, discarded or removed on the unit."
+          actions={[
+            { label: 'Choose another scene', onPress: navigation.goBack },
+          ]}
+        />
+      ) : (
+        <ProjectPlaceholder />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { BarsSheet } from '../../bars/BarsSheet';
+import type { EditorTarget } from '../useEditorTarget';
+import { ChoosePatternSheet } from './ChoosePatternSheet';
+import { CopyPatternSheet } from './CopyPatternSheet';
+import { EditorMenu } from './EditorMenu';
+import { TimingSheet } from './TimingSheet';
+
+export type EditorSheet =
+  'menu' | 'choosePattern' | 'copyPattern' | 'bars' | 'timing';
+
+interface Props {
+  target: EditorTarget;
+  sheet: EditorSheet | null;
+  onChangeSheet: (sheet: EditorSheet | null) => void;
+}
+
+export function EditorSheets({
+  target,
+  sheet,
+  onChangeSheet,
+}: Props): ReactElement {
+  const closeSheet = (): void => onChangeSheet(null);
+  return (
+    <>
+      <EditorMenu
+        target={target}
+        visible={sheet === 'menu'}
+        onChangeSheet={onChangeSheet}
+      />
+      {sheet === 'choosePattern' && (
+        <ChoosePatternSheet target={target} onClose={closeSheet} />
+      )}
+      {sheet === 'copyPattern' && (
+        <CopyPatternSheet target={target} onClose={closeSheet} />
+      )}
+      {sheet === 'timing' && (
+        <TimingSheet target={target} onClose={closeSheet} />
+      )}
+      {sheet === 'bars' && (
+        <BarsSheet
+          visible
+          scene={target.sceneNumber}
+          group={target.group}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../../components/Button';
+import { Chip } from '../../../../components/Chip';
+import { Text } from '../../../../components/Text';
+import { useLayout } from '../../../../hooks/useLayout';
+import { formatSignature } from '../../../../music/arrange/describeScene';
+import { count, formatTempo } from '../../../../text/quantities';
+import { SPACE } from '../../../../theme';
+import type { EditorTarget } from '../useEditorTarget';
+import { describeSharing } from './describeSharing';
+import type { EditorSheet } from './EditorSheets';
+import { useSceneCommands } from './useSceneCommands';
+
+interface Props {
+  target: EditorTarget;
+  onOpenSheet: (sheet: EditorSheet) => void;
+}
+
+/** The pattern's settings and where else it is used. A phone has room for one, and sharing comes first. */
+export function PatternBar({ target, onOpenSheet }: Props): ReactElement {
+  const { draft, scene, patternId, pattern } = target;
+  const { size } = useLayout();
+  const { makeUnique } = useSceneCommands(target);
+  const sharingText = describeSharing(target);
+  const timingText = `${formatTempo(draft.staged.tempo)} BPM · ${formatSignature(scene.signature)}`;
+  return (
+    <View style={styles.bar}>
+      {(size !== 'phone' || !sharingText) && (
+        <>
+          <Chip
+            label={`Pattern ${patternId}`}
+            trailingIcon={ChevronDown}
+            onPress={() => onOpenSheet('choosePattern')}
+          />
+          <Chip
+            label={count(pattern.bars, 'bar')}
+            onPress={() => onOpenSheet('bars')}
+          />
+          <Chip
+            label={timingText}
+            onPress={() => onOpenSheet('timing')}
+            style={styles.timing}
+          />
+        </>
+      )}
+      {sharingText && (
+        <>
+          <Text
+            variant="label"
+            tone="soft"
+            numberOfLines={2}
+            style={[styles.sharing, size !== 'phone' && styles.rightAligned]}
+          >
+            {sharingText}
+          </Text>
+          <Button variant="link" label="Make unique" onPress={makeUnique} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    marginVertical: 2,
+  },
+  timing: { flexShrink: 1 },
+  sharing: { flex: 1 },
+  rightAligned: { textAlign: 'right', marginRight: SPACE.s },
+});

@@ -1,0 +1,35 @@
+import { scenesUsing } from '../../../../music/patterns';
+import { listed } from '../../../../text/quantities';
+import type { SceneNumber } from '../../../../types/ids';
+import type { EditorTarget } from '../useEditorTarget';
+
+const MAX_LISTED_COUNT = 4;
+
+/** For example "scene 2", "scenes 2 and 4" or "scenes 1, 2, 3 and 9 more". */
+export function formatSceneNumbers(
+  sceneNumbers: readonly SceneNumber[],
+): string {
+  if (sceneNumbers.length === 1) {
+    return `scene ${sceneNumbers[0]}`;
+  }
+  if (sceneNumbers.length <= MAX_LISTED_COUNT) {
+    return `scenes ${listed(sceneNumbers)}`;
+  }
+  const firstNumbers = sceneNumbers.slice(0, MAX_LISTED_COUNT - 1);
+  const hiddenCount = sceneNumbers.length - firstNumbers.length;
+  return `scenes ${listed([...firstNumbers, `${hiddenCount} more`])}`;
+}
+
+/** Null unless other scenes play the target's pattern. */
+export function describeSharing({
+  draft,
+  patternId,
+  sceneNumber,
+}: EditorTarget): string | null {
+  const otherScenes = scenesUsing(draft.staged, patternId).filter(
+    number => number !== sceneNumber,
+  );
+  return otherScenes.length > 0
+    ? `Also used in ${formatSceneNumbers(otherScenes)}`
+    : null;
+}

@@ -1,0 +1,45 @@
+import { useStage } from '../../../../hooks/useStage';
+import { useAppDispatch } from '../../../../hooks/useStore';
+import { planMakeUnique } from '../../../../music/arrange/makeUnique';
+import { scenesOf } from '../../../../music/blankProject';
+import { planClearPattern } from '../../../../music/edits/patternEdits';
+import { clamp } from '../../../../music/limits';
+import { editorMoved } from '../../../../state/editor';
+import { undo } from '../../../../state/projects/staging';
+import { showToast } from '../../../../state/toast';
+import type { EditorTarget } from '../useEditorTarget';
+
+interface SceneCommands {
+  hasPreviousScene: boolean;
+  hasNextScene: boolean;
+  openAdjacentScene: (delta: -1 | 1) => void;
+  makeUnique: () => void;
+  clearPattern: () => void;
+}
+
+/** The commands that the editor's buttons, menu and shortcuts share. */
+export function useSceneCommands({
+  draft,
+  sceneNumber,
+  group,
+  patternId,
+}: EditorTarget): SceneCommands {
+  const dispatch = useAppDispatch();
+  const stage = useStage();
+  const sceneCount = scenesOf(draft.staged).length;
+  return {
+    hasPreviousScene: sceneNumber > 1,
+    hasNextScene: sceneNumber < sceneCount,
+    openAdjacentScene: delta =>
+      dispatch(
+        editorMoved({ scene: clamp(sceneNumber + delta, 1, sceneCount) }),
+      ),
+    makeUnique: () =>
+      stage(project => planMakeUnique(project, sceneNumber, group)),
+    clearPattern: () => {
+      if (stage(project => planClearPattern(project, patternId))) {
+        dispatch(showToast(`Cleared Pattern ${patternId}`, undo()));
+      }
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { clamp } from '../../../../music/limits';
+import type { StepPage } from '../../../../music/steps/stepGrid';
+import type { StepAddress } from '../../../../music/steps/StepMatrix';
+import type { PadNumber } from '../../../../types/ids';
+
+export interface Rect {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface CellBox {
+  address: StepAddress;
+  /** The touch target. Neighbouring rectangles have no gap between them. */
+  rect: Rect;
+}
+
+export interface CellLayout {
+  /** In row-major order. */
+  boxes: readonly CellBox[];
+  columnCount: number;
+  rowCount: number;
+  cellWidth: number;
+  cellHeight: number;
+}
+
+/** Lays out the steps of `page` for each of `pads`, wrapping after `columnCount` cells. */
+export function buildCellLayout(
+  pads: readonly PadNumber[],
+  page: StepPage,
+  columnCount: number,
+  { width, height }: Pick<Rect, 'width' | 'height'>,
+): CellLayout {
+  const addresses = pads.flatMap(pad =>
+    Array.from({ length: page.stepCount }, (_, index) => ({
+      pad,
+      step: page.firstStep + index,
+    })),
+  );
+  const rowCount = Math.ceil(addresses.length / columnCount);
+  const cellWidth = width / columnCount;
+  const cellHeight = height / rowCount;
+  const boxes = addresses.map((address, index) => ({
+    address,
+    rect: {
+      left: (index % columnCount) * cellWidth,
+      top: Math.floor(index / columnCount) * cellHeight,
+      width: cellWidth,
+      height: cellHeight,
+    },
+  }));
+  return { boxes, columnCount, rowCount, cellWidth, cellHeight };
+}
+
+/** The cell at a position, or the nearest one if the position is outside the layout. */
+export function findAddressAt(
+  layout: CellLayout,
+  { x, y }: { x: number; y: number },
+): StepAddress {
+  const { boxes, columnCount, rowCount, cellWidth, cellHeight } = layout;
+  const column = clamp(Math.floor(x / cellWidth), 0, columnCount - 1);
+  const row = clamp(Math.floor(y / cellHeight), 0, rowCount - 1);
+  return boxes[Math.min(row * columnCount + column, boxes.length - 1)].address;
+}

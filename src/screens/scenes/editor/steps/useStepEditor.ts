@@ -1,0 +1,182 @@
+import { useMemo, useState } from 'react';
+import { useAuditionNote } from '../../../../hooks/useAuditionNote';
+import { useStage } from '../../../../hooks/useStage';
+import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useHost } from '../../../../hooks/useWorkflows';
+import { applyChanges } from '../../../../music/edits/applyEdit';
+import type { Edit } from '../../../../music/edits/edit';
+import { clamp, PADS_PER_GROUP } from '../../../../music/limits';
+import {
+  buildStepMatrix,
+  planSetStepField,
+} from '../../../../music/steps/stepEdits';
+import {
+  buildStepPages,
+  containsStep,
+  type StepPage,
+} from '../../../../music/steps/stepGrid';
+import type {
+  StepAddress,
+  StepCell,
+  StepMatrix,
+} from '../../../../music/steps/StepMatrix';
+import type { StepField } from '../../../../music/steps/stepValues';
+import {
+  planStroke,
+  startPaintStroke,
+  type Stroke,
+} from '../../../../music/steps/stroke';
+import { TICKS_PER_STEP } from '../../../../music/time';
+import { editorMoved } from '../../../../state/editor';
+import type { PadNumber } from '../../../../types/ids';
+import { useActivePad } from '../useActivePad';
+import type { EditorTarget } from '../useEditorTarget';
+
+export type StepTool = 'draw' | 'select';
+
+/** The state and commands that the Steps tab's views share. */
+export interface StepEditor {
+  target: EditorTarget;
+  /** The staged pattern. */
+  matrix: StepMatrix;
+  /** The staged pattern with the stroke in progress applied. */
+  displayedMatrix: StepMatrix;
+  /** The pattern as last read from the unit. */
+  storedMatrix: StepMatrix;
+  pages: readonly StepPage[];
+  /** The page that contains the cursor. */
+  page: StepPage;
+  cursor: StepAddress;
+  cursorCell: StepCell | null;
+  tool: StepTool;
+  setTool: (tool: StepTool) => void;
+  /** Clamps `address` to the pattern. */
+  setCursor: (address: StepAddress) => void;
+  selectPad: (pad: PadNumber) => void;
+  /** Does nothing if `index` is out of range. */
+  openPage: (index: number) => void;
+  /** Displays and sounds a stroke without staging it. Null cancels it. */
+  showStroke: (stroke: Stroke | null) => void;
+  stageStroke: (stroke: Stroke) => void;
+  toggleStep: (address: StepAddress) => void;
+  /** Moves the cursor's notes to the nearest empty step in the direction of `delta`. */
+  moveCursorCell: (delta: StepAddress) => void;
+  setCursorField: (field: StepField, value: number) => void;
+}
+
+export function useStepEditor(
+  target: EditorTarget,
+  preferredStepCount: number,
+): StepEditor {
+  const {
+    draft,
+    patternId,
+    pattern,
+    scene: { signature },
+  } = target;
+  const dispatch = useAppDispatch();
+  const stage = useStage();
+  const host = useHost();
+  const auditionNote = useAuditionNote();
+  const activePad = useActivePad(target);
+  const tick = useAppSelector(state => state.editor.tick);
+  const [tool, setTool] = useState<StepTool>('draw');
+  const [pendingEdit, setPendingEdit] = useState<Edit | null>(null);
+
+  const stepTarget = { patternId, signature };
+  const matrix = buildStepMatrix(draft.staged, stepTarget);
+  const cursor = { pad: activePad, step: matrix.findStep(tick) };
+  const pages = useMemo(
+    () => buildStepPages(pattern.bars, signature, preferredStepCount),
+    [pattern.bars, signature, preferredStepCount],
+  );
+
+  function buildEditedMatrix(edit: Edit | null): StepMatrix {
+    const project = edit && applyChanges(draft.staged, edit.changes);
+    return project ? buildStepMatrix(project, stepTarget) : matrix;
+  }
+
+  function auditionCell(cell: StepCell | null): void {
+    if (cell) {
+      auditionNote(
+        { group: target.group, pad: cell.pad },
+        cell.pitch,
+        cell.velocity,
+      );
+    }
+  }
+
+  function setCursor(address: StepAddress): void {
+    const step = clamp(address.step, 0, matrix.stepCount - 1);
+    dispatch(
+      editorMoved({
+        pad: clamp(address.pad, 1, PADS_PER_GROUP),
+        tick: step * TICKS_PER_STEP,
+      }),
+    );
+  }
+
+  function selectPad(pad: PadNumber): void {
+    setCursor({ ...cursor, pad });
+    auditionNote({ group: target.group, pad });
+  }
+
+  function showStroke(stroke: Stroke | null): void {
+    const edit = stroke && planStroke(draft.staged, stepTarget, stroke);
+    setPendingEdit(edit);
+    if (stroke) {
+      host.haptic();
+      auditionCell(buildEditedMatrix(edit).getCell(stroke.to));
+    }
+  }
+
+  function stageStroke(stroke: Stroke): void {
+    setPendingEdit(null);
+    setCursor(stroke.to);
+    stage(project => planStroke(project, stepTarget, stroke));
+  }
+
+  function runStroke(stroke: Stroke): void {
+    showStroke(stroke);
+    stageStroke(stroke);
+  }
+
+  function moveCursorCell(delta: StepAddress): void {
+    const to = matrix.getCell(cursor) && matrix.findEmptyAddress(cursor, delta);
+    if (to) {
+      runStroke({ kind: 'move', from: cursor, to });
+    }
+  }
+
+  function setCursorField(field: StepField, value: number): void {
+    // Fixes the active pad, whose default depends on note counts.
+    setCursor(cursor);
+    stage(project => {
+      const edit = planSetStepField(project, stepTarget, cursor, field, value);
+      auditionCell(buildEditedMatrix(edit).getCell(cursor));
+      return edit;
+    });
+  }
+
+  return {
+    target,
+    matrix,
+    displayedMatrix: buildEditedMatrix(pendingEdit),
+    storedMatrix: buildStepMatrix(draft.stored, stepTarget),
+    pages,
+    page: pages.find(page => containsStep(page, cursor.step)) ?? pages[0],
+    cursor,
+    cursorCell: matrix.getCell(cursor),
+    tool,
+    setTool,
+    setCursor,
+    selectPad,
+    openPage: index =>
+      pages[index] && setCursor({ ...cursor, step: pages[index].firstStep }),
+    showStroke,
+    stageStroke,
+    toggleStep: address => runStroke(startPaintStroke(matrix, address)),
+    moveCursorCell,
+    setCursorField,
+  };
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useConnection } from '../../../hooks/useConnection';
+import type { UnitInfo } from '../../../services/DeviceLink';
+import type { ProjectHome } from '../../../storage/ProjectStore';
+import { count } from '../../../text/quantities';
+import { makeStyles, SPACE } from '../../../theme';
+
+interface Props {
+  editCount: number;
+  home: ProjectHome | null;
+  onPress: () => void;
+}
+
+function getCommitHint(
+  home: ProjectHome | null,
+  unit: UnitInfo | null,
+): string {
+  if (!home) {
+    return 'Kept in Padloft';
+  }
+  if (!unit) {
+    return 'Connect a device to commit';
+  }
+  return unit.serial === home.serial
+    ? 'Committing stops the unit’s playback'
+    : 'These are for another unit';
+}
+
+/** The edit count, which opens the review list, and what Commit will do or needs. */
+export function StagedSummary({
+  editCount,
+  home,
+  onPress,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { unit } = useConnection();
+  const countText = count(editCount, 'staged edit');
+  const hint = getCommitHint(home, unit);
+  return (
+    <View aria-live="polite" style={styles.summary}>
+      {editCount === 0 ? (
+        <Text tone="soft">{countText}</Text>
+      ) : (
+        <Touchable
+          label={`${countText}, review`}
+          accessibilityHint={hint}
+          onPress={onPress}
+          style={styles.button}
+        >
+          <Text variant="strong" tone="accent" numberOfLines={1}>
+            {countText}
+            <Text tone="soft"> · review</Text>
+          </Text>
+          <Text variant="tiny" tone="soft" numberOfLines={1}>
+            {hint}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ radius }) => ({
+  summary: { flex: 1, flexDirection: 'row' },
+  button: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    marginLeft: -SPACE.s,
+    paddingHorizontal: SPACE.s,
+    borderRadius: radius.inner,
+  },
+}));

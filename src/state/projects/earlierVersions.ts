@@ -1,0 +1,25 @@
+import type { EarlierVersion } from '../../storage/EarlierVersionStore';
+import { restoreEarlierVersion } from '../../workflows/projects/earlierVersions';
+import type { Thunk } from '../store';
+import { showToast, toastingFailure } from '../toast';
+
+export const RESTORE_VERSION_JOB = 'restoreVersion';
+
+/** Writes `version` to its unit, and offers an Undo that writes back what it replaced. */
+export function restoreVersion(version: EarlierVersion): Thunk {
+  return toastingFailure(async (dispatch, _getState, context) => {
+    const projectName = `Project ${version.home.number}`;
+    const { result: replacedVersion, leftShut } = await context.jobs.run(
+      RESTORE_VERSION_JOB,
+      `Bringing back ${projectName}`,
+      job => restoreEarlierVersion(context, version, job),
+    );
+    const advice = leftShut
+      ? `. Open Project ${leftShut} on the unit again.`
+      : '';
+    const undoThunk = replacedVersion
+      ? restoreVersion(replacedVersion)
+      : undefined;
+    dispatch(showToast(`Brought back ${projectName}${advice}`, undoThunk));
+  });
+}
