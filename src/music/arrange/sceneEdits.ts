@@ -24,6 +24,9 @@ import {
   type PatternsByGroup,
 } from './makeUnique';
 
+/** Whether a duplicate plays the original's patterns or copies of them. */
+export type DuplicateMode = 'shared' | 'independent';
+
 interface SceneEntry {
   scene: Scene;
   label?: SceneLabel;
@@ -137,7 +140,7 @@ export function planNewScene(project: Project): Edit {
 export function planDuplicateScene(
   project: Project,
   sceneNumber: SceneNumber,
-  mode: 'shared' | 'independent',
+  mode: DuplicateMode,
 ): Edit {
   const source = getScene(project, sceneNumber);
   const { scene, patternChanges } =

@@ -1,55 +1,59 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Section } from '../../components/Section';
-import { useDraft } from '../../hooks/useProject';
-import { useAppDispatch } from '../../hooks/useStore';
-import { isSceneStaged } from '../../music/arrange/describeScene';
-import { scenesOf } from '../../music/blankProject';
-import { numbersUpTo } from '../../music/limits';
-import { editorMoved } from '../../state/editor';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useFocusedDraft } from '../../hooks/useFocusedDraft';
+import { useLayout } from '../../hooks/useLayout';
+import { useAppSelector } from '../../hooks/useStore';
+import type { Draft } from '../../music/edits/draft';
 import { SPACE } from '../../theme';
-import type { SceneNumber } from '../../types/ids';
 import { Screen } from '../navigation/Screen';
-import { SceneCard } from './grid/SceneCard';
+import { SceneGrid } from './grid/SceneGrid';
 import { ProjectChooser } from './projects/ProjectChooser';
+import { ProjectMenu } from './projects/ProjectMenu';
 import { ProjectPlaceholder } from './projects/ProjectPlaceholder';
-import type { ScenesRoutes } from './routes';
-import { StagedBar } from './staging/StagedBar';
+import { ReadFailureNotice } from './projects/ReadFailureNotice';
+import { SONG_PASSAGE } from './song/describeSong';
+import { SongCommitNotice } from './song/SongNotices';
+import { SongSummary } from './song/SongSummary';
+import { STAGED_BAR_JOB_KINDS, StagedBar } from './staging/StagedBar';
 
-export function ScenesScreen({
-  navigation,
-}: NativeStackScreenProps<ScenesRoutes, 'Scenes'>): ReactElement {
-  const dispatch = useAppDispatch();
-  const draft = useDraft();
+function ProjectContent({ draft }: { draft: Draft }): ReactElement {
+  const isFocused = useIsFocused();
+  const isPhone = useLayout().size === 'phone';
+  const songSummary = <SongSummary draft={draft} />;
+  return (
+    <>
+      <ReadFailureNotice />
+      {isFocused && <SongCommitNotice draft={draft} />}
+      <View style={styles.columns}>
+        <SceneGrid draft={draft} footer={isPhone && songSummary} />
+        {!isPhone && (
+          <ScrollView
+            style={styles.song}
+            contentContainerStyle={styles.songContent}
+          >
+            {songSummary}
+          </ScrollView>
+        )}
+      </View>
+    </>
+  );
+}
 
-  function openScene(scene: SceneNumber): void {
-    dispatch(editorMoved({ scene }));
-    navigation.navigate('Scene');
-  }
-
+export function ScenesScreen(): ReactElement {
+  const draft = useFocusedDraft();
+  const projectId = useAppSelector(state => state.projects.chosen?.id);
   return (
     <Screen
       title="Scenes"
-      footer={draft && <StagedBar passage={{ kind: 'song' }} />}
+      scrolls={!draft}
+      width="full"
+      footer={<StagedBar passage={SONG_PASSAGE} />}
+      inlineJobKinds={STAGED_BAR_JOB_KINDS}
     >
-      <ProjectChooser />
+      <ProjectChooser actions={draft && <ProjectMenu />} />
       {draft ? (
-        <Section title="Scenes">
-          <View style={styles.grid}>
-            {numbersUpTo(scenesOf(draft.staged).length).map(sceneNumber => (
-              <SceneCard
-                key={sceneNumber}
-                project={draft.staged}
-                sceneNumber={sceneNumber}
-                thumbnailHeight={48}
-                isStaged={isSceneStaged(draft, sceneNumber)}
-                onPress={() => openScene(sceneNumber)}
-                style={styles.card}
-              />
-            ))}
-          </View>
-        </Section>
+        <ProjectContent key={projectId} draft={draft} />
       ) : (
         <ProjectPlaceholder />
       )}
@@ -58,6 +62,7 @@ export function ScenesScreen({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  card: { width: 114 },
+  columns: { flex: 1, flexDirection: 'row', gap: SPACE.m },
+  song: { width: 344, flexGrow: 0, flexShrink: 0 },
+  songContent: { paddingBottom: SPACE.m },
 });

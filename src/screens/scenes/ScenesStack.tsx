@@ -4,6 +4,7 @@ import { STACK_PROPS } from '../navigation/stackProps';
 import { SceneScreen } from './editor/SceneScreen';
 import { ScenesScreen } from './ScenesScreen';
 import type { ScenesRoutes } from './routes';
+import { SongScreen } from './song/SongScreen';
 
 const Stack = createNativeStackNavigator<ScenesRoutes>();
 
@@ -12,6 +13,7 @@ export function ScenesStack(): ReactElement {
     <Stack.Navigator {...STACK_PROPS}>
       <Stack.Screen name="Scenes" component={ScenesScreen} />
       <Stack.Screen name="Scene" component={SceneScreen} />
+      <Stack.Screen name="Song" component={SongScreen} />
     </Stack.Navigator>
   );
 }

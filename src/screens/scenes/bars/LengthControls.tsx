@@ -7,7 +7,6 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { Stepper } from '../../../components/Stepper';
 import { useStage } from '../../../hooks/useStage';
-import { findLimitMessage } from '../../../music/arrange/findLimitMessage';
 import { getScene } from '../../../music/arrange/makeUnique';
 import { getMaxBars } from '../../../music/bars/barLimits';
 import {
@@ -20,6 +19,7 @@ import type { Project } from '../../../music/project';
 import type { EditPlan } from '../../../state/projects/planning';
 import { count } from '../../../text/quantities';
 import { SPACE } from '../../../theme';
+import { getAvailability } from '../grid/getAvailability';
 
 interface Props {
   project: Project;
@@ -40,8 +40,8 @@ export function LengthControls({ project, target }: Props): ReactElement {
     planBars(current, target, { kind: 'extend', addedBars });
   const planDouble: EditPlan = current =>
     planBars(current, target, { kind: 'double' });
-  const extendLimit = findLimitMessage(project, planExtend);
-  const doubleLimit = findLimitMessage(project, planDouble);
+  const extendLimit = getAvailability(() => planExtend(project)).detail;
+  const doubleLimit = getAvailability(() => planDouble(project)).detail;
   const uncoveredCount = extendLimit
     ? 0
     : countUncoveredNotes(project, target, addedBars);

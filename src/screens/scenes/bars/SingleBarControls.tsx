@@ -6,7 +6,6 @@ import { Button } from '../../../components/Button';
 import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
 import { useStage } from '../../../hooks/useStage';
-import { findLimitMessage } from '../../../music/arrange/findLimitMessage';
 import {
   getTargetBars,
   planBars,
@@ -15,6 +14,7 @@ import {
 import type { Project } from '../../../music/project';
 import type { EditPlan } from '../../../state/projects/planning';
 import { SPACE } from '../../../theme';
+import { getAvailability } from '../grid/getAvailability';
 import { BarPicker } from './BarPicker';
 
 interface Props {
@@ -32,8 +32,8 @@ export function SingleBarControls({ project, target }: Props): ReactElement {
     planBars(current, target, { kind: 'insert', barIndex });
   const planRemove: EditPlan = current =>
     planBars(current, target, { kind: 'remove', barIndex });
-  const insertLimit = findLimitMessage(project, planInsert);
-  const removeLimit = findLimitMessage(project, planRemove);
+  const insertLimit = getAvailability(() => planInsert(project)).detail;
+  const removeLimit = getAvailability(() => planRemove(project)).detail;
   return (
     <View style={styles.container}>
       <BarPicker

@@ -1,0 +1,165 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import { useSize } from '../../hooks/useSize';
+import { clamp } from '../../music/limits';
+import type { DragSession } from './DragSession';
+import { DropIndicator } from './DropIndicator';
+import { getCellOrigin } from './gridGeometry';
+import { useGridDropZone } from './useGridDropZone';
+import type { RevealRequest } from './useRevealFocus';
+
+interface Props<Item> {
+  session: DragSession<Item>;
+  itemCount: number;
+  columnCount?: number;
+  cellHeight: number;
+  renderCell: (index: number) => ReactNode;
+  revealRequest: RevealRequest | null;
+  /** A cell after the items, which takes no part in reordering. */
+  trailingCell?: ReactNode;
+  footer?: ReactNode;
+}
+
+const OVERSCAN_ROWS = 5;
+
+/**
+ * A virtualised, scrolling grid of equal cells that is the session's drop zone. Unlike FlashList,
+ * it keeps the dragged cell mounted while it scrolls, because unmounting it would end the gesture.
+ */
+export function DropGrid<Item>({
+  session,
+  itemCount,
+  columnCount = 1,
+  cellHeight,
+  renderCell,
+  revealRequest,
+  trailingCell,
+  footer,
+}: Props<Item>): ReactElement {
+  const { width, height, onLayout } = useSize();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const offsetRef = useRef(0);
+  const [firstRow, setFirstRow] = useState(0);
+  const sourceIndex = useSyncExternalStore(
+    session.subscribe,
+    () => session.getState()?.sourceIndex,
+  );
+  const cellCount = trailingCell ? itemCount + 1 : itemCount;
+  const cellWidth = width / columnCount;
+  const gridHeight = Math.ceil(cellCount / columnCount) * cellHeight;
+  const geometry = { itemCount, columnCount, cellWidth, cellHeight };
+  const viewportRef = useGridDropZone(session, geometry, {
+    offsetRef,
+    scrollTo,
+  });
+
+  function scrollTo(offset: number): void {
+    offsetRef.current = clamp(
+      offset,
+      0,
+      Math.max(offsetRef.current, gridHeight - height),
+    );
+    scrollViewRef.current?.scrollTo({ y: offsetRef.current, animated: false });
+  }
+
+  function handleScroll({
+    nativeEvent,
+  }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    offsetRef.current = nativeEvent.contentOffset.y;
+    setFirstRow(Math.floor(offsetRef.current / cellHeight));
+  }
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    onLayout(event);
+    session.dropZone?.measure();
+  }
+
+  function isMounted(index: number): boolean {
+    const rowOffset = Math.floor(index / columnCount) - firstRow;
+    const isNearViewport =
+      rowOffset >= -OVERSCAN_ROWS &&
+      rowOffset <= height / cellHeight + OVERSCAN_ROWS;
+    return (
+      width > 0 &&
+      (isNearViewport ||
+        index === sourceIndex ||
+        index === revealRequest?.index)
+    );
+  }
+
+  const revealCell = useEffectEvent((index: number) => {
+    const { y } = getCellOrigin(geometry, index);
+    scrollTo(clamp(offsetRef.current, y + cellHeight - height, y));
+  });
+
+  useEffect(() => {
+    if (revealRequest && height > 0) {
+      revealCell(revealRequest.index);
+    }
+  }, [revealRequest, height]);
+
+  const mountedIndices = [...Array(cellCount).keys()].filter(isMounted);
+  return (
+    <View
+      ref={viewportRef}
+      collapsable={false}
+      onLayout={handleLayout}
+      style={styles.viewport}
+    >
+      <ScrollView
+        ref={scrollViewRef}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        contentContainerStyle={styles.content}
+      >
+        <View style={{ height: gridHeight }}>
+          {mountedIndices.map(index => {
+            const { x, y } = getCellOrigin(geometry, index);
+            const frame = {
+              left: x,
+              top: y,
+              width: cellWidth,
+              height: cellHeight,
+            };
+            return (
+              <View
+                key={index}
+                style={[
+                  styles.cell,
+                  frame,
+                  index === sourceIndex && styles.source,
+                ]}
+              >
+                {index < itemCount ? renderCell(index) : trailingCell}
+              </View>
+            );
+          })}
+          <DropIndicator session={session} geometry={geometry} />
+        </View>
+        {footer}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  content: { flexGrow: 1 },
+  cell: { position: 'absolute' },
+  source: { opacity: 0.35 },
+});

@@ -1,0 +1,48 @@
+import { clamp } from '../../music/limits';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** A grid of equal cells. A list is a grid of one column. */
+export interface GridGeometry {
+  itemCount: number;
+  columnCount: number;
+  cellWidth: number;
+  cellHeight: number;
+}
+
+const EDGE_SIZE = 48;
+/** Points per millisecond. */
+const MAX_SCROLL_SPEED = 1;
+
+export function getCellOrigin(
+  { columnCount, cellWidth, cellHeight }: GridGeometry,
+  index: number,
+): Point {
+  return {
+    x: (index % columnCount) * cellWidth,
+    y: Math.floor(index / columnCount) * cellHeight,
+  };
+}
+
+/** The gap nearest to `point`, in content coordinates: from 0, before the first item, to `itemCount`. */
+export function getInsertionIndex(
+  { itemCount, columnCount, cellWidth, cellHeight }: GridGeometry,
+  point: Point,
+): number {
+  if (columnCount === 1) {
+    return clamp(Math.round(point.y / cellHeight), 0, itemCount);
+  }
+  const row = Math.max(0, Math.floor(point.y / cellHeight));
+  const column = clamp(Math.round(point.x / cellWidth), 0, columnCount);
+  return Math.min(row * columnCount + column, itemCount);
+}
+
+/** Points per millisecond, negative upwards. It grows as `y` nears an edge of the viewport. */
+export function getEdgeScrollSpeed(y: number, viewportHeight: number): number {
+  const topDepth = clamp(1 - y / EDGE_SIZE, 0, 1);
+  const bottomDepth = clamp(1 - (viewportHeight - y) / EDGE_SIZE, 0, 1);
+  return (bottomDepth ** 2 - topDepth ** 2) * MAX_SCROLL_SPEED;
+}
