@@ -2,6 +2,7 @@ import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../types/work';
 import { closeContext, openContext, type Context } from '../workflows/Context';
 import { backupRemoved, backupsChanged } from './backups/slice';
+import { bounceRemoved, bounceSaved } from './bounce/slice';
 import { connect, followStatus } from './connection/thunks';
 import { jobsChanged } from './jobs';
 import { chooseProject } from './projects/reading';
@@ -32,6 +33,9 @@ function mirror(context: Context, dispatch: AppDispatch): Unsubscribe[] {
     soundCache.onChange((serial, slot, sound) =>
       dispatch(soundsSeen([{ serial, slot, info: sound?.info ?? null }])),
     ),
+    context.bounces.onChange((id, record) =>
+      dispatch(record ? bounceSaved(record) : bounceRemoved(id)),
+    ),
     jobs.onChange(running => dispatch(jobsChanged(running))),
     link.onStatus(status => dispatch(followStatus(status))),
   ];
@@ -55,6 +59,7 @@ export async function startApp(services: Services): Promise<RunningApp> {
   }
   // A file that will not go now is tried again at the next start.
   context.content.sweep().catch(() => {});
+  context.bounces.removeOrphanFiles().catch(() => {});
 
   const stop = async (): Promise<void> => {
     subscriptions.forEach(unsubscribe => unsubscribe());

@@ -9,6 +9,7 @@ import {
 import type { Context } from '../workflows/Context';
 import { backupOfferSlice } from './backups/backupOffer';
 import { backupsSlice } from './backups/slice';
+import { bounceSlice } from './bounce/slice';
 import { connectionSlice } from './connection/slice';
 import { editorSlice } from './editor';
 import { editorToolsSlice } from './editorTools';
@@ -23,6 +24,7 @@ import { toastSlice } from './toast';
 const reducer = combineSlices(
   backupOfferSlice,
   backupsSlice,
+  bounceSlice,
   connectionSlice,
   editorSlice,
   editorToolsSlice,

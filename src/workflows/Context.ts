@@ -1,5 +1,6 @@
 import type { DeviceLink } from '../services/DeviceLink';
 import type { Services } from '../services/Services';
+import { BounceStore } from '../storage/BounceStore';
 import type { ContentStore } from '../storage/ContentStore';
 import { PadOverrideStore } from '../storage/PadOverrideStore';
 import { openRecords, type Records } from '../storage/Records';
@@ -8,12 +9,14 @@ import { SoundStore } from '../storage/SoundStore';
 import { UnitStore } from '../storage/UnitStore';
 import { ClockFollower } from './clock/ClockFollower';
 import { BackupLibrary } from './backups/BackupLibrary';
+import { TakeRecorder } from './bounce/takes/TakeRecorder';
 import { JobRunner } from './jobs/JobRunner';
 import { Player } from './playback/Player';
 import { NoteAudition } from './preview/NoteAudition';
 import { Preview } from './preview/Preview';
 import { PadOverrides } from './pads/PadOverrides';
 import { Drafts } from './projects/Drafts';
+import { InputMonitor } from './recording/InputMonitor';
 import { ProjectSounds } from './sounds/ProjectSounds';
 import { SoundCache } from './sounds/SoundCache';
 import { TransferGuard } from './unit/TransferGuard';
@@ -32,6 +35,9 @@ export interface Context {
   backups: BackupLibrary;
   drafts: Drafts;
   padOverrides: PadOverrides;
+  bounces: BounceStore;
+  inputMonitor: InputMonitor;
+  takeRecorder: TakeRecorder;
   sounds: SoundStore;
   soundCache: SoundCache;
   projectSounds: ProjectSounds;
@@ -48,6 +54,10 @@ export async function openContext(services: Services): Promise<Context> {
   const soundCache = await SoundCache.open(records, sounds);
   const drafts = await Drafts.open(records, records.contents);
   const projectSounds = new ProjectSounds(link, soundCache, sounds);
+  const overrideStore = await PadOverrideStore.open(records);
+  const padOverrides = new PadOverrides(link, overrideStore, services.clock);
+  const bounces = new BounceStore(records, services.files);
+  const inputMonitor = new InputMonitor(services.audioInput, link);
   const player = new Player(services);
   const previewContext = { services, link, drafts, projectSounds, player };
   return {
@@ -62,11 +72,16 @@ export async function openContext(services: Services): Promise<Context> {
     units,
     backups: await BackupLibrary.open(records),
     drafts,
-    padOverrides: new PadOverrides(
+    padOverrides,
+    bounces,
+    inputMonitor,
+    takeRecorder: new TakeRecorder({
+      bounces,
+      inputMonitor,
       link,
-      await PadOverrideStore.open(records),
-      services.clock,
-    ),
+      padOverrides,
+      services,
+    }),
     sounds,
     soundCache,
     projectSounds,

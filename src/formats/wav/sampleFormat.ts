@@ -11,6 +11,8 @@ const PLAIN_SIZE: ByteCount = 16;
 const SUBFORMAT_AT: ByteCount = 24;
 const HIGHEST_RATE = 768000;
 
+export type BitDepth = 16 | 24;
+
 export type AudioShape = Pick<SoundInfo, 'channels' | 'sampleRate'>;
 
 export interface SampleFormat extends AudioShape {
@@ -67,19 +69,19 @@ export function readFormatChunk(body: Uint8Array): SampleFormat {
   return { channels: channels === 1 ? 1 : 2, sampleRate, isFloat, width, bits };
 }
 
-/** For 16-bit samples. */
-export function makeFormatChunk({
-  channels,
-  sampleRate,
-}: AudioShape): Uint8Array {
+/** Describes integer PCM. */
+export function makeFormatChunk(
+  { channels, sampleRate }: AudioShape,
+  bitDepth: BitDepth = 16,
+): Uint8Array {
   const body = new Uint8Array(PLAIN_SIZE);
   const view = viewOf(body);
-  const frameSize = 2 * channels;
+  const frameSize = (bitDepth / 8) * channels;
   view.setUint16(0, INTEGER, true);
   view.setUint16(2, channels, true);
   view.setUint32(4, sampleRate, true);
   view.setUint32(8, sampleRate * frameSize, true);
   view.setUint16(12, frameSize, true);
-  view.setUint16(14, 16, true);
+  view.setUint16(14, bitDepth, true);
   return makeChunk('fmt ', body);
 }

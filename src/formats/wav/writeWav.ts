@@ -4,14 +4,20 @@ import { AppError } from '../../types/errors';
 import type { ByteCount } from '../../types/units';
 import { joinBytes } from '../bytes';
 import { chunkHeader } from './chunks';
-import { type AudioShape, makeFormatChunk } from './sampleFormat';
+import {
+  type AudioShape,
+  type BitDepth,
+  makeFormatChunk,
+} from './sampleFormat';
 import { makeSettingsChunks } from './settingsChunks';
 
 const LARGEST: ByteCount = 0xffffffff;
 
 export interface WavDescription extends AudioShape {
-  /** Of the 16-bit PCM. */
+  /** The size of the PCM data. */
   size: ByteCount;
+  /** Defaults to 16. */
+  bitDepth?: BitDepth;
   /** Left out for plain audio, such as a bounce. */
   settings?: SoundSettings;
 }
@@ -20,7 +26,7 @@ export interface WavDescription extends AudioShape {
 export function wavHeader(audio: WavDescription): Uint8Array {
   const chunks = joinBytes([
     strToU8('WAVE'),
-    makeFormatChunk(audio),
+    makeFormatChunk(audio, audio.bitDepth),
     ...(audio.settings ? makeSettingsChunks(audio.settings) : []),
     chunkHeader('data', audio.size),
   ]);

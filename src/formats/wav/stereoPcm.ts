@@ -1,0 +1,96 @@
+import type { ByteCount } from '../../types/units';
+import type { BitDepth } from './sampleFormat';
+
+interface StereoSamples {
+  left: Float32Array;
+  right: Float32Array;
+}
+
+export function getFrameSize(bitDepth: BitDepth): ByteCount {
+  return (bitDepth / 8) * 2;
+}
+
+/** The largest absolute sample value of both channels. */
+export function measurePeak({ left, right }: StereoSamples): number {
+  let maximum = 0;
+  let minimum = 0;
+  for (const samples of [left, right]) {
+    // Comparisons, because Hermes does not inline `Math` calls.
+    for (let index = 0, count = samples.length; index < count; index++) {
+      const sample = samples[index];
+      if (sample > maximum) {
+        maximum = sample;
+      } else if (sample < minimum) {
+        minimum = sample;
+      }
+    }
+  }
+  return Math.max(maximum, -minimum);
+}
+
+function encodeChannel(
+  samples: Float32Array,
+  gain: number,
+  bitDepth: BitDepth,
+  output: Uint8Array,
+): void {
+  const fullScale = 2 ** (bitDepth - 1);
+  const scale = gain * fullScale;
+  const frameSize = getFrameSize(bitDepth);
+  const hasThirdByte = bitDepth === 24;
+  for (let index = 0, count = samples.length; index < count; index++) {
+    let scaled = samples[index] * scale;
+    if (scaled > fullScale - 1) {
+      scaled = fullScale - 1;
+    } else if (scaled < -fullScale) {
+      scaled = -fullScale;
+    }
+    // The offset makes the value positive, so that truncation rounds it to the nearest integer.
+    const value = ((scaled + fullScale + 0.5) | 0) - fullScale;
+    const offset = index * frameSize;
+    output[offset] = value;
+    output[offset + 1] = value >> 8;
+    if (hasThirdByte) {
+      output[offset + 2] = value >> 16;
+    }
+  }
+}
+
+/** Writes `audio` times `gain` to `output` as interleaved little-endian integers, saturating at full scale. */
+export function encodeStereoPcm(
+  audio: StereoSamples,
+  gain: number,
+  bitDepth: BitDepth,
+  output: Uint8Array,
+): void {
+  encodeChannel(audio.left, gain, bitDepth, output);
+  encodeChannel(audio.right, gain, bitDepth, output.subarray(bitDepth / 8));
+}
+
+function decodeChannel(
+  pcm: Uint8Array,
+  bitDepth: BitDepth,
+  channel: 0 | 1,
+): Float32Array {
+  const frameSize = getFrameSize(bitDepth);
+  const sampleSize = bitDepth / 8;
+  const samples = new Float32Array(Math.floor(pcm.length / frameSize));
+  for (let index = 0; index < samples.length; index++) {
+    const end = index * frameSize + (channel + 1) * sampleSize;
+    const lowByte = bitDepth === 24 ? pcm[end - 3] : 0;
+    samples[index] =
+      ((pcm[end - 1] << 24) | (pcm[end - 2] << 16) | (lowByte << 8)) /
+      0x80000000;
+  }
+  return samples;
+}
+
+export function decodeStereoPcm(
+  pcm: Uint8Array,
+  bitDepth: BitDepth,
+): StereoSamples {
+  return {
+    left: decodeChannel(pcm, bitDepth, 0),
+    right: decodeChannel(pcm, bitDepth, 1),
+  };
+}

@@ -1,0 +1,108 @@
+import { strFromU8, strToU8 } from 'fflate';
+import { getFrameSize } from '../../formats/wav/stereoPcm';
+import type { Score } from '../../music/score';
+import { ticksToSeconds } from '../../music/time';
+import { buildTimeline } from '../../music/timeline';
+import type {
+  BounceOptions,
+  BounceRecord,
+  Stem,
+} from '../../storage/BounceRecord';
+import type { ProjectRecord } from '../../storage/ProjectStore';
+import type { Slot } from '../../types/ids';
+import type { ByteCount, Frames } from '../../types/units';
+import type { Context } from '../Context';
+import { newId, timeNow } from '../stamps';
+import { BOUNCE_SAMPLE_RATE } from './WavFileWriter';
+
+/** The allowance for tails until a render has measured them. */
+const ESTIMATED_TAIL_FRAME_COUNT: Frames = 2 * BOUNCE_SAMPLE_RATE;
+
+/** Where a project's sounds are: on the unit at `home`, or else in `sounds`. */
+export type SoundOwner = Pick<ProjectRecord, 'home' | 'sounds'>;
+
+export interface BounceRequest {
+  score: Score;
+  soundOwner: SoundOwner;
+  /** How many staged edits `score.project` includes. */
+  stagedEditCount: number;
+  options: BounceOptions;
+}
+
+export function getPassageFrameCount({ project, passage }: Score): Frames {
+  const seconds = ticksToSeconds(
+    buildTimeline(project, passage).length,
+    project.tempo,
+  );
+  return Math.round(seconds * BOUNCE_SAMPLE_RATE);
+}
+
+/** Counts rendered stems and future takes. */
+export function estimateBounceSize(
+  score: Score,
+  options: BounceOptions,
+  stems: readonly Stem[],
+): ByteCount {
+  const fileCount = stems.filter(
+    ({ origin }) => origin === 'render' || origin === 'take',
+  ).length;
+  const tailFrameCount =
+    options.ending === 'tails' ? ESTIMATED_TAIL_FRAME_COUNT : 0;
+  return (
+    fileCount *
+    (getPassageFrameCount(score) + tailFrameCount) *
+    getFrameSize(options.bitDepth)
+  );
+}
+
+/** The slots whose audio a bounce could load now. It downloads nothing. */
+export async function listAvailableSlots(
+  { link, soundCache }: Context,
+  { home, sounds }: SoundOwner,
+): Promise<Set<Slot>> {
+  if (!home) {
+    return new Set(sounds.map(sound => sound.slot));
+  }
+  const status = link.status();
+  const isConnected =
+    status.state === 'connected' && status.unit.serial === home.serial;
+  const availableSounds = isConnected
+    ? await link.listSamples()
+    : soundCache
+        .all()
+        .filter(({ serial, content }) => serial === home.serial && content);
+  return new Set(availableSounds.map(sound => sound.slot));
+}
+
+export async function saveBounce(
+  { bounces, content }: Context,
+  { score, soundOwner, stagedEditCount, options }: BounceRequest,
+  { stems, gain }: Pick<BounceRecord, 'stems' | 'gain'>,
+): Promise<BounceRecord> {
+  const record: BounceRecord = {
+    ...options,
+    id: newId(),
+    name: score.title,
+    createdAt: timeNow(),
+    home: soundOwner.home,
+    passage: score.passage,
+    tempo: score.project.tempo,
+    bars: buildTimeline(score.project, score.passage).bars,
+    frameCount: getPassageFrameCount(score),
+    stagedEditCount,
+    gain,
+    score: await content.put(strToU8(JSON.stringify(score))),
+    stems,
+  };
+  await bounces.saveRecord(record);
+  return record;
+}
+
+/** The score that `record` was made from, under the bounce's current name. */
+export async function loadBounceScore(
+  { content }: Context,
+  record: BounceRecord,
+): Promise<Score> {
+  const score: Score = JSON.parse(strFromU8(await content.get(record.score)));
+  return { ...score, title: record.name };
+}

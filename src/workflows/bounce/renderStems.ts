@@ -1,0 +1,191 @@
+import { getFrameSize, measurePeak } from '../../formats/wav/stereoPcm';
+import { ALL_PADS } from '../../music/pads';
+import type { Score } from '../../music/score';
+import type {
+  RenderedBlock,
+  RenderStream,
+  SoundsBySlot,
+} from '../../services/AudioEngine';
+import type { Services } from '../../services/Services';
+import type {
+  BounceOptions,
+  BounceRecord,
+  Stem,
+  WavFileInfo,
+} from '../../storage/BounceRecord';
+import { listStemPaths, type BounceStore } from '../../storage/BounceStore';
+import type { Frames } from '../../types/units';
+import type { WorkOptions } from '../../types/work';
+import type { Job } from '../jobs/Job';
+import { requireFreeSpace } from './requireFreeSpace';
+import { BOUNCE_SAMPLE_RATE, WavFileWriter } from './WavFileWriter';
+
+const BLOCK_FRAME_COUNT: Frames = 2 ** 16;
+/** −0.1 dBFS. */
+const PEAK_CEILING = 10 ** (-0.1 / 20);
+
+export interface StemRender {
+  services: Pick<Services, 'audioEngine' | 'files'>;
+  store: Pick<BounceStore, 'createFilePath' | 'removeFiles'>;
+  score: Score;
+  sounds: SoundsBySlot;
+  options: BounceOptions;
+  stems: readonly Stem[];
+  /** Stems are rendered in order. `progress` runs from 0 to 1 for each. */
+  onStemProgress(stemIndex: number, progress: number): void;
+}
+
+/** What every file of a bounce has in common. */
+interface FileSettings {
+  gain: number;
+  frameCount: Frames;
+}
+
+function openStream(
+  { services, score, sounds, options }: StemRender,
+  { pads, output }: Pick<Stem, 'pads' | 'output'>,
+  workOptions: WorkOptions,
+): RenderStream {
+  const { project, passage } = score;
+  const ending = { kind: options.ending };
+  return services.audioEngine.render(
+    {
+      project,
+      passage,
+      sounds,
+      pads,
+      output,
+      ending,
+      sampleRate: BOUNCE_SAMPLE_RATE,
+    },
+    workOptions,
+  );
+}
+
+/** Renders the next block while `handleBlock` processes the current one. */
+async function consumeStream(
+  stream: RenderStream,
+  handleBlock: (block: RenderedBlock) => Promise<void> | void,
+): Promise<void> {
+  try {
+    let block = await stream.read(BLOCK_FRAME_COUNT);
+    while (block) {
+      [block] = await Promise.all([
+        stream.read(BLOCK_FRAME_COUNT),
+        handleBlock(block),
+      ]);
+    }
+  } finally {
+    stream.close();
+  }
+}
+
+function getSafeGain(peak: number): number {
+  return peak > 1 ? PEAK_CEILING / peak : 1;
+}
+
+async function measureMix(render: StemRender, job: Job): Promise<FileSettings> {
+  const output = render.options.includesEffect ? 'withEffect' : 'dry';
+  let peak = 0;
+  let frameCount = 0;
+  await consumeStream(
+    openStream(render, { pads: ALL_PADS, output }, job),
+    block => {
+      peak = Math.max(peak, measurePeak(block));
+      frameCount += block.left.length;
+    },
+  );
+  return { gain: getSafeGain(peak), frameCount };
+}
+
+function writeStemFile(
+  render: StemRender,
+  stemIndex: number,
+  { gain, frameCount }: FileSettings,
+  job: Job,
+): Promise<WavFileInfo> {
+  const { services, store, options } = render;
+  const onProgress = (progress: number): void => {
+    job.onProgress(progress);
+    render.onStemProgress(stemIndex, progress);
+  };
+  const settings = {
+    path: store.createFilePath(),
+    bitDepth: options.bitDepth,
+    gain,
+  };
+  return WavFileWriter.writeFile(services.files, settings, async writer => {
+    const stream = openStream(render, render.stems[stemIndex], {
+      signal: job.signal,
+      onProgress,
+    });
+    await consumeStream(stream, block => writer.appendAudio(block));
+    await writer.padToLength(frameCount);
+  });
+}
+
+function listRenderedIndexes(stems: readonly Stem[]): number[] {
+  return [...stems.keys()].filter(index => stems[index].origin === 'render');
+}
+
+/** Removes the files already written if a later one fails. */
+async function writeStemFiles(
+  render: StemRender,
+  settings: FileSettings,
+  job: Job,
+): Promise<Stem[]> {
+  const stems = [...render.stems];
+  const stemIndexes = listRenderedIndexes(stems);
+  const fileCount = stemIndexes.length;
+  try {
+    for (const [fileIndex, stemIndex] of stemIndexes.entries()) {
+      await job.checkpoint();
+      const step = `File ${fileIndex + 1} of ${fileCount}`;
+      const fileJob = job.part(
+        fileIndex / fileCount,
+        (fileIndex + 1) / fileCount,
+        step,
+      );
+      const file = await writeStemFile(render, stemIndex, settings, fileJob);
+      stems[stemIndex] = { ...stems[stemIndex], file };
+    }
+    return stems;
+  } catch (error) {
+    await render.store.removeFiles(listStemPaths(stems));
+    throw error;
+  }
+}
+
+/** Writes every `render` stem with one length, and with one gain at which neither the mix nor any stem clips. */
+export async function renderStems(
+  render: StemRender,
+  job: Job,
+): Promise<Pick<BounceRecord, 'stems' | 'gain'>> {
+  const fileCount = listRenderedIndexes(render.stems).length;
+  const measureShare = Math.max(0.1, 1 / (fileCount + 2));
+  const { gain, frameCount } = await measureMix(
+    render,
+    job.part(0, measureShare, 'Measuring the mix'),
+  );
+  await requireFreeSpace(
+    render.services.files,
+    fileCount * frameCount * getFrameSize(render.options.bitDepth),
+  );
+
+  const stems = await writeStemFiles(
+    render,
+    { gain, frameCount },
+    job.part(measureShare, 1),
+  );
+  const stemPeak = Math.max(...stems.map(stem => stem.file?.sourcePeak ?? 0));
+  if (stemPeak * gain <= 1) {
+    return { stems, gain };
+  }
+  // Phase cancellation made a stem louder than the mix.
+  await render.store.removeFiles(listStemPaths(stems));
+  const settings = { gain: getSafeGain(stemPeak), frameCount };
+  return {
+    stems: await writeStemFiles(render, settings, job.part(measureShare, 1)),
+    gain: settings.gain,
+  };
+}

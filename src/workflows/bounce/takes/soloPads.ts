@@ -1,0 +1,51 @@
+import { ALL_PADS, padName } from '../../../music/pads';
+import type { ProjectHome } from '../../../storage/ProjectStore';
+import { AppError } from '../../../types/errors';
+import type { PadId } from '../../../types/ids';
+import type { Context } from '../../Context';
+import { MUTE, type PadOverride } from '../../pads/padValues';
+import { requireWritableUnit } from '../../unit/visitUnit';
+
+type SoloContext = Pick<Context, 'link' | 'padOverrides'>;
+
+const SOLO_LAYER = 'solo';
+
+/** A pad without a sound is already silent, so it is not written to. */
+const MUTE_IF_ASSIGNED: PadOverride = values =>
+  Number(values.sym) > 0 ? MUTE(values) : {};
+
+export function needsSolo(audiblePads: readonly PadId[]): boolean {
+  return audiblePads.length < ALL_PADS.length;
+}
+
+/** Mutes every other pad. The user must have been asked to stop the unit first. */
+export async function soloPads(
+  { link, padOverrides }: SoloContext,
+  home: ProjectHome,
+  audiblePads: readonly PadId[],
+): Promise<void> {
+  requireWritableUnit(link, home.serial);
+  const { openProject } = await link.info();
+  if (openProject !== home.number) {
+    throw new AppError(
+      'refused',
+      `The unit is on Project ${openProject}. Open Project ${home.number} on it, then arm again.`,
+    );
+  }
+  await padOverrides.waitForRelease();
+  const audibleNames = audiblePads.map(padName);
+  const pads = ALL_PADS.filter(id => !audibleNames.includes(padName(id)));
+  const layer = { home, pads, override: MUTE_IF_ASSIGNED };
+  if (
+    !(await padOverrides.setLayer(SOLO_LAYER, layer, { isUnitStopped: true }))
+  ) {
+    throw new AppError(
+      'refused',
+      'Stop the unit, then arm again. A Supertone pad cannot be muted while it plays.',
+    );
+  }
+}
+
+export function endSolo({ padOverrides }: SoloContext): Promise<void> {
+  return padOverrides.clearLayer(SOLO_LAYER);
+}

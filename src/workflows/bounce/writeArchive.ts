@@ -1,0 +1,81 @@
+import { Zip, ZipPassThrough } from 'fflate';
+import type {
+  FileStore,
+  FileWriter,
+  ReadableFile,
+} from '../../services/FileStore';
+import { AppError } from '../../types/errors';
+import type { ByteCount } from '../../types/units';
+import { throwIfCancelled } from '../../types/work';
+import type { Job } from '../jobs/Job';
+import { requireFreeSpace } from './requireFreeSpace';
+
+const CHUNK_SIZE: ByteCount = 2 ** 19;
+/** fflate writes no ZIP64 records. The margin below 4 GiB is for headers. */
+const MAX_ARCHIVE_SIZE: ByteCount = 4_200_000_000;
+
+function getTotalSize(entries: readonly ReadableFile[]): ByteCount {
+  return entries.reduce((sum, entry) => sum + entry.size, 0);
+}
+
+async function appendEntries(
+  writer: FileWriter,
+  entries: readonly ReadableFile[],
+  job: Job,
+): Promise<void> {
+  const pendingChunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) {
+      throw error;
+    }
+    pendingChunks.push(chunk);
+  });
+  const flushChunks = async (): Promise<void> => {
+    for (const chunk of pendingChunks.splice(0)) {
+      await writer.append(chunk);
+    }
+  };
+
+  const totalSize = getTotalSize(entries);
+  let writtenSize = 0;
+  for (const entry of entries) {
+    await job.checkpoint();
+    const zipEntry = new ZipPassThrough(entry.name);
+    zip.add(zipEntry);
+    for (let offset = 0; offset < entry.size; offset += CHUNK_SIZE) {
+      throwIfCancelled(job.signal);
+      const chunk = await entry.read(offset, CHUNK_SIZE);
+      zipEntry.push(chunk);
+      await flushChunks();
+      writtenSize += chunk.length;
+      job.onProgress(writtenSize / totalSize);
+    }
+    zipEntry.push(new Uint8Array(0), true);
+  }
+  zip.end();
+  await flushChunks();
+}
+
+/** Streams `entries` into an uncompressed ZIP file at `path`, each under its `name`. */
+export async function writeArchive(
+  files: FileStore,
+  path: string,
+  entries: readonly ReadableFile[],
+  job: Job,
+): Promise<void> {
+  if (getTotalSize(entries) > MAX_ARCHIVE_SIZE) {
+    throw new AppError(
+      'limit',
+      'One file can hold up to 4.2 GB. Share one group at a time, or as M4A.',
+    );
+  }
+  await requireFreeSpace(files, getTotalSize(entries));
+  const writer = await files.create(path);
+  try {
+    await appendEntries(writer, entries, job);
+    await writer.close();
+  } catch (error) {
+    await writer.abort();
+    throw error;
+  }
+}
