@@ -55,7 +55,7 @@ function isSameMember(
 }
 
 /** Whether a unit could have saved this for a project in which nobody made anything. */
-function holdsNoMusic(name: string, stored: Uint8Array): boolean {
+export function holdsNoMusic(name: string, stored: Uint8Array): boolean {
   if (PAD_OF_MEMBER.has(name)) {
     return !bytesOf(stored, PAD_FIELDS.slot).some(Boolean);
   }

@@ -11,34 +11,18 @@ function idsOf(project: Project): PatternId[] {
   return Object.keys(project.patterns) as PatternId[];
 }
 
-/**
- * True when a cut write emptied the project and notes were then recorded into what was left.
- * With other sounds or scenes in it, it is a new project, and is not to be mixed with the old.
- */
-export function isRecordedOverRemnant(
+/** True when `found` has sounds or scenes that did not come from `intended`. */
+export function hasOwnSoundsOrScenes(
   found: Project,
-  stored: Project,
   intended: Project,
 ): boolean {
-  const lostPatterns = idsOf(stored).some(
-    id => intended.patterns[id] && !found.patterns[id],
-  );
-  const lostScenes = stored.scenes.length > 0 && found.scenes.length === 0;
-  const hasSounds = (project: Project): boolean =>
-    ALL_PADS.some(pad => padAt(project, pad).slot !== 0);
-  const lostSounds =
-    hasSounds(stored) && hasSounds(intended) && !hasSounds(found);
-  const hasOtherSounds = ALL_PADS.some(pad => {
+  const hasOwnSounds = ALL_PADS.some(pad => {
     const { slot } = padAt(found, pad);
     return slot !== 0 && slot !== padAt(intended, pad).slot;
   });
-  const hasOtherScenes =
+  const hasOwnScenes =
     found.scenes.length > 1 && !equal(found.scenes, intended.scenes);
-  return (
-    (lostPatterns || lostScenes || lostSounds) &&
-    !hasOtherSounds &&
-    !hasOtherScenes
-  );
+  return hasOwnSounds || hasOwnScenes;
 }
 
 /** Edits that add to `staged` whatever `found` holds that did not come from `intended`. */

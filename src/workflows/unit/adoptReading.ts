@@ -70,6 +70,12 @@ export async function adoptReading(
       intended,
       found,
     );
+    // Settling can merge an archive that is neither the stored nor the found one.
+    const settledContent = await content.put(project.file.bytes);
+    project = {
+      ...project,
+      record: { ...project.record, content: settledContent },
+    };
   } else {
     project = rebased(drafts.current(id), found);
   }

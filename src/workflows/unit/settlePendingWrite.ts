@@ -2,6 +2,7 @@ import {
   holdsSameProject,
   isRemnantOf,
 } from '../../formats/project/compareArchives';
+import { detectCutWrite } from '../../formats/project/cutWrite';
 import {
   openProject,
   type ProjectFile,
@@ -9,10 +10,11 @@ import {
 import type { StagedEdit } from '../../music/edits/edit';
 import { alreadyHolds, editsBetween } from '../../music/edits/editsBetween';
 import {
-  isRecordedOverRemnant,
+  hasOwnSoundsOrScenes,
   recordedSince,
 } from '../../music/edits/recordedSince';
 import { withKept } from '../../music/keptByApp';
+import type { Project } from '../../music/project';
 import type { PendingWrite } from '../../storage/ProjectStore';
 import type { ContentId } from '../../types/ids';
 import { loadedFrom, type LoadedProject } from '../projects/Drafts';
@@ -50,6 +52,21 @@ function afterLanding(
   return loadedFrom(record, file, corrections.map(withNewId));
 }
 
+/** The staged edits that `file` does not already contain. */
+function getUnappliedEdits(
+  { draft, record }: LoadedProject,
+  pending: PendingWrite,
+  file: ProjectFile,
+): readonly StagedEdit[] {
+  if (pending.editIds.length === 0) {
+    return draft.edits;
+  }
+  const current = withKept(file.project, record.kept);
+  return editsBetween(draft.stored, draft.staged)
+    .filter(edit => !alreadyHolds(current, edit))
+    .map(withNewId);
+}
+
 /** Whether the write went through cannot be told, so only what is not there yet stays staged. */
 function afterNewerMusic(
   project: LoadedProject,
@@ -57,19 +74,40 @@ function afterNewerMusic(
   file: ProjectFile,
   content: ContentId,
 ): LoadedProject {
-  const { draft, record } = project;
-  const theirs = withKept(file.project, record.kept);
-  let edits: readonly StagedEdit[] = draft.edits;
-  if (pending.editIds.length > 0) {
-    const net = editsBetween(draft.stored, draft.staged);
-    edits = net.filter(edit => !alreadyHolds(theirs, edit)).map(withNewId);
-  }
+  const { record } = project;
+  const edits = getUnappliedEdits(project, pending, file);
   const notWritten = edits.length > 0 ? record.notWritten : null;
   return loadedFrom(
     { ...record, content, pending: null, notWritten },
     file,
     edits,
   );
+}
+
+/** Moves the staged edits onto `archive`, which the unit does not hold yet. */
+function rebaseOntoArchive(
+  project: LoadedProject,
+  pending: PendingWrite,
+  archive: Uint8Array,
+): LoadedProject {
+  if (holdsSameProject(archive, project.file.bytes)) {
+    return project;
+  }
+  const file = openProject(archive);
+  return loadedFrom(
+    project.record,
+    file,
+    getUnappliedEdits(project, pending, file),
+  );
+}
+
+function stageRecordedEvents(
+  { record, file, draft }: LoadedProject,
+  found: Project,
+  intended: Project,
+): LoadedProject {
+  const recorded = recordedSince(found, intended, draft.staged).map(withNewId);
+  return loadedFrom(record, file, [...draft.edits, ...recorded]);
 }
 
 /**
@@ -102,11 +140,21 @@ export function settlePendingWrite(
   }
   const newer = openProject(found.bytes);
   const ours = openProject(intended).project;
-  if (isRecordedOverRemnant(newer.project, file.project, ours)) {
-    const recorded = recordedSince(newer.project, ours, draft.staged).map(
-      withNewId,
-    );
-    return loadedFrom(spoilt, file, [...draft.edits, ...recorded]);
+  const cut = detectCutWrite({
+    stored: file.bytes,
+    intended,
+    found: found.bytes,
+  });
+  // A project that the user has started in an emptied slot is not mixed with the old one.
+  const isNewProject =
+    !cut?.hasIntactPad && hasOwnSoundsOrScenes(newer.project, ours);
+  if (!cut || isNewProject) {
+    return afterNewerMusic(project, pending, newer, found.content);
   }
-  return afterNewerMusic(project, pending, newer, found.content);
+  const rebased = rebaseOntoArchive(
+    { ...project, record: spoilt },
+    pending,
+    cut.mergedArchive,
+  );
+  return stageRecordedEvents(rebased, newer.project, ours);
 }
