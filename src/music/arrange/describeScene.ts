@@ -2,6 +2,7 @@ import equal from 'fast-deep-equal';
 import type { SceneNumber } from '../../types/ids';
 import { scenesOf } from '../blankProject';
 import type { Draft } from '../edits/draft';
+import { spliceBetween } from '../edits/mergeArrangement';
 import { patternsOfScene } from '../patterns';
 import type { Project, TimeSignature } from '../project';
 
@@ -18,6 +19,22 @@ export function formatSignature({
   denominator,
 }: TimeSignature): string {
   return `${numerator}/${denominator}`;
+}
+
+/** Whether the song position at `index` is new or changed. One that an insertion only shifted is not. */
+export function isPositionStaged(
+  { stored, staged }: Draft,
+  index: number,
+): boolean {
+  const storedSong = stored.song ?? [];
+  const stagedSong = staged.song ?? [];
+  const { start, inserted } = spliceBetween(storedSong, stagedSong);
+  const isInSplice = index >= start && index < start + inserted.length;
+  return (
+    isInSplice &&
+    (storedSong.length !== stagedSong.length ||
+      storedSong[index] !== stagedSong[index])
+  );
 }
 
 /** Whether the staged edits change the scene, its label or one of its patterns. */

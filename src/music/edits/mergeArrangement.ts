@@ -22,7 +22,7 @@ export function arrangementOf({
   return { scenes, selectedScene, sceneLabels, song };
 }
 
-function spliceBetween(before: Song, after: Song): Splice {
+export function spliceBetween(before: Song, after: Song): Splice {
   const shorter = Math.min(before.length, after.length);
   let start = 0;
   while (start < shorter && before[start] === after[start]) {

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
 import { spokenName } from '../../../components/spokenName';
@@ -10,7 +10,7 @@ import { getScene } from '../../../music/arrange/makeUnique';
 import type { Project } from '../../../music/project';
 import { sceneBars } from '../../../music/timeline';
 import { count } from '../../../text/quantities';
-import { makeStyles, SPACE } from '../../../theme';
+import { makeStyles, SPACE, TYPE } from '../../../theme';
 import type { SceneNumber } from '../../../types/ids';
 import { SceneBadge, MAX_FONT_SCALE } from './SceneBadge';
 
@@ -21,6 +21,19 @@ interface Props extends Partial<Omit<TouchableProps, 'children'>> {
   isStaged?: boolean;
   /** Width at the end of the title row that the parent covers with a control. */
   titleInset?: number;
+}
+
+const TEXT_HEIGHT = TYPE.strong.lineHeight + TYPE.mono.lineHeight;
+/** The border, the padding and the gap below the thumbnail. */
+const SPACING_HEIGHT = 24;
+
+export function useSceneCardHeight(thumbnailHeight: number): number {
+  const { fontScale } = useWindowDimensions();
+  return (
+    thumbnailHeight +
+    SPACING_HEIGHT +
+    TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)
+  );
 }
 
 /** A scene's thumbnail, number, label, length and time signature. */

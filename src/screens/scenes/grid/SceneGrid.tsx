@@ -4,7 +4,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DragPreview } from '../../../components/drag/DragPreview';
 import { DropGrid } from '../../../components/drag/DropGrid';
 import { useDragSession } from '../../../components/drag/useDragSession';
@@ -19,11 +19,11 @@ import { scenesOf } from '../../../music/blankProject';
 import type { Draft } from '../../../music/edits/draft';
 import { MAX_SCENES } from '../../../music/limits';
 import { editorMoved } from '../../../state/editor';
-import { SPACE, TYPE } from '../../../theme';
+import { SPACE } from '../../../theme';
 import type { SceneNumber } from '../../../types/ids';
 import { BarsSheet } from '../bars/BarsSheet';
 import { NewSceneCard } from './NewSceneCard';
-import { MAX_FONT_SCALE } from './SceneBadge';
+import { useSceneCardHeight } from './SceneCard';
 import { SceneCell } from './SceneCell';
 import { SceneDragPreview } from './SceneDragPreview';
 import { SceneLabelSheet } from './SceneLabelSheet';
@@ -47,14 +47,10 @@ const CARD_SIZES: Record<
 };
 const LARGE_WIDTH_FACTOR = 1.45;
 const LARGE_HEIGHT_FACTOR = 2;
-const TEXT_HEIGHT = TYPE.strong.lineHeight + TYPE.mono.lineHeight;
-/** A cell's margins, border, padding and the gap below its thumbnail. */
-const SPACING_HEIGHT = 32;
 
 export function SceneGrid({ draft, footer }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { width, onLayout } = useSize();
-  const { fontScale } = useWindowDimensions();
   const cardSize = CARD_SIZES[useLayout().size];
   const [{ largeSceneGrid }, changeSettings] = useSettings();
   const [openSheet, setOpenSheet] = useState<'menu' | 'label' | 'bars' | null>(
@@ -75,6 +71,7 @@ export function SceneGrid({ draft, footer }: Props): ReactElement {
     cardSize.minWidth * (largeSceneGrid ? LARGE_WIDTH_FACTOR : 1);
   const thumbnailHeight =
     cardSize.thumbnailHeight * (largeSceneGrid ? LARGE_HEIGHT_FACTOR : 1);
+  const cardHeight = useSceneCardHeight(thumbnailHeight);
   const columnCount = Math.max(1, Math.floor(width / minCellWidth));
 
   function selectScene(scene: SceneNumber, movesFocus: boolean = false): void {
@@ -110,11 +107,7 @@ export function SceneGrid({ draft, footer }: Props): ReactElement {
           session={session}
           itemCount={sceneCount}
           columnCount={columnCount}
-          cellHeight={
-            thumbnailHeight +
-            SPACING_HEIGHT +
-            TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)
-          }
+          cellHeight={cardHeight + SPACE.s}
           revealRequest={revealRequest}
           renderCell={index => (
             <SceneCell

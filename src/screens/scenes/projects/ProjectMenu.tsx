@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
@@ -9,15 +11,21 @@ import { useProjectRecord } from '../../../hooks/useProject';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { renameProject } from '../../../state/projects/catalog';
 import { refresh } from '../../../state/projects/reading';
+import { usePlaybackGuard } from '../staging/usePlaybackGuard';
 import { formatProjectTitle } from './describeProject';
 import { NameSheet } from './NameSheet';
 
 /** The button and menu for actions on the chosen project as a whole. */
 export function ProjectMenu(): ReactElement | null {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const record = useProjectRecord();
   const { unit } = useConnection();
   const [openSheet, setOpenSheet] = useState<'menu' | 'name' | null>(null);
+  const refreshGuard = usePlaybackGuard(
+    'refresh',
+    () => record?.home && dispatch(refresh(record.home)),
+  );
   if (!record) {
     return null;
   }
@@ -28,15 +36,22 @@ export function ProjectMenu(): ReactElement | null {
   ];
   if (home) {
     const isConnected = home.serial === unit?.serial;
-    actions.push({
-      label: 'Refresh',
-      detail: isConnected
-        ? 'Reads the latest take and keeps staged edits. Playback stops.'
-        : 'Connect a device',
-      icon: RefreshCw,
-      disabled: !isConnected,
-      onPress: () => dispatch(refresh(home)),
-    });
+    actions.push(
+      {
+        label: 'Refresh',
+        detail: isConnected
+          ? 'Reads the latest take and keeps staged edits. Playback stops.'
+          : 'Connect a device',
+        icon: RefreshCw,
+        disabled: !isConnected,
+        onPress: refreshGuard.requestAction,
+      },
+      {
+        label: 'Earlier versions',
+        icon: History,
+        onPress: () => navigation.navigate('EarlierVersions'),
+      },
+    );
   }
   return (
     <>
@@ -51,6 +66,7 @@ export function ProjectMenu(): ReactElement | null {
         actions={actions}
         onClose={closeSheet}
       />
+      {refreshGuard.dialog}
       {openSheet === 'name' && (
         <NameSheet
           title="Name this project"

@@ -7,6 +7,7 @@ import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import {
   formatSignature,
   getSceneName,
+  isPositionStaged,
 } from '../../../music/arrange/describeScene';
 import { getPositions } from '../../../music/arrange/songEdits';
 import type { Draft } from '../../../music/edits/draft';
@@ -41,7 +42,7 @@ export function PositionButton({
   const project = draft.staged;
   const sceneNumber = getPositions(project)[index];
   const { name = '', colour = null } = project.sceneLabels[sceneNumber] ?? {};
-  const isStaged = getPositions(draft.stored)[index] !== sceneNumber;
+  const isStaged = isPositionStaged(draft, index);
   const bars = count(section.bars, 'bar');
   const startBar = `bar ${section.startBar + 1}`;
   const startTime = formatTickTime(section.start, project.tempo);

@@ -17,7 +17,7 @@ import type { Project } from '../../../music/project';
 import { SPACE } from '../../../theme';
 import type { SceneNumber } from '../../../types/ids';
 import { NewSceneCard } from '../grid/NewSceneCard';
-import { SceneCard } from '../grid/SceneCard';
+import { SceneCard, useSceneCardHeight } from '../grid/SceneCard';
 import type { SongDragSession } from './useSongDrag';
 
 interface Props {
@@ -37,6 +37,8 @@ export const ScenePalette = memo(function SceneList({
 }: Props): ReactElement {
   const stage = useStage();
   const positionCount = getPositions(project).length;
+  const thumbnailHeight = horizontal ? 32 : 48;
+  const cardHeight = useSceneCardHeight(thumbnailHeight);
   const cellStyle = horizontal ? styles.horizontalCell : styles.verticalCell;
 
   function handlePress(sceneNumber: SceneNumber): void {
@@ -67,7 +69,7 @@ export const ScenePalette = memo(function SceneList({
         <SceneCard
           project={project}
           sceneNumber={sceneNumber}
-          thumbnailHeight={horizontal ? 30 : 48}
+          thumbnailHeight={thumbnailHeight}
           label={spokenName(
             'Add to song',
             `scene ${sceneNumber}`,
@@ -85,7 +87,7 @@ export const ScenePalette = memo(function SceneList({
       action={{ label: 'All in order', onPress: () => stage(planAddAllScenes) }}
       style={!horizontal && styles.fill}
     >
-      <View style={!horizontal && styles.fill}>
+      <View style={horizontal ? { height: cardHeight } : styles.fill}>
         <FlashList
           horizontal={horizontal}
           data={numbersUpTo(scenesOf(project).length)}

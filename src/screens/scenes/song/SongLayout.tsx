@@ -1,3 +1,5 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Section } from '../../../components/Section';
@@ -73,6 +75,14 @@ function WideLayout({
   renderSelection,
 }: Props): ReactElement {
   const { size } = useLayout();
+  const [isListHidden, setIsListHidden] = useState(false);
+  const showsList = !isListHidden || !timeline;
+  const toggleListAction = {
+    label: showsList ? 'Larger timeline' : 'Show positions',
+    icon: showsList ? ChevronDown : ChevronUp,
+    disabled: !timeline,
+    onPress: () => setIsListHidden(showsList),
+  };
   const inspector = (
     <Section title="Selection">
       {renderSelection('inspector') ?? (
@@ -88,7 +98,13 @@ function WideLayout({
       <View style={styles.palette}>{renderPalette(false)}</View>
       <EditorColumns inspector={inspector}>
         {timeline}
-        {list}
+        <Section
+          title="Positions"
+          action={toggleListAction}
+          style={showsList && styles.fill}
+        >
+          {showsList && list}
+        </Section>
         {size === 'tablet' && renderSelection('toolbar')}
       </EditorColumns>
     </View>
@@ -105,6 +121,7 @@ export function SongLayout(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   column: { flex: 1, gap: SPACE.s, paddingBottom: SPACE.s },
   row: { flex: 1, flexDirection: 'row', gap: SPACE.m, paddingBottom: SPACE.s },
   sidebar: { width: INSPECTOR_WIDTH, gap: SPACE.s },

@@ -1,9 +1,8 @@
 import { useMemo, useState } from 'react';
-import { useAppDispatch } from '../../../hooks/useStore';
+import { usePreview } from '../../../hooks/usePreview';
 import type { IndexRange } from '../../../music/arrange/indexRange';
 import type { LoopRange } from '../../../music/loopRange';
 import type { Timeline } from '../../../music/timeline';
-import { playPreview } from '../../../state/preview';
 import type { PreviewTarget } from '../../../workflows/preview/PreviewState';
 import { getTickRange, SONG_PASSAGE } from './describeSong';
 
@@ -20,7 +19,7 @@ export function useSongPlayback(
   timeline: Timeline,
   range: IndexRange | null,
 ): SongPlayback {
-  const dispatch = useAppDispatch();
+  const preview = usePreview();
   const [isLooping, setIsLooping] = useState(false);
   const selectedTicks = useMemo(
     () => (range ? getTickRange(timeline, range) : undefined),
@@ -33,9 +32,12 @@ export function useSongPlayback(
   };
   return {
     selectedTicks,
-    target,
+    // A running Preview seeks whenever `startTick` changes, which would interrupt it on every selection.
+    target: preview.state.request
+      ? { ...target, startTick: undefined }
+      : target,
     isLooping,
     toggleLooping: () => setIsLooping(!isLooping),
-    playSelection: () => dispatch(playPreview(target)),
+    playSelection: () => preview.start(target),
   };
 }
