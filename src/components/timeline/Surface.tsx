@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type PointerEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useHost } from '../../hooks/useWorkflows';
 import type { WheelTurn } from '../../services/Host';
@@ -54,6 +54,13 @@ export function Surface({
     [host, viewport],
   );
 
+  function handleHover({ nativeEvent }: PointerEvent, isInside: boolean): void {
+    const { offsetX: x, offsetY: y, buttons, pointerType } = nativeEvent;
+    if (buttons === 0 && pointerType === 'mouse') {
+      onHover?.(isInside ? getPointer(viewport, { x, y }, false) : null);
+    }
+  }
+
   return (
     <View
       ref={view}
@@ -69,14 +76,8 @@ export function Surface({
         <View
           collapsable={false}
           style={styles.input}
-          onPointerMove={({ nativeEvent: { offsetX, offsetY, buttons } }) =>
-            onHover?.(
-              buttons === 0
-                ? getPointer(viewport, { x: offsetX, y: offsetY }, false)
-                : null,
-            )
-          }
-          onPointerLeave={() => onHover?.(null)}
+          onPointerMove={event => handleHover(event, true)}
+          onPointerLeave={event => handleHover(event, false)}
         />
       </GestureDetector>
     </View>

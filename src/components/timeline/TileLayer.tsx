@@ -61,7 +61,7 @@ export function TileLayer({
   paint,
   shiftX = 0,
 }: Props): ReactElement {
-  const columns = useTileRange(x);
+  const columns = useTileRange(x, shiftX);
   const rows = useTileRange(y);
   const scaleX = columns.scale;
   const scaleY = rows.scale;

@@ -12,6 +12,8 @@ export interface Pointer {
 export interface Interaction {
   /** The pointer was released without moving. */
   onTap?: () => void;
+  /** Replaces `onTap` for the second of two quick taps that both have this handler. */
+  onDoubleTap?: () => void;
   /** A finger was held still. The returned interaction handles the rest of the press. */
   onLongPress?: () => Interaction;
   /** Without it, dragging scrolls the viewport. */

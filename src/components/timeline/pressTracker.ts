@@ -31,6 +31,7 @@ interface Press {
 const TOUCH_SLOP = 8;
 const MOUSE_SLOP = 3;
 const LONG_PRESS_MS = 450;
+const DOUBLE_TAP_MS = 300;
 const EDGE_SIZE = 24;
 /** Points scrolled per frame, for each point that the pointer is inside the edge zone. */
 const EDGE_SCROLL_RATE = 0.3;
@@ -46,6 +47,10 @@ function getEdgeScrollDistance(
   const depth =
     Math.min(0, position - lowerEdge) + Math.max(0, position - upperEdge);
   return depth * EDGE_SCROLL_RATE;
+}
+
+function getDistance(from: Position, to: Position): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
 export function getPointer(
@@ -67,6 +72,7 @@ export function getPointer(
 /** Classifies a single-pointer press as a tap, long press, drag or scroll, and runs its interaction. */
 export function createPressTracker(getTarget: () => PressTarget): PressTracker {
   let press: Press | null = null;
+  let previousTap: { position: Position; time: number } | null = null;
   let longPressTimer: ReturnType<typeof setTimeout> | undefined;
 
   function emitDrag({ interaction, position, isTouch }: Press): void {
@@ -139,10 +145,7 @@ export function createPressTracker(getTarget: () => PressTarget): PressTracker {
       return;
     }
     press.position = position;
-    const distance = Math.hypot(
-      position.x - press.origin.x,
-      position.y - press.origin.y,
-    );
+    const distance = getDistance(press.origin, position);
     if (
       !press.isDragging &&
       distance > (press.isTouch ? TOUCH_SLOP : MOUSE_SLOP)
@@ -154,12 +157,27 @@ export function createPressTracker(getTarget: () => PressTarget): PressTracker {
     }
   }
 
+  function emitTap({ interaction, position }: Press): void {
+    const isSecondTap =
+      previousTap &&
+      Date.now() - previousTap.time < DOUBLE_TAP_MS &&
+      getDistance(previousTap.position, position) <= TOUCH_SLOP;
+    previousTap = interaction.onDoubleTap
+      ? { position, time: Date.now() }
+      : null;
+    if (isSecondTap && interaction.onDoubleTap) {
+      interaction.onDoubleTap();
+    } else {
+      interaction.onTap?.();
+    }
+  }
+
   function releasePress(position: Position): void {
     movePress(position);
     if (press?.isDragging) {
       press.interaction.onDrop?.();
-    } else {
-      press?.interaction.onTap?.();
+    } else if (press) {
+      emitTap(press);
     }
     finalizePress();
   }

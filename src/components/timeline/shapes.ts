@@ -67,6 +67,11 @@ export function buildRoundedRectPath(
   return `M${x + 3} ${y}${topAndRight}${bottomAndLeft}z`;
 }
 
+export function buildCirclePath(x: number, y: number, radius: number): string {
+  const arc = `a${radius} ${radius} 0 1 1`;
+  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0z`;
+}
+
 /** A full-width band between two values of the y axis. */
 export function buildRowPath(
   tile: Tile,

@@ -1,3 +1,4 @@
+import { floorToGrid, getNextGridTick } from '../../music/notes/grid';
 import { ticksPerBar, ticksPerBeat } from '../../music/time';
 import type { Section, Timeline } from '../../music/timeline';
 import type { Colours } from '../../theme/Theme';
@@ -42,6 +43,22 @@ function listTicks(
     tick += step
   ) {
     ticks.push(tick);
+  }
+  return ticks;
+}
+
+/** Lists lines `step` ticks apart that restart at each bar, as snapping does. */
+function listCellTicks(
+  section: Section,
+  interval: Interval,
+  step: Ticks,
+): Ticks[] {
+  const grid = { step, barLength: ticksPerBar(section.signature) };
+  const from = floorToGrid(Math.max(0, interval.from - section.start), grid);
+  const to = Math.min(section.length, interval.to - section.start);
+  const ticks: Ticks[] = [];
+  for (let tick = from; tick < to; tick = getNextGridTick(tick, grid)) {
+    ticks.push(section.start + tick);
   }
   return ticks;
 }
@@ -96,7 +113,7 @@ export function paintTimeGrid(
   const sections = getVisibleSections(timeline, tile.x);
   const minSpacing = MIN_LINE_SPACING / tile.x.scale;
   const listLines = (section: Section, step: Ticks): Ticks[] =>
-    step < minSpacing ? [] : listTicks(section, tile.x, step);
+    step < minSpacing ? [] : listCellTicks(section, tile.x, step);
   const paintLines = (ticks: Ticks[], fillOpacity: number): Shape => ({
     d: ticks
       .map(tick =>

@@ -10,8 +10,11 @@ import { readAxis, type Axis } from './useAxis';
 const MAX_STRETCH = 2;
 const ZOOM_DEBOUNCE_MS = 140;
 
-/** Tracks `axis`, and re-renders only when a tile enters or leaves the view or a zoom ends. */
-export function useTileRange(axis: Axis): TileRange {
+/**
+ * Tracks `axis` for content translated by `shift` units. Re-renders only when a tile enters or
+ * leaves the view, or when a zoom ends.
+ */
+export function useTileRange(axis: Axis, shift: number = 0): TileRange {
   const { initial, limits } = axis;
   const [range, setRange] = useState(() =>
     getTileRange(initial, limits, initial.scale),
@@ -43,7 +46,10 @@ export function useTileRange(axis: Axis): TileRange {
   );
 
   useAnimatedReaction(
-    () => readAxis(axis),
+    () => {
+      const { scale, offset } = readAxis(axis);
+      return { scale, offset: offset - shift * scale };
+    },
     transform => scheduleOnRN(handleChange, transform),
   );
   useEffect(() => () => clearTimeout(debounceTimer.current), []);

@@ -15,7 +15,7 @@ interface Range {
 }
 
 /** The offsets at which `findNearestStep` still gives the same step. */
-const SINGLE_HIT_OFFSETS: Range = {
+export const SINGLE_HIT_OFFSETS: Range = {
   min: 1 - TICKS_PER_STEP / 2,
   max: TICKS_PER_STEP / 2,
 };
@@ -117,7 +117,7 @@ export const FIELD_FORMATTERS: Record<StepField, (value: number) => string> = {
 };
 
 /** From an eighth of a step to four bars of 4/4. */
-const COMMON_LENGTHS: readonly Ticks[] = [
+export const COMMON_LENGTHS: readonly Ticks[] = [
   3, 6, 8, 12, 18, 24, 36, 48, 72, 96, 120, 144, 168, 192, 240, 288, 384, 576,
   768, 1536,
 ];

@@ -1,0 +1,26 @@
+import equal from 'fast-deep-equal';
+import { useSyncExternalStore } from 'react';
+import { Listeners } from '../../types/Listeners';
+
+/** The state of a gesture in progress, kept outside React so that only its overlay re-renders. */
+export class OverlayStore<Overlay> {
+  private overlay: Overlay | null = null;
+  private readonly listeners = new Listeners();
+
+  readonly subscribe = this.listeners.add;
+  readonly getSnapshot = (): Overlay | null => this.overlay;
+  readonly clear = (): void => this.set(null);
+
+  set(overlay: Overlay | null): void {
+    if (!equal(overlay, this.overlay)) {
+      this.overlay = overlay;
+      this.listeners.emit();
+    }
+  }
+}
+
+export function useOverlay<Overlay>(
+  store: OverlayStore<Overlay>,
+): Overlay | null {
+  return useSyncExternalStore(store.subscribe, store.getSnapshot);
+}

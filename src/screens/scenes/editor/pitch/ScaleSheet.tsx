@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../../components/Button';
+import { Dropdown } from '../../../../components/Dropdown';
+import { RowGroup } from '../../../../components/RowGroup';
+import { Sheet } from '../../../../components/Sheet';
+import { Switch } from '../../../../components/Switch';
+import { useEditorTools } from '../../../../hooks/useEditorTools';
+import { useShortcuts } from '../../../../hooks/useShortcuts';
+import { KEY_NAMES, SCALES, type Tonality } from '../../../../music/scales';
+import { SPACE } from '../../../../theme';
+
+interface Props {
+  visible: boolean;
+  onClose: () => void;
+  tonality: Tonality;
+  showsVelocity: boolean;
+}
+
+const KEY_OPTIONS = KEY_NAMES.map((label, value) => ({ label, value }));
+const SCALE_OPTIONS = SCALES.map(({ name }, value) => ({ label: name, value }));
+
+export function ScaleSheet({
+  tonality,
+  showsVelocity,
+  ...sheet
+}: Props): ReactElement {
+  const [tools, setTools] = useEditorTools();
+  const toggles = [
+    {
+      keys: 'L',
+      label: 'Lock to scale',
+      detail: 'Notes that you draw or transpose stay in the scale.',
+      value: tools.isScaleLocked,
+      run: () => setTools({ isScaleLocked: !tools.isScaleLocked }),
+    },
+    {
+      keys: 'G',
+      label: 'Show other pads',
+      detail: "The group's other notes appear faintly.",
+      value: tools.showsOtherPads,
+      run: () => setTools({ showsOtherPads: !tools.showsOtherPads }),
+    },
+    {
+      keys: 'V',
+      label: 'Show the velocity lane',
+      value: showsVelocity,
+      run: () => setTools({ showsVelocity: !showsVelocity }),
+    },
+  ];
+  useShortcuts(
+    toggles.map(({ keys, label, run }) => ({
+      section: 'Tools',
+      keys,
+      label,
+      run,
+    })),
+  );
+
+  return (
+    <Sheet
+      title="Scale and guides"
+      subtitle="For editing only. The unit keeps its own key and scale."
+      {...sheet}
+    >
+      <View style={styles.pickers}>
+        <Dropdown
+          label="Key"
+          prefix="Key"
+          options={KEY_OPTIONS}
+          value={tonality.key}
+          onChange={key => setTools({ tonality: { ...tonality, key } })}
+        />
+        <Dropdown
+          label="Scale"
+          options={SCALE_OPTIONS}
+          value={tonality.scale}
+          onChange={scale => setTools({ tonality: { ...tonality, scale } })}
+        />
+        {tools.tonality && (
+          <Button
+            variant="quiet"
+            label="Use the project's"
+            onPress={() => setTools({ tonality: null })}
+          />
+        )}
+      </View>
+      <RowGroup>
+        {toggles.map(({ label, detail, value, run }) => (
+          <Switch
+            key={label}
+            label={label}
+            detail={detail}
+            value={value}
+            onChange={run}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+});

@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+import type { PlayheadValue } from '../../../../components/timeline/Playhead';
+import { MAX_TICK_SCALE } from '../../../../components/timeline/timeGrid';
+import { useAxis, type Axis } from '../../../../components/timeline/useAxis';
+import { usePlayhead } from '../../../../hooks/usePlayhead';
+import { useAppSelector } from '../../../../hooks/useStore';
+import { getEndTick } from '../../../../music/notes/editScope';
+import {
+  buildTimeline,
+  type Passage,
+  type Timeline,
+} from '../../../../music/timeline';
+import type { Ticks } from '../../../../types/units';
+import type { EditorTarget } from '../useEditorTarget';
+import { usePlayFromTick } from './usePlayFromTick';
+
+interface PatternRuler {
+  axis: Axis;
+  timeline: Timeline;
+  playhead: PlayheadValue;
+  onPress: (tick: Ticks) => void;
+}
+
+/** The `Ruler` props for the edited pattern, with the axis opened at the editor's tick. */
+export function usePatternRuler(
+  target: EditorTarget,
+  width: number,
+  initialScale: number,
+): PatternRuler {
+  const { draft, patternId, pattern, sceneNumber } = target;
+  const { signature } = target.scene;
+  const initialCenter = useAppSelector(state => state.editor.tick);
+  const passage = useMemo(
+    (): Passage => ({ kind: 'pattern', pattern: patternId, signature }),
+    [patternId, signature],
+  );
+  return {
+    axis: useAxis({
+      size: width,
+      length: getEndTick(pattern, signature),
+      maxScale: MAX_TICK_SCALE,
+      initialScale,
+      initialCenter,
+    }),
+    timeline: useMemo(
+      () => buildTimeline(draft.staged, passage),
+      [draft.staged, passage],
+    ),
+    playhead: usePlayhead(passage),
+    onPress: usePlayFromTick({ kind: 'scene', scene: sceneNumber }),
+  };
+}
