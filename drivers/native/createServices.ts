@@ -43,7 +43,7 @@ export function createNativeServices(midi: MidiAccess): Services {
   const workRunner = createSlicedRunner(clock);
   return {
     audioEngine: createAudioEngine(workRunner),
-    backupCodec: createBackupCodec(workRunner),
+    backupCodec: createBackupCodec(workRunner, clock),
     audioInput: new NativeAudioInput({
       system,
       clock,

@@ -22,7 +22,7 @@ export function createWebServices(midi: MidiAccess): Services {
   const workRunner = createWorkerRunner(startWorker);
   return {
     audioEngine: createAudioEngine(workRunner),
-    backupCodec: createBackupCodec(workRunner),
+    backupCodec: createBackupCodec(workRunner, clock),
     audioInput: createWebAudioInput(clock),
     audioOutput: createWebAudioOutput(clock),
     clock,

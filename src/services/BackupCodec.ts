@@ -1,10 +1,22 @@
+import type { CompressedSound } from '../formats/backup/decodeSound';
+import type { WavParts } from '../formats/wav/readWav';
 import type { DeflatedEntry } from '../formats/zip/deflateEntry';
-import type { WorkOptions } from '../types/work';
+import type { Steps, WorkOptions } from '../types/work';
 
 /** The CPU-heavy parts of reading and writing backup files, run without blocking the interface. */
 export interface BackupCodec {
+  /** Resolves with null if the sound is damaged. */
+  decodeSound(
+    sound: CompressedSound,
+    options?: WorkOptions,
+  ): Promise<WavParts | null>;
   deflateEntry(
     content: Uint8Array,
     options?: WorkOptions,
   ): Promise<DeflatedEntry>;
+  /** Runs in time slices on the calling thread, for work whose state cannot move to a worker. */
+  runSteps<Result>(
+    steps: Steps<Result>,
+    options?: WorkOptions,
+  ): Promise<Result>;
 }

@@ -48,6 +48,12 @@ export async function startApp(services: Services): Promise<RunningApp> {
   const settings = await context.settings.load();
   store.dispatch(settingsChanged(settings));
   const subscriptions = mirror(context, store.dispatch);
+  subscriptions.push(
+    store.subscribe(() => {
+      const { shown } = store.getState().toast;
+      context.fileReclaimer.setUndoOffered(shown?.canUndo ?? false);
+    }),
+  );
 
   const lastProject =
     settings.lastProjectId && context.drafts.record(settings.lastProjectId);

@@ -8,6 +8,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { Context } from '../workflows/Context';
 import { backupOfferSlice } from './backups/backupOffer';
+import { importProblemsSlice } from './backups/importing';
 import { backupsSlice } from './backups/slice';
 import { bounceSlice } from './bounce/slice';
 import { connectionSlice } from './connection/slice';
@@ -30,6 +31,7 @@ const reducer = combineSlices(
   editorToolsSlice,
   heldEditSlice,
   historySlice,
+  importProblemsSlice,
   jobsSlice,
   projectsSlice,
   settingsSlice,

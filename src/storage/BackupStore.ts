@@ -113,6 +113,13 @@ export function listSoundNames({ sounds }: BackupManifest): SoundName[] {
   return sounds.map(({ slot, info }) => ({ slot, name: info.name }));
 }
 
+export function listContentIds({
+  projects,
+  sounds,
+}: BackupManifest): ContentId[] {
+  return [...projects, ...sounds].map(item => item.content);
+}
+
 /** Stores a backup as a small summary row and a manifest that is read on demand. */
 export class BackupStore {
   private readonly summaries: Table<BackupSummary>;
@@ -151,8 +158,7 @@ export class BackupStore {
     const manifests = this.getManifestTable([
       manifest,
       soundNames,
-      ...record.projects.map(project => project.content),
-      ...record.sounds.map(sound => sound.content),
+      ...listContentIds(record),
     ]);
     await this.records.write([
       this.summaries.put(summarizeBackup(record)),
@@ -165,11 +171,12 @@ export class BackupStore {
     return this.records.write([this.summaries.put(summary)]);
   }
 
-  removeRecord(id: BackupId): Promise<void> {
-    return this.records.write([
-      this.summaries.remove(id),
-      this.getManifestTable().remove(id),
-    ]);
+  /** Resolves with the ids of the manifest's own files. */
+  async removeRecord(id: BackupId): Promise<ContentId[]> {
+    const manifests = this.getManifestTable();
+    const row = await manifests.get(id);
+    await this.records.write([this.summaries.remove(id), manifests.remove(id)]);
+    return row ? [row.manifest, row.soundNames] : [];
   }
 
   /** A row that is put through this table protects `referencedIds` from a sweep. */

@@ -86,11 +86,11 @@ export class ContentStore {
     }
   }
 
-  /** A sweep that also frees what finished work has seen. Start it only while no job is running. */
-  sweepWhileIdle(): Promise<void> {
+  /** A sweep that no longer spares `ids`, by default all. Start it only while no job is running. */
+  sweepWhileIdle(ids: readonly ContentId[] = [...this.spared]): Promise<void> {
     // An earlier sweep knows only earlier records, and relies on what was spared since.
     if (this.sweepsUnderWay === 0) {
-      this.spared.clear();
+      ids.forEach(id => this.spared.delete(id));
     }
     return this.sweep();
   }

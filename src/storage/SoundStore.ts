@@ -1,6 +1,6 @@
 import type { Sound, SoundInfo } from '../music/sound';
 import type { ContentId, Slot } from '../types/ids';
-import type { Records, Table } from './Records';
+import type { Operation, Records, Table } from './Records';
 
 /** A sound whose audio the app holds. The record that it is part of keeps the file alive. */
 export interface StoredSound {
@@ -32,10 +32,14 @@ export class SoundStore {
   async put(slot: Slot, sound: Sound): Promise<StoredSound> {
     const { pcm, ...info } = sound;
     const content = await this.records.contents.put(pcm);
-    await this.records.write([
-      this.index.put({ crc: info.crc, size: info.size, content }),
-    ]);
-    return { slot, info, content };
+    const stored = { slot, info, content };
+    await this.records.write([this.createIndexUpdate(stored)]);
+    return stored;
+  }
+
+  /** Makes `find` return a sound whose PCM was put in the `ContentStore` directly. */
+  createIndexUpdate({ info, content }: StoredSound): Operation {
+    return this.index.put({ crc: info.crc, size: info.size, content });
   }
 
   async find(sound: Fingerprint): Promise<ContentId | null> {

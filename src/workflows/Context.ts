@@ -10,6 +10,7 @@ import { UnitStore } from '../storage/UnitStore';
 import { ClockFollower } from './clock/ClockFollower';
 import { BackupLibrary } from './backups/BackupLibrary';
 import { TakeRecorder } from './bounce/takes/TakeRecorder';
+import { FileReclaimer } from './FileReclaimer';
 import { JobRunner } from './jobs/JobRunner';
 import { Player } from './playback/Player';
 import { NoteAudition } from './preview/NoteAudition';
@@ -30,6 +31,7 @@ export interface Context {
   jobs: JobRunner;
   records: Records;
   content: ContentStore;
+  fileReclaimer: FileReclaimer;
   settings: SettingsStore;
   units: UnitStore;
   backups: BackupLibrary;
@@ -50,6 +52,7 @@ export async function openContext(services: Services): Promise<Context> {
   const records = await openRecords(services);
   const units = await UnitStore.open(records);
   const link = services.createLink(units);
+  const jobs = new JobRunner(services.clock, services.host);
   const sounds = new SoundStore(records);
   const soundCache = await SoundCache.open(records, sounds);
   const drafts = await Drafts.open(records, records.contents);
@@ -65,9 +68,10 @@ export async function openContext(services: Services): Promise<Context> {
     link,
     clockFollower: new ClockFollower(link, services.clock),
     transferGuard: new TransferGuard(link, services.host),
-    jobs: new JobRunner(services.clock, services.host),
+    jobs,
     records,
     content: records.contents,
+    fileReclaimer: new FileReclaimer(records.contents, jobs),
     settings: new SettingsStore(services.keyValues),
     units,
     backups: await BackupLibrary.open(records),

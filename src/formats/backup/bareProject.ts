@@ -1,14 +1,14 @@
-import { AppError, hasCode } from '../../types/errors';
+import { hasCode } from '../../types/errors';
 import { MAX_ARCHIVE_SIZE } from '../project/archive';
 import { openProject } from '../project/projectFile';
 import { BLOCK, readHeader } from '../project/tarHeader';
 import type { RangedBytes } from '../zip/rangedBytes';
-import { projectNumberIn, titleOf } from './entryNames';
-import { originToldFrom } from './origin';
+import { parseProjectNumber, getTitleFromPath } from './entryNames';
+import { inferOrigin } from './origin';
 import type { BackupOutline } from './outline';
-import { unrecognised } from './refusals';
+import { createUnrecognisedError } from './importErrors';
 
-export async function beginsAsTar(file: RangedBytes): Promise<boolean> {
+export async function hasTarHeader(file: RangedBytes): Promise<boolean> {
   if (file.size < BLOCK) {
     return false;
   }
@@ -31,19 +31,16 @@ export async function outlineBareProject(
   try {
     const project = openProject(bytes);
     return {
-      name: titleOf(fileName),
-      origin: originToldFrom([project], 'project'),
+      name: getTitleFromPath(fileName),
+      origin: inferOrigin([project], 'project'),
       meta: null,
-      projects: { [projectNumberIn(fileName)]: project },
+      projects: { [parseProjectNumber(fileName)]: project },
       damagedProjects: [],
       sounds: [],
-      readSound: async () => {
-        throw new AppError('damagedSound', 'This backup holds no sounds.');
-      },
     };
   } catch (error) {
     throw hasCode(error, 'damagedProject')
-      ? unrecognised(error.message)
+      ? createUnrecognisedError(error.message)
       : error;
   }
 }

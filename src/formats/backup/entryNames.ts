@@ -1,8 +1,8 @@
 import { formatSlot, UNNAMED_SOUND } from '../../music/backup';
 import type { ProjectNumber, Slot } from '../../types/ids';
 
-/** What an entry is to a backup. `folder` encloses that backup, and is empty at the top. */
-export type EntryRole = { folder: string } & (
+/** `directory` is the path of the backup that the entry belongs to; empty at the archive’s root. */
+export type EntryRole = { directory: string } & (
   | { kind: 'project'; number: ProjectNumber }
   | { kind: 'sound'; slot: Slot; name: string }
   | { kind: 'meta' }
@@ -16,49 +16,49 @@ export function formatProjectPath(number: ProjectNumber): string {
 }
 
 export function formatSoundPath(slot: Slot, name: string): string {
-  // Whoever unzips the file must get one file for each sound, inside its folder.
-  const plain = name.replace(/[/\\]/g, '_') || UNNAMED_SOUND;
-  return `/sounds/${formatSlot(slot)} ${plain}.wav`;
+  // A separator in `name` would put the file outside `sounds/` when it is unzipped.
+  const safeName = name.replace(/[/\\]/g, '_') || UNNAMED_SOUND;
+  return `/sounds/${formatSlot(slot)} ${safeName}.wav`;
 }
 
-const LONGEST_NAME = 1024;
-const SOUND = /^(?:(.*?)\/)??sounds\/(\d{1,3})(?: (.*))?\.wav$/i;
-const PROJECT = /^(?:(.*?)\/)??(?:projects\/)?p0?([1-9])\.tar$/i;
-const META = /^(?:(.*)\/)?meta\.json$/i;
-const CLUTTER =
+const MAX_PATH_LENGTH = 1024;
+const SOUND_PATTERN = /^(?:(.*?)\/)??sounds\/(\d{1,3})(?: (.*))?\.wav$/i;
+const PROJECT_PATTERN = /^(?:(.*?)\/)??(?:projects\/)?p0?([1-9])\.tar$/i;
+const META_PATTERN = /^(?:(.*)\/)?meta\.json$/i;
+const IGNORED_PATTERN =
   /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/i;
 
-/** Folders, and what a Mac or Windows leaves in them. */
-export function isClutter(path: string): boolean {
-  return CLUTTER.test(path);
+/** Directory entries, and the metadata files of macOS and Windows. */
+export function isIgnoredPath(path: string): boolean {
+  return IGNORED_PATTERN.test(path);
 }
 
-export function roleOf(path: string): EntryRole | null {
-  if (path.length > LONGEST_NAME) {
+export function parseEntryRole(path: string): EntryRole | null {
+  if (path.length > MAX_PATH_LENGTH) {
     return null;
   }
-  const sound = SOUND.exec(path);
+  const sound = SOUND_PATTERN.exec(path);
   if (sound) {
-    const [, folder = '', digits, name = ''] = sound;
+    const [, directory = '', digits, name = ''] = sound;
     const slot = Number(digits);
-    return slot > 0 ? { kind: 'sound', folder, slot, name } : null;
+    return slot > 0 ? { kind: 'sound', directory, slot, name } : null;
   }
-  const project = PROJECT.exec(path);
+  const project = PROJECT_PATTERN.exec(path);
   if (project) {
-    const [, folder = '', digit] = project;
-    return { kind: 'project', folder, number: Number(digit) };
+    const [, directory = '', digit] = project;
+    return { kind: 'project', directory, number: Number(digit) };
   }
-  const meta = META.exec(path);
-  return meta && { kind: 'meta', folder: meta[1] ?? '' };
+  const meta = META_PATTERN.exec(path);
+  return meta && { kind: 'meta', directory: meta[1] ?? '' };
 }
 
 /** `old/Live set.PAK.zip` gives `Live set`. */
-export function titleOf(path: string): string {
-  const last = path.slice(path.lastIndexOf('/') + 1);
-  return last.replace(/(\.(p?pak|zip|tar)){1,2}$/i, '') || 'Backup';
+export function getTitleFromPath(path: string): string {
+  const baseName = path.slice(path.lastIndexOf('/') + 1);
+  return baseName.replace(/(\.(p?pak|zip|tar)){1,2}$/i, '') || 'Backup';
 }
 
-/** A bare project says its number only in a name such as `P03 (2).tar`. */
-export function projectNumberIn(fileName: string): ProjectNumber {
+/** A bare project’s number is only in its file name, such as `P03 (2).tar`. Defaults to 1. */
+export function parseProjectNumber(fileName: string): ProjectNumber {
   return Number(/(?:^|[^a-z])p0?([1-9])(?!\d)/i.exec(fileName)?.[1] ?? 1);
 }

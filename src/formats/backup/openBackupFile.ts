@@ -1,130 +1,144 @@
 import { hasCode } from '../../types/errors';
 import type { RunSteps } from '../../types/steps';
-import { beginsAsZip } from '../zip/findDirectory';
-import { type InnerFile, InnerFiles } from '../zip/InnerFiles';
+import { hasZipSignature } from '../zip/findDirectory';
+import { getUnsupportedReason } from '../zip/inflateEntry';
+import { type NestedFile, NestedFiles } from '../zip/NestedFiles';
 import type { RangedBytes } from '../zip/rangedBytes';
-import { type ZipEntry, ZipFault } from '../zip/records';
-import { whyUnreadable } from '../zip/unpackEntry';
-import { Allowance } from './Allowance';
-import { beginsAsTar, outlineBareProject } from './bareProject';
-import { isClutter, titleOf } from './entryNames';
-import type { BackupFile, BackupOutline, LeftOut } from './outline';
-import { holdsNoBackup, outlineFolder } from './outlineFolder';
-import { refusalFor, unrecognised } from './refusals';
-import { sortEntries } from './sortEntries';
+import { type ZipEntry, ZipError } from '../zip/records';
+import { hasTarHeader, outlineBareProject } from './bareProject';
+import { getTitleFromPath, isIgnoredPath } from './entryNames';
+import { groupEntries } from './groupEntries';
+import { ImportBudget } from './ImportBudget';
+import {
+  createArchiveError,
+  createNoBackupError,
+  createUnrecognisedError,
+} from './importErrors';
+import type { BackupFile, BackupOutline, SkippedFile } from './outline';
+import { outlineDirectory } from './outlineDirectory';
 
-const STRAY = 'This file is not part of a backup.';
-const REPEATED = 'An earlier file has its place in the backup.';
-const PARTLY_DAMAGED =
+const UNRELATED_MESSAGE = 'This file is not part of a backup.';
+const DUPLICATE_MESSAGE = 'An earlier file has its place in the backup.';
+const CRC_MISMATCH_MESSAGE =
   'This file is damaged in part. What is whole was kept, but may have a wrong name or number.';
 
-function inWords(error: unknown): unknown {
-  return error instanceof ZipFault ? refusalFor(error.reason) : error;
+function translateZipError(error: unknown): unknown {
+  return error instanceof ZipError ? createArchiveError(error.reason) : error;
 }
 
-/** Finds the backups in an archive, and in the archives directly inside it. */
-class Search {
-  private readonly allowance = new Allowance();
+/** Finds the backups in an archive, and in the archives nested one level inside it. */
+class ArchiveScanner {
+  private readonly budget = new ImportBudget();
   private readonly backups: BackupOutline[] = [];
-  /** What looked like a backup but could not be opened. */
-  private readonly failed: LeftOut[] = [];
-  private readonly strays: LeftOut[] = [];
+  private readonly failedBackups: SkippedFile[] = [];
+  private readonly skippedFiles: SkippedFile[] = [];
 
-  constructor(private readonly run: RunSteps) {}
+  constructor(private readonly runSteps: RunSteps) {}
 
-  async through(zip: RangedBytes, name: string): Promise<BackupFile> {
-    const entries = await this.allowance.list(zip, 0);
-    const innerFiles = new InnerFiles(zip, this.run);
-    for (const entry of await this.takeFolders(zip, name, entries)) {
-      await this.attempt(entry.name, async () =>
-        this.takeInner(await innerFiles.open(entry), entry),
+  async scanArchive(zip: RangedBytes, name: string): Promise<BackupFile> {
+    const entries = await this.budget.listEntries(zip, 0);
+    const nestedFiles = new NestedFiles(zip, this.runSteps);
+    for (const entry of await this.scanDirectories(zip, name, entries)) {
+      await this.recordFailure(entry.name, async () =>
+        this.scanNestedFile(await nestedFiles.openEntry(entry), entry),
       );
     }
     if (this.backups.length === 0) {
-      const [first] = this.failed;
-      throw first ? unrecognised(first.reason) : holdsNoBackup();
+      const [firstFailure] = this.failedBackups;
+      throw firstFailure
+        ? createUnrecognisedError(firstFailure.reason)
+        : createNoBackupError();
     }
-    return { backups: this.backups, leftOut: [...this.failed, ...this.strays] };
+    return {
+      backups: this.backups,
+      skippedFiles: [...this.failedBackups, ...this.skippedFiles],
+    };
   }
 
-  private async takeInner(file: InnerFile, entry: ZipEntry): Promise<void> {
-    if (!(await beginsAsZip(file))) {
-      this.leaveOut([entry], STRAY);
+  private async scanNestedFile(
+    file: NestedFile,
+    entry: ZipEntry,
+  ): Promise<void> {
+    if (!(await hasZipSignature(file))) {
+      this.skipEntries([entry], UNRELATED_MESSAGE);
       return;
     }
-    const entries = await this.allowance.list(file, entry.size);
-    this.leaveOut(await this.takeFolders(file, entry.name, entries), STRAY);
-    if (file.failedItsCrc) {
-      this.leaveOut([entry], PARTLY_DAMAGED);
+    const entries = await this.budget.listEntries(file, entry.size);
+    const unrelated = await this.scanDirectories(file, entry.name, entries);
+    this.skipEntries(unrelated, UNRELATED_MESSAGE);
+    if (file.hasCrcMismatch) {
+      this.skipEntries([entry], CRC_MISMATCH_MESSAGE);
     }
   }
 
   /** Resolves with the entries that belong to no backup. */
-  private async takeFolders(
+  private async scanDirectories(
     zip: RangedBytes,
     archiveName: string,
     entries: readonly ZipEntry[],
   ): Promise<ZipEntry[]> {
     for (const entry of entries) {
-      const reason = whyUnreadable(entry);
-      if (reason && !isClutter(entry.name)) {
-        throw refusalFor(reason, `“${entry.name}”`);
+      const reason = getUnsupportedReason(entry);
+      if (reason && !isIgnoredPath(entry.name)) {
+        throw createArchiveError(reason, `“${entry.name}”`);
       }
     }
-    const { folders, repeated, others } = sortEntries(entries);
-    for (const folder of folders) {
-      const name = (folders.length > 1 && folder.path) || archiveName;
-      await this.attempt(name, async () => {
-        const source = { zip, run: this.run };
-        this.backups.push(await outlineFolder(source, folder, titleOf(name)));
+    const { directories, duplicates, unrelated } = groupEntries(entries);
+    const source = { zip, runSteps: this.runSteps };
+    for (const directory of directories) {
+      const name = (directories.length > 1 && directory.path) || archiveName;
+      await this.recordFailure(name, async () => {
+        const title = getTitleFromPath(name);
+        this.backups.push(await outlineDirectory(source, directory, title));
       });
     }
-    this.leaveOut(repeated, REPEATED);
-    return others;
+    this.skipEntries(duplicates, DUPLICATE_MESSAGE);
+    return unrelated;
   }
 
-  private leaveOut(entries: readonly ZipEntry[], reason: string): void {
-    entries.forEach(({ name }) => this.strays.push({ name, reason }));
+  private skipEntries(entries: readonly ZipEntry[], reason: string): void {
+    entries.forEach(({ name }) => this.skippedFiles.push({ name, reason }));
   }
 
-  /** One bad backup does not cost the others. */
-  private async attempt(
+  /** Records an invalid backup instead of throwing, so that the others are still imported. */
+  private async recordFailure(
     name: string,
-    work: () => Promise<void>,
+    scan: () => Promise<void>,
   ): Promise<void> {
     try {
-      await work();
-    } catch (fault) {
-      const error = inWords(fault);
+      await scan();
+    } catch (cause) {
+      const error = translateZipError(cause);
       if (!hasCode(error, 'unrecognisedBackup')) {
         throw error;
       }
-      this.failed.push({ name, reason: error.message });
+      this.failedBackups.push({ name, reason: error.message });
     }
   }
 }
 
 /**
- * Outlines each backup in a file, going by its content and reading none of its sounds.
- * Rejects with `unrecognisedBackup` or `limit`. All heavy work, now and when a sound is read
- * later, goes through `run`.
+ * Outlines each backup in `file`, identified by content, without reading its sounds.
+ * Rejects with `unrecognisedBackup` or `limit`. All CPU-heavy work goes through `runSteps`.
  */
 export async function openBackupFile(
   file: RangedBytes & { name: string },
-  run: RunSteps,
+  runSteps: RunSteps,
 ): Promise<BackupFile> {
   if (file.size === 0) {
-    throw unrecognised('This file is empty. Download or copy it again.');
+    throw createUnrecognisedError(
+      'This file is empty. Download or copy it again.',
+    );
   }
-  if (await beginsAsTar(file)) {
+  if (await hasTarHeader(file)) {
     return {
       backups: [await outlineBareProject(file, file.name)],
-      leftOut: [],
+      skippedFiles: [],
     };
   }
   try {
-    return await new Search(run).through(file, file.name);
+    return await new ArchiveScanner(runSteps).scanArchive(file, file.name);
   } catch (error) {
-    throw inWords(error);
+    throw translateZipError(error);
   }
 }

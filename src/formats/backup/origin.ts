@@ -17,12 +17,12 @@ import { PAD_SIZES } from '../project/members/padLayout';
 import { blankHeader } from '../project/members/pattern';
 import type { ProjectFile } from '../project/projectFile';
 import type { BackupOrigin } from './outline';
-import { unrecognised } from './refusals';
+import { createUnrecognisedError } from './importErrors';
 
 const INFO = 'teenage engineering - pak file';
-const LONGEST_VALUE = 40;
+const MAX_VALUE_LENGTH = 40;
 
-/** An export must name a version, so one whose origin is silent names the newest known. */
+/** `meta.json` requires a version, so an origin without one defaults to the newest known. */
 const NEWEST_FIRMWARE: Record<Model, string> = {
   ep133: '2.5.1',
   ep40: '2.5.1',
@@ -34,54 +34,55 @@ export function getOriginTarget({ model, firmware }: BackupOrigin): Target {
   return { model, firmware: firmware ?? NEWEST_FIRMWARE[model] };
 }
 
-/** Null unless it names a sampler. */
+/** Returns null unless `bytes` is JSON that names a sampler model. */
 export function readMeta(bytes: Uint8Array): BackupOrigin | null {
   const values = parseJsonObject(bytes) ?? {};
-  const text = (key: string): string | null => {
+  const getString = (key: string): string | null => {
     const value = values[key];
     return typeof value === 'string' && value
-      ? value.slice(0, LONGEST_VALUE)
+      ? value.slice(0, MAX_VALUE_LENGTH)
       : null;
   };
   const [name, sku, baseSku] = ['device_name', 'device_sku', 'base_sku'].map(
-    text,
+    getString,
   );
   const model =
-    modelOfSku(sku ?? '') ?? MODELS.find(each => MODEL_NAMES[each] === name);
-  if (!model && name && text('info') === INFO) {
+    modelOfSku(sku ?? '') ??
+    MODELS.find(candidate => MODEL_NAMES[candidate] === name);
+  if (!model && name && getString('info') === INFO) {
     // Its projects could be of a form that would crash the samplers that we know.
-    throw unrecognised(
+    throw createUnrecognisedError(
       `This backup is from a model that Padloft does not know: ${name}.`,
     );
   }
   if (!model) {
     return null;
   }
-  const time = new Date(text('generated_at') ?? NaN);
+  const time = new Date(getString('generated_at') ?? NaN);
   return {
-    kind: text('pak_type') === 'project' ? 'project' : 'system',
+    kind: getString('pak_type') === 'project' ? 'project' : 'system',
     model,
     sku,
     baseSku,
-    firmware: text('device_version'),
+    firmware: getString('device_version'),
     madeAt: Number.isNaN(time.getTime()) ? null : time.toISOString(),
   };
 }
 
 /** Key for key as the official tool writes it. */
 export function encodeMeta(origin: BackupOrigin, now: Date): Uint8Array {
-  const [usualSku] = MODEL_SKUS[origin.model];
+  const [defaultSku] = MODEL_SKUS[origin.model];
   const meta = {
     info: INFO,
     pak_version: 1,
     pak_type: origin.kind === 'project' ? 'project' : 'user',
     pak_release: '1.2.0',
     device_name: MODEL_NAMES[origin.model],
-    device_sku: origin.sku ?? usualSku,
+    device_sku: origin.sku ?? defaultSku,
     device_version: getOriginTarget(origin).firmware,
     generated_at: origin.madeAt ?? now.toISOString(),
     author: 'computer',
-    base_sku: origin.baseSku ?? usualSku,
+    base_sku: origin.baseSku ?? defaultSku,
   };
   return strToU8(JSON.stringify(meta, null, 2));
 }
@@ -95,8 +96,8 @@ function isFromEp40({ bytes }: ProjectFile): boolean {
   );
 }
 
-/** An EP-1320's projects have an EP-133's form, and pass for one's. */
-export function originToldFrom(
+/** EP-1320 projects have the EP-133 layout, so they are inferred as EP-133. */
+export function inferOrigin(
   projects: readonly ProjectFile[],
   kind: BackupOrigin['kind'],
 ): BackupOrigin {

@@ -2,9 +2,9 @@ import type { ByProject } from '../../music/backup';
 import type { Model, ProjectNumber, Slot } from '../../types/ids';
 import type { ByteCount, IsoTime } from '../../types/units';
 import type { ProjectFile } from '../project/projectFile';
-import type { WavParts } from '../wav/readWav';
+import type { CompressedSound } from './decodeSound';
 
-/** Where a backup came from. What its file does not say is null. */
+/** Where a backup came from. Unknown values are null. */
 export interface BackupOrigin {
   kind: 'system' | 'project';
   model: Model;
@@ -17,27 +17,27 @@ export interface BackupOrigin {
 export interface OutlinedSound {
   slot: Slot;
   name: string;
-  /** Of its WAV, which is a little more than its PCM. */
+  /** The size of the WAV file. */
   size: ByteCount;
+  /** Resolves with null if the entry is damaged. */
+  readCompressed(): Promise<CompressedSound | null>;
 }
 
 /** Enough to browse a backup, before any of its sounds has been read. */
 export interface BackupOutline {
-  /** That of its file or folder, without the ending. */
+  /** The file or directory name, without its extension. */
   name: string;
   origin: BackupOrigin;
-  /** `meta.json` as read, to export again. Null if the origin was told from the projects. */
+  /** `meta.json` as read, to export again. Null if the origin was inferred from the projects. */
   meta: Uint8Array | null;
   projects: ByProject<ProjectFile>;
   damagedProjects: ProjectNumber[];
-  /** In the order in which they are quickest to read. */
+  /** In file order, which is the fastest order to read them in. */
   sounds: OutlinedSound[];
-  /** Unpacks and proves one sound. If it rejects with `damagedSound`, the others may be fine. */
-  readSound(slot: Slot): Promise<WavParts>;
 }
 
-/** Something in the file that went into no backup, or not all of it. */
-export interface LeftOut {
+/** An entry that was not imported, or was imported only in part. */
+export interface SkippedFile {
   name: string;
   /** A sentence. */
   reason: string;
@@ -46,5 +46,5 @@ export interface LeftOut {
 export interface BackupFile {
   /** At least one. */
   backups: BackupOutline[];
-  leftOut: LeftOut[];
+  skippedFiles: SkippedFile[];
 }

@@ -1,48 +1,50 @@
 import { Inflate } from 'fflate';
 import { clamp } from '../../music/limits';
 import type { ByteCount } from '../../types/units';
-import { METHOD, type ZipEntry, ZipFault } from './records';
+import { METHOD, type ZipEntry, ZipError } from './records';
 
-const UNPACKED_PER_STEP: ByteCount = 16384;
-const SMALLEST_BITE: ByteCount = 64;
+const OUTPUT_PER_STEP: ByteCount = 16384;
+const MIN_CHUNK_SIZE: ByteCount = 64;
 
-/** Unpacks one entry bite by bite, and stops at the first bite that passes its stated size. */
+/** Inflates one entry chunk by chunk, and throws as soon as the output exceeds its declared size. */
 export class Inflater {
-  /** How many packed bytes make one short step. */
-  readonly biteSize: ByteCount;
-  taken: ByteCount = 0;
-  given: ByteCount = 0;
+  /** The number of compressed bytes that produces about `OUTPUT_PER_STEP` bytes. */
+  readonly chunkSize: ByteCount;
+  inputOffset: ByteCount = 0;
+  outputOffset: ByteCount = 0;
   private readonly entry: ZipEntry;
   private readonly stream: Pick<Inflate, 'push'>;
 
   constructor(
     entry: ZipEntry,
-    onPiece: (piece: Uint8Array, offset: ByteCount) => void,
+    onOutput: (chunk: Uint8Array, offset: ByteCount) => void,
   ) {
-    const give = (piece: Uint8Array): void => {
-      if (this.given + piece.length > entry.size) {
-        throw new ZipFault('damaged');
+    const handleOutput = (chunk: Uint8Array): void => {
+      if (this.outputOffset + chunk.length > entry.size) {
+        throw new ZipError('damaged');
       }
-      onPiece(piece, this.given);
-      this.given += piece.length;
+      onOutput(chunk, this.outputOffset);
+      this.outputOffset += chunk.length;
     };
-    const ratio = entry.packedSize / Math.max(1, entry.size);
+    const ratio = entry.compressedSize / Math.max(1, entry.size);
     this.entry = entry;
-    this.biteSize = clamp(
-      Math.ceil(UNPACKED_PER_STEP * ratio),
-      SMALLEST_BITE,
-      UNPACKED_PER_STEP,
+    this.chunkSize = clamp(
+      Math.ceil(OUTPUT_PER_STEP * ratio),
+      MIN_CHUNK_SIZE,
+      OUTPUT_PER_STEP,
     );
     this.stream =
-      entry.method === METHOD.stored ? { push: give } : new Inflate(give);
+      entry.method === METHOD.stored
+        ? { push: handleOutput }
+        : new Inflate(handleOutput);
   }
 
-  take(bite: Uint8Array): void {
-    this.taken += bite.length;
+  pushChunk(chunk: Uint8Array): void {
+    this.inputOffset += chunk.length;
     try {
-      this.stream.push(bite, this.taken === this.entry.packedSize);
+      this.stream.push(chunk, this.inputOffset === this.entry.compressedSize);
     } catch {
-      throw new ZipFault('damaged');
+      throw new ZipError('damaged');
     }
   }
 }

@@ -1,4 +1,4 @@
-/** A number as the bytes that a record holds, lowest first. */
+/** An integer as little-endian bytes. */
 export type Field = readonly number[];
 
 export function u8(value: number): Field {

@@ -8,23 +8,23 @@ import {
   LOCAL_HEADER,
   ZIP64_END_RECORD,
   ZIP64_LOCATOR,
-  ZipFault,
+  ZipError,
 } from './records';
 
-const LONGEST_COMMENT: ByteCount = 0xffff;
-const LONGEST_TAIL: ByteCount =
+const MAX_COMMENT_SIZE: ByteCount = 0xffff;
+const MAX_TAIL_SIZE: ByteCount =
   ZIP64_END_RECORD.size +
   ZIP64_LOCATOR.size +
   END_RECORD.size +
-  LONGEST_COMMENT;
+  MAX_COMMENT_SIZE;
 
-export interface DirectoryPlace {
+export interface DirectoryLocation {
   offset: ByteCount;
   size: ByteCount;
-  count: number;
+  entryCount: number;
 }
 
-export async function beginsAsZip(file: RangedBytes): Promise<boolean> {
+export async function hasZipSignature(file: RangedBytes): Promise<boolean> {
   return (
     file.size >= LOCAL_HEADER.size &&
     isRecordAt(await file.read(0, LOCAL_HEADER.size), 0, LOCAL_HEADER)
@@ -32,52 +32,57 @@ export async function beginsAsZip(file: RangedBytes): Promise<boolean> {
 }
 
 /**
- * Null unless the directory ends right where its end record begins. That tells the real
- * record from one in a comment, or in an archive stored inside this one.
+ * Null unless the directory ends exactly where its end record begins. This rejects a
+ * signature that occurs in a comment or in a stored nested archive.
  */
-function placeStatedAt(
+function parseEndRecord(
   tail: Uint8Array,
   tailOffset: ByteCount,
-  at: ByteCount,
-): DirectoryPlace | null {
+  index: ByteCount,
+): DirectoryLocation | null {
   const view = viewOf(tail);
-  const locatorAt = at - ZIP64_LOCATOR.size;
-  let recordAt = at;
-  let place = {
-    count: view.getUint16(at + 10, true),
-    size: view.getUint32(at + 12, true),
-    offset: view.getUint32(at + 16, true),
+  const locatorIndex = index - ZIP64_LOCATOR.size;
+  let recordIndex = index;
+  let location = {
+    entryCount: view.getUint16(index + 10, true),
+    size: view.getUint32(index + 12, true),
+    offset: view.getUint32(index + 16, true),
   };
-  if (isRecordAt(tail, locatorAt, ZIP64_LOCATOR)) {
-    recordAt = getUint64(view, locatorAt + 8) - tailOffset;
-    if (!isRecordAt(tail, recordAt, ZIP64_END_RECORD)) {
+  if (isRecordAt(tail, locatorIndex, ZIP64_LOCATOR)) {
+    recordIndex = getUint64(view, locatorIndex + 8) - tailOffset;
+    if (!isRecordAt(tail, recordIndex, ZIP64_END_RECORD)) {
       return null;
     }
-    place = {
-      count: getUint64(view, recordAt + 32),
-      size: getUint64(view, recordAt + 40),
-      offset: getUint64(view, recordAt + 48),
+    location = {
+      entryCount: getUint64(view, recordIndex + 32),
+      size: getUint64(view, recordIndex + 40),
+      offset: getUint64(view, recordIndex + 48),
     };
   }
-  return place.offset + place.size === tailOffset + recordAt ? place : null;
+  return location.offset + location.size === tailOffset + recordIndex
+    ? location
+    : null;
 }
 
-export async function findDirectory(zip: RangedBytes): Promise<DirectoryPlace> {
+export async function findDirectory(
+  zip: RangedBytes,
+): Promise<DirectoryLocation> {
   if (zip.size < END_RECORD.size) {
-    throw new ZipFault('notZip');
+    throw new ZipError('notZip');
   }
-  const tailOffset = Math.max(0, zip.size - LONGEST_TAIL);
+  const tailOffset = Math.max(0, zip.size - MAX_TAIL_SIZE);
   const tail = await zip.read(tailOffset, zip.size - tailOffset);
-  const lastAt = tail.length - END_RECORD.size;
-  for (let at = lastAt; at >= 0; at--) {
-    const place =
-      isRecordAt(tail, at, END_RECORD) && placeStatedAt(tail, tailOffset, at);
-    if (place) {
-      return place;
+  const lastIndex = tail.length - END_RECORD.size;
+  for (let index = lastIndex; index >= 0; index--) {
+    const location =
+      isRecordAt(tail, index, END_RECORD) &&
+      parseEndRecord(tail, tailOffset, index);
+    if (location) {
+      return location;
     }
   }
-  if (isRecordAt(tail, lastAt, END_RECORD)) {
-    throw new ZipFault('damaged');
+  if (isRecordAt(tail, lastIndex, END_RECORD)) {
+    throw new ZipError('damaged');
   }
-  throw new ZipFault((await beginsAsZip(zip)) ? 'incomplete' : 'notZip');
+  throw new ZipError((await hasZipSignature(zip)) ? 'incomplete' : 'notZip');
 }

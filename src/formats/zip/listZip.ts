@@ -8,40 +8,40 @@ import {
   FLAG,
   getUint64,
   isRecordAt,
-  readStated,
+  readCheckedRange,
   type ZipEntry,
-  ZipFault,
+  ZipError,
 } from './records';
 
 const ZIP64_FIELD = 0x0001;
-const SEE_ZIP64 = 0xffffffff;
+const ZIP64_MARKER = 0xffffffff;
 /** Far more than real names, extra fields and comments take on average. */
-const ROOM_PER_ENTRY: ByteCount = 2048;
+const MAX_AVERAGE_HEADER_SIZE: ByteCount = 2048;
 
-function zip64FieldIn(extra: Uint8Array): Uint8Array {
+function findZip64Field(extra: Uint8Array): Uint8Array {
   const view = viewOf(extra);
-  let at = 0;
-  while (at + 4 <= extra.length) {
-    const end = at + 4 + view.getUint16(at + 2, true);
-    if (view.getUint16(at, true) === ZIP64_FIELD) {
-      return extra.subarray(at + 4, end);
+  let index = 0;
+  while (index + 4 <= extra.length) {
+    const end = index + 4 + view.getUint16(index + 2, true);
+    if (view.getUint16(index, true) === ZIP64_FIELD) {
+      return extra.subarray(index + 4, end);
     }
-    at = end;
+    index = end;
   }
-  throw new ZipFault('damaged');
+  throw new ZipError('damaged');
 }
 
-/** The field holds, in this order, just the values that the header left to it. */
-function withZip64Values(entry: ZipEntry, extra: Uint8Array): ZipEntry {
-  const keys = (['size', 'packedSize', 'offset'] as const).filter(
-    key => entry[key] === SEE_ZIP64,
+/** The ZIP64 field holds, in this order, only the values that overflowed in the header. */
+function applyZip64Values(entry: ZipEntry, extra: Uint8Array): ZipEntry {
+  const keys = (['size', 'compressedSize', 'offset'] as const).filter(
+    key => entry[key] === ZIP64_MARKER,
   );
   if (keys.length === 0) {
     return entry;
   }
-  const field = zip64FieldIn(extra);
+  const field = findZip64Field(extra);
   if (field.length < 8 * keys.length) {
-    throw new ZipFault('damaged');
+    throw new ZipError('damaged');
   }
   const widened = { ...entry };
   keys.forEach((key, index) => {
@@ -52,52 +52,55 @@ function withZip64Values(entry: ZipEntry, extra: Uint8Array): ZipEntry {
 
 function readHeader(
   directory: Uint8Array,
-  at: ByteCount,
+  index: ByteCount,
 ): { entry: ZipEntry; end: ByteCount } {
-  if (!isRecordAt(directory, at, DIRECTORY_HEADER)) {
-    throw new ZipFault('damaged');
+  if (!isRecordAt(directory, index, DIRECTORY_HEADER)) {
+    throw new ZipError('damaged');
   }
   const view = viewOf(directory);
-  const nameAt = at + DIRECTORY_HEADER.size;
-  const extraAt = nameAt + view.getUint16(at + 28, true);
-  const commentAt = extraAt + view.getUint16(at + 30, true);
+  const nameIndex = index + DIRECTORY_HEADER.size;
+  const extraIndex = nameIndex + view.getUint16(index + 28, true);
+  const commentIndex = extraIndex + view.getUint16(index + 30, true);
   const entry: ZipEntry = {
-    name: decodeName(directory.subarray(nameAt, extraAt)),
-    encrypted: (view.getUint16(at + 8, true) & FLAG.encrypted) !== 0,
-    method: view.getUint16(at + 10, true),
-    crc: view.getUint32(at + 16, true),
-    packedSize: view.getUint32(at + 20, true),
-    size: view.getUint32(at + 24, true),
-    offset: view.getUint32(at + 42, true),
+    name: decodeName(directory.subarray(nameIndex, extraIndex)),
+    encrypted: (view.getUint16(index + 8, true) & FLAG.encrypted) !== 0,
+    method: view.getUint16(index + 10, true),
+    crc: view.getUint32(index + 16, true),
+    compressedSize: view.getUint32(index + 20, true),
+    size: view.getUint32(index + 24, true),
+    offset: view.getUint32(index + 42, true),
   };
   return {
-    entry: withZip64Values(entry, directory.subarray(extraAt, commentAt)),
-    end: commentAt + view.getUint16(at + 32, true),
+    entry: applyZip64Values(
+      entry,
+      directory.subarray(extraIndex, commentIndex),
+    ),
+    end: commentIndex + view.getUint16(index + 32, true),
   };
 }
 
-/** Reads the central directory alone. The entries come in the order in which they lie in the file. */
+/** Reads only the central directory. The entries are sorted by offset. */
 export async function listZip(
   zip: RangedBytes,
-  mostEntries: number,
+  maxEntryCount: number,
 ): Promise<ZipEntry[]> {
-  const { offset, size, count } = await findDirectory(zip);
-  if (count > mostEntries) {
-    throw new ZipFault('tooManyEntries');
+  const { offset, size, entryCount } = await findDirectory(zip);
+  if (entryCount > maxEntryCount) {
+    throw new ZipError('tooManyEntries');
   }
-  if (size > count * ROOM_PER_ENTRY) {
-    throw new ZipFault('damaged');
+  if (size > entryCount * MAX_AVERAGE_HEADER_SIZE) {
+    throw new ZipError('damaged');
   }
-  const directory = await readStated(zip, offset, size);
+  const directory = await readCheckedRange(zip, offset, size);
   const entries: ZipEntry[] = [];
-  let at = 0;
-  while (at < size) {
-    const { entry, end } = readHeader(directory, at);
+  let index = 0;
+  while (index < size) {
+    const { entry, end } = readHeader(directory, index);
     entries.push(entry);
-    at = end;
+    index = end;
   }
-  if (entries.length !== count) {
-    throw new ZipFault('damaged');
+  if (entries.length !== entryCount) {
+    throw new ZipError('damaged');
   }
   return entries.sort((a, b) => a.offset - b.offset);
 }

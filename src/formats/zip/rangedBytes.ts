@@ -1,15 +1,8 @@
 import type { ByteCount } from '../../types/units';
 
-/** Bytes that are read a range at a time, so that a large file never sits in memory. */
+/** Bytes that are read a range at a time, so that a large file is never held in memory. */
 export interface RangedBytes {
   size: ByteCount;
-  /** Only ever asked for a range that lies inside `size`. */
+  /** `offset + length` must not exceed `size`. */
   read(offset: ByteCount, length: ByteCount): Promise<Uint8Array>;
-}
-
-export function rangedBytesOf(bytes: Uint8Array): RangedBytes {
-  return {
-    size: bytes.length,
-    read: async (offset, length) => bytes.subarray(offset, offset + length),
-  };
 }

@@ -5,7 +5,7 @@ import type { RangedBytes } from './rangedBytes';
 
 interface RecordKind {
   signature: number;
-  /** Of its fixed part. */
+  /** The size of the fixed-length part. */
   size: ByteCount;
 }
 
@@ -24,13 +24,13 @@ export interface ZipEntry {
   method: number;
   encrypted: boolean;
   crc: number;
-  packedSize: ByteCount;
+  compressedSize: ByteCount;
   size: ByteCount;
-  /** Of its local header. */
+  /** The offset of the local header. */
   offset: ByteCount;
 }
 
-export type ZipFaultReason =
+export type ZipErrorReason =
   | 'notZip'
   | 'incomplete'
   | 'damaged'
@@ -38,13 +38,13 @@ export type ZipFaultReason =
   | 'unknownMethod'
   | 'tooManyEntries';
 
-/** Something wrong with the archive itself, as opposed to a failed read. Callers put it into words. */
-export class ZipFault extends Error {
-  readonly reason: ZipFaultReason;
+/** A malformed or unsupported archive, as opposed to an I/O failure. */
+export class ZipError extends Error {
+  readonly reason: ZipErrorReason;
 
-  constructor(reason: ZipFaultReason) {
+  constructor(reason: ZipErrorReason) {
     super(reason);
-    this.name = 'ZipFault';
+    this.name = 'ZipError';
     this.reason = reason;
   }
 }
@@ -67,14 +67,14 @@ export function getUint64(view: DataView, offset: ByteCount): number {
   );
 }
 
-/** For a range that the archive itself gave, which may lie anywhere. */
-export async function readStated(
+/** Bounds-checks a range that came from the archive itself. */
+export async function readCheckedRange(
   zip: RangedBytes,
   offset: ByteCount,
   length: ByteCount,
 ): Promise<Uint8Array> {
   if (offset + length > zip.size) {
-    throw new ZipFault('damaged');
+    throw new ZipError('damaged');
   }
   return length === 0 ? new Uint8Array(0) : zip.read(offset, length);
 }
@@ -83,9 +83,9 @@ const UTF8 =
   /^(?:[^\x80-\xff]|[\xc2-\xdf][\x80-\xbf]|[\xe0-\xef][\x80-\xbf]{2}|[\xf0-\xf4][\x80-\xbf]{3})*$/;
 
 export function decodeName(bytes: Uint8Array): string {
-  // A Mac writes UTF-8 without setting the flag for it, so the bytes decide.
-  const plain = strFromU8(bytes, true);
-  const name = UTF8.test(plain) ? strFromU8(bytes) : plain;
-  // Some Windows programs divide folders with backslashes.
+  // macOS writes UTF-8 without setting the UTF-8 flag, so the flag is ignored.
+  const latin1 = strFromU8(bytes, true);
+  const name = UTF8.test(latin1) ? strFromU8(bytes) : latin1;
+  // Some Windows programs use a backslash as the path separator.
   return name.includes('/') ? name : name.replace(/\\/g, '/');
 }

@@ -6,20 +6,20 @@ const FROM_1601_TO_1970: Milliseconds = 11644473600000;
 const NTFS_TICKS_PER_MILLISECOND = 10000;
 const WORD = 2 ** 32;
 
-/** Local time in two-second steps, under the date. */
+/** The local date in the high 16 bits, and the time in two-second units in the low 16. */
 export function encodeDosTime(time: Date): number {
   const year = clamp(time.getFullYear() - 1980, 0, 127);
-  const day = (year << 9) | ((time.getMonth() + 1) << 5) | time.getDate();
-  const clock =
+  const datePart = (year << 9) | ((time.getMonth() + 1) << 5) | time.getDate();
+  const timePart =
     (time.getHours() << 11) |
     (time.getMinutes() << 5) |
     (time.getSeconds() >> 1);
-  return day * 0x10000 + clock;
+  return datePart * 0x10000 + timePart;
 }
 
 /** The Unix and NTFS time fields that the official tool gives every entry. */
 export function encodeTimeFields(time: Date): Uint8Array {
-  // In two halves, because the whole is too large for a number to hold exactly.
+  // Computed as two 32-bit words, because the tick count exceeds `Number.MAX_SAFE_INTEGER`.
   const since1601 = time.getTime() + FROM_1601_TO_1970;
   const low = (since1601 % WORD) * NTFS_TICKS_PER_MILLISECOND;
   const high = Math.floor(since1601 / WORD) * NTFS_TICKS_PER_MILLISECOND;

@@ -100,7 +100,7 @@ function compareScene(sides: Sides, scene: SceneNumber): Difference[] {
     : [{ part: 'scene', scene, status: 'changed', description }];
 }
 
-/** The two need not have the same number, so a project can be candidate against a copy of it. */
+/** `first` and `second` may have different project numbers. */
 export function compareProjects(
   first: ProjectSide,
   second: ProjectSide,

@@ -10,6 +10,7 @@ import {
 import type { Operation, Records } from '../../storage/Records';
 import { Turns } from '../../storage/Turns';
 import { AppError } from '../../types/errors';
+import type { ContentId } from '../../types/ids';
 import { Listeners } from '../../types/Listeners';
 import { timeNow } from '../stamps';
 
@@ -108,15 +109,15 @@ export class BackupLibrary {
     });
   }
 
-  /** The content files stay until a sweep. */
-  removeRecord(id: BackupId): Promise<void> {
+  /** The content files stay until a sweep. Resolves with the ids of the manifest's own files. */
+  removeRecord(id: BackupId): Promise<ContentId[]> {
     return this.writeQueue.take(async () => {
-      if (!this.unsavedRecords.delete(id)) {
-        await this.store.removeRecord(id);
-      }
+      const isUnsaved = this.unsavedRecords.delete(id);
+      const manifestIds = isUnsaved ? [] : await this.store.removeRecord(id);
       this.summaries.delete(id);
       this.soundNameCache.delete(id);
       this.changes.emit(id, null);
+      return manifestIds;
     });
   }
 

@@ -64,7 +64,7 @@ export class ProjectSounds {
     return sounds;
   }
 
-  private findStoredSound(record: SoundOwner, slot: Slot): StoredSound | null {
+  findStoredSound(record: SoundOwner, slot: Slot): StoredSound | null {
     if (!record.home) {
       return record.sounds.find(sound => sound.slot === slot) ?? null;
     }

@@ -25,7 +25,7 @@ export function testServices(
     files: storage.files,
     keyValues: storage.keyValues,
     documents: new TestDocuments(storage.files),
-    backupCodec: createBackupCodec(createSlicedRunner(clock)),
+    backupCodec: createBackupCodec(createSlicedRunner(clock), clock),
     windowLock: null,
     createLink: journal => createDeviceLink({ midi, clock, journal }),
     audioEngine: new FixedAudioEngine(),

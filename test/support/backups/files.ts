@@ -4,21 +4,22 @@ import {
   createProjectEntry,
   createSoundEntry,
 } from '../../../src/formats/backup/backupEntries';
+import { decodeSound } from '../../../src/formats/backup/decodeSound';
 import { openBackupFile } from '../../../src/formats/backup/openBackupFile';
 import type {
   BackupOrigin,
   BackupOutline,
+  OutlinedSound,
 } from '../../../src/formats/backup/outline';
 import { joinBytes } from '../../../src/formats/bytes';
 import { deflateEntry } from '../../../src/formats/zip/deflateEntry';
 import { ZipWriter } from '../../../src/formats/zip/ZipWriter';
 import { getNumberedEntries } from '../../../src/music/backup';
 import type { Sound } from '../../../src/music/sound';
-import { hasCode } from '../../../src/types/errors';
 import { finishSteps, type RunSteps } from '../../../src/types/steps';
 import { checkedArchiveOf } from '../projects/builders';
 
-export const runAtOnce: RunSteps = async steps => finishSteps(steps);
+export const runSynchronously: RunSteps = async steps => finishSteps(steps);
 
 export const ORIGIN: BackupOrigin = {
   kind: 'system',
@@ -29,8 +30,8 @@ export const ORIGIN: BackupOrigin = {
   madeAt: '2026-03-01T10:00:00.000Z',
 };
 
-/** A picked file that counts what is read from it, and fails a read outside it. */
-export function pickedFile(bytes: Uint8Array, name = 'backup.pak') {
+/** Counts the bytes read, and rejects an out-of-bounds read. */
+export function createReadableFile(bytes: Uint8Array, name = 'backup.pak') {
   const file = {
     name,
     size: bytes.length,
@@ -47,7 +48,7 @@ export function pickedFile(bytes: Uint8Array, name = 'backup.pak') {
 }
 
 export function openBytes(bytes: Uint8Array, name?: string) {
-  return openBackupFile(pickedFile(bytes, name), runAtOnce);
+  return openBackupFile(createReadableFile(bytes, name), runSynchronously);
 }
 
 export function writeZip(entries: BackupEntry[], time: Date) {
@@ -59,7 +60,7 @@ export function writeZip(entries: BackupEntry[], time: Date) {
 }
 
 /** A backup file of project archives by number, and sounds by slot. */
-export function pakOf(
+export function buildPak(
   projects: Record<number, Uint8Array>,
   sounds: Record<number, Sound> = {},
   origin = ORIGIN,
@@ -76,17 +77,21 @@ export function pakOf(
   return writeZip([...entries, createMetaEntry(origin, time)], time);
 }
 
+/** Resolves with null if the sound is damaged. */
+export async function readSound({ readCompressed }: OutlinedSound) {
+  const compressed = await readCompressed();
+  return compressed && finishSteps(decodeSound(compressed));
+}
+
 export async function readAllSounds(outline: BackupOutline) {
   const sounds: Record<number, Sound> = {};
   const damagedSounds: number[] = [];
-  for (const { slot } of outline.sounds) {
-    try {
-      sounds[slot] = (await outline.readSound(slot)).sound;
-    } catch (error) {
-      if (!hasCode(error, 'damagedSound')) {
-        throw error;
-      }
-      damagedSounds.push(slot);
+  for (const outlined of outline.sounds) {
+    const parts = await readSound(outlined);
+    if (parts) {
+      sounds[outlined.slot] = parts.sound;
+    } else {
+      damagedSounds.push(outlined.slot);
     }
   }
   return { sounds, damagedSounds };

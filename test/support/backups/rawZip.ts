@@ -3,11 +3,12 @@ import { crc32, deflateRawSync } from 'node:zlib';
 export interface RawEntry {
   name: string;
   content: Uint8Array | string;
-  /** The rest are what the archive says, where that is not the usual or not the truth. */
+  /** The remaining fields override the values in the headers. */
   method?: number;
   flags?: number;
   size?: number;
   crc?: number;
+  extra?: Uint8Array;
 }
 
 const u16 = (value: number) => Buffer.from(Uint16Array.of(value).buffer);
@@ -18,11 +19,11 @@ const join = (...parts: Uint8Array[]) => Buffer.concat(parts);
 const zeros = (length: number) => Buffer.alloc(length);
 
 /** An archive made with none of the app's code. */
-export function rawZip(
+export function buildRawZip(
   entries: RawEntry[],
   { zip64 = false, comment = zeros(0) } = {},
 ) {
-  const narrow = (value: number) => u32(zip64 ? 0xffffffff : value);
+  const encodeSize = (value: number) => u32(zip64 ? 0xffffffff : value);
   const bodies: Buffer[] = [];
   const headers: Buffer[] = [];
   let offset = 0;
@@ -32,18 +33,18 @@ export function rawZip(
       Buffer.from(entry.content),
     ];
     const { size = content.length, crc = crc32(content) } = entry;
-    const packed = method === 8 ? deflateRawSync(content) : content;
+    const compressed = method === 8 ? deflateRawSync(content) : content;
     const extra = zip64
-      ? join(u16(1), u16(24), u64(size), u64(packed.length), u64(offset))
-      : zeros(0);
+      ? join(u16(1), u16(24), u64(size), u64(compressed.length), u64(offset))
+      : (entry.extra ?? zeros(0));
     const shared = join(
       join(u16(45), u16(flags), u16(method), u32(0), u32(crc)),
-      join(narrow(packed.length), narrow(size)),
+      join(encodeSize(compressed.length), encodeSize(size)),
       join(u16(name.length), u16(extra.length)),
     );
-    const body = join(u32(0x04034b50), shared, name, extra, packed);
-    const place = join(zeros(10), narrow(offset));
-    headers.push(join(u32(0x02014b50), u16(45), shared, place, name, extra));
+    const body = join(u32(0x04034b50), shared, name, extra, compressed);
+    const location = join(zeros(10), encodeSize(offset));
+    headers.push(join(u32(0x02014b50), u16(45), shared, location, name, extra));
     bodies.push(body);
     offset += body.length;
   }
@@ -58,8 +59,8 @@ export function rawZip(
   const end = join(
     join(zip64 ? zip64End : zeros(0), u32(0x06054b50), u32(0), count, count),
     join(
-      narrow(directory.length),
-      narrow(offset),
+      encodeSize(directory.length),
+      encodeSize(offset),
       u16(comment.length),
       comment,
     ),

@@ -1,0 +1,107 @@
+import { getOriginTarget } from '../../formats/backup/origin';
+import {
+  listContentIds,
+  type BackupId,
+  type BackupRecord,
+} from '../../storage/BackupStore';
+import { toFailure, type Failure } from '../../types/errors';
+import type { ContentId, ProjectNumber } from '../../types/ids';
+import type { BackupDetails } from '../../workflows/backups/BackupLibrary';
+import { extractProjectBackup } from '../../workflows/backups/extractProjectBackup';
+import { loadBackup } from '../../workflows/backups/loadBackup';
+import { createLocalProject } from '../../workflows/localProjects/createLocalProject';
+import { chooseProject } from '../projects/reading';
+import type { Thunk } from '../store';
+import { showFailure, showToast, toastingFailure } from '../toast';
+
+/** Resolves with null once the details are saved. */
+export function saveBackupDetails(
+  id: BackupId,
+  details: BackupDetails,
+): Thunk<Promise<Failure | null>> {
+  return async (_dispatch, _getState, { backups }) => {
+    try {
+      await backups.updateDetails(id, details);
+      return null;
+    } catch (error) {
+      return toFailure(error);
+    }
+  };
+}
+
+function undoDeletion(record: BackupRecord, contentIds: ContentId[]): Thunk {
+  return toastingFailure(async (_dispatch, _getState, { backups, content }) => {
+    // Pressing Undo closes the toast, which starts the sweep of these files.
+    content.spare(contentIds);
+    await backups.saveRecord(record);
+  });
+}
+
+export function deleteBackup(id: BackupId): Thunk {
+  return toastingFailure(async (dispatch, _getState, context) => {
+    const { backups, fileReclaimer } = context;
+    const summary = backups.getSummary(id);
+    if (!summary) {
+      return;
+    }
+    // A backup whose manifest is unreadable can still be deleted, but not restored by Undo.
+    const record = await backups.loadRecord(id).catch(() => null);
+    const manifestIds = await backups.removeRecord(id);
+    const contentIds = [
+      ...manifestIds,
+      ...(record ? listContentIds(record) : []),
+    ];
+    const undo = record ? undoDeletion(record, contentIds) : undefined;
+    dispatch(showToast(`Deleted “${summary.name}”`, undo));
+    fileReclaimer.releaseFiles(contentIds);
+  });
+}
+
+/** Resolves with the id of the new project backup, or null on failure. */
+export function saveExtractedProject(
+  id: BackupId,
+  number: ProjectNumber,
+): Thunk<Promise<BackupId | null>> {
+  return async (dispatch, _getState, context) => {
+    try {
+      const record = extractProjectBackup(
+        await loadBackup(context, id),
+        number,
+      );
+      await context.backups.saveRecord(record);
+      dispatch(showToast(`Extracted as “${record.name}”`));
+      return record.id;
+    } catch (error) {
+      dispatch(showFailure(error));
+      return null;
+    }
+  };
+}
+
+/** Copies a backup's project into the app and chooses it. Resolves with whether it succeeded. */
+export function openProjectCopy(
+  id: BackupId,
+  number: ProjectNumber,
+): Thunk<Promise<boolean>> {
+  return async (dispatch, _getState, context) => {
+    try {
+      const source = extractProjectBackup(
+        await loadBackup(context, id),
+        number,
+      );
+      const [project] = source.projects;
+      const record = await createLocalProject(context, {
+        ...getOriginTarget(source),
+        name: `${source.name} (copy)`,
+        bytes: await context.content.get(project.content),
+        kept: project.kept,
+        sounds: source.sounds,
+      });
+      await dispatch(chooseProject(record));
+      return true;
+    } catch (error) {
+      dispatch(showFailure(error));
+      return false;
+    }
+  };
+}

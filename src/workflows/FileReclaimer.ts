@@ -1,0 +1,41 @@
+import type { ContentStore } from '../storage/ContentStore';
+import type { ContentId } from '../types/ids';
+import type { JobRunner } from './jobs/JobRunner';
+
+/** Frees the content files of deleted or abandoned items, once no job or Undo can need them. */
+export class FileReclaimer {
+  private readonly releasedIds = new Set<ContentId>();
+  private isUndoOffered = false;
+
+  constructor(
+    private readonly content: ContentStore,
+    private readonly jobs: JobRunner,
+  ) {
+    jobs.onChange(() => this.sweepIfIdle());
+  }
+
+  /** Files that another record refers to are kept. Offer an Undo before calling this. */
+  releaseFiles(ids: readonly ContentId[]): void {
+    ids.forEach(id => this.releasedIds.add(id));
+    this.sweepIfIdle();
+  }
+
+  setUndoOffered(isUndoOffered: boolean): void {
+    this.isUndoOffered = isUndoOffered;
+    this.sweepIfIdle();
+  }
+
+  private sweepIfIdle(): void {
+    if (
+      this.releasedIds.size === 0 ||
+      this.isUndoOffered ||
+      this.jobs.isBusy()
+    ) {
+      return;
+    }
+    const ids = [...this.releasedIds];
+    this.releasedIds.clear();
+    // The sweep at the next start retries any file that cannot be removed now.
+    this.content.sweepWhileIdle(ids).catch(() => {});
+  }
+}

@@ -1,0 +1,193 @@
+import { fromByteArray } from 'base64-js';
+import { openBackupFile } from '../../formats/backup/openBackupFile';
+import type {
+  BackupOutline,
+  OutlinedSound,
+  SkippedFile,
+} from '../../formats/backup/outline';
+import type { WavParts } from '../../formats/wav/readWav';
+import { getNumberedEntries } from '../../music/backup';
+import type { ReadableFile } from '../../services/FileStore';
+import type { BackupRecord, BackupSound } from '../../storage/BackupStore';
+import { Turns } from '../../storage/Turns';
+import type { ContentId } from '../../types/ids';
+import { mapConcurrently } from '../../types/mapConcurrently';
+import type { ByteCount } from '../../types/units';
+import type { Context } from '../Context';
+import type { Job } from '../jobs/Job';
+import { newId, timeNow } from '../stamps';
+
+/** Enough to overlap reading, inflating, hashing and writing. It also bounds the memory in use. */
+const CONCURRENT_SOUND_COUNT = 8;
+/** An official WAV has under 2 kB around its PCM. Larger chunks, such as cover art, are dropped. */
+const MAX_WAV_METADATA_SIZE: ByteCount = 8192;
+
+export interface ImportedBackups {
+  records: BackupRecord[];
+  skippedFiles: SkippedFile[];
+}
+
+function encodeWavMetadata({ before, after }: WavParts): BackupSound['wav'] {
+  return before.length + after.length > MAX_WAV_METADATA_SIZE
+    ? undefined
+    : { before: fromByteArray(before), after: fromByteArray(after) };
+}
+
+/** The import of one file's backups. It either stores all of them or is rolled back. */
+class BackupImport {
+  private readonly listedRecords: BackupRecord[] = [];
+  private readonly storedIds: ContentId[] = [];
+  /** A nested archive is a forward-only stream, so reads must stay in file order. */
+  private readonly readQueue = new Turns();
+  private readonly totalBytes: ByteCount;
+  private processedBytes: ByteCount = 0;
+
+  constructor(
+    private readonly context: Context,
+    private readonly outlines: BackupOutline[],
+    private readonly job: Job,
+  ) {
+    this.totalBytes = outlines
+      .flatMap(outline => outline.sounds)
+      .reduce((total, sound) => total + sound.size, 0);
+  }
+
+  async storeBackups(): Promise<BackupRecord[]> {
+    const { backups, sounds } = this.context;
+    for (const outline of this.outlines) {
+      const record = await this.storeProjects(outline);
+      this.listedRecords.push(record);
+      backups.addUnsavedRecord(record);
+    }
+    const records: BackupRecord[] = [];
+    for (const [index, outline] of this.outlines.entries()) {
+      records.push(await this.storeSounds(this.listedRecords[index], outline));
+    }
+    for (const record of records) {
+      const indexUpdates = record.sounds.map(sound =>
+        sounds.createIndexUpdate(sound),
+      );
+      await backups.saveRecord(record, indexUpdates);
+    }
+    return records;
+  }
+
+  async rollBack(): Promise<void> {
+    const { backups, fileReclaimer } = this.context;
+    fileReclaimer.releaseFiles(this.storedIds);
+    await Promise.all(
+      this.listedRecords.map(record => backups.removeRecord(record.id)),
+    );
+  }
+
+  /** Returns a record in which every sound is pending. */
+  private async storeProjects(outline: BackupOutline): Promise<BackupRecord> {
+    await this.job.checkpoint();
+    const files = getNumberedEntries(outline.projects);
+    const projects = await mapConcurrently(
+      files,
+      files.length,
+      async ([number, { bytes }]) => ({
+        number,
+        content: await this.storeContent(bytes),
+        size: bytes.length,
+      }),
+    );
+    const now = timeNow();
+    return {
+      ...outline.origin,
+      id: newId(),
+      source: 'import',
+      name: outline.name,
+      notes: '',
+      serial: null,
+      createdAt: now,
+      updatedAt: now,
+      projects,
+      sounds: [],
+      absentProjects: outline.damagedProjects.map(number => ({
+        number,
+        reason: 'damaged',
+      })),
+      absentSounds: outline.sounds.map(({ slot, name }) => ({
+        slot,
+        name,
+        reason: 'pending',
+      })),
+      meta: outline.meta ? fromByteArray(outline.meta) : undefined,
+    };
+  }
+
+  /** Returns `record` with every sound either stored or damaged. */
+  private async storeSounds(
+    record: BackupRecord,
+    outline: BackupOutline,
+  ): Promise<BackupRecord> {
+    const results = await mapConcurrently(
+      outline.sounds,
+      CONCURRENT_SOUND_COUNT,
+      sound => this.storeSound(sound),
+    );
+    const sounds = results.filter(sound => sound !== null);
+    const storedSlots = new Set(sounds.map(sound => sound.slot));
+    return {
+      ...record,
+      sounds,
+      absentSounds: record.absentSounds
+        .filter(sound => !storedSlots.has(sound.slot))
+        .map(sound => ({ ...sound, reason: 'damaged' })),
+    };
+  }
+
+  /** Resolves with null if the sound is damaged. */
+  private async storeSound({
+    slot,
+    size,
+    readCompressed,
+  }: OutlinedSound): Promise<BackupSound | null> {
+    const { backupCodec } = this.context.services;
+    const { signal } = this.job;
+    const compressed = await this.readQueue.take(async () => {
+      await this.job.checkpoint();
+      return readCompressed();
+    });
+    const parts =
+      compressed && (await backupCodec.decodeSound(compressed, { signal }));
+    this.processedBytes += size;
+    this.job.onProgress(this.processedBytes / Math.max(1, this.totalBytes));
+    if (!parts) {
+      return null;
+    }
+    const { pcm, ...info } = parts.sound;
+    const content = await this.storeContent(pcm);
+    return { slot, info, content, wav: encodeWavMetadata(parts) };
+  }
+
+  private async storeContent(bytes: Uint8Array): Promise<ContentId> {
+    const id = await this.context.content.put(bytes);
+    this.storedIds.push(id);
+    return id;
+  }
+}
+
+/**
+ * Lists the backups in `file` as soon as their projects are read, and saves them once every sound
+ * is verified. Nothing remains after a failure, a cancellation or a restart.
+ */
+export async function importBackupFile(
+  context: Context,
+  file: ReadableFile,
+  job: Job,
+): Promise<ImportedBackups> {
+  const { backupCodec } = context.services;
+  const { backups, skippedFiles } = await openBackupFile(file, steps =>
+    backupCodec.runSteps(steps, { signal: job.signal }),
+  );
+  const backupImport = new BackupImport(context, backups, job);
+  try {
+    return { records: await backupImport.storeBackups(), skippedFiles };
+  } catch (error) {
+    await backupImport.rollBack();
+    throw error;
+  }
+}

@@ -1,0 +1,27 @@
+import type { BackupRecord } from '../../storage/BackupStore';
+import { SCRATCH_FOLDER } from '../../storage/ContentStore';
+import type { WorkOptions } from '../../types/work';
+import type { Context } from '../Context';
+import { newId } from '../stamps';
+import {
+  getBackupFileName,
+  writeBackupFile,
+  type BackupFileResult,
+} from './writeBackupFile';
+
+// With `application/zip`, some share targets append `.zip` to the name or unpack the file.
+const MIME_TYPE = 'application/octet-stream';
+
+/** Writes `record` as a `.pak` or `.ppak`, and hands it to the share sheet or downloads it. */
+export async function shareBackupFile(
+  context: Context,
+  record: BackupRecord,
+  options: WorkOptions,
+): Promise<BackupFileResult> {
+  const { files, documents } = context.services;
+  const path = `${SCRATCH_FOLDER}/${newId()}`;
+  const writer = await files.create(path);
+  const result = await writeBackupFile(context, record, writer, options);
+  await documents.share(path, getBackupFileName(record), MIME_TYPE);
+  return result;
+}
