@@ -7,6 +7,7 @@ import type { Ticks } from '../../types/units';
 import { Text } from '../Text';
 import { AxisLabels } from './AxisLabels';
 import { Playhead, type PlayheadValue } from './Playhead';
+import { ScrollIndicator } from './ScrollIndicator';
 import type { Painter } from './shapes';
 import { Surface } from './Surface';
 import { TileLayer } from './TileLayer';
@@ -68,6 +69,7 @@ export function Ruler({
             }))
           }
         />
+        <ScrollIndicator axis={axis} />
         {playhead && <Playhead axis={axis} value={playhead} />}
       </Surface>
     </View>

@@ -1,4 +1,10 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View, type PointerEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useHost } from '../../hooks/useWorkflows';
@@ -17,6 +23,10 @@ interface Props {
   onPress?: (pointer: Pointer) => Interaction;
   /** Called as the mouse moves with no button down, and with null when it leaves. */
   onHover?: (pointer: Pointer | null) => void;
+  /** Makes it a tab stop, where arrow keys reach the screen's shortcuts. A click always focuses it. */
+  isTabStop?: boolean;
+  /** For moving the keyboard focus here. */
+  ref?: Ref<View>;
   children: ReactNode;
 }
 
@@ -44,6 +54,8 @@ export function Surface({
   viewport,
   onPress,
   onHover,
+  isTabStop,
+  ref,
   children,
 }: Props): ReactElement {
   const host = useHost();
@@ -64,8 +76,7 @@ export function Surface({
   return (
     <View
       ref={view}
-      role="group"
-      aria-label={label}
+
       style={[
         styles.surface,
         { width: viewport.x.limits.size, height: viewport.y.limits.size },
@@ -74,6 +85,10 @@ export function Surface({
       {children}
       <GestureDetector gesture={gesture}>
         <View
+          ref={ref}
+          role="group"
+          aria-label={label}
+          tabIndex={isTabStop ? 0 : -1}
           collapsable={false}
           style={styles.input}
           onPointerMove={event => handleHover(event, true)}

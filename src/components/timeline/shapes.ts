@@ -20,7 +20,8 @@ export const STAGED_DASH = '3 2';
 
 /** Keeps clipped corners and outlines outside the tile. */
 const CLIP_MARGIN = 8;
-const MIN_ROUNDED_SIZE = 9;
+const MIN_CORNER_RADIUS = 2;
+const MAX_CORNER_RADIUS = 3;
 
 /** Rounds to half points, which keeps path data short. */
 export function roundPosition(position: number): number {
@@ -59,12 +60,20 @@ export function buildRoundedRectPath(
   width: number,
   height: number,
 ): string {
-  if (Math.min(width, height) < MIN_ROUNDED_SIZE) {
+  const radius = Math.min(
+    MAX_CORNER_RADIUS,
+    Math.floor(Math.min(width, height) / 2.5),
+  );
+  if (radius < MIN_CORNER_RADIUS) {
     return buildRectPath(x, y, width, height);
   }
-  const topAndRight = `h${width - 6}q3 0 3 3v${height - 6}q0 3-3 3`;
-  const bottomAndLeft = `h${6 - width}q-3 0-3-3v${6 - height}q0-3 3-3`;
-  return `M${x + 3} ${y}${topAndRight}${bottomAndLeft}z`;
+  const innerWidth = width - 2 * radius;
+  const innerHeight = height - 2 * radius;
+  const top = `h${innerWidth}q${radius} 0 ${radius} ${radius}`;
+  const right = `v${innerHeight}q0 ${radius} ${-radius} ${radius}`;
+  const bottom = `h${-innerWidth}q${-radius} 0 ${-radius} ${-radius}`;
+  const left = `v${-innerHeight}q0 ${-radius} ${radius} ${-radius}`;
+  return `M${x + radius} ${y}${top}${right}${bottom}${left}z`;
 }
 
 export function buildCirclePath(x: number, y: number, radius: number): string {

@@ -32,6 +32,7 @@ import {
   useViewport,
   type Viewport,
 } from '../../../components/timeline/useAxis';
+import { usePlayheadPaging } from '../../../components/timeline/usePlayheadPaging';
 import { useViewportShortcuts } from '../../../components/timeline/useViewportShortcuts';
 import { diffEvents } from '../../../music/edits/diffEvents';
 import type { Project } from '../../../music/project';
@@ -89,7 +90,7 @@ function OverviewBody({
   const { colours } = useTheme();
   const { timeline, rows } = content;
   const isSong = passage.kind === 'song';
-  const labelWidth = width < WIDE_FRAME_WIDTH ? 104 : 144;
+  const labelWidth = width < WIDE_FRAME_WIDTH ? 110 : 144;
   const x = useAxis({
     size: width - labelWidth,
     length: timeline.length,
@@ -104,6 +105,7 @@ function OverviewBody({
   const viewport = useViewport(x, y);
   useImperativeHandle(viewportRef, () => viewport, [viewport]);
   useViewportShortcuts(viewport);
+  usePlayheadPaging(x, playhead);
 
   const paintContent = useCallback<Painter>(
     tile => paintOverview(tile, content, colours),

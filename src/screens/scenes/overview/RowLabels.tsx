@@ -118,6 +118,10 @@ export function RowLabels({
 }
 
 const styles = StyleSheet.create({
-  label: { marginTop: -TYPE.mono.lineHeight / 2, marginLeft: SPACE.s },
+  label: {
+    marginTop: -TYPE.mono.lineHeight / 2,
+    marginLeft: SPACE.s,
+    marginRight: 2,
+  },
   text: { fontSize: 11 },
 });

@@ -25,6 +25,7 @@ import { useEditorTools } from '../../../../hooks/useEditorTools';
 import {
   convertToFaderLevel,
   FADER_PARAMETERS,
+  MAX_FADER_LEVEL,
 } from '../../../../music/faders';
 import { indexAtTick } from '../../../../music/patterns';
 import { count } from '../../../../text/quantities';
@@ -102,10 +103,9 @@ export function FaderCanvas({
   const restingLevel = convertToFaderLevel(lane.restingValue);
   const getLevelTop = (level: number): number =>
     (convertLevelToY(level) / LEVEL_AXIS_LENGTH) * laneHeight;
-  const restingLabelTop = Math.max(
-    0,
-    getLevelTop(restingLevel) - TYPE.mono.lineHeight,
-  );
+  const isRestingHigh = restingLevel > MAX_FADER_LEVEL / 2;
+  const restingLabelTop =
+    getLevelTop(restingLevel) - (isRestingHigh ? 0 : TYPE.mono.lineHeight);
 
   return (
     <>
@@ -127,6 +127,7 @@ export function FaderCanvas({
         <Surface
           label={`${name} automation, ${count(pointCount, 'point')}`}
           viewport={viewport}
+          isTabStop
           onPress={pointer => GESTURES[faderTool](editor, pointer)}
           onHover={pointer =>
             editor.overlay.set(

@@ -29,6 +29,7 @@ interface Props extends FrameSize {
   editor: RollEditor;
   showsVelocity: boolean;
   viewportRef: Ref<Viewport>;
+  surfaceRef: Ref<View>;
 }
 
 /** `tickScale` and `rowHeight` are the initial zoom. */
@@ -41,7 +42,7 @@ const MOUSE_METRICS = {
 const TOUCH_METRICS = {
   gutterWidth: 48,
   tickScale: 0.8,
-  rowHeight: 26,
+  rowHeight: 24,
   velocityHeight: 88,
 };
 const MAX_VELOCITY_FRACTION = 0.18;
@@ -52,6 +53,7 @@ export function PianoRoll({
   editor,
   showsVelocity,
   viewportRef,
+  surfaceRef,
   width,
   height,
 }: Props): ReactElement {
@@ -84,6 +86,8 @@ export function PianoRoll({
           onKeyPress={editor.auditionNote}
         />
         <Surface
+          ref={surfaceRef}
+          isTabStop
           label={`Piano roll, ${count(editor.notes.length, 'note')}, ${editor.selection.length} selected`}
           viewport={viewport}
           onPress={pointer =>

@@ -2,6 +2,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import { useRef, type ReactElement } from 'react';
+import type { View } from 'react-native';
 import { Card } from '../../../../components/Card';
 import { Section } from '../../../../components/Section';
 import { TimelineFrame } from '../../../../components/timeline/TimelineFrame';
@@ -37,10 +38,11 @@ function PitchEditor({ target }: Props): ReactElement {
   const { short } = useLayout();
   const [tools, setTools] = useEditorTools();
   const viewportRef = useRef<Viewport>(null);
+  const surfaceRef = useRef<View>(null);
   const editor = useRollEditor(target);
   const commands = useNoteCommands(editor, project);
   const showsVelocity = tools.showsVelocity ?? !short;
-  useRollShortcuts(editor, commands);
+  useRollShortcuts(editor, commands, surfaceRef);
 
   return (
     <EditorColumns
@@ -73,6 +75,7 @@ function PitchEditor({ target }: Props): ReactElement {
         {size => (
           <PianoRoll
             {...size}
+            surfaceRef={surfaceRef}
             target={target}
             editor={editor}
             showsVelocity={showsVelocity}

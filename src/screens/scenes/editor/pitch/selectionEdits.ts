@@ -1,5 +1,5 @@
 import { getCellDistance } from '../../../../music/notes/grid';
-import type { NoteEdit } from '../../../../music/notes/noteEdit';
+import { getNoteKey, type NoteEdit } from '../../../../music/notes/noteEdit';
 import { getPitchRange } from '../../../../music/notes/patternIndex';
 import {
   clampShift,
@@ -10,6 +10,7 @@ import {
   type NoteEdge,
 } from '../../../../music/notes/transforms';
 import { MAX_PITCH } from '../../../../music/limits';
+import type { Note } from '../../../../music/project';
 import type { Ticks } from '../../../../types/units';
 import type { RollEditor } from './RollEditor';
 
@@ -29,46 +30,88 @@ export function buildNudgeEdit(
   };
 }
 
-/** Moves by one grid cell, or not at all if a note would leave the pattern. */
-export function buildCellMoveEdit(
-  { selection, cellGrid, endTick }: RollEditor,
+/**
+ * Repeats `moveOnce` until no selected note lands on an unselected one, which it would replace.
+ * `moveOnce` returns its input when it cannot move; the selection then stays where it is.
+ */
+function buildSkippingEdit(
+  { notes, selection }: RollEditor,
+  verb: string,
+  moveOnce: (notes: readonly Note[]) => readonly Note[],
+): NoteEdit {
+  const occupiedKeys = new Set(notes.map(getNoteKey));
+  selection.forEach(note => occupiedKeys.delete(getNoteKey(note)));
+  let previous = selection;
+  let moved = moveOnce(selection);
+  while (
+    moved !== previous &&
+    moved.some(note => occupiedKeys.has(getNoteKey(note)))
+  ) {
+    previous = moved;
+    moved = moveOnce(moved);
+  }
+  return {
+    verb,
+    before: selection,
+    after: moved === previous ? selection : moved,
+  };
+}
+
+function shiftIfInRange(
+  notes: readonly Note[],
+  distance: Ticks,
+  endTick: Ticks,
+): readonly Note[] {
+  return clampShift(notes, distance, endTick) === distance
+    ? shiftNotes(notes, distance, endTick)
+    : notes;
+}
+
+export function buildTickMoveEdit(
+  editor: RollEditor,
   direction: number,
 ): NoteEdit {
-  const distance = getCellDistance(selection[0].tick, direction, cellGrid);
-  const fits = clampShift(selection, distance, endTick) === distance;
-  return {
-    verb: 'Moved',
-    before: selection,
-    after: fits ? shiftNotes(selection, distance, endTick) : selection,
-  };
+  return buildSkippingEdit(editor, 'Nudged', notes =>
+    shiftIfInRange(notes, direction, editor.endTick),
+  );
+}
+
+/** Requires a selection. */
+export function buildCellMoveEdit(
+  editor: RollEditor,
+  direction: number,
+): NoteEdit {
+  const { cellGrid, endTick } = editor;
+  return buildSkippingEdit(editor, 'Moved', notes =>
+    shiftIfInRange(
+      notes,
+      getCellDistance(notes[0].tick, direction, cellGrid),
+      endTick,
+    ),
+  );
 }
 
 export function buildTransposeEdit(
-  { selection, allowedPitches }: RollEditor,
-  stepCount: number,
-): NoteEdit {
-  return {
-    verb: 'Transposed',
-    before: selection,
-    after: transposeNotes(selection, stepCount, allowedPitches),
-  };
-}
-
-/** Transposes by one octave, or not at all if a note would leave the MIDI range. */
-export function buildOctaveEdit(
-  { selection }: RollEditor,
+  editor: RollEditor,
   direction: number,
 ): NoteEdit {
-  const transposed = selection.map(note => ({
-    ...note,
-    pitch: note.pitch + direction * SEMITONES_PER_OCTAVE,
-  }));
-  const { lowest, highest } = getPitchRange(transposed);
-  return {
-    verb: 'Transposed',
-    before: selection,
-    after: lowest >= 0 && highest <= MAX_PITCH ? transposed : selection,
-  };
+  return buildSkippingEdit(editor, 'Transposed', notes =>
+    transposeNotes(notes, direction, editor.allowedPitches),
+  );
+}
+
+export function buildOctaveEdit(
+  editor: RollEditor,
+  direction: number,
+): NoteEdit {
+  return buildSkippingEdit(editor, 'Transposed', notes => {
+    const transposed = notes.map(note => ({
+      ...note,
+      pitch: note.pitch + direction * SEMITONES_PER_OCTAVE,
+    }));
+    const { lowest, highest } = getPitchRange(transposed);
+    return lowest >= 0 && highest <= MAX_PITCH ? transposed : notes;
+  });
 }
 
 export function buildResizeEdit(

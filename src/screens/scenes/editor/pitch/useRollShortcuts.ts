@@ -1,3 +1,5 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
 import { useShortcuts, type Shortcut } from '../../../../hooks/useShortcuts';
 import type { NoteEdge } from '../../../../music/notes/transforms';
 import type { KeyPress } from '../../../../services/Host';
@@ -12,7 +14,7 @@ import {
 import type { RollEditor } from './RollEditor';
 import {
   buildCellMoveEdit,
-  buildNudgeEdit,
+  buildTickMoveEdit,
   buildOctaveEdit,
   buildResizeEdit,
   buildTransposeEdit,
@@ -27,6 +29,7 @@ const VELOCITY_STEP = 8;
 export function useRollShortcuts(
   editor: RollEditor,
   commands: NoteCommands,
+  surfaceRef: RefObject<View | null>,
 ): void {
   const hasSelection = editor.selection.length > 0;
 
@@ -80,7 +83,7 @@ export function useRollShortcuts(
       keys: ['Alt+ArrowLeft', 'Alt+ArrowRight'],
       label: 'Nudge by a tick',
       run: press =>
-        editor.stageEdit(buildNudgeEdit(editor, getKeyDirection(press))),
+        editor.stageEdit(buildTickMoveEdit(editor, getKeyDirection(press))),
     },
     {
       keys: [',', '.'],
@@ -133,5 +136,15 @@ export function useRollShortcuts(
     },
     { keys: 'Q', label: 'Quantise', run: commands.quantiseSelection },
   ];
-  useShortcuts(shortcuts.map(shortcut => ({ ...shortcut, section: 'Pitch' })));
+  useShortcuts(
+    shortcuts.map(shortcut => ({
+      ...shortcut,
+      section: 'Pitch',
+      run: press => {
+        // Otherwise the next arrow key would go to the control that was last clicked.
+        surfaceRef.current?.focus();
+        shortcut.run(press);
+      },
+    })),
+  );
 }
