@@ -10,27 +10,31 @@ import { AppError } from '../../src/types/errors';
 import type { Frames, Hertz } from '../../src/types/units';
 import { throwIfCancelled, type WorkOptions } from '../../src/types/work';
 import type { WorkRunner } from '../work/WorkRunner';
-import { packContent, withChanges } from './content';
-import { lengthOf, planCourse, type RenderPlan } from './render/course';
-import { unrenderedPads } from './unrenderedPads';
+import { packContent, mergeContent } from './content';
+import {
+  getFrameCount,
+  buildRenderTiming,
+  type RenderPlan,
+} from './render/timing';
+import { listUnrenderedPads } from './unrenderedPads';
 
-const USUAL_BLOCK: Frames = 2 ** 14;
-const LONGEST_BLOCK: Frames = 2 ** 18;
-const LOWEST_RATE: Hertz = 3000;
-const HIGHEST_RATE: Hertz = 384000;
-/** Nobody knows how long the tails are until they are over. */
+const DEFAULT_BLOCK_SIZE: Frames = 2 ** 14;
+const MAX_BLOCK_SIZE: Frames = 2 ** 18;
+const MIN_SAMPLE_RATE: Hertz = 3000;
+const MAX_SAMPLE_RATE: Hertz = 384000;
+/** The length of the tails is unknown until they have been rendered. */
 const PROGRESS_BEFORE_END = 0.99;
 
 let lastId = 0;
 
-/** The caller's end of a render. The renderer itself lives wherever the runner does its work. */
+/** A proxy for a `Renderer` that runs on the `WorkRunner`'s thread. */
 export class RunnerStream implements RenderStream {
   length: Frames = 0;
   unrendered: readonly UnrenderedPad[] = [];
   private readonly id = ++lastId;
   private readonly plan: RenderPlan;
   private content: RenderContent;
-  private sent: RenderContent | null = null;
+  private sentContent: RenderContent | null = null;
   private lastRead: Promise<unknown> = Promise.resolve();
   private framesRead: Frames = 0;
   private isClosed = false;
@@ -40,7 +44,9 @@ export class RunnerStream implements RenderStream {
     { project, sounds, pads, ...plan }: RenderRequest,
     private readonly options: WorkOptions,
   ) {
-    if (!(plan.sampleRate >= LOWEST_RATE && plan.sampleRate <= HIGHEST_RATE)) {
+    if (!(
+      plan.sampleRate >= MIN_SAMPLE_RATE && plan.sampleRate <= MAX_SAMPLE_RATE
+    )) {
       throw new AppError(
         'audio',
         `Padloft cannot make sound at ${plan.sampleRate} Hz. Choose another audio output.`,
@@ -52,8 +58,8 @@ export class RunnerStream implements RenderStream {
     options.signal?.addEventListener('abort', this.close);
   }
 
-  read(frames: Frames = USUAL_BLOCK): Promise<RenderedBlock | null> {
-    const size = clamp(Math.floor(frames), 1, LONGEST_BLOCK);
+  read(frames: Frames = DEFAULT_BLOCK_SIZE): Promise<RenderedBlock | null> {
+    const size = clamp(Math.floor(frames), 1, MAX_BLOCK_SIZE);
     const block = this.lastRead.then(() => this.readNext(size));
     // After a failure every later read fails too, so that it never looks like the end.
     this.lastRead = block.then(() => undefined);
@@ -61,15 +67,17 @@ export class RunnerStream implements RenderStream {
     return block;
   }
 
-  /** Changes travel with the next read, so a burst of edits is sent once. */
+  /** Changes are sent with the next read, so consecutive updates are batched. */
   update(changes: Partial<RenderContent>): void {
-    this.content = withChanges(this.content, changes);
-    this.length = lengthOf(planCourse(this.plan, this.content.project));
-    this.unrendered = unrenderedPads({ ...this.plan, ...this.content });
+    this.content = mergeContent(this.content, changes);
+    this.length = getFrameCount(
+      buildRenderTiming(this.plan, this.content.project),
+    );
+    this.unrendered = listUnrenderedPads({ ...this.plan, ...this.content });
   }
 
   readonly close = (): void => {
-    if (this.sent && !this.isClosed) {
+    if (this.sentContent && !this.isClosed) {
       // Only a crashed worker can fail this, and that has freed the render already.
       this.runner.run('endRender', this.id).catch(() => undefined);
     }
@@ -83,11 +91,11 @@ export class RunnerStream implements RenderStream {
     if (this.isClosed) {
       return null;
     }
-    const { packed, shared } = packContent(this.content, this.sent);
-    const plan = this.sent ? undefined : this.plan;
-    this.sent = this.content;
-    const order = { id: this.id, frames, plan, packed };
-    const block = await this.runner.run('readRender', order, {
+    const { packed, shared } = packContent(this.content, this.sentContent);
+    const plan = this.sentContent ? undefined : this.plan;
+    this.sentContent = this.content;
+    const request = { id: this.id, frames, plan, packed };
+    const block = await this.runner.run('readRender', request, {
       shared,
       signal,
     });

@@ -1,24 +1,24 @@
 import type { StereoAudio } from '../../src/services/AudioEngine';
 import { BoundedCache } from '../../src/types/BoundedCache';
-import type { Hit } from './voices/hits';
-import type { Tape } from './voices/tape';
+import type { ResampledPrefix } from './voices/resampling';
+import type { PcmSource } from './voices/pcmSource';
 
 const MEGABYTE = 1024 * 1024;
 
-/** All that one render keeps to save work. None of it changes the sound. */
+/** The caches of one render. They never affect its output. */
 export interface Caches {
   /** Sounds stretched to the tempo. */
-  stretches: BoundedCache<string, Tape>;
+  stretches: BoundedCache<string, PcmSource>;
   /** Sounds resampled to a pitch. */
-  hits: BoundedCache<string, Hit>;
-  /** Slices of a group's voices, by which voices they hold and how old each is. */
-  repeats: BoundedCache<string, StereoAudio>;
+  prefixes: BoundedCache<string, ResampledPrefix>;
+  /** A group's mixed slices, keyed by their voices and the age of each. */
+  slices: BoundedCache<string, StereoAudio>;
 }
 
 export function createCaches(): Caches {
   return {
     stretches: new BoundedCache(16 * MEGABYTE),
-    hits: new BoundedCache(16 * MEGABYTE),
-    repeats: new BoundedCache(40 * MEGABYTE),
+    prefixes: new BoundedCache(16 * MEGABYTE),
+    slices: new BoundedCache(40 * MEGABYTE),
   };
 }

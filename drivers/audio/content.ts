@@ -3,15 +3,15 @@ import type { SoundInfo } from '../../src/music/sound';
 import type { RenderContent } from '../../src/services/AudioEngine';
 import type { Slot } from '../../src/types/ids';
 
-/** Content on its way to the renderer. The sounds' PCM goes beside it, in the same order. */
+/** `RenderContent` without PCM, which is passed as shared arrays in the order of `sounds`. */
 export interface PackedContent {
-  /** Left out when the renderer has it already. */
+  /** Undefined if unchanged since the previous read. */
   project: RenderContent['project'] | undefined;
   pads: RenderContent['pads'];
   sounds: readonly { slot: Slot; info: SoundInfo }[];
 }
 
-export function withChanges(
+export function mergeContent(
   content: RenderContent,
   changes: Partial<RenderContent>,
 ): RenderContent {

@@ -1,59 +1,65 @@
 import type { StereoAudio } from '../../src/services/AudioEngine';
 import type { Frames } from '../../src/types/units';
-import { mix, type MixInput } from './kernels/mix';
-import type { Span } from './Line';
+import { mixInputs, type MixInput } from './kernels/mix';
+import type { FrameRange } from './RampedValue';
 import { isMono } from './stereo';
 
-/** Both sides' gains at a frame. They move in a straight line to the next point. */
+/** Channel gains at `frame`, interpolated linearly to the next point. */
 export interface GainPoint {
   frame: Frames;
   left: number;
   right: number;
 }
 
-/** Audio on its way into a mix. Its first frame falls on its first gain point. */
+/** A mix input. The first frame of `audio` is at `gains[0].frame`. */
 export interface Layer {
   audio: StereoAudio;
   gains: readonly GainPoint[];
 }
 
-/** The part of a layer's side that lies between two of its gain points. */
-interface Strand extends Span {
+/** One channel of a layer between two consecutive gain points. */
+interface MixSegment extends FrameRange {
   input: MixInput;
 }
 
-export function evenGain(frame: Frames, gain: number): GainPoint {
+export function createGainPoint(frame: Frames, gain: number): GainPoint {
   return { frame, left: gain, right: gain };
 }
 
-/** A layer whose gain moves evenly across a span. */
-export function fading(
+/** A layer whose gain ramps from `first` to `last` over the range. */
+export function createFadeLayer(
   audio: StereoAudio,
-  { from, to }: Span,
+  { from, to }: FrameRange,
   first: number,
   last: number,
 ): Layer {
-  return { audio, gains: [evenGain(from, first), evenGain(to, last)] };
+  return {
+    audio,
+    gains: [createGainPoint(from, first), createGainPoint(to, last)],
+  };
 }
 
-/** A span's ends, and the given frames between them, in order. */
-export function edgesOf({ from, to }: Span, between: Frames[]): Frames[] {
+/** The range's bounds and the frames in `between`, sorted. */
+export function listBoundaries(
+  { from, to }: FrameRange,
+  between: Frames[],
+): Frames[] {
   return [from, ...between.sort((a, b) => a - b), to];
 }
 
-export function mixesToMono(layers: readonly Layer[]): boolean {
+export function isMonoMix(layers: readonly Layer[]): boolean {
   return layers.every(
     ({ audio, gains }) =>
       isMono(audio) && gains.every(({ left, right }) => left === right),
   );
 }
 
-function strandsOf(
+function buildSegments(
   layers: readonly Layer[],
   side: keyof StereoAudio,
   origin: Frames,
-): Strand[] {
-  const strands: Strand[] = [];
+): MixSegment[] {
+  const segments: MixSegment[] = [];
   for (const { audio, gains } of layers) {
     const samples = audio[side];
     const offset = origin - gains[0].frame;
@@ -65,27 +71,30 @@ function strandsOf(
       if (to > from && (first !== 0 || last !== 0)) {
         const slope = (last - first) / (to - from);
         const gain = first - slope * from;
-        strands.push({ from, to, input: { samples, offset, gain, slope } });
+        segments.push({ from, to, input: { samples, offset, gain, slope } });
       }
     }
   }
-  return strands;
+  return segments;
 }
 
-function mixStrands(target: Float32Array, strands: readonly Strand[]): void {
+function mixSegments(
+  target: Float32Array,
+  segments: readonly MixSegment[],
+): void {
   let from = 0;
   while (from < target.length) {
     const inputs: MixInput[] = [];
     let to = target.length;
-    for (const strand of strands) {
-      if (strand.from > from) {
-        to = Math.min(to, strand.from);
-      } else if (strand.to > from) {
-        to = Math.min(to, strand.to);
-        inputs.push(strand.input);
+    for (const segment of segments) {
+      if (segment.from > from) {
+        to = Math.min(to, segment.from);
+      } else if (segment.to > from) {
+        to = Math.min(to, segment.to);
+        inputs.push(segment.input);
       }
     }
-    mix(target, from, to, inputs);
+    mixInputs(target, from, to, inputs);
     from = to;
   }
 }
@@ -96,9 +105,9 @@ export function mixLayers(
   origin: Frames,
   layers: readonly Layer[],
 ): void {
-  mixStrands(target.left, strandsOf(layers, 'left', origin));
-  if (!mixesToMono(layers)) {
-    mixStrands(target.right, strandsOf(layers, 'right', origin));
+  mixSegments(target.left, buildSegments(layers, 'left', origin));
+  if (!isMonoMix(layers)) {
+    mixSegments(target.right, buildSegments(layers, 'right', origin));
   } else if (!isMono(target)) {
     target.right.set(target.left);
   }

@@ -3,15 +3,15 @@ import { AppError } from '../../src/types/errors';
 import type { Frames } from '../../src/types/units';
 import type { Steps } from '../../src/types/work';
 import { unpackSounds, type PackedContent } from './content';
-import type { RenderPlan } from './render/course';
+import type { RenderPlan } from './render/timing';
 import { Renderer } from './render/Renderer';
 
 interface ReadOrder {
   id: number;
   frames: Frames;
-  /** Comes with a stream's first read. */
+  /** Set on a stream's first read. */
   plan?: RenderPlan;
-  /** Comes with the first read, and the first after each update. */
+  /** Set on the first read, and on the first read after each update. */
   packed?: PackedContent;
 }
 

@@ -1,25 +1,25 @@
 import type { StereoAudio } from '../../src/services/AudioEngine';
 import type { ByteCount, Frames } from '../../src/types/units';
 
-/** Inside the engine, mono audio has one array for both sides, and is worked on once. */
+/** Mono audio shares one array between both channels, so that it is processed once. */
 export function isMono(audio: StereoAudio): boolean {
   return audio.left === audio.right;
 }
 
-export function channelsOf(audio: StereoAudio): Float32Array[] {
+export function getChannels(audio: StereoAudio): Float32Array[] {
   return isMono(audio) ? [audio.left] : [audio.left, audio.right];
 }
 
-export function bytesOf(audio: StereoAudio): ByteCount {
-  return audio.left.byteLength * channelsOf(audio).length;
+export function getByteLength(audio: StereoAudio): ByteCount {
+  return audio.left.byteLength * getChannels(audio).length;
 }
 
-export function silence(frames: Frames, channels = 2): StereoAudio {
+export function createSilence(frames: Frames, channels = 2): StereoAudio {
   const left = new Float32Array(frames);
   return { left, right: channels === 1 ? left : new Float32Array(frames) };
 }
 
-export function excerpt(
+export function sliceAudio(
   audio: StereoAudio,
   from: Frames,
   to: Frames,
@@ -30,23 +30,23 @@ export function excerpt(
 
 export function copyInto(
   target: StereoAudio,
-  at: Frames,
+  offset: Frames,
   source: StereoAudio,
 ): void {
-  target.left.set(source.left, at);
+  target.left.set(source.left, offset);
   if (!isMono(target)) {
-    target.right.set(source.right, at);
+    target.right.set(source.right, offset);
   }
 }
 
-/** Stereo working space that is used again and again. What it gave last is overwritten. */
-export class Scratch {
-  private audio = silence(0);
+/** A reusable stereo buffer. Each `getBuffer` call invalidates the previous result. */
+export class ScratchBuffer {
+  private audio = createSilence(0);
 
-  take(frames: Frames): StereoAudio {
+  getBuffer(frames: Frames): StereoAudio {
     if (this.audio.left.length < frames) {
-      this.audio = silence(frames);
+      this.audio = createSilence(frames);
     }
-    return excerpt(this.audio, 0, frames);
+    return sliceAudio(this.audio, 0, frames);
   }
 }

@@ -7,14 +7,14 @@ import type {
 } from '../../src/services/AudioEngine';
 import type { PadId } from '../../src/types/ids';
 
-function distinctParts({ project, passage }: RenderRequest): Part[] {
+function listDistinctParts({ project, passage }: RenderRequest): Part[] {
   const { sections } = buildTimeline(project, passage);
   const parts = sections.flatMap(section => section.parts);
   const byUse = new Map(parts.map(part => [`${part.id} ${part.length}`, part]));
   return [...byUse.values()];
 }
 
-function plays(part: Part, { group, pad }: PadId): boolean {
+function hasNotesOnPad(part: Part, { group, pad }: PadId): boolean {
   return (
     part.group === group &&
     part.pattern.events.some(
@@ -23,7 +23,7 @@ function plays(part: Part, { group, pad }: PadId): boolean {
   );
 }
 
-export function unrenderedPads(request: RenderRequest): UnrenderedPad[] {
+export function listUnrenderedPads(request: RenderRequest): UnrenderedPad[] {
   const soundless = request.pads.flatMap((id): UnrenderedPad[] => {
     const pad = padAt(request.project, id);
     const cause = isSupertone(pad) ? 'supertone' : 'missingSound';
@@ -31,6 +31,6 @@ export function unrenderedPads(request: RenderRequest): UnrenderedPad[] {
       ? []
       : [{ ...id, slot: pad.slot, cause }];
   });
-  const parts = soundless.length > 0 ? distinctParts(request) : [];
-  return soundless.filter(id => parts.some(part => plays(part, id)));
+  const parts = soundless.length > 0 ? listDistinctParts(request) : [];
+  return soundless.filter(id => parts.some(part => hasNotesOnPad(part, id)));
 }

@@ -3,11 +3,11 @@ import { systemClock } from '../systemClock';
 import { createSlicedRunner } from '../work/slicedRunner';
 import { WorkerHost } from './workerHost';
 
-// A worker rests too, or a long task would keep Cancel and Preview's reads waiting.
-const WORKER_SLICE: Milliseconds = 30;
+// The worker also yields, so that a long task does not delay cancellation or Preview's reads.
+const WORKER_SLICE_DURATION: Milliseconds = 30;
 
 const host = new WorkerHost(
-  createSlicedRunner(systemClock, WORKER_SLICE),
+  createSlicedRunner(systemClock, WORKER_SLICE_DURATION),
   (message, transfer) => globalThis.postMessage(message, { transfer }),
 );
 

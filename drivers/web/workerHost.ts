@@ -12,17 +12,17 @@ type Reply = (message: FromWorker, transfer?: ArrayBuffer[]) => void;
 /** Finer than a progress bar shows. */
 const PROGRESS_STEP = 0.005;
 
-function buffersIn(value: unknown): ArrayBuffer[] {
+function findBuffers(value: unknown): ArrayBuffer[] {
   if (ArrayBuffer.isView(value)) {
     return [value.buffer as ArrayBuffer];
   }
   const isObject = typeof value === 'object' && value !== null;
-  return isObject ? Object.values(value).flatMap(buffersIn) : [];
+  return isObject ? Object.values(value).flatMap(findBuffers) : [];
 }
 
-/** The worker's side: runs what the page asks for, and holds the arrays that it shares. */
+/** Runs in the worker: executes the page's tasks and caches its shared arrays. */
 export class WorkerHost {
-  private readonly held = new Map<number, Uint8Array>();
+  private readonly arraysByKey = new Map<number, Uint8Array>();
   private readonly running = new Map<number, AbortController>();
 
   constructor(
@@ -39,18 +39,20 @@ export class WorkerHost {
   }
 
   private async run(message: RunMessage): Promise<void> {
-    const { id, name, input, wantsProgress } = message;
+    const { id, name, input, reportsProgress } = message;
     const controller = new AbortController();
     this.running.set(id, controller);
     try {
-      const shared = this.take(message.shared);
+      const shared = this.resolveArrays(message.shared);
       const result = await this.runner.run(name, input, {
         shared,
         signal: controller.signal,
-        onProgress: wantsProgress ? this.progressReporter(id) : undefined,
+        onProgress: reportsProgress
+          ? this.createProgressReporter(id)
+          : undefined,
       });
-      const transfer = new Set(buffersIn(result));
-      buffersIn(shared).forEach(buffer => transfer.delete(buffer));
+      const transfer = new Set(findBuffers(result));
+      findBuffers(shared).forEach(buffer => transfer.delete(buffer));
       this.reply({ kind: 'done', id, result }, [...transfer]);
     } catch (error) {
       const detail = error instanceof AppError ? error.detail : String(error);
@@ -60,17 +62,17 @@ export class WorkerHost {
     }
   }
 
-  private take({ keys, added, forgotten }: SharedArrays): Uint8Array[] {
-    added.forEach((array, key) => this.held.set(key, array));
-    const arrays = keys.flatMap(key => this.held.get(key) ?? []);
-    forgotten.forEach(key => this.held.delete(key));
+  private resolveArrays({ keys, added, evicted }: SharedArrays): Uint8Array[] {
+    added.forEach((array, key) => this.arraysByKey.set(key, array));
+    const arrays = keys.flatMap(key => this.arraysByKey.get(key) ?? []);
+    evicted.forEach(key => this.arraysByKey.delete(key));
     if (arrays.length < keys.length) {
       throw new Error('The worker lacks an array that the page shared.');
     }
     return arrays;
   }
 
-  private progressReporter(id: number): (done: number) => void {
+  private createProgressReporter(id: number): (done: number) => void {
     let reported = -Infinity;
     return done => {
       if (done - reported >= PROGRESS_STEP || (done === 1 && reported < 1)) {

@@ -1,14 +1,14 @@
 import type { Failure } from '../../src/types/errors';
 import type { TaskInput, TaskName } from '../work/tasks';
 
-/** The page decides what the worker holds, so the two never disagree. */
+/** An update of the worker's cache. Only the page decides evictions, so both stay consistent. */
 export interface SharedArrays {
   /** The task's arrays, in order. */
   keys: number[];
-  /** Those that the worker does not hold yet. */
+  /** The arrays that the worker has not cached yet. */
   added: Map<number, Uint8Array<ArrayBuffer>>;
-  /** Those to let go of, once the task has its own. */
-  forgotten: number[];
+  /** The keys to evict after the task's arrays have been resolved. */
+  evicted: number[];
 }
 
 export interface RunMessage {
@@ -17,7 +17,7 @@ export interface RunMessage {
   name: TaskName;
   input: TaskInput<TaskName>;
   shared: SharedArrays;
-  wantsProgress: boolean;
+  reportsProgress: boolean;
 }
 
 export type ToWorker = RunMessage | { kind: 'cancel'; id: number };

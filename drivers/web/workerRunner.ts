@@ -3,26 +3,26 @@ import type { ByteCount } from '../../src/types/units';
 import { throwIfCancelled } from '../../src/types/work';
 import type { TaskInput, TaskName, TaskResult } from '../work/tasks';
 import type { RunOptions, WorkRunner } from '../work/WorkRunner';
-import { WorkerLedger } from './workerLedger';
+import { SharedArrayRegistry } from './workerSharedArrays';
 import type { FromWorker, ToWorker } from './workerMessages';
 
 const SHARED_BUDGET: ByteCount = 64 * 1024 * 1024;
 
-interface Waiting {
+interface PendingTask {
   resolve(result: unknown): void;
   reject(error: AppError): void;
   onProgress: RunOptions['onProgress'];
 }
 
-/** One worker, from its start to its crash. */
+/** The connection to one worker instance. A crash ends it. */
 class WorkerLink {
   hasCrashed = false;
-  private readonly waiting = new Map<number, Waiting>();
+  private readonly pending = new Map<number, PendingTask>();
   private lastId = 0;
 
   constructor(
     private readonly worker: Worker,
-    private readonly ledger: WorkerLedger,
+    private readonly registry: SharedArrayRegistry,
   ) {
     worker.onmessage = event => this.receive(event.data);
     worker.onerror = event => this.crash(event.message);
@@ -38,12 +38,12 @@ class WorkerLink {
     const id = ++this.lastId;
     const cancel = (): void => this.post({ kind: 'cancel', id });
     const result = new Promise((resolve, reject) => {
-      this.waiting.set(id, { resolve, reject, onProgress });
+      this.pending.set(id, { resolve, reject, onProgress });
     });
-    const shared = this.ledger.share(options.shared ?? []);
+    const shared = this.registry.share(options.shared ?? []);
     const copies = [...shared.added.values()].map(array => array.buffer);
-    const wantsProgress = onProgress !== undefined;
-    this.post({ kind: 'run', id, name, input, shared, wantsProgress }, [
+    const reportsProgress = onProgress !== undefined;
+    this.post({ kind: 'run', id, name, input, shared, reportsProgress }, [
       ...copies,
       ...(options.transfer ?? []),
     ]);
@@ -52,7 +52,7 @@ class WorkerLink {
       return await result;
     } finally {
       signal?.removeEventListener('abort', cancel);
-      this.waiting.delete(id);
+      this.pending.delete(id);
     }
   }
 
@@ -60,20 +60,20 @@ class WorkerLink {
     try {
       this.worker.postMessage(message, transfer);
     } catch (error) {
-      // The ledger now lists arrays that the worker never got.
+      // The registry now lists arrays that the worker never received.
       this.crash(String(error));
     }
   }
 
   private receive(message: FromWorker): void {
-    const waiting = this.waiting.get(message.id);
+    const pending = this.pending.get(message.id);
     if (message.kind === 'progress') {
-      waiting?.onProgress?.(message.done);
+      pending?.onProgress?.(message.done);
     } else if (message.kind === 'done') {
-      waiting?.resolve(message.result);
+      pending?.resolve(message.result);
     } else {
       const { failure, detail } = message;
-      waiting?.reject(new AppError(failure.code, failure.message, detail));
+      pending?.reject(new AppError(failure.code, failure.message, detail));
     }
   }
 
@@ -85,7 +85,7 @@ class WorkerLink {
       'Padloft’s background work stopped unexpectedly. Nothing was lost. Try again.',
       detail,
     );
-    this.waiting.forEach(({ reject }) => reject(error));
+    this.pending.forEach(({ reject }) => reject(error));
   }
 }
 
@@ -103,7 +103,10 @@ export function createWorkerRunner(
     ): Promise<TaskResult<Name>> {
       throwIfCancelled(options.signal);
       if (!link || link.hasCrashed) {
-        link = new WorkerLink(startWorker(), new WorkerLedger(sharedBudget));
+        link = new WorkerLink(
+          startWorker(),
+          new SharedArrayRegistry(sharedBudget),
+        );
       }
       return (await link.run(name, input, options)) as TaskResult<Name>;
     },

@@ -1,4 +1,4 @@
-/** Hand this to `createWorkerRunner`. It stands alone because only a bundler can load it. */
+/** In its own module because `import.meta.url` requires a bundler. */
 export function startWorker(): Worker {
   return new Worker(new URL('./workerEntry.ts', import.meta.url), {
     type: 'module',

@@ -6,19 +6,19 @@ import {
   type WorkOptions,
 } from '../../src/types/work';
 
-/** Takes one step of a job, and says whether more are left. */
-type Turn = () => boolean;
+/** Runs one step of a job. Returns true if more steps remain. */
+type JobStep = () => boolean;
 
-/** Steps through jobs in turn, and rests after each slice so that touches and MIDI get through. */
+/** Runs jobs round-robin, and yields to the event loop after each `sliceDuration` for touch and MIDI events. */
 export class TimeSlicer {
-  private readonly turns: Turn[] = [];
+  private readonly queue: JobStep[] = [];
   private isBusy = false;
-  // Counted across jobs: a chain of short ones would otherwise never rest.
-  private workedSinceRest: Milliseconds = 0;
+  // Accumulated across jobs, or a chain of short jobs would never yield.
+  private busyTime: Milliseconds = 0;
 
   constructor(
     private readonly clock: Clock,
-    private readonly slice: Milliseconds,
+    private readonly sliceDuration: Milliseconds,
   ) {}
 
   run<Result>(
@@ -43,30 +43,30 @@ export class TimeSlicer {
     });
   }
 
-  private enqueue(turn: Turn): void {
-    this.turns.push(turn);
+  private enqueue(jobStep: JobStep): void {
+    this.queue.push(jobStep);
     if (!this.isBusy) {
       this.isBusy = true;
-      Promise.resolve().then(() => this.work());
+      Promise.resolve().then(() => this.runSlice());
     }
   }
 
-  private work(): void {
-    const began = this.clock.now() - this.workedSinceRest;
-    while (this.workedSinceRest < this.slice) {
-      const turn = this.turns.shift();
-      if (!turn) {
+  private runSlice(): void {
+    const startTime = this.clock.now() - this.busyTime;
+    while (this.busyTime < this.sliceDuration) {
+      const jobStep = this.queue.shift();
+      if (!jobStep) {
         this.isBusy = false;
         return;
       }
-      if (turn()) {
-        this.turns.push(turn);
+      if (jobStep()) {
+        this.queue.push(jobStep);
       }
-      this.workedSinceRest = this.clock.now() - began;
+      this.busyTime = this.clock.now() - startTime;
     }
     this.clock.after(0, () => {
-      this.workedSinceRest = 0;
-      this.work();
+      this.busyTime = 0;
+      this.runSlice();
     });
   }
 }

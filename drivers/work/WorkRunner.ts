@@ -8,7 +8,7 @@ export interface RunOptions extends WorkOptions {
   transfer?: readonly ArrayBuffer[];
 }
 
-/** Runs heavy work without holding up the interface. Tasks that overlap take turns. */
+/** Runs CPU-heavy tasks without blocking the UI. Concurrent tasks are interleaved. */
 export interface WorkRunner {
   run<Name extends TaskName>(
     name: Name,

@@ -18,7 +18,7 @@ type Task<Name extends TaskName> = (
   shared: readonly Uint8Array[],
 ) => Steps<TaskResult<Name>>;
 
-export function taskNamed<Name extends TaskName>(name: Name): Task<Name> {
+export function getTask<Name extends TaskName>(name: Name): Task<Name> {
   const tasks: { [Each in TaskName]: Task<Each> } = TASKS;
   return tasks[name];
 }

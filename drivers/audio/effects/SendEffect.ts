@@ -3,15 +3,15 @@ import { clamp } from '../../../src/music/limits';
 import type { Effects } from '../../../src/music/project';
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames, Hertz } from '../../../src/types/units';
-import { fading, mixLayers, type Layer } from '../layers';
-import type { Span } from '../Line';
-import { Scratch } from '../stereo';
-import type { Effect, EffectMaker } from './Effect';
+import { createFadeLayer, mixLayers, type Layer } from '../layers';
+import type { FrameRange } from '../RampedValue';
+import { ScratchBuffer } from '../stereo';
+import type { Effect, EffectFactory } from './Effect';
 import { createChorus, createPhaser } from './modulation';
 import { createDelay, createReverb } from './space';
 import { createCompressor, createDistortion, createFilter } from './tone';
 
-const MAKERS: Record<EffectName, EffectMaker | null> = {
+const EFFECT_FACTORIES: Record<EffectName, EffectFactory | null> = {
   Off: null,
   Delay: createDelay,
   Reverb: createReverb,
@@ -22,72 +22,78 @@ const MAKERS: Record<EffectName, EffectMaker | null> = {
   Phaser: createPhaser,
 };
 
-/** An effect that rests once its input and its tail are over. */
+/** Skips processing once the input is silent and the tail has ended. */
 class RunningEffect {
-  ringsFor: Frames = 0;
-  private clock: Frames = 0;
-  private readonly scratch = new Scratch();
+  tailFrames: Frames = 0;
+  private frameOffset: Frames = 0;
+  private readonly scratch = new ScratchBuffer();
 
   constructor(
     private readonly effect: Effect,
     private readonly sampleRate: Hertz,
   ) {}
 
-  run(sends: Layer[], span: Span, fadesIn: boolean): StereoAudio | null {
-    if (sends.length === 0 && this.ringsFor <= 0) {
+  run(sends: Layer[], range: FrameRange, fadesIn: boolean): StereoAudio | null {
+    if (sends.length === 0 && this.tailFrames <= 0) {
       return null;
     }
-    const frames = span.to - span.from;
-    const audio = this.scratch.take(frames);
-    mixLayers(audio, span.from, sends);
+    const frames = range.to - range.from;
+    const audio = this.scratch.getBuffer(frames);
+    mixLayers(audio, range.from, sends);
     if (fadesIn) {
-      mixLayers(audio, span.from, [fading(audio, span, 0, 1)]);
+      mixLayers(audio, range.from, [createFadeLayer(audio, range, 0, 1)]);
     }
-    this.effect.process(audio, this.clock);
-    this.clock += frames;
-    this.ringsFor =
+    this.effect.process(audio, this.frameOffset);
+    this.frameOffset += frames;
+    this.tailFrames =
       sends.length > 0
         ? this.effect.tail * this.sampleRate
-        : this.ringsFor - frames;
+        : this.tailFrames - frames;
     return audio;
   }
 }
 
 /** The project's one effect. When it or its knobs change, the old fades out as the new fades in. */
 export class SendEffect {
-  private setting = '';
-  private chosen: RunningEffect | null = null;
-  /** What the last slice went through. Undefined before the first. */
-  private heard: RunningEffect | null | undefined;
+  private settingsKey = '';
+  private configured: RunningEffect | null = null;
+  /** The effect that processed the previous slice. Undefined before the first slice. */
+  private active: RunningEffect | null | undefined;
 
   constructor(private readonly sampleRate: Hertz) {}
 
-  get isRinging(): boolean {
-    return (this.heard?.ringsFor ?? 0) > 0;
+  get hasTail(): boolean {
+    return (this.active?.tailFrames ?? 0) > 0;
   }
 
-  choose(effects: Effects | null): void {
+  configure(effects: Effects | null): void {
     const { sampleRate } = this;
     const { effect = 0, x = 0, y = 0 } = effects ?? {};
-    const setting = `${effect} ${x} ${y}`;
-    if (setting !== this.setting) {
-      const make = MAKERS[EFFECT_NAMES[effect] ?? 'Off'];
-      const made = make?.(clamp(x, 0, 1), clamp(y, 0, 1), sampleRate);
-      this.setting = setting;
-      this.chosen = made ? new RunningEffect(made, sampleRate) : null;
+    const settingsKey = `${effect} ${x} ${y}`;
+    if (settingsKey !== this.settingsKey) {
+      const createEffect = EFFECT_FACTORIES[EFFECT_NAMES[effect] ?? 'Off'];
+      const instance = createEffect?.(
+        clamp(x, 0, 1),
+        clamp(y, 0, 1),
+        sampleRate,
+      );
+      this.settingsKey = settingsKey;
+      this.configured = instance
+        ? new RunningEffect(instance, sampleRate)
+        : null;
     }
   }
 
   /** What the effect adds to the mix. */
-  returnsOf(sends: Layer[], span: Span): Layer[] {
-    const { chosen, heard = chosen } = this;
-    const hasChanged = heard !== chosen;
-    const outgoing = hasChanged ? heard?.run(sends, span, false) : null;
-    const current = chosen?.run(sends, span, hasChanged);
-    this.heard = chosen;
+  renderReturns(sends: Layer[], range: FrameRange): Layer[] {
+    const { configured, active = configured } = this;
+    const hasChanged = active !== configured;
+    const outgoing = hasChanged ? active?.run(sends, range, false) : null;
+    const current = configured?.run(sends, range, hasChanged);
+    this.active = configured;
     return [
-      ...(outgoing ? [fading(outgoing, span, 1, 0)] : []),
-      ...(current ? [fading(current, span, 1, 1)] : []),
+      ...(outgoing ? [createFadeLayer(outgoing, range, 1, 0)] : []),
+      ...(current ? [createFadeLayer(current, range, 1, 1)] : []),
     ];
   }
 }

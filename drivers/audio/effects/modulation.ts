@@ -1,77 +1,95 @@
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames, Hertz, Seconds } from '../../../src/types/units';
-import { overTravel, ratioCurve } from '../curves';
-import { chorus, phase, ringFor, type Sweep } from '../kernels/delays';
-import { tuningFor } from '../kernels/filters';
-import { channelsOf } from '../stereo';
-import { echoTail, type EffectMaker } from './Effect';
+import { spacePointsEvenly, createExponentialCurve } from '../curves';
+import {
+  applyChorus,
+  applyPhaser,
+  createRingBuffer,
+  type Sweep,
+} from '../kernels/delays';
+import { prewarpCutoff } from '../kernels/filters';
+import { getChannels } from '../stereo';
+import { getEchoTail, type EffectFactory } from './Effect';
 
-/** Short enough that a slow wave is straight across it. */
-const PIECE: Frames = 512;
-const MOST_FEEDBACK = 0.75;
+/** Short enough to interpolate the LFO linearly. */
+const BLOCK_SIZE: Frames = 512;
+const MAX_FEEDBACK = 0.75;
 
-/** Visits each side piece by piece, with a wave from -1 to 1, shaped. The right side's is a quarter ahead. */
-function sweepThrough(
+/** Visits each block of each channel with `shape` applied to a sine LFO. The right channel leads by 90 degrees. */
+function forEachLfoBlock(
   audio: StereoAudio,
-  clock: Frames,
+  frameOffset: Frames,
   period: Frames,
-  shape: (wave: number) => number,
-  visit: (piece: Float32Array, side: number, sweep: Sweep, at: Frames) => void,
+  shape: (lfo: number) => number,
+  visit: (
+    block: Float32Array,
+    side: number,
+    sweep: Sweep,
+    blockOffset: Frames,
+  ) => void,
 ): void {
-  channelsOf(audio).forEach((samples, side) => {
-    const valueAt = (frame: Frames): number =>
-      shape(Math.sin(2 * Math.PI * ((clock + frame) / period + side / 4)));
-    for (let from = 0; from < samples.length; from += PIECE) {
-      const piece = samples.subarray(from, from + PIECE);
-      const sweep = { from: valueAt(from), to: valueAt(from + piece.length) };
-      visit(piece, side, sweep, clock + from);
+  getChannels(audio).forEach((samples, side) => {
+    const getValueAt = (frame: Frames): number =>
+      shape(
+        Math.sin(2 * Math.PI * ((frameOffset + frame) / period + side / 4)),
+      );
+    for (let from = 0; from < samples.length; from += BLOCK_SIZE) {
+      const block = samples.subarray(from, from + BLOCK_SIZE);
+      const sweep = {
+        from: getValueAt(from),
+        to: getValueAt(from + block.length),
+      };
+      visit(block, side, sweep, frameOffset + from);
     }
   });
 }
 
 const CHORUS_RATE: Hertz = 0.7;
 const CHORUS_DELAY: Seconds = 0.014;
-const CHORUS_SWING: Seconds = 0.006;
+const CHORUS_DEPTH: Seconds = 0.006;
 
-export const createChorus: EffectMaker = (depth, y, sampleRate) => {
-  const longest = CHORUS_DELAY + CHORUS_SWING;
-  const lines = [ringFor(longest * sampleRate), ringFor(longest * sampleRate)];
-  const feedback = y * MOST_FEEDBACK;
+export const createChorus: EffectFactory = (depth, y, sampleRate) => {
+  const maxDelay = CHORUS_DELAY + CHORUS_DEPTH;
+  const delayLines = [
+    createRingBuffer(maxDelay * sampleRate),
+    createRingBuffer(maxDelay * sampleRate),
+  ];
+  const feedback = y * MAX_FEEDBACK;
   return {
-    tail: echoTail(longest, feedback),
-    process: (audio, clock) =>
-      sweepThrough(
+    tail: getEchoTail(maxDelay, feedback),
+    process: (audio, frameOffset) =>
+      forEachLfoBlock(
         audio,
-        clock,
+        frameOffset,
         sampleRate / CHORUS_RATE,
-        wave => (CHORUS_DELAY + wave * depth * CHORUS_SWING) * sampleRate,
-        (piece, side, delay, at) =>
-          chorus(piece, lines[side], at, delay, feedback),
+        lfo => (CHORUS_DELAY + lfo * depth * CHORUS_DEPTH) * sampleRate,
+        (block, side, delay, blockOffset) =>
+          applyChorus(block, delayLines[side], blockOffset, delay, feedback),
       ),
   };
 };
 
-const phaserRate = ratioCurve(overTravel(0.1, 6));
+const getPhaserRate = createExponentialCurve(spacePointsEvenly(0.1, 6));
 const PHASER_CENTRE: Hertz = 800;
 const PHASER_OCTAVES = 1.5;
 
-export const createPhaser: EffectMaker = (x, y, sampleRate) => {
+export const createPhaser: EffectFactory = (x, y, sampleRate) => {
   const states = [new Float32Array(5), new Float32Array(5)];
-  const coefficientAt = (wave: number): number => {
-    const hertz = PHASER_CENTRE * 2 ** (wave * PHASER_OCTAVES);
-    const tuning = tuningFor(hertz, sampleRate);
-    return (tuning - 1) / (tuning + 1);
+  const getCoefficient = (lfo: number): number => {
+    const hertz = PHASER_CENTRE * 2 ** (lfo * PHASER_OCTAVES);
+    const warpedCutoff = prewarpCutoff(hertz, sampleRate);
+    return (warpedCutoff - 1) / (warpedCutoff + 1);
   };
   return {
     tail: 0.2,
-    process: (audio, clock) =>
-      sweepThrough(
+    process: (audio, frameOffset) =>
+      forEachLfoBlock(
         audio,
-        clock,
-        sampleRate / phaserRate(x),
-        coefficientAt,
-        (piece, side, sweep) =>
-          phase(piece, states[side], sweep, y * MOST_FEEDBACK),
+        frameOffset,
+        sampleRate / getPhaserRate(x),
+        getCoefficient,
+        (block, side, sweep) =>
+          applyPhaser(block, states[side], sweep, y * MAX_FEEDBACK),
       ),
   };
 };

@@ -1,59 +1,69 @@
 import type { Seconds } from '../../../src/types/units';
 import {
-  gainCurve,
-  overTravel,
-  ratioCurve,
+  createGainCurve,
+  spacePointsEvenly,
+  createExponentialCurve,
   SILENT,
-  straightCurve,
+  createLinearCurve,
 } from '../curves';
-import { echo, ringFor } from '../kernels/delays';
-import { reverberate, type Room } from '../kernels/reverb';
-import { silence } from '../stereo';
-import { echoTail, smoothingFor, type EffectMaker } from './Effect';
+import { applyDelay, createRingBuffer } from '../kernels/delays';
+import { applyReverb, type ReverbState } from '../kernels/reverb';
+import { createSilence } from '../stereo';
+import {
+  getEchoTail,
+  getOnePoleCoefficient,
+  type EffectFactory,
+} from './Effect';
 
-const delaySeconds = straightCurve(
-  overTravel(0.01, 0.059, 0.184, 0.384, 0.657),
+const getDelaySeconds = createLinearCurve(
+  spacePointsEvenly(0.01, 0.059, 0.184, 0.384, 0.657),
 );
-const delayFeedback = gainCurve(overTravel(SILENT, -6.5, 0));
+const getDelayFeedback = createGainCurve(spacePointsEvenly(SILENT, -6.5, 0));
 
-export const createDelay: EffectMaker = (x, y, sampleRate) => {
-  const lines = silence(Math.round(delaySeconds(x) * sampleRate));
-  const feedback = delayFeedback(y);
+export const createDelay: EffectFactory = (x, y, sampleRate) => {
+  const delayLines = createSilence(Math.round(getDelaySeconds(x) * sampleRate));
+  const feedback = getDelayFeedback(y);
   return {
-    tail: echoTail(delaySeconds(x), feedback),
-    process({ left, right }, clock) {
-      echo(left, lines.left, clock, feedback);
-      echo(right, lines.right, clock, feedback);
+    tail: getEchoTail(getDelaySeconds(x), feedback),
+    process({ left, right }, frameOffset) {
+      applyDelay(left, delayLines.left, frameOffset, feedback);
+      applyDelay(right, delayLines.right, frameOffset, feedback);
     },
   };
 };
 
 /** The time to fall by 60 dB. */
-const reverbSeconds = straightCurve(overTravel(1, 1.3, 1.65, 2.6, 4.2));
-const reverbTreble = ratioCurve(overTravel(1800, 12000));
-// No two share a rhythm, so the echoes never bunch.
+const getReverbSeconds = createLinearCurve(
+  spacePointsEvenly(1, 1.3, 1.65, 2.6, 4.2),
+);
+// A one-pole filter still damps with its cutoff at the Nyquist frequency, so the bright end lies above it.
+const getReverbCutoff = createExponentialCurve(
+  spacePointsEvenly(1800, 4650, 24000),
+);
+// The lengths have no simple ratios, which keeps the echo density even.
 const DIFFUSERS: Seconds[] = [0.00479, 0.01271, 0.02143];
-const LINES: Seconds[] = [0.03671, 0.04813, 0.06329, 0.07937];
+const DELAY_LINES: Seconds[] = [0.03671, 0.04813, 0.06329, 0.07937];
 const REVERB_LEVEL = 0.07;
 
-export const createReverb: EffectMaker = (x, y, sampleRate) => {
-  const roomRate = sampleRate / 2;
-  const decay = reverbSeconds(x);
+export const createReverb: EffectFactory = (x, y, sampleRate) => {
+  const networkRate = sampleRate / 2;
+  const decay = getReverbSeconds(x);
   let end = 0;
-  const ends = [...DIFFUSERS, ...LINES].map(seconds => {
-    end += Math.round(seconds * roomRate) + 1;
+  const ends = [...DIFFUSERS, ...DELAY_LINES].map(seconds => {
+    end += Math.round(seconds * networkRate) + 1;
     return end;
   });
-  const room: Room = {
-    ring: ringFor(end),
+  const state: ReverbState = {
+    ring: createRingBuffer(end),
     ends,
-    decays: LINES.map(seconds => 0.001 ** (seconds / decay)),
-    brightness: smoothingFor(reverbTreble(y), roomRate),
+    decays: DELAY_LINES.map(seconds => 0.001 ** (seconds / decay)),
+    toneCoefficient: getOnePoleCoefficient(getReverbCutoff(y), networkRate),
     level: REVERB_LEVEL,
-    held: [0, 0, 0, 0, 0],
+    history: [0, 0, 0, 0, 0],
   };
   return {
     tail: 1.5 * decay,
-    process: ({ left, right }, clock) => reverberate(left, right, room, clock),
+    process: ({ left, right }, frameOffset) =>
+      applyReverb(left, right, state, frameOffset),
   };
 };

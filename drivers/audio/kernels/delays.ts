@@ -1,89 +1,89 @@
-// Each turns its samples into what the effect adds to them. `clock` counts the frames so far.
+// Each kernel replaces `samples` with the return signal. `frameOffset` is the number of frames already processed.
 
-/** The line is as long as the delay. */
-export function echo(
+/** The delay time is the length of `delayLine`. */
+export function applyDelay(
   samples: Float32Array,
-  line: Float32Array,
-  clock: number,
+  delayLine: Float32Array,
+  frameOffset: number,
   feedback: number,
 ): void {
   const frames = samples.length;
-  const length = line.length;
-  let at = clock % length;
+  const length = delayLine.length;
+  let writeIndex = frameOffset % length;
   for (let i = 0; i < frames; i++) {
-    const delayed = line[at];
+    const delayed = delayLine[writeIndex];
     let fedBack = delayed * feedback;
     if (fedBack > 1 || fedBack < -1) {
-      // Endless repeats level off at twice full scale instead of piling up.
+      // Soft-clips at twice full scale, so that a feedback of 1 stays bounded.
       fedBack = 2 * Math.sign(fedBack) - 1 / fedBack;
     }
-    line[at] = samples[i] + fedBack;
+    delayLine[writeIndex] = samples[i] + fedBack;
     samples[i] = delayed;
-    at = at + 1 < length ? at + 1 : 0;
+    writeIndex = writeIndex + 1 < length ? writeIndex + 1 : 0;
   }
 }
 
-/** A value that moves evenly through a block. */
+/** A value interpolated linearly over a block. */
 export interface Sweep {
   from: number;
   to: number;
 }
 
-/** The line's length is a power of two, and `delay` is in frames. */
-export function chorus(
+/** `delayLine.length` must be a power of two. `delay` is in frames. */
+export function applyChorus(
   samples: Float32Array,
-  line: Float32Array,
-  clock: number,
+  delayLine: Float32Array,
+  frameOffset: number,
   delay: Sweep,
   feedback: number,
 ): void {
   const frames = samples.length;
-  const mask = line.length - 1;
-  const drift = (delay.to - delay.from) / frames;
+  const mask = delayLine.length - 1;
+  const increment = (delay.to - delay.from) / frames;
   let lag = delay.from;
-  let at = clock & mask;
+  let writeIndex = frameOffset & mask;
   for (let i = 0; i < frames; i++) {
     const input = samples[i];
     const whole = lag | 0;
-    const newer = line[(at - whole) & mask];
-    const older = line[(at - whole - 1) & mask];
+    const newer = delayLine[(writeIndex - whole) & mask];
+    const older = delayLine[(writeIndex - whole - 1) & mask];
     const delayed = newer + (older - newer) * (lag - whole);
-    line[at] = input + delayed * feedback;
+    delayLine[writeIndex] = input + delayed * feedback;
     samples[i] = 0.7 * delayed - 0.3 * input;
-    at = (at + 1) & mask;
-    lag += drift;
+    writeIndex = (writeIndex + 1) & mask;
+    lag += increment;
   }
 }
 
 /** Four all-pass stages with one `coefficient`. `state` holds five numbers. */
-export function phase(
+export function applyPhaser(
   samples: Float32Array,
   state: Float32Array,
   coefficient: Sweep,
   feedback: number,
 ): void {
   const frames = samples.length;
-  const drift = (coefficient.to - coefficient.from) / frames;
+  const increment = (coefficient.to - coefficient.from) / frames;
   let c = coefficient.from;
-  let [heldA, heldB, heldC, heldD, shifted] = state;
+  let [stateA, stateB, stateC, stateD, shifted] = state;
   for (let i = 0; i < frames; i++) {
     const input = samples[i];
     const fed = input + shifted * feedback;
-    const first = c * fed + heldA;
-    const second = c * first + heldB;
-    const third = c * second + heldC;
-    shifted = c * third + heldD;
-    heldA = fed - c * first;
-    heldB = first - c * second;
-    heldC = second - c * third;
-    heldD = third - c * shifted;
+    const first = c * fed + stateA;
+    const second = c * first + stateB;
+    const third = c * second + stateC;
+    shifted = c * third + stateD;
+    stateA = fed - c * first;
+    stateB = first - c * second;
+    stateC = second - c * third;
+    stateD = third - c * shifted;
     samples[i] = 0.5 * (shifted - input);
-    c += drift;
+    c += increment;
   }
-  state.set([heldA, heldB, heldC, heldD, shifted]);
+  state.set([stateA, stateB, stateC, stateD, shifted]);
 }
 
-/** A line that holds more than `frames`, with a length that a mask can wrap. */
-export function ringFor(frames: number): Float32Array {
+/** A buffer longer than `frames`, whose power-of-two length allows wrapping with a bit mask. */
+export function createRingBuffer(frames: number): Float32Array {
   return new Float32Array(2 ** Math.ceil(Math.log2(frames + 2)));
 }

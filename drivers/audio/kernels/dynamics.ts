@@ -1,31 +1,30 @@
 const KNEE = 0.85;
 
 /**
- * Keeps both sides under full scale, and leaves all below the knee untouched. A new peak is
- * rounded off, and the gain then stays down, so that a loud passage does not buzz.
- * Returns the peak to carry into the next block.
+ * A soft-knee peak limiter with instant attack. It keeps both channels under full scale and leaves
+ * samples below `KNEE` unchanged. Returns the `previousPeak` for the next block.
  */
-export function limit(
+export function applyLimiter(
   left: Float32Array,
   right: Float32Array,
-  heldPeak: number,
+  previousPeak: number,
   decay: number,
 ): number {
   const frames = left.length;
   const knee = KNEE;
-  const room = 1 - knee;
-  let peak = heldPeak;
+  const headroom = 1 - knee;
+  let peak = previousPeak;
   for (let i = 0; i < frames; i++) {
     const l = left[i];
     const r = right[i];
     peak = peak > knee ? peak * decay : knee;
-    // Squares spare Hermes two calls a frame.
+    // Comparing squares avoids two `Math.abs` calls per frame, which are slow on Hermes.
     if (l * l > peak * peak || r * r > peak * peak) {
       peak = Math.max(Math.abs(l), Math.abs(r));
     }
     if (peak > knee) {
       const over = peak - knee;
-      const gain = (knee + (room * over) / (room + over)) / peak;
+      const gain = (knee + (headroom * over) / (headroom + over)) / peak;
       left[i] = l * gain;
       right[i] = r * gain;
     }
@@ -36,26 +35,26 @@ export function limit(
 export interface CompressorSettings {
   threshold: number;
   makeUp: number;
-  /** The part of the way that the level moves in a frame, upwards and downwards. */
+  /** The envelope follower's coefficients, for rising and falling levels. */
   attack: number;
   release: number;
 }
 
-/** Turns both sides into what compression adds to them. Returns the level to carry on. */
-export function compress(
+/** Replaces both channels with output minus input. Returns the `previousLevel` for the next block. */
+export function applyCompressor(
   left: Float32Array,
   right: Float32Array,
-  heldLevel: number,
+  previousLevel: number,
   { threshold, makeUp, attack, release }: CompressorSettings,
 ): number {
   const frames = left.length;
-  let level = heldLevel;
+  let level = previousLevel;
   for (let i = 0; i < frames; i++) {
     const l = left[i];
     const r = right[i];
     const peak = Math.abs(l * l > r * r ? l : r);
     level += (peak - level) * (peak > level ? attack : release);
-    // An eighth of what passes the threshold is let through.
+    // The ratio is 8:1.
     const gain = level > threshold ? 0.125 + (0.875 * threshold) / level : 1;
     left[i] = l * (gain * makeUp - 1);
     right[i] = r * (gain * makeUp - 1);
@@ -63,22 +62,22 @@ export function compress(
   return level;
 }
 
-/** Turns the samples into what overdrive adds to them. `state` holds the tone filter. */
-export function distort(
+/** Replaces `samples` with output minus input. `state[0]` is the tone filter's state. */
+export function applyDistortion(
   samples: Float32Array,
   state: Float32Array,
   drive: number,
   level: number,
-  brightness: number,
+  toneCoefficient: number,
 ): void {
   const frames = samples.length;
-  let toned = state[0];
+  let filtered = state[0];
   for (let i = 0; i < frames; i++) {
     const input = samples[i];
     const driven = input * drive;
-    const rounded = driven / Math.sqrt(1 + driven * driven);
-    toned += (rounded - toned) * brightness;
-    samples[i] = toned * level - input;
+    const saturated = driven / Math.sqrt(1 + driven * driven);
+    filtered += (saturated - filtered) * toneCoefficient;
+    samples[i] = filtered * level - input;
   }
-  state[0] = toned;
+  state[0] = filtered;
 }

@@ -7,30 +7,30 @@ export interface FilterBlend {
   high: number;
 }
 
-/** The `tuning` that puts a filter's corner at a frequency. */
-export function tuningFor(hertz: number, sampleRate: number): number {
+/** The bilinear transform's prewarped coefficient for a cutoff of `hertz`. */
+export function prewarpCutoff(hertz: number, sampleRate: number): number {
   return Math.tan(Math.PI * Math.min(hertz / sampleRate, 0.45));
 }
 
 /** A state-variable filter of 12 dB an octave. `state` holds two numbers. */
-export function twoPole(
+export function applyTwoPoleFilter(
   samples: Float32Array,
   from: number,
   to: number,
   state: Float32Array,
-  tuning: number,
+  warpedCutoff: number,
   q: number,
   { dry, low, high }: FilterBlend,
 ): void {
-  const feedback = 1 / q + tuning;
-  const scale = 1 / (1 + tuning * feedback);
+  const feedback = 1 / q + warpedCutoff;
+  const scale = 1 / (1 + warpedCutoff * feedback);
   let bandState = state[0];
   let lowState = state[1];
   for (let i = from; i < to; i++) {
     const input = samples[i];
     const highPassed = (input - feedback * bandState - lowState) * scale;
-    const bandPassed = tuning * highPassed + bandState;
-    const lowPassed = tuning * bandPassed + lowState;
+    const bandPassed = warpedCutoff * highPassed + bandState;
+    const lowPassed = warpedCutoff * bandPassed + lowState;
     bandState = 2 * bandPassed - bandState;
     lowState = 2 * lowPassed - lowState;
     samples[i] = dry * input + low * lowPassed + high * highPassed;
@@ -39,25 +39,22 @@ export function twoPole(
   state[1] = lowState;
 }
 
-/**
- * A high-pass of 6 dB an octave. `state` holds one number. At a `depth` of 0 it takes in no
- * more bass, and lets what it holds drain away.
- */
-export function onePoleHighPass(
+/** A 6 dB per octave high-pass. `state` has one element. With `depth` 0 the state decays to a bypass. */
+export function applyOnePoleHighPass(
   samples: Float32Array,
   from: number,
   to: number,
   state: Float32Array,
-  tuning: number,
+  warpedCutoff: number,
   depth: number,
 ): void {
-  const pull = tuning / (1 + tuning);
-  let held = state[0];
+  const coefficient = warpedCutoff / (1 + warpedCutoff);
+  let lowState = state[0];
   for (let i = from; i < to; i++) {
     const input = samples[i];
-    const change = (input * depth - held) * pull;
-    samples[i] = input - held - change;
-    held += 2 * change;
+    const change = (input * depth - lowState) * coefficient;
+    samples[i] = input - lowState - change;
+    lowState += 2 * change;
   }
-  state[0] = held;
+  state[0] = lowState;
 }

@@ -1,7 +1,7 @@
 // These work on interleaved 16-bit frames.
 
-const LOWEST = -32768;
-const HIGHEST = 32767;
+const INT16_MIN = -32768;
+const INT16_MAX = 32767;
 
 export function reverseFrames(
   source: Int16Array,
@@ -30,8 +30,8 @@ export function fadeBefore(
   }
 }
 
-/** Bends `ending` to meet `beginning`, if the jump is steeper than the sound on either side. */
-export function closeSeam(
+/** Ramps `ending` towards `beginning` if the step between them exceeds the slope on either side. */
+export function smoothLoopBoundary(
   ending: Int16Array,
   beginning: Int16Array,
   channels: number,
@@ -40,15 +40,15 @@ export function closeSeam(
   for (let channel = 0; channel < channels; channel++) {
     const last = ending.length - channels + channel;
     const jump = beginning[channel] - ending[last];
-    const natural = Math.max(
+    const maxSlope = Math.max(
       Math.abs(ending[last] - ending[last - channels]),
       Math.abs(beginning[channel + channels] - beginning[channel]),
     );
-    const excess = Math.sign(jump) * Math.max(0, Math.abs(jump) - natural);
+    const excess = Math.sign(jump) * Math.max(0, Math.abs(jump) - maxSlope);
     for (let frame = 0; frame < frames; frame++) {
-      const at = frame * channels + channel;
-      const bent = ending[at] + (excess * (frame + 1)) / frames;
-      ending[at] = Math.max(LOWEST, Math.min(HIGHEST, bent));
+      const index = frame * channels + channel;
+      const adjusted = ending[index] + (excess * (frame + 1)) / frames;
+      ending[index] = Math.max(INT16_MIN, Math.min(INT16_MAX, adjusted));
     }
   }
 }

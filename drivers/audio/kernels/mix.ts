@@ -6,8 +6,8 @@ export interface MixInput {
   slope: number;
 }
 
-// On Hermes, touching an array costs as much as twenty sums. So there is a loop for each
-// number of inputs, which writes a frame once instead of adding to it input by input.
+// On Hermes a typed-array access costs about twenty additions. One loop per input count
+// writes each frame once, instead of accumulating input by input.
 
 function mixOne(
   target: Float32Array,
@@ -31,11 +31,12 @@ function mixTwo(
   to: number,
   inputs: readonly MixInput[],
 ): void {
-  const { samples: a, offset: atA, gain: gainA, slope: slopeA } = inputs[0];
-  const { samples: b, offset: atB, gain: gainB, slope: slopeB } = inputs[1];
+  const { samples: a, offset: offsetA, gain: gainA, slope: slopeA } = inputs[0];
+  const { samples: b, offset: offsetB, gain: gainB, slope: slopeB } = inputs[1];
   for (let i = from; i < to; i++) {
     target[i] =
-      a[i + atA] * (gainA + slopeA * i) + b[i + atB] * (gainB + slopeB * i);
+      a[i + offsetA] * (gainA + slopeA * i) +
+      b[i + offsetB] * (gainB + slopeB * i);
   }
 }
 
@@ -45,14 +46,14 @@ function mixThree(
   to: number,
   inputs: readonly MixInput[],
 ): void {
-  const { samples: a, offset: atA, gain: gainA, slope: slopeA } = inputs[0];
-  const { samples: b, offset: atB, gain: gainB, slope: slopeB } = inputs[1];
-  const { samples: c, offset: atC, gain: gainC, slope: slopeC } = inputs[2];
+  const { samples: a, offset: offsetA, gain: gainA, slope: slopeA } = inputs[0];
+  const { samples: b, offset: offsetB, gain: gainB, slope: slopeB } = inputs[1];
+  const { samples: c, offset: offsetC, gain: gainC, slope: slopeC } = inputs[2];
   for (let i = from; i < to; i++) {
     target[i] =
-      a[i + atA] * (gainA + slopeA * i) +
-      b[i + atB] * (gainB + slopeB * i) +
-      c[i + atC] * (gainC + slopeC * i);
+      a[i + offsetA] * (gainA + slopeA * i) +
+      b[i + offsetB] * (gainB + slopeB * i) +
+      c[i + offsetC] * (gainC + slopeC * i);
   }
 }
 
@@ -62,37 +63,37 @@ function mixFour(
   to: number,
   inputs: readonly MixInput[],
 ): void {
-  const { samples: a, offset: atA, gain: gainA, slope: slopeA } = inputs[0];
-  const { samples: b, offset: atB, gain: gainB, slope: slopeB } = inputs[1];
-  const { samples: c, offset: atC, gain: gainC, slope: slopeC } = inputs[2];
-  const { samples: d, offset: atD, gain: gainD, slope: slopeD } = inputs[3];
+  const { samples: a, offset: offsetA, gain: gainA, slope: slopeA } = inputs[0];
+  const { samples: b, offset: offsetB, gain: gainB, slope: slopeB } = inputs[1];
+  const { samples: c, offset: offsetC, gain: gainC, slope: slopeC } = inputs[2];
+  const { samples: d, offset: offsetD, gain: gainD, slope: slopeD } = inputs[3];
   for (let i = from; i < to; i++) {
     target[i] =
-      a[i + atA] * (gainA + slopeA * i) +
-      b[i + atB] * (gainB + slopeB * i) +
-      c[i + atC] * (gainC + slopeC * i) +
-      d[i + atD] * (gainD + slopeD * i);
+      a[i + offsetA] * (gainA + slopeA * i) +
+      b[i + offsetB] * (gainB + slopeB * i) +
+      c[i + offsetC] * (gainC + slopeC * i) +
+      d[i + offsetD] * (gainD + slopeD * i);
   }
 }
 
 const MIXERS = [mixOne, mixTwo, mixThree, mixFour];
 
 /** Sets a range of the target to the sum of the inputs. Only the first may be the target itself. */
-export function mix(
+export function mixInputs(
   target: Float32Array,
   from: number,
   to: number,
   inputs: readonly MixInput[],
 ): void {
-  const taken = Math.min(inputs.length, MIXERS.length);
-  if (taken === 0) {
+  const firstCount = Math.min(inputs.length, MIXERS.length);
+  if (firstCount === 0) {
     target.fill(0, from, to);
     return;
   }
-  MIXERS[taken - 1](target, from, to, inputs);
-  const soFar = { samples: target, offset: 0, gain: 1, slope: 0 };
-  for (let next = taken; next < inputs.length; next += MIXERS.length - 1) {
-    const more = inputs.slice(next, next + MIXERS.length - 1);
-    MIXERS[more.length](target, from, to, [soFar, ...more]);
+  MIXERS[firstCount - 1](target, from, to, inputs);
+  const partialSum = { samples: target, offset: 0, gain: 1, slope: 0 };
+  for (let next = firstCount; next < inputs.length; next += MIXERS.length - 1) {
+    const batch = inputs.slice(next, next + MIXERS.length - 1);
+    MIXERS[batch.length](target, from, to, [partialSum, ...batch]);
   }
 }

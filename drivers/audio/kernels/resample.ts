@@ -17,25 +17,25 @@ export function resample(
   step: number,
 ): void {
   const frames = target.length;
-  let before = source[channel];
-  let here = source[channel + channels];
-  let next = source[channel + 2 * channels];
-  let read = channel + 3 * channels;
-  let after = source[read];
+  let y0 = source[channel];
+  let y1 = source[channel + channels];
+  let y2 = source[channel + 2 * channels];
+  let readIndex = channel + 3 * channels;
+  let y3 = source[readIndex];
   let t = fraction;
   for (let i = 0; i < frames; i++) {
     while (t >= 1) {
       t -= 1;
-      read += channels;
-      before = here;
-      here = next;
-      next = after;
-      after = source[read];
+      readIndex += channels;
+      y0 = y1;
+      y1 = y2;
+      y2 = y3;
+      y3 = source[readIndex];
     }
-    const cubic = 3 * (here - next) + after - before;
-    const square = 2 * before - 5 * here + 4 * next - after;
-    const rise = 0.5 * t * (next - before + t * (square + t * cubic));
-    target[i] = (here + rise) / FULL_SCALE;
+    const cubic = 3 * (y1 - y2) + y3 - y0;
+    const square = 2 * y0 - 5 * y1 + 4 * y2 - y3;
+    const delta = 0.5 * t * (y2 - y0 + t * (square + t * cubic));
+    target[i] = (y1 + delta) / FULL_SCALE;
     t += step;
   }
 }

@@ -3,33 +3,37 @@
 const STRIDE = 5;
 const COARSE_STEP = 8;
 
-function likeness(model: Int16Array, source: Int16Array, at: number): number {
-  const length = model.length;
-  let together = 0;
+function getCorrelation(
+  template: Int16Array,
+  source: Int16Array,
+  offset: number,
+): number {
+  const length = template.length;
+  let dotProduct = 0;
   let energy = 1;
   for (let i = 0; i < length; i += STRIDE) {
-    const sample = source[at + i];
-    together += sample * model[i];
+    const sample = source[offset + i];
+    dotProduct += sample * template[i];
     energy += sample * sample;
   }
-  return together / Math.sqrt(energy);
+  return dotProduct / Math.sqrt(energy);
 }
 
-/** The frame of the source from which it looks most like the model. */
-export function bestMatch(
-  model: Int16Array,
+/** The frame offset in `source` with the highest normalised correlation to `template`. */
+export function findBestMatch(
+  template: Int16Array,
   source: Int16Array,
   channels: number,
 ): number {
-  const last = (source.length - model.length) / channels;
+  const last = (source.length - template.length) / channels;
   let best = Math.floor(last / 2);
-  let bestLikeness = likeness(model, source, best * channels);
+  let bestCorrelation = getCorrelation(template, source, best * channels);
   const search = (from: number, to: number, step: number): void => {
     for (let frame = from; frame <= to; frame += step) {
-      const found = likeness(model, source, frame * channels);
-      if (found > bestLikeness) {
+      const correlation = getCorrelation(template, source, frame * channels);
+      if (correlation > bestCorrelation) {
         best = frame;
-        bestLikeness = found;
+        bestCorrelation = correlation;
       }
     }
   };
@@ -42,7 +46,7 @@ export function bestMatch(
   return best;
 }
 
-export function roughPeak(samples: Int16Array): number {
+export function estimatePeak(samples: Int16Array): number {
   const length = samples.length;
   let square = 0;
   for (let i = 0; i < length; i += STRIDE) {
@@ -52,7 +56,7 @@ export function roughPeak(samples: Int16Array): number {
   return Math.sqrt(square);
 }
 
-/** Makes the target begin as `outgoing` does, and fade over to its own sound. */
+/** Crossfades from `outgoing` into the start of `target`, in place. */
 export function crossfadeFrom(outgoing: Int16Array, target: Int16Array): void {
   const length = Math.min(outgoing.length, target.length);
   for (let i = 0; i < length; i++) {

@@ -7,31 +7,32 @@ import type { Group } from '../../../src/types/ids';
 import type { Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import type { Caches } from '../caches';
-import { edgesOf, mixesToMono, mixLayers, type Layer } from '../layers';
-import { Line, type Span } from '../Line';
+import { listBoundaries, isMonoMix, mixLayers, type Layer } from '../layers';
+import { RampedValue, type FrameRange } from '../RampedValue';
 import {
-  duckGain,
-  duckSeconds,
-  levelFaderGain,
-  panFaderPlace,
-  QUICK_FADE,
-  sideGain,
+  getDuckGain,
+  getDuckSeconds,
+  getLevelFaderGain,
+  getPanFaderValue,
+  DECLICK_FADE,
+  getPanGain,
 } from '../response';
-import { bytesOf, silence } from '../stereo';
-import type { RenderPlan } from './course';
-import { controlFrames, GroupFaders } from './GroupFaders';
+import { getByteLength, createSilence } from '../stereo';
+import type { RenderPlan } from './timing';
+import { listControlFrames } from './controlFrames';
+import { GroupFaders } from './GroupFaders';
 import { GroupFilters } from './GroupFilters';
 import { GroupVoices } from './GroupVoices';
-import { buildKit } from './kit';
-import { PAUSE } from './pause';
+import { buildPadStates } from './padStates';
+import { NO_PROGRESS } from './progress';
 import type { Slice } from './Transport';
 
-/** One group's way to the mix: its voices, then its filters, then level, pan and sidechain. */
+/** One group's signal chain: voices, filters, then level, pan and sidechain. */
 export class GroupChannel {
   private readonly faders: GroupFaders;
   private readonly voices: GroupVoices;
   private readonly filters: GroupFilters;
-  private readonly ducking = new Line(1);
+  private readonly ducking = new RampedValue(1);
 
   constructor(
     readonly group: Group,
@@ -47,95 +48,113 @@ export class GroupChannel {
   update(content: RenderContent, frame: Frames): void {
     const { group, plan, caches, voices } = this;
     this.fader = content.project.faders[group];
-    voices.changeKit(buildKit(group, content, plan, caches, voices.kit), frame);
-  }
-
-  play(slice: Slice): void {
-    const cues = slice.cues.filter(cue => cue.group === this.group);
-    if (slice.parts) {
-      const part = slice.parts.find(({ group }) => group === this.group);
-      this.faders.follow(this.fader, part?.pattern, slice);
-    }
-    for (const { event, frame } of cues) {
-      if (event.kind === 'fader') {
-        this.faders.move(event, frame, slice);
-      }
-    }
-    this.voices.play(slice, cues);
-  }
-
-  duck(frame: Frames, length: number, shape: number, span: Span): void {
-    const { ducking, plan } = this;
-    const fall = Math.round(QUICK_FADE * plan.sampleRate);
-    ducking.forgetBefore(span.from);
-    ducking.rampTo(duckGain(shape), frame, fall);
-    ducking.rampTo(
-      1,
-      frame + fall,
-      duckSeconds(length) * plan.sampleRate - fall,
+    voices.setPadStates(
+      buildPadStates(group, content, plan, caches, voices.padStates),
+      frame,
     );
   }
 
-  ringsAt(frame: Frames): boolean {
+  applyEvents(slice: Slice): void {
+    const events = slice.events.filter(
+      scheduled => scheduled.group === this.group,
+    );
+    if (slice.parts) {
+      const part = slice.parts.find(({ group }) => group === this.group);
+      this.faders.setPattern(this.fader, part?.pattern, slice);
+    }
+    for (const { event, frame } of events) {
+      if (event.kind === 'fader') {
+        this.faders.applyPoint(event, frame, slice);
+      }
+    }
+    this.voices.applyEvents(slice, events);
+  }
+
+  duck(frame: Frames, length: number, shape: number, range: FrameRange): void {
+    const { ducking, plan } = this;
+    const fall = Math.round(DECLICK_FADE * plan.sampleRate);
+    ducking.discardBefore(range.from);
+    ducking.rampTo(getDuckGain(shape), frame, fall);
+    ducking.rampTo(
+      1,
+      frame + fall,
+      getDuckSeconds(length) * plan.sampleRate - fall,
+    );
+  }
+
+  isActiveAt(frame: Frames): boolean {
     const rest = { from: frame, to: Infinity };
-    return this.voices.soundingIn(rest).length > 0 || this.filters.isRinging;
+    return (
+      this.voices.getAudibleVoices(rest).length > 0 || this.filters.hasTail
+    );
   }
 
   /** Null when the group is silent. */
-  *render(span: Span): Steps<Layer | null> {
-    const audio = this.filters.apply(yield* this.mixVoices(span), span);
+  *render(range: FrameRange): Steps<Layer | null> {
+    const audio = this.filters.apply(yield* this.mixVoices(range), range);
     if (!audio) {
       return null;
     }
-    const { LVL, PAN, FX } = this.faders.lines;
-    const isGliding = [LVL, PAN, FX].some(line => line.movesIn(span));
-    const steps = isGliding ? controlFrames(span) : [];
-    const edges = edgesOf(span, steps.concat(this.ducking.cornersIn(span)));
+    const { LVL, PAN, FX } = this.faders.positions;
+    const isGliding = [LVL, PAN, FX].some(position =>
+      position.isRampingIn(range),
+    );
+    const steps = isGliding ? listControlFrames(range) : [];
+    const edges = listBoundaries(
+      range,
+      steps.concat(this.ducking.getBreakpointFrames(range)),
+    );
     const gains = edges.map(frame => {
-      const level = levelFaderGain(LVL.at(frame)) * this.ducking.at(frame);
-      const place = panFaderPlace(PAN.at(frame));
-      const left = level * sideGain(-place);
-      return { frame, left, right: level * sideGain(place) };
+      const level =
+        getLevelFaderGain(LVL.getValueAt(frame)) *
+        this.ducking.getValueAt(frame);
+      const pan = getPanFaderValue(PAN.getValueAt(frame));
+      const left = level * getPanGain(-pan);
+      return { frame, left, right: level * getPanGain(pan) };
     });
     return { audio, gains };
   }
 
-  /** The part of the group's layer that reaches the effect, or null for none. */
-  sendOf({ audio, gains }: Layer, span: Span): Layer | null {
-    const { FX } = this.faders.lines;
-    if (FX.restsAt(0, span)) {
+  /** The layer scaled by the FX fader, or null if that is 0. */
+  buildSendLayer({ audio, gains }: Layer, range: FrameRange): Layer | null {
+    const { FX } = this.faders.positions;
+    if (FX.isConstantAt(0, range)) {
       return null;
     }
     const sent = gains.map(({ frame, left, right }) => {
-      const amount = FX.at(frame);
+      const amount = FX.getValueAt(frame);
       return { frame, left: left * amount, right: right * amount };
     });
     return { audio, gains: sent };
   }
 
-  private *mixVoices(span: Span): Steps<StereoAudio | null> {
-    const voices = this.voices.soundingIn(span);
+  private *mixVoices(range: FrameRange): Steps<StereoAudio | null> {
+    const voices = this.voices.getAudibleVoices(range);
     if (voices.length === 0) {
       return null;
     }
-    const frames = span.to - span.from;
-    const name = `${frames} ${voices.map(voice => voice.nameIn(span)).join('|')}`;
-    const repeat = this.caches.repeats.get(name);
-    if (repeat) {
-      return repeat;
+    const frames = range.to - range.from;
+    const cacheKey = `${frames} ${voices.map(voice => voice.getCacheKey(range)).join('|')}`;
+    const cached = this.caches.slices.get(cacheKey);
+    if (cached) {
+      return cached;
     }
     const layers: Layer[] = [];
     for (const voice of voices) {
-      while (!voice.windThrough(span)) {
-        yield PAUSE;
+      while (!voice.prepareRange(range)) {
+        yield NO_PROGRESS;
       }
-      layers.push(voice.layerIn(span));
-      yield PAUSE;
+      layers.push(voice.renderLayer(range));
+      yield NO_PROGRESS;
     }
-    const audio = silence(frames, mixesToMono(layers) ? 1 : 2);
-    mixLayers(audio, span.from, layers);
-    this.caches.repeats.set(name, audio, bytesOf(audio) + name.length);
-    yield PAUSE;
+    const audio = createSilence(frames, isMonoMix(layers) ? 1 : 2);
+    mixLayers(audio, range.from, layers);
+    this.caches.slices.set(
+      cacheKey,
+      audio,
+      getByteLength(audio) + cacheKey.length,
+    );
+    yield NO_PROGRESS;
     return audio;
   }
 }

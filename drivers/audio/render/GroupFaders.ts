@@ -7,24 +7,12 @@ import { clamp, MAX_FADER_VALUE } from '../../../src/music/limits';
 import { isFaderPoint } from '../../../src/music/patterns';
 import type { Fader, FaderPoint, Pattern } from '../../../src/music/project';
 import type { Frames, Hertz } from '../../../src/types/units';
-import { Line, type Span } from '../Line';
+import { RampedValue, type FrameRange } from '../RampedValue';
 import { FADER_GLIDE } from '../response';
-
-/** How often the sound follows a moving fader. */
-const CONTROL_PERIOD: Frames = 256;
-
-/** The frames inside a span at which a moving fader is read again. */
-export function controlFrames({ from, to }: Span): Frames[] {
-  const frames: Frames[] = [];
-  for (let frame = from + CONTROL_PERIOD; frame < to; frame += CONTROL_PERIOD) {
-    frames.push(frame);
-  }
-  return frames;
-}
 
 /** The positions of a group's twelve faders through time, each from 0 to 1. */
 export class GroupFaders {
-  readonly lines = {} as Record<FaderName, Line>;
+  readonly positions = {} as Record<FaderName, RampedValue>;
   private pattern: Pattern | undefined;
   private readonly automated = new Set<number>();
   private readonly glide: Frames;
@@ -35,12 +23,18 @@ export class GroupFaders {
   ) {
     this.glide = FADER_GLIDE * sampleRate;
     FADER_PARAMETERS.forEach((name, parameter) => {
-      this.lines[name] = new Line(getRestingPosition(fader, parameter));
+      this.positions[name] = new RampedValue(
+        getRestingPosition(fader, parameter),
+      );
     });
   }
 
-  /** A point holds for as long as the group's pattern has points for that fader. Then it goes to rest. */
-  follow(fader: Fader, pattern: Pattern | undefined, span: Span): void {
+  /** Automation holds while `pattern` has points for that parameter. Otherwise the fader glides to its resting position. */
+  setPattern(
+    fader: Fader,
+    pattern: Pattern | undefined,
+    range: FrameRange,
+  ): void {
     if (fader === this.fader && pattern === this.pattern) {
       return;
     }
@@ -54,18 +48,22 @@ export class GroupFaders {
         this.glideTo(
           name,
           getRestingPosition(fader, parameter),
-          span.from,
-          span,
+          range.from,
+          range,
         );
       }
     });
   }
 
-  move({ parameter, value }: FaderPoint, frame: Frames, span: Span): void {
+  applyPoint(
+    { parameter, value }: FaderPoint,
+    frame: Frames,
+    range: FrameRange,
+  ): void {
     if (parameter < FADER_PARAMETERS.length) {
       const position = clamp(value / MAX_FADER_VALUE, 0, 1);
       this.automated.add(parameter);
-      this.glideTo(FADER_PARAMETERS[parameter], position, frame, span);
+      this.glideTo(FADER_PARAMETERS[parameter], position, frame, range);
     }
   }
 
@@ -73,12 +71,12 @@ export class GroupFaders {
     name: FaderName,
     position: number,
     frame: Frames,
-    span: Span,
+    range: FrameRange,
   ): void {
-    const line = this.lines[name];
-    if (position !== line.target) {
-      line.forgetBefore(span.from);
-      line.rampTo(position, frame, this.glide);
+    const ramp = this.positions[name];
+    if (position !== ramp.target) {
+      ramp.discardBefore(range.from);
+      ramp.rampTo(position, frame, this.glide);
     }
   }
 }

@@ -1,103 +1,125 @@
 import type { Note } from '../../../src/music/project';
 import type { PadNumber } from '../../../src/types/ids';
 import type { Frames, Ticks } from '../../../src/types/units';
-import type { Span } from '../Line';
+import type { FrameRange } from '../RampedValue';
 import {
-  pitchFaderSemitones,
-  timeFaderFactor,
-  tuneFaderSemitones,
+  getPitchFaderSemitones,
+  getTimeFaderFactor,
+  getTuneFaderSemitones,
 } from '../response';
-import type { Strike } from '../voices/Instrument';
+import type { NoteOn } from '../voices/Instrument';
 import { Voice } from '../voices/Voice';
-import { controlFrames, type GroupFaders } from './GroupFaders';
-import type { KitPad } from './kit';
-import type { Cue, Slice } from './Transport';
+import { listGridFrames } from './controlFrames';
+import type { GroupFaders } from './GroupFaders';
+import type { PadState } from './padStates';
+import type { ScheduledEvent, Slice } from './Transport';
 
-interface Playing {
+interface ActiveNote {
   pad: PadNumber;
   voice: Voice;
-  /** Overlap is judged in ticks, where notes that only touch are not rounded into each other. */
+  /** In ticks, because rounding to frames could make adjacent notes overlap. */
   heldUntil: Ticks;
 }
 
-/** Starts, ties, chokes and bends the notes of one group. */
+/** Allocates one group's voices, and applies legato, chokes and pitch changes. */
 export class GroupVoices {
-  kit: readonly KitPad[] = [];
-  private playing: Playing[] = [];
-  private wasBending = false;
+  padStates: readonly PadState[] = [];
+  private activeNotes: ActiveNote[] = [];
+  private lastPitchFrame: Frames = 0;
 
   constructor(private readonly faders: GroupFaders) {}
 
-  /** Notes that are ringing fade over to their pad's new sound, and in or out with its mute. */
-  changeKit(kit: readonly KitPad[], frame: Frames): void {
-    this.kit = kit;
-    for (const note of this.playing.filter(({ voice }) => !voice.isCut)) {
-      const { instrument } = kit[note.pad - 1];
+  /** Crossfades active voices to their pad's new instrument, and applies mutes. */
+  setPadStates(padStates: readonly PadState[], frame: Frames): void {
+    this.padStates = padStates;
+    for (const note of this.activeNotes.filter(({ voice }) => !voice.isCut)) {
+      const { instrument } = padStates[note.pad - 1];
       if (instrument !== note.voice.instrument) {
         note.voice.cut(frame);
         if (instrument) {
-          const voice = note.voice.replayOn(instrument);
-          this.tune(voice, frame);
-          this.playing.push({ ...note, voice });
+          const voice = note.voice.cloneForInstrument(instrument);
+          this.updatePitch(voice, frame);
+          this.activeNotes.push({ ...note, voice });
         }
       }
     }
-    for (const { pad, voice } of this.playing) {
-      voice.setHeard(kit[pad - 1].isHeard, frame);
+    for (const { pad, voice } of this.activeNotes) {
+      voice.setAudible(padStates[pad - 1].isAudible, frame);
     }
   }
 
-  /** Takes in a slice's notes. The faders must have taken in its points already. */
-  play(slice: Slice, cues: readonly Cue[]): void {
-    this.playing = this.playing.filter(({ voice }) => voice.end > slice.from);
-    this.playing.forEach(({ voice }) => voice.forgetPast());
-    const tunings = this.tuningFrames(slice);
-    const tuneUpTo = (frame: Frames): void => {
-      while (tunings.length > 0 && tunings[0] <= frame) {
-        this.playing.forEach(({ voice }) => this.tune(voice, tunings[0]));
-        tunings.shift();
+  /** Call after the slice's fader points have been applied. */
+  applyEvents(slice: Slice, events: readonly ScheduledEvent[]): void {
+    this.activeNotes = this.activeNotes.filter(
+      ({ voice }) => voice.end > slice.from,
+    );
+    this.activeNotes.forEach(({ voice }) => voice.discardHistory());
+    const pitchFrames = this.listPitchFrames(slice);
+    const updatePitchUpTo = (frame: Frames): void => {
+      while (pitchFrames.length > 0 && pitchFrames[0] <= frame) {
+        this.activeNotes.forEach(({ voice }) =>
+          this.updatePitch(voice, pitchFrames[0]),
+        );
+        pitchFrames.shift();
       }
     };
-    for (const cue of cues) {
-      if (cue.event.kind === 'note' && cue.event.pad <= this.kit.length) {
-        tuneUpTo(cue.frame);
-        this.strike(cue.event, cue, slice);
+    for (const scheduled of events) {
+      if (
+        scheduled.event.kind === 'note' &&
+        scheduled.event.pad <= this.padStates.length
+      ) {
+        updatePitchUpTo(scheduled.frame);
+        this.startNote(scheduled.event, scheduled, slice);
       }
     }
-    tuneUpTo(slice.to);
+    updatePitchUpTo(slice.to);
   }
 
-  soundingIn(span: Span): Voice[] {
-    return this.playing
+  getAudibleVoices(range: FrameRange): Voice[] {
+    return this.activeNotes
       .map(({ voice }) => voice)
-      .filter(voice => voice.soundsIn(span));
+      .filter(voice => voice.isAudibleIn(range));
   }
 
-  private tuningFrames(span: Span): Frames[] {
-    const { PTC, TUNE, MOD } = this.faders.lines;
+  /** The grid is anchored to the bar, not the slice, so that seeking by bars yields the same source positions. */
+  private listPitchFrames(slice: Slice): Frames[] {
+    const { PTC, TUNE, MOD } = this.faders.positions;
+    // A glide that ended after the previous grid frame still needs one update.
+    const range = { from: this.lastPitchFrame, to: slice.to };
     const isBending =
-      PTC.movesIn(span) || TUNE.movesIn(span) || !MOD.restsAt(0, span);
-    const settling = this.wasBending ? [span.from] : [];
-    this.wasBending = isBending;
-    return isBending ? [span.from, ...controlFrames(span)] : settling;
+      PTC.isRampingIn(range) ||
+      TUNE.isRampingIn(range) ||
+      !MOD.isConstantAt(0, range);
+    const frames = isBending ? listGridFrames(slice, slice.anchorFrame) : [];
+    this.lastPitchFrame = frames[frames.length - 1] ?? this.lastPitchFrame;
+    return frames;
   }
 
-  private tune(voice: Voice, frame: Frames): void {
-    voice.tune(frame, this.bendAt(frame), this.faders.lines.MOD.at(frame));
-  }
-
-  private bendAt(frame: Frames): number {
-    const { PTC, TUNE } = this.faders.lines;
-    return (
-      pitchFaderSemitones(PTC.at(frame)) + tuneFaderSemitones(TUNE.at(frame))
+  private updatePitch(voice: Voice, frame: Frames): void {
+    voice.updatePitch(
+      frame,
+      this.getBendAt(frame),
+      this.faders.positions.MOD.getValueAt(frame),
     );
   }
 
-  private strike(note: Note, { frame, elapsed }: Cue, slice: Slice): void {
-    const { instrument, isHeard } = this.kit[note.pad - 1];
-    const held = Math.round(note.length * slice.framesPerTick);
+  private getBendAt(frame: Frames): number {
+    const { PTC, TUNE } = this.faders.positions;
+    return (
+      getPitchFaderSemitones(PTC.getValueAt(frame)) +
+      getTuneFaderSemitones(TUNE.getValueAt(frame))
+    );
+  }
+
+  private startNote(
+    note: Note,
+    { frame, elapsed }: ScheduledEvent,
+    slice: Slice,
+  ): void {
+    const { instrument, isAudible } = this.padStates[note.pad - 1];
+    const heldFrames = Math.round(note.length * slice.framesPerTick);
     const heldUntil = elapsed + note.length;
-    const tied = this.playing.find(
+    const tied = this.activeNotes.find(
       other =>
         other.pad === note.pad &&
         instrument?.pad.playMode === 'legato' &&
@@ -107,24 +129,25 @@ export class GroupVoices {
     );
     if (tied) {
       tied.heldUntil = Math.max(tied.heldUntil, heldUntil);
-      tied.voice.tieTo(note.pitch, frame + held);
-      this.tune(tied.voice, frame);
+      tied.voice.continueLegato(note.pitch, frame + heldFrames);
+      this.updatePitch(tied.voice, frame);
       return;
     }
-    this.playing
-      .filter(other => this.chokes(note, other))
+    this.activeNotes
+      .filter(other => this.isChokedBy(note, other))
       .forEach(({ voice }) => voice.cut(frame));
     if (instrument) {
-      const strike = this.strikeOf(note, frame, slice);
-      const voice = new Voice(instrument, strike, held, isHeard);
-      this.playing.push({ pad: note.pad, voice, heldUntil });
+      const noteOn = this.buildNoteOn(note, frame, slice);
+      const voice = new Voice(instrument, noteOn, heldFrames, isAudible);
+      this.activeNotes.push({ pad: note.pad, voice, heldUntil });
     }
   }
 
-  private chokes(note: Note, { pad, voice }: Playing): boolean {
+  private isChokedBy(note: Note, { pad, voice }: ActiveNote): boolean {
     if (pad !== note.pad) {
       return (
-        this.kit[pad - 1].inMuteGroup && this.kit[note.pad - 1].inMuteGroup
+        this.padStates[pad - 1].inMuteGroup &&
+        this.padStates[note.pad - 1].inMuteGroup
       );
     }
     return (
@@ -132,16 +155,16 @@ export class GroupVoices {
     );
   }
 
-  private strikeOf(note: Note, frame: Frames, slice: Slice): Strike {
-    const { VEL, TIM, ATK, REL } = this.faders.lines;
+  private buildNoteOn(note: Note, frame: Frames, slice: Slice): NoteOn {
+    const { VEL, TIM, ATK, REL } = this.faders.positions;
     return {
       frame,
       pitch: note.pitch,
-      velocity: note.velocity * VEL.at(frame),
-      bend: this.bendAt(frame),
-      timeFactor: timeFaderFactor(TIM.at(frame)),
-      attackFader: ATK.at(frame),
-      releaseFader: REL.at(frame),
+      velocity: note.velocity * VEL.getValueAt(frame),
+      bend: this.getBendAt(frame),
+      timeFactor: getTimeFaderFactor(TIM.getValueAt(frame)),
+      attackFader: ATK.getValueAt(frame),
+      releaseFader: REL.getValueAt(frame),
       tempo: slice.tempo,
       barLength: slice.barLength,
     };

@@ -8,13 +8,13 @@ import type { Frames, Seconds } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import type { Caches } from '../caches';
 import { SendEffect } from '../effects/SendEffect';
-import { limit } from '../kernels/dynamics';
+import { applyLimiter } from '../kernels/dynamics';
 import { mixLayers, type Layer } from '../layers';
-import type { Span } from '../Line';
-import { Scratch } from '../stereo';
-import type { RenderPlan } from './course';
+import type { FrameRange } from '../RampedValue';
+import { ScratchBuffer } from '../stereo';
+import type { RenderPlan } from './timing';
 import { GroupChannel } from './GroupChannel';
-import { PAUSE } from './pause';
+import { NO_PROGRESS } from './progress';
 import type { Slice } from './Transport';
 
 const LIMITER_RELEASE: Seconds = 0.25;
@@ -23,7 +23,7 @@ const LIMITER_RELEASE: Seconds = 0.25;
 export class Mixer {
   readonly effect: SendEffect;
   private readonly channels: GroupChannel[];
-  private readonly scratch = new Scratch();
+  private readonly scratch = new ScratchBuffer();
   private sidechain: Effects['sidechain'] = null;
   private peak = 0;
 
@@ -41,18 +41,18 @@ export class Mixer {
   update(content: RenderContent, frame: Frames): void {
     const { effects } = content.project;
     this.sidechain = effects?.sidechain ?? null;
-    this.effect.choose(this.plan.output === 'dry' ? null : effects);
+    this.effect.configure(this.plan.output === 'dry' ? null : effects);
     this.channels.forEach(channel => channel.update(content, frame));
   }
 
-  /** Takes in a slice's events. This alone moves time on, so seeking need not render. */
-  play(slice: Slice): void {
-    this.channels.forEach(channel => channel.play(slice));
+  /** Advances all state through the slice without rendering, which is all that seeking needs. */
+  applyEvents(slice: Slice): void {
+    this.channels.forEach(channel => channel.applyEvents(slice));
     if (!this.sidechain) {
       return;
     }
     const { groups, length, shape } = this.sidechain;
-    for (const { event, frame, group } of slice.cues) {
+    for (const { event, frame, group } of slice.events) {
       if (event.kind === 'note' && groups[group].triggers.includes(event.pad)) {
         this.channels
           .filter(other => other.group !== group && groups[other.group].ducked)
@@ -61,18 +61,18 @@ export class Mixer {
     }
   }
 
-  groupsRingAt(frame: Frames): boolean {
-    return this.channels.some(channel => channel.ringsAt(frame));
+  hasActiveGroupsAt(frame: Frames): boolean {
+    return this.channels.some(channel => channel.isActiveAt(frame));
   }
 
-  /** The slice that was last played, good until the next is rendered. Null stands for silence. */
-  *render(span: Span): Steps<StereoAudio | null> {
+  /** Renders the slice last passed to `applyEvents`. The buffer is reused; null represents silence. */
+  *render(range: FrameRange): Steps<StereoAudio | null> {
     const { output, sampleRate } = this.plan;
     const dry: Layer[] = [];
     const sends: Layer[] = [];
     for (const channel of this.channels) {
-      const layer = yield* channel.render(span);
-      const send = layer && channel.sendOf(layer, span);
+      const layer = yield* channel.render(range);
+      const send = layer && channel.buildSendLayer(layer, range);
       if (layer && output !== 'effectReturn') {
         dry.push(layer);
       }
@@ -80,17 +80,17 @@ export class Mixer {
         sends.push(send);
       }
     }
-    const layers = dry.concat(this.effect.returnsOf(sends, span));
+    const layers = dry.concat(this.effect.renderReturns(sends, range));
     if (layers.length === 0) {
       this.peak = 0;
       return null;
     }
-    yield PAUSE;
-    const audio = this.scratch.take(span.to - span.from);
-    mixLayers(audio, span.from, layers);
+    yield NO_PROGRESS;
+    const audio = this.scratch.getBuffer(range.to - range.from);
+    mixLayers(audio, range.from, layers);
     if (output === 'speaker') {
       const decay = Math.exp(-1 / (LIMITER_RELEASE * sampleRate));
-      this.peak = limit(audio.left, audio.right, this.peak, decay);
+      this.peak = applyLimiter(audio.left, audio.right, this.peak, decay);
     }
     return audio;
   }

@@ -6,32 +6,32 @@ import type {
 import type { Frames, Seconds } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { createCaches, type Caches } from '../caches';
-import { withChanges } from '../content';
-import { evenGain, mixLayers } from '../layers';
-import { QUICK_FADE } from '../response';
-import { copyInto, excerpt, silence } from '../stereo';
-import type { RenderPlan } from './course';
+import { mergeContent } from '../content';
+import { createGainPoint, mixLayers } from '../layers';
+import { DECLICK_FADE } from '../response';
+import { copyInto, sliceAudio, createSilence } from '../stereo';
+import type { RenderPlan } from './timing';
 import { Mixer } from './Mixer';
-import { PAUSE } from './pause';
+import { NO_PROGRESS } from './progress';
 import { Transport, type Slice } from './Transport';
 
-/** A delay can repeat for ever, but a render with tails must end. */
-const LONGEST_EFFECT_TAIL: Seconds = 20;
+/** Bounds a render whose delay has a feedback of 1. */
+const MAX_EFFECT_TAIL: Seconds = 20;
 
 /** A rendered slice, and how much of it has been read. */
-interface Unread {
+interface PendingSlice {
   slice: Slice;
   audio: StereoAudio | null;
-  taken: Frames;
+  readCount: Frames;
 }
 
-/** Renders slice by slice and hands out blocks of any size, which never changes the sound. */
+/** Renders fixed slices and returns blocks of any size, so the output is independent of the block size. */
 export class Renderer {
   private readonly transport: Transport;
   private readonly mixer: Mixer;
   private hasStarted = false;
-  private unread: Unread | null = null;
-  private groupsQuietSince: Frames | null = null;
+  private pending: PendingSlice | null = null;
+  private silenceStartFrame: Frames | null = null;
 
   constructor(
     private readonly plan: RenderPlan,
@@ -43,7 +43,7 @@ export class Renderer {
   }
 
   update(changes: Partial<RenderContent>): void {
-    this.content = withChanges(this.content, changes);
+    this.content = mergeContent(this.content, changes);
     if (changes.project) {
       this.transport.update(changes.project);
     }
@@ -58,79 +58,83 @@ export class Renderer {
     let block: RenderedBlock | null = null;
     let filled = 0;
     while (filled < frames) {
-      this.unread ??= yield* this.renderSlice();
-      if (!this.unread) {
+      this.pending ??= yield* this.renderSlice();
+      if (!this.pending) {
         break;
       }
-      const { slice, audio, taken } = this.unread;
-      const left = slice.to - slice.from - taken;
+      const { slice, audio, readCount } = this.pending;
+      const left = slice.to - slice.from - readCount;
       const count = Math.min(left, frames - filled);
       if (count > 0) {
-        const tick = slice.tick + taken / slice.framesPerTick;
-        block ??= { ...silence(frames), tick };
+        const tick = slice.tick + readCount / slice.framesPerTick;
+        block ??= { ...createSilence(frames), tick };
         if (audio) {
-          copyInto(block, filled, excerpt(audio, taken, taken + count));
+          copyInto(
+            block,
+            filled,
+            sliceAudio(audio, readCount, readCount + count),
+          );
         }
       }
       filled += count;
-      this.unread =
-        count < left ? { slice, audio, taken: taken + count } : null;
+      this.pending =
+        count < left ? { slice, audio, readCount: readCount + count } : null;
       if (block && count === left && slice.endsLoop) {
         break;
       }
-      yield PAUSE;
+      yield NO_PROGRESS;
     }
-    return block && filled < frames ? shortened(block, filled) : block;
+    return block && filled < frames ? truncateBlock(block, filled) : block;
   }
 
-  /** Plays up to the start tick with every pad muted, then fades in what rings there. */
+  /** Applies the events before the start tick with all pads muted, then unmutes the active voices. */
   private *seek(): Steps<void> {
     const { transport, mixer, content } = this;
     this.hasStarted = true;
     mixer.update({ ...content, pads: [] }, transport.frame);
-    let slice = transport.nextBeforeStart();
+    let slice = transport.takeSeekSlice();
     while (slice) {
-      mixer.play(slice);
-      yield PAUSE;
-      slice = transport.nextBeforeStart();
+      mixer.applyEvents(slice);
+      yield NO_PROGRESS;
+      slice = transport.takeSeekSlice();
     }
     mixer.update(content, transport.frame);
   }
 
-  private *renderSlice(): Steps<Unread | null> {
+  private *renderSlice(): Steps<PendingSlice | null> {
     const { transport, mixer, plan } = this;
-    if (transport.isPastEnd && !this.letTailsRing()) {
+    if (transport.isPastEnd && !this.continueTails()) {
       return null;
     }
-    const slice = transport.next();
-    mixer.play(slice);
+    const slice = transport.takeSlice();
+    mixer.applyEvents(slice);
     const audio = slice.to > slice.from ? yield* mixer.render(slice) : null;
     const isCutOff = transport.isPastEnd && plan.ending.kind === 'cut';
     if (audio && isCutOff && plan.output === 'speaker') {
-      fadeEnd(audio, Math.round(QUICK_FADE * plan.sampleRate));
+      fadeEnd(audio, Math.round(DECLICK_FADE * plan.sampleRate));
     }
-    return { slice, audio, taken: 0 };
+    return { slice, audio, readCount: 0 };
   }
 
-  /** Says whether there is more to hear after the passage's end. */
-  private letTailsRing(): boolean {
+  /** Returns whether any tail remains after the passage. Fades the effect out after `MAX_EFFECT_TAIL`. */
+  private continueTails(): boolean {
     const { mixer, plan } = this;
     const { frame } = this.transport;
     if (plan.ending.kind === 'cut') {
       return false;
     }
-    if (mixer.groupsRingAt(frame)) {
+    if (mixer.hasActiveGroupsAt(frame)) {
       return true;
     }
-    this.groupsQuietSince ??= frame;
-    if (frame - this.groupsQuietSince > LONGEST_EFFECT_TAIL * plan.sampleRate) {
-      mixer.effect.choose(null);
+    this.silenceStartFrame ??= frame;
+    if (frame - this.silenceStartFrame > MAX_EFFECT_TAIL * plan.sampleRate) {
+      mixer.effect.configure(null);
     }
-    return mixer.effect.isRinging;
+    return mixer.effect.hasTail;
   }
 }
 
-function shortened(block: RenderedBlock, frames: Frames): RenderedBlock {
+function truncateBlock(block: RenderedBlock, frames: Frames): RenderedBlock {
   const { left, right, tick } = block;
   return { left: left.slice(0, frames), right: right.slice(0, frames), tick };
 }
@@ -138,6 +142,10 @@ function shortened(block: RenderedBlock, frames: Frames): RenderedBlock {
 function fadeEnd(audio: StereoAudio, fade: Frames): void {
   const end = audio.left.length;
   const fadeStart = Math.max(0, end - fade);
-  const gains = [evenGain(0, 1), evenGain(fadeStart, 1), evenGain(end, 0)];
+  const gains = [
+    createGainPoint(0, 1),
+    createGainPoint(fadeStart, 1),
+    createGainPoint(end, 0),
+  ];
   mixLayers(audio, 0, [{ audio, gains }]);
 }

@@ -1,3 +1,4 @@
+import { wrapIntoLoop } from '../../../src/music/loopRange';
 import { isFaderPoint } from '../../../src/music/patterns';
 import type { PatternEvent, Project } from '../../../src/music/project';
 import { FOUR_FOUR, ticksPerBar } from '../../../src/music/time';
@@ -9,21 +10,27 @@ import {
 } from '../../../src/music/timeline';
 import type { Group } from '../../../src/types/ids';
 import type { Bpm, Frames, Seconds, Ticks } from '../../../src/types/units';
-import type { Span } from '../Line';
-import { planCourse, tickInLoop, type Course, type RenderPlan } from './course';
+import type { FrameRange } from '../RampedValue';
+import {
+  buildRenderTiming,
+  type RenderTiming,
+  type RenderPlan,
+} from './timing';
 
-export interface Cue {
+export interface ScheduledEvent {
   frame: Frames;
-  /** Ticks since the render began, counting on through loops. */
+  /** Ticks since the start of the render, accumulated over loop passes. */
   elapsed: Ticks;
   group: Group;
   event: PatternEvent;
 }
 
-/** The piece that is rendered at once. Slices lie on the bar's grid, so a repeat is cut alike. */
-export interface Slice extends Span {
+/** The unit of rendering. Slices are aligned to the bar, so a repeated bar hits the slice cache. */
+export interface Slice extends FrameRange {
   tick: Ticks;
-  cues: Cue[];
+  /** The frame of the last bar line or jump. */
+  anchorFrame: Frames;
+  events: ScheduledEvent[];
   /** Null in the tails after the passage. */
   parts: readonly Part[] | null;
   tempo: Bpm;
@@ -32,27 +39,29 @@ export interface Slice extends Span {
   endsLoop: boolean;
 }
 
-const SLICE_CHOICES: readonly Ticks[] = [96, 48, 24, 12, 6];
-const LONGEST_SLICE: Seconds = 0.17;
-/** Bars of odd signatures are not whole ticks, so a bar line may be missed by a hair. */
-const HAIR: Ticks = 1e-6;
+const SLICE_LENGTHS: readonly Ticks[] = [96, 48, 24, 12, 6];
+const MAX_SLICE_DURATION: Seconds = 0.17;
+/** Bar lengths can be fractional, so comparisons with a bar line need a tolerance. */
+const TICK_EPSILON: Ticks = 1e-6;
 
-function nextLine(origin: Ticks, spacing: Ticks, after: Ticks): Ticks {
-  return origin + (Math.floor((after - origin + HAIR) / spacing) + 1) * spacing;
+function getNextGridLine(origin: Ticks, spacing: Ticks, after: Ticks): Ticks {
+  return (
+    origin +
+    (Math.floor((after - origin + TICK_EPSILON) / spacing) + 1) * spacing
+  );
 }
 
 /**
- * Walks through a passage, turning ticks into frames. Each bar line falls on the frame nearest
- * to its exact time, so nothing drifts. Notes count from their bar line, so they are less than
- * a frame from their exact time, and a repeated bar is the same to the frame.
+ * Converts ticks to frames. Bar lines are rounded from their exact time, so there is no drift. Notes are
+ * rounded relative to their bar line, so their error is under one frame and repeated bars are identical.
  */
 export class Transport {
   frame: Frames = 0;
-  course: Course;
+  timing: RenderTiming;
   private tick: Ticks = 0;
-  /** The exact frame, and the ticks elapsed, at which this lap's tick 0 lies. */
-  private lap = { frame: 0, elapsed: 0 };
-  /** The last bar line or jump, from which notes count. */
+  /** The fractional frame and the elapsed ticks at tick 0 of the current loop pass. */
+  private loopOrigin = { frame: 0, elapsed: 0 };
+  /** The last bar line or jump. Note frames are computed relative to it. */
   private anchor = { tick: 0, frame: 0 };
   private hasJumped = false;
 
@@ -60,52 +69,62 @@ export class Transport {
     private readonly plan: RenderPlan,
     project: Project,
   ) {
-    this.course = planCourse(plan, project);
+    this.timing = buildRenderTiming(plan, project);
   }
 
   get isPastEnd(): boolean {
-    return this.tick >= this.course.timeline.length;
+    return this.tick >= this.timing.timeline.length;
   }
 
   update(project: Project): void {
-    const exact = this.exactFrameOf(this.tick);
-    const { tempo } = this.course;
-    this.course = planCourse(this.plan, project);
-    const tick = tickInLoop(this.course.loop, this.tick);
-    if (tick !== this.tick || tempo !== this.course.tempo) {
+    const exact = this.getExactFrameAt(this.tick);
+    const { tempo } = this.timing;
+    this.timing = buildRenderTiming(this.plan, project);
+    const { loop } = this.timing;
+    const tick = loop ? wrapIntoLoop(loop, this.tick) : this.tick;
+    if (tick !== this.tick || tempo !== this.timing.tempo) {
       this.jump(tick, exact);
     }
     this.hasJumped = true;
   }
 
-  /** The next bar, or what lies of it before the start tick. Null once that is reached. */
-  nextBeforeStart(): Slice | null {
-    const { start } = this.course;
+  /** The next bar, truncated at the start tick. Null once the start tick is reached. */
+  takeSeekSlice(): Slice | null {
+    const { start } = this.timing;
     return this.tick < start ? this.advance(Infinity, start) : null;
   }
 
-  next(): Slice {
-    const { framesPerTick, loop } = this.course;
-    const longest = (LONGEST_SLICE * this.plan.sampleRate) / framesPerTick;
-    const size = SLICE_CHOICES.find(ticks => ticks <= longest) ?? 1;
+  takeSlice(): Slice {
+    const { framesPerTick, loop } = this.timing;
+    const maxTicks =
+      (MAX_SLICE_DURATION * this.plan.sampleRate) / framesPerTick;
+    const size = SLICE_LENGTHS.find(ticks => ticks <= maxTicks) ?? 1;
     return this.advance(size, loop?.to ?? Infinity);
   }
 
   private advance(size: Ticks, stop: Ticks): Slice {
     const { tick, frame: from } = this;
-    const { timeline, loop, tempo, framesPerTick } = this.course;
+    const anchorFrame = this.anchor.frame;
+    const { timeline, loop, tempo, framesPerTick } = this.timing;
     const section = timeline.sections.find(
       ({ start, length }) => tick < start + length,
     );
     const barLength = ticksPerBar(section?.signature ?? FOUR_FOUR);
-    const barEnd = nextLine(section?.start ?? timeline.length, barLength, tick);
-    const gridLine = nextLine(barEnd - barLength, size, tick);
+    const barEnd = getNextGridLine(
+      section?.start ?? timeline.length,
+      barLength,
+      tick,
+    );
+    const gridLine = getNextGridLine(barEnd - barLength, size, tick);
     const end = Math.min(gridLine, barEnd, stop);
-    const cues = this.cuesUpTo(end, section);
+    const events = this.scheduleEventsUpTo(end, section);
 
-    const exact = this.exactFrameOf(end);
+    const exact = this.getExactFrameAt(end);
     const isOnLine = end === barEnd || end === stop;
-    const to = Math.max(from, isOnLine ? Math.round(exact) : this.frameOf(end));
+    const to = Math.max(
+      from,
+      isOnLine ? Math.round(exact) : this.getFrameAt(end),
+    );
     const endsLoop = end === loop?.to;
     this.tick = end;
     this.frame = to;
@@ -115,49 +134,55 @@ export class Transport {
       this.anchor = { tick: end, frame: to };
     }
     const parts = section?.parts ?? null;
-    const pace = { tempo, barLength, framesPerTick };
-    return { from, to, tick, cues, parts, endsLoop, ...pace };
+    const meter = { tempo, barLength, framesPerTick };
+    return { from, to, tick, anchorFrame, events, parts, endsLoop, ...meter };
   }
 
-  private cuesUpTo(end: Ticks, section: Section | undefined): Cue[] {
-    const { timeline } = this.course;
-    const cueAt = (tick: Ticks, { event, pass }: PlacedEvent): Cue => ({
-      frame: this.frameOf(tick),
-      elapsed: this.lap.elapsed + tick,
+  private scheduleEventsUpTo(
+    end: Ticks,
+    section: Section | undefined,
+  ): ScheduledEvent[] {
+    const { timeline } = this.timing;
+    const scheduleEvent = (
+      tick: Ticks,
+      { event, pass }: PlacedEvent,
+    ): ScheduledEvent => ({
+      frame: this.getFrameAt(tick),
+      elapsed: this.loopOrigin.elapsed + tick,
       group: pass.part.group,
       event,
     });
-    // After a jump or an edit, the faders catch up with the points that lie behind.
-    const behind =
+    // After a jump or an update, the section's earlier fader points are applied again.
+    const pastEvents =
       this.hasJumped && section
         ? placeEvents(timeline, section.start, this.tick)
         : [];
     this.hasJumped = false;
-    const ahead = placeEvents(timeline, this.tick, end);
-    return behind
+    const sliceEvents = placeEvents(timeline, this.tick, end);
+    return pastEvents
       .filter(({ event }) => isFaderPoint(event))
-      .map(placed => cueAt(this.tick, placed))
-      .concat(ahead.map(placed => cueAt(placed.tick, placed)));
+      .map(placed => scheduleEvent(this.tick, placed))
+      .concat(sliceEvents.map(placed => scheduleEvent(placed.tick, placed)));
   }
 
   private jump(tick: Ticks, exactFrame: number): void {
-    this.lap = {
-      frame: exactFrame - tick * this.course.framesPerTick,
-      elapsed: this.lap.elapsed + this.tick - tick,
+    this.loopOrigin = {
+      frame: exactFrame - tick * this.timing.framesPerTick,
+      elapsed: this.loopOrigin.elapsed + this.tick - tick,
     };
     this.anchor = { tick, frame: this.frame };
     this.tick = tick;
     this.hasJumped = true;
   }
 
-  private exactFrameOf(tick: Ticks): number {
-    return this.lap.frame + tick * this.course.framesPerTick;
+  private getExactFrameAt(tick: Ticks): number {
+    return this.loopOrigin.frame + tick * this.timing.framesPerTick;
   }
 
-  private frameOf(tick: Ticks): Frames {
-    const { anchor, course } = this;
+  private getFrameAt(tick: Ticks): Frames {
+    const { anchor, timing } = this;
     return (
-      anchor.frame + Math.round((tick - anchor.tick) * course.framesPerTick)
+      anchor.frame + Math.round((tick - anchor.tick) * timing.framesPerTick)
     );
   }
 }

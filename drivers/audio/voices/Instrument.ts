@@ -11,11 +11,11 @@ import type {
   Ticks,
 } from '../../../src/types/units';
 import type { Caches } from '../caches';
-import { StretchedTape } from './StretchedTape';
-import { zoneFor, zonesOf, type Zone } from './zones';
+import { StretchedSource } from './StretchedSource';
+import { selectZone, buildZones, type Zone } from './zones';
 
-/** A note, with all that the song and the faders settle at the moment that it starts. */
-export interface Strike {
+/** A note's parameters, including the fader values sampled at its start. */
+export interface NoteOn {
   frame: Frames;
   pitch: MidiPitch;
   velocity: number;
@@ -30,15 +30,15 @@ export interface Strike {
 }
 
 /** Six octaves either way. */
-const WIDEST_SHIFT = 72;
-/** About a minute and a half, which fits the cache of stretches. */
-const LONGEST_STRETCH: Frames = 2 ** 22;
-/** A stretch of fewer frames than this would only roughen the sound. */
-const SMALLEST_STRETCH: Frames = 32;
+const MAX_PITCH_SHIFT = 72;
+/** About 90 seconds, which fits the `stretches` cache. */
+const MAX_STRETCHED_LENGTH: Frames = 2 ** 22;
+/** A smaller length change is not worth the stretching artefacts. */
+const MIN_LENGTH_CHANGE: Frames = 32;
 
 let lastId = 0;
 
-/** A pad with its sound. An edit to either makes a new one, so its id is safe in a cache's keys. */
+/** An immutable pair of pad and sound, so `id` is safe to use in cache keys. */
 export class Instrument {
   readonly id = ++lastId;
   private readonly zones: Zone[];
@@ -49,10 +49,10 @@ export class Instrument {
     readonly sampleRate: Hertz,
     readonly caches: Caches,
   ) {
-    this.zones = zonesOf(pad, sound);
+    this.zones = buildZones(pad, sound);
   }
 
-  plays(pad: Pad, sound: Sound): boolean {
+  isSameAs(pad: Pad, sound: Sound): boolean {
     return (
       sound.pcm === this.sound.pcm &&
       equal(pad, this.pad) &&
@@ -60,58 +60,58 @@ export class Instrument {
     );
   }
 
-  /** How many of the sound's frames pass in one of the render's. */
-  stepFor(zone: Zone, pitch: number): number {
+  /** Source frames per output frame. */
+  getStep(zone: Zone, pitch: number): number {
     return (
-      (this.speedFor(zone, pitch) * this.sound.sampleRate) / this.sampleRate
+      (this.getSpeed(zone, pitch) * this.sound.sampleRate) / this.sampleRate
     );
   }
 
-  /** The zone that a note plays, stretched as the pad's time mode asks. */
-  zoneFor(strike: Strike): Zone {
-    const zone = zoneFor(this.zones, strike.pitch);
-    const heard = this.stretchedLength(zone, strike);
-    if (heard === null || zone.tape.length === 0) {
+  /** The zone for the note's pitch, stretched according to the pad's time mode. */
+  selectZone(noteOn: NoteOn): Zone {
+    const zone = selectZone(this.zones, noteOn.pitch);
+    const targetLength = this.getStretchedLength(zone, noteOn);
+    if (targetLength === null || zone.source.length === 0) {
       return zone;
     }
-    // A higher note runs through its tape sooner, so it needs a longer one to stay in time.
-    const speed = this.speedFor(zone, strike.pitch + strike.bend);
-    const length = Math.round(heard * strike.timeFactor * speed);
-    return Math.abs(length - zone.tape.length) < SMALLEST_STRETCH
+    // The source is read at `speed`, so its length is scaled to keep the duration.
+    const speed = this.getSpeed(zone, noteOn.pitch + noteOn.bend);
+    const length = Math.round(targetLength * noteOn.timeFactor * speed);
+    return Math.abs(length - zone.source.length) < MIN_LENGTH_CHANGE
       ? zone
-      : this.stretchZone(zone, clamp(length, 1, LONGEST_STRETCH));
+      : this.stretchZone(zone, clamp(length, 1, MAX_STRETCHED_LENGTH));
   }
 
-  private speedFor(zone: Zone, pitch: number): number {
+  private getSpeed(zone: Zone, pitch: number): number {
     const semitones = pitch - zone.root + this.pad.pitch;
-    return 2 ** (clamp(semitones, -WIDEST_SHIFT, WIDEST_SHIFT) / 12);
+    return 2 ** (clamp(semitones, -MAX_PITCH_SHIFT, MAX_PITCH_SHIFT) / 12);
   }
 
-  private stretchedLength(zone: Zone, strike: Strike): Frames | null {
+  private getStretchedLength(zone: Zone, noteOn: NoteOn): Frames | null {
     const { timeMode, tempo, stretchBars } = this.pad;
     if (timeMode === 'bars') {
-      const ticks = stretchBars * strike.barLength;
-      return ticksToSeconds(ticks, strike.tempo) * this.sound.sampleRate;
+      const ticks = stretchBars * noteOn.barLength;
+      return ticksToSeconds(ticks, noteOn.tempo) * this.sound.sampleRate;
     }
     // Real pads hold 0 for a sound whose tempo is unknown.
     return timeMode === 'tempo' && tempo > 0
-      ? (zone.tape.length * tempo) / strike.tempo
+      ? (zone.source.length * tempo) / noteOn.tempo
       : null;
   }
 
   private stretchZone(zone: Zone, length: Frames): Zone {
     const { stretches } = this.caches;
-    const name = `${this.id} ${zone.index} ${length}`;
-    let tape = stretches.get(name);
-    if (!tape) {
-      tape = new StretchedTape(zone.tape, this.sound.sampleRate, length);
-      stretches.set(name, tape, 2 * tape.channels * length);
+    const cacheKey = `${this.id} ${zone.index} ${length}`;
+    let source = stretches.get(cacheKey);
+    if (!source) {
+      source = new StretchedSource(zone.source, this.sound.sampleRate, length);
+      stretches.set(cacheKey, source, 2 * source.channels * length);
     }
-    const ratio = length / zone.tape.length;
+    const ratio = length / zone.source.length;
     const loop = zone.loop && {
       from: Math.round(zone.loop.from * ratio),
       to: Math.round(zone.loop.to * ratio),
     };
-    return { ...zone, tape, loop };
+    return { ...zone, source, loop };
   }
 }

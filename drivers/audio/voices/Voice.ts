@@ -1,183 +1,210 @@
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames, MidiPitch } from '../../../src/types/units';
-import { edgesOf, type Layer } from '../layers';
-import { Line, type Span } from '../Line';
+import { listBoundaries, type Layer } from '../layers';
+import { RampedValue, type FrameRange } from '../RampedValue';
 import {
-  QUICK_FADE,
-  sideGain,
-  velocityGain,
-  vibratoSemitones,
-  volumeGain,
+  DECLICK_FADE,
+  getPanGain,
+  getVelocityGain,
+  getVibratoSemitones,
+  getVolumeGain,
 } from '../response';
-import { copyInto, silence } from '../stereo';
-import { envelopeOf, silentFrom } from './envelope';
-import { playHit, playTape } from './hits';
-import type { Instrument, Strike } from './Instrument';
-import { Playhead } from './Playhead';
-import { heldTo, type Zone } from './zones';
-import type { Tape } from './tape';
+import { copyInto, createSilence } from '../stereo';
+import { buildEnvelope, getEnvelopeEnd } from './envelope';
+import { resampleCached, resampleSource } from './resampling';
+import type { Instrument, NoteOn } from './Instrument';
+import { ReadCursor } from './ReadCursor';
+import { unrollZoneLoop, type Zone } from './zones';
+import type { PcmSource } from './pcmSource';
 
 const FULL_PAN = 16;
 
-/** One sounding note. It keeps time without being rendered, so a muted or skipped one costs little. */
+/** One note. Its state advances without rendering, so muted and skipped voices are cheap. */
 export class Voice {
   pitch: MidiPitch;
   isCut = false;
   private readonly zone: Zone;
-  private readonly playhead: Playhead;
-  private readonly quickFade: Frames;
-  /** 1 while its pad is wanted and 0 while it is muted. Like the envelope, it runs by age. */
-  private readonly presence: Line;
-  private envelope: Line;
-  private tape: Tape;
-  private knownName: string | null = null;
+  private readonly cursor: ReadCursor;
+  private readonly declickFrames: Frames;
+  /** 1 while the pad is audible and 0 while it is muted. Indexed by age, like the envelope. */
+  private readonly muteGain: RampedValue;
+  private envelope: RampedValue;
+  private source: PcmSource;
+  private cachedKey: string | null = null;
 
   constructor(
     readonly instrument: Instrument,
-    readonly strike: Strike,
-    private held: Frames,
-    isHeard: boolean,
+    readonly noteOn: NoteOn,
+    private heldFrames: Frames,
+    isAudible: boolean,
   ) {
     const { pad, sampleRate } = instrument;
-    this.pitch = strike.pitch;
-    this.zone = instrument.zoneFor(strike);
-    this.playhead = new Playhead(
-      instrument.stepFor(this.zone, strike.pitch + strike.bend),
+    this.pitch = noteOn.pitch;
+    this.zone = instrument.selectZone(noteOn);
+    this.cursor = new ReadCursor(
+      instrument.getStep(this.zone, noteOn.pitch + noteOn.bend),
     );
-    this.quickFade = Math.round(QUICK_FADE * sampleRate);
-    this.presence = new Line(isHeard ? 1 : 0);
-    this.envelope = envelopeOf(pad, strike, held, sampleRate);
-    this.tape = this.unrollLoop();
+    this.declickFrames = Math.round(DECLICK_FADE * sampleRate);
+    this.muteGain = new RampedValue(isAudible ? 1 : 0);
+    this.envelope = buildEnvelope(pad, noteOn, heldFrames, sampleRate);
+    this.source = this.unrollLoop();
   }
 
-  /** The same note at the same age on an edited pad, muted so that it can be faded in. */
-  replayOn(instrument: Instrument): Voice {
-    const strike = { ...this.strike, pitch: this.pitch };
-    return new Voice(instrument, strike, this.held, false);
+  /** The clone starts muted, so that it can be faded in. */
+  cloneForInstrument(instrument: Instrument): Voice {
+    const noteOn = { ...this.noteOn, pitch: this.pitch };
+    return new Voice(instrument, noteOn, this.heldFrames, false);
   }
 
-  /** Carries on into an overlapping note, whose pitch the next `tune` takes up. */
-  tieTo(pitch: MidiPitch, releaseFrame: Frames): void {
+  /** Extends the voice to `releaseFrame`. The next `updatePitch` applies `pitch`. */
+  continueLegato(pitch: MidiPitch, releaseFrame: Frames): void {
     const { pad, sampleRate } = this.instrument;
     this.pitch = pitch;
-    this.held = Math.max(this.held, this.ageAt(releaseFrame));
-    this.envelope = envelopeOf(pad, this.strike, this.held, sampleRate);
-    this.tape = this.unrollLoop();
-    this.knownName = null;
+    this.heldFrames = Math.max(this.heldFrames, this.getAgeAt(releaseFrame));
+    this.envelope = buildEnvelope(
+      pad,
+      this.noteOn,
+      this.heldFrames,
+      sampleRate,
+    );
+    this.source = this.unrollLoop();
+    this.cachedKey = null;
   }
 
-  tune(frame: Frames, bend: number, vibratoDepth: number): void {
-    const { instrument, playhead } = this;
-    const age = this.ageAt(frame);
-    const vibrato = vibratoSemitones(vibratoDepth, age / instrument.sampleRate);
-    const step = instrument.stepFor(this.zone, this.pitch + bend + vibrato);
-    if (step !== playhead.step && frame < this.end) {
-      playhead.changeSpeed(age, step);
-      this.tape = age < this.loopsUntil ? this.unrollLoop() : this.tape;
-      this.knownName = null;
+  updatePitch(frame: Frames, bend: number, vibratoDepth: number): void {
+    const { instrument, cursor } = this;
+    const age = this.getAgeAt(frame);
+    const vibrato = getVibratoSemitones(
+      vibratoDepth,
+      age / instrument.sampleRate,
+    );
+    const step = instrument.getStep(this.zone, this.pitch + bend + vibrato);
+    if (step !== cursor.step && frame < this.end) {
+      cursor.changeSpeed(age, step);
+      this.source = age < this.loopsUntil ? this.unrollLoop() : this.source;
+      this.cachedKey = null;
     }
   }
 
   cut(frame: Frames): void {
-    const age = this.ageAt(frame);
+    const age = this.getAgeAt(frame);
     this.isCut = true;
-    if (age + this.quickFade < silentFrom(this.envelope)) {
-      this.envelope.rampTo(0, age, this.quickFade);
-      this.knownName = null;
+    if (age + this.declickFrames < getEnvelopeEnd(this.envelope)) {
+      this.envelope.rampTo(0, age, this.declickFrames);
+      this.cachedKey = null;
     }
   }
 
-  setHeard(isHeard: boolean, frame: Frames): void {
-    const level = isHeard ? 1 : 0;
-    if (level !== this.presence.target) {
-      this.presence.rampTo(level, this.ageAt(frame), this.quickFade);
+  setAudible(isAudible: boolean, frame: Frames): void {
+    const level = isAudible ? 1 : 0;
+    if (level !== this.muteGain.target) {
+      this.muteGain.rampTo(level, this.getAgeAt(frame), this.declickFrames);
     }
   }
 
-  /** The first frame after its last sound. */
+  /** The first frame at which the voice is silent. */
   get end(): Frames {
-    const runsOut = this.playhead.ageAt(this.tape.length);
-    return this.strike.frame + Math.min(runsOut, silentFrom(this.envelope));
+    const sourceEnd = this.cursor.getAgeAt(this.source.length);
+    return (
+      this.noteOn.frame + Math.min(sourceEnd, getEnvelopeEnd(this.envelope))
+    );
   }
 
-  soundsIn(span: Span): boolean {
-    const ages = this.agesIn(span);
-    return ages.to > ages.from && !this.presence.restsAt(0, ages);
+  isAudibleIn(range: FrameRange): boolean {
+    const ages = this.agesIn(range);
+    return ages.to > ages.from && !this.muteGain.isConstantAt(0, ages);
   }
 
-  /** The same for two voices, or two spans of one length, only if they sound alike. */
-  nameIn(span: Span): string {
-    const age = this.ageAt(span.from);
-    this.knownName ??= `${this.hitName} ${this.strike.velocity} ${this.envelope.name}`;
-    const moves = this.playhead.hasKeptItsSpeed ? '' : this.playhead.name;
-    const fade = this.presence.restsFrom > age ? this.presence.name : '';
-    return `${age} ${this.knownName} ${moves} ${fade}`;
+  /** For ranges of equal length, equal keys imply identical audio. */
+  getCacheKey(range: FrameRange): string {
+    const age = this.getAgeAt(range.from);
+    this.cachedKey ??= `${this.prefixKey} ${this.noteOn.velocity} ${this.envelope.cacheKey}`;
+    const speedKey = this.cursor.hasConstantSpeed ? '' : this.cursor.cacheKey;
+    const fade = this.muteGain.settledFrame > age ? this.muteGain.cacheKey : '';
+    return `${age} ${this.cachedKey} ${speedKey} ${fade}`;
   }
 
-  /** Does a little of any slow work that the span needs, and says whether all is done. */
-  windThrough(span: Span): boolean {
-    return this.tape.windTo(this.playhead.positionAt(this.ageAt(span.to)));
+  /** Runs one step of lazy stretching. Returns true once `range` can be rendered. */
+  prepareRange(range: FrameRange): boolean {
+    return this.source.prepareUpTo(
+      this.cursor.getPositionAt(this.getAgeAt(range.to)),
+    );
   }
 
-  layerIn(span: Span): Layer {
-    const { envelope, presence, strike } = this;
+  renderLayer(range: FrameRange): Layer {
+    const { envelope, muteGain, noteOn } = this;
     const { volume, pan } = this.instrument.pad;
-    const loudness = volumeGain(volume) * velocityGain(strike.velocity);
-    const left = loudness * sideGain(-pan / FULL_PAN);
-    const right = loudness * sideGain(pan / FULL_PAN);
-    const ages = this.agesIn(span);
-    const corners = envelope.cornersIn(ages).concat(presence.cornersIn(ages));
-    const gains = edgesOf(ages, corners).map(age => {
-      const level = envelope.at(age) * presence.at(age);
-      const frame = strike.frame + age;
+    const gain = getVolumeGain(volume) * getVelocityGain(noteOn.velocity);
+    const left = gain * getPanGain(-pan / FULL_PAN);
+    const right = gain * getPanGain(pan / FULL_PAN);
+    const ages = this.agesIn(range);
+    const breakpoints = envelope
+      .getBreakpointFrames(ages)
+      .concat(muteGain.getBreakpointFrames(ages));
+    const gains = listBoundaries(ages, breakpoints).map(age => {
+      const level = envelope.getValueAt(age) * muteGain.getValueAt(age);
+      const frame = noteOn.frame + age;
       return { frame, left: left * level, right: right * level };
     });
-    return { audio: this.play(ages), gains };
+    return { audio: this.resampleAges(ages), gains };
   }
 
-  forgetPast(): void {
-    this.playhead.forgetPastSpeeds();
+  discardHistory(): void {
+    this.cursor.discardPastSpeeds();
   }
 
-  private play(ages: Span): StereoAudio {
-    const { playhead, tape } = this;
-    if (playhead.hasKeptItsSpeed) {
-      const { hits } = this.instrument.caches;
-      return playHit(hits, this.hitName, tape, playhead.step, ages);
+  private resampleAges(ages: FrameRange): StereoAudio {
+    const { cursor, source } = this;
+    if (cursor.hasConstantSpeed) {
+      const { prefixes } = this.instrument.caches;
+      return resampleCached(
+        prefixes,
+        this.prefixKey,
+        source,
+        cursor.step,
+        ages,
+      );
     }
-    const audio = silence(ages.to - ages.from, tape.channels);
-    for (const { age, position, step, frames } of playhead.runsIn(ages)) {
-      copyInto(audio, age - ages.from, playTape(tape, position, step, frames));
+    const audio = createSilence(ages.to - ages.from, source.channels);
+    for (const { age, position, step, frames } of cursor.getRuns(ages)) {
+      copyInto(
+        audio,
+        age - ages.from,
+        resampleSource(source, position, step, frames),
+      );
     }
     return audio;
   }
 
-  private get hitName(): string {
-    const { instrument, zone, tape, playhead } = this;
-    return `${instrument.id} ${zone.index} ${zone.tape.length} ${tape.length} ${playhead.step}`;
+  private get prefixKey(): string {
+    const { instrument, zone, source, cursor } = this;
+    return `${instrument.id} ${zone.index} ${zone.source.length} ${source.length} ${cursor.step}`;
   }
 
-  /** A loop lasts through a release's fade. With no fade, it is left when the note ends. */
+  /** The age at which looping ends: after the release fade, or at note-off if there is no fade. */
   private get loopsUntil(): Frames {
-    const fadedOut = silentFrom(this.envelope);
-    // The margins keep a note of just the loop's length from starting another pass.
+    const fadedOut = getEnvelopeEnd(this.envelope);
+    // The offsets stop a note of exactly the loop's length from starting another pass.
     return Number.isFinite(fadedOut)
-      ? fadedOut + this.quickFade
-      : this.held - this.quickFade;
+      ? fadedOut + this.declickFrames
+      : this.heldFrames - this.declickFrames;
   }
 
-  private unrollLoop(): Tape {
-    return heldTo(this.zone, this.playhead.positionAt(this.loopsUntil));
+  private unrollLoop(): PcmSource {
+    return unrollZoneLoop(
+      this.zone,
+      this.cursor.getPositionAt(this.loopsUntil),
+    );
   }
 
-  private ageAt(frame: Frames): Frames {
-    return frame - this.strike.frame;
+  private getAgeAt(frame: Frames): Frames {
+    return frame - this.noteOn.frame;
   }
 
-  private agesIn({ from, to }: Span): Span {
+  private agesIn({ from, to }: FrameRange): FrameRange {
     return {
-      from: Math.max(0, this.ageAt(from)),
-      to: this.ageAt(Math.min(to, this.end)),
+      from: Math.max(0, this.getAgeAt(from)),
+      to: this.getAgeAt(Math.min(to, this.end)),
     };
   }
 }

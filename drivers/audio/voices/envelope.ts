@@ -1,42 +1,44 @@
 import type { Pad } from '../../../src/music/project';
 import type { Frames, Hertz } from '../../../src/types/units';
-import { Line } from '../Line';
+import { RampedValue } from '../RampedValue';
 import {
-  attackSeconds,
-  envelopeUnderFader,
-  LONGEST_ENVELOPE,
-  oneShotFadeSeconds,
-  releaseSeconds,
+  getAttackSeconds,
+  applyEnvelopeFader,
+  MAX_ENVELOPE_VALUE,
+  getOneShotFadeSeconds,
+  getReleaseSeconds,
 } from '../response';
-import type { Strike } from './Instrument';
+import type { NoteOn } from './Instrument';
 
-/** A note's level by its age, if it is held for `held` frames. */
-export function envelopeOf(
+/** The gain by age of a note that is held for `heldFrames`. */
+export function buildEnvelope(
   pad: Pad,
-  strike: Strike,
-  held: Frames,
+  noteOn: NoteOn,
+  heldFrames: Frames,
   sampleRate: Hertz,
-): Line {
-  const attack = envelopeUnderFader(pad.attack, strike.attackFader);
-  const release = envelopeUnderFader(pad.release, strike.releaseFader);
-  const rise = attackSeconds(attack) * sampleRate;
-  const envelope = new Line(0);
-  // Rising from just before the note makes its very first frame sound.
-  envelope.rampTo(1, -1, rise);
-  if (release >= LONGEST_ENVELOPE) {
+): RampedValue {
+  const attack = applyEnvelopeFader(pad.attack, noteOn.attackFader);
+  const release = applyEnvelopeFader(pad.release, noteOn.releaseFader);
+  const attackFrames = getAttackSeconds(attack) * sampleRate;
+  const envelope = new RampedValue(0);
+  // Starting at -1 makes the note's first frame non-zero.
+  envelope.rampTo(1, -1, attackFrames);
+  if (release >= MAX_ENVELOPE_VALUE) {
     return envelope;
   }
   if (pad.playMode === 'oneshot') {
-    // The fade runs from the note's start, and takes over where it meets the attack.
-    const fall = oneShotFadeSeconds(release) * sampleRate;
-    const meeting = Math.round((rise * fall) / (rise + fall));
-    envelope.rampTo(0, meeting, fall - meeting);
+    // The fade starts with the note, and applies from its intersection with the attack ramp.
+    const fadeFrames = getOneShotFadeSeconds(release) * sampleRate;
+    const intersection = Math.round(
+      (attackFrames * fadeFrames) / (attackFrames + fadeFrames),
+    );
+    envelope.rampTo(0, intersection, fadeFrames - intersection);
   } else {
-    envelope.rampTo(0, held, releaseSeconds(release) * sampleRate);
+    envelope.rampTo(0, heldFrames, getReleaseSeconds(release) * sampleRate);
   }
   return envelope;
 }
 
-export function silentFrom(envelope: Line): Frames {
-  return envelope.target === 0 ? envelope.restsFrom : Infinity;
+export function getEnvelopeEnd(envelope: RampedValue): Frames {
+  return envelope.target === 0 ? envelope.settledFrame : Infinity;
 }

@@ -7,8 +7,8 @@ const CYCLE: Frames = 128;
 const LENGTH: Frames = 8 * CYCLE;
 /** Two overtones keep a bass line audible on a phone's speaker. */
 const HARMONICS = [7000, 2400, 1200];
-/** A tone has no end to play to, so its release must be one that ends. */
-const LONGEST_RELEASE = 48;
+/** The tone loops indefinitely, so its release must be finite. */
+const MAX_RELEASE = 48;
 
 const samples = Int16Array.from({ length: LENGTH }, (_, frame) =>
   HARMONICS.reduce(
@@ -18,7 +18,7 @@ const samples = Int16Array.from({ length: LENGTH }, (_, frame) =>
   ),
 );
 
-/** Stands in for a Supertone engine, which exists only inside the unit. */
+/** The substitute for a Supertone engine, which only the unit can synthesise. */
 export const PLAIN_TONE: Sound = {
   name: '',
   channels: 1,
@@ -29,13 +29,13 @@ export const PLAIN_TONE: Sound = {
   pcm: new Uint8Array(samples.buffer),
 };
 
-export function padForPlainTone(pad: Pad): Pad {
+export function buildPlainTonePad(pad: Pad): Pad {
   return {
     ...pad,
     trimStart: 0,
     trimLength: LENGTH,
     timeMode: 'off',
     playMode: pad.playMode === 'legato' ? 'legato' : 'key',
-    release: Math.min(pad.release, LONGEST_RELEASE),
+    release: Math.min(pad.release, MAX_RELEASE),
   };
 }

@@ -1,20 +1,24 @@
 import {
-  decibels,
-  endOf,
+  toDecibels,
+  findEndSeconds,
   expectNear,
-  gainAt,
+  getGainAt,
 } from '../../support/audio/measure';
 import {
-  hit,
-  onePad,
-  play,
+  createNote,
+  createRequest,
+  renderLeft,
   renderAudio,
-  SECOND,
+  TICKS_PER_SECOND,
 } from '../../support/audio/renders';
-import { LEVEL, RATE, steady } from '../../support/audio/tones';
+import {
+  AMPLITUDE,
+  SAMPLE_RATE,
+  createConstant,
+} from '../../support/audio/tones';
 
-const SHORT = steady(0.2);
-const LONG = steady(5);
+const SHORT = createConstant(0.2);
+const LONG = createConstant(5);
 
 test.each([
   [0, -Infinity],
@@ -28,9 +32,9 @@ test.each([
   [130, 4],
   [160, 6],
   [200, 7.5],
-])('volume %d gives %d dB', async (volume, wanted) => {
-  const samples = await play({ sound: SHORT, pad: { volume } });
-  expectNear(decibels(gainAt(samples, 0.1)), wanted, 0.5);
+])('volume %d gives %d dB', async (volume, expected) => {
+  const samples = await renderLeft({ sound: SHORT, pad: { volume } });
+  expectNear(toDecibels(getGainAt(samples, 0.1)), expected, 0.5);
 });
 
 test.each([
@@ -41,9 +45,12 @@ test.each([
   [96, -1.7],
   [112, -0.8],
   [127, 0],
-])('velocity %d gives %d dB', async (velocity, wanted) => {
-  const samples = await play({ sound: SHORT, events: [hit(0, { velocity })] });
-  expectNear(decibels(gainAt(samples, 0.1)), wanted, 0.5);
+])('velocity %d gives %d dB', async (velocity, expected) => {
+  const samples = await renderLeft({
+    sound: SHORT,
+    events: [createNote(0, { velocity })],
+  });
+  expectNear(toDecibels(getGainAt(samples, 0.1)), expected, 0.5);
 });
 
 test.each([
@@ -52,12 +59,12 @@ test.each([
   [0, 0, 0],
   [8, -4, 1.3],
   [16, -Infinity, 2.2],
-])('pan %d gives %d and %d dB', async (pan, wantedLeft, wantedRight) => {
+])('pan %d gives %d and %d dB', async (pan, expectedLeft, expectedRight) => {
   const { left, right } = await renderAudio(
-    onePad({ sound: SHORT, pad: { pan } }),
+    createRequest({ sound: SHORT, pad: { pan } }),
   );
-  expectNear(decibels(gainAt(left, 0.1)), wantedLeft, 0.5);
-  expectNear(decibels(gainAt(right, 0.1)), wantedRight, 0.5);
+  expectNear(toDecibels(getGainAt(left, 0.1)), expectedLeft, 0.5);
+  expectNear(toDecibels(getGainAt(right, 0.1)), expectedRight, 0.5);
 });
 
 test.each([
@@ -68,10 +75,10 @@ test.each([
   [192, 1.54],
   [255, 1.88],
 ])('attack %d is a straight ramp of %d s', async (attack, seconds) => {
-  const samples = await play({ sound: LONG, pad: { attack } });
-  const full = samples.findIndex(sample => sample > 0.9999 * LEVEL);
-  expectNear(full / RATE, seconds, seconds / 10);
-  expectNear(gainAt(samples, seconds / 2), 0.5, 0.01);
+  const samples = await renderLeft({ sound: LONG, pad: { attack } });
+  const full = samples.findIndex(sample => sample > 0.9999 * AMPLITUDE);
+  expectNear(full / SAMPLE_RATE, seconds, seconds / 10);
+  expectNear(getGainAt(samples, seconds / 2), 0.5, 0.01);
 });
 
 test.each([
@@ -84,13 +91,13 @@ test.each([
 ])(
   'release %d fades a key note over %d s from its end',
   async (release, seconds) => {
-    const samples = await play({
+    const samples = await renderLeft({
       sound: LONG,
       pad: { playMode: 'key', release },
-      events: [hit(0, { length: SECOND })],
+      events: [createNote(0, { length: TICKS_PER_SECOND })],
     });
-    expect(gainAt(samples, 0.999)).toBeCloseTo(1);
-    expectNear(endOf(samples) - 1, seconds, seconds / 10);
+    expect(getGainAt(samples, 0.999)).toBeCloseTo(1);
+    expectNear(findEndSeconds(samples) - 1, seconds, seconds / 10);
   },
 );
 
@@ -101,20 +108,20 @@ test.each([
 ])(
   'release %d fades a one-shot over %d s from its start',
   async (release, seconds) => {
-    const samples = await play({ sound: LONG, pad: { release } });
-    expectNear(gainAt(samples, seconds / 2), 0.5, 0.02);
-    expectNear(endOf(samples), seconds, seconds / 10);
+    const samples = await renderLeft({ sound: LONG, pad: { release } });
+    expectNear(getGainAt(samples, seconds / 2), 0.5, 0.02);
+    expectNear(findEndSeconds(samples), seconds, seconds / 10);
   },
 );
 
 test.each(['oneshot', 'key', 'legato', 'loop'] as const)(
   'release 255 plays a %s pad to its end',
   async playMode => {
-    const samples = await play({
+    const samples = await renderLeft({
       sound: LONG,
       pad: { playMode, release: 255 },
     });
-    expect(gainAt(samples, 4.99)).toBeCloseTo(1);
-    expect(endOf(samples)).toBeCloseTo(5, 3);
+    expect(getGainAt(samples, 4.99)).toBeCloseTo(1);
+    expect(findEndSeconds(samples)).toBeCloseTo(5, 3);
   },
 );

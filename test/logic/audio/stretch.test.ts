@@ -1,19 +1,28 @@
 import {
-  between,
-  centsFrom,
-  endOf,
+  sliceSeconds,
+  measureCents,
+  findEndSeconds,
   expectNear,
-  peak,
+  getPeak,
 } from '../../support/audio/measure';
-import { hit, play } from '../../support/audio/renders';
-import { RATE, sine, sineAt, soundOf } from '../../support/audio/tones';
+import { createNote, renderLeft } from '../../support/audio/renders';
+import {
+  SAMPLE_RATE,
+  createSine,
+  getSineSample,
+  createSound,
+} from '../../support/audio/tones';
 import { scene } from '../../support/projects/builders';
 
-const sound = sine(220, 1, { sampleRate: 44100 });
+const sound = createSine(220, 1, { sampleRate: 44100 });
 
 function expectStretched(samples: Float32Array, seconds: number, hertz = 220) {
-  expectNear(endOf(samples), seconds, 0.05 * seconds);
-  expectNear(centsFrom(hertz, between(samples, 0.05, 0.9 * seconds)), 0, 2);
+  expectNear(findEndSeconds(samples), seconds, 0.05 * seconds);
+  expectNear(
+    measureCents(hertz, sliceSeconds(samples, 0.05, 0.9 * seconds)),
+    0,
+    2,
+  );
 }
 
 test.each([
@@ -24,7 +33,7 @@ test.each([
   'a pad at %d BPM lasts %d s at 120, at its own pitch',
   async (tempo, seconds) => {
     expectStretched(
-      await play({ sound, pad: { timeMode: 'tempo', tempo } }),
+      await renderLeft({ sound, pad: { timeMode: 'tempo', tempo } }),
       seconds,
     );
   },
@@ -37,7 +46,7 @@ test.each([
 ])('%d bars of %d/4 last %d s', async (stretchBars, numerator, seconds) => {
   const scenes = [scene([1, 1, 1, 1], { numerator, denominator: 4 })];
   expectStretched(
-    await play({
+    await renderLeft({
       sound,
       pad: { timeMode: 'bars', stretchBars },
       project: { scenes },
@@ -47,9 +56,9 @@ test.each([
 });
 
 test('a stretched pad stays in time at another pitch', async () => {
-  const events = [hit(0, { pitch: 53 })];
+  const events = [createNote(0, { pitch: 53 })];
   expectStretched(
-    await play({ sound, pad: { timeMode: 'bars' }, events }),
+    await renderLeft({ sound, pad: { timeMode: 'bars' }, events }),
     2,
     220 * 2 ** (-7 / 12),
   );
@@ -65,28 +74,28 @@ test.each([
   'TIM at %d makes a stretched sound %d times as long',
   async (TIM, factor) => {
     expectStretched(
-      await play({ sound, pad: { timeMode: 'bars' }, faders: { TIM } }),
+      await renderLeft({ sound, pad: { timeMode: 'bars' }, faders: { TIM } }),
       2 * factor,
     );
-    expectStretched(await play({ sound, faders: { TIM } }), 1);
+    expectStretched(await renderLeft({ sound, faders: { TIM } }), 1);
   },
 );
 
 test('a stretched break keeps its first attack, and its beats near the grid', async () => {
-  const beats = soundOf(
+  const beats = createSound(
     2.4,
-    time => sineAt(900, time) * Math.exp(-60 * (time % 0.6)),
+    time => getSineSample(900, time) * Math.exp(-60 * (time % 0.6)),
   );
-  const plain = await play({ sound: beats });
-  const samples = await play({
+  const plain = await renderLeft({ sound: beats });
+  const samples = await renderLeft({
     sound: beats,
     pad: { timeMode: 'tempo', tempo: 100 },
   });
-  expect(between(samples, 0, 0.02)).toEqual(between(plain, 0, 0.02));
+  expect(sliceSeconds(samples, 0, 0.02)).toEqual(sliceSeconds(plain, 0, 0.02));
   for (const beat of [0.5, 1, 1.5]) {
-    const around = between(samples, beat - 0.1, beat + 0.1);
-    const onset = around.findIndex(sample => sample > 0.1) / RATE - 0.1;
-    expect(peak(around)).toBeGreaterThan(0.25);
+    const around = sliceSeconds(samples, beat - 0.1, beat + 0.1);
+    const onset = around.findIndex(sample => sample > 0.1) / SAMPLE_RATE - 0.1;
+    expect(getPeak(around)).toBeGreaterThan(0.25);
     expectNear(onset, 0, 0.015);
   }
 });

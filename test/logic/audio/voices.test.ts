@@ -1,29 +1,35 @@
 import type { Pad } from '../../../src/music/project';
 import {
-  between,
-  centsFrom,
-  endOf,
+  sliceSeconds,
+  measureCents,
+  findEndSeconds,
   expectNear,
-  gainAt,
-  largestStep,
-  peak,
-  smoothStep,
-  strengthOf,
+  getGainAt,
+  getMaxStep,
+  getPeak,
+  getClickThreshold,
+  getAmplitudeAt,
 } from '../../support/audio/measure';
 import {
-  hit,
-  onePad,
-  play,
+  createNote,
+  createRequest,
+  renderLeft,
   renderAudio,
-  SECOND,
+  TICKS_PER_SECOND,
 } from '../../support/audio/renders';
-import { RATE, sine, sineAt, soundOf, steady } from '../../support/audio/tones';
+import {
+  SAMPLE_RATE,
+  createSine,
+  getSineSample,
+  createSound,
+  createConstant,
+} from '../../support/audio/tones';
 import { padsWith } from '../../support/projects/builders';
 
-const A4 = sine(440, 2);
-const STEADY = steady(2);
-/** Its gain says how many seconds into the sound a voice is. */
-const RISING = soundOf(1.9, time => time / 2);
+const A4 = createSine(440, 2);
+const CONSTANT = createConstant(2);
+/** Its measured gain equals the voice's position in seconds. */
+const RAMP = createSound(1.9, time => time / 2);
 
 describe('pitch', () => {
   test.each([
@@ -35,13 +41,13 @@ describe('pitch', () => {
   ])(
     'note %d, root %d and pad pitch %d are within 2 cents',
     async (note, root, pitch) => {
-      const samples = await play({
+      const samples = await renderLeft({
         sound: A4,
         pad: { root, pitch },
-        events: [hit(0, { pitch: note })],
+        events: [createNote(0, { pitch: note })],
       });
       expectNear(
-        centsFrom(440, between(samples, 0.1, 0.6)),
+        measureCents(440, sliceSeconds(samples, 0.1, 0.6)),
         100 * (note - root + pitch),
         2,
       );
@@ -56,24 +62,31 @@ describe('pitch', () => {
     [22050, 96000],
   ])(
     'a sound at %d Hz keeps its pitch and length at %d Hz',
-    async (own, sampleRate) => {
-      const samples = await play({
-        sound: sine(440, 1, { sampleRate: own }),
+    async (sourceRate, sampleRate) => {
+      const samples = await renderLeft({
+        sound: createSine(440, 1, { sampleRate: sourceRate }),
         sampleRate,
       });
       expectNear(
-        centsFrom(440, samples.subarray(1000, 40000), sampleRate),
+        measureCents(440, samples.subarray(1000, 40000), sampleRate),
         0,
         2,
       );
-      expect((endOf(samples) * RATE) / sampleRate).toBeCloseTo(1, 2);
+      expect((findEndSeconds(samples) * SAMPLE_RATE) / sampleRate).toBeCloseTo(
+        1,
+        2,
+      );
     },
   );
 
-  test('resampling a tone adds less than -70 dB of anything else', async () => {
-    const samples = await play({ sound: sine(1000, 2, { sampleRate: 46875 }) });
-    const error = samples.map((sample, i) => sample - sineAt(1000, i / RATE));
-    expect(peak(between(error, 0.01, 1.99))).toBeLessThan(
+  test('resampling a tone adds less than -70 dB of distortion', async () => {
+    const samples = await renderLeft({
+      sound: createSine(1000, 2, { sampleRate: 46875 }),
+    });
+    const error = samples.map(
+      (sample, i) => sample - getSineSample(1000, i / SAMPLE_RATE),
+    );
+    expect(getPeak(sliceSeconds(error, 0.01, 1.99))).toBeLessThan(
       0.5 * 10 ** (-70 / 20),
     );
   });
@@ -87,24 +100,31 @@ describe('pitch', () => {
     'note %d of a multi-sample plays its own zone from that root',
     async (pitch, hertz) => {
       const regions = [48, 72].map((root, index) => ({
-        'sample.start': index * RATE,
-        'sample.end': (index + 1) * RATE,
+        'sample.start': index * SAMPLE_RATE,
+        'sample.end': (index + 1) * SAMPLE_RATE,
         'sample.lokey': root - 12,
         'sample.hikey': root + 11,
         'sound.rootnote': root,
         'sound.loopstart': -1,
         'sound.loopend': -1,
       }));
-      const sound = soundOf(2, time => sineAt(time < 1 ? 200 : 1000, time), {
-        settings: { 'sample.mode': 'multi', regions },
-      });
-      const samples = await play({
+      const sound = createSound(
+        2,
+        time => getSineSample(time < 1 ? 200 : 1000, time),
+        {
+          settings: { 'sample.mode': 'multi', regions },
+        },
+      );
+      const samples = await renderLeft({
         sound,
         pad: { playMode: 'key' },
-        events: [hit(0, { pitch })],
+        events: [createNote(0, { pitch })],
       });
       expectNear(
-        centsFrom(hertz, between(samples, 0.01, endOf(samples) - 0.01)),
+        measureCents(
+          hertz,
+          sliceSeconds(samples, 0.01, findEndSeconds(samples) - 0.01),
+        ),
         0,
         2,
       );
@@ -112,140 +132,159 @@ describe('pitch', () => {
   );
 });
 
-describe('what is played', () => {
-  const trim = { trimStart: 0.5 * RATE, trimLength: 0.25 * RATE };
+describe('source range', () => {
+  const trim = { trimStart: 0.5 * SAMPLE_RATE, trimLength: 0.25 * SAMPLE_RATE };
 
   test('a trim, which ends without a click', async () => {
-    const samples = await play({ sound: RISING, pad: trim });
-    expect(gainAt(samples, 0.1)).toBeCloseTo(0.6);
-    expect(endOf(samples)).toBe(0.25);
-    expect(largestStep(samples)).toBeLessThan(0.01);
+    const samples = await renderLeft({ sound: RAMP, pad: trim });
+    expect(getGainAt(samples, 0.1)).toBeCloseTo(0.6);
+    expect(findEndSeconds(samples)).toBe(0.25);
+    expect(getMaxStep(samples)).toBeLessThan(0.01);
   });
 
   test('a trim in reverse', async () => {
-    const samples = await play({
-      sound: RISING,
+    const samples = await renderLeft({
+      sound: RAMP,
       pad: { ...trim, timeMode: 'reverse' },
     });
-    expect(gainAt(samples, 0.05)).toBeCloseTo(0.7);
-    expect(gainAt(samples, 0.2)).toBeCloseTo(0.55);
+    expect(getGainAt(samples, 0.05)).toBeCloseTo(0.7);
+    expect(getGainAt(samples, 0.2)).toBeCloseTo(0.55);
   });
 
   test('no more of a trim than the sound has', async () => {
-    const sound = steady(0.6);
-    expect(endOf(await play({ sound, pad: trim }))).toBeCloseTo(0.1, 4);
-    expect(peak(await play({ sound, pad: { trimStart: RATE } }))).toBe(0);
+    const sound = createConstant(0.6);
+    expect(findEndSeconds(await renderLeft({ sound, pad: trim }))).toBeCloseTo(
+      0.1,
+      4,
+    );
+    expect(
+      getPeak(await renderLeft({ sound, pad: { trimStart: SAMPLE_RATE } })),
+    ).toBe(0);
   });
 
   test.each(['off', 'reverse', 'bars'] as const)(
     'both sides of a stereo sound, with time mode %s',
     async timeMode => {
-      const sound = soundOf(1, (_, channel) => (channel ? -0.25 : 0.5), {
+      const sound = createSound(1, (_, channel) => (channel ? -0.25 : 0.5), {
         channels: 2,
       });
       const { left, right } = await renderAudio(
-        onePad({ sound, pad: { timeMode } }),
+        createRequest({ sound, pad: { timeMode } }),
       );
-      expect(gainAt(left, 0.5)).toBeCloseTo(1);
-      expect(gainAt(right, 0.5)).toBeCloseTo(-0.5);
+      expect(getGainAt(left, 0.5)).toBeCloseTo(1);
+      expect(getGainAt(right, 0.5)).toBeCloseTo(-0.5);
     },
   );
 
   test('PCM that starts on an odd byte', async () => {
-    const pcm = new Uint8Array(STEADY.pcm.length + 1).subarray(1);
-    pcm.set(STEADY.pcm);
-    expect(gainAt(await play({ sound: { ...STEADY, pcm } }), 1)).toBe(1);
+    const pcm = new Uint8Array(CONSTANT.pcm.length + 1).subarray(1);
+    pcm.set(CONSTANT.pcm);
+    expect(
+      getGainAt(await renderLeft({ sound: { ...CONSTANT, pcm } }), 1),
+    ).toBe(1);
   });
 });
 
 describe('play modes', () => {
   test('a one-shot ignores its note length and cuts its own last hit', async () => {
-    const samples = await play({
-      sound: RISING,
-      events: [hit(0), hit(SECOND, { pitch: 72 })],
+    const samples = await renderLeft({
+      sound: RAMP,
+      events: [createNote(0), createNote(TICKS_PER_SECOND, { pitch: 72 })],
     });
-    expect(gainAt(samples, 0.9)).toBeCloseTo(0.9);
-    expect(gainAt(samples, 1.1)).toBeCloseTo(0.2);
-    expect(largestStep(between(samples, 0, 1.5))).toBeLessThan(smoothStep(1));
+    expect(getGainAt(samples, 0.9)).toBeCloseTo(0.9);
+    expect(getGainAt(samples, 1.1)).toBeCloseTo(0.2);
+    expect(getMaxStep(sliceSeconds(samples, 0, 1.5))).toBeLessThan(
+      getClickThreshold(1),
+    );
   });
 
   test('a key pad plays chords and cuts only a repeat of the same pitch', async () => {
-    const length = 2 * SECOND;
+    const length = 2 * TICKS_PER_SECOND;
     const events = [
-      hit(0, { length }),
-      hit(0, { length, pitch: 48 }),
-      hit(96, { length }),
+      createNote(0, { length }),
+      createNote(0, { length, pitch: 48 }),
+      createNote(96, { length }),
     ];
-    const samples = await play({
-      sound: STEADY,
+    const samples = await renderLeft({
+      sound: CONSTANT,
       pad: { playMode: 'key', release: 0 },
       events,
     });
-    expect(gainAt(samples, 0.25)).toBeCloseTo(2);
-    expect(gainAt(samples, 0.75)).toBeCloseTo(2);
+    expect(getGainAt(samples, 0.25)).toBeCloseTo(2);
+    expect(getGainAt(samples, 0.75)).toBeCloseTo(2);
   });
 
   const legato: Partial<Pad> = { playMode: 'legato', release: 0 };
 
-  test('an overlapping legato note changes the pitch and keeps its place', async () => {
-    const events = [hit(0, { length: 97 }), hit(96, { length: 96, pitch: 72 })];
-    const samples = await play({ sound: RISING, pad: legato, events });
-    expect(gainAt(samples, 0.75)).toBeCloseTo(0.5 + 2 * 0.25);
-    expect(endOf(samples)).toBeCloseTo(1.005, 3);
-    expect(largestStep(between(samples, 0.1, 0.9))).toBeLessThan(0.0001);
+  test('an overlapping legato note changes the pitch and keeps the source position', async () => {
+    const events = [
+      createNote(0, { length: 97 }),
+      createNote(96, { length: 96, pitch: 72 }),
+    ];
+    const samples = await renderLeft({ sound: RAMP, pad: legato, events });
+    expect(getGainAt(samples, 0.75)).toBeCloseTo(0.5 + 2 * 0.25);
+    expect(findEndSeconds(samples)).toBeCloseTo(1.005, 3);
+    expect(getMaxStep(sliceSeconds(samples, 0.1, 0.9))).toBeLessThan(0.0001);
   });
 
-  test('a legato note that only touches the last starts afresh', async () => {
-    const events = [hit(0, { length: 96 }), hit(96, { length: 96 })];
-    const samples = await play({ sound: RISING, pad: legato, events });
-    expect(gainAt(samples, 0.75)).toBeCloseTo(0.25);
+  test('a legato note that is adjacent to the previous one retriggers', async () => {
+    const events = [
+      createNote(0, { length: 96 }),
+      createNote(96, { length: 96 }),
+    ];
+    const samples = await renderLeft({ sound: RAMP, pad: legato, events });
+    expect(getGainAt(samples, 0.75)).toBeCloseTo(0.25);
   });
 
   test('a loop pad repeats while held, with no click where its ends do not meet', async () => {
-    const samples = await play({
-      sound: sine(50, 0.105),
+    const samples = await renderLeft({
+      sound: createSine(50, 0.105),
       pad: { playMode: 'loop', release: 0 },
-      events: [hit(0, { length: SECOND })],
+      events: [createNote(0, { length: TICKS_PER_SECOND })],
     });
-    expect(peak(between(samples, 0.9, 1))).toBeCloseTo(0.5);
-    expect(endOf(samples)).toBeCloseTo(1.005, 3);
-    expect(largestStep(samples)).toBeLessThan(0.015);
+    expect(getPeak(sliceSeconds(samples, 0.9, 1))).toBeCloseTo(0.5);
+    expect(findEndSeconds(samples)).toBeCloseTo(1.005, 3);
+    expect(getMaxStep(samples)).toBeLessThan(0.015);
   });
 
   test('a loop held for a whole number of passes stops there', async () => {
-    const events = [hit(0, { length: SECOND })];
+    const events = [createNote(0, { length: TICKS_PER_SECOND })];
     expect(
-      endOf(
-        await play({ sound: steady(0.25), pad: { playMode: 'loop' }, events }),
+      findEndSeconds(
+        await renderLeft({
+          sound: createConstant(0.25),
+          pad: { playMode: 'loop' },
+          events,
+        }),
       ),
     ).toBe(1);
   });
 
   test("a sound's own loop sustains a held note, and a one-shot ignores it", async () => {
     const settings = {
-      'sound.loopstart': 0.2 * RATE,
-      'sound.loopend': 0.5 * RATE,
+      'sound.loopstart': 0.2 * SAMPLE_RATE,
+      'sound.loopend': 0.5 * SAMPLE_RATE,
     };
-    const setting = {
-      sound: { ...RISING, settings },
-      events: [hit(0, { length: SECOND })],
+    const scenario = {
+      sound: { ...RAMP, settings },
+      events: [createNote(0, { length: TICKS_PER_SECOND })],
     };
-    const held = await play({ ...setting, pad: { playMode: 'key' } });
-    expect(gainAt(held, 0.6)).toBeCloseTo(0.3);
-    expect(gainAt(held, 0.9)).toBeCloseTo(0.3);
-    expect(gainAt(held, 1.5)).toBeCloseTo(0.9);
-    expect(gainAt(await play(setting), 0.9)).toBeCloseTo(0.9);
+    const held = await renderLeft({ ...scenario, pad: { playMode: 'key' } });
+    expect(getGainAt(held, 0.6)).toBeCloseTo(0.3);
+    expect(getGainAt(held, 0.9)).toBeCloseTo(0.3);
+    expect(getGainAt(held, 1.5)).toBeCloseTo(0.9);
+    expect(getGainAt(await renderLeft(scenario), 0.9)).toBeCloseTo(0.9);
   });
 });
 
 describe('mute groups', () => {
-  const setting = {
+  const scenario = {
     sound: A4,
     sounds: new Map([
       [1, A4],
-      [2, sine(1000, 2)],
-      [3, sine(3000, 2)],
-      [4, sine(5000, 2)],
+      [2, createSine(1000, 2)],
+      [3, createSine(3000, 2)],
+      [4, createSine(5000, 2)],
     ]),
     project: {
       pads: padsWith({
@@ -259,30 +298,35 @@ describe('mute groups', () => {
       patterns: {
         A01: {
           bars: 1,
-          events: [hit(0), hit(0, { pad: 3 }), hit(96, { pad: 2 })],
+          events: [
+            createNote(0),
+            createNote(0, { pad: 3 }),
+            createNote(96, { pad: 2 }),
+          ],
         },
-        B01: { bars: 1, events: [hit(0)] },
+        B01: { bars: 1, events: [createNote(0)] },
       },
     },
   };
 
   test("a pad chokes only the others in its own group's mute group", async () => {
-    const samples = await play(setting);
-    const heardIn = (from: number) =>
+    const samples = await renderLeft(scenario);
+    const findFrequencies = (from: number) =>
       [440, 1000, 3000, 5000].filter(
-        hertz => strengthOf(hertz, between(samples, from, from + 0.1)) > 0.01,
+        hertz =>
+          getAmplitudeAt(hertz, sliceSeconds(samples, from, from + 0.1)) > 0.01,
       );
-    expect(heardIn(0.4)).toEqual([440, 3000, 5000]);
-    expect(heardIn(0.51)).toEqual([1000, 3000, 5000]);
+    expect(findFrequencies(0.4)).toEqual([440, 3000, 5000]);
+    expect(findFrequencies(0.51)).toEqual([1000, 3000, 5000]);
   });
 
   test('a muted pad still chokes, even if its sound was not given', async () => {
-    const samples = await play({
-      ...setting,
+    const samples = await renderLeft({
+      ...scenario,
       sounds: new Map([[1, A4]]),
       pads: [{ group: 'A', pad: 1 }],
     });
-    expect(endOf(samples)).toBeCloseTo(0.505, 3);
-    expect(largestStep(samples)).toBeLessThan(smoothStep(440));
+    expect(findEndSeconds(samples)).toBeCloseTo(0.505, 3);
+    expect(getMaxStep(samples)).toBeLessThan(getClickThreshold(440));
   });
 });

@@ -1,5 +1,5 @@
 import { createAudioEngine } from '../../../drivers/audio/createAudioEngine';
-import { copyInto, silence } from '../../../drivers/audio/stereo';
+import { copyInto, createSilence } from '../../../drivers/audio/stereo';
 import { createSlicedRunner } from '../../../drivers/work/slicedRunner';
 import { BLANK_PROJECT } from '../../../src/music/blankProject';
 import { EFFECT_NAMES, type EffectName } from '../../../src/music/effects';
@@ -21,31 +21,35 @@ import type {
 } from '../../../src/services/AudioEngine';
 import { faderPoint, note, padsWith, projectWith } from '../projects/builders';
 import { VirtualClock } from '../VirtualClock';
-import { RATE } from './tones';
+import { SAMPLE_RATE } from './tones';
 
-/** The real engine. Its clock stands still, so it never waits for a timer. */
+/** The real engine. Its clock never advances, so it never yields to a timer. */
 export const engine = createAudioEngine(createSlicedRunner(new VirtualClock()));
 
 /** In ticks, at the default tempo of 120. */
-export const SECOND = 192;
+export const TICKS_PER_SECOND = 192;
 
 /** A full-velocity note on pad 1. */
-export function hit(tick: number, changes: Partial<Note> = {}) {
+export function createNote(tick: number, changes: Partial<Note> = {}) {
   return note({ tick, pad: 1, velocity: 127, ...changes });
 }
 
-export function move(tick: number, name: FaderName, position: number) {
+export function createFaderPoint(
+  tick: number,
+  name: FaderName,
+  position: number,
+) {
   const value = Math.round(position * MAX_FADER_VALUE);
   return faderPoint({ tick, parameter: FADER_PARAMETERS.indexOf(name), value });
 }
 
-export function effectOf(name: EffectName, x = 0.5, y = 0.5): Effects {
+export function createEffects(name: EffectName, x = 0.5, y = 0.5): Effects {
   const compressor = { drive: 0, speed: 0 };
   const effect = EFFECT_NAMES.indexOf(name);
   return { effect, x, y, compressor, sidechain: null };
 }
 
-export interface OnePad extends Partial<Omit<RenderRequest, 'project'>> {
+export interface PadScenario extends Partial<Omit<RenderRequest, 'project'>> {
   sound: Sound;
   pad?: Partial<Pad>;
   events?: PatternEvent[];
@@ -55,32 +59,42 @@ export interface OnePad extends Partial<Omit<RenderRequest, 'project'>> {
 }
 
 /** A request to play pad 1 of group A, by default once, in a bar of two seconds. */
-export function onePad(setting: OnePad): RenderRequest {
-  const { sound, pad, events, bars = 1, faders, project, ...request } = setting;
+export function createRequest(scenario: PadScenario): RenderRequest {
+  const {
+    sound,
+    pad,
+    events,
+    bars = 1,
+    faders,
+    project,
+    ...request
+  } = scenario;
   const resting = FADER_PARAMETERS.map(name => faders?.[name] ?? null);
   return {
     project: projectWith({
       pads: padsWith({ A: { 1: { slot: 1, ...pad } } }),
-      patterns: { A01: { bars, events: events ?? [hit(0)] } },
+      patterns: { A01: { bars, events: events ?? [createNote(0)] } },
       faders: { ...BLANK_PROJECT.faders, A: { parameter: 0, resting } },
       ...project,
     }),
     sounds: new Map([[1, sound]]),
     pads: ALL_PADS,
     passage: { kind: 'song' },
-    sampleRate: RATE,
+    sampleRate: SAMPLE_RATE,
     output: 'dry',
     ending: { kind: 'tails' },
     ...request,
   };
 }
 
-export function joined(blocks: StereoAudio[]) {
-  const whole = silence(blocks.reduce((sum, { left }) => sum + left.length, 0));
-  let at = 0;
+export function concatAudio(blocks: StereoAudio[]) {
+  const whole = createSilence(
+    blocks.reduce((sum, { left }) => sum + left.length, 0),
+  );
+  let offset = 0;
   for (const block of blocks) {
-    copyInto(whole, at, block);
-    at += block.left.length;
+    copyInto(whole, offset, block);
+    offset += block.left.length;
   }
   return whole;
 }
@@ -100,7 +114,7 @@ export async function readAudio(
     blocks.push(block);
     left -= block.left.length;
   }
-  return joined(blocks);
+  return concatAudio(blocks);
 }
 
 export async function renderAudio(request: RenderRequest, frames = Infinity) {
@@ -111,6 +125,6 @@ export async function renderAudio(request: RenderRequest, frames = Infinity) {
 }
 
 /** The left side of a render of one pad. */
-export async function play(setting: OnePad, frames = Infinity) {
-  return (await renderAudio(onePad(setting), frames)).left;
+export async function renderLeft(scenario: PadScenario, frames = Infinity) {
+  return (await renderAudio(createRequest(scenario), frames)).left;
 }

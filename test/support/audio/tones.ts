@@ -1,17 +1,17 @@
 import { crcOf } from '../../../src/formats/bytes';
 import type { Sound } from '../../../src/music/sound';
 
-export const RATE = 48000;
-/** The height of every test tone. */
-export const LEVEL = 0.5;
+export const SAMPLE_RATE = 48000;
+/** The peak of every test tone. */
+export const AMPLITUDE = 0.5;
 
 /** A sound drawn by `wave`, which gives -1 to 1 for a time in seconds and a channel. */
-export function soundOf(
+export function createSound(
   seconds: number,
   wave: (time: number, channel: number) => number,
   changes: Partial<Sound> = {},
 ): Sound {
-  const { sampleRate = RATE, channels = 1 } = changes;
+  const { sampleRate = SAMPLE_RATE, channels = 1 } = changes;
   const samples = new Int16Array(Math.round(seconds * sampleRate) * channels);
   for (let i = 0; i < samples.length; i++) {
     const channel = i % channels;
@@ -25,15 +25,19 @@ export function soundOf(
 
 const { sin, PI } = Math;
 
-export function sineAt(hertz: number, time: number) {
-  return LEVEL * sin(2 * PI * hertz * time);
+export function getSineSample(hertz: number, time: number) {
+  return AMPLITUDE * sin(2 * PI * hertz * time);
 }
 
-export function sine(hertz: number, seconds: number, changes?: Partial<Sound>) {
-  return soundOf(seconds, time => sineAt(hertz, time), changes);
+export function createSine(
+  hertz: number,
+  seconds: number,
+  changes?: Partial<Sound>,
+) {
+  return createSound(seconds, time => getSineSample(hertz, time), changes);
 }
 
-/** A constant, so that what comes out is the gain itself. */
-export function steady(seconds: number, changes?: Partial<Sound>) {
-  return soundOf(seconds, () => LEVEL, changes);
+/** A DC signal, so that the output equals the applied gain. */
+export function createConstant(seconds: number, changes?: Partial<Sound>) {
+  return createSound(seconds, () => AMPLITUDE, changes);
 }
