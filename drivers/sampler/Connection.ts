@@ -61,6 +61,7 @@ export class Connection {
     channel.realTime.add((byte, at) => this.receiveRealTime(byte, at));
     channel.faults.add(fault => this.abort(fault));
     channel.closes.add(reason => this.abort(reason));
+    this.endInterruptedNotes();
   }
 
   runner(lane: Lane, queue: JobQueue = this.queue): Runner {
@@ -125,10 +126,24 @@ export class Connection {
     this.channel.close();
   }
 
+  /** A battery-powered unit keeps sounding the notes whose note-offs were lost with the cable. */
+  private endInterruptedNotes(): void {
+    const { interruptedNotes, clock } = this.context;
+    const notes = interruptedNotes.get(this.unit.serial);
+    interruptedNotes.delete(this.unit.serial);
+    if (notes && this.notesReadyAt() <= clock.now()) {
+      this.notes.endNotes(notes);
+    }
+  }
+
   private abort(reason: AppError): void {
     this.isEnding = true;
     this.queue.close(reason);
     (this.exclusiveQueue ?? this.queue).abort(reason);
+    this.context.interruptedNotes.set(
+      this.unit.serial,
+      this.notes.listUnendedNotes(),
+    );
     this.notes.silence();
     this.mark.clear();
   }

@@ -1,5 +1,5 @@
 import type { Clock } from '../../src/services/Clock';
-import type { UnitEvent } from '../../src/services/DeviceLink';
+import type { TimedNote, UnitEvent } from '../../src/services/DeviceLink';
 import type { MidiAccess } from '../../src/services/MidiAccess';
 import type { TransferJournal } from '../../src/services/TransferJournal';
 import type { Serial } from '../../src/types/ids';
@@ -26,6 +26,8 @@ export interface LinkContext extends LinkPorts {
   createdAt: Milliseconds;
   /** When each unit can take notes again. Connecting afresh does not shorten the wait. */
   settledAt: Map<Serial, Milliseconds>;
+  /** By unit, the notes that were sounding when its connection was lost. */
+  interruptedNotes: Map<Serial, TimedNote[]>;
   /** One for each caller that holds background reads back. */
   reservations: Set<symbol>;
 }

@@ -30,6 +30,10 @@ interface Message {
   at: Milliseconds;
 }
 
+function getVoiceKey({ channel, pitch }: TimedNote): string {
+  return `${channel} ${pitch}`;
+}
+
 function isPlayable(note: TimedNote): boolean {
   return (
     isWholeUpTo(note.channel, CHANNELS) &&
@@ -120,7 +124,7 @@ export class NoteSender {
   play(notes: readonly TimedNote[]): void {
     const now = this.clock.now();
     for (const note of notes.filter(isPlayable).sort((a, b) => a.at - b.at)) {
-      const key = `${note.channel} ${note.pitch}`;
+      const key = getVoiceKey(note);
       const voices = this.voices.get(key) ?? [];
       place(voices, note, now);
       this.voices.set(key, voices);
@@ -137,6 +141,24 @@ export class NoteSender {
       voice.sent = 'both';
     }
     this.send(started.map(({ note, end }) => ({ note, velocity: 0, at: end })));
+    this.sendDue();
+  }
+
+  /** One note for each channel and pitch whose note-off may not have reached the unit. */
+  listUnendedNotes(): TimedNote[] {
+    return [...this.voices.values()]
+      .filter(([voice]) => voice.sent !== 'nothing')
+      .map(([voice]) => voice.note);
+  }
+
+  /** Sends a note-off for each of `notes`, which an earlier connection started. */
+  endNotes(notes: readonly TimedNote[]): void {
+    const now = this.clock.now();
+    for (const note of notes) {
+      this.voices.set(getVoiceKey(note), [
+        { note, start: now, end: now, sent: 'start' },
+      ]);
+    }
     this.sendDue();
   }
 

@@ -26,6 +26,7 @@ export function createDeviceLink({
     transfers: new Listeners(),
     createdAt: clock.now(),
     settledAt: new Map(),
+    interruptedNotes: new Map(),
     reservations: new Set(),
   };
   const connector = new Connector(context);

@@ -63,10 +63,13 @@ export class AudioFeeder {
     this.reader.close?.();
   }
 
-  /** The `Clock` time of the first frame, or null before it has been scheduled. */
+  /** The `Clock` time of the first frame, extrapolated from the latest one so that it includes drift. Null before playback. */
   getStartTime(): Milliseconds | null {
-    const { startFrame, sink } = this;
-    return startFrame === null ? null : sink.getFrameTime(startFrame);
+    const { startFrame, readFrameCount, sink } = this;
+    const duration = (readFrameCount / sink.sampleRate) * 1000;
+    return startFrame === null
+      ? null
+      : sink.getFrameTime(startFrame + readFrameCount) - duration;
   }
 
   getElapsedSeconds(): Seconds {
@@ -104,7 +107,8 @@ export class AudioFeeder {
   }
 
   private getFrameAtTime(time: Milliseconds): Frames {
-    const seconds = (time - this.sink.getFrameTime(0)) / 1000;
-    return Math.round(seconds * this.sink.sampleRate);
+    const referenceFrame = this.sink.getEarliestFrame();
+    const seconds = (time - this.sink.getFrameTime(referenceFrame)) / 1000;
+    return referenceFrame + Math.round(seconds * this.sink.sampleRate);
   }
 }
