@@ -23,6 +23,13 @@ export const DESKTOP: Project = {
   use: { viewport: { width: 1400, height: 900 } },
 };
 
+/** These do not depend on the layout, so they run only at the desktop size. */
+const SIZE_INDEPENDENT_SPECS = [
+  'devEntry.spec.ts',
+  'host.spec.ts',
+  'storage*.spec.ts',
+];
+
 /** Builds the desktop app as it ships, and serves that. */
 export const SHIPPED_BUILD: PlaywrightTestConfig = {
   testMatch: '*.spec.ts',
@@ -47,5 +54,5 @@ export const SHIPPED_BUILD: PlaywrightTestConfig = {
 export default defineConfig({
   ...SHIPPED_BUILD,
   testDir: 'test/browser',
-  projects: [PHONE, DESKTOP],
+  projects: [{ ...PHONE, testIgnore: SIZE_INDEPENDENT_SPECS }, DESKTOP],
 });

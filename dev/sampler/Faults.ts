@@ -7,6 +7,7 @@ export type Direction = 'toUnit' | 'fromUnit';
 export type CutWriteResult = 'broken' | 'emptied' | 'partial';
 
 export type Mishap =
+  | { type: 'cut' }
   | { type: 'drop' }
   | { type: 'refuse' }
   | { type: 'stillWorking'; seconds: number };
@@ -37,6 +38,11 @@ export class Faults {
   /** That message is lost and the cable is out. Without a direction, both are counted. */
   cutAtMessage(nth: number, direction?: Direction): void {
     this.cut = { countdown: nth, direction };
+  }
+
+  /** The unit carries out the request, and the cable is cut on its reply. */
+  cutAtRequest(target: Target, nth: number): void {
+    this.planned.push({ target, countdown: nth, mishap: { type: 'cut' } });
   }
 
   /** The unit carries out the request, but its reply is lost. */
@@ -82,6 +88,9 @@ export class Faults {
     }
     const due = this.planned.find(plan => plan.countdown === 0);
     this.planned = this.planned.filter(plan => plan.countdown > 0);
+    if (due?.mishap.type === 'cut') {
+      this.cutAtMessage(1);
+    }
     return due?.mishap;
   }
 }

@@ -49,7 +49,7 @@ export class NoteInput {
     const velocity = message[0] >= 0x90 ? message[2] : 0;
     const key = `${channel} ${note}`;
     const ended = velocity === 0 ? this.held.get(key) : undefined;
-    const hits = ended?.hits ?? this.resolve(channel, note);
+    const hits = ended?.hits ?? this.resolveHits(channel, note);
     const received = { at, channel, note, velocity, hits };
     if (velocity === 0) {
       this.held.delete(key);
@@ -70,7 +70,7 @@ export class NoteInput {
     this.held.clear();
   }
 
-  private resolve(channel: number, note: MidiPitch): Hit[] {
+  resolveHits(channel: number, note: MidiPitch): Hit[] {
     const pads = EVERY_PAD.map(id => ({ id, fields: this.padOf(id) }));
     const onChannel = pads.filter(pad => pad.fields.channel === channel);
     if (onChannel.length > 0) {

@@ -1,14 +1,14 @@
 import App from '../../App';
 import { paintPage, showPage } from '../../desktop/page';
-import { systemClock } from '../../drivers/systemClock';
 import { createWebServices } from '../../drivers/web/createServices';
-import { demoContents } from '../demo/demoContents';
-import { FakeCable } from '../sampler/FakeCable';
-import { FakeSampler } from '../sampler/FakeSampler';
+import { createWebMidi } from '../../drivers/web/midi';
+import { DevPanel } from '../panel/DevPanel';
+import { createDevServices } from '../rig/createDevServices';
 
-const cable = new FakeCable();
-cable.plug(
-  new FakeSampler({ clock: systemClock, contents: demoContents('ep133') }),
+const { services, rig } = createDevServices(createWebServices, createWebMidi());
+
+showPage(
+  <App services={services} onTheme={paintPage}>
+    <DevPanel rig={rig} />
+  </App>,
 );
-
-showPage(<App services={createWebServices(cable)} onTheme={paintPage} />);

@@ -30,6 +30,8 @@ export interface Incoming {
 export class UsbSocket {
   readonly programs = new Set<Program>();
   readonly received = new Listeners<[Incoming]>();
+  /** Fires when the host sends `bytes`, which may be ahead of their timestamp `at`. */
+  readonly queued = new Listeners<[bytes: Uint8Array, at: Milliseconds]>();
   readonly programLeft = new Listeners<[Program]>();
   readonly cableCut = new Listeners();
 
@@ -88,6 +90,7 @@ export class UsbSocket {
         }
       }
     };
+    this.queued.emit(bytes, at);
     if (at > this.clock.now()) {
       this.clock.after(at - this.clock.now(), arrive);
     } else {
