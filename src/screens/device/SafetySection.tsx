@@ -1,10 +1,11 @@
 import type { ComponentType, ReactElement } from 'react';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { BackUpEverythingRow } from '../backups/BackUpEverythingRow';
 import { EarlierVersionsRow } from '../scenes/versions/EarlierVersionsRow';
 
 /** Each renders one `Row`. */
-const ROWS: ComponentType[] = [EarlierVersionsRow];
+const ROWS: ComponentType[] = [BackUpEverythingRow, EarlierVersionsRow];
 
 export function SafetySection(): ReactElement {
   return (

@@ -6,12 +6,10 @@ import { spokenName } from '../../../components/spokenName';
 import { Text } from '../../../components/Text';
 import { useAppSelector } from '../../../hooks/useStore';
 import { scenesOf } from '../../../music/blankProject';
-import { patternsOfScene } from '../../../music/patterns';
-import type { Project } from '../../../music/project';
+import { findBusiestScene } from '../../../music/findBusiestScene';
 import type { ProjectChoice } from '../../../state/projects/slice';
 import { count } from '../../../text/quantities';
 import { makeStyles, SPACE, type Tone } from '../../../theme';
-import type { SceneNumber } from '../../../types/ids';
 import type { ProjectView } from '../../../workflows/projects/Drafts';
 import { formatProjectTitle } from './describeProject';
 
@@ -48,16 +46,6 @@ function getStatus(
   };
 }
 
-function findSceneWithMostEvents(project: Project): SceneNumber {
-  const eventCounts = scenesOf(project).map(scene =>
-    patternsOfScene(scene).reduce(
-      (sum, id) => sum + (project.patterns[id]?.events.length ?? 0),
-      0,
-    ),
-  );
-  return eventCounts.indexOf(Math.max(...eventCounts)) + 1;
-}
-
 export function ProjectTile({
   choice: { id, home },
   onPress,
@@ -82,7 +70,7 @@ export function ProjectTile({
       {project ? (
         <NoteThumbnail
           project={project}
-          passage={{ kind: 'scene', scene: findSceneWithMostEvents(project) }}
+          passage={{ kind: 'scene', scene: findBusiestScene(project) }}
           height={THUMBNAIL_HEIGHT}
         />
       ) : (
