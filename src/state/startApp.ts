@@ -7,6 +7,7 @@ import { connect, followStatus } from './connection/thunks';
 import { jobsChanged } from './jobs';
 import { chooseProject } from './projects/reading';
 import { projectChanged, projectRemoved } from './projects/slice';
+import { loadRestores } from './restore/slice';
 import { settingsChanged } from './settings';
 import { soundsSeen } from './sounds';
 import { createStore, type AppDispatch, type AppStore } from './store';
@@ -54,6 +55,7 @@ export async function startApp(services: Services): Promise<RunningApp> {
       context.fileReclaimer.setUndoOffered(shown?.canUndo ?? false);
     }),
   );
+  await store.dispatch(loadRestores());
 
   const lastProject =
     settings.lastProjectId && context.drafts.record(settings.lastProjectId);

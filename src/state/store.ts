@@ -18,6 +18,7 @@ import { jobsSlice } from './jobs';
 import { historySlice } from './projects/history';
 import { heldEditSlice } from './projects/planning';
 import { projectsSlice } from './projects/slice';
+import { restoresSlice } from './restore/slice';
 import { settingsSlice } from './settings';
 import { soundsSlice } from './sounds';
 import { toastSlice } from './toast';
@@ -34,6 +35,7 @@ const reducer = combineSlices(
   importProblemsSlice,
   jobsSlice,
   projectsSlice,
+  restoresSlice,
   settingsSlice,
   soundsSlice,
   toastSlice,

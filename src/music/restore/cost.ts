@@ -1,8 +1,14 @@
+import { formatSize } from '../../text/quantities';
 import type { ByteCount, Milliseconds, Seconds } from '../../types/units';
 import { BLANK_PROJECT } from '../blankProject';
 import type { Project } from '../project';
 import { memoryCost } from '../sound';
-import type { MemoryRequirement, RestoreWork } from './plan';
+import type {
+  MemoryRequirement,
+  ProjectWrite,
+  RestoreWork,
+  Upload,
+} from './plan';
 import type { UnitContents } from './request';
 
 // As measured on an EP-133.
@@ -39,7 +45,7 @@ function estimateTransferTime(
   );
 }
 
-function estimateWriteTime(size: ByteCount): Milliseconds {
+export function estimateWriteTime(size: ByteCount): Milliseconds {
   return estimateTransferTime(size, WRITE_PAGE) + LAST_WRITE_PAGE;
 }
 
@@ -50,9 +56,18 @@ export function estimateDownloadDuration(sizes: readonly ByteCount[]): Seconds {
   );
 }
 
+interface MemoryOperations extends Pick<RestoreWork, 'removals'> {
+  uploads: readonly Pick<Upload, 'sound'>[];
+  writes: readonly Pick<ProjectWrite, 'result'>[];
+}
+
+export function describeShortfall(shortfall: ByteCount): string {
+  return `This needs ${formatSize(shortfall)} more memory than the sampler has free. Nothing was written.`;
+}
+
 /** Counts the uploads plus temporary space for the largest project write. */
 export function getMemoryRequirement(
-  { uploads, writes, removals }: RestoreWork,
+  { uploads, writes, removals }: MemoryOperations,
   unit: UnitContents,
 ): MemoryRequirement {
   const largest = Math.max(

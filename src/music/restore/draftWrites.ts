@@ -9,6 +9,7 @@ import { assignPatterns } from './assignPatterns';
 import { assignScenes } from './assignScenes';
 import type { Move, ProjectWrite } from './plan';
 import {
+  getNumbering,
   type PartsSelection,
   replacesContents,
   type PlanInput,
@@ -50,8 +51,7 @@ function buildPartsWrite(
     scenes = [],
     groups = [],
   } = selection;
-  const { numbers = from === to ? 'own' : 'free', includeOldSounds } =
-    selection;
+  const numbers = getNumbering(selection);
   const source = getSourceProject(input, from);
   const target = input.unit.projects[to];
   if (!target) {
@@ -68,7 +68,7 @@ function buildPartsWrite(
   const sceneResult = assignScenes(source, patternResult, scenes, numbers);
   const pads = [
     ...ALL_PADS.filter(({ group }) => groups.includes(group)),
-    ...(includeOldSounds ? oldSoundPads : []),
+    ...(selection.includeOldSounds ? oldSoundPads : []),
   ];
   // A project with both live loops and patterns or scenes can crash the firmware.
   const hasLiveLoops = target.hasLiveLoops && sceneResult.project === target;

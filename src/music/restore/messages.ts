@@ -18,8 +18,12 @@ export function formatNames(noun: string, names: readonly Name[]): string {
   return `${noun}${names.length === 1 ? '' : 's'} ${listed(shown)}`;
 }
 
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function formatSentence(text: string): string {
-  return `${text[0].toUpperCase()}${text.slice(1)}.`;
+  return `${capitalize(text)}.`;
 }
 
 /** Returns one line for `names`, or none if it is empty. `{is|are}` in `template` selects singular or plural. */

@@ -1,11 +1,14 @@
 import equal from 'fast-deep-equal';
-import { formatSize } from '../../text/quantities';
 import { AppError, type Failure, toFailure } from '../../types/errors';
 import type { Slot } from '../../types/ids';
 import type { BackupContents } from '../backup';
 import { padAt } from '../pads';
 import { findChangedScenes, findProjectsLosingLiveLoops } from './sideEffects';
-import { getMemoryRequirement, estimateRestoreDuration } from './cost';
+import {
+  describeShortfall,
+  getMemoryRequirement,
+  estimateRestoreDuration,
+} from './cost';
 import { describeProjects } from './describeProjects';
 import { describeSounds } from './describeSounds';
 import { buildDraftWrites } from './draftWrites';
@@ -54,7 +57,13 @@ function repointPads(
   return { ...draft, result, repointed };
 }
 
-function analyzeRestore(original: PlanInput): RestoreAnalysis {
+/** True if `write` must be carried out although its music equals the unit's. */
+type WritePredicate = (write: ProjectWrite) => boolean;
+
+function analyzeRestore(
+  original: PlanInput,
+  isWriteForced: WritePredicate,
+): RestoreAnalysis {
   const { unit } = original;
   const input = { ...original, backup: adaptToUnit(original.backup, unit) };
   const oldSounds = findOldSounds(input);
@@ -65,13 +74,15 @@ function analyzeRestore(original: PlanInput): RestoreAnalysis {
   const sounds = planSounds(input, drafts);
   const slots = buildSlotMapping(sounds);
   const projects = drafts.map(draft => repointPads(draft, slots));
-  // Scene labels are stored in the app only and do not require a write.
   const isUnchanged = ({ to, result }: ProjectWrite): boolean =>
     equal({ ...unit.projects[to], sceneLabels: result.sceneLabels }, result);
+  const writes = projects.filter(
+    write => !isUnchanged(write) || isWriteForced(write),
+  );
   return {
     ...sounds,
-    writes: projects.filter(write => !isUnchanged(write)),
-    matching: projects.filter(isUnchanged),
+    writes,
+    matching: projects.filter(write => !writes.includes(write)),
     oldSounds,
   };
 }
@@ -92,7 +103,7 @@ function getMemoryRefusal(
     : 'restore less';
   return {
     code: 'notEnoughMemory',
-    message: `This needs ${formatSize(shortfall)} more memory than the sampler has free. Nothing was written. Delete some sounds, or ${alternative}.`,
+    message: `${describeShortfall(shortfall)} Delete some sounds, or ${alternative}.`,
   };
 }
 
@@ -148,10 +159,11 @@ export function planRestore(
   backup: BackupContents,
   unit: UnitContents,
   request: RestoreRequest,
+  isWriteForced: WritePredicate = () => false,
 ): RestorePlan {
   const input = { backup, unit, request };
   try {
-    return buildPlan(analyzeRestore(input), input);
+    return buildPlan(analyzeRestore(input, isWriteForced), input);
   } catch (error) {
     if (!(error instanceof AppError)) {
       throw error;

@@ -107,14 +107,15 @@ function getRequiredSounds(state: PlanState): RequiredSound[] {
     }));
 }
 
-function buildSoundUpdate(
-  { to, sound }: Upload,
+/** Returns the metadata change that makes `existing` equal `sound`, or an empty list. */
+export function buildSoundUpdate(
+  { to, sound }: Pick<Upload, 'to' | 'sound'>,
   existing?: KnownSound,
 ): SoundUpdate[] {
   if (!isDescribed(existing)) {
     return [];
   }
-  // A unit refuses a tempo of 0, so it cannot be told to forget one.
+  // A unit refuses a tempo of 0, so a tempo cannot be cleared.
   const settings = findDifferingDefaults(sound, existing).filter(
     ([key, value]) => key !== 'sound.bpm' || value !== 0,
   );

@@ -84,3 +84,16 @@ export function filterBySourceSizes<Listed extends { size: ByteCount }>(
 export function sortUnique(numbers: readonly number[]): number[] {
   return [...new Set(numbers)].sort((a, b) => a - b);
 }
+
+/** Returns the destination project, or null if `selection` is not about one project. */
+export function getTargetProject(selection: Selection): ProjectNumber | null {
+  return 'from' in selection ? (selection.to ?? selection.from) : null;
+}
+
+export function getNumbering({
+  from,
+  to = from,
+  numbers,
+}: PartsSelection): Numbering {
+  return numbers ?? (from === to ? 'own' : 'free');
+}

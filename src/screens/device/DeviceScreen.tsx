@@ -4,6 +4,7 @@ import { RestartNotice } from '../../components/RestartNotice';
 import { useConnection } from '../../hooks/useConnection';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE } from '../../theme';
+import { UnfinishedRestoreNotice } from '../backups/restore/UnfinishedRestoreNotice';
 import { Screen } from '../navigation/Screen';
 import { ClockSection } from './ClockSection';
 import { ConnectCard } from './ConnectCard';
@@ -26,6 +27,7 @@ export function DeviceScreen(): ReactElement {
   return (
     <Screen title="Device">
       <RestartNotice />
+      <UnfinishedRestoreNotice />
       <View style={hasSidebar ? styles.row : styles.stack}>
         <View
           style={[

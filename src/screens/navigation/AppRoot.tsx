@@ -6,8 +6,16 @@ import { selectThemeModel } from '../../state/settings';
 import type { RunningApp } from '../../state/startApp';
 import type { Theme } from '../../theme';
 import { BackupOfferDialog } from '../backups/create/BackupOfferDialog';
+import { RestoreConflictDialog } from '../backups/restore/RestoreConflictDialog';
 import { AppFrame } from './AppFrame';
 import { RootNavigator } from './RootNavigator';
+
+const APP_DIALOGS = (
+  <>
+    <BackupOfferDialog />
+    <RestoreConflictDialog />
+  </>
+);
 
 interface Props {
   app: RunningApp;
@@ -24,7 +32,7 @@ export function AppRoot({ app, onTheme, children }: Props): ReactElement {
     <Provider store={store}>
       <WorkflowsContext value={context}>
         <AppFrame model={model} onTheme={onTheme}>
-          <DialogHost dialogs={<BackupOfferDialog />}>
+          <DialogHost dialogs={APP_DIALOGS}>
             <RootNavigator />
           </DialogHost>
           {children}

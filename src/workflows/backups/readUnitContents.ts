@@ -25,6 +25,8 @@ export interface UnitSnapshot extends UnitContents {
   serial: Serial;
   hasSongs: boolean;
   files: ByProject<ProjectFile>;
+  /** Projects that an interrupted write corrupted on the unit; `files` has their stored versions. */
+  corruptedProjects: ProjectNumber[];
 }
 
 export interface SnapshotOptions extends WorkOptions {
@@ -74,12 +76,16 @@ export async function readSnapshot(
   );
   const files: Record<ProjectNumber, ProjectFile> = {};
   const projects: Record<ProjectNumber, Project> = {};
+  const corruptedProjects: ProjectNumber[] = [];
   for (const number of numbersUpTo(PROJECT_COUNT)) {
     throwIfCancelled(options.signal);
     if (await reader.updateProject(number)) {
       const stored = context.drafts.current(idOfHome({ serial, number }));
       files[number] = stored.file;
       projects[number] = stored.draft.stored;
+      if (stored.record.pending) {
+        corruptedProjects.push(number);
+      }
     }
     options.onProgress?.((PROJECTS_FRACTION * number) / PROJECT_COUNT);
   }
@@ -90,6 +96,7 @@ export async function readSnapshot(
     serial,
     files,
     projects,
+    corruptedProjects,
     sounds,
     freeBytes,
     capacityBytes,

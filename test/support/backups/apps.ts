@@ -1,23 +1,47 @@
-import { mapNumberedValues } from '../../../src/music/backup';
+import type { FakeSampler } from '../../../dev/sampler/FakeSampler';
+import {
+  getNumberedEntries,
+  mapNumberedValues,
+} from '../../../src/music/backup';
+import { numbersUpTo } from '../../../src/music/limits';
 import { backUpUnit } from '../../../src/state/backups/backUp';
 import { selectBackups } from '../../../src/state/backups/slice';
+import {
+  restoreToUnit,
+  resumeRestore,
+} from '../../../src/state/restore/thunks';
 import type { Model } from '../../../src/types/ids';
 import type { BackupScope } from '../../../src/workflows/backups/readInventory';
+import { previewRestore } from '../../../src/workflows/restore/previewRestore';
 import { TestApp } from '../app/TestApp';
-import { archiveOf } from '../projects/builders';
+import { fakeUnit } from '../fakeUnit';
+import { archiveOf, padsWith, projectWith } from '../projects/builders';
 import { BASS, BEAT, KICK, SNARE, VOICE } from './music';
+import { noiseSound } from './sounds';
 
 export const BEAT_UNIT = {
   projects: { 1: BEAT },
   sounds: { 1: KICK, 7: VOICE, 100: SNARE, 400: BASS },
 };
 
-/** Encodes the project models of `contents` for a fake sampler. */
+export function createProjectUsingSlot(slot: number) {
+  return projectWith({ pads: padsWith({ A: { 1: { slot } } }) });
+}
+
+/** Shares project 1 and slot 100 with `BEAT_UNIT`, with other contents in both. */
+export const OTHER_UNIT = {
+  projects: { 1: createProjectUsingSlot(100), 2: createProjectUsingSlot(100) },
+  sounds: { 100: noiseSound(20), 200: noiseSound(21) },
+};
+
+/** Encodes `projects` as a unit stores them, with a record for each of the 48 pads. */
 export function encodeContents({ projects, sounds }, model: Model = 'ep133') {
-  return {
-    projects: mapNumberedValues(projects, project => archiveOf(project, model)),
-    sounds,
+  const { sampler } = fakeUnit({ model });
+  const encodeStored = project => {
+    sampler.unit.projects.receive(2, archiveOf(project, model));
+    return sampler.projectBytes(2);
   };
+  return { projects: mapNumberedValues(projects, encodeStored), sounds };
 }
 
 export function connectApp(contents = BEAT_UNIT, model: Model = 'ep133') {
@@ -35,4 +59,77 @@ export async function runBackup(
   const previousIds = selectBackups(app.state).map(({ id }) => id);
   await app.run(backUpUnit({ scope, name: 'Before the gig' }));
   return selectBackups(app.state).find(({ id }) => !previousIds.includes(id));
+}
+
+/** Every project member, and every sound's PCM and metadata, of a fake sampler. */
+export function getSamplerState(sampler: FakeSampler) {
+  const toHex = (bytes: Uint8Array) => Buffer.from(bytes).toString('hex');
+  const getMembers = (number: number) =>
+    Object.entries(sampler.projectFiles(number)).map(([path, bytes]) => [
+      `${number}/${path}`,
+      toHex(bytes),
+    ]);
+  const getSound = (slot: number) => [
+    slot,
+    { ...sampler.soundMetadata(slot), pcm: toHex(sampler.sound(slot)!.pcm) },
+  ];
+  return {
+    members: Object.fromEntries(numbersUpTo(9).flatMap(getMembers)),
+    sounds: Object.fromEntries(sampler.soundSlots().map(getSound)),
+  };
+}
+
+/** Stores `contents` in the app as a restore source that is not a backup. */
+export async function storeSource(
+  app: TestApp,
+  contents = BEAT_UNIT,
+  model: Model = 'ep133',
+) {
+  const { content, sounds } = app.context;
+  const encoded = encodeContents(contents, model);
+  return {
+    title: 'Before the gig',
+    model,
+    projects: await Promise.all(
+      getNumberedEntries(encoded.projects).map(async ([number, bytes]) => ({
+        number,
+        content: await content.put(bytes),
+      })),
+    ),
+    sounds: await Promise.all(
+      getNumberedEntries(encoded.sounds).map(([slot, sound]) =>
+        sounds.put(slot, sound),
+      ),
+    ),
+  };
+}
+
+export function loadPreview(app: TestApp, source, request) {
+  return app.clock.run(previewRestore(app.context, source, request));
+}
+
+export async function runRestore(app: TestApp, source, request) {
+  return app.run(
+    restoreToUnit(await loadPreview(app, source, request), request),
+  );
+}
+
+/** Resumes (`apply`) or undoes (`revert`) the latest restore. */
+export function continueLatestRestore(
+  app: TestApp,
+  direction,
+  overwrite = false,
+) {
+  const [{ id }] = app.state.restores.summaries;
+  return app.run(resumeRestore({ restoreId: id, direction, overwrite }));
+}
+
+/** Calls `interrupt` when the running job reaches `step`. */
+export function interruptAtStep(app: TestApp, step: string, interrupt) {
+  const unsubscribe = app.context.jobs.onChange(([job]) => {
+    if (job?.step === step) {
+      unsubscribe();
+      interrupt(job);
+    }
+  });
 }

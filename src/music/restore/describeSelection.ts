@@ -1,0 +1,31 @@
+import { count, listed } from '../../text/quantities';
+import { formatNames } from './messages';
+import { sortUnique, type Selection } from './request';
+
+/** Names `selection` in lower case: "pattern A02 and 3 sounds", "project 4", "everything". */
+export function describeSelection(selection: Selection): string {
+  switch (selection.kind) {
+    case 'everything':
+      return 'everything';
+    case 'project':
+      return `project ${selection.to ?? selection.from}`;
+    case 'sounds':
+      return count(selection.sounds.length, 'sound');
+    case 'parts': {
+      const {
+        patterns = [],
+        scenes = [],
+        groups = [],
+        sounds = [],
+      } = selection;
+      const parts = [
+        patterns.length > 0 && formatNames('pattern', [...patterns].sort()),
+        scenes.length > 0 && formatNames('scene', sortUnique(scenes)),
+        groups.length > 0 &&
+          `the pads of ${formatNames('group', [...groups].sort())}`,
+        sounds.length > 0 && count(sounds.length, 'sound'),
+      ];
+      return listed(parts.filter(part => part !== false));
+    }
+  }
+}

@@ -1,0 +1,79 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { RestartNotice } from '../../../components/RestartNotice';
+import { Sheet } from '../../../components/Sheet';
+import { useConnection } from '../../../hooks/useConnection';
+import { useRestore } from '../../../hooks/useRestore';
+import { useAppSelector } from '../../../hooks/useStore';
+import { describeSelection } from '../../../music/restore/describeSelection';
+import type { Selection } from '../../../music/restore/request';
+import { selectUnfinishedRestore } from '../../../state/restore/slice';
+import type { RestoreSource } from '../../../workflows/restore/RestoreSource';
+import { ConnectPrompt } from '../ConnectPrompt';
+import { RestoreBody } from './RestoreBody';
+import { RestoreFooter } from './RestoreFooter';
+import { UnfinishedRestoreNotice } from './UnfinishedRestoreNotice';
+
+interface Props {
+  source: RestoreSource;
+  /** The initial selection; the user can change its destination and options. */
+  selection: Selection;
+  /** Defaults to "Restore" and the selection's name. */
+  title?: string;
+  confirmLabel?: string;
+  /** Called before `onClose` once `selection`, as the user adjusted it, is on the unit. */
+  onRestored?: (selection: Selection) => void;
+  onClose: () => void;
+}
+
+/** Shows the plan for writing part of `source` to the unit, and runs it. Mount it only while it is open. */
+export function RestoreSourceSheet({
+  source,
+  selection,
+  title = `Restore ${describeSelection(selection)}`,
+  confirmLabel = 'Restore',
+  onRestored,
+  onClose,
+}: Props): ReactElement {
+  const { unit } = useConnection();
+  // An interrupted restore can leave a sound without its settings, so it is resolved first.
+  const isBlocked = useAppSelector(selectUnfinishedRestore) !== null;
+  const serial = unit && !isBlocked ? unit.serial : null;
+  const restore = useRestore(source, selection, serial);
+
+  const isFinished = restore.outcome?.state === 'finished';
+  const handleFinished = useEffectEvent(() => {
+    onRestored?.(restore.request);
+    onClose();
+  });
+  useEffect(() => {
+    if (isFinished) {
+      handleFinished();
+    }
+  }, [isFinished]);
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      subtitle={`From “${source.title}”`}
+      onClose={onClose}
+      footer={
+        restore.plan && (
+          <RestoreFooter
+            restore={restore}
+            plan={restore.plan}
+            confirmLabel={confirmLabel}
+            onClose={onClose}
+          />
+        )
+      }
+    >
+      <RestartNotice />
+      <UnfinishedRestoreNotice onRun={onClose} />
+      {!unit && (
+        <ConnectPrompt message="Padloft shows you what will change before it writes anything." />
+      )}
+      {serial !== null && <RestoreBody restore={restore} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../../components/Notice';
+import { useConnection } from '../../../hooks/useConnection';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import {
+  selectIsRestoring,
+  selectUnfinishedRestore,
+  selectUnverifiedProject,
+} from '../../../state/restore/slice';
+import { dismissRestore, resumeRestore } from '../../../state/restore/thunks';
+import type { RestoreDirection } from '../../../storage/RestoreStore';
+
+interface Props {
+  /** Called when the user starts a resume or an undo. */
+  onRun?: () => void;
+}
+
+/** Offers to resume or undo an interrupted restore. Renders nothing if there is none. */
+export function UnfinishedRestoreNotice({ onRun }: Props): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const { status } = useConnection();
+  const restore = useAppSelector(selectUnfinishedRestore);
+  const unverifiedProject = useAppSelector(selectUnverifiedProject);
+  const isRunning = useAppSelector(selectIsRestoring);
+  if (!restore || isRunning) {
+    return null;
+  }
+
+  const { id, direction, subject, sourceTitle, failure } = restore;
+  const isUndo = direction === 'revert';
+  const disabled = status.state !== 'connected' || status.restart !== null;
+  const runRestore = (target: RestoreDirection): void => {
+    dispatch(resumeRestore({ restoreId: id, direction: target }));
+    onRun?.();
+  };
+  const sentences = [
+    isUndo
+      ? `Undoing the restore of ${subject} stopped part way.`
+      : `Restoring ${subject} from “${sourceTitle}” stopped part way.`,
+    failure?.code !== 'disconnected' && failure?.message,
+    'Nothing is lost.',
+    unverifiedProject &&
+      `Do not open Project ${unverifiedProject} on the sampler until this is finished.`,
+    status.state !== 'connected' && 'Connect the sampler to go on.',
+  ];
+  const resumeAction = {
+    label: 'Resume',
+    disabled,
+    onPress: () => runRestore(direction),
+  };
+  const undoAction = {
+    label: 'Undo restore',
+    disabled,
+    onPress: () => runRestore('revert'),
+  };
+  return (
+    <Notice
+      tone="warning"
+      title={isUndo ? 'Undo not finished' : 'Restore not finished'}
+      message={sentences.filter(Boolean).join(' ')}
+      actions={isUndo ? [resumeAction] : [resumeAction, undoAction]}
+      onDismiss={
+        unverifiedProject ? undefined : () => dispatch(dismissRestore(id))
+      }
+    />
+  );
+}

@@ -1,0 +1,170 @@
+import { formatSlot } from '../../music/backup';
+import { describeSelection } from '../../music/restore/describeSelection';
+import { formatNames } from '../../music/restore/messages';
+import {
+  replacesContents,
+  type RestoreRequest,
+} from '../../music/restore/request';
+import { RestoreStore } from '../../storage/RestoreStore';
+import { toFailure, type Failure } from '../../types/errors';
+import type { ProjectNumber, Serial } from '../../types/ids';
+import { requestKeepFolderAccess } from '../../workflows/backups/copyToKeepFolder';
+import type { Job } from '../../workflows/jobs/Job';
+import {
+  continueRestore,
+  type ContinueRequest,
+} from '../../workflows/restore/continueRestore';
+import {
+  buildCheckedPlan,
+  type RestorePreview,
+} from '../../workflows/restore/previewRestore';
+import {
+  startRestore,
+  type FinishedRestore,
+  type StartOutcome,
+} from '../../workflows/restore/startRestore';
+import type { UnitVisit } from '../../workflows/unit/UnitVisit';
+import {
+  requireWritableUnit,
+  visitUnit,
+  type VisitOutcome,
+} from '../../workflows/unit/visitUnit';
+import { offerFirstBackup } from '../backups/backupOffer';
+import type { Thunk } from '../store';
+import { showFailure, showToast, toastingFailure } from '../toast';
+import {
+  loadRestores,
+  RESTORE_JOB,
+  restoreConflictChanged,
+  selectIsRestoring,
+} from './slice';
+
+export type RestoreOutcome =
+  StartOutcome | { state: 'cancelled' } | { state: 'failed'; failure: Failure };
+
+function runRestoreJob<Result>(
+  serial: Serial | undefined,
+  title: string,
+  work: (visit: UnitVisit, job: Job) => Promise<Result>,
+): Thunk<Promise<VisitOutcome<Result>>> {
+  return (dispatch, _getState, context) =>
+    context.jobs.run(RESTORE_JOB, title, async job => {
+      const unit = requireWritableUnit(context.link, serial);
+      try {
+        return await visitUnit(context, unit.serial, visit => work(visit, job));
+      } finally {
+        await dispatch(loadRestores());
+      }
+    });
+}
+
+function reportFinished(
+  result: FinishedRestore,
+  leftShut: ProjectNumber | null,
+): Thunk<void> {
+  const { restoreId, subject, direction, rejectedSettings, skippedProjects } =
+    result;
+  const sentences = [
+    direction === 'apply' ? `Restored ${subject}.` : 'Restore undone.',
+    rejectedSettings.length > 0 &&
+      `The sampler did not take all settings of ${formatNames('sound', rejectedSettings.map(formatSlot))}.`,
+    skippedProjects.length > 0 &&
+      `The damaged version of ${formatNames('project', skippedProjects)} was not put back.`,
+    result.copyWarning,
+    leftShut && `Open Project ${leftShut} on the sampler again.`,
+  ];
+  const undo =
+    direction === 'apply'
+      ? resumeRestore({ restoreId, direction: 'revert' })
+      : undefined;
+  return showToast(sentences.filter(Boolean).join(' '), undo);
+}
+
+/** Executes the plan that the user saw for `preview` and `request`. */
+export function restoreToUnit(
+  preview: RestorePreview,
+  request: RestoreRequest,
+): Thunk<Promise<RestoreOutcome>> {
+  return async (dispatch, getState, context) => {
+    if (replacesContents(request)) {
+      // Replacing always makes a full backup, so there is nothing to offer.
+      await requestKeepFolderAccess(context);
+    } else if (
+      !buildCheckedPlan(preview, request).nothingToDo &&
+      !(await dispatch(offerFirstBackup()))
+    ) {
+      return { state: 'cancelled' };
+    }
+    if (selectIsRestoring(getState())) {
+      return { state: 'cancelled' };
+    }
+    try {
+      const { result, leftShut } = await dispatch(
+        runRestoreJob(
+          preview.unit.serial,
+          `Restoring ${describeSelection(request)}`,
+          (visit, job) => startRestore(context, visit, preview, request, job),
+        ),
+      );
+      if (result.state === 'finished') {
+        dispatch(reportFinished(result, leftShut));
+      } else if (result.state === 'planChanged') {
+        // The user may have closed the sheet that shows the new plan.
+        dispatch(
+          showToast('The sampler has changed, so nothing was restored yet.'),
+        );
+      }
+      return result;
+    } catch (error) {
+      dispatch(showFailure(error));
+      const failure = toFailure(error);
+      return failure.code === 'cancelled'
+        ? { state: 'cancelled' }
+        : { state: 'failed', failure };
+    }
+  };
+}
+
+/** Resumes, undoes or redoes a stored restore. A conflict opens the confirmation dialog. */
+export function resumeRestore(request: ContinueRequest): Thunk {
+  return toastingFailure(async (dispatch, getState, context) => {
+    const { restoreId, direction, overwrite } = request;
+    dispatch(restoreConflictChanged(null));
+    if (overwrite) {
+      await requestKeepFolderAccess(context);
+    }
+    if (selectIsRestoring(getState())) {
+      return;
+    }
+    const summary = getState().restores.summaries.find(
+      ({ id }) => id === restoreId,
+    );
+    const title =
+      direction === 'apply' ? 'Finishing the restore' : 'Undoing the restore';
+    const { result, leftShut } = await dispatch(
+      runRestoreJob(summary?.serial, title, (visit, job) =>
+        continueRestore(context, visit, request, job),
+      ),
+    );
+    if (result.state === 'conflict') {
+      dispatch(restoreConflictChanged({ ...result, restoreId, direction }));
+    } else {
+      dispatch(reportFinished(result, leftShut));
+    }
+  });
+}
+
+/** Hides the notice of an unfinished restore. It can still be resumed or undone from the history. */
+export function dismissRestore(restoreId: string): Thunk {
+  return toastingFailure(async (dispatch, _getState, { records }) => {
+    const store = new RestoreStore(records);
+    const record = await store.readRecord(restoreId);
+    if (record) {
+      await store.writeRecord({
+        ...record,
+        summary: { ...record.summary, status: 'dismissed' },
+      });
+    }
+    await dispatch(loadRestores());
+  });
+}

@@ -1,0 +1,73 @@
+import { estimateWriteTime } from '../../music/restore/cost';
+import type { ListedSound, UnitFiles } from '../../services/DeviceLink';
+import { hasCode } from '../../types/errors';
+import type { Slot } from '../../types/ids';
+import type { Milliseconds } from '../../types/units';
+import type { Context } from '../Context';
+import type { RestoreSteps } from './planSteps';
+import type { Operation } from './runOperations';
+
+const METADATA_OPERATION_TIME: Milliseconds = 90;
+
+/** True if `error` means that the sound in `slot` was written without some of its settings. */
+async function isSettingsRejection(
+  files: UnitFiles,
+  slot: Slot,
+  error: unknown,
+): Promise<boolean> {
+  // The link deletes a sound whose audio fails verification.
+  return (
+    hasCode(error, 'notVerified') &&
+    (await files.listSamples()).some(entry => entry.slot === slot)
+  );
+}
+
+export function buildSoundOperations(
+  context: Context,
+  files: UnitFiles,
+  { unit, sounds }: RestoreSteps,
+  onSettingsRejected: (slot: Slot) => void,
+): Operation[] {
+  const finishWrite = async (
+    entry: ListedSound,
+    write: Promise<void>,
+  ): Promise<void> => {
+    try {
+      await write;
+    } catch (error) {
+      // A rejected setting fails on every retry, so it must not block the remaining steps.
+      if (!(await isSettingsRejection(files, entry.slot, error))) {
+        throw error;
+      }
+      onSettingsRejected(entry.slot);
+    }
+    await context.soundCache.describe({ serial: unit.serial, files }, entry);
+  };
+
+  const removals = sounds.removals.map((slot): Operation => ({
+    label: 'Removing sounds',
+    estimatedTime: METADATA_OPERATION_TIME,
+    run: () => files.deleteSample(slot),
+  }));
+  const updates = sounds.updates.map(({ slot, changes }): Operation => ({
+    label: 'Updating sound settings',
+    estimatedTime: METADATA_OPERATION_TIME,
+    run: () => {
+      const size = unit.sounds[slot]?.size ?? 0;
+      return finishWrite({ slot, size }, files.changeSample(slot, changes));
+    },
+  }));
+  const uploads = sounds.uploads.map((stored, index): Operation => ({
+    label: `Sound ${index + 1} of ${sounds.uploads.length}`,
+    estimatedTime: estimateWriteTime(stored.info.size),
+    run: async ({ onProgress }) => {
+      const { slot } = stored;
+      const sound = await context.sounds.get(stored);
+      await finishWrite(
+        { slot, size: sound.size },
+        files.writeSample(slot, sound, { onProgress }),
+      );
+    },
+  }));
+  return [...removals, ...updates, ...uploads];
+}

@@ -1,0 +1,106 @@
+import {
+  RestoreStore,
+  type RestoreDirection,
+  type RestoreJournal,
+} from '../../storage/RestoreStore';
+import { AppError } from '../../types/errors';
+import type { ProjectNumber, Slot } from '../../types/ids';
+import { readSnapshot, type UnitSnapshot } from '../backups/readUnitContents';
+import type { Context } from '../Context';
+import type { Job } from '../jobs/Job';
+import type { UnitVisit } from '../unit/UnitVisit';
+import { invertJournal, requireStoredSound } from './buildJournal';
+import { createSafetyBackup, NO_SAFETY_BACKUP } from './createSafetyBackup';
+import { planSteps } from './planSteps';
+import { RestoreRun } from './RestoreRun';
+import type { FinishedRestore } from './startRestore';
+
+export interface ContinueRequest {
+  restoreId: string;
+  /** `apply` resumes or redoes the restore; `revert` undoes it. */
+  direction: RestoreDirection;
+  /** Overwrites what changed on the unit since the restore, after a full backup. */
+  overwrite?: boolean;
+}
+
+/** What changed on the unit since the restore. Nothing was written. */
+export interface RestoreConflict {
+  state: 'conflict';
+  projects: ProjectNumber[];
+  slots: Slot[];
+}
+
+function readUnit(
+  context: Context,
+  visit: UnitVisit,
+  journal: RestoreJournal,
+  job: Job,
+): Promise<UnitSnapshot> {
+  const sounds = journal.sounds.flatMap(({ before, after }) => [
+    before?.info,
+    after?.info,
+  ]);
+  const updateProject = async (number: ProjectNumber): Promise<boolean> => {
+    const { file } = await visit.readProject(number, job.part(0, 0));
+    return file !== null;
+  };
+  const reader = {
+    serial: visit.unit.serial,
+    files: visit.files,
+    updateProject,
+  };
+  return readSnapshot(context, reader, { ...job, candidates: { sounds } });
+}
+
+/** Brings the unit to one side of a stored journal, from any state in between. */
+export async function continueRestore(
+  context: Context,
+  visit: UnitVisit,
+  { restoreId, direction, overwrite }: ContinueRequest,
+  job: Job,
+): Promise<FinishedRestore | RestoreConflict> {
+  const store = new RestoreStore(context.records);
+  const stored = await store.readRecord(restoreId);
+  if (!stored) {
+    throw new AppError('storage', 'That restore is no longer in Padloft.');
+  }
+  const forward = await store.readJournal(stored);
+  const journal =
+    direction === 'apply'
+      ? forward
+      : invertJournal(forward, stored.summary.startedProjects);
+  const unit = await readUnit(
+    context,
+    visit,
+    journal,
+    job.part(0, 0.1, 'Checking the sampler'),
+  );
+  const steps = await planSteps(context, journal, unit);
+
+  const projects = steps.projects.conflicts;
+  const slots = steps.sounds.conflicts;
+  const hasConflicts = projects.length + slots.length > 0;
+  if (hasConflicts && !overwrite) {
+    return { state: 'conflict', projects, slots };
+  }
+  const backupEnd = hasConflicts ? 0.5 : 0.1;
+  const backupName =
+    direction === 'apply'
+      ? `Before restoring ${stored.summary.sourceTitle}`
+      : 'Before undoing a restore';
+  const { sounds, copyWarning } = hasConflicts
+    ? await createSafetyBackup(
+        context,
+        visit,
+        backupName,
+        job.part(0.1, backupEnd),
+      )
+    : NO_SAFETY_BACKUP;
+  slots.forEach(slot => requireStoredSound(sounds, slot));
+
+  const record = { ...stored, summary: { ...stored.summary, direction } };
+  const run = await new RestoreRun(context, visit, record, steps).execute(
+    job.part(backupEnd, 1),
+  );
+  return { ...run, copyWarning };
+}
