@@ -1,4 +1,4 @@
-import { releaseSeconds } from '../../drivers/audio/response';
+import { getReleaseSeconds } from '../../drivers/audio/response';
 import { padAt } from '../../src/music/pads';
 import type { Pad } from '../../src/music/project';
 import { TICKS_PER_QUARTER } from '../../src/music/time';
@@ -74,7 +74,7 @@ export class NoteVoices {
         isSamePad(hit, endedHit) && hit.pitch === endedHit.pitch;
       if (isSameNote && pad.playMode !== 'oneshot') {
         // A voice cannot fade, so it holds for half of the release.
-        const holdMs = (releaseSeconds(pad.release) * 1000) / 2;
+        const holdMs = (getReleaseSeconds(pad.release) * 1000) / 2;
         voice.scheduleStop(time + holdMs);
       }
     }

@@ -28,7 +28,7 @@ export interface WavFileInfo {
   frameCount: Frames;
   /** Peak amplitude before the gain. */
   sourcePeak: number;
-  /** Evenly spaced peaks, as percentages of `sourcePeak`. */
+  /** Evenly spaced peaks, as fractions of `sourcePeak`. */
   waveform: number[];
 }
 
@@ -40,8 +40,8 @@ export interface Stem {
   group: Group | null;
   pads: readonly PadId[];
   output: RenderOutput;
-  /** `unused` and `missingSound` stems never get a file. */
-  origin: 'render' | 'take' | 'unused' | 'missingSound';
+  /** Only `render` and `take` stems get a file. `supertone` is a take with no unit to record it from. */
+  origin: 'render' | 'take' | 'unused' | 'missingSound' | 'supertone';
   /** Not one of the target's 48, 4 or 1 stems. */
   isExtra: boolean;
   file: WavFileInfo | null;

@@ -10,22 +10,24 @@ export function getFrameSize(bitDepth: BitDepth): ByteCount {
   return (bitDepth / 8) * 2;
 }
 
-/** The largest absolute sample value of both channels. */
-export function measurePeak({ left, right }: StereoSamples): number {
+/** The largest absolute sample value. */
+export function measureChannelPeak(samples: Float32Array): number {
   let maximum = 0;
   let minimum = 0;
-  for (const samples of [left, right]) {
-    // Comparisons, because Hermes does not inline `Math` calls.
-    for (let index = 0, count = samples.length; index < count; index++) {
-      const sample = samples[index];
-      if (sample > maximum) {
-        maximum = sample;
-      } else if (sample < minimum) {
-        minimum = sample;
-      }
+  // Comparisons, because Hermes does not inline `Math` calls.
+  for (let index = 0, count = samples.length; index < count; index++) {
+    const sample = samples[index];
+    if (sample > maximum) {
+      maximum = sample;
+    } else if (sample < minimum) {
+      minimum = sample;
     }
   }
   return Math.max(maximum, -minimum);
+}
+
+export function measurePeak({ left, right }: StereoSamples): number {
+  return Math.max(measureChannelPeak(left), measureChannelPeak(right));
 }
 
 function encodeChannel(

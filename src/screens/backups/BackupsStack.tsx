@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { BounceScreen } from '../bounce/BounceScreen';
+import { BounceResultScreen } from '../bounce/result/BounceResultScreen';
 import { STACK_PROPS } from '../navigation/stackProps';
 import { BackupsScreen } from './BackupsScreen';
 import type { BackupsRoutes } from './routes';
@@ -10,6 +12,8 @@ export function BackupsStack(): ReactElement {
   return (
     <Stack.Navigator {...STACK_PROPS}>
       <Stack.Screen name="Backups" component={BackupsScreen} />
+      <Stack.Screen name="Bounce" component={BounceScreen} />
+      <Stack.Screen name="BounceResult" component={BounceResultScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,3 +1,5 @@
-export type BackupsRoutes = {
+import type { BounceRoutes } from '../bounce/routes';
+
+export type BackupsRoutes = BounceRoutes & {
   Backups: undefined;
 };

@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { BounceScreen } from '../bounce/BounceScreen';
+import { BounceResultScreen } from '../bounce/result/BounceResultScreen';
 import { STACK_PROPS } from '../navigation/stackProps';
 import { DeviceScreen } from './DeviceScreen';
 import type { DeviceRoutes } from './routes';
@@ -10,6 +12,8 @@ export function DeviceStack(): ReactElement {
   return (
     <Stack.Navigator {...STACK_PROPS}>
       <Stack.Screen name="Device" component={DeviceScreen} />
+      <Stack.Screen name="Bounce" component={BounceScreen} />
+      <Stack.Screen name="BounceResult" component={BounceResultScreen} />
     </Stack.Navigator>
   );
 }

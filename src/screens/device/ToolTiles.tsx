@@ -1,9 +1,10 @@
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACE } from '../../theme';
+import { BounceTile } from '../bounce/BounceTile';
 
 /** Each renders one `Tile` with the given style. */
-const TILES: ComponentType<{ style: StyleProp<ViewStyle> }>[] = [];
+const TILES: ComponentType<{ style: StyleProp<ViewStyle> }>[] = [BounceTile];
 
 export function ToolTiles(): ReactElement | null {
   if (TILES.length === 0) {

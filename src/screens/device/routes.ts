@@ -1,3 +1,5 @@
-export type DeviceRoutes = {
+import type { BounceRoutes } from '../bounce/routes';
+
+export type DeviceRoutes = BounceRoutes & {
   Device: undefined;
 };

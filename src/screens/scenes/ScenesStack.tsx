@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { BounceScreen } from '../bounce/BounceScreen';
+import { BounceResultScreen } from '../bounce/result/BounceResultScreen';
 import { STACK_PROPS } from '../navigation/stackProps';
 import { SceneScreen } from './editor/SceneScreen';
 import { ScenesScreen } from './ScenesScreen';
@@ -14,6 +16,8 @@ export function ScenesStack(): ReactElement {
       <Stack.Screen name="Scenes" component={ScenesScreen} />
       <Stack.Screen name="Scene" component={SceneScreen} />
       <Stack.Screen name="Song" component={SongScreen} />
+      <Stack.Screen name="Bounce" component={BounceScreen} />
+      <Stack.Screen name="BounceResult" component={BounceResultScreen} />
     </Stack.Navigator>
   );
 }

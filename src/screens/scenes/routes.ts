@@ -1,4 +1,6 @@
-export type ScenesRoutes = {
+import type { BounceRoutes } from '../bounce/routes';
+
+export type ScenesRoutes = BounceRoutes & {
   Scenes: undefined;
   /** Shows the editor slice's scene: dispatch `editorMoved` before navigating. */
   Scene: undefined;

@@ -18,7 +18,7 @@ import {
 } from '../../workflows/bounce/shareStems';
 import { getStemTitle } from '../../workflows/bounce/stemNames';
 import type { Thunk } from '../store';
-import { toastingFailure } from '../toast';
+import { showToast, toastingFailure } from '../toast';
 import {
   bouncesLoaded,
   renderEnded,
@@ -28,6 +28,8 @@ import {
 
 export const BOUNCE_JOB = 'bounce';
 export const TAKE_JOB = 'take';
+export const SHARE_JOB = 'shareBounce';
+export const DAW_EXPORT_JOB = 'exportDawProject';
 
 const PROGRESS_INTERVAL_MS = 100;
 
@@ -82,7 +84,7 @@ export function recordTake(
 
 export function shareBounce(request: ShareRequest): Thunk {
   return toastingFailure((_dispatch, _getState, { jobs, services }) =>
-    jobs.run('shareBounce', `Sharing ${request.record.name}`, job =>
+    jobs.run(SHARE_JOB, `Sharing ${request.record.name}`, job =>
       shareStems(services, request, job),
     ),
   );
@@ -102,7 +104,7 @@ export function exportBounceMidi(record: BounceRecord): Thunk {
 
 export function exportDawProject(record: BounceRecord): Thunk {
   return toastingFailure((_dispatch, _getState, context) =>
-    context.jobs.run('shareBounce', `Exporting ${record.name}`, job =>
+    context.jobs.run(DAW_EXPORT_JOB, `Exporting ${record.name}`, job =>
       shareDawProject(context, record, job),
     ),
   );
@@ -110,7 +112,10 @@ export function exportDawProject(record: BounceRecord): Thunk {
 
 export function renameBounce(id: BounceId, name: string): Thunk {
   return toastingFailure((_dispatch, _getState, { bounces }) =>
-    bounces.updateRecord(id, record => ({ ...record, name })),
+    bounces.updateRecord(id, record => ({
+      ...record,
+      name: name.trim() || record.name,
+    })),
   );
 }
 
@@ -118,4 +123,18 @@ export function deleteBounce(id: BounceId): Thunk {
   return toastingFailure((_dispatch, _getState, { bounces }) =>
     bounces.removeRecord(id),
   );
+}
+
+/** Call only after the user has confirmed that the unit is stopped. */
+export function restorePads(): Thunk {
+  return toastingFailure(async (dispatch, _getState, { padOverrides }) => {
+    const isRestored = await padOverrides.syncPads({ isUnitStopped: true });
+    dispatch(
+      showToast(
+        isRestored
+          ? 'The volumes are back'
+          : 'The unit is still playing. Stop it first.',
+      ),
+    );
+  });
 }

@@ -122,7 +122,7 @@ export class WavFileWriter {
       frameCount,
       sourcePeak,
       waveform: points.map(peak =>
-        peak === 0 ? 0 : Math.round((100 * peak) / sourcePeak),
+        peak === 0 ? 0 : Number((peak / sourcePeak).toFixed(2)),
       ),
     };
   }

@@ -44,11 +44,7 @@ async function renderBounce(
     job.part(0, 0.1, 'Loading sounds'),
   );
 
-  const stems = planStems(
-    score,
-    options,
-    classifyPads(score, new Set(sounds.keys())),
-  );
+  const stems = planStems(request, classifyPads(score, new Set(sounds.keys())));
   listener.onPlan(stems);
   const { services, bounces: store } = context;
   const result = await renderStems(
@@ -86,7 +82,7 @@ export async function createBounce(
     );
   }
   const availableSlots = await listAvailableSlots(context, soundOwner);
-  const stems = planStems(score, options, classifyPads(score, availableSlots));
+  const stems = planStems(request, classifyPads(score, availableSlots));
   await requireFreeSpace(
     context.services.files,
     estimateBounceSize(score, options, stems),

@@ -11,6 +11,7 @@ import { listPlayingPads, type Score } from '../../music/score';
 import { buildTimeline } from '../../music/timeline';
 import type { BounceOptions, Stem } from '../../storage/BounceRecord';
 import { GROUPS, type PadId, type Slot } from '../../types/ids';
+import type { BounceRequest } from './BounceRequest';
 
 /** The pads that play in a passage and have a sound assigned. All are elements of `ALL_PADS`. */
 export interface PadUsage {
@@ -175,11 +176,15 @@ function planRenderedStems(
 
 /** The target's 48, 4 or 1 stems followed by the extra ones, none with a file yet. */
 export function planStems(
-  score: Score,
-  options: BounceOptions,
+  { score, options, soundOwner }: BounceRequest,
   usage: PadUsage,
 ): Stem[] {
-  return options.isRealTime
-    ? planRealTimeStems(score, options, usage)
-    : planRenderedStems(score, options, usage);
+  if (options.isRealTime) {
+    return planRealTimeStems(score, options, usage);
+  }
+  return planRenderedStems(score, options, usage).map(stem =>
+    stem.origin === 'take' && !soundOwner.home
+      ? { ...stem, origin: 'supertone' }
+      : stem,
+  );
 }

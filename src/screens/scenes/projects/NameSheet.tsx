@@ -7,6 +7,7 @@ import { TextField } from '../../../components/TextField';
 interface Props {
   title: string;
   initialName: string;
+  hint?: string;
   onSave: (name: string) => void;
   onClose: () => void;
   /** Further fields, below the name. */
@@ -19,6 +20,7 @@ const MAX_NAME_LENGTH = 40;
 export function NameSheet({
   title,
   initialName,
+  hint = 'The unit has no names, so Padloft keeps this one.',
   onSave,
   onClose,
   children,
@@ -47,7 +49,7 @@ export function NameSheet({
         autoFocus
         selectTextOnFocus
         label="Name"
-        hint="The unit has no names, so Padloft keeps this one."
+        hint={hint}
         value={name}
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"

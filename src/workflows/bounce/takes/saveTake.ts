@@ -52,6 +52,10 @@ export function hasUsableTake({ file, warnings }: Stem): boolean {
   return file !== null && !warnings.some(warning => defects.includes(warning));
 }
 
+export function listPendingTakes(stems: readonly Stem[]): Stem[] {
+  return stems.filter(stem => stem.origin === 'take' && !hasUsableTake(stem));
+}
+
 /** Makes `take` the stem's file, unless that would replace a usable take with a defective one. */
 export async function saveTake(
   bounces: BounceStore,

@@ -1,0 +1,51 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../../hooks/useStore';
+import { ProjectChooser } from '../scenes/projects/ProjectChooser';
+import { ProjectPlaceholder } from '../scenes/projects/ProjectPlaceholder';
+import { BackupBounce } from './BackupBounce';
+import { BounceLayout } from './BounceLayout';
+import { useChosenSource } from './BounceSource';
+import { BounceForm } from './form/BounceForm';
+import { RefreshButton } from './form/RefreshButton';
+import type { BounceParams, BounceRoutes } from './routes';
+
+function ProjectBounce({ params }: { params: BounceParams }): ReactElement {
+  const source = useChosenSource();
+  const projectId = useAppSelector(state => state.projects.chosen?.id);
+  const chooser = (
+    <ProjectChooser
+      actions={
+        source?.soundOwner.home && (
+          <RefreshButton home={source.soundOwner.home} />
+        )
+      }
+    />
+  );
+  if (!source) {
+    return (
+      <BounceLayout>
+        {chooser}
+        <ProjectPlaceholder />
+      </BounceLayout>
+    );
+  }
+  return (
+    <BounceForm
+      key={projectId}
+      source={source}
+      params={params}
+      sourceRow={chooser}
+    />
+  );
+}
+
+export function BounceScreen({
+  route: { params },
+}: NativeStackScreenProps<BounceRoutes, 'Bounce'>): ReactElement {
+  return params.backup ? (
+    <BackupBounce {...params.backup} params={params} />
+  ) : (
+    <ProjectBounce params={params} />
+  );
+}

@@ -1,0 +1,83 @@
+import { useMemo } from 'react';
+import {
+  useDraft,
+  useProjectRecord,
+  useProjectSounds,
+} from '../../hooks/useProject';
+import type { Project } from '../../music/project';
+import {
+  getPassageName,
+  type Score,
+  type ScorePassage,
+} from '../../music/score';
+import { slotsUsed } from '../../music/pads';
+import type { ProjectNumber } from '../../types/ids';
+import type { LoadedBackup } from '../../workflows/backups/loadBackup';
+import type { SoundOwner } from '../../workflows/bounce/BounceRequest';
+import { formatProjectTitle } from '../scenes/projects/describeProject';
+
+/** A project that can be bounced or exported, wherever it is stored. */
+export interface BounceSource {
+  name: string;
+  stored: Project;
+  staged: Project;
+  stagedEditCount: number;
+  sounds: Score['sounds'];
+  soundOwner: SoundOwner;
+}
+
+export function buildScore(
+  { name, sounds }: BounceSource,
+  project: Project,
+  passage: ScorePassage,
+): Score {
+  const usedSounds = slotsUsed(project).flatMap(slot => {
+    const sound = sounds[slot];
+    return sound ? [[slot, { name: sound.name }]] : [];
+  });
+  return {
+    title: `${name} - ${getPassageName(project, passage)}`,
+    project,
+    passage,
+    sounds: Object.fromEntries(usedSounds),
+  };
+}
+
+/** Null if the backup has no such project. */
+export function getBackupSource(
+  { record, contents }: LoadedBackup,
+  projectNumber: ProjectNumber,
+): BounceSource | null {
+  const project = contents.projects[projectNumber];
+  if (!project) {
+    return null;
+  }
+  return {
+    name: `Project ${projectNumber}`,
+    stored: project,
+    staged: project,
+    stagedEditCount: 0,
+    sounds: contents.sounds,
+    soundOwner: { home: null, sounds: record.sounds },
+  };
+}
+
+/** The app's chosen project, or null until it has been read. */
+export function useChosenSource(): BounceSource | null {
+  const record = useProjectRecord();
+  const draft = useDraft();
+  const sounds = useProjectSounds();
+  return useMemo(
+    () =>
+      record &&
+      draft && {
+        name: record.name || formatProjectTitle(record.home),
+        stored: draft.stored,
+        staged: draft.staged,
+        stagedEditCount: draft.edits.length - draft.conflicts.length,
+        sounds,
+        soundOwner: record,
+      },
+    [record, draft, sounds],
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { useConnection } from '../../../hooks/useConnection';
+import { count, formatSize } from '../../../text/quantities';
+import { SPACE } from '../../../theme';
+import {
+  estimateBounceSize,
+  getPassageFrameCount,
+} from '../../../workflows/bounce/BounceRequest';
+import { formatPassTime } from '../bounceText';
+import type { BounceFormState } from './useBounceForm';
+import type { BounceRunner } from './useBounceRunner';
+
+interface Props {
+  form: BounceFormState;
+  runner: BounceRunner;
+  /** The project's staged edits, whether or not the request includes them. */
+  stagedEditCount: number;
+}
+
+function describeWork(
+  { request, stems }: BounceFormState,
+  audibleCount: number,
+): string {
+  if (request.options.isRealTime) {
+    return formatPassTime(audibleCount, getPassageFrameCount(request.score));
+  }
+  const fileText = count(stems.length, 'file');
+  return audibleCount < stems.length
+    ? `${fileText} · ${audibleCount} with sound`
+    : fileText;
+}
+
+function describeCost(
+  { request, stems }: BounceFormState,
+  stagedEditCount: number,
+): string {
+  const sizeText = `About ${formatSize(estimateBounceSize(request.score, request.options, stems))}`;
+  if (stagedEditCount === 0) {
+    return sizeText;
+  }
+  return `${sizeText} · ${request.stagedEditCount > 0 ? 'with' : 'without'} staged edits`;
+}
+
+export function BounceFooter({
+  form,
+  runner,
+  stagedEditCount,
+}: Props): ReactElement {
+  const { status, connect } = useConnection();
+  const { request, stems, hasUnit } = form;
+  const { isRealTime } = request.options;
+  const audibleCount = stems.filter(
+    ({ origin }) => origin === 'render' || origin === 'take',
+  ).length;
+  const isEmpty = audibleCount === 0;
+  const action =
+    isRealTime && !hasUnit
+      ? {
+          label: 'Connect a device',
+          busy: status.state === 'connecting',
+          disabled: status.state === 'connected',
+          onPress: connect,
+        }
+      : {
+          label: isRealTime ? 'Record' : 'Bounce',
+          disabled: isEmpty,
+          onPress: () => runner.start(request),
+        };
+  return (
+    <>
+      {runner.failure && (
+        <Notice
+          tone="bad"
+          title="Not bounced"
+          message={runner.failure.message}
+          onDismiss={runner.dismissFailure}
+        />
+      )}
+      <View style={styles.row}>
+        <View style={styles.summary}>
+          <Text variant="strong">
+            {isEmpty ? 'Nothing to bounce' : describeWork(form, audibleCount)}
+          </Text>
+          <Text variant="small" tone="soft">
+            {isEmpty
+              ? `No pad sounds in this ${request.score.passage.kind}`
+              : describeCost(form, stagedEditCount)}
+          </Text>
+        </View>
+        <Button variant="primary" style={styles.button} {...action} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  summary: { flex: 1 },
+  button: { minWidth: 120 },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { BounceLayout } from '../BounceLayout';
+import type { BounceSource } from '../BounceSource';
+import type { BounceParams } from '../routes';
+import { BounceFooter } from './BounceFooter';
+import { MethodSection } from './MethodSection';
+import { OptionsSection } from './OptionsSection';
+import { PadNotices } from './PadNotices';
+import { PassagePicker } from './PassagePicker';
+import { StemPreview } from './StemPreview';
+import { TargetPicker } from './TargetPicker';
+import { useBounceForm } from './useBounceForm';
+import { useBounceRunner } from './useBounceRunner';
+
+interface Props {
+  source: BounceSource;
+  params: BounceParams;
+  /** Names the source, above the form. */
+  sourceRow: ReactNode;
+}
+
+export function BounceForm({ source, params, sourceRow }: Props): ReactElement {
+  const form = useBounceForm(source, params);
+  const runner = useBounceRunner();
+  const { score, options } = form.request;
+  return (
+    <BounceLayout
+      preview={<StemPreview stems={form.stems} />}
+      footer={
+        <BounceFooter
+          form={form}
+          runner={runner}
+          stagedEditCount={source.stagedEditCount}
+        />
+      }
+    >
+      {sourceRow}
+      <PassagePicker
+        score={score}
+        onChange={passage => form.select({ passage })}
+      />
+      <PadNotices form={form} />
+      <TargetPicker
+        value={options.target}
+        onChange={target => form.select({ target })}
+      />
+      <MethodSection form={form} />
+      <OptionsSection form={form} stagedEditCount={source.stagedEditCount} />
+    </BounceLayout>
+  );
+}

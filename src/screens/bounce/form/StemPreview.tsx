@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Section } from '../../../components/Section';
+import type { Stem } from '../../../storage/BounceRecord';
+import { SPACE } from '../../../theme';
+import { GROUPS } from '../../../types/ids';
+import { Grid } from '../Grid';
+import { StemCell } from './StemCell';
+
+interface Props {
+  stems: readonly Stem[];
+  /** From 0 to 1. Absent before the bounce starts. */
+  getProgress?: (stem: Stem) => number;
+}
+
+const KEYPAD_COLUMN_COUNT = 3;
+
+/** The files of a planned or running bounce. Pad stems are laid out as the four keypads. */
+export function StemPreview({ stems, getProgress }: Props): ReactElement {
+  const mainStems = stems.filter(stem => !stem.isExtra);
+  const extraStems = stems.filter(stem => stem.isExtra);
+  const hasPadStems = mainStems.length > GROUPS.length;
+
+  function renderCell(stem: Stem): ReactElement {
+    return (
+      <StemCell
+        key={stem.label}
+        stem={stem}
+        isCompact={hasPadStems && !stem.isExtra}
+        progress={getProgress?.(stem)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Section title="Files">
+        {hasPadStems ? (
+          <Grid columnCount={2} gap={12}>
+            {GROUPS.map(group => (
+              <Grid
+                key={group}
+                columnCount={KEYPAD_COLUMN_COUNT}
+                gap={SPACE.xs}
+              >
+                {mainStems.filter(stem => stem.group === group).map(renderCell)}
+              </Grid>
+            ))}
+          </Grid>
+        ) : (
+          <View style={styles.list}>{mainStems.map(renderCell)}</View>
+        )}
+      </Section>
+      {extraStems.length > 0 && (
+        <Section title="Extra files">{extraStems.map(renderCell)}</Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.s },
+});

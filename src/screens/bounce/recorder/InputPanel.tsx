@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import type { Action } from '../../../components/Button';
+import { Dropdown } from '../../../components/Dropdown';
+import { LevelMeter } from '../../../components/LevelMeter';
+import { Notice } from '../../../components/Notice';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { useInputLevels } from '../../../hooks/useAudioInput';
+import { useWorkflows } from '../../../hooks/useWorkflows';
+import type { InputStatus } from '../../../workflows/recording/InputMonitor';
+
+interface Props {
+  input: InputStatus;
+  /** The device cannot change during a take. */
+  isLocked: boolean;
+}
+
+function LiveLevelMeter(): ReactElement {
+  return <LevelMeter {...useInputLevels()} />;
+}
+
+export function InputPanel({ input, isLocked }: Props): ReactElement {
+  const { inputMonitor, services } = useWorkflows();
+  const { openSystemSettings } = services.audioInput;
+  const retryAction: Action = {
+    label: 'Retry',
+    onPress: () => inputMonitor.reopenStream(),
+  };
+  switch (input.state) {
+    case 'closed':
+    case 'opening':
+      return (
+        <Section title="Input">
+          <ProgressBar label="Opening the input" value={null} />
+        </Section>
+      );
+    case 'denied':
+      return (
+        <Notice
+          tone="warning"
+          title="Microphone access is off"
+          message={`Recording needs it, even over USB. Allow it in ${openSystemSettings ? 'Settings' : 'the site settings beside the address bar'}.`}
+          actions={
+            openSystemSettings
+              ? [
+                  { label: 'Open Settings', onPress: openSystemSettings },
+                  retryAction,
+                ]
+              : [retryAction]
+          }
+        />
+      );
+    case 'failed':
+      return (
+        <Notice
+          tone="bad"
+          message={input.failure.message}
+          actions={[retryAction]}
+        />
+      );
+    case 'open': {
+      const { device, devices } = input;
+      // A browser's default device has an alias id that is not among the listed ones.
+      const listedDevices = devices.some(({ id }) => id === device.id)
+        ? devices
+        : [device, ...devices];
+      return (
+        <Section title="Input">
+          <Dropdown
+            label="Input"
+            options={listedDevices.map(({ id, name }) => ({
+              value: id,
+              label: name,
+            }))}
+            value={device.id}
+            disabled={isLocked}
+            onChange={id => inputMonitor.selectDevice(id)}
+          />
+          <LiveLevelMeter />
+          {device.isBuiltInMicrophone && (
+            <Text variant="small" tone="warning">
+              This is the built-in microphone. It hears the room, not the unit’s
+              own output.
+            </Text>
+          )}
+        </Section>
+      );
+    }
+  }
+}

@@ -1,0 +1,43 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import type { Stem } from '../../../storage/BounceRecord';
+import { SPACE } from '../../../theme';
+import { getStemTitle } from '../../../workflows/bounce/stemNames';
+import { WARNING_TEXT } from '../bounceText';
+import { StemPlayer } from '../result/StemPlayer';
+
+interface Props extends ComponentProps<typeof StemPlayer> {
+  nextStem: Stem | undefined;
+}
+
+/** The saved take of the current pass, with advice on each of its warnings. */
+export function TakeReview({ nextStem, ...props }: Props): ReactElement {
+  const { warnings } = props.stem;
+  return (
+    <>
+      <Card variant="well" padding="s" style={styles.card}>
+        <StemPlayer {...props} />
+      </Card>
+      {warnings.length > 0 && (
+        <Notice
+          tone="warning"
+          message={warnings
+            .map(warning => WARNING_TEXT[warning].advice)
+            .join(' ')}
+        />
+      )}
+      <Text aria-live="polite">
+        {nextStem
+          ? `Take saved. Next is ${getStemTitle(nextStem)}: leave the unit stopped, and arm it.`
+          : 'Take saved. For a retake, stop the unit first.'}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', paddingRight: SPACE.m },
+});
