@@ -54,7 +54,7 @@ export function DropGrid<Item>({
   const { width, height, onLayout } = useSize();
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
-  const [firstRow, setFirstRow] = useState(0);
+  const [scrolledRow, setScrolledRow] = useState(0);
   const sourceIndex = useSyncExternalStore(
     session.subscribe,
     () => session.getState()?.sourceIndex,
@@ -62,6 +62,12 @@ export function DropGrid<Item>({
   const cellCount = trailingCell ? itemCount + 1 : itemCount;
   const cellWidth = width / columnCount;
   const gridHeight = Math.ceil(cellCount / columnCount) * cellHeight;
+  const hasLayout = height > 0;
+  // The grid can shrink without a scroll event.
+  const firstRow = Math.min(
+    scrolledRow,
+    Math.max(0, gridHeight - height) / cellHeight,
+  );
   const geometry = { itemCount, columnCount, cellWidth, cellHeight };
   const viewportRef = useGridDropZone(session, geometry, {
     offsetRef,
@@ -81,7 +87,7 @@ export function DropGrid<Item>({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
     offsetRef.current = nativeEvent.contentOffset.y;
-    setFirstRow(Math.floor(offsetRef.current / cellHeight));
+    setScrolledRow(Math.floor(offsetRef.current / cellHeight));
   }
 
   function handleLayout(event: LayoutChangeEvent): void {
@@ -95,7 +101,7 @@ export function DropGrid<Item>({
       rowOffset >= -OVERSCAN_ROWS &&
       rowOffset <= height / cellHeight + OVERSCAN_ROWS;
     return (
-      width > 0 &&
+      hasLayout &&
       (isNearViewport ||
         index === sourceIndex ||
         index === revealRequest?.index)
@@ -108,10 +114,10 @@ export function DropGrid<Item>({
   });
 
   useEffect(() => {
-    if (revealRequest && height > 0) {
+    if (revealRequest && hasLayout) {
       revealCell(revealRequest.index);
     }
-  }, [revealRequest, height]);
+  }, [revealRequest, hasLayout]);
 
   const mountedIndices = [...Array(cellCount).keys()].filter(isMounted);
   return (

@@ -1,6 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import ListMusic from 'lucide-react-native/icons/list-music';
 import { Fragment, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
 import { useFocusedDraft } from '../../hooks/useFocusedDraft';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../hooks/useStore';
@@ -11,20 +14,37 @@ import { ProjectChooser } from './projects/ProjectChooser';
 import { ProjectMenu } from './projects/ProjectMenu';
 import { ProjectPlaceholder } from './projects/ProjectPlaceholder';
 import { ReadFailureNotice } from './projects/ReadFailureNotice';
+import type { ScenesRoutes } from './routes';
 import { SONG_PASSAGE } from './song/describeSong';
 import { SongCommitNotice } from './song/SongNotices';
 import { SongSummary } from './song/SongSummary';
 import { STAGED_BAR_JOB_KINDS, StagedBar } from './staging/StagedBar';
 
-export function ScenesScreen(): ReactElement {
+/** With more scenes than this, a phone's grid pushes the song summary off the screen. */
+const MAX_SCENES_ABOVE_SONG = 8;
+
+export function ScenesScreen({
+  navigation,
+}: NativeStackScreenProps<ScenesRoutes, 'Scenes'>): ReactElement {
   const draft = useFocusedDraft();
   const projectId = useAppSelector(state => state.projects.chosen?.id);
   const isFocused = useIsFocused();
   const isPhone = useLayout().size === 'phone';
+  const isSongOffScreen =
+    isPhone && (draft?.staged.scenes.length ?? 0) > MAX_SCENES_ABOVE_SONG;
   const songSummary = draft && <SongSummary draft={draft} />;
   return (
     <Screen
       title="Scenes"
+      actions={
+        isSongOffScreen && (
+          <IconButton
+            icon={ListMusic}
+            label="Open the song"
+            onPress={() => navigation.navigate('Song', {})}
+          />
+        )
+      }
       scrolls={false}
       footer={<StagedBar passage={SONG_PASSAGE} />}
       inlineJobKinds={STAGED_BAR_JOB_KINDS}

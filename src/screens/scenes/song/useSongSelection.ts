@@ -18,6 +18,8 @@ export interface SelectionActions {
   selectRange(range: IndexRange | null): void;
   toggleExtending(): void;
   reveal(request: RevealRequest): void;
+  /** Gives the keyboard focus to the position that was last revealed. */
+  focusRevealed(): void;
 }
 
 export interface SongSelection {
@@ -82,6 +84,8 @@ export function useSongSelection(
             current && { ...current, isExtending: !current.isExtending },
         ),
       reveal,
+      focusRevealed: () =>
+        reveal(current => current && { ...current, movesFocus: true }),
     }),
     [],
   );

@@ -13,13 +13,24 @@ const ACTION_SHORTCUTS: {
   name: keyof PositionActions;
   keys: Shortcut['keys'];
   label: string;
+  movesFocus?: boolean;
 }[] = [
-  { name: 'moveUp', keys: 'Alt+ArrowUp', label: 'Move up' },
-  { name: 'moveDown', keys: 'Alt+ArrowDown', label: 'Move down' },
-  { name: 'duplicate', keys: 'Mod+D', label: 'Duplicate' },
+  { name: 'moveUp', keys: 'Alt+ArrowUp', label: 'Move up', movesFocus: true },
+  {
+    name: 'moveDown',
+    keys: 'Alt+ArrowDown',
+    label: 'Move down',
+    movesFocus: true,
+  },
+  { name: 'duplicate', keys: 'Mod+D', label: 'Duplicate', movesFocus: true },
   { name: 'repeat', keys: 'R', label: 'Repeat' },
   { name: 'makeUnique', keys: 'U', label: 'Make unique' },
-  { name: 'remove', keys: ['Delete', 'Backspace'], label: 'Remove' },
+  {
+    name: 'remove',
+    keys: ['Delete', 'Backspace'],
+    label: 'Remove',
+    movesFocus: true,
+  },
   { name: 'loop', keys: 'L', label: 'Loop the selection' },
   { name: 'open', keys: 'E', label: 'Open the scene' },
 ];
@@ -30,7 +41,7 @@ export function useSongShortcuts(
   actions: PositionActions | null,
 ): void {
   const dispatch = useAppDispatch();
-  const { focusPosition, selectRange } = selection.actions;
+  const { focusPosition, focusRevealed, selectRange } = selection.actions;
 
   function handleNavigationKey({ key, shift }: KeyPress): void {
     const activeIndex = selection.activeIndex ?? -1;
@@ -45,10 +56,13 @@ export function useSongShortcuts(
     }
   }
 
-  function runAction(name: keyof PositionActions): void {
+  function runAction(name: keyof PositionActions, movesFocus: boolean): void {
     const action = actions?.[name];
     if (action && !action.disabled) {
       action.onPress();
+      if (movesFocus) {
+        focusRevealed();
+      }
     } else if (action?.detail) {
       dispatch(showToast(action.detail));
     }
@@ -81,11 +95,11 @@ export function useSongShortcuts(
       label: 'Select none',
       run: () => selectRange(null),
     },
-    ...ACTION_SHORTCUTS.map(({ name, keys, label }) => ({
+    ...ACTION_SHORTCUTS.map(({ name, keys, label, movesFocus = false }) => ({
       section,
       keys,
       label,
-      run: () => runAction(name),
+      run: () => runAction(name, movesFocus),
     })),
   ]);
 }
