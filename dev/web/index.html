@@ -6,6 +6,8 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <!-- Stops a request for favicon.ico while the modules load. -->
+    <link rel="icon" href="data:," />
     <title>Padloft</title>
   </head>
   <body>
