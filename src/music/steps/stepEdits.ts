@@ -135,11 +135,14 @@ export function planMoveStep(
   to: StepAddress,
 ): Edit | null {
   const matrix = buildStepMatrix(project, target);
-  const notes = matrix.getCell(from)?.voices.flat();
-  if (!notes || !matrix.hasAddress(to) || matrix.getCell(to)) {
+  const cell = matrix.getCell(from);
+  if (!cell || !matrix.hasAddress(to) || matrix.getCell(to)) {
     return null;
   }
-  const tickDelta = (to.step - from.step) * TICKS_PER_STEP;
+  const notes = cell.voices.flat();
+  // Only the last step holds notes that are more than half a step late.
+  const excessOffset = Math.max(0, cell.offset - TICKS_PER_STEP / 2);
+  const tickDelta = (to.step - from.step) * TICKS_PER_STEP - excessOffset;
   const pitchDelta =
     getRootPitch(project, target, to) - getRootPitch(project, target, from);
   const movedNotes = notes.map(note => ({

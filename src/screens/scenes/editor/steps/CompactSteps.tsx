@@ -7,7 +7,7 @@ import { PagePicker } from './PagePicker';
 import { StepOverview } from './StepOverview';
 import { StepSurface } from './StepSurface';
 import { StepTools } from './StepTools';
-import type { StepEditor } from './useStepEditor';
+import type { StepEditor } from './StepEditor';
 
 interface Props {
   editor: StepEditor;

@@ -13,7 +13,8 @@ import {
 } from '../../../../music/pads';
 import { makeStyles, SPACE, withAlpha } from '../../../../theme';
 import type { PadNumber } from '../../../../types/ids';
-import type { StepEditor } from './useStepEditor';
+import type { StepEditor } from './StepEditor';
+import { StepRuler } from './StepRuler';
 
 interface Props {
   editor: StepEditor;
@@ -70,6 +71,12 @@ export function PadRows({
 
   return (
     <Card variant="well" padding="none" style={style}>
+      {!isCompact && (
+        <StepRuler
+          page={editor.page}
+          style={{ marginLeft: SPACE.s + labelWidth }}
+        />
+      )}
       <View style={styles.rows}>
         <View style={[styles.fill, !isCompact && { width: labelWidth }]}>
           {PAD_NUMBERS.map(renderRow)}

@@ -6,7 +6,7 @@ import { Dropdown } from '../../../../components/Dropdown';
 import { IconButton } from '../../../../components/IconButton';
 import { Segmented } from '../../../../components/Segmented';
 import { formatPageName } from './describeStep';
-import type { StepEditor } from './useStepEditor';
+import type { StepEditor } from './StepEditor';
 
 interface Props {
   editor: StepEditor;

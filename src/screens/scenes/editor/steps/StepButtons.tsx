@@ -4,7 +4,7 @@ import type { ViewKeyEvent } from '../../../../components/keyboard';
 import { spokenName } from '../../../../components/spokenName';
 import type { CellLayout } from './cellLayout';
 import { describeCell } from './describeStep';
-import type { StepEditor } from './useStepEditor';
+import type { StepEditor } from './StepEditor';
 
 interface Props {
   editor: StepEditor;

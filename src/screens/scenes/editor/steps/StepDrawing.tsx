@@ -9,7 +9,7 @@ import { useTheme } from '../../../../theme';
 import type { CellBox, CellLayout } from './cellLayout';
 import { buildStepPaths } from './stepPaths';
 import { StepPlayhead } from './StepPlayhead';
-import type { StepEditor } from './useStepEditor';
+import type { StepEditor } from './StepEditor';
 
 interface Props {
   editor: StepEditor;
@@ -18,7 +18,7 @@ interface Props {
 }
 
 const MIN_LABELLED_WIDTH = 32;
-const LABEL_BOTTOM_OFFSET = 19;
+const LABEL_BOTTOM_OFFSET = 18.5;
 
 /** Draws the cells of `layout`. It takes no input. */
 export function StepDrawing({
@@ -46,15 +46,16 @@ export function StepDrawing({
       width: rect.width,
     };
     return (
-      <Text
-        key={index}
-        variant="mono"
-        tone="onAccent"
-        allowFontScaling={false}
-        style={[styles.label, position]}
-      >
-        {pitchName(cell.pitch) + (cell.voices.length > 1 ? '+' : '')}
-      </Text>
+      <View key={index} style={[styles.labelBox, position]}>
+        <Text
+          variant="mono"
+          tone="onAccent"
+          allowFontScaling={false}
+          style={[styles.label, { backgroundColor: colours[group] }]}
+        >
+          {pitchName(cell.pitch) + (cell.voices.length > 1 ? '+' : '')}
+        </Text>
+      </View>
     );
   }
 
@@ -98,10 +99,6 @@ export function StepDrawing({
 
 const styles = StyleSheet.create({
   drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  label: {
-    position: 'absolute',
-    fontSize: 10,
-    lineHeight: 13,
-    textAlign: 'center',
-  },
+  labelBox: { position: 'absolute', alignItems: 'center' },
+  label: { fontSize: 10, lineHeight: 13 },
 });

@@ -19,7 +19,7 @@ import {
 } from '../../../../music/steps/stepValues';
 import { SPACE } from '../../../../theme';
 import { formatPitches } from './describeStep';
-import type { StepEditor } from './useStepEditor';
+import type { StepEditor } from './StepEditor';
 
 interface Props {
   editor: StepEditor;

@@ -5,7 +5,7 @@ import { PAD_NUMBERS } from '../../../../music/pads';
 import { buildCellLayout } from './cellLayout';
 import { PadRows } from './PadRows';
 import { StepDrawing } from './StepDrawing';
-import type { StepEditor } from './useStepEditor';
+import type { StepEditor } from './StepEditor';
 
 interface Props {
   editor: StepEditor;

@@ -1,11 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { usePlayhead } from '../../../../hooks/usePlayhead';
-import { TICKS_PER_STEP, ticksPerBar } from '../../../../music/time';
-import type { Passage } from '../../../../music/timeline';
 import { makeStyles, withAlpha } from '../../../../theme';
 import type { CellLayout } from './cellLayout';
-import type { StepEditor } from './useStepEditor';
+import type { StepEditor } from './StepEditor';
 
 interface Props {
   editor: StepEditor;
@@ -15,15 +12,9 @@ interface Props {
 /** Highlights the step being played, while it is on the current page. */
 export function StepPlayhead({ editor, layout }: Props): ReactElement {
   const styles = useStyles();
-  const { sceneNumber, scene, pattern } = editor.target;
+  const { playingStep } = editor;
   const { firstStep, stepCount } = editor.page;
   const { columnCount, rowCount, cellWidth, cellHeight } = layout;
-  const passage = useMemo(
-    (): Passage => ({ kind: 'scene', scene: sceneNumber }),
-    [sceneNumber],
-  );
-  const sceneTick = usePlayhead(passage);
-  const patternLength = pattern.bars * ticksPerBar(scene.signature);
   const isWrapped = columnCount < stepCount;
   const size = {
     width: cellWidth,
@@ -31,9 +22,7 @@ export function StepPlayhead({ editor, layout }: Props): ReactElement {
   };
 
   const positionStyle = useAnimatedStyle(() => {
-    const index =
-      Math.floor((sceneTick.get() % patternLength) / TICKS_PER_STEP) -
-      firstStep;
+    const index = playingStep.get() - firstStep;
     const isVisible = index >= 0 && index < stepCount;
     const visibleIndex = isVisible ? index : 0;
     return {

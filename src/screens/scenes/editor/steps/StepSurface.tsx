@@ -6,7 +6,7 @@ import type { PadNumber } from '../../../../types/ids';
 import { buildCellLayout } from './cellLayout';
 import { StepButtons } from './StepButtons';
 import { StepDrawing } from './StepDrawing';
-import type { StepEditor } from './useStepEditor';
+import type { StepEditor } from './StepEditor';
 import { useStrokeGesture } from './useStrokeGesture';
 
 interface Props {

@@ -1,3 +1,4 @@
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -7,7 +8,7 @@ import { Chip } from '../../../../components/Chip';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
 import { SPACE } from '../../../../theme';
-import type { StepEditor, StepTool } from './useStepEditor';
+import type { StepEditor, StepTool } from './StepEditor';
 
 interface Props {
   editor: StepEditor;
@@ -17,8 +18,8 @@ interface Props {
 }
 
 const TOOL_HINTS: Record<StepTool, string> = {
-  draw: 'Tap or drag to paint. Hold a note to edit or move it.',
-  select: 'Tap a note to edit it. Drag it to move it.',
+  draw: 'Hold a note to edit or move it',
+  select: 'Tap to edit, drag to move',
 };
 
 export function StepTools({
@@ -41,6 +42,12 @@ export function StepTools({
           label="Select"
           selected={tool === 'select'}
           onPress={() => setTool('select')}
+        />
+        <IconButton
+          icon={ArrowRightToLine}
+          label="Follow the playhead"
+          selected={editor.isFollowing}
+          onPress={editor.toggleFollowing}
         />
       </View>
       <Text variant="tiny" tone="soft" numberOfLines={2} style={styles.hint}>

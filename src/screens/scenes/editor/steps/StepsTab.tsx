@@ -13,6 +13,7 @@ import { PagePicker } from './PagePicker';
 import { StepInspector } from './StepInspector';
 import { StepSurface } from './StepSurface';
 import { StepTools } from './StepTools';
+import { usePlayheadFollowing } from './usePlayheadFollowing';
 import { useStepEditor } from './useStepEditor';
 import { useStepShortcuts } from './useStepShortcuts';
 
@@ -27,6 +28,7 @@ function StepSequencer({ target }: { target: EditorTarget }): ReactElement {
   const editor = useStepEditor(target, width >= TWO_BAR_WINDOW_WIDTH ? 32 : 16);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   useStepShortcuts(editor);
+  usePlayheadFollowing(editor);
 
   const { pad, step } = editor.cursor;
   const stepTitle = `${padName({ group: target.group, pad })} · step ${step + 1}`;

@@ -7,7 +7,7 @@ import {
 } from '../../../../music/steps/StepMatrix';
 import { TICKS_PER_STEP, ticksPerBeat } from '../../../../music/time';
 import type { CellLayout, Rect } from './cellLayout';
-import type { StepEditor } from './useStepEditor';
+import type { StepEditor } from './StepEditor';
 
 /** SVG path data, one string for each style. */
 export type StepPaths = Record<

@@ -10,11 +10,7 @@ import {
   buildStepMatrix,
   planSetStepField,
 } from '../../../../music/steps/stepEdits';
-import {
-  buildStepPages,
-  containsStep,
-  type StepPage,
-} from '../../../../music/steps/stepGrid';
+import { buildStepPages, containsStep } from '../../../../music/steps/stepGrid';
 import type {
   StepAddress,
   StepCell,
@@ -31,38 +27,8 @@ import { editorMoved } from '../../../../state/editor';
 import type { PadNumber } from '../../../../types/ids';
 import { useActivePad } from '../useActivePad';
 import type { EditorTarget } from '../useEditorTarget';
-
-export type StepTool = 'draw' | 'select';
-
-/** The state and commands that the Steps tab's views share. */
-export interface StepEditor {
-  target: EditorTarget;
-  /** The staged pattern. */
-  matrix: StepMatrix;
-  /** The staged pattern with the stroke in progress applied. */
-  displayedMatrix: StepMatrix;
-  /** The pattern as last read from the unit. */
-  storedMatrix: StepMatrix;
-  pages: readonly StepPage[];
-  /** The page that contains the cursor. */
-  page: StepPage;
-  cursor: StepAddress;
-  cursorCell: StepCell | null;
-  tool: StepTool;
-  setTool: (tool: StepTool) => void;
-  /** Clamps `address` to the pattern. */
-  setCursor: (address: StepAddress) => void;
-  selectPad: (pad: PadNumber) => void;
-  /** Does nothing if `index` is out of range. */
-  openPage: (index: number) => void;
-  /** Displays and sounds a stroke without staging it. Null cancels it. */
-  showStroke: (stroke: Stroke | null) => void;
-  stageStroke: (stroke: Stroke) => void;
-  toggleStep: (address: StepAddress) => void;
-  /** Moves the cursor's notes to the nearest empty step in the direction of `delta`. */
-  moveCursorCell: (delta: StepAddress) => void;
-  setCursorField: (field: StepField, value: number) => void;
-}
+import type { StepEditor, StepTool } from './StepEditor';
+import { usePlayingStep } from './usePlayingStep';
 
 export function useStepEditor(
   target: EditorTarget,
@@ -80,6 +46,8 @@ export function useStepEditor(
   const auditionNote = useAuditionNote();
   const activePad = useActivePad(target);
   const tick = useAppSelector(state => state.editor.tick);
+  const playingStep = usePlayingStep(target);
+  const [isFollowing, setIsFollowing] = useState(false);
   const [tool, setTool] = useState<StepTool>('draw');
   const [pendingEdit, setPendingEdit] = useState<Edit | null>(null);
 
@@ -107,6 +75,7 @@ export function useStepEditor(
   }
 
   function setCursor(address: StepAddress): void {
+    setIsFollowing(false);
     const step = clamp(address.step, 0, matrix.stepCount - 1);
     dispatch(
       editorMoved({
@@ -125,6 +94,7 @@ export function useStepEditor(
     const edit = stroke && planStroke(draft.staged, stepTarget, stroke);
     setPendingEdit(edit);
     if (stroke) {
+      setIsFollowing(false);
       host.haptic();
       auditionCell(buildEditedMatrix(edit).getCell(stroke.to));
     }
@@ -167,6 +137,9 @@ export function useStepEditor(
     page: pages.find(page => containsStep(page, cursor.step)) ?? pages[0],
     cursor,
     cursorCell: matrix.getCell(cursor),
+    playingStep,
+    isFollowing,
+    toggleFollowing: () => setIsFollowing(!isFollowing),
     tool,
     setTool,
     setCursor,

@@ -5,7 +5,7 @@ import {
   listLengthChoices,
   type StepField,
 } from '../../../../music/steps/stepValues';
-import type { StepEditor } from './useStepEditor';
+import type { StepEditor } from './StepEditor';
 
 const ARROW_DELTAS: Record<string, StepAddress> = {
   ArrowLeft: { pad: 0, step: -1 },
@@ -98,6 +98,7 @@ export function useStepShortcuts(editor: StepEditor): void {
       run: () =>
         cell && setCursorField('ratchet', (cell.ratchet % MAX_RATCHET) + 1),
     },
+    { keys: 'F', label: 'Follow the playhead', run: editor.toggleFollowing },
     { keys: 'D', label: 'Draw tool', run: () => editor.setTool('draw') },
     { keys: 'S', label: 'Select tool', run: () => editor.setTool('select') },
   ];

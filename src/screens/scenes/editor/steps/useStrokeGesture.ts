@@ -16,7 +16,7 @@ import {
   type Stroke,
 } from '../../../../music/steps/stroke';
 import { findAddressAt, type CellLayout } from './cellLayout';
-import type { StepEditor } from './useStepEditor';
+import type { StepEditor } from './StepEditor';
 
 const DRAG_DISTANCE = 8;
 const LONG_PRESS_MS = 400;

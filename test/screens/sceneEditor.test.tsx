@@ -1,0 +1,116 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { KeyPress } from '../../src/services/Host';
+import { appWithBeat, BEAT, KICK, projectOnUnit, SNARE } from '../logic/commit/scenario';
+import { TestApp } from '../support/app/TestApp';
+import { archiveOf, liveArchive } from '../support/projects/builders';
+import { flushApp, renderApp } from '../support/screens/renderApp';
+
+async function pressControls(app: TestApp, ...names: (string | RegExp)[]) {
+  for (const name of names) {
+    fireEvent.press(screen.getByLabelText(name));
+    await flushApp(app);
+  }
+}
+
+async function pressKey(app: TestApp, key: string, modifiers: Partial<KeyPress> = {}) {
+  await act(async () => app.services.host.press(key, modifiers));
+}
+
+async function openEditor(app: TestApp) {
+  await renderApp(app);
+  await pressControls(app, 'Scenes', /^Scene 1,/);
+  return app;
+}
+
+/** Stages a higher pitch for the snare, while the unit changes its velocity. */
+async function openConflict() {
+  const app = await openEditor(await appWithBeat());
+  fireEvent(screen.getByLabelText(/^Step 5,/), 'accessibilityAction', { nativeEvent: { actionName: 'select' } });
+  await pressKey(app, 'ArrowUp', { alt: true });
+  const A01 = { bars: 1, events: [KICK, { ...SNARE, velocity: 30 }] };
+  app.sampler.setProject(1, archiveOf({ ...BEAT, patterns: { ...BEAT.patterns, A01 } }));
+  await pressControls(app, 'Commit', 'Compare');
+  return app;
+}
+
+test('? lists the shortcuts of the bar, the frame and the tab', async () => {
+  const app = await openEditor(await appWithBeat());
+  await pressKey(app, '?', { shift: true });
+
+  expect(screen.getByText('Redo')).toBeOnTheScreen();
+  expect(screen.getByText('Previous or next scene')).toBeOnTheScreen();
+  expect(screen.getByText('Next ratchet')).toBeOnTheScreen();
+});
+
+test('Make unique gives the scene its own pattern', async () => {
+  const app = await openEditor(await appWithBeat());
+  expect(screen.getByText('Also used in scene 2')).toBeOnTheScreen();
+  await pressControls(app, 'Make unique');
+
+  expect(screen.getByLabelText('Group A, 02')).toBeOnTheScreen();
+});
+
+test('one edit can be dropped from the review list', async () => {
+  const app = await openEditor(await appWithBeat());
+  for (const key of ['Enter', 'ArrowRight', 'Enter']) {
+    await pressKey(app, key);
+  }
+  await pressControls(app, '2 staged edits, review', /^Drop: .* step 1$/);
+
+  expect(app.draft.edits).toMatchObject([{ detail: 'A01 · A1 step 2' }]);
+});
+
+test('a tempo out of range is refused beside its field', async () => {
+  const app = await openEditor(await appWithBeat());
+  await pressKey(app, 'T', { shift: true });
+  fireEvent.changeText(screen.getByLabelText('Tempo'), '400');
+  await pressControls(app, 'Apply');
+
+  expect(screen.getByText('Enter a tempo from 40 to 399 BPM.')).toBeOnTheScreen();
+  expect(app.draft.edits).toEqual([]);
+});
+
+test('Commit asks before it stops a unit that is playing', async () => {
+  const app = await openEditor(await appWithBeat());
+  await pressKey(app, 'Enter');
+  app.sampler.setClock(120);
+  app.sampler.play();
+  await flushApp(app);
+  await pressControls(app, 'Commit', 'Keep playing');
+
+  expect(app.sampler.isPlaying).toBe(true);
+  expect(app.draft.edits).toHaveLength(1);
+});
+
+test('the first note in a project with live loops waits for consent', async () => {
+  const contents = { projects: { 1: liveArchive() }, sounds: {} };
+  const app = await openEditor(await TestApp.connected({ model: 'ep40', contents }));
+  await pressKey(app, 'Enter');
+  expect(app.draft.edits).toEqual([]);
+  await pressControls(app, 'Make the edit');
+
+  expect(app.draft.edits).toHaveLength(1);
+});
+
+test('Keep mine writes the staged side of a conflict', async () => {
+  const app = await openConflict();
+  await pressControls(app, 'Keep mine', 'Close', 'Retry');
+
+  expect(projectOnUnit(app).patterns.A01?.events).toEqual([KICK, { ...SNARE, pitch: 61 }]);
+});
+
+test('Keep the unit’s drops the staged side of a conflict', async () => {
+  const app = await openConflict();
+  await pressControls(app, 'Keep the unit’s');
+
+  expect(app.draft.staged.patterns.A01?.events).toEqual([KICK, { ...SNARE, velocity: 30 }]);
+  expect(app.record.notWritten).toBeNull();
+});
+
+test('Earlier versions brings back what a commit replaced', async () => {
+  const app = await openEditor(await appWithBeat());
+  await pressKey(app, 'Enter');
+  await pressControls(app, 'Commit', 'More actions', 'Earlier versions', /1 difference from now$/, 'Bring back');
+
+  expect(projectOnUnit(app).patterns.A01).toEqual(BEAT.patterns.A01);
+});
