@@ -1,9 +1,20 @@
 import type { Page } from '@playwright/test';
 import { demoContents } from '../../dev/demo/demoContents';
-import { expectNoAxeViolations, openAppAndConnect, pressButton } from '../support/browser/actions';
+import {
+  expectNoAxeViolations,
+  openAppAndConnect,
+  pressButton,
+} from '../support/browser/actions';
 import { expect, test } from '../support/browser/fixtures';
 import type { MidiBridge } from '../support/browser/MidiBridge';
-import { commitEdits, dragSteps, expectEditCount, getStep, openScene, pressStep } from '../support/browser/sceneEditor';
+import {
+  commitEdits,
+  dragSteps,
+  expectEditCount,
+  getStep,
+  openScene,
+  pressStep,
+} from '../support/browser/sceneEditor';
 import { listChangedMembers } from '../support/projects/listChangedMembers';
 
 const COWBELL_PAD = 3;
@@ -15,7 +26,11 @@ async function openDemoScene(page: Page, bridge: MidiBridge) {
   return sampler;
 }
 
-test('painted, erased and ratcheted steps reach the unit', async ({ page, bridge, isMobile }) => {
+test('painted, erased and ratcheted steps reach the unit', async ({
+  page,
+  bridge,
+  isMobile,
+}) => {
   const sampler = await openDemoScene(page, bridge);
   const originalMembers = sampler.projectFiles(1);
   const originalNotes = sampler.storedNotes(1, 'A', 1);
@@ -36,27 +51,46 @@ test('painted, erased and ratcheted steps reach the unit', async ({ page, bridge
   await commitEdits(page);
 
   const notes = sampler.storedNotes(1, 'A', 1);
-  const cowbellTicks = notes.filter(({ pad }) => pad === COWBELL_PAD).map(({ tick }) => tick);
+  const cowbellTicks = notes
+    .filter(({ pad }) => pad === COWBELL_PAD)
+    .map(({ tick }) => tick);
   expect(cowbellTicks).toEqual([0, 120, 216, 224, 232]);
   expect(notes.filter(({ pad }) => pad !== COWBELL_PAD)).toEqual(originalNotes);
-  expect(listChangedMembers(originalMembers, sampler.projectFiles(1))).toEqual(['patterns/a01']);
+  expect(listChangedMembers(originalMembers, sampler.projectFiles(1))).toEqual([
+    'patterns/a01',
+  ]);
   await expect(getStep(page, 10)).toHaveAccessibleName(/3 hits/);
 });
 
-test('holding a note opens its values without removing it', async ({ page, bridge, isMobile }) => {
+test('holding a note opens its values without removing it', async ({
+  page,
+  bridge,
+  isMobile,
+}) => {
   test.skip(!isMobile, 'The desktop inspector is always visible');
   await openDemoScene(page, bridge);
   await getStep(page, 3).hover({ trial: true });
   const { x, y } = (await getStep(page, 3).boundingBox())!;
   const session = await page.context().newCDPSession(page);
 
-  await session.send('Input.synthesizeTapGesture', { x: x + 20, y: y + 20, duration: 1500, gestureSourceType: 'touch' });
+  await session.send('Input.synthesizeTapGesture', {
+    x: x + 20,
+    y: y + 20,
+    duration: 1500,
+    gestureSourceType: 'touch',
+  });
 
-  await expect(page.getByRole('heading', { name: 'A1 · step 3' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'A1 · step 3' }),
+  ).toBeVisible();
   await expect(page.getByRole('slider', { name: 'Velocity' })).toBeVisible();
 });
 
-test('a pitch changed by keyboard is previewed, and is stored only by Commit', async ({ page, bridge, isMobile }) => {
+test('a pitch changed by keyboard is previewed, and is stored only by Commit', async ({
+  page,
+  bridge,
+  isMobile,
+}) => {
   test.skip(isMobile, 'Needs a keyboard');
   const sampler = await openDemoScene(page, bridge);
   const originalMembers = sampler.projectFiles(1);
@@ -70,8 +104,13 @@ test('a pitch changed by keyboard is previewed, and is stored only by Commit', a
   await expect
     .poll(() => sampler.notes, { timeout: 60_000 })
     .toContainEqual(expect.objectContaining({ channel: 2, note: pitch }));
-  expect(listChangedMembers(originalMembers, sampler.projectFiles(1))).toEqual([]);
+  expect(listChangedMembers(originalMembers, sampler.projectFiles(1))).toEqual(
+    [],
+  );
   await commitEdits(page);
 
-  expect(sampler.storedNotes(1, 'B', 1)).toEqual([{ ...firstNote, pitch }, ...otherNotes]);
+  expect(sampler.storedNotes(1, 'B', 1)).toEqual([
+    { ...firstNote, pitch },
+    ...otherNotes,
+  ]);
 });

@@ -14,7 +14,8 @@ test.each([
   ['ep133-system.pak', 4, ['patterns/a01']],
   ['ep133-system.pak', 5, ['patterns/a01']],
   ['ep133-system.pak', 6, ['patterns/a01']],
-  ['ep40-system.pak', 9, ['live', 'patterns/a01']],
+  ['ep40-system.pak', 9, ['patterns/a01']],
+  ['ep40-system.pak', 1, ['live', 'patterns/a01']],
 ])(
   'adding a step to %s project %i changes only %j',
   async (fileName, number, expectedPaths) => {

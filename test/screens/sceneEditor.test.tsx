@@ -1,6 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { KeyPress } from '../../src/services/Host';
-import { appWithBeat, BEAT, KICK, projectOnUnit, SNARE } from '../logic/commit/scenario';
+import {
+  appWithBeat,
+  BEAT,
+  KICK,
+  projectOnUnit,
+  SNARE,
+} from '../logic/commit/scenario';
 import { TestApp } from '../support/app/TestApp';
 import { archiveOf, liveArchive } from '../support/projects/builders';
 import { flushApp, renderApp } from '../support/screens/renderApp';
@@ -12,7 +18,11 @@ async function pressControls(app: TestApp, ...names: (string | RegExp)[]) {
   }
 }
 
-async function pressKey(app: TestApp, key: string, modifiers: Partial<KeyPress> = {}) {
+async function pressKey(
+  app: TestApp,
+  key: string,
+  modifiers: Partial<KeyPress> = {},
+) {
   await act(async () => app.services.host.press(key, modifiers));
 }
 
@@ -25,10 +35,15 @@ async function openEditor(app: TestApp) {
 /** Stages a higher pitch for the snare, while the unit changes its velocity. */
 async function openConflict() {
   const app = await openEditor(await appWithBeat());
-  fireEvent(screen.getByLabelText(/^Step 5,/), 'accessibilityAction', { nativeEvent: { actionName: 'select' } });
+  fireEvent(screen.getByLabelText(/^Step 5,/), 'accessibilityAction', {
+    nativeEvent: { actionName: 'select' },
+  });
   await pressKey(app, 'ArrowUp', { alt: true });
   const A01 = { bars: 1, events: [KICK, { ...SNARE, velocity: 30 }] };
-  app.sampler.setProject(1, archiveOf({ ...BEAT, patterns: { ...BEAT.patterns, A01 } }));
+  app.sampler.setProject(
+    1,
+    archiveOf({ ...BEAT, patterns: { ...BEAT.patterns, A01 } }),
+  );
   await pressControls(app, 'Commit', 'Compare');
   return app;
 }
@@ -66,7 +81,9 @@ test('a tempo out of range is refused beside its field', async () => {
   fireEvent.changeText(screen.getByLabelText('Tempo'), '400');
   await pressControls(app, 'Apply');
 
-  expect(screen.getByText('Enter a tempo from 40 to 399 BPM.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Enter a tempo from 40 to 399 BPM.'),
+  ).toBeOnTheScreen();
   expect(app.draft.edits).toEqual([]);
 });
 
@@ -84,7 +101,9 @@ test('Commit asks before it stops a unit that is playing', async () => {
 
 test('the first note in a project with live loops waits for consent', async () => {
   const contents = { projects: { 1: liveArchive() }, sounds: {} };
-  const app = await openEditor(await TestApp.connected({ model: 'ep40', contents }));
+  const app = await openEditor(
+    await TestApp.connected({ model: 'ep40', contents }),
+  );
   await pressKey(app, 'Enter');
   expect(app.draft.edits).toEqual([]);
   await pressControls(app, 'Make the edit');
@@ -96,21 +115,34 @@ test('Keep mine writes the staged side of a conflict', async () => {
   const app = await openConflict();
   await pressControls(app, 'Keep mine', 'Close', 'Retry');
 
-  expect(projectOnUnit(app).patterns.A01?.events).toEqual([KICK, { ...SNARE, pitch: 61 }]);
+  expect(projectOnUnit(app).patterns.A01?.events).toEqual([
+    KICK,
+    { ...SNARE, pitch: 61 },
+  ]);
 });
 
 test('Keep the unit’s drops the staged side of a conflict', async () => {
   const app = await openConflict();
   await pressControls(app, 'Keep the unit’s');
 
-  expect(app.draft.staged.patterns.A01?.events).toEqual([KICK, { ...SNARE, velocity: 30 }]);
+  expect(app.draft.staged.patterns.A01?.events).toEqual([
+    KICK,
+    { ...SNARE, velocity: 30 },
+  ]);
   expect(app.record.notWritten).toBeNull();
 });
 
 test('Earlier versions brings back what a commit replaced', async () => {
   const app = await openEditor(await appWithBeat());
   await pressKey(app, 'Enter');
-  await pressControls(app, 'Commit', 'More actions', 'Earlier versions', /1 difference from now$/, 'Bring back');
+  await pressControls(
+    app,
+    'Commit',
+    'More actions',
+    'Earlier versions',
+    /1 difference from now$/,
+    'Bring back',
+  );
 
   expect(projectOnUnit(app).patterns.A01).toEqual(BEAT.patterns.A01);
 });

@@ -28,8 +28,16 @@ async function getStepCenter(page: Page, stepNumber: number) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-const TOUCH_EVENT_TYPES = { down: 'touchStart', move: 'touchMove', up: 'touchEnd' } as const;
-const MOUSE_EVENT_TYPES = { down: 'mousePressed', move: 'mouseMoved', up: 'mouseReleased' } as const;
+const TOUCH_EVENT_TYPES = {
+  down: 'touchStart',
+  move: 'touchMove',
+  up: 'touchEnd',
+} as const;
+const MOUSE_EVENT_TYPES = {
+  down: 'mousePressed',
+  move: 'mouseMoved',
+  up: 'mouseReleased',
+} as const;
 
 /** Drags with a finger on a touch screen, and with the mouse elsewhere. */
 export async function dragSteps(page: Page, fromStep: number, toStep: number) {
@@ -40,8 +48,15 @@ export async function dragSteps(page: Page, fromStep: number, toStep: number) {
   const session = await page.context().newCDPSession(page);
   const sendEvent = (phase: 'down' | 'move' | 'up', point: typeof from) =>
     isTouch
-      ? session.send('Input.dispatchTouchEvent', { type: TOUCH_EVENT_TYPES[phase], touchPoints: phase === 'up' ? [] : [point] })
-      : session.send('Input.dispatchMouseEvent', { type: MOUSE_EVENT_TYPES[phase], button: 'left', ...point });
+      ? session.send('Input.dispatchTouchEvent', {
+          type: TOUCH_EVENT_TYPES[phase],
+          touchPoints: phase === 'up' ? [] : [point],
+        })
+      : session.send('Input.dispatchMouseEvent', {
+          type: MOUSE_EVENT_TYPES[phase],
+          button: 'left',
+          ...point,
+        });
 
   // Sent together, so that a slow machine cannot turn the drag into a long press.
   await Promise.all([sendEvent('down', from), sendEvent('move', middle)]);
