@@ -41,7 +41,7 @@ test('painted, erased and ratcheted steps reach the unit', async ({
   await dragSteps(page, 5, 2);
   await expectEditCount(page, 2);
   await pressStep(page, 10);
-  await pressButton(page, 'Select');
+  await pressButton(page, 'Select tool');
   await pressStep(page, 10);
   await page.getByRole('radio', { name: 'Ratchet 3' }).click();
   if (isMobile) {
@@ -81,7 +81,7 @@ test('holding a note opens its values without removing it', async ({
   });
 
   await expect(
-    page.getByRole('heading', { name: 'A1 · step 3' }),
+    page.getByRole('heading', { name: 'Step 3 · Pad A1' }),
   ).toBeVisible();
   await expect(page.getByRole('slider', { name: 'Velocity' })).toBeVisible();
 });

@@ -9,6 +9,7 @@ import {
 } from '../logic/commit/scenario';
 import { TestApp } from '../support/app/TestApp';
 import { archiveOf, liveArchive } from '../support/projects/builders';
+import { layOutAllViews } from '../support/screens/layOutAllViews';
 import { flushApp, renderApp } from '../support/screens/renderApp';
 
 async function pressControls(app: TestApp, ...names: (string | RegExp)[]) {
@@ -28,7 +29,9 @@ async function pressKey(
 
 async function openEditor(app: TestApp) {
   await renderApp(app);
-  await pressControls(app, 'Scenes', /^Scene 1,/);
+  await pressControls(app, 'Scenes');
+  layOutAllViews(360, 400);
+  await pressControls(app, /^Scene 1,/);
   return app;
 }
 

@@ -4,8 +4,9 @@ import type { MidiPitch } from '../../types/units';
 import { changeEvents } from '../edits/changes';
 import type { Edit } from '../edits/edit';
 import { clamp, MAX_PITCH } from '../limits';
+import { indexPattern } from '../notes/patternIndex';
 import { padAt, padName } from '../pads';
-import { groupOfPattern, patternAt } from '../patterns';
+import { groupOfPattern, indexAtTick, patternAt } from '../patterns';
 import type { Note, Project, TimeSignature } from '../project';
 import { TICKS_PER_STEP } from '../time';
 import { StepMatrix, type StepAddress } from './StepMatrix';
@@ -69,6 +70,21 @@ function formatAddresses(
     : `${padText} steps ${first} to ${last}`;
 }
 
+/** The pitch of the pad's previous note, so that a new note stays in the key and octave of its line. */
+function getDefaultPitch(
+  project: Project,
+  target: StepTarget,
+  address: StepAddress,
+): MidiPitch {
+  const { notesByPad } = indexPattern(patternAt(project, target.patternId));
+  const notes = notesByPad[address.pad - 1];
+  const previousIndex = indexAtTick(notes, address.step * TICKS_PER_STEP) - 1;
+  return (
+    notes[Math.max(previousIndex, 0)]?.pitch ??
+    getRootPitch(project, target, address)
+  );
+}
+
 /** The note that painting `address` adds. */
 function createStepNote(
   project: Project,
@@ -79,7 +95,7 @@ function createStepNote(
     kind: 'note',
     tick: address.step * TICKS_PER_STEP,
     pad: address.pad,
-    pitch: getRootPitch(project, target, address),
+    pitch: getDefaultPitch(project, target, address),
     velocity: DEFAULT_VELOCITY,
     length: TICKS_PER_STEP,
     spare: 0,

@@ -21,11 +21,24 @@ const KEY_LABELS: Partial<Record<string, string>> = {
   PageDown: 'PgDn',
 };
 
+/** One label for each set of modifiers, such as "Shift ← →". */
+function formatKeys(shortcut: Shortcut): string[] {
+  const labelsByModifiers = new Map<string, string>();
+  for (const combination of parseKeys(shortcut)) {
+    const labels = combination.map(key => KEY_LABELS[key] ?? key);
+    const modifiers = labels.slice(0, -1).join(' ');
+    const prefix = labelsByModifiers.get(modifiers) ?? modifiers;
+    labelsByModifiers.set(
+      modifiers,
+      `${prefix} ${labels[labels.length - 1]}`.trim(),
+    );
+  }
+  return [...labelsByModifiers.values()];
+}
+
 function ShortcutRow({ shortcut }: { shortcut: Shortcut }): ReactElement {
   const styles = useStyles();
-  const keyLabels = parseKeys(shortcut).map(keys =>
-    keys.map(key => KEY_LABELS[key] ?? key).join(' '),
-  );
+  const keyLabels = formatKeys(shortcut);
   return (
     <View style={styles.row}>
       <Text variant="label" style={styles.label}>

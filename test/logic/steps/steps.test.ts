@@ -3,6 +3,7 @@ import type { Edit } from '../../../src/music/edits/edit';
 import type { Note, Project } from '../../../src/music/project';
 import {
   buildStepMatrix,
+  planAddSteps,
   planMoveStep,
   planSetStepField,
 } from '../../../src/music/steps/stepEdits';
@@ -111,6 +112,21 @@ describe('cells', () => {
 });
 
 describe('painting', () => {
+  test.each([
+    ['the previous note’s pitch', 10, 3, 35],
+    ['the first note’s pitch before that note', 10, 0, 33],
+    ['the root of a pad without notes', 1, 0, 48],
+  ])('uses %s', (_, pad, step, expectedPitch) => {
+    const project = buildProject([
+      { tick: 24, pitch: 33 },
+      { tick: 48, pitch: 35 },
+    ]);
+    const edit = planAddSteps(project, TARGET, [{ pad, step }]);
+    expect(getEditedNotes(project, edit)).toContainEqual(
+      note({ pad, tick: step * 24, pitch: expectedPitch }),
+    );
+  });
+
   test('from an empty step fills the gaps and keeps existing notes', () => {
     expect(getTicks(paintSteps([27], 3, 0))).toEqual([0, 27, 48, 72]);
   });

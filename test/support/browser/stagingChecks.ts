@@ -56,7 +56,7 @@ export function defineStagingChecks({
     await openAppAndConnect(page);
     await openScene(page, 1);
     await pressButton(page, /^Pad A\.,/);
-    await pressButton(page, 'Select');
+    await pressButton(page, 'Select tool');
     await dragSteps(page, fromStep, toStep);
     await expectEditCount(page, 1);
   }

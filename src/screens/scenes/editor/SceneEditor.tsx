@@ -49,7 +49,7 @@ export function SceneEditor({ target }: Props): ReactElement {
       inlineJobKinds={STAGED_BAR_JOB_KINDS}
       footer={<StagedBar passage={{ kind: 'scene', scene: sceneNumber }} />}
     >
-      <View style={styles.columns}>
+      <View style={[styles.columns, short && styles.belowSlimHeader]}>
         {size === 'desktop' && (
           <SceneList draft={draft} selectedScene={sceneNumber} />
         )}
@@ -71,5 +71,6 @@ const styles = StyleSheet.create({
     gap: SPACE.m,
     paddingBottom: SPACE.s,
   },
+  belowSlimHeader: { paddingTop: SPACE.xs, paddingBottom: SPACE.xs },
   editor: { flex: 1 },
 });

@@ -1,5 +1,4 @@
-import { useStage } from '../../../hooks/useStage';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useStage, useStageWithToast } from '../../../hooks/useStage';
 import {
   planClearScene,
   planDeleteScene,
@@ -11,9 +10,6 @@ import {
   getPositions,
   planInsertPosition,
 } from '../../../music/arrange/songEdits';
-import type { EditPlan } from '../../../state/projects/planning';
-import { undo } from '../../../state/projects/staging';
-import { showToast } from '../../../state/toast';
 import type { SceneNumber } from '../../../types/ids';
 
 export interface SceneActions {
@@ -28,15 +24,8 @@ export interface SceneActions {
 export function useSceneActions(
   selectScene: (sceneNumber: SceneNumber) => void,
 ): SceneActions {
-  const dispatch = useAppDispatch();
   const stage = useStage();
-  const projectId = useAppSelector(state => state.projects.chosen?.id);
-
-  function stageWithToast(plan: EditPlan, message: string): void {
-    if (stage(plan)) {
-      dispatch(showToast(message, undo(projectId)));
-    }
-  }
+  const stageWithToast = useStageWithToast();
 
   return {
     addToSong: sceneNumber =>

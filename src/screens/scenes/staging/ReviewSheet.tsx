@@ -1,17 +1,15 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { Notice } from '../../../components/Notice';
 import { Divider, RowGroup } from '../../../components/RowGroup';
 import { Sheet } from '../../../components/Sheet';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useAppSelector } from '../../../hooks/useStore';
 import type { Draft } from '../../../music/edits/draft';
-import { undoFromToast } from '../../../state/toast';
 import { count } from '../../../text/quantities';
+import { CurrentToast } from '../../navigation/CurrentToast';
 import { ConflictCard } from './ConflictCard';
 import { EditRow } from './EditRow';
 
@@ -23,27 +21,12 @@ interface Props {
 /** A longer list is virtualised, in a sheet of fixed height. */
 const MAX_PLAIN_ROW_COUNT = 8;
 
-/** Repeats the toast for a dropped edit, which the sheet would cover. */
-function UndoNotice({ message }: { message: string }): ReactElement {
-  const dispatch = useAppDispatch();
-  return (
-    <Notice
-      message={message}
-      actions={[
-        {
-          label: 'Undo',
-          icon: Undo2,
-          onPress: () => dispatch(undoFromToast()),
-        },
-      ]}
-    />
-  );
-}
-
 /** Resolves conflicts one at a time, since each choice can settle later ones, then lists the edits. */
 export function ReviewSheet({ draft, onClose }: Props): ReactElement {
-  const toast = useAppSelector(state => state.toast.shown);
-  const footer = toast?.canUndo && <UndoNotice message={toast.message} />;
+  const toast = useAppSelector(state => state.toast);
+  const [initialToastId] = useState(toast.id);
+  // The sheet covers the screen's own toast, which offers to undo a drop.
+  const footer = toast.shown && toast.id !== initialToastId && <CurrentToast />;
   const { conflicts } = draft;
   if (conflicts.length > 0) {
     return (

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { RestartNotice } from '../../../components/RestartNotice';
+import { Text } from '../../../components/Text';
 import { useEarlierVersions } from '../../../hooks/useEarlierVersions';
 import { useLayout } from '../../../hooks/useLayout';
 import { idOfHome } from '../../../storage/ProjectStore';
@@ -71,6 +72,12 @@ export function EarlierVersionsScreen({
           <View style={isPhone ? styles.fullList : styles.sideList}>
             <FlashList
               data={versions}
+              ListHeaderComponent={
+                <Text variant="small" tone="soft" style={styles.intro}>
+                  Each is a project just as the unit held it before Padloft
+                  wrote over it.
+                </Text>
+              }
               keyExtractor={version => version.id}
               maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
               renderItem={({ item }) => (
@@ -98,6 +105,7 @@ export function EarlierVersionsScreen({
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: SPACE.m },
+  intro: { marginBottom: SPACE.s },
   fullList: { flex: 1 },
   sideList: { width: 350 },
 });

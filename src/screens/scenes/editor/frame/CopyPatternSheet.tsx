@@ -1,11 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { GroupPicker } from '../../../../components/GroupPicker';
 import { Sheet } from '../../../../components/Sheet';
-import { useStage } from '../../../../hooks/useStage';
-import { useAppDispatch } from '../../../../hooks/useStore';
+import { useStageWithToast } from '../../../../hooks/useStage';
 import { planCopyPattern } from '../../../../music/edits/patternEdits';
-import { undo } from '../../../../state/projects/staging';
-import { showToast } from '../../../../state/toast';
 import type { PatternId } from '../../../../types/ids';
 import type { EditorTarget } from '../useEditorTarget';
 import { PatternList } from './PatternList';
@@ -17,15 +14,15 @@ interface Props {
 
 export function CopyPatternSheet({ target, onClose }: Props): ReactElement {
   const { draft, patternId } = target;
-  const dispatch = useAppDispatch();
-  const stage = useStage();
+  const stageWithToast = useStageWithToast();
   const [group, setGroup] = useState(target.group);
 
   function copyPattern(destination: PatternId): void {
     onClose();
-    if (stage(project => planCopyPattern(project, patternId, destination))) {
-      dispatch(showToast(`Copied ${patternId} to ${destination}`, undo()));
-    }
+    stageWithToast(
+      project => planCopyPattern(project, patternId, destination),
+      `Copied ${patternId} to ${destination}`,
+    );
   }
 
   return (

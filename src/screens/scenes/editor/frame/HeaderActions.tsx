@@ -49,7 +49,11 @@ export function HeaderActions({ target, onOpenMenu }: Props): ReactElement {
           />
         </>
       )}
-      <IconButton icon={Ellipsis} label="More actions" onPress={onOpenMenu} />
+      <IconButton
+        icon={short && !isWide && sharingText ? Link2 : Ellipsis}
+        label="More actions"
+        onPress={onOpenMenu}
+      />
     </>
   );
 }

@@ -37,9 +37,9 @@ export function useEditorShortcuts(
     },
     {
       section,
-      keys: ['<', '>'],
+      keys: ['PageUp', 'PageDown'],
       label: 'Previous or next scene',
-      run: ({ key }) => openAdjacentScene(key === '<' ? -1 : 1),
+      run: ({ key }) => openAdjacentScene(key === 'PageUp' ? -1 : 1),
     },
     {
       section,

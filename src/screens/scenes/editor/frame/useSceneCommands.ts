@@ -1,12 +1,10 @@
-import { useStage } from '../../../../hooks/useStage';
+import { useStage, useStageWithToast } from '../../../../hooks/useStage';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { planMakeUnique } from '../../../../music/arrange/makeUnique';
 import { scenesOf } from '../../../../music/blankProject';
 import { planClearPattern } from '../../../../music/edits/patternEdits';
 import { clamp } from '../../../../music/limits';
 import { editorMoved } from '../../../../state/editor';
-import { undo } from '../../../../state/projects/staging';
-import { showToast } from '../../../../state/toast';
 import type { EditorTarget } from '../useEditorTarget';
 
 interface SceneCommands {
@@ -26,6 +24,7 @@ export function useSceneCommands({
 }: EditorTarget): SceneCommands {
   const dispatch = useAppDispatch();
   const stage = useStage();
+  const stageWithToast = useStageWithToast();
   const sceneCount = scenesOf(draft.staged).length;
   return {
     hasPreviousScene: sceneNumber > 1,
@@ -36,10 +35,10 @@ export function useSceneCommands({
       ),
     makeUnique: () =>
       stage(project => planMakeUnique(project, sceneNumber, group)),
-    clearPattern: () => {
-      if (stage(project => planClearPattern(project, patternId))) {
-        dispatch(showToast(`Cleared Pattern ${patternId}`, undo()));
-      }
-    },
+    clearPattern: () =>
+      stageWithToast(
+        project => planClearPattern(project, patternId),
+        `Cleared Pattern ${patternId}`,
+      ),
   };
 }

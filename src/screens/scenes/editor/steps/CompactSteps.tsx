@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useLayout } from '../../../../hooks/useLayout';
 import { SPACE } from '../../../../theme';
 import { PadPicker } from '../PadPicker';
@@ -16,16 +21,23 @@ interface Props {
 
 const MAX_STRIP_COLUMN_COUNT = 8;
 const STRIP_ROW_HEIGHT = 56;
+/** In a lower portrait window only one of the two fits, so the strip comes before the overview. */
+const FULL_WINDOW_HEIGHT = 760;
 
 /** The phone layout: an overview of all pads, and the active pad's steps as a large strip. */
 export function CompactSteps({ editor, onInspect }: Props): ReactElement {
   const { short } = useLayout();
+  const isStripFirst = useWindowDimensions().height < FULL_WINDOW_HEIGHT;
   const { page, cursor, target } = editor;
   const rowCount = Math.ceil(page.stepCount / MAX_STRIP_COLUMN_COUNT);
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      contentContainerStyle={[styles.content, short && styles.sideBySide]}
+      contentContainerStyle={[
+        styles.content,
+        isStripFirst && styles.reversed,
+        short && styles.sideBySide,
+      ]}
     >
       <StepOverview editor={editor} />
       <View style={[styles.strip, short && styles.fill]}>
@@ -53,6 +65,7 @@ export function CompactSteps({ editor, onInspect }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACE.s },
+  reversed: { flexDirection: 'column-reverse' },
   sideBySide: { flexDirection: 'row', gap: SPACE.m },
   strip: { gap: SPACE.xs },
   pickers: { flexDirection: 'row', gap: SPACE.s },

@@ -8,6 +8,7 @@ import { Chip } from '../../../../components/Chip';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
 import { SPACE } from '../../../../theme';
+import { ToolPicker, type ToolOption } from '../tools/ToolPicker';
 import type { StepEditor, StepTool } from './StepEditor';
 
 interface Props {
@@ -17,8 +18,13 @@ interface Props {
   children?: ReactNode;
 }
 
+const TOOLS: readonly ToolOption<StepTool>[] = [
+  { tool: 'draw', label: 'Draw tool', icon: Pencil, keys: 'D' },
+  { tool: 'select', label: 'Select tool', icon: MousePointer2, keys: 'S' },
+];
+
 const TOOL_HINTS: Record<StepTool, string> = {
-  draw: 'Hold a note to edit or move it',
+  draw: 'Hold a note to edit it',
   select: 'Tap to edit, drag to move',
 };
 
@@ -31,18 +37,7 @@ export function StepTools({
   return (
     <View style={styles.toolbar}>
       <View style={styles.tools}>
-        <IconButton
-          icon={Pencil}
-          label="Draw"
-          selected={tool === 'draw'}
-          onPress={() => setTool('draw')}
-        />
-        <IconButton
-          icon={MousePointer2}
-          label="Select"
-          selected={tool === 'select'}
-          onPress={() => setTool('select')}
-        />
+        <ToolPicker options={TOOLS} value={tool} onChange={setTool} />
         <IconButton
           icon={ArrowRightToLine}
           label="Follow the playhead"
@@ -50,7 +45,7 @@ export function StepTools({
           onPress={editor.toggleFollowing}
         />
       </View>
-      <Text variant="tiny" tone="soft" numberOfLines={2} style={styles.hint}>
+      <Text variant="tiny" tone="soft" numberOfLines={3} style={styles.hint}>
         {TOOL_HINTS[tool]}
       </Text>
       {onInspect && (

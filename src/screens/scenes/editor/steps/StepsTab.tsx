@@ -31,7 +31,7 @@ function StepSequencer({ target }: { target: EditorTarget }): ReactElement {
   usePlayheadFollowing(editor);
 
   const { pad, step } = editor.cursor;
-  const stepTitle = `${padName({ group: target.group, pad })} · step ${step + 1}`;
+  const stepTitle = `Step ${step + 1} · Pad ${padName({ group: target.group, pad })}`;
   const hasInspectorBelow = size === 'tablet' && height >= TALL_WINDOW_HEIGHT;
   const openSheet = (): void => setIsSheetOpen(true);
   const onInspect =

@@ -5,6 +5,7 @@ import {
   listLengthChoices,
   type StepField,
 } from '../../../../music/steps/stepValues';
+import { getKeyDirection } from '../tools/keyDirection';
 import type { StepEditor } from './StepEditor';
 
 const ARROW_DELTAS: Record<string, StepAddress> = {
@@ -46,7 +47,7 @@ export function useStepShortcuts(editor: StepEditor): void {
       run: ({ key }) => moveCursor(ARROW_DELTAS[key]),
     },
     {
-      keys: ['PageUp', 'PageDown'],
+      keys: ['Shift+PageUp', 'Shift+PageDown'],
       label: 'Previous or next bar',
       run: ({ key }) =>
         editor.openPage(
@@ -71,26 +72,23 @@ export function useStepShortcuts(editor: StepEditor): void {
     {
       keys: ['Alt+ArrowLeft', 'Alt+ArrowRight'],
       label: 'Nudge by a tick',
-      run: ({ key }) => adjustField('offset', ARROW_DELTAS[key].step),
+      run: press => adjustField('offset', getKeyDirection(press)),
     },
     {
       keys: ['Alt+ArrowUp', 'Alt+ArrowDown'],
       label: 'Higher or lower',
-      run: ({ key }) => adjustField('pitch', key === 'ArrowUp' ? 1 : -1),
+      run: press => adjustField('pitch', getKeyDirection(press)),
     },
     {
       keys: ['[', ']'],
       label: 'Softer or louder',
-      run: ({ key }) =>
-        adjustField(
-          'velocity',
-          key === '[' ? -VELOCITY_INCREMENT : VELOCITY_INCREMENT,
-        ),
+      run: press =>
+        adjustField('velocity', getKeyDirection(press) * VELOCITY_INCREMENT),
     },
     {
       keys: [',', '.'],
       label: 'Shorter or longer',
-      run: ({ key }) => adjustLength(key === ',' ? -1 : 1),
+      run: press => adjustLength(getKeyDirection(press)),
     },
     {
       keys: 'R',
@@ -99,8 +97,6 @@ export function useStepShortcuts(editor: StepEditor): void {
         cell && setCursorField('ratchet', (cell.ratchet % MAX_RATCHET) + 1),
     },
     { keys: 'F', label: 'Follow the playhead', run: editor.toggleFollowing },
-    { keys: 'D', label: 'Draw tool', run: () => editor.setTool('draw') },
-    { keys: 'S', label: 'Select tool', run: () => editor.setTool('select') },
   ];
   useShortcuts(shortcuts.map(shortcut => ({ ...shortcut, section: 'Steps' })));
 }

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Toast } from '../../components/Toast';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { toastDismissed, undoFromToast } from '../../state/toast';
+
+export function CurrentToast(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const { id: toastId, shown: toast } = useAppSelector(state => state.toast);
+  const undoAction = {
+    label: 'Undo',
+    onPress: () => dispatch(undoFromToast()),
+  };
+  return (
+    toast && (
+      <Toast
+        key={toastId}
+        message={toast.message}
+        isError={toast.tone === 'bad'}
+        action={toast.canUndo ? undoAction : undefined}
+        onDismiss={() => dispatch(toastDismissed())}
+      />
+    )
+  );
+}
