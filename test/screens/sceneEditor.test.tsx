@@ -93,8 +93,11 @@ test('a tempo out of range is refused beside its field', async () => {
 test('Commit asks before it stops a unit that is playing', async () => {
   const app = await openEditor(await appWithBeat());
   await pressKey(app, 'Enter');
-  app.sampler.setClock(120);
-  app.sampler.play();
+
+  act(() => {
+    app.sampler.setClock(120);
+    app.sampler.play();
+  });
   await flushApp(app);
   await pressControls(app, 'Commit', 'Keep playing');
 
