@@ -67,6 +67,17 @@ export function scenesUsing(project: Project, id: PatternId): SceneNumber[] {
   );
 }
 
+/** The group's patterns that have at least one event, in ascending order. */
+export function listRecordedPatterns(
+  project: Project,
+  group: Group,
+): PatternId[] {
+  return (Object.keys(project.patterns) as PatternId[])
+    .filter(id => groupOfPattern(id) === group)
+    .filter(id => patternAt(project, id).events.length > 0)
+    .sort();
+}
+
 export function isNote(event: PatternEvent): event is Note {
   return event.kind === 'note';
 }

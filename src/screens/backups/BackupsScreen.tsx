@@ -1,6 +1,133 @@
-import type { ReactElement } from 'react';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import Archive from 'lucide-react-native/icons/archive';
+import Import from 'lucide-react-native/icons/import';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, type Action } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { EmptyState } from '../../components/EmptyState';
+import { FooterBar } from '../../components/FooterBar';
+import { useAppDispatch } from '../../hooks/useStore';
+import { useWorkflows } from '../../hooks/useWorkflows';
+import { pickAndImportFiles } from '../../state/backups/importing';
+import { makeStyles, SPACE } from '../../theme';
 import { Screen } from '../navigation/Screen';
+import { BackUpSheet } from './create/BackUpSheet';
+import { ImportProblems } from './library/ImportProblems';
+import { LibraryList } from './library/LibraryList';
+import { useLibraryItems } from './library/useLibraryItems';
+import { useSelectedTarget } from './library/useSelectedTarget';
+import { LibraryDetail } from './LibraryDetail';
+import type { BackupsRoutes, LibraryTarget } from './routes';
 
-export function BackupsScreen(): ReactElement {
-  return <Screen title="Backups" />;
+interface LayoutProps {
+  /** The first is the main action. */
+  actions: readonly Action[];
 }
+
+function EmptyLayout({ actions }: LayoutProps): ReactElement {
+  const canDrop = useWorkflows().services.documents.drops !== null;
+  const dropHint = canDrop ? ' You can also drop files on this window.' : '';
+  return (
+    <Screen title="Backups" width="column">
+      <ImportProblems />
+      <EmptyState
+        icon={Archive}
+        title="No backups yet"
+        message={`Import a .pak or .ppak from the official sample tool, or back up your sampler. Then listen to what is inside, and restore as little as one pattern.${dropHint}`}
+        actions={actions}
+      />
+    </Screen>
+  );
+}
+
+function ListLayout({
+  actions,
+  target,
+}: LayoutProps & { target: LibraryTarget | null }): ReactElement {
+  const styles = useStyles();
+  const buttons = actions
+    .map((action, index) => (
+      <Button
+        key={action.label}
+        variant={index === 0 && !target ? 'primary' : 'secondary'}
+        {...action}
+      />
+    ))
+    .reverse();
+  return (
+    <Screen
+      title="Backups"
+      scrolls={false}
+      hasOverlay={!target}
+      actions={target && buttons}
+      footer={
+        !target && (
+          <FooterBar>
+            <ButtonRow>{buttons}</ButtonRow>
+          </FooterBar>
+        )
+      }
+      contentStyle={target && styles.splitView}
+    >
+      <View style={target ? styles.listPane : styles.fill}>
+        <LibraryList selectedId={target?.id} />
+      </View>
+      {target && <LibraryDetail target={target} />}
+    </Screen>
+  );
+}
+
+export function BackupsScreen({
+  route,
+}: NativeStackScreenProps<BackupsRoutes, 'Backups'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const [isBackUpOpen, setIsBackUpOpen] = useState(false);
+  const items = useLibraryItems();
+  const target = useSelectedTarget(items, route.params?.target);
+  const actions: Action[] = [
+    {
+      label: 'Import',
+      icon: Import,
+      onPress: () => dispatch(pickAndImportFiles()),
+    },
+    {
+      label: 'Back up',
+      icon: ShieldCheck,
+      onPress: () => setIsBackUpOpen(true),
+    },
+  ];
+  return (
+    <>
+      {items.length === 0 ? (
+        <EmptyLayout actions={actions} />
+      ) : (
+        <ListLayout actions={actions} target={target} />
+      )}
+      <BackUpSheet
+        visible={isBackUpOpen}
+        onClose={() => setIsBackUpOpen(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  fill: { flex: 1 },
+  splitView: {
+    flexDirection: 'row',
+    gap: 0,
+    paddingHorizontal: 0,
+    borderTopWidth: 1,
+    borderColor: colours.line,
+  },
+  listPane: {
+    width: '42%',
+    maxWidth: 360,
+    paddingTop: SPACE.m,
+    paddingHorizontal: SPACE.m,
+    borderRightWidth: 1,
+    borderColor: colours.line,
+  },
+}));

@@ -4,6 +4,7 @@ import { BounceScreen } from '../bounce/BounceScreen';
 import { BounceResultScreen } from '../bounce/result/BounceResultScreen';
 import { STACK_PROPS } from '../navigation/stackProps';
 import { BackupsScreen } from './BackupsScreen';
+import { LibraryDetailScreen } from './LibraryDetail';
 import type { BackupsRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<BackupsRoutes>();
@@ -14,6 +15,7 @@ export function BackupsStack(): ReactElement {
       <Stack.Screen name="Backups" component={BackupsScreen} />
       <Stack.Screen name="Bounce" component={BounceScreen} />
       <Stack.Screen name="BounceResult" component={BounceResultScreen} />
+      <Stack.Screen name="LibraryDetail" component={LibraryDetailScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,21 @@
+import type { BackupId } from '../../storage/BackupStore';
+import type { ProjectNumber } from '../../types/ids';
 import type { BounceRoutes } from '../bounce/routes';
 
+export interface BackupTarget {
+  kind: 'backup';
+  id: BackupId;
+  /** Opens one project of a system backup. */
+  projectNumber?: ProjectNumber;
+  /** The initial filter of a system backup's sounds. */
+  soundQuery?: string;
+}
+
+/** What a detail page shows. Each kind of library item adds a member here and a case to `LibraryDetail`. */
+export type LibraryTarget = BackupTarget;
+
 export type BackupsRoutes = BounceRoutes & {
-  Backups: undefined;
+  /** `target` is the detail shown beside the list in a wide window. */
+  Backups: { target?: LibraryTarget } | undefined;
+  LibraryDetail: { target: LibraryTarget };
 };

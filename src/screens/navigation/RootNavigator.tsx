@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useTheme, type Theme } from '../../theme';
 import { EarlierVersionsScreen } from '../scenes/versions/EarlierVersionsScreen';
+import { DropTarget } from '../backups/library/DropTarget';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import type { RootRoutes } from './routes';
 import { STACK_PROPS } from './stackProps';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
           component={EarlierVersionsScreen}
         />
       </Stack.Navigator>
+      <DropTarget />
     </NavigationContainer>
   );
 }

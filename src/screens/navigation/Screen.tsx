@@ -29,6 +29,8 @@ interface Props extends HeaderProps {
   footer?: ReactNode;
   /** Kinds of job whose progress this screen renders itself. The overlay omits them. */
   inlineJobKinds?: readonly string[];
+  /** False for a split view whose pane renders the `Overlay` above its own footer. */
+  hasOverlay?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -49,6 +51,7 @@ export function Screen({
   width = scrolls ? 'wide' : 'full',
   footer,
   inlineJobKinds,
+  hasOverlay = true,
   contentStyle,
   children,
   ...header
@@ -74,7 +77,7 @@ export function Screen({
           ) : (
             <View style={[styles.fixed, content]}>{children}</View>
           )}
-          <Overlay inlineJobKinds={inlineJobKinds} />
+          {hasOverlay && <Overlay inlineJobKinds={inlineJobKinds} />}
         </View>
         {footer}
       </SafeAreaView>

@@ -19,6 +19,8 @@ import type { ProjectNumber } from '../../types/ids';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
 
+export const BACKUP_EXTENSIONS = { system: '.pak', project: '.ppak' };
+
 export interface BackupFileResult {
   /** Projects that were not written because they fail the checks and could crash a unit. */
   unsafeProjects: ProjectNumber[];
@@ -28,8 +30,7 @@ export interface BackupFileResult {
 export function getBackupFileName(record: BackupRecord): string {
   const absentCount = record.absentProjects.length + record.absentSounds.length;
   const suffix = absentCount > 0 ? ' (incomplete)' : '';
-  const extension = record.kind === 'system' ? '.pak' : '.ppak';
-  return `${record.name}${suffix}${extension}`;
+  return `${record.name}${suffix}${BACKUP_EXTENSIONS[record.kind]}`;
 }
 
 async function readProjectEntry(

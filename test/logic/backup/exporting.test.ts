@@ -11,16 +11,12 @@ import { chooseProject } from '../../../src/state/projects/reading';
 import { choiceOfHome } from '../../../src/state/projects/slice';
 import { contentPath } from '../../../src/storage/ContentStore';
 import { TestApp } from '../../support/app/TestApp';
-import { buildPak } from '../../support/backups/files';
-import {
-  BEAT_PAK,
-  importBytes,
-  startOfflineApp,
-} from '../../support/backups/library';
+import { BEAT_PAK } from '../../support/backups/beatPak';
+import { importBytes, startOfflineApp } from '../../support/backups/library';
 import { BASS, KICK, SNARE } from '../../support/backups/music';
 import { liveArchive, note } from '../../support/projects/builders';
 import { add } from '../commit/scenario';
-import { buildModifiedPak, PROJECT } from './samplePak';
+import { buildModifiedPak } from './samplePak';
 
 const getSharedFile = app => app.services.documents.shared[0];
 
@@ -45,12 +41,12 @@ describe('exporting a backup', () => {
 
   test('omits and names a project that could crash the unit', async () => {
     const app = await importAndExport(
-      buildPak({ 1: PROJECT, 2: liveArchive() }),
+      buildModifiedPak('P03', { content: liveArchive() }),
     );
     expect(Object.keys(readPak(getSharedFile(app).bytes).projects)).toEqual([
       '1',
     ]);
-    expect(app.state.toast.shown!.message).toContain('without Project 2');
+    expect(app.state.toast.shown!.message).toContain('without Project 3');
   });
 
   test('shares nothing if a stored sound is corrupt', async () => {

@@ -8,8 +8,8 @@ import { selectBackups } from '../../../src/state/backups/slice';
 import { cancelJob } from '../../../src/state/jobs';
 import { loadBackup } from '../../../src/workflows/backups/loadBackup';
 import { buildPak, createReadableFile } from '../../support/backups/files';
+import { BEAT_PAK } from '../../support/backups/beatPak';
 import {
-  BEAT_PAK,
   importBytes,
   listStoredFiles,
   startOfflineApp,

@@ -7,8 +7,8 @@ import {
 import { selectBackups } from '../../../src/state/backups/slice';
 import { toastDismissed, undoFromToast } from '../../../src/state/toast';
 import { loadBackup } from '../../../src/workflows/backups/loadBackup';
+import { BEAT_PAK } from '../../support/backups/beatPak';
 import {
-  BEAT_PAK,
   importBytes,
   listStoredFiles,
   startOfflineApp,

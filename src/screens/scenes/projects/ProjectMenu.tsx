@@ -3,12 +3,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu, type MenuAction } from '../../../components/ActionMenu';
 import { IconButton } from '../../../components/IconButton';
 import { useConnection } from '../../../hooks/useConnection';
 import { useProjectRecord } from '../../../hooks/useProject';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { exportProject } from '../../../state/backups/exporting';
 import { renameProject } from '../../../state/projects/catalog';
 import { refresh } from '../../../state/projects/reading';
 import { usePlaybackGuard } from '../staging/usePlaybackGuard';
@@ -33,6 +35,12 @@ export function ProjectMenu(): ReactElement | null {
   const closeSheet = (): void => setOpenSheet(null);
   const actions: MenuAction[] = [
     { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('name') },
+    {
+      label: 'Export project',
+      detail: 'A .ppak with its sounds and staged edits',
+      icon: Share,
+      onPress: () => dispatch(exportProject(id)),
+    },
   ];
   if (home) {
     const isConnected = home.serial === unit?.serial;

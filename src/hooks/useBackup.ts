@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import type { BackupSummary } from '../storage/BackupStore';
+import { toFailure, type Failure } from '../types/errors';
+import { loadBackup, type LoadedBackup } from '../workflows/backups/loadBackup';
+import { useWorkflows } from './useWorkflows';
+
+interface LoadResult {
+  backup: LoadedBackup | null;
+  failure: Failure | null;
+}
+
+const LOADING: LoadResult = { backup: null, failure: null };
+
+/** Loads a backup, and reloads it when `summary` changes. The last result stays during a reload. */
+export function useBackup(
+  summary: BackupSummary,
+): LoadResult & { retry(): void } {
+  const context = useWorkflows();
+  const [result, setResult] = useState(LOADING);
+  const [attemptCount, setAttemptCount] = useState(1);
+
+  useEffect(() => {
+    let isCurrent = true;
+    loadBackup(context, summary.id).then(
+      backup => isCurrent && setResult({ backup, failure: null }),
+      error =>
+        isCurrent && setResult({ backup: null, failure: toFailure(error) }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [context, summary, attemptCount]);
+
+  function retry(): void {
+    setResult(LOADING);
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return { ...result, retry };
+}

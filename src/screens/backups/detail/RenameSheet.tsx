@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Notice } from '../../../components/Notice';
+import { Sheet } from '../../../components/Sheet';
+import { TextField } from '../../../components/TextField';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { saveBackupDetails } from '../../../state/backups/library';
+import type { BackupSummary } from '../../../storage/BackupStore';
+import type { Failure } from '../../../types/errors';
+
+const MAX_NAME_LENGTH = 120;
+const MAX_NOTES_LENGTH = 2000;
+
+interface Props {
+  summary: BackupSummary;
+  onClose: () => void;
+}
+
+export function RenameSheet({ summary, onClose }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const [name, setName] = useState(summary.name);
+  const [notes, setNotes] = useState(summary.notes);
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const isNameEmpty = name.trim() === '';
+  const isEdited = name !== summary.name || notes !== summary.notes;
+
+  async function handleSave(): Promise<void> {
+    const details = { name: name.trim(), notes: notes.trim() };
+    const saveFailure = await dispatch(saveBackupDetails(summary.id, details));
+    setFailure(saveFailure);
+    if (!saveFailure) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      visible
+      title="Name and notes"
+      dismissible={!isEdited}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button label="Cancel" onPress={onClose} />
+          <Button
+            label="Save"
+            variant="primary"
+            disabled={isNameEmpty}
+            onPress={handleSave}
+          />
+        </ButtonRow>
+      }
+    >
+      {failure && <Notice tone="bad" message={failure.message} />}
+      <TextField
+        label="Name"
+        value={name}
+        onChange={setName}
+        maxLength={MAX_NAME_LENGTH}
+        error={isNameEmpty ? 'Give the backup a name.' : undefined}
+        onSubmitEditing={isNameEmpty ? undefined : handleSave}
+      />
+      <TextField
+        label="Notes"
+        value={notes}
+        onChange={setNotes}
+        maxLength={MAX_NOTES_LENGTH}
+        multiline
+        hint="Search finds notes. They are not part of an exported file."
+      />
+    </Sheet>
+  );
+}

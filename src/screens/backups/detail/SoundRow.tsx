@@ -1,0 +1,67 @@
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { PlayButton } from '../../../components/PlayButton';
+import { Row } from '../../../components/Row';
+import { spokenName } from '../../../components/spokenName';
+import { Waveform } from '../../../components/Waveform';
+import { useSoundPeaks } from '../../../hooks/useSoundPeaks';
+import { useWorkflows } from '../../../hooks/useWorkflows';
+import { formatSlot } from '../../../music/backup';
+import type { BackupId } from '../../../storage/BackupStore';
+import { formatSize } from '../../../text/quantities';
+import type { Slot } from '../../../types/ids';
+import { ABSENCE_LABELS, formatSoundLength } from './describeSound';
+import type { SoundEntry } from './soundEntries';
+import type { ItemSelection } from './useSelection';
+
+interface Props {
+  backupId: BackupId;
+  entry: SoundEntry;
+  selection: ItemSelection<Slot>;
+}
+
+export function SoundRow({ backupId, entry, selection }: Props): ReactElement {
+  const { sounds } = useWorkflows();
+  const peaks = useSoundPeaks(entry.stored);
+  const title = `${formatSlot(entry.slot)} ${entry.name}`.trim();
+  if (!entry.stored) {
+    const { text, tone } = ABSENCE_LABELS[entry.reason];
+    return (
+      <Row
+        title={title}
+        detail={text}
+        detailTone={tone}
+        leading={<Icon icon={CircleDashed} tone={tone} size={22} />}
+      />
+    );
+  }
+  const { slot, stored } = entry;
+  const detail = `${formatSoundLength(stored.info)} · ${formatSize(stored.info.size)}`;
+  return (
+    <Row
+      label={spokenName(`Sound ${title}`, detail)}
+      title={title}
+      detail={detail}
+      detailVariant="mono"
+      checked={selection.items.includes(slot)}
+      onPress={() => selection.toggleItem(slot)}
+      trailing={<Waveform peaks={peaks} height={32} style={styles.waveform} />}
+      actions={
+        <PlayButton
+          id={`${backupId}/sound/${slot}`}
+          name={`sound ${title}`}
+          load={async () => ({
+            kind: 'sound',
+            sound: await sounds.get(stored),
+          })}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  waveform: { width: '32%' },
+});

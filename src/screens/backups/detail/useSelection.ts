@@ -1,0 +1,18 @@
+import { useState } from 'react';
+
+export interface ItemSelection<Item> {
+  items: readonly Item[];
+  toggleItem(item: Item): void;
+  setItems(items: readonly Item[]): void;
+}
+
+export function useSelection<Item>(): ItemSelection<Item> {
+  const [items, setItems] = useState<readonly Item[]>([]);
+  const toggleItem = (item: Item): void =>
+    setItems(current =>
+      current.includes(item)
+        ? current.filter(other => other !== item)
+        : [...current, item],
+    );
+  return { items, toggleItem, setItems };
+}

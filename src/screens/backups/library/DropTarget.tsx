@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import Import from 'lucide-react-native/icons/import';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { useFileDrop } from '../../../hooks/useFileDrop';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { startImport } from '../../../state/backups/importing';
+import { makeStyles, SPACE, withAlpha } from '../../../theme';
+
+/** Imports files that are dropped anywhere on the window, and shows them in the Backups list. */
+export function DropTarget(): ReactElement | null {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const isHovering = useFileDrop(files => {
+    navigation.navigate(
+      'Tabs',
+      { screen: 'BackupsTab', params: { screen: 'Backups', pop: true } },
+      { pop: true },
+    );
+    dispatch(startImport(files));
+  });
+  if (!isHovering) {
+    return null;
+  }
+  return (
+    <View style={styles.backdrop}>
+      <View style={styles.frame}>
+        <EmptyState
+          icon={Import}
+          title="Drop to import"
+          message="A .pak or .ppak, a .zip of them, or a project’s .tar. Nothing is written to your sampler."
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours, radius }) => ({
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    padding: SPACE.l,
+    pointerEvents: 'none',
+    backgroundColor: withAlpha(colours.page, 0.95),
+  },
+  frame: {
+    flex: 1,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colours.accent,
+    borderRadius: radius.card,
+  },
+}));

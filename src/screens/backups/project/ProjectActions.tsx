@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useTransition, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { useAppDispatch } from '../../../hooks/useStore';
+import {
+  openProjectCopy,
+  saveExtractedProject,
+} from '../../../state/backups/library';
+import { SPACE } from '../../../theme';
+import { isImporting } from '../describeBackup';
+import { useLibraryNavigation } from '../useLibraryNavigation';
+import type { ProjectSource } from './ProjectSource';
+
+interface Props {
+  source: ProjectSource;
+}
+
+export function ProjectActions({
+  source: { summary, number },
+}: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { openDetail } = useLibraryNavigation();
+  const [isExtracting, startExtracting] = useTransition();
+  const [isCopying, startCopying] = useTransition();
+  const buttonProps = { disabled: isImporting(summary), style: styles.button };
+
+  async function extractProject(): Promise<void> {
+    const id = await dispatch(saveExtractedProject(summary.id, number));
+    if (id) {
+      openDetail({ kind: 'backup', id });
+    }
+  }
+
+  async function openCopy(): Promise<void> {
+    if (await dispatch(openProjectCopy(summary.id, number))) {
+      navigation.navigate('Tabs', {
+        screen: 'ScenesTab',
+        params: { screen: 'Scene', initial: false, pop: true },
+      });
+    }
+  }
+
+  return (
+    <View style={styles.row}>
+      {summary.kind === 'system' && (
+        <Button
+          label="Extract project"
+          icon={PackageOpen}
+          busy={isExtracting}
+          onPress={() => startExtracting(extractProject)}
+          {...buttonProps}
+        />
+      )}
+      <Button
+        label="Open a copy"
+        icon={SquarePen}
+        busy={isCopying}
+        onPress={() => startCopying(openCopy)}
+        {...buttonProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  button: { flexGrow: 1, flexBasis: 150 },
+});
