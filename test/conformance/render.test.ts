@@ -65,7 +65,9 @@ test.each(cases)(
     // Each scene lasts two bars, so a one-bar pattern plays twice.
     const { bars } = patternAt(project, patternId(group, scene));
     const passStarts = bars === 1 ? [0, 384] : [0];
-    const expectedTicks = passStarts.flatMap(start => notes.map(note => start + note.tick));
+    const expectedTicks = passStarts.flatMap(start =>
+      notes.map(note => start + note.tick),
+    );
     const onsetSeconds = findHitOnsets(left).map(frame => frame / SAMPLE_RATE);
     const peaks = onsetSeconds.map(time =>
       getPeak(sliceSeconds(left, time, time + 0.1)),

@@ -1,7 +1,8 @@
 import { contentPath } from '../../../src/storage/ContentStore';
 import type { WorkOptions } from '../../../src/types/work';
 import { createSine } from '../../support/audio/tones';
-import { PreviewApp, SOUND } from './scenario';
+import { SOUND } from '../../support/audio/previewProject';
+import { PreviewApp } from './scenario';
 
 let app: PreviewApp;
 

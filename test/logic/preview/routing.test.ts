@@ -1,6 +1,7 @@
 import { auditionNote, setPlayFromApp } from '../../../src/state/preview';
 import { faderPoint, padsWith } from '../../support/projects/builders';
-import { DRUMS, DRUMS_AND_BASS, KICK, PreviewApp, PROJECT } from './scenario';
+import { KICK, PROJECT } from '../../support/audio/previewProject';
+import { DRUMS, DRUMS_AND_BASS, PreviewApp } from './scenario';
 
 const KICK_PAD = { group: 'A', pad: 10 } as const;
 

@@ -6,53 +6,12 @@ import type { PreviewTarget } from '../../../src/workflows/preview/PreviewState'
 import { TestApp } from '../../support/app/TestApp';
 import { findOnsets } from '../../support/audio/measure';
 import { engine } from '../../support/audio/renders';
-import { createConstant } from '../../support/audio/tones';
-import {
-  archiveOf,
-  note,
-  padsWith,
-  projectWith,
-  scene,
-} from '../../support/projects/builders';
-
-export const KICK = note({ tick: 0, pad: 10 });
-export const SNARE = note({ tick: 96, pad: 7, velocity: 80 });
-export const BASS = note({ tick: 192, pad: 1, pitch: 55 });
-export const SOUND = createConstant(0.02, { sampleRate: 46875 });
-
-/** One bar lasts two seconds. MIDI can carry group A, but not the pitch of group B's note. */
-export const PROJECT = projectWith({
-  tempo: 120,
-  pads: padsWith({
-    A: { 10: { slot: 1 }, 7: { slot: 2 } },
-    B: { 1: { slot: 3 } },
-  }),
-  patterns: {
-    A01: { bars: 1, events: [KICK, SNARE] },
-    B01: { bars: 1, events: [] },
-    B02: { bars: 1, events: [BASS] },
-    C01: { bars: 1, events: [] },
-    D01: { bars: 1, events: [] },
-  },
-  scenes: [scene([1, 1, 1, 1]), scene([1, 2, 1, 1])],
-  song: [1, 2],
-});
+import { createContents } from '../../support/audio/previewProject';
 
 export const DRUMS: PreviewTarget = { passage: { kind: 'scene', scene: 1 } };
 export const DRUMS_AND_BASS: PreviewTarget = {
   passage: { kind: 'scene', scene: 2 },
 };
-
-export function createContents(project: Project = PROJECT) {
-  return {
-    projects: { 1: archiveOf(project) },
-    sounds: {
-      1: SOUND,
-      2: createConstant(0.021, { sampleRate: 46875 }),
-      3: createConstant(0.022, { sampleRate: 46875 }),
-    },
-  };
-}
 
 /** The app with the real audio engine and a connected unit. */
 export class PreviewApp extends TestApp {

@@ -1,7 +1,8 @@
 import { sleep } from '../../../src/workflows/playback/sleep';
 import { note } from '../../support/projects/builders';
 import { add, doubleBass, move } from '../commit/scenario';
-import { DRUMS, DRUMS_AND_BASS, PreviewApp, SNARE, SOUND } from './scenario';
+import { SNARE, SOUND } from '../../support/audio/previewProject';
+import { DRUMS, DRUMS_AND_BASS, PreviewApp } from './scenario';
 
 let app: PreviewApp;
 
