@@ -91,7 +91,11 @@ export class RunnerStream implements RenderStream {
     if (this.isClosed) {
       return null;
     }
-    const { packed, shared } = packContent(this.content, this.sentContent);
+    const { packed, shared } = packContent(
+      this.content,
+      this.sentContent,
+      this.plan.passage,
+    );
     const plan = this.sentContent ? undefined : this.plan;
     this.sentContent = this.content;
     const request = { id: this.id, frames, plan, packed };

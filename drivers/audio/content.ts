@@ -1,5 +1,7 @@
 import { slotsUsed } from '../../src/music/pads';
+import { removeUnplayedEvents } from '../../src/music/playedParts';
 import type { SoundInfo } from '../../src/music/sound';
+import type { Passage } from '../../src/music/timeline';
 import type { RenderContent } from '../../src/services/AudioEngine';
 import type { Slot } from '../../src/types/ids';
 
@@ -25,6 +27,7 @@ export function mergeContent(
 export function packContent(
   content: RenderContent,
   sent: RenderContent | null,
+  passage: Passage,
 ): { packed?: PackedContent; shared?: Uint8Array[] } {
   if (content === sent) {
     return {};
@@ -38,8 +41,11 @@ export function packContent(
     shared.push(pcm);
     return { slot, info };
   });
+  // Every edit during Preview clones the project to the worker, so only what is played is sent.
   const project =
-    content.project === sent?.project ? undefined : content.project;
+    content.project === sent?.project
+      ? undefined
+      : removeUnplayedEvents(content.project, passage);
   return { packed: { project, pads: content.pads, sounds }, shared };
 }
 

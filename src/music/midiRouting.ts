@@ -4,9 +4,8 @@ import type { MidiPitch } from '../types/units';
 import { byGroup } from './groups';
 import { numbersUpTo } from './limits';
 import { ALL_PADS, mapNote, PAD_NUMBERS, padAt } from './pads';
-import { eventsBetween, isFaderPoint, isNote } from './patterns';
+import { isFaderPoint, isNote } from './patterns';
 import type { Note, PatternEvent, Project } from './project';
-import type { Part, Timeline } from './timeline';
 
 const MIDI_CHANNELS = numbersUpTo(16);
 
@@ -70,22 +69,6 @@ export function getMidiAddress(
   return route?.root === pitch
     ? { channel: route.channel, pitch: mapNote(id) }
     : null;
-}
-
-/** The events that `group` plays in `timeline`, with each pattern included once. */
-export function listGroupEvents(
-  timeline: Timeline,
-  group: Group,
-): PatternEvent[] {
-  const distinctParts = new Map<string, Part>();
-  for (const part of timeline.sections.flatMap(section => section.parts)) {
-    if (part.group === group) {
-      distinctParts.set(`${part.id} ${part.length}`, part);
-    }
-  }
-  return [...distinctParts.values()].flatMap(({ pattern, length }) =>
-    eventsBetween(pattern.events, 0, length),
-  );
 }
 
 /** Returns null if MIDI can carry all of `events`. Notes on empty pads are silent either way. */

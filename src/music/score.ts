@@ -4,7 +4,7 @@ import type { Ticks } from '../types/units';
 import { getSceneName } from './arrange/describeScene';
 import type { BySlot } from './backup';
 import { byGroup } from './groups';
-import { listGroupEvents } from './midiRouting';
+import { listGroupEvents } from './playedParts';
 import { ALL_PADS, getPadSoundName, PAD_NUMBERS, padAt, padName } from './pads';
 import { isNote } from './patterns';
 import type { Note, Project, TimeSignature } from './project';

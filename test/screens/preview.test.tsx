@@ -36,6 +36,6 @@ test('labels a Supertone pad that plays on a plain tone', async () => {
   ]);
 
   expect(
-    screen.getByText('A plain tone stands in for Supertone on B7.'),
+    screen.getByText('A plain tone stands in for Supertone on B7'),
   ).toBeOnTheScreen();
 });

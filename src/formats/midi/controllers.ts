@@ -5,7 +5,7 @@ import {
   type FaderName,
 } from '../../music/faders';
 import { MAX_FADER_VALUE } from '../../music/limits';
-import { listGroupEvents } from '../../music/midiRouting';
+import { listGroupEvents } from '../../music/playedParts';
 import { isFaderPoint } from '../../music/patterns';
 import type {
   FaderParameter,

@@ -5,11 +5,11 @@ import { resolveLoopRange, type LoopRange } from '../../music/loopRange';
 import {
   buildMidiRoutes,
   findMidiLimitation,
-  listGroupEvents,
   type MidiRoutes,
 } from '../../music/midiRouting';
 import { isSupertone } from '../../music/pads';
 import { isNote } from '../../music/patterns';
+import { listGroupEvents } from '../../music/playedParts';
 import type { Pad, PatternEvent, Project } from '../../music/project';
 import { buildTimeline, type Timeline } from '../../music/timeline';
 import type { LinkStatus } from '../../services/DeviceLink';

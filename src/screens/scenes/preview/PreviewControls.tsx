@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +24,7 @@ function ActiveControls(): ReactElement {
     isSoundCheckOnly: false,
   });
   const { mix, routing, fetchProgress } = state;
-  const warning = fetchProgress === null ? formatUnrenderedPads(state) : '';
+  const warning = formatUnrenderedPads(state);
   const isMixChanged = mix.mutedGroups.length + mix.soloedGroups.length > 0;
   const needsSoundCheck = !soundCheckDone && routing?.obstacle === null;
 
@@ -81,7 +82,9 @@ function ActiveControls(): ReactElement {
 
 /** The routing line and the listening controls of the running Preview. It renders nothing while idle. */
 export function PreviewControls(): ReactElement | null {
-  return usePreview().state.status === 'idle' ? null : <ActiveControls />;
+  const isFocused = useIsFocused();
+  const { status } = usePreview().state;
+  return isFocused && status !== 'idle' ? <ActiveControls /> : null;
 }
 
 const styles = StyleSheet.create({

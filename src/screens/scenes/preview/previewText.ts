@@ -3,6 +3,7 @@ import { padName } from '../../../music/pads';
 import type { UnrenderedPad } from '../../../services/AudioEngine';
 import { listed } from '../../../text/quantities';
 import type {
+  PreviewRouting,
   PreviewState,
   UnitObstacle,
 } from '../../../workflows/preview/PreviewState';
@@ -52,25 +53,31 @@ export function formatRouting({
     : `Playing ${appPart}`;
 }
 
-/** Returns an empty string if every pad plays its real sound. */
+function formatSilentPads(padNames: string, routing: PreviewRouting): string {
+  if (routing.obstacle === 'noUnit') {
+    return `Connect a device to fetch the sounds for ${padNames}`;
+  }
+  return routing.pendingGroups.length > 0
+    ? `Silent until the unit is ready: ${padNames}`
+    : `The sound is missing on ${padNames}`;
+}
+
+/** One line for each cause, or an empty string. There are no full stops, since "A." is a pad's name. */
 export function formatUnrenderedPads({
   unrendered,
   routing,
+  fetchProgress,
 }: PreviewState): string {
   const formatPads = (cause: UnrenderedPad['cause']): string =>
     listed(unrendered.filter(pad => pad.cause === cause).map(padName));
   const supertonePads = formatPads('supertone');
   const silentPads = formatPads('missingSound');
-  const sentences: string[] = [];
+  const lines: string[] = [];
   if (supertonePads) {
-    sentences.push(`A plain tone stands in for Supertone on ${supertonePads}.`);
+    lines.push(`A plain tone stands in for Supertone on ${supertonePads}`);
   }
-  if (silentPads) {
-    sentences.push(
-      routing?.obstacle === 'noUnit'
-        ? `Connect a device to fetch the sounds for ${silentPads}.`
-        : `The sound is missing on ${silentPads}.`,
-    );
+  if (silentPads && routing && fetchProgress === null) {
+    lines.push(formatSilentPads(silentPads, routing));
   }
-  return sentences.join(' ');
+  return lines.join('\n');
 }
