@@ -13,7 +13,7 @@ import { useAnnouncement } from './useAnnouncement';
 interface Props {
   message: string;
   isError?: boolean;
-  /** Such as Undo. Pressing it also dismisses the toast. */
+  /** Such as Undo. Its handler must dismiss the toast; `onDismiss` is not called. */
   action?: Action;
   onDismiss: () => void;
 }
@@ -55,16 +55,7 @@ export function Toast({
       <Text variant="label" style={styles.message}>
         {message}
       </Text>
-      {action && (
-        <Button
-          {...action}
-          variant="link"
-          onPress={() => {
-            onDismiss();
-            action.onPress();
-          }}
-        />
-      )}
+      {action && <Button {...action} variant="link" />}
       <IconButton icon={X} label="Dismiss" onPress={onDismiss} />
     </View>
   );
