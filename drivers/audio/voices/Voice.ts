@@ -111,7 +111,7 @@ export class Voice {
   }
 
   isAudibleIn(range: FrameRange): boolean {
-    const ages = this.agesIn(range);
+    const ages = this.toAgeRange(range);
     return ages.to > ages.from && !this.muteGain.isConstantAt(0, ages);
   }
 
@@ -137,7 +137,7 @@ export class Voice {
     const gain = getVolumeGain(volume) * getVelocityGain(noteOn.velocity);
     const left = gain * getPanGain(-pan / FULL_PAN);
     const right = gain * getPanGain(pan / FULL_PAN);
-    const ages = this.agesIn(range);
+    const ages = this.toAgeRange(range);
     const breakpoints = envelope
       .getBreakpointFrames(ages)
       .concat(muteGain.getBreakpointFrames(ages));
@@ -201,7 +201,7 @@ export class Voice {
     return frame - this.noteOn.frame;
   }
 
-  private agesIn({ from, to }: FrameRange): FrameRange {
+  private toAgeRange({ from, to }: FrameRange): FrameRange {
     return {
       from: Math.max(0, this.getAgeAt(from)),
       to: this.getAgeAt(Math.min(to, this.end)),

@@ -91,6 +91,7 @@ export function GroupMixerStrip(): ReactElement {
         <View key={group} style={styles.channel}>
           <Text
             variant="strong"
+            style={styles.groupName}
             tone={isGroupAudible(mix, group) ? group : 'soft'}
           >
             {group}
@@ -111,11 +112,12 @@ export function GroupMixerStrip(): ReactElement {
 
 const useStyles = makeStyles(({ colours, radius }) => ({
   chips: { flexDirection: 'row', gap: SPACE.s, paddingRight: SPACE.s },
+  groupName: { paddingHorizontal: SPACE.s },
   strip: { flexDirection: 'row', gap: SPACE.xs },
   channel: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACE.m,
+    paddingLeft: SPACE.s,
     borderRadius: radius.button,
     backgroundColor: colours.card,
   },

@@ -52,7 +52,7 @@ function ActiveControls(): ReactElement {
       <View style={styles.row}>
         <View style={styles.status}>
           <Text variant="small" tone="soft" aria-live="polite">
-            {formatRouting(state)}
+            {formatRouting(state, { isBrief: size === 'phone' })}
           </Text>
           {fetchProgress !== null && (
             <ProgressBar label="Fetching sounds" value={fetchProgress} />
@@ -90,5 +90,5 @@ export function PreviewControls(): ReactElement | null {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   status: { flex: 1, gap: SPACE.xs },
-  versionSwitch: { width: 140 },
+  versionSwitch: { width: 160 },
 });

@@ -22,12 +22,11 @@ const LIMITATION_NAMES: Record<MidiLimitation, string> = {
   padSettings: 'pad settings',
 };
 
-/** The one line that says where Preview is heard. */
-export function formatRouting({
-  routing,
-  device,
-  fetchProgress,
-}: PreviewState): string {
+/** The one line that says where Preview is heard. `isBrief` omits why groups are rendered. */
+export function formatRouting(
+  { routing, device, fetchProgress }: PreviewState,
+  { isBrief = false } = {},
+): string {
   if (fetchProgress !== null) {
     return 'Fetching sounds from the unit';
   }
@@ -47,7 +46,8 @@ export function formatRouting({
   }
   const reasons = limitations.map(limitation => LIMITATION_NAMES[limitation]);
   const source = device === 'sampler' ? 'the app over USB' : 'the app';
-  const appPart = `${listed(appGroups)} from ${source} (${reasons.join(', ')})`;
+  const explanation = isBrief ? '' : ` (${reasons.join(', ')})`;
+  const appPart = `${listed(appGroups)} from ${source}${explanation}`;
   return unitGroups.length > 0
     ? `${listed(unitGroups)} on the unit · ${appPart}`
     : `Playing ${appPart}`;
