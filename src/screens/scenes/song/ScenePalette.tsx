@@ -90,6 +90,7 @@ export const ScenePalette = memo(function SceneList({
       <View style={horizontal ? { height: cardHeight } : styles.fill}>
         <FlashList
           horizontal={horizontal}
+          style={styles.fill}
           data={numbersUpTo(scenesOf(project).length)}
           renderItem={renderScene}
           showsHorizontalScrollIndicator={false}
