@@ -55,7 +55,7 @@ export function DevPanel({ rig }: Props): ReactElement {
           visible={isOpen}
           onClose={() => setIsOpen(false)}
           title="Dev panel"
-          subtitle="Your hands on the fake sampler. The shipped app has neither."
+          subtitle="Controls the fake sampler. It never ships."
         >
           {unit?.sampler.crashes.map((crash, index) => (
             <Notice

@@ -1,12 +1,16 @@
 import type { DatabaseAdapter } from '@nozbe/watermelondb';
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import { sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
+import logger from '@nozbe/watermelondb/utils/common/logger';
 import type {
   DatabaseLayout,
   DatabasePort,
 } from '../../src/services/DatabasePort';
 import { indexedDbDisk } from './databaseDisk';
 import type { Batch, Disk, OpenDisk, StoredRow } from './databaseDisk';
+
+// WatermelonDB logs each step of opening. Its warnings and errors stay enabled.
+logger.log = () => {};
 
 type BatchCallback = Parameters<DatabaseAdapter['batch']>[1];
 

@@ -65,6 +65,7 @@ test('the dev entry commits an edit, plays it and keeps it over a reload', async
     .last()
     .click();
   await pressButton(page, 'Commit');
+  await pressButton(page, 'Skip backup');
   await expect(page.getByText('Committed to Project 1')).toBeVisible();
   const committed = await downloadFakeContents(page);
   expect(Buffer.compare(committed.projects[1], original.projects[1])).not.toBe(
