@@ -2,13 +2,18 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { hermesProgram } from '../../bench/harness/hermes';
 import { buildFolder, ROOT } from '../../bench/harness/paths';
-import { run, textOf } from './tools';
+import { filesIn, run, textOf } from './tools';
 
 const NOT_FOR_PHONES =
   /^(dev|test|bench|desktop|drivers\/web|node_modules\/react-native-web)\//;
+const NOT_FOR_DESKTOP = /^(dev|test|bench|drivers\/native)\//;
 
 const bundleFile = (name: string) =>
   path.join(buildFolder('phone'), `${name}.js`);
+
+function listMappedSources(mapFile: string): string[] {
+  return JSON.parse(textOf(mapFile)).sources;
+}
 
 /** Makes a release bundle and returns the files in it, as its source map lists them. */
 function bundle(name: string, entry: string, platform: string): string[] {
@@ -24,7 +29,7 @@ function bundle(name: string, entry: string, platform: string): string[] {
     `--bundle-output=${file}`,
     `--sourcemap-output=${file}.map`,
   ]);
-  return JSON.parse(textOf(`${file}.map`)).sources.map((source: string) =>
+  return listMappedSources(`${file}.map`).map(source =>
     path.relative(ROOT, source).split(path.sep).join('/'),
   );
 }
@@ -52,6 +57,26 @@ export function checkDevBundle() {
   assert.ok(hasFake, 'The dev bundle lacks the fake sampler');
   assert.deepEqual(
     sources.filter(source => /^(desktop|dev\/web|drivers\/web)\//.test(source)),
+    [],
+  );
+}
+
+export async function checkDesktopBundle() {
+  const { build } = await import('vite');
+  const outDir = path.join(buildFolder('phone'), 'desktop');
+  await build({
+    configFile: path.join(ROOT, 'desktop/vite.config.mts'),
+    logLevel: 'error',
+    build: { outDir, sourcemap: true, minify: false },
+  });
+  const sources = filesIn(outDir, '.js.map')
+    .flatMap(listMappedSources)
+    .map(source => source.replace(/^(\.\.\/)+/, ''));
+  for (const expected of ['App.tsx', 'drivers/web/workerEntry.ts']) {
+    assert.ok(sources.includes(expected), `The bundle lacks ${expected}`);
+  }
+  assert.deepEqual(
+    sources.filter(source => NOT_FOR_DESKTOP.test(source)),
     [],
   );
 }

@@ -1,7 +1,12 @@
 import { rmSync } from 'node:fs';
 import { hermesAvailable, NO_HERMES } from '../../bench/harness/hermes';
 import { buildFolder } from '../../bench/harness/paths';
-import { checkBytecode, checkDevBundle, checkReleaseBundle } from './bundles';
+import {
+  checkBytecode,
+  checkDesktopBundle,
+  checkDevBundle,
+  checkReleaseBundle,
+} from './bundles';
 import { checkKotlinModules, checkObjCModules, runCodegen } from './codegen';
 import { checkAndroidProject, checkXcodeProject } from './projects';
 import { checkSameBytes } from './sameBytes';
@@ -32,6 +37,7 @@ const CHECKS: Check[] = [
       needsHermes: true,
     },
   ]),
+  { name: 'desktop bundle holds only shipped code', run: checkDesktopBundle },
   { name: 'dev entry bundles', run: checkDevBundle },
   {
     name: 'Hermes and Node give the same bytes',
