@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import type { KeyPress } from '../../src/services/Host';
 import {
   appWithBeat,
   BEAT,
@@ -9,31 +8,12 @@ import {
 } from '../logic/commit/scenario';
 import { TestApp } from '../support/app/TestApp';
 import { archiveOf, liveArchive } from '../support/projects/builders';
-import { layOutAllViews } from '../support/screens/layOutAllViews';
-import { flushApp, renderApp } from '../support/screens/renderApp';
-
-async function pressControls(app: TestApp, ...names: (string | RegExp)[]) {
-  for (const name of names) {
-    fireEvent.press(screen.getByLabelText(name));
-    await flushApp(app);
-  }
-}
-
-async function pressKey(
-  app: TestApp,
-  key: string,
-  modifiers: Partial<KeyPress> = {},
-) {
-  await act(async () => app.services.host.press(key, modifiers));
-}
-
-async function openEditor(app: TestApp) {
-  await renderApp(app);
-  await pressControls(app, 'Scenes');
-  layOutAllViews(360, 400);
-  await pressControls(app, /^Scene 1,/);
-  return app;
-}
+import { flushApp } from '../support/screens/renderApp';
+import {
+  openEditor,
+  pressControls,
+  pressKey,
+} from '../support/screens/editorActions';
 
 /** Stages a higher pitch for the snare, while the unit changes its velocity. */
 async function openConflict() {

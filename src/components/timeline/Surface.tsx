@@ -5,7 +5,12 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, View, type PointerEvent } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type PointerEvent,
+  type ViewProps,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useHost } from '../../hooks/useWorkflows';
 import type { WheelTurn } from '../../services/Host';
@@ -15,7 +20,10 @@ import { scrollAxis, zoomAxis, type Viewport } from './useAxis';
 import { useSurfaceGesture } from './useSurfaceGesture';
 import { getMaxOffset } from './axis';
 
-interface Props {
+interface Props extends Pick<
+  ViewProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
   /** The accessible name. */
   label: string;
   viewport: Viewport;
@@ -57,6 +65,7 @@ export function Surface({
   isTabStop,
   ref,
   children,
+  ...accessibilityProps
 }: Props): ReactElement {
   const host = useHost();
   const view = useRef<View>(null);
@@ -89,6 +98,8 @@ export function Surface({
           role="group"
           aria-label={label}
           tabIndex={isTabStop ? 0 : -1}
+          accessible
+          {...accessibilityProps}
           collapsable={false}
           style={styles.input}
           onPointerMove={event => handleHover(event, true)}

@@ -115,20 +115,22 @@ export function useAxis({
     [scale, offset, limits, initial],
   );
 
-  // An axis that was fully zoomed out stays so when its size or length changes.
+  // An axis that was fully zoomed out stays so when resized, and gets `initialScale` for a new length.
   const previousLimits = useRef(limits);
   useEffect(() => {
     const current = readAxis(axis);
     const wasZoomedOut = current.scale <= previousLimits.current.minScale;
+    const resetScale =
+      axis.limits.length === previousLimits.current.length ? 0 : initialScale;
     previousLimits.current = axis.limits;
     writeAxis(
       axis,
       clampTransform(
-        wasZoomedOut ? { ...current, scale: 0 } : current,
+        wasZoomedOut ? { ...current, scale: resetScale } : current,
         axis.limits,
       ),
     );
-  }, [axis]);
+  }, [axis, initialScale]);
 
   return axis;
 }

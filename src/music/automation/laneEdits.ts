@@ -58,7 +58,15 @@ export function applyLaneEdit(
   ) {
     drawn.push(createPoint(lane.parameter, to, valueAfter));
   }
-  return { ...lane, points: [...earlier, ...drawn, ...later] };
+  const points = [...earlier, ...drawn, ...later];
+  // A looping pattern holds its final value until its first point, so a new final value must not carry over.
+  const changesFinalValue =
+    getLaneValue({ ...lane, points }, endTick - 1) !==
+    getLaneValue(lane, endTick - 1);
+  if (changesFinalValue && points[0].tick > 0) {
+    points.unshift(createPoint(lane.parameter, 0, lane.restingValue));
+  }
+  return { ...lane, points };
 }
 
 export function planLaneEdit(

@@ -147,6 +147,20 @@ test('erasing removes exactly the audible points in the range', () => {
   );
 });
 
+test('a fade to the end of the pattern does not silence its next repeat', () => {
+  const project = projectWith({
+    scenes: [scene()],
+    patterns: { A01: { bars: 1, events: [] } },
+  });
+  const stroke = sampleLine(
+    { tick: 192, level: 127 },
+    { tick: END_TICK - 1, level: 0 },
+  );
+  expect(
+    readLane(editLane(project, { kind: 'draw', stroke })).points[0],
+  ).toMatchObject({ tick: 0, value: 32767 });
+});
+
 test('a flat stroke with jitter is thinned to one point', () => {
   const stroke = [64, 65, 64, 63, 64].map((level, index) => ({
     tick: index * 6,

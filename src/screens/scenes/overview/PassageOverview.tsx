@@ -36,6 +36,7 @@ import { usePlayheadPaging } from '../../../components/timeline/usePlayheadPagin
 import { useViewportShortcuts } from '../../../components/timeline/useViewportShortcuts';
 import { diffEvents } from '../../../music/edits/diffEvents';
 import type { Project } from '../../../music/project';
+import { FOUR_FOUR, ticksPerBar } from '../../../music/time';
 import { buildTimeline, type Passage } from '../../../music/timeline';
 import type { SoundInfos } from '../../../state/sounds';
 import { count } from '../../../text/quantities';
@@ -94,7 +95,10 @@ function OverviewBody({
   const x = useAxis({
     size: width - labelWidth,
     length: timeline.length,
-    maxScale: MAX_TICK_SCALE,
+    // A song stops at one bar, which keeps its tile positions within layout precision.
+    maxScale: isSong
+      ? (width - labelWidth) / ticksPerBar(FOUR_FOUR)
+      : MAX_TICK_SCALE,
   });
   const y = useAxis({
     size: height - RULER_HEIGHT - (isSong ? SECTION_LABELS_HEIGHT : 0),

@@ -29,6 +29,8 @@ export const LABELLED_LEVELS = [0, 32, 64, 96, MAX_FADER_LEVEL];
 /** Points with a neighbour on each side closer than this, in screen points, get no dot. */
 const MIN_DOT_SPACING = 12;
 
+const DOTTED = '2 4';
+
 export function getLaneBand(tile: Tile, endTick: Ticks): Band {
   return {
     x: tile.x,
@@ -77,7 +79,7 @@ export function paintBackdrop(
     {
       d: `M0 ${getValuePosition(band, restingValue)}h${tile.x.size}`,
       stroke: colours.soft,
-      strokeDasharray: '2 4',
+      strokeDasharray: DOTTED,
     },
   ];
 }
@@ -124,6 +126,12 @@ function buildStagedPath(band: Band, lane: Lane, storedLane: Lane): string {
   return path;
 }
 
+/** The final value, which a repeat of the pattern holds until its first point. */
+function buildCarryOverPath(band: Band, lane: Lane): string {
+  const y = getValuePosition(band, getLaneValue(lane, band.length - 1));
+  return `M${getTilePosition(band.x, 0)} ${y}H${getTilePosition(band.x, lane.points[0].tick)}`;
+}
+
 /** The curve, with its staged part dashed and the stored curve faint beneath it. */
 export function paintCurve(
   band: Band,
@@ -145,6 +153,11 @@ export function paintCurve(
   return [
     ghost,
     { d: area, fill: colour, fillOpacity: 0.14 },
+    {
+      d: buildCarryOverPath(band, lane),
+      stroke: colour,
+      strokeDasharray: DOTTED,
+    },
     { d: line, stroke: colour, strokeWidth: 2 },
     {
       d: buildStagedPath(band, lane, storedLane),

@@ -21,6 +21,10 @@ import { NotesLayer } from './NotesLayer';
 import { OverlayLayers } from './OverlayLayers';
 import { PianoKeys } from './PianoKeys';
 import type { RollEditor } from './RollEditor';
+import {
+  runScreenReaderAction,
+  SCREEN_READER_ACTIONS,
+} from './screenReaderActions';
 import { useRollViewport } from './useRollViewport';
 import { VelocityLane } from './VelocityLane';
 
@@ -88,6 +92,10 @@ export function PianoRoll({
         <Surface
           ref={surfaceRef}
           isTabStop
+          accessibilityActions={SCREEN_READER_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            runScreenReaderAction(editor, nativeEvent.actionName)
+          }
           label={`Piano roll, ${count(editor.notes.length, 'note')}, ${editor.selection.length} selected`}
           viewport={viewport}
           onPress={pointer =>

@@ -25,6 +25,8 @@ import type { MidiPitch } from '../../../../types/units';
 import { getPitchRow, getRowPitch, type Region } from './rollGeometry';
 
 const MIN_NOTE_WIDTH = 2;
+/** Points per tick. Further out there can be thousands of notes, whose corners are costly and barely visible. */
+const MIN_ROUNDED_SCALE = 0.3;
 const VELOCITY_OPACITIES = [0.5, 0.66, 0.82, 1];
 const HANDLE_WIDTH = 3;
 const HANDLE_GAP = 3;
@@ -82,18 +84,15 @@ export function filterVisibleNotes(tile: Tile, notes: readonly Note[]): Note[] {
 }
 
 export function buildRollNotesPath(tile: Tile, notes: readonly Note[]): string {
+  const buildPath =
+    tile.x.scale < MIN_ROUNDED_SCALE ? buildRectPath : buildRoundedRectPath;
   const height = Math.round(tile.y.scale) - 3;
   let path = '';
   for (const { tick, length, pitch } of filterVisibleNotes(tile, notes)) {
     const left = Math.floor(getTilePosition(tile.x, tick));
     const width = Math.floor(getTilePosition(tile.x, tick + length)) - left - 1;
     const top = Math.round(convertToPosition(tile.y, getPitchRow(pitch))) + 1;
-    path += buildRoundedRectPath(
-      left + 1,
-      top,
-      Math.max(MIN_NOTE_WIDTH, width),
-      height,
-    );
+    path += buildPath(left + 1, top, Math.max(MIN_NOTE_WIDTH, width), height);
   }
   return path;
 }
