@@ -76,8 +76,8 @@ export function Surface({
   );
 
   function handleHover({ nativeEvent }: PointerEvent, isInside: boolean): void {
-    const { offsetX: x, offsetY: y, buttons, pointerType } = nativeEvent;
-    if (buttons === 0 && pointerType === 'mouse') {
+    if (nativeEvent.buttons === 0 && nativeEvent.pointerType === 'mouse') {
+      const { offsetX: x, offsetY: y } = nativeEvent;
       onHover?.(isInside ? getPointer(viewport, { x, y }, false) : null);
     }
   }

@@ -1,8 +1,9 @@
+import equal from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import type { Painter } from './shapes';
+import type { Painter, Shape } from './shapes';
 import { getTileAxis, listTileIndices } from './tiles';
 import type { Viewport } from './useAxis';
 import { useTileRange } from './useTileRange';
@@ -11,8 +12,9 @@ interface Props {
   viewport: Viewport;
   /** Must be memoised: every tile is painted again when it changes. */
   paint: Painter;
-  /** Translates the layer along x, in content units, without painting it again. */
+  /** These translate the layer, in content units, without painting it again. */
   shiftX?: number;
+  shiftY?: number;
 }
 
 interface TileProps {
@@ -24,6 +26,27 @@ interface TileProps {
   scaleX: number;
   scaleY: number;
 }
+
+interface SvgProps {
+  shapes: Shape[];
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+function TileSvg({ shapes, left, top, width, height }: SvgProps): ReactElement {
+  return (
+    <Svg width={width} height={height} style={[styles.tile, { left, top }]}>
+      {shapes.map((shape, index) => (
+        <Path key={index} fill="none" {...shape} />
+      ))}
+    </Svg>
+  );
+}
+
+// An edit changes few tiles, and comparing path data is far cheaper than rendering it.
+const MemoizedSvg = memo(TileSvg, equal);
 
 function TileView({
   paint,
@@ -41,47 +64,47 @@ function TileView({
     return null;
   }
   return (
-    <Svg
+    <MemoizedSvg
+      shapes={shapes}
+      left={x.offset}
+      top={y.offset}
       width={width}
       height={height}
-      style={[styles.tile, { left: x.offset, top: y.offset }]}
-    >
-      {shapes.map((shape, index) => (
-        <Path key={index} fill="none" {...shape} />
-      ))}
-    </Svg>
+    />
   );
 }
 
 const MemoizedTile = memo(TileView);
 
-/** Paints the tiles in view. Scrolling and zooming transform them on the UI thread. */
-export function TileLayer({
+function Layer({
   viewport: { x, y },
   paint,
   shiftX = 0,
+  shiftY = 0,
 }: Props): ReactElement {
   const columns = useTileRange(x, shiftX);
-  const rows = useTileRange(y);
+  const rows = useTileRange(y, shiftY);
   const scaleX = columns.scale;
   const scaleY = rows.scale;
   const transformStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: Math.round(shiftX * x.scale.get() - x.offset.get()) },
+      { translateX: -Math.round(x.offset.get()) },
       { translateY: -Math.round(y.offset.get()) },
       { scaleX: x.scale.get() / x.initial.scale },
       { scaleY: y.scale.get() / y.initial.scale },
     ],
   }));
   // React commits this inverse scale together with the tiles, so no frame shows one without the other.
-  const inverseScale = [
+  const tileTransform = [
     { scaleX: x.initial.scale / scaleX },
     { scaleY: y.initial.scale / scaleY },
+    { translateX: Math.round(shiftX * scaleX) },
+    { translateY: Math.round(shiftY * scaleY) },
   ];
 
   return (
     <Animated.View aria-hidden style={[styles.layer, transformStyle]}>
-      <View style={[styles.layer, { transform: inverseScale }]}>
+      <View style={[styles.layer, { transform: tileTransform }]}>
         {listTileIndices(rows).flatMap(row =>
           listTileIndices(columns).map(column => (
             <MemoizedTile
@@ -100,6 +123,9 @@ export function TileLayer({
     </Animated.View>
   );
 }
+
+/** Paints the tiles in view. Scrolling and zooming transform them on the UI thread. */
+export const TileLayer = memo(Layer);
 
 const styles = StyleSheet.create({
   layer: {

@@ -27,7 +27,7 @@ const MAX_HANDLE_NOTE_COUNT = 8;
 /** The selection and the gesture in progress. Each layer is painted again only when its own input changes. */
 export function OverlayLayers({ editor, viewport }: Props): ReactElement {
   const { colours } = useTheme();
-  const { edit, tickShift, selection, region, hoveredEdge, readout } =
+  const { edit, tickShift, rowShift, selection, region, hoveredEdge, readout } =
     useOverlay(editor.overlay) ?? {};
   const { cursor } = editor;
   const { step } = editor.cellGrid;
@@ -100,7 +100,12 @@ export function OverlayLayers({ editor, viewport }: Props): ReactElement {
   return (
     <>
       <TileLayer viewport={viewport} paint={paintSelection} />
-      <TileLayer viewport={viewport} paint={paintPreview} shiftX={tickShift} />
+      <TileLayer
+        viewport={viewport}
+        paint={paintPreview}
+        shiftX={tickShift}
+        shiftY={rowShift}
+      />
       <TileLayer viewport={viewport} paint={paintPointer} />
       {readout && <Readout text={readout} />}
     </>

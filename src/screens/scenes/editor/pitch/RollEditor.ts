@@ -15,8 +15,9 @@ export type Cell = Pick<Note, 'tick' | 'pitch'>;
 export interface RollOverlay {
   /** Its `before` notes are dimmed and its `after` notes drawn on top. */
   edit?: NoteEdit;
-  /** Added to the ticks of `edit.after` by a transform, so a horizontal drag paints nothing. */
+  /** These are added to `edit.after` by a transform, so that a drag paints nothing. */
   tickShift?: Ticks;
+  rowShift?: number;
   /** Replaces the editor's selection. */
   selection?: readonly Note[];
   /** A marquee, or the cell under the mouse. */

@@ -21,6 +21,7 @@ import {
   useAxis,
   useViewport,
   type Axis,
+  type Viewport,
 } from '../../../../components/timeline/useAxis';
 import type { Note } from '../../../../music/project';
 import type { Timeline } from '../../../../music/timeline';
@@ -63,20 +64,17 @@ function buildStemsPath(tile: Tile, notes: readonly Note[]): string {
   return path;
 }
 
-export function VelocityLane({
+interface StemLayersProps extends Pick<Props, 'editor' | 'timeline'> {
+  viewport: Viewport;
+}
+
+function StemLayers({
   editor,
-  axis,
-  height,
   timeline,
-  playhead,
-}: Props): ReactElement {
-  const styles = useStyles();
+  viewport,
+}: StemLayersProps): ReactElement {
   const { colours } = useTheme();
   const overlay = useOverlay(editor.overlay);
-  const viewport = useViewport(
-    axis,
-    useAxis({ size: height - 1, length: VELOCITY_AXIS_LENGTH }),
-  );
   const { notes } = editor;
   const colour = colours[editor.padId.group];
   const hidden = overlay?.edit?.before;
@@ -105,6 +103,31 @@ export function VelocityLane({
   );
 
   return (
+    <>
+      {' '}
+      <TileLayer viewport={viewport} paint={paintStems} />
+      <TileLayer
+        viewport={viewport}
+        paint={paintHighlighted}
+        shiftX={overlay?.tickShift}
+      />
+    </>
+  );
+}
+
+export function VelocityLane({
+  editor,
+  axis,
+  height,
+  timeline,
+  playhead,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const viewport = useViewport(
+    axis,
+    useAxis({ size: height - 1, length: VELOCITY_AXIS_LENGTH }),
+  );
+  return (
     <View style={styles.lane}>
       <Text
         variant="tiny"
@@ -119,12 +142,7 @@ export function VelocityLane({
         viewport={viewport}
         onPress={pointer => startVelocityGesture(editor, pointer)}
       >
-        <TileLayer viewport={viewport} paint={paintStems} />
-        <TileLayer
-          viewport={viewport}
-          paint={paintHighlighted}
-          shiftX={overlay?.tickShift}
-        />
+        <StemLayers editor={editor} timeline={timeline} viewport={viewport} />
         <Playhead axis={axis} value={playhead} />
       </Surface>
     </View>

@@ -14,7 +14,7 @@ import type { Note } from '../../../../../music/project';
 import { pitchName } from '../../../../../music/scales';
 import type { Ticks } from '../../../../../types/units';
 import type { RollEditor } from '../RollEditor';
-import { getPitchRow, getRowPitch } from '../rollGeometry';
+import { getPitchRow, getRowPitch, ROW_COUNT } from '../rollGeometry';
 import { getPointerCell } from './pointerCell';
 
 /** Snaps `distance`, and stops on the last whole cell before the pattern's end. */
@@ -37,7 +37,7 @@ function getTickShift(
   );
 }
 
-/** The number of allowed pitches between `grabbed` and the row `y`. */
+/** The number of allowed pitches between `grabbed` and `pointer`. */
 function getStepCount(
   editor: RollEditor,
   grabbed: Note,
@@ -61,6 +61,8 @@ export function startMove(
   origin: Pointer,
 ): Interaction {
   const grabbedIndex = notes.indexOf(grabbed);
+  // Under scale lock the intervals change, so the notes must be painted again.
+  const keepsIntervals = editor.allowedPitches.length === ROW_COUNT;
   let transposed = notes;
   let stepCount = 0;
   let tickShift = 0;
@@ -80,7 +82,14 @@ export function startMove(
         editor.signature,
       );
       editor.overlay.set({
-        edit: { verb: 'Moved', before: notes, after: transposed },
+        edit: {
+          verb: 'Moved',
+          before: notes,
+          after: keepsIntervals ? notes : transposed,
+        },
+        rowShift: keepsIntervals
+          ? grabbed.pitch - transposed[grabbedIndex].pitch
+          : 0,
         tickShift,
         readout: `${pitchName(transposed[grabbedIndex].pitch)} · ${position}`,
       });
