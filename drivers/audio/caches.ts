@@ -13,6 +13,8 @@ export interface Caches {
   prefixes: BoundedCache<string, ResampledPrefix>;
   /** A group's mixed slices, keyed by their voices and the age of each. */
   slices: BoundedCache<string, StereoAudio>;
+  /** Sums of the groups' slices, keyed by those slices and their gains. */
+  groupSums: BoundedCache<string, StereoAudio>;
 }
 
 export function createCaches(): Caches {
@@ -20,5 +22,6 @@ export function createCaches(): Caches {
     stretches: new BoundedCache(16 * MEGABYTE),
     prefixes: new BoundedCache(16 * MEGABYTE),
     slices: new BoundedCache(40 * MEGABYTE),
+    groupSums: new BoundedCache(28 * MEGABYTE),
   };
 }

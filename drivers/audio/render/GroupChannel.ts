@@ -25,6 +25,7 @@ import { GroupFilters } from './GroupFilters';
 import { GroupVoices } from './GroupVoices';
 import { buildPadStates } from './padStates';
 import { NO_PROGRESS } from './progress';
+import type { GroupLayer } from './sumGroups';
 import type { Slice } from './Transport';
 
 /** One group's signal chain: voices, filters, then level, pan and sidechain. */
@@ -90,8 +91,9 @@ export class GroupChannel {
   }
 
   /** Null when the group is silent. */
-  *render(range: FrameRange): Steps<Layer | null> {
-    const audio = this.filters.apply(yield* this.mixVoices(range), range);
+  *render(range: FrameRange): Steps<GroupLayer | null> {
+    const unfiltered = yield* this.mixVoices(range);
+    const audio = this.filters.apply(unfiltered, range);
     if (!audio) {
       return null;
     }
@@ -112,7 +114,7 @@ export class GroupChannel {
       const left = level * getPanGain(-pan);
       return { frame, left, right: level * getPanGain(pan) };
     });
-    return { audio, gains };
+    return { audio, gains, isImmutable: audio === unfiltered };
   }
 
   /** The layer scaled by the FX fader, or null if that is 0. */

@@ -15,6 +15,7 @@ import { ScratchBuffer } from '../stereo';
 import type { RenderPlan } from './timing';
 import { GroupChannel } from './GroupChannel';
 import { NO_PROGRESS } from './progress';
+import { sumGroups, type GroupLayer } from './sumGroups';
 import type { Slice } from './Transport';
 
 const LIMITER_RELEASE: Seconds = 0.25;
@@ -30,7 +31,7 @@ export class Mixer {
   constructor(
     private readonly plan: RenderPlan,
     { faders }: Project,
-    caches: Caches,
+    private readonly caches: Caches,
   ) {
     this.effect = new SendEffect(plan.sampleRate);
     this.channels = GROUPS.map(
@@ -68,7 +69,7 @@ export class Mixer {
   /** Renders the slice last passed to `applyEvents`. The buffer is reused; null represents silence. */
   *render(range: FrameRange): Steps<StereoAudio | null> {
     const { output, sampleRate } = this.plan;
-    const dry: Layer[] = [];
+    const dry: GroupLayer[] = [];
     const sends: Layer[] = [];
     for (const channel of this.channels) {
       const layer = yield* channel.render(range);
@@ -80,7 +81,10 @@ export class Mixer {
         sends.push(send);
       }
     }
-    const layers = dry.concat(this.effect.renderReturns(sends, range));
+    const layers = [
+      ...sumGroups(dry, range, this.caches.groupSums),
+      ...this.effect.renderReturns(sends, range),
+    ];
     if (layers.length === 0) {
       this.peak = 0;
       return null;

@@ -166,6 +166,7 @@ test('the caches change nothing', () =>
         stretches: new BoundedCache(0),
         prefixes: new BoundedCache(0),
         slices: new BoundedCache(0),
+        groupSums: new BoundedCache(0),
       });
       const whole = await new TimeSlicer(new VirtualClock(), 1).run(
         renderer.read(2 ** 17),

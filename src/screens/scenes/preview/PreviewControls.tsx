@@ -59,7 +59,7 @@ function ActiveControls(): ReactElement {
           )}
         </View>
         {size === 'desktop' && <GroupMixerStrip />}
-        <VersionSwitch style={styles.versionSwitch} />
+        <VersionSwitch />
         <IconButton
           label="Mixer"
           icon={SlidersVertical}
@@ -90,5 +90,4 @@ export function PreviewControls(): ReactElement | null {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   status: { flex: 1, gap: SPACE.xs },
-  versionSwitch: { width: 160 },
 });

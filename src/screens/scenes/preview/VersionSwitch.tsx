@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import type { Option } from '../../../components/Option';
 import { Segmented } from '../../../components/Segmented';
 import { usePreview } from '../../../hooks/usePreview';
@@ -11,12 +10,8 @@ const OPTIONS: readonly Option<PreviewMix['version']>[] = [
   { value: 'stored', label: 'Stored' },
 ];
 
-interface Props {
-  style?: StyleProp<ViewStyle>;
-}
-
 /** Compares the staged edits with the stored project. It is hidden while there is nothing to compare. */
-export function VersionSwitch({ style }: Props): ReactElement | null {
+export function VersionSwitch(): ReactElement | null {
   const { state, updateMix } = usePreview();
   const editCount = useDraft()?.edits.length ?? 0;
   if (editCount === 0 && state.mix.version === 'staged') {
@@ -29,7 +24,6 @@ export function VersionSwitch({ style }: Props): ReactElement | null {
       options={OPTIONS}
       value={state.mix.version}
       onChange={version => updateMix({ version })}
-      style={style}
     />
   );
 }

@@ -1,0 +1,41 @@
+import type { StereoAudio } from '../../../src/services/AudioEngine';
+import type { Caches } from '../caches';
+import { createFadeLayer, isMonoMix, mixLayers, type Layer } from '../layers';
+import type { FrameRange } from '../RampedValue';
+import { createSilence, getByteLength } from '../stereo';
+
+export interface GroupLayer extends Layer {
+  /** True if `audio` is an entry of the slice cache, so that its identity implies its content. */
+  isImmutable: boolean;
+}
+
+const audioIds = new WeakMap<StereoAudio, number>();
+let lastAudioId = 0;
+
+function getLayerKey({ audio, gains }: Layer, range: FrameRange): string {
+  const id = audioIds.get(audio) ?? ++lastAudioId;
+  audioIds.set(audio, id);
+  const points = gains.map(
+    ({ frame, left, right }) => `${frame - range.from} ${left} ${right}`,
+  );
+  return `${id} ${points.join()}`;
+}
+
+/** Replaces the groups' layers with their cached sum where possible, so that a repeated scene is mixed once. */
+export function sumGroups(
+  layers: GroupLayer[],
+  range: FrameRange,
+  cache: Caches['groupSums'],
+): Layer[] {
+  if (layers.length < 2 || !layers.every(layer => layer.isImmutable)) {
+    return layers;
+  }
+  const cacheKey = layers.map(layer => getLayerKey(layer, range)).join('|');
+  let sum = cache.get(cacheKey);
+  if (!sum) {
+    sum = createSilence(range.to - range.from, isMonoMix(layers) ? 1 : 2);
+    mixLayers(sum, range.from, layers);
+    cache.set(cacheKey, sum, getByteLength(sum) + cacheKey.length);
+  }
+  return [createFadeLayer(sum, range, 1, 1)];
+}
