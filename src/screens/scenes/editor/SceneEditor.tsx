@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../../hooks/useLayout';
 import { useProjectRecord } from '../../../hooks/useProject';
+import { scenesOf } from '../../../music/blankProject';
 import { SPACE } from '../../../theme';
 import { Screen } from '../../navigation/Screen';
 import { formatProjectTitle } from '../projects/describeProject';
@@ -51,7 +52,10 @@ export function SceneEditor({ target }: Props): ReactElement {
     >
       <View style={[styles.columns, short && styles.belowSlimHeader]}>
         {size === 'desktop' && (
-          <SceneList draft={draft} selectedScene={sceneNumber} />
+          <SceneList
+            sceneCount={scenesOf(draft.staged).length}
+            selectedScene={sceneNumber}
+          />
         )}
         <View style={styles.editor}>
           {!short && <EditorPickers target={target} />}

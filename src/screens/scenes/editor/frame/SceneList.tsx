@@ -1,54 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Section } from '../../../../components/Section';
-import { useAppDispatch } from '../../../../hooks/useStore';
-import { isSceneStaged } from '../../../../music/arrange/describeScene';
-import { scenesOf } from '../../../../music/blankProject';
-import type { Draft } from '../../../../music/edits/draft';
 import { numbersUpTo } from '../../../../music/limits';
-import { editorMoved } from '../../../../state/editor';
-import { SPACE } from '../../../../theme';
 import type { SceneNumber } from '../../../../types/ids';
-import { SceneCard } from '../../grid/SceneCard';
+import { SceneListItem } from './SceneListItem';
 
 interface Props {
-  draft: Draft;
+  sceneCount: number;
   selectedScene: SceneNumber;
-}
-
-/** The desktop editor's left column. */
-export function SceneList({ draft, selectedScene }: Props): ReactElement {
-  const dispatch = useAppDispatch();
-  const listRef = useRef<FlashListRef<SceneNumber>>(null);
-
-  useEffect(
-    () => scrollToScene(listRef.current, selectedScene),
-    [selectedScene],
-  );
-
-  return (
-    <Section title="Scenes" style={styles.column}>
-      <FlashList
-        ref={listRef}
-        data={numbersUpTo(scenesOf(draft.staged).length)}
-        keyExtractor={String}
-        onLoad={() => scrollToScene(listRef.current, selectedScene)}
-        renderItem={({ item: scene }) => (
-          <View style={styles.item}>
-            <SceneCard
-              project={draft.staged}
-              sceneNumber={scene}
-              thumbnailHeight={52}
-              selected={scene === selectedScene}
-              isStaged={isSceneStaged(draft, scene)}
-              onPress={() => dispatch(editorMoved({ scene }))}
-            />
-          </View>
-        )}
-      />
-    </Section>
-  );
 }
 
 /** Leaves the list where it is if the scene's card is already visible. */
@@ -66,7 +26,31 @@ function scrollToScene(
   }
 }
 
+/** The desktop editor's left column. Its items read the draft, so an edit does not render the list. */
+export const SceneList = memo(function SceneListColumn({
+  sceneCount,
+  selectedScene,
+}: Props): ReactElement {
+  const listRef = useRef<FlashListRef<SceneNumber>>(null);
+
+  useEffect(
+    () => scrollToScene(listRef.current, selectedScene),
+    [selectedScene],
+  );
+
+  return (
+    <Section title="Scenes" style={styles.column}>
+      <FlashList
+        ref={listRef}
+        data={numbersUpTo(sceneCount)}
+        keyExtractor={String}
+        onLoad={() => scrollToScene(listRef.current, selectedScene)}
+        renderItem={({ item }) => <SceneListItem sceneNumber={item} />}
+      />
+    </Section>
+  );
+});
+
 const styles = StyleSheet.create({
   column: { width: 200 },
-  item: { paddingBottom: SPACE.s },
 });
