@@ -7,6 +7,7 @@ import {
 } from '../support/browser/actions';
 import { expect, test } from '../support/browser/fixtures';
 import type { MidiBridge } from '../support/browser/MidiBridge';
+import { getPoint } from '../support/browser/pointer';
 import {
   commitEdits,
   dragSteps,
@@ -69,13 +70,11 @@ test('holding a note opens its values without removing it', async ({
 }) => {
   test.skip(!isMobile, 'The desktop inspector is always visible');
   await openDemoScene(page, bridge);
-  await getStep(page, 3).hover({ trial: true });
-  const { x, y } = (await getStep(page, 3).boundingBox())!;
+  const point = await getPoint(getStep(page, 3));
   const session = await page.context().newCDPSession(page);
 
   await session.send('Input.synthesizeTapGesture', {
-    x: x + 20,
-    y: y + 20,
+    ...point,
     duration: 1500,
     gestureSourceType: 'touch',
   });

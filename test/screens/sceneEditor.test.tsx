@@ -132,3 +132,11 @@ test('Earlier versions brings back what a commit replaced', async () => {
 
   expect(projectOnUnit(app).patterns.A01).toEqual(BEAT.patterns.A01);
 });
+
+test('Discard can be undone from its toast', async () => {
+  const app = await openEditor(await appWithBeat());
+  await pressKey(app, 'Enter');
+  await pressControls(app, 'Discard', 'Undo');
+
+  expect(app.draft.edits).toHaveLength(1);
+});

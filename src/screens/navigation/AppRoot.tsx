@@ -7,12 +7,14 @@ import type { RunningApp } from '../../state/startApp';
 import type { Theme } from '../../theme';
 import { BackupOfferDialog } from '../backups/create/BackupOfferDialog';
 import { RestoreConflictDialog } from '../backups/restore/RestoreConflictDialog';
+import { LiveLoopsDialog } from '../scenes/staging/LiveLoopsDialog';
 import { AppFrame } from './AppFrame';
 import { RootNavigator } from './RootNavigator';
 
 const APP_DIALOGS = (
   <>
     <BackupOfferDialog />
+    <LiveLoopsDialog />
     <RestoreConflictDialog />
   </>
 );

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { openTab, pressButton } from './actions';
+import { getPoint } from './pointer';
 
 export async function openScene(page: Page, sceneNumber: number) {
   await openTab(page, 'Scenes');
@@ -21,13 +22,6 @@ export async function pressStep(page: Page, stepNumber: number) {
   await ((await hasTouch(page)) ? step.tap() : step.click());
 }
 
-async function getStepCenter(page: Page, stepNumber: number) {
-  const step = getStep(page, stepNumber);
-  await step.hover({ trial: true });
-  const { x, y, width, height } = (await step.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
 const TOUCH_EVENT_TYPES = {
   down: 'touchStart',
   move: 'touchMove',
@@ -41,8 +35,8 @@ const MOUSE_EVENT_TYPES = {
 
 /** Drags with a finger on a touch screen, and with the mouse elsewhere. */
 export async function dragSteps(page: Page, fromStep: number, toStep: number) {
-  const from = await getStepCenter(page, fromStep);
-  const to = await getStepCenter(page, toStep);
+  const from = await getPoint(getStep(page, fromStep));
+  const to = await getPoint(getStep(page, toStep));
   const middle = { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
   const isTouch = await hasTouch(page);
   const session = await page.context().newCDPSession(page);

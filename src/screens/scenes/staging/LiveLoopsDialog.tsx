@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -8,11 +7,9 @@ import { answerLiveLoops } from '../../../state/projects/planning';
 export function LiveLoopsDialog(): ReactElement {
   const dispatch = useAppDispatch();
   const hasHeldEdit = useAppSelector(state => state.heldEdit.edit !== null);
-  // Screens lower in the stack have a `StagedBar` too.
-  const isFocused = useIsFocused();
   return (
     <ConfirmDialog
-      visible={hasHeldEdit && isFocused}
+      visible={hasHeldEdit}
       title="Stop loops starting by themselves?"
       message="This project starts its loops when it opens, and such a project cannot hold patterns. Once this edit is committed, the loops stay on their pads and you start them by hand."
       confirmLabel="Make the edit"

@@ -23,7 +23,6 @@ import { PreviewButton } from '../preview/PreviewButton';
 import { PreviewControls } from '../preview/PreviewControls';
 import { CommitButton } from './CommitButton';
 import { CommitNotices } from './CommitNotices';
-import { LiveLoopsDialog } from './LiveLoopsDialog';
 import { ReviewSheet } from './ReviewSheet';
 import { StagedSummary } from './StagedSummary';
 
@@ -139,7 +138,6 @@ export function StagedBar(previewTarget: PreviewTarget): ReactElement | null {
       {isReviewOpen && (
         <ReviewSheet draft={draft} onClose={() => setIsReviewOpen(false)} />
       )}
-      <LiveLoopsDialog />
     </FooterBar>
   );
 }
