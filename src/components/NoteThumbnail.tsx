@@ -16,27 +16,30 @@ interface Props {
   project: Project;
   passage: Passage;
   height: number;
+  /** A known width saves a layout pass and a second render. Without it the thumbnail fills its parent. */
+  width?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A band for each group, with dots for hits and dashes for held notes. Fills the width that it is given. */
+/** A band for each group, with dots for hits and dashes for held notes. */
 export function NoteThumbnail({
   project,
   passage,
   height,
+  width,
   style,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { width, onLayout } = useSize();
+  const measured = useSize();
   return (
     <View
       aria-hidden
-      onLayout={onLayout}
-      style={[styles.well, { height }, style]}
+      onLayout={width === undefined ? measured.onLayout : undefined}
+      style={[styles.well, { width, height }, style]}
     >
       <Drawing
         timeline={buildTimeline(project, passage)}
-        width={width}
+        width={width ?? measured.width}
         height={height}
       />
     </View>

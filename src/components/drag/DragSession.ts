@@ -3,7 +3,7 @@ import { Listeners } from '../../types/Listeners';
 import type { Milliseconds } from '../../types/units';
 import type { Point } from './gridGeometry';
 
-export interface DragState<Item> {
+interface DragState<Item> {
   item: Item;
   /** The dragged cell's index in the drop zone. Null for an item from outside it. */
   sourceIndex: number | null;
@@ -12,7 +12,7 @@ export interface DragState<Item> {
 }
 
 /** The view that receives dragged items. Points are in window coordinates. */
-export interface DropZone {
+interface DropZone {
   /** Called when a drag starts, because the view may have moved since its last layout. */
   measure(): void;
   getDropIndex(point: Point, sourceIndex: number | null): number | null;

@@ -69,10 +69,11 @@ export function PositionButton({
       >
         {String(index + 1).padStart(2, '0')}
       </Text>
-      <View style={{ width: thumbnailWidth }}>
+      <View>
         <NoteThumbnail
           project={project}
           passage={{ kind: 'scene', scene: sceneNumber }}
+          width={thumbnailWidth}
           height={38}
         />
         {isStaged && <View style={styles.stagedOutline} />}

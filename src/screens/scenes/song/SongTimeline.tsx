@@ -1,4 +1,10 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   scrollIntoView,
@@ -39,6 +45,8 @@ export const SongTimeline = memo(function SongOverview({
   const playhead = usePlayhead(SONG_PASSAGE);
   const openScene = useOpenScene();
   const viewportRef = useRef<Viewport>(null);
+  // Repainting every note is slow, so the list shows an edit first.
+  const { staged, stored } = useDeferredValue(draft);
   const { from, to } = selectedTicks ?? {};
 
   useEffect(() => {
@@ -74,8 +82,8 @@ export const SongTimeline = memo(function SongOverview({
   return (
     <View style={styles.timeline}>
       <PassageOverview
-        project={draft.staged}
-        storedProject={draft.stored}
+        project={staged}
+        storedProject={stored}
         passage={SONG_PASSAGE}
         sounds={sounds}
         playhead={playhead}
