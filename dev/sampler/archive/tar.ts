@@ -23,8 +23,12 @@ function inBlocks(size: number): number {
 }
 
 function checksumOf(header: Uint8Array): number {
-  const blanked = Uint8Array.from(header).fill(0x20, CHECKSUM, TYPE);
-  return blanked.reduce((sum, byte) => sum + byte, 0);
+  let sum = 0;
+  for (let index = 0; index < header.length; index++) {
+    const isChecksumField = index >= CHECKSUM && index < TYPE;
+    sum += isChecksumField ? 0x20 : header[index];
+  }
+  return sum;
 }
 
 function octalAt(header: Uint8Array, start: number, width: number): number {

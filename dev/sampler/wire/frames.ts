@@ -28,9 +28,10 @@ export function pack(body: Uint8Array): Uint8Array {
 export function unpack(packed: Uint8Array): Uint8Array {
   const body = new Uint8Array(packed.length - Math.ceil(packed.length / 8));
   for (let index = 0; index < body.length; index++) {
-    const run = Math.floor(index / 7) * 8;
-    const topBit = (packed[run] >> (index % 7)) & 1;
-    body[index] = packed[run + 1 + (index % 7)] | (topBit << 7);
+    const offset = index % 7;
+    const run = ((index - offset) / 7) * 8;
+    const topBit = (packed[run] >> offset) & 1;
+    body[index] = packed[run + 1 + offset] | (topBit << 7);
   }
   return body;
 }
