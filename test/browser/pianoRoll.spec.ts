@@ -26,6 +26,27 @@ async function dragInRoll(page: Page, from: RollPosition, to: RollPosition) {
   );
 }
 
+/** Presses the fingers at the first frame's points, moves them through the other frames and lifts them. */
+async function sendTouchFrames(
+  page: Page,
+  [first, second, ...rest]: { x: number; y: number }[][],
+) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    touchPoints: typeof first,
+  ) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  // Sent together, so that a slow machine cannot turn a swipe into a long press.
+  await Promise.all([
+    sendTouch('touchStart', first),
+    sendTouch('touchMove', second),
+  ]);
+  for (const frame of rest) {
+    await sendTouch('touchMove', frame);
+  }
+  await sendTouch('touchEnd', []);
+}
+
 async function runNoteAction(page: Page, name: string) {
   await pressButton(page, 'Note actions');
   await page.getByRole('menuitem', { name }).click();
@@ -137,25 +158,13 @@ test('a pinch or the wheel zooms without editing', async ({
   const initialBeatWidth = await getBeatWidth();
 
   if (hasTouch) {
-    const session = await page.context().newCDPSession(page);
-    const getTouchPoints = (spread: number) => [
-      { x: x - spread, y },
-      { x: x + 80 + spread, y },
-    ];
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchStart',
-      touchPoints: getTouchPoints(0),
-    });
-    for (const spread of [20, 40, 60, 80]) {
-      await session.send('Input.dispatchTouchEvent', {
-        type: 'touchMove',
-        touchPoints: getTouchPoints(spread),
-      });
-    }
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchEnd',
-      touchPoints: [],
-    });
+    await sendTouchFrames(
+      page,
+      [0, 20, 40, 60, 80].map(spread => [
+        { x: x - spread, y },
+        { x: x + 80 + spread, y },
+      ]),
+    );
   } else {
     await page.mouse.move(x, y);
     await page.keyboard.down('Control');
@@ -164,4 +173,34 @@ test('a pinch or the wheel zooms without editing', async ({
 
   await expect.poll(getBeatWidth).toBeGreaterThan(2.5 * initialBeatWidth);
   await expectEditCount(page, 0);
+});
+
+test('a held finger draws a long note, and a swipe only scrolls', async ({
+  page,
+  bridge,
+  hasTouch,
+}) => {
+  test.skip(!hasTouch, 'These are touch gestures.');
+  await openEditorTab(page, bridge, { tab: 'Pitch', events: [note()] });
+  const start = await getRollPoint(page, 108, 'D4');
+
+  const finger = await pressPointer(page, start);
+  await expect(page.getByText('D4 · 1 step')).toBeVisible();
+  await finger.moveTo({ x: start.x + 58, y: start.y });
+  await expect(page.getByText('D4 · 4 steps')).toBeVisible();
+  await finger.release();
+
+  const { x, y } = await getRollPoint(page, 300, 'C4');
+  await sendTouchFrames(page, [
+    [{ x, y }],
+    [{ x, y: y + 20 }],
+    [{ x, y: y + 40 }],
+    [{ x, y: y + 60 }],
+  ]);
+  const getRowY = () =>
+    page
+      .getByText('C4', { exact: true })
+      .evaluateAll(labels => labels[0]?.getBoundingClientRect().y ?? Infinity);
+  await expect.poll(getRowY).toBeGreaterThan(y + 20);
+  await expectEditCount(page, 1);
 });
