@@ -33,7 +33,8 @@ export function ProgressBar({
       <Bar
         progress={done}
         indeterminate={value === null && moves}
-        animated={moves}
+        // Jobs report ten times a second, and a spring between reports slows the job itself.
+        animated={false}
         width={null}
         height={METER_HEIGHT}
         borderWidth={0}

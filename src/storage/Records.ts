@@ -15,6 +15,11 @@ import { Turns } from './Turns';
 /** Android cannot read a row over 2 MB, and a character takes up to 3 bytes. */
 const MOST_CHARACTERS_IN_ROW = 250_000;
 
+/** About 250 ids. A browser loads every row at start-up, so a longer list goes to a content file. */
+const MAX_CONTENTS_LENGTH = 16_000;
+/** Starts a `contents` column that holds the id of such a file. */
+const LIST_FILE_PREFIX = 'list:';
+
 /** A change that does nothing until it is given to `Records.write`. */
 export type Operation = RowChange;
 
@@ -97,20 +102,39 @@ export class Records {
         this.nextSave = null;
       }
       return failingAs('notSaved', async () => {
-        const changes = writes.flat().map(change => this.fitted(change));
+        const changes = writes
+          .flat()
+          .map(change => this.moveLargeColumns(change));
         await this.rows.save(await Promise.all(changes));
       });
     });
     return { writes, done };
   }
 
-  private async fitted(change: RowChange): Promise<RowChange> {
-    const { row } = change;
-    if (!row || row.json.length <= MOST_CHARACTERS_IN_ROW) {
+  private async moveLargeColumns(change: RowChange): Promise<RowChange> {
+    if (!change.row) {
       return change;
     }
-    const file = await this.contents.put(strToU8(row.json));
-    return { ...change, row: { ...row, json: '', json_file: file } };
+    const row = { ...change.row };
+    if (row.json.length > MOST_CHARACTERS_IN_ROW) {
+      row.json_file = await this.contents.put(strToU8(row.json));
+      row.json = '';
+    }
+    if (row.contents.length > MAX_CONTENTS_LENGTH) {
+      const listId = await this.contents.put(strToU8(row.contents));
+      row.contents = `${LIST_FILE_PREFIX}${listId}`;
+    }
+    return { ...change, row };
+  }
+
+  /** Every content file that a stored row refers to. */
+  private async readContentIds(row: Row): Promise<ContentId[]> {
+    if (!row.contents.startsWith(LIST_FILE_PREFIX)) {
+      return contentsOfRow(row);
+    }
+    const listId = row.contents.slice(LIST_FILE_PREFIX.length);
+    const contents = strFromU8(await this.contents.get(listId));
+    return [listId, ...contentsOfRow({ ...row, contents })];
   }
 
   private readInTurn<Result>(read: () => Promise<Result>): Promise<Result> {
@@ -124,7 +148,11 @@ export class Records {
   ): Promise<Value[]> {
     return this.readInTurn(async () => {
       const rows = await this.rows.read(table, filter);
-      this.contents.spare(rows.flatMap(contentsOfRow));
+      for (const row of rows) {
+        // A record whose list file is unreadable must still be readable, so that it can be deleted.
+        const ids = await this.readContentIds(row).catch(() => []);
+        this.contents.spare(ids);
+      }
       // SQLite and LokiJS would each give an order of their own.
       const sorted = [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
       return Promise.all(sorted.map(row => this.parse<Value>(row)));
@@ -138,12 +166,17 @@ export class Records {
     return JSON.parse(json);
   }
 
-  private referredContents(): Promise<Set<ContentId>> {
-    return this.readInTurn(async () => {
-      const tables = TABLE_NAMES.map(name => this.rows.read(name));
-      const rows = (await Promise.all(tables)).flat();
-      return new Set(rows.flatMap(contentsOfRow));
-    });
+  /** Rejects if a list file is unreadable, which stops the sweep before it removes anything. */
+  private async referredContents(): Promise<Set<ContentId>> {
+    const tables = await this.readInTurn(() =>
+      Promise.all(TABLE_NAMES.map(name => this.rows.read(name))),
+    );
+    const referredIds = new Set<ContentId>();
+    for (const row of tables.flat()) {
+      const ids = await this.readContentIds(row);
+      ids.forEach(id => referredIds.add(id));
+    }
+    return referredIds;
   }
 }
 

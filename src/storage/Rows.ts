@@ -10,7 +10,7 @@ export interface Row {
   json: string;
   /** The content file that holds a value too big for a row. */
   json_file: string | null;
-  /** The content ids that the value refers to, with spaces between. */
+  /** The content ids that the value refers to, with spaces between, or the file that lists them. */
   contents: string;
 }
 

@@ -19,6 +19,8 @@ import { outlineDirectory } from './outlineDirectory';
 
 const UNRELATED_MESSAGE = 'This file is not part of a backup.';
 const DUPLICATE_MESSAGE = 'An earlier file has its place in the backup.';
+const INVALID_META_MESSAGE =
+  'This file cannot be read, so the backup’s date is unknown and its model is a guess.';
 const CRC_MISMATCH_MESSAGE =
   'This file is damaged in part. What is whole was kept, but may have a wrong name or number.';
 
@@ -89,7 +91,11 @@ class ArchiveScanner {
       const name = (directories.length > 1 && directory.path) || archiveName;
       await this.recordFailure(name, async () => {
         const title = getTitleFromPath(name);
-        this.backups.push(await outlineDirectory(source, directory, title));
+        const outline = await outlineDirectory(source, directory, title);
+        this.backups.push(outline);
+        if (directory.meta && !outline.meta) {
+          this.skipEntries([directory.meta], INVALID_META_MESSAGE);
+        }
       });
     }
     this.skipEntries(duplicates, DUPLICATE_MESSAGE);

@@ -1,3 +1,5 @@
+import type { ProjectFile } from '../../formats/project/projectFile';
+import type { ByProject } from '../../music/backup';
 import {
   BackupStore,
   listSoundNames,
@@ -16,6 +18,11 @@ import { timeNow } from '../stamps';
 
 export type BackupDetails = Pick<BackupSummary, 'name' | 'notes'>;
 
+interface UnsavedBackup {
+  record: BackupRecord;
+  files: ByProject<ProjectFile>;
+}
+
 function createNotFoundError(): AppError {
   return new AppError('storage', 'That backup is no longer in Padloft.');
 }
@@ -23,7 +30,7 @@ function createNotFoundError(): AppError {
 /** The single writer of backups. Summaries are held in memory; manifests are loaded on demand. */
 export class BackupLibrary {
   private readonly changes = new Listeners<[BackupId, BackupSummary | null]>();
-  private readonly unsavedRecords = new Map<BackupId, BackupRecord>();
+  private readonly unsavedRecords = new Map<BackupId, UnsavedBackup>();
   private readonly soundNameCache = new Map<BackupId, SoundName[]>();
   private readonly writeQueue = new Turns();
 
@@ -54,7 +61,8 @@ export class BackupLibrary {
 
   async loadRecord(id: BackupId): Promise<BackupRecord> {
     const manifest =
-      this.unsavedRecords.get(id) ?? (await this.store.readManifest(id));
+      this.unsavedRecords.get(id)?.record ??
+      (await this.store.readManifest(id));
     const summary = this.summaries.get(id);
     if (!manifest || !summary) {
       throw createNotFoundError();
@@ -71,9 +79,14 @@ export class BackupLibrary {
     return this.soundNameCache.get(id) ?? [];
   }
 
+  /** The projects of an unsaved backup, whose content files may not exist yet. Otherwise empty. */
+  getUnsavedFiles(id: BackupId): ByProject<ProjectFile> {
+    return this.unsavedRecords.get(id)?.files ?? {};
+  }
+
   /** Lists a backup without storing it, so that an import can be browsed while it runs. */
-  addUnsavedRecord(record: BackupRecord): void {
-    this.unsavedRecords.set(record.id, record);
+  addUnsavedRecord(record: BackupRecord, files: ByProject<ProjectFile>): void {
+    this.unsavedRecords.set(record.id, { record, files });
     this.publishSummary(summarizeBackup(record));
   }
 

@@ -18,7 +18,7 @@ import type { Job } from '../jobs/Job';
 import { newId, timeNow } from '../stamps';
 
 /** Enough to overlap reading, inflating, hashing and writing. It also bounds the memory in use. */
-const CONCURRENT_SOUND_COUNT = 8;
+const CONCURRENT_FILE_COUNT = 8;
 /** An official WAV has under 2 kB around its PCM. Larger chunks, such as cover art, are dropped. */
 const MAX_WAV_METADATA_SIZE: ByteCount = 8192;
 
@@ -55,10 +55,16 @@ class BackupImport {
   async storeBackups(): Promise<BackupRecord[]> {
     const { backups, sounds } = this.context;
     for (const outline of this.outlines) {
-      const record = await this.storeProjects(outline);
+      const record = await this.createPendingRecord(outline);
       this.listedRecords.push(record);
-      backups.addUnsavedRecord(record);
+      backups.addUnsavedRecord(record, outline.projects);
     }
+    const projects = this.outlines.flatMap(outline =>
+      getNumberedEntries(outline.projects),
+    );
+    await mapConcurrently(projects, CONCURRENT_FILE_COUNT, ([, { bytes }]) =>
+      this.storeContent(bytes),
+    );
     const records: BackupRecord[] = [];
     for (const [index, outline] of this.outlines.entries()) {
       records.push(await this.storeSounds(this.listedRecords[index], outline));
@@ -81,7 +87,9 @@ class BackupImport {
   }
 
   /** Returns a record in which every sound is pending. */
-  private async storeProjects(outline: BackupOutline): Promise<BackupRecord> {
+  private async createPendingRecord(
+    outline: BackupOutline,
+  ): Promise<BackupRecord> {
     await this.job.checkpoint();
     const files = getNumberedEntries(outline.projects);
     const projects = await mapConcurrently(
@@ -89,7 +97,7 @@ class BackupImport {
       files.length,
       async ([number, { bytes }]) => ({
         number,
-        content: await this.storeContent(bytes),
+        content: await this.context.services.files.digest(bytes),
         size: bytes.length,
       }),
     );
@@ -125,7 +133,7 @@ class BackupImport {
   ): Promise<BackupRecord> {
     const results = await mapConcurrently(
       outline.sounds,
-      CONCURRENT_SOUND_COUNT,
+      CONCURRENT_FILE_COUNT,
       sound => this.storeSound(sound),
     );
     const sounds = results.filter(sound => sound !== null);

@@ -26,10 +26,13 @@ export async function loadBackup(
   id: BackupId,
 ): Promise<LoadedBackup> {
   const record = await backups.loadRecord(id);
+  const unsavedFiles = backups.getUnsavedFiles(id);
   const projects = await Promise.all(
     record.projects.map(async project => ({
       ...project,
-      file: openProject(await content.get(project.content)),
+      file:
+        unsavedFiles[project.number] ??
+        openProject(await content.get(project.content)),
     })),
   );
   return {

@@ -64,6 +64,13 @@ describe('damage', () => {
     },
   );
 
+  test('an unreadable meta.json is reported', async () => {
+    const { skippedFiles } = await openBytes(
+      buildModifiedPak('meta', { content: '{"a": 1,}' }),
+    );
+    expect(skippedFiles).toMatchObject([{ name: '/meta.json' }]);
+  });
+
   test('an I/O failure is not reported as damage', async () => {
     const file = createReadableFile(PAK);
     const { backups } = await openBackupFile(file, runSynchronously);
