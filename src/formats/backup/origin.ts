@@ -23,7 +23,7 @@ const INFO = 'teenage engineering - pak file';
 const MAX_VALUE_LENGTH = 40;
 
 /** `meta.json` requires a version, so an origin without one defaults to the newest known. */
-const NEWEST_FIRMWARE: Record<Model, string> = {
+export const NEWEST_FIRMWARE: Record<Model, string> = {
   ep133: '2.5.1',
   ep40: '2.5.1',
   ep1320: '1.0.3',

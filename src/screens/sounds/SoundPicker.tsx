@@ -1,0 +1,137 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Dropdown } from '../../components/Dropdown';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { SearchField } from '../../components/SearchField';
+import { Sheet } from '../../components/Sheet';
+import { NEWEST_FIRMWARE } from '../../formats/backup/origin';
+import { useWorkflows } from '../../hooks/useWorkflows';
+import type { StoredSound } from '../../storage/SoundStore';
+import { SPACE } from '../../theme';
+import { importWavSound } from '../../workflows/sounds/importWavSound';
+import {
+  createStoredCatalog,
+  type CatalogSound,
+  type SoundCatalog,
+} from '../../workflows/sounds/soundCatalogs';
+import { ConnectPrompt } from '../backups/ConnectPrompt';
+import { SoundList } from './SoundList';
+import { useSoundCatalogs } from './useSoundCatalogs';
+import { useSoundLoader } from './useSoundLoader';
+
+interface Props {
+  title: string;
+  /** Limits the length of a sound from a file. Defaults to the newest firmware. */
+  firmware?: string;
+  /** Further sources, listed last. Each must keep its identity between renders. */
+  extraCatalogs?: readonly SoundCatalog[];
+  footer?: ReactNode;
+  /** The app holds the sound's audio. `slot` is its slot in its source, or 0 for a file. */
+  onPick: (sound: StoredSound) => void;
+  /** Also called just before `onPick`. */
+  onClose: () => void;
+}
+
+/** Picks a sound from the unit, a backup or a WAV file. Mount it only while it is open. */
+export function SoundPicker({
+  title,
+  firmware = NEWEST_FIRMWARE.ep133,
+  extraCatalogs = [],
+  footer,
+  onPick,
+  onClose,
+}: Props): ReactElement {
+  const context = useWorkflows();
+  const { progress, failure, loadSound } = useSoundLoader();
+  const [query, setQuery] = useState('');
+  const [catalogId, setCatalogId] = useState<string | null>(null);
+  const [fileCatalog, setFileCatalog] = useState<SoundCatalog | null>(null);
+  const catalogs = [
+    ...useSoundCatalogs(),
+    ...extraCatalogs,
+    ...(fileCatalog ? [fileCatalog] : []),
+  ];
+  const catalog = catalogs.find(({ id }) => id === catalogId) ?? catalogs[0];
+
+  async function openFile(): Promise<void> {
+    const sound = await loadSound(async options => {
+      const [file] = await context.services.documents.pick();
+      return file ? importWavSound(context, file, firmware, options) : null;
+    });
+    if (sound) {
+      setFileCatalog(
+        createStoredCatalog(sound.content, 'Your file', async () => [sound]),
+      );
+      setCatalogId(sound.content);
+      setQuery('');
+    }
+  }
+
+  async function chooseSound({ load }: CatalogSound): Promise<void> {
+    const sound = await loadSound(load);
+    if (sound) {
+      onClose();
+      onPick(sound);
+    }
+  }
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      scrolls={!catalog}
+      footer={footer}
+      onClose={onClose}
+    >
+      <View style={styles.controls}>
+        <View style={styles.sources}>
+          {catalog && (
+            <Dropdown
+              label="Sounds from"
+              options={catalogs.map(({ id, label }) => ({ value: id, label }))}
+              value={catalog.id}
+              onChange={setCatalogId}
+              style={styles.fill}
+            />
+          )}
+          <Button
+            label="WAV file"
+            icon={FolderOpen}
+            onPress={openFile}
+            style={!catalog && styles.fill}
+          />
+        </View>
+        {catalog && (
+          <SearchField
+            label="Search sounds"
+            value={query}
+            onChange={setQuery}
+          />
+        )}
+        {progress !== null && (
+          <ProgressBar label="Fetching the sound" value={progress} />
+        )}
+        {failure && <Notice tone="bad" message={failure.message} />}
+      </View>
+      {catalog ? (
+        <SoundList
+          key={catalog.id}
+          catalog={catalog}
+          query={query}
+          onChoose={chooseSound}
+        />
+      ) : (
+        <ConnectPrompt message="Its sounds are listed here, and so are those of every backup that you import." />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACE.s },
+  sources: { flexDirection: 'row', gap: SPACE.s },
+  fill: { flex: 1 },
+});
