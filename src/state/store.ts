@@ -15,6 +15,7 @@ import { connectionSlice } from './connection/slice';
 import { editorSlice } from './editor';
 import { editorToolsSlice } from './editorTools';
 import { jobsSlice } from './jobs';
+import { newProjectSlice } from './localProjects/slice';
 import { historySlice } from './projects/history';
 import { heldEditSlice } from './projects/planning';
 import { projectsSlice } from './projects/slice';
@@ -34,6 +35,7 @@ const reducer = combineSlices(
   historySlice,
   importProblemsSlice,
   jobsSlice,
+  newProjectSlice,
   projectsSlice,
   restoresSlice,
   settingsSlice,

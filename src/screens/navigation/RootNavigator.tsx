@@ -7,8 +7,9 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useTheme, type Theme } from '../../theme';
-import { EarlierVersionsScreen } from '../scenes/versions/EarlierVersionsScreen';
 import { DropTarget } from '../backups/library/DropTarget';
+import { NewProjectSheet } from '../scenes/local/NewProjectSheet';
+import { EarlierVersionsScreen } from '../scenes/versions/EarlierVersionsScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import type { RootRoutes } from './routes';
 import { STACK_PROPS } from './stackProps';
@@ -50,6 +51,7 @@ export function RootNavigator(): ReactElement {
         />
       </Stack.Navigator>
       <DropTarget />
+      <NewProjectSheet />
     </NavigationContainer>
   );
 }

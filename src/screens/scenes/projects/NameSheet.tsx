@@ -14,7 +14,7 @@ interface Props {
   children?: ReactNode;
 }
 
-const MAX_NAME_LENGTH = 40;
+export const MAX_NAME_LENGTH = 40;
 
 /** Edits the name of a project or a scene. Mount it only while it is open. */
 export function NameSheet({

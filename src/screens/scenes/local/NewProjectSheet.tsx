@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { Section } from '../../../components/Section';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { TextField } from '../../../components/TextField';
+import { UnitPicture } from '../../../components/UnitPicture';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+} from '../../../hooks/useStore';
+import { MODEL_NAMES } from '../../../music/models';
+import {
+  newProjectClosed,
+  selectUniqueProjectName,
+} from '../../../state/localProjects/slice';
+import { startNewProject } from '../../../state/localProjects/thunks';
+import { SPACE } from '../../../theme';
+import { toFailure, type Failure } from '../../../types/errors';
+import { MODELS, type Model } from '../../../types/ids';
+import { MAX_NAME_LENGTH } from '../projects/NameSheet';
+
+function NewProjectForm(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const lastModel = useAppSelector(state => state.settings.lastModel);
+  const [defaultName] = useState(() =>
+    selectUniqueProjectName(store.getState(), 'New beat'),
+  );
+  const [name, setName] = useState(defaultName);
+  const [model, setModel] = useState<Model>(lastModel ?? 'ep133');
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const [isCreating, setIsCreating] = useState(false);
+
+  function closeSheet(): void {
+    dispatch(newProjectClosed());
+  }
+
+  async function createProject(): Promise<void> {
+    setIsCreating(true);
+    try {
+      await dispatch(startNewProject(name.trim() || defaultName, model));
+      closeSheet();
+      navigation.navigate('Tabs', {
+        screen: 'ScenesTab',
+        params: { screen: 'Scenes', pop: true },
+      });
+    } catch (error) {
+      setFailure(toFailure(error));
+      setIsCreating(false);
+    }
+  }
+
+  return (
+    <Sheet
+      visible
+      title="New Project"
+      subtitle="It stays in Padloft until you commit it to a sampler."
+      dismissible={name === defaultName}
+      onClose={closeSheet}
+      footer={
+        <ButtonRow>
+          <Button label="Cancel" onPress={closeSheet} />
+          <Button
+            label="Create"
+            variant="primary"
+            busy={isCreating}
+            onPress={createProject}
+          />
+        </ButtonRow>
+      }
+    >
+      {failure && <Notice tone="bad" message={failure.message} />}
+      <TextField
+        selectTextOnFocus
+        label="Name"
+        value={name}
+        maxLength={MAX_NAME_LENGTH}
+        returnKeyType="done"
+        disabled={isCreating}
+        onChange={setName}
+        onSubmitEditing={createProject}
+      />
+      <Section title="Made for">
+        <View role="radiogroup" aria-label="Model" style={styles.models}>
+          {MODELS.map(option => (
+            <Card
+              key={option}
+              role="radio"
+              padding="s"
+              label={MODEL_NAMES[option]}
+              selected={option === model}
+              onPress={() => setModel(option)}
+              style={styles.model}
+            >
+              <UnitPicture model={option} width={64} />
+              <Text
+                variant="strong"
+                tone={option === model ? 'accent' : 'text'}
+              >
+                {MODEL_NAMES[option]}
+              </Text>
+            </Card>
+          ))}
+        </View>
+      </Section>
+    </Sheet>
+  );
+}
+
+/** Mounted once. Any screen opens it by dispatching `newProjectRequested`. */
+export function NewProjectSheet(): ReactElement | null {
+  const isOpen = useAppSelector(state => state.newProject.isSheetOpen);
+  return isOpen ? <NewProjectForm /> : null;
+}
+
+const styles = StyleSheet.create({
+  models: { flexDirection: 'row', gap: SPACE.s },
+  model: { flex: 1, alignItems: 'center', gap: SPACE.s, paddingTop: SPACE.m },
+});

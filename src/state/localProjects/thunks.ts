@@ -1,0 +1,135 @@
+import { planAssignSound } from '../../music/edits/padSoundEdits';
+import type {
+  ProjectHome,
+  ProjectId,
+  ProjectRecord,
+} from '../../storage/ProjectStore';
+import type { StoredSound } from '../../storage/SoundStore';
+import type { ContentId, Model, PadId } from '../../types/ids';
+import { addProjectSound } from '../../workflows/localProjects/addProjectSound';
+import { createBlankProject } from '../../workflows/localProjects/createBlankProject';
+import {
+  storeCommittedVersion,
+  type LocalCommit,
+} from '../../workflows/localProjects/localCommit';
+import {
+  loadedFrom,
+  type LoadedProject,
+} from '../../workflows/projects/Drafts';
+import { newId, timeNow, withNewId } from '../../workflows/stamps';
+import { editorMoved } from '../editor';
+import { renameProject } from '../projects/catalog';
+import { stagePlanned } from '../projects/planning';
+import { chooseProject } from '../projects/reading';
+import { choiceOfHome } from '../projects/slice';
+import { resumeRestore } from '../restore/thunks';
+import type { Thunk } from '../store';
+import { showToast, toastingFailure } from '../toast';
+import { selectUniqueProjectName } from './slice';
+
+/** Creates a blank app-only project and chooses it. Rejects if it cannot be stored. */
+export function startNewProject(name: string, model: Model): Thunk {
+  return async (dispatch, _getState, context) => {
+    const record = await createBlankProject(context, name, model);
+    await dispatch(chooseProject(record));
+    dispatch(editorMoved({ tab: 'steps' }));
+  };
+}
+
+/** Copies app-only project `id` with its staged edits, and chooses the copy. */
+export function duplicateProject(id: ProjectId): Thunk {
+  return toastingFailure(async (dispatch, getState, { drafts }) => {
+    const { record, file, draft } = drafts.current(id);
+    const name = selectUniqueProjectName(
+      getState(),
+      `${record.name} copy`.trim(),
+    );
+    const copy = { ...record, id: newId(), name, updatedAt: timeNow() };
+    await drafts.save(loadedFrom(copy, file, draft.edits.map(withNewId)));
+    await dispatch(chooseProject(copy));
+    dispatch(showToast(`You are now in “${name}”`));
+  });
+}
+
+function listProjectFiles({ content, sounds }: ProjectRecord): ContentId[] {
+  return [content, ...sounds.map(sound => sound.content)];
+}
+
+function undoDeletion(project: LoadedProject): Thunk {
+  return toastingFailure(async (dispatch, _getState, { content, drafts }) => {
+    // Pressing Undo closes the toast, which starts the sweep of these files.
+    content.spare(listProjectFiles(project.record));
+    const record = { ...project.record, updatedAt: timeNow() };
+    await drafts.save({ ...project, record });
+    await dispatch(chooseProject(record));
+  });
+}
+
+/** Deletes app-only project `id`, and offers Undo. */
+export function deleteProject(id: ProjectId): Thunk {
+  return toastingFailure(async (dispatch, _getState, context) => {
+    const project = context.drafts.current(id);
+    const { name } = project.record;
+    await context.drafts.remove(id);
+    const message = name ? `Deleted “${name}”` : 'Deleted the project';
+    dispatch(showToast(message, undoDeletion(project)));
+    context.fileReclaimer.releaseFiles(listProjectFiles(project.record));
+  });
+}
+
+/** Stages `sound` on a pad of the chosen project. Does nothing unless that project is app-only. */
+export function assignLocalPadSound(pad: PadId, sound: StoredSound): Thunk {
+  return toastingFailure(async (dispatch, getState, context) => {
+    const { chosen } = getState().projects;
+    if (!chosen || chosen.home) {
+      return;
+    }
+    const slot = await addProjectSound(context, chosen.id, sound);
+    if (getState().projects.chosen?.id === chosen.id) {
+      dispatch(
+        stagePlanned(project =>
+          planAssignSound(project, pad, slot, sound.info),
+        ),
+      );
+    }
+  });
+}
+
+function undoLocalCommit(
+  restoreId: string,
+  id: ProjectId,
+  previousName: string,
+): Thunk {
+  return async (dispatch, getState) => {
+    await dispatch(resumeRestore({ restoreId, direction: 'revert' }));
+    const summary = getState().restores.summaries.find(
+      other => other.id === restoreId,
+    );
+    if (summary?.direction === 'revert') {
+      await dispatch(renameProject(id, previousName));
+    }
+  };
+}
+
+/** Continues in the unit's project at `home`, once the latest restore has written `commit` there. */
+export function finishLocalCommit(
+  commit: LocalCommit,
+  home: ProjectHome,
+): Thunk {
+  return toastingFailure(async (dispatch, getState, context) => {
+    const choice = choiceOfHome(home);
+    const { editor, restores } = getState();
+    const previousName = context.drafts.record(choice.id)?.name ?? '';
+    const undo = undoLocalCommit(
+      restores.summaries[0].id,
+      choice.id,
+      previousName,
+    );
+    dispatch(showToast(`Committed to Project ${home.number}`, undo));
+    await storeCommittedVersion(context, commit);
+    await dispatch(renameProject(choice.id, commit.source.title));
+    const projectRead = dispatch(chooseProject(choice));
+    dispatch(editorMoved(editor));
+    await projectRead;
+  });
+}
