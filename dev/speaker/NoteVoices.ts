@@ -1,4 +1,4 @@
-import { getReleaseSeconds } from '../../drivers/audio/response';
+import { getReleaseSeconds } from '../../src/music/envelopeTimes';
 import { padAt } from '../../src/music/pads';
 import type { Pad } from '../../src/music/project';
 import { TICKS_PER_QUARTER } from '../../src/music/time';

@@ -1,3 +1,4 @@
+import { MAX_ENVELOPE_VALUE } from '../../src/music/envelopeTimes';
 import type { Seconds } from '../../src/types/units';
 import {
   createGainCurve,
@@ -6,7 +7,7 @@ import {
   createExponentialCurve,
   SILENT,
   createLinearCurve,
-} from './curves';
+} from '../../src/music/curves';
 
 // The sampler's control curves, interpolated from owners' measurements.
 
@@ -29,30 +30,7 @@ export const getPanGain = createGainCurve(
   zipPoints([-1, -0.5, 0, 0.5, 1], [SILENT, -4, 0, 1.3, 2.2]),
 );
 
-/** The maximum of `attack` and `release`. This release plays the whole sound. */
-export const MAX_ENVELOPE_VALUE = 255;
-/** The sampler's shortest attack and release. Also used to smooth any gain step. */
-export const DECLICK_FADE: Seconds = 0.005;
 export const FADER_GLIDE: Seconds = 0.2;
-
-export const getAttackSeconds = createLinearCurve(
-  zipPoints(
-    [0, 32, 64, 128, 192, 255],
-    [DECLICK_FADE, 0.04, 0.18, 0.68, 1.54, 1.88],
-  ),
-);
-
-// The last point carries on from the measured ones.
-export const getReleaseSeconds = createLinearCurve(
-  zipPoints(
-    [0, 15, 32, 64, 128, 192, 254],
-    [DECLICK_FADE, 0.02, 0.055, 0.2, 0.8, 2.8, 6],
-  ),
-);
-
-export function getOneShotFadeSeconds(release: number): Seconds {
-  return Math.max(DECLICK_FADE, (release / 70) ** 2);
-}
 
 export const getLevelFaderGain = createGainCurve(
   spacePointsEvenly(SILENT, -24.9, -11.3, -4.3, 0),

@@ -13,6 +13,9 @@ export const TABLE_NAMES = [
   'restores',
   'pad_overrides',
   'bounces',
+  'thumbnails',
+  'kits',
+  'note_templates',
 ] as const;
 
 export type TableName = (typeof TABLE_NAMES)[number];

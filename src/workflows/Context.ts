@@ -2,7 +2,13 @@ import type { DeviceLink } from '../services/DeviceLink';
 import type { Services } from '../services/Services';
 import { BounceStore } from '../storage/BounceStore';
 import type { ContentStore } from '../storage/ContentStore';
+import { openKitStore, type KitRecord } from '../storage/KitStore';
+import {
+  openNoteTemplateStore,
+  type NoteTemplateRecord,
+} from '../storage/NoteTemplateStore';
 import { PadOverrideStore } from '../storage/PadOverrideStore';
+import type { RecordCollection } from '../storage/RecordCollection';
 import { openRecords, type Records } from '../storage/Records';
 import { SettingsStore } from '../storage/SettingsStore';
 import { SoundStore } from '../storage/SoundStore';
@@ -20,6 +26,7 @@ import { Drafts } from './projects/Drafts';
 import { InputMonitor } from './recording/InputMonitor';
 import { ProjectSounds } from './sounds/ProjectSounds';
 import { SoundCache } from './sounds/SoundCache';
+import { UnitThumbnails } from './sounds/UnitThumbnails';
 import { TransferGuard } from './unit/TransferGuard';
 
 /** What every workflow works with: the services, and the storage opened on them. */
@@ -43,6 +50,9 @@ export interface Context {
   sounds: SoundStore;
   soundCache: SoundCache;
   projectSounds: ProjectSounds;
+  unitThumbnails: UnitThumbnails;
+  kits: RecordCollection<KitRecord>;
+  noteTemplates: RecordCollection<NoteTemplateRecord>;
   player: Player;
   preview: Preview;
   noteAudition: NoteAudition;
@@ -89,6 +99,9 @@ export async function openContext(services: Services): Promise<Context> {
     sounds,
     soundCache,
     projectSounds,
+    unitThumbnails: new UnitThumbnails(link, records),
+    kits: await openKitStore(records),
+    noteTemplates: await openNoteTemplateStore(records),
     player,
     preview: new Preview(previewContext),
     noteAudition: new NoteAudition(previewContext),

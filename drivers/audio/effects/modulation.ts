@@ -1,6 +1,9 @@
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames, Hertz, Seconds } from '../../../src/types/units';
-import { spacePointsEvenly, createExponentialCurve } from '../curves';
+import {
+  spacePointsEvenly,
+  createExponentialCurve,
+} from '../../../src/music/curves';
 import {
   applyChorus,
   applyPhaser,

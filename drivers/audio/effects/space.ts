@@ -5,7 +5,7 @@ import {
   createExponentialCurve,
   SILENT,
   createLinearCurve,
-} from '../curves';
+} from '../../../src/music/curves';
 import { applyDelay, createRingBuffer } from '../kernels/delays';
 import { applyReverb, type ReverbState } from '../kernels/reverb';
 import { createSilence } from '../stereo';

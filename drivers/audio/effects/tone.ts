@@ -4,7 +4,7 @@ import {
   spacePointsEvenly,
   zipPoints,
   createExponentialCurve,
-} from '../curves';
+} from '../../../src/music/curves';
 import { applyCompressor, applyDistortion } from '../kernels/dynamics';
 import { prewarpCutoff, applyTwoPoleFilter } from '../kernels/filters';
 import { createSilence } from '../stereo';

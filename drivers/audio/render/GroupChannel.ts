@@ -1,3 +1,4 @@
+import { DECLICK_FADE } from '../../../src/music/envelopeTimes';
 import type { Fader } from '../../../src/music/project';
 import type {
   RenderContent,
@@ -14,7 +15,6 @@ import {
   getDuckSeconds,
   getLevelFaderGain,
   getPanFaderValue,
-  DECLICK_FADE,
   getPanGain,
 } from '../response';
 import { getByteLength, createSilence } from '../stereo';

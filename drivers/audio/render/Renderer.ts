@@ -1,3 +1,4 @@
+import { DECLICK_FADE } from '../../../src/music/envelopeTimes';
 import type {
   RenderContent,
   RenderedBlock,
@@ -8,7 +9,6 @@ import type { Steps } from '../../../src/types/work';
 import { createCaches, type Caches } from '../caches';
 import { mergeContent } from '../content';
 import { createGainPoint, mixLayers } from '../layers';
-import { DECLICK_FADE } from '../response';
 import { copyInto, sliceAudio, createSilence } from '../stereo';
 import type { RenderPlan } from './timing';
 import { Mixer } from './Mixer';

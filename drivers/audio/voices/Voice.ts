@@ -1,9 +1,9 @@
+import { DECLICK_FADE } from '../../../src/music/envelopeTimes';
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames, MidiPitch } from '../../../src/types/units';
 import { listBoundaries, type Layer } from '../layers';
 import { RampedValue, type FrameRange } from '../RampedValue';
 import {
-  DECLICK_FADE,
   getPanGain,
   getVelocityGain,
   getVibratoSemitones,

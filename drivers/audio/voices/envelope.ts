@@ -1,13 +1,13 @@
+import {
+  getAttackSeconds,
+  getOneShotFadeSeconds,
+  getReleaseSeconds,
+  MAX_ENVELOPE_VALUE,
+} from '../../../src/music/envelopeTimes';
 import type { Pad } from '../../../src/music/project';
 import type { Frames, Hertz } from '../../../src/types/units';
 import { RampedValue } from '../RampedValue';
-import {
-  getAttackSeconds,
-  applyEnvelopeFader,
-  MAX_ENVELOPE_VALUE,
-  getOneShotFadeSeconds,
-  getReleaseSeconds,
-} from '../response';
+import { applyEnvelopeFader } from '../response';
 import type { NoteOn } from './Instrument';
 
 /** The gain by age of a note that is held for `heldFrames`. */

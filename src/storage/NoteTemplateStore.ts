@@ -1,0 +1,14 @@
+import type { NoteTemplate } from '../music/padEdits/noteTemplates';
+import type { IsoTime } from '../types/units';
+import { RecordCollection } from './RecordCollection';
+import type { Records } from './Records';
+
+export interface NoteTemplateRecord extends NoteTemplate {
+  updatedAt: IsoTime;
+}
+
+export function openNoteTemplateStore(
+  records: Records,
+): Promise<RecordCollection<NoteTemplateRecord>> {
+  return RecordCollection.open(records, { name: 'note_templates' });
+}

@@ -1,0 +1,64 @@
+import { Listeners } from '../types/Listeners';
+import type { Records, Table, TableDefinition } from './Records';
+import { Turns } from './Turns';
+
+/** A small table that is mirrored in memory. The mirror changes only after a durable write. */
+export class RecordCollection<Value extends { id: string }> {
+  private readonly changes = new Listeners<
+    [id: string, record: Value | null]
+  >();
+  private readonly writeQueue = new Turns();
+  /** `record` is null after a removal. */
+  readonly onChange = this.changes.add;
+
+  private constructor(
+    private readonly records: Records,
+    private readonly table: Table<Value>,
+    private values: readonly Value[],
+  ) {}
+
+  static async open<Value extends { id: string }>(
+    records: Records,
+    definition: Omit<TableDefinition<Value>, 'idOf'>,
+  ): Promise<RecordCollection<Value>> {
+    const table = records.table<Value>({
+      ...definition,
+      idOf: value => value.id,
+    });
+    return new RecordCollection(records, table, await table.all());
+  }
+
+  /** Returns the same array until the next change. */
+  readonly listRecords = (): readonly Value[] => this.values;
+
+  findRecord(id: string): Value | null {
+    return this.values.find(value => value.id === id) ?? null;
+  }
+
+  saveRecord(record: Value): Promise<void> {
+    return this.writeQueue.take(() => this.writeRecord(record.id, record));
+  }
+
+  /** `update` receives the result of every earlier write. Does nothing if the record has been removed. */
+  updateRecord(id: string, update: (record: Value) => Value): Promise<void> {
+    return this.writeQueue.take(async () => {
+      const record = this.findRecord(id);
+      if (record) {
+        await this.writeRecord(id, update(record));
+      }
+    });
+  }
+
+  removeRecord(id: string): Promise<void> {
+    return this.writeQueue.take(() => this.writeRecord(id, null));
+  }
+
+  private async writeRecord(id: string, record: Value | null): Promise<void> {
+    await this.records.write([
+      record ? this.table.put(record) : this.table.remove(id),
+    ]);
+    const others = this.values.filter(value => value.id !== id);
+    this.values = record ? [...others, record] : others;
+    this.changes.emit(id, record);
+  }
+}

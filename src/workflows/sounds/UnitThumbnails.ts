@@ -1,0 +1,111 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+import type { SoundInfo } from '../../music/sound';
+import type { DeviceLink } from '../../services/DeviceLink';
+import type { Records, Table } from '../../storage/Records';
+import { Turns } from '../../storage/Turns';
+import type { UnitSound } from '../../storage/UnitSoundStore';
+import { BoundedCache } from '../../types/BoundedCache';
+import { AppError } from '../../types/errors';
+import type { ByteCount } from '../../types/units';
+import { throwIfCancelled } from '../../types/work';
+import { requireUnit } from '../unit/visitUnit';
+
+const POINT_COUNT = 200;
+const PCM_FULL_SCALE = 32768;
+const MAX_LEVEL = 255;
+/** Holds the thumbnails of two full units. */
+const CACHE_SIZE: ByteCount = 2 * 1024 * 1024;
+
+interface ThumbnailRecord {
+  key: string;
+  /** Base64, one byte per point. */
+  levels: string;
+}
+
+type SoundAddress = Pick<UnitSound, 'serial' | 'slot' | 'info'>;
+
+/** Independent of the slot, so that a moved or copied sound keeps its thumbnail. */
+export function getThumbnailKey({ crc, size }: SoundInfo): string {
+  return `${crc}/${size}`;
+}
+
+/** `samples` holds a low and a high value for each point and channel. */
+function convertToLevels(
+  samples: Int16Array,
+  channelCount: number,
+): Uint8Array {
+  const stride = 2 * channelCount;
+  return Uint8Array.from({ length: samples.length / stride }, (_, index) => {
+    const values = samples.subarray(index * stride, (index + 1) * stride);
+    const peak = Math.max(...values, -Math.min(...values));
+    return Math.round((peak / PCM_FULL_SCALE) * MAX_LEVEL);
+  });
+}
+
+/** Waveform thumbnails of a unit's sounds. Each is read once, in the background, and then stored. */
+export class UnitThumbnails {
+  private readonly cache = new BoundedCache<string, Float32Array>(CACHE_SIZE);
+  /** One read at a time, so that a request can still be cancelled while it waits. */
+  private readonly readQueue = new Turns();
+  private readonly table: Table<ThumbnailRecord>;
+
+  constructor(
+    private readonly link: DeviceLink,
+    private readonly records: Records,
+  ) {
+    this.table = records.table<ThumbnailRecord>({
+      name: 'thumbnails',
+      idOf: record => record.key,
+    });
+  }
+
+  getCachedPeaks(key: string): Float32Array | null {
+    return this.cache.get(key) ?? null;
+  }
+
+  /** Rejects if the thumbnail is not stored and the sound's unit is not connected. */
+  async loadPeaks(
+    sound: SoundAddress,
+    signal?: AbortSignal,
+  ): Promise<Float32Array> {
+    const key = getThumbnailKey(sound.info);
+    const record = await this.table.get(key);
+    if (record) {
+      return this.cacheLevels(key, toByteArray(record.levels));
+    }
+    return this.readQueue.take(
+      async () => this.getCachedPeaks(key) ?? this.downloadPeaks(sound, signal),
+    );
+  }
+
+  private async downloadPeaks(
+    { serial, slot, info }: SoundAddress,
+    signal?: AbortSignal,
+  ): Promise<Float32Array> {
+    const files = this.link.background;
+    const key = getThumbnailKey(info);
+    throwIfCancelled(signal);
+    requireUnit(this.link, serial);
+    // `info` may predate a change made on the unit, and must not key another sound's waveform.
+    const current = await files.describeSample({ slot, size: info.size });
+    if (current.crc !== info.crc) {
+      throw new AppError('conflict', `Sound ${slot} has changed on the unit.`);
+    }
+    throwIfCancelled(signal);
+    const levels = convertToLevels(
+      await files.readWaveform(slot, info, POINT_COUNT),
+      info.channels,
+    );
+    // A lost row only means reading the thumbnail again.
+    this.records
+      .write([this.table.put({ key, levels: fromByteArray(levels) })])
+      .catch(() => {});
+    return this.cacheLevels(key, levels);
+  }
+
+  private cacheLevels(key: string, levels: Uint8Array): Float32Array {
+    const peaks = Float32Array.from(levels, level => level / MAX_LEVEL);
+    this.cache.set(key, peaks, peaks.byteLength);
+    return peaks;
+  }
+}
