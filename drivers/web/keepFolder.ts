@@ -27,15 +27,15 @@ export function createKeepFolder(): KeepFolder | null {
     return null;
   }
   return {
-    current: () => failingAs('folder', current),
-    pick: () => failingAs('folder', pick),
-    allow: () => failingAs('folder', allow),
-    create: name => failingAs('folder', () => create(name)),
+    current: () => failingAs('folder', getFolderStatus),
+    pick: () => failingAs('folder', pickFolder),
+    allow: () => failingAs('folder', requestAccess),
+    create: name => failingAs('folder', () => createFile(name)),
   };
 }
 
-async function current(): ReturnType<KeepFolder['current']> {
-  const folder = await pickedFolder();
+async function getFolderStatus(): ReturnType<KeepFolder['current']> {
+  const folder = await loadFolderHandle();
   if (!folder) {
     return null;
   }
@@ -43,10 +43,10 @@ async function current(): ReturnType<KeepFolder['current']> {
   return { name: folder.name, allowed: permission === 'granted' };
 }
 
-async function pick(): Promise<boolean> {
+async function pickFolder(): Promise<boolean> {
   try {
     const folder = await showDirectoryPicker(WRITING);
-    await withStore(store => store.put('folders', folder, 'picked'));
+    await runInDatabase(store => store.put('folders', folder, 'picked'));
     return true;
   } catch (error) {
     if (isDomError(error, 'AbortError')) {
@@ -56,23 +56,26 @@ async function pick(): Promise<boolean> {
   }
 }
 
-async function allow(): Promise<boolean> {
-  const folder = await pickedFolder();
+async function requestAccess(): Promise<boolean> {
+  const folder = await loadFolderHandle();
   return (await folder?.requestPermission(WRITING)) === 'granted';
 }
 
-async function create(name: string): Promise<FileWriter> {
-  const folder = await pickedFolder();
+async function createFile(name: string): Promise<FileWriter> {
+  const folder = await loadFolderHandle();
   if (!folder) {
     throw storageError('folder');
   }
   // Two files made at once would otherwise find the same name free.
   return navigator.locks.request(STORAGE_NAME, async () =>
-    openWriter(folder, await freeName(folder, safeFileName(name))),
+    openWriter(folder, await findFreeName(folder, safeFileName(name))),
   );
 }
 
-async function freeName(folder: PickedFolder, name: string): Promise<string> {
+async function findFreeName(
+  folder: PickedFolder,
+  name: string,
+): Promise<string> {
   let copy = 1;
   while (await isTaken(folder, numberedFileName(name, copy))) {
     copy++;
@@ -94,11 +97,11 @@ async function isTaken(folder: PickedFolder, name: string): Promise<boolean> {
   }
 }
 
-function pickedFolder(): Promise<PickedFolder | undefined> {
-  return withStore(store => store.get('folders', 'picked'));
+function loadFolderHandle(): Promise<PickedFolder | undefined> {
+  return runInDatabase(store => store.get('folders', 'picked'));
 }
 
-async function withStore<Result>(
+async function runInDatabase<Result>(
   work: (store: IDBPDatabase<Stores>) => Promise<Result>,
 ): Promise<Result> {
   const store = await openDB<Stores>(STORAGE_NAME, 1, {

@@ -3,15 +3,15 @@ import { crcOf } from '../../../src/formats/bytes';
 import { MAX_SOUND_NAME } from '../../../src/music/limits';
 import { firmwareAtLeast } from '../../../src/music/models';
 import { framesOf, type Sound } from '../../../src/music/sound';
+import {
+  getMaxSoundDuration,
+  MAX_SAMPLE_RATE,
+} from '../../../src/music/soundLimits';
 import type { UnitIdentity } from '../../../src/services/DeviceLink';
 import { AppError } from '../../../src/types/errors';
-import type { Hertz, Seconds } from '../../../src/types/units';
 import { isWholeUpTo } from '../wire/nodes';
 import type { Metadata } from '../wire/replies';
 
-const HIGHEST_RATE: Hertz = 65535;
-const LONGEST_SOUND: Seconds = 20;
-const LONGEST_MONO_FROM_2_5: Seconds = 40;
 /** A unit reports fractions to two places. */
 const PRECISION = 0.0051;
 
@@ -55,14 +55,11 @@ export function checkName(name: string): void {
 export function checkSound(sound: Sound, { firmware }: UnitIdentity): void {
   const { pcm, size, channels, sampleRate } = sound;
   checkName(sound.name);
-  if (!isWholeUpTo(sampleRate, HIGHEST_RATE)) {
+  if (!isWholeUpTo(sampleRate, MAX_SAMPLE_RATE)) {
     const message = `The sampler cannot play a sound at ${sampleRate} Hz.`;
     throw new AppError('limit', message);
   }
-  const longest =
-    channels === 1 && firmwareAtLeast(firmware, 2, 5)
-      ? LONGEST_MONO_FROM_2_5
-      : LONGEST_SOUND;
+  const longest = getMaxSoundDuration(channels, firmware);
   if (framesOf(sound) > longest * sampleRate) {
     throw new AppError(
       'limit',

@@ -6,7 +6,7 @@ import {
 import { ALL_PADS, padAt, padName } from '../../music/pads';
 import type { Project } from '../../music/project';
 import type { ProjectWrite } from '../../music/restore/plan';
-import { AppError, hasCode } from '../../types/errors';
+import { AppError } from '../../types/errors';
 import type { CheckedArchive } from '../project/checkedArchive';
 import { checkProject } from '../project/checkProject';
 import { convertProject } from '../project/convertProject';
@@ -32,19 +32,6 @@ function padLosses(
         words: `${name} needs ${needs}, so pad ${padName(pad)} will ${outcome}.`,
       })),
   );
-}
-
-/** True if `bytes` passes the checks for `target` unchanged. */
-export function isSafeProject(bytes: Uint8Array, target: WriteTarget): boolean {
-  try {
-    checkProject(bytes, { target, original: bytes });
-    return true;
-  } catch (error) {
-    if (hasCode(error, 'unsafeProject')) {
-      return false;
-    }
-    throw error;
-  }
 }
 
 /** A backup's projects in the form that a unit takes. */

@@ -114,3 +114,16 @@ export function checkProject(
   checkMemory(bytes.length, options.freeBytes ?? Infinity);
   return { model: options.target.model, bytes } as CheckedArchive;
 }
+
+/** True if `bytes`, unchanged by the app, passes the checks for `target`. */
+export function isSafeProject(bytes: Uint8Array, target: Target): boolean {
+  try {
+    checkProject(bytes, { target, original: bytes });
+    return true;
+  } catch (error) {
+    if (hasCode(error, 'unsafeProject') || hasCode(error, 'damagedProject')) {
+      return false;
+    }
+    throw error;
+  }
+}

@@ -124,12 +124,15 @@ function describeWholeProjects(
   const overMusic = getWritesByBase('backup')
     .map(({ to }) => to)
     .filter(to => hasMusicIn(unit, to));
+  const matchingWithMusic = analysis.matching.filter(({ result }) =>
+    hasMusic(result),
+  );
   const emptied = getWritesByBase('blank').map(({ to }) => to);
   return [
     ...describeItems('changes', analysis.writes, '{goes|go} onto the sampler'),
     ...describeItems(
       'alreadyThere',
-      analysis.matching,
+      matchingWithMusic,
       '{is|are} already on the sampler',
     ),
     ...buildLines(

@@ -1,7 +1,5 @@
-import {
-  convertProjects,
-  isSafeProject,
-} from '../../formats/backup/restoreFiles';
+import { convertProjects } from '../../formats/backup/restoreFiles';
+import { isSafeProject } from '../../formats/project/checkProject';
 import type { WriteTarget } from '../../formats/project/encodeProject';
 import {
   openProject,

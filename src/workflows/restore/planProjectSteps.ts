@@ -1,6 +1,8 @@
 import equal from 'fast-deep-equal';
-import { isSafeProject } from '../../formats/backup/restoreFiles';
-import { checkProject } from '../../formats/project/checkProject';
+import {
+  checkProject,
+  isSafeProject,
+} from '../../formats/project/checkProject';
 import { isEmptyProject } from '../../formats/project/compareArchives';
 import {
   encodeProject,

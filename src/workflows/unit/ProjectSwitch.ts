@@ -1,8 +1,8 @@
-import { checkProject } from '../../formats/project/checkProject';
+import { isSafeProject } from '../../formats/project/checkProject';
 import { numbersUpTo, PROJECT_COUNT } from '../../music/limits';
 import type { UnitFiles, UnitInfo } from '../../services/DeviceLink';
 import { idOfHome } from '../../storage/ProjectStore';
-import { AppError, hasCode } from '../../types/errors';
+import { AppError } from '../../types/errors';
 import type { ProjectNumber } from '../../types/ids';
 import type { Context } from '../Context';
 import { writeTargetOf } from '../projects/writeTarget';
@@ -119,17 +119,6 @@ export class ProjectSwitch {
   /** A bad project crashes the unit when it is opened, so it is read and checked every time. */
   private async passesChecks(project: ProjectNumber): Promise<boolean> {
     const bytes = await this.files.readProject(project);
-    try {
-      checkProject(bytes, {
-        target: writeTargetOf(this.context.units, this.unit),
-        original: bytes,
-      });
-      return true;
-    } catch (error) {
-      if (hasCode(error, 'unsafeProject') || hasCode(error, 'damagedProject')) {
-        return false;
-      }
-      throw error;
-    }
+    return isSafeProject(bytes, writeTargetOf(this.context.units, this.unit));
   }
 }

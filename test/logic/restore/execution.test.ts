@@ -14,7 +14,6 @@ import {
   connectApp,
   continueLatestRestore,
   createProjectUsingSlot,
-  getSamplerState,
   OTHER_UNIT,
   interruptAtStep,
   loadPreview,
@@ -29,6 +28,7 @@ import {
   SNARE,
   SNARE_PAD,
 } from '../../support/backups/music';
+import { getSamplerState } from '../../support/backups/samplerState';
 import { noiseSound, zonesAt } from '../../support/backups/sounds';
 import { archiveOf, note } from '../../support/projects/builders';
 import { add } from '../commit/scenario';

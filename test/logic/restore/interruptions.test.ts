@@ -10,13 +10,13 @@ import {
   connectApp,
   continueLatestRestore,
   createProjectUsingSlot,
-  getSamplerState,
   interruptAtStep,
   loadPreview,
   runRestore,
   storeSource,
 } from '../../support/backups/apps';
 import { BEAT, KICK } from '../../support/backups/music';
+import { getSamplerState } from '../../support/backups/samplerState';
 import { noiseSound } from '../../support/backups/sounds';
 
 // Exercises each kind of step: a removal, a metadata update, a replaced sound and a project write.

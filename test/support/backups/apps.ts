@@ -1,9 +1,7 @@
-import type { FakeSampler } from '../../../dev/sampler/FakeSampler';
 import {
   getNumberedEntries,
   mapNumberedValues,
 } from '../../../src/music/backup';
-import { numbersUpTo } from '../../../src/music/limits';
 import { backUpUnit } from '../../../src/state/backups/backUp';
 import { selectBackups } from '../../../src/state/backups/slice';
 import {
@@ -59,24 +57,6 @@ export async function runBackup(
   const previousIds = selectBackups(app.state).map(({ id }) => id);
   await app.run(backUpUnit({ scope, name: 'Before the gig' }));
   return selectBackups(app.state).find(({ id }) => !previousIds.includes(id));
-}
-
-/** Every project member, and every sound's PCM and metadata, of a fake sampler. */
-export function getSamplerState(sampler: FakeSampler) {
-  const toHex = (bytes: Uint8Array) => Buffer.from(bytes).toString('hex');
-  const getMembers = (number: number) =>
-    Object.entries(sampler.projectFiles(number)).map(([path, bytes]) => [
-      `${number}/${path}`,
-      toHex(bytes),
-    ]);
-  const getSound = (slot: number) => [
-    slot,
-    { ...sampler.soundMetadata(slot), pcm: toHex(sampler.sound(slot)!.pcm) },
-  ];
-  return {
-    members: Object.fromEntries(numbersUpTo(9).flatMap(getMembers)),
-    sounds: Object.fromEntries(sampler.soundSlots().map(getSound)),
-  };
 }
 
 /** Stores `contents` in the app as a restore source that is not a backup. */

@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListCell } from '../../../components/ListCell';
+import { RestartNotice } from '../../../components/RestartNotice';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { SPACE } from '../../../theme';
 import { LIST_PROPS } from '../listProps';
 import { useLibraryNavigation } from '../useLibraryNavigation';
+import { UnfinishedRestoreNotice } from '../restore/UnfinishedRestoreNotice';
 import { ImportProblems } from './ImportProblems';
 import type { LibraryItem } from './LibraryItem';
 import { useLibraryItems } from './useLibraryItems';
@@ -72,6 +74,8 @@ export function LibraryList({ selectedId }: Props): ReactElement {
         )}
         ListHeaderComponent={
           <View style={styles.header}>
+            <RestartNotice />
+            <UnfinishedRestoreNotice />
             <ImportProblems />
             {categories.length > 1 && (
               <View style={styles.chips}>

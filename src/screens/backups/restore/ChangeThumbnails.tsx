@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
 import { Text } from '../../../components/Text';
+import { findBusiestScene } from '../../../music/findBusiestScene';
 import { hasMusic, type ByProject } from '../../../music/backup';
 import type { Project } from '../../../music/project';
 import type {
@@ -21,6 +22,8 @@ const THUMBNAIL_HEIGHT = 44;
 interface PassageChange {
   label: string;
   passage: Passage;
+  /** Defaults to `passage`. */
+  previousPassage?: Passage;
   outcome: Placement<unknown>['outcome'];
 }
 
@@ -33,7 +36,14 @@ function listPassageChanges(
     return [
       {
         label: `Project ${write.to}`,
-        passage: { kind: 'scene', scene: 1 },
+        passage: {
+          kind: 'scene',
+          scene: findBusiestScene(write.result),
+        },
+        previousPassage: before && {
+          kind: 'scene',
+          scene: findBusiestScene(before),
+        },
         outcome,
       },
     ];
@@ -75,14 +85,14 @@ export function ChangeThumbnails({
   }
   return (
     <Card style={styles.card}>
-      {changes.map(({ label, passage, outcome }, index) => (
+      {changes.map(({ label, passage, previousPassage, outcome }, index) => (
         <View key={index} style={styles.row}>
           <View style={styles.side}>
             <Text variant="small" tone="soft">{`${label} now`}</Text>
             {before && outcome === 'replaces' ? (
               <NoteThumbnail
                 project={before}
-                passage={passage}
+                passage={previousPassage ?? passage}
                 height={THUMBNAIL_HEIGHT}
               />
             ) : (

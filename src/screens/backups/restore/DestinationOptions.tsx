@@ -15,7 +15,7 @@ const NUMBERING_OPTIONS = [
 ] as const;
 
 const MODE_OPTIONS = [
-  { value: 'add', label: 'Keep other music' },
+  { value: 'add', label: 'Keep the rest' },
   { value: 'replace', label: 'Replace all' },
 ] as const;
 

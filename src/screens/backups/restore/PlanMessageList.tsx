@@ -1,6 +1,6 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Check from 'lucide-react-native/icons/check';
 import History from 'lucide-react-native/icons/history';
-import Replace from 'lucide-react-native/icons/replace';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,14 @@ import type { Serial } from '../../../types/ids';
 
 const MAX_LINE_COUNT = 12;
 
+// Replacements come first, so that they are visible without scrolling.
 const SECTIONS = [
+  {
+    key: 'replaced',
+    title: 'Replaced, and saved for Undo',
+    icon: ArrowLeftRight,
+    tone: 'warning',
+  },
   {
     key: 'warnings',
     title: 'Before you go on',
@@ -24,12 +31,6 @@ const SECTIONS = [
     tone: 'warning',
   },
   { key: 'changes', title: 'What changes', icon: History, tone: 'accent' },
-  {
-    key: 'replaced',
-    title: 'Saved first, for Undo',
-    icon: Replace,
-    tone: 'warning',
-  },
   { key: 'alreadyThere', title: 'Already there', icon: Check, tone: 'good' },
 ] as const;
 

@@ -5,7 +5,6 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import type { RestoreController } from '../../../hooks/useRestore';
 import { useAppSelector } from '../../../hooks/useStore';
-import { MODEL_NAMES } from '../../../music/models';
 import { selectIsRestoring } from '../../../state/restore/slice';
 import { SPACE } from '../../../theme';
 import { ChangeThumbnails } from './ChangeThumbnails';
@@ -40,8 +39,7 @@ export function RestoreBody({ restore }: Props): ReactElement {
     );
   }
 
-  const { unit, source } = previewState.preview;
-  const { model } = source.contents;
+  const { unit } = previewState.preview;
   const optionProps = {
     request,
     onChange: restore.changeRequest,
@@ -68,11 +66,6 @@ export function RestoreBody({ restore }: Props): ReactElement {
               ? 'This includes your latest take.'
               : 'The sampler saves late, so this may not include what you did on it just now.'
           }
-        />
-      )}
-      {model !== unit.model && (
-        <Notice
-          message={`Made on an ${MODEL_NAMES[model]} and converted for your ${MODEL_NAMES[unit.model]}.`}
         />
       )}
       <ChangeThumbnails plan={plan} projects={unit.projects} />

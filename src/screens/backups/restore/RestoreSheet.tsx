@@ -26,14 +26,15 @@ function OpenRestoreSheet({
       </Sheet>
     );
   }
+  if (!source) {
+    return null;
+  }
   return (
-    source && (
-      <RestoreSourceSheet
-        source={source}
-        selection={selection}
-        onClose={onClose}
-      />
-    )
+    <RestoreSourceSheet
+      source={source}
+      selection={selection}
+      onClose={onClose}
+    />
   );
 }
 

@@ -4,6 +4,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useConnection } from '../../../hooks/useConnection';
 import { useRestore } from '../../../hooks/useRestore';
 import { useAppSelector } from '../../../hooks/useStore';
+import { MODEL_NAMES } from '../../../music/models';
 import { describeSelection } from '../../../music/restore/describeSelection';
 import type { Selection } from '../../../music/restore/request';
 import { selectUnfinishedRestore } from '../../../state/restore/slice';
@@ -20,7 +21,7 @@ interface Props {
   /** Defaults to "Restore" and the selection's name. */
   title?: string;
   confirmLabel?: string;
-  /** Called before `onClose` once `selection`, as the user adjusted it, is on the unit. */
+  /** Receives the adjusted selection when the restore finishes, even if the sheet was closed meanwhile. */
   onRestored?: (selection: Selection) => void;
   onClose: () => void;
 }
@@ -38,13 +39,14 @@ export function RestoreSourceSheet({
   // An interrupted restore can leave a sound without its settings, so it is resolved first.
   const isBlocked = useAppSelector(selectUnfinishedRestore) !== null;
   const serial = unit && !isBlocked ? unit.serial : null;
-  const restore = useRestore(source, selection, serial);
+  const restore = useRestore(source, selection, serial, onRestored);
+  const conversionNote =
+    unit && unit.model !== source.model
+      ? ` · converted from an ${MODEL_NAMES[source.model]}`
+      : '';
 
   const isFinished = restore.outcome?.state === 'finished';
-  const handleFinished = useEffectEvent(() => {
-    onRestored?.(restore.request);
-    onClose();
-  });
+  const handleFinished = useEffectEvent(onClose);
   useEffect(() => {
     if (isFinished) {
       handleFinished();
@@ -55,7 +57,7 @@ export function RestoreSourceSheet({
     <Sheet
       visible
       title={title}
-      subtitle={`From “${source.title}”`}
+      subtitle={`From “${source.title}”${conversionNote}`}
       onClose={onClose}
       footer={
         restore.plan && (

@@ -1,0 +1,58 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { RestoreSourceSheet } from '../../src/screens/backups/restore/RestoreSourceSheet';
+import { AppRoot } from '../../src/screens/navigation/AppRoot';
+import {
+  connectApp,
+  OTHER_UNIT,
+  runRestore,
+  storeSource,
+} from '../support/backups/apps';
+import { flushApp, renderApp } from '../support/screens/renderApp';
+
+const PROJECT = { kind: 'project', from: 1 } as const;
+
+async function pressButton(app, name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await flushApp(app);
+}
+
+test('the Device screen starts a backup and then shows its age', async () => {
+  const app = await connectApp();
+  await renderApp(app);
+  await pressButton(app, 'Back up everything, No backup yet');
+  fireEvent.press(screen.getByLabelText('Back up everything'));
+  await flushApp(app);
+  expect(screen.getByText(/^Last backup .* ago$/)).toBeOnTheScreen();
+});
+
+test('the restore sheet shows the plan, then runs it', async () => {
+  const app = await connectApp(OTHER_UNIT);
+  const onRestored = jest.fn();
+  render(
+    <AppRoot app={app.running}>
+      <RestoreSourceSheet
+        source={await storeSource(app)}
+        selection={PROJECT}
+        onRestored={onRestored}
+        onClose={() => {}}
+      />
+    </AppRoot>,
+  );
+  await flushApp(app);
+  expect(
+    screen.getByText('Project 1 on the sampler is replaced.'),
+  ).toBeOnTheScreen();
+  await pressButton(app, 'Restore');
+  expect(onRestored).toHaveBeenCalledWith(PROJECT);
+});
+
+test('Recent restores undoes a restore', async () => {
+  const app = await connectApp(OTHER_UNIT);
+  await runRestore(app, await storeSource(app), PROJECT);
+  await app.settle();
+  await app.reload();
+  await renderApp(app);
+  await pressButton(app, /^Recent restores/);
+  await pressButton(app, 'Undo');
+  expect(app.sampler.soundSlots()).toEqual([100, 200]);
+});
