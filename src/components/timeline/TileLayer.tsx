@@ -103,7 +103,10 @@ function Layer({
   ];
 
   return (
-    <Animated.View aria-hidden style={[styles.layer, transformStyle]}>
+    <Animated.View
+      aria-hidden
+      style={[styles.layer, styles.composited, transformStyle]}
+    >
       <View style={[styles.layer, { transform: tileTransform }]}>
         {listTileIndices(rows).flatMap(row =>
           listTileIndices(columns).map(column => (
@@ -135,5 +138,7 @@ const styles = StyleSheet.create({
     transformOrigin: 'left top',
     pointerEvents: 'none',
   },
+  // Gives the layer its own surface, so that scrolling does not rasterise it again.
+  composited: { backfaceVisibility: 'hidden' },
   tile: { position: 'absolute' },
 });

@@ -1,5 +1,11 @@
 import equal from 'fast-deep-equal';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { AxisTransform } from './axis';
@@ -8,7 +14,7 @@ import { readAxis, type Axis } from './useAxis';
 
 /** During a zoom, tiles are stretched up to this ratio before they are rendered again. */
 const MAX_STRETCH = 2;
-const ZOOM_DEBOUNCE_MS = 140;
+const ZOOM_DEBOUNCE_MS = 220;
 
 /**
  * Tracks `axis` for content translated by `shift` units. Re-renders only when a tile enters or
@@ -26,8 +32,12 @@ export function useTileRange(axis: Axis, shift: number = 0): TileRange {
     (transform: AxisTransform) => {
       function renderAtScale(scale: number): void {
         const next = getTileRange(transform, limits, scale);
-        if (!equal(next, latestRange.current)) {
-          latestRange.current = next;
+        const previous = latestRange.current;
+        latestRange.current = next;
+        if (next.scale !== previous.scale) {
+          // Every tile changes. The stretched ones stay visible while React renders in time slices.
+          startTransition(() => setRange(next));
+        } else if (!equal(next, previous)) {
           setRange(next);
         }
       }

@@ -34,20 +34,16 @@ import {
 } from '../../../components/timeline/useAxis';
 import { usePlayheadPaging } from '../../../components/timeline/usePlayheadPaging';
 import { useViewportShortcuts } from '../../../components/timeline/useViewportShortcuts';
-import { diffEvents } from '../../../music/edits/diffEvents';
 import type { Project } from '../../../music/project';
 import { FOUR_FOUR, ticksPerBar } from '../../../music/time';
-import { buildTimeline, type Passage } from '../../../music/timeline';
+import type { Passage } from '../../../music/timeline';
 import type { SoundInfos } from '../../../state/sounds';
 import { count } from '../../../text/quantities';
 import { useTheme } from '../../../theme';
 import type { Ticks } from '../../../types/units';
-import {
-  buildOverviewRows,
-  findLocation,
-  type OverviewLocation,
-} from './overviewRows';
-import { paintOverview, type OverviewContent } from './paintOverview';
+import { buildOverviewContent, type OverviewContent } from './overviewContent';
+import { findLocation, type OverviewLocation } from './overviewRows';
+import { paintOverview } from './paintOverview';
 import { RowLabels } from './RowLabels';
 import { SECTION_LABELS_HEIGHT, SectionLabels } from './SectionLabels';
 
@@ -179,30 +175,11 @@ function OverviewBody({
   );
 }
 
-function buildContent(
-  staged: Project,
-  stored: Project,
-  passage: Passage,
-): OverviewContent {
-  const timeline = buildTimeline(staged, passage);
-  const patternIds = new Set(
-    timeline.sections.flatMap(({ parts }) => parts.map(part => part.id)),
-  );
-  return {
-    timeline,
-    rows: buildOverviewRows(timeline, stored),
-    faders: staged.faders,
-    diffs: new Map(
-      [...patternIds].map(id => [id, diffEvents({ stored, staged }, id)]),
-    ),
-  };
-}
-
 /** Every note and automation lane of a pattern, scene or song on one zoomable timeline. Fills its parent. */
 export function PassageOverview(props: Props): ReactElement {
   const { project, storedProject = project, passage } = props;
   const content = useMemo(
-    () => buildContent(project, storedProject, passage),
+    () => buildOverviewContent(project, storedProject, passage),
     [project, storedProject, passage],
   );
   return (

@@ -13,21 +13,13 @@ import { getLane, getLaneValue } from '../../../music/automation/lane';
 import type { EventsDiff } from '../../../music/edits/diffEvents';
 import { indexPattern } from '../../../music/notes/patternIndex';
 import { isNote } from '../../../music/patterns';
-import type { Fader, FaderParameter, Project } from '../../../music/project';
-import type { Timeline } from '../../../music/timeline';
+import type { Fader, FaderParameter } from '../../../music/project';
 import type { Colours } from '../../../theme/Theme';
-import type { PatternId } from '../../../types/ids';
 import { buildLanePaths, buildNotesPath, type Band } from './eventPaths';
 import { getNoteSpans } from './noteSpans';
+import type { OverviewContent } from './overviewContent';
 import type { OverviewRow } from './overviewRows';
 import { listTilePasses, type TilePass } from './tilePasses';
-
-export interface OverviewContent {
-  timeline: Timeline;
-  rows: readonly OverviewRow[];
-  faders: Project['faders'];
-  diffs: ReadonlyMap<PatternId, EventsDiff>;
-}
 
 type PassBand = TilePass & Band;
 type PadRow = Extract<OverviewRow, { kind: 'pad' }>;
