@@ -16,7 +16,7 @@ const EXPECTED_TEXTS = {
 
 const PROJECT_NUMBERS = {
   'synthetic/ep133-system.pak': [1, 2, 3, 4, 5],
-  'synthetic/ep40-system.pak': [1, 2],
+  'synthetic/ep40-system.pak': [1, 9],
 };
 
 async function importFixture(page, name: string) {

@@ -8,6 +8,7 @@ import { Button, type Action } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { FooterBar } from '../../components/FooterBar';
+import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import { pickAndImportFiles } from '../../state/backups/importing';
@@ -47,11 +48,12 @@ function ListLayout({
   target,
 }: LayoutProps & { target: LibraryTarget | null }): ReactElement {
   const styles = useStyles();
+  const defaultVariant = useLayout().short ? 'quiet' : 'secondary';
   const buttons = actions
     .map((action, index) => (
       <Button
         key={action.label}
-        variant={index === 0 && !target ? 'primary' : 'secondary'}
+        variant={index === 0 && !target ? 'primary' : defaultVariant}
         {...action}
       />
     ))

@@ -1,4 +1,4 @@
-import { slotsUsed } from '../../music/pads';
+import { extractProject } from '../../music/backup';
 import type { BackupRecord } from '../../storage/BackupStore';
 import { AppError } from '../../types/errors';
 import type { ProjectNumber } from '../../types/ids';
@@ -10,16 +10,16 @@ export function extractProjectBackup(
   { record, contents }: LoadedBackup,
   number: ProjectNumber,
 ): BackupRecord {
-  const project = contents.projects[number];
-  if (!project) {
+  const extracted = extractProject(contents, number);
+  if (!extracted) {
     throw new AppError(
       'damagedProject',
       `Project ${number} is not in this backup.`,
     );
   }
-  const usedSlots = new Set(slotsUsed(project));
+  const missingSlots = new Set(extracted.missing.map(sound => sound.slot));
   const absentSounds = record.absentSounds.filter(sound =>
-    usedSlots.has(sound.slot),
+    missingSlots.has(sound.slot),
   );
   if (absentSounds.some(sound => sound.reason === 'pending')) {
     throw new AppError(
@@ -40,7 +40,7 @@ export function extractProjectBackup(
     createdAt: now,
     updatedAt: now,
     projects: record.projects.filter(stored => stored.number === number),
-    sounds: record.sounds.filter(sound => usedSlots.has(sound.slot)),
+    sounds: record.sounds.filter(sound => sound.slot in extracted.sounds),
     absentProjects: [],
     absentSounds,
     meta: undefined,
