@@ -1,10 +1,12 @@
 import type { AudioEngine } from '../../src/services/AudioEngine';
 import type { WorkRunner } from '../work/WorkRunner';
+import { renderPcm } from './pcm/renderPcm';
 import { RunnerStream } from './RunnerStream';
 
 export function createAudioEngine(runner: WorkRunner): AudioEngine {
   return {
     render: (request, options = {}) =>
       new RunnerStream(runner, request, options),
+    renderPcm: (request, options) => renderPcm(runner, request, options),
   };
 }

@@ -18,6 +18,13 @@ interface ReadOrder {
 /** The streams that are open on this thread. */
 const renderers = new Map<number, Renderer>();
 
+export function createRestartError(): AppError {
+  return new AppError(
+    'audio',
+    'The sound engine had to restart. Nothing was lost. Try again.',
+  );
+}
+
 export function* readRender(
   { id, frames, plan, packed }: ReadOrder,
   shared: readonly Uint8Array[],
@@ -33,10 +40,7 @@ export function* readRender(
   }
   const renderer = renderers.get(id);
   if (!renderer) {
-    throw new AppError(
-      'audio',
-      'The sound engine had to restart. Nothing was lost. Try again.',
-    );
+    throw createRestartError();
   }
   return yield* renderer.read(frames);
 }

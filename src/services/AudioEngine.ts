@@ -1,3 +1,4 @@
+import type { PcmChunk, PcmFormat } from '../formats/wav/stereoPcm';
 import type { Project } from '../music/project';
 import type { Sound } from '../music/sound';
 import type { Passage } from '../music/timeline';
@@ -81,6 +82,15 @@ export interface RenderStream {
   close(): void;
 }
 
+/** A render to a file. `output` must not be `speaker`, and `ending` must not be a loop. */
+export interface PcmRequest extends RenderRequest {
+  format: PcmFormat;
+  /** Receives the audio in order, one call at a time. Repeated audio is the same chunk again, so chunks are read-only. */
+  writeChunks(chunks: readonly PcmChunk[]): Promise<void>;
+}
+
 export interface AudioEngine {
   render(request: RenderRequest, options?: WorkOptions): RenderStream;
+  /** Gives the samples of `render` as integers, at a fraction of its cost for a few pads or repeated bars. */
+  renderPcm(request: PcmRequest, options?: WorkOptions): Promise<void>;
 }

@@ -66,9 +66,9 @@ export class Mixer {
     return this.channels.some(channel => channel.isActiveAt(frame));
   }
 
-  /** Renders the slice last passed to `applyEvents`. The buffer is reused; null represents silence. */
-  *render(range: FrameRange): Steps<StereoAudio | null> {
-    const { output, sampleRate } = this.plan;
+  /** The unmixed inputs of the slice last passed to `applyEvents`. */
+  *renderLayers(range: FrameRange): Steps<Layer[]> {
+    const { output } = this.plan;
     const dry: GroupLayer[] = [];
     const sends: Layer[] = [];
     for (const channel of this.channels) {
@@ -81,10 +81,16 @@ export class Mixer {
         sends.push(send);
       }
     }
-    const layers = [
+    return [
       ...sumGroups(dry, range, this.caches.groupSums),
       ...this.effect.renderReturns(sends, range),
     ];
+  }
+
+  /** Renders the slice last passed to `applyEvents`. The buffer is reused; null represents silence. */
+  *render(range: FrameRange): Steps<StereoAudio | null> {
+    const { output, sampleRate } = this.plan;
+    const layers = yield* this.renderLayers(range);
     if (layers.length === 0) {
       this.peak = 0;
       return null;

@@ -8,7 +8,7 @@ import type { Frames, Seconds } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { createCaches, type Caches } from '../caches';
 import { mergeContent } from '../content';
-import { createGainPoint, mixLayers } from '../layers';
+import { createGainPoint, mixLayers, type Layer } from '../layers';
 import { copyInto, sliceAudio, createSilence } from '../stereo';
 import type { RenderPlan } from './timing';
 import { Mixer } from './Mixer';
@@ -23,6 +23,10 @@ interface PendingSlice {
   slice: Slice;
   audio: StereoAudio | null;
   readCount: Frames;
+}
+
+export interface SliceLayers extends Pick<Slice, 'from' | 'to'> {
+  layers: Layer[];
 }
 
 /** Renders fixed slices and returns blocks of any size, so the output is independent of the block size. */
@@ -87,6 +91,20 @@ export class Renderer {
     return block && filled < frames ? truncateBlock(block, filled) : block;
   }
 
+  /** An alternative to `read`: the next slice, unmixed and valid until the next call. Null at the end. */
+  *readLayers(): Steps<SliceLayers | null> {
+    if (!this.hasStarted) {
+      yield* this.seek();
+    }
+    const slice = this.advanceSlice();
+    if (!slice) {
+      return null;
+    }
+    const { from, to } = slice;
+    const layers = to > from ? yield* this.mixer.renderLayers(slice) : [];
+    return { from, to, layers };
+  }
+
   /** Applies the events before the start tick with all pads muted, then unmutes the active voices. */
   private *seek(): Steps<void> {
     const { transport, mixer, content } = this;
@@ -101,13 +119,23 @@ export class Renderer {
     mixer.update(content, transport.frame);
   }
 
-  private *renderSlice(): Steps<PendingSlice | null> {
-    const { transport, mixer, plan } = this;
+  /** Takes the next slice and applies its events. Null at the end. */
+  private advanceSlice(): Slice | null {
+    const { transport, mixer } = this;
     if (transport.isPastEnd && !this.continueTails()) {
       return null;
     }
     const slice = transport.takeSlice();
     mixer.applyEvents(slice);
+    return slice;
+  }
+
+  private *renderSlice(): Steps<PendingSlice | null> {
+    const { transport, mixer, plan } = this;
+    const slice = this.advanceSlice();
+    if (!slice) {
+      return null;
+    }
     const audio = slice.to > slice.from ? yield* mixer.render(slice) : null;
     const isCutOff = transport.isPastEnd && plan.ending.kind === 'cut';
     if (audio && isCutOff && plan.output === 'speaker') {

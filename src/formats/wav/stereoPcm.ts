@@ -1,9 +1,32 @@
-import type { ByteCount } from '../../types/units';
+import type { ByteCount, Frames } from '../../types/units';
 import type { BitDepth } from './sampleFormat';
 
 interface StereoSamples {
   left: Float32Array;
   right: Float32Array;
+}
+
+export interface PcmFormat {
+  bitDepth: BitDepth;
+  /** Applied before quantisation, which saturates at full scale. */
+  gain: number;
+}
+
+export interface PcmChunk {
+  /** Interleaved little-endian stereo integers. */
+  pcm: Uint8Array;
+  /** The peak before the gain, for each `PEAK_WINDOW_FRAME_COUNT` frames. */
+  peaks: readonly number[];
+}
+
+export const PEAK_WINDOW_FRAME_COUNT: Frames = 512;
+
+export function sliceSamples(
+  { left, right }: StereoSamples,
+  from: Frames,
+  to?: Frames,
+): StereoSamples {
+  return { left: left.subarray(from, to), right: right.subarray(from, to) };
 }
 
 export function getFrameSize(bitDepth: BitDepth): ByteCount {
@@ -32,8 +55,7 @@ export function measurePeak({ left, right }: StereoSamples): number {
 
 function encodeChannel(
   samples: Float32Array,
-  gain: number,
-  bitDepth: BitDepth,
+  { bitDepth, gain }: PcmFormat,
   output: Uint8Array,
 ): void {
   const fullScale = 2 ** (bitDepth - 1);
@@ -58,15 +80,31 @@ function encodeChannel(
   }
 }
 
-/** Writes `audio` times `gain` to `output` as interleaved little-endian integers, saturating at full scale. */
-export function encodeStereoPcm(
+export function encodePcmChunk(
   audio: StereoSamples,
-  gain: number,
-  bitDepth: BitDepth,
-  output: Uint8Array,
-): void {
-  encodeChannel(audio.left, gain, bitDepth, output);
-  encodeChannel(audio.right, gain, bitDepth, output.subarray(bitDepth / 8));
+  format: PcmFormat,
+): PcmChunk {
+  const frameSize = getFrameSize(format.bitDepth);
+  const pcm = new Uint8Array(audio.left.length * frameSize);
+  const peaks: number[] = [];
+  for (
+    let from = 0;
+    from < audio.left.length;
+    from += PEAK_WINDOW_FRAME_COUNT
+  ) {
+    const window = sliceSamples(audio, from, from + PEAK_WINDOW_FRAME_COUNT);
+    const peak = measurePeak(window);
+    peaks.push(peak);
+    if (peak > 0) {
+      encodeChannel(window.left, format, pcm.subarray(from * frameSize));
+      encodeChannel(
+        window.right,
+        format,
+        pcm.subarray(from * frameSize + frameSize / 2),
+      );
+    }
+  }
+  return { pcm, peaks };
 }
 
 function decodeChannel(

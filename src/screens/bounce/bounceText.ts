@@ -12,7 +12,7 @@ import { BOUNCE_SAMPLE_RATE } from '../../workflows/bounce/WavFileWriter';
 
 export const TARGET_NAMES: Record<BounceTarget, string> = {
   pads: 'Pad stems',
-  groups: 'Group mixdowns',
+  groups: 'Groups',
   stereo: 'Stereo mix',
 };
 

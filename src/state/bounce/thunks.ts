@@ -26,7 +26,6 @@ import {
   stemProgressed,
 } from './slice';
 
-export const BOUNCE_JOB = 'bounce';
 export const TAKE_JOB = 'take';
 export const SHARE_JOB = 'shareBounce';
 export const DAW_EXPORT_JOB = 'exportDawProject';
@@ -57,11 +56,7 @@ export function runBounce(
       },
     };
     try {
-      return await context.jobs.run(
-        BOUNCE_JOB,
-        `Bouncing ${request.score.title}`,
-        job => createBounce(context, request, listener, job),
-      );
+      return await createBounce(context, request, listener);
     } finally {
       dispatch(renderEnded());
     }

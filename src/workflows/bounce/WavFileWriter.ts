@@ -1,8 +1,9 @@
-import type { BitDepth } from '../../formats/wav/sampleFormat';
 import {
-  encodeStereoPcm,
+  encodePcmChunk,
   getFrameSize,
-  measurePeak,
+  PEAK_WINDOW_FRAME_COUNT,
+  type PcmChunk,
+  type PcmFormat,
 } from '../../formats/wav/stereoPcm';
 import { wavHeader } from '../../formats/wav/writeWav';
 import type { StereoAudio } from '../../services/AudioEngine';
@@ -11,30 +12,24 @@ import type { WavFileInfo } from '../../storage/BounceRecord';
 import type { Frames, Hertz } from '../../types/units';
 
 export const BOUNCE_SAMPLE_RATE: Hertz = 48000;
+/** Two hours. Longer 24-bit files exceed 2 GiB, which many programs cannot read. */
+export const MAX_FRAME_COUNT: Frames = 2 * 60 * 60 * BOUNCE_SAMPLE_RATE;
 
-/** The resolution of the waveform and of silence skipping. */
-const WINDOW_FRAME_COUNT: Frames = 512;
 const SILENCE_BLOCK_FRAME_COUNT: Frames = 2 ** 16;
 const WAVEFORM_POINT_COUNT = 256;
 
-export interface WavFileSettings {
+export interface WavFileSettings extends PcmFormat {
   path: string;
-  bitDepth: BitDepth;
-  gain: number;
 }
 
-export function sliceAudio(
-  { left, right }: StereoAudio,
-  from: Frames,
-  to?: Frames,
-): StereoAudio {
-  return { left: left.subarray(from, to), right: right.subarray(from, to) };
-}
-
-/** Streams stereo audio to a WAV file, and measures its peak and waveform on the way. */
+/** Streams stereo audio to a WAV file, and collects its peak and waveform. Await each append before the next. */
 export class WavFileWriter {
   frameCount: Frames = 0;
-  private readonly windowPeaks: { frame: Frames; peak: number }[] = [];
+  private readonly peakRuns: {
+    startFrame: Frames;
+    peaks: readonly number[];
+  }[] = [];
+  private batchBuffer = new Uint8Array(0);
 
   private constructor(
     private readonly output: SeekableFileWriter,
@@ -43,7 +38,7 @@ export class WavFileWriter {
 
   /** Lets `writeAudio` fill the file. If it rejects, no file is left. */
   static async writeFile(
-    files: FileStore,
+    files: Pick<FileStore, 'create'>,
     settings: WavFileSettings,
     writeAudio: (writer: WavFileWriter) => Promise<void>,
   ): Promise<WavFileInfo> {
@@ -62,19 +57,23 @@ export class WavFileWriter {
   }
 
   appendAudio(audio: StereoAudio): Promise<void> {
-    const { bitDepth, gain } = this.settings;
-    const frameSize = getFrameSize(bitDepth);
-    const pcm = new Uint8Array(audio.left.length * frameSize);
-    for (let from = 0; from < audio.left.length; from += WINDOW_FRAME_COUNT) {
-      const window = sliceAudio(audio, from, from + WINDOW_FRAME_COUNT);
-      const peak = measurePeak(window);
-      if (peak > 0) {
-        this.windowPeaks.push({ frame: this.frameCount + from, peak });
-        encodeStereoPcm(window, gain, bitDepth, pcm.subarray(from * frameSize));
-      }
+    return this.appendChunks([encodePcmChunk(audio, this.settings)]);
+  }
+
+  /** Appends chunks that are already in the file's format, as one write. */
+  appendChunks(chunks: readonly PcmChunk[]): Promise<void> {
+    const size = chunks.reduce((sum, chunk) => sum + chunk.pcm.length, 0);
+    if (this.batchBuffer.length < size) {
+      this.batchBuffer = new Uint8Array(size);
     }
-    this.frameCount += audio.left.length;
-    return this.output.append(pcm);
+    let offset = 0;
+    for (const { pcm, peaks } of chunks) {
+      this.batchBuffer.set(pcm, offset);
+      this.peakRuns.push({ startFrame: this.frameCount, peaks });
+      this.frameCount += pcm.length / getFrameSize(this.settings.bitDepth);
+      offset += pcm.length;
+    }
+    return this.output.append(this.batchBuffer.subarray(0, size));
   }
 
   /** Appends silence until the file has at least `frameCount` frames. */
@@ -101,20 +100,30 @@ export class WavFileWriter {
     });
   }
 
-  private getInfo(): WavFileInfo {
-    const { path, bitDepth } = this.settings;
-    const { frameCount } = this;
+  private reducePeaks(): number[] {
     const windowCount = Math.max(
       1,
-      Math.floor(frameCount / WINDOW_FRAME_COUNT),
+      Math.floor(this.frameCount / PEAK_WINDOW_FRAME_COUNT),
     );
     const points = new Array<number>(
       Math.min(WAVEFORM_POINT_COUNT, windowCount),
     ).fill(0);
-    for (const { frame, peak } of this.windowPeaks) {
-      const index = Math.floor((frame * points.length) / frameCount);
-      points[index] = Math.max(points[index], peak);
+    for (const { startFrame, peaks } of this.peakRuns) {
+      peaks.forEach((peak, windowIndex) => {
+        const frame = startFrame + windowIndex * PEAK_WINDOW_FRAME_COUNT;
+        const pointIndex = Math.floor(
+          (frame * points.length) / this.frameCount,
+        );
+        points[pointIndex] = Math.max(points[pointIndex], peak);
+      });
     }
+    return points;
+  }
+
+  private getInfo(): WavFileInfo {
+    const { path, bitDepth } = this.settings;
+    const { frameCount } = this;
+    const points = this.reducePeaks();
     const sourcePeak = Math.max(...points);
     return {
       path,
@@ -122,7 +131,7 @@ export class WavFileWriter {
       frameCount,
       sourcePeak,
       waveform: points.map(peak =>
-        peak === 0 ? 0 : Number((peak / sourcePeak).toFixed(2)),
+        peak === 0 ? 0 : Math.round((100 * peak) / sourcePeak) / 100,
       ),
     };
   }

@@ -1,8 +1,8 @@
 import { padAt, slotsUsed } from '../../music/pads';
-import type { BounceRecord } from '../../storage/BounceRecord';
+import type { SoundsBySlot } from '../../services/AudioEngine';
+import type { BounceRecord, Stem } from '../../storage/BounceRecord';
 import { listStemPaths } from '../../storage/BounceStore';
 import { AppError } from '../../types/errors';
-import type { Frames } from '../../types/units';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import {
@@ -15,49 +15,65 @@ import {
 import { classifyPads, planStems } from './planStems';
 import { renderStems, type StemRender } from './renderStems';
 import { requireFreeSpace } from './requireFreeSpace';
-import { BOUNCE_SAMPLE_RATE } from './WavFileWriter';
+import { MAX_FRAME_COUNT } from './WavFileWriter';
 
-/** Two hours. Longer 24-bit files exceed 2 GB, which many programs cannot read. */
-export const MAX_FRAME_COUNT: Frames = 2 * 60 * 60 * BOUNCE_SAMPLE_RATE;
+export const BOUNCE_JOB = 'bounce';
 
 export interface BounceListener extends Pick<StemRender, 'onStemProgress'> {
-  onPlan(stems: StemRender['stems']): void;
+  onPlan(stems: readonly Stem[]): void;
 }
 
-async function renderBounce(
+/** Plans the stems, and rejects if they would be too long or would not fit on the disk. */
+async function planBounce(
   context: Context,
   request: BounceRequest,
-  listener: BounceListener,
-  job: Job,
-): Promise<BounceRecord> {
+): Promise<Stem[]> {
   const { score, soundOwner, options } = request;
+  if (getPassageFrameCount(score) > MAX_FRAME_COUNT) {
+    throw new AppError(
+      'limit',
+      'A bounce can last up to two hours. Bounce this song scene by scene.',
+    );
+  }
+  const availableSlots = await listAvailableSlots(context, soundOwner);
+  const stems = planStems(request, classifyPads(score, availableSlots));
+  await requireFreeSpace(
+    context.services.files,
+    estimateBounceSize(score, options, stems),
+  );
+  return stems;
+}
+
+/** Loads only the sounds that play in the passage. */
+function loadSounds(
+  { projectSounds }: Context,
+  { score, soundOwner }: BounceRequest,
+  job: Job,
+): Promise<SoundsBySlot> {
   const { renderablePads } = classifyPads(
     score,
     new Set(slotsUsed(score.project)),
   );
-  const slots = [
-    ...new Set(renderablePads.map(id => padAt(score.project, id).slot)),
-  ];
-  const sounds = await context.projectSounds.load(
-    soundOwner,
-    slots,
-    job.part(0, 0.1, 'Loading sounds'),
+  const slots = new Set(
+    renderablePads.map(id => padAt(score.project, id).slot),
   );
+  return projectSounds.load(soundOwner, [...slots], job);
+}
 
-  const stems = planStems(request, classifyPads(score, new Set(sounds.keys())));
-  listener.onPlan(stems);
+async function renderBounce(
+  context: Context,
+  request: BounceRequest & { sounds: SoundsBySlot },
+  { onPlan, onStemProgress }: BounceListener,
+  job: Job,
+): Promise<BounceRecord> {
   const { services, bounces: store } = context;
+  const { score, options, sounds } = request;
+  // A cached sound can turn out to be damaged, so the plan is made again.
+  const stems = planStems(request, classifyPads(score, new Set(sounds.keys())));
+  onPlan(stems);
   const result = await renderStems(
-    {
-      services,
-      store,
-      score,
-      sounds,
-      options,
-      stems,
-      onStemProgress: listener.onStemProgress,
-    },
-    job.part(0.1, 1),
+    { services, store, score, sounds, options, stems, onStemProgress },
+    job,
   );
   try {
     return await saveBounce(context, request, result);
@@ -72,24 +88,28 @@ export async function createBounce(
   context: Context,
   request: BounceRequest,
   listener: BounceListener,
-  job: Job,
 ): Promise<BounceRecord> {
-  const { score, soundOwner, options } = request;
-  if (getPassageFrameCount(score) > MAX_FRAME_COUNT) {
-    throw new AppError(
-      'limit',
-      'A bounce can last up to two hours. Bounce this song scene by scene.',
+  const { jobs } = context;
+  const title = `Bouncing ${request.score.title}`;
+  if (request.options.isRealTime) {
+    return jobs.run(BOUNCE_JOB, title, async job => {
+      const stems = await planBounce(context, request);
+      await job.checkpoint();
+      return saveBounce(context, request, { stems, gain: 1 });
+    });
+  }
+  // Two jobs, because the cable's speed says nothing about the render's remaining time.
+  const sounds = await jobs.run(BOUNCE_JOB, 'Loading sounds', async job => {
+    listener.onPlan(await planBounce(context, request));
+    const loadedSounds = await loadSounds(
+      context,
+      request,
+      job.part(0, 1, 'The bounce follows'),
     );
-  }
-  const availableSlots = await listAvailableSlots(context, soundOwner);
-  const stems = planStems(request, classifyPads(score, availableSlots));
-  await requireFreeSpace(
-    context.services.files,
-    estimateBounceSize(score, options, stems),
+    await job.checkpoint();
+    return loadedSounds;
+  });
+  return jobs.run(BOUNCE_JOB, title, job =>
+    renderBounce(context, { ...request, sounds }, listener, job),
   );
-  if (options.isRealTime) {
-    return saveBounce(context, request, { stems, gain: 1 });
-  }
-  listener.onPlan(stems);
-  return renderBounce(context, request, listener, job);
 }

@@ -2,11 +2,11 @@ import { getFrameSize, measurePeak } from '../../formats/wav/stereoPcm';
 import { ALL_PADS } from '../../music/pads';
 import type { Score } from '../../music/score';
 import type {
-  RenderedBlock,
-  RenderStream,
+  AudioEngine,
+  RenderRequest,
   SoundsBySlot,
 } from '../../services/AudioEngine';
-import type { Services } from '../../services/Services';
+import type { FileStore } from '../../services/FileStore';
 import type {
   BounceOptions,
   BounceRecord,
@@ -15,7 +15,6 @@ import type {
 } from '../../storage/BounceRecord';
 import { listStemPaths, type BounceStore } from '../../storage/BounceStore';
 import type { Frames } from '../../types/units';
-import type { WorkOptions } from '../../types/work';
 import type { Job } from '../jobs/Job';
 import { requireFreeSpace } from './requireFreeSpace';
 import { BOUNCE_SAMPLE_RATE, WavFileWriter } from './WavFileWriter';
@@ -25,7 +24,10 @@ const BLOCK_FRAME_COUNT: Frames = 2 ** 16;
 const PEAK_CEILING = 10 ** (-0.1 / 20);
 
 export interface StemRender {
-  services: Pick<Services, 'audioEngine' | 'files'>;
+  services: {
+    audioEngine: AudioEngine;
+    files: Pick<FileStore, 'create' | 'freeSpace'>;
+  };
   store: Pick<BounceStore, 'createFilePath' | 'removeFiles'>;
   score: Score;
   sounds: SoundsBySlot;
@@ -41,43 +43,21 @@ interface FileSettings {
   frameCount: Frames;
 }
 
-function openStream(
-  { services, score, sounds, options }: StemRender,
+function buildRequest(
+  { score, sounds, options }: StemRender,
   { pads, output }: Pick<Stem, 'pads' | 'output'>,
-  workOptions: WorkOptions,
-): RenderStream {
+): RenderRequest {
   const { project, passage } = score;
   const ending = { kind: options.ending };
-  return services.audioEngine.render(
-    {
-      project,
-      passage,
-      sounds,
-      pads,
-      output,
-      ending,
-      sampleRate: BOUNCE_SAMPLE_RATE,
-    },
-    workOptions,
-  );
-}
-
-/** Renders the next block while `handleBlock` processes the current one. */
-async function consumeStream(
-  stream: RenderStream,
-  handleBlock: (block: RenderedBlock) => Promise<void> | void,
-): Promise<void> {
-  try {
-    let block = await stream.read(BLOCK_FRAME_COUNT);
-    while (block) {
-      [block] = await Promise.all([
-        stream.read(BLOCK_FRAME_COUNT),
-        handleBlock(block),
-      ]);
-    }
-  } finally {
-    stream.close();
-  }
+  return {
+    project,
+    passage,
+    sounds,
+    pads,
+    output,
+    ending,
+    sampleRate: BOUNCE_SAMPLE_RATE,
+  };
 }
 
 function getSafeGain(peak: number): number {
@@ -88,13 +68,14 @@ async function measureMix(render: StemRender, job: Job): Promise<FileSettings> {
   const output = render.options.includesEffect ? 'withEffect' : 'dry';
   let peak = 0;
   let frameCount = 0;
-  await consumeStream(
-    openStream(render, { pads: ALL_PADS, output }, job),
-    block => {
-      peak = Math.max(peak, measurePeak(block));
-      frameCount += block.left.length;
-    },
-  );
+  const request = buildRequest(render, { pads: ALL_PADS, output });
+  const stream = render.services.audioEngine.render(request, job);
+  let block = await stream.read(BLOCK_FRAME_COUNT);
+  while (block) {
+    peak = Math.max(peak, measurePeak(block));
+    frameCount += block.left.length;
+    block = await stream.read(BLOCK_FRAME_COUNT);
+  }
   return { gain: getSafeGain(peak), frameCount };
 }
 
@@ -109,17 +90,17 @@ function writeStemFile(
     job.onProgress(progress);
     render.onStemProgress(stemIndex, progress);
   };
-  const settings = {
-    path: store.createFilePath(),
-    bitDepth: options.bitDepth,
-    gain,
-  };
+  const format = { bitDepth: options.bitDepth, gain };
+  const settings = { ...format, path: store.createFilePath() };
   return WavFileWriter.writeFile(services.files, settings, async writer => {
-    const stream = openStream(render, render.stems[stemIndex], {
-      signal: job.signal,
-      onProgress,
-    });
-    await consumeStream(stream, block => writer.appendAudio(block));
+    await services.audioEngine.renderPcm(
+      {
+        ...buildRequest(render, render.stems[stemIndex]),
+        format,
+        writeChunks: chunks => writer.appendChunks(chunks),
+      },
+      { signal: job.signal, onProgress },
+    );
     await writer.padToLength(frameCount);
   });
 }

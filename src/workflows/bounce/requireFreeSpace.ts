@@ -7,7 +7,7 @@ import type { ByteCount } from '../../types/units';
 const RESERVED_SIZE: ByteCount = 20_000_000;
 
 export async function requireFreeSpace(
-  files: FileStore,
+  files: Pick<FileStore, 'freeSpace'>,
   requiredSize: ByteCount,
 ): Promise<void> {
   const shortfall = requiredSize + RESERVED_SIZE - (await files.freeSpace());

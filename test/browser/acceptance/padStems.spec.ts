@@ -1,4 +1,4 @@
-import { demoContents } from '../../../dev/demo/demoContents';
+import { createUnitOptions } from '../../support/bounce/beat';
 import { openAppAndConnect } from '../../support/browser/actions';
 import {
   downloadFile,
@@ -13,7 +13,7 @@ test('Acceptance check 4: pad stems of a scene are 48 WAV files, each shareable 
   page,
   bridge,
 }) => {
-  bridge.plugSampler({ model: 'ep133', contents: demoContents('ep133') });
+  bridge.plugSampler(createUnitOptions());
   await openAppAndConnect(page);
   await openBounceScreen(page);
   await selectPassage(page, 'Scene 2');

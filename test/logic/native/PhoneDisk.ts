@@ -43,6 +43,12 @@ export class PhoneDisk {
     node.appendFileSync(file, bytes);
   }
 
+  async write(file, text, position, encoding) {
+    const bytes = node.readFileSync(file);
+    bytes.write(text, position, encoding);
+    node.writeFileSync(file, bytes);
+  }
+
   async read(file, length, position, encoding) {
     const bytes = node.readFileSync(file);
     if (position >= bytes.length) {

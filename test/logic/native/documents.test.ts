@@ -67,3 +67,18 @@ test('shares a file under a safe form of its name', async () => {
   expect(path.basename(fileURLToPath(url))).toBe('AC_DC #1 100% é.wav');
   expect(readFileSync(fileURLToPath(url), 'utf8')).toBe('music');
 });
+
+test('shares several files in one sheet', async () => {
+  await new NativeFiles(fs, fs.safeguards).write('out/1', strToU8('music'));
+  const sharedFiles = ['A7.wav', 'A8.wav'].map(name => ({
+    path: 'out/1',
+    name,
+  }));
+  await startApp().shareAll(sharedFiles, 'audio/wav');
+
+  const [{ urls }] = shareSheet.open.mock.lastCall;
+  expect(urls.map(url => path.basename(fileURLToPath(url)))).toEqual([
+    'A7.wav',
+    'A8.wav',
+  ]);
+});

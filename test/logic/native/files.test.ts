@@ -94,3 +94,12 @@ test('digests with SHA-256 and leaves nothing behind', async () => {
   ]);
   expect(disk.fileCount()).toBe(0);
 });
+
+test('overwrite replaces bytes that were already appended', async () => {
+  const store = new NativeFiles(fs, fs.safeguards);
+  const writer = await store.create('bounces/take');
+  await writer.append(Uint8Array.of(1, 2, 3));
+  await writer.overwrite(1, Uint8Array.of(9));
+  await writer.close();
+  expect(await store.read('bounces/take')).toEqual(Uint8Array.of(1, 9, 3));
+});

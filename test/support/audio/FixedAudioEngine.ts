@@ -1,7 +1,9 @@
+import { encodePcmChunk } from '../../../src/formats/wav/stereoPcm';
 import { buildTimeline } from '../../../src/music/timeline';
 import { secondsToTicks, ticksToSeconds } from '../../../src/music/time';
 import type {
   AudioEngine,
+  PcmRequest,
   RenderContent,
   RenderRequest,
   RenderStream,
@@ -77,5 +79,12 @@ export class FixedAudioEngine implements AudioEngine {
     const stream = new FixedStream(request, this.unrendered, options);
     this.streams.push(stream);
     return stream;
+  }
+
+  async renderPcm(request: PcmRequest, options: WorkOptions = {}) {
+    const stream = this.render(request, options);
+    for (let block = await stream.read(); block; block = await stream.read()) {
+      await request.writeChunks([encodePcmChunk(block, request.format)]);
+    }
   }
 }

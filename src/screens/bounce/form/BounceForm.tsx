@@ -1,4 +1,9 @@
+import FileMusic from 'lucide-react-native/icons/file-music';
 import type { ReactElement, ReactNode } from 'react';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { exportMidi } from '../../../state/bounce/thunks';
 import { BounceLayout } from '../BounceLayout';
 import type { BounceSource } from '../BounceSource';
 import type { BounceParams } from '../routes';
@@ -20,6 +25,7 @@ interface Props {
 }
 
 export function BounceForm({ source, params, sourceRow }: Props): ReactElement {
+  const dispatch = useAppDispatch();
   const form = useBounceForm(source, params);
   const runner = useBounceRunner();
   const { score, options } = form.request;
@@ -46,6 +52,14 @@ export function BounceForm({ source, params, sourceRow }: Props): ReactElement {
       />
       <MethodSection form={form} />
       <OptionsSection form={form} stagedEditCount={source.stagedEditCount} />
+      <RowGroup>
+        <Row
+          icon={FileMusic}
+          title="Export MIDI"
+          detail="Only the notes and automation, without bouncing"
+          onPress={() => dispatch(exportMidi(score))}
+        />
+      </RowGroup>
     </BounceLayout>
   );
 }

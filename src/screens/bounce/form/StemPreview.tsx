@@ -36,7 +36,7 @@ export function StemPreview({ stems, getProgress }: Props): ReactElement {
     <>
       <Section title="Files">
         {hasPadStems ? (
-          <Grid columnCount={2} gap={12}>
+          <Grid columnCount={2} gap={SPACE.m}>
             {GROUPS.map(group => (
               <Grid
                 key={group}

@@ -37,8 +37,8 @@ function BounceResult({ record, opensRecorder }: Props): ReactElement {
   ];
   return (
     <Screen
-      title={record.name}
-      subtitle={TARGET_NAMES[record.target]}
+      title={TARGET_NAMES[record.target]}
+      subtitle={record.name}
       actions={<BounceMenu record={record} />}
       inlineJobKinds={inlineJobKinds}
       footer={

@@ -12,6 +12,7 @@ const FIRST_PULSE_TIMEOUT_MS = 80;
 /** Determines when a take starts and stops: from the unit's Start, clock and Stop messages, or manually. */
 export class TakeTrigger {
   isManual = false;
+  isStoppedManually = false;
   /** The time of the Start message or of the manual start. */
   triggerTime: Milliseconds | null = null;
   stopTime: Milliseconds | null = null;
@@ -50,8 +51,9 @@ export class TakeTrigger {
   }
 
   stopManually(): void {
-    if (this.triggerTime !== null) {
-      this.stopTime ??= this.clock.now();
+    if (this.triggerTime !== null && this.stopTime === null) {
+      this.isStoppedManually = true;
+      this.stopTime = this.clock.now();
     }
   }
 

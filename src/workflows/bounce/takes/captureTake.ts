@@ -1,4 +1,4 @@
-import { measurePeak } from '../../../formats/wav/stereoPcm';
+import { measurePeak, sliceSamples } from '../../../formats/wav/stereoPcm';
 import {
   INPUT_SAMPLE_RATE,
   type InputBlock,
@@ -7,8 +7,7 @@ import { AppError } from '../../../types/errors';
 import type { Frames, Milliseconds } from '../../../types/units';
 import { throwIfCancelled } from '../../../types/work';
 import type { BlockQueue } from '../../recording/BlockQueue';
-import { MAX_FRAME_COUNT } from '../createBounce';
-import { sliceAudio, type WavFileWriter } from '../WavFileWriter';
+import { MAX_FRAME_COUNT, type WavFileWriter } from '../WavFileWriter';
 import type { TakeTrigger } from './TakeTrigger';
 
 /** −60 dBFS. */
@@ -74,7 +73,10 @@ function trimBlocks(
   const earlierBlockCount = blocks.filter(({ at }) => at <= startTime).length;
   const [first, ...rest] = blocks.slice(Math.max(0, earlierBlockCount - 1));
   const skippedFrameCount = Math.max(0, toFrames(startTime - first.at));
-  return [{ ...sliceAudio(first, skippedFrameCount), at: startTime }, ...rest];
+  return [
+    { ...sliceSamples(first, skippedFrameCount), at: startTime },
+    ...rest,
+  ];
 }
 
 /** Writes one take. Resolves false if the input ended before the take was stopped. */
@@ -93,7 +95,7 @@ export async function captureTake(capture: Capture): Promise<boolean> {
     }
     const isTailOver =
       time > lastSoundTime + TAIL_SILENCE_MS || time > stopTime + MAX_TAIL_MS;
-    return exactFrameCount !== null || isTailOver;
+    return exactFrameCount !== null || trigger.isStoppedManually || isTailOver;
   };
 
   let block = await readBlock(capture);
@@ -102,7 +104,7 @@ export async function captureTake(capture: Capture): Promise<boolean> {
       lastSoundTime = block.at;
     }
     await writer.appendAudio(
-      sliceAudio(block, 0, frameLimit - writer.frameCount),
+      sliceSamples(block, 0, frameLimit - writer.frameCount),
     );
     block = await readBlock(capture);
   }

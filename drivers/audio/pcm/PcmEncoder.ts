@@ -1,0 +1,86 @@
+import {
+  encodePcmChunk,
+  type PcmChunk,
+  type PcmFormat,
+} from '../../../src/formats/wav/stereoPcm';
+import type { StereoAudio } from '../../../src/services/AudioEngine';
+import type { ByteCount, Frames } from '../../../src/types/units';
+import type { Steps } from '../../../src/types/work';
+import { mixLayers } from '../layers';
+import { NO_PROGRESS } from '../render/progress';
+import type { Renderer, SliceLayers } from '../render/Renderer';
+import { ScratchBuffer } from '../stereo';
+
+const BATCH_FRAME_COUNT: Frames = 2 ** 19;
+/** The most PCM that the reader is asked to retain for repeats. */
+const RETENTION_BUDGET: ByteCount = 32 * 1024 * 1024;
+
+/** A new chunk, or the index of a retained one among all retained so far. */
+export type ChunkMessage = { chunk: PcmChunk; isRetained: boolean } | number;
+
+/** Encodes a render slice by slice. A slice that repeats is mixed, encoded and transferred only once. */
+export class PcmEncoder {
+  private readonly scratch = new ScratchBuffer();
+  private readonly audioIds = new WeakMap<StereoAudio, number>();
+  private readonly chunkIndexesByKey = new Map<string, number>();
+  private audioCount = 0;
+  private retainedSize: ByteCount = 0;
+
+  constructor(
+    private readonly renderer: Renderer,
+    private readonly format: PcmFormat,
+  ) {}
+
+  /** Empty at the end of the render. */
+  *readBatch(): Steps<ChunkMessage[]> {
+    const messages: ChunkMessage[] = [];
+    let frameCount = 0;
+    while (frameCount < BATCH_FRAME_COUNT) {
+      const slice = yield* this.renderer.readLayers();
+      if (!slice) {
+        break;
+      }
+      messages.push(this.encodeSlice(slice));
+      frameCount += slice.to - slice.from;
+      yield NO_PROGRESS;
+    }
+    return messages;
+  }
+
+  private encodeSlice(slice: SliceLayers): ChunkMessage {
+    const key = this.getSliceKey(slice);
+    const chunkIndex = this.chunkIndexesByKey.get(key);
+    if (chunkIndex !== undefined) {
+      return chunkIndex;
+    }
+    const audio = this.scratch.getBuffer(slice.to - slice.from);
+    mixLayers(audio, slice.from, slice.layers);
+    const chunk = encodePcmChunk(audio, this.format);
+    const isRetained = this.retainedSize + chunk.pcm.length <= RETENTION_BUDGET;
+    if (isRetained) {
+      this.retainedSize += chunk.pcm.length;
+      this.chunkIndexesByKey.set(key, this.chunkIndexesByKey.size);
+    }
+    return { chunk, isRetained };
+  }
+
+  private getSliceKey({ from, to, layers }: SliceLayers): string {
+    const layerKeys = layers.map(({ audio, gains }) => {
+      const gainKeys = gains.map(
+        ({ frame, left, right }) => `${frame - from} ${left} ${right}`,
+      );
+      return `${this.getAudioId(audio)}:${gainKeys.join()}`;
+    });
+    return `${to - from}|${layerKeys.join('|')}`;
+  }
+
+  /** Only the slice cache returns the same audio object twice, so identity implies equal samples. */
+  private getAudioId(audio: StereoAudio): number {
+    let id = this.audioIds.get(audio);
+    if (id === undefined) {
+      id = this.audioCount++;
+      this.audioIds.set(audio, id);
+    }
+    return id;
+  }
+}

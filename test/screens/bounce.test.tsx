@@ -1,0 +1,54 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { add } from '../logic/commit/scenario';
+import { TestApp } from '../support/app/TestApp';
+import {
+  BEAT,
+  BEAT_SOUNDS,
+  createUnitOptions,
+  SUPERTONE_BEAT,
+} from '../support/bounce/beat';
+import { note } from '../support/projects/builders';
+import { flushApp, renderApp } from '../support/screens/renderApp';
+
+async function pressControl(app: TestApp, name: string | RegExp) {
+  fireEvent.press(screen.getByLabelText(name));
+  await flushApp(app);
+}
+
+async function openBounceScreen(app: TestApp) {
+  await renderApp(app);
+  await pressControl(app, /^Bounce, /);
+}
+
+test('names Supertone pads and missing sounds before the bounce starts', async () => {
+  const sounds = { 1: BEAT_SOUNDS[1], 2: BEAT_SOUNDS[2] };
+  await openBounceScreen(
+    await TestApp.connected(createUnitOptions(SUPERTONE_BEAT, sounds)),
+  );
+
+  expect(screen.getByText('Supertone on B8')).toBeOnTheScreen();
+  expect(screen.getByText('B7 sound 3 will be silent.')).toBeOnTheScreen();
+});
+
+test('the result says that staged edits were included', async () => {
+  const app = await TestApp.connected(createUnitOptions(BEAT));
+  await app.stage(add(note({ tick: 192, pad: 1 })));
+  await openBounceScreen(app);
+  await pressControl(app, /^Stereo/);
+  await pressControl(app, 'Bounce');
+
+  expect(screen.getByText(/Includes 1 staged edit/)).toBeOnTheScreen();
+});
+
+test('a denied microphone disables Arm and offers the system settings', async () => {
+  const app = await TestApp.connected(createUnitOptions(BEAT));
+  app.services.audioInput.promptResult = 'denied';
+  await openBounceScreen(app);
+  await pressControl(app, /^Stereo/);
+  await pressControl(app, 'Real-time');
+  await pressControl(app, 'Record');
+  await pressControl(app, 'Open Settings');
+
+  expect(screen.getByLabelText('Arm')).toBeDisabled();
+  expect(app.services.audioInput.settingsOpenCount).toBe(1);
+});
