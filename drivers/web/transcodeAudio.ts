@@ -11,6 +11,7 @@ import {
   WavOutputFormat,
   type ConversionAudioOptions,
 } from 'mediabunny';
+import { getOutputBytes, trimAacPadding } from './trimAacPadding';
 
 const AAC_OPTIONS: ConversionAudioOptions = {
   codec: 'aac',
@@ -42,11 +43,11 @@ export async function transcodeAudio(
       audio: isM4a ? AAC_OPTIONS : PCM_OPTIONS,
     });
     await conversion.execute();
+    const bytes = getOutputBytes(output.target);
+    return isM4a
+      ? await trimAacPadding(bytes, await input.computeDuration())
+      : bytes;
   } finally {
     input.dispose();
   }
-  if (!output.target.buffer) {
-    throw new Error(`The conversion to ${format} produced no buffer`);
-  }
-  return new Uint8Array(output.target.buffer);
 }

@@ -37,6 +37,11 @@ export function getPassageName(
     : getSceneName(project, passage.scene);
 }
 
+/** Spells out the dot and enter keys, whose symbols DAWs and file systems handle poorly. */
+export function toAsciiLabel(label: string): string {
+  return label.replace('.', '-dot').replace('↵', '-enter');
+}
+
 /** The pads that have at least one note in `timeline`. */
 export function listPlayingPads(timeline: Timeline): PadId[] {
   const padNumbersByGroup = byGroup(group => {
@@ -59,7 +64,7 @@ export function listPadTracks(
   }
   return ALL_PADS.map(pad => ({
     pad,
-    name: `${padName(pad)} ${getPadSoundName(padAt(project, pad), sounds)}`.trim(),
+    name: `${toAsciiLabel(padName(pad))} ${getPadSoundName(padAt(project, pad), sounds)}`.trim(),
     notes: notesByGroup[pad.group][pad.pad - 1],
   })).filter(track => track.notes.length > 0);
 }

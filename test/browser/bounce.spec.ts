@@ -1,16 +1,21 @@
 import JSZip from 'jszip';
-import { createUnitOptions } from '../support/bounce/beat';
+import { parseMidi } from 'midi-file';
+import { buildPak } from '../support/backups/files';
+import { BEAT, BEAT_SOUNDS, createUnitOptions } from '../support/bounce/beat';
 import {
   expectNoAxeViolations,
   openAppAndConnect,
+  openTab,
   pressButton,
 } from '../support/browser/actions';
+import { importFiles } from '../support/browser/backupActions';
 import {
   downloadFile,
   openBounceScreen,
   runBounce,
 } from '../support/browser/bounce';
 import { expect, test } from '../support/browser/fixtures';
+import { archiveOf } from '../support/projects/builders';
 
 test.skip(({ isMobile }) => isMobile, 'The flows are the same at every size.');
 
@@ -77,4 +82,39 @@ test.describe('with a unit', () => {
     await pressButton(page, 'Delete');
     await expect(page.getByText('No bounces yet')).toBeVisible();
   });
+
+  test('a scene exports MIDI from the Scenes tab', async ({ page }) => {
+    await openTab(page, 'Scenes');
+    await pressButton(page, 'More for scene 2');
+    const { name, bytes } = await downloadFile(page, 'Export MIDI', 'menuitem');
+
+    const events = parseMidi(bytes).tracks.flat();
+    expect(name).toBe('Project 1 - Scene 2 120bpm.mid');
+    expect(events.filter(event => event.type === 'noteOn')).toHaveLength(2);
+  });
+
+  test('the Song editor opens Bounce on the song', async ({ page }) => {
+    await openTab(page, 'Scenes');
+    await pressButton(page, 'Edit song');
+    await pressButton(page, 'Bounce or export');
+    await page.getByRole('menuitem', { name: 'Bounce' }).click();
+
+    await expect(
+      page.getByRole('button', { name: 'Scene or song, Song' }),
+    ).toBeVisible();
+  });
+});
+
+test('a backup’s project is bounced without a unit', async ({ page }) => {
+  await page.goto('/');
+  await importFiles(page, {
+    'Gig.pak': buildPak({ 1: archiveOf(BEAT) }, BEAT_SOUNDS),
+  });
+  await pressButton(page, /^Project 1/);
+  await pressButton(page, 'Bounce mix');
+  await runBounce(page);
+
+  await expect(
+    page.getByRole('button', { name: 'Play Mix', exact: true }),
+  ).toBeVisible();
 });

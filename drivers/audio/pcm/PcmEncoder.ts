@@ -11,7 +11,7 @@ import { NO_PROGRESS } from '../render/progress';
 import type { Renderer, SliceLayers } from '../render/Renderer';
 import { ScratchBuffer } from '../stereo';
 
-const BATCH_FRAME_COUNT: Frames = 2 ** 19;
+const BATCH_FRAME_COUNT: Frames = 2 ** 20;
 /** The most PCM that the reader is asked to retain for repeats. */
 const RETENTION_BUDGET: ByteCount = 32 * 1024 * 1024;
 

@@ -34,6 +34,7 @@ export async function renderPcm(
   const { packed, shared } = packContent(
     { project: isolatePads(project, pads), sounds, pads },
     null,
+    plan.passage,
   );
   const passageSize =
     getFrameCount(buildRenderTiming(plan, project)) *

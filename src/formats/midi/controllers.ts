@@ -17,7 +17,7 @@ import type { Group } from '../../types/ids';
 import type { Ticks } from '../../types/units';
 
 /** General MIDI's controller where one has the same meaning, and otherwise an undefined one from 102 up. */
-export const FADER_CONTROLLERS: Record<FaderName, number> = {
+const FADER_CONTROLLERS: Record<FaderName, number> = {
   LVL: 7,
   PTC: 102,
   TIM: 103,

@@ -53,29 +53,35 @@ export function measurePeak({ left, right }: StereoSamples): number {
   return Math.max(measureChannelPeak(left), measureChannelPeak(right));
 }
 
-function encodeChannel(
-  samples: Float32Array,
+function clampSamples(
+  { left, right }: StereoSamples,
+  limit: number,
+): StereoSamples {
+  const clampSample = (sample: number): number =>
+    Math.max(-limit, Math.min(limit, sample));
+  return { left: left.map(clampSample), right: right.map(clampSample) };
+}
+
+/** Writes whole frames as little-endian words. No sample times `gain` may round to full scale. */
+function quantizeFrames(
+  { left, right }: StereoSamples,
   { bitDepth, gain }: PcmFormat,
-  output: Uint8Array,
+  words: Uint16Array,
 ): void {
   const fullScale = 2 ** (bitDepth - 1);
   const scale = gain * fullScale;
-  const frameSize = getFrameSize(bitDepth);
-  const hasThirdByte = bitDepth === 24;
-  for (let index = 0, count = samples.length; index < count; index++) {
-    let scaled = samples[index] * scale;
-    if (scaled > fullScale - 1) {
-      scaled = fullScale - 1;
-    } else if (scaled < -fullScale) {
-      scaled = -fullScale;
-    }
-    // The offset makes the value positive, so that truncation rounds it to the nearest integer.
-    const value = ((scaled + fullScale + 0.5) | 0) - fullScale;
-    const offset = index * frameSize;
-    output[offset] = value;
-    output[offset + 1] = value >> 8;
-    if (hasThirdByte) {
-      output[offset + 2] = value >> 16;
+  // The bias makes each value positive, so that truncation rounds it to the nearest integer.
+  const bias = fullScale + 0.5;
+  let wordIndex = 0;
+  for (let index = 0, count = left.length; index < count; index++) {
+    const leftValue = ((left[index] * scale + bias) | 0) - fullScale;
+    const rightValue = ((right[index] * scale + bias) | 0) - fullScale;
+    words[wordIndex++] = leftValue;
+    if (bitDepth === 16) {
+      words[wordIndex++] = rightValue;
+    } else {
+      words[wordIndex++] = ((leftValue >> 16) & 0xff) | (rightValue << 8);
+      words[wordIndex++] = rightValue >> 8;
     }
   }
 }
@@ -84,8 +90,10 @@ export function encodePcmChunk(
   audio: StereoSamples,
   format: PcmFormat,
 ): PcmChunk {
-  const frameSize = getFrameSize(format.bitDepth);
-  const pcm = new Uint8Array(audio.left.length * frameSize);
+  const wordsPerFrame = getFrameSize(format.bitDepth) / 2;
+  const words = new Uint16Array(audio.left.length * wordsPerFrame);
+  // Two steps below full scale, which leaves room for the rounding of 32-bit floats.
+  const sampleLimit = (1 - 2 ** (2 - format.bitDepth)) / format.gain;
   const peaks: number[] = [];
   for (
     let from = 0;
@@ -96,15 +104,12 @@ export function encodePcmChunk(
     const peak = measurePeak(window);
     peaks.push(peak);
     if (peak > 0) {
-      encodeChannel(window.left, format, pcm.subarray(from * frameSize));
-      encodeChannel(
-        window.right,
-        format,
-        pcm.subarray(from * frameSize + frameSize / 2),
-      );
+      const samples =
+        peak > sampleLimit ? clampSamples(window, sampleLimit) : window;
+      quantizeFrames(samples, format, words.subarray(from * wordsPerFrame));
     }
   }
-  return { pcm, peaks };
+  return { pcm: new Uint8Array(words.buffer), peaks };
 }
 
 function decodeChannel(

@@ -1,46 +1,37 @@
 import Archive from 'lucide-react-native/icons/archive';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { useWorkflows } from '../../hooks/useWorkflows';
-import type { BackupId } from '../../storage/BackupStore';
-import { toFailure, type Failure } from '../../types/errors';
+import { useBackup } from '../../hooks/useBackup';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectBackup } from '../../state/backups/slice';
+import type { BackupId, BackupSummary } from '../../storage/BackupStore';
 import type { ProjectNumber } from '../../types/ids';
-import {
-  loadBackup,
-  type LoadedBackup,
-} from '../../workflows/backups/loadBackup';
 import { BounceLayout } from './BounceLayout';
 import { getBackupSource } from './BounceSource';
 import { BounceForm } from './form/BounceForm';
 import type { BounceParams } from './routes';
 
 interface Props {
-  backupId: BackupId;
   projectNumber: ProjectNumber;
   params: BounceParams;
 }
 
-export function BackupBounce({
-  backupId,
+function BackupForm({
+  summary,
   projectNumber,
   params,
-}: Props): ReactElement {
-  const context = useWorkflows();
-  const [backup, setBackup] = useState<LoadedBackup | null>(null);
-  const [failure, setFailure] = useState<Failure | null>(null);
-  useEffect(() => {
-    loadBackup(context, backupId).then(setBackup, error =>
-      setFailure(toFailure(error)),
-    );
-  }, [context, backupId]);
-  const source = useMemo(
-    () => backup && getBackupSource(backup, projectNumber),
-    [backup, projectNumber],
-  );
-  if (!backup || !source) {
+}: Props & { summary: BackupSummary }): ReactElement {
+  const { backup, failure, retry } = useBackup(summary);
+  const source = useMemo(() => {
+    const project = backup?.contents.projects[projectNumber];
+    return backup && project
+      ? getBackupSource(backup, projectNumber, project)
+      : null;
+  }, [backup, projectNumber]);
+  if (!source) {
     return (
       <BounceLayout>
         {failure ? (
@@ -48,6 +39,7 @@ export function BackupBounce({
             tone="bad"
             title="The backup could not be opened"
             message={failure.message}
+            actions={[{ label: 'Retry', onPress: retry }]}
           />
         ) : (
           <ProgressBar label="Opening the backup" value={null} />
@@ -64,10 +56,28 @@ export function BackupBounce({
           <Row
             icon={Archive}
             title={source.name}
-            detail={`From “${backup.record.name}”`}
+            detail={`From “${summary.name}”`}
           />
         </RowGroup>
       }
     />
   );
+}
+
+export function BackupBounce({
+  backupId,
+  ...props
+}: Props & { backupId: BackupId }): ReactElement {
+  const summary = useAppSelector(state => selectBackup(state, backupId));
+  if (!summary) {
+    return (
+      <BounceLayout>
+        <Notice
+          tone="warning"
+          message="This backup has been deleted. Its saved bounces are kept."
+        />
+      </BounceLayout>
+    );
+  }
+  return <BackupForm summary={summary} {...props} />;
 }

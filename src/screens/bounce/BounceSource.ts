@@ -43,15 +43,11 @@ export function buildScore(
   };
 }
 
-/** Null if the backup has no such project. */
 export function getBackupSource(
   { record, contents }: LoadedBackup,
   projectNumber: ProjectNumber,
-): BounceSource | null {
-  const project = contents.projects[projectNumber];
-  if (!project) {
-    return null;
-  }
+  project: Project,
+): BounceSource {
   return {
     name: `Project ${projectNumber}`,
     stored: project,

@@ -5,6 +5,7 @@ import { useConnection } from '../../hooks/useConnection';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE } from '../../theme';
 import { UnfinishedRestoreNotice } from '../backups/restore/UnfinishedRestoreNotice';
+import { MutedPadsNotice } from '../bounce/MutedPadsNotice';
 import { Screen } from '../navigation/Screen';
 import { ClockSection } from './ClockSection';
 import { ConnectCard } from './ConnectCard';
@@ -28,6 +29,7 @@ export function DeviceScreen(): ReactElement {
     <Screen title="Device">
       <RestartNotice />
       <UnfinishedRestoreNotice />
+      <MutedPadsNotice />
       <View style={hasSidebar ? styles.row : styles.stack}>
         <View
           style={[

@@ -1,3 +1,4 @@
+import { toAsciiLabel } from '../../music/score';
 import type { BounceRecord, Stem } from '../../storage/BounceRecord';
 import { safeFileName } from '../../text/fileNames';
 import { formatTempo } from '../../text/quantities';
@@ -13,8 +14,7 @@ export function getStemFileName(
   stem: Stem,
   extension: string,
 ): string {
-  // DAWs and file systems handle the dot and enter keys' symbols poorly.
-  const label = stem.label.replace('.', '-dot').replace('↵', '-enter');
+  const label = toAsciiLabel(stem.label);
   const description = record.target === 'pads' ? stem.soundName : record.name;
   const words = [
     label,

@@ -18,7 +18,7 @@ export class OverrideLayers {
   private readonly appliedByKey = new Map<string, PadTarget>();
 
   /** The layers' overrides for one pad, in the order that the layers were added. */
-  getTarget({ home, pad }: PadAddress): PadTarget {
+  private getTarget({ home, pad }: PadAddress): PadTarget {
     const overrides = [...this.layersByName.values()]
       .filter(layer => isEqual(layer.home, home))
       .filter(layer =>

@@ -3,6 +3,7 @@ import { parseMidi, type MidiEvent } from 'midi-file';
 import { writeMidiFile } from '../../../src/formats/midi/writeMidiFile';
 import { padName } from '../../../src/music/pads';
 import type { PatternEvent, Project } from '../../../src/music/project';
+import { toAsciiLabel } from '../../../src/music/score';
 import { createFaderPoint } from '../../support/audio/renders';
 import { BEAT, BEAT_SOUNDS } from '../../support/bounce/beat';
 import { anyProject } from '../../support/projects/arbitraries';
@@ -186,12 +187,12 @@ test('exported notes, imported again, are the same notes', () => {
       const importedNotes = exportPattern(events).tracks.flatMap(track =>
         importNotes(track).map(values => ({
           ...values,
-          label: getTrackName(track).slice(0, 2),
+          label: getTrackName(track).split(' ')[0],
         })),
       );
       const expectedNotes = notes.map(({ pad, ...values }) => ({
         ...values,
-        label: padName({ group: 'A', pad }),
+        label: toAsciiLabel(padName({ group: 'A', pad })),
       }));
       expect(importedNotes).toHaveLength(notes.length);
       expect(importedNotes).toEqual(expect.arrayContaining(expectedNotes));

@@ -53,7 +53,7 @@ async function armTake(label: string) {
   );
   result.catch(() => {});
   await app.clock.advance(1013);
-  return { waitForResult: () => app.clock.run(result) };
+  return { waitForResult: () => app.settle().then(() => result) };
 }
 
 async function playUnit(durationMs = BAR_MS) {
@@ -186,6 +186,19 @@ describe('solo', () => {
     await endTake();
     await app.clock.advance(2000);
     expect(getVolumes()).toEqual(ORIGINAL_VOLUMES);
+  });
+
+  test('the next pass waits for a Supertone pad’s release before muting it', async () => {
+    await createRealTimeBounce({}, SUPERTONE_BEAT);
+    await armTake('B8');
+    await playUnit();
+    await app.clock.advance(500);
+    await armTake('A7');
+    const getSupertoneVolume = () =>
+      app.sampler.pad(1, { group: 'B', pad: 2 }).volume;
+    expect(getSupertoneVolume()).toBe(60);
+    await app.clock.advance(2000);
+    expect(getSupertoneVolume()).toBe(0);
   });
 
   test('Cancel during playback restores a Supertone pad only after Stop', async () => {

@@ -96,10 +96,9 @@ test('digests with SHA-256 and leaves nothing behind', async () => {
 });
 
 test('overwrite replaces bytes that were already appended', async () => {
-  const store = new NativeFiles(fs, fs.safeguards);
-  const writer = await store.create('bounces/take');
+  const writer = await files.create('bounces/take');
   await writer.append(Uint8Array.of(1, 2, 3));
   await writer.overwrite(1, Uint8Array.of(9));
   await writer.close();
-  expect(await store.read('bounces/take')).toEqual(Uint8Array.of(1, 9, 3));
+  expect(await files.read('bounces/take')).toEqual(Uint8Array.of(1, 9, 3));
 });

@@ -21,10 +21,14 @@ export async function runBounce(page: Page) {
 }
 
 /** Presses a button and returns the download that it starts. */
-export async function downloadFile(page: Page, buttonName: string | RegExp) {
+export async function downloadFile(
+  page: Page,
+  name: string | RegExp,
+  role: 'button' | 'menuitem' = 'button',
+) {
   const [download] = await Promise.all([
     page.waitForEvent('download', { timeout: 90_000 }),
-    pressButton(page, buttonName),
+    page.getByRole(role, { name, exact: true }).click(),
   ]);
   return {
     name: download.suggestedFilename(),

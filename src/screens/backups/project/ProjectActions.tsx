@@ -10,6 +10,7 @@ import {
   saveExtractedProject,
 } from '../../../state/backups/library';
 import { SPACE } from '../../../theme';
+import { BackupMidiButton } from '../../bounce/BackupMidiButton';
 import { isImporting } from '../describeBackup';
 import { useLibraryNavigation } from '../useLibraryNavigation';
 import type { ProjectSource } from './ProjectSource';
@@ -18,9 +19,8 @@ interface Props {
   source: ProjectSource;
 }
 
-export function ProjectActions({
-  source: { summary, number },
-}: Props): ReactElement {
+export function ProjectActions({ source }: Props): ReactElement {
+  const { summary, number } = source;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { openDetail } = useLibraryNavigation();
@@ -62,6 +62,7 @@ export function ProjectActions({
         onPress={() => startCopying(openCopy)}
         {...buttonProps}
       />
+      <BackupMidiButton source={source} {...buttonProps} />
     </View>
   );
 }

@@ -3,34 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Dropdown } from '../../../components/Dropdown';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
-import type { Option } from '../../../components/Option';
 import { Text } from '../../../components/Text';
-import { scenesOf } from '../../../music/blankProject';
-import { numbersUpTo } from '../../../music/limits';
-import type { Project } from '../../../music/project';
 import type { Score, ScorePassage } from '../../../music/score';
 import { buildTimeline } from '../../../music/timeline';
 import { count } from '../../../text/quantities';
 import { SPACE } from '../../../theme';
-import type { SceneNumber } from '../../../types/ids';
 import { getPassageFrameCount } from '../../../workflows/bounce/BounceRequest';
 import { formatFrameDuration } from '../bounceText';
+import {
+  listPassageOptions,
+  toPassage,
+  type PassageKey,
+} from '../passageOptions';
 
 interface Props {
   score: Score;
   onChange: (passage: ScorePassage) => void;
-}
-
-function listOptions(project: Project): Option<SceneNumber | 'song'>[] {
-  const sceneOptions = numbersUpTo(scenesOf(project).length).map(scene => ({
-    value: scene,
-    label: [`Scene ${scene}`, project.sceneLabels[scene]?.name]
-      .filter(Boolean)
-      .join(' · '),
-  }));
-  return project.song
-    ? [{ value: 'song', label: 'Song' }, ...sceneOptions]
-    : sceneOptions;
 }
 
 export function PassagePicker({ score, onChange }: Props): ReactElement {
@@ -39,17 +27,11 @@ export function PassagePicker({ score, onChange }: Props): ReactElement {
   return (
     <Card padding="s" style={styles.card}>
       <View style={styles.header}>
-        <Dropdown<SceneNumber | 'song'>
+        <Dropdown<PassageKey>
           label="Scene or song"
-          options={listOptions(project)}
+          options={listPassageOptions(project)}
           value={passage.kind === 'song' ? 'song' : passage.scene}
-          onChange={value =>
-            onChange(
-              value === 'song'
-                ? { kind: 'song' }
-                : { kind: 'scene', scene: value },
-            )
-          }
+          onChange={key => onChange(toPassage(key))}
           style={styles.dropdown}
         />
         <Text variant="mono" tone="soft">

@@ -23,7 +23,7 @@ import { buildScore, type BounceSource } from '../BounceSource';
 import type { BounceParams } from '../routes';
 
 /** What the user has selected. An absent field takes its default. */
-export interface Selection extends Partial<BounceOptions> {
+interface Selection extends Partial<BounceOptions> {
   passage?: ScorePassage;
   includesStagedEdits?: boolean;
 }

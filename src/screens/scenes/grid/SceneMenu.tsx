@@ -23,6 +23,7 @@ import { scenesOf } from '../../../music/blankProject';
 import type { Project } from '../../../music/project';
 import { count } from '../../../text/quantities';
 import type { SceneNumber } from '../../../types/ids';
+import { useExportActions } from '../../bounce/useExportActions';
 import { getAvailability } from './getAvailability';
 import type { SceneActions } from './useSceneActions';
 
@@ -41,6 +42,7 @@ export function SceneMenu({
   onOpenSheet,
   onClose,
 }: Props): ReactElement {
+  const exportActions = useExportActions({ kind: 'scene', scene: sceneNumber });
   const positionCount = getPositions(project).filter(
     number => number === sceneNumber,
   ).length;
@@ -92,6 +94,7 @@ export function SceneMenu({
       disabled: sceneNumber === scenesOf(project).length,
       onPress: () => actions.moveScene(sceneNumber, sceneNumber + 1),
     },
+    ...exportActions,
     {
       label: 'Clear',
       detail: 'Empties this scene and no other',

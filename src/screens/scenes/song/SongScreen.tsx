@@ -11,6 +11,7 @@ import type { Draft } from '../../../music/edits/draft';
 import { MAX_SONG_POSITIONS } from '../../../music/limits';
 import { buildTimeline } from '../../../music/timeline';
 import { selectChosenView } from '../../../state/projects/slice';
+import { ExportMenuButton } from '../../bounce/ExportMenuButton';
 import { Screen } from '../../navigation/Screen';
 import { SceneDragPreview } from '../grid/SceneDragPreview';
 import { formatProjectTitle } from '../projects/describeProject';
@@ -112,7 +113,12 @@ function SongEditor({
     <Screen
       title={isPhone ? 'Song' : projectTitle}
       subtitle={isPhone ? summary : 'Song'}
-      actions={!isPhone && <Text variant="mono">{`${summary} positions`}</Text>}
+      actions={
+        <>
+          {!isPhone && <Text variant="mono">{`${summary} positions`}</Text>}
+          {project.song && <ExportMenuButton passage={{ kind: 'song' }} />}
+        </>
+      }
       scrolls={false}
       footer={<StagedBar {...playback.target} />}
       inlineJobKinds={STAGED_BAR_JOB_KINDS}

@@ -23,7 +23,7 @@ import { TakeTrigger } from './TakeTrigger';
 const START_TIMEOUT_MS = 8000;
 
 /** `overdue`: still armed, but no Start arrived within the timeout. `finishing`: recording the tails after Stop. */
-export type TakePhase =
+type TakePhase =
   'preparing' | 'armed' | 'overdue' | 'recording' | 'finishing';
 
 export interface TakeStatus {

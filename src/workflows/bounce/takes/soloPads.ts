@@ -32,13 +32,16 @@ export async function soloPads(
       `The unit is on Project ${openProject}. Open Project ${home.number} on it, then arm again.`,
     );
   }
-  await padOverrides.waitForRelease();
   const audibleNames = audiblePads.map(padName);
   const pads = ALL_PADS.filter(id => !audibleNames.includes(padName(id)));
   const layer = { home, pads, override: MUTE_IF_ASSIGNED };
-  if (
-    !(await padOverrides.setLayer(SOLO_LAYER, layer, { isUnitStopped: true }))
-  ) {
+  const options = { isUnitStopped: true };
+  if (await padOverrides.setLayer(SOLO_LAYER, layer, options)) {
+    return;
+  }
+  // A Supertone pad may still be releasing from the previous pass.
+  await padOverrides.waitForRelease();
+  if (!(await padOverrides.syncPads(options))) {
     throw new AppError(
       'refused',
       'Stop the unit, then arm again. A Supertone pad cannot be muted while it plays.',

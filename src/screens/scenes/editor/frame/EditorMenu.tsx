@@ -18,6 +18,7 @@ import { useAppDispatch } from '../../../../hooks/useStore';
 import { refresh } from '../../../../state/projects/reading';
 import { usePlaybackGuard } from '../../staging/usePlaybackGuard';
 import type { EditorTarget } from '../useEditorTarget';
+import { useExportActions } from '../../../bounce/useExportActions';
 import { describeSharing } from './describeSharing';
 import type { EditorSheet } from './EditorSheets';
 import { useSceneCommands } from './useSceneCommands';
@@ -38,6 +39,10 @@ export function EditorMenu({
   const home = useProjectRecord()?.home;
   const { unit } = useConnection();
   const commands = useSceneCommands(target);
+  const exportActions = useExportActions({
+    kind: 'scene',
+    scene: target.sceneNumber,
+  });
   const sharingText = describeSharing(target);
   const refreshGuard = usePlaybackGuard(
     'refresh',
@@ -79,6 +84,7 @@ export function EditorMenu({
       icon: Timer,
       onPress: () => onChangeSheet('timing'),
     },
+    ...exportActions,
   ];
   if (sharingText) {
     actions.unshift({

@@ -1,0 +1,47 @@
+import FileMusic from 'lucide-react-native/icons/file-music';
+import { useState, type ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { ActionMenu } from '../../components/ActionMenu';
+import { Button } from '../../components/Button';
+import { useAppDispatch } from '../../hooks/useStore';
+import { exportMidi } from '../../state/bounce/thunks';
+import type { ProjectSource } from '../backups/project/ProjectSource';
+import { buildScore, getBackupSource } from './BounceSource';
+import { listPassageOptions, toPassage } from './passageOptions';
+
+interface Props {
+  source: ProjectSource;
+  disabled: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Exports the song or one scene of a backup's project. */
+export function BackupMidiButton({
+  source: { backup, number, project },
+  ...buttonProps
+}: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const [isOpen, setIsOpen] = useState(false);
+  const bounceSource = getBackupSource(backup, number, project);
+  const actions = listPassageOptions(project).map(({ label, value }) => ({
+    label,
+    onPress: () =>
+      dispatch(exportMidi(buildScore(bounceSource, project, toPassage(value)))),
+  }));
+  return (
+    <>
+      <Button
+        label="Export MIDI"
+        icon={FileMusic}
+        onPress={() => setIsOpen(true)}
+        {...buttonProps}
+      />
+      <ActionMenu
+        title="Export MIDI"
+        visible={isOpen}
+        actions={actions}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
