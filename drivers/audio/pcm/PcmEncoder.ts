@@ -3,12 +3,12 @@ import {
   type PcmChunk,
   type PcmFormat,
 } from '../../../src/formats/wav/stereoPcm';
-import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { ByteCount, Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { mixLayers } from '../layers';
 import { NO_PROGRESS } from '../render/progress';
 import type { Renderer, SliceLayers } from '../render/Renderer';
+import { getLayerKey } from '../render/sumGroups';
 import { ScratchBuffer } from '../stereo';
 
 const BATCH_FRAME_COUNT: Frames = 2 ** 20;
@@ -18,12 +18,16 @@ const RETENTION_BUDGET: ByteCount = 32 * 1024 * 1024;
 /** A new chunk, or the index of a retained one among all retained so far. */
 export type ChunkMessage = { chunk: PcmChunk; isRetained: boolean } | number;
 
+/** Only the renderer's caches return the same audio object twice, so equal keys imply equal samples. */
+function getSliceKey(slice: SliceLayers): string {
+  const layerKeys = slice.layers.map(layer => getLayerKey(layer, slice));
+  return [slice.to - slice.from, ...layerKeys].join('|');
+}
+
 /** Encodes a render slice by slice. A slice that repeats is mixed, encoded and transferred only once. */
 export class PcmEncoder {
   private readonly scratch = new ScratchBuffer();
-  private readonly audioIds = new WeakMap<StereoAudio, number>();
   private readonly chunkIndexesByKey = new Map<string, number>();
-  private audioCount = 0;
   private retainedSize: ByteCount = 0;
 
   constructor(
@@ -48,7 +52,7 @@ export class PcmEncoder {
   }
 
   private encodeSlice(slice: SliceLayers): ChunkMessage {
-    const key = this.getSliceKey(slice);
+    const key = getSliceKey(slice);
     const chunkIndex = this.chunkIndexesByKey.get(key);
     if (chunkIndex !== undefined) {
       return chunkIndex;
@@ -62,25 +66,5 @@ export class PcmEncoder {
       this.chunkIndexesByKey.set(key, this.chunkIndexesByKey.size);
     }
     return { chunk, isRetained };
-  }
-
-  private getSliceKey({ from, to, layers }: SliceLayers): string {
-    const layerKeys = layers.map(({ audio, gains }) => {
-      const gainKeys = gains.map(
-        ({ frame, left, right }) => `${frame - from} ${left} ${right}`,
-      );
-      return `${this.getAudioId(audio)}:${gainKeys.join()}`;
-    });
-    return `${to - from}|${layerKeys.join('|')}`;
-  }
-
-  /** Only the slice cache returns the same audio object twice, so identity implies equal samples. */
-  private getAudioId(audio: StereoAudio): number {
-    let id = this.audioIds.get(audio);
-    if (id === undefined) {
-      id = this.audioCount++;
-      this.audioIds.set(audio, id);
-    }
-    return id;
   }
 }

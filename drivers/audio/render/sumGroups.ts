@@ -12,7 +12,11 @@ export interface GroupLayer extends Layer {
 const audioIds = new WeakMap<StereoAudio, number>();
 let lastAudioId = 0;
 
-function getLayerKey({ audio, gains }: Layer, range: FrameRange): string {
+/** Equal for two layers only if they have the same audio object and the same gains within their ranges. */
+export function getLayerKey(
+  { audio, gains }: Layer,
+  range: FrameRange,
+): string {
   const id = audioIds.get(audio) ?? ++lastAudioId;
   audioIds.set(audio, id);
   const points = gains.map(

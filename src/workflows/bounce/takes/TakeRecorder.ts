@@ -23,8 +23,7 @@ import { TakeTrigger } from './TakeTrigger';
 const START_TIMEOUT_MS = 8000;
 
 /** `overdue`: still armed, but no Start arrived within the timeout. `finishing`: recording the tails after Stop. */
-type TakePhase =
-  'preparing' | 'armed' | 'overdue' | 'recording' | 'finishing';
+type TakePhase = 'preparing' | 'armed' | 'overdue' | 'recording' | 'finishing';
 
 export interface TakeStatus {
   bounceId: BounceId;
