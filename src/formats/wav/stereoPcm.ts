@@ -1,3 +1,4 @@
+import { clamp } from '../../music/limits';
 import type { ByteCount, Frames } from '../../types/units';
 import type { BitDepth } from './sampleFormat';
 
@@ -55,10 +56,11 @@ export function measurePeak({ left, right }: StereoSamples): number {
 
 function clampSamples(
   { left, right }: StereoSamples,
-  limit: number,
+  minimum: number,
+  maximum: number,
 ): StereoSamples {
   const clampSample = (sample: number): number =>
-    Math.max(-limit, Math.min(limit, sample));
+    clamp(sample, minimum, maximum);
   return { left: left.map(clampSample), right: right.map(clampSample) };
 }
 
@@ -105,7 +107,9 @@ export function encodePcmChunk(
     peaks.push(peak);
     if (peak > 0) {
       const samples =
-        peak > sampleLimit ? clampSamples(window, sampleLimit) : window;
+        peak > sampleLimit
+          ? clampSamples(window, -1 / format.gain, sampleLimit)
+          : window;
       quantizeFrames(samples, format, words.subarray(from * wordsPerFrame));
     }
   }

@@ -69,7 +69,7 @@ test('samples beyond full scale saturate', () => {
     { left: Float32Array.of(3), right: Float32Array.of(-3) },
     FORMAT,
   );
-  expect([...pcm]).toEqual([0xfe, 0xff, 0x7f, 0x02, 0x00, 0x80]);
+  expect([...pcm]).toEqual([0xfe, 0xff, 0x7f, 0x00, 0x00, 0x80]);
 });
 
 test('a repeated bar reuses its chunks', async () => {
