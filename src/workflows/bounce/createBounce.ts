@@ -5,6 +5,8 @@ import { listStemPaths } from '../../storage/BounceStore';
 import { AppError } from '../../types/errors';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
+import { describePadSounds } from '../sounds/describePadSounds';
+import { requireUnit } from '../unit/visitUnit';
 import {
   estimateBounceSize,
   getPassageFrameCount,
@@ -42,6 +44,36 @@ async function planBounce(
     estimateBounceSize(score, options, stems),
   );
   return stems;
+}
+
+/** Adds the names that have arrived from the unit since the request was built. */
+function updateSoundNames(
+  { soundCache }: Context,
+  request: BounceRequest,
+): BounceRequest {
+  const { score, soundOwner } = request;
+  const sounds = { ...score.sounds };
+  for (const slot of slotsUsed(score.project)) {
+    const sound =
+      soundOwner.home && soundCache.lastSeen(soundOwner.home.serial, slot);
+    if (sound) {
+      sounds[slot] = { name: sound.info.name };
+    }
+  }
+  return { ...request, score: { ...score, sounds } };
+}
+
+async function saveRealTimeBounce(
+  context: Context,
+  request: BounceRequest,
+  job: Job,
+): Promise<BounceRecord> {
+  const { serial } = requireUnit(context.link, request.soundOwner.home?.serial);
+  await describePadSounds(context, serial, request.score.project);
+  const namedRequest = updateSoundNames(context, request);
+  const stems = await planBounce(context, namedRequest);
+  await job.checkpoint();
+  return saveBounce(context, namedRequest, { stems, gain: 1 });
 }
 
 /** Loads only the sounds that play in the passage. */
@@ -92,11 +124,9 @@ export async function createBounce(
   const { jobs } = context;
   const title = `Bouncing ${request.score.title}`;
   if (request.options.isRealTime) {
-    return jobs.run(BOUNCE_JOB, title, async job => {
-      const stems = await planBounce(context, request);
-      await job.checkpoint();
-      return saveBounce(context, request, { stems, gain: 1 });
-    });
+    return jobs.run(BOUNCE_JOB, title, job =>
+      saveRealTimeBounce(context, request, job),
+    );
   }
   // Two jobs, because the cable's speed says nothing about the render's remaining time.
   const sounds = await jobs.run(BOUNCE_JOB, 'Loading sounds', async job => {
@@ -110,6 +140,11 @@ export async function createBounce(
     return loadedSounds;
   });
   return jobs.run(BOUNCE_JOB, title, job =>
-    renderBounce(context, { ...request, sounds }, listener, job),
+    renderBounce(
+      context,
+      { ...updateSoundNames(context, request), sounds },
+      listener,
+      job,
+    ),
   );
 }

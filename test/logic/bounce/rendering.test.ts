@@ -274,6 +274,18 @@ describe('a bounce that does not finish', () => {
   });
 });
 
+test.each([false, true])(
+  'stems get names that arrive after the request, with isRealTime %s',
+  async isRealTime => {
+    const app = await startBounceApp();
+    const request = createBounceRequest(app, { isRealTime });
+    const record = await app.run(
+      runBounce({ ...request, score: { ...request.score, sounds: {} } }),
+    );
+    expect(getStem(record, 'B7').soundName).toBe('bass');
+  },
+);
+
 test('cached sounds are bounced without the unit', async () => {
   const app = await startBounceApp();
   await bounceScene(app);
