@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   column: { gap: SPACE.m },
   fill: { flex: 1 },
   form: { width: 390 },
-  saved: { width: 310 },
+  saved: { width: 340 },
 });

@@ -1,11 +1,19 @@
 import { format } from 'date-fns/format';
+import { getPadSoundName, padAt, padName } from '../../music/pads';
+import type { Score } from '../../music/score';
 import type {
   BounceRecord,
   BounceTarget,
   Stem,
   TakeWarning,
 } from '../../storage/BounceRecord';
-import { count, formatDuration, formatSize } from '../../text/quantities';
+import {
+  count,
+  formatDuration,
+  formatSize,
+  listed,
+} from '../../text/quantities';
+import type { PadId } from '../../types/ids';
 import type { Frames } from '../../types/units';
 import { getTotalStemSize } from '../../workflows/bounce/shareStems';
 import { BOUNCE_SAMPLE_RATE } from '../../workflows/bounce/WavFileWriter';
@@ -45,6 +53,18 @@ export const WARNING_TEXT: Record<
     advice: 'It was started by hand, so line it up in your DAW.',
   },
 };
+
+/** Such as "A7 kick and A8 snare". */
+export function formatPadSounds(
+  { project, sounds }: Score,
+  pads: readonly PadId[],
+): string {
+  return listed(
+    pads.map(
+      id => `${padName(id)} ${getPadSoundName(padAt(project, id), sounds)}`,
+    ),
+  );
+}
 
 export function formatFrameDuration(frameCount: Frames): string {
   return formatDuration(frameCount / BOUNCE_SAMPLE_RATE);

@@ -5,6 +5,7 @@ import {
   runBounce,
 } from '../../../src/state/bounce/thunks';
 import type { BounceRecord } from '../../../src/storage/BounceRecord';
+import { openStemAudio } from '../../../src/workflows/bounce/openStemAudio';
 import type { TestApp } from '../../support/app/TestApp';
 import {
   getPeak,
@@ -80,6 +81,18 @@ describe('pad stems', () => {
     );
     expect(new Set(lengths).size).toBe(1);
     expect(lengths[0]).toBeGreaterThanOrEqual(BAR_FRAME_COUNT + 12000);
+  });
+
+  test('play back the samples of their files', async () => {
+    const source = await openStemAudio(
+      app.storage.files,
+      getStem(record, 'A8').file!,
+      record.bitDepth,
+    );
+    const { right } = await source.readFrames(24500, 100);
+    expect(right).toEqual(
+      readStemAudio(app, record, 'A8').right.slice(24500, 24600),
+    );
   });
 
   test('keep unity gain if nothing clips', () => {

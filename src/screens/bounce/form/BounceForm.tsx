@@ -4,8 +4,10 @@ import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { exportMidi } from '../../../state/bounce/thunks';
+import type { Stem } from '../../../storage/BounceRecord';
 import { BounceLayout } from '../BounceLayout';
 import type { BounceSource } from '../BounceSource';
+import { formatPadSounds } from '../bounceText';
 import type { BounceParams } from '../routes';
 import { BounceFooter } from './BounceFooter';
 import { MethodSection } from './MethodSection';
@@ -29,9 +31,16 @@ export function BounceForm({ source, params, sourceRow }: Props): ReactElement {
   const form = useBounceForm(source, params);
   const runner = useBounceRunner();
   const { score, options } = form.request;
+  const describeMixdown = ({ pads }: Stem): string =>
+    formatPadSounds(
+      score,
+      form.usage.renderablePads.filter(id => pads.includes(id)),
+    );
   return (
     <BounceLayout
-      preview={<StemPreview stems={form.stems} />}
+      preview={
+        <StemPreview stems={form.stems} describeMixdown={describeMixdown} />
+      }
       footer={
         <BounceFooter
           form={form}
@@ -56,7 +65,7 @@ export function BounceForm({ source, params, sourceRow }: Props): ReactElement {
         <Row
           icon={FileMusic}
           title="Export MIDI"
-          detail="Only the notes and automation, without bouncing"
+          detail="Just the notes and automation"
           onPress={() => dispatch(exportMidi(score))}
         />
       </RowGroup>

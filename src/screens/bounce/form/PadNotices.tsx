@@ -1,21 +1,9 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../../components/Notice';
-import { getPadSoundName, padAt, padName } from '../../../music/pads';
-import type { Score } from '../../../music/score';
+import { padName } from '../../../music/pads';
 import { count, listed } from '../../../text/quantities';
-import type { PadId } from '../../../types/ids';
+import { formatPadSounds } from '../bounceText';
 import type { BounceFormState } from './useBounceForm';
-
-function formatPadSounds(
-  { project, sounds }: Score,
-  pads: readonly PadId[],
-): string {
-  return listed(
-    pads.map(
-      id => `${padName(id)} ${getPadSoundName(padAt(project, id), sounds)}`,
-    ),
-  );
-}
 
 /** Names the pads that play but that a render cannot produce. */
 export function PadNotices({

@@ -9,6 +9,8 @@ import { getStemTitle } from '../../../workflows/bounce/stemNames';
 interface Props {
   stem: Stem;
   isCompact: boolean;
+  /** The sounds in a mixdown. */
+  contents: string | undefined;
   /** From 0 to 1 while the bounce runs. */
   progress: number | undefined;
 }
@@ -31,6 +33,7 @@ function getDetail({ origin, soundName }: Stem): { text: string; tone: Tone } {
 export const StemCell = memo(function StemCellContent({
   stem,
   isCompact,
+  contents,
   progress,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -61,6 +64,11 @@ export const StemCell = memo(function StemCellContent({
             {detail.text}
           </Text>
         )}
+        {contents ? (
+          <Text variant="small" tone="soft">
+            {contents}
+          </Text>
+        ) : null}
       </View>
       {progress !== undefined && stem.origin === 'render' && (
         <ProgressBar

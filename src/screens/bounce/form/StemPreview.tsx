@@ -9,6 +9,7 @@ import { StemCell } from './StemCell';
 
 interface Props {
   stems: readonly Stem[];
+  describeMixdown?: (stem: Stem) => string;
   /** From 0 to 1. Absent before the bounce starts. */
   getProgress?: (stem: Stem) => number;
 }
@@ -16,7 +17,11 @@ interface Props {
 const KEYPAD_COLUMN_COUNT = 3;
 
 /** The files of a planned or running bounce. Pad stems are laid out as the four keypads. */
-export function StemPreview({ stems, getProgress }: Props): ReactElement {
+export function StemPreview({
+  stems,
+  describeMixdown,
+  getProgress,
+}: Props): ReactElement {
   const mainStems = stems.filter(stem => !stem.isExtra);
   const extraStems = stems.filter(stem => stem.isExtra);
   const hasPadStems = mainStems.length > GROUPS.length;
@@ -27,6 +32,9 @@ export function StemPreview({ stems, getProgress }: Props): ReactElement {
         key={stem.label}
         stem={stem}
         isCompact={hasPadStems && !stem.isExtra}
+        contents={
+          hasPadStems || stem.isExtra ? undefined : describeMixdown?.(stem)
+        }
         progress={getProgress?.(stem)}
       />
     );
