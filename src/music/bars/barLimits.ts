@@ -7,7 +7,7 @@ import type { Pattern, TimeSignature } from '../project';
 import { ticksPerBar } from '../time';
 
 /** A pattern stores its record count in 16 bits. */
-const MAX_EVENT_COUNT = 65535;
+export const MAX_EVENT_COUNT = 65535;
 
 /** `MAX_BARS`, or fewer if that many bars of `signature` would pass `LAST_TICK`. */
 export function getMaxBars(signature: TimeSignature): Bars {

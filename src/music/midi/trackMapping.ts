@@ -1,0 +1,154 @@
+import {
+  GROUPS,
+  type Group,
+  type PadId,
+  type PadNumber,
+} from '../../types/ids';
+import type { MidiPitch } from '../../types/units';
+import { ALL_PADS, mapNote, PAD_NUMBERS, padName } from '../pads';
+import { findFamilyByName } from './drumFamilies';
+import type { MidiNote, MidiSong, MidiTrack } from './midiSong';
+
+const GENERAL_MIDI_DRUM_CHANNEL = 10;
+
+/** Each pitch hits a pad at that pad's root. A pitch without a pad is omitted. */
+export interface DrumMapping {
+  kind: 'drums';
+  padsByPitch: Readonly<Partial<Record<MidiPitch, PadNumber>>>;
+}
+
+export interface MelodyMapping {
+  kind: 'melody';
+  pad: PadNumber;
+  /** Semitones. */
+  transposition: number;
+}
+
+export type TrackMapping = DrumMapping | MelodyMapping;
+
+/** The sound names of one group, by pad number minus one. Null for an empty pad. */
+export type PadSoundNames = readonly (string | null)[];
+
+const getGroupANote = (pad: PadNumber): MidiPitch =>
+  mapNote({ group: 'A', pad });
+
+/** From the bottom left of the keypad, where a kit starts. */
+const PADS_IN_NOTE_ORDER = [...PAD_NUMBERS].sort(
+  (a, b) => getGroupANote(a) - getGroupANote(b),
+);
+
+export function countNotesByPitch(
+  notes: readonly MidiNote[],
+): Map<MidiPitch, number> {
+  const noteCounts = new Map<MidiPitch, number>();
+  for (const { pitch } of notes) {
+    noteCounts.set(pitch, (noteCounts.get(pitch) ?? 0) + 1);
+  }
+  return noteCounts;
+}
+
+/** The pad that a track is named after, as in the files that the app writes. */
+export function findNamedPad({ name, channel }: MidiTrack): PadId | undefined {
+  const [firstWord] = name.split(' ');
+  return ALL_PADS.find(
+    id => padName(id) === firstWord && GROUPS[channel - 1] === id.group,
+  );
+}
+
+export function isDrumTrack(track: MidiTrack): boolean {
+  const hasDrumName = /drum|\bperc|\bkit\b|\bbeat/i.test(track.name);
+  return (
+    track.channel === GENERAL_MIDI_DRUM_CHANNEL ||
+    (hasDrumName && !findNamedPad(track))
+  );
+}
+
+/** Matches drums to pads by sound name. The others take the remaining pads, the most played first. */
+export function suggestDrumMapping(
+  track: MidiTrack,
+  soundNames: PadSoundNames,
+): DrumMapping {
+  const pitches = [...countNotesByPitch(track.notes)]
+    .sort(
+      ([pitchA, countA], [pitchB, countB]) =>
+        countB - countA || pitchA - pitchB,
+    )
+    .map(([pitch]) => pitch);
+  const padsByPitch: Record<MidiPitch, PadNumber> = {};
+  const isUnused = (pad: PadNumber): boolean =>
+    !Object.values(padsByPitch).includes(pad);
+  const hasSound = (pad: PadNumber): boolean => soundNames[pad - 1] !== null;
+
+  function isSameFamily(pad: PadNumber, pitch: MidiPitch): boolean {
+    const family = findFamilyByName(soundNames[pad - 1] ?? '');
+    return family?.pitches.includes(pitch) ?? false;
+  }
+
+  function assignPads(
+    isEligible: (pad: PadNumber, pitch: MidiPitch) => boolean,
+  ): void {
+    for (const pitch of pitches.filter(candidate => !padsByPitch[candidate])) {
+      const pad = PADS_IN_NOTE_ORDER.find(candidate =>
+        isEligible(candidate, pitch),
+      );
+      if (pad) {
+        padsByPitch[pitch] = pad;
+      }
+    }
+  }
+
+  const isUnusedMapPad = (pad: PadNumber, pitch: MidiPitch): boolean =>
+    isUnused(pad) && getGroupANote(pad) === pitch;
+  assignPads((pad, pitch) => isSameFamily(pad, pitch) && isUnused(pad));
+  assignPads(isSameFamily);
+  assignPads((pad, pitch) => hasSound(pad) && isUnusedMapPad(pad, pitch));
+  assignPads(pad => hasSound(pad) && isUnused(pad));
+  assignPads(isUnusedMapPad);
+  assignPads(isUnused);
+  return { kind: 'drums', padsByPitch };
+}
+
+/** Prefers the pad that the track is named after, then a sound of the track's kind: its drum, or no drum. */
+export function suggestMelodyMapping(
+  track: MidiTrack,
+  soundNames: PadSoundNames,
+): MelodyMapping {
+  const trackFamily = findFamilyByName(track.name);
+  const soundPads = PADS_IN_NOTE_ORDER.filter(
+    pad => soundNames[pad - 1] !== null,
+  );
+  const matchingPad = soundPads.find(
+    pad => findFamilyByName(soundNames[pad - 1] ?? '') === trackFamily,
+  );
+  const pad =
+    findNamedPad(track)?.pad ??
+    matchingPad ??
+    soundPads[0] ??
+    PADS_IN_NOTE_ORDER[0];
+  return { kind: 'melody', pad, transposition: 0 };
+}
+
+export function suggestMapping(
+  track: MidiTrack,
+  soundNames: PadSoundNames,
+): TrackMapping {
+  return isDrumTrack(track)
+    ? suggestDrumMapping(track, soundNames)
+    : suggestMelodyMapping(track, soundNames);
+}
+
+/** One group's tracks of a file that the app wrote. Otherwise one track: drums for group A, a melody for the rest. */
+export function suggestTracks({ tracks }: MidiSong, group: Group): MidiTrack[] {
+  for (const sourceGroup of [group, ...GROUPS]) {
+    const padTracks = tracks.filter(
+      track => findNamedPad(track)?.group === sourceGroup,
+    );
+    if (padTracks.length > 0) {
+      return padTracks;
+    }
+  }
+  const prefersDrums = group === 'A';
+  return [
+    tracks.find(track => isDrumTrack(track) === prefersDrums) ?? tracks[0],
+  ];
+}
