@@ -11,6 +11,7 @@ import type {
   PreviewRequest,
   PreviewState,
 } from './PreviewState';
+import type { TransportPosition } from './PreviewTransport';
 
 const IDLE_STATE: PreviewState = {
   status: 'idle',
@@ -107,6 +108,11 @@ export class Preview {
   /** The fractional tick heard at a recent `Clock` time, or null unless playing. */
   getTickAtTime(time: Milliseconds): Ticks | null {
     return this.session?.getTickAtTime(time) ?? null;
+  }
+
+  /** An upcoming tick and the exact `Clock` time at which it is heard, or null unless playing. */
+  getCursor(): TransportPosition | null {
+    return this.session?.getCursor() ?? null;
   }
 
   /** The timeline that `getTickAtTime` refers to. */

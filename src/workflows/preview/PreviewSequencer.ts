@@ -5,7 +5,7 @@ import type { Milliseconds, Ticks } from '../../types/units';
 import { PreviewAudio } from './PreviewAudio';
 import type { PreviewPlan } from './previewPlan';
 import type { PreviewContext } from './PreviewState';
-import { PreviewTransport } from './PreviewTransport';
+import { PreviewTransport, type TransportPosition } from './PreviewTransport';
 import { buildTimedNotes } from './timedNotes';
 
 /** Notes sent ahead cannot be recalled, so this is also the latency of Stop and of a mute. */
@@ -79,6 +79,10 @@ export class PreviewSequencer {
       this.sounds = sounds;
       this.audio?.update({ sounds });
     }
+  }
+
+  getCursor(): TransportPosition | null {
+    return this.transport?.cursor ?? null;
   }
 
   getTickAtTime(time: Milliseconds): Ticks | null {

@@ -10,6 +10,7 @@ import type {
   PreviewRequest,
   SessionState,
 } from './PreviewState';
+import type { TransportPosition } from './PreviewTransport';
 
 const SCHEDULER_INTERVAL: Milliseconds = 25;
 /** The unit accepts notes briefly between the files of one transfer, which must not cause a handover. */
@@ -96,6 +97,10 @@ export class PreviewSession {
       this.onChange({ routing: this.plan.routing });
       this.loadSounds().catch(this.handleFailure);
     }
+  }
+
+  getCursor(): TransportPosition | null {
+    return this.sequencer?.getCursor() ?? null;
   }
 
   getTickAtTime(time: Milliseconds): Ticks | null {

@@ -1,3 +1,4 @@
+import type { Change } from '../../music/edits/edit';
 import type { LoopRange } from '../../music/loopRange';
 import type { MidiLimitation } from '../../music/midiRouting';
 import type { Passage } from '../../music/timeline';
@@ -19,6 +20,8 @@ export interface PreviewTarget {
   startTick?: Ticks;
   /** Defaults to the whole passage. */
   loopRange?: LoopRange;
+  /** Played on top of the draft, such as a take that is being recorded. */
+  unstagedChanges?: readonly Change[];
 }
 
 export interface PreviewRequest extends PreviewTarget {

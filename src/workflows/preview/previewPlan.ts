@@ -1,4 +1,5 @@
 import equal from 'fast-deep-equal';
+import { applyChanges } from '../../music/edits/applyEdit';
 import { byGroup } from '../../music/groups';
 import { clamp, MAX_TEMPO, MIN_TEMPO } from '../../music/limits';
 import { resolveLoopRange, type LoopRange } from '../../music/loopRange';
@@ -79,7 +80,9 @@ export function buildPreviewPlan(
   isUnitReady: boolean,
 ): PreviewPlan {
   const { draft, record } = drafts.current(request.projectId);
-  const project = draft[mix.version];
+  const project =
+    applyChanges(draft[mix.version], request.unstagedChanges ?? []) ??
+    draft[mix.version];
   const timeline = buildTimeline(project, request.passage);
   const midiRoutes = buildMidiRoutes(project, draft.stored);
   const events = byGroup(group => listGroupEvents(timeline, group));
