@@ -16,9 +16,11 @@ import { editorSlice } from './editor';
 import { editorToolsSlice } from './editorTools';
 import { jobsSlice } from './jobs';
 import { newProjectSlice } from './localProjects/slice';
+import { midiPatternsSlice } from './midi/slice';
 import { historySlice } from './projects/history';
 import { heldEditSlice } from './projects/planning';
 import { projectsSlice } from './projects/slice';
+import { recordingOptionsSlice } from './recording/slice';
 import { restoresSlice } from './restore/slice';
 import { settingsSlice } from './settings';
 import { soundsSlice } from './sounds';
@@ -35,8 +37,10 @@ const reducer = combineSlices(
   historySlice,
   importProblemsSlice,
   jobsSlice,
+  midiPatternsSlice,
   newProjectSlice,
   projectsSlice,
+  recordingOptionsSlice,
   restoresSlice,
   settingsSlice,
   soundsSlice,

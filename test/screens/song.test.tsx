@@ -21,9 +21,7 @@ test('without a unit or a stored project, Scenes asks for a device', async () =>
 
   await openScenesTab(app);
 
-  expect(
-    screen.getByText(/Plug in your sampler to open its projects/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/Open your sampler’s projects/)).toBeOnTheScreen();
 });
 
 test('a renamed project shows its name in the chooser', async () => {

@@ -9,11 +9,13 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { FooterBar } from '../../components/FooterBar';
 import { useLayout } from '../../hooks/useLayout';
+import { useConnection } from '../../hooks/useConnection';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import { pickAndImportFiles } from '../../state/backups/importing';
 import { makeStyles, SPACE } from '../../theme';
 import { Screen } from '../navigation/Screen';
+import { useFirstRunActions } from '../navigation/useFirstRunActions';
 import { BackUpSheet } from './create/BackUpSheet';
 import { ImportProblems } from './library/ImportProblems';
 import { LibraryList } from './library/LibraryList';
@@ -29,6 +31,8 @@ interface LayoutProps {
 
 function EmptyLayout({ actions }: LayoutProps): ReactElement {
   const canDrop = useWorkflows().services.documents.drops !== null;
+  const { unit } = useConnection();
+  const { connect, newProject } = useFirstRunActions();
   const dropHint = canDrop ? ' You can also drop files on this window.' : '';
   return (
     <Screen title="Backups" width="column">
@@ -36,8 +40,8 @@ function EmptyLayout({ actions }: LayoutProps): ReactElement {
       <EmptyState
         icon={Archive}
         title="No backups yet"
-        message={`Import a .pak or .ppak from the official sample tool, or back up your sampler. Then listen to what is inside, and restore as little as one pattern.${dropHint}`}
-        actions={actions}
+        message={`Import a .pak or .ppak from the official sample tool, or back up your sampler. Then listen to what is inside, and restore as little as one pattern. MIDI files are kept here too.${dropHint}`}
+        actions={unit ? actions : [...actions, connect, newProject]}
       />
     </Screen>
   );

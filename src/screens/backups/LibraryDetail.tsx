@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
+import { MidiPatternDetail } from '../midi/MidiPatternDetail';
 import { BackupDetail } from './detail/BackupDetail';
 import { useLibraryItems } from './library/useLibraryItems';
 import type { BackupsRoutes, LibraryTarget } from './routes';
@@ -10,6 +11,8 @@ interface Props {
 
 export function LibraryDetail({ target }: Props): ReactElement {
   switch (target.kind) {
+    case 'midi':
+      return <MidiPatternDetail key={target.id} id={target.id} />;
     case 'backup':
       return <BackupDetail key={target.id} target={target} />;
   }

@@ -1,4 +1,5 @@
 import type { BackupId } from '../../storage/BackupStore';
+import type { MidiPatternId } from '../../storage/MidiPatternStore';
 import type { ProjectNumber } from '../../types/ids';
 import type { BounceRoutes } from '../bounce/routes';
 
@@ -12,7 +13,7 @@ export interface BackupTarget {
 }
 
 /** What a detail page shows. Each kind of library item adds a member here and a case to `LibraryDetail`. */
-export type LibraryTarget = BackupTarget;
+export type LibraryTarget = BackupTarget | { kind: 'midi'; id: MidiPatternId };
 
 export type BackupsRoutes = BounceRoutes & {
   /** `target` is the detail shown beside the list in a wide window. */

@@ -11,6 +11,7 @@ import { ClockSection } from './ClockSection';
 import { ConnectCard } from './ConnectCard';
 import { ConnectionAdvice } from './ConnectionAdvice';
 import { DisconnectButton } from './DisconnectButton';
+import { OfflineStartSection } from './OfflineStartSection';
 import { ProjectGrid } from './ProjectGrid';
 import { SafetySection } from './SafetySection';
 import { StorageNotice } from './StorageNotice';
@@ -39,6 +40,7 @@ export function DeviceScreen(): ReactElement {
         >
           <View style={columnStyle}>
             {unit ? <UnitCard unit={unit} /> : <ConnectCard />}
+            {!unit && <OfflineStartSection />}
             <ToolTiles />
             {!unit && !isStacked && <SupportedModels />}
           </View>

@@ -1,28 +1,17 @@
 import { planAssignSound } from '../../music/edits/padSoundEdits';
-import type {
-  ProjectHome,
-  ProjectId,
-  ProjectRecord,
-} from '../../storage/ProjectStore';
+import type { ProjectId, ProjectRecord } from '../../storage/ProjectStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { ContentId, Model, PadId } from '../../types/ids';
 import { addProjectSound } from '../../workflows/localProjects/addProjectSound';
 import { createBlankProject } from '../../workflows/localProjects/createBlankProject';
-import {
-  storeCommittedVersion,
-  type LocalCommit,
-} from '../../workflows/localProjects/localCommit';
 import {
   loadedFrom,
   type LoadedProject,
 } from '../../workflows/projects/Drafts';
 import { newId, timeNow, withNewId } from '../../workflows/stamps';
 import { editorMoved } from '../editor';
-import { renameProject } from '../projects/catalog';
 import { stagePlanned } from '../projects/planning';
 import { chooseProject } from '../projects/reading';
-import { choiceOfHome } from '../projects/slice';
-import { resumeRestore } from '../restore/thunks';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 import { selectUniqueProjectName } from './slice';
@@ -92,44 +81,5 @@ export function assignLocalPadSound(pad: PadId, sound: StoredSound): Thunk {
         ),
       );
     }
-  });
-}
-
-function undoLocalCommit(
-  restoreId: string,
-  id: ProjectId,
-  previousName: string,
-): Thunk {
-  return async (dispatch, getState) => {
-    await dispatch(resumeRestore({ restoreId, direction: 'revert' }));
-    const summary = getState().restores.summaries.find(
-      other => other.id === restoreId,
-    );
-    if (summary?.direction === 'revert') {
-      await dispatch(renameProject(id, previousName));
-    }
-  };
-}
-
-/** Continues in the unit's project at `home`, once the latest restore has written `commit` there. */
-export function finishLocalCommit(
-  commit: LocalCommit,
-  home: ProjectHome,
-): Thunk {
-  return toastingFailure(async (dispatch, getState, context) => {
-    const choice = choiceOfHome(home);
-    const { editor, restores } = getState();
-    const previousName = context.drafts.record(choice.id)?.name ?? '';
-    const undo = undoLocalCommit(
-      restores.summaries[0].id,
-      choice.id,
-      previousName,
-    );
-    dispatch(showToast(`Committed to Project ${home.number}`, undo));
-    await storeCommittedVersion(context, commit);
-    await dispatch(renameProject(choice.id, commit.source.title));
-    const projectRead = dispatch(chooseProject(choice));
-    dispatch(editorMoved(editor));
-    await projectRead;
   });
 }

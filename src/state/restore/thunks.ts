@@ -61,11 +61,12 @@ function runRestoreJob<Result>(
 function reportFinished(
   result: FinishedRestore,
   leftShut: ProjectNumber | null,
+  verb: string = 'Restored',
 ): Thunk<void> {
   const { restoreId, subject, direction, rejectedSettings, skippedProjects } =
     result;
   const sentences = [
-    direction === 'apply' ? `Restored ${subject}.` : 'Restore undone.',
+    direction === 'apply' ? `${verb} ${subject}.` : 'Restore undone.',
     rejectedSettings.length > 0 &&
       `The sampler did not take all settings of ${formatNames('sound', rejectedSettings.map(formatSlot))}.`,
     skippedProjects.length > 0 &&
@@ -98,16 +99,18 @@ export function restoreToUnit(
     if (selectIsRestoring(getState())) {
       return { state: 'cancelled' };
     }
+    const { isCommit } = preview.source.original;
     try {
       const { result, leftShut } = await dispatch(
         runRestoreJob(
           preview.unit.serial,
-          `Restoring ${describeSelection(request)}`,
+          `${isCommit ? 'Committing to' : 'Restoring'} ${describeSelection(request)}`,
           (visit, job) => startRestore(context, visit, preview, request, job),
         ),
       );
       if (result.state === 'finished') {
-        dispatch(reportFinished(result, leftShut));
+        const verb = isCommit ? 'Committed to' : 'Restored';
+        dispatch(reportFinished(result, leftShut, verb));
       } else if (result.state === 'planChanged') {
         // The user may have closed the sheet that shows the new plan.
         dispatch(

@@ -4,6 +4,12 @@ import type { BackupRecord } from '../../storage/BackupStore';
 import { toFailure, type Failure } from '../../types/errors';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
+import {
+  getMidiTitle,
+  isMidiDocument,
+  readMidiBytes,
+  saveMidiPattern,
+} from '../midi/midiFiles';
 import { importBackupFile } from './importBackupFile';
 
 interface ImportedItems {
@@ -37,6 +43,16 @@ async function importFile(
   file: ReadableFile,
   job: Job,
 ): Promise<ImportedItems> {
+  if (await isMidiDocument(file)) {
+    const bytes = await readMidiBytes(file);
+    const { name } = await saveMidiPattern(
+      context,
+      getMidiTitle(file),
+      bytes,
+      job,
+    );
+    return { itemNames: [name], warnings: [] };
+  }
   const { records, skippedFiles } = await importBackupFile(context, file, job);
   return {
     itemNames: records.map(record => record.name),

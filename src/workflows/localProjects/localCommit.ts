@@ -35,6 +35,7 @@ export async function buildLocalCommit(
     projectId,
     source: {
       ...createBackupSource(backup),
+      isCommit: true,
       projects: [{ ...backup.projects[0], kept }],
     },
     editIds: draft.edits.map(edit => edit.id),

@@ -22,6 +22,8 @@ import type { Context } from '../Context';
 /** Anything that can be written to a unit: a backup, a kit, or a project that exists only in the app. */
 export interface RestoreSource {
   title: string;
+  /** The user pressed Commit, so progress and result do not speak of a restore. */
+  isCommit?: boolean;
   model: Model;
   /** `content` is the project archive in the `ContentStore`. */
   projects: readonly {

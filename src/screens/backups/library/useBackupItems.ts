@@ -10,9 +10,14 @@ import type { BackupSummary, SoundName } from '../../../storage/BackupStore';
 import { formatSize } from '../../../text/quantities';
 import { matchesQuery } from '../../../text/search';
 import { formatBackupDate, getBackupStatus } from '../describeBackup';
+import type { BackupTarget } from '../routes';
 import type { LibraryItem } from './LibraryItem';
 
-function createItem(summary: BackupSummary): LibraryItem {
+interface BackupItem extends LibraryItem {
+  target: BackupTarget;
+}
+
+function createItem(summary: BackupSummary): BackupItem {
   const isSystem = summary.kind === 'system';
   return {
     target: { kind: 'backup', id: summary.id },
@@ -34,7 +39,7 @@ function searchBackup(
   summary: BackupSummary,
   sounds: readonly SoundName[],
   query: string,
-): LibraryItem | null {
+): BackupItem | null {
   const { id, name, notes, model } = summary;
   if (matchesQuery(`${name} ${notes} ${MODEL_NAMES[model]}`, query)) {
     return createItem(summary);
@@ -55,7 +60,7 @@ function searchBackup(
   };
 }
 
-export function useBackupItems(query: string): LibraryItem[] {
+export function useBackupItems(query: string): BackupItem[] {
   const summaries = useAppSelector(selectBackups);
   const soundNames = useBackupSoundNames(summaries, query !== '');
   return useMemo(

@@ -1,15 +1,17 @@
 import { useMemo } from 'react';
+import { useMidiPatternItems } from '../../midi/useMidiPatternItems';
 import type { LibraryItem } from './LibraryItem';
 import { useBackupItems } from './useBackupItems';
 
 /** The items of every kind that match `query`, newest first. Each kind contributes one hook. */
 export function useLibraryItems(query: string = ''): LibraryItem[] {
   const backups = useBackupItems(query);
+  const midiPatterns = useMidiPatternItems(query);
   return useMemo(
     () =>
-      [...backups].sort(
+      [...backups, ...midiPatterns].sort(
         (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
       ),
-    [backups],
+    [backups, midiPatterns],
   );
 }

@@ -1,6 +1,8 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
@@ -8,6 +10,7 @@ import { Sheet } from '../../../components/Sheet';
 import { spokenName } from '../../../components/spokenName';
 import { useDraft, useProjectRecord } from '../../../hooks/useProject';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { newProjectRequested } from '../../../state/localProjects/slice';
 import { chooseProject } from '../../../state/projects/reading';
 import type { ProjectChoice } from '../../../state/projects/slice';
 import { formatProjectTitle, formatTempoAndKey } from './describeProject';
@@ -35,6 +38,11 @@ export function ProjectChooser({ actions, style }: Props): ReactElement {
     dispatch(chooseProject(choice));
   }
 
+  function handleNewProject(): void {
+    setIsOpen(false);
+    dispatch(newProjectRequested());
+  }
+
   return (
     <>
       <RowGroup style={style}>
@@ -51,6 +59,9 @@ export function ProjectChooser({ actions, style }: Props): ReactElement {
       <Sheet
         title="Choose project"
         visible={isOpen}
+        footer={
+          <Button label="New Project" icon={Plus} onPress={handleNewProject} />
+        }
         onClose={() => setIsOpen(false)}
       >
         <ProjectList onChoose={handleChoose} />

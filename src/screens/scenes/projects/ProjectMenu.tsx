@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu, type MenuAction } from '../../../components/ActionMenu';
 import { IconButton } from '../../../components/IconButton';
@@ -11,7 +14,12 @@ import { useConnection } from '../../../hooks/useConnection';
 import { useProjectRecord } from '../../../hooks/useProject';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { exportProject } from '../../../state/backups/exporting';
+import {
+  deleteProject,
+  duplicateProject,
+} from '../../../state/localProjects/thunks';
 import { renameProject } from '../../../state/projects/catalog';
+import { fetchProjectSounds } from '../../../state/projects/offlineSounds';
 import { refresh } from '../../../state/projects/reading';
 import { usePlaybackGuard } from '../staging/usePlaybackGuard';
 import { formatProjectTitle } from './describeProject';
@@ -55,9 +63,32 @@ export function ProjectMenu(): ReactElement | null {
         onPress: refreshGuard.requestAction,
       },
       {
+        label: 'Keep its sounds in Padloft',
+        detail: isConnected
+          ? 'To hear this project without the unit'
+          : 'Connect a device',
+        icon: Download,
+        disabled: !isConnected,
+        onPress: () => dispatch(fetchProjectSounds(id)),
+      },
+      {
         label: 'Earlier versions',
         icon: History,
         onPress: () => navigation.navigate('EarlierVersions'),
+      },
+    );
+  } else {
+    actions.push(
+      {
+        label: 'Duplicate',
+        icon: Copy,
+        onPress: () => dispatch(duplicateProject(id)),
+      },
+      {
+        label: 'Delete',
+        icon: Trash,
+        danger: true,
+        onPress: () => dispatch(deleteProject(id)),
       },
     );
   }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Cable from 'lucide-react-native/icons/cable';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Usb from 'lucide-react-native/icons/usb';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
@@ -10,13 +11,16 @@ import { useProjectRecord } from '../../../hooks/useProject';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { chooseProject } from '../../../state/projects/reading';
 import { useTheme } from '../../../theme';
+import { useFirstRunActions } from '../../navigation/useFirstRunActions';
 import { formatProjectTitle } from './describeProject';
 
 function NoDeviceState(): ReactElement {
   const navigation = useNavigation();
   const { status, connect } = useConnection();
+  const { importBackup, newProject } = useFirstRunActions();
   const connectAction = {
     label: 'Connect',
+    icon: Usb,
     onPress: connect,
     busy: status.state === 'connecting',
   };
@@ -37,11 +41,14 @@ function NoDeviceState(): ReactElement {
       message={
         status.state === 'error'
           ? status.failure.message
-          : 'Plug in your sampler to open its projects. Once read, they can be edited without it.'
+          : 'Write patterns, edit scenes and arrange a song here. Open your sampler’s projects, or start without it.'
       }
-      actions={
-        needsDeviceScreen ? [connectAction, deviceAction] : [connectAction]
-      }
+      actions={[
+        connectAction,
+        ...(needsDeviceScreen ? [deviceAction] : []),
+        newProject,
+        importBackup,
+      ]}
     />
   );
 }
@@ -51,9 +58,10 @@ export function ProjectPlaceholder(): ReactElement {
   const dispatch = useAppDispatch();
   const { colours } = useTheme();
   const { unit } = useConnection();
-  const { chosen, failures } = useAppSelector(state => state.projects);
+  const { chosen, failures, views } = useAppSelector(state => state.projects);
   const record = useProjectRecord();
-  if (!unit && !record) {
+  const canChooseProject = !chosen && Object.keys(views).length > 0;
+  if (!unit && !record && !canChooseProject) {
     return <NoDeviceState />;
   }
   if (!chosen) {

@@ -13,12 +13,14 @@ import { useDraft, useProjectRecord } from '../../../hooks/useProject';
 import { useShortcuts } from '../../../hooks/useShortcuts';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useWorkflows } from '../../../hooks/useWorkflows';
+import { hasMusic } from '../../../music/backup';
 import { playPreview } from '../../../state/preview';
 import { COMMIT_JOB } from '../../../state/projects/committing';
 import { selectCanRedo, selectCanUndo } from '../../../state/projects/history';
 import { discard, redo, undo } from '../../../state/projects/staging';
 import { SPACE } from '../../../theme';
 import type { PreviewTarget } from '../../../workflows/preview/PreviewState';
+import { LocalCommitButton } from '../local/LocalCommitButton';
 import { PreviewButton } from '../preview/PreviewButton';
 import { PreviewControls } from '../preview/PreviewControls';
 import { CommitButton } from './CommitButton';
@@ -125,10 +127,15 @@ export function StagedBar(previewTarget: PreviewTarget): ReactElement | null {
                 onPress={() => dispatch(discard())}
               />
               <PreviewButton {...previewTarget} />
-              {record.home && (
+              {record.home ? (
                 <CommitButton
                   home={record.home}
                   disabled={draft.edits.length === 0}
+                />
+              ) : (
+                <LocalCommitButton
+                  projectId={record.id}
+                  disabled={!hasMusic(draft.staged)}
                 />
               )}
             </ButtonRow>

@@ -19,7 +19,7 @@ function getCommitHint(
   unit: UnitInfo | null,
 ): string {
   if (!home) {
-    return 'Kept in Padloft';
+    return 'Kept in Padloft, not written yet';
   }
   if (!unit) {
     return 'Connect a device to commit';

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Columns4 from 'lucide-react-native/icons/columns-4';
 import Copy from 'lucide-react-native/icons/copy';
 import Eraser from 'lucide-react-native/icons/eraser';
 import History from 'lucide-react-native/icons/history';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Piano from 'lucide-react-native/icons/piano';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Timer from 'lucide-react-native/icons/timer';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -62,6 +64,20 @@ export function EditorMenu({
   );
 
   const actions: MenuAction[] = [
+    {
+      label: 'Record',
+      icon: CircleDot,
+      onPress: () =>
+        navigation.navigate('Tabs', {
+          screen: 'ScenesTab',
+          params: { screen: 'Record' },
+        }),
+    },
+    {
+      label: 'Import MIDI',
+      icon: Piano,
+      onPress: () => onChangeSheet('importMidi'),
+    },
     {
       label: 'Choose pattern',
       icon: LayoutGrid,

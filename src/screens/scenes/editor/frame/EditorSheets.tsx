@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { MidiSourceSheet } from '../../../midi/MidiSourceSheet';
 import { BarsSheet } from '../../bars/BarsSheet';
 import type { EditorTarget } from '../useEditorTarget';
 import { ChoosePatternSheet } from './ChoosePatternSheet';
@@ -7,7 +8,7 @@ import { EditorMenu } from './EditorMenu';
 import { TimingSheet } from './TimingSheet';
 
 export type EditorSheet =
-  'menu' | 'choosePattern' | 'copyPattern' | 'bars' | 'timing';
+  'menu' | 'choosePattern' | 'copyPattern' | 'bars' | 'timing' | 'importMidi';
 
 interface Props {
   target: EditorTarget;
@@ -36,6 +37,9 @@ export function EditorSheets({
       )}
       {sheet === 'timing' && (
         <TimingSheet target={target} onClose={closeSheet} />
+      )}
+      {sheet === 'importMidi' && (
+        <MidiSourceSheet project={target.draft.staged} onClose={closeSheet} />
       )}
       {sheet === 'bars' && (
         <BarsSheet

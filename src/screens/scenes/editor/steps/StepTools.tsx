@@ -8,6 +8,7 @@ import { Chip } from '../../../../components/Chip';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
 import { SPACE } from '../../../../theme';
+import { EmptyPadOffer } from '../../local/EmptyPadOffer';
 import { ToolPicker, type ToolOption } from '../tools/ToolPicker';
 import type { StepEditor, StepTool } from './StepEditor';
 
@@ -45,9 +46,13 @@ export function StepTools({
           onPress={editor.toggleFollowing}
         />
       </View>
-      <Text variant="tiny" tone="soft" numberOfLines={3} style={styles.hint}>
-        {TOOL_HINTS[tool]}
-      </Text>
+      <EmptyPadOffer
+        pad={{ group: editor.target.group, pad: editor.cursor.pad }}
+      >
+        <Text variant="tiny" tone="soft" numberOfLines={3} style={styles.hint}>
+          {TOOL_HINTS[tool]}
+        </Text>
+      </EmptyPadOffer>
       {onInspect && (
         <Chip icon={SlidersHorizontal} label="Edit step" onPress={onInspect} />
       )}

@@ -1,0 +1,162 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
+import { Button } from '../../components/Button';
+import { FooterBar } from '../../components/FooterBar';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { useDraft, useProjectRecord } from '../../hooks/useProject';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import {
+  deleteMidiPattern,
+  renameMidiPattern,
+  shareMidiPattern,
+} from '../../state/midi/thunks';
+import type {
+  MidiPatternId,
+  MidiPatternRecord,
+} from '../../storage/MidiPatternStore';
+import { SPACE } from '../../theme';
+import { DetailPage } from '../backups/detail/DetailPage';
+import { useFirstRunActions } from '../navigation/useFirstRunActions';
+import { formatProjectTitle } from '../scenes/projects/describeProject';
+import { NameSheet } from '../scenes/projects/NameSheet';
+import { MidiImportSheet } from './MidiImportSheet';
+import { MidiSongView } from './MidiSongView';
+import { useMidiSong } from './useMidiSong';
+
+function PatternPage({
+  pattern,
+}: {
+  pattern: MidiPatternRecord;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const draft = useDraft();
+  const record = useProjectRecord();
+  const { newProject } = useFirstRunActions();
+  const { song, failure } = useMidiSong(pattern);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'name' | 'import' | null>(
+    null,
+  );
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function openSceneEditor(): void {
+    navigation.navigate('Tabs', {
+      screen: 'ScenesTab',
+      params: { screen: 'Scene', initial: false, pop: true },
+    });
+  }
+
+  const menuActions: MenuAction[] = [
+    { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('name') },
+    {
+      label: 'Export or share',
+      detail: 'As a MIDI file',
+      icon: Share,
+      onPress: () => dispatch(shareMidiPattern(pattern)),
+    },
+    {
+      label: 'Delete',
+      icon: Trash,
+      danger: true,
+      onPress: () => dispatch(deleteMidiPattern(pattern)),
+    },
+  ];
+
+  const footer = (
+    <FooterBar>
+      <View style={styles.footer}>
+        <Text variant="small" tone="soft" numberOfLines={2} style={styles.fill}>
+          {record
+            ? `For ${formatProjectTitle(record.home, record.name)}`
+            : 'Open or start a project to use it.'}
+        </Text>
+        {draft ? (
+          <Button
+            label="Use in a scene"
+            variant="primary"
+            disabled={!song}
+            onPress={() => setOpenSheet('import')}
+          />
+        ) : (
+          <Button variant="primary" {...newProject} />
+        )}
+      </View>
+    </FooterBar>
+  );
+
+  return (
+    <DetailPage
+      title={pattern.name}
+      subtitle="MIDI pattern"
+      actions={
+        <IconButton
+          icon={Ellipsis}
+          label="Pattern actions"
+          onPress={() => setOpenSheet('menu')}
+        />
+      }
+      footer={footer}
+    >
+      {failure && (
+        <Notice
+          tone="bad"
+          title="This pattern could not be read"
+          message={failure.message}
+        />
+      )}
+      {!failure && !song && (
+        <ProgressBar label="Reading the pattern" value={null} />
+      )}
+      {song && <MidiSongView pattern={pattern} song={song} />}
+      <ActionMenu
+        title={pattern.name}
+        actions={menuActions}
+        visible={openSheet === 'menu'}
+        onClose={closeSheet}
+      />
+      {openSheet === 'name' && (
+        <NameSheet
+          title="Name this pattern"
+          hint="Shown in Backups"
+          initialName={pattern.name}
+          onSave={name => dispatch(renameMidiPattern(pattern, name))}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'import' && song && draft && (
+        <MidiImportSheet
+          name={pattern.name}
+          song={song}
+          project={draft.staged}
+          onStaged={openSceneEditor}
+          onClose={closeSheet}
+        />
+      )}
+    </DetailPage>
+  );
+}
+
+export function MidiPatternDetail({
+  id,
+}: {
+  id: MidiPatternId;
+}): ReactElement | undefined {
+  const pattern = useAppSelector(state =>
+    state.midiPatterns.find(other => other.id === id),
+  );
+  return pattern && <PatternPage pattern={pattern} />;
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  fill: { flex: 1 },
+});

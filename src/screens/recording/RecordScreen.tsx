@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GroupPicker } from '../../components/GroupPicker';
+import { Text } from '../../components/Text';
+import { useConnection } from '../../hooks/useConnection';
+import { useLayout } from '../../hooks/useLayout';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { editorMoved } from '../../state/editor';
+import { SPACE, TOUCH_TARGET } from '../../theme';
+import { Screen } from '../navigation/Screen';
+import { describeSharing } from '../scenes/editor/frame/describeSharing';
+import { SceneScreen } from '../scenes/editor/SceneScreen';
+import {
+  useEditorTarget,
+  type EditorTarget,
+} from '../scenes/editor/useEditorTarget';
+import { RecordFooter } from './RecordFooter';
+import { RecordOptions } from './RecordOptions';
+import { RecordPads } from './RecordPads';
+import { TakeMonitor } from './TakeMonitor';
+import { useNoteRecorder } from './useNoteRecorder';
+
+function describeRecording(
+  target: EditorTarget,
+  isOverdub: boolean,
+  hasUnit: boolean,
+): string {
+  const sharingText = describeSharing(target);
+  const sentences = [
+    hasUnit
+      ? 'Play these pads, or the unit’s with it stopped and KEYS off.'
+      : 'Play these pads, or connect a device to play its own.',
+    !isOverdub && `A take replaces the notes of ${target.patternId}.`,
+    sharingText && `${sharingText}.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+function Recorder({ target }: { target: EditorTarget }): ReactElement {
+  const { draft, sceneNumber, group } = target;
+  const dispatch = useAppDispatch();
+  const { size, short } = useLayout();
+  const { unit } = useConnection();
+  const options = useAppSelector(state => state.recordingOptions);
+  const recorder = useNoteRecorder({ sceneNumber, group, options });
+  const isSideBySide = short || size === 'desktop';
+  const isCompact = short || size === 'phone';
+
+  return (
+    <Screen
+      title="Record"
+      subtitle={short ? undefined : `Scene ${sceneNumber}`}
+      scrolls={false}
+      footer={
+        <RecordFooter recorder={recorder} editCount={draft.edits.length} />
+      }
+      contentStyle={[styles.content, isSideBySide && styles.columns]}
+    >
+      <ScrollView
+        style={isSideBySide ? styles.fill : styles.topControls}
+        contentContainerStyle={styles.controls}
+      >
+        <GroupPicker
+          value={group}
+          onChange={value => dispatch(editorMoved({ group: value }))}
+        />
+        <TakeMonitor
+          target={target}
+          state={recorder.state}
+          height={isCompact ? 48 : 160}
+        />
+        <RecordOptions disabled={recorder.state.status !== 'idle'} />
+        <Text variant="small" tone="soft">
+          {describeRecording(target, options.isOverdub, unit !== null)}
+        </Text>
+      </ScrollView>
+      <View style={styles.pads}>
+        <RecordPads
+          project={draft.staged}
+          group={group}
+          handlers={recorder.padHandlers}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+export function RecordScreen(): ReactElement {
+  const target = useEditorTarget();
+  const projectId = useAppSelector(state => state.projects.chosen?.id);
+  if (!target) {
+    return <SceneScreen />;
+  }
+  return <Recorder key={projectId} target={target} />;
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.s, paddingBottom: SPACE.s },
+  columns: { flexDirection: 'row', gap: SPACE.m },
+  fill: { flex: 1 },
+  topControls: { flexGrow: 0 },
+  controls: { gap: SPACE.s },
+  pads: { flex: 1, minHeight: 4 * TOUCH_TARGET + 3 * SPACE.s },
+});

@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { useDraft, useProjectRecord } from '../../../hooks/useProject';
+import { padAt, padName } from '../../../music/pads';
+import type { PadId } from '../../../types/ids';
+import { PadSoundPicker } from './PadSoundPicker';
+
+interface Props {
+  pad: PadId;
+  /** Shown instead of the offer if the pad has a sound or belongs to a unit. */
+  children: ReactNode;
+}
+
+/** Offers a sound for an empty pad of an app-only project. */
+export function EmptyPadOffer({ pad, children }: Props): ReactNode {
+  const draft = useDraft();
+  const isAppOnly = useProjectRecord()?.home === null;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  if (!isAppOnly || !draft || padAt(draft.staged, pad).slot > 0) {
+    return children;
+  }
+  return (
+    <View style={styles.offer}>
+      <Button
+        variant="link"
+        label="Add a sound"
+        aria-label={`Add a sound to pad ${padName(pad)}`}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <PadSoundPicker pad={pad} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { flex: 1, alignItems: 'flex-start' },
+});

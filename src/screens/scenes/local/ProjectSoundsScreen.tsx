@@ -1,0 +1,176 @@
+import { useNavigation } from '@react-navigation/native';
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { GroupPicker } from '../../../components/GroupPicker';
+import { Icon } from '../../../components/Icon';
+import { Section } from '../../../components/Section';
+import { spokenName } from '../../../components/spokenName';
+import { Text } from '../../../components/Text';
+import { Waveform } from '../../../components/Waveform';
+import { useLayout } from '../../../hooks/useLayout';
+import {
+  useDraft,
+  useProjectRecord,
+  useProjectSounds,
+} from '../../../hooks/useProject';
+import { useSoundPeaks } from '../../../hooks/useSoundPeaks';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import {
+  getPadSoundName,
+  isSupertone,
+  PAD_NUMBERS,
+  padAt,
+  padKey,
+  padName,
+} from '../../../music/pads';
+import type { Project } from '../../../music/project';
+import { editorMoved } from '../../../state/editor';
+import { SPACE } from '../../../theme';
+import { GROUPS, type PadId } from '../../../types/ids';
+import { formatSoundLength } from '../../backups/detail/describeSound';
+import { Screen } from '../../navigation/Screen';
+import { STAGED_BAR_JOB_KINDS, StagedBar } from '../staging/StagedBar';
+import { PadSoundPicker } from './PadSoundPicker';
+
+const WAVEFORM_HEIGHT = 32;
+
+interface TileProps {
+  id: PadId;
+  project: Project;
+  onPress: () => void;
+}
+
+function PadSoundTile({ id, project, onPress }: TileProps): ReactElement {
+  const pad = padAt(project, id);
+  const sound = useProjectRecord()?.sounds.find(
+    ({ slot }) => slot === pad.slot,
+  );
+  const soundName = getPadSoundName(pad, useProjectSounds());
+  const peaks = useSoundPeaks(sound);
+  const isEmpty = pad.slot === 0;
+  const isMissing = !isEmpty && !sound && !isSupertone(pad);
+  const caption = isMissing ? 'Missing' : soundName;
+
+  return (
+    <Card
+      padding="s"
+      variant={isEmpty ? 'dashed' : 'card'}
+      label={spokenName(`Pad ${padName(id)}`, caption)}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <View style={styles.tileHeader}>
+        <Text variant="strong" tone={id.group}>
+          {padKey(id.pad)}
+        </Text>
+        {sound && (
+          <Text variant="mono" tone="soft">
+            {formatSoundLength(sound.info)}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.picture, isEmpty && styles.centred]}>
+        {sound && (
+          <Waveform peaks={peaks} height={WAVEFORM_HEIGHT} tone={id.group} />
+        )}
+        {isEmpty && <Icon icon={Plus} tone="soft" />}
+      </View>
+      {!isEmpty && (
+        <Text
+          variant="small"
+          tone={isMissing ? 'warning' : 'text'}
+          numberOfLines={1}
+        >
+          {caption}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/** The 48 pads of an app-only project. Pressing one chooses its sound. */
+export function ProjectSoundsScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const draft = useDraft();
+  const record = useProjectRecord();
+  const { scene, group: editorGroup } = useAppSelector(state => state.editor);
+  const isPhone = useLayout().size === 'phone';
+  const [pickerPad, setPickerPad] = useState<PadId | null>(null);
+  const isAppOnly = record?.home === null;
+
+  return (
+    <Screen
+      title="Sounds"
+      subtitle={record?.name}
+      footer={<StagedBar passage={{ kind: 'scene', scene }} />}
+      inlineJobKinds={STAGED_BAR_JOB_KINDS}
+    >
+      {draft && isAppOnly ? (
+        <>
+          {isPhone && (
+            <GroupPicker
+              value={editorGroup}
+              onChange={group => dispatch(editorMoved({ group }))}
+            />
+          )}
+          <View style={styles.groups}>
+            {(isPhone ? [editorGroup] : GROUPS).map(group => (
+              <Section
+                key={group}
+                title={`Group ${group}`}
+                style={styles.group}
+              >
+                <View style={styles.grid}>
+                  {PAD_NUMBERS.map(pad => (
+                    <View key={pad} style={styles.cell}>
+                      <PadSoundTile
+                        id={{ group, pad }}
+                        project={draft.staged}
+                        onPress={() => setPickerPad({ group, pad })}
+                      />
+                    </View>
+                  ))}
+                </View>
+              </Section>
+            ))}
+          </View>
+          {pickerPad && (
+            <PadSoundPicker
+              pad={pickerPad}
+              onClose={() => setPickerPad(null)}
+            />
+          )}
+        </>
+      ) : (
+        <EmptyState
+          icon={AudioWaveform}
+          title="This project is on a sampler"
+          message="It plays the sampler’s own sounds. Change them in Pads, on the Device tab."
+          actions={[
+            { label: 'Back to the scenes', onPress: navigation.goBack },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  groups: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
+  group: { flexGrow: 1, flexBasis: 260 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
+  cell: { width: '33.33%', padding: SPACE.xs },
+  tile: { minHeight: 98, alignItems: 'stretch', justifyContent: 'flex-start' },
+  tileHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  picture: { height: WAVEFORM_HEIGHT, marginVertical: SPACE.xs },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+});
