@@ -5,7 +5,6 @@ import { backupRemoved, backupsChanged } from './backups/slice';
 import { bounceRemoved, bounceSaved } from './bounce/slice';
 import { connect, followStatus } from './connection/thunks';
 import { jobsChanged } from './jobs';
-import { loadMidiPatterns } from './midi/thunks';
 import { chooseProject } from './projects/reading';
 import { projectChanged, projectRemoved } from './projects/slice';
 import { loadRestores } from './restore/slice';
@@ -57,7 +56,6 @@ export async function startApp(services: Services): Promise<RunningApp> {
     }),
   );
   await store.dispatch(loadRestores());
-  await store.dispatch(loadMidiPatterns());
 
   const lastProject =
     settings.lastProjectId && context.drafts.record(settings.lastProjectId);

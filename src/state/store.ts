@@ -16,7 +16,6 @@ import { editorSlice } from './editor';
 import { editorToolsSlice } from './editorTools';
 import { jobsSlice } from './jobs';
 import { newProjectSlice } from './localProjects/slice';
-import { midiPatternsSlice } from './midi/slice';
 import { historySlice } from './projects/history';
 import { heldEditSlice } from './projects/planning';
 import { projectsSlice } from './projects/slice';
@@ -37,7 +36,6 @@ const reducer = combineSlices(
   historySlice,
   importProblemsSlice,
   jobsSlice,
-  midiPatternsSlice,
   newProjectSlice,
   projectsSlice,
   recordingOptionsSlice,

@@ -1,6 +1,7 @@
 import type { ContentId } from '../types/ids';
 import type { Bars, IsoTime } from '../types/units';
-import { Records, type Table } from './Records';
+import { RecordCollection } from './RecordCollection';
+import { Records } from './Records';
 
 export type MidiPatternId = string;
 
@@ -15,12 +16,11 @@ export interface MidiPatternRecord {
   updatedAt: IsoTime;
 }
 
-export function getMidiPatternTable(
+export function openMidiPatternStore(
   records: Records,
-): Table<MidiPatternRecord> {
-  return records.table<MidiPatternRecord>({
+): Promise<RecordCollection<MidiPatternRecord>> {
+  return RecordCollection.open<MidiPatternRecord>(records, {
     name: 'midi_patterns',
-    idOf: pattern => pattern.id,
     contentsOf: pattern => [pattern.content],
   });
 }

@@ -4,6 +4,10 @@ import { BounceStore } from '../storage/BounceStore';
 import type { ContentStore } from '../storage/ContentStore';
 import { openKitStore, type KitRecord } from '../storage/KitStore';
 import {
+  openMidiPatternStore,
+  type MidiPatternRecord,
+} from '../storage/MidiPatternStore';
+import {
   openNoteTemplateStore,
   type NoteTemplateRecord,
 } from '../storage/NoteTemplateStore';
@@ -13,15 +17,15 @@ import { openRecords, type Records } from '../storage/Records';
 import { SettingsStore } from '../storage/SettingsStore';
 import { SoundStore } from '../storage/SoundStore';
 import { UnitStore } from '../storage/UnitStore';
-import { ClockFollower } from './clock/ClockFollower';
 import { BackupLibrary } from './backups/BackupLibrary';
 import { TakeRecorder } from './bounce/takes/TakeRecorder';
+import { ClockFollower } from './clock/ClockFollower';
 import { FileReclaimer } from './FileReclaimer';
 import { JobRunner } from './jobs/JobRunner';
+import { PadOverrides } from './pads/PadOverrides';
 import { Player } from './playback/Player';
 import { NoteAudition } from './preview/NoteAudition';
 import { Preview } from './preview/Preview';
-import { PadOverrides } from './pads/PadOverrides';
 import { Drafts } from './projects/Drafts';
 import { InputMonitor } from './recording/InputMonitor';
 import { ProjectSounds } from './sounds/ProjectSounds';
@@ -52,6 +56,7 @@ export interface Context {
   projectSounds: ProjectSounds;
   unitThumbnails: UnitThumbnails;
   kits: RecordCollection<KitRecord>;
+  midiPatterns: RecordCollection<MidiPatternRecord>;
   noteTemplates: RecordCollection<NoteTemplateRecord>;
   player: Player;
   preview: Preview;
@@ -101,6 +106,7 @@ export async function openContext(services: Services): Promise<Context> {
     projectSounds,
     unitThumbnails: new UnitThumbnails(link, records),
     kits: await openKitStore(records),
+    midiPatterns: await openMidiPatternStore(records),
     noteTemplates: await openNoteTemplateStore(records),
     player,
     preview: new Preview(previewContext),

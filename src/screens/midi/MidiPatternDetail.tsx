@@ -12,13 +12,14 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
+import { useMidiPatterns } from '../../hooks/useMidiPatterns';
 import { useDraft, useProjectRecord } from '../../hooks/useProject';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch } from '../../hooks/useStore';
 import {
   deleteMidiPattern,
   renameMidiPattern,
   shareMidiPattern,
-} from '../../state/midi/thunks';
+} from '../../state/midiPatterns';
 import type {
   MidiPatternId,
   MidiPatternRecord,
@@ -128,7 +129,7 @@ function PatternPage({
           title="Name this pattern"
           hint="Shown in Backups"
           initialName={pattern.name}
-          onSave={name => dispatch(renameMidiPattern(pattern, name))}
+          onSave={name => dispatch(renameMidiPattern(pattern.id, name))}
           onClose={closeSheet}
         />
       )}
@@ -150,9 +151,7 @@ export function MidiPatternDetail({
 }: {
   id: MidiPatternId;
 }): ReactElement | undefined {
-  const pattern = useAppSelector(state =>
-    state.midiPatterns.find(other => other.id === id),
-  );
+  const pattern = useMidiPatterns().find(other => other.id === id);
   return pattern && <PatternPage pattern={pattern} />;
 }
 

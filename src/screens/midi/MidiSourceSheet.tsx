@@ -8,7 +8,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
-import { useAppSelector } from '../../hooks/useStore';
+import { useMidiPatterns } from '../../hooks/useMidiPatterns';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import type { Project } from '../../music/project';
 import { toFailure, type Failure } from '../../types/errors';
@@ -65,7 +65,7 @@ function ChosenSourceSheet({
 /** Imports a file or a stored pattern into the editor's scene. Mount it only while it is open. */
 export function MidiSourceSheet({ project, onClose }: Props): ReactElement {
   const { documents } = useWorkflows().services;
-  const patterns = useAppSelector(state => state.midiPatterns);
+  const patterns = useMidiPatterns();
   const [source, setSource] = useState<NamedSource | null>(null);
   const [failure, setFailure] = useState<Failure | null>(null);
 

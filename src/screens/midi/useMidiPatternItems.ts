@@ -1,6 +1,6 @@
 import Piano from 'lucide-react-native/icons/piano';
 import { useMemo } from 'react';
-import { useAppSelector } from '../../hooks/useStore';
+import { useMidiPatterns } from '../../hooks/useMidiPatterns';
 import type { MidiPatternRecord } from '../../storage/MidiPatternStore';
 import { count } from '../../text/quantities';
 import { matchesQuery } from '../../text/search';
@@ -15,7 +15,7 @@ export function formatPatternSize({
 
 /** The stored MIDI patterns that match `query`, as rows of the Backups list. */
 export function useMidiPatternItems(query: string): LibraryItem[] {
-  const patterns = useAppSelector(state => state.midiPatterns);
+  const patterns = useMidiPatterns();
   return useMemo(
     () =>
       patterns

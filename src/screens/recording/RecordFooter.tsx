@@ -9,6 +9,7 @@ import { FooterBar } from '../../components/FooterBar';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
+import { useMidiPatterns } from '../../hooks/useMidiPatterns';
 import { useProjectSounds } from '../../hooks/useProject';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -34,7 +35,7 @@ export function RecordFooter({
   const { size, short } = useLayout();
   const sounds = useProjectSounds();
   const canUndo = useAppSelector(selectCanUndo);
-  const patterns = useAppSelector(({ midiPatterns }) => midiPatterns);
+  const patterns = useMidiPatterns();
   const [isNaming, setIsNaming] = useState(false);
   const isIdle = state.status === 'idle';
   const isStacked = size === 'phone' && !short;

@@ -1,4 +1,3 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PlayButton } from '../../components/PlayButton';
@@ -6,8 +5,8 @@ import { Row } from '../../components/Row';
 import { spokenName } from '../../components/spokenName';
 import { Waveform } from '../../components/Waveform';
 import { useSoundPeaks } from '../../hooks/useSoundPeaks';
+import { useUnitSoundPeaks } from '../../hooks/useUnitSoundPeaks';
 import { useWorkflows } from '../../hooks/useWorkflows';
-import type { StoredSound } from '../../storage/SoundStore';
 import type { WorkOptions } from '../../types/work';
 import type { Playable } from '../../workflows/playback/Playable';
 import type { CatalogSound } from '../../workflows/sounds/soundCatalogs';
@@ -20,33 +19,36 @@ interface Props {
 
 export function CatalogSoundRow({ sound, onPress }: Props): ReactElement {
   const { sounds } = useWorkflows();
-  const [loadedSound, setLoadedSound] = useRecyclingState<StoredSound | null>(
-    null,
-    [sound.id],
-  );
-  const peaks = useSoundPeaks(
-    loadedSound?.info.crc === sound.info?.crc ? loadedSound : sound,
-  );
-  const length = sound.info ? formatSoundLength(sound.info) : 'Reading…';
+  const { title, info, unitSlot } = sound;
+  const audioPeaks = useSoundPeaks(sound);
+  const unitPeaks = useUnitSoundPeaks(unitSlot?.serial, unitSlot?.slot ?? 0);
+  const length = info ? formatSoundLength(info) : 'Reading…';
 
   async function loadPlayable(options: WorkOptions): Promise<Playable> {
-    const storedSound = await sound.load(options);
-    setLoadedSound(storedSound);
-    return { kind: 'sound', sound: await sounds.get(storedSound) };
+    return {
+      kind: 'sound',
+      sound: await sounds.get(await sound.load(options)),
+    };
   }
 
   return (
     <Row
-      label={spokenName(`Use ${sound.title}`, length)}
-      title={sound.title}
+      label={spokenName(`Use ${title}`, length)}
+      title={title}
       detail={length}
       detailVariant="mono"
       onPress={onPress}
-      trailing={<Waveform peaks={peaks} height={32} style={styles.waveform} />}
+      trailing={
+        <Waveform
+          peaks={unitSlot ? unitPeaks : audioPeaks}
+          height={32}
+          style={styles.waveform}
+        />
+      }
       actions={
         <PlayButton
           id={`picker/${sound.id}`}
-          name={sound.title}
+          name={title}
           load={loadPlayable}
         />
       }

@@ -5,7 +5,6 @@ import {
   importFiles,
   type FileImportResult,
 } from '../../workflows/backups/importFiles';
-import { loadMidiPatterns } from '../midi/thunks';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 
@@ -37,11 +36,9 @@ export function startImport(files: readonly ReadableFile[]): Thunk {
     }
     dispatch(importProblemsCleared());
     const title = `Importing ${count(files.length, 'file')}`;
-    const results = await context.jobs.run(IMPORT_JOB, title, async job => {
-      const fileResults = await importFiles(context, files, job);
-      await dispatch(loadMidiPatterns());
-      return fileResults;
-    });
+    const results = await context.jobs.run(IMPORT_JOB, title, job =>
+      importFiles(context, files, job),
+    );
     const problems = results.filter(
       ({ failure, warnings }) => failure || warnings.length > 0,
     );

@@ -15,7 +15,6 @@ import { saveMidiPattern } from '../../workflows/midi/midiFiles';
 import { findUnitObstacle } from '../../workflows/preview/previewPlan';
 import type { PreviewTarget } from '../../workflows/preview/PreviewState';
 import { NoteRecorder } from '../../workflows/recording/NoteRecorder';
-import { loadMidiPatterns } from '../midi/thunks';
 import { auditionNote, playPreview } from '../preview';
 import { stagePlanned } from '../projects/planning';
 import { projectChosen, selectChosenView } from '../projects/slice';
@@ -133,7 +132,6 @@ export function keepTakeAsPattern(
       sounds,
     });
     await saveMidiPattern(context, name, bytes);
-    await dispatch(loadMidiPatterns());
     dispatch(showToast(`Kept “${name}” in Backups`));
   });
 }

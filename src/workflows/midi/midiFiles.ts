@@ -2,10 +2,7 @@ import { isMidiFile, MIDI_SIGNATURE_SIZE } from '../../formats/midi/midiChunks';
 import { readMidiFile } from '../../formats/midi/readMidiFile';
 import { getLastBar, type MidiSong } from '../../music/midi/midiSong';
 import type { ReadableFile } from '../../services/FileStore';
-import {
-  getMidiPatternTable,
-  type MidiPatternRecord,
-} from '../../storage/MidiPatternStore';
+import type { MidiPatternRecord } from '../../storage/MidiPatternStore';
 import { AppError } from '../../types/errors';
 import type { ByteCount } from '../../types/units';
 import type { WorkOptions } from '../../types/work';
@@ -53,7 +50,7 @@ export async function saveMidiPattern(
   bytes: Uint8Array,
   options?: WorkOptions,
 ): Promise<MidiPatternRecord> {
-  const { content, records } = context;
+  const { content, midiPatterns } = context;
   const song = await decodeMidiSong(context, bytes, options);
   const now = timeNow();
   const record: MidiPatternRecord = {
@@ -65,6 +62,6 @@ export async function saveMidiPattern(
     createdAt: now,
     updatedAt: now,
   };
-  await records.write([getMidiPatternTable(records).put(record)]);
+  await midiPatterns.saveRecord(record);
   return record;
 }

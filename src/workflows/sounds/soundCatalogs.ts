@@ -16,6 +16,8 @@ export interface CatalogSound {
   info: SoundInfo | null;
   /** Null unless the app holds the audio. */
   content: ContentId | null;
+  /** Set for a sound on the connected unit, which can supply its waveform. */
+  unitSlot?: { serial: Serial; slot: Slot };
   /** Makes the app hold the audio. */
   load(options: WorkOptions): Promise<StoredSound>;
 }
@@ -101,6 +103,7 @@ export function createUnitCatalog(
       title: formatTitle(slot, info),
       info,
       content: cached?.content ?? null,
+      unitSlot: { serial, slot },
       async load(options) {
         requireUnit(link, serial);
         return soundCache.fetch(source, listedSound, options);

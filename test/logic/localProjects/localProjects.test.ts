@@ -1,0 +1,218 @@
+import fc from 'fast-check';
+import { writeWav } from '../../../src/formats/wav/writeWav';
+import { BLANK_PROJECT } from '../../../src/music/blankProject';
+import { withPad } from '../../../src/music/edits/applyEdit';
+import { changeEvents } from '../../../src/music/edits/changes';
+import { buildSoundPad } from '../../../src/music/edits/padSoundEdits';
+import { padAt, slotsUsed } from '../../../src/music/pads';
+import { selectUnit } from '../../../src/state/connection/slice';
+import { finishLocalCommit } from '../../../src/state/localProjects/committing';
+import {
+  assignLocalPadSound,
+  deleteProject,
+  duplicateProject,
+  startNewProject,
+} from '../../../src/state/localProjects/thunks';
+import { fetchProjectSounds } from '../../../src/state/projects/offlineSounds';
+import { chooseProject } from '../../../src/state/projects/reading';
+import { discard } from '../../../src/state/projects/staging';
+import { undoFromToast } from '../../../src/state/toast';
+import { MODELS } from '../../../src/types/ids';
+import { buildLocalCommit } from '../../../src/workflows/localProjects/localCommit';
+import { importWavSound } from '../../../src/workflows/sounds/importWavSound';
+import { TestApp } from '../../support/app/TestApp';
+import { createContents } from '../../support/audio/previewProject';
+import { createSine } from '../../support/audio/tones';
+import { runRestore } from '../../support/backups/apps';
+import { createReadableFile } from '../../support/backups/files';
+import { startOfflineApp } from '../../support/backups/library';
+import {
+  archiveOf,
+  checkedArchiveOf,
+  note,
+} from '../../support/projects/builders';
+import { DRUMS, PreviewApp } from '../preview/scenario';
+
+const PAD_ID = { group: 'A', pad: 10 };
+const TONE = createSine(110, 0.05);
+
+async function assignSound(app, sound = TONE, pad = PAD_ID) {
+  await app.run(
+    assignLocalPadSound(pad, await app.context.sounds.put(1, sound)),
+  );
+}
+
+async function createBeat(app, model = 'ep133') {
+  await app.run(startNewProject('Night bus', model));
+  await assignSound(app);
+  await app.stage(project => ({
+    title: 'Added a note',
+    detail: '',
+    changes: [changeEvents(project, 'A01', [], [note()])],
+  }));
+  return app;
+}
+
+async function commitToSlot(app, number) {
+  const localCommit = await buildLocalCommit(app.context, app.record.id);
+  await runRestore(app, localCommit.source, {
+    kind: 'project',
+    from: 1,
+    to: number,
+  });
+  await app.run(
+    finishLocalCommit(localCommit, {
+      serial: selectUnit(app.state).serial,
+      number,
+    }),
+  );
+}
+
+test.each(MODELS.flatMap(made => MODELS.map(connected => [made, connected])))(
+  'a project made for the %s commits to an %s',
+  async (projectModel, model) => {
+    const app = await createBeat(
+      await TestApp.connected({ model }),
+      projectModel,
+    );
+    await commitToSlot(app, 6);
+    expect(app.sampler.flaws(6)).toEqual([]);
+    expect(app.sampler.storedNotes(6, 'A', 1)).toMatchObject([
+      { tick: 0, pad: 10 },
+    ]);
+  },
+);
+
+test('Commit uploads a sound to a free slot when its own is taken', async () => {
+  const app = await createBeat(
+    await TestApp.connected({ contents: createContents() }),
+  );
+  await commitToSlot(app, 6);
+  expect(app.sampler.pad(6, PAD_ID).slot).toBe(4);
+  expect(app.sampler.sound(4).pcm).toEqual(TONE.pcm);
+});
+
+test('after Commit the user continues in the unit’s project, under the same name', async () => {
+  const app = await createBeat(await TestApp.connected());
+  await commitToSlot(app, 6);
+  expect(app.record).toMatchObject({ name: 'Night bus', home: { number: 6 } });
+});
+
+test('undoing a Commit empties the slot and returns to the app’s project', async () => {
+  const app = await createBeat(await TestApp.connected());
+  await commitToSlot(app, 6);
+  const unitProjectId = app.record.id;
+  await app.run(undoFromToast());
+  expect(app.sampler.storedNotes(6, 'A', 1)).toEqual([]);
+  expect(app.context.drafts.record(unitProjectId).name).toBe('');
+  expect(app.draft.staged.patterns.A01.events).toEqual([note()]);
+});
+
+test('a project and its sounds survive a restart', async () => {
+  const app = await createBeat(await startOfflineApp());
+  await app.reload();
+  const sounds = await app.context.projectSounds.load(
+    app.record,
+    slotsUsed(app.draft.staged),
+  );
+  expect([...sounds.values()]).toEqual([TONE]);
+});
+
+test('different sounds from the same slot get different slots', async () => {
+  const app = await createBeat(await startOfflineApp());
+  await assignSound(app, createSine(220, 0.05), { group: 'A', pad: 1 });
+  expect(slotsUsed(app.draft.staged)).toEqual([1, 2]);
+});
+
+test('a new sound does not transpose the pad’s notes', async () => {
+  const app = await createBeat(await startOfflineApp());
+  await assignSound(app, { ...TONE, settings: { 'sound.rootnote': 36 } });
+  expect(padAt(app.draft.staged, PAD_ID).root).toBe(60);
+});
+
+test('any sound settings give a pad that can be stored', () => {
+  const keys = [
+    'sample.start',
+    'sample.end',
+    'sound.amplitude',
+    'sound.pitch',
+    'sound.pan',
+    'envelope.attack',
+    'envelope.release',
+    'sound.rootnote',
+    'sound.playmode',
+  ];
+  fc.assert(
+    fc.property(
+      fc.dictionary(
+        fc.constantFrom(...keys),
+        fc.oneof(fc.double({ noNaN: true }), fc.string()),
+      ),
+      settings => {
+        const project = withPad(
+          BLANK_PROJECT,
+          PAD_ID,
+          buildSoundPad(1, { ...TONE, settings }),
+        );
+        expect(() => checkedArchiveOf(archiveOf(project))).not.toThrow();
+      },
+    ),
+  );
+});
+
+test('a duplicate keeps its edits when the original’s are discarded', async () => {
+  const app = await createBeat(await startOfflineApp());
+  const original = app.record;
+  await app.run(duplicateProject(original.id));
+  const duplicate = app.record;
+  await app.run(chooseProject(original));
+  await app.run(discard());
+  await app.reload();
+  await app.run(chooseProject(duplicate));
+  expect(app.draft.staged.patterns.A01.events).toEqual([note()]);
+});
+
+test('a deleted project is gone after a restart', async () => {
+  const app = await createBeat(await startOfflineApp());
+  await app.run(deleteProject(app.record.id));
+  await app.reload();
+  expect(app.context.drafts.views()).toEqual([]);
+});
+
+test('Undo brings back a deleted project with its edits and sounds', async () => {
+  const app = await createBeat(await startOfflineApp());
+  await app.run(deleteProject(app.record.id));
+  await app.run(undoFromToast());
+  await app.reload();
+  expect(app.draft.edits).toHaveLength(2);
+  expect(await app.context.sounds.get(app.record.sounds[0])).toEqual(TONE);
+});
+
+test('a WAV file gets a name that the unit accepts', async () => {
+  const app = await startOfflineApp();
+  const file = createReadableFile(writeWav(TONE), 'Café "kick" number 12.wav');
+  const sound = await app.clock.run(
+    importWavSound(app.context, file, '2.5.1', {}),
+  );
+  expect(sound.info.name).toBe('Cafe kick number');
+});
+
+test('a WAV file longer than the unit takes is refused', async () => {
+  const app = await startOfflineApp();
+  const file = createReadableFile(
+    writeWav(createSine(110, 41, { sampleRate: 8000 })),
+    'long.wav',
+  );
+  await expect(
+    app.clock.run(importWavSound(app.context, file, '2.5.1', {})),
+  ).rejects.toThrow(/40 seconds/);
+});
+
+test('a unit’s project whose sounds were fetched is audible without the unit', async () => {
+  const app = await PreviewApp.create();
+  await app.run(fetchProjectSounds(app.record.id));
+  app.cable.unplug(app.sampler);
+  await app.settle();
+  await app.playPreview(DRUMS, 1000);
+  expect(app.getAudioOnsetTimes()).toHaveLength(2);
+});

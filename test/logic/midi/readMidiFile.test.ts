@@ -1,0 +1,180 @@
+import fc from 'fast-check';
+import { strToU8 } from 'fflate';
+import { joinBytes } from '../../../src/formats/bytes';
+import { writeMidiFile } from '../../../src/formats/midi/writeMidiFile';
+import { chunkHeader } from '../../../src/formats/wav/chunks';
+import { getSelectionTicks } from '../../../src/music/midi/midiSong';
+import { AppError } from '../../../src/types/errors';
+import { PROJECT } from '../../support/audio/previewProject';
+import {
+  buildGrooveFile,
+  buildMidiFile,
+  buildTrack,
+  decodeMidi,
+} from '../../support/midiFiles';
+
+const ONE_NOTE = buildMidiFile([buildTrack([{ tick: 96, pitch: 60 }])]);
+const HEADER_SIZE = 14;
+
+/** A format 0 file at 96 ticks per quarter note whose track holds exactly `trackBytes`. */
+function buildRawFile(...trackBytes: number[]) {
+  const trackHeader = [...strToU8('MTrk'), 0, 0, 0, trackBytes.length];
+  return Uint8Array.of(
+    ...ONE_NOTE.subarray(0, HEADER_SIZE),
+    ...trackHeader,
+    ...trackBytes,
+  );
+}
+
+const readNotes = (bytes: Uint8Array) => decodeMidi(bytes).tracks[0].notes;
+
+test('a note starts and ends within half a tick at any resolution', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 32767 }),
+      fc.nat(1e6),
+      fc.nat(1e5),
+      (ticksPerBeat, tick, extraLength) => {
+        const length = ticksPerBeat + extraLength;
+        const [actual] = readNotes(
+          buildMidiFile([buildTrack([{ tick, length, pitch: 60 }])], {
+            ticksPerBeat,
+          }),
+        );
+        const scale = 96 / ticksPerBeat;
+        expect(Math.abs(actual.tick - tick * scale)).toBeLessThanOrEqual(0.5);
+        expect(
+          Math.abs(actual.tick + actual.length - (tick + length) * scale),
+        ).toBeLessThanOrEqual(0.5);
+      },
+    ),
+  );
+});
+
+test('SMPTE time is converted at the file’s tempo', () => {
+  const track = buildTrack(
+    [{ tick: 1000, pitch: 60 }],
+    [{ type: 'setTempo', microsecondsPerBeat: 1_000_000 }],
+  );
+  const bytes = buildMidiFile([track], {
+    framesPerSecond: 25,
+    ticksPerFrame: 40,
+  });
+  expect(readNotes(bytes)[0].tick).toBe(96);
+});
+
+test('a format 0 file gives one track per channel', () => {
+  const track = buildTrack([
+    { tick: 0, pitch: 36, channel: 10 },
+    { tick: 0, pitch: 60, channel: 2 },
+  ]);
+  const { tracks } = decodeMidi(buildMidiFile([track], { format: 0 }));
+  expect(tracks.map(({ channel }) => channel)).toEqual([2, 10]);
+});
+
+test('each sequence of a format 2 file starts at tick 0', () => {
+  const track = buildTrack([{ tick: 0, pitch: 60 }]);
+  const { tracks } = decodeMidi(buildMidiFile([track, track], { format: 2 }));
+  expect(tracks.map(({ notes }) => notes[0].tick)).toEqual([0, 0]);
+});
+
+test.each([
+  [
+    'running status and a velocity of 0',
+    buildRawFile(96, 0x90, 60, 100, 24, 60, 0),
+  ],
+  ['no Note Off', buildRawFile(96, 0x90, 60, 100, 24, 0xff, 0x2f, 0)],
+  [
+    'a stray Note Off',
+    buildRawFile(0, 0x80, 60, 0, 96, 0x90, 60, 100, 24, 60, 0),
+  ],
+  ['trailing padding', joinBytes([ONE_NOTE, new Uint8Array(100).fill(0x1a)])],
+  [
+    'an unknown chunk',
+    joinBytes([
+      ONE_NOTE.subarray(0, HEADER_SIZE),
+      strToU8('XFIH\0\0\0\x02ab'),
+      ONE_NOTE.subarray(HEADER_SIZE),
+    ]),
+  ],
+  [
+    'a RIFF wrapper',
+    joinBytes([
+      strToU8('RIFF\0\0\0\0RMID'),
+      chunkHeader('data', ONE_NOTE.length),
+      ONE_NOTE,
+    ]),
+  ],
+])('a file with %s gives the same note', (_variant, bytes) => {
+  expect(readNotes(bytes)).toEqual([
+    { tick: 96, length: 24, pitch: 60, velocity: 100 },
+  ]);
+});
+
+test.each([
+  ['no notes', buildMidiFile([buildTrack([])]), /has no notes/],
+  ['no bytes', new Uint8Array(0), /not a MIDI file/],
+  [
+    'a resolution of 0',
+    Uint8Array.from(ONE_NOTE).fill(0, 12, HEADER_SIZE),
+    /damaged/,
+  ],
+  ['half a Note On', buildRawFile(0, 0x90, 60), /damaged/],
+])('a file with %s is rejected', (_flaw, bytes, expectedMessage) => {
+  expect(() => decodeMidi(bytes)).toThrow(expectedMessage);
+});
+
+test('every truncation is reported as damaged', () => {
+  const bytes = buildGrooveFile();
+  for (let size = 4; size < bytes.length; size++) {
+    expect(() => decodeMidi(bytes.subarray(0, size))).toThrow(
+      /damaged or incomplete/,
+    );
+  }
+});
+
+test('a corrupted byte gives valid notes or an AppError', () => {
+  const original = buildGrooveFile();
+  const isValidNote = ({ tick, length, pitch, velocity }) =>
+    tick >= 0 &&
+    length >= 1 &&
+    pitch <= 127 &&
+    velocity >= 1 &&
+    velocity <= 127;
+  fc.assert(
+    fc.property(fc.nat(original.length - 1), fc.nat(255), (index, value) => {
+      const bytes = Uint8Array.from(original).fill(value, index, index + 1);
+      try {
+        return decodeMidi(bytes).tracks.every(({ notes }) =>
+          notes.every(isValidNote),
+        );
+      } catch (error) {
+        return error instanceof AppError;
+      }
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test('bars are counted through a change of time signature', () => {
+  const signatureTrack = [
+    { type: 'timeSignature', deltaTime: 384, numerator: 3, denominator: 4 },
+  ];
+  const song = decodeMidi(
+    buildMidiFile([signatureTrack, buildTrack([{ tick: 700, pitch: 60 }])]),
+  );
+  expect(getSelectionTicks(song, { firstBar: 3, barCount: 1 })).toEqual({
+    from: 672,
+    to: 960,
+  });
+});
+
+test('a UTF-8 track name is decoded', () => {
+  const bytes = writeMidiFile({
+    title: '',
+    project: PROJECT,
+    passage: { kind: 'scene', scene: 1 },
+    sounds: { 2: { name: 'café' } },
+  });
+  expect(decodeMidi(bytes).tracks[0].name).toBe('A1 café');
+});
