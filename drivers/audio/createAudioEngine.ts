@@ -8,5 +8,7 @@ export function createAudioEngine(runner: WorkRunner): AudioEngine {
     render: (request, options = {}) =>
       new RunnerStream(runner, request, options),
     renderPcm: (request, options) => renderPcm(runner, request, options),
+    applyEffect: (audio, operations, options) =>
+      runner.run('applyOperations', { audio, operations }, options),
   };
 }

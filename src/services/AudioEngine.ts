@@ -1,3 +1,5 @@
+import type { FloatAudio } from '../music/floatAudio';
+import type { AudioOperation } from '../music/processing/operations';
 import type { PcmChunk, PcmFormat } from '../formats/wav/stereoPcm';
 import type { Project } from '../music/project';
 import type { Sound } from '../music/sound';
@@ -93,4 +95,13 @@ export interface AudioEngine {
   render(request: RenderRequest, options?: WorkOptions): RenderStream;
   /** Gives the samples of `render` as integers, at a fraction of its cost for a few pads or repeated bars. */
   renderPcm(request: PcmRequest, options?: WorkOptions): Promise<void>;
+  /**
+   * Applies `operations` in order and returns new arrays; `audio` is unchanged. If they include an
+   * effect and the result exceeds full scale, it is normalized instead of being left to clip.
+   */
+  applyEffect(
+    audio: FloatAudio,
+    operations: readonly AudioOperation[],
+    options?: WorkOptions,
+  ): Promise<FloatAudio>;
 }

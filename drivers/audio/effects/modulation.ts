@@ -12,11 +12,18 @@ import {
 } from '../kernels/delays';
 import { prewarpCutoff } from '../kernels/filters';
 import { getChannels } from '../stereo';
-import { getEchoTail, type EffectFactory } from './Effect';
+import { getEchoTail, type Effect, type EffectFactory } from './Effect';
 
 /** Short enough to interpolate the LFO linearly. */
 const BLOCK_SIZE: Frames = 512;
 const MAX_FEEDBACK = 0.75;
+
+/** `depth` and `feedback` range from 0 to 1. */
+interface ModulationSettings {
+  rate: Hertz;
+  depth: number;
+  feedback: number;
+}
 
 /** Visits each block of each channel with `shape` applied to a sine LFO. The right channel leads by 90 degrees. */
 function forEachLfoBlock(
@@ -51,35 +58,46 @@ const CHORUS_RATE: Hertz = 0.7;
 const CHORUS_DELAY: Seconds = 0.014;
 const CHORUS_DEPTH: Seconds = 0.006;
 
-export const createChorus: EffectFactory = (depth, y, sampleRate) => {
+export function createChorusEffect(
+  { rate, depth, feedback }: ModulationSettings,
+  sampleRate: Hertz,
+): Effect {
   const maxDelay = CHORUS_DELAY + CHORUS_DEPTH;
   const delayLines = [
     createRingBuffer(maxDelay * sampleRate),
     createRingBuffer(maxDelay * sampleRate),
   ];
-  const feedback = y * MAX_FEEDBACK;
   return {
     tail: getEchoTail(maxDelay, feedback),
     process: (audio, frameOffset) =>
       forEachLfoBlock(
         audio,
         frameOffset,
-        sampleRate / CHORUS_RATE,
+        sampleRate / rate,
         lfo => (CHORUS_DELAY + lfo * depth * CHORUS_DEPTH) * sampleRate,
         (block, side, delay, blockOffset) =>
           applyChorus(block, delayLines[side], blockOffset, delay, feedback),
       ),
   };
-};
+}
+
+export const createChorus: EffectFactory = (x, y, sampleRate) =>
+  createChorusEffect(
+    { rate: CHORUS_RATE, depth: x, feedback: y * MAX_FEEDBACK },
+    sampleRate,
+  );
 
 const getPhaserRate = createExponentialCurve(spacePointsEvenly(0.1, 6));
 const PHASER_CENTRE: Hertz = 800;
 const PHASER_OCTAVES = 1.5;
 
-export const createPhaser: EffectFactory = (x, y, sampleRate) => {
+export function createPhaserEffect(
+  { rate, depth, feedback }: ModulationSettings,
+  sampleRate: Hertz,
+): Effect {
   const states = [new Float32Array(5), new Float32Array(5)];
   const getCoefficient = (lfo: number): number => {
-    const hertz = PHASER_CENTRE * 2 ** (lfo * PHASER_OCTAVES);
+    const hertz = PHASER_CENTRE * 2 ** (lfo * depth * PHASER_OCTAVES);
     const warpedCutoff = prewarpCutoff(hertz, sampleRate);
     return (warpedCutoff - 1) / (warpedCutoff + 1);
   };
@@ -89,10 +107,16 @@ export const createPhaser: EffectFactory = (x, y, sampleRate) => {
       forEachLfoBlock(
         audio,
         frameOffset,
-        sampleRate / getPhaserRate(x),
+        sampleRate / rate,
         getCoefficient,
         (block, side, sweep) =>
-          applyPhaser(block, states[side], sweep, y * MAX_FEEDBACK),
+          applyPhaser(block, states[side], sweep, feedback),
       ),
   };
-};
+}
+
+export const createPhaser: EffectFactory = (x, y, sampleRate) =>
+  createPhaserEffect(
+    { rate: getPhaserRate(x), depth: 1, feedback: y * MAX_FEEDBACK },
+    sampleRate,
+  );

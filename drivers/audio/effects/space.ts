@@ -1,4 +1,4 @@
-import type { Seconds } from '../../../src/types/units';
+import type { Hertz, Seconds } from '../../../src/types/units';
 import {
   createGainCurve,
   spacePointsEvenly,
@@ -12,6 +12,7 @@ import { createSilence } from '../stereo';
 import {
   getEchoTail,
   getOnePoleCoefficient,
+  type Effect,
   type EffectFactory,
 } from './Effect';
 
@@ -20,17 +21,23 @@ const getDelaySeconds = createLinearCurve(
 );
 const getDelayFeedback = createGainCurve(spacePointsEvenly(SILENT, -6.5, 0));
 
-export const createDelay: EffectFactory = (x, y, sampleRate) => {
-  const delayLines = createSilence(Math.round(getDelaySeconds(x) * sampleRate));
-  const feedback = getDelayFeedback(y);
+export function createDelayEffect(
+  time: Seconds,
+  feedback: number,
+  sampleRate: Hertz,
+): Effect {
+  const delayLines = createSilence(Math.round(time * sampleRate));
   return {
-    tail: getEchoTail(getDelaySeconds(x), feedback),
+    tail: getEchoTail(time, feedback),
     process({ left, right }, frameOffset) {
       applyDelay(left, delayLines.left, frameOffset, feedback);
       applyDelay(right, delayLines.right, frameOffset, feedback);
     },
   };
-};
+}
+
+export const createDelay: EffectFactory = (x, y, sampleRate) =>
+  createDelayEffect(getDelaySeconds(x), getDelayFeedback(y), sampleRate);
 
 /** The time to fall by 60 dB. */
 const getReverbSeconds = createLinearCurve(
@@ -45,9 +52,13 @@ const DIFFUSERS: Seconds[] = [0.00479, 0.01271, 0.02143];
 const DELAY_LINES: Seconds[] = [0.03671, 0.04813, 0.06329, 0.07937];
 const REVERB_LEVEL = 0.07;
 
-export const createReverb: EffectFactory = (x, y, sampleRate) => {
+/** `decay` is the time to fall by 60 dB below the damping filters' `cutoff`. */
+export function createReverbEffect(
+  decay: Seconds,
+  cutoff: Hertz,
+  sampleRate: Hertz,
+): Effect {
   const networkRate = sampleRate / 2;
-  const decay = getReverbSeconds(x);
   let end = 0;
   const ends = [...DIFFUSERS, ...DELAY_LINES].map(seconds => {
     end += Math.round(seconds * networkRate) + 1;
@@ -57,7 +68,7 @@ export const createReverb: EffectFactory = (x, y, sampleRate) => {
     ring: createRingBuffer(end),
     ends,
     decays: DELAY_LINES.map(seconds => 0.001 ** (seconds / decay)),
-    toneCoefficient: getOnePoleCoefficient(getReverbCutoff(y), networkRate),
+    toneCoefficient: getOnePoleCoefficient(cutoff, networkRate),
     level: REVERB_LEVEL,
     history: [0, 0, 0, 0, 0],
   };
@@ -66,4 +77,7 @@ export const createReverb: EffectFactory = (x, y, sampleRate) => {
     process: ({ left, right }, frameOffset) =>
       applyReverb(left, right, state, frameOffset),
   };
-};
+}
+
+export const createReverb: EffectFactory = (x, y, sampleRate) =>
+  createReverbEffect(getReverbSeconds(x), getReverbCutoff(y), sampleRate);

@@ -10,6 +10,7 @@ import type {
   UnrenderedPad,
 } from '../../../src/services/AudioEngine';
 import { throwIfCancelled, type WorkOptions } from '../../../src/types/work';
+import { engine } from './renders';
 
 const LEVEL = 0.25;
 
@@ -70,10 +71,11 @@ export class FixedStream implements RenderStream {
   }
 }
 
-/** Stands in for the engine where a test needs no real sound. */
+/** Renders a constant level. Sample processing is delegated to the real engine. */
 export class FixedAudioEngine implements AudioEngine {
   readonly streams: FixedStream[] = [];
   unrendered: UnrenderedPad[] = [];
+  applyEffect = engine.applyEffect;
 
   render(request: RenderRequest, options: WorkOptions = {}) {
     const stream = new FixedStream(request, this.unrendered, options);

@@ -1,0 +1,11 @@
+import type { Frames, Hertz } from '../types/units';
+
+/** Planar audio with a full scale of ±1. It has one or two channels of equal length. */
+export interface FloatAudio {
+  sampleRate: Hertz;
+  channels: readonly Float32Array[];
+}
+
+export function getFrameCount(audio: FloatAudio): Frames {
+  return audio.channels[0].length;
+}
