@@ -1,6 +1,5 @@
 import { GROUPS, type Group, type Model } from '../types/ids';
 import { BLANK_PROJECT } from './blankProject';
-import type { Target } from './models';
 import type { Project } from './project';
 
 /** A kit is one group's 12 pads, and a snapshot is all 48. */
@@ -35,9 +34,4 @@ export function extractKitPads(
   return group
     ? { ...BLANK_PROJECT.pads, A: project.pads[group] }
     : project.pads;
-}
-
-/** A kit may use every pad feature of its model's newest firmware. */
-export function getKitTarget({ model }: Pick<Kit, 'model'>): Target {
-  return { model, firmware: '2.5.0' };
 }

@@ -36,6 +36,16 @@ export function padAt(project: Project, { group, pad }: PadId): Pad {
   return project.pads[group][pad - 1];
 }
 
+/** The pad's index in `ALL_PADS`. */
+export function getPadIndex({ group, pad }: PadId): number {
+  return GROUPS.indexOf(group) * PADS_PER_GROUP + pad - 1;
+}
+
+/** The pads that have a sound or a Supertone engine. */
+export function listAssignedPads(project: Project): PadId[] {
+  return ALL_PADS.filter(id => padAt(project, id).slot > 0);
+}
+
 /** What is printed on the pad. */
 export function padKey(pad: PadNumber): string {
   return KEYS[pad - 1];

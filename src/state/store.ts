@@ -16,6 +16,7 @@ import { editorSlice } from './editor';
 import { editorToolsSlice } from './editorTools';
 import { jobsSlice } from './jobs';
 import { newProjectSlice } from './localProjects/slice';
+import { stopPromptSlice } from './pads/stopPrompt';
 import { historySlice } from './projects/history';
 import { heldEditSlice } from './projects/planning';
 import { projectsSlice } from './projects/slice';
@@ -42,6 +43,7 @@ const reducer = combineSlices(
   restoresSlice,
   settingsSlice,
   soundsSlice,
+  stopPromptSlice,
   toastSlice,
 );
 

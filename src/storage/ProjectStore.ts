@@ -1,3 +1,4 @@
+import type { StagedEdit } from '../music/edits/edit';
 import type { KeptByApp } from '../music/keptByApp';
 import type { Failure } from '../types/errors';
 import type { ContentId, Model, ProjectNumber, Serial } from '../types/ids';
@@ -20,6 +21,8 @@ export interface PendingWrite {
   replaced: ContentId;
   /** The staged edits that `intended` includes. */
   editIds: string[];
+  /** Staged in place of `editIds`, for a write that moves the notes which those edits refer to. */
+  replacementEdits?: readonly StagedEdit[];
   kept: KeptByApp;
 }
 

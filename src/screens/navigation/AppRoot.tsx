@@ -7,6 +7,7 @@ import type { RunningApp } from '../../state/startApp';
 import type { Theme } from '../../theme';
 import { BackupOfferDialog } from '../backups/create/BackupOfferDialog';
 import { RestoreConflictDialog } from '../backups/restore/RestoreConflictDialog';
+import { StopPromptDialog } from '../pads/StopPromptDialog';
 import { LiveLoopsDialog } from '../scenes/staging/LiveLoopsDialog';
 import { AppFrame } from './AppFrame';
 import { RootNavigator } from './RootNavigator';
@@ -16,6 +17,7 @@ const APP_DIALOGS = (
     <BackupOfferDialog />
     <LiveLoopsDialog />
     <RestoreConflictDialog />
+    <StopPromptDialog />
   </>
 );
 

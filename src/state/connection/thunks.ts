@@ -12,7 +12,11 @@ export function connect(serial?: Serial): Thunk {
 }
 
 export function disconnect(): Thunk {
-  return async (dispatch, _getState, { link }) => {
+  return async (dispatch, _getState, { jobs, link, padOverrides }) => {
+    // A running job holds the link. The next connection then restores the pads.
+    if (!jobs.isBusy()) {
+      await padOverrides.clearAllLayers();
+    }
     await Promise.all([
       link.disconnect(),
       dispatch(changeSettings({ connectAtStart: false })),

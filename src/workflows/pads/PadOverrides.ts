@@ -11,7 +11,7 @@ import type {
 } from '../../storage/PadOverrideStore';
 import type { ProjectHome } from '../../storage/ProjectStore';
 import { AppError } from '../../types/errors';
-import type { Serial } from '../../types/ids';
+import type { PadId, Serial } from '../../types/ids';
 import { Listeners } from '../../types/Listeners';
 import { IdleDetector } from './IdleDetector';
 import { OverrideLayers, type OverrideLayer } from './OverrideLayers';
@@ -64,7 +64,14 @@ export class PadOverrides {
       return Promise.reject(new AppError('noDevice', 'Connect a device'));
     }
     this.layers.layersByName.set(name, layer);
-    return this.syncPads(options);
+    const result = this.syncPads(options);
+    this.changes.emit();
+    return result;
+  }
+
+  /** The pads that layer `name` is requested for. The unit may not have them yet. */
+  listLayerPads(name: string): readonly PadId[] {
+    return this.layers.layersByName.get(name)?.pads ?? [];
   }
 
   /** Never rejects: a pad that cannot be restored now stays stored, and is counted by `countUnrestoredPads`. */
@@ -94,6 +101,27 @@ export class PadOverrides {
 
   waitForRelease(): Promise<void> {
     return this.idleDetector.waitForRelease();
+  }
+
+  /** Whether a Supertone pad may be changed now. `isUnitStopped` is the user's confirmation. */
+  isUnitSilent(isUnitStopped: boolean): boolean {
+    return this.idleDetector.isSilent(isUnitStopped);
+  }
+
+  /** Restores one pad until the next sync, so that a permanent write starts from its true values. The caller holds the link. */
+  async suspendPad(
+    files: UnitFiles,
+    address: PadAddress,
+    isUnitStopped: boolean,
+  ): Promise<void> {
+    // Invalidates a background read of the project that began before the caller's write.
+    this.revision += 1;
+    this.layers.markUnknown([address]);
+    if (this.store.findRecord(address)) {
+      await this.writeTargets(files, [{ ...address, overrides: [] }], () =>
+        this.isUnitSilent(isUnitStopped),
+      );
+    }
   }
 
   hasOverrides(home: ProjectHome): boolean {

@@ -4,7 +4,7 @@ import {
   encodeProject,
   type WriteTarget,
 } from '../../formats/project/encodeProject';
-import { keptOf } from '../../music/keptByApp';
+import { keptOf, type KeptByApp } from '../../music/keptByApp';
 import {
   idOfHome,
   type ProjectHome,
@@ -30,7 +30,7 @@ export type CommitOutcome =
 function stagedWrite(
   { draft, file }: LoadedProject,
   target: WriteTarget,
-): Required<ProjectWrite> {
+): ProjectWrite & { kept: KeptByApp } {
   if (draft.conflicts.length > 0) {
     throw new AppError(
       'conflict',

@@ -8,6 +8,7 @@ import {
   blankProjectFile,
   type ProjectFile,
 } from '../../formats/project/projectFile';
+import type { StagedEdit } from '../../music/edits/edit';
 import { NOTHING_KEPT, type KeptByApp } from '../../music/keptByApp';
 import type { UnitFiles, UnitInfo } from '../../services/DeviceLink';
 import { earlierVersionStore } from '../../storage/EarlierVersionStore';
@@ -50,6 +51,8 @@ export interface ProjectWrite {
   kept?: KeptByApp;
   /** The staged edits that `bytes` includes. They are cleared once the write is proved. */
   editIds?: string[];
+  /** Staged in place of `editIds` once the write is proved. */
+  replacementEdits?: readonly StagedEdit[];
 }
 
 /** The true project, and the unit's own copy too if that differs and holds any music. */
@@ -207,6 +210,7 @@ export class UnitVisit {
       intended: await content.put(write.bytes),
       replaced: await content.put(fresh.found),
       editIds: write.editIds ?? [],
+      replacementEdits: write.replacementEdits,
       kept: write.kept ?? drafts.current(id).record.kept,
     };
     await drafts.saveRecord(id, { pending, notWritten: UNFINISHED_WRITE });

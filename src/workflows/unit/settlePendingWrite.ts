@@ -42,7 +42,10 @@ function afterLanding(
     notWritten: null,
   };
   if (pending.editIds.every((id, index) => edits[index]?.id === id)) {
-    return loadedFrom(record, file, edits.slice(pending.editIds.length));
+    return loadedFrom(record, file, [
+      ...(pending.replacementEdits ?? []),
+      ...edits.slice(pending.editIds.length),
+    ]);
   }
   // Some were undone meanwhile, so stage what it takes to get from the unit's to the user's.
   const corrections = editsBetween(

@@ -1,0 +1,84 @@
+import equal from 'fast-deep-equal';
+import { AppError } from '../../types/errors';
+import type { PadId } from '../../types/ids';
+import type { BySlot } from '../backup';
+import { MAX_PITCH } from '../limits';
+import { BLANK_PAD, padAt, padName } from '../pads';
+import { isNote } from '../patterns';
+import type { Pad, Project } from '../project';
+import { getZones } from '../restore/multiSamples';
+import { replacePads } from '../restore/replacePads';
+import type { SoundInfo } from '../sound';
+import { mapGroupEvents } from './padEvents';
+
+export interface PadUpdate {
+  pad: PadId;
+  changes: Partial<Pad>;
+}
+
+export function listFields(changes: Partial<Pad>): (keyof Pad)[] {
+  return Object.keys(changes) as (keyof Pad)[];
+}
+
+export function pickFields(
+  pad: Partial<Pad>,
+  fields: readonly (keyof Pad)[],
+): Partial<Pad> {
+  return Object.fromEntries(fields.map(field => [field, pad[field]]));
+}
+
+/** The entries of `changes` that differ from `pad`. */
+export function diffPadFields(pad: Pad, changes: Partial<Pad>): Partial<Pad> {
+  return pickFields(
+    changes,
+    listFields(changes).filter(field => !equal(pad[field], changes[field])),
+  );
+}
+
+/** The fields in which any two of `pads` differ. */
+export function findMixedFields(pads: readonly Pad[]): (keyof Pad)[] {
+  return listFields(BLANK_PAD).filter(field =>
+    pads.some(pad => !equal(pad[field], pads[0][field])),
+  );
+}
+
+/** Throws `limit` if a note would leave the MIDI range. */
+function transposePadNotes(
+  project: Project,
+  id: PadId,
+  semitones: number,
+): Project {
+  return mapGroupEvents(project, id.group, event => {
+    if (!isNote(event) || event.pad !== id.pad) {
+      return event;
+    }
+    const pitch = event.pitch + semitones;
+    if (pitch < 0 || pitch > MAX_PITCH) {
+      throw new AppError(
+        'limit',
+        `Pad ${padName(id)} has recorded notes too ${semitones < 0 ? 'low' : 'high'} to follow that MIDI note. Nothing was changed.`,
+      );
+    }
+    return { ...event, pitch };
+  });
+}
+
+/** A change of root also transposes the pad's notes, so that they sound the same. */
+export function applyPadUpdates(
+  project: Project,
+  updates: readonly PadUpdate[],
+  sounds: BySlot<SoundInfo>,
+): Project {
+  let result = project;
+  for (const { pad: id, changes } of updates) {
+    const before = padAt(result, id);
+    const after = { ...before, ...changes };
+    // A multi-sample's zones have their own roots, so its notes are absolute.
+    const isMultiSample = getZones(sounds[after.slot]).length > 0;
+    result = replacePads(result, [id], () => after);
+    if (after.root !== before.root && !isMultiSample) {
+      result = transposePadNotes(result, id, after.root - before.root);
+    }
+  }
+  return result;
+}

@@ -1,0 +1,44 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { AppError } from '../../types/errors';
+import type { Context } from '../../workflows/Context';
+import type { Thunk } from '../store';
+
+/** `playback`: a project write will stop the unit. `supertone`: the user must stop it. */
+export type StopReason = 'playback' | 'supertone';
+
+export const stopPromptSlice = createSlice({
+  name: 'stopPrompt',
+  initialState: { reason: null } as { reason: StopReason | null },
+  reducers: {
+    stopPromptChanged: (
+      _state,
+      { payload }: PayloadAction<StopReason | null>,
+    ) => ({ reason: payload }),
+  },
+});
+
+const { stopPromptChanged } = stopPromptSlice.actions;
+
+// Functions stay out of the store.
+const resolvers = new WeakMap<Context, (isConfirmed: boolean) => void>();
+
+export function answerStopPrompt(isConfirmed: boolean): Thunk<void> {
+  return (dispatch, _getState, context) => {
+    dispatch(stopPromptChanged(null));
+    resolvers.get(context)?.(isConfirmed);
+  };
+}
+
+/** Rejects with `cancelled` if the user declines. */
+export function confirmStop(reason: StopReason): Thunk {
+  return async (dispatch, _getState, context) => {
+    resolvers.get(context)?.(false);
+    const isConfirmed = await new Promise<boolean>(resolve => {
+      resolvers.set(context, resolve);
+      dispatch(stopPromptChanged(reason));
+    });
+    if (!isConfirmed) {
+      throw new AppError('cancelled', 'Cancelled.');
+    }
+  };
+}

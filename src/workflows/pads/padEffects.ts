@@ -1,0 +1,79 @@
+import { MAX_SEMITONES } from '../../formats/project/members/padLayout';
+import { clamp } from '../../music/limits';
+import { isSupertone } from '../../music/pads';
+import type { Pad } from '../../music/project';
+import { hasPad } from '../../music/restore/slotReferences';
+import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
+import type { PadId } from '../../types/ids';
+import type { PadOverrides } from './PadOverrides';
+import { MUTE, type PadOverride } from './padValues';
+
+export const PAD_EFFECTS = ['mute', 'pitchUp', 'pitchDown', 'reverse'] as const;
+export type PadEffect = (typeof PAD_EFFECTS)[number];
+
+const OCTAVE = 12;
+
+function createPitchOverride(semitones: number): PadOverride {
+  return values => ({
+    'sound.pitch': clamp(
+      Number(values['sound.pitch']) + semitones,
+      -MAX_SEMITONES,
+      MAX_SEMITONES,
+    ),
+  });
+}
+
+const OVERRIDES: Record<PadEffect, PadOverride> = {
+  mute: MUTE,
+  pitchUp: createPitchOverride(OCTAVE),
+  pitchDown: createPitchOverride(-OCTAVE),
+  reverse: values => ({
+    'time.mode': values['time.mode'] === 'rev' ? 'off' : 'rev',
+  }),
+};
+
+function getLayerName(home: ProjectHome, effect: PadEffect): string {
+  return `${effect}/${idOfHome(home)}`;
+}
+
+/** Changing a Supertone pad while it sounds crashes the unit. */
+export function supportsEffects(pad: Pad): boolean {
+  return pad.slot > 0 && !isSupertone(pad);
+}
+
+export function listEffectPads(
+  overrides: PadOverrides,
+  home: ProjectHome,
+  effect: PadEffect,
+): readonly PadId[] {
+  return overrides.listLayerPads(getLayerName(home, effect));
+}
+
+/** Turns `effect` on or off for `pads`. If that fails, the effect is turned off for every pad. */
+export async function setPadEffect(
+  overrides: PadOverrides,
+  home: ProjectHome,
+  effect: PadEffect,
+  pads: readonly PadId[],
+  isOn: boolean,
+): Promise<void> {
+  const name = getLayerName(home, effect);
+  const otherPads = overrides
+    .listLayerPads(name)
+    .filter(id => !hasPad(pads, id));
+  const layerPads = isOn ? [...otherPads, ...pads] : otherPads;
+  if (layerPads.length === 0) {
+    return overrides.clearLayer(name);
+  }
+  try {
+    await overrides.setLayer(name, {
+      home,
+      pads: layerPads,
+      override: OVERRIDES[effect],
+    });
+  } catch (error) {
+    // A refused value would otherwise be retried, and fail, with every later effect.
+    await overrides.clearLayer(name);
+    throw error;
+  }
+}

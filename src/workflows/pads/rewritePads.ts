@@ -1,0 +1,140 @@
+import equal from 'fast-deep-equal';
+import { encodeProject } from '../../formats/project/encodeProject';
+import type { BySlot } from '../../music/backup';
+import { draftOf, type Draft } from '../../music/edits/draft';
+import { editsBetween } from '../../music/edits/editsBetween';
+import {
+  applyPadOperation,
+  describePadOperation,
+  type PadOperation,
+} from '../../music/padEdits/padOperation';
+import { mergeParts } from '../../music/restore/mergeParts';
+import type { SoundInfo } from '../../music/sound';
+import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
+import { AppError } from '../../types/errors';
+import type { ProjectNumber } from '../../types/ids';
+import type { Context } from '../Context';
+import type { Job } from '../jobs/Job';
+import { withNewId } from '../stamps';
+import { requireWritableUnit, visitUnit } from '../unit/visitUnit';
+
+/** A finished project write, with what its undo needs. */
+export interface PadRewrite {
+  before: Draft;
+  after: Draft;
+  /** As in `VisitOutcome`. */
+  leftShut: ProjectNumber | null;
+}
+
+type DraftPlan = Pick<Draft, 'stored' | 'edits'>;
+
+/** Staged edits stay as they are if they still give the right result. Otherwise their net effect is staged. */
+function planOperation(
+  draft: Draft,
+  operation: PadOperation,
+  sounds: BySlot<SoundInfo>,
+): DraftPlan {
+  if (draft.conflicts.length > 0) {
+    throw new AppError(
+      'conflict',
+      'Some staged edits clash with changes made on the unit. Settle them in Scenes first. Nothing was changed.',
+    );
+  }
+  const stored = applyPadOperation(draft.stored, operation, sounds);
+  const expected = applyPadOperation(draft.staged, operation, sounds);
+  const replayed = draftOf(stored, draft.edits);
+  if (replayed.conflicts.length === 0 && equal(replayed.staged, expected)) {
+    return { stored, edits: draft.edits };
+  }
+  return { stored, edits: editsBetween(stored, expected).map(withNewId) };
+}
+
+function planUndo(draft: Draft, { before, after }: PadRewrite): DraftPlan {
+  const stored = mergeParts(after.stored, before.stored, draft.stored);
+  if (!stored || !equal(draft.edits, after.edits)) {
+    throw new AppError(
+      'conflict',
+      'The project has changed since, so nothing was undone. Earlier versions has it as it was.',
+    );
+  }
+  return { stored, edits: before.edits };
+}
+
+async function rewriteDraft(
+  context: Context,
+  home: ProjectHome,
+  reason: string,
+  job: Job,
+  buildPlan: (draft: Draft) => DraftPlan,
+): Promise<PadRewrite> {
+  const { drafts, link, preview } = context;
+  const id = idOfHome(home);
+  requireWritableUnit(link, home.serial);
+  preview.stop();
+  let before = drafts.current(id).draft;
+
+  const { result: after, leftShut } = await visitUnit(
+    context,
+    home.serial,
+    async visit => {
+      await visit.rewriteProject(
+        home.number,
+        job.part(0, 0.75, 'Getting the unit ready'),
+        ({ file }) => {
+          if (!file) {
+            throw new AppError(
+              'damagedProject',
+              `Project ${home.number} on the unit cannot be read. Bring back an earlier version or restore a backup first.`,
+            );
+          }
+          before = drafts.current(id).draft;
+          const { stored, edits } = buildPlan(before);
+          const write = {
+            bytes: encodeProject(stored, file, visit.target),
+            original: file.bytes,
+            reason,
+          };
+          return edits === before.edits
+            ? write
+            : {
+                ...write,
+                editIds: before.edits.map(edit => edit.id),
+                replacementEdits: edits,
+              };
+        },
+      );
+      job.part(0.75, 1, 'Finishing');
+      return drafts.current(id).draft;
+    },
+  );
+  return { before, after, leftShut };
+}
+
+/** Applies `operation` to the project as the unit holds it now, latest take included. Staged edits stay staged. */
+export function rewritePads(
+  context: Context,
+  home: ProjectHome,
+  operation: PadOperation,
+  sounds: BySlot<SoundInfo>,
+  job: Job,
+): Promise<PadRewrite> {
+  return rewriteDraft(
+    context,
+    home,
+    describePadOperation(operation),
+    job,
+    draft => planOperation(draft, operation, sounds),
+  );
+}
+
+/** Rejects with `conflict` if a part that `rewrite` changed has been changed again. */
+export function undoPadRewrite(
+  context: Context,
+  home: ProjectHome,
+  rewrite: PadRewrite,
+  job: Job,
+): Promise<PadRewrite> {
+  return rewriteDraft(context, home, 'A pad change undone', job, draft =>
+    planUndo(draft, rewrite),
+  );
+}
