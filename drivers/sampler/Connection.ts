@@ -1,4 +1,4 @@
-import type { TimedNote, UnitInfo } from '../../src/services/DeviceLink';
+import type { UnitInfo } from '../../src/services/DeviceLink';
 import { AppError, hasCode } from '../../src/types/errors';
 import { Listeners } from '../../src/types/Listeners';
 import type { Milliseconds } from '../../src/types/units';
@@ -97,10 +97,11 @@ export class Connection {
     return this.isEnding ? Infinity : this.guard.notesReadyAt();
   }
 
-  preview(notes: readonly TimedNote[]): boolean {
+  /** Calls `send` only if the unit accepts notes now, and returns whether it did. */
+  sendIfReady(send: (sender: NoteSender) => void): boolean {
     const isReady = this.notesReadyAt() <= this.context.clock.now();
     if (isReady) {
-      this.notes.play(notes);
+      send(this.notes);
     }
     return isReady;
   }
@@ -144,7 +145,7 @@ export class Connection {
       this.unit.serial,
       this.notes.listUnendedNotes(),
     );
-    this.notes.silence();
+    this.notes.endAll();
     this.mark.clear();
   }
 

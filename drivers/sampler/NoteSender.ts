@@ -1,120 +1,44 @@
-import { clamp, MAX_PITCH, MAX_VELOCITY } from '../../src/music/limits';
+import type { MidiAddress } from '../../src/music/midiRouting';
 import type { Clock } from '../../src/services/Clock';
-import type { TimedNote } from '../../src/services/DeviceLink';
+import type { HeldNote, TimedNote } from '../../src/services/DeviceLink';
 import type { MidiPort } from '../../src/services/MidiAccess';
 import type { Milliseconds } from '../../src/types/units';
 import type { Unsubscribe } from '../../src/types/work';
+import { ControlSender } from './ControlSender';
+import {
+  buildNoteOn,
+  DELIVERY,
+  getDueTime,
+  getVoiceKey,
+  insertVoice,
+  isPlayable,
+  SHORTEST,
+  takeDueMessages,
+  type Message,
+  type Voice,
+} from './noteVoices';
 import { waitUntil } from './waiting';
 import { NOTE_ON } from './wire/MidiReader';
-import { isWholeUpTo } from './wire/nodes';
-
-// Nothing handed to the port can be taken back. A start goes early, to be on time whatever the
-// app is busy with. An end goes late, because Stop or a repeat of the pitch may yet move it.
-const START_LEAD: Milliseconds = 250;
-const END_LEAD: Milliseconds = 25;
-const SHORTEST: Milliseconds = 1;
-/** How long after its time a message is taken to have left the port. */
-const DELIVERY: Milliseconds = 20;
-const CHANNELS = 16;
-
-interface Voice {
-  note: TimedNote;
-  start: Milliseconds;
-  end: Milliseconds;
-  sent: 'nothing' | 'start' | 'both';
-}
-
-interface Message {
-  note: TimedNote;
-  velocity: number;
-  at: Milliseconds;
-}
-
-function getVoiceKey({ channel, pitch }: TimedNote): string {
-  return `${channel} ${pitch}`;
-}
-
-function isPlayable(note: TimedNote): boolean {
-  return (
-    isWholeUpTo(note.channel, CHANNELS) &&
-    (note.pitch === 0 || isWholeUpTo(note.pitch, MAX_PITCH)) &&
-    note.velocity > 0 &&
-    note.duration >= 0 &&
-    Number.isFinite(note.at)
-  );
-}
-
-/** Fits a note among those of its pitch, so that no note's end can cut a later one. */
-function place(voices: Voice[], note: TimedNote, now: Milliseconds): void {
-  let start = Math.max(note.at, now);
-  const endBefore = (next: Voice | undefined): Milliseconds =>
-    Math.min(
-      Math.max(note.at + note.duration, start + SHORTEST),
-      (next?.start ?? Infinity) - SHORTEST,
-    );
-  let index = 0;
-  for (; index < voices.length && voices[index].start <= start; index++) {
-    const earlier = voices[index];
-    if (earlier.sent === 'both') {
-      start = Math.max(start, earlier.end);
-    } else if (earlier.start === start) {
-      earlier.end = Math.max(earlier.end, endBefore(voices[index + 1]));
-      return;
-    } else {
-      earlier.end = Math.min(earlier.end, start);
-    }
-  }
-  const end = endBefore(voices[index]);
-  if (end > start) {
-    voices.splice(index, 0, { note, start, end, sent: 'nothing' });
-  }
-}
-
-/** When the voice's next message is to be handed over, or the voice forgotten. */
-function dueAt(voice: Voice, next: Voice | undefined): Milliseconds {
-  switch (voice.sent) {
-    case 'nothing':
-      return voice.start - START_LEAD;
-    case 'start':
-      // An end must be in the port ahead of the next start of its pitch.
-      return Math.min(
-        voice.end - END_LEAD,
-        (next?.start ?? Infinity) - START_LEAD,
-      );
-    case 'both':
-      return voice.end + DELIVERY;
-  }
-}
-
-function takeDueMessages(voices: Voice[], now: Milliseconds): Message[] {
-  const messages: Message[] = [];
-  voices.forEach((voice, index) => {
-    const { note } = voice;
-    const isDue = (): boolean => dueAt(voice, voices[index + 1]) <= now;
-    if (voice.sent === 'nothing' && isDue()) {
-      const velocity = clamp(Math.round(note.velocity), 1, MAX_VELOCITY);
-      messages.push({ note, velocity, at: voice.start });
-      voice.sent = 'start';
-    }
-    if (voice.sent === 'start' && isDue()) {
-      messages.push({ note, velocity: 0, at: voice.end });
-      voice.sent = 'both';
-    }
-  });
-  return messages;
-}
 
 /** Sends notes and ends each one itself, because a unit ignores All Notes Off. */
 export class NoteSender {
+  readonly controls: ControlSender;
   /** By channel and pitch, in order of time. A voice stays until its end has left the port. */
   private readonly voices = new Map<string, Voice[]>();
+  /** By channel and pitch. The last voice of a held pitch has an infinite `end`. */
+  private readonly heldNotes = new Map<
+    string,
+    { note: TimedNote; retriggerCount: number }
+  >();
   private cancelTimer: Unsubscribe | null = null;
 
   constructor(
     private readonly clock: Clock,
     private readonly port: Pick<MidiPort, 'send'>,
     private readonly onQuiet: () => void,
-  ) {}
+  ) {
+    this.controls = new ControlSender(port);
+  }
 
   /** Nothing sounds, and nothing is on its way. */
   isQuiet(): boolean {
@@ -124,18 +48,66 @@ export class NoteSender {
   play(notes: readonly TimedNote[]): void {
     const now = this.clock.now();
     for (const note of notes.filter(isPlayable).sort((a, b) => a.at - b.at)) {
-      const key = getVoiceKey(note);
-      const voices = this.voices.get(key) ?? [];
-      place(voices, note, now);
-      this.voices.set(key, voices);
+      this.addVoice(note, now);
     }
     this.sendDue();
   }
 
+  /** A pitch that is already held is retriggered without a note-off. */
+  holdNotes(notes: readonly HeldNote[]): void {
+    const now = this.clock.now();
+    const openNotes = notes.map(note => ({
+      ...note,
+      at: now,
+      duration: Infinity,
+    }));
+    for (const note of openNotes.filter(isPlayable)) {
+      const held = this.heldNotes.get(getVoiceKey(note));
+      if (held) {
+        held.retriggerCount += 1;
+        this.send([buildNoteOn(note, now)]);
+      } else {
+        this.heldNotes.set(getVoiceKey(note), { note, retriggerCount: 0 });
+        this.addVoice(note, now);
+      }
+    }
+    this.sendDue();
+  }
+
+  releaseNotes(addresses: readonly MidiAddress[]): void {
+    const now = this.clock.now();
+    for (const key of addresses.map(getVoiceKey)) {
+      const held = this.heldNotes.get(key);
+      const voice = this.voices.get(key)?.find(({ end }) => end === Infinity);
+      this.heldNotes.delete(key);
+      if (held && voice) {
+        voice.end = Math.max(now, voice.start + SHORTEST);
+        // One note-off per note-on, in case the unit gave each retrigger its own voice.
+        const noteOff = { note: held.note, velocity: 0, at: voice.end };
+        this.send(Array(held.retriggerCount).fill(noteOff));
+      }
+    }
+    this.sendDue();
+  }
+
+  /** Ends every note, held or timed, and resets the controls. */
+  endAll(): void {
+    this.controls.resetControls();
+    if (!this.isQuiet()) {
+      this.releaseNotes([...this.heldNotes.values()].map(held => held.note));
+      this.silence();
+    }
+  }
+
+  /** Ends the timed notes. Held pitches keep sounding. */
   silence(): void {
     const now = this.clock.now();
-    this.keepOnly(voice => voice.sent !== 'nothing');
-    const started = this.all().filter(voice => voice.sent === 'start');
+    const isHeld = ({ note }: Voice): boolean =>
+      this.heldNotes.has(getVoiceKey(note));
+    this.keepOnly(voice => voice.sent !== 'nothing' || isHeld(voice));
+    const started = this.all().filter(
+      voice => voice.sent === 'start' && !isHeld(voice),
+    );
     for (const voice of started) {
       voice.end = Math.max(now, voice.start + SHORTEST);
       voice.sent = 'both';
@@ -164,11 +136,24 @@ export class NoteSender {
 
   /** Ends every note, and resolves once the last message has left the port. */
   async finish(): Promise<void> {
+    this.endAll();
     if (!this.isQuiet()) {
-      this.silence();
       const lastEnd = Math.max(...this.all().map(voice => voice.end));
       await waitUntil(this.clock, lastEnd + DELIVERY);
     }
+  }
+
+  private addVoice(note: TimedNote, now: Milliseconds): void {
+    const key = getVoiceKey(note);
+    const voices = this.voices.get(key) ?? [];
+    insertVoice(voices, note, now);
+    const held = this.heldNotes.get(key);
+    const lastVoice = voices[voices.length - 1];
+    if (held && lastVoice.end !== Infinity) {
+      // A timed note may retrigger a held pitch, but must not end it.
+      insertVoice(voices, { ...held.note, at: lastVoice.start }, now);
+    }
+    this.voices.set(key, voices);
   }
 
   private sendDue(): void {
@@ -186,7 +171,7 @@ export class NoteSender {
     let due = Infinity;
     for (const voices of this.voices.values()) {
       voices.forEach((voice, index) => {
-        due = Math.min(due, dueAt(voice, voices[index + 1]));
+        due = Math.min(due, getDueTime(voice, voices[index + 1]));
       });
     }
     this.cancelTimer?.();

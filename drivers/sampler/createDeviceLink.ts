@@ -7,6 +7,7 @@ import { noDevice } from './failures';
 import { unitFiles } from './files/unitFiles';
 import type { Lane } from './JobQueue';
 import type { LinkContext, LinkPorts } from './LinkContext';
+import type { NoteSender } from './NoteSender';
 import { orderedJournal } from './StreamMark';
 
 /** The link to a sampler, over any platform's MIDI bytes. */
@@ -42,6 +43,10 @@ export function createDeviceLink({
     return async (job, signal) => connected().runner(lane)(job, signal);
   }
 
+  function sendIfReady(send: (sender: NoteSender) => void): boolean {
+    return connector.connection?.sendIfReady(send) ?? false;
+  }
+
   return {
     connect: serial => connector.connect(serial),
     disconnect: () => connector.disconnect(),
@@ -63,7 +68,11 @@ export function createDeviceLink({
         connector.connection?.resumeBackground();
       };
     },
-    preview: notes => connector.connection?.preview(notes) ?? false,
+    preview: notes => sendIfReady(sender => sender.play(notes)),
+    holdNotes: notes => sendIfReady(sender => sender.holdNotes(notes)),
+    releaseNotes: notes => connector.connection?.notes.releaseNotes(notes),
+    sendControl: change =>
+      sendIfReady(sender => sender.controls.sendControl(change)),
     silence: () => connector.connection?.notes.silence(),
 
     onClock: context.pulses.add,

@@ -1,4 +1,5 @@
-import type { Host, KeyPress } from '../../src/services/Host';
+import type { Host, KeyPress, PhysicalKeyEvent } from '../../src/services/Host';
+import { Listeners } from '../../src/types/Listeners';
 
 type Modifiers = Omit<KeyPress, 'key'>;
 
@@ -61,7 +62,41 @@ function watchClickedFocus(): () => boolean {
   return () => usingPointer;
 }
 
-export function createKeys(): Pick<Host, 'onKey' | 'modifiers'> {
+function watchPhysicalKeys(): Host['onPhysicalKey'] {
+  const events = new Listeners<[PhysicalKeyEvent]>();
+  const downCodes = new Set<string>();
+
+  function releaseKey(code: string): void {
+    if (downCodes.delete(code)) {
+      events.emit({ type: 'up', code });
+    }
+  }
+
+  window.addEventListener('keydown', event => {
+    if (event.metaKey) {
+      // macOS sends no keyup for other keys while Command is down.
+      downCodes.forEach(releaseKey);
+    }
+    const { command, alt } = modifiersOf(event);
+    if (!event.repeat && !command && !alt && isFreeForShortcuts(event)) {
+      downCodes.add(event.code);
+      events.emit({ type: 'down', code: event.code });
+    }
+  });
+  window.addEventListener('keyup', ({ code }) => releaseKey(code), {
+    capture: true,
+  });
+  window.addEventListener('blur', () => {
+    downCodes.clear();
+    events.emit({ type: 'cancel' });
+  });
+  return events.add;
+}
+
+export function createKeys(): Pick<
+  Host,
+  'onKey' | 'onPhysicalKey' | 'modifiers'
+> {
   const listeners = new Set<(press: KeyPress) => boolean>();
   const focusIsFromClick = watchClickedFocus();
 
@@ -97,6 +132,7 @@ export function createKeys(): Pick<Host, 'onKey' | 'modifiers'> {
   window.addEventListener('keydown', afterControls);
   return {
     modifiers: watchModifiers(),
+    onPhysicalKey: watchPhysicalKeys(),
     onKey: listener => {
       listeners.add(listener);
       return () => {

@@ -1,4 +1,5 @@
 import type { CheckedArchive } from '../formats/project/checkedArchive';
+import type { MidiAddress } from '../music/midiRouting';
 import type { Sound, SoundInfo, SoundSettings } from '../music/sound';
 import type { Failure } from '../types/errors';
 import type { Model, PadId, ProjectNumber, Serial, Slot } from '../types/ids';
@@ -52,6 +53,15 @@ export interface TimedNote {
   channel: number;
   pitch: MidiPitch;
   velocity: number;
+}
+
+export type HeldNote = Omit<TimedNote, 'at' | 'duration'>;
+
+export interface ControlChange {
+  control: 'pitchBend' | 'modulation';
+  channel: number;
+  /** -1 to 1 for pitch bend, 0 to 1 for modulation. 0 is neutral. */
+  value: number;
 }
 
 export interface ListedSound {
@@ -161,8 +171,13 @@ export interface DeviceLink extends UnitFiles {
    * Returns false, with nothing sent, if the unit cannot take notes now.
    */
   preview(notes: readonly TimedNote[]): boolean;
-  /** Ends every note that sounds or has been sent ahead. */
+  /** Ends every `preview` note that sounds or has been sent ahead. */
   silence(): void;
+  /** Starts notes that last until `releaseNotes`, a transfer or a disconnect. Refused like `preview`. */
+  holdNotes(notes: readonly HeldNote[]): boolean;
+  releaseNotes(notes: readonly MidiAddress[]): void;
+  /** Refused like `preview`. A transfer or a disconnect resets the control to 0. */
+  sendControl(change: ControlChange): boolean;
 
   /** 24 to a quarter note. */
   onClock(listener: (at: Milliseconds) => void): Unsubscribe;

@@ -9,6 +9,12 @@ export interface KeyPress {
   alt: boolean;
 }
 
+export type PhysicalKeyEvent =
+  /** `code` is a `KeyboardEvent.code`, which does not depend on the keyboard layout. */
+  | { type: 'down' | 'up'; code: string }
+  /** The window lost focus, so the keys that are down will report no `up`. */
+  | { type: 'cancel' };
+
 export interface WheelTurn {
   /** Points, within the view. */
   x: number;
@@ -32,6 +38,8 @@ export interface Host {
   haptic(): void;
   /** Hardware keys pressed outside text fields. The newest listener is asked first, and returns true to take the key. */
   onKey(listener: (press: KeyPress) => boolean): Unsubscribe;
+  /** Hardware keys by position. `down` omits repeats, shortcuts and keys typed into a text field. */
+  onPhysicalKey(listener: (event: PhysicalKeyEvent) => void): Unsubscribe;
   /** The modifier keys held now, for clicks and drags. */
   modifiers(): Omit<KeyPress, 'key'>;
   /** Takes the mouse wheel over a mounted view, given by its ref's value. */

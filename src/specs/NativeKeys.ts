@@ -4,6 +4,8 @@ import { TurboModuleRegistry } from 'react-native';
 export type NativeKey = {
   /** The HID usage on iOS, and the key code on Android. */
   code: number;
+  /** The physical position: the HID usage on iOS, and the Linux input event code on Android. */
+  scanCode: number;
   /** What the key would type without Command or Control. */
   text: string;
   command: boolean;

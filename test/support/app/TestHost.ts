@@ -1,4 +1,8 @@
-import type { Host, KeyPress } from '../../../src/services/Host';
+import type {
+  Host,
+  KeyPress,
+  PhysicalKeyEvent,
+} from '../../../src/services/Host';
 import { Listeners } from '../../../src/types/Listeners';
 
 const NO_MODIFIERS = { command: false, shift: false, alt: false };
@@ -10,6 +14,8 @@ export class TestHost implements Host {
   private readonly foreground = new Listeners<[boolean]>();
   private keyListeners: ((press: KeyPress) => boolean)[] = [];
 
+  readonly physicalKeys = new Listeners<[PhysicalKeyEvent]>();
+  readonly onPhysicalKey = this.physicalKeys.add;
   readonly onForeground = this.foreground.add;
 
   setInFront(inFront: boolean) {
