@@ -33,7 +33,7 @@ export function createDecodeError(cause: unknown): AppError {
   }
   return new AppError(
     'unrecognisedFile',
-    'Padloft found no sound that it can read in this file.',
+    'This file is damaged, or is not a kind that Padloft reads: WAV, AIFF, MP3, M4A, FLAC, MP4 or MOV.',
     String(cause),
   );
 }

@@ -2,7 +2,7 @@ import type * as Picker from '@react-native-documents/picker';
 import type Share from 'react-native-share';
 import type { Documents, SharedFile } from '../../src/services/Documents';
 import type { ReadableFile } from '../../src/services/FileStore';
-import { safeFileName } from '../../src/text/fileNames';
+import { safeFileName, splitFileName } from '../../src/text/fileNames';
 import { failingAs } from '../../src/text/storageErrors';
 import {
   folderOf,
@@ -55,7 +55,8 @@ export function createNativeDocuments({
       throw new Error(copy.copyError);
     }
     const kept = decodeURIComponent(copy.localUri);
-    const path = await copyPath();
+    // iOS infers a media file's container from its extension.
+    const path = (await copyPath()) + splitFileName(name ?? '').extension;
     await fs.moveFile(kept, path);
     await removeIfThere(fs, folderOf(kept));
 
@@ -63,6 +64,7 @@ export function createNativeDocuments({
     return {
       name: name ?? 'Untitled',
       size,
+      absolutePath: path,
       read: (offset, length) =>
         failingAs('document', () =>
           readRange(fs, { path, size }, offset, length),

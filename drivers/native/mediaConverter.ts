@@ -1,3 +1,4 @@
+import type { ReadableFile } from '../../src/services/FileStore';
 import type { MediaConverter } from '../../src/services/MediaConverter';
 import type { Spec as MediaModule } from '../../src/specs/NativeMedia';
 import type { Spec as Safeguards } from '../../src/specs/NativeSafeguards';
@@ -14,6 +15,13 @@ interface Dependencies {
   fs: FileSystem;
   media: MediaModule;
   safeguards: Pick<Safeguards, 'replaceFile'>;
+}
+
+function getAbsolutePath({ name, absolutePath }: ReadableFile): string {
+  if (absolutePath === undefined) {
+    throw new Error(`${name} has no absolutePath`);
+  }
+  return absolutePath;
 }
 
 export function createNativeMediaConverter({
@@ -50,9 +58,17 @@ export function createNativeMediaConverter({
       ).catch(error => {
         throw createEncodeError(error);
       }),
-    extractAudio: (inputPath, wavPath) =>
+    async readAudioDuration(file) {
+      try {
+        const duration = await media.readAudioDuration(getAbsolutePath(file));
+        return duration < 0 ? null : duration;
+      } catch (error) {
+        throw createDecodeError(error);
+      }
+    },
+    extractAudio: (file, wavPath) =>
       writeAtomically(wavPath, 'wav', path =>
-        media.extractAudio(locate(fs, inputPath), path),
+        media.extractAudio(getAbsolutePath(file), path),
       ).catch(error => {
         throw createDecodeError(error);
       }),

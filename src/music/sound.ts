@@ -1,4 +1,5 @@
 import type { ByteCount, Frames, Hertz } from '../types/units';
+import { MAX_PITCH } from './limits';
 
 /** One note of a multi-sample. `sample.end` is excluded. */
 export interface SoundRegion {
@@ -60,4 +61,18 @@ export function framesOf(sound: SoundInfo): Frames {
 /** The free memory that a file of this size takes on a unit. */
 export function memoryCost(size: ByteCount): ByteCount {
   return Math.ceil(size / MEMORY_BLOCK) * MEMORY_BLOCK;
+}
+
+/** The single zone with which a multi-sample plays exactly as a plain sound does. */
+export function createFullRangeRegion(sound: SoundInfo): SoundRegion {
+  const { settings } = sound;
+  return {
+    'sample.start': 0,
+    'sample.end': framesOf(sound),
+    'sample.lokey': 0,
+    'sample.hikey': MAX_PITCH,
+    'sound.rootnote': settings['sound.rootnote'] ?? 60,
+    'sound.loopstart': settings['sound.loopstart'] ?? -1,
+    'sound.loopend': settings['sound.loopend'] ?? -1,
+  };
 }

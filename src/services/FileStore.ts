@@ -5,6 +5,8 @@ import type { ByteCount } from '../types/units';
 export interface ReadableFile {
   name: string;
   size: ByteCount;
+  /** Set on a phone for a picked file, so that the system's codecs can open it. */
+  absolutePath?: string;
   read(offset: ByteCount, length: ByteCount): Promise<Uint8Array>;
 }
 

@@ -1,6 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 import type { BySlot } from '../music/backup';
 import type { KeptByApp } from '../music/keptByApp';
+import type { JournalKind } from '../music/restore/journalWording';
 import type { ProjectPad } from '../music/restore/plan';
 import type { Failure } from '../types/errors';
 import type { ContentId, ProjectNumber, Serial, Slot } from '../types/ids';
@@ -45,6 +46,7 @@ export type RestoreDirection = 'apply' | 'revert';
 export interface RestoreSummary {
   id: string;
   serial: Serial;
+  kind: JournalKind;
   /** Example: "pattern A02". */
   subject: string;
   sourceTitle: string;

@@ -1,3 +1,8 @@
+import {
+  FACTORY_PAD_SETTINGS,
+  isDefaultPadSettings,
+  type DefaultPadSettings,
+} from '../music/samples/defaultPadSettings';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import { failingAs } from '../text/storageErrors';
 import { MODELS } from '../types/ids';
@@ -9,6 +14,7 @@ export interface Settings {
   themeOverride: Model | null;
   lastModel: Model | null;
   largeSceneGrid: boolean;
+  defaultPadSettings: DefaultPadSettings;
   playFromApp: boolean;
   soundCheckDone: boolean;
   connectAtStart: boolean;
@@ -20,6 +26,7 @@ export const DEFAULT_SETTINGS: Settings = {
   themeOverride: null,
   lastModel: null,
   largeSceneGrid: false,
+  defaultPadSettings: FACTORY_PAD_SETTINGS,
   playFromApp: false,
   soundCheckDone: false,
   connectAtStart: false,
@@ -38,6 +45,7 @@ const CHECKS: Record<keyof Settings, Check> = {
   themeOverride: isModel,
   lastModel: isModel,
   largeSceneGrid: isBoolean,
+  defaultPadSettings: isDefaultPadSettings,
   playFromApp: isBoolean,
   soundCheckDone: isBoolean,
   connectAtStart: isBoolean,

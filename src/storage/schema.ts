@@ -13,6 +13,7 @@ export const TABLE_NAMES = [
   'restores',
   'pad_overrides',
   'bounces',
+  'recordings',
   'midi_patterns',
   'thumbnails',
   'kits',

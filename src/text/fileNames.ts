@@ -10,7 +10,7 @@ const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 
 /** A name that every platform accepts as one plain file, as near to `name` as can be. */
 export function safeFileName(name: string): string {
-  const { stem, extension } = split(name);
+  const { stem, extension } = splitFileName(name);
   const allowed = shortened(stem.replace(FORBIDDEN, '_'));
   const trimmed = allowed.replace(/^[\s.]+|[\s.]+$/g, '') || 'Untitled';
   return `${WINDOWS_DEVICE.test(trimmed) ? '_' : ''}${trimmed}${extension}`;
@@ -18,11 +18,14 @@ export function safeFileName(name: string): string {
 
 /** `Backup.pak`, then `Backup (2).pak`. */
 export function numberedFileName(name: string, copy: number): string {
-  const { stem, extension } = split(name);
+  const { stem, extension } = splitFileName(name);
   return copy === 1 ? name : `${stem} (${copy})${extension}`;
 }
 
-function split(name: string): { stem: string; extension: string } {
+export function splitFileName(name: string): {
+  stem: string;
+  extension: string;
+} {
   const extension = /\.[a-z0-9]{1,8}$/i.exec(name)?.[0] ?? '';
   return { stem: name.slice(0, name.length - extension.length), extension };
 }

@@ -13,6 +13,10 @@ import {
 } from '../storage/NoteTemplateStore';
 import { PadOverrideStore } from '../storage/PadOverrideStore';
 import type { RecordCollection } from '../storage/RecordCollection';
+import {
+  openRecordingStore,
+  type RecordingRecord,
+} from '../storage/RecordingStore';
 import { openRecords, type Records } from '../storage/Records';
 import { SettingsStore } from '../storage/SettingsStore';
 import { SoundStore } from '../storage/SoundStore';
@@ -28,6 +32,8 @@ import { NoteAudition } from './preview/NoteAudition';
 import { Preview } from './preview/Preview';
 import { Drafts } from './projects/Drafts';
 import { InputMonitor } from './recording/InputMonitor';
+import { SampleRecorder } from './samples/SampleRecorder';
+import { UploadQueue } from './samples/UploadQueue';
 import { ProjectSounds } from './sounds/ProjectSounds';
 import { SoundCache } from './sounds/SoundCache';
 import { UnitThumbnails } from './sounds/UnitThumbnails';
@@ -51,6 +57,9 @@ export interface Context {
   bounces: BounceStore;
   inputMonitor: InputMonitor;
   takeRecorder: TakeRecorder;
+  recordings: RecordCollection<RecordingRecord>;
+  sampleRecorder: SampleRecorder;
+  uploadQueue: UploadQueue;
   sounds: SoundStore;
   soundCache: SoundCache;
   projectSounds: ProjectSounds;
@@ -76,6 +85,7 @@ export async function openContext(services: Services): Promise<Context> {
   const padOverrides = new PadOverrides(link, overrideStore, services.clock);
   const bounces = new BounceStore(records, services.files);
   const inputMonitor = new InputMonitor(services.audioInput, link);
+  const recordings = await openRecordingStore(records);
   const player = new Player(services);
   const previewContext = { services, link, drafts, projectSounds, player };
   return {
@@ -101,6 +111,14 @@ export async function openContext(services: Services): Promise<Context> {
       padOverrides,
       services,
     }),
+    recordings,
+    sampleRecorder: new SampleRecorder({
+      inputMonitor,
+      recordings,
+      services,
+      sounds,
+    }),
+    uploadQueue: new UploadQueue(),
     sounds,
     soundCache,
     projectSounds,

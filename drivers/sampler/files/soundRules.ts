@@ -2,7 +2,12 @@ import isEqual from 'fast-deep-equal';
 import { crcOf } from '../../../src/formats/bytes';
 import { MAX_SOUND_NAME } from '../../../src/music/limits';
 import { firmwareAtLeast } from '../../../src/music/models';
-import { framesOf, type Sound } from '../../../src/music/sound';
+import { BLANK_PAD } from '../../../src/music/pads';
+import {
+  createFullRangeRegion,
+  framesOf,
+  type Sound,
+} from '../../../src/music/sound';
 import {
   getMaxSoundDuration,
   MAX_SAMPLE_RATE,
@@ -111,11 +116,27 @@ export function changesFor(wanted: Metadata, held: Metadata): Metadata {
   return changes;
 }
 
-/** Settings can outlive a deleted sound. These keep the slot's next sound from inheriting them. */
-export function resetsFor(sound: Sound, held: Metadata): Metadata {
+/**
+ * Metadata can outlive a deleted sound. Returns the values that keep `sound` from inheriting any in
+ * `held`. No known request removes a tempo or zones, so those are overwritten with neutral values.
+ */
+export function buildResets(sound: Sound, held: Metadata): Metadata {
   const untrimmed = { 'sample.start': 0, 'sample.end': framesOf(sound) };
+  const hasTempo = Number(held['sound.bpm']) > 0;
+  const hasZones = Array.isArray(held.regions) && held.regions.length > 0;
   return {
     ...only(PLAIN_SETTINGS, key => key in held),
     ...only(untrimmed, key => Number(held[key]) > 0),
+    ...(hasTempo && { 'sound.bpm': BLANK_PAD.tempo }),
+    ...(hasZones && { regions: [createFullRangeRegion(sound)] }),
   };
+}
+
+/** True if the plain `sound` would play through a deleted multi-sample's zones in `held`. */
+export function hasStaleZones(sound: Sound, held: Metadata): boolean {
+  return (
+    sound.settings.regions === undefined &&
+    Array.isArray(held.regions) &&
+    held.regions.some(region => !isEqual(region, createFullRangeRegion(sound)))
+  );
 }

@@ -11,11 +11,12 @@ import { refreshMemory, requireRoom } from './memory';
 import { readMetadata } from './metadata';
 import {
   acceptedBy,
+  buildResets,
   changesFor,
   checkName,
   checkSound,
   differences,
-  resetsFor,
+  hasStaleZones,
 } from './soundRules';
 import { upload } from './streams';
 
@@ -76,7 +77,7 @@ async function describeNewSound(
   wanted: Metadata,
 ): Promise<void> {
   const held = await readMetadata(link.channel, slot);
-  const changes = changesFor({ ...resetsFor(sound, held), ...wanted }, held);
+  const changes = changesFor({ ...buildResets(sound, held), ...wanted }, held);
   try {
     const format = { channels: sound.channels, samplerate: sound.sampleRate };
     await writeMetadata(link, slot, { ...format, ...changes });
@@ -115,6 +116,12 @@ function fatalFlaw(
       'notVerified',
       'The sound arrived damaged, so it was removed from the sampler again. Check the cable and try again.',
       `The PCM has CRC ${sound.crc}, and the unit says ${held.crc}`,
+    );
+  }
+  if (hasStaleZones(sound, held)) {
+    return new AppError(
+      'refused',
+      'That slot still has the zones of a deleted multi-sample, so the sound was removed again. Choose another slot.',
     );
   }
   if (untaken.includes('regions')) {

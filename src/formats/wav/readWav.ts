@@ -34,7 +34,8 @@ export function isWav(bytes: Uint8Array): boolean {
   );
 }
 
-function ownSettingsIn(list: Uint8Array): Uint8Array | undefined {
+/** Returns the `TNGE` chunk in the body of a `LIST` chunk. */
+export function findSettingsJson(list: Uint8Array): Uint8Array | undefined {
   for (const { id, body } of chunksOf(list, 'INFO'.length)) {
     if (id === 'TNGE') {
       return body;
@@ -55,7 +56,7 @@ function findChunks(bytes: Uint8Array): KnownChunks {
     } else if (id === 'smpl' || id === 'acid') {
       found[id] = body;
     } else if (id === 'LIST') {
-      found.TNGE = found.TNGE ?? ownSettingsIn(body);
+      found.TNGE = found.TNGE ?? findSettingsJson(body);
     }
   }
   return found;

@@ -23,6 +23,10 @@ export interface SampleFormat extends AudioShape {
   bits: number;
 }
 
+export interface MultichannelFormat extends Omit<SampleFormat, 'channels'> {
+  channels: number;
+}
+
 export function damagedWav(): AppError {
   return new AppError(
     'damagedSound',
@@ -30,7 +34,7 @@ export function damagedWav(): AppError {
   );
 }
 
-export function readFormatChunk(body: Uint8Array): SampleFormat {
+export function parseFormatChunk(body: Uint8Array): MultichannelFormat {
   if (body.length < PLAIN_SIZE) {
     throw damagedWav();
   }
@@ -49,12 +53,6 @@ export function readFormatChunk(body: Uint8Array): SampleFormat {
       'This WAV file is compressed. Save it again as a plain 16-bit or 24-bit WAV.',
     );
   }
-  if (channels > 2) {
-    throw new AppError(
-      'unrecognisedFile',
-      `This WAV file has ${channels} channels. Save it again as mono or stereo.`,
-    );
-  }
   const isFloat = encoding === FLOAT;
   // Some programs give the size of a sample where that of a frame belongs.
   const width = Math.max(
@@ -66,7 +64,19 @@ export function readFormatChunk(body: Uint8Array): SampleFormat {
   if (!knownWidths.includes(width) || !hasRate) {
     throw damagedWav();
   }
-  return { channels: channels === 1 ? 1 : 2, sampleRate, isFloat, width, bits };
+  return { channels, sampleRate, isFloat, width, bits };
+}
+
+/** Accepts only mono and stereo. */
+export function readFormatChunk(body: Uint8Array): SampleFormat {
+  const { channels, ...format } = parseFormatChunk(body);
+  if (channels > 2) {
+    throw new AppError(
+      'unrecognisedFile',
+      `This WAV file has ${channels} channels. Save it again as mono or stereo.`,
+    );
+  }
+  return { ...format, channels: channels === 1 ? 1 : 2 };
 }
 
 /** Describes integer PCM. */

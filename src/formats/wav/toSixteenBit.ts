@@ -14,7 +14,7 @@ type SampleReader = (offset: ByteCount) => number;
  * The standard puts 24 bits at the top of four bytes, over a zero. ALSA's recorder puts them
  * at the bottom, under a zero or the sign, and writes the same header. Only the samples tell.
  */
-function* sitsInLowBytes(data: Uint8Array): Steps<boolean> {
+export function* isLowAligned(data: Uint8Array): Steps<boolean> {
   let usesLowByte = false;
   for (let offset = 0; offset < data.length; offset += 4) {
     const top = data[offset + 3];
@@ -43,7 +43,7 @@ function* readerFor(
     // Only 8-bit samples are unsigned.
     return offset => (data[offset] - 128) * 256;
   }
-  if (width === 3 || (bits === 24 && (yield* sitsInLowBytes(data)))) {
+  if (width === 3 || (bits === 24 && (yield* isLowAligned(data)))) {
     return offset => view.getInt16(offset + 1, true) + data[offset] / 256;
   }
   return offset => view.getInt32(offset, true) / 65536;

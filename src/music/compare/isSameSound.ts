@@ -1,5 +1,6 @@
 import equal from 'fast-deep-equal';
 import { UNNAMED_SOUND } from '../backup';
+import { getZones } from '../restore/multiSamples';
 import { framesOf, type SoundInfo, type SoundSettings } from '../sound';
 
 /** A sound on a unit, of which only the size is known until it has been described. */
@@ -28,7 +29,6 @@ function applyDefaultSettings(sound: SoundInfo): SoundSettings {
   return {
     'sound.loopstart': -1,
     'sound.loopend': -1,
-    regions: [],
     'sound.amplitude': 100,
     'sound.pitch': 0,
     'sound.pan': 0,
@@ -42,6 +42,7 @@ function applyDefaultSettings(sound: SoundInfo): SoundSettings {
     'sample.start': 0,
     'sample.end': framesOf(sound),
     ...sound.settings,
+    regions: [...getZones(sound)],
   };
 }
 

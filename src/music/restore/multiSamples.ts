@@ -1,14 +1,21 @@
+import equal from 'fast-deep-equal';
 import { type BackupContents, mapNumberedValues } from '../backup';
 import { clamp } from '../limits';
 import { ALL_PADS, padAt } from '../pads';
 import type { Pad, Project } from '../project';
-import type { SoundInfo, SoundRegion } from '../sound';
+import {
+  createFullRangeRegion,
+  type SoundInfo,
+  type SoundRegion,
+} from '../sound';
 import { replacePads } from './replacePads';
 
 const OCTAVE = 12;
 
+/** A single full-range zone counts as none. */
 export function getZones(sound: SoundInfo | undefined): readonly SoundRegion[] {
-  return sound?.settings.regions ?? [];
+  const regions = sound?.settings.regions ?? [];
+  return sound && equal(regions, [createFullRangeRegion(sound)]) ? [] : regions;
 }
 
 function removeZones(sound: SoundInfo): SoundInfo {

@@ -11,7 +11,7 @@ import { NEWEST_FIRMWARE } from '../../formats/backup/origin';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import type { StoredSound } from '../../storage/SoundStore';
 import { SPACE } from '../../theme';
-import { importWavSound } from '../../workflows/sounds/importWavSound';
+import { importSoundFile } from '../../workflows/samples/importSound';
 import {
   createStoredCatalog,
   type CatalogSound,
@@ -35,7 +35,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Picks a sound from the unit, a backup or a WAV file. Mount it only while it is open. */
+/** Picks a sound from the unit, a backup, a recording or a file. Mount it only while it is open. */
 export function SoundPicker({
   title,
   firmware = NEWEST_FIRMWARE.ep133,
@@ -50,7 +50,7 @@ export function SoundPicker({
   const [catalogId, setCatalogId] = useState<string | null>(null);
   const [fileCatalog, setFileCatalog] = useState<SoundCatalog | null>(null);
   const catalogs = [
-    ...useSoundCatalogs(),
+    ...useSoundCatalogs(firmware),
     ...extraCatalogs,
     ...(fileCatalog ? [fileCatalog] : []),
   ];
@@ -59,7 +59,7 @@ export function SoundPicker({
   async function openFile(): Promise<void> {
     const sound = await loadSound(async options => {
       const [file] = await context.services.documents.pick();
-      return file ? importWavSound(context, file, firmware, options) : null;
+      return file ? importSoundFile(context, file, firmware, options) : null;
     });
     if (sound) {
       setFileCatalog(
@@ -98,7 +98,7 @@ export function SoundPicker({
             />
           )}
           <Button
-            label="WAV file"
+            label="Audio file"
             icon={FolderOpen}
             onPress={openFile}
             style={!catalog && styles.fill}

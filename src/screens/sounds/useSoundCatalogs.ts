@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 import { useConnection } from '../../hooks/useConnection';
+import { useRecordings } from '../../hooks/useRecordings';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import { selectBackups } from '../../state/backups/slice';
+import { createRecordingCatalog } from '../../workflows/samples/recordings';
 import {
   createBackupCatalog,
   createStoredCatalog,
@@ -12,19 +14,25 @@ import {
 } from '../../workflows/sounds/soundCatalogs';
 
 /** The picker's sources, in order of preference. Add a source that every caller offers here. */
-export function useSoundCatalogs(): SoundCatalog[] {
+export function useSoundCatalogs(firmware: string): SoundCatalog[] {
   const context = useWorkflows();
   const { serial, product } = useConnection().unit ?? {};
   const backups = useAppSelector(selectBackups);
+  const recordings = useRecordings();
 
   return useMemo(() => {
-    const backupCatalogs = backups
+    const storedCatalogs = backups
       .filter(summary => summary.soundCount > 0)
       .map(summary => createBackupCatalog(context, summary));
+    if (recordings.length > 0) {
+      storedCatalogs.push(
+        createRecordingCatalog(context, recordings, firmware),
+      );
+    }
     if (serial) {
       return [
         createUnitCatalog(context, serial, `Your ${product}`),
-        ...backupCatalogs,
+        ...storedCatalogs,
       ];
     }
     const cachedSounds = listCachedUnitSounds(context);
@@ -34,7 +42,7 @@ export function useSoundCatalogs(): SoundCatalog[] {
       async () => cachedSounds,
     );
     return cachedSounds.length > 0
-      ? [...backupCatalogs, cacheCatalog]
-      : backupCatalogs;
-  }, [context, serial, product, backups]);
+      ? [...storedCatalogs, cacheCatalog]
+      : storedCatalogs;
+  }, [context, serial, product, backups, recordings, firmware]);
 }

@@ -1,6 +1,7 @@
 import { formatSlot } from '../../music/backup';
 import { describeSelection } from '../../music/restore/describeSelection';
-import { formatNames } from '../../music/restore/messages';
+import { getJournalWording } from '../../music/restore/journalWording';
+import { capitalize, formatNames } from '../../music/restore/messages';
 import {
   replacesContents,
   type RestoreRequest,
@@ -42,7 +43,7 @@ import {
 export type RestoreOutcome =
   StartOutcome | { state: 'cancelled' } | { state: 'failed'; failure: Failure };
 
-function runRestoreJob<Result>(
+export function runRestoreJob<Result>(
   serial: Serial | undefined,
   title: string,
   work: (visit: UnitVisit, job: Job) => Promise<Result>,
@@ -58,15 +59,18 @@ function runRestoreJob<Result>(
     });
 }
 
-function reportFinished(
+export function reportFinished(
   result: FinishedRestore,
   leftShut: ProjectNumber | null,
-  verb: string = 'Restored',
+  verb: string = getJournalWording(result.kind).pastTense,
 ): Thunk<void> {
   const { restoreId, subject, direction, rejectedSettings, skippedProjects } =
     result;
+  const { noun } = getJournalWording(result.kind);
   const sentences = [
-    direction === 'apply' ? `${verb} ${subject}.` : 'Restore undone.',
+    direction === 'apply'
+      ? `${verb} ${subject}.`
+      : `${capitalize(noun)} undone.`,
     rejectedSettings.length > 0 &&
       `The sampler did not take all settings of ${formatNames('sound', rejectedSettings.map(formatSlot))}.`,
     skippedProjects.length > 0 &&
@@ -142,8 +146,9 @@ export function resumeRestore(request: ContinueRequest): Thunk {
     const summary = getState().restores.summaries.find(
       ({ id }) => id === restoreId,
     );
+    const { noun } = getJournalWording(summary?.kind);
     const title =
-      direction === 'apply' ? 'Finishing the restore' : 'Undoing the restore';
+      direction === 'apply' ? `Finishing the ${noun}` : `Undoing the ${noun}`;
     const { result, leftShut } = await dispatch(
       runRestoreJob(summary?.serial, title, (visit, job) =>
         continueRestore(context, visit, request, job),

@@ -12,7 +12,7 @@ import { getAbsenceReason } from './readInventory';
 const MAX_INTERMEDIATE_SAVES = 8;
 
 /** Retries once after a CRC mismatch, which a transient cable error can cause. */
-async function downloadWithRetry(
+export async function downloadWithRetry(
   { soundCache }: Context,
   source: SoundSource,
   slot: Slot,

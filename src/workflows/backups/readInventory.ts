@@ -61,7 +61,7 @@ async function addProject(
 }
 
 /** Verifies the digest, so that a backup never references a corrupt cached file. */
-function isContentIntact(
+export function isContentIntact(
   { content }: Context,
   id: ContentId,
 ): Promise<boolean> {

@@ -13,8 +13,10 @@ import { hasCode } from '../../types/errors';
 import type { ProjectNumber, Serial, Slot } from '../../types/ids';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
+import type { Job } from '../jobs/Job';
 import { readSavedProject } from '../projects/reading';
 import { writeTargetOf } from '../projects/writeTarget';
+import type { UnitVisit } from '../unit/UnitVisit';
 import { requireUnit } from '../unit/visitUnit';
 
 /** Fraction of the progress range that the project reads take. */
@@ -39,6 +41,18 @@ export interface SnapshotReader {
   files: UnitFiles;
   /** Brings the stored copy of project `number` up to date. Resolves false if it is damaged. */
   updateProject(number: ProjectNumber): Promise<boolean>;
+}
+
+/** Reads every project afresh, including the open project's unsaved changes. */
+export function createVisitReader(visit: UnitVisit, job: Job): SnapshotReader {
+  return {
+    serial: visit.unit.serial,
+    files: visit.files,
+    async updateProject(number) {
+      const { file } = await visit.readProject(number, job.part(0, 0));
+      return file !== null;
+    },
+  };
 }
 
 async function readSounds(

@@ -87,7 +87,7 @@ async function prepareFiles(
   return sharedFiles;
 }
 
-async function shareAsArchive(
+export async function shareAsArchive(
   { documents, files }: Services,
   name: string,
   sharedFiles: readonly SharedFile[],

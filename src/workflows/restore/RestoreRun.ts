@@ -1,4 +1,10 @@
+import { formatSlot } from '../../music/backup';
 import { estimateWriteTime } from '../../music/restore/cost';
+import {
+  getJournalWording,
+  type JournalKind,
+} from '../../music/restore/journalWording';
+import { capitalize } from '../../music/restore/messages';
 import {
   RestoreStore,
   type RestoreDirection,
@@ -21,6 +27,7 @@ const PROJECT_TIME_FACTOR = 2;
 export interface FinishedRun {
   state: 'finished';
   restoreId: string;
+  kind: JournalKind;
   subject: string;
   direction: RestoreDirection;
   /** Slots whose audio was written but whose settings the unit did not fully accept. */
@@ -28,8 +35,25 @@ export interface FinishedRun {
   skippedProjects: ProjectNumber[];
 }
 
+function formatWriteReason({
+  kind,
+  direction,
+  subject,
+  sourceTitle,
+}: RestoreSummary): string {
+  const { noun, pastTense } = getJournalWording(kind);
+  if (direction === 'revert') {
+    return `${capitalize(noun)} undone`;
+  }
+  return kind === 'restore'
+    ? `Restore from “${sourceTitle}”`
+    : `${pastTense} ${subject}`;
+}
+
 /** One execution of `steps`. The record is durably unfinished from before the first write until after the last. */
 export class RestoreRun {
+  private readonly rejectedSettings: Slot[] = [];
+
   constructor(
     private readonly context: Context,
     private readonly visit: UnitVisit,
@@ -39,15 +63,7 @@ export class RestoreRun {
 
   async execute(job: Job): Promise<FinishedRun> {
     const { context, visit, steps } = this;
-    const rejectedSettings: Slot[] = [];
-    // Sounds come first, so that no written project references a sound that is still missing.
-    const operations = [
-      ...buildSoundOperations(context, visit.files, steps, slot =>
-        rejectedSettings.push(slot),
-      ),
-      ...steps.projects.writes.map(step => this.buildProjectOperation(step)),
-    ];
-
+    const operations = this.buildOperations();
     await job.checkpoint();
     await this.saveSummary({ status: 'unfinished', failure: null });
     try {
@@ -66,15 +82,44 @@ export class RestoreRun {
     await this.saveSummary({ status: 'finished' });
     job.part(1, 1, 'Finishing');
 
-    const { id: restoreId, subject, direction } = this.record.summary;
+    const { id: restoreId, kind, subject, direction } = this.record.summary;
     return {
       state: 'finished',
       restoreId,
+      kind,
       subject,
       direction,
-      rejectedSettings,
+      rejectedSettings: this.rejectedSettings,
       skippedProjects: steps.projects.skipped,
     };
+  }
+
+  private buildOperations(): Operation[] {
+    const { context, visit, steps } = this;
+    const { removals, writes } = buildSoundOperations(
+      context,
+      visit.files,
+      steps,
+      slot => this.handleRejectedSettings(slot),
+    );
+    const projectWrites = steps.projects.writes.map(step =>
+      this.buildProjectOperation(step),
+    );
+    // Sounds precede projects, so that no written project references a sound that is still missing.
+    // A move deletes its originals last. A restore deletes first, because it may need the memory.
+    return this.record.summary.kind === 'move'
+      ? [...writes, ...projectWrites, ...removals]
+      : [...removals, ...writes, ...projectWrites];
+  }
+
+  private handleRejectedSettings(slot: Slot): void {
+    if (this.record.summary.kind === 'move') {
+      throw new AppError(
+        'notVerified',
+        `The sampler did not take all settings of the copy in slot ${formatSlot(slot)}, so the original was kept.`,
+      );
+    }
+    this.rejectedSettings.push(slot);
   }
 
   private buildProjectOperation(step: ProjectStep): Operation {
@@ -90,11 +135,8 @@ export class RestoreRun {
     { number, file, kept }: ProjectStep,
     job: Job,
   ): Promise<void> {
-    const { direction, sourceTitle, startedProjects } = this.record.summary;
-    const reason =
-      direction === 'apply'
-        ? `Restore from “${sourceTitle}”`
-        : 'Restore undone';
+    const { startedProjects } = this.record.summary;
+    const reason = formatWriteReason(this.record.summary);
     let isWriteStarted = false;
     // Stored in advance, because the app can be closed at any point of the write.
     await this.saveSummary({

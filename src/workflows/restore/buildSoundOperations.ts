@@ -9,8 +9,14 @@ import type { Operation } from './runOperations';
 
 const METADATA_OPERATION_TIME: Milliseconds = 90;
 
+interface SoundOperations {
+  /** Empty the slots that get no new sound. */
+  removals: Operation[];
+  writes: Operation[];
+}
+
 /** True if `error` means that the sound in `slot` was written without some of its settings. */
-async function isSettingsRejection(
+export async function isSettingsRejection(
   files: UnitFiles,
   slot: Slot,
   error: unknown,
@@ -27,7 +33,7 @@ export function buildSoundOperations(
   files: UnitFiles,
   { unit, sounds }: RestoreSteps,
   onSettingsRejected: (slot: Slot) => void,
-): Operation[] {
+): SoundOperations {
   const finishWrite = async (
     entry: ListedSound,
     write: Promise<void>,
@@ -44,11 +50,14 @@ export function buildSoundOperations(
     await context.soundCache.describe({ serial: unit.serial, files }, entry);
   };
 
-  const removals = sounds.removals.map((slot): Operation => ({
+  const buildRemoval = (slot: Slot): Operation => ({
     label: 'Removing sounds',
     estimatedTime: METADATA_OPERATION_TIME,
     run: () => files.deleteSample(slot),
-  }));
+  });
+  const uploadSlots = new Set(sounds.uploads.map(({ slot }) => slot));
+  const replacedSlots = sounds.removals.filter(slot => uploadSlots.has(slot));
+  const emptiedSlots = sounds.removals.filter(slot => !uploadSlots.has(slot));
   const updates = sounds.updates.map(({ slot, changes }): Operation => ({
     label: 'Updating sound settings',
     estimatedTime: METADATA_OPERATION_TIME,
@@ -69,5 +78,8 @@ export function buildSoundOperations(
       );
     },
   }));
-  return [...removals, ...updates, ...uploads];
+  return {
+    removals: emptiedSlots.map(buildRemoval),
+    writes: [...replacedSlots.map(buildRemoval), ...updates, ...uploads],
+  };
 }

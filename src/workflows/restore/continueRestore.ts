@@ -1,11 +1,17 @@
+import { getJournalWording } from '../../music/restore/journalWording';
 import {
   RestoreStore,
   type RestoreDirection,
   type RestoreJournal,
+  type RestoreSummary,
 } from '../../storage/RestoreStore';
 import { AppError } from '../../types/errors';
 import type { ProjectNumber, Slot } from '../../types/ids';
-import { readSnapshot, type UnitSnapshot } from '../backups/readUnitContents';
+import {
+  createVisitReader,
+  readSnapshot,
+  type UnitSnapshot,
+} from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import type { UnitVisit } from '../unit/UnitVisit';
@@ -40,16 +46,22 @@ function readUnit(
     before?.info,
     after?.info,
   ]);
-  const updateProject = async (number: ProjectNumber): Promise<boolean> => {
-    const { file } = await visit.readProject(number, job.part(0, 0));
-    return file !== null;
-  };
-  const reader = {
-    serial: visit.unit.serial,
-    files: visit.files,
-    updateProject,
-  };
+  const reader = createVisitReader(visit, job);
   return readSnapshot(context, reader, { ...job, candidates: { sounds } });
+}
+
+function formatBackupName({
+  kind,
+  direction,
+  sourceTitle,
+}: RestoreSummary): string {
+  const { noun } = getJournalWording(kind);
+  if (direction === 'revert') {
+    return `Before undoing a ${noun}`;
+  }
+  return kind === 'restore'
+    ? `Before restoring ${sourceTitle}`
+    : `Before finishing a ${noun}`;
 }
 
 /** Brings the unit to one side of a stored journal, from any state in between. */
@@ -84,10 +96,7 @@ export async function continueRestore(
     return { state: 'conflict', projects, slots };
   }
   const backupEnd = hasConflicts ? 0.5 : 0.1;
-  const backupName =
-    direction === 'apply'
-      ? `Before restoring ${stored.summary.sourceTitle}`
-      : 'Before undoing a restore';
+  const backupName = formatBackupName({ ...stored.summary, direction });
   const { sounds, copyWarning } = hasConflicts
     ? await createSafetyBackup(
         context,

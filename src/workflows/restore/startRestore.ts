@@ -72,15 +72,12 @@ async function refreshPreview(
   };
 }
 
-function buildSummary(
-  { source, unit }: RestorePreview,
-  request: RestoreRequest,
+export function createSummary(
+  details: Pick<RestoreSummary, 'serial' | 'kind' | 'subject' | 'sourceTitle'>,
 ): RestoreSummary {
   return {
+    ...details,
     id: newId(),
-    serial: unit.serial,
-    subject: describeSelection(request),
-    sourceTitle: source.original.title,
     createdAt: timeNow(),
     direction: 'apply',
     status: 'unfinished',
@@ -128,7 +125,12 @@ export async function startRestore(
     return { state: 'planChanged', preview };
   }
 
-  const summary = buildSummary(preview, request);
+  const summary = createSummary({
+    serial: preview.unit.serial,
+    kind: 'restore',
+    subject: describeSelection(request),
+    sourceTitle: preview.source.original.title,
+  });
   const { sounds, copyWarning } = needsBackup
     ? await createSafetyBackup(
         context,

@@ -19,7 +19,7 @@ import { discard } from '../../../src/state/projects/staging';
 import { undoFromToast } from '../../../src/state/toast';
 import { MODELS } from '../../../src/types/ids';
 import { buildLocalCommit } from '../../../src/workflows/localProjects/localCommit';
-import { importWavSound } from '../../../src/workflows/sounds/importWavSound';
+import { importSoundFile } from '../../../src/workflows/samples/importSound';
 import { TestApp } from '../../support/app/TestApp';
 import { createContents } from '../../support/audio/previewProject';
 import { createSine } from '../../support/audio/tones';
@@ -192,7 +192,7 @@ test('a WAV file gets a name that the unit accepts', async () => {
   const app = await startOfflineApp();
   const file = createReadableFile(writeWav(TONE), 'Café "kick" number 12.wav');
   const sound = await app.clock.run(
-    importWavSound(app.context, file, '2.5.1', {}),
+    importSoundFile(app.context, file, '2.5.1', {}),
   );
   expect(sound.info.name).toBe('Cafe kick number');
 });
@@ -204,7 +204,7 @@ test('a WAV file longer than the unit takes is refused', async () => {
     'long.wav',
   );
   await expect(
-    app.clock.run(importWavSound(app.context, file, '2.5.1', {})),
+    app.clock.run(importSoundFile(app.context, file, '2.5.1', {})),
   ).rejects.toThrow(/40 seconds/);
 });
 

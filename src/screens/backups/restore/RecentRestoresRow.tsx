@@ -8,6 +8,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Sheet } from '../../../components/Sheet';
 import { useConnection } from '../../../hooks/useConnection';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { getJournalWording } from '../../../music/restore/journalWording';
 import { capitalize } from '../../../music/restore/messages';
 import { selectIsRestoring } from '../../../state/restore/slice';
 import { resumeRestore } from '../../../state/restore/thunks';
@@ -18,6 +19,7 @@ import {
 } from '../../../storage/RestoreStore';
 
 function describeRestore({
+  kind,
   status,
   direction,
   sourceTitle,
@@ -27,7 +29,9 @@ function describeRestore({
     status !== 'finished' && 'Not finished',
     status === 'finished' && direction === 'revert' && 'Undone',
     formatDistanceToNow(createdAt, { addSuffix: true }),
-    sourceTitle,
+    kind === 'restore'
+      ? sourceTitle
+      : `${getJournalWording(kind).pastTense} in ${sourceTitle}`,
   ];
   return capitalize(parts.filter(Boolean).join(' · '));
 }

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../../components/Notice';
 import { useConnection } from '../../../hooks/useConnection';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { getJournalWording } from '../../../music/restore/journalWording';
+import { capitalize } from '../../../music/restore/messages';
 import {
   selectIsRestoring,
   selectUnfinishedRestore,
@@ -26,7 +28,9 @@ export function UnfinishedRestoreNotice({ onRun }: Props): ReactElement | null {
     return null;
   }
 
-  const { id, direction, subject, sourceTitle, failure } = restore;
+  const { id, kind, direction, subject, sourceTitle, failure } = restore;
+  const { noun, gerund } = getJournalWording(kind);
+  const source = kind === 'restore' ? ` from “${sourceTitle}”` : '';
   const isUndo = direction === 'revert';
   const disabled = status.state !== 'connected' || status.restart !== null;
   const runRestore = (target: RestoreDirection): void => {
@@ -35,8 +39,8 @@ export function UnfinishedRestoreNotice({ onRun }: Props): ReactElement | null {
   };
   const sentences = [
     isUndo
-      ? `Undoing the restore of ${subject} stopped part way.`
-      : `Restoring ${subject} from “${sourceTitle}” stopped part way.`,
+      ? `Undoing the ${noun} of ${subject} stopped part way.`
+      : `${gerund} ${subject}${source} stopped part way.`,
     failure?.code !== 'disconnected' && failure?.message,
     'Nothing is lost.',
     unverifiedProject &&
@@ -49,14 +53,14 @@ export function UnfinishedRestoreNotice({ onRun }: Props): ReactElement | null {
     onPress: () => runRestore(direction),
   };
   const undoAction = {
-    label: 'Undo restore',
+    label: `Undo ${noun}`,
     disabled,
     onPress: () => runRestore('revert'),
   };
   return (
     <Notice
       tone="warning"
-      title={isUndo ? 'Undo not finished' : 'Restore not finished'}
+      title={isUndo ? 'Undo not finished' : `${capitalize(noun)} not finished`}
       message={sentences.filter(Boolean).join(' ')}
       actions={isUndo ? [resumeAction] : [resumeAction, undoAction]}
       onDismiss={

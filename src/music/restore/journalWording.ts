@@ -1,0 +1,21 @@
+/** The operations that share the restore journal, and so its Resume and Undo. */
+export type JournalKind = 'restore' | 'move' | 'delete';
+
+interface JournalWording {
+  /** Also the imperative. */
+  noun: string;
+  gerund: string;
+  pastTense: string;
+}
+
+const WORDING: Record<JournalKind, JournalWording> = {
+  restore: { noun: 'restore', gerund: 'Restoring', pastTense: 'Restored' },
+  move: { noun: 'move', gerund: 'Moving', pastTense: 'Moved' },
+  delete: { noun: 'delete', gerund: 'Deleting', pastTense: 'Deleted' },
+};
+
+export function getJournalWording(
+  kind: JournalKind = 'restore',
+): JournalWording {
+  return WORDING[kind];
+}

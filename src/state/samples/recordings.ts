@@ -1,0 +1,56 @@
+import { sanitizeSoundName } from '../../music/soundLimits';
+import type { RecordingRecord } from '../../storage/RecordingStore';
+import { toFailure, type Failure } from '../../types/errors';
+import { prepareUploads } from '../../workflows/samples/prepareUploads';
+import { openRecording } from '../../workflows/samples/recordings';
+import { shareSounds } from '../../workflows/samples/shareSounds';
+import type { Thunk } from '../store';
+import { showToast, toastingFailure } from '../toast';
+import { SHARE_SOUNDS_JOB } from './library';
+
+export function queueRecording(recording: RecordingRecord): Thunk {
+  return (_dispatch, _getState, context) =>
+    prepareUploads(context, [
+      {
+        title: recording.sound.info.name,
+        openSource: () => openRecording(context, recording),
+      },
+    ]);
+}
+
+/** Resolves with null once the name is saved. */
+export function renameRecording(
+  id: string,
+  name: string,
+): Thunk<Promise<Failure | null>> {
+  return (_dispatch, _getState, { recordings }) =>
+    recordings
+      .updateRecord(id, recording => {
+        const info = {
+          ...recording.sound.info,
+          name: sanitizeSoundName(name.trim()),
+        };
+        return { ...recording, sound: { ...recording.sound, info } };
+      })
+      .then(() => null, toFailure);
+}
+
+export function shareRecording({ sound }: RecordingRecord): Thunk {
+  return toastingFailure((_dispatch, _getState, context) =>
+    context.jobs.run(SHARE_SOUNDS_JOB, 'Sharing a recording', job =>
+      shareSounds(context, [sound], job),
+    ),
+  );
+}
+
+export function deleteRecording(recording: RecordingRecord): Thunk {
+  return toastingFailure(
+    async (dispatch, _getState, { fileReclaimer, recordings }) => {
+      const { info, content } = recording.sound;
+      await recordings.removeRecord(recording.id);
+      const undo = toastingFailure(() => recordings.saveRecord(recording));
+      dispatch(showToast(`Deleted “${info.name}”.`, undo));
+      fileReclaimer.releaseFiles([content]);
+    },
+  );
+}

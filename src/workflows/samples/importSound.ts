@@ -1,0 +1,85 @@
+import { applyDefaultPadSettings } from '../../music/samples/defaultPadSettings';
+import { remapSettings } from '../../music/samples/remapSettings';
+import { getMaxSoundDuration } from '../../music/soundLimits';
+import type { ReadableFile } from '../../services/FileStore';
+import type { StoredSound } from '../../storage/SoundStore';
+import { AppError } from '../../types/errors';
+import type { Frames, Seconds } from '../../types/units';
+import type { WorkOptions } from '../../types/work';
+import type { Context } from '../Context';
+import type { FrameRange } from '../playback/Playable';
+import { createUnitSound } from './createUnitSound';
+import { openAudioFile, type AudioSource } from './openAudioFile';
+import { readAudio } from './readAudio';
+
+export function getMaxDuration(source: AudioSource, firmware: string): Seconds {
+  return getMaxSoundDuration(source.channelCount === 1 ? 1 : 2, firmware);
+}
+
+export function getMaxFrameCount(
+  source: AudioSource,
+  firmware: string,
+): Frames {
+  return getMaxDuration(source, firmware) * Math.round(source.sampleRate);
+}
+
+/** Stores `range` of `source` as a new sound with the default pad settings. Its slot is 0. */
+export async function importSoundRange(
+  context: Context,
+  source: AudioSource,
+  range: FrameRange,
+  options: WorkOptions,
+): Promise<StoredSound> {
+  const { services } = context;
+  const { signal } = options;
+  const audio = await readAudio(services.clock, source, { ...options, range });
+  const fileSettings = remapSettings(source.settings, {
+    startFrame: range.from,
+    rateRatio: 1,
+    frameCount: range.to - range.from,
+  });
+  const { defaultPadSettings } = await context.settings.load();
+  const settings = applyDefaultPadSettings(fileSettings, defaultPadSettings);
+  const sound = await createUnitSound(
+    services,
+    { audio, name: source.name, settings },
+    { signal },
+  );
+  return context.sounds.put(0, sound);
+}
+
+/** Stores all of `source` and closes it. Throws if it is too long for `firmware`. */
+export async function importWholeSound(
+  context: Context,
+  source: AudioSource,
+  firmware: string,
+  options: WorkOptions,
+): Promise<StoredSound> {
+  try {
+    if (source.frameCount > getMaxFrameCount(source, firmware)) {
+      throw new AppError(
+        'limit',
+        `This sound is longer than the ${getMaxDuration(source, firmware)} seconds that the sampler takes. Crop it in Samples first.`,
+      );
+    }
+    return await importSoundRange(
+      context,
+      source,
+      { from: 0, to: source.frameCount },
+      options,
+    );
+  } finally {
+    await source.close();
+  }
+}
+
+/** Stores any supported audio or video file as a sound that a unit with `firmware` accepts. */
+export async function importSoundFile(
+  context: Context,
+  file: ReadableFile,
+  firmware: string,
+  options: WorkOptions,
+): Promise<StoredSound> {
+  const source = await openAudioFile(context.services, file, options);
+  return importWholeSound(context, source, firmware, options);
+}

@@ -1,0 +1,53 @@
+import { formatSoundLabel } from '../../music/backup';
+import type { JournalKind } from '../../music/restore/journalWording';
+import { RestoreStore, type RestoreJournal } from '../../storage/RestoreStore';
+import type { StoredSound } from '../../storage/SoundStore';
+import type { UnitSnapshot } from '../backups/readUnitContents';
+import type { Context } from '../Context';
+import type { Job } from '../jobs/Job';
+import { planSteps } from '../restore/planSteps';
+import { RestoreRun } from '../restore/RestoreRun';
+import { createSummary, type FinishedRestore } from '../restore/startRestore';
+import type { UnitVisit } from '../unit/UnitVisit';
+
+interface LibraryChange {
+  kind: JournalKind;
+  journal: RestoreJournal;
+  unit: UnitSnapshot;
+  /** The unit's sounds that the change is about, freshly fetched. */
+  sounds: readonly StoredSound[];
+}
+
+function formatSubject(sounds: readonly StoredSound[]): string {
+  return sounds.length === 1
+    ? `sound ${formatSoundLabel(sounds[0].slot, sounds[0].info.name)}`
+    : `${sounds.length} sounds`;
+}
+
+/** Stores `journal` and executes it, so that the change can be resumed and undone like a restore. */
+export async function runJournal(
+  context: Context,
+  visit: UnitVisit,
+  { kind, journal, unit, sounds }: LibraryChange,
+  job: Job,
+): Promise<FinishedRestore> {
+  const infos = Object.fromEntries(
+    sounds.map(({ slot, info }) => [slot, info]),
+  );
+  const steps = await planSteps(context, journal, {
+    ...unit,
+    sounds: { ...unit.sounds, ...infos },
+  });
+  const summary = createSummary({
+    serial: unit.serial,
+    kind,
+    subject: formatSubject(sounds),
+    sourceTitle: 'Samples',
+  });
+  const record = await new RestoreStore(context.records).buildRecord(
+    summary,
+    journal,
+  );
+  const run = await new RestoreRun(context, visit, record, steps).execute(job);
+  return { ...run, copyWarning: null };
+}
