@@ -10,5 +10,10 @@ export function createAudioEngine(runner: WorkRunner): AudioEngine {
     renderPcm: (request, options) => renderPcm(runner, request, options),
     applyEffect: (audio, operations, options) =>
       runner.run('applyOperations', { audio, operations }, options),
+    detectKey: (audio, options) => runner.run('detectKey', audio, options),
+    detectOnsets: (audio, options) =>
+      runner.run('detectOnsets', audio, options),
+    extractStems: (audio, options) =>
+      runner.run('extractStems', audio, options),
   };
 }

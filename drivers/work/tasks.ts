@@ -1,14 +1,20 @@
 import { decodeSound } from '../../src/formats/backup/decodeSound';
 import { deflateEntry } from '../../src/formats/zip/deflateEntry';
 import type { Steps } from '../../src/types/work';
+import { detectKey } from '../audio/analysis/detectKey';
+import { detectOnsets } from '../audio/analysis/detectOnsets';
 import { endPcmRender, readPcmBatch } from '../audio/pcm/pcmTasks';
 import { applyOperations } from '../audio/processing/applyOperations';
 import { endRender, readRender } from '../audio/renderTasks';
+import { extractStems } from '../audio/stems/extractStems';
 
 // All heavy work, by name. A task is `(input, shared) => Steps<result>`, where the input and
 // the result are plain data. Typed arrays in a result are handed over, so a task keeps none.
 const TASKS = {
   applyOperations,
+  detectKey,
+  detectOnsets,
+  extractStems,
   readPcmBatch,
   endPcmRender,
   decodeSound,

@@ -1,4 +1,5 @@
 import type { FloatAudio } from '../music/floatAudio';
+import type { DetectedKey, Onset, Stems } from '../music/processing/analysis';
 import type { AudioOperation } from '../music/processing/operations';
 import type { PcmChunk, PcmFormat } from '../formats/wav/stereoPcm';
 import type { Project } from '../music/project';
@@ -104,4 +105,9 @@ export interface AudioEngine {
     operations: readonly AudioOperation[],
     options?: WorkOptions,
   ): Promise<FloatAudio>;
+  detectKey(audio: FloatAudio, options?: WorkOptions): Promise<DetectedKey>;
+  /** Every candidate onset in ascending order, including weak ones, for the caller to filter by strength. */
+  detectOnsets(audio: FloatAudio, options?: WorkOptions): Promise<Onset[]>;
+  /** An estimate by signal processing. It is most accurate for stereo audio. */
+  extractStems(audio: FloatAudio, options?: WorkOptions): Promise<Stems>;
 }

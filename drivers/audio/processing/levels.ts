@@ -49,19 +49,23 @@ function findPeak(samples: Float32Array): number {
   return Math.sqrt(maxSquare);
 }
 
+export function* measurePeak(audio: FloatAudio): Steps<number> {
+  let peak = 0;
+  yield* forEachBlock(getFrameCount(audio), (from, to) => {
+    for (const samples of audio.channels) {
+      peak = Math.max(peak, findPeak(samples.subarray(from, to)));
+    }
+  });
+  return peak;
+}
+
 /** Scales `audio` in place to `NORMALIZED_PEAK_DECIBELS` if its peak exceeds `minPeak`. */
 export function* normalizeAudio(
   audio: FloatAudio,
   minPeak = 0,
 ): Steps<FloatAudio> {
   const frameCount = getFrameCount(audio);
-  let peak = 0;
-  const measurement = forEachBlock(frameCount, (from, to) => {
-    for (const samples of audio.channels) {
-      peak = Math.max(peak, findPeak(samples.subarray(from, to)));
-    }
-  });
-  yield* scaleProgress(measurement, 0, 0.5);
+  const peak = yield* scaleProgress(measurePeak(audio), 0, 0.5);
   if (peak <= minPeak) {
     return audio;
   }

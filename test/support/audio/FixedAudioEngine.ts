@@ -76,6 +76,9 @@ export class FixedAudioEngine implements AudioEngine {
   readonly streams: FixedStream[] = [];
   unrendered: UnrenderedPad[] = [];
   applyEffect = engine.applyEffect;
+  detectKey = engine.detectKey;
+  detectOnsets = engine.detectOnsets;
+  extractStems = engine.extractStems;
 
   render(request: RenderRequest, options: WorkOptions = {}) {
     const stream = new FixedStream(request, this.unrendered, options);

@@ -1,0 +1,111 @@
+import type { FloatAudio } from '../../../src/music/floatAudio';
+import type { Hertz, MidiPitch, Seconds } from '../../../src/types/units';
+import type { Steps } from '../../../src/types/work';
+import { getWindowLength } from '../fft/windows';
+import { forEachBlock } from '../processing/steps';
+import {
+  convertHertzToPitch,
+  createSpectrumReader,
+  interpolatePeakBin,
+  isLocalMaximum,
+  sumValues,
+} from './spectrum';
+
+const WINDOW_DURATION: Seconds = 0.35;
+const MIN_FREQUENCY: Hertz = 38;
+const MAX_FREQUENCY: Hertz = 2000;
+/** A partial has `MIN_PROMINENCE` times the mean power of the two bins just outside its main lobe. */
+const MIN_PROMINENCE = 15;
+const MAIN_LOBE_RADIUS = 3;
+const BINS_PER_SEMITONE = 10;
+const BIN_COUNT = 12 * BINS_PER_SEMITONE;
+/** Higher partials are mostly overtones, so their weight halves with each octave above this pitch. */
+const ROLL_OFF_PITCH: MidiPitch = 64;
+/** The extra weights at the start and the end, where the tonic is most likely. They separate relative keys. */
+const START_WEIGHT = 4;
+const END_WEIGHT = 1.5;
+const BOUNDARY_FRACTION = 0.12;
+
+export interface Chroma {
+  /** The weight of each pitch class, from C. */
+  weights: number[];
+  /** The fraction of the energy that is in sinusoidal partials. */
+  tonalFraction: number;
+}
+
+/** `position` ranges from 0 to 1 over the sound. */
+function getPositionWeight(position: number): number {
+  return (
+    1 +
+    START_WEIGHT * Math.exp(-position / BOUNDARY_FRACTION) +
+    END_WEIGHT * Math.exp((position - 1) / BOUNDARY_FRACTION)
+  );
+}
+
+/** Sums `histogram` into semitones, after removing the circular mean of its offsets from concert pitch. */
+function foldHistogram(histogram: Float64Array): number[] {
+  const getAngle = (bin: number): number =>
+    (2 * Math.PI * bin) / BINS_PER_SEMITONE;
+  const sine = sumValues(
+    histogram.map((weight, bin) => weight * Math.sin(getAngle(bin))),
+  );
+  const cosine = sumValues(
+    histogram.map((weight, bin) => weight * Math.cos(getAngle(bin))),
+  );
+  const tuningOffset = Math.atan2(sine, cosine) / (2 * Math.PI);
+  const weights = new Array<number>(12).fill(0);
+  histogram.forEach((weight, bin) => {
+    weights[Math.round(bin / BINS_PER_SEMITONE - tuningOffset + 12) % 12] +=
+      weight;
+  });
+  return weights;
+}
+
+/** Accumulates the spectral peaks of mono audio by pitch class. */
+export function* computeChroma({
+  sampleRate,
+  channels: [samples],
+}: FloatAudio): Steps<Chroma> {
+  const windowLength = getWindowLength(WINDOW_DURATION, sampleRate);
+  const binWidth = sampleRate / windowLength;
+  const firstBin = Math.ceil(MIN_FREQUENCY / binWidth);
+  const endBin = Math.min(
+    MAX_FREQUENCY / binWidth,
+    windowLength / 2 - MAIN_LOBE_RADIUS,
+  );
+  const readSpectrum = createSpectrumReader(samples, windowLength);
+  const histogram = new Float64Array(BIN_COUNT);
+  let totalEnergy = 0;
+  let tonalEnergy = 0;
+
+  function accumulateWindow(centre: number): void {
+    const powers = readSpectrum(centre - windowLength / 2);
+    const positionWeight = getPositionWeight(centre / samples.length);
+    totalEnergy += sumValues(powers, firstBin);
+    for (let bin = firstBin; bin < endBin; bin++) {
+      const noiseFloor =
+        (powers[bin - MAIN_LOBE_RADIUS] + powers[bin + MAIN_LOBE_RADIUS]) / 2;
+      if (
+        powers[bin] > MIN_PROMINENCE * noiseFloor &&
+        isLocalMaximum(powers, bin)
+      ) {
+        const pitch = convertHertzToPitch(
+          interpolatePeakBin(powers, bin) * binWidth,
+        );
+        const registerWeight = Math.min(
+          1,
+          2 ** ((ROLL_OFF_PITCH - pitch) / 12),
+        );
+        histogram[Math.round(pitch * BINS_PER_SEMITONE) % BIN_COUNT] +=
+          Math.sqrt(powers[bin]) * registerWeight * positionWeight;
+        tonalEnergy += sumValues(powers, bin - 1, bin + 2);
+      }
+    }
+  }
+
+  yield* forEachBlock(samples.length, accumulateWindow, windowLength / 4);
+  return {
+    weights: foldHistogram(histogram),
+    tonalFraction: totalEnergy > 0 ? tonalEnergy / totalEnergy : 0,
+  };
+}
