@@ -14,7 +14,7 @@ import {
 } from './comparison';
 import { isSameSound } from './isSameSound';
 
-const FIELD_NAMES: Record<keyof Pad, string> = {
+export const FIELD_NAMES: Record<keyof Pad, string> = {
   slot: 'slot',
   trimStart: 'trim start',
   trimLength: 'trim length',

@@ -9,6 +9,7 @@ import type { Pad, Project } from '../project';
 import { getZones } from '../restore/multiSamples';
 import { replacePads } from '../restore/replacePads';
 import type { SoundInfo } from '../sound';
+import type { NoteTemplate } from './noteTemplates';
 import { mapGroupEvents } from './padEvents';
 
 export interface PadUpdate {
@@ -40,6 +41,23 @@ export function findMixedFields(pads: readonly Pad[]): (keyof Pad)[] {
   return listFields(BLANK_PAD).filter(field =>
     pads.some(pad => !equal(pad[field], pads[0][field])),
   );
+}
+
+/** One update for each of `pads` that `changes` or `template` would alter. */
+export function buildBulkUpdates(
+  project: Project,
+  pads: readonly PadId[],
+  changes: Partial<Pad>,
+  template: NoteTemplate | null,
+): PadUpdate[] {
+  return pads
+    .map(pad => {
+      const values = template
+        ? { ...changes, root: template.notes[pad.pad - 1] }
+        : changes;
+      return { pad, changes: diffPadFields(padAt(project, pad), values) };
+    })
+    .filter(update => listFields(update.changes).length > 0);
 }
 
 /** Throws `limit` if a note would leave the MIDI range. */

@@ -1,4 +1,5 @@
 import { count, listed } from '../../text/quantities';
+import { padName } from '../pads';
 import { formatNames } from './messages';
 import { sortUnique, type Selection } from './request';
 
@@ -16,6 +17,7 @@ export function describeSelection(selection: Selection): string {
         patterns = [],
         scenes = [],
         groups = [],
+        pads = [],
         sounds = [],
       } = selection;
       const parts = [
@@ -23,6 +25,7 @@ export function describeSelection(selection: Selection): string {
         scenes.length > 0 && formatNames('scene', sortUnique(scenes)),
         groups.length > 0 &&
           `the pads of ${formatNames('group', [...groups].sort())}`,
+        pads.length > 0 && formatNames('pad', pads.map(padName)),
         sounds.length > 0 && count(sounds.length, 'sound'),
       ];
       return listed(parts.filter(part => part !== false));

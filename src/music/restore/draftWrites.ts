@@ -68,6 +68,7 @@ function buildPartsWrite(
   const sceneResult = assignScenes(source, patternResult, scenes, numbers);
   const pads = [
     ...ALL_PADS.filter(({ group }) => groups.includes(group)),
+    ...(selection.pads ?? []),
     ...(selection.includeOldSounds ? oldSoundPads : []),
   ];
   // A project with both live loops and patterns or scenes can crash the firmware.

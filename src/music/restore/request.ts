@@ -1,5 +1,6 @@
 import type {
   Group,
+  PadId,
   PatternId,
   ProjectNumber,
   SceneNumber,
@@ -36,6 +37,8 @@ export interface PartsSelection extends FromProject {
   scenes?: readonly SceneNumber[];
   /** All twelve pads of each. */
   groups?: readonly Group[];
+  /** Single pads outside `groups`. */
+  pads?: readonly PadId[];
   sounds?: readonly Slot[];
   /**
    * `own` overwrites the same numbers; `free` uses unused numbers.

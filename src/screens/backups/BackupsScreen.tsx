@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import Archive from 'lucide-react-native/icons/archive';
+import Drum from 'lucide-react-native/icons/drum';
 import Import from 'lucide-react-native/icons/import';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
@@ -14,6 +15,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import { pickAndImportFiles } from '../../state/backups/importing';
 import { makeStyles, SPACE } from '../../theme';
+import { NewKitSheet } from '../kits/NewKitSheet';
 import { Screen } from '../navigation/Screen';
 import { useFirstRunActions } from '../navigation/useFirstRunActions';
 import { BackUpSheet } from './create/BackUpSheet';
@@ -23,6 +25,7 @@ import { useLibraryItems } from './library/useLibraryItems';
 import { useSelectedTarget } from './library/useSelectedTarget';
 import { LibraryDetail } from './LibraryDetail';
 import type { BackupsRoutes, LibraryTarget } from './routes';
+import { useLibraryNavigation } from './useLibraryNavigation';
 
 interface LayoutProps {
   /** The first is the main action. */
@@ -90,6 +93,8 @@ export function BackupsScreen({
 }: NativeStackScreenProps<BackupsRoutes, 'Backups'>): ReactElement {
   const dispatch = useAppDispatch();
   const [isBackUpOpen, setIsBackUpOpen] = useState(false);
+  const [isNewKitOpen, setIsNewKitOpen] = useState(false);
+  const { openDetail } = useLibraryNavigation();
   const items = useLibraryItems();
   const target = useSelectedTarget(items, route.params?.target);
   const actions: Action[] = [
@@ -103,6 +108,7 @@ export function BackupsScreen({
       icon: ShieldCheck,
       onPress: () => setIsBackUpOpen(true),
     },
+    { label: 'New kit', icon: Drum, onPress: () => setIsNewKitOpen(true) },
   ];
   return (
     <>
@@ -110,6 +116,12 @@ export function BackupsScreen({
         <EmptyLayout actions={actions} />
       ) : (
         <ListLayout actions={actions} target={target} />
+      )}
+      {isNewKitOpen && (
+        <NewKitSheet
+          onCreated={({ id }) => openDetail({ kind: 'kit', id })}
+          onClose={() => setIsNewKitOpen(false)}
+        />
       )}
       <BackUpSheet
         visible={isBackUpOpen}

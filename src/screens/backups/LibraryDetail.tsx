@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
+import { KitDetail } from '../kits/KitDetail';
 import { MidiPatternDetail } from '../midi/MidiPatternDetail';
 import { BackupDetail } from './detail/BackupDetail';
 import { useLibraryItems } from './library/useLibraryItems';
@@ -13,6 +14,8 @@ export function LibraryDetail({ target }: Props): ReactElement {
   switch (target.kind) {
     case 'midi':
       return <MidiPatternDetail key={target.id} id={target.id} />;
+    case 'kit':
+      return <KitDetail key={target.id} id={target.id} />;
     case 'backup':
       return <BackupDetail key={target.id} target={target} />;
   }

@@ -13,7 +13,10 @@ export interface BackupTarget {
 }
 
 /** What a detail page shows. Each kind of library item adds a member here and a case to `LibraryDetail`. */
-export type LibraryTarget = BackupTarget | { kind: 'midi'; id: MidiPatternId };
+export type LibraryTarget =
+  | BackupTarget
+  | { kind: 'midi'; id: MidiPatternId }
+  | { kind: 'kit'; id: string };
 
 export type BackupsRoutes = BounceRoutes & {
   /** `target` is the detail shown beside the list in a wide window. */

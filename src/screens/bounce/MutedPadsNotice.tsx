@@ -19,8 +19,8 @@ export function MutedPadsNotice(): ReactElement | null {
   return (
     <Notice
       tone="warning"
-      title={`${count(padCount, 'pad is', 'pads are')} still turned down`}
-      message="Padloft has the old volumes safe. Stop the unit first, because a Supertone pad cannot be changed while it sounds."
+      title={`${count(padCount, 'pad is', 'pads are')} still muted or altered`}
+      message="Padloft has the old settings safe. Stop the unit first, because a Supertone pad cannot be changed while it sounds."
       actions={[
         {
           label: 'It has stopped: put them back',

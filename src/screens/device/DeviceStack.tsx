@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { BounceScreen } from '../bounce/BounceScreen';
 import { BounceResultScreen } from '../bounce/result/BounceResultScreen';
 import { STACK_PROPS } from '../navigation/stackProps';
+import { PadsScreen } from '../pads/PadsScreen';
 import { DeviceScreen } from './DeviceScreen';
 import type { DeviceRoutes } from './routes';
 
@@ -12,6 +13,7 @@ export function DeviceStack(): ReactElement {
   return (
     <Stack.Navigator {...STACK_PROPS}>
       <Stack.Screen name="Device" component={DeviceScreen} />
+      <Stack.Screen name="Pads" component={PadsScreen} />
       <Stack.Screen name="Bounce" component={BounceScreen} />
       <Stack.Screen name="BounceResult" component={BounceResultScreen} />
     </Stack.Navigator>

@@ -2,9 +2,13 @@ import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACE } from '../../theme';
 import { BounceTile } from '../bounce/BounceTile';
+import { PadsTile } from '../pads/PadsTile';
 
 /** Each renders one `Tile` with the given style. */
-const TILES: ComponentType<{ style: StyleProp<ViewStyle> }>[] = [BounceTile];
+const TILES: ComponentType<{ style: StyleProp<ViewStyle> }>[] = [
+  PadsTile,
+  BounceTile,
+];
 
 export function ToolTiles(): ReactElement | null {
   if (TILES.length === 0) {

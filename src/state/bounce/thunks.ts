@@ -127,7 +127,7 @@ export function restorePads(): Thunk {
     dispatch(
       showToast(
         isRestored
-          ? 'The volumes are back'
+          ? 'The pads are back as they were'
           : 'The unit is still playing. Stop it first.',
       ),
     );

@@ -4,6 +4,7 @@ import type { BackupRecord } from '../../storage/BackupStore';
 import { toFailure, type Failure } from '../../types/errors';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
+import { importKitFile } from '../kits/kitFiles';
 import {
   getMidiTitle,
   isMidiDocument,
@@ -52,6 +53,10 @@ async function importFile(
       job,
     );
     return { itemNames: [name], warnings: [] };
+  }
+  const kit = await importKitFile(context, file, job);
+  if (kit) {
+    return { itemNames: [kit.name], warnings: [] };
   }
   const { records, skippedFiles } = await importBackupFile(context, file, job);
   return {

@@ -77,7 +77,9 @@ export class PadOverrides {
   /** Never rejects: a pad that cannot be restored now stays stored, and is counted by `countUnrestoredPads`. */
   clearLayer(name: string): Promise<void> {
     this.layers.layersByName.delete(name);
-    return this.trySyncPads();
+    const result = this.trySyncPads();
+    this.changes.emit();
+    return result;
   }
 
   clearAllLayers(): Promise<void> {

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useKitItems } from '../../kits/useKitItems';
 import { useMidiPatternItems } from '../../midi/useMidiPatternItems';
 import type { LibraryItem } from './LibraryItem';
 import { useBackupItems } from './useBackupItems';
@@ -7,11 +8,12 @@ import { useBackupItems } from './useBackupItems';
 export function useLibraryItems(query: string = ''): LibraryItem[] {
   const backups = useBackupItems(query);
   const midiPatterns = useMidiPatternItems(query);
+  const kits = useKitItems(query);
   return useMemo(
     () =>
-      [...backups, ...midiPatterns].sort(
+      [...backups, ...midiPatterns, ...kits].sort(
         (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
       ),
-    [backups, midiPatterns],
+    [backups, midiPatterns, kits],
   );
 }

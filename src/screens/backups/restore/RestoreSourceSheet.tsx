@@ -1,4 +1,9 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { RestartNotice } from '../../../components/RestartNotice';
 import { Sheet } from '../../../components/Sheet';
 import { useConnection } from '../../../hooks/useConnection';
@@ -7,9 +12,13 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { MODEL_NAMES } from '../../../music/models';
 import { describeSelection } from '../../../music/restore/describeSelection';
 import type { Selection } from '../../../music/restore/request';
-import { selectUnfinishedRestore } from '../../../state/restore/slice';
+import {
+  selectIsRestoring,
+  selectUnfinishedRestore,
+} from '../../../state/restore/slice';
 import type { RestoreSource } from '../../../workflows/restore/RestoreSource';
 import { ConnectPrompt } from '../ConnectPrompt';
+import type { OptionsProps } from './DestinationOptions';
 import { RestoreBody } from './RestoreBody';
 import { RestoreFooter } from './RestoreFooter';
 import { UnfinishedRestoreNotice } from './UnfinishedRestoreNotice';
@@ -21,6 +30,8 @@ interface Props {
   /** Defaults to "Restore" and the selection's name. */
   title?: string;
   confirmLabel?: string;
+  /** Further options, shown above the plan. */
+  ExtraOptions?: ComponentType<OptionsProps>;
   /** Receives the adjusted selection when the restore finishes, even if the sheet was closed meanwhile. */
   onRestored?: (selection: Selection) => void;
   onClose: () => void;
@@ -32,6 +43,7 @@ export function RestoreSourceSheet({
   selection,
   title = `Restore ${describeSelection(selection)}`,
   confirmLabel = 'Restore',
+  ExtraOptions,
   onRestored,
   onClose,
 }: Props): ReactElement {
@@ -39,6 +51,7 @@ export function RestoreSourceSheet({
   // An interrupted restore can leave a sound without its settings, so it is resolved first.
   const isBlocked = useAppSelector(selectUnfinishedRestore) !== null;
   const serial = unit && !isBlocked ? unit.serial : null;
+  const isRestoring = useAppSelector(selectIsRestoring);
   const restore = useRestore(source, selection, serial, onRestored);
   const conversionNote =
     unit && unit.model !== source.model
@@ -74,6 +87,13 @@ export function RestoreSourceSheet({
       <UnfinishedRestoreNotice onRun={onClose} />
       {!unit && (
         <ConnectPrompt message="Padloft shows you what will change before it writes anything." />
+      )}
+      {serial !== null && ExtraOptions && (
+        <ExtraOptions
+          request={restore.request}
+          onChange={restore.changeRequest}
+          disabled={isRestoring}
+        />
       )}
       {serial !== null && <RestoreBody restore={restore} />}
     </Sheet>

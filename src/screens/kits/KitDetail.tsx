@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { FooterBar } from '../../components/FooterBar';
+import { Notice } from '../../components/Notice';
+import { useLayout } from '../../hooks/useLayout';
+import { hasMusic } from '../../music/backup';
+import type { KitRecord } from '../../storage/KitStore';
+import { DetailPage, useHasInspector } from '../backups/detail/DetailPage';
+import { PadActionBar } from '../pads/PadActionBar';
+import { PadWorkspace } from '../pads/PadWorkspace';
+import { usePadEditor } from '../pads/usePadEditor';
+import { KitMenu } from './KitMenu';
+import { LoadKitButton } from './LoadKitButton';
+import { useKitBank } from './useKitBank';
+import { describeKit } from './useKitItems';
+import { useKits } from './useKits';
+
+function KitPage({ kit }: { kit: KitRecord }): ReactElement {
+  // A snapshot needs the width for its four groups.
+  const hasInspector = useHasInspector() && kit.kind === 'kit';
+  const isDesktop = useLayout().size === 'desktop';
+  const editor = usePadEditor(useKitBank(kit), hasInspector);
+  const isEmpty = !hasMusic(editor.bank.project);
+
+  return (
+    <DetailPage
+      title={kit.name}
+      subtitle={describeKit(kit)}
+      actions={<KitMenu kit={kit} />}
+      footer={
+        <FooterBar style={isDesktop && styles.footerRow}>
+          <PadActionBar editor={editor} isPrimary={false} />
+          <LoadKitButton kit={kit} />
+        </FooterBar>
+      }
+    >
+      {isEmpty && (
+        <Notice message="Tap a pad to give it a sound. Every change is saved as you go." />
+      )}
+      <PadWorkspace editor={editor} />
+    </DetailPage>
+  );
+}
+
+export function KitDetail({ id }: { id: string }): ReactElement | null {
+  const kit = useKits().find(other => other.id === id);
+  return kit ? <KitPage kit={kit} /> : null;
+}
+
+const styles = StyleSheet.create({ footerRow: { flexDirection: 'row' } });

@@ -1,0 +1,50 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import type { PadEditor } from './usePadEditor';
+
+/** The buttons for the selected pads. */
+export function PadActionBar({
+  editor,
+  isPrimary,
+}: {
+  editor: PadEditor;
+  isPrimary: boolean;
+}): ReactElement {
+  const { selection, assignedPads, hasInspector, setSheet } = editor;
+  const [pad] = assignedPads;
+  const isBulk = assignedPads.length > 1;
+  return (
+    <View style={styles.bar}>
+      <ButtonRow>
+        <Button
+          label="More"
+          icon={Ellipsis}
+          disabled={selection.pads.length === 0}
+          onPress={() => setSheet({ kind: 'menu', pads: selection.pads })}
+        />
+        <Button
+          label="Copy"
+          icon={Copy}
+          disabled={assignedPads.length !== 1}
+          onPress={() => setSheet({ kind: 'copy', pad })}
+        />
+        {!hasInspector && (
+          <Button
+            label={isBulk ? 'Bulk Settings' : 'Pad Detail'}
+            variant={isPrimary ? 'primary' : 'secondary'}
+            disabled={!pad}
+            onPress={() =>
+              setSheet(isBulk ? { kind: 'bulk' } : { kind: 'detail', pad })
+            }
+          />
+        )}
+      </ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { flexGrow: 1 } });

@@ -1,0 +1,27 @@
+import type { BySlot } from '../../music/backup';
+import type { Target } from '../../music/models';
+import type { PadOperation } from '../../music/padEdits/padOperation';
+import type { Project } from '../../music/project';
+import type { SoundInfo } from '../../music/sound';
+import type { ProjectRecord } from '../../storage/ProjectStore';
+import type { StoredSound } from '../../storage/SoundStore';
+import type { Group, PadId } from '../../types/ids';
+
+/** A set of pads that the pad editor shows and changes: a project's, a kit's or a snapshot's. */
+export interface PadBank {
+  id: string;
+  project: Project;
+  /** `project` without its staged edits. */
+  storedProject: Project;
+  groups: readonly Group[];
+  target: Target | null;
+  /** Where the audio comes from: the unit at `home`, or else `sounds`. */
+  owner: Pick<ProjectRecord, 'home' | 'sounds'>;
+  soundInfos: BySlot<SoundInfo>;
+  /** Why nothing can be changed now, in the user's words. */
+  blockedReason: string | null;
+  /** Rejects with an `AppError`. On success it shows a toast with Undo. */
+  applyOperation(operation: PadOperation): Promise<void>;
+  assignSound(pad: PadId, sound: StoredSound): void;
+  playPad(pad: PadId): void;
+}

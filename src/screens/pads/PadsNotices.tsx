@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { useConnection } from '../../hooks/useConnection';
+import { useJob } from '../../hooks/useJobs';
+import { useAppSelector } from '../../hooks/useStore';
+import type { Draft } from '../../music/edits/draft';
+import { PADS_JOB } from '../../state/pads/changeUnitPads';
+import { selectIsRestoring } from '../../state/restore/slice';
+import type { ProjectHome, ProjectRecord } from '../../storage/ProjectStore';
+import { SPACE } from '../../theme';
+import { MutedPadsNotice } from '../bounce/MutedPadsNotice';
+import { CommitNotices } from '../scenes/staging/CommitNotices';
+import { ReviewSheet } from '../scenes/staging/ReviewSheet';
+
+interface Props {
+  record: ProjectRecord;
+  draft: Draft;
+  home: ProjectHome;
+}
+
+/** What stands between the pads of a unit's project and a write. */
+export function PadsNotices({ record, draft, home }: Props): ReactElement {
+  const { status, unit, connect } = useConnection();
+  const isWriting = useJob(PADS_JOB) !== null;
+  const isRestoring = useAppSelector(selectIsRestoring);
+  const [isReviewOpen, setIsReviewOpen] = useState(false);
+
+  if (unit?.serial !== home.serial) {
+    return (
+      <View style={styles.row}>
+        <Text variant="small" tone="soft" style={styles.message}>
+          {status.state === 'error'
+            ? status.failure.message
+            : 'Connect a device to change these pads. They are shown as last read.'}
+        </Text>
+        {!unit && (
+          <Button
+            label="Connect"
+            busy={status.state === 'connecting'}
+            onPress={connect}
+          />
+        )}
+      </View>
+    );
+  }
+  return (
+    <>
+      {/* A write in progress is marked as not written until it is verified. */}
+      {!isWriting && !isRestoring && (
+        <CommitNotices
+          home={home}
+          failure={record.pending && record.notWritten}
+          conflictCount={draft.conflicts.length}
+          onReview={() => setIsReviewOpen(true)}
+        />
+      )}
+      <MutedPadsNotice />
+      {isReviewOpen && (
+        <ReviewSheet draft={draft} onClose={() => setIsReviewOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  message: { flex: 1 },
+});

@@ -1,0 +1,121 @@
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FooterBar } from '../../components/FooterBar';
+import { IconButton } from '../../components/IconButton';
+import { useFocusedDraft } from '../../hooks/useFocusedDraft';
+import { useLayout } from '../../hooks/useLayout';
+import { useProjectRecord } from '../../hooks/useProject';
+import type { Draft } from '../../music/edits/draft';
+import { padName } from '../../music/pads';
+import { PADS_JOB } from '../../state/pads/changeUnitPads';
+import type { ProjectRecord } from '../../storage/ProjectStore';
+import { SPACE } from '../../theme';
+import { SOURCE_PROJECT_NUMBER } from '../../workflows/kits/kitSources';
+import { RestoreSourceSheet } from '../backups/restore/RestoreSourceSheet';
+import { NewKitSheet } from '../kits/NewKitSheet';
+import { Screen } from '../navigation/Screen';
+import { ProjectChooser } from '../scenes/projects/ProjectChooser';
+import { ProjectMenu } from '../scenes/projects/ProjectMenu';
+import { ProjectPlaceholder } from '../scenes/projects/ProjectPlaceholder';
+import { ReadFailureNotice } from '../scenes/projects/ReadFailureNotice';
+import { EffectBar } from './effects/EffectBar';
+import { PadActionBar } from './PadActionBar';
+import { PadsNotices } from './PadsNotices';
+import { PadWorkspace } from './PadWorkspace';
+import { usePadEditor } from './usePadEditor';
+import { useProjectBank, type PadUpload } from './useProjectBank';
+import { useUnitPadEvents } from './useUnitPadEvents';
+
+interface Props {
+  record: ProjectRecord;
+  draft: Draft;
+}
+
+function ProjectPads({ record, draft }: Props): ReactElement {
+  const [upload, setUpload] = useState<PadUpload | null>(null);
+  const [isCapturing, setIsCapturing] = useState(false);
+  const bank = useProjectBank(record, draft, setUpload);
+  const editor = usePadEditor(bank, useLayout().size === 'desktop');
+  const { home } = record;
+  useUnitPadEvents(home, editor.selection.followPad);
+
+  const footer = (
+    <FooterBar>
+      {home && <PadsNotices record={record} draft={draft} home={home} />}
+      <View style={styles.footerRow}>
+        {home && !bank.blockedReason && (
+          <EffectBar editor={editor} home={home} />
+        )}
+        <PadActionBar editor={editor} isPrimary />
+      </View>
+    </FooterBar>
+  );
+
+  return (
+    <Screen
+      title="Pads"
+      actions={
+        <IconButton
+          icon={PackagePlus}
+          label="Save as a kit or snapshot"
+          onPress={() => setIsCapturing(true)}
+        />
+      }
+      scrolls={false}
+      footer={footer}
+      inlineJobKinds={editor.sheet ? [PADS_JOB] : undefined}
+    >
+      <PadWorkspace
+        editor={editor}
+        header={
+          <>
+            <ProjectChooser actions={<ProjectMenu />} />
+            <ReadFailureNotice />
+          </>
+        }
+      />
+      {upload && home && (
+        <RestoreSourceSheet
+          source={upload.source}
+          selection={{
+            kind: 'parts',
+            from: SOURCE_PROJECT_NUMBER,
+            to: home.number,
+            pads: [upload.pad],
+          }}
+          title={`Upload a sound to pad ${padName(upload.pad)}`}
+          confirmLabel="Upload"
+          onClose={() => setUpload(null)}
+        />
+      )}
+      {isCapturing && (
+        <NewKitSheet
+          initialProjectId={record.id}
+          initialGroup={
+            editor.selection.pads[0]?.group ?? editor.selection.group
+          }
+          onClose={() => setIsCapturing(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function PadsScreen(): ReactElement {
+  const record = useProjectRecord();
+  const draft = useFocusedDraft();
+  if (record && draft) {
+    return <ProjectPads key={record.id} record={record} draft={draft} />;
+  }
+  return (
+    <Screen title="Pads" width="column">
+      <ProjectChooser />
+      <ProjectPlaceholder />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footerRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+});

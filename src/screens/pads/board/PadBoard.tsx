@@ -1,0 +1,164 @@
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { DragPreview } from '../../../components/drag/DragPreview';
+import { Text } from '../../../components/Text';
+import { useSize } from '../../../hooks/useSize';
+import { useHost } from '../../../hooks/useWorkflows';
+import { clamp } from '../../../music/limits';
+import { listFields } from '../../../music/padEdits/padUpdates';
+import { ALL_PADS, padAt, padName } from '../../../music/pads';
+import { SPACE } from '../../../theme';
+import type { PadId } from '../../../types/ids';
+import { getBankSoundName } from '../describePad';
+import type { PadEditor } from '../usePadEditor';
+import { GroupOverview } from './GroupOverview';
+import { PadTile } from './PadTile';
+import { SelectionBar } from './SelectionBar';
+import { usePadDrag } from './usePadDrag';
+
+interface Props {
+  editor: PadEditor;
+  /** Shown above the pads, beside the selection controls where there is room. */
+  header?: ReactNode;
+}
+
+const MIN_GROUP_WIDTH = 290;
+const MIN_TILE_HEIGHT = 66;
+const MAX_TILE_HEIGHT = 128;
+const CAPTION_HEIGHT = 24;
+
+/** How many groups fit side by side: 1, 2 or 4. With 1, only one group is shown. */
+function getColumnCount(width: number, groupCount: number): number {
+  return (
+    [4, 2].find(
+      columns => columns <= groupCount && width >= columns * MIN_GROUP_WIDTH,
+    ) ?? 1
+  );
+}
+
+/** The pads of a bank, laid out like the keypad. */
+export function PadBoard({ editor, header }: Props): ReactElement {
+  const host = useHost();
+  const { bank, selection, setSheet } = editor;
+  const { pressPad, isMultiSelect } = selection;
+  const { width, height, onLayout } = useSize();
+  const drag = usePadDrag(editor);
+
+  const columnCount = getColumnCount(width, bank.groups.length);
+  const isWide = columnCount > 1;
+  const groups = isWide ? bank.groups : [selection.group];
+  const groupHeight =
+    (height - SPACE.xs) / (groups.length / columnCount) -
+    (isWide ? CAPTION_HEIGHT : 0);
+  const tileHeight = clamp(
+    Math.floor(groupHeight / 4) - SPACE.s,
+    MIN_TILE_HEIGHT,
+    MAX_TILE_HEIGHT,
+  );
+
+  const handlePress = useCallback(
+    (id: PadId) => {
+      const { command, shift } = host.modifiers();
+      const isAdditive = isMultiSelect || command || shift;
+      host.haptic();
+      pressPad(id, isAdditive);
+      if (padAt(bank.project, id).slot > 0) {
+        bank.playPad(id);
+      } else if (!isAdditive && !bank.blockedReason) {
+        setSheet({ kind: 'sound', pad: id });
+      }
+    },
+    [bank, host, isMultiSelect, pressPad, setSheet],
+  );
+
+  function renderTile(id: PadId): ReactElement {
+    const pad = padAt(bank.project, id);
+    const hasUnsavedChanges =
+      listFields(editor.getUnsavedChanges(id)).length > 0;
+    return (
+      <PadTile
+        key={id.pad}
+        id={id}
+        pad={pad}
+        info={bank.soundInfos[pad.slot]}
+        owner={bank.owner}
+        height={tileHeight}
+        isSelected={selection.pads.includes(id)}
+        isEdited={
+          hasUnsavedChanges ||
+          (bank.owner.home !== null && pad !== padAt(bank.storedProject, id))
+        }
+        drag={drag}
+        onPress={handlePress}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.board}>
+      <View style={isWide ? styles.headerRow : styles.headerColumn}>
+        {header && <View style={isWide && styles.fill}>{header}</View>}
+        {width > 0 && groups.length < bank.groups.length && (
+          <GroupOverview editor={editor} dropZone={drag.dropZone} />
+        )}
+        <SelectionBar editor={editor} />
+      </View>
+      <ScrollView
+        onLayout={onLayout}
+        style={isWide ? styles.wideScroller : styles.scroller}
+        contentContainerStyle={styles.wrap}
+      >
+        {width > 0 &&
+          groups.map((group, index) => (
+            // Keyed by index, so that a tile being dragged stays mounted when another group is shown.
+            <View
+              key={index}
+              role="group"
+              aria-label={`Group ${group} pads`}
+              style={[
+                { width: `${100 / columnCount}%` },
+                isWide && styles.wideGroup,
+              ]}
+            >
+              {isWide && (
+                <Text
+                  variant="caption"
+                  tone={group}
+                  style={styles.caption}
+                >{`Group ${group}`}</Text>
+              )}
+              <View style={styles.wrap}>
+                {ALL_PADS.filter(id => id.group === group).map(renderTile)}
+              </View>
+            </View>
+          ))}
+      </ScrollView>
+      <DragPreview
+        session={drag.session}
+        renderItem={id => (
+          <Text
+            variant="label"
+            tone={id.group}
+            numberOfLines={1}
+          >{`${padName(id)} ${getBankSoundName(bank, id)}`}</Text>
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { flex: 1 },
+  fill: { flex: 1 },
+  headerRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  headerColumn: { gap: SPACE.s },
+  scroller: { flex: 1, marginHorizontal: -SPACE.xs },
+  wideScroller: { flex: 1, marginHorizontal: -SPACE.xs - SPACE.s },
+  wideGroup: { paddingHorizontal: SPACE.s },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap' },
+  caption: {
+    minHeight: CAPTION_HEIGHT,
+    paddingTop: SPACE.s,
+    paddingHorizontal: SPACE.xs,
+  },
+});

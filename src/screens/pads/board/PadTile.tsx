@@ -1,0 +1,164 @@
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useSyncExternalStore, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { DragSource } from '../../../components/drag/DragSource';
+import { Icon } from '../../../components/Icon';
+import { spokenName } from '../../../components/spokenName';
+import { Text } from '../../../components/Text';
+import { Waveform } from '../../../components/Waveform';
+import { getPadIndex, isSupertone, padKey, padName } from '../../../music/pads';
+import type { Pad } from '../../../music/project';
+import type { SoundInfo } from '../../../music/sound';
+import { makeStyles, SPACE, withAlpha } from '../../../theme';
+import type { PadId } from '../../../types/ids';
+import { formatPadLength, formatSoundName } from '../describePad';
+import { EFFECT_LABELS } from '../effects/effectLabels';
+import { useActiveEffects } from '../effects/useActiveEffects';
+import type { PadBank } from '../PadBank';
+import { usePadPeaks } from '../usePadPeaks';
+import type { PadDrag } from './usePadDrag';
+
+interface Props {
+  id: PadId;
+  pad: Pad;
+  info: SoundInfo | undefined;
+  owner: PadBank['owner'];
+  height: number;
+  isSelected: boolean;
+  /** Has staged or unsaved changes. */
+  isEdited: boolean;
+  drag: PadDrag;
+  onPress: (id: PadId) => void;
+}
+
+/** From this height, a tile has room for its full padding. */
+const TALL_TILE_HEIGHT = 96;
+/** The two rows of text and the border. */
+const TEXT_HEIGHT = 40;
+
+function PadTileView({
+  id,
+  pad,
+  info,
+  owner,
+  height,
+  isSelected,
+  isEdited,
+  drag,
+  onPress,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { session, dropZone } = drag;
+  const dropIndex = getPadIndex(id);
+  const isDropTarget = useSyncExternalStore(
+    session.subscribe,
+    () => session.getState()?.dropIndex === dropIndex,
+  );
+  const peaks = usePadPeaks(owner, pad.slot);
+  const effects = useActiveEffects(owner.home, [id]);
+  const isEmpty = pad.slot === 0;
+  const name = formatSoundName(pad, info);
+  const length = formatPadLength(pad, info);
+  const padding = height >= TALL_TILE_HEIGHT ? SPACE.s : SPACE.xs;
+  const label = spokenName(
+    `Pad ${padName(id)}`,
+    name,
+    length,
+    ...effects.map(effect => EFFECT_LABELS[effect].state),
+    isEdited ? 'not saved' : undefined,
+  );
+
+  return (
+    <DragSource
+      session={session}
+      item={id}
+      activation="longPress"
+      style={styles.cell}
+    >
+      <Card
+        ref={dropZone.createTargetRef(dropIndex)}
+        label={label}
+        padding="none"
+        variant={isEmpty ? 'dashed' : 'card'}
+        selected={isSelected}
+        onPress={() => !session.shouldIgnorePress() && onPress(id)}
+        style={[
+          styles.tile,
+          { minHeight: height, paddingVertical: padding },
+          isEdited && styles.edited,
+          isDropTarget && styles.dropTarget,
+        ]}
+      >
+        <View style={styles.row}>
+          <Text variant="strong" tone={isEmpty ? 'soft' : id.group}>
+            {padKey(id.pad)}
+          </Text>
+          {isSelected && <Icon icon={Check} tone="accent" size={14} />}
+          <Text
+            variant="mono"
+            tone="soft"
+            numberOfLines={1}
+            style={styles.length}
+          >
+            {length}
+          </Text>
+        </View>
+        {info ? (
+          <Waveform
+            peaks={peaks}
+            height={height - TEXT_HEIGHT - 3 * padding}
+            tone={effects.includes('mute') ? 'soft' : id.group}
+          />
+        ) : (
+          <View style={styles.placeholder}>
+            {isEmpty && <Icon icon={Plus} tone="soft" size={18} />}
+            {isSupertone(pad) && (
+              <Icon icon={AudioWaveform} tone={id.group} size={18} />
+            )}
+          </View>
+        )}
+        <View style={styles.row}>
+          <Text
+            variant="small"
+            tone={info || isSupertone(pad) ? 'text' : 'soft'}
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {isEmpty ? ' ' : name}
+          </Text>
+          {effects.map(effect => (
+            <Icon
+              key={effect}
+              icon={EFFECT_LABELS[effect].icon}
+              tone="accent"
+              size={14}
+            />
+          ))}
+        </View>
+      </Card>
+    </DragSource>
+  );
+}
+
+export const PadTile = memo(PadTileView);
+
+const useStyles = makeStyles(({ colours }) => ({
+  cell: { width: '33.33%', padding: SPACE.xs },
+  tile: {
+    alignItems: 'stretch',
+    justifyContent: 'space-between',
+    paddingHorizontal: 10,
+  },
+  edited: { borderStyle: 'dashed', borderColor: colours.text },
+  dropTarget: {
+    borderColor: colours.accent,
+    backgroundColor: withAlpha(colours.accent, 0.2),
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  length: { flex: 1, textAlign: 'right' },
+  name: { flex: 1 },
+  placeholder: { alignItems: 'center' },
+}));

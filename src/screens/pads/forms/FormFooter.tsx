@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { JobProgress } from '../../../components/JobProgress';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { useJob } from '../../../hooks/useJobs';
+import { PADS_JOB } from '../../../state/pads/changeUnitPads';
+import { SPACE } from '../../../theme';
+import type { PadBank } from '../PadBank';
+import type { Submission } from '../useSubmission';
+
+interface Props {
+  bank: PadBank;
+  submission: Submission;
+  /** What confirming will do. */
+  summary?: string;
+  confirmLabel: string;
+  canConfirm: boolean;
+  onConfirm: () => Promise<void>;
+  /** Buttons before the confirming one. */
+  children?: ReactNode;
+}
+
+/** The footer of every pad form: progress, failure, and the button that writes. */
+export function FormFooter({
+  bank,
+  submission,
+  summary,
+  confirmLabel,
+  canConfirm,
+  onConfirm,
+  children,
+}: Props): ReactElement {
+  const { isBusy, failure, submit } = submission;
+  const job = useJob(PADS_JOB);
+  const hint = bank.blockedReason ?? summary;
+  if (isBusy && job) {
+    return <JobProgress job={job} />;
+  }
+  return (
+    <>
+      {failure && <Notice tone="bad" message={failure.message} />}
+      {hint ? (
+        <Text variant="small" tone="soft">
+          {hint}
+        </Text>
+      ) : null}
+      <View style={styles.buttons}>
+        {children}
+        <Button
+          label={failure ? 'Retry' : confirmLabel}
+          variant="primary"
+          busy={isBusy}
+          disabled={!canConfirm || bank.blockedReason !== null || job !== null}
+          onPress={() => submit(onConfirm)}
+          style={styles.confirm}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACE.s,
+  },
+  confirm: { flexGrow: 1, maxWidth: 360 },
+});

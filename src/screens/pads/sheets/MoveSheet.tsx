@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react';
+import { Notice } from '../../../components/Notice';
+import { RowGroup } from '../../../components/RowGroup';
+import { Sheet } from '../../../components/Sheet';
+import { Switch } from '../../../components/Switch';
+import { listMoveWarnings } from '../../../music/padEdits/listMoveWarnings';
+import { countPadNotes } from '../../../music/padEdits/padEvents';
+import { padAt, padName } from '../../../music/pads';
+import { count } from '../../../text/quantities';
+import type { PadId } from '../../../types/ids';
+import { getBankSoundName } from '../describePad';
+import { FormFooter } from '../forms/FormFooter';
+import type { PadBank } from '../PadBank';
+import type { PadEditor } from '../usePadEditor';
+import { useSubmission } from '../useSubmission';
+import { DestinationPicker } from './DestinationPicker';
+
+interface Props {
+  editor: PadEditor;
+  from: PadId;
+  initialDestination?: PadId;
+  onClose: () => void;
+}
+
+function describeMove(
+  bank: PadBank,
+  from: PadId,
+  to: PadId | undefined,
+): string {
+  if (!to) {
+    return 'Choose where it goes.';
+  }
+  return padAt(bank.project, to).slot > 0
+    ? `Goes to pad ${padName(to)}, and “${getBankSoundName(bank, to)}” goes to ${padName(from)}.`
+    : `Goes to pad ${padName(to)}.`;
+}
+
+export function MoveSheet({
+  editor: { bank, selection },
+  from,
+  initialDestination,
+  onClose,
+}: Props): ReactElement {
+  const submission = useSubmission();
+  const [to, setTo] = useState(initialDestination);
+  const [includesNotes, setIncludesNotes] = useState(true);
+  const { project } = bank;
+  const isSwap = to !== undefined && padAt(project, to).slot > 0;
+  const noteCount =
+    countPadNotes(project, from) + (to ? countPadNotes(project, to) : 0);
+  // A unit may hold a take that the app has not read yet.
+  const mayHaveNotes = noteCount > 0 || bank.owner.home !== null;
+  const warnings = to ? listMoveWarnings(project, from, to) : [];
+  const splitHint =
+    to && to.group !== from.group
+      ? ' Patterns are lengthened or copied where scenes need it.'
+      : '';
+
+  async function movePad(): Promise<void> {
+    if (to) {
+      await bank.applyOperation({ kind: 'move', from, to, includesNotes });
+      selection.followPad(to);
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      visible
+      title={`Move pad ${padName(from)}`}
+      subtitle={`“${getBankSoundName(bank, from)}” with all its settings`}
+      onClose={onClose}
+      footer={
+        <FormFooter
+          bank={bank}
+          submission={submission}
+          summary={describeMove(bank, from, to)}
+          confirmLabel={isSwap ? 'Swap' : 'Move'}
+          canConfirm={to !== undefined}
+          onConfirm={movePad}
+        />
+      }
+    >
+      <DestinationPicker
+        bank={bank}
+        from={from}
+        destinations={to ? [to] : []}
+        onPress={setTo}
+      />
+      {mayHaveNotes && (
+        <RowGroup>
+          <Switch
+            label={isSwap ? 'Take their notes along' : 'Take its notes along'}
+            detail={
+              includesNotes
+                ? `${count(noteCount, 'note')} in all patterns.${splitHint}`
+                : 'The notes stay, and play whatever lands on their pad.'
+            }
+            value={includesNotes}
+            onChange={setIncludesNotes}
+          />
+        </RowGroup>
+      )}
+      {warnings.length > 0 && (
+        <Notice tone="warning" message={warnings.join(' ')} />
+      )}
+    </Sheet>
+  );
+}

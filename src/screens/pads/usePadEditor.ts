@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { diffPadFields } from '../../music/padEdits/padUpdates';
+import { padAt, padName } from '../../music/pads';
+import type { Pad } from '../../music/project';
+import type { PadId, Slot } from '../../types/ids';
+import type { PadBank } from './PadBank';
+import { usePadSelection, type PadSelection } from './usePadSelection';
+
+/** A sheet names its own pad, because the selection follows the unit while it is open. */
+export type PadSheet =
+  | { kind: 'detail' | 'sound' | 'copy'; pad: PadId }
+  | { kind: 'move'; pad: PadId; destination?: PadId }
+  | { kind: 'menu'; pads: readonly PadId[] }
+  | { kind: 'bulk' };
+
+/** Unsaved Pad Detail changes. They lapse when the pad gets another sound. */
+interface PadDraft {
+  slot: Slot;
+  changes: Partial<Pad>;
+}
+
+export interface PadEditor {
+  bank: PadBank;
+  selection: PadSelection;
+  /** The selected pads that have a sound. */
+  assignedPads: readonly PadId[];
+  /** Whether the forms are shown beside the pads instead of in sheets. */
+  hasInspector: boolean;
+  sheet: PadSheet | null;
+  setSheet(sheet: PadSheet | null): void;
+  getUnsavedChanges(pad: PadId): Partial<Pad>;
+  setUnsavedChanges(pad: PadId, changes: Partial<Pad>): void;
+}
+
+export function usePadEditor(bank: PadBank, hasInspector: boolean): PadEditor {
+  const selection = usePadSelection();
+  const [sheet, setSheet] = useState<PadSheet | null>(null);
+  const [draftsByName, setDraftsByName] = useState<
+    Partial<Record<string, PadDraft>>
+  >({});
+
+  return {
+    bank,
+    selection,
+    assignedPads: selection.pads.filter(id => padAt(bank.project, id).slot > 0),
+    hasInspector,
+    sheet,
+    setSheet,
+    getUnsavedChanges(id) {
+      const pad = padAt(bank.project, id);
+      const draft = draftsByName[padName(id)];
+      return draft?.slot === pad.slot ? diffPadFields(pad, draft.changes) : {};
+    },
+    setUnsavedChanges(id, changes) {
+      const { slot } = padAt(bank.project, id);
+      setDraftsByName(drafts => ({
+        ...drafts,
+        [padName(id)]: { slot, changes },
+      }));
+    },
+  };
+}

@@ -1,0 +1,136 @@
+import { useMemo } from 'react';
+import { useAuditionNote } from '../../hooks/useAuditionNote';
+import { useProjectSounds } from '../../hooks/useProject';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useWorkflows } from '../../hooks/useWorkflows';
+import type { Draft } from '../../music/edits/draft';
+import {
+  describePadOperation,
+  planPadOperation,
+  type PadOperation,
+} from '../../music/padEdits/padOperation';
+import type { LinkStatus } from '../../services/DeviceLink';
+import { assignLocalPadSound } from '../../state/localProjects/thunks';
+import { changeUnitPads } from '../../state/pads/changeUnitPads';
+import { stagePlanned } from '../../state/projects/planning';
+import { undo } from '../../state/projects/staging';
+import { showToast, toastingFailure } from '../../state/toast';
+import type { ProjectHome, ProjectRecord } from '../../storage/ProjectStore';
+import type { StoredSound } from '../../storage/SoundStore';
+import { GROUPS, type PadId } from '../../types/ids';
+import { createPadSource } from '../../workflows/kits/kitSources';
+import { writeTargetOf } from '../../workflows/projects/writeTarget';
+import type { RestoreSource } from '../../workflows/restore/RestoreSource';
+import type { PadBank } from './PadBank';
+
+/** A sound that must be uploaded before `pad` can play it. */
+export interface PadUpload {
+  pad: PadId;
+  source: RestoreSource;
+}
+
+function getBlockedReason(
+  status: LinkStatus,
+  home: ProjectHome | null,
+): string | null {
+  if (!home) {
+    return null;
+  }
+  if (status.state !== 'connected' || status.unit.serial !== home.serial) {
+    return 'Connect a device';
+  }
+  if (status.restart) {
+    return 'Switch the unit off and on first.';
+  }
+  return status.unit.model ? null : 'Padloft only reads from this model.';
+}
+
+/** The chosen project as a bank. Changes are written to its unit, or staged if it is app-only. */
+export function useProjectBank(
+  record: ProjectRecord,
+  draft: Draft,
+  onUploadNeeded: (upload: PadUpload) => void,
+): PadBank {
+  const dispatch = useAppDispatch();
+  const context = useWorkflows();
+  const soundInfos = useProjectSounds();
+  const playPad = useAuditionNote();
+  const { id, home, sounds, model, firmware } = record;
+  const blockedReason = useAppSelector(state =>
+    getBlockedReason(state.connection, home),
+  );
+  const owner = useMemo(() => ({ home, sounds }), [home, sounds]);
+
+  return useMemo((): PadBank => {
+    async function applyOperation(operation: PadOperation): Promise<void> {
+      if (home) {
+        return dispatch(changeUnitPads(home, operation));
+      }
+      const edit = planPadOperation(draft.staged, operation, soundInfos);
+      if (dispatch(stagePlanned(() => edit))) {
+        dispatch(showToast(describePadOperation(operation), undo(id)));
+      }
+    }
+
+    async function assignSound(pad: PadId, sound: StoredSound): Promise<void> {
+      if (!home) {
+        return dispatch(assignLocalPadSound(pad, sound));
+      }
+      const unitSound = context.projectSounds.findStoredSound(
+        owner,
+        sound.slot,
+      );
+      if (unitSound?.content === sound.content) {
+        return applyOperation({
+          kind: 'assign',
+          pad,
+          slot: sound.slot,
+          sound: unitSound.info,
+        });
+      }
+      const target = writeTargetOf(context.units, {
+        serial: home.serial,
+        model,
+        firmware,
+      });
+      onUploadNeeded({
+        pad,
+        source: await createPadSource(
+          context,
+          draft.staged,
+          pad,
+          sound,
+          target.model,
+        ),
+      });
+    }
+
+    return {
+      id,
+      project: draft.staged,
+      storedProject: draft.stored,
+      groups: GROUPS,
+      target: model && { model, firmware },
+      owner,
+      soundInfos,
+      blockedReason,
+      applyOperation,
+      assignSound: (pad, sound) =>
+        dispatch(toastingFailure(() => assignSound(pad, sound))),
+      playPad,
+    };
+  }, [
+    blockedReason,
+    context,
+    dispatch,
+    draft,
+    firmware,
+    home,
+    id,
+    model,
+    onUploadNeeded,
+    owner,
+    playPad,
+    soundInfos,
+  ]);
+}

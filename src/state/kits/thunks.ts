@@ -1,0 +1,91 @@
+import type { KitRecord } from '../../storage/KitStore';
+import { findUniqueName } from '../../text/uniqueName';
+import type { ContentId } from '../../types/ids';
+import { createKit, type KitRequest } from '../../workflows/kits/createKit';
+import { shareKitFile } from '../../workflows/kits/kitFiles';
+import { buildKitRecord } from '../../workflows/kits/kitRecords';
+import { timeNow } from '../../workflows/stamps';
+import type { Thunk } from '../store';
+import { showToast, toastingFailure } from '../toast';
+
+export const KIT_JOB = 'kit';
+
+function listKitFiles(kit: KitRecord): ContentId[] {
+  return kit.sounds.map(sound => sound.content);
+}
+
+/** Rejects with an `AppError`. */
+export function saveNewKit(request: KitRequest): Thunk<Promise<KitRecord>> {
+  return async (dispatch, _getState, context) => {
+    const kit = await context.jobs.run(
+      KIT_JOB,
+      `Saving “${request.name}”`,
+      job => createKit(context, request, job),
+    );
+    dispatch(showToast(`Saved “${kit.name}” in Backups`));
+    return kit;
+  };
+}
+
+/** Shows `message` with an Undo that brings back `previous`. Its unused sounds are freed afterwards. */
+function offerUndo(message: string, previous: KitRecord): Thunk<void> {
+  return (dispatch, _getState, { content, fileReclaimer, kits }) => {
+    const undoChange = toastingFailure(() => {
+      // Pressing Undo closes the toast, which starts the sweep of these files.
+      content.spare(listKitFiles(previous));
+      return kits.saveRecord({ ...previous, updatedAt: timeNow() });
+    });
+    dispatch(showToast(message, undoChange));
+    fileReclaimer.releaseFiles(listKitFiles(previous));
+  };
+}
+
+/** Stores the result of `update` and offers Undo. Rejects with an `AppError`. */
+export function editKit(
+  id: string,
+  message: string,
+  update: (kit: KitRecord) => KitRecord,
+): Thunk {
+  return async (dispatch, _getState, { kits }) => {
+    const previous = kits.findRecord(id);
+    await kits.updateRecord(id, kit => ({
+      ...update(kit),
+      updatedAt: timeNow(),
+    }));
+    if (previous) {
+      dispatch(offerUndo(message, previous));
+    }
+  };
+}
+
+export function renameKit(id: string, name: string): Thunk {
+  return toastingFailure(
+    editKit(id, 'Renamed', kit => ({ ...kit, name: name.trim() || kit.name })),
+  );
+}
+
+export function duplicateKit(kit: KitRecord): Thunk {
+  return toastingFailure(async (dispatch, _getState, { kits }) => {
+    const name = findUniqueName(
+      `${kit.name} copy`,
+      kits.listRecords().map(other => other.name),
+    );
+    await kits.saveRecord(buildKitRecord({ ...kit, name }));
+    dispatch(showToast(`Saved “${name}” in Backups`));
+  });
+}
+
+export function deleteKit(kit: KitRecord): Thunk {
+  return toastingFailure(async (dispatch, _getState, { kits }) => {
+    await kits.removeRecord(kit.id);
+    dispatch(offerUndo(`Deleted “${kit.name}”`, kit));
+  });
+}
+
+export function shareKit(kit: KitRecord): Thunk {
+  return toastingFailure((_dispatch, _getState, context) =>
+    context.jobs.run(KIT_JOB, `Packing “${kit.name}”`, job =>
+      shareKitFile(context, kit, job),
+    ),
+  );
+}

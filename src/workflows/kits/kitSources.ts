@@ -1,0 +1,65 @@
+import { encodeKitPads } from '../../formats/kit/kitFile';
+import { BLANK_PROJECT } from '../../music/blankProject';
+import { withPad } from '../../music/edits/applyEdit';
+import { byGroup } from '../../music/groups';
+import { applyPadOperation } from '../../music/padEdits/padOperation';
+import { padAt } from '../../music/pads';
+import type { Project } from '../../music/project';
+import type { KitRecord } from '../../storage/KitStore';
+import type { StoredSound } from '../../storage/SoundStore';
+import type { Model, PadId } from '../../types/ids';
+import type { Context } from '../Context';
+import type { RestoreSource } from '../restore/RestoreSource';
+
+/** The number of the one project in each source made here. */
+export const SOURCE_PROJECT_NUMBER = 1;
+
+async function createSource(
+  { content }: Context,
+  kit: Pick<KitRecord, 'name' | 'model' | 'pads' | 'sounds'>,
+): Promise<RestoreSource> {
+  const project = {
+    number: SOURCE_PROJECT_NUMBER,
+    content: await content.put(encodeKitPads(kit)),
+  };
+  return {
+    title: kit.name,
+    model: kit.model,
+    projects: [project],
+    sounds: kit.sounds,
+  };
+}
+
+/** A kit's pads are in all four groups of the source, so that a restore can select any of them. */
+export function createKitSource(
+  context: Context,
+  kit: KitRecord,
+): Promise<RestoreSource> {
+  const pads = kit.kind === 'kit' ? byGroup(() => kit.pads.A) : kit.pads;
+  return createSource(context, { ...kit, pads });
+}
+
+/** A source whose pad `id` is that of `project` after `sound` is assigned to it. */
+export function createPadSource(
+  context: Context,
+  project: Project,
+  id: PadId,
+  sound: StoredSound,
+  model: Model,
+): Promise<RestoreSource> {
+  // A sound from a file has no slot. The restore moves it if this one is taken.
+  const slot = sound.slot || 1;
+  const unassigned = withPad(project, id, { ...padAt(project, id), slot: 0 });
+  const assigned = applyPadOperation(
+    unassigned,
+    { kind: 'assign', pad: id, slot, sound: sound.info },
+    {},
+  );
+  const { pads } = withPad(BLANK_PROJECT, id, padAt(assigned, id));
+  return createSource(context, {
+    name: sound.info.name,
+    model,
+    pads,
+    sounds: [{ ...sound, slot }],
+  });
+}
