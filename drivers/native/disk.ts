@@ -44,6 +44,22 @@ export async function appendBytes(
   }
 }
 
+/** Under Hermes, base64 encoding costs far more than rendering the audio does. */
+const base64ByChunk = new WeakMap<Uint8Array, string>();
+
+/** Encodes each distinct array once, so `chunks` must be immutable. */
+export async function appendChunks(
+  fs: FileSystem,
+  path: string,
+  chunks: readonly Uint8Array[],
+): Promise<void> {
+  for (const chunk of chunks) {
+    const base64 = base64ByChunk.get(chunk) ?? fromByteArray(chunk);
+    base64ByChunk.set(chunk, base64);
+    await fs.appendFile(path, base64, 'base64');
+  }
+}
+
 export async function removeIfThere(
   fs: FileSystem,
   path: string,

@@ -1,7 +1,12 @@
 import { fromByteArray } from 'base64-js';
 import type { SeekableFileWriter } from '../../src/services/FileStore';
 import { failingAs, storageError } from '../../src/text/storageErrors';
-import { appendBytes, removeIfThere, type FileSystem } from './disk';
+import {
+  appendBytes,
+  appendChunks,
+  removeIfThere,
+  type FileSystem,
+} from './disk';
 
 /** Writes to `path` in the order of the calls, and calls `finish` only if every piece arrived. */
 export async function openDraft(
@@ -27,6 +32,7 @@ export async function openDraft(
   await step(() => fs.writeFile(path, ''));
   return {
     append: bytes => step(() => appendBytes(fs, path, bytes)),
+    appendChunks: chunks => step(() => appendChunks(fs, path, chunks)),
     overwrite: (offset, bytes) =>
       step(() => fs.write(path, fromByteArray(bytes), offset, 'base64')),
     close() {

@@ -1,3 +1,4 @@
+import { joinBytes } from '../../src/formats/bytes';
 import type { SeekableFileWriter } from '../../src/services/FileStore';
 import { storageError } from '../../src/text/storageErrors';
 
@@ -60,6 +61,7 @@ export async function openWriter(
   return {
     append: bytes => writeAt(size, bytes),
     overwrite: writeAt,
+    appendChunks: chunks => writeAt(size, joinBytes(chunks)),
     close: () =>
       step(async () => {
         await stream.close();

@@ -20,6 +20,8 @@ export interface FileWriter {
 export interface SeekableFileWriter extends FileWriter {
   /** Replaces bytes that were already appended, such as a header whose sizes were unknown. */
   overwrite(offset: ByteCount, bytes: Uint8Array): Promise<void>;
+  /** Appends small arrays that are never modified afterwards. An array that recurs costs a phone much less. */
+  appendChunks(chunks: readonly Uint8Array[]): Promise<void>;
 }
 
 export interface StoredFile {

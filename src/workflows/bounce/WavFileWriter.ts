@@ -22,14 +22,13 @@ export interface WavFileSettings extends PcmFormat {
   path: string;
 }
 
-/** Streams stereo audio to a WAV file, and collects its peak and waveform. Await each append before the next. */
+/** Streams stereo audio to a WAV file, and collects its peak and waveform. */
 export class WavFileWriter {
   frameCount: Frames = 0;
   private readonly peakRuns: {
     startFrame: Frames;
     peaks: readonly number[];
   }[] = [];
-  private batchBuffer = new Uint8Array(0);
 
   private constructor(
     private readonly output: SeekableFileWriter,
@@ -60,20 +59,13 @@ export class WavFileWriter {
     return this.appendChunks([encodePcmChunk(audio, this.settings)]);
   }
 
-  /** Appends chunks that are already in the file's format, as one write. */
+  /** Appends chunks that are already in the file's format. */
   appendChunks(chunks: readonly PcmChunk[]): Promise<void> {
-    const size = chunks.reduce((sum, chunk) => sum + chunk.pcm.length, 0);
-    if (this.batchBuffer.length < size) {
-      this.batchBuffer = new Uint8Array(size);
-    }
-    let offset = 0;
     for (const { pcm, peaks } of chunks) {
-      this.batchBuffer.set(pcm, offset);
       this.peakRuns.push({ startFrame: this.frameCount, peaks });
       this.frameCount += pcm.length / getFrameSize(this.settings.bitDepth);
-      offset += pcm.length;
     }
-    return this.output.append(this.batchBuffer.subarray(0, size));
+    return this.output.appendChunks(chunks.map(chunk => chunk.pcm));
   }
 
   /** Appends silence until the file has at least `frameCount` frames. */

@@ -102,3 +102,13 @@ test('overwrite replaces bytes that were already appended', async () => {
   await writer.close();
   expect(await files.read('bounces/take')).toEqual(Uint8Array.of(1, 9, 3));
 });
+
+test('a chunk that recurs is appended each time', async () => {
+  const chunk = Uint8Array.of(1, 2);
+  const writer = await files.create('bounces/stem');
+  await writer.appendChunks([chunk, Uint8Array.of(3), chunk]);
+  await writer.close();
+  expect(await files.read('bounces/stem')).toEqual(
+    Uint8Array.of(1, 2, 3, 1, 2),
+  );
+});

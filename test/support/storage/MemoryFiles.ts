@@ -39,6 +39,10 @@ export class MemoryFiles implements FileStore {
         this.checkRoom();
         pieces.push(new Uint8Array(bytes));
       },
+      appendChunks: async (chunks: readonly Uint8Array[]) => {
+        this.checkRoom();
+        pieces.push(...chunks);
+      },
       overwrite: async (offset: number, bytes: Uint8Array) => {
         const content = Buffer.concat(pieces.splice(0));
         content.set(bytes, offset);
