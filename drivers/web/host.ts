@@ -1,5 +1,6 @@
 import type { Host, WheelTurn } from '../../src/services/Host';
 import type { Unsubscribe } from '../../src/types/work';
+import { confirmBeforeClose } from './confirmBeforeClose';
 import { createKeys, modifiersOf } from './keys';
 import { stayAwake } from './stayAwake';
 
@@ -42,6 +43,7 @@ export function createWebHost(): Host {
   return {
     deviceClass: 'desktop',
     stayAwake,
+    confirmBeforeClose,
     onForeground,
     haptic: () => {
       // A browser refuses, loudly, to vibrate before the first touch has ended.

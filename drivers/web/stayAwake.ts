@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../src/types/work';
+import { confirmBeforeClose } from './confirmBeforeClose';
 
 /** Null where the browser refuses, as it does for a hidden page or a low battery. The work goes on without it. */
 async function requestWakeLock(): Promise<WakeLockSentinel | null> {
@@ -28,11 +29,10 @@ export function stayAwake(): Unsubscribe {
   }
 
   document.addEventListener('visibilitychange', lockAgain, { signal });
-  window.addEventListener('beforeunload', event => event.preventDefault(), {
-    signal,
-  });
+  const allowClose = confirmBeforeClose();
   return () => {
     hold.abort();
+    allowClose();
     unlock();
   };
 }

@@ -1,5 +1,6 @@
 import type { Frames } from '../types/units';
 import type { Steps } from '../types/work';
+import type { FrameRange } from './frameRange';
 import type { Sound } from './sound';
 
 /** The lowest and highest sample of each run of `framesPerPeak` frames. */
@@ -132,4 +133,18 @@ export function getPeakRange(
     low: Math.max(-1, Math.min(...ranges.map(range => range.low)) / fullScale),
     high: Math.min(1, Math.max(...ranges.map(range => range.high)) / fullScale),
   };
+}
+
+/** The level, from 0 to 1, of each of `peakCount` equal parts of `range`. */
+export function getThumbnailPeaks(
+  levels: PeakLevels,
+  { from, to }: FrameRange,
+  peakCount: number,
+): number[] {
+  const framesPerPeak = (to - from) / peakCount;
+  return Array.from({ length: peakCount }, (_, index) => {
+    const start = from + index * framesPerPeak;
+    const { low, high } = getPeakRange(levels, start, start + framesPerPeak);
+    return Math.max(high, -low);
+  });
 }

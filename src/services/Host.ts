@@ -32,6 +32,8 @@ export interface Host {
   deviceClass: 'phone' | 'tablet' | 'desktop';
   /** Keeps the screen on and the app running until released. Holds may overlap. */
   stayAwake(): Unsubscribe;
+  /** Makes the host ask before its window closes, until released. Absent on phones, which cannot ask. */
+  confirmBeforeClose?(): Unsubscribe;
   /** The app came to the front or left it. */
   onForeground(listener: (inFront: boolean) => void): Unsubscribe;
   /** A light tick under the finger. */

@@ -1,5 +1,5 @@
 /** The operations that share the restore journal, and so its Resume and Undo. */
-export type JournalKind = 'restore' | 'move' | 'delete';
+export type JournalKind = 'restore' | 'move' | 'delete' | 'replace' | 'chop';
 
 interface JournalWording {
   /** Also the imperative. */
@@ -12,6 +12,8 @@ const WORDING: Record<JournalKind, JournalWording> = {
   restore: { noun: 'restore', gerund: 'Restoring', pastTense: 'Restored' },
   move: { noun: 'move', gerund: 'Moving', pastTense: 'Moved' },
   delete: { noun: 'delete', gerund: 'Deleting', pastTense: 'Deleted' },
+  replace: { noun: 'replace', gerund: 'Replacing', pastTense: 'Replaced' },
+  chop: { noun: 'chop', gerund: 'Chopping', pastTense: 'Chopped' },
 };
 
 export function getJournalWording(

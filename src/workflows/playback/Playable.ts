@@ -1,3 +1,4 @@
+import type { FrameRange } from '../../music/frameRange';
 import type { Project } from '../../music/project';
 import type { Sound } from '../../music/sound';
 import type { Passage } from '../../music/timeline';
@@ -6,11 +7,7 @@ import type { PadId } from '../../types/ids';
 import type { Frames, Hertz, MidiPitch, Ticks } from '../../types/units';
 import type { WorkOptions } from '../../types/work';
 
-/** `to` is exclusive. */
-export interface FrameRange {
-  from: Frames;
-  to: Frames;
-}
+export type { FrameRange };
 
 /** Random-access audio at any sample rate, such as a long WAV file on disk. */
 export interface FrameSource {

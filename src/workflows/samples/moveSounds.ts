@@ -1,18 +1,16 @@
-import { isSafeProject } from '../../formats/project/checkProject';
-import { encodeProject } from '../../formats/project/encodeProject';
-import { keptOf } from '../../music/keptByApp';
 import { numbersUpTo, PROJECT_COUNT } from '../../music/limits';
 import { describeShortfall } from '../../music/restore/cost';
 import { getMemoryShortfall } from '../../music/samples/memory';
 import { repointPads } from '../../music/samples/repointPads';
-import type { ProjectChange, RestoreJournal } from '../../storage/RestoreStore';
+import type { RestoreJournal } from '../../storage/RestoreStore';
 import { AppError } from '../../types/errors';
-import type { ProjectNumber, Slot } from '../../types/ids';
+import type { Slot } from '../../types/ids';
 import type { UnitSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import type { FinishedRestore } from '../restore/startRestore';
 import type { UnitVisit } from '../unit/UnitVisit';
+import { buildPadChanges } from './buildPadChanges';
 import { fetchSounds, requireAllSounds } from './fetchSounds';
 import { runJournal } from './runJournal';
 import { allocateSlots, scanSlots } from './scanSlots';
@@ -21,43 +19,6 @@ export interface MoveRequest {
   slots: readonly Slot[];
   /** The sounds keep their order, and take the free slots from this one on. */
   firstSlot: Slot;
-}
-
-function createProjectError(number: ProjectNumber): AppError {
-  return new AppError(
-    'damagedProject',
-    `Padloft cannot safely update the pads of Project ${number}, so nothing was moved. Restore that project from a backup first.`,
-  );
-}
-
-async function buildProjectChanges(
-  { content }: Context,
-  unit: UnitSnapshot,
-  destinations: ReadonlyMap<Slot, Slot>,
-): Promise<ProjectChange[]> {
-  const changes: ProjectChange[] = [];
-  for (const number of numbersUpTo(PROJECT_COUNT)) {
-    const file = unit.files[number];
-    if (!file || unit.corruptedProjects.includes(number)) {
-      throw createProjectError(number);
-    }
-    const project = repointPads(file.project, destinations);
-    if (project === file.project) {
-      continue;
-    }
-    const bytes = encodeProject(project, file, unit);
-    if (!isSafeProject(bytes, unit)) {
-      throw createProjectError(number);
-    }
-    const kept = keptOf(project, unit.hasSongs);
-    changes.push({
-      number,
-      before: { content: await content.put(file.bytes), kept },
-      after: { content: await content.put(bytes), kept },
-      isPartial: true,
-    });
-  }
-  return changes;
 }
 
 function requireMemoryForCopies(
@@ -92,7 +53,12 @@ export async function moveSounds(
     sounds.map(({ slot }, index) => [slot, freeSlots[index]]),
   );
   const journal: RestoreJournal = {
-    projects: await buildProjectChanges(context, unit, destinations),
+    projects: await buildPadChanges(
+      context,
+      unit,
+      numbersUpTo(PROJECT_COUNT),
+      project => repointPads(project, destinations),
+    ),
     sounds: sounds.flatMap((sound, index) => [
       {
         slot: freeSlots[index],

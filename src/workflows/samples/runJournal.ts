@@ -16,6 +16,8 @@ interface LibraryChange {
   unit: UnitSnapshot;
   /** The unit's sounds that the change is about, freshly fetched. */
   sounds: readonly StoredSound[];
+  /** Defaults to a description of `sounds`. */
+  subject?: string;
 }
 
 function formatSubject(sounds: readonly StoredSound[]): string {
@@ -28,7 +30,13 @@ function formatSubject(sounds: readonly StoredSound[]): string {
 export async function runJournal(
   context: Context,
   visit: UnitVisit,
-  { kind, journal, unit, sounds }: LibraryChange,
+  {
+    kind,
+    journal,
+    unit,
+    sounds,
+    subject = formatSubject(sounds),
+  }: LibraryChange,
   job: Job,
 ): Promise<FinishedRestore> {
   const infos = Object.fromEntries(
@@ -41,7 +49,7 @@ export async function runJournal(
   const summary = createSummary({
     serial: unit.serial,
     kind,
-    subject: formatSubject(sounds),
+    subject,
     sourceTitle: 'Samples',
   });
   const record = await new RestoreStore(context.records).buildRecord(

@@ -1,0 +1,44 @@
+import type { Group, PadId, Slot } from '../../types/ids';
+import { buildSoundPad } from '../edits/padSoundEdits';
+import type { FrameRange } from '../frameRange';
+import { mapNote, PAD_NUMBERS, padAt } from '../pads';
+import type { Project } from '../project';
+import { replacePads } from '../restore/replacePads';
+import type { SoundInfo } from '../sound';
+
+export interface SliceAssignment {
+  slices: readonly FrameRange[];
+  /** One per slice. */
+  pads: readonly PadId[];
+  /** Makes each slice stop the previous one. */
+  inMuteGroup: boolean;
+}
+
+/** The pads of `group` in the order of their MIDI notes, which starts at the bottom left. */
+export function listPadsInNoteOrder(group: Group): PadId[] {
+  return PAD_NUMBERS.map(pad => ({ group, pad })).sort(
+    (a, b) => mapNote(a) - mapNote(b),
+  );
+}
+
+/** Gives every pad the sound in `slot`, trimmed to its slice. */
+export function assignSlices(
+  project: Project,
+  slot: Slot,
+  sound: SoundInfo,
+  { slices, pads, inMuteGroup }: SliceAssignment,
+): Project {
+  return replacePads(project, pads, id => {
+    const { from, to } = slices[pads.indexOf(id)];
+    // Another root would transpose the notes already recorded on the pad.
+    const { root, midiChannel } = padAt(project, id);
+    return {
+      ...buildSoundPad(slot, sound),
+      trimStart: from,
+      trimLength: to - from,
+      inMuteGroup,
+      root,
+      midiChannel,
+    };
+  });
+}

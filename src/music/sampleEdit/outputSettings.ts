@@ -1,0 +1,77 @@
+import type { MidiPitch } from '../../types/units';
+import { clamp, MAX_PITCH } from '../limits';
+import { buildRegions, readLoop, writeLoop } from '../multiSample/regions';
+import { BLANK_PAD } from '../pads';
+import type { SoundSettings } from '../sound';
+import { includeTail, mapToOutput, type FrameMap } from './frameMap';
+import type { RenderPlan } from './renderPlan';
+import type { SampleEdit } from './SampleEdit';
+
+const POSITION_KEYS = [
+  'sound.loopstart',
+  'sound.loopend',
+  'sample.start',
+  'sample.end',
+  'sample.mode',
+  'regions',
+];
+
+/** The unit pairs this play mode with this release. */
+const KEY_MODE: SoundSettings = {
+  'sound.playmode': 'key',
+  'envelope.release': 15,
+};
+
+/** Omits every setting that refers to a frame of the audio. */
+export function omitPositions(settings: SoundSettings): SoundSettings {
+  return Object.fromEntries(
+    Object.entries(settings).filter(([key]) => !POSITION_KEYS.includes(key)),
+  );
+}
+
+/** Null for the default root, which every sound has until one is set. */
+export function getExplicitRoot(settings: SoundSettings): MidiPitch | null {
+  const root = settings['sound.rootnote'] ?? BLANK_PAD.root;
+  return root === BLANK_PAD.root ? null : clamp(Math.round(root), 0, MAX_PITCH);
+}
+
+function mapDefaultTrim(
+  settings: SoundSettings,
+  frameMap: FrameMap,
+): SoundSettings {
+  const { 'sample.start': start = 0, 'sample.end': end = 0 } = settings;
+  const trim = mapToOutput(frameMap, {
+    from: start,
+    to: end > 0 ? end : Infinity,
+  });
+  if (!trim || (start <= 0 && end <= 0)) {
+    return {};
+  }
+  return {
+    'sample.start': trim.from,
+    'sample.end': includeTail(frameMap, trim).to,
+  };
+}
+
+/** The `source` settings, with every position moved to where `plan` renders it. */
+export function buildOutputSettings(
+  source: SoundSettings,
+  { zones }: SampleEdit,
+  { parts }: RenderPlan,
+): SoundSettings {
+  if (zones.length > 0) {
+    return {
+      ...omitPositions(source),
+      ...(source['sound.playmode'] !== 'key' && KEY_MODE),
+      'sample.mode': 'multi',
+      regions: buildRegions(zones, parts),
+    };
+  }
+  const [{ frameMap }] = parts;
+  const loop = readLoop(source);
+  return {
+    ...omitPositions(source),
+    ...(loop && writeLoop(mapToOutput(frameMap, loop))),
+    ...mapDefaultTrim(source, frameMap),
+  };
+}
