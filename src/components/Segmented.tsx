@@ -13,6 +13,8 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   /** Tabs switch what is shown; radios set a value. */
   role?: 'tab' | 'radio';
+  /** By default, each segment's width follows its label. */
+  hasEqualWidths?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +25,7 @@ export function Segmented<Value>({
   value,
   onChange,
   role = 'tab',
+  hasEqualWidths,
   disabled,
   style,
 }: Props<Value>): ReactElement {
@@ -46,7 +49,7 @@ export function Segmented<Value>({
             selected={selected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, hasEqualWidths && styles.equalSegment]}
             {...focusProps(index)}
           >
             {selected && <View style={styles.thumb} />}
@@ -83,6 +86,7 @@ const useStyles = makeStyles(({ colours, radius }) => ({
     paddingHorizontal: 12,
     borderRadius: radius.button,
   },
+  equalSegment: { flexBasis: 0, paddingHorizontal: SPACE.xs },
   thumb: {
     position: 'absolute',
     inset: SPACE.xs,

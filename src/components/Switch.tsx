@@ -21,7 +21,7 @@ const KNOB = 20;
 const TRAVEL = 18;
 const MARGIN = 4;
 
-function SwitchMark({ on }: { on: boolean }): ReactElement {
+export function SwitchMark({ on }: { on: boolean }): ReactElement {
   const styles = useStyles();
   const position = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(on ? TRAVEL : 0, { duration: 120 }) }],

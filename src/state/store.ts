@@ -17,6 +17,7 @@ import { editorToolsSlice } from './editorTools';
 import { jobsSlice } from './jobs';
 import { newProjectSlice } from './localProjects/slice';
 import { stopPromptSlice } from './pads/stopPrompt';
+import { playSlice } from './play/slice';
 import { historySlice } from './projects/history';
 import { heldEditSlice } from './projects/planning';
 import { projectsSlice } from './projects/slice';
@@ -38,6 +39,7 @@ const reducer = combineSlices(
   importProblemsSlice,
   jobsSlice,
   newProjectSlice,
+  playSlice,
   projectsSlice,
   recordingOptionsSlice,
   restoresSlice,

@@ -18,6 +18,7 @@ export const TABLE_NAMES = [
   'thumbnails',
   'kits',
   'note_templates',
+  'chord_presets',
 ] as const;
 
 export type TableName = (typeof TABLE_NAMES)[number];

@@ -1,6 +1,10 @@
 import type { DeviceLink } from '../services/DeviceLink';
 import type { Services } from '../services/Services';
 import { BounceStore } from '../storage/BounceStore';
+import {
+  openChordPresetStore,
+  type ChordPresetRecord,
+} from '../storage/ChordPresetStore';
 import type { ContentStore } from '../storage/ContentStore';
 import { openKitStore, type KitRecord } from '../storage/KitStore';
 import {
@@ -27,6 +31,7 @@ import { ClockFollower } from './clock/ClockFollower';
 import { FileReclaimer } from './FileReclaimer';
 import { JobRunner } from './jobs/JobRunner';
 import { PadOverrides } from './pads/PadOverrides';
+import { Instrument } from './play/Instrument';
 import { Player } from './playback/Player';
 import { NoteAudition } from './preview/NoteAudition';
 import { Preview } from './preview/Preview';
@@ -70,6 +75,8 @@ export interface Context {
   player: Player;
   preview: Preview;
   noteAudition: NoteAudition;
+  chordPresets: RecordCollection<ChordPresetRecord>;
+  instrument: Instrument;
 }
 
 export async function openContext(services: Services): Promise<Context> {
@@ -88,10 +95,12 @@ export async function openContext(services: Services): Promise<Context> {
   const recordings = await openRecordingStore(records);
   const player = new Player(services);
   const previewContext = { services, link, drafts, projectSounds, player };
+  const preview = new Preview(previewContext);
+  const clockFollower = new ClockFollower(link, services.clock);
   return {
     services,
     link,
-    clockFollower: new ClockFollower(link, services.clock),
+    clockFollower,
     transferGuard: new TransferGuard(link, services.host),
     jobs,
     records,
@@ -127,18 +136,28 @@ export async function openContext(services: Services): Promise<Context> {
     midiPatterns: await openMidiPatternStore(records),
     noteTemplates: await openNoteTemplateStore(records),
     player,
-    preview: new Preview(previewContext),
+    preview,
     noteAudition: new NoteAudition(previewContext),
+    chordPresets: await openChordPresetStore(records),
+    instrument: new Instrument({
+      services,
+      link,
+      clockFollower,
+      preview,
+      drafts,
+    }),
   };
 }
 
 export async function closeContext({
+  instrument,
   link,
   noteAudition,
   player,
   preview,
   records,
 }: Context): Promise<void> {
+  instrument.deactivate();
   noteAudition.stop();
   player.stop();
   preview.stop();

@@ -6,7 +6,7 @@ import {
   type PatternId,
   type SceneNumber,
 } from '../../types/ids';
-import type { Ticks } from '../../types/units';
+import type { MidiPitch, Ticks } from '../../types/units';
 import { getScene } from '../arrange/makeUnique';
 import { applyChanges } from '../edits/applyEdit';
 import { chainChanges } from '../edits/chainChanges';
@@ -30,6 +30,8 @@ export interface RecordingOptions {
 
 export interface PlayedNote {
   pad: PadId;
+  /** Defaults to the pad's root. */
+  pitch?: MidiPitch;
   /** From the start of the scene. */
   tick: Ticks;
   length: Ticks;
@@ -59,11 +61,11 @@ function buildGroupWrite(
   const endTick = getEndTick(pattern, signature);
   const notes = take.notes
     .filter(note => note.pad.group === group)
-    .map(({ pad, tick, length, velocity }): Note => ({
+    .map(({ pad, pitch, tick, length, velocity }): Note => ({
       kind: 'note',
       tick: tick % endTick,
       pad: pad.pad,
-      pitch: padAt(project, pad).root,
+      pitch: pitch ?? padAt(project, pad).root,
       velocity,
       length: clamp(length, 1, Math.min(endTick, LAST_TICK)),
       spare: 0,

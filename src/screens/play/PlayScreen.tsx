@@ -1,6 +1,90 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useInstrument, useIsPreviewActive } from '../../hooks/useInstrument';
+import { useLayout } from '../../hooks/useLayout';
+import { usePlayTarget, useTempoAndTonality } from '../../hooks/usePlayTarget';
+import { useAppSelector } from '../../hooks/useStore';
+import { useHost } from '../../hooks/useWorkflows';
+import { selectChosenView } from '../../state/projects/slice';
+import { SPACE } from '../../theme';
 import { Screen } from '../navigation/Screen';
+import { STAGED_BAR_JOB_KINDS } from '../scenes/staging/StagedBar';
+import { ChordDisplay } from './chords/ChordDisplay';
+import { ControlStrip } from './keyboard/ControlStrip';
+import { Keyboard } from './keyboard/Keyboard';
+import { TypingLegend } from './keyboard/TypingLegend';
+import { useMusicalTyping } from './keyboard/useMusicalTyping';
+import { PadStatusButton } from './pad/PadStatusButton';
+import { PlayControls } from './PlayControls';
+import { PlaySheets, type SheetName } from './PlaySheets';
+import { RecordButton } from './record/RecordButton';
+import { TakeFooter } from './record/TakeFooter';
+import { useKeyRecorder } from './record/useKeyRecorder';
 
 export function PlayScreen(): ReactElement {
-  return <Screen title="Play" />;
+  const { deviceClass } = useHost();
+  const { size, short } = useLayout();
+  const target = usePlayTarget();
+  const { tonality } = useTempoAndTonality(target);
+  const recorder = useKeyRecorder(target?.pad ?? null);
+  const isPreviewActive = useIsPreviewActive();
+  const hasEdits = useAppSelector(state =>
+    Boolean(selectChosenView(state)?.draft?.edits.length),
+  );
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  useInstrument(target);
+  useMusicalTyping();
+
+  const hasStagedTake = recorder.lastTake !== null && hasEdits;
+  const hasFooter =
+    recorder.state.status !== 'idle' || hasStagedTake || isPreviewActive;
+  const showsTyping = deviceClass !== 'phone' && size !== 'phone' && !short;
+
+  return (
+    <Screen
+      title="Play"
+      scrolls={false}
+      actions={
+        <>
+          {short && <ChordDisplay size="small" />}
+          {short && (
+            <PadStatusButton
+              target={target}
+              isCompact
+              onPress={() => setSheetName('pad')}
+            />
+          )}
+          <RecordButton target={target} recorder={recorder} />
+        </>
+      }
+      footer={hasFooter && <TakeFooter recorder={recorder} />}
+      inlineJobKinds={hasFooter ? STAGED_BAR_JOB_KINDS : []}
+      contentStyle={showsTyping ? styles.wideContent : styles.content}
+    >
+      <PlayControls
+        target={target}
+        hasFooter={hasFooter}
+        onOpenSheet={setSheetName}
+      />
+      <View style={styles.instrument}>
+        <ControlStrip control="pitchBend" />
+        <ControlStrip control="modulation" />
+        <Keyboard tonality={tonality} showsTypingLabels={showsTyping} />
+      </View>
+      {showsTyping && <TypingLegend />}
+      {sheetName && (
+        <PlaySheets
+          name={sheetName}
+          target={target}
+          onClose={() => setSheetName(null)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACE.s },
+  wideContent: { gap: SPACE.m, paddingBottom: SPACE.m },
+  instrument: { flex: 1, flexDirection: 'row', gap: SPACE.xs },
+});

@@ -23,6 +23,7 @@ export interface PadHandlers {
 }
 
 export interface RecorderController {
+  noteRecorder: NoteRecorder;
   state: NoteRecorderState;
   /** The latest take that had notes. */
   lastTake: NoteTake | null;
@@ -66,6 +67,7 @@ export function useNoteRecorder(request: TakeRequest): RecorderController {
   }
 
   return {
+    noteRecorder: recorder,
     state,
     lastTake,
     padHandlers,

@@ -8,7 +8,7 @@ import { buildTimeline, type Passage } from '../../music/timeline';
 import type { OutputDevice } from '../../services/AudioOutput';
 import type { PadId } from '../../types/ids';
 import { Listeners } from '../../types/Listeners';
-import type { Milliseconds, Ticks } from '../../types/units';
+import type { MidiPitch, Milliseconds, Ticks } from '../../types/units';
 import type { Unsubscribe } from '../../types/work';
 import type { Context } from '../Context';
 import { sleep } from '../playback/sleep';
@@ -110,12 +110,17 @@ export class NoteRecorder {
     }
   }
 
-  pressPad(pad: PadId, velocity: number, time: Milliseconds): void {
-    this.playedNotes?.pressPad(pad, velocity, time);
+  pressPad(
+    pad: PadId,
+    velocity: number,
+    time: Milliseconds,
+    pitch?: MidiPitch,
+  ): void {
+    this.playedNotes?.pressPad(pad, velocity, time, pitch);
   }
 
-  releasePad(pad: PadId, time: Milliseconds): void {
-    this.playedNotes?.releasePad(pad, time);
+  releasePad(pad: PadId, time: Milliseconds, pitch?: MidiPitch): void {
+    this.playedNotes?.releasePad(pad, time, pitch);
   }
 
   private async followPreview(

@@ -17,8 +17,11 @@ interface Props {
   showsVelocity: boolean;
 }
 
-const KEY_OPTIONS = KEY_NAMES.map((label, value) => ({ label, value }));
-const SCALE_OPTIONS = SCALES.map(({ name }, value) => ({ label: name, value }));
+export const KEY_OPTIONS = KEY_NAMES.map((label, value) => ({ label, value }));
+export const SCALE_OPTIONS = SCALES.map(({ name }, value) => ({
+  label: name,
+  value,
+}));
 
 export function ScaleSheet({
   tonality,

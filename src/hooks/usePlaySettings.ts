@@ -1,0 +1,43 @@
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import {
+  getChordIntervals,
+  type ButtonIntervals,
+  type Intervals,
+} from '../music/chords/chords';
+import { playChanged, type PlayState } from '../state/play/slice';
+import { getButtonIntervals } from '../workflows/play/chordPresets';
+import { useAppDispatch, useAppSelector } from './useStore';
+import { useWorkflows } from './useWorkflows';
+
+export function usePlaySettings(): [
+  PlayState,
+  (changes: Partial<PlayState>) => void,
+] {
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(state => state.play);
+  const changeSettings = useCallback(
+    (changes: Partial<PlayState>) => dispatch(playChanged(changes)),
+    [dispatch],
+  );
+  return [settings, changeSettings];
+}
+
+/** The intervals of each chord button, with the user's custom chords. */
+export function useButtonIntervals(): ButtonIntervals {
+  const { chordPresets } = useWorkflows();
+  const presets = useSyncExternalStore(
+    chordPresets.onChange,
+    chordPresets.listRecords,
+  );
+  return useMemo(() => getButtonIntervals(presets), [presets]);
+}
+
+/** The intervals that a key plays now. */
+export function useChordIntervals(): Intervals {
+  const buttons = useButtonIntervals();
+  const [{ triad, extension }] = usePlaySettings();
+  return useMemo(
+    () => getChordIntervals({ triad, extension }, buttons),
+    [triad, extension, buttons],
+  );
+}

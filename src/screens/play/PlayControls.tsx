@@ -1,0 +1,109 @@
+import { memo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { useLayout } from '../../hooks/useLayout';
+import {
+  useTempoAndTonality,
+  type PlayTarget,
+} from '../../hooks/usePlayTarget';
+import { makeStyles, SPACE } from '../../theme';
+import { ModePicker, TimingControls } from './arpeggio/ArpeggioControls';
+import { ArpeggioPanel } from './arpeggio/ArpeggioPanel';
+import { ChordButtons } from './chords/ChordButtons';
+import { ChordDisplay } from './chords/ChordDisplay';
+import { PadStatusButton } from './pad/PadStatusButton';
+import type { SheetName } from './PlaySheets';
+import { PlayToolbar } from './PlayToolbar';
+
+/** Below this window height, a phone leaves the arpeggio modes to their sheet. */
+const MIN_HEIGHT_FOR_MODES = 800;
+
+interface Props {
+  target: PlayTarget | null;
+  hasFooter: boolean;
+  onOpenSheet: (name: SheetName) => void;
+}
+
+/** Everything above the keys. In a short window the chord and the pad are in the header instead. */
+export const PlayControls = memo(function PlayControlsView({
+  target,
+  hasFooter,
+  onOpenSheet,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { size, short } = useLayout();
+  const { height } = useWindowDimensions();
+  const { tempo, tonality } = useTempoAndTonality(target);
+  const openArpeggioSheet = (): void => onOpenSheet('arpeggio');
+  const toolbar = (
+    <PlayToolbar
+      tonality={tonality}
+      isExpanded={size === 'desktop' && !short}
+      onOpenSheet={onOpenSheet}
+    />
+  );
+
+  if (short) {
+    return (
+      <>
+        <View style={styles.row}>
+          <ChordButtons rowStyle={styles.fill} />
+        </View>
+        {!hasFooter && (
+          <View style={styles.row}>
+            {toolbar}
+            <ArpeggioPanel
+              onOpenSheet={openArpeggioSheet}
+              style={styles.fill}
+            />
+          </View>
+        )}
+      </>
+    );
+  }
+
+  const isPhone = size === 'phone';
+  return (
+    <>
+      <View style={isPhone ? styles.stack : styles.panels}>
+        <View style={[styles.stack, !isPhone && styles.chordPanel]}>
+          <Card variant="well" padding="none" style={styles.display}>
+            <ChordDisplay size={isPhone ? 'medium' : 'large'} />
+            <PadStatusButton
+              target={target}
+              onPress={() => onOpenSheet('pad')}
+              style={styles.padStatus}
+            />
+          </Card>
+          <ChordButtons />
+        </View>
+        {isPhone ? (
+          <ArpeggioPanel onOpenSheet={openArpeggioSheet}>
+            {height >= MIN_HEIGHT_FOR_MODES && !hasFooter && <ModePicker />}
+          </ArpeggioPanel>
+        ) : (
+          <ArpeggioPanel style={styles.arpeggioPanel}>
+            <ModePicker />
+            <TimingControls tempo={tempo} />
+          </ArpeggioPanel>
+        )}
+      </View>
+      {toolbar}
+    </>
+  );
+});
+
+const useStyles = makeStyles(({ colours }) => ({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', gap: SPACE.s },
+  stack: { gap: SPACE.s },
+  panels: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
+  chordPanel: { flexGrow: 3, flexBasis: 400 },
+  arpeggioPanel: {
+    flexGrow: 2,
+    flexBasis: 490,
+    justifyContent: 'space-evenly',
+  },
+  display: { flexGrow: 1 },
+  padStatus: { borderTopWidth: 1, borderColor: colours.line },
+}));

@@ -1,0 +1,93 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { useSoundingKeys } from '../../../hooks/useInstrument';
+import {
+  useChordIntervals,
+  usePlaySettings,
+} from '../../../hooks/usePlaySettings';
+import { useWorkflows } from '../../../hooks/useWorkflows';
+import {
+  formatChordName,
+  formatChordNotes,
+} from '../../../music/chords/chordNames';
+import { buildChord } from '../../../music/chords/chords';
+import { SPACE } from '../../../theme';
+import type { PressedKey } from '../../../workflows/play/Instrument';
+import { getOctaveRoot } from '../keyboard/keyZones';
+import { INVERSION_NAMES } from './chordOptions';
+
+interface Props {
+  /** `small` fits the header. */
+  size: 'small' | 'medium' | 'large';
+}
+
+/** The newest key that sounds, or the last one that did. */
+function useLastKey(): PressedKey | null {
+  const { instrument } = useWorkflows();
+  const [lastKey, setLastKey] = useState<PressedKey | null>(null);
+  useEffect(
+    () =>
+      instrument.onChange(() => {
+        const keys = instrument.getSoundingKeys();
+        if (keys.length > 0) {
+          setLastKey(keys[keys.length - 1]);
+        }
+      }),
+    [instrument],
+  );
+  return lastKey;
+}
+
+function describeKey({ inversion, velocity }: PressedKey): string {
+  return inversion > 0
+    ? `${INVERSION_NAMES[inversion]} · vel ${velocity}`
+    : `velocity ${velocity}`;
+}
+
+export function ChordDisplay({ size }: Props): ReactElement {
+  const [{ octave }] = usePlaySettings();
+  const intervals = useChordIntervals();
+  const isSounding = useSoundingKeys().length > 0;
+  const key = useLastKey();
+  const root = key?.root ?? getOctaveRoot(octave);
+  const pitches = buildChord(root, intervals, key?.inversion ?? 0);
+  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+
+  return (
+    <View role="group" aria-label="Now playing" style={styles.display}>
+      <Text
+        variant="display"
+        tone={isSounding ? 'accent' : 'text'}
+        style={[styles.name, styles[size]]}
+        {...lineProps}
+      >
+        {formatChordName(root, intervals)}
+      </Text>
+      <View style={styles.details}>
+        <Text variant="mono" {...lineProps}>
+          {formatChordNotes(root, pitches)}
+        </Text>
+        <Text variant="mono" tone="soft" {...lineProps}>
+          {key ? describeKey(key) : 'play a key'}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  display: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.m,
+    paddingHorizontal: SPACE.m,
+  },
+  name: { flexShrink: 1 },
+  small: { fontSize: 20, lineHeight: 26 },
+  medium: { fontSize: 28, lineHeight: 38, marginVertical: 10 },
+  large: { fontSize: 44, lineHeight: 56, marginVertical: SPACE.m },
+  details: { maxWidth: '60%', alignItems: 'flex-end' },
+});

@@ -1,0 +1,138 @@
+import equal from 'fast-deep-equal';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Notice } from '../../../components/Notice';
+import { Section } from '../../../components/Section';
+import { Segmented } from '../../../components/Segmented';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import {
+  useButtonIntervals,
+  usePlaySettings,
+} from '../../../hooks/usePlaySettings';
+import { useWorkflows } from '../../../hooks/useWorkflows';
+import {
+  formatChordName,
+  formatChordNotes,
+} from '../../../music/chords/chordNames';
+import {
+  buildChord,
+  DEFAULT_INTERVALS,
+  EXTENSIONS,
+  getChordIntervals,
+  TRIADS,
+  type ChordButton,
+  type Intervals,
+} from '../../../music/chords/chords';
+import { SPACE } from '../../../theme';
+import { toFailure } from '../../../types/errors';
+import { saveButtonIntervals } from '../../../workflows/play/chordPresets';
+import { getOctaveRoot } from '../keyboard/keyZones';
+import { EXTENSION_OPTIONS, TRIAD_OPTIONS } from './chordOptions';
+import { IntervalGrid } from './IntervalGrid';
+
+interface Props {
+  onClose: () => void;
+}
+
+export function ChordEditorSheet({ onClose }: Props): ReactElement {
+  const { chordPresets } = useWorkflows();
+  const [{ triad, octave }] = usePlaySettings();
+  const storedButtons = useButtonIntervals();
+  const [buttons, setButtons] = useState(storedButtons);
+  const [button, setButton] = useState<ChordButton>(triad ?? 'major');
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const hasChanges = !equal(buttons, storedButtons);
+  const root = getOctaveRoot(octave);
+  const exampleIntervals = getChordIntervals(
+    {
+      triad: TRIADS.find(value => value === button) ?? triad ?? 'major',
+      extension: EXTENSIONS.find(value => value === button) ?? null,
+    },
+    buttons,
+  );
+
+  function setIntervals(intervals: Intervals): void {
+    setButtons({ ...buttons, [button]: intervals });
+  }
+
+  async function saveChords(): Promise<void> {
+    try {
+      await saveButtonIntervals(chordPresets, buttons);
+      onClose();
+    } catch (error) {
+      setErrorMessage(toFailure(error).message);
+    }
+  }
+
+  return (
+    <Sheet
+      visible
+      title="Custom chords"
+      subtitle="Pick a button, then the notes that it plays."
+      dismissible={!hasChanges}
+      onClose={onClose}
+      footer={
+        <>
+          {errorMessage && <Notice tone="bad" message={errorMessage} />}
+          <ButtonRow>
+            <Button
+              label="Reset"
+              icon={RotateCcw}
+              disabled={equal(buttons[button], DEFAULT_INTERVALS[button])}
+              onPress={() => setIntervals(DEFAULT_INTERVALS[button])}
+            />
+            <Button
+              label="Save"
+              variant="primary"
+              disabled={!hasChanges}
+              onPress={saveChords}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <View style={styles.buttons}>
+        <Segmented<ChordButton>
+          label="Chord buttons"
+          hasEqualWidths
+          options={TRIAD_OPTIONS}
+          value={button}
+          onChange={setButton}
+        />
+        <Segmented<ChordButton>
+          label="Extension buttons"
+          hasEqualWidths
+          options={EXTENSION_OPTIONS}
+          value={button}
+          onChange={setButton}
+        />
+      </View>
+      <View aria-live="polite" style={styles.example}>
+        <Text variant="title" tone="accent">
+          {formatChordName(root, exampleIntervals)}
+        </Text>
+        <Text variant="mono" tone="soft" numberOfLines={2} style={styles.notes}>
+          {formatChordNotes(root, buildChord(root, exampleIntervals, 0))}
+        </Text>
+      </View>
+      <Section title="Semitones above the key">
+        <IntervalGrid intervals={buttons[button]} onChange={setIntervals} />
+      </Section>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: SPACE.s },
+  example: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+  },
+  notes: { flex: 1, textAlign: 'right' },
+});

@@ -1,0 +1,110 @@
+import equal from 'fast-deep-equal';
+import Piano from 'lucide-react-native/icons/piano';
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { useConnection } from '../../../hooks/useConnection';
+import { usePlaySettings } from '../../../hooks/usePlaySettings';
+import type { PlayTarget } from '../../../hooks/usePlayTarget';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { planPadSetup } from '../../../music/chords/padReadiness';
+import { padName } from '../../../music/pads';
+import { setUpPad, undoPadSetup } from '../../../state/play/thunks';
+import type { Thunk } from '../../../state/store';
+import { ConnectPrompt } from '../../backups/ConnectPrompt';
+import { PadChoiceGrid } from './PadChoiceGrid';
+import { ReadinessList } from './ReadinessList';
+
+interface Props {
+  target: PlayTarget | null;
+  onClose: () => void;
+}
+
+function SetupActions({
+  target,
+  onClose,
+}: Props & { target: PlayTarget }): ReactElement {
+  const { project, pad, readiness } = target;
+  const { home } = target.record;
+  const dispatch = useAppDispatch();
+  const [{ usesKeys, lastSetup }] = usePlaySettings();
+
+  /** Closes the sheet first, since it would cover the write's progress and its Undo. */
+  function startWrite(write: Thunk): void {
+    onClose();
+    dispatch(write);
+  }
+
+  if (!home || !readiness || readiness.isReady) {
+    const canUndo =
+      readiness &&
+      lastSetup &&
+      equal([lastSetup.home, lastSetup.pad], [home, pad]);
+    return (
+      <ButtonRow>
+        {canUndo && (
+          <Button
+            label="Undo set-up"
+            onPress={() => startWrite(undoPadSetup(lastSetup))}
+          />
+        )}
+        <Button label="Done" variant="primary" onPress={onClose} />
+      </ButtonRow>
+    );
+  }
+  const changes = planPadSetup(project, pad, usesKeys);
+  if (!changes) {
+    return (
+      <Notice
+        tone="warning"
+        message="Other pads use every MIDI channel. Free one in Pads, or use KEYS."
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="small" tone="soft">
+        This changes the pad on the unit, in its patterns too. You can undo it.
+      </Text>
+      <ButtonRow>
+        <Button
+          label={`Set up pad ${padName(pad)}`}
+          variant="primary"
+          onPress={() => startWrite(setUpPad(home, pad, changes))}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+export function PadSheet({ target, onClose }: Props): ReactElement {
+  const { unit } = useConnection();
+  return (
+    <Sheet
+      visible
+      title="Pad to play"
+      subtitle={
+        unit ? `Project ${unit.openProject} is open on the unit.` : undefined
+      }
+      onClose={onClose}
+      footer={target && <SetupActions target={target} onClose={onClose} />}
+    >
+      {!unit && (
+        <ConnectPrompt message="The keys work without a unit, but the sound comes from it." />
+      )}
+      {target && <PadChoiceGrid target={target} />}
+      {target?.readiness && <ReadinessList readiness={target.readiness} />}
+      {unit && !target && (
+        <EmptyState
+          icon={Piano}
+          title="No pad with a sound yet"
+          message="Pads appear here once the project has been read. If it is empty, give a pad a sound in Pads."
+        />
+      )}
+    </Sheet>
+  );
+}
