@@ -73,6 +73,7 @@ export function createNativeServices(midi: MidiAccess): Services {
     }),
     keyValues: createAsyncStorage('padloft-settings'),
     mediaConverter: createNativeMediaConverter({ fs, media, safeguards }),
+    stemModelRunner: null,
     windowLock: null,
   };
 }

@@ -12,6 +12,7 @@ import { createWebDocuments } from './documents';
 import { createWebFiles } from './files';
 import { createWebHost } from './host';
 import { createWebMediaConverter } from './mediaConverter';
+import { createStemModelRunner } from './stemModel/createStemModelRunner';
 import { createWindowLock } from './windowLock';
 import { createWorkerRunner } from './workerRunner';
 import { startWorker } from './workerStart';
@@ -34,6 +35,7 @@ export function createWebServices(midi: MidiAccess): Services {
     // The default instance writes to localStorage synchronously, so an immediate reload loses nothing.
     keyValues: AsyncStorage,
     mediaConverter: createWebMediaConverter(files),
+    stemModelRunner: createStemModelRunner(),
     windowLock: createWindowLock(),
   };
 }

@@ -10,6 +10,7 @@ import type { FileStore } from './FileStore';
 import type { Host } from './Host';
 import type { KeyValueStore } from './KeyValueStore';
 import type { MediaConverter } from './MediaConverter';
+import type { StemModelRunner } from './StemModelRunner';
 import type { TransferJournal } from './TransferJournal';
 import type { WindowLock } from './WindowLock';
 
@@ -26,6 +27,8 @@ export interface Services {
   /** Called once storage is open, since the link must record an open stream there. */
   createLink(journal: TransferJournal): DeviceLink;
   audioEngine: AudioEngine;
+  /** Null on phones and tablets. */
+  stemModelRunner: StemModelRunner | null;
   audioInput: AudioInput;
   mediaConverter: MediaConverter;
   audioOutput: AudioOutput;

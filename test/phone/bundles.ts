@@ -5,7 +5,7 @@ import { buildFolder, ROOT } from '../../bench/harness/paths';
 import { filesIn, run, textOf } from './tools';
 
 const NOT_FOR_PHONES =
-  /^(dev|test|bench|desktop|drivers\/web|node_modules\/react-native-web)\//;
+  /^(dev|test|bench|desktop|drivers\/web|node_modules\/(react-native|onnxruntime)-web)\//;
 const NOT_FOR_DESKTOP = /^(dev|test|bench|drivers\/native)\//;
 
 const bundleFile = (name: string) =>

@@ -14,16 +14,13 @@ import { decimateAudio, sumValues } from './spectrum';
 const MIN_PITCH_RATE: Hertz = 11000;
 const MIN_CHROMA_RATE: Hertz = 5000;
 
-/** Temperley's Kostka-Payne profiles: the frequency of each pitch class, counted from the tonic. */
+/**
+ * The expected weight of each pitch class from the tonic: the tonic triad, then the rest of the scale.
+ * Profiles from classical music mistake natural minor, which is common in loops, for its relative major.
+ */
 const KEY_PROFILES: Record<KeyMode, number[]> = {
-  major: [
-    0.748, 0.06, 0.488, 0.082, 0.67, 0.46, 0.096, 0.715, 0.104, 0.366, 0.057,
-    0.4,
-  ],
-  minor: [
-    0.712, 0.084, 0.474, 0.618, 0.049, 0.46, 0.105, 0.747, 0.404, 0.067, 0.133,
-    0.33,
-  ],
+  major: [5, 0, 2, 0, 3, 2, 0, 4, 0, 2, 0, 1.5],
+  minor: [5, 0, 2, 3, 0, 2, 0, 4, 2, 0, 1.5, 0.5],
 };
 const KEY_MODES: KeyMode[] = ['major', 'minor'];
 

@@ -10,7 +10,7 @@ import { computeSpectralFlux, HOPS_PER_WINDOW } from './spectralFlux';
 const WINDOW_DURATION: Seconds = 0.022;
 /** An onset is the maximum of the flux within this many hops on each side. */
 const PEAK_RADIUS = 6;
-const MIN_FLUX = 0.06;
+const MIN_FLUX = 0.035;
 /** Relative to the sound's peak. It keeps the logarithm of silence finite. */
 const NOISE_FLOOR = 0.001;
 

@@ -26,6 +26,7 @@ export function testServices(
     keyValues: storage.keyValues,
     documents: new TestDocuments(storage.files),
     backupCodec: createBackupCodec(createSlicedRunner(clock), clock),
+    stemModelRunner: null,
     windowLock: null,
     createLink: journal => createDeviceLink({ midi, clock, journal }),
     audioEngine: new FixedAudioEngine(),
