@@ -8,6 +8,7 @@ export const TABLE_NAMES = [
   'earlier_versions',
   'unit_sounds',
   'sounds',
+  'sound_keys',
   'backups',
   'backup_manifests',
   'restores',

@@ -3,20 +3,20 @@ import { DEFAULT_CHOP, type ChopSettings } from '../chop/slices';
 import type { FloatAudio } from '../floatAudio';
 import { readZones } from '../multiSample/regions';
 import type { Zone } from '../multiSample/zones';
-import type { DetectedKey, StemName } from '../processing/analysis';
+import type { StemName } from '../processing/analysis';
 import type { EffectOperation } from '../processing/effects';
 import type { SoundSettings } from '../sound';
 import { UNIT_SAMPLE_RATE } from '../samples/uploadFormat';
 import { createClip, type Clip } from './clip';
+import type { SoundKey } from './soundKey';
 
 /** A sound as float audio, of any length and sample rate. */
 export interface EditableSound {
   name: string;
   audio: FloatAudio;
   settings: SoundSettings;
+  key?: SoundKey | null;
 }
-
-export type SoundKey = Pick<DetectedKey, 'key' | 'mode'>;
 
 export interface ChainEntry {
   /** Unique within the chain, and stable when the chain is reordered. */
@@ -58,7 +58,7 @@ export function createSampleEdit(sound: EditableSound): SampleEdit {
     repitchOctaves: 0,
     chain: [],
     chop: DEFAULT_CHOP,
-    key: null,
+    key: sound.key?.confidence === null ? sound.key : null,
     rootNote: null,
   };
 }

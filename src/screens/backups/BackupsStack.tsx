@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { BounceScreen } from '../bounce/BounceScreen';
 import { BounceResultScreen } from '../bounce/result/BounceResultScreen';
 import { STACK_PROPS } from '../navigation/stackProps';
+import { SampleEditorScreen } from '../samples/editor/SampleEditorScreen';
 import { BackupsScreen } from './BackupsScreen';
 import { LibraryDetailScreen } from './LibraryDetail';
 import type { BackupsRoutes } from './routes';
@@ -16,6 +17,7 @@ export function BackupsStack(): ReactElement {
       <Stack.Screen name="Bounce" component={BounceScreen} />
       <Stack.Screen name="BounceResult" component={BounceResultScreen} />
       <Stack.Screen name="LibraryDetail" component={LibraryDetailScreen} />
+      <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import type { BackupId } from '../../storage/BackupStore';
 import type { MidiPatternId } from '../../storage/MidiPatternStore';
 import type { ProjectNumber } from '../../types/ids';
 import type { BounceRoutes } from '../bounce/routes';
+import type { SampleEditorRoutes } from '../samples/editor/routes';
 
 export interface BackupTarget {
   kind: 'backup';
@@ -18,8 +19,9 @@ export type LibraryTarget =
   | { kind: 'midi'; id: MidiPatternId }
   | { kind: 'kit'; id: string };
 
-export type BackupsRoutes = BounceRoutes & {
-  /** `target` is the detail shown beside the list in a wide window. */
-  Backups: { target?: LibraryTarget } | undefined;
-  LibraryDetail: { target: LibraryTarget };
-};
+export type BackupsRoutes = BounceRoutes &
+  SampleEditorRoutes & {
+    /** `target` is the detail shown beside the list in a wide window. */
+    Backups: { target?: LibraryTarget } | undefined;
+    LibraryDetail: { target: LibraryTarget };
+  };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { BounceScreen } from '../bounce/BounceScreen';
 import { BounceResultScreen } from '../bounce/result/BounceResultScreen';
 import { STACK_PROPS } from '../navigation/stackProps';
+import { SampleEditorScreen } from '../samples/editor/SampleEditorScreen';
 import { PadsScreen } from '../pads/PadsScreen';
 import { DeviceScreen } from './DeviceScreen';
 import type { DeviceRoutes } from './routes';
@@ -16,6 +17,7 @@ export function DeviceStack(): ReactElement {
       <Stack.Screen name="Pads" component={PadsScreen} />
       <Stack.Screen name="Bounce" component={BounceScreen} />
       <Stack.Screen name="BounceResult" component={BounceResultScreen} />
+      <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,3 +1,5 @@
-export type SamplesRoutes = {
+import type { SampleEditorRoutes } from './editor/routes';
+
+export type SamplesRoutes = SampleEditorRoutes & {
   Samples: undefined;
 };

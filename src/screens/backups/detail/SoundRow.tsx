@@ -1,7 +1,9 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { PlayButton } from '../../../components/PlayButton';
 import { Row } from '../../../components/Row';
 import { spokenName } from '../../../components/spokenName';
@@ -12,6 +14,7 @@ import { formatSlot } from '../../../music/backup';
 import type { BackupId } from '../../../storage/BackupStore';
 import { formatSize } from '../../../text/quantities';
 import type { Slot } from '../../../types/ids';
+import { useOpenSampleEditor } from '../../samples/editor/routes';
 import { ABSENCE_LABELS, formatSoundLength } from './describeSound';
 import type { SoundEntry } from './soundEntries';
 import type { ItemSelection } from './useSelection';
@@ -24,6 +27,7 @@ interface Props {
 
 export function SoundRow({ backupId, entry, selection }: Props): ReactElement {
   const { sounds } = useWorkflows();
+  const openEditor = useOpenSampleEditor();
   const peaks = useSoundPeaks(entry.stored);
   const title = `${formatSlot(entry.slot)} ${entry.name}`.trim();
   if (!entry.stored) {
@@ -49,19 +53,26 @@ export function SoundRow({ backupId, entry, selection }: Props): ReactElement {
       onPress={() => selection.toggleItem(slot)}
       trailing={<Waveform peaks={peaks} height={32} style={styles.waveform} />}
       actions={
-        <PlayButton
-          id={`${backupId}/sound/${slot}`}
-          name={`sound ${title}`}
-          load={async () => ({
-            kind: 'sound',
-            sound: await sounds.get(stored),
-          })}
-        />
+        <>
+          <IconButton
+            label={`Edit a copy of sound ${title}`}
+            icon={Pencil}
+            onPress={() => openEditor({ kind: 'stored', sound: stored })}
+          />
+          <PlayButton
+            id={`${backupId}/sound/${slot}`}
+            name={`sound ${title}`}
+            load={async () => ({
+              kind: 'sound',
+              sound: await sounds.get(stored),
+            })}
+          />
+        </>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  waveform: { width: '32%' },
+  waveform: { width: '24%' },
 });

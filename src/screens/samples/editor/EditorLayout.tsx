@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Section } from '../../../components/Section';
+import { useLayout } from '../../../hooks/useLayout';
+import { SPACE } from '../../../theme';
+import { EditorWaveform } from './EditorWaveform';
+import { KeySection } from './KeySection';
+import { PanelColumns } from './PanelColumns';
+import { ResultSection } from './ResultSection';
+import { ToolList, ToolTabs } from './ToolPicker';
+import type { Workspace } from './useWorkspace';
+
+interface Props {
+  workspace: Workspace;
+  /** The current tool's panel. */
+  children: ReactNode;
+}
+
+/** Keeps the waveform in view while the panel scrolls. */
+export function EditorLayout({ workspace, children }: Props): ReactElement {
+  const { editor, playback, chop, tool, handles } = workspace;
+  const { size, short } = useLayout();
+  const hasSidebars = size === 'desktop' && !short;
+  const keySection = !editor.isMultiSample && <KeySection editor={editor} />;
+  const resultSection = <ResultSection editor={editor} />;
+  const addsMarkers = tool === 'chop' && !editor.isMultiSample;
+
+  return (
+    <View style={styles.row}>
+      {hasSidebars && (
+        <Section title="Tools" style={styles.toolList}>
+          <ToolList workspace={workspace} />
+        </Section>
+      )}
+      <View style={short ? styles.row : styles.column}>
+        <View style={short ? styles.sideWaveform : styles.topWaveform}>
+          <EditorWaveform
+            editor={editor}
+            playback={playback}
+            handles={handles}
+            onTap={addsMarkers ? chop.addMarker : undefined}
+          />
+        </View>
+        <View style={styles.column}>
+          {!hasSidebars && <ToolTabs workspace={workspace} />}
+          <ScrollView key={tool} contentContainerStyle={styles.panel}>
+            {children}
+            {!hasSidebars && tool === 'edit' && (
+              <PanelColumns>
+                {keySection}
+                {resultSection}
+              </PanelColumns>
+            )}
+          </ScrollView>
+        </View>
+      </View>
+      {hasSidebars && (
+        <View style={styles.inspector}>
+          {resultSection}
+          {keySection}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', gap: SPACE.m },
+  column: { flex: 1, gap: SPACE.s },
+  topWaveform: { height: '36%', minHeight: 160 },
+  sideWaveform: { flex: 1, paddingBottom: SPACE.s },
+  panel: {
+    flexGrow: 1,
+    gap: SPACE.m,
+    paddingTop: SPACE.s,
+    paddingBottom: SPACE.m,
+  },
+  toolList: { width: 188 },
+  inspector: { width: 300, gap: SPACE.m },
+});

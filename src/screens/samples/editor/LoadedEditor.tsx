@@ -1,0 +1,119 @@
+import { useState, type ReactElement } from 'react';
+import type { Action } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { formatSoundLabel, UNNAMED_SOUND } from '../../../music/backup';
+import { count } from '../../../text/quantities';
+import type { LoadedSource } from '../../../workflows/sampleEditor/loadSource';
+import { UnfinishedRestoreNotice } from '../../backups/restore/UnfinishedRestoreNotice';
+import { Screen } from '../../navigation/Screen';
+import { EditorFooter } from './EditorFooter';
+import { EditorLayout } from './EditorLayout';
+import type { SaveSubject } from './save/saveForm';
+import { SaveSheet } from './save/SaveSheet';
+import {
+  createChopSubject,
+  createResultSubject,
+  createSplitSubject,
+  createStemsSubject,
+} from './save/saveSubjects';
+import { ToolPanel } from './ToolPanel';
+import { UnsavedWorkGuard } from './UnsavedWorkGuard';
+import { useWorkspace } from './useWorkspace';
+
+export function LoadedEditor({
+  sound,
+  replaceTarget,
+}: LoadedSource): ReactElement {
+  const workspace = useWorkspace(sound);
+  const { editor, crop, chop, stems, tool } = workspace;
+  const { result, rendered } = editor;
+  const [subject, setSubject] = useState<SaveSubject | null>(null);
+  const [hasSaved, setHasSaved] = useState(false);
+  const name = sound.name || UNNAMED_SOUND;
+  const hasUnsavedStems =
+    stems.isBusy || (stems.extraction !== null && !hasSaved);
+
+  function getMainAction(): Action {
+    if (crop.selection) {
+      return { label: 'Apply crop', onPress: crop.applyCrop };
+    }
+    if (tool === 'stems' && !editor.isMultiSample) {
+      const stemCount = stems.selectedStems.length;
+      return stems.extraction
+        ? {
+            label: `Save ${count(stemCount, 'stem')}`,
+            disabled: stemCount === 0,
+            onPress: () => setSubject(createStemsSubject(editor, stems)),
+          }
+        : {
+            label: 'Extract stems',
+            busy: stems.isBusy,
+            onPress: stems.extract,
+          };
+    }
+    if (tool === 'chop' && !editor.isMultiSample) {
+      return {
+        label: 'Chop to pads',
+        disabled: !result || chop.slices.length === 0,
+        onPress: () =>
+          setSubject(result && createChopSubject(result, chop.slices)),
+      };
+    }
+    return {
+      label: 'Save',
+      disabled: !result,
+      onPress: () =>
+        setSubject(
+          result && createResultSubject(result, editor, replaceTarget),
+        ),
+    };
+  }
+
+  function handleSaved(saved: SaveSubject): void {
+    if (saved.includesEdits) {
+      editor.markSaved();
+    }
+    setHasSaved(true);
+    setSubject(current => (current === saved ? null : current));
+  }
+
+  return (
+    <Screen
+      title="Sample Editor"
+      subtitle={
+        replaceTarget ? formatSoundLabel(replaceTarget.slot, sound.name) : name
+      }
+      scrolls={false}
+      footer={<EditorFooter editor={editor} mainAction={getMainAction()} />}
+    >
+      <EditorLayout workspace={workspace}>
+        {!subject && <UnfinishedRestoreNotice />}
+        {rendered.failure && (
+          <Notice
+            tone="bad"
+            title="That edit could not be applied"
+            message={rendered.failure.message}
+            actions={[{ label: 'Undo', onPress: editor.undo }]}
+          />
+        )}
+        <ToolPanel
+          workspace={workspace}
+          onSplit={() => setSubject(result && createSplitSubject(result))}
+        />
+      </EditorLayout>
+      {subject && (
+        <SaveSheet
+          subject={subject}
+          onSaved={() => handleSaved(subject)}
+          onClose={() => setSubject(null)}
+        />
+      )}
+      <UnsavedWorkGuard
+        isUnsaved={
+          editor.isUnsaved || crop.selection !== null || hasUnsavedStems
+        }
+        soundName={name}
+      />
+    </Screen>
+  );
+}

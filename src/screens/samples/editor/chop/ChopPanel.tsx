@@ -1,0 +1,119 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../../../components/Button';
+import { ButtonRow } from '../../../../components/ButtonRow';
+import type { Option } from '../../../../components/Option';
+import { Section } from '../../../../components/Section';
+import { Segmented } from '../../../../components/Segmented';
+import { Slider } from '../../../../components/Slider';
+import { Text } from '../../../../components/Text';
+import { useHost } from '../../../../hooks/useWorkflows';
+import { MAX_SLICES } from '../../../../music/chop/markers';
+import type { ChopMode } from '../../../../music/chop/slices';
+import { count } from '../../../../text/quantities';
+import { FieldStepper } from '../../../pads/fields/FieldStepper';
+import { PanelColumns } from '../PanelColumns';
+import type { EditorPlayback } from '../useEditorPlayback';
+import type { SampleEditor } from '../useSampleEditor';
+import { LazyChopButton } from './LazyChopButton';
+import { SliceGrid } from './SliceGrid';
+import type { Chop } from './useChop';
+
+interface Props {
+  editor: SampleEditor;
+  chop: Chop;
+  playback: EditorPlayback;
+}
+
+const MODE_OPTIONS: Option<ChopMode>[] = [
+  { value: 'equal', label: 'Equal' },
+  { value: 'transient', label: 'Transient' },
+  { value: 'lazy', label: 'Lazy' },
+];
+
+function getHint({ failure, isDetecting, slices }: Chop): string {
+  if (isDetecting) {
+    return 'Finding the hits…';
+  }
+  if (slices.length === 0) {
+    return (
+      failure?.message ?? 'No slices yet. Tap the waveform to add a marker.'
+    );
+  }
+  return slices.length < MAX_SLICES
+    ? 'Drag a marker to move it. Tap the waveform to add one.'
+    : 'All 12 pads are used. Drag a marker to move it.';
+}
+
+export function ChopPanel({ editor, chop, playback }: Props): ReactElement {
+  const host = useHost();
+  const { settings, slices, changeSettings } = chop;
+  const [pressedIndex, setPressedIndex] = useState<number | null>(null);
+  const selectedIndex =
+    pressedIndex !== null && pressedIndex < slices.length ? pressedIndex : null;
+
+  function handleSlicePress(index: number): void {
+    host.haptic();
+    setPressedIndex(index);
+    playback.playRange(slices[index]);
+  }
+
+  return (
+    <PanelColumns>
+      <Section title="Markers">
+        <Segmented
+          label="Chop mode"
+          role="radio"
+          options={MODE_OPTIONS}
+          value={settings.mode}
+          onChange={mode => changeSettings({ mode })}
+        />
+        {settings.mode === 'equal' && (
+          <FieldStepper
+            label="Slices"
+            value={slices.length}
+            min={1}
+            max={MAX_SLICES}
+            onChange={sliceCount => changeSettings({ sliceCount })}
+          />
+        )}
+        {settings.mode === 'transient' && (
+          <Slider
+            label="Sensitivity"
+            value={Math.round(settings.sensitivity * 100)}
+            min={0}
+            max={100}
+            format={percentage => `${percentage}%`}
+            onCommit={percentage =>
+              changeSettings({ sensitivity: percentage / 100 })
+            }
+          />
+        )}
+        {settings.mode === 'lazy' && (
+          <LazyChopButton chop={chop} playback={playback} />
+        )}
+        <Text variant="small" tone="soft">
+          {getHint(chop)}
+        </Text>
+      </Section>
+      <Section title={count(slices.length, 'slice')}>
+        <SliceGrid
+          editor={editor}
+          slices={slices}
+          selectedIndex={selectedIndex}
+          onPress={handleSlicePress}
+        />
+        <ButtonRow>
+          {selectedIndex !== null && (
+            <Button
+              label={`Remove marker ${selectedIndex + 1}`}
+              onPress={() => chop.removeMarker(selectedIndex)}
+            />
+          )}
+          {settings.manualSlices && (
+            <Button label="Reset markers" onPress={() => changeSettings({})} />
+          )}
+        </ButtonRow>
+      </Section>
+    </PanelColumns>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../../components/Card';
+import { Text } from '../../../../components/Text';
+import { Waveform } from '../../../../components/Waveform';
+import { listPadsInNoteOrder } from '../../../../music/chop/slicePads';
+import type { FrameRange } from '../../../../music/frameRange';
+import { PAD_NUMBERS } from '../../../../music/pads';
+import { getThumbnailPeaks } from '../../../../music/peakLevels';
+import { SPACE } from '../../../../theme';
+import { Grid } from '../../../bounce/Grid';
+import { formatFrames } from '../editorText';
+import type { SampleEditor } from '../useSampleEditor';
+
+interface Props {
+  editor: SampleEditor;
+  slices: readonly FrameRange[];
+  selectedIndex: number | null;
+  onPress: (index: number) => void;
+}
+
+const PEAK_COUNT = 48;
+const NOTE_ORDER = listPadsInNoteOrder('A').map(id => id.pad);
+
+/** The slices in the positions of the pads that they will go to. */
+export function SliceGrid({
+  editor,
+  slices,
+  selectedIndex,
+  onPress,
+}: Props): ReactElement {
+  const levels = editor.rendered.current?.levels;
+  return (
+    <Grid columnCount={3} gap={SPACE.s}>
+      {PAD_NUMBERS.map(pad => {
+        const index = NOTE_ORDER.indexOf(pad);
+        if (index >= slices.length) {
+          return <Card key={pad} variant="dashed" style={styles.cell} />;
+        }
+        const slice = slices[index];
+        const duration = formatFrames(
+          slice.to - slice.from,
+          editor.plan.format.sampleRate,
+        );
+        return (
+          <Card
+            key={pad}
+            label={`Slice ${index + 1}, ${duration}`}
+            padding="s"
+            selected={index === selectedIndex}
+            onPress={() => onPress(index)}
+            style={styles.cell}
+          >
+            <View style={styles.labels}>
+              <Text variant="button" tone="accent">
+                {index + 1}
+              </Text>
+              <Text variant="mono" tone="soft">
+                {duration}
+              </Text>
+            </View>
+            {levels && (
+              <Waveform
+                peaks={getThumbnailPeaks(levels, slice, PEAK_COUNT)}
+                height={20}
+              />
+            )}
+          </Card>
+        );
+      })}
+    </Grid>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, minHeight: 56 },
+  labels: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import type { WaveformHandle } from '../../../../components/waveform/WaveformHandle';
+import type { FrameRange } from '../../../../music/frameRange';
+import {
+  getCropRange,
+  mapToOutput,
+} from '../../../../music/sampleEdit/frameMap';
+import type { Clip } from '../../../../music/sampleEdit/clip';
+import { createRangeHandles } from '../rangeHandles';
+import type { SampleEditor } from '../useSampleEditor';
+
+export interface Crop {
+  /** In frames of the result. Null while the handles enclose the whole sound. */
+  selection: FrameRange | null;
+  handles: WaveformHandle[];
+  /** Does nothing without a `selection`. */
+  applyCrop(): void;
+}
+
+export function useCrop({
+  edit,
+  plan,
+  isMultiSample,
+  applyChanges,
+}: SampleEditor): Crop {
+  // The range is in source frames, so that it survives edits that leave the clip unchanged.
+  const [pending, setPending] = useState<{
+    clip: Clip;
+    range: FrameRange;
+  } | null>(null);
+  const [{ frameMap }] = plan.parts;
+  const bounds = { from: 0, to: frameMap.bodyLength };
+  const sourceRange =
+    pending?.clip === edit.clip && !isMultiSample ? pending.range : null;
+  const selection = sourceRange && mapToOutput(frameMap, sourceRange);
+
+  function selectRange(range: FrameRange): void {
+    const isWhole = range.from === bounds.from && range.to === bounds.to;
+    setPending(
+      isWhole
+        ? null
+        : { clip: edit.clip, range: getCropRange(frameMap, range) },
+    );
+  }
+
+  return {
+    selection,
+    handles: isMultiSample
+      ? []
+      : createRangeHandles({
+          name: 'Crop',
+          range: selection ?? bounds,
+          bounds,
+          sampleRate: plan.format.sampleRate,
+          onCommit: selectRange,
+        }),
+    applyCrop() {
+      if (sourceRange) {
+        applyChanges({ clip: { ...edit.clip, range: sourceRange } });
+        setPending(null);
+      }
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import type { StemName } from '../../../music/processing/analysis';
+import {
+  getPcmSize,
+  type AudioFormat,
+} from '../../../music/processing/operations';
+import { capitalize } from '../../../music/restore/messages';
+import { formatSize, listed } from '../../../text/quantities';
+import type { Frames, Hertz } from '../../../types/units';
+
+/** Such as "1.25s". */
+export function formatFrames(frameCount: Frames, sampleRate: Hertz): string {
+  return `${(frameCount / sampleRate).toFixed(2)}s`;
+}
+
+/** Such as "44.1 kHz". */
+export function formatSampleRate(sampleRate: Hertz): string {
+  return `${Number((sampleRate / 1000).toFixed(2))} kHz`;
+}
+
+export function formatChannels({ channelCount }: AudioFormat): string {
+  return channelCount === 1 ? 'Mono' : 'Stereo';
+}
+
+export function formatAudioSize(format: AudioFormat): string {
+  return formatSize(getPcmSize(format));
+}
+
+export function formatStemNames(names: readonly StemName[]): string {
+  return capitalize(listed(names));
+}

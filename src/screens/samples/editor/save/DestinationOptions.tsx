@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { Dropdown } from '../../../../components/Dropdown';
+import { Notice } from '../../../../components/Notice';
+import { Row } from '../../../../components/Row';
+import { RowGroup } from '../../../../components/RowGroup';
+import { Text } from '../../../../components/Text';
+import { useAppSelector } from '../../../../hooks/useStore';
+import { formatSlot } from '../../../../music/backup';
+import { formatNames } from '../../../../music/restore/messages';
+import { getRetainedReferences } from '../../../../music/restore/slotReferences';
+import type { Destination } from '../../../../state/sampleEditor/SaveRequest';
+import { selectLibraryProjects } from '../../../../state/samples/library';
+import { count } from '../../../../text/quantities';
+import type { Slot } from '../../../../types/ids';
+import { listEmptyKitPads } from '../../../../workflows/sampleEditor/kitSounds';
+import { useKits } from '../../../kits/useKits';
+import { PadOptions } from './PadOptions';
+import type { SaveForm } from './saveForm';
+
+interface FormProps {
+  form: SaveForm;
+  onChange: (changes: Partial<SaveForm>) => void;
+}
+
+const BANK_START_SLOTS: Slot[] = [
+  1, 100, 200, 300, 400, 500, 600, 700, 800, 900,
+];
+
+function ReplaceSummary({ slot }: { slot: Slot }): ReactElement {
+  const projects = useAppSelector(selectLibraryProjects);
+  const references = getRetainedReferences(projects, []).get(slot) ?? [];
+  const projectNumbers = [...new Set(references.map(({ project }) => project))];
+  const sentences = [
+    references.length > 0 &&
+      `It is on ${count(references.length, 'pad')} in ${formatNames('Project', projectNumbers)}. Trims follow the edit, and a pad whose part was cropped away gets the whole sound.`,
+    'Padloft keeps the old sound, so you can undo this. Playback stops.',
+  ];
+  return (
+    <Notice
+      tone="warning"
+      title={`Replaces sound ${formatSlot(slot)}`}
+      message={sentences.filter(Boolean).join(' ')}
+    />
+  );
+}
+
+function SlotOptions({ form, onChange }: FormProps): ReactElement {
+  const options = [...new Set([...BANK_START_SLOTS, form.firstSlot])]
+    .sort((a, b) => a - b)
+    .map(value => ({ value, label: formatSlot(value) }));
+  return (
+    <RowGroup>
+      <Row
+        title="Next free slot"
+        detail="Playback stops while it uploads"
+        actions={
+          <Dropdown
+            label="First slot"
+            prefix="from"
+            options={options}
+            value={form.firstSlot}
+            onChange={firstSlot => onChange({ firstSlot })}
+          />
+        }
+      />
+    </RowGroup>
+  );
+}
+
+function KitOptions({ form, onChange }: FormProps): ReactElement {
+  const kits = useKits().filter(kit => listEmptyKitPads(kit).length > 0);
+  const options = [
+    { value: null, label: 'New kit' },
+    ...kits.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return (
+    <>
+      <Dropdown
+        label="Kit"
+        options={options}
+        value={form.kitId}
+        onChange={kitId => onChange({ kitId })}
+      />
+      <Text variant="small" tone="soft">
+        Fills the kit’s empty pads. Kits are in Backups.
+      </Text>
+    </>
+  );
+}
+
+export function DestinationOptions({
+  destination,
+  ...formProps
+}: FormProps & { destination: Destination }): ReactElement {
+  switch (destination.kind) {
+    case 'replace':
+      return <ReplaceSummary slot={destination.target.slot} />;
+    case 'slots':
+      return <SlotOptions {...formProps} />;
+    case 'pads':
+      return <PadOptions {...formProps} pads={destination.assignment.pads} />;
+    case 'kit':
+      return <KitOptions {...formProps} />;
+    case 'slicedKit':
+      return (
+        <Text variant="small" tone="soft">
+          The kit is kept in Backups, ready to load onto any group.
+        </Text>
+      );
+    case 'files':
+      return (
+        <Text variant="small" tone="soft">
+          A 16-bit WAV that carries the sound’s settings.
+        </Text>
+      );
+  }
+}

@@ -1,0 +1,66 @@
+import type { FrameRange } from '../../../../music/frameRange';
+import { splitMultiSample } from '../../../../music/multiSample/splitMultiSample';
+import { createClip, getClipAudio } from '../../../../music/sampleEdit/clip';
+import { omitPositions } from '../../../../music/sampleEdit/outputSettings';
+import type { EditableSound } from '../../../../music/sampleEdit/SampleEdit';
+import { appendNameSuffix } from '../../../../music/sampleEdit/soundNames';
+import type { ReplaceTarget } from '../../../../workflows/sampleEditor/ReplaceTarget';
+import type { StemControls } from '../stems/useStems';
+import type { SampleEditor } from '../useSampleEditor';
+import type { SaveSubject } from './saveForm';
+
+export function createResultSubject(
+  result: EditableSound,
+  { plan, isMultiSample }: SampleEditor,
+  target: ReplaceTarget | null,
+): SaveSubject {
+  const frameMap = isMultiSample ? null : plan.parts[0].frameMap;
+  return {
+    title: 'Save sound',
+    sounds: [result],
+    includesEdits: true,
+    replace: target ? { target, frameMap } : undefined,
+  };
+}
+
+export function createChopSubject(
+  result: EditableSound,
+  slices: readonly FrameRange[],
+): SaveSubject {
+  // A loop or a default trim of the whole sound would apply to every slice.
+  const sound = { ...result, settings: omitPositions(result.settings) };
+  return {
+    title: 'Chop to pads',
+    sounds: [sound],
+    includesEdits: true,
+    slices,
+  };
+}
+
+export function createSplitSubject(result: EditableSound): SaveSubject {
+  return {
+    title: 'Split into sounds',
+    sounds: splitMultiSample(result),
+    includesEdits: true,
+  };
+}
+
+/** The selected stems with the current crop, channel count and sample rate, but no other edit. */
+export function createStemsSubject(
+  { original, edit, plan }: SampleEditor,
+  { extraction, selectedStems }: StemControls,
+): SaveSubject {
+  return {
+    title: 'Save stems',
+    sounds: selectedStems.map(({ name, audio }) => ({
+      name: appendNameSuffix(original.name, name),
+      audio: getClipAudio({
+        ...createClip(audio, extraction?.range.from),
+        range: edit.clip.range,
+      }),
+      settings: omitPositions(original.settings),
+    })),
+    includesEdits: false,
+    format: { isMono: edit.isMono, maxSampleRate: plan.format.sampleRate },
+  };
+}

@@ -1,0 +1,91 @@
+import { AppError, hasCode } from '../../types/errors';
+import type { Serial } from '../../types/ids';
+import type { Job } from '../../workflows/jobs/Job';
+import {
+  continueRestore,
+  type RestoreConflict,
+} from '../../workflows/restore/continueRestore';
+import type { FinishedRestore } from '../../workflows/restore/startRestore';
+import type { UnitVisit } from '../../workflows/unit/UnitVisit';
+import {
+  restoreConflictChanged,
+  selectUnfinishedRestore,
+} from '../restore/slice';
+import {
+  reportFinished,
+  resumeRestore,
+  runRestoreJob,
+} from '../restore/thunks';
+import type { Thunk } from '../store';
+import type { SaveProgress } from './SaveRequest';
+
+interface JournaledSave {
+  serial: Serial;
+  title: string;
+  start(visit: UnitVisit, job: Job): Promise<FinishedRestore>;
+}
+
+function runOrResume(
+  { serial, title, start }: JournaledSave,
+  restoreId: string | null,
+): Thunk {
+  return async (dispatch, _getState, context) => {
+    const { result, leftShut } = await dispatch(
+      runRestoreJob<FinishedRestore | RestoreConflict>(
+        serial,
+        title,
+        (visit, job) =>
+          restoreId
+            ? continueRestore(
+                context,
+                visit,
+                { restoreId, direction: 'apply' },
+                job,
+              )
+            : start(visit, job),
+      ),
+    );
+    if (result.state === 'finished') {
+      dispatch(reportFinished(result, leftShut));
+    } else if (restoreId) {
+      dispatch(
+        restoreConflictChanged({ ...result, restoreId, direction: 'apply' }),
+      );
+      throw new AppError(
+        'conflict',
+        'The sampler has changed since this was started.',
+      );
+    }
+  };
+}
+
+/** Runs `save`, or resumes the journal in `progress`. A refusal or a cancellation is rolled back at once. */
+export function runJournaledSave(
+  save: JournaledSave,
+  progress: SaveProgress,
+): Thunk {
+  return async (dispatch, getState) => {
+    const unfinished = selectUnfinishedRestore(getState());
+    // Pad trims cannot be converted while only some of them match the slot's sound.
+    if (unfinished && unfinished.id !== progress.restoreId) {
+      throw new AppError(
+        'conflict',
+        'An earlier change to the sampler is not finished. Resume or undo it first.',
+      );
+    }
+    try {
+      await dispatch(runOrResume(save, progress.restoreId));
+    } catch (error) {
+      const interrupted = selectUnfinishedRestore(getState());
+      if (interrupted?.serial === save.serial) {
+        progress.restoreId = interrupted.id;
+        if (hasCode(error, 'refused') || hasCode(error, 'cancelled')) {
+          await dispatch(
+            resumeRestore({ restoreId: interrupted.id, direction: 'revert' }),
+          );
+        }
+      }
+      throw error;
+    }
+  };
+}

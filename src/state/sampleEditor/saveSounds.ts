@@ -1,0 +1,132 @@
+import { NEWEST_FIRMWARE } from '../../formats/backup/origin';
+import { formatSlot } from '../../music/backup';
+import type { Target } from '../../music/models';
+import type { KitRecord } from '../../storage/KitStore';
+import type { StoredSound } from '../../storage/SoundStore';
+import { AppError } from '../../types/errors';
+import type { Serial } from '../../types/ids';
+import { chopToPads } from '../../workflows/sampleEditor/chopToPads';
+import {
+  addKitSlices,
+  addKitSounds,
+  createEmptyKit,
+} from '../../workflows/sampleEditor/kitSounds';
+import { replaceSound } from '../../workflows/sampleEditor/replaceSound';
+import { storeSounds } from '../../workflows/sampleEditor/storeSounds';
+import { shareSounds } from '../../workflows/samples/shareSounds';
+import { requireWritableUnit } from '../../workflows/unit/visitUnit';
+import { offerFirstBackup } from '../backups/backupOffer';
+import { selectUnit } from '../connection/slice';
+import { editKit } from '../kits/thunks';
+import type { RootState, Thunk } from '../store';
+import { showToast } from '../toast';
+import { runJournaledSave } from './journaledSave';
+import type { SaveProgress, SaveRequest } from './SaveRequest';
+import { SAVE_SOUNDS_JOB, saveToSlots } from './saveToSlots';
+
+/** The connected unit, or else the last model. With neither, the model that has every feature. */
+export function selectEditorTarget(state: RootState): Target {
+  const unit = selectUnit(state);
+  const model = unit?.model ?? state.settings.lastModel ?? 'ep40';
+  return { model, firmware: unit?.firmware ?? NEWEST_FIRMWARE[model] };
+}
+
+/** Resolves with the serial of the unit to write to. */
+function prepareWrite(expectedSerial?: Serial): Thunk<Promise<Serial>> {
+  return async (dispatch, _getState, { link }) => {
+    const { serial } = requireWritableUnit(link, expectedSerial);
+    if (!(await dispatch(offerFirstBackup()))) {
+      throw new AppError('cancelled', 'Cancelled.');
+    }
+    return serial;
+  };
+}
+
+function saveToKit(
+  kitId: string | null,
+  [firstSound]: readonly StoredSound[],
+  update: (kit: KitRecord) => KitRecord,
+): Thunk {
+  return async (dispatch, getState, context) => {
+    const existing = kitId ? context.kits.findRecord(kitId) : null;
+    if (existing) {
+      return dispatch(
+        editKit(existing.id, `Added to “${existing.name}”`, update),
+      );
+    }
+    const { model } = selectEditorTarget(getState());
+    const kit = update(createEmptyKit(context, firstSound.info.name, model));
+    await context.kits.saveRecord(kit);
+    dispatch(showToast(`Saved the kit “${kit.name}” in Backups`));
+  };
+}
+
+/** Rejects with an `AppError`, which is `cancelled` if the user backs out. */
+export function saveSounds(
+  { sounds, format, destination }: SaveRequest,
+  progress: SaveProgress,
+): Thunk {
+  return async (dispatch, _getState, context) => {
+    const stored = await context.jobs.run(
+      SAVE_SOUNDS_JOB,
+      'Preparing to save',
+      job => storeSounds(context, sounds, format, job),
+    );
+    const [sound] = stored;
+    switch (destination.kind) {
+      case 'replace': {
+        const { target } = destination;
+        const serial = await dispatch(prepareWrite(target.serial));
+        const title = `Replacing sound ${formatSlot(target.slot)}`;
+        return dispatch(
+          runJournaledSave(
+            {
+              serial,
+              title,
+              start: (visit, job) =>
+                replaceSound(context, visit, sound, destination, job),
+            },
+            progress,
+          ),
+        );
+      }
+      case 'pads': {
+        const serial = await dispatch(prepareWrite());
+        const title = 'Chopping to pads';
+        return dispatch(
+          runJournaledSave(
+            {
+              serial,
+              title,
+              start: (visit, job) =>
+                chopToPads(context, visit, sound, destination, job),
+            },
+            progress,
+          ),
+        );
+      }
+      case 'slots': {
+        const serial = await dispatch(prepareWrite());
+        return dispatch(
+          saveToSlots(serial, stored, destination.firstSlot, progress),
+        );
+      }
+      case 'kit':
+        return dispatch(
+          saveToKit(destination.kitId, stored, kit =>
+            addKitSounds(kit, stored),
+          ),
+        );
+      case 'slicedKit':
+        return dispatch(
+          saveToKit(null, stored, kit =>
+            addKitSlices(kit, sound, destination.assignment),
+          ),
+        );
+      case 'files':
+        return context.jobs.run(SAVE_SOUNDS_JOB, 'Preparing to share', job =>
+          shareSounds(context, stored, job),
+        );
+    }
+  };
+}

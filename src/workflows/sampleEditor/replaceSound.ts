@@ -1,0 +1,68 @@
+import { getNumberedKeys } from '../../music/backup';
+import type { FrameMap } from '../../music/sampleEdit/frameMap';
+import { remapPadTrims } from '../../music/sampleEdit/padTrims';
+import { framesOf } from '../../music/sound';
+import type { StoredSound } from '../../storage/SoundStore';
+import type { Context } from '../Context';
+import type { Job } from '../jobs/Job';
+import type { FinishedRestore } from '../restore/startRestore';
+import { buildPadChanges } from '../samples/buildPadChanges';
+import { fetchSounds, requireAllSounds } from '../samples/fetchSounds';
+import { runJournal } from '../samples/runJournal';
+import { scanSlots } from '../samples/scanSlots';
+import type { UnitVisit } from '../unit/UnitVisit';
+import type { ReplaceTarget } from './ReplaceTarget';
+import { fitSoundToUnit } from './storeSounds';
+
+export interface ReplaceRequest {
+  target: ReplaceTarget;
+  /** From the opened sound to the new one. Null for a multi-sample. */
+  frameMap: FrameMap | null;
+}
+
+/**
+ * Puts `sound` in the target's slot and adapts the trims of its pads in all projects. A verified
+ * copy of the old sound is in the durable journal before the unit is changed.
+ */
+export async function replaceSound(
+  context: Context,
+  visit: UnitVisit,
+  sound: StoredSound,
+  { target, frameMap }: ReplaceRequest,
+  job: Job,
+): Promise<FinishedRestore> {
+  const { serial, slot } = target;
+  const after = { ...fitSoundToUnit(sound, visit.target), slot };
+  const [before] = requireAllSounds(
+    await fetchSounds(
+      context,
+      { serial, files: visit.files },
+      [slot],
+      job.part(0, 0.05),
+    ),
+  );
+  const mapping = {
+    previous: target.getFrameMap(before.info),
+    next: frameMap,
+    frameCount: framesOf(after.info),
+  };
+  const unit = await scanSlots(context, visit, job.part(0.05, 0.3));
+  const projects = await buildPadChanges(
+    context,
+    unit,
+    getNumberedKeys(unit.files),
+    project => remapPadTrims(project, slot, mapping),
+  );
+  const journal = {
+    projects,
+    sounds: [{ slot, before, after }],
+    priorReferences: {},
+  };
+  target.addVersion(after.info, frameMap);
+  return runJournal(
+    context,
+    visit,
+    { kind: 'replace', journal, unit, sounds: [before] },
+    job.part(0.3, 1),
+  );
+}

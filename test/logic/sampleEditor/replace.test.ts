@@ -1,0 +1,177 @@
+import { undoFromToast } from '../../../src/state/toast';
+import { noiseSound } from '../../support/backups/sounds';
+import { getSamplerState } from '../../support/backups/samplerState';
+import {
+  connectEditorApp,
+  createCrop,
+  openSlot,
+  prepareReplace,
+  prepareSave,
+  RAMP,
+  SLOT,
+  TRIMMED_PAD,
+  WHOLE_PAD,
+} from './scenario';
+
+async function prepareCropReplace(changes = {}) {
+  const app = await connectEditorApp();
+  const source = await openSlot(app);
+  const replace = await prepareReplace(app, source, {
+    ...createCrop(source.sound, 500, 1500),
+    ...changes,
+  });
+  return { app, source, replace };
+}
+
+test('the slot holds exactly the cropped frames', async () => {
+  const { app, replace } = await prepareCropReplace();
+  await replace();
+  expect(app.sampler.sound(SLOT).pcm).toEqual(RAMP.pcm.slice(1000, 3000));
+});
+
+test('pad trims in every project follow a crop and a repitch', async () => {
+  const { app, replace } = await prepareCropReplace({ repitchOctaves: 1 });
+  await replace();
+  expect(app.sampler.pad(1, WHOLE_PAD)).toMatchObject({
+    trimStart: 0,
+    trimLength: 500,
+  });
+  expect(app.sampler.pad(5, TRIMMED_PAD)).toMatchObject({
+    trimStart: 150,
+    trimLength: 200,
+  });
+});
+
+test('the loop follows a reverse, and other settings are kept', async () => {
+  const { app, replace } = await prepareCropReplace({ isReversed: true });
+  await replace();
+  expect(app.sampler.soundMetadata(SLOT)).toMatchObject({
+    'sound.pan': -4,
+    'sound.loopstart': 500,
+    'sound.loopend': 900,
+  });
+});
+
+test('Undo restores the sound and the trims', async () => {
+  const { app, replace } = await prepareCropReplace();
+  const expected = getSamplerState(app.sampler);
+  await replace();
+  await app.run(undoFromToast());
+  expect(getSamplerState(app.sampler)).toEqual(expected);
+});
+
+test('a second Replace converts the trims that the first one wrote', async () => {
+  const { app, source, replace } = await prepareCropReplace();
+  await replace();
+  const replaceAgain = await prepareReplace(
+    app,
+    source,
+    createCrop(source.sound, 100, 1900),
+  );
+  await replaceAgain();
+  expect(app.sampler.pad(5, TRIMMED_PAD)).toMatchObject({
+    trimStart: 700,
+    trimLength: 400,
+  });
+  expect(app.sampler.pad(1, WHOLE_PAD)).toMatchObject({
+    trimStart: 0,
+    trimLength: 1800,
+  });
+});
+
+test('a sound that was sampled into the slot since is not replaced', async () => {
+  const { app, replace } = await prepareCropReplace();
+  app.sampler.setSound(SLOT, noiseSound(1));
+  await expect(replace()).rejects.toMatchObject({ code: 'conflict' });
+  expect(app.sampler.sound(SLOT).pcm).toEqual(noiseSound(1).pcm);
+});
+
+test.each([
+  ['is too long', 41, 'limit'],
+  ['exceeds the free memory', 10, 'notEnoughMemory'],
+])(
+  'the old sound is untouched if the new one %s',
+  async (_case, seconds, code) => {
+    const { app, source } = await prepareCropReplace();
+    app.sampler.setFreeBytes(20_000);
+    const audio = {
+      sampleRate: 4000,
+      channels: [new Float32Array(4000 * seconds)],
+    };
+    const replace = prepareSave(app, [{ ...source.sound, audio }], {
+      kind: 'replace',
+      target: source.replaceTarget,
+      frameMap: null,
+    });
+    await expect(replace()).rejects.toMatchObject({ code });
+    expect(app.sampler.sound(SLOT).pcm).toEqual(RAMP.pcm);
+  },
+);
+
+test('the old sound is put back at once if the unit refuses the new one', async () => {
+  const { app, replace } = await prepareCropReplace();
+  const expected = getSamplerState(app.sampler);
+  app.sampler.faults.refuse('openWrite');
+  await expect(replace()).rejects.toMatchObject({ code: 'refused' });
+  expect(getSamplerState(app.sampler)).toEqual(expected);
+});
+
+describe('with the cable cut', () => {
+  const CUT_COUNT = 12;
+  let expected;
+  let messageCount;
+
+  beforeAll(async () => {
+    const { app, replace } = await prepareCropReplace();
+    app.sampler.resetCounters();
+    await replace();
+    expected = getSamplerState(app.sampler);
+    messageCount = app.sampler.messageCount;
+  });
+
+  async function expectRetryToFinish(injectCut) {
+    const { app, replace } = await prepareCropReplace();
+    injectCut(app.sampler.faults);
+    const isSaved = await replace().then(
+      () => true,
+      () => false,
+    );
+    expect(app.cable.isPlugged(app.sampler)).toBe(false);
+    await app.reconnect();
+    if (!isSaved) {
+      await replace();
+    }
+    expect(getSamplerState(app.sampler)).toEqual(expected);
+    expect(app.sampler.crashes).toEqual([]);
+  }
+
+  test.each([
+    ['delete', 1],
+    ['openWrite', 1],
+    ['writePage', 2],
+    ['writePage', 6],
+    ['writePage', 40],
+    ['openWrite', 3],
+  ])('at %s %i, Retry finishes the Replace', (request, nth) =>
+    expectRetryToFinish(faults => faults.cutAtRequest(request, nth)),
+  );
+
+  test.each(Array.from({ length: CUT_COUNT }, (_, index) => index))(
+    `after %i of ${CUT_COUNT} parts of the messages, Retry finishes the Replace`,
+    index =>
+      expectRetryToFinish(faults =>
+        faults.cutAtMessage(1 + Math.floor((index * messageCount) / CUT_COUNT)),
+      ),
+  );
+
+  test('another Replace is refused until the interrupted one is finished', async () => {
+    const { app, source, replace } = await prepareCropReplace();
+    app.sampler.faults.cutAtRequest('writePage', 40);
+    await expect(replace()).rejects.toThrow();
+    await app.reconnect();
+    const otherReplace = await prepareReplace(app, source, {
+      isReversed: true,
+    });
+    await expect(otherReplace()).rejects.toThrow('not finished');
+  });
+});

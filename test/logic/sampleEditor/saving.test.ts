@@ -1,0 +1,132 @@
+import { listPadsInNoteOrder } from '../../../src/music/chop/slicePads';
+import { undoFromToast } from '../../../src/state/toast';
+import { getSamplerState } from '../../support/backups/samplerState';
+import {
+  connectEditorApp,
+  openSlot,
+  prepareSave,
+  RAMP,
+  renderSound,
+  SLOT,
+  WHOLE_PAD,
+} from './scenario';
+
+const SLICES = [
+  { from: 100, to: 900 },
+  { from: 900, to: 2000 },
+];
+const PADS = listPadsInNoteOrder('A').slice(0, 2);
+
+async function openRamp() {
+  const app = await connectEditorApp();
+  return { app, sound: (await openSlot(app)).sound };
+}
+
+function createChopDestination(pads = PADS) {
+  return {
+    kind: 'pads',
+    projectNumber: 1,
+    firstSlot: SLOT,
+    assignment: { slices: SLICES, pads, inMuteGroup: true },
+  };
+}
+
+test('a chop uploads one sound, and its pads differ by trim', async () => {
+  const { app, sound } = await openRamp();
+  await prepareSave(app, [sound], createChopDestination())();
+  expect(app.sampler.soundSlots()).toEqual([7, 8]);
+  expect(PADS.map(id => app.sampler.pad(1, id))).toMatchObject([
+    { slot: 8, trimStart: 100, trimLength: 800 },
+    { slot: 8, trimStart: 900, trimLength: 1100 },
+  ]);
+});
+
+test('a chopped pad keeps its root, so that its notes are not transposed', async () => {
+  const { app, sound } = await openRamp();
+  await prepareSave(
+    app,
+    [sound],
+    createChopDestination([WHOLE_PAD, PADS[0]]),
+  )();
+  expect(app.sampler.pad(1, WHOLE_PAD)).toMatchObject({ slot: 8, root: 64 });
+});
+
+test('Undo of a chop restores the pads and removes the sound', async () => {
+  const { app, sound } = await openRamp();
+  const expected = getSamplerState(app.sampler);
+  await prepareSave(app, [sound], createChopDestination())();
+  await app.run(undoFromToast());
+  expect(getSamplerState(app.sampler)).toEqual(expected);
+});
+
+test('Retry of an interrupted chop uploads no second copy', async () => {
+  const { app, sound } = await openRamp();
+  const chop = prepareSave(app, [sound], createChopDestination());
+  app.sampler.faults.cutAtRequest('writePage', 40);
+  await expect(chop()).rejects.toThrow();
+  await app.reconnect();
+  await chop();
+  expect(app.sampler.soundSlots()).toEqual([7, 8]);
+});
+
+test('Retry of several uploads skips those that were verified', async () => {
+  const { app, sound } = await openRamp();
+  const save = prepareSave(app, [sound, sound], {
+    kind: 'slots',
+    firstSlot: 100,
+  });
+  app.sampler.faults.cutAtRequest('openWrite', 2);
+  await expect(save()).rejects.toThrow();
+  await app.reconnect();
+  await save();
+  expect(app.sampler.soundSlots()).toEqual([7, 100, 101]);
+});
+
+test('an unedited sound is saved bit for bit', async () => {
+  const { app, sound } = await openRamp();
+  const { result } = await renderSound(app, sound);
+  await prepareSave(app, [result], { kind: 'slots', firstSlot: 100 })();
+  expect(app.sampler.sound(100).pcm).toEqual(RAMP.pcm);
+});
+
+describe('without a unit', () => {
+  async function openOffline() {
+    const { app } = await openRamp();
+    app.cable.unplug(app.sampler);
+    await app.settle();
+    return { app, sound: (await openSlot(app)).sound };
+  }
+
+  test('slices are saved as a kit with one sound', async () => {
+    const { app, sound } = await openOffline();
+    await prepareSave(app, [sound], {
+      ...createChopDestination(),
+      kind: 'slicedKit',
+    })();
+    const [kit] = app.context.kits.listRecords();
+    expect(kit.sounds).toHaveLength(1);
+    expect(PADS.map(({ pad }) => kit.pads.A[pad - 1].trimStart)).toEqual([
+      100, 900,
+    ]);
+  });
+
+  test('a sound takes an empty pad of an existing kit', async () => {
+    const { app, sound } = await openOffline();
+    await prepareSave(app, [sound], { kind: 'kit', kitId: null })();
+    const [{ id }] = app.context.kits.listRecords();
+    await prepareSave(app, [{ ...sound, name: 'second' }], {
+      kind: 'kit',
+      kitId: id,
+    })();
+    const { sounds } = app.context.kits.findRecord(id);
+    expect(sounds.map(({ info }) => info.name)).toEqual(['ramp', 'second']);
+  });
+
+  test('a sound is shared as a WAV file', async () => {
+    const { app, sound } = await openOffline();
+    await prepareSave(app, [sound], { kind: 'files' })();
+    const [{ name, bytes }] = app.services.documents.shared;
+    expect(name).toBe('ramp.wav');
+    expect(bytes.slice(-RAMP.size)).toEqual(RAMP.pcm);
+  });
+});
