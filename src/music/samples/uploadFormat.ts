@@ -6,6 +6,7 @@ import {
   type AudioOperation,
 } from '../processing/operations';
 import { framesOf, type SoundInfo } from '../sound';
+import { getTotalMemoryCost } from './memory';
 
 /** The rate at which the units record. A higher one only costs memory. */
 export const UNIT_SAMPLE_RATE: Hertz = 46875;
@@ -49,4 +50,13 @@ export function getConvertedSize(
 ): ByteCount {
   const input = getSoundFormat(sound);
   return getPcmSize(getOutputFormat(input, listConversions(input, format)));
+}
+
+export function getUploadCost(
+  sounds: readonly SoundInfo[],
+  format: UploadFormat,
+): ByteCount {
+  return getTotalMemoryCost(
+    sounds.map(sound => getConvertedSize(sound, format)),
+  );
 }

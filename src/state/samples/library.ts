@@ -1,11 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { ByProject } from '../../music/backup';
 import type { Project } from '../../music/project';
+import { listFreeSlots } from '../../music/samples/freeSlots';
 import { sanitizeSoundName } from '../../music/soundLimits';
 import type { ListedSound } from '../../services/DeviceLink';
 import { count } from '../../text/quantities';
 import { toFailure, type Failure } from '../../types/errors';
 import type { ProjectNumber, Serial, Slot } from '../../types/ids';
+import { readOtherProjects } from '../../workflows/projects/reading';
 import { deleteSounds } from '../../workflows/samples/deleteSounds';
 import {
   fetchSounds,
@@ -28,10 +30,13 @@ import {
   resumeRestore,
   runRestoreJob,
 } from '../restore/thunks';
+import type { SoundInfos } from '../sounds';
 import type { RootState, Thunk } from '../store';
 import { showFailure, showToast, toastingFailure } from '../toast';
 
 export const SHARE_SOUNDS_JOB = 'shareSounds';
+
+const NO_SOUNDS: SoundInfos = {};
 
 /** The connected unit, or else one whose sounds were seen earlier. */
 export function selectLibrarySerial(state: RootState): Serial | undefined {
@@ -58,6 +63,25 @@ export const selectLibraryProjects = createSelector(
     return projects;
   },
 );
+
+export function selectLibrarySounds(state: RootState): SoundInfos {
+  return state.sounds[selectLibrarySerial(state) ?? ''] ?? NO_SOUNDS;
+}
+
+export const selectLibraryFreeSlots = createSelector(
+  [selectLibraryProjects, selectLibrarySounds],
+  (projects, sounds) => listFreeSlots({ projects, sounds }),
+);
+
+/** Rereads the projects in the background, since pads may have been assigned on the unit. */
+export function refreshPadUsage(): Thunk {
+  return toastingFailure(async (_dispatch, getState, context) => {
+    const unit = selectUnit(getState());
+    if (unit) {
+      await readOtherProjects(context, unit.serial, null);
+    }
+  });
+}
 
 /** Resolves with null once the name is saved. */
 export function renameSample(

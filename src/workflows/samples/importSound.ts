@@ -1,5 +1,10 @@
-import { applyDefaultPadSettings } from '../../music/samples/defaultPadSettings';
+import type { FloatAudio } from '../../music/floatAudio';
+import {
+  applyDefaultPadSettings,
+  hasPadSettings,
+} from '../../music/samples/defaultPadSettings';
 import { remapSettings } from '../../music/samples/remapSettings';
+import type { SoundSettings } from '../../music/sound';
 import { getMaxSoundDuration } from '../../music/soundLimits';
 import type { ReadableFile } from '../../services/FileStore';
 import type { StoredSound } from '../../storage/SoundStore';
@@ -23,7 +28,19 @@ export function getMaxFrameCount(
   return getMaxDuration(source, firmware) * Math.round(source.sampleRate);
 }
 
-/** Stores `range` of `source` as a new sound with the default pad settings. Its slot is 0. */
+async function detectRootNote(
+  { services }: Context,
+  audio: FloatAudio,
+  options: WorkOptions,
+): Promise<SoundSettings> {
+  const { pitch } = await services.audioEngine.detectKey(audio, options);
+  return pitch ? { 'sound.rootnote': pitch.rootNote } : {};
+}
+
+/**
+ * Stores `range` of `source` as a new sound with slot 0. Unless the source has its own pad settings,
+ * it gets the default ones and, if it is clearly pitched, its root note.
+ */
 export async function importSoundRange(
   context: Context,
   source: AudioSource,
@@ -39,7 +56,13 @@ export async function importSoundRange(
     frameCount: range.to - range.from,
   });
   const { defaultPadSettings } = await context.settings.load();
-  const settings = applyDefaultPadSettings(fileSettings, defaultPadSettings);
+  const detectedSettings = hasPadSettings(fileSettings)
+    ? {}
+    : await detectRootNote(context, audio, { signal });
+  const settings = applyDefaultPadSettings(
+    { ...detectedSettings, ...fileSettings },
+    defaultPadSettings,
+  );
   const sound = await createUnitSound(
     services,
     { audio, name: source.name, settings },

@@ -80,6 +80,20 @@ test.each([
   expect(app.sampler.soundMetadata(1)).toMatchObject(expected);
 });
 
+test.each([
+  ['a pitched sound gets its root note', createSine(220, 0.5), 57],
+  ['noise keeps the default root note', NOISE, 60],
+  [
+    'a file’s own root note wins',
+    createSine(220, 0.5, { settings: { 'sound.rootnote': 45 } }),
+    45,
+  ],
+])('%s', async (_case, sound, expected) => {
+  const app = await connectApp(EMPTY_UNIT);
+  await uploadFiles(app, createWavFile(sound));
+  expect(app.sampler.soundMetadata(1)['sound.rootnote']).toBe(expected);
+});
+
 test('a setting that the model lacks does not cost the others', async () => {
   const app = await connectApp(EMPTY_UNIT);
   await uploadFiles(

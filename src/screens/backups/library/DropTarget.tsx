@@ -6,7 +6,9 @@ import { EmptyState } from '../../../components/EmptyState';
 import { useFileDrop } from '../../../hooks/useFileDrop';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { startImport } from '../../../state/backups/importing';
+import { queueFiles } from '../../../state/samples/uploading';
 import { makeStyles, SPACE, withAlpha } from '../../../theme';
+import { isMediaFileName } from '../../../workflows/samples/openAudioFile';
 
 /** Imports files that are dropped anywhere on the window, and shows them in the Backups list. */
 export function DropTarget(): ReactElement | null {
@@ -14,12 +16,24 @@ export function DropTarget(): ReactElement | null {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isHovering = useFileDrop(files => {
-    navigation.navigate(
-      'Tabs',
-      { screen: 'BackupsTab', params: { screen: 'Backups', pop: true } },
-      { pop: true },
-    );
-    dispatch(startImport(files));
+    const mediaFiles = files.filter(({ name }) => isMediaFileName(name));
+    const otherFiles = files.filter(({ name }) => !isMediaFileName(name));
+    if (otherFiles.length > 0) {
+      navigation.navigate(
+        'Tabs',
+        { screen: 'BackupsTab', params: { screen: 'Backups', pop: true } },
+        { pop: true },
+      );
+      dispatch(startImport(otherFiles));
+    }
+    if (mediaFiles.length > 0) {
+      navigation.navigate(
+        'Tabs',
+        { screen: 'SamplesTab', params: { screen: 'Samples', pop: true } },
+        { pop: true },
+      );
+      dispatch(queueFiles(mediaFiles));
+    }
   });
   if (!isHovering) {
     return null;
@@ -30,7 +44,7 @@ export function DropTarget(): ReactElement | null {
         <EmptyState
           icon={Import}
           title="Drop to import"
-          message="A .pak or .ppak, a .zip of them, or a project’s .tar. Nothing is written to your sampler."
+          message="Backups and MIDI files go to Backups, and audio files and videos to Samples. Nothing is written to your sampler."
         />
       </View>
     </View>

@@ -9,20 +9,26 @@ import { Text } from '../../../components/Text';
 import { useInputLevels } from '../../../hooks/useAudioInput';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import type { InputStatus } from '../../../workflows/recording/InputMonitor';
+import { MicrophoneNotice } from '../../samples/recordings/MicrophoneNotice';
 
 interface Props {
   input: InputStatus;
   /** The device cannot change during a take. */
   isLocked: boolean;
+  /** Warns when the built-in microphone is selected. */
+  expectsUnitAudio?: boolean;
 }
 
 function LiveLevelMeter(): ReactElement {
   return <LevelMeter {...useInputLevels()} />;
 }
 
-export function InputPanel({ input, isLocked }: Props): ReactElement {
-  const { inputMonitor, services } = useWorkflows();
-  const { openSystemSettings } = services.audioInput;
+export function InputPanel({
+  input,
+  isLocked,
+  expectsUnitAudio = true,
+}: Props): ReactElement {
+  const { inputMonitor } = useWorkflows();
   const retryAction: Action = {
     label: 'Retry',
     onPress: () => inputMonitor.reopenStream(),
@@ -36,21 +42,7 @@ export function InputPanel({ input, isLocked }: Props): ReactElement {
         </Section>
       );
     case 'denied':
-      return (
-        <Notice
-          tone="warning"
-          title="Microphone access is off"
-          message={`Recording needs it, even over USB. Allow it in ${openSystemSettings ? 'Settings' : 'the site settings beside the address bar'}.`}
-          actions={
-            openSystemSettings
-              ? [
-                  { label: 'Open Settings', onPress: openSystemSettings },
-                  retryAction,
-                ]
-              : [retryAction]
-          }
-        />
-      );
+      return <MicrophoneNotice onRetry={retryAction.onPress} />;
     case 'failed':
       return (
         <Notice
@@ -78,7 +70,7 @@ export function InputPanel({ input, isLocked }: Props): ReactElement {
             onChange={id => inputMonitor.selectDevice(id)}
           />
           <LiveLevelMeter />
-          {device.isBuiltInMicrophone && (
+          {expectsUnitAudio && device.isBuiltInMicrophone && (
             <Text variant="small" tone="warning">
               This is the built-in microphone. It hears the room, not the unit’s
               own output.

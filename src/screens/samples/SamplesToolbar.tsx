@@ -1,0 +1,88 @@
+import Mic from 'lucide-react-native/icons/mic';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { RestartNotice } from '../../components/RestartNotice';
+import { Segmented } from '../../components/Segmented';
+import { useConnection } from '../../hooks/useConnection';
+import { useAppDispatch } from '../../hooks/useStore';
+import { pickUploadFiles } from '../../state/samples/uploading';
+import { SPACE } from '../../theme';
+import { UnfinishedRestoreNotice } from '../backups/restore/UnfinishedRestoreNotice';
+import { MemoryMeter } from '../device/MemoryMeter';
+import { MicrophoneNotice } from './recordings/MicrophoneNotice';
+import { useMicrophonePermission } from './recordings/useMicrophonePermission';
+import { UploadQueueRow } from './upload/UploadQueueRow';
+
+export type SamplesTab = 'sounds' | 'recordings';
+
+interface Props {
+  tab: SamplesTab;
+  soundCount: number;
+  recordingCount: number;
+  onTabChange: (tab: SamplesTab) => void;
+  onRecord: () => void;
+}
+
+function formatTabLabel(name: string, itemCount: number): string {
+  return itemCount > 0 ? `${name} · ${itemCount}` : name;
+}
+
+export function SamplesToolbar({
+  tab,
+  soundCount,
+  recordingCount,
+  onTabChange,
+  onRecord,
+}: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const { unit } = useConnection();
+  const microphone = useMicrophonePermission();
+  return (
+    <View style={styles.toolbar}>
+      <RestartNotice />
+      <UnfinishedRestoreNotice />
+      {unit && <MemoryMeter unit={unit} />}
+      <View style={styles.buttons}>
+        <Button
+          label="Upload"
+          icon={Upload}
+          variant={unit ? 'primary' : 'secondary'}
+          style={styles.button}
+          onPress={() => dispatch(pickUploadFiles())}
+        />
+        <Button
+          label="Record"
+          icon={Mic}
+          disabled={microphone.isDenied}
+          style={styles.button}
+          onPress={onRecord}
+        />
+      </View>
+      {microphone.isDenied && (
+        <MicrophoneNotice onRetry={microphone.checkPermission} />
+      )}
+      <UploadQueueRow />
+      <Segmented<SamplesTab>
+        label="Show"
+        role="tab"
+        options={[
+          { value: 'sounds', label: formatTabLabel('Sampler', soundCount) },
+          {
+            value: 'recordings',
+            label: formatTabLabel('Recordings', recordingCount),
+          },
+        ]}
+        value={tab}
+        onChange={onTabChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: 12 },
+  buttons: { flexDirection: 'row', gap: SPACE.s },
+  button: { flex: 1 },
+});

@@ -1,0 +1,172 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { ListCell } from '../../../components/ListCell';
+import { useLayout } from '../../../hooks/useLayout';
+import {
+  buildSampleRows,
+  formatSampleTitle,
+  type SampleListRow,
+  type SampleQuery,
+} from '../../../music/samples/sampleList';
+import type { Slot } from '../../../types/ids';
+import { LIST_PROPS } from '../../backups/listProps';
+import { SamplesLayout } from '../SamplesLayout';
+import { EmptySlotsRow } from './EmptySlotsRow';
+import { LibraryHeader } from './LibraryHeader';
+import { LibraryPlaceholder } from './LibraryPlaceholder';
+import { SampleDetail } from './SampleDetail';
+import { SampleRow } from './SampleRow';
+import { useLibraryShortcuts } from './useLibraryShortcuts';
+import { useSampleAudition } from './useSampleAudition';
+import type { DeleteSlots } from './useSampleDeletion';
+import type { SampleLibrary } from './useSampleLibrary';
+import type { SampleSelection } from './useSampleSelection';
+
+interface Props {
+  library: SampleLibrary;
+  selection: SampleSelection;
+  toolbar: ReactElement;
+  onDelete: DeleteSlots;
+}
+
+const INITIAL_QUERY: SampleQuery = { text: '', filter: 'all', order: 'slot' };
+
+export function LibraryPane({
+  library,
+  selection,
+  toolbar,
+  onDelete,
+}: Props): ReactElement {
+  const { serial, entries, isConnected, hasAllProjects } = library;
+  const { slots: selectedSlots, setSlots } = selection;
+  const isPhone = useLayout().size === 'phone';
+  const listRef = useRef<FlashListRef<SampleListRow>>(null);
+  const [query, setQuery] = useState(INITIAL_QUERY);
+  const [activeSlot, setActiveSlot] = useState<Slot | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const playSlot = useSampleAudition(library);
+  const rows = useMemo(() => buildSampleRows(entries, query), [entries, query]);
+  const slots = rows.filter(row => row.kind === 'sound').map(row => row.slot);
+
+  const auditionSlot = useCallback(
+    (slot: Slot) => {
+      setActiveSlot(slot);
+      playSlot(slot);
+    },
+    [playSlot],
+  );
+  const openDetail = useCallback((slot: Slot) => {
+    setActiveSlot(slot);
+    setIsSheetOpen(true);
+  }, []);
+  const toggleSlot = useCallback(
+    (slot: Slot) =>
+      setSlots(current =>
+        current?.includes(slot)
+          ? current.filter(other => other !== slot)
+          : [...(current ?? []), slot],
+      ),
+    [setSlots],
+  );
+
+  useLibraryShortcuts({
+    slots,
+    activeSlot,
+    selectSlots: newSlots => isConnected && setSlots(newSlots),
+    auditionSlot(slot) {
+      auditionSlot(slot);
+      const index = rows.findIndex(row => row.slot === slot);
+      listRef.current?.scrollToIndex({
+        index,
+        viewPosition: 0.5,
+        animated: false,
+      });
+    },
+  });
+
+  function renderRow(row: SampleListRow): ReactElement {
+    if (row.kind === 'empty') {
+      return <EmptySlotsRow range={row} />;
+    }
+    return (
+      <SampleRow
+        serial={serial}
+        entry={row}
+        isActive={!selectedSlots && row.slot === activeSlot}
+        isChecked={selectedSlots?.includes(row.slot)}
+        isUsageKnown={hasAllProjects}
+        onPress={selectedSlots ? toggleSlot : openDetail}
+        onPlay={auditionSlot}
+      />
+    );
+  }
+
+  const closeDetail = (): void => setIsSheetOpen(false);
+  const entry = entries.find(({ slot }) => slot === activeSlot);
+  const detail =
+    entry && serial && (isSheetOpen || !isPhone)
+      ? {
+          title: formatSampleTitle(entry),
+          content: (
+            <SampleDetail
+              key={`${serial}/${entry.slot}`}
+              serial={serial}
+              entry={entry}
+              library={library}
+              onDelete={onDelete}
+              onClose={closeDetail}
+            />
+          ),
+        }
+      : undefined;
+
+  return (
+    <SamplesLayout
+      toolbar={toolbar}
+      detail={detail}
+      detailHint={
+        entries.length > 0
+          ? 'Choose a sound to see its pads, or to rename, move or share it.'
+          : undefined
+      }
+      onCloseDetail={closeDetail}
+      renderList={header => (
+        <FlashList
+          {...LIST_PROPS}
+          ref={listRef}
+          data={rows}
+          keyExtractor={row => `${row.kind}/${row.slot}`}
+          getItemType={row => row.kind}
+          renderItem={({ item, index }) => (
+            <ListCell index={index} rowCount={rows.length}>
+              {renderRow(item)}
+            </ListCell>
+          )}
+          ListHeaderComponent={
+            <LibraryHeader
+              library={library}
+              query={query}
+              slots={slots}
+              selection={selection}
+              onQueryChange={setQuery}
+            >
+              {header}
+            </LibraryHeader>
+          }
+          ListEmptyComponent={
+            <LibraryPlaceholder
+              library={library}
+              onShowAll={() => setQuery(INITIAL_QUERY)}
+            />
+          }
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { formatSlot } from '../../../music/backup';
+import { padName } from '../../../music/pads';
+import { capitalize, formatNames } from '../../../music/restore/messages';
+import type { SampleEntry } from '../../../music/samples/sampleList';
+import type { ProjectNumber } from '../../../types/ids';
+
+interface Props {
+  entry: SampleEntry;
+  isUsageKnown: boolean;
+}
+
+/** The pads that play a sound, and the other slots that hold the same audio. */
+export function SampleUsage({ entry, isUsageKnown }: Props): ReactElement {
+  const projects = [...new Set(entry.pads.map(({ project }) => project))];
+  const copySlots = entry.copySlots.filter(slot => slot !== entry.slot);
+
+  function formatPads(number: ProjectNumber): string {
+    const names = entry.pads
+      .filter(({ project }) => project === number)
+      .map(({ pad }) => padName(pad));
+    return capitalize(formatNames('pad', names));
+  }
+
+  return (
+    <>
+      <Section title="Used by">
+        {projects.length > 0 ? (
+          <RowGroup>
+            {projects.map(number => (
+              <Row
+                key={number}
+                title={`Project ${number}`}
+                detail={formatPads(number)}
+              />
+            ))}
+          </RowGroup>
+        ) : (
+          <Text tone="soft">
+            {isUsageKnown
+              ? 'No pad in any project.'
+              : 'No pad in the projects read so far.'}
+          </Text>
+        )}
+      </Section>
+      {copySlots.length > 0 && (
+        <Section title="Duplicates">
+          <Text tone="soft">{`The same audio is in ${formatNames('slot', copySlots.map(formatSlot))}.`}</Text>
+        </Section>
+      )}
+    </>
+  );
+}

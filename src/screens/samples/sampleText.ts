@@ -1,0 +1,34 @@
+import { formatSlot } from '../../music/backup';
+import { padName } from '../../music/pads';
+import type { ProjectPad } from '../../music/restore/plan';
+import type { SoundInfo } from '../../music/sound';
+import { formatSize } from '../../text/quantities';
+import type { Slot } from '../../types/ids';
+import type { Hertz } from '../../types/units';
+import { formatSoundLength } from '../backups/detail/describeSound';
+
+export function formatLengthAndSize(info: SoundInfo): string {
+  return `${formatSoundLength(info)} · ${formatSize(info.size)}`;
+}
+
+function formatSampleRate(sampleRate: Hertz): string {
+  return `${Number((sampleRate / 1000).toFixed(1))} kHz`;
+}
+
+export function formatAudioFormat({ channels, sampleRate }: SoundInfo): string {
+  return `${channels === 1 ? 'Mono' : 'Stereo'} · ${formatSampleRate(sampleRate)}`;
+}
+
+/** Example: "P1 A7 +2". */
+export function formatPadSummary(pads: readonly ProjectPad[]): string {
+  const [first, ...others] = pads;
+  const suffix = others.length > 0 ? ` +${others.length}` : '';
+  return `P${first.project} ${padName(first.pad)}${suffix}`;
+}
+
+/** Example: "012–099". */
+export function formatSlotRange(firstSlot: Slot, lastSlot: Slot): string {
+  return firstSlot === lastSlot
+    ? formatSlot(firstSlot)
+    : `${formatSlot(firstSlot)}–${formatSlot(lastSlot)}`;
+}

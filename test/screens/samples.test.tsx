@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { connectApp } from '../support/backups/apps';
+import { startOfflineApp } from '../support/backups/library';
+import { flushApp, renderApp } from '../support/screens/renderApp';
+
+async function renderSamples(app) {
+  await renderApp(app);
+  fireEvent.press(screen.getByRole('tab', { name: 'Samples' }));
+  await flushApp(app);
+}
+
+test('a sound’s details name the pads that use it', async () => {
+  await renderSamples(await connectApp());
+  fireEvent.press(
+    screen.getByRole('button', { name: /^Sound 001 kick.*on 1 pad/ }),
+  );
+  expect(screen.getByText('Pad A7')).toBeOnTheScreen();
+});
+
+test('denied microphone access disables Record and links to the system settings', async () => {
+  const app = await startOfflineApp();
+  app.services.audioInput.permission = 'denied';
+  await renderSamples(app);
+  expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled();
+  fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
+  expect(app.services.audioInput.settingsOpenCount).toBe(1);
+});
