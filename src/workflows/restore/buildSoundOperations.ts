@@ -6,6 +6,7 @@ import type { Milliseconds } from '../../types/units';
 import type { Context } from '../Context';
 import type { RestoreSteps } from './planSteps';
 import type { Operation } from './runOperations';
+import { requireEmptySlot, requireSameAudio } from './slotChecks';
 
 const METADATA_OPERATION_TIME: Milliseconds = 90;
 
@@ -53,7 +54,10 @@ export function buildSoundOperations(
   const buildRemoval = (slot: Slot): Operation => ({
     label: 'Removing sounds',
     estimatedTime: METADATA_OPERATION_TIME,
-    run: () => files.deleteSample(slot),
+    run: async () => {
+      await requireSameAudio(files, slot, unit.sounds[slot]);
+      await files.deleteSample(slot);
+    },
   });
   const uploadSlots = new Set(sounds.uploads.map(({ slot }) => slot));
   const replacedSlots = sounds.removals.filter(slot => uploadSlots.has(slot));
@@ -61,9 +65,10 @@ export function buildSoundOperations(
   const updates = sounds.updates.map(({ slot, changes }): Operation => ({
     label: 'Updating sound settings',
     estimatedTime: METADATA_OPERATION_TIME,
-    run: () => {
+    run: async () => {
+      await requireSameAudio(files, slot, unit.sounds[slot]);
       const size = unit.sounds[slot]?.size ?? 0;
-      return finishWrite({ slot, size }, files.changeSample(slot, changes));
+      await finishWrite({ slot, size }, files.changeSample(slot, changes));
     },
   }));
   const uploads = sounds.uploads.map((stored, index): Operation => ({
@@ -72,6 +77,7 @@ export function buildSoundOperations(
     run: async ({ onProgress }) => {
       const { slot } = stored;
       const sound = await context.sounds.get(stored);
+      await requireEmptySlot(files, slot);
       await finishWrite(
         { slot, size: sound.size },
         files.writeSample(slot, sound, { onProgress }),

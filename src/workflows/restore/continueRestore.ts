@@ -105,10 +105,15 @@ export async function continueRestore(
         job.part(0.1, backupEnd),
       )
     : NO_SAFETY_BACKUP;
-  slots.forEach(slot => requireStoredSound(sounds, slot));
+  // A conflicting sound may be deleted only while it is the one that was backed up.
+  const expectedSounds = { ...unit.sounds };
+  for (const slot of slots) {
+    expectedSounds[slot] = requireStoredSound(sounds, slot).info;
+  }
+  const checkedSteps = { ...steps, unit: { ...unit, sounds: expectedSounds } };
 
   const record = { ...stored, summary: { ...stored.summary, direction } };
-  const run = await new RestoreRun(context, visit, record, steps).execute(
+  const run = await new RestoreRun(context, visit, record, checkedSteps).execute(
     job.part(backupEnd, 1),
   );
   return { ...run, copyWarning };

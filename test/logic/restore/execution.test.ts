@@ -36,6 +36,7 @@ import { add } from '../commit/scenario';
 const PATTERN = { kind: 'parts', from: 1, patterns: ['A02'] };
 const PROJECT = { kind: 'project', from: 1 };
 const REPLACE = { kind: 'everything', replace: true };
+const NEW_SOUND = noiseSound(30, { size: 900 });
 const TAKE = [{ pad: 3, tick: 24 }];
 
 const EDITED_UNIT = {
@@ -123,6 +124,17 @@ describe('a restore', () => {
       'conflict',
     );
     expect(app.sampler.storedNotes(1, 'C', 1)).toMatchObject(TAKE);
+  });
+
+  test('does not overwrite a sound sampled during its uploads', async () => {
+    const { app, source } = await createScenario(OTHER_UNIT);
+    interruptAtStep(app, 'Sound 2 of 3', () =>
+      app.sampler.setSound(400, NEW_SOUND),
+    );
+    expect((await runRestore(app, source, PROJECT)).failure.code).toBe(
+      'conflict',
+    );
+    expect(app.sampler.sound(400).pcm).toEqual(NEW_SOUND.pcm);
   });
 
   test('repoints a pad whose slot holds another sound', async () => {
@@ -213,6 +225,17 @@ describe("replacing the unit's contents", () => {
     expect((await runRestore(app, source, REPLACE)).state).toBe('finished');
   });
 
+  test('keeps a sound that was resampled after the safety backup', async () => {
+    const { app, source } = await createScenario(OTHER_UNIT);
+    interruptAtStep(app, 'Removing sounds', () =>
+      app.sampler.setSound(200, NEW_SOUND),
+    );
+    expect((await runRestore(app, source, REPLACE)).failure.code).toBe(
+      'conflict',
+    );
+    expect(app.sampler.sound(200).pcm).toEqual(NEW_SOUND.pcm);
+  });
+
   test('deletes nothing if a sound cannot be backed up', async () => {
     const { app, source, before } = await createScenario(OTHER_UNIT);
     app.sampler.faults.unreadableSlot = 200;
@@ -280,9 +303,9 @@ describe('undo', () => {
   test('keeps a new sound recorded into a restored slot', async () => {
     const { app, source } = await createScenario(OTHER_UNIT);
     await runRestore(app, source, PROJECT);
-    app.sampler.setSound(400, noiseSound(30));
+    app.sampler.setSound(400, NEW_SOUND);
     await continueLatestRestore(app, 'revert');
-    expect(app.sampler.sound(400).pcm).toEqual(noiseSound(30).pcm);
+    expect(app.sampler.sound(400).pcm).toEqual(NEW_SOUND.pcm);
   });
 
   test('of a pattern keeps a later take in another pattern', async () => {
@@ -306,13 +329,13 @@ describe('undo', () => {
   test('backs up newer changes before it overwrites them', async () => {
     const { app, source, before } = await createScenario(OTHER_UNIT);
     await runRestore(app, source, REPLACE);
-    app.sampler.setSound(100, noiseSound(30));
+    app.sampler.setSound(100, NEW_SOUND);
     await continueLatestRestore(app, 'revert', true);
     const { id } = selectBackups(app.state).find(
       ({ name }) => name === 'Before undoing a restore',
     );
     expect((await loadBackup(app.context, id)).contents.sounds[100].crc).toBe(
-      noiseSound(30).crc,
+      NEW_SOUND.crc,
     );
     expect(getSamplerState(app.sampler)).toEqual(before);
   });
