@@ -1,5 +1,6 @@
 import type { EarlierVersion } from '../../storage/EarlierVersionStore';
 import { restoreEarlierVersion } from '../../workflows/projects/earlierVersions';
+import { offerFirstBackup } from '../backups/backupOffer';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 
@@ -8,6 +9,9 @@ export const RESTORE_VERSION_JOB = 'restoreVersion';
 /** Writes `version` to its unit, and offers an Undo that writes back what it replaced. */
 export function restoreVersion(version: EarlierVersion): Thunk {
   return toastingFailure(async (dispatch, _getState, context) => {
+    if (!(await dispatch(offerFirstBackup()))) {
+      return;
+    }
     const projectName = `Project ${version.home.number}`;
     const { result: replacedVersion, leftShut } = await context.jobs.run(
       RESTORE_VERSION_JOB,

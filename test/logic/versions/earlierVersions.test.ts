@@ -34,6 +34,15 @@ test('Undo returns what was replaced, including a take that the app had not read
   ]);
 });
 
+test('bringing a version back offers a first backup', async () => {
+  const { app, version } = await commitOneEdit(await appWithBeat());
+  await app.context.units.update(version.home.serial, { backupOffered: false });
+  app.skipsBackupOffer = false;
+  app.running.store.dispatch(restoreVersion(version));
+
+  expect(app.state.backupOffer.isOpen).toBe(true);
+});
+
 test('staged edits stay staged and are not written', async () => {
   const { app, version } = await commitOneEdit(await appWithBeat());
   await app.stage(add(note({ tick: 240 })));
