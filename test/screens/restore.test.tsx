@@ -1,6 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { UNKNOWN_SKU } from '../../dev/sampler/profile';
 import { RestoreSourceSheet } from '../../src/screens/backups/restore/RestoreSourceSheet';
 import { AppRoot } from '../../src/screens/navigation/AppRoot';
+import { TestApp } from '../support/app/TestApp';
 import {
   connectApp,
   OTHER_UNIT,
@@ -23,6 +25,13 @@ test('the Device screen starts a backup and then shows its age', async () => {
   fireEvent.press(screen.getByLabelText('Back up everything'));
   await flushApp(app);
   expect(screen.getByText(/^Last backup .* ago$/)).toBeOnTheScreen();
+});
+
+test('the Back up sheet says that an unknown model cannot be backed up', async () => {
+  const app = await TestApp.connected({ sku: UNKNOWN_SKU });
+  await renderApp(app);
+  await pressButton(app, 'Back up everything, Not available for this model');
+  expect(screen.getByText(/cannot back up this model/)).toBeOnTheScreen();
 });
 
 test('the restore sheet shows the plan, then runs it', async () => {

@@ -5,6 +5,7 @@ import { Row } from '../../components/Row';
 import { useConnection } from '../../hooks/useConnection';
 import { useJob } from '../../hooks/useJobs';
 import { useAppSelector } from '../../hooks/useStore';
+import type { UnitInfo } from '../../services/DeviceLink';
 import {
   BACKUP_JOB,
   selectInterruptedBackup,
@@ -14,9 +15,13 @@ import type { BackupSummary } from '../../storage/BackupStore';
 import { BackUpSheet } from './create/BackUpSheet';
 
 function formatStatus(
+  unit: UnitInfo | null,
   lastBackup: BackupSummary | null,
   isInterrupted: boolean,
 ): string {
+  if (unit && !unit.model) {
+    return 'Not available for this model';
+  }
   if (isInterrupted) {
     return 'The last backup is incomplete';
   }
@@ -28,7 +33,8 @@ function formatStatus(
 /** The Device screen's entry to a backup. It belongs in a `RowGroup`. */
 export function BackUpEverythingRow(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const serial = useConnection().unit?.serial ?? null;
+  const { unit } = useConnection();
+  const serial = unit?.serial ?? null;
   const isRunning = useJob(BACKUP_JOB) !== null;
   const lastBackup = useAppSelector(state =>
     selectLastFullBackup(state, serial),
@@ -42,7 +48,9 @@ export function BackUpEverythingRow(): ReactElement {
         icon={ShieldCheck}
         title="Back up everything"
         detail={
-          isRunning ? 'Backing up now' : formatStatus(lastBackup, isInterrupted)
+          isRunning
+            ? 'Backing up now'
+            : formatStatus(unit, lastBackup, isInterrupted)
         }
         detailTone={isInterrupted && !isRunning ? 'warning' : 'soft'}
         onPress={() => setIsSheetOpen(true)}

@@ -1,7 +1,9 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { EmptyState } from '../../../components/EmptyState';
 import { JobProgress } from '../../../components/JobProgress';
 import { RestartNotice } from '../../../components/RestartNotice';
 import { Segmented } from '../../../components/Segmented';
@@ -132,6 +134,17 @@ export function BackUpSheet({ visible, onClose }: Props): ReactElement | null {
     return (
       <Sheet visible title="Back up" onClose={onClose}>
         <ConnectPrompt message="Plug in the sampler that you want to back up." />
+      </Sheet>
+    );
+  }
+  if (!status.unit.model) {
+    return (
+      <Sheet visible title="Back up" onClose={onClose}>
+        <EmptyState
+          icon={ShieldOff}
+          title="Padloft cannot back up this model yet"
+          message="It could not be sure that the backup is complete, or put it back. Use the maker’s sample tool for this sampler."
+        />
       </Sheet>
     );
   }
