@@ -1,23 +1,18 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { NoteThumbnail } from '../../../components/NoteThumbnail';
 import { Text } from '../../../components/Text';
-import {
-  usePlaybackPosition,
-  usePlaybackState,
-} from '../../../hooks/usePlayer';
-import { useSize } from '../../../hooks/useSize';
+import { usePlaybackState } from '../../../hooks/usePlayer';
 import { scenesOf } from '../../../music/blankProject';
 import { slotsUsed } from '../../../music/pads';
 import { ticksToSeconds } from '../../../music/time';
 import { buildTimeline, type Passage } from '../../../music/timeline';
 import { count, formatDuration, formatTempo } from '../../../text/quantities';
-import { makeStyles, SPACE } from '../../../theme';
+import { SPACE } from '../../../theme';
 import { useBounceNavigation } from '../../bounce/routes';
 import { formatBackupDate, isImporting } from '../describeBackup';
+import { MixScrubber } from './MixScrubber';
 import { PassagePlayButton } from './PassagePlayButton';
 import { getPlaybackId, type ProjectSource } from './ProjectSource';
 
@@ -30,21 +25,14 @@ interface Props {
 
 /** Plays the project's song as a stereo mix, over a drawing of its notes. */
 export function MixCard({ source }: Props): ReactElement {
-  const styles = useStyles();
   const navigation = useBounceNavigation();
   const { summary, backup, project } = source;
-  const { width, onLayout } = useSize();
   const playbackId = getPlaybackId(source, MIX_NAME);
-  const position = usePlaybackPosition(playbackId);
   const { unrendered } = usePlaybackState(playbackId);
   const duration = ticksToSeconds(
     buildTimeline(project, SONG).length,
     project.tempo,
   );
-  const playheadStyle = useAnimatedStyle(() => ({
-    opacity: position.value < 0 ? 0 : 1,
-    transform: [{ translateX: Math.min(1, position.value / duration) * width }],
-  }));
   const soundCount = slotsUsed(project).filter(
     slot => backup.sounds[slot],
   ).length;
@@ -84,10 +72,12 @@ export function MixCard({ source }: Props): ReactElement {
           name={MIX_NAME}
           variant="primary"
         />
-        <View onLayout={onLayout} style={styles.fill}>
-          <NoteThumbnail project={project} passage={SONG} height={56} />
-          <Animated.View style={[styles.playhead, playheadStyle]} />
-        </View>
+        <MixScrubber
+          source={source}
+          passage={SONG}
+          playbackId={playbackId}
+          duration={duration}
+        />
       </View>
       <Text variant="mono" tone="soft">
         {facts.join(' · ')}
@@ -101,17 +91,10 @@ export function MixCard({ source }: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colours }) => ({
+const styles = StyleSheet.create({
   card: { gap: SPACE.s, paddingVertical: 12 },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   link: { marginTop: -12, marginBottom: -SPACE.s },
   player: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   fill: { flex: 1 },
-  playhead: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: 2,
-    backgroundColor: colours.text,
-  },
-}));
+});
