@@ -18,8 +18,13 @@ declare function showDirectoryPicker(
   options: typeof WRITING,
 ): Promise<PickedFolder>;
 
+interface StoredFolder {
+  id: string;
+  handle: PickedFolder;
+}
+
 interface Stores extends DBSchema {
-  folders: { key: 'picked'; value: PickedFolder };
+  folders: { key: 'picked'; value: StoredFolder };
 }
 
 export function createKeepFolder(): KeepFolder | null {
@@ -35,18 +40,24 @@ export function createKeepFolder(): KeepFolder | null {
 }
 
 async function getFolderStatus(): ReturnType<KeepFolder['current']> {
-  const folder = await loadFolderHandle();
+  const folder = await loadFolder();
   if (!folder) {
     return null;
   }
-  const permission = await folder.queryPermission(WRITING);
-  return { name: folder.name, allowed: permission === 'granted' };
+  const { id, handle } = folder;
+  const permission = await handle.queryPermission(WRITING);
+  return { id, name: handle.name, allowed: permission === 'granted' };
 }
 
 async function pickFolder(): Promise<boolean> {
   try {
-    const folder = await showDirectoryPicker(WRITING);
-    await runInDatabase(store => store.put('folders', folder, 'picked'));
+    const handle = await showDirectoryPicker(WRITING);
+    const previous = await loadFolder();
+    const isUnchanged = previous && (await previous.handle.isSameEntry(handle));
+    const id = isUnchanged ? previous.id : crypto.randomUUID();
+    await runInDatabase(store =>
+      store.put('folders', { id, handle }, 'picked'),
+    );
     return true;
   } catch (error) {
     if (isDomError(error, 'AbortError')) {
@@ -57,18 +68,19 @@ async function pickFolder(): Promise<boolean> {
 }
 
 async function requestAccess(): Promise<boolean> {
-  const folder = await loadFolderHandle();
-  return (await folder?.requestPermission(WRITING)) === 'granted';
+  const folder = await loadFolder();
+  return (await folder?.handle.requestPermission(WRITING)) === 'granted';
 }
 
 async function createFile(name: string): Promise<FileWriter> {
-  const folder = await loadFolderHandle();
+  const folder = await loadFolder();
   if (!folder) {
     throw storageError('folder');
   }
+  const { handle } = folder;
   // Two files made at once would otherwise find the same name free.
   return navigator.locks.request(STORAGE_NAME, async () =>
-    openWriter(folder, await findFreeName(folder, safeFileName(name))),
+    openWriter(handle, await findFreeName(handle, safeFileName(name))),
   );
 }
 
@@ -97,7 +109,7 @@ async function isTaken(folder: PickedFolder, name: string): Promise<boolean> {
   }
 }
 
-function loadFolderHandle(): Promise<PickedFolder | undefined> {
+function loadFolder(): Promise<StoredFolder | undefined> {
   return runInDatabase(store => store.get('folders', 'picked'));
 }
 

@@ -1,10 +1,18 @@
 import type { Unsubscribe } from '../types/work';
 import type { FileWriter, ReadableFile } from './FileStore';
 
+export interface KeepFolderStatus {
+  /** Changes when a different directory is picked. */
+  id: string;
+  name: string;
+  /** Whether the directory can be written now. */
+  allowed: boolean;
+}
+
 /** A folder of the user's, outside the storage that a browser may evict. */
 export interface KeepFolder {
-  /** The picked folder's name and whether it can be written now; null until one is picked. */
-  current(): Promise<{ name: string; allowed: boolean } | null>;
+  /** Null until a directory is picked. */
+  current(): Promise<KeepFolderStatus | null>;
   /** Resolves false if the user backs out. */
   pick(): Promise<boolean>;
   /** Asks again for leave to write, which a browser forgets. Call it from a press. */

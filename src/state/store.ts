@@ -9,6 +9,7 @@ import {
 import type { Context } from '../workflows/Context';
 import { backupOfferSlice } from './backups/backupOffer';
 import { importProblemsSlice } from './backups/importing';
+import { keepFolderSlice } from './backups/keepFolder';
 import { backupsSlice } from './backups/slice';
 import { bounceSlice } from './bounce/slice';
 import { connectionSlice } from './connection/slice';
@@ -38,6 +39,7 @@ const reducer = combineSlices(
   historySlice,
   importProblemsSlice,
   jobsSlice,
+  keepFolderSlice,
   newProjectSlice,
   playSlice,
   projectsSlice,

@@ -18,6 +18,8 @@ export interface BackupHeader extends BackupOrigin {
   /** When the record was added. `madeAt` is when the unit was read. */
   createdAt: IsoTime;
   updatedAt: IsoTime;
+  /** The id of the keep folder that last received a copy of this backup. */
+  keepFolderId?: string;
 }
 
 export interface BackupProject {

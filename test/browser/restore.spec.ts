@@ -84,7 +84,7 @@ test.describe('on a desktop', () => {
     await openRestorePlan(page);
     await pressButton(page, 'Restore');
     await pressButton(page, /^Choose a folder for copies/);
-    await expect(page.getByText('A copy goes in “Music”')).toBeVisible();
+    await expect(page.getByText('Copies go in “Music”')).toBeVisible();
     await pressButton(page, 'Back up first');
     await expect(page.getByText('Restored everything.')).toBeVisible();
 
@@ -92,6 +92,6 @@ test.describe('on a desktop', () => {
     const fileNames = await page.evaluate(async () =>
       Array.fromAsync((await window.showDirectoryPicker()).keys()),
     );
-    expect(fileNames).toEqual(['EP-133 backup.pak']);
+    expect(fileNames.sort()).toEqual(['EP-133 backup.pak', 'Gig.pak']);
   });
 });

@@ -96,7 +96,11 @@ test('the keep folder is remembered, and no file in it is replaced', async ({
     await ports.documents.keepFolder!.pick();
   });
   await page.reload();
-  expect(await current()).toEqual({ name: 'Music', allowed: true });
+  expect(await current()).toEqual({
+    id: expect.any(String),
+    name: 'Music',
+    allowed: true,
+  });
 
   const kept = await page.evaluate(async () => {
     await ports.files.write('Music/Set.pak', ports.bytes('theirs'));

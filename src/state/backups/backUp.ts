@@ -6,7 +6,7 @@ import {
 } from '../../storage/BackupStore';
 import { count, formatSize } from '../../text/quantities';
 import { AppError } from '../../types/errors';
-import type { Serial } from '../../types/ids';
+import type { ProjectNumber, Serial } from '../../types/ids';
 import {
   copyToKeepFolder,
   requestKeepFolderAccess,
@@ -65,6 +65,7 @@ export function selectInterruptedBackup(
 function reportResult(
   record: BackupRecord,
   copyWarning: string | null,
+  leftShut: ProjectNumber | null,
 ): Thunk<boolean> {
   return dispatch => {
     const { failedCount, soundCount, sizeBytes } = summarizeBackup(record);
@@ -72,11 +73,12 @@ function reportResult(
       failedCount > 0
         ? `The backup is incomplete: ${count(failedCount, 'item')} could not be read. Open it in Backups to see which.`
         : `Backup complete: ${count(soundCount, 'sound')}, ${formatSize(sizeBytes)}.`;
+    const advice = leftShut && `Open Project ${leftShut} on the sampler again.`;
+    const message = [result, copyWarning, advice].filter(Boolean).join(' ');
     if (failedCount > 0 || copyWarning) {
-      const message = [result, copyWarning].filter(Boolean).join(' ');
       dispatch(showFailure(new AppError('storage', message)));
     } else {
-      dispatch(showToast(result));
+      dispatch(showToast(message));
     }
     return failedCount === 0;
   };
@@ -101,7 +103,7 @@ export function backUpUnit(
         `Backing up ${subject}`,
         async job => {
           await requestKeepFolderAccess(context);
-          const { result: record } = await visitUnit(
+          const { result: record, leftShut } = await visitUnit(
             context,
             unit.serial,
             visit =>
@@ -114,10 +116,10 @@ export function backUpUnit(
           );
           const copyWarning = await copyToKeepFolder(
             context,
-            record,
+            record.id,
             job.part(TRANSFER_FRACTION, 1),
           );
-          return dispatch(reportResult(record, copyWarning));
+          return dispatch(reportResult(record, copyWarning, leftShut));
         },
       );
     } catch (error) {

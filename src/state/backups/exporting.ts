@@ -3,10 +3,7 @@ import type { ProjectId } from '../../storage/ProjectStore';
 import { count, listed } from '../../text/quantities';
 import { buildEditedProjectBackup } from '../../workflows/backups/buildEditedProjectBackup';
 import { shareBackupFile } from '../../workflows/backups/shareBackupFile';
-import {
-  getBackupFileName,
-  type BackupFileResult,
-} from '../../workflows/backups/writeBackupFile';
+import type { BackupFileResult } from '../../workflows/backups/writeBackupFile';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 
@@ -14,7 +11,7 @@ const EXPORT_JOB = 'exportBackup';
 
 function describeExport(
   record: BackupRecord,
-  { unsafeProjects }: BackupFileResult,
+  { fileName, unsafeProjects }: BackupFileResult,
 ): string {
   const { absentProjects, absentSounds } = record;
   const omissions = [
@@ -26,7 +23,7 @@ function describeExport(
       ? [`${count(absentSounds.length, 'sound')} that Padloft does not have`]
       : []),
   ];
-  const message = `Exported “${getBackupFileName(record)}”`;
+  const message = `Exported “${fileName}”`;
   return omissions.length > 0
     ? `${message} without ${listed(omissions)}`
     : message;

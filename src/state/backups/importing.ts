@@ -7,6 +7,7 @@ import {
 } from '../../workflows/backups/importFiles';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
+import { copyMissingBackups } from './keepFolder';
 
 export const IMPORT_JOB = 'import';
 
@@ -49,6 +50,7 @@ export function startImport(files: readonly ReadableFile[]): Thunk {
         names.length === 1 ? `“${names[0]}”` : count(names.length, 'item');
       const suffix = problems.length > 0 ? ', with problems' : '';
       dispatch(showToast(`Imported ${subject}${suffix}`));
+      await dispatch(copyMissingBackups());
     }
   };
 }

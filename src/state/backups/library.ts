@@ -13,6 +13,7 @@ import { createLocalProject } from '../../workflows/localProjects/createLocalPro
 import { chooseProject } from '../projects/reading';
 import type { Thunk } from '../store';
 import { showFailure, showToast, toastingFailure } from '../toast';
+import { copyMissingBackups } from './keepFolder';
 
 /** Resolves with null once the details are saved. */
 export function saveBackupDetails(
@@ -70,6 +71,7 @@ export function saveExtractedProject(
       );
       await context.backups.saveRecord(record);
       dispatch(showToast(`Extracted as “${record.name}”`));
+      dispatch(copyMissingBackups());
       return record.id;
     } catch (error) {
       dispatch(showFailure(error));

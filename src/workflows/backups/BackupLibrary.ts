@@ -34,6 +34,8 @@ export class BackupLibrary {
   private readonly soundNameCache = new Map<BackupId, SoundName[]>();
   private readonly writeQueue = new Turns();
 
+  /** Serializes copies to the keep folder, so that two jobs do not both copy one backup. */
+  readonly copyQueue = new Turns();
   /** The summary is null for a backup that was removed. */
   readonly onChange = this.changes.add;
 
@@ -109,17 +111,11 @@ export class BackupLibrary {
   }
 
   updateDetails(id: BackupId, details: BackupDetails): Promise<void> {
-    return this.writeQueue.take(async () => {
-      const summary = this.summaries.get(id);
-      if (!summary) {
-        throw createNotFoundError();
-      }
-      const updated = { ...summary, ...details, updatedAt: timeNow() };
-      if (!this.unsavedRecords.has(id)) {
-        await this.store.writeSummary(updated);
-      }
-      this.publishSummary(updated);
-    });
+    return this.updateSummary(id, { ...details, updatedAt: timeNow() });
+  }
+
+  markCopied(id: BackupId, keepFolderId: string): Promise<void> {
+    return this.updateSummary(id, { keepFolderId });
   }
 
   /** The content files stay until a sweep. Resolves with the ids of the manifest's own files. */
@@ -131,6 +127,23 @@ export class BackupLibrary {
       this.soundNameCache.delete(id);
       this.changes.emit(id, null);
       return manifestIds;
+    });
+  }
+
+  private updateSummary(
+    id: BackupId,
+    changes: Partial<BackupSummary>,
+  ): Promise<void> {
+    return this.writeQueue.take(async () => {
+      const summary = this.summaries.get(id);
+      if (!summary) {
+        throw createNotFoundError();
+      }
+      const updated = { ...summary, ...changes };
+      if (!this.unsavedRecords.has(id)) {
+        await this.store.writeSummary(updated);
+      }
+      this.publishSummary(updated);
     });
   }
 

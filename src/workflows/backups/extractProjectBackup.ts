@@ -44,5 +44,6 @@ export function extractProjectBackup(
     absentProjects: [],
     absentSounds,
     meta: undefined,
+    keepFolderId: undefined,
   };
 }

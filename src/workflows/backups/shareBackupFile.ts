@@ -3,11 +3,7 @@ import { SCRATCH_FOLDER } from '../../storage/ContentStore';
 import type { WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
 import { newId } from '../stamps';
-import {
-  getBackupFileName,
-  writeBackupFile,
-  type BackupFileResult,
-} from './writeBackupFile';
+import { writeBackupFile, type BackupFileResult } from './writeBackupFile';
 
 // With `application/zip`, some share targets append `.zip` to the name or unpack the file.
 const MIME_TYPE = 'application/octet-stream';
@@ -20,8 +16,12 @@ export async function shareBackupFile(
 ): Promise<BackupFileResult> {
   const { files, documents } = context.services;
   const path = `${SCRATCH_FOLDER}/${newId()}`;
-  const writer = await files.create(path);
-  const result = await writeBackupFile(context, record, writer, options);
-  await documents.share(path, getBackupFileName(record), MIME_TYPE);
+  const result = await writeBackupFile(
+    context,
+    record,
+    () => files.create(path),
+    options,
+  );
+  await documents.share(path, result.fileName, MIME_TYPE);
   return result;
 }

@@ -6,15 +6,13 @@ import {
   type BackupEntry,
 } from '../../formats/backup/backupEntries';
 import { getOriginTarget } from '../../formats/backup/origin';
-import { checkProject } from '../../formats/project/checkProject';
+import {
+  checkProject,
+  isSafeProject,
+} from '../../formats/project/checkProject';
 import { ZipWriter } from '../../formats/zip/ZipWriter';
 import type { FileWriter } from '../../services/FileStore';
-import type {
-  BackupProject,
-  BackupRecord,
-  BackupSound,
-} from '../../storage/BackupStore';
-import { hasCode } from '../../types/errors';
+import type { BackupRecord, BackupSound } from '../../storage/BackupStore';
 import type { ProjectNumber } from '../../types/ids';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
@@ -22,26 +20,42 @@ import type { Context } from '../Context';
 export const BACKUP_EXTENSIONS = { system: '.pak', project: '.ppak' };
 
 export interface BackupFileResult {
+  fileName: string;
   /** Projects that were not written because they fail the checks and could crash a unit. */
   unsafeProjects: ProjectNumber[];
 }
 
 /** The name marks an incomplete backup, because the official format cannot. */
-export function getBackupFileName(record: BackupRecord): string {
-  const absentCount = record.absentProjects.length + record.absentSounds.length;
-  const suffix = absentCount > 0 ? ' (incomplete)' : '';
+function getBackupFileName(
+  record: BackupRecord,
+  unsafeProjects: readonly ProjectNumber[],
+): string {
+  const omittedCount =
+    record.absentProjects.length +
+    record.absentSounds.length +
+    unsafeProjects.length;
+  const suffix = omittedCount > 0 ? ' (incomplete)' : '';
   return `${record.name}${suffix}${BACKUP_EXTENSIONS[record.kind]}`;
 }
 
-async function readProjectEntry(
+async function readProjectEntries(
   { content }: Context,
   record: BackupRecord,
-  project: BackupProject,
-): Promise<BackupEntry> {
-  const bytes = await content.get(project.content);
+): Promise<{ entries: BackupEntry[]; unsafeProjects: ProjectNumber[] }> {
   const target = getOriginTarget(record);
-  const archive = checkProject(bytes, { target, original: bytes });
-  return createProjectEntry(project.number, archive);
+  const entries: BackupEntry[] = [];
+  const unsafeProjects: ProjectNumber[] = [];
+  for (const project of record.projects) {
+    const bytes = await content.get(project.content);
+    // One unsafe project must not prevent a copy of the rest of a unit.
+    if (record.kind === 'system' && !isSafeProject(bytes, target)) {
+      unsafeProjects.push(project.number);
+    } else {
+      const archive = checkProject(bytes, { target, original: bytes });
+      entries.push(createProjectEntry(project.number, archive));
+    }
+  }
+  return { entries, unsafeProjects };
 }
 
 async function readSoundEntry(
@@ -58,9 +72,10 @@ async function readSoundEntry(
 async function appendEntries(
   context: Context,
   record: BackupRecord,
+  projectEntries: readonly BackupEntry[],
   writer: FileWriter,
   { signal, onProgress }: WorkOptions,
-): Promise<BackupFileResult> {
+): Promise<void> {
   const now = new Date();
   const zip = new ZipWriter(now);
   const appendEntry = async ({ name, content }: BackupEntry): Promise<void> => {
@@ -70,17 +85,8 @@ async function appendEntries(
     await writer.append(zip.addEntry(name, deflated));
   };
 
-  const unsafeProjects: ProjectNumber[] = [];
-  for (const project of record.projects) {
-    try {
-      await appendEntry(await readProjectEntry(context, record, project));
-    } catch (error) {
-      // One bad project must not prevent a copy of the rest of a unit.
-      if (record.kind === 'project' || !hasCode(error, 'unsafeProject')) {
-        throw error;
-      }
-      unsafeProjects.push(project.number);
-    }
+  for (const entry of projectEntries) {
+    await appendEntry(entry);
   }
 
   const totalBytes = record.sounds.reduce(
@@ -97,20 +103,22 @@ async function appendEntries(
   const originalMeta = record.meta ? toByteArray(record.meta) : null;
   await appendEntry(createMetaEntry(record, now, originalMeta));
   await writer.append(zip.finish());
-  return { unsafeProjects };
 }
 
-/** Writes `record` in the official tool's layout. Closes `writer`, or aborts it on any failure. */
+/** Writes `record` in the official tool's layout. The file is closed, or aborted on any failure. */
 export async function writeBackupFile(
   context: Context,
   record: BackupRecord,
-  writer: FileWriter,
-  options: WorkOptions = {},
+  createFile: (fileName: string) => Promise<FileWriter>,
+  options: WorkOptions,
 ): Promise<BackupFileResult> {
+  const { entries, unsafeProjects } = await readProjectEntries(context, record);
+  const fileName = getBackupFileName(record, unsafeProjects);
+  const writer = await createFile(fileName);
   try {
-    const result = await appendEntries(context, record, writer, options);
+    await appendEntries(context, record, entries, writer, options);
     await writer.close();
-    return result;
+    return { fileName, unsafeProjects };
   } catch (error) {
     await writer.abort();
     throw error;

@@ -113,8 +113,11 @@ export async function continueRestore(
   const checkedSteps = { ...steps, unit: { ...unit, sounds: expectedSounds } };
 
   const record = { ...stored, summary: { ...stored.summary, direction } };
-  const run = await new RestoreRun(context, visit, record, checkedSteps).execute(
-    job.part(backupEnd, 1),
-  );
+  const run = await new RestoreRun(
+    context,
+    visit,
+    record,
+    checkedSteps,
+  ).execute(job.part(backupEnd, 1));
   return { ...run, copyWarning };
 }

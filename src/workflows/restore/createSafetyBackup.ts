@@ -28,7 +28,7 @@ export async function createSafetyBackup(
   );
   const copyWarning = await copyToKeepFolder(
     context,
-    record,
+    record.id,
     job.part(0.95, 1),
   );
   return { sounds: record.sounds, copyWarning };

@@ -46,7 +46,9 @@ describe('exporting a backup', () => {
     expect(Object.keys(readPak(getSharedFile(app).bytes).projects)).toEqual([
       '1',
     ]);
-    expect(app.state.toast.shown!.message).toContain('without Project 3');
+    expect(app.state.toast.shown!.message).toBe(
+      'Exported “Gig (incomplete).pak” without Project 3 (it could crash a sampler)',
+    );
   });
 
   test('shares nothing if a stored sound is corrupt', async () => {

@@ -1,34 +1,70 @@
 import FolderCheck from 'lucide-react-native/icons/folder-check';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import type { ReactElement } from 'react';
+import FolderSync from 'lucide-react-native/icons/folder-sync';
+import { useEffect, type ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
-import { useKeepFolder } from '../../../hooks/useKeepFolder';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useWorkflows } from '../../../hooks/useWorkflows';
+import {
+  allowAndCopyBackups,
+  COPY_JOB,
+  loadKeepFolder,
+  pickKeepFolder,
+  selectUncopiedBackups,
+} from '../../../state/backups/keepFolder';
+import { count } from '../../../text/quantities';
+
+interface Props {
+  style?: StyleProp<ViewStyle>;
+}
 
 /** Picks the directory that receives a file copy of each backup. Renders nothing on phones. */
-export function KeepFolderRow(): ReactElement | null {
-  const keepFolder = useKeepFolder();
-  if (!keepFolder) {
+export function KeepFolderRow({ style }: Props): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const isSupported = useWorkflows().services.documents.keepFolder !== null;
+  const directory = useAppSelector(state => state.keepFolder);
+  const uncopiedCount = useAppSelector(
+    state => selectUncopiedBackups(state).length,
+  );
+  const isCopying = useAppSelector(state =>
+    state.jobs.some(job => job.kind === COPY_JOB),
+  );
+
+  useEffect(() => {
+    dispatch(loadKeepFolder());
+  }, [dispatch]);
+
+  if (!isSupported) {
     return null;
   }
-  const { directoryName, pickDirectory } = keepFolder;
   return (
-    <RowGroup>
-      {directoryName === null ? (
+    <RowGroup style={style}>
+      {directory ? (
+        <Row
+          icon={FolderCheck}
+          iconTone="good"
+          title={`Copies go in “${directory.name}”`}
+          detail="Change folder"
+          onPress={() => dispatch(pickKeepFolder())}
+        />
+      ) : (
         <Row
           icon={FolderPlus}
           iconTone="warning"
           title="Choose a folder for copies"
           detail="A browser can clear its storage. A file in your own folder stays."
-          onPress={pickDirectory}
+          onPress={() => dispatch(pickKeepFolder())}
         />
-      ) : (
+      )}
+      {uncopiedCount > 0 && !isCopying && (
         <Row
-          icon={FolderCheck}
-          iconTone="good"
-          title={`A copy goes in “${directoryName}”`}
-          detail="Change folder"
-          onPress={pickDirectory}
+          icon={FolderSync}
+          iconTone="warning"
+          title={`Copy ${count(uncopiedCount, 'backup')} now`}
+          detail="Not in the folder yet"
+          onPress={() => dispatch(allowAndCopyBackups())}
         />
       )}
     </RowGroup>

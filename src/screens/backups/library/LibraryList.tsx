@@ -9,6 +9,7 @@ import { RestartNotice } from '../../../components/RestartNotice';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { SPACE } from '../../../theme';
+import { KeepFolderRow } from '../create/KeepFolderRow';
 import { LIST_PROPS } from '../listProps';
 import { useLibraryNavigation } from '../useLibraryNavigation';
 import { UnfinishedRestoreNotice } from '../restore/UnfinishedRestoreNotice';
@@ -91,6 +92,9 @@ export function LibraryList({ selectedId }: Props): ReactElement {
             )}
           </View>
         }
+        ListFooterComponent={
+          query === '' ? <KeepFolderRow style={styles.footer} /> : null
+        }
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
@@ -106,5 +110,6 @@ export function LibraryList({ selectedId }: Props): ReactElement {
 const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACE.s },
   header: { gap: SPACE.s, paddingBottom: SPACE.s },
+  footer: { marginTop: SPACE.m },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
 });
