@@ -1,7 +1,8 @@
 import type { DatabaseAdapter, RawRecord } from '@nozbe/watermelondb';
 import { openDB } from 'idb';
-import type { DBSchema, IDBPDatabase, IDBPTransaction } from 'idb';
+import type { DBSchema, IDBPDatabase } from 'idb';
 import { storageError } from '../../src/text/storageErrors';
+import { runDurably, type WriteTransaction } from './runDurably';
 
 export type Batch = Parameters<DatabaseAdapter['batch']>[0];
 export type StoredRow = [table: string, raw: RawRecord];
@@ -26,7 +27,6 @@ interface Stores extends DBSchema {
 
 type WriterMark = number | undefined;
 type Connection = IDBPDatabase<Stores>;
-type Transaction = IDBPTransaction<Stores, ('rows' | 'facts')[], 'readwrite'>;
 
 export function indexedDbDisk(name = 'padloft'): Disk {
   return {
@@ -71,7 +71,7 @@ async function readVersion(connection: Connection): Promise<number | null> {
 }
 
 function raiseVersion(connection: Connection, version: number): Promise<void> {
-  return durably(connection, async transaction => {
+  return runDurably(connection, async transaction => {
     const facts = transaction.objectStore('facts');
     if (((await facts.get('schemaVersion')) ?? 0) < version) {
       await facts.put(version, 'schemaVersion');
@@ -97,7 +97,7 @@ function save(
   writer: WriterMark,
   batch: Batch,
 ): Promise<void> {
-  return durably(connection, async transaction => {
+  return runDurably(connection, async transaction => {
     // A window that thaws may write before it hears that it lost the lock.
     const latest = await transaction.objectStore('facts').get('writer');
     if (latest !== writer) {
@@ -108,7 +108,7 @@ function save(
 }
 
 async function apply(
-  transaction: Transaction,
+  transaction: WriteTransaction<Stores>,
   [, table, rawOrId]: Batch[number],
 ): Promise<void> {
   const rows = transaction.objectStore('rows');
@@ -117,22 +117,4 @@ async function apply(
   } else {
     await rows.put([table, rawOrId], [table, rawOrId.id]);
   }
-}
-
-async function durably<Result>(
-  connection: Connection,
-  work: (transaction: Transaction) => Promise<Result>,
-): Promise<Result> {
-  const transaction = connection.transaction(['rows', 'facts'], 'readwrite', {
-    durability: 'strict',
-  });
-  const worked = work(transaction).catch(error => {
-    // A failed request aborts the transaction, but a thrown error would let half of it commit.
-    if (!transaction.error) {
-      transaction.abort();
-    }
-    throw error;
-  });
-  const [result] = await Promise.all([worked, transaction.done]);
-  return result;
 }

@@ -1,41 +1,29 @@
-import type {
-  FileStore,
-  SeekableFileWriter,
-  StoredFile,
+import {
+  CONTENT_DIRECTORY,
+  type FileStore,
+  type StoredFile,
 } from '../../src/services/FileStore';
 import { failingAs, storageError } from '../../src/text/storageErrors';
+import type { ByteCount } from '../../src/types/units';
 import { toReadableFile } from './documentsReadable';
-import { openWriter, orNullIfMissing } from './filesHandles';
+import { FilesDatabase } from './filesDatabase';
+import * as originPrivate from './filesOriginPrivate';
 
-/** The app empties this folder when it starts, which clears what a closed window left. */
-const UNFINISHED_FOLDER = 'scratch';
+const contentFiles = new FilesDatabase();
 
-/** TypeScript's DOM types lack `move`, which replaces a file in one step. */
-interface MovableHandle extends FileSystemFileHandle {
-  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-}
-
-/** Finding a folder again would take as long as reading a small file. */
-const openedFolders = new Map<string, FileSystemDirectoryHandle>();
-
-/** The app's files, in the browser's origin-private storage. */
+/**
+ * The app's files. Content files are many and small, so they are in IndexedDB, which stores them
+ * several times faster. The others are streamed, so they are in origin-private storage.
+ */
 export function createWebFiles(): FileStore {
   return {
-    read: path =>
-      failingAs('notRead', async () => {
-        const file = await storedFile(path);
-        return new Uint8Array(await file.arrayBuffer());
-      }),
+    read: path => failingAs('notRead', () => readFile(path)),
     open: async path => toReadableFile(await storedFile(path)),
-    async write(path, bytes) {
-      const writer = await create(path);
-      await writer.append(bytes);
-      await writer.close();
-    },
-    create,
-    sizeOf: async path => (await findFile(path))?.size ?? null,
-    remove: path => failingAs('notSaved', () => remove(path)),
-    list: folder => failingAs('notRead', () => list(folder)),
+    write: (path, bytes) => failingAs('notSaved', () => writeFile(path, bytes)),
+    create: originPrivate.createFile,
+    sizeOf: path => failingAs('notRead', () => getSize(path)),
+    remove: path => failingAs('notSaved', () => removeFile(path)),
+    list: directory => failingAs('notRead', () => listFiles(directory)),
     async digest(bytes) {
       const hash = await crypto.subtle.digest('SHA-256', bytes as BufferSource);
       return Array.from(new Uint8Array(hash), byte =>
@@ -51,81 +39,62 @@ export function createWebFiles(): FileStore {
   };
 }
 
-/** A stored file as the browser's own `File`, whose bytes stay on the disk. */
-export async function storedFile(path: string): Promise<File> {
-  const file = await findFile(path);
-  if (!file) {
+/** A stored file as the browser's own `File`. Only a content file is loaded into memory. */
+export function storedFile(path: string): Promise<File> {
+  return failingAs('notRead', async () => {
+    const name = getContentName(path);
+    return name
+      ? new File([requireFile(await contentFiles.readFile(name), path)], name)
+      : requireFile(await originPrivate.findFile(path), path);
+  });
+}
+
+/** Returns null if `path` is outside the content directory. */
+function getContentName(path: string): string | null {
+  const [directory, name] = path.split('/');
+  return directory === CONTENT_DIRECTORY ? name : null;
+}
+
+function requireFile<Value>(file: Value | null, path: string): Value {
+  if (file === null) {
     throw storageError('missing', path);
   }
   return file;
 }
 
-function findFile(path: string): Promise<File | null> {
-  return failingAs('notRead', () =>
-    orNullIfMissing(async () => {
-      const { folder, name } = await locate(path);
-      return (await folder.getFileHandle(name)).getFile();
-    }),
-  );
+async function readFile(path: string): Promise<Uint8Array> {
+  const name = getContentName(path);
+  const buffer = name
+    ? requireFile(await contentFiles.readFile(name), path)
+    : await (await storedFile(path)).arrayBuffer();
+  return new Uint8Array(buffer);
 }
 
-/** A new file is there, empty, before anything is written to it, so it is made elsewhere and moved. */
-function create(path: string): Promise<SeekableFileWriter> {
-  return failingAs('notSaved', async () => {
-    const [target, unfinished] = await Promise.all([
-      locate(path, { create: true }),
-      openFolder([UNFINISHED_FOLDER], { create: true }),
-    ]);
-    return openWriter(unfinished, crypto.randomUUID(), whole =>
-      (whole as MovableHandle).move(target.folder, target.name),
-    );
-  });
-}
-
-async function remove(path: string): Promise<void> {
-  await orNullIfMissing(async () => {
-    const { folder, name } = await locate(path);
-    await folder.removeEntry(name);
-  });
-}
-
-async function list(path: string): Promise<StoredFile[]> {
-  const folder = await orNullIfMissing(() => openFolder(path.split('/')));
-  const handles: FileSystemFileHandle[] = [];
-  for await (const handle of folder?.values() ?? []) {
-    if (handle instanceof FileSystemFileHandle) {
-      handles.push(handle);
-    }
+async function writeFile(path: string, bytes: Uint8Array): Promise<void> {
+  const name = getContentName(path);
+  if (name) {
+    await contentFiles.writeFile(name, bytes);
+    return;
   }
-  const files = await Promise.all(
-    handles.map(handle => orNullIfMissing(() => handle.getFile())),
-  );
-  return files
-    .filter(file => file !== null)
-    .map(({ name, size }) => ({ name, size }));
+  const writer = await originPrivate.createFile(path);
+  await writer.append(bytes);
+  await writer.close();
 }
 
-async function locate(
-  path: string,
-  options?: FileSystemGetDirectoryOptions,
-): Promise<{ folder: FileSystemDirectoryHandle; name: string }> {
-  const names = path.split('/');
-  const folder = await openFolder(names.slice(0, -1), options);
-  return { folder, name: names[names.length - 1] };
+async function getSize(path: string): Promise<ByteCount | null> {
+  const name = getContentName(path);
+  return name
+    ? contentFiles.getSize(name)
+    : ((await originPrivate.findFile(path))?.size ?? null);
 }
 
-async function openFolder(
-  names: string[],
-  options?: FileSystemGetDirectoryOptions,
-): Promise<FileSystemDirectoryHandle> {
-  const path = names.join('/');
-  let folder = openedFolders.get(path);
-  if (!folder) {
-    folder = await navigator.storage.getDirectory();
-    for (const name of names) {
-      folder = await folder.getDirectoryHandle(name, options);
-    }
-    openedFolders.set(path, folder);
-  }
-  return folder;
+function removeFile(path: string): Promise<void> {
+  const name = getContentName(path);
+  return name ? contentFiles.removeFile(name) : originPrivate.removeFile(path);
+}
+
+function listFiles(directory: string): Promise<StoredFile[]> {
+  return directory === CONTENT_DIRECTORY
+    ? contentFiles.listFiles()
+    : originPrivate.listFiles(directory);
 }

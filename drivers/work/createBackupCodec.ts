@@ -12,7 +12,11 @@ export function createBackupCodec(
 ): BackupCodec {
   const slicer = new TimeSlicer(clock, SLICE_DURATION);
   return {
-    decodeSound: (sound, options) => runner.run('decodeSound', sound, options),
+    decodeSound: (sound, options) =>
+      runner.run('decodeSound', sound, {
+        ...options,
+        transfer: [sound.data.buffer as ArrayBuffer],
+      }),
     deflateEntry: (content, options) =>
       runner.run('deflateEntry', content, options),
     runSteps: (steps, options) => slicer.run(steps, options),

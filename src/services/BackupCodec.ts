@@ -5,7 +5,7 @@ import type { Steps, WorkOptions } from '../types/work';
 
 /** The CPU-heavy parts of reading and writing backup files, run without blocking the interface. */
 export interface BackupCodec {
-  /** Resolves with null if the sound is damaged. */
+  /** Resolves with null if the sound is damaged. The buffer of `sound.data` is unusable afterwards. */
   decodeSound(
     sound: CompressedSound,
     options?: WorkOptions,

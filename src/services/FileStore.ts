@@ -1,6 +1,9 @@
 import type { ContentId } from '../types/ids';
 import type { ByteCount } from '../types/units';
 
+/** Holds many small immutable files. They are written whole, with `write` and never `create`. */
+export const CONTENT_DIRECTORY = 'content';
+
 /** A file that is read in ranges, so that a large one never sits in memory. */
 export interface ReadableFile {
   name: string;

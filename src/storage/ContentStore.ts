@@ -1,16 +1,15 @@
-import type { FileStore } from '../services/FileStore';
+import { CONTENT_DIRECTORY, type FileStore } from '../services/FileStore';
 import { storageError } from '../text/storageErrors';
 import type { ContentId } from '../types/ids';
 import type { ByteCount } from '../types/units';
 import { Turns } from './Turns';
 
-const CONTENT_FOLDER = 'content';
 /** For files that matter only until the app closes, such as an export on its way out. It has no subfolders. */
 export const SCRATCH_FOLDER = 'scratch';
 
 /** Where the `FileStore` keeps a content file. */
 export function contentPath(id: ContentId): string {
-  return `${CONTENT_FOLDER}/${id}`;
+  return `${CONTENT_DIRECTORY}/${id}`;
 }
 
 /** Sounds, projects and other bytes, each stored once under its SHA-256. */
@@ -45,9 +44,6 @@ export class ContentStore {
   async get(id: ContentId): Promise<Uint8Array> {
     this.spared.add(id);
     const path = contentPath(id);
-    if ((await this.files.sizeOf(path)) === null) {
-      throw storageError('missing', path);
-    }
     const bytes = await this.files.read(path);
     if ((await this.files.digest(bytes)) !== id) {
       throw storageError('damaged', path);
@@ -63,7 +59,7 @@ export class ContentStore {
   }
 
   async usedBytes(): Promise<ByteCount> {
-    const stored = await this.files.list(CONTENT_FOLDER);
+    const stored = await this.files.list(CONTENT_DIRECTORY);
     return stored.reduce((sum, file) => sum + file.size, 0);
   }
 
@@ -76,7 +72,7 @@ export class ContentStore {
     this.sweepsUnderWay++;
     try {
       const referred = await this.referred();
-      for (const { name } of await this.files.list(CONTENT_FOLDER)) {
+      for (const { name } of await this.files.list(CONTENT_DIRECTORY)) {
         if (!referred.has(name)) {
           await this.removals.take(() => this.removeUnlessSpared(name));
         }

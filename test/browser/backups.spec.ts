@@ -9,6 +9,10 @@ import {
   openTab,
   pressButton,
 } from '../support/browser/actions';
+import {
+  getAudibleSeconds,
+  installAudioProbe,
+} from '../support/browser/audioProbe';
 import { importFiles } from '../support/browser/backupActions';
 import { expect, test } from '../support/browser/fixtures';
 import { archiveOf } from '../support/projects/builders';
@@ -119,14 +123,43 @@ test.describe('on a desktop', () => {
     );
   });
 
-  test('the stereo mix plays without a unit', async ({ page }) => {
+  test('each part of a project is audible without a unit', async ({ page }) => {
+    await installAudioProbe(page);
     await page.goto('/');
     await importBeat(page);
     await pressButton(page, /^Project 2,/);
-    await pressButton(page, 'Play stereo mix');
-    await expect(
-      page.getByRole('button', { name: 'Stop stereo mix' }),
-    ).toHaveAttribute('aria-busy', 'false');
+    const controls = [
+      ['Patterns', /^Pad A7/],
+      ['Sounds', 'Play sound 100 snare'],
+      ['Patterns', 'Play pattern A02'],
+      ['Scenes', 'Play scene 3'],
+      ['Scenes', 'Play stereo mix'],
+    ] as const;
+    for (const [tab, button] of controls) {
+      await page
+        .getByRole('tablist', { name: 'Parts of the project' })
+        .getByRole('tab', { name: tab })
+        .click();
+      await expect(page.getByRole('button', { name: /^Stop/ })).toBeHidden();
+      const secondsBefore = await getAudibleSeconds(page);
+      await pressButton(page, button);
+      await expect
+        .poll(() => getAudibleSeconds(page), String(button))
+        .toBeGreaterThan(secondsBefore);
+    }
+  });
+
+  test('a press on the mix plays from that position', async ({ page }) => {
+    const threeMinuteSong = { ...BEAT, song: Array(90).fill(1) };
+    await page.goto('/');
+    await importFiles(page, {
+      'Gig.pak': buildPak({ 2: archiveOf(threeMinuteSong) }, { 1: KICK }),
+    });
+    await expect(page.getByText('Imported “Gig”')).toBeVisible();
+    await pressButton(page, /^Project 2,/);
+    const scrubber = page.getByRole('slider', { name: 'Position in the mix' });
+    await scrubber.click();
+    await expect(scrubber).toHaveAttribute('aria-valuetext', /^1:[34]/);
   });
 
   test('a backup is compared with the unit', async ({ page, bridge }) => {

@@ -23,32 +23,6 @@ test.beforeEach(async ({ context }) => {
   page = await openPortsPage(context);
 });
 
-test('a file is written, replaced, listed and removed', async () => {
-  expect(await list('kits/a')).toEqual([]);
-  await write('kits/a/kick', 'a long boom');
-  await write('kits/a/kick', 'thud');
-  expect(await read('kits/a/kick')).toBe('thud');
-  expect(await list('kits/a')).toEqual([{ name: 'kick', size: 4 }]);
-  expect(await list('scratch')).toEqual([]);
-  const size = await page.evaluate(async () => {
-    await ports.files.remove('kits/a/kick');
-    await ports.files.remove('kits/a/kick');
-    return ports.files.sizeOf('kits/a/kick');
-  });
-  expect(size).toBeNull();
-  await expect(read('kits/a/kick')).rejects.toThrow('is missing');
-});
-
-test('part of a buffer is stored and hashed without the rest', async () => {
-  const id = await page.evaluate(async () => {
-    const part = ports.bytes('--kick--').subarray(2, 6);
-    await ports.files.write('kits/kick', part);
-    return ports.files.digest(part);
-  });
-  expect(id).toBe(createHash('sha256').update('kick').digest('hex'));
-  expect(await read('kits/kick')).toBe('kick');
-});
-
 test('a crash while writing leaves no half or empty file', async ({
   context,
 }) => {
@@ -81,14 +55,77 @@ test('an abort leaves nothing, and does not undo a close', async () => {
   expect(await list('scratch')).toEqual([]);
 });
 
-test('a full disk is put in plain words, and the old file stays', async () => {
-  await limitStorage(page, 1_000_000);
-  await write('kits/kick', 'thud');
-  await expect(
-    page.evaluate(() =>
-      ports.files.write('kits/kick', new Uint8Array(2_000_000)),
-    ),
-  ).rejects.toThrow('no room left');
-  expect(await read('kits/kick')).toBe('thud');
-  expect(await list('scratch')).toEqual([]);
+for (const directory of ['kits/a', 'content']) {
+  const filePath = `${directory}/kick`;
+
+  test.describe(`in ${directory}`, () => {
+    test('a file is written, replaced, listed and removed', async () => {
+      expect(await list(directory)).toEqual([]);
+      await write(filePath, 'a long boom');
+      await write(filePath, 'thud');
+      expect(await read(filePath)).toBe('thud');
+      expect(await list(directory)).toEqual([{ name: 'kick', size: 4 }]);
+      expect(await list('scratch')).toEqual([]);
+      const size = await page.evaluate(async path => {
+        await ports.files.remove(path);
+        await ports.files.remove(path);
+        return ports.files.sizeOf(path);
+      }, filePath);
+      expect(size).toBeNull();
+      await expect(read(filePath)).rejects.toThrow('is missing');
+    });
+
+    test('part of a buffer is stored and hashed without the rest', async () => {
+      const id = await page.evaluate(async path => {
+        const part = ports.bytes('--kick--').subarray(2, 6);
+        await ports.files.write(path, part);
+        return ports.files.digest(part);
+      }, filePath);
+      expect(id).toBe(createHash('sha256').update('kick').digest('hex'));
+      expect(await read(filePath)).toBe('kick');
+    });
+
+    test('a file is read in ranges', async () => {
+      await write(filePath, 'a long boom');
+      const text = await page.evaluate(async path => {
+        const file = await ports.files.open(path);
+        return ports.text(await file.read(2, 4));
+      }, filePath);
+      expect(text).toBe('long');
+    });
+
+    test('a finished write survives a crash', async ({ context }) => {
+      await write(filePath, 'thud');
+      await crash(page);
+      page = await openPortsPage(context);
+      expect(await read(filePath)).toBe('thud');
+    });
+
+    test('a full disk is put in plain words, and the old file stays', async () => {
+      await limitStorage(page, 1_000_000);
+      await write(filePath, 'thud');
+      const oversizedWrite = page.evaluate(path => {
+        const noise = new Uint8Array(2_000_000).map(() => 256 * Math.random());
+        return ports.files.write(path, noise);
+      }, filePath);
+      await expect(oversizedWrite).rejects.toThrow('no room left');
+      expect(await read(filePath)).toBe('thud');
+      expect(await list(directory)).toEqual([{ name: 'kick', size: 4 }]);
+      expect(await list('scratch')).toEqual([]);
+    });
+  });
+}
+
+test('content writes that overlap a transaction are all stored', async () => {
+  await page.evaluate(async () => {
+    const writes: Promise<void>[] = [];
+    for (let index = 0; index < 50; index++) {
+      writes.push(
+        ports.files.write(`content/${index}`, new Uint8Array(100_000)),
+      );
+      await ports.files.digest(ports.bytes('yields to the event loop'));
+    }
+    await Promise.all(writes);
+  });
+  expect(await list('content')).toHaveLength(50);
 });

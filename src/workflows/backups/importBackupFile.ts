@@ -10,15 +10,16 @@ import { getNumberedEntries } from '../../music/backup';
 import type { ReadableFile } from '../../services/FileStore';
 import type { BackupRecord, BackupSound } from '../../storage/BackupStore';
 import { Turns } from '../../storage/Turns';
-import type { ContentId } from '../../types/ids';
+import type { ContentId, Slot } from '../../types/ids';
 import { mapConcurrently } from '../../types/mapConcurrently';
 import type { ByteCount } from '../../types/units';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { newId, timeNow } from '../stamps';
+import { splitIntoBatches } from './splitIntoBatches';
 
 /** Enough to overlap reading, inflating, hashing and writing. It also bounds the memory in use. */
-const CONCURRENT_FILE_COUNT = 8;
+const CONCURRENT_BATCH_COUNT = 3;
 /** An official WAV has under 2 kB around its PCM. Larger chunks, such as cover art, are dropped. */
 const MAX_WAV_METADATA_SIZE: ByteCount = 8192;
 
@@ -59,14 +60,12 @@ class BackupImport {
       this.listedRecords.push(record);
       backups.addUnsavedRecord(record, outline.projects);
     }
-    const projects = this.outlines.flatMap(outline =>
-      getNumberedEntries(outline.projects),
-    );
-    await mapConcurrently(projects, CONCURRENT_FILE_COUNT, ([, { bytes }]) =>
-      this.storeContent(bytes),
-    );
     const records: BackupRecord[] = [];
     for (const [index, outline] of this.outlines.entries()) {
+      const projects = getNumberedEntries(outline.projects);
+      await mapConcurrently(projects, projects.length, ([, { bytes }]) =>
+        this.storeContent(bytes),
+      );
       records.push(await this.storeSounds(this.listedRecords[index], outline));
     }
     for (const record of records) {
@@ -131,12 +130,12 @@ class BackupImport {
     record: BackupRecord,
     outline: BackupOutline,
   ): Promise<BackupRecord> {
-    const results = await mapConcurrently(
-      outline.sounds,
-      CONCURRENT_FILE_COUNT,
-      sound => this.storeSound(sound),
+    const batches = await mapConcurrently(
+      splitIntoBatches(outline.sounds),
+      CONCURRENT_BATCH_COUNT,
+      batch => this.storeBatch(batch),
     );
-    const sounds = results.filter(sound => sound !== null);
+    const sounds = batches.flat();
     const storedSlots = new Set(sounds.map(sound => sound.slot));
     return {
       ...record,
@@ -147,12 +146,25 @@ class BackupImport {
     };
   }
 
+  /** Omits damaged sounds. The others are stored at once, so that they can share a disk flush. */
+  private async storeBatch(batch: OutlinedSound[]): Promise<BackupSound[]> {
+    const results = await mapConcurrently(batch, batch.length, sound =>
+      this.decodeSound(sound),
+    );
+    const decoded = results.filter(result => result !== null);
+    return mapConcurrently(decoded, decoded.length, async ({ slot, parts }) => {
+      const { pcm, ...info } = parts.sound;
+      const content = await this.storeContent(pcm);
+      return { slot, info, content, wav: encodeWavMetadata(parts) };
+    });
+  }
+
   /** Resolves with null if the sound is damaged. */
-  private async storeSound({
+  private async decodeSound({
     slot,
     size,
     readCompressed,
-  }: OutlinedSound): Promise<BackupSound | null> {
+  }: OutlinedSound): Promise<{ slot: Slot; parts: WavParts } | null> {
     const { backupCodec } = this.context.services;
     const { signal } = this.job;
     const compressed = await this.readQueue.take(async () => {
@@ -163,12 +175,7 @@ class BackupImport {
       compressed && (await backupCodec.decodeSound(compressed, { signal }));
     this.processedBytes += size;
     this.job.onProgress(this.processedBytes / Math.max(1, this.totalBytes));
-    if (!parts) {
-      return null;
-    }
-    const { pcm, ...info } = parts.sound;
-    const content = await this.storeContent(pcm);
-    return { slot, info, content, wav: encodeWavMetadata(parts) };
+    return parts && { slot, parts };
   }
 
   private async storeContent(bytes: Uint8Array): Promise<ContentId> {
