@@ -83,8 +83,9 @@ test.describe('on a desktop', () => {
     });
     await openRestorePlan(page);
     await pressButton(page, 'Restore');
-    await pressButton(page, /^Choose a folder for copies/);
-    await expect(page.getByText('Copies go in “Music”')).toBeVisible();
+    const offer = page.getByRole('dialog', { name: /^Back up everything/ });
+    await offer.getByRole('button', { name: /^Choose a folder/ }).click();
+    await expect(offer.getByText('Copies go in “Music”')).toBeVisible();
     await pressButton(page, 'Back up first');
     await expect(page.getByText('Restored everything.')).toBeVisible();
 
