@@ -8,7 +8,10 @@ import { FooterBar } from '../../../components/FooterBar';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { useAppSelector } from '../../../hooks/useStore';
-import { getAudioFormat } from '../../../music/processing/operations';
+import {
+  getAudioFormat,
+  type AudioFormat,
+} from '../../../music/processing/operations';
 import { describeUnitLimit } from '../../../music/sampleEdit/unitLimits';
 import { selectEditorTarget } from '../../../state/sampleEditor/saveSounds';
 import { SPACE } from '../../../theme';
@@ -17,12 +20,16 @@ import type { SampleEditor } from './useSampleEditor';
 
 interface Props {
   editor: SampleEditor;
+  format: AudioFormat;
   mainAction: Action;
 }
 
-export function EditorFooter({ editor, mainAction }: Props): ReactElement {
+export function EditorFooter({
+  editor,
+  format,
+  mainAction,
+}: Props): ReactElement {
   const target = useAppSelector(selectEditorTarget, shallowEqual);
-  const { format } = editor.plan;
   const size = formatAudioSize(format);
   const originalSize = formatAudioSize(getAudioFormat(editor.original.audio));
   const isTooLong = describeUnitLimit(format, false, target) !== null;

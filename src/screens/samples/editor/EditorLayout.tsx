@@ -22,7 +22,12 @@ export function EditorLayout({ workspace, children }: Props): ReactElement {
   const { size, short } = useLayout();
   const hasSidebars = size === 'desktop' && !short;
   const keySection = !editor.isMultiSample && <KeySection editor={editor} />;
-  const resultSection = <ResultSection editor={editor} />;
+  const resultSection = (
+    <ResultSection
+      original={editor.original.audio}
+      format={workspace.crop.format}
+    />
+  );
   const addsMarkers = tool === 'chop' && !editor.isMultiSample;
 
   return (
@@ -33,7 +38,13 @@ export function EditorLayout({ workspace, children }: Props): ReactElement {
         </Section>
       )}
       <View style={short ? styles.row : styles.column}>
-        <View style={short ? styles.sideWaveform : styles.topWaveform}>
+        <View
+          style={
+            short
+              ? styles.sideWaveform
+              : [styles.topWaveform, hasSidebars && styles.tallWaveform]
+          }
+        >
           <EditorWaveform
             editor={editor}
             playback={playback}
@@ -68,6 +79,7 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', gap: SPACE.m },
   column: { flex: 1, gap: SPACE.s },
   topWaveform: { height: '36%', minHeight: 160 },
+  tallWaveform: { height: '48%' },
   sideWaveform: { flex: 1, paddingBottom: SPACE.s },
   panel: {
     flexGrow: 1,

@@ -37,7 +37,11 @@ export function LoadedEditor({
     if (crop.selection) {
       return { label: 'Apply crop', onPress: crop.applyCrop };
     }
-    if (tool === 'stems' && !editor.isMultiSample) {
+    if (
+      tool === 'stems' &&
+      !editor.isMultiSample &&
+      editor.edit.stemNames.length === 0
+    ) {
       const stemCount = stems.selectedStems.length;
       return stems.extraction
         ? {
@@ -84,7 +88,13 @@ export function LoadedEditor({
         replaceTarget ? formatSoundLabel(replaceTarget.slot, sound.name) : name
       }
       scrolls={false}
-      footer={<EditorFooter editor={editor} mainAction={getMainAction()} />}
+      footer={
+        <EditorFooter
+          editor={editor}
+          format={crop.format}
+          mainAction={getMainAction()}
+        />
+      }
     >
       <EditorLayout workspace={workspace}>
         {!subject && <UnfinishedRestoreNotice />}

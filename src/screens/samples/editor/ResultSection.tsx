@@ -4,6 +4,7 @@ import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useConnection } from '../../../hooks/useConnection';
+import type { FloatAudio } from '../../../music/floatAudio';
 import {
   getAudioFormat,
   type AudioFormat,
@@ -16,10 +17,10 @@ import {
   formatFrames,
   formatSampleRate,
 } from './editorText';
-import type { SampleEditor } from './useSampleEditor';
 
 interface Props {
-  editor: SampleEditor;
+  original: FloatAudio;
+  format: AudioFormat;
 }
 
 const FORMATTERS: Record<string, (format: AudioFormat) => string> = {
@@ -30,9 +31,9 @@ const FORMATTERS: Record<string, (format: AudioFormat) => string> = {
 };
 
 /** The format before and after editing. */
-export function ResultSection({ editor }: Props): ReactElement {
+export function ResultSection({ original, format }: Props): ReactElement {
   const { unit } = useConnection();
-  const originalFormat = getAudioFormat(editor.original.audio);
+  const originalFormat = getAudioFormat(original);
   return (
     <Section title="Result">
       <Card style={styles.card}>
@@ -46,7 +47,7 @@ export function ResultSection({ editor }: Props): ReactElement {
         </View>
         {Object.entries(FORMATTERS).map(([label, formatValue]) => {
           const before = formatValue(originalFormat);
-          const after = formatValue(editor.plan.format);
+          const after = formatValue(format);
           return (
             <View key={label} style={styles.row}>
               <Text tone="soft" style={styles.label}>

@@ -39,7 +39,7 @@ export function UnsavedWorkGuard({
     <ConfirmDialog
       visible={blockedAction !== null}
       title="Discard your edits?"
-      message={`Your work on “${soundName}” has not been saved anywhere.`}
+      message={`You have work on “${soundName}” that is not saved.`}
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       danger

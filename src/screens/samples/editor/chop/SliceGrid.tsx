@@ -6,7 +6,10 @@ import { Waveform } from '../../../../components/Waveform';
 import { listPadsInNoteOrder } from '../../../../music/chop/slicePads';
 import type { FrameRange } from '../../../../music/frameRange';
 import { PAD_NUMBERS } from '../../../../music/pads';
-import { getThumbnailPeaks } from '../../../../music/peakLevels';
+import {
+  getThumbnailPeaks,
+  type PeakLevels,
+} from '../../../../music/peakLevels';
 import { SPACE } from '../../../../theme';
 import { Grid } from '../../../bounce/Grid';
 import { formatFrames } from '../editorText';
@@ -19,8 +22,14 @@ interface Props {
   onPress: (index: number) => void;
 }
 
+const COLUMN_COUNT = 3;
 const PEAK_COUNT = 48;
 const NOTE_ORDER = listPadsInNoteOrder('A').map(id => id.pad);
+
+/** Omits the last peak, which overlaps the attack of the next slice. */
+function getSlicePeaks(levels: PeakLevels, slice: FrameRange): number[] {
+  return getThumbnailPeaks(levels, slice, PEAK_COUNT).slice(0, -1);
+}
 
 /** The slices in the positions of the pads that they will go to. */
 export function SliceGrid({
@@ -30,9 +39,10 @@ export function SliceGrid({
   onPress,
 }: Props): ReactElement {
   const levels = editor.rendered.current?.levels;
+  const cellCount = Math.ceil(slices.length / COLUMN_COUNT) * COLUMN_COUNT;
   return (
-    <Grid columnCount={3} gap={SPACE.s}>
-      {PAD_NUMBERS.map(pad => {
+    <Grid columnCount={COLUMN_COUNT} gap={SPACE.s}>
+      {PAD_NUMBERS.slice(PAD_NUMBERS.length - cellCount).map(pad => {
         const index = NOTE_ORDER.indexOf(pad);
         if (index >= slices.length) {
           return <Card key={pad} variant="dashed" style={styles.cell} />;
@@ -60,10 +70,7 @@ export function SliceGrid({
               </Text>
             </View>
             {levels && (
-              <Waveform
-                peaks={getThumbnailPeaks(levels, slice, PEAK_COUNT)}
-                height={20}
-              />
+              <Waveform peaks={getSlicePeaks(levels, slice)} height={20} />
             )}
           </Card>
         );

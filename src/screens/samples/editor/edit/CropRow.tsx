@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../../components/Button';
 import { Row } from '../../../../components/Row';
 import { createClip, isCropped } from '../../../../music/sampleEdit/clip';
-import { formatAudioSize, formatFrames } from '../editorText';
+import { formatFrames } from '../editorText';
 import type { SampleEditor } from '../useSampleEditor';
 import type { Crop } from './useCrop';
 
@@ -22,8 +22,8 @@ function describeSelection(
   if (!selection) {
     return 'Drag the S and E handles';
   }
-  const frameCount = selection.to - selection.from;
-  return `Keep ${formatFrames(frameCount, plan.format.sampleRate)} · ${formatAudioSize({ ...plan.format, frameCount })}`;
+  const { sampleRate } = plan.format;
+  return `Keep ${formatFrames(selection.from, sampleRate)} to ${formatFrames(selection.to, sampleRate)}`;
 }
 
 export function CropRow({ editor, crop }: Props): ReactElement {

@@ -6,12 +6,16 @@ import {
   mapToOutput,
 } from '../../../../music/sampleEdit/frameMap';
 import type { Clip } from '../../../../music/sampleEdit/clip';
+import type { AudioFormat } from '../../../../music/processing/operations';
+import { planRender } from '../../../../music/sampleEdit/renderPlan';
 import { createRangeHandles } from '../rangeHandles';
 import type { SampleEditor } from '../useSampleEditor';
 
 export interface Crop {
   /** In frames of the result. Null while the handles enclose the whole sound. */
   selection: FrameRange | null;
+  /** The result's format once `selection` is applied. */
+  format: AudioFormat;
   handles: WaveformHandle[];
   /** Does nothing without a `selection`. */
   applyCrop(): void;
@@ -33,6 +37,7 @@ export function useCrop({
   const sourceRange =
     pending?.clip === edit.clip && !isMultiSample ? pending.range : null;
   const selection = sourceRange && mapToOutput(frameMap, sourceRange);
+  const croppedClip = sourceRange && { ...edit.clip, range: sourceRange };
 
   function selectRange(range: FrameRange): void {
     const isWhole = range.from === bounds.from && range.to === bounds.to;
@@ -45,6 +50,9 @@ export function useCrop({
 
   return {
     selection,
+    format: croppedClip
+      ? planRender({ ...edit, clip: croppedClip }).format
+      : plan.format,
     handles: isMultiSample
       ? []
       : createRangeHandles({
@@ -55,8 +63,8 @@ export function useCrop({
           onCommit: selectRange,
         }),
     applyCrop() {
-      if (sourceRange) {
-        applyChanges({ clip: { ...edit.clip, range: sourceRange } });
+      if (croppedClip) {
+        applyChanges({ clip: croppedClip });
         setPending(null);
       }
     },

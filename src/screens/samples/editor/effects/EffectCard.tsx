@@ -54,7 +54,7 @@ export function EffectCard({ chain, index, onChange }: Props): ReactElement {
             numberOfLines={1}
             style={styles.title}
           >
-            {`${index + 1}  ${label}${isEnabled ? '' : ' · off'}`}
+            {isEnabled ? label : `${label} · off`}
           </Text>
           <IconButton
             label={`Move ${label} earlier`}
@@ -103,7 +103,7 @@ export function EffectCard({ chain, index, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs },
-  title: { flex: 1 },
+  title: { flex: 1, marginLeft: SPACE.s },
   fields: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -17,6 +17,7 @@ import { getPcmSize } from '../../../../music/processing/operations';
 import { sanitizeSoundName } from '../../../../music/soundLimits';
 import { count, formatSize, listed } from '../../../../text/quantities';
 import { ConnectPrompt } from '../../../backups/ConnectPrompt';
+import { UnfinishedRestoreNotice } from '../../../backups/restore/UnfinishedRestoreNotice';
 import { DestinationOptions } from './DestinationOptions';
 import { getDestinationText } from './destinationText';
 import {
@@ -25,6 +26,7 @@ import {
   needsUnit,
   type SaveSubject,
 } from './saveForm';
+import { SaveFailureNotice } from './SaveFailureNotice';
 import { useSaveForm } from './useSaveForm';
 
 interface Props {
@@ -71,16 +73,15 @@ export function SaveSheet({ subject, onSaved, onClose }: Props): ReactElement {
   const fields = (
     <>
       {failure && (
-        <Notice
-          tone="bad"
-          title="Not saved. Your edit is still here."
-          message={failure.message}
-          actions={
-            canFallBackToFile
-              ? [{ label: 'Save WAV', onPress: () => save({ kind: 'files' }) }]
-              : undefined
+        <SaveFailureNotice
+          failure={failure}
+          onSaveFile={
+            canFallBackToFile ? () => save({ kind: 'files' }) : undefined
           }
         />
+      )}
+      {needsUnit(form.kind) && !failure && (
+        <UnfinishedRestoreNotice onRun={onClose} />
       )}
       {needsRestart && <RestartNotice />}
       {subject.sounds.length === 1 ? (

@@ -11,14 +11,15 @@ import type { SaveSubject } from './saveForm';
 
 export function createResultSubject(
   result: EditableSound,
-  { plan, isMultiSample }: SampleEditor,
+  { edit, plan, isMultiSample }: SampleEditor,
   target: ReplaceTarget | null,
 ): SaveSubject {
   const frameMap = isMultiSample ? null : plan.parts[0].frameMap;
   return {
     title: 'Save sound',
     sounds: [result],
-    includesEdits: true,
+    // Markers are saved only as pad trims or zones.
+    includesEdits: isMultiSample || edit.chop.manualSlices === null,
     replace: target ? { target, frameMap } : undefined,
   };
 }

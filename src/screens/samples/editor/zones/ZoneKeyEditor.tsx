@@ -15,7 +15,7 @@ import {
   setZoneRoot,
 } from '../../../../music/multiSample/zones';
 import { SPACE } from '../../../../theme';
-import type { MidiPitch } from '../../../../types/units';
+import type { MidiPitch, Seconds } from '../../../../types/units';
 import type { SampleEditor } from '../useSampleEditor';
 import type { ZoneControls } from './useZones';
 import { ZoneKeyboard } from './ZoneKeyboard';
@@ -42,6 +42,8 @@ const HINTS: Record<KeyAction, string> = {
   highKey: 'Tap the highest key of this zone.',
 };
 const SEMITONES_PER_OCTAVE = 12;
+/** A key far below the root would otherwise play for minutes. */
+const MAX_AUDITION_DURATION: Seconds = 5;
 
 export function ZoneKeyEditor({
   editor,
@@ -68,10 +70,15 @@ export function ZoneKeyEditor({
         ...rendered.audio,
         sampleRate: Math.round(rendered.audio.sampleRate * speed),
       };
+      const { from, to } = rendered.plan.parts[index].outputRange;
+      const range = {
+        from,
+        to: Math.min(to, from + MAX_AUDITION_DURATION * audio.sampleRate),
+      };
       player.play(playerId, () => ({
         kind: 'audio',
         audio,
-        range: rendered.plan.parts[index].outputRange,
+        range,
       }));
     }
   }

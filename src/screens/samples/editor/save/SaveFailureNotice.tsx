@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../../../components/Notice';
+import { useAppSelector } from '../../../../hooks/useStore';
+import { selectUnverifiedProject } from '../../../../state/restore/slice';
+import type { Failure } from '../../../../types/errors';
+
+interface Props {
+  failure: Failure;
+  /** Offered when the unit cannot take the sound but the maker's tool can load its WAV. */
+  onSaveFile?: () => void;
+}
+
+export function SaveFailureNotice({
+  failure,
+  onSaveFile,
+}: Props): ReactElement {
+  const unverifiedProject = useAppSelector(selectUnverifiedProject);
+  const warning = unverifiedProject
+    ? ` Do not open Project ${unverifiedProject} on the sampler until Retry has worked.`
+    : '';
+  return (
+    <Notice
+      tone="bad"
+      title="Not saved yet. Nothing is lost."
+      message={failure.message + warning}
+      actions={onSaveFile && [{ label: 'Save WAV', onPress: onSaveFile }]}
+    />
+  );
+}
