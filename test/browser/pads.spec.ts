@@ -75,9 +75,11 @@ test('a pad dragged to another group moves there', async ({
   const tabPoint = isMobile ? await getPoint(groupTab) : null;
   // A phone shows group B in the position of group A.
   const target = await getPoint(getPad(page, isMobile ? 'A5' : 'B5'));
-  const pointer = await pressPointer(page, await getPoint(getPad(page, 'A7')));
+  const start = await getPoint(getPad(page, 'A7'));
+  const pointer = await pressPointer(page, start);
   if (tabPoint) {
-    await page.getByText(/^A7 /).waitFor();
+    // In a browser, a finger starts the drag by moving sideways.
+    await pointer.moveTo({ x: target.x, y: start.y });
     await pointer.moveTo(tabPoint);
     await expect(groupTab).toHaveAttribute('aria-selected', 'true');
   }

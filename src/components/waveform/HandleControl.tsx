@@ -127,7 +127,7 @@ export function HandleControl({ handle, axis, height }: Props): ReactElement {
         <HandleLine
           axis={axis}
           frame={frame}
-          colour={handle.ramp ? withAlpha(colour, 0.3) : colour}
+          colour={handle.mapping ? withAlpha(colour, 0.3) : colour}
         />
       </View>
       <GestureDetector gesture={pan} touchAction="pan-y">

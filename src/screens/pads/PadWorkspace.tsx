@@ -2,11 +2,13 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { Text } from '../../components/Text';
 import { padName } from '../../music/pads';
 import { makeStyles, SPACE } from '../../theme';
 import { SoundPicker } from '../sounds/SoundPicker';
 import { PadBoard } from './board/PadBoard';
 import { BulkSettings } from './forms/BulkSettings';
+import { PLAYBACK_STOP_HINT } from './forms/describeChanges';
 import { PadDetail } from './forms/PadDetail';
 import { CopySheet } from './sheets/CopySheet';
 import { MoveSheet } from './sheets/MoveSheet';
@@ -61,6 +63,14 @@ function OpenSheet({ editor }: Props): ReactElement | null {
         <SoundPicker
           title={`Sound for pad ${padName(sheet.pad)}`}
           firmware={bank.target?.firmware}
+          footer={
+            bank.owner.home && (
+              <Text
+                variant="small"
+                tone="soft"
+              >{`Your choice is saved to the unit. ${PLAYBACK_STOP_HINT}`}</Text>
+            )
+          }
           onPick={sound => bank.assignSound(sheet.pad, sound)}
           onClose={closeSheet}
         />

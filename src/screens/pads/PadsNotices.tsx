@@ -8,25 +8,42 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { Draft } from '../../music/edits/draft';
 import { PADS_JOB } from '../../state/pads/changeUnitPads';
 import { selectIsRestoring } from '../../state/restore/slice';
-import type { ProjectHome, ProjectRecord } from '../../storage/ProjectStore';
+import type { ProjectRecord } from '../../storage/ProjectStore';
 import { SPACE } from '../../theme';
 import { MutedPadsNotice } from '../bounce/MutedPadsNotice';
 import { CommitNotices } from '../scenes/staging/CommitNotices';
 import { ReviewSheet } from '../scenes/staging/ReviewSheet';
+import { StagedSummary } from '../scenes/staging/StagedSummary';
 
 interface Props {
   record: ProjectRecord;
   draft: Draft;
-  home: ProjectHome;
 }
 
-/** What stands between the pads of a unit's project and a write. */
-export function PadsNotices({ record, draft, home }: Props): ReactElement {
+/** What stands between the pads and a unit: staged edits, a missing unit or an unfinished write. */
+export function PadsNotices({ record, draft }: Props): ReactElement {
+  const { home } = record;
   const { status, unit, connect } = useConnection();
   const isWriting = useJob(PADS_JOB) !== null;
   const isRestoring = useAppSelector(selectIsRestoring);
   const [isReviewOpen, setIsReviewOpen] = useState(false);
 
+  const reviewSheet = isReviewOpen && (
+    <ReviewSheet draft={draft} onClose={() => setIsReviewOpen(false)} />
+  );
+
+  if (!home) {
+    return (
+      <View style={styles.row}>
+        <StagedSummary
+          editCount={draft.edits.length}
+          home={null}
+          onPress={() => setIsReviewOpen(true)}
+        />
+        {reviewSheet}
+      </View>
+    );
+  }
   if (unit?.serial !== home.serial) {
     return (
       <View style={styles.row}>
@@ -57,9 +74,7 @@ export function PadsNotices({ record, draft, home }: Props): ReactElement {
         />
       )}
       <MutedPadsNotice />
-      {isReviewOpen && (
-        <ReviewSheet draft={draft} onClose={() => setIsReviewOpen(false)} />
-      )}
+      {reviewSheet}
     </>
   );
 }

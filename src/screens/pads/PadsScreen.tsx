@@ -42,7 +42,7 @@ function ProjectPads({ record, draft }: Props): ReactElement {
 
   const footer = (
     <FooterBar>
-      {home && <PadsNotices record={record} draft={draft} home={home} />}
+      <PadsNotices record={record} draft={draft} />
       <View style={styles.footerRow}>
         {home && !bank.blockedReason && (
           <EffectBar editor={editor} home={home} />

@@ -9,6 +9,7 @@ import {
   planPadOperation,
   type PadOperation,
 } from '../../music/padEdits/padOperation';
+import { isSupertone, padAt } from '../../music/pads';
 import type { LinkStatus } from '../../services/DeviceLink';
 import { assignLocalPadSound } from '../../state/localProjects/thunks';
 import { changeUnitPads } from '../../state/pads/changeUnitPads';
@@ -29,6 +30,8 @@ export interface PadUpload {
   source: RestoreSource;
 }
 
+const NO_DEVICE = 'Connect a device';
+
 function getBlockedReason(
   status: LinkStatus,
   home: ProjectHome | null,
@@ -37,7 +40,7 @@ function getBlockedReason(
     return null;
   }
   if (status.state !== 'connected' || status.unit.serial !== home.serial) {
-    return 'Connect a device';
+    return NO_DEVICE;
   }
   if (status.restart) {
     return 'Switch the unit off and on first.';
@@ -54,7 +57,7 @@ export function useProjectBank(
   const dispatch = useAppDispatch();
   const context = useWorkflows();
   const soundInfos = useProjectSounds();
-  const playPad = useAuditionNote();
+  const auditionNote = useAuditionNote();
   const { id, home, sounds, model, firmware } = record;
   const blockedReason = useAppSelector(state =>
     getBlockedReason(state.connection, home),
@@ -105,6 +108,18 @@ export function useProjectBank(
       });
     }
 
+    function playPad(padId: PadId): void {
+      const pad = padAt(draft.staged, padId);
+      const hasAudio =
+        isSupertone(pad) ||
+        context.projectSounds.findStoredSound(owner, pad.slot);
+      if (blockedReason === NO_DEVICE && !hasAudio) {
+        dispatch(showToast(`${NO_DEVICE} to hear this sound`));
+      } else {
+        auditionNote(padId);
+      }
+    }
+
     return {
       id,
       project: draft.staged,
@@ -130,7 +145,7 @@ export function useProjectBank(
     model,
     onUploadNeeded,
     owner,
-    playPad,
+    auditionNote,
     soundInfos,
   ]);
 }

@@ -14,8 +14,14 @@ export async function describePadSounds(
   const source = { serial, files: link };
   const slots = new Set(slotsUsed(project));
   const listed = await soundCache.list(source);
-  for (const sound of listed.filter(({ slot }) => slots.has(slot))) {
-    requireUnit(link, serial);
-    await soundCache.describe(source, sound);
+  // Holds back background reads, so that no thumbnail is read between two names.
+  const releaseLink = link.reserveForNotes();
+  try {
+    for (const sound of listed.filter(({ slot }) => slots.has(slot))) {
+      requireUnit(link, serial);
+      await soundCache.describe(source, sound);
+    }
+  } finally {
+    releaseLink();
   }
 }

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import {
   holdsSameProject,
   isRemnantOf,
@@ -151,6 +152,14 @@ export function settlePendingWrite(
   // A project that the user has started in an emptied slot is not mixed with the old one.
   const isNewProject =
     !cut?.hasIntactPad && hasOwnSoundsOrScenes(newer.project, ours);
+  // The unit has the moved pads, so the staged edits must follow them despite the newer music.
+  if (
+    !cut &&
+    pending.replacementEdits &&
+    equal(newer.project.pads, ours.pads)
+  ) {
+    return afterLanding(project, pending, found);
+  }
   if (!cut || isNewProject) {
     return afterNewerMusic(project, pending, newer, found.content);
   }

@@ -187,6 +187,19 @@ describe('moving a pad with its notes', () => {
     expect([readUnitProject(), app.draft.edits]).toEqual([stored, edits]);
   });
 
+  test('moves staged notes if the unit was recorded on before the write was verified', async () => {
+    await stageKickNote();
+    interruptAtStep(app, 'Checking Project 1', () =>
+      app.cable.unplug(app.sampler),
+    );
+    await expect(runOperation(app, MOVE_KICK)).rejects.toThrow();
+    app.sampler.switchProject(1);
+    app.sampler.record('D', 1, [{ tick: 48, pad: 1 }]);
+    app.sampler.saveNow();
+    await app.reconnect();
+    expect(countPadNotes(app.draft.staged, EMPTY_ID)).toBe(2);
+  });
+
   test('is not undone over a newer recording', async () => {
     await runOperation(app, MOVE_KICK);
     app.sampler.record('C', 1, [{ tick: 48, pad: 5 }]);

@@ -12,6 +12,7 @@ import { makeStyles, SPACE, useTheme } from '../../../theme';
 import { GROUPS, type PadId } from '../../../types/ids';
 import { useActiveEffects } from '../effects/useActiveEffects';
 import type { PadEditor } from '../usePadEditor';
+import { usePadPeaks } from '../usePadPeaks';
 import { FIRST_GROUP_INDEX, type PadDropZone } from './PadDropZone';
 
 interface Props {
@@ -29,6 +30,8 @@ interface DotProps {
 function PadDot({ editor, id, colour }: DotProps): ReactElement {
   const styles = useStyles();
   const { bank, selection } = editor;
+  // Prefetches the thumbnails of the groups that are not shown.
+  usePadPeaks(bank.owner, padAt(bank.project, id).slot);
   const isMuted = useActiveEffects(bank.owner.home, [id]).includes('mute');
   if (hasPad(selection.pads, id)) {
     return <View style={[styles.dot, styles.ring, { borderColor: colour }]} />;

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DragPreview } from '../../../components/drag/DragPreview';
@@ -62,9 +63,13 @@ export function PadBoard({ editor, header }: Props): ReactElement {
       const isAdditive = isMultiSelect || command || shift;
       host.haptic();
       pressPad(id, isAdditive);
+      // Building a selection is silent, so that it can be done during a performance.
+      if (isAdditive) {
+        return;
+      }
       if (padAt(bank.project, id).slot > 0) {
         bank.playPad(id);
-      } else if (!isAdditive && !bank.blockedReason) {
+      } else if (!bank.blockedReason) {
         setSheet({ kind: 'sound', pad: id });
       }
     },
@@ -85,8 +90,7 @@ export function PadBoard({ editor, header }: Props): ReactElement {
         height={tileHeight}
         isSelected={selection.pads.includes(id)}
         isEdited={
-          hasUnsavedChanges ||
-          (bank.owner.home !== null && pad !== padAt(bank.storedProject, id))
+          hasUnsavedChanges || !equal(pad, padAt(bank.storedProject, id))
         }
         drag={drag}
         onPress={handlePress}

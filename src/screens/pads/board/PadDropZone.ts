@@ -13,13 +13,14 @@ export class PadDropZone {
 
   /** Returns a ref that registers its view under `dropIndex`. A view keeps its frame when its index changes. */
   createTargetRef(dropIndex: number): RefCallback<View> {
+    let registeredView: View | null = null;
     return view => {
       if (view) {
         this.indicesByView.set(view, dropIndex);
-        return () => {
-          this.indicesByView.delete(view);
-        };
+      } else if (registeredView) {
+        this.indicesByView.delete(registeredView);
       }
+      registeredView = view;
     };
   }
 

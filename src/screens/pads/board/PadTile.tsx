@@ -88,6 +88,7 @@ function PadTileView({
         style={[
           styles.tile,
           { minHeight: height, paddingVertical: padding },
+          isEmpty && !isSelected && styles.empty,
           isEdited && styles.edited,
           isDropTarget && styles.dropTarget,
         ]}
@@ -152,6 +153,7 @@ const useStyles = makeStyles(({ colours }) => ({
     justifyContent: 'space-between',
     paddingHorizontal: 10,
   },
+  empty: { borderColor: colours.line },
   edited: { borderStyle: 'dashed', borderColor: colours.text },
   dropTarget: {
     borderColor: colours.accent,

@@ -1,21 +1,18 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/Chip';
 import { Slider } from '../../../components/Slider';
-import { spokenName } from '../../../components/spokenName';
 import { SPACE } from '../../../theme';
+import { SetAllChip } from './SetAllChip';
 
 interface Props extends ComponentProps<typeof Slider> {
   isMixed?: boolean;
 }
 
-/** A slider reports only new values, so a mixed field gets a button that applies the shown one to every pad. */
 export function FieldSlider({
   isMixed,
   format = String,
   ...slider
 }: Props): ReactElement {
-  const label = `All ${format(slider.value)}`;
   return (
     <View style={styles.row}>
       <Slider
@@ -26,9 +23,9 @@ export function FieldSlider({
         style={styles.slider}
       />
       {isMixed && (
-        <Chip
-          label={label}
-          aria-label={spokenName(label, slider.label)}
+        <SetAllChip
+          field={slider.label}
+          valueText={format(slider.value)}
           disabled={slider.disabled}
           onPress={() => slider.onCommit(slider.value)}
         />

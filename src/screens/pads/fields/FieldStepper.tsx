@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
 import { SPACE } from '../../../theme';
+import { SetAllChip } from './SetAllChip';
 
 interface Props extends ComponentProps<typeof Stepper> {
   isMixed?: boolean;
@@ -11,7 +12,7 @@ interface Props extends ComponentProps<typeof Stepper> {
 /** A stepper beside its visible label. */
 export function FieldStepper({
   isMixed,
-  format,
+  format = String,
   ...stepper
 }: Props): ReactElement {
   return (
@@ -22,8 +23,16 @@ export function FieldStepper({
       <Stepper
         {...stepper}
         format={isMixed ? () => 'Mixed' : format}
-        style={styles.stepper}
+        style={!isMixed && styles.stepper}
       />
+      {isMixed && (
+        <SetAllChip
+          field={stepper.label}
+          valueText={format(stepper.value)}
+          disabled={stepper.disabled}
+          onPress={() => stepper.onChange(stepper.value)}
+        />
+      )}
     </View>
   );
 }

@@ -11,6 +11,7 @@ import {
 import { BLANK_PAD, padAt } from '../../../music/pads';
 import type { Pad } from '../../../music/project';
 import { capitalize } from '../../../music/restore/messages';
+import { needsProjectWrite } from '../../../workflows/pads/liveFields';
 import { EnvelopeFields, MidiFields, SoundFields } from '../fields/PadFields';
 import { PlaybackFields } from '../fields/PlaybackFields';
 import type { PadEditor } from '../usePadEditor';
@@ -89,9 +90,9 @@ export function BulkSettings({
           bank={bank}
           submission={submission}
           summary={
-            describeChanges(bank, allChanges) ??
-            'Only what you change is written.'
+            describeChanges(allChanges) ?? 'Only what you change is written.'
           }
+          writesProject={needsProjectWrite(allChanges)}
           confirmLabel="Apply"
           canConfirm={updates.length > 0}
           onConfirm={applySettings}

@@ -9,12 +9,15 @@ import { PADS_JOB } from '../../../state/pads/changeUnitPads';
 import { SPACE } from '../../../theme';
 import type { PadBank } from '../PadBank';
 import type { Submission } from '../useSubmission';
+import { PLAYBACK_STOP_HINT } from './describeChanges';
 
 interface Props {
   bank: PadBank;
   submission: Submission;
   /** What confirming will do. */
   summary?: string;
+  /** Whether confirming rewrites the whole project, which stops a unit's playback. */
+  writesProject: boolean;
   confirmLabel: string;
   canConfirm: boolean;
   onConfirm: () => Promise<void>;
@@ -27,6 +30,7 @@ export function FormFooter({
   bank,
   submission,
   summary,
+  writesProject,
   confirmLabel,
   canConfirm,
   onConfirm,
@@ -34,7 +38,10 @@ export function FormFooter({
 }: Props): ReactElement {
   const { isBusy, failure, submit } = submission;
   const job = useJob(PADS_JOB);
-  const hint = bank.blockedReason ?? summary;
+  const stopsPlayback = canConfirm && writesProject && bank.owner.home !== null;
+  const hint =
+    bank.blockedReason ??
+    (stopsPlayback ? `${summary} ${PLAYBACK_STOP_HINT}` : summary);
   if (isBusy && job) {
     return <JobProgress job={job} />;
   }

@@ -10,6 +10,7 @@ import { AppError } from '../../../types/errors';
 import type { PadId } from '../../../types/ids';
 import type { ByteCount } from '../../../types/units';
 import type { WorkOptions } from '../../../types/work';
+import { needsProjectWrite } from '../../../workflows/pads/liveFields';
 import type { Playable } from '../../../workflows/playback/Playable';
 import { formatPadLength, formatSoundName } from '../describePad';
 import { EnvelopeFields, MidiFields, SoundFields } from '../fields/PadFields';
@@ -90,7 +91,8 @@ export function PadDetail({ editor, id, onClose }: Props): ReactElement {
         <FormFooter
           bank={bank}
           submission={submission}
-          summary={describeChanges(bank, changes)}
+          summary={describeChanges(changes)}
+          writesProject={needsProjectWrite(changes)}
           confirmLabel="Save"
           canConfirm={hasChanges}
           onConfirm={savePad}

@@ -2,8 +2,6 @@ import { FIELD_NAMES } from '../../../music/compare/comparePads';
 import { listFields } from '../../../music/padEdits/padUpdates';
 import type { Pad } from '../../../music/project';
 import { listed } from '../../../text/quantities';
-import { needsProjectWrite } from '../../../workflows/pads/liveFields';
-import type { PadBank } from '../PadBank';
 
 const FORM_FIELD_NAMES = {
   ...FIELD_NAMES,
@@ -19,14 +17,11 @@ export function formatFieldList(fields: readonly (keyof Pad)[]): string {
 }
 
 /** What saving `changes` will do, or undefined if there are none. */
-export function describeChanges(
-  bank: PadBank,
-  changes: Partial<Pad>,
-): string | undefined {
+export function describeChanges(changes: Partial<Pad>): string | undefined {
   const fields = listFields(changes);
-  if (fields.length === 0) {
-    return undefined;
-  }
-  const stopsPlayback = bank.owner.home && needsProjectWrite(changes);
-  return `Changes only ${formatFieldList(fields)}.${stopsPlayback ? ' Playback stops for a moment.' : ''}`;
+  return fields.length > 0
+    ? `Changes only ${formatFieldList(fields)}.`
+    : undefined;
 }
+
+export const PLAYBACK_STOP_HINT = 'Playback stops for a moment.';

@@ -62,7 +62,8 @@ export function CopySheet({
           bank={bank}
           submission={submission}
           summary={describeCopy(bank, destinations)}
-          confirmLabel="Copy"
+          writesProject
+          confirmLabel="Copy here"
           canConfirm={destinations.length > 0}
           onConfirm={copyPad}
         />

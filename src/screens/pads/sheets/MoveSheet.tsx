@@ -53,7 +53,7 @@ export function MoveSheet({
   const warnings = to ? listMoveWarnings(project, from, to) : [];
   const splitHint =
     to && to.group !== from.group
-      ? ' Patterns are lengthened or copied where scenes need it.'
+      ? ' Patterns are copied or lengthened as needed.'
       : '';
 
   async function movePad(): Promise<void> {
@@ -75,6 +75,7 @@ export function MoveSheet({
           bank={bank}
           submission={submission}
           summary={describeMove(bank, from, to)}
+          writesProject
           confirmLabel={isSwap ? 'Swap' : 'Move'}
           canConfirm={to !== undefined}
           onConfirm={movePad}

@@ -12,6 +12,7 @@ import { hasPad } from '../../../music/restore/slotReferences';
 import { toastingFailure } from '../../../state/toast';
 import type { PadId } from '../../../types/ids';
 import { getBankSoundName } from '../describePad';
+import { PLAYBACK_STOP_HINT } from '../forms/describeChanges';
 import type { PadEditor } from '../usePadEditor';
 
 interface Props {
@@ -64,7 +65,9 @@ export function PadMenu({ editor, pads, onClose }: Props): ReactElement {
       icon: Eraser,
       danger: true,
       ...getAvailability(
-        'Takes the sound off the pad. Its notes stay.',
+        bank.owner.home
+          ? `The notes stay. ${PLAYBACK_STOP_HINT}`
+          : 'Takes the sound off the pad',
         assignedPads.length > 0,
       ),
       onPress: () =>

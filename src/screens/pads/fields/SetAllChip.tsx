@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { Chip } from '../../../components/Chip';
+import { spokenName } from '../../../components/spokenName';
+
+interface Props {
+  field: string;
+  valueText: string;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** Gives every pad the value that a mixed control rests on, which the control itself never reports. */
+export function SetAllChip({ field, valueText, ...chip }: Props): ReactElement {
+  const label = `All: ${valueText}`;
+  return <Chip label={label} aria-label={spokenName(label, field)} {...chip} />;
+}
