@@ -2,12 +2,13 @@ import { encodeKitPads } from '../../formats/kit/kitFile';
 import { BLANK_PROJECT } from '../../music/blankProject';
 import { withPad } from '../../music/edits/applyEdit';
 import { byGroup } from '../../music/groups';
+import { LAST_SLOT, numbersUpTo } from '../../music/limits';
 import { applyPadOperation } from '../../music/padEdits/padOperation';
 import { padAt } from '../../music/pads';
 import type { Project } from '../../music/project';
 import type { KitRecord } from '../../storage/KitStore';
 import type { StoredSound } from '../../storage/SoundStore';
-import type { Model, PadId } from '../../types/ids';
+import type { Model, PadId, Slot } from '../../types/ids';
 import type { Context } from '../Context';
 import type { RestoreSource } from '../restore/RestoreSource';
 
@@ -39,8 +40,17 @@ export function createKitSource(
   return createSource(context, { ...kit, pads });
 }
 
+async function findUnlistedSlot({ link }: Context): Promise<Slot> {
+  const listedSlots = new Set(
+    (await link.listSamples()).map(({ slot }) => slot),
+  );
+  return (
+    numbersUpTo(LAST_SLOT).find(slot => !listedSlots.has(slot)) ?? LAST_SLOT
+  );
+}
+
 /** A source whose pad `id` is that of `project` after `sound` is assigned to it. */
-export function createPadSource(
+export async function createPadSource(
   context: Context,
   project: Project,
   id: PadId,
@@ -48,7 +58,7 @@ export function createPadSource(
   model: Model,
 ): Promise<RestoreSource> {
   // A sound from a file has no slot. The restore moves it if this one is taken.
-  const slot = sound.slot || 1;
+  const slot = sound.slot || (await findUnlistedSlot(context));
   const unassigned = withPad(project, id, { ...padAt(project, id), slot: 0 });
   const assigned = applyPadOperation(
     unassigned,

@@ -152,6 +152,8 @@ const useStyles = makeStyles(({ colours }) => ({
     alignItems: 'stretch',
     justifyContent: 'space-between',
     paddingHorizontal: 10,
+    // The children can unmount during a drag, so none may be the touch's target.
+    pointerEvents: 'box-only',
   },
   empty: { borderColor: colours.line },
   edited: { borderStyle: 'dashed', borderColor: colours.text },

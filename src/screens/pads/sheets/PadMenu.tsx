@@ -47,7 +47,7 @@ export function PadMenu({ editor, pads, onClose }: Props): ReactElement {
       label: 'Move',
       icon: Move,
       ...getAvailability(
-        'To another pad or group. You can also drag it.',
+        'Or drag it to another pad or group',
         isSingle && assignedPads.length > 0,
       ),
       onPress: () => setSheet({ kind: 'move', pad }),
