@@ -11,10 +11,10 @@ const TRACK_COUNT_OFFSET: ByteCount = 10;
 /** How many leading bytes `isMidiFile` reads. */
 export const MIDI_SIGNATURE_SIZE: ByteCount = 12;
 
-/** Each chunk includes its id and length. */
 interface MidiChunks {
+  /** With its id and length. */
   headerChunk: Uint8Array;
-  trackChunks: Uint8Array[];
+  trackBodies: Uint8Array[];
 }
 
 export function createDamagedMidiError(): AppError {
@@ -65,14 +65,14 @@ export function splitMidiChunks(fileBytes: Uint8Array): MidiChunks {
     throw createDamagedMidiError();
   }
   const trackCount = viewOf(headerChunk).getUint16(TRACK_COUNT_OFFSET);
-  const trackChunks: Uint8Array[] = [];
+  const trackBodies: Uint8Array[] = [];
   let offset = headerChunk.length;
-  while (trackChunks.length < trackCount) {
+  while (trackBodies.length < trackCount) {
     const chunk = readChunk(bytes, offset);
     if (tagAt(chunk, 0) === 'MTrk') {
-      trackChunks.push(chunk);
+      trackBodies.push(chunk.subarray(MIDI_CHUNK_HEADER_SIZE));
     }
     offset += chunk.length;
   }
-  return { headerChunk, trackChunks };
+  return { headerChunk, trackBodies };
 }

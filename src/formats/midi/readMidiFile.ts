@@ -1,4 +1,4 @@
-import { parseMidi, type MidiEvent, type MidiHeader } from 'midi-file';
+import { parseMidi, type MidiHeader } from 'midi-file';
 import type {
   MidiNote,
   MidiSong,
@@ -10,8 +10,8 @@ import { AppError } from '../../types/errors';
 import { stepsBetween } from '../../types/steps';
 import type { Bpm, Ticks } from '../../types/units';
 import type { Steps } from '../../types/work';
-import { joinBytes } from '../bytes';
 import { createDamagedMidiError, splitMidiChunks } from './midiChunks';
+import { parseTrackBatches } from './parseTrackBatches';
 import { readTrackEvents, type TrackContents } from './readTrackEvents';
 
 /** The standard's tempo for a file that states none. */
@@ -22,18 +22,6 @@ const MAX_TRACK_COUNT = 256;
 const DROP_FRAME_RATE = 30_000 / 1001;
 
 type ConvertTick = (fileTick: number) => Ticks;
-
-/** Parses one track at a time, so that only its events are in memory. */
-function parseTrack(
-  headerChunk: Uint8Array,
-  trackChunk: Uint8Array,
-): MidiEvent[] {
-  try {
-    return parseMidi(joinBytes([headerChunk, trackChunk])).tracks[0];
-  } catch {
-    throw createDamagedMidiError();
-  }
-}
 
 /** An SMPTE division counts real time, which `tempo` turns into quarter notes. */
 function getTicksPerQuarter(
@@ -104,14 +92,14 @@ function convertNoteTimes(
 
 /** Reads a standard MIDI file of format 0, 1 or 2. Every track starts at tick 0. */
 export function* readMidiFile(bytes: Uint8Array): Steps<MidiSong> {
-  const { headerChunk, trackChunks } = splitMidiChunks(bytes);
+  const { headerChunk, trackBodies } = splitMidiChunks(bytes);
   const contents: TrackContents[] = [];
-  for (const [index, chunk] of trackChunks.entries()) {
-    const steps = readTrackEvents(parseTrack(headerChunk, chunk));
+  for (const [index, body] of trackBodies.entries()) {
+    const steps = readTrackEvents(parseTrackBatches(body));
     contents.push(
       yield* stepsBetween(
-        index / trackChunks.length,
-        (index + 1) / trackChunks.length,
+        index / trackBodies.length,
+        (index + 1) / trackBodies.length,
         steps,
       ),
     );

@@ -1,12 +1,12 @@
 import { strFromU8, strToU8 } from 'fflate';
 import type { MidiEvent } from 'midi-file';
-import { MAX_PITCH } from '../../music/limits';
+import { MAX_PITCH, MAX_VELOCITY } from '../../music/limits';
 import type { MidiNote, SignatureChange } from '../../music/midi/midiSong';
 import type { Bpm, ByteCount, MidiPitch } from '../../types/units';
 import type { Steps } from '../../types/work';
 import { createDamagedMidiError } from './midiChunks';
+import type { EventBatch } from './parseTrackBatches';
 
-const EVENTS_PER_STEP = 4096;
 const MICROSECONDS_PER_MINUTE = 60_000_000;
 const MAX_TRACK_NAME_SIZE: ByteCount = 120;
 /** A shorter beat is not a whole number of ticks. */
@@ -34,14 +34,9 @@ function decodeTrackName(text: string): string {
   return strFromU8(bytes).split('\0')[0].trim();
 }
 
-/** False for undefined, which midi-file returns for a byte past the end of a track. */
-function isDataByte(value: number): boolean {
-  return value <= 0x7f;
-}
-
 /** A Note Off ends the oldest sounding note of its pitch. A note without one lasts to the end of the track. */
 export function* readTrackEvents(
-  events: readonly MidiEvent[],
+  batches: Iterable<EventBatch>,
 ): Steps<TrackContents> {
   const track: TrackContents = {
     name: '',
@@ -65,7 +60,7 @@ export function* readTrackEvents(
     pitch: MidiPitch,
     velocity: number,
   ): void {
-    if (!isDataByte(pitch) || !isDataByte(velocity)) {
+    if (pitch > MAX_PITCH || velocity > MAX_VELOCITY) {
       throw createDamagedMidiError();
     }
     const note = { tick, length: 0, pitch, velocity };
@@ -82,15 +77,9 @@ export function* readTrackEvents(
     }
   }
 
-  for (let index = 0; index < events.length; index++) {
-    const event = events[index];
-    if (event.deltaTime < 0) {
-      throw createDamagedMidiError();
-    }
+  function readEvent(event: MidiEvent): void {
     tick += event.deltaTime;
-    if (event.type === 'endOfTrack') {
-      break;
-    } else if (event.type === 'noteOn') {
+    if (event.type === 'noteOn') {
       startNote(event.channel + 1, event.noteNumber, event.velocity);
     } else if (event.type === 'noteOff') {
       endOldestNote(getQueue(event.channel + 1, event.noteNumber));
@@ -105,9 +94,11 @@ export function* readTrackEvents(
         track.signatures.push({ tick, signature: { numerator, denominator } });
       }
     }
-    if (index % EVENTS_PER_STEP === 0) {
-      yield index / events.length;
-    }
+  }
+
+  for (const { events, progress } of batches) {
+    events.forEach(readEvent);
+    yield progress;
   }
   for (const queue of queues.values()) {
     while (queue.endedCount < queue.notes.length) {

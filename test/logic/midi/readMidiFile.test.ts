@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { strToU8 } from 'fflate';
+import { writeMidi } from 'midi-file';
 import { joinBytes } from '../../../src/formats/bytes';
 import { writeMidiFile } from '../../../src/formats/midi/writeMidiFile';
 import { chunkHeader } from '../../../src/formats/wav/chunks';
+import { numbersUpTo } from '../../../src/music/limits';
 import { getSelectionTicks } from '../../../src/music/midi/midiSong';
 import { AppError } from '../../../src/types/errors';
 import { PROJECT } from '../../support/audio/previewProject';
@@ -122,6 +124,23 @@ test.each([
   ['half a Note On', buildRawFile(0, 0x90, 60), /damaged/],
 ])('a file with %s is rejected', (_flaw, bytes, expectedMessage) => {
   expect(() => decodeMidi(bytes)).toThrow(expectedMessage);
+});
+
+test('running status carries through a track of many batches', () => {
+  const events = Array.from({ length: 5000 }, () => ({
+    type: 'noteOn',
+    deltaTime: 1,
+    channel: 0,
+    noteNumber: 60,
+    velocity: 100,
+  }));
+  const bytes = writeMidi(
+    { header: { format: 0, ticksPerBeat: 96 }, tracks: [events] },
+    { running: true },
+  );
+  expect(readNotes(Uint8Array.from(bytes)).map(({ tick }) => tick)).toEqual(
+    numbersUpTo(5000),
+  );
 });
 
 test('every truncation is reported as damaged', () => {
