@@ -21,6 +21,8 @@ export interface ConversionLosses {
 
 export interface BackupContents extends Contents {
   model: Model;
+  /** Set if the only project is known by this name, and its number is arbitrary. */
+  projectName?: string;
   /** Slots excluded from `sounds` because they are unreadable. */
   damagedSounds?: readonly Slot[];
   /** Numbers excluded from `projects` because they are unreadable. */

@@ -6,6 +6,7 @@ import {
 } from '../../types/ids';
 import type { MidiPitch } from '../../types/units';
 import { ALL_PADS, mapNote, PAD_NUMBERS, padName } from '../pads';
+import { toAsciiLabel } from '../score';
 import { findFamilyByName } from './drumFamilies';
 import type { MidiNote, MidiSong, MidiTrack } from './midiSong';
 
@@ -49,9 +50,10 @@ export function countNotesByPitch(
 
 /** The pad that a track is named after, as in the files that the app writes. */
 export function findNamedPad({ name, channel }: MidiTrack): PadId | undefined {
-  const [firstWord] = name.split(' ');
   return ALL_PADS.find(
-    id => padName(id) === firstWord && GROUPS[channel - 1] === id.group,
+    id =>
+      name.startsWith(`${toAsciiLabel(padName(id))} `) &&
+      GROUPS[channel - 1] === id.group,
   );
 }
 

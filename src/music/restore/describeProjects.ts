@@ -109,6 +109,12 @@ function describeWholeProjects(
     template: string,
   ): Line[] => {
     const whole = writes.filter(({ base }) => base === 'backup');
+    if (backup.projectName) {
+      const name = `“${backup.projectName}”`;
+      return whole.flatMap(({ to }) =>
+        buildLines(list, 'project', [name], `${template} as project ${to}`),
+      );
+    }
     // Only a project that is restored alone can change its number.
     const moved = whole.find(({ from, to }) => from !== to);
     const suffix = moved ? ` as project ${moved.to}` : '';

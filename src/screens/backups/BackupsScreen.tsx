@@ -43,7 +43,7 @@ function EmptyLayout({ actions }: LayoutProps): ReactElement {
       <EmptyState
         icon={Archive}
         title="No backups yet"
-        message={`Import a .pak or .ppak from the official sample tool, or back up your sampler. Then listen to what is inside, and restore as little as one pattern. MIDI files are kept here too.${dropHint}`}
+        message={`Keep your sampler’s music safe, hear it, and restore as little as one pattern. Import takes .pak, .ppak and MIDI files.${dropHint}`}
         actions={unit ? actions : [...actions, connect, newProject]}
       />
     </Screen>

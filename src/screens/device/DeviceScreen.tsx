@@ -20,7 +20,8 @@ import { ToolTiles } from './ToolTiles';
 import { UnitCard } from './UnitCard';
 
 export function DeviceScreen(): ReactElement {
-  const { unit } = useConnection();
+  const { status, unit } = useConnection();
+  const hasFailed = status.state === 'error';
   const { size } = useLayout();
   // Beside the project grid, the two overview columns stack to form a sidebar.
   const hasSidebar = size === 'desktop' && unit !== null;
@@ -40,12 +41,13 @@ export function DeviceScreen(): ReactElement {
         >
           <View style={columnStyle}>
             {unit ? <UnitCard unit={unit} /> : <ConnectCard />}
-            {!unit && <OfflineStartSection />}
             <ToolTiles />
             {!unit && !isStacked && <SupportedModels />}
           </View>
           <View style={columnStyle}>
+            {!unit && !hasFailed && <OfflineStartSection />}
             {unit ? <SafetySection /> : <ConnectionAdvice />}
+            {hasFailed && <OfflineStartSection />}
             {unit && <ClockSection />}
             {unit && size !== 'phone' && <DisconnectButton />}
           </View>

@@ -1,18 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { useProjectRecord } from '../../hooks/useProject';
 import { useFirstRunActions } from '../navigation/useFirstRunActions';
+import { formatProjectTitle } from '../scenes/projects/describeProject';
 
 /** What can be done while no unit is connected. */
 export function OfflineStartSection(): ReactElement {
+  const navigation = useNavigation();
+  const record = useProjectRecord();
   const { importBackup, newProject } = useFirstRunActions();
   const rows = [
     { ...newProject, detail: 'Make a beat now, and commit it later' },
-    { ...importBackup, detail: 'Listen to it, edit it and reuse its sounds' },
+    { ...importBackup, detail: 'Hear it, edit it and reuse its sounds' },
   ];
+  if (record) {
+    rows.unshift({
+      label: 'Keep making music',
+      icon: LayoutGrid,
+      detail: formatProjectTitle(record.home, record.name),
+      onPress: () => navigation.navigate('Tabs', { screen: 'ScenesTab' }),
+    });
+  }
   return (
-    <Section title="No sampler at hand?">
+    <Section title="Without a sampler">
       <RowGroup>
         {rows.map(({ label, icon, detail, onPress }) => (
           <Row

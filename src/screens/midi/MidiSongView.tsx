@@ -67,7 +67,7 @@ export function MidiSongView({ pattern, song }: Props): ReactElement {
             <Text variant="small" tone="soft">
               {isTruncated
                 ? `The first ${MAX_BARS} bars, on plain sounds`
-                : 'On plain sounds. A scene plays it on yours.'}
+                : 'Heard here on plain sounds'}
             </Text>
           </View>
           <PlayButton

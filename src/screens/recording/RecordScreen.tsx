@@ -22,15 +22,15 @@ import { useNoteRecorder } from './useNoteRecorder';
 
 function describeRecording(
   target: EditorTarget,
-  isOverdub: boolean,
+  isReplacing: boolean,
   hasUnit: boolean,
 ): string {
   const sharingText = describeSharing(target);
   const sentences = [
     hasUnit
-      ? 'Play these pads, or the unit’s with it stopped and KEYS off.'
+      ? 'Play here, or on the unit: stopped, with KEYS off.'
       : 'Play these pads, or connect a device to play its own.',
-    !isOverdub && `A take replaces the notes of ${target.patternId}.`,
+    isReplacing && `A take replaces the notes of ${target.patternId}.`,
     sharingText && `${sharingText}.`,
   ];
   return sentences.filter(Boolean).join(' ');
@@ -43,6 +43,8 @@ function Recorder({ target }: { target: EditorTarget }): ReactElement {
   const { unit } = useConnection();
   const options = useAppSelector(state => state.recordingOptions);
   const recorder = useNoteRecorder({ sceneNumber, group, options });
+  const takeGroup = recorder.state.take?.group ?? group;
+  const isReplacing = !options.isOverdub && group === takeGroup;
   const isSideBySide = short || size === 'desktop';
   const isCompact = short || size === 'phone';
 
@@ -71,7 +73,7 @@ function Recorder({ target }: { target: EditorTarget }): ReactElement {
         />
         <RecordOptions disabled={recorder.state.status !== 'idle'} />
         <Text variant="small" tone="soft">
-          {describeRecording(target, options.isOverdub, unit !== null)}
+          {describeRecording(target, isReplacing, unit !== null)}
         </Text>
       </ScrollView>
       <View style={styles.pads}>

@@ -10,7 +10,7 @@ import { getEndTick } from '../../music/notes/editScope';
 import { buildMonitorChanges } from '../../music/recording/take';
 import type { Passage } from '../../music/timeline';
 import { count, formatTempo } from '../../text/quantities';
-import { SPACE } from '../../theme';
+import { makeStyles, SPACE, withAlpha } from '../../theme';
 import type { NoteRecorderState } from '../../workflows/recording/NoteRecorder';
 import type { EditorTarget } from '../scenes/editor/useEditorTarget';
 
@@ -35,6 +35,7 @@ function formatStatus({ status, take }: NoteRecorderState): string {
 
 /** The pattern with the take in progress, the playhead and the count-in. */
 export function TakeMonitor({ target, state, height }: Props): ReactElement {
+  const styles = useStyles();
   const { draft, scene, sceneNumber, pattern } = target;
   const { status, take, remainingBeats } = state;
   const scenePassage = useMemo(
@@ -86,12 +87,16 @@ export function TakeMonitor({ target, state, height }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colours }) => ({
   card: { gap: SPACE.xs },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
-  countIn: { alignItems: 'center', justifyContent: 'center' },
-});
+  countIn: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: withAlpha(colours.well, 0.8),
+  },
+}));

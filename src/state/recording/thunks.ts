@@ -20,7 +20,12 @@ import { stagePlanned } from '../projects/planning';
 import { projectChosen, selectChosenView } from '../projects/slice';
 import type { SoundInfos } from '../sounds';
 import type { Thunk } from '../store';
-import { showFailure, showToast, toastingFailure } from '../toast';
+import {
+  showFailure,
+  showToast,
+  toastDismissed,
+  toastingFailure,
+} from '../toast';
 
 /** Feeds the unit's pads to `recorder`. The unit sends each pad's map note. */
 function recordUnitPads(
@@ -88,6 +93,8 @@ export function recordNotes(
       home,
       getState().settings.playFromApp,
     );
+    // A toast would cover the pads, and its Undo would change the project during the take.
+    dispatch(toastDismissed());
     const unsubscribe = dispatch(recordUnitPads(recorder, home));
     try {
       const take = await recorder.recordTake(

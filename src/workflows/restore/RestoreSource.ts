@@ -108,6 +108,7 @@ export async function convertSource(
     files,
     contents: {
       model: source.model,
+      projectName: source.isCommit ? source.title : undefined,
       projects,
       sounds: Object.fromEntries(sounds.map(({ slot, info }) => [slot, info])),
       damagedProjects,

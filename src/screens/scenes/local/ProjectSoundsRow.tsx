@@ -22,7 +22,7 @@ export function ProjectSoundsRow({ project }: Props): ReactElement {
         title="Sounds"
         detail={
           filledCount === 0
-            ? 'Start here: put some sounds on the pads'
+            ? 'Start here: fill some pads'
             : `${filledCount} of ${ALL_PADS.length} pads filled`
         }
         onPress={() => navigation.navigate('ProjectSounds')}

@@ -99,7 +99,8 @@ export function ProjectSoundsScreen(): ReactElement {
   const draft = useDraft();
   const record = useProjectRecord();
   const { scene, group: editorGroup } = useAppSelector(state => state.editor);
-  const isPhone = useLayout().size === 'phone';
+  const { size } = useLayout();
+  const isPhone = size === 'phone';
   const [pickerPad, setPickerPad] = useState<PadId | null>(null);
   const isAppOnly = record?.home === null;
 
@@ -123,7 +124,9 @@ export function ProjectSoundsScreen(): ReactElement {
               <Section
                 key={group}
                 title={`Group ${group}`}
-                style={styles.group}
+                style={
+                  size === 'desktop' ? styles.quarterWidth : styles.halfWidth
+                }
               >
                 <View style={styles.grid}>
                   {PAD_NUMBERS.map(pad => (
@@ -139,6 +142,10 @@ export function ProjectSoundsScreen(): ReactElement {
               </Section>
             ))}
           </View>
+          <Text variant="small" tone="soft">
+            Press a pad to choose its sound from your sampler, a backup or a
+            file.
+          </Text>
           {pickerPad && (
             <PadSoundPicker
               pad={pickerPad}
@@ -162,7 +169,8 @@ export function ProjectSoundsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   groups: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
-  group: { flexGrow: 1, flexBasis: 260 },
+  halfWidth: { flexGrow: 1, flexBasis: '40%' },
+  quarterWidth: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
   cell: { width: '33.33%', padding: SPACE.xs },
   tile: { minHeight: 98, alignItems: 'stretch', justifyContent: 'flex-start' },

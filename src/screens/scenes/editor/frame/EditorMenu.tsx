@@ -18,9 +18,10 @@ import { useProjectRecord } from '../../../../hooks/useProject';
 import { useShortcuts } from '../../../../hooks/useShortcuts';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { refresh } from '../../../../state/projects/reading';
+import { useExportActions } from '../../../bounce/useExportActions';
+import { useOpenRecorder } from '../../../recording/useOpenRecorder';
 import { usePlaybackGuard } from '../../staging/usePlaybackGuard';
 import type { EditorTarget } from '../useEditorTarget';
-import { useExportActions } from '../../../bounce/useExportActions';
 import { describeSharing } from './describeSharing';
 import type { EditorSheet } from './EditorSheets';
 import { useSceneCommands } from './useSceneCommands';
@@ -45,6 +46,7 @@ export function EditorMenu({
     kind: 'scene',
     scene: target.sceneNumber,
   });
+  const openRecorder = useOpenRecorder();
   const sharingText = describeSharing(target);
   const refreshGuard = usePlaybackGuard(
     'refresh',
@@ -67,11 +69,7 @@ export function EditorMenu({
     {
       label: 'Record',
       icon: CircleDot,
-      onPress: () =>
-        navigation.navigate('Tabs', {
-          screen: 'ScenesTab',
-          params: { screen: 'Record' },
-        }),
+      onPress: openRecorder,
     },
     {
       label: 'Import MIDI',

@@ -1,13 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { Chip } from '../../../../components/Chip';
+import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
 import { useLayout } from '../../../../hooks/useLayout';
 import { formatSignature } from '../../../../music/arrange/describeScene';
 import { count, formatTempo } from '../../../../text/quantities';
 import { SPACE } from '../../../../theme';
+import { useOpenRecorder } from '../../../recording/useOpenRecorder';
 import type { EditorTarget } from '../useEditorTarget';
 import { describeSharing } from './describeSharing';
 import type { EditorSheet } from './EditorSheets';
@@ -23,6 +26,7 @@ export function PatternBar({ target, onOpenSheet }: Props): ReactElement {
   const { draft, scene, patternId, pattern } = target;
   const { size } = useLayout();
   const { makeUnique } = useSceneCommands(target);
+  const openRecorder = useOpenRecorder();
   const sharingText = describeSharing(target);
   const timingText = `${formatTempo(draft.staged.tempo)} BPM · ${formatSignature(scene.signature)}`;
   return (
@@ -42,6 +46,13 @@ export function PatternBar({ target, onOpenSheet }: Props): ReactElement {
             label={timingText}
             onPress={() => onOpenSheet('timing')}
             style={styles.timing}
+          />
+          <IconButton
+            icon={CircleDot}
+            tone="bad"
+            label="Record pads"
+            onPress={openRecorder}
+            style={styles.record}
           />
         </>
       )}
@@ -70,6 +81,7 @@ const styles = StyleSheet.create({
     marginVertical: 2,
   },
   timing: { flexShrink: 1 },
+  record: { marginLeft: -SPACE.s },
   sharing: { flex: 1 },
   rightAligned: { textAlign: 'right', marginRight: SPACE.s },
 });

@@ -1,0 +1,106 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { startNewProject } from '../../src/state/localProjects/thunks';
+import { createSine } from '../support/audio/tones';
+import { buildPak, createReadableFile } from '../support/backups/files';
+import { importBytes, startOfflineApp } from '../support/backups/library';
+import { buildGrooveFile } from '../support/midiFiles';
+import {
+  openEditor,
+  pressControls,
+  pressKey,
+} from '../support/screens/editorActions';
+import { layOutAllViews } from '../support/screens/layOutAllViews';
+import { renderApp } from '../support/screens/renderApp';
+
+async function openNewProject() {
+  const app = await startOfflineApp();
+  await importBytes(
+    app,
+    buildPak(
+      {},
+      {
+        5: createSine(80, 0.01, { name: 'kick' }),
+        6: createSine(200, 0.01, { name: 'snare' }),
+      },
+    ),
+  );
+  await app.run(startNewProject('Night bus', 'ep133'));
+  return openEditor(app);
+}
+
+test.each(['Device', 'Scenes', 'Backups'])(
+  'the empty %s tab offers Connect, Import and New Project',
+  async tabName => {
+    const app = await startOfflineApp();
+    await renderApp(app);
+    await pressControls(app, tabName);
+
+    for (const name of [/^Connect$/, /^Import/, /^New Project/]) {
+      expect(screen.getByLabelText(name)).toBeOnTheScreen();
+    }
+  },
+);
+
+test('New Project creates a named project for the chosen model', async () => {
+  const app = await startOfflineApp();
+  await renderApp(app);
+  await pressControls(app, /^New Project/, 'EP-40');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Dub');
+  await pressControls(app, 'Create');
+
+  expect(app.record).toMatchObject({ name: 'Dub', model: 'ep40', home: null });
+});
+
+test('the Sounds screen fills a pad from a backup', async () => {
+  const app = await openNewProject();
+  await pressControls(app, 'Back', /^Sounds,/, /^Pad A7,/);
+  layOutAllViews(360, 400);
+  await pressControls(app, /^Use 006 snare/);
+
+  expect(screen.getByLabelText('Pad A7, snare')).toBeOnTheScreen();
+});
+
+test('a MIDI file is staged from the scene editor as one edit', async () => {
+  const app = await openNewProject();
+  app.services.documents.toPick = [
+    createReadableFile(buildGrooveFile(), 'Groove.mid'),
+  ];
+  await pressControls(
+    app,
+    'More actions',
+    'Import MIDI',
+    'Choose a MIDI file',
+    /^Bass,/,
+    'Stage',
+  );
+
+  expect(app.draft.edits).toMatchObject([{ title: 'Imported 28 notes' }]);
+});
+
+test('the scene editor says why a MIDI file cannot be imported', async () => {
+  const app = await openNewProject();
+  app.services.documents.toPick = [
+    createReadableFile(buildGrooveFile().subarray(0, 60), 'Groove.mid'),
+  ];
+  await pressControls(app, 'More actions', 'Import MIDI', 'Choose a MIDI file');
+
+  expect(screen.getByText(/damaged or incomplete/)).toBeOnTheScreen();
+});
+
+test('a stored pattern offers New Project while no project is open', async () => {
+  const app = await startOfflineApp();
+  await importBytes(app, buildGrooveFile(), 'Groove.mid');
+  await renderApp(app);
+  await pressControls(app, 'Backups', /^Groove,/);
+
+  expect(screen.getByLabelText('New Project')).toBeOnTheScreen();
+});
+
+test('leaving the Record screen stages the take', async () => {
+  const app = await openNewProject();
+  await pressControls(app, 'Record pads', 'Record');
+  await pressKey(app, '7');
+  await pressControls(app, 'Back');
+
+  expect(app.draft.edits).toMatchObject([{ title: 'Recorded 1 note' }]);
+});
