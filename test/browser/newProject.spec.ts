@@ -46,7 +46,7 @@ test('a beat made without a unit is heard, then committed to an empty slot', asy
   await createProject(page, 'Night bus');
   await pressButton(page, /^Scene 1,/);
   await pressButton(page, 'Add a sound to pad A7');
-  await pickFile(page, 'WAV file', 'kick.wav', writeWav(KICK_SOUND));
+  await pickFile(page, 'Audio file', 'kick.wav', writeWav(KICK_SOUND));
   await pressButton(page, /^Use kick/);
   await expectEditCount(page, 1);
   await pressStep(page, 1);
