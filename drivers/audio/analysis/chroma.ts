@@ -2,7 +2,7 @@ import type { FloatAudio } from '../../../src/music/floatAudio';
 import type { Hertz, MidiPitch, Seconds } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { getWindowLength } from '../fft/windows';
-import { forEachBlock } from '../processing/steps';
+import { forEachBlock } from '../processing/forEachBlock';
 import {
   convertHertzToPitch,
   createSpectrumReader,
@@ -15,35 +15,26 @@ const WINDOW_DURATION: Seconds = 0.35;
 const MIN_FREQUENCY: Hertz = 38;
 const MAX_FREQUENCY: Hertz = 2000;
 /** A partial has `MIN_PROMINENCE` times the mean power of the two bins just outside its main lobe. */
-const MIN_PROMINENCE = 15;
+const MIN_PROMINENCE = 8;
 const MAIN_LOBE_RADIUS = 3;
 const BINS_PER_SEMITONE = 10;
 const BIN_COUNT = 12 * BINS_PER_SEMITONE;
 /** Higher partials are mostly overtones, so their weight halves with each octave above this pitch. */
 const ROLL_OFF_PITCH: MidiPitch = 64;
-/** The extra weights at the start and the end, where the tonic is most likely. They separate relative keys. */
-const START_WEIGHT = 4;
-const END_WEIGHT = 1.5;
-const BOUNDARY_FRACTION = 0.12;
+/** The time constant of the opening's and the ending's weights, as a fraction of the sound's duration. */
+const BOUNDARY_FRACTION = 0.08;
 
+/** Each array holds the weight of each pitch class, from C. */
 export interface Chroma {
-  /** The weight of each pitch class, from C. */
-  weights: number[];
+  overall: number[];
+  opening: number[];
+  ending: number[];
   /** The fraction of the energy that is in sinusoidal partials. */
   tonalFraction: number;
 }
 
-/** `position` ranges from 0 to 1 over the sound. */
-function getPositionWeight(position: number): number {
-  return (
-    1 +
-    START_WEIGHT * Math.exp(-position / BOUNDARY_FRACTION) +
-    END_WEIGHT * Math.exp((position - 1) / BOUNDARY_FRACTION)
-  );
-}
-
-/** Sums `histogram` into semitones, after removing the circular mean of its offsets from concert pitch. */
-function foldHistogram(histogram: Float64Array): number[] {
+/** The circular mean of the offsets from concert pitch, in semitones. */
+function estimateTuning(histogram: Float64Array): number {
   const getAngle = (bin: number): number =>
     (2 * Math.PI * bin) / BINS_PER_SEMITONE;
   const sine = sumValues(
@@ -52,7 +43,10 @@ function foldHistogram(histogram: Float64Array): number[] {
   const cosine = sumValues(
     histogram.map((weight, bin) => weight * Math.cos(getAngle(bin))),
   );
-  const tuningOffset = Math.atan2(sine, cosine) / (2 * Math.PI);
+  return Math.atan2(sine, cosine) / (2 * Math.PI);
+}
+
+function sumBySemitone(histogram: Float64Array, tuningOffset: number): number[] {
   const weights = new Array<number>(12).fill(0);
   histogram.forEach((weight, bin) => {
     weights[Math.round(bin / BINS_PER_SEMITONE - tuningOffset + 12) % 12] +=
@@ -74,13 +68,17 @@ export function* computeChroma({
     windowLength / 2 - MAIN_LOBE_RADIUS,
   );
   const readSpectrum = createSpectrumReader(samples, windowLength);
-  const histogram = new Float64Array(BIN_COUNT);
+  const overall = new Float64Array(BIN_COUNT);
+  const opening = new Float64Array(BIN_COUNT);
+  const ending = new Float64Array(BIN_COUNT);
   let totalEnergy = 0;
   let tonalEnergy = 0;
 
   function accumulateWindow(centre: number): void {
     const powers = readSpectrum(centre - windowLength / 2);
-    const positionWeight = getPositionWeight(centre / samples.length);
+const position = centre / samples.length;
+const openingWeight = Math.exp(-position / BOUNDARY_FRACTION);
+const endingWeight = Math.exp((position - 1) / BOUNDARY_FRACTION);
     totalEnergy += sumValues(powers, firstBin);
     for (let bin = firstBin; bin < endBin; bin++) {
       const noiseFloor =
@@ -96,16 +94,22 @@ export function* computeChroma({
           1,
           2 ** ((ROLL_OFF_PITCH - pitch) / 12),
         );
-        histogram[Math.round(pitch * BINS_PER_SEMITONE) % BIN_COUNT] +=
-          Math.sqrt(powers[bin]) * registerWeight * positionWeight;
+const weight = Math.sqrt(powers[bin]) * registerWeight;
+const index = Math.round(pitch * BINS_PER_SEMITONE) % BIN_COUNT;
+overall[index] += weight;
+opening[index] += weight * openingWeight;
+ending[index] += weight * endingWeight;
         tonalEnergy += sumValues(powers, bin - 1, bin + 2);
       }
     }
   }
 
   yield* forEachBlock(samples.length, accumulateWindow, windowLength / 4);
+const tuningOffset = estimateTuning(overall);
   return {
-    weights: foldHistogram(histogram),
+overall: sumBySemitone(overall, tuningOffset),
+opening: sumBySemitone(opening, tuningOffset),
+ending: sumBySemitone(ending, tuningOffset),
     tonalFraction: totalEnergy > 0 ? tonalEnergy / totalEnergy : 0,
   };
 }

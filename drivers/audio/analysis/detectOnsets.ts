@@ -1,16 +1,17 @@
+import { measureAudioPeak } from '../../../src/formats/pcm/encodeSound';
 import type { FloatAudio } from '../../../src/music/floatAudio';
 import type { Onset } from '../../../src/music/processing/analysis';
+import { stepsBetween } from '../../../src/types/steps';
 import type { Frames, Seconds } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { getWindowLength } from '../fft/windows';
-import { measurePeak, mixToMono } from '../processing/levels';
-import { scaleProgress } from '../processing/steps';
+import { mixToMono } from '../processing/levels';
 import { computeSpectralFlux, HOPS_PER_WINDOW } from './spectralFlux';
 
 const WINDOW_DURATION: Seconds = 0.022;
 /** An onset is the maximum of the flux within this many hops on each side. */
 const PEAK_RADIUS = 6;
-const MIN_FLUX = 0.035;
+const MIN_FLUX = 0.04;
 /** Relative to the sound's peak. It keeps the logarithm of silence finite. */
 const NOISE_FLOOR = 0.001;
 
@@ -74,18 +75,16 @@ function locateAttack(
 }
 
 export function* detectOnsets(audio: FloatAudio): Steps<Onset[]> {
-  const mono = yield* scaleProgress(mixToMono(audio), 0, 0.05);
-  const peak = yield* scaleProgress(measurePeak(mono), 0.05, 0.1);
+  const mono = yield* stepsBetween( 0, 0.05,mixToMono(audio));
+  const peak = yield* stepsBetween( 0.05, 0.1,measureAudioPeak(mono));
   if (peak === 0) {
     return [];
   }
   const [samples] = mono.channels;
   const windowLength = getWindowLength(WINDOW_DURATION, audio.sampleRate);
-  const flux = yield* scaleProgress(
-    computeSpectralFlux(samples, windowLength, peak),
+  const flux = yield* stepsBetween(
     0.1,
-    0.9,
-  );
+    0.9,computeSpectralFlux(samples, windowLength, peak));
   const maxFlux = flux.reduce((max, value) => Math.max(max, value));
   const onsets: Onset[] = [];
   for (let hop = 0; hop < flux.length; hop++) {

@@ -1,6 +1,6 @@
 import type { Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
-import { forEachBlock } from '../processing/steps';
+import { forEachBlock } from '../processing/forEachBlock';
 import { createSpectrumReader, sumValues } from './spectrum';
 
 export const HOPS_PER_WINDOW = 4;
@@ -9,7 +9,7 @@ const MIN_BAND_BIN_COUNT = 3;
 /** Band amplitudes are compressed logarithmically above this fraction of the sound's peak. */
 const COMPRESSION_KNEE = 0.005;
 /** A band is compared with its maximum over these earlier hops, which suppresses noise and beating. */
-const REFERENCE_LAGS = { min: 2, max: 6 };
+const REFERENCE_LAGS = { min: 2, max: 4 };
 const HOPS_PER_STEP = 4;
 
 function listBandEdges(binCount: number): number[] {

@@ -9,6 +9,7 @@ import {
   isEffect,
   type AudioOperation,
 } from '../../../src/music/processing/operations';
+import { stepsBetween } from '../../../src/types/steps';
 import type { Frames, Hertz } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { mixInputs } from '../kernels/mix';
@@ -26,7 +27,7 @@ import {
   createPhaserProcessor,
   createReverbProcessor,
 } from './sendProcessors';
-import { forEachBlock, scaleProgress } from './steps';
+import { forEachBlock } from './forEachBlock';
 import { createDistortionProcessor, createEqProcessor } from './toneProcessors';
 import { validateOperation } from './validateOperation';
 
@@ -147,18 +148,14 @@ export function* applyOperations({
   // On phones the task receives the caller's own arrays.
   let output = copyFrames(audio, 0, getFrameCount(audio));
   for (const [index, operation] of operations.entries()) {
-    output = yield* scaleProgress(
-      applyOperation(output, operation),
+    output = yield* stepsBetween(
       index / stageCount,
-      (index + 1) / stageCount,
-    );
+      (index + 1) / stageCount,applyOperation(output, operation));
   }
   if (hasEffect) {
-    yield* scaleProgress(
-      normalizeAudio(output, FULL_SCALE),
+    yield* stepsBetween(
       operations.length / stageCount,
-      1,
-    );
+      1,normalizeAudio(output, FULL_SCALE));
   }
   yield 1;
   return output;

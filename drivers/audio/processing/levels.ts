@@ -1,11 +1,13 @@
+import { measureAudioPeak } from '../../../src/formats/pcm/encodeSound';
 import { getFrameCount, type FloatAudio } from '../../../src/music/floatAudio';
 import {
   NORMALIZED_PEAK_DECIBELS,
   type AudioFormat,
 } from '../../../src/music/processing/operations';
+import { stepsBetween } from '../../../src/types/steps';
 import type { Steps } from '../../../src/types/work';
 import { mixInputs } from '../kernels/mix';
-import { forEachBlock, scaleProgress } from './steps';
+import { forEachBlock } from './forEachBlock';
 
 export function convertDecibelsToGain(decibels: number): number {
   return 10 ** (decibels / 20);
@@ -36,47 +38,23 @@ export function mixSignals(
   );
 }
 
-function findPeak(samples: Float32Array): number {
-  const frameCount = samples.length;
-  // Comparing squares avoids a `Math.abs` call per sample, which is slow on Hermes.
-  let maxSquare = 0;
-  for (let i = 0; i < frameCount; i++) {
-    const sample = samples[i];
-    if (sample * sample > maxSquare) {
-      maxSquare = sample * sample;
-    }
-  }
-  return Math.sqrt(maxSquare);
-}
-
-export function* measurePeak(audio: FloatAudio): Steps<number> {
-  let peak = 0;
-  yield* forEachBlock(getFrameCount(audio), (from, to) => {
-    for (const samples of audio.channels) {
-      peak = Math.max(peak, findPeak(samples.subarray(from, to)));
-    }
-  });
-  return peak;
-}
-
 /** Scales `audio` in place to `NORMALIZED_PEAK_DECIBELS` if its peak exceeds `minPeak`. */
 export function* normalizeAudio(
   audio: FloatAudio,
   minPeak = 0,
 ): Steps<FloatAudio> {
   const frameCount = getFrameCount(audio);
-  const peak = yield* scaleProgress(measurePeak(audio), 0, 0.5);
+  const peak = yield* measureAudioPeak(audio);
   if (peak <= minPeak) {
     return audio;
   }
   const gain = convertDecibelsToGain(NORMALIZED_PEAK_DECIBELS) / peak;
-  const scaling = forEachBlock(frameCount, (from, to) => {
+  yield* forEachBlock(frameCount, (from, to) => {
     for (const samples of audio.channels) {
       const block = samples.subarray(from, to);
       mixSignals(block, [block, gain]);
     }
   });
-  yield* scaleProgress(scaling, 0.5, 1);
   return audio;
 }
 

@@ -3,7 +3,7 @@ import type { Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { createComplexArray } from '../fft/ComplexArray';
 import { Fft } from '../fft/Fft';
-import { forEachBlock } from './steps';
+import { forEachBlock } from './forEachBlock';
 
 /** The shortest input and output lengths that have the same duration. */
 export interface RateRatio {

@@ -1,7 +1,7 @@
 import { getFrameCount, type FloatAudio } from '../../../src/music/floatAudio';
 import type { Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
-import { forEachBlock } from './steps';
+import { forEachBlock } from './forEachBlock';
 
 /** In frames at the lower rate. */
 const KERNEL_RADIUS = 40;

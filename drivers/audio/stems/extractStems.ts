@@ -1,10 +1,11 @@
 import { getFrameCount, type FloatAudio } from '../../../src/music/floatAudio';
 import type { Stems } from '../../../src/music/processing/analysis';
 import { getAudioFormat } from '../../../src/music/processing/operations';
+import { stepsBetween } from '../../../src/types/steps';
 import type { Seconds } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { getWindowLength } from '../fft/windows';
-import { forEachBlock, scaleProgress } from '../processing/steps';
+import { forEachBlock } from '../processing/forEachBlock';
 import { computeMasks, CONTEXT_RADIUS, createRegisters } from './masks';
 import {
   addRemainderStem,
@@ -72,15 +73,11 @@ function* separateInstruments(
 }
 
 export function* extractStems(audio: FloatAudio): Steps<Stems> {
-  const hasStereoImage = yield* scaleProgress(
-    detectStereoImage(audio),
+  const hasStereoImage = yield* stepsBetween(
     0,
+    0.01,detectStereoImage(audio));
+  const instruments = yield* stepsBetween(
     0.01,
-  );
-  const instruments = yield* scaleProgress(
-    separateInstruments(audio, hasStereoImage),
-    0.01,
-    0.98,
-  );
-  return yield* scaleProgress(addRemainderStem(audio, instruments), 0.98, 1);
+    0.98,separateInstruments(audio, hasStereoImage));
+  return yield* stepsBetween( 0.98, 1,addRemainderStem(audio, instruments));
 }

@@ -7,7 +7,7 @@ import {
 import type { Steps } from '../../../src/types/work';
 import { mixInputs } from '../kernels/mix';
 import { allocateAudio } from '../processing/levels';
-import { forEachBlock } from '../processing/steps';
+import { forEachBlock } from '../processing/forEachBlock';
 
 /** The stems that a separator estimates. `other` is the remainder. */
 export const INSTRUMENT_NAMES = ['drums', 'bass', 'vocals', 'guitar'] as const;

@@ -8,7 +8,7 @@ import { measureChannelPeak } from '../wav/stereoPcm';
 const FULL_SCALE = 32768;
 const FRAMES_PER_STEP: Frames = 8192;
 
-function* measureAudioPeak(audio: FloatAudio): Steps<number> {
+export function* measureAudioPeak(audio: FloatAudio): Steps<number> {
   let peak = 0;
   for (const samples of audio.channels) {
     for (let start = 0; start < samples.length; start += FRAMES_PER_STEP) {

@@ -17,16 +17,3 @@ export function* forEachBlock(
   }
 }
 
-/** Maps the progress of `steps` to the range from `start` to `end`. */
-export function* scaleProgress<Result>(
-  steps: Steps<Result>,
-  start: number,
-  end: number,
-): Steps<Result> {
-  let step = steps.next();
-  while (!step.done) {
-    yield start + step.value * (end - start);
-    step = steps.next();
-  }
-  return step.value;
-}
