@@ -27,6 +27,7 @@ export const DESKTOP: Project = {
 const SIZE_INDEPENDENT_SPECS = [
   'devEntry.spec.ts',
   'host.spec.ts',
+  'stemModel.spec.ts',
   'storage*.spec.ts',
 ];
 

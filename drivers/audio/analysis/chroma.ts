@@ -46,7 +46,10 @@ function estimateTuning(histogram: Float64Array): number {
   return Math.atan2(sine, cosine) / (2 * Math.PI);
 }
 
-function sumBySemitone(histogram: Float64Array, tuningOffset: number): number[] {
+function sumBySemitone(
+  histogram: Float64Array,
+  tuningOffset: number,
+): number[] {
   const weights = new Array<number>(12).fill(0);
   histogram.forEach((weight, bin) => {
     weights[Math.round(bin / BINS_PER_SEMITONE - tuningOffset + 12) % 12] +=
@@ -76,9 +79,9 @@ export function* computeChroma({
 
   function accumulateWindow(centre: number): void {
     const powers = readSpectrum(centre - windowLength / 2);
-const position = centre / samples.length;
-const openingWeight = Math.exp(-position / BOUNDARY_FRACTION);
-const endingWeight = Math.exp((position - 1) / BOUNDARY_FRACTION);
+    const position = centre / samples.length;
+    const openingWeight = Math.exp(-position / BOUNDARY_FRACTION);
+    const endingWeight = Math.exp((position - 1) / BOUNDARY_FRACTION);
     totalEnergy += sumValues(powers, firstBin);
     for (let bin = firstBin; bin < endBin; bin++) {
       const noiseFloor =
@@ -94,22 +97,22 @@ const endingWeight = Math.exp((position - 1) / BOUNDARY_FRACTION);
           1,
           2 ** ((ROLL_OFF_PITCH - pitch) / 12),
         );
-const weight = Math.sqrt(powers[bin]) * registerWeight;
-const index = Math.round(pitch * BINS_PER_SEMITONE) % BIN_COUNT;
-overall[index] += weight;
-opening[index] += weight * openingWeight;
-ending[index] += weight * endingWeight;
+        const weight = Math.sqrt(powers[bin]) * registerWeight;
+        const index = Math.round(pitch * BINS_PER_SEMITONE) % BIN_COUNT;
+        overall[index] += weight;
+        opening[index] += weight * openingWeight;
+        ending[index] += weight * endingWeight;
         tonalEnergy += sumValues(powers, bin - 1, bin + 2);
       }
     }
   }
 
   yield* forEachBlock(samples.length, accumulateWindow, windowLength / 4);
-const tuningOffset = estimateTuning(overall);
+  const tuningOffset = estimateTuning(overall);
   return {
-overall: sumBySemitone(overall, tuningOffset),
-opening: sumBySemitone(opening, tuningOffset),
-ending: sumBySemitone(ending, tuningOffset),
+    overall: sumBySemitone(overall, tuningOffset),
+    opening: sumBySemitone(opening, tuningOffset),
+    ending: sumBySemitone(ending, tuningOffset),
     tonalFraction: totalEnergy > 0 ? tonalEnergy / totalEnergy : 0,
   };
 }

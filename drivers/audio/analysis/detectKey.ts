@@ -50,44 +50,68 @@ function standardizeValues(values: number[]): number[] {
 }
 
 /** Correlates `weights` with `template` transposed to `key`. */
-function correlateTemplate(weights: number[], template: number[], key: number): number {
+function correlateTemplate(
+  weights: number[],
+  template: number[],
+  key: number,
+): number {
   const chroma = standardizeValues(weights);
-  return sumValues(standardizeValues(template).map((value, degree) => value * chroma[(key + degree) % 12]));
+  return sumValues(
+    standardizeValues(template).map(
+      (value, degree) => value * chroma[(key + degree) % 12],
+    ),
+  );
 }
 
-function scoreKey({ overall, opening, ending }: Chroma, key: number, mode: KeyMode): number {
+function scoreKey(
+  { overall, opening, ending }: Chroma,
+  key: number,
+  mode: KeyMode,
+): number {
   const profileFit = correlateTemplate(overall, KEY_PROFILES[mode], key);
-  const tonicFit = Math.max(correlateTemplate(opening, TONIC_TRIADS[mode], key), correlateTemplate(ending, TONIC_TRIADS[mode], key));
+  const tonicFit = Math.max(
+    correlateTemplate(opening, TONIC_TRIADS[mode], key),
+    correlateTemplate(ending, TONIC_TRIADS[mode], key),
+  );
   return (1 - TONIC_WEIGHT) * profileFit + TONIC_WEIGHT * tonicFit;
 }
 
 function rankKeys(chroma: Chroma): KeyCandidate[] {
-  const candidates = KEY_MODES.flatMap(mode => chroma.overall.map((_, key) => ({ key, mode, score: scoreKey(chroma, key, mode) })));
+  const candidates = KEY_MODES.flatMap(mode =>
+    chroma.overall.map((_, key) => ({
+      key,
+      mode,
+      score: scoreKey(chroma, key, mode),
+    })),
+  );
   return candidates.sort((a, b) => b.score - a.score);
 }
 
 export function* detectKey(audio: FloatAudio): Steps<DetectedKey> {
-  const mono = yield* stepsBetween( 0, 0.1,mixToMono(audio));
+  const mono = yield* stepsBetween(0, 0.1, mixToMono(audio));
   const pitchInput = yield* stepsBetween(
     0.1,
-    0.5,decimateAudio(mono, MIN_PITCH_RATE));
-  const pitch = yield* stepsBetween( 0.5, 0.7,detectPitch(pitchInput));
+    0.5,
+    decimateAudio(mono, MIN_PITCH_RATE),
+  );
+  const pitch = yield* stepsBetween(0.5, 0.7, detectPitch(pitchInput));
   const chromaInput = yield* stepsBetween(
     0.7,
-    0.8,decimateAudio(pitchInput, MIN_CHROMA_RATE));
-  const chroma = yield* stepsBetween(
     0.8,
-    1,computeChroma(chromaInput));
+    decimateAudio(pitchInput, MIN_CHROMA_RATE),
+  );
+  const chroma = yield* stepsBetween(0.8, 1, computeChroma(chromaInput));
 
   const [best, second] = rankKeys(chroma).filter(
     ({ key }) => !pitch || key === pitch.rootNote % 12,
   );
   // Two keys that fit equally are each right half of the time.
   const marginFactor =
-    0.5 +
-    0.5 *
-      Math.min(1, (best.score - second.score) / CONFIDENT_MARGIN);
-  const tonalFactor = Math.min(1, chroma.tonalFraction / CONFIDENT_TONAL_FRACTION);
+    0.5 + 0.5 * Math.min(1, (best.score - second.score) / CONFIDENT_MARGIN);
+  const tonalFactor = Math.min(
+    1,
+    chroma.tonalFraction / CONFIDENT_TONAL_FRACTION,
+  );
   const confidence = Math.max(0, best.score) * marginFactor * tonalFactor;
   return { key: best.key, mode: best.mode, confidence, pitch };
 }

@@ -75,8 +75,8 @@ function locateAttack(
 }
 
 export function* detectOnsets(audio: FloatAudio): Steps<Onset[]> {
-  const mono = yield* stepsBetween( 0, 0.05,mixToMono(audio));
-  const peak = yield* stepsBetween( 0.05, 0.1,measureAudioPeak(mono));
+  const mono = yield* stepsBetween(0, 0.05, mixToMono(audio));
+  const peak = yield* stepsBetween(0.05, 0.1, measureAudioPeak(mono));
   if (peak === 0) {
     return [];
   }
@@ -84,7 +84,9 @@ export function* detectOnsets(audio: FloatAudio): Steps<Onset[]> {
   const windowLength = getWindowLength(WINDOW_DURATION, audio.sampleRate);
   const flux = yield* stepsBetween(
     0.1,
-    0.9,computeSpectralFlux(samples, windowLength, peak));
+    0.9,
+    computeSpectralFlux(samples, windowLength, peak),
+  );
   const maxFlux = flux.reduce((max, value) => Math.max(max, value));
   const onsets: Onset[] = [];
   for (let hop = 0; hop < flux.length; hop++) {

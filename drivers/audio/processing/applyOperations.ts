@@ -113,7 +113,7 @@ function copyFrames(
   };
 }
 
-/** May modify `audio`. */
+/** Returns `audio` itself if the operation has no effect on it. */
 function* applyOperation(
   audio: FloatAudio,
   operation: AudioOperation,
@@ -145,18 +145,22 @@ export function* applyOperations({
   operations.forEach(validateOperation);
   const hasEffect = operations.some(isEffect);
   const stageCount = operations.length + (hasEffect ? 1 : 0);
-  // On phones the task receives the caller's own arrays.
-  let output = copyFrames(audio, 0, getFrameCount(audio));
+  let output = audio;
   for (const [index, operation] of operations.entries()) {
     output = yield* stepsBetween(
       index / stageCount,
-      (index + 1) / stageCount,applyOperation(output, operation));
+      (index + 1) / stageCount,
+      applyOperation(output, operation),
+    );
   }
   if (hasEffect) {
-    yield* stepsBetween(
+    output = yield* stepsBetween(
       operations.length / stageCount,
-      1,normalizeAudio(output, FULL_SCALE));
+      1,
+      normalizeAudio(output, FULL_SCALE),
+    );
   }
   yield 1;
-  return output;
+  // On phones `audio` holds the caller's own arrays, which the result must not alias.
+  return output === audio ? copyFrames(audio, 0, getFrameCount(audio)) : output;
 }

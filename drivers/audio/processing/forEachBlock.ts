@@ -16,4 +16,3 @@ export function* forEachBlock(
     yield to / frameCount;
   }
 }
-

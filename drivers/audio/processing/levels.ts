@@ -1,10 +1,10 @@
 import { measureAudioPeak } from '../../../src/formats/pcm/encodeSound';
 import { getFrameCount, type FloatAudio } from '../../../src/music/floatAudio';
 import {
+  getAudioFormat,
   NORMALIZED_PEAK_DECIBELS,
   type AudioFormat,
 } from '../../../src/music/processing/operations';
-import { stepsBetween } from '../../../src/types/steps';
 import type { Steps } from '../../../src/types/work';
 import { mixInputs } from '../kernels/mix';
 import { forEachBlock } from './forEachBlock';
@@ -38,24 +38,38 @@ export function mixSignals(
   );
 }
 
-/** Scales `audio` in place to `NORMALIZED_PEAK_DECIBELS` if its peak exceeds `minPeak`. */
+function scaleSamples(
+  target: Float32Array,
+  source: Float32Array,
+  gain: number,
+): void {
+  const frameCount = target.length;
+  for (let i = 0; i < frameCount; i++) {
+    target[i] = source[i] * gain;
+  }
+}
+
+/** Scales to `NORMALIZED_PEAK_DECIBELS`. If the peak is at most `minPeak`, `audio` is returned without a copy. */
 export function* normalizeAudio(
   audio: FloatAudio,
   minPeak = 0,
 ): Steps<FloatAudio> {
-  const frameCount = getFrameCount(audio);
   const peak = yield* measureAudioPeak(audio);
   if (peak <= minPeak) {
     return audio;
   }
   const gain = convertDecibelsToGain(NORMALIZED_PEAK_DECIBELS) / peak;
-  yield* forEachBlock(frameCount, (from, to) => {
-    for (const samples of audio.channels) {
-      const block = samples.subarray(from, to);
-      mixSignals(block, [block, gain]);
-    }
-  });
-  return audio;
+  const output = allocateAudio(getAudioFormat(audio));
+  yield* forEachBlock(getFrameCount(audio), (from, to) =>
+    audio.channels.forEach((samples, channel) =>
+      scaleSamples(
+        output.channels[channel].subarray(from, to),
+        samples.subarray(from, to),
+        gain,
+      ),
+    ),
+  );
+  return output;
 }
 
 /** Averages the channels. Mono `audio` is returned without a copy. */

@@ -73,11 +73,11 @@ function* separateInstruments(
 }
 
 export function* extractStems(audio: FloatAudio): Steps<Stems> {
-  const hasStereoImage = yield* stepsBetween(
-    0,
-    0.01,detectStereoImage(audio));
+  const hasStereoImage = yield* stepsBetween(0, 0.01, detectStereoImage(audio));
   const instruments = yield* stepsBetween(
     0.01,
-    0.98,separateInstruments(audio, hasStereoImage));
-  return yield* stepsBetween( 0.98, 1,addRemainderStem(audio, instruments));
+    0.98,
+    separateInstruments(audio, hasStereoImage),
+  );
+  return yield* stepsBetween(0.98, 1, addRemainderStem(audio, instruments));
 }

@@ -14,7 +14,7 @@ import {
   SYNTHESIS_RATE,
 } from './signals';
 
-// Choose algorithm constants on the `tuning` partition only. Tests and the benchmark use `heldOut`.
+// Constants are chosen, and tests run, on the `tuning` partition. Only the benchmark uses `heldOut`.
 const FIRST_SEEDS: Record<Partition, number> = {
   tuning: 1000,
   heldOut: 900000,

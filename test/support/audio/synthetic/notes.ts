@@ -77,6 +77,21 @@ export function synthesizeNote(
   return applyEnvelope(samples, timbre.attackSeconds);
 }
 
+/** Uses the Chebyshev recurrence for sin(n * phase). */
+function sumHarmonics(amplitudes: number[], phase: number) {
+  const feedback = 2 * cos(phase);
+  let previous = 0;
+  let current = sin(phase);
+  let sum = 0;
+  for (let i = 0; i < amplitudes.length; i++) {
+    sum += amplitudes[i] * current;
+    const next = feedback * current - previous;
+    previous = current;
+    current = next;
+  }
+  return sum;
+}
+
 const VOWEL_FORMANTS = [
   [800, 1150, 2900],
   [400, 1700, 2600],
@@ -110,11 +125,7 @@ export function synthesizeVowel(
       vibratoDepth * sin(2 * PI * vibratoRate * time) -
       0.04 * exp(-time / 0.03);
     phase += (2 * PI * frequency * (1 + deviation)) / SYNTHESIS_RATE;
-    const voiced = amplitudes.reduce(
-      (sum, amplitude, index) => sum + amplitude * sin((index + 1) * phase),
-      0,
-    );
-    return voiced + 0.03 * (random.next() - 0.5);
+    return sumHarmonics(amplitudes, phase) + 0.03 * (random.next() - 0.5);
   });
   return applyEnvelope(samples, 0.04);
 }
