@@ -28,7 +28,21 @@ export class SoundKeyStore {
     return record?.key ?? null;
   }
 
-  writeKey({ crc, size }: Fingerprint, key: SoundKey): Promise<void> {
-    return this.records.write([this.table.put({ crc, size, key })]);
+  /** Null removes the stored key. */
+  writeKey({ crc, size }: Fingerprint, key: SoundKey | null): Promise<void> {
+    const operation = key
+      ? this.table.put({ crc, size, key })
+      : this.table.remove(getRecordId({ crc, size }));
+    return this.records.write([operation]);
+  }
+
+  /** Keeps an existing key, which may be the user's correction. */
+  async writeKeyIfAbsent(
+    sound: Fingerprint,
+    key: SoundKey | null,
+  ): Promise<void> {
+    if (key && !(await this.readKey(sound))) {
+      await this.writeKey(sound, key);
+    }
   }
 }

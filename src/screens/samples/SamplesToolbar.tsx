@@ -1,4 +1,5 @@
 import Mic from 'lucide-react-native/icons/mic';
+import Scissors from 'lucide-react-native/icons/scissors';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { pickUploadFiles } from '../../state/samples/uploading';
 import { SPACE } from '../../theme';
 import { UnfinishedRestoreNotice } from '../backups/restore/UnfinishedRestoreNotice';
 import { MemoryMeter } from '../device/MemoryMeter';
+import { useOpenSampleEditor } from './editor/routes';
 import { MicrophoneNotice } from './recordings/MicrophoneNotice';
 import { useMicrophonePermission } from './recordings/useMicrophonePermission';
 import { UploadQueueRow } from './upload/UploadQueueRow';
@@ -38,6 +40,7 @@ export function SamplesToolbar({
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { unit } = useConnection();
+  const openEditor = useOpenSampleEditor();
   const microphone = useMicrophonePermission();
   return (
     <View style={styles.toolbar}>
@@ -58,6 +61,13 @@ export function SamplesToolbar({
           disabled={microphone.isDenied}
           style={styles.button}
           onPress={onRecord}
+        />
+        <Button
+          label="Edit"
+          aria-label="Edit a file"
+          icon={Scissors}
+          style={styles.button}
+          onPress={() => openEditor()}
         />
       </View>
       {microphone.isDenied && (
@@ -84,5 +94,5 @@ export function SamplesToolbar({
 const styles = StyleSheet.create({
   toolbar: { gap: 12 },
   buttons: { flexDirection: 'row', gap: SPACE.s },
-  button: { flex: 1 },
+  button: { flexGrow: 1 },
 });

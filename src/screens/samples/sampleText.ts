@@ -11,7 +11,7 @@ export function formatLengthAndSize(info: SoundInfo): string {
   return `${formatSoundLength(info)} · ${formatSize(info.size)}`;
 }
 
-function formatSampleRate(sampleRate: Hertz): string {
+export function formatSampleRate(sampleRate: Hertz): string {
   return `${Number((sampleRate / 1000).toFixed(1))} kHz`;
 }
 

@@ -29,7 +29,7 @@ export async function storeSounds(
       { ...sound, format },
       part,
     );
-    if (sound.key) {
+    if (sound.key !== undefined) {
       await new SoundKeyStore(context.records).writeKey(encoded, sound.key);
     }
     stored.push(await context.sounds.put(0, encoded));

@@ -1,4 +1,4 @@
-import type { FloatAudio } from '../../music/floatAudio';
+import { getReliableKey } from '../../music/sampleEdit/soundKey';
 import {
   applyDefaultPadSettings,
   hasPadSettings,
@@ -7,6 +7,7 @@ import { remapSettings } from '../../music/samples/remapSettings';
 import type { SoundSettings } from '../../music/sound';
 import { getMaxSoundDuration } from '../../music/soundLimits';
 import type { ReadableFile } from '../../services/FileStore';
+import { SoundKeyStore } from '../../storage/SoundKeyStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import { AppError } from '../../types/errors';
 import type { Frames, Seconds } from '../../types/units';
@@ -28,15 +29,6 @@ export function getMaxFrameCount(
   return getMaxDuration(source, firmware) * Math.round(source.sampleRate);
 }
 
-async function detectRootNote(
-  { services }: Context,
-  audio: FloatAudio,
-  options: WorkOptions,
-): Promise<SoundSettings> {
-  const { pitch } = await services.audioEngine.detectKey(audio, options);
-  return pitch ? { 'sound.rootnote': pitch.rootNote } : {};
-}
-
 /**
  * Stores `range` of `source` as a new sound with slot 0. Unless the source has its own pad settings,
  * it gets the default ones and, if it is clearly pitched, its root note.
@@ -56,9 +48,11 @@ export async function importSoundRange(
     frameCount: range.to - range.from,
   });
   const { defaultPadSettings } = await context.settings.load();
-  const detectedSettings = hasPadSettings(fileSettings)
-    ? {}
-    : await detectRootNote(context, audio, { signal });
+  const detected = await services.audioEngine.detectKey(audio, { signal });
+  const detectedSettings: SoundSettings =
+    detected.pitch && !hasPadSettings(fileSettings)
+      ? { 'sound.rootnote': detected.pitch.rootNote }
+      : {};
   const settings = applyDefaultPadSettings(
     { ...detectedSettings, ...fileSettings },
     defaultPadSettings,
@@ -67,6 +61,10 @@ export async function importSoundRange(
     services,
     { audio, name: source.name, settings },
     { signal },
+  );
+  await new SoundKeyStore(context.records).writeKeyIfAbsent(
+    sound,
+    getReliableKey(detected),
   );
   return context.sounds.put(0, sound);
 }

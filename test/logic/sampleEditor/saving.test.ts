@@ -1,5 +1,8 @@
+import { writeWav } from '../../../src/formats/wav/writeWav';
 import { listPadsInNoteOrder } from '../../../src/music/chop/slicePads';
+import { queueFiles, startUpload } from '../../../src/state/samples/uploading';
 import { undoFromToast } from '../../../src/state/toast';
+import { createSound, getSineSample } from '../../support/audio/tones';
 import { getSamplerState } from '../../support/backups/samplerState';
 import {
   connectEditorApp,
@@ -87,6 +90,38 @@ test('an unedited sound is saved bit for bit', async () => {
   const { result } = await renderSound(app, sound);
   await prepareSave(app, [result], { kind: 'slots', firstSlot: 100 })();
   expect(app.sampler.sound(100).pcm).toEqual(RAMP.pcm);
+});
+
+test('a corrected key is there when the saved sound is opened again', async () => {
+  const { app, sound } = await openRamp();
+  const key = { key: 2, mode: 'minor', confidence: null };
+  await prepareSave(app, [{ ...sound, key }], {
+    kind: 'slots',
+    firstSlot: 100,
+  })();
+  expect((await openSlot(app, 100)).sound.key).toEqual(key);
+});
+
+test('the key of an uploaded chord is detected and stored', async () => {
+  const app = await connectEditorApp();
+  const chord = createSound(
+    1,
+    time =>
+      [220, 261.63, 329.63].reduce(
+        (sum, hertz) => sum + getSineSample(hertz, time) / 2,
+        0,
+      ),
+    { sampleRate: 8000 },
+  );
+  const bytes = writeWav(chord);
+  const read = async (offset, length) =>
+    bytes.subarray(offset, offset + length);
+  await app.run(queueFiles([{ name: 'chord.wav', size: bytes.length, read }]));
+  await app.run(startUpload());
+  expect((await openSlot(app, 1)).sound.key).toMatchObject({
+    key: 9,
+    mode: 'minor',
+  });
 });
 
 describe('without a unit', () => {

@@ -6,13 +6,18 @@ export async function connectAndOpenSamples(page: Page) {
   await openTab(page, 'Samples');
 }
 
-/** Presses Upload and picks `files`, which are keyed by file name. */
-export async function pickUploads(
+export function pickUploads(page: Page, files: Record<string, Uint8Array>) {
+  return pickFiles(page, 'Upload', files);
+}
+
+/** Presses `buttonName` and picks `files`, which are keyed by file name. */
+export async function pickFiles(
   page: Page,
+  buttonName: string | RegExp,
   files: Record<string, Uint8Array>,
 ) {
   const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Upload');
+  await pressButton(page, buttonName);
   const payloads = Object.entries(files).map(([name, bytes]) => ({
     name,
     mimeType: 'application/octet-stream',

@@ -12,6 +12,8 @@ import type { ByteCount } from '../../../types/units';
 import type { WorkOptions } from '../../../types/work';
 import { needsProjectWrite } from '../../../workflows/pads/liveFields';
 import type { Playable } from '../../../workflows/playback/Playable';
+import { findSoundReference } from '../../../workflows/sampleEditor/loadSource';
+import { EditSoundButton } from '../../samples/editor/EditSoundButton';
 import { formatPadLength, formatSoundName } from '../describePad';
 import { EnvelopeFields, MidiFields, SoundFields } from '../fields/PadFields';
 import { PlaybackFields } from '../fields/PlaybackFields';
@@ -41,6 +43,7 @@ export function PadDetail({ editor, id, onClose }: Props): ReactElement {
   const hasChanges = listFields(changes).length > 0;
   const values = { ...padAt(bank.project, id), ...changes };
   const info = bank.soundInfos[values.slot];
+  const source = findSoundReference(bank.owner, values.slot);
   const playbackId = `${bank.id}/detail`;
   const handleChange = (fields: Partial<Pad>): void =>
     editor.setUnsavedChanges(id, { ...changes, ...fields });
@@ -133,6 +136,7 @@ export function PadDetail({ editor, id, onClose }: Props): ReactElement {
         <EnvelopeFields {...fieldProps} />
         <MidiFields {...fieldProps} />
       </FieldColumns>
+      {info && source && <EditSoundButton source={source} onOpen={onClose} />}
     </FormPanel>
   );
 }

@@ -11,12 +11,8 @@ import {
 } from '../../../music/processing/operations';
 import { formatSize } from '../../../text/quantities';
 import { SPACE } from '../../../theme';
-import {
-  formatAudioSize,
-  formatChannels,
-  formatFrames,
-  formatSampleRate,
-} from './editorText';
+import { formatSampleRate } from '../sampleText';
+import { formatAudioSize, formatChannels, formatFrames } from './editorText';
 
 interface Props {
   original: FloatAudio;

@@ -12,11 +12,6 @@ export function formatFrames(frameCount: Frames, sampleRate: Hertz): string {
   return `${(frameCount / sampleRate).toFixed(2)}s`;
 }
 
-/** Such as "44.1 kHz". */
-export function formatSampleRate(sampleRate: Hertz): string {
-  return `${Number((sampleRate / 1000).toFixed(2))} kHz`;
-}
-
 export function formatChannels({ channelCount }: AudioFormat): string {
   return channelCount === 1 ? 'Mono' : 'Stereo';
 }

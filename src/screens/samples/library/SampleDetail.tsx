@@ -12,6 +12,8 @@ import { renameSample, shareSamples } from '../../../state/samples/library';
 import type { Serial } from '../../../types/ids';
 import { loadUnitSound } from '../../../workflows/samples/loadUnitSound';
 import { ActionGrid } from '../ActionGrid';
+import { EditSoundButton } from '../editor/EditSoundButton';
+import { StoredKeyText } from '../editor/StoredKeyText';
 import { SamplePlayer } from '../SamplePlayer';
 import { SoundNameSheet } from '../SoundNameSheet';
 import { MoveSheet } from './MoveSheet';
@@ -68,6 +70,11 @@ export function SampleDetail({
           })}
         />
       )}
+      {info && <StoredKeyText info={info} />}
+      <EditSoundButton
+        source={{ kind: 'unit', serial, slot }}
+        onOpen={onClose}
+      />
       <ActionGrid
         actions={[
           {

@@ -16,6 +16,7 @@ import {
 import type { Thunk } from '../../../state/store';
 import type { RecordingRecord } from '../../../storage/RecordingStore';
 import { ActionGrid } from '../ActionGrid';
+import { EditSoundButton } from '../editor/EditSoundButton';
 import { SamplePlayer } from '../SamplePlayer';
 import { SoundNameSheet } from '../SoundNameSheet';
 
@@ -51,6 +52,7 @@ export function RecordingDetail({ recording, onClose }: Props): ReactElement {
         variant="primary"
         onPress={() => closeAndDispatch(queueRecording(recording))}
       />
+      <EditSoundButton source={{ kind: 'stored', sound }} onOpen={onClose} />
       <ActionGrid
         actions={[
           { label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true) },

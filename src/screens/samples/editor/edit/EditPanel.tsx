@@ -10,7 +10,7 @@ import {
   listSampleRates,
 } from '../../../../music/sampleEdit/sampleRates';
 import { listClips } from '../../../../music/sampleEdit/renderPlan';
-import { formatSampleRate } from '../editorText';
+import { formatSampleRate } from '../../sampleText';
 import { PanelColumns } from '../PanelColumns';
 import type { SampleEditor } from '../useSampleEditor';
 import { CropRow } from './CropRow';

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { Dropdown } from '../../../../components/Dropdown';
 import { Notice } from '../../../../components/Notice';
-import { Row } from '../../../../components/Row';
-import { RowGroup } from '../../../../components/RowGroup';
 import { Text } from '../../../../components/Text';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { formatSlot } from '../../../../music/backup';
@@ -14,6 +12,7 @@ import { count } from '../../../../text/quantities';
 import type { Slot } from '../../../../types/ids';
 import { listEmptyKitPads } from '../../../../workflows/sampleEditor/kitSounds';
 import { useKits } from '../../../kits/useKits';
+import { FirstSlotField } from '../../FirstSlotField';
 import { PadOptions } from './PadOptions';
 import type { SaveForm } from './saveForm';
 
@@ -21,10 +20,6 @@ interface FormProps {
   form: SaveForm;
   onChange: (changes: Partial<SaveForm>) => void;
 }
-
-const BANK_START_SLOTS: Slot[] = [
-  1, 100, 200, 300, 400, 500, 600, 700, 800, 900,
-];
 
 function ReplaceSummary({ slot }: { slot: Slot }): ReactElement {
   const projects = useAppSelector(selectLibraryProjects);
@@ -41,29 +36,6 @@ function ReplaceSummary({ slot }: { slot: Slot }): ReactElement {
       title={`Replaces sound ${formatSlot(slot)}`}
       message={sentences.filter(Boolean).join(' ')}
     />
-  );
-}
-
-function SlotOptions({ form, onChange }: FormProps): ReactElement {
-  const options = [...new Set([...BANK_START_SLOTS, form.firstSlot])]
-    .sort((a, b) => a - b)
-    .map(value => ({ value, label: formatSlot(value) }));
-  return (
-    <RowGroup>
-      <Row
-        title="Next free slot"
-        detail="Playback stops while it uploads"
-        actions={
-          <Dropdown
-            label="First slot"
-            prefix="from"
-            options={options}
-            value={form.firstSlot}
-            onChange={firstSlot => onChange({ firstSlot })}
-          />
-        }
-      />
-    </RowGroup>
   );
 }
 
@@ -90,13 +62,20 @@ function KitOptions({ form, onChange }: FormProps): ReactElement {
 
 export function DestinationOptions({
   destination,
+  soundCount,
   ...formProps
-}: FormProps & { destination: Destination }): ReactElement {
+}: FormProps & { destination: Destination; soundCount: number }): ReactElement {
   switch (destination.kind) {
     case 'replace':
       return <ReplaceSummary slot={destination.target.slot} />;
     case 'slots':
-      return <SlotOptions {...formProps} />;
+      return (
+        <FirstSlotField
+          firstSlot={destination.firstSlot}
+          soundCount={soundCount}
+          onChange={firstSlot => formProps.onChange({ firstSlot })}
+        />
+      );
     case 'pads':
       return <PadOptions {...formProps} pads={destination.assignment.pads} />;
     case 'kit':

@@ -114,6 +114,7 @@ export function SaveSheet({ subject, onSaved, onClose }: Props): ReactElement {
       ) : (
         <DestinationOptions
           destination={destination}
+          soundCount={subject.sounds.length}
           form={form}
           onChange={changeForm}
         />

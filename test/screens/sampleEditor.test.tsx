@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { connectEditorApp } from '../logic/sampleEditor/scenario';
+import type { TestApp } from '../support/app/TestApp';
+import { layOutAllViews } from '../support/screens/layOutAllViews';
+import { flushApp, renderApp } from '../support/screens/renderApp';
+
+async function pressControls(app: TestApp, ...labels: (string | RegExp)[]) {
+  for (const label of labels) {
+    fireEvent.press(screen.getAllByLabelText(label).at(-1)!);
+    await flushApp(app);
+    layOutAllViews(358, 480);
+  }
+}
+
+async function openFromPadDetail() {
+  const app = await connectEditorApp('ep1320');
+  await renderApp(app);
+  await pressControls(
+    app,
+    /^Pads/,
+    /^Pad A7/,
+    'Pad Detail',
+    'Open in Sample Editor',
+  );
+  return app;
+}
+
+test('the resulting size follows a repitch and its Undo', async () => {
+  const app = await openFromPadDetail();
+  await pressControls(app, 'Increase Repitch');
+  expect(screen.getByLabelText('Resulting size')).toHaveTextContent(
+    /^2 kB was 4 kB/,
+  );
+  await pressControls(app, 'Undo edit');
+  expect(screen.getByLabelText('Resulting size')).toHaveTextContent(/^4 kB/);
+});
+
+test('a sound is converted to a multi-sample on an EP-1320', async () => {
+  const app = await openFromPadDetail();
+  await pressControls(app, 'Multi-sample', /^Convert this sound/);
+  expect(screen.getByText('Zones · 1 of 8')).toBeOnTheScreen();
+});
