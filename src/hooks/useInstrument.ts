@@ -48,6 +48,11 @@ export function useSoundingKeys(): readonly PressedKey[] {
   return useSyncExternalStore(instrument.onChange, instrument.getSoundingKeys);
 }
 
+export function useLastKey(): PressedKey | null {
+  const { instrument } = useWorkflows();
+  return useSyncExternalStore(instrument.onChange, instrument.getLastKey);
+}
+
 export function useOutputStatus(): OutputStatus {
   const { monitor } = useWorkflows().instrument;
   return useSyncExternalStore(monitor.onChange, monitor.getStatus);

@@ -49,15 +49,10 @@ export const PlayControls = memo(function PlayControlsView({
         <View style={styles.row}>
           <ChordButtons rowStyle={styles.fill} />
         </View>
-        {!hasFooter && (
-          <View style={styles.row}>
-            {toolbar}
-            <ArpeggioPanel
-              onOpenSheet={openArpeggioSheet}
-              style={styles.fill}
-            />
-          </View>
-        )}
+        <View style={styles.row}>
+          {toolbar}
+          <ArpeggioPanel onOpenSheet={openArpeggioSheet} style={styles.fill} />
+        </View>
       </>
     );
   }

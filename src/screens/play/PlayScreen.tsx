@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useInstrument, useIsPreviewActive } from '../../hooks/useInstrument';
 import { useLayout } from '../../hooks/useLayout';
 import { usePlayTarget, useTempoAndTonality } from '../../hooks/usePlayTarget';
@@ -38,7 +38,9 @@ export function PlayScreen(): ReactElement {
   const hasStagedTake = recorder.lastTake !== null && hasEdits;
   const hasFooter =
     recorder.state.status !== 'idle' || hasStagedTake || isPreviewActive;
-  const showsTyping = deviceClass !== 'phone' && size !== 'phone' && !short;
+  const isCompact = size === 'phone' || short;
+  const showsTyping = deviceClass !== 'phone' && !isCompact;
+  const spacing = isCompact ? SPACE.s : SPACE.m;
 
   return (
     <Screen
@@ -59,14 +61,20 @@ export function PlayScreen(): ReactElement {
       }
       footer={hasFooter && <TakeFooter recorder={recorder} />}
       inlineJobKinds={hasFooter ? STAGED_BAR_JOB_KINDS : []}
-      contentStyle={showsTyping ? styles.wideContent : styles.content}
+      contentStyle={{ gap: spacing, paddingBottom: spacing }}
     >
-      <PlayControls
-        target={target}
-        hasFooter={hasFooter}
-        onOpenSheet={setSheetName}
-      />
-      <View style={styles.instrument}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.controls}
+        contentContainerStyle={{ gap: spacing }}
+      >
+        <PlayControls
+          target={target}
+          hasFooter={hasFooter}
+          onOpenSheet={setSheetName}
+        />
+      </ScrollView>
+      <View style={[styles.instrument, short && styles.shortInstrument]}>
         <ControlStrip control="pitchBend" />
         <ControlStrip control="modulation" />
         <Keyboard tonality={tonality} showsTypingLabels={showsTyping} />
@@ -84,7 +92,7 @@ export function PlayScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACE.s },
-  wideContent: { gap: SPACE.m, paddingBottom: SPACE.m },
-  instrument: { flex: 1, flexDirection: 'row', gap: SPACE.xs },
+  controls: { flexGrow: 0 },
+  instrument: { flex: 1, minHeight: 160, flexDirection: 'row', gap: SPACE.xs },
+  shortInstrument: { minHeight: 104 },
 });

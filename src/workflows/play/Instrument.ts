@@ -47,6 +47,7 @@ export class Instrument {
   /** Released keys that Hold keeps sounding. */
   private latchedKeys: PressedKey[] = [];
   private soundingKeys: readonly PressedKey[] = [];
+  private lastKey: PressedKey | null = null;
   private subscriptions: Unsubscribe[] | null = null;
   private settings: InstrumentSettings = {
     intervals: [0],
@@ -57,7 +58,9 @@ export class Instrument {
   };
 
   readonly onChange = this.changes.add;
-  /** The newest key is last. Returns the same array until the next change. */
+  /** The newest sounding key, or the last one that sounded. */
+  readonly getLastKey = (): PressedKey | null => this.lastKey;
+  /** Returns the same array until the next change. */
   readonly getSoundingKeys = (): readonly PressedKey[] => this.soundingKeys;
 
   constructor(private readonly context: InstrumentContext) {
@@ -172,6 +175,8 @@ export class Instrument {
     );
     this.monitor.setPlaying(notes.length > 0);
     this.soundingKeys = this.listKeys();
+    this.lastKey =
+      this.soundingKeys[this.soundingKeys.length - 1] ?? this.lastKey;
     this.changes.emit();
   }
 }

@@ -96,3 +96,27 @@ test('a modifier is held until both of its keys are up, or keys are cancelled', 
   keys.onKeysCancelled.emit();
   expect(host.modifiers()).toEqual(NONE);
 });
+
+test.each([
+  ['ios', 0x04, 'KeyA'],
+  ['ios', 0x27, 'Digit0'],
+  ['ios', 0x33, 'Semicolon'],
+  ['android', 30, 'KeyA'],
+  ['android', 17, 'KeyW'],
+  ['android', 50, 'KeyM'],
+])(
+  'on %s, scan code %d reports one down and one up of %s',
+  (system, scanCode, code) => {
+    const { host, keys } = setUp(system);
+    const listener = jest.fn();
+    const event = { ...key(1, 'q'), scanCode };
+    host.onPhysicalKey(listener);
+    keys.onKeyDown.emit(event);
+    keys.onKeyDown.emit(event);
+    keys.onKeyUp.emit(event);
+    expect(listener.mock.calls).toEqual([
+      [{ type: 'down', code }],
+      [{ type: 'up', code }],
+    ]);
+  },
+);

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { createPlayContents } from '../projects/playProject';
+import { createPlayContents } from '../play/playProject';
 import { openAppAndConnect, openTab } from './actions';
 import type { MidiBridge } from './MidiBridge';
 import { getPoint, pressPointer } from './pointer';

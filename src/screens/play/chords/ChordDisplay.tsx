@@ -1,12 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
-import { useSoundingKeys } from '../../../hooks/useInstrument';
+import { useLastKey, useSoundingKeys } from '../../../hooks/useInstrument';
 import {
   useChordIntervals,
   usePlaySettings,
 } from '../../../hooks/usePlaySettings';
-import { useWorkflows } from '../../../hooks/useWorkflows';
 import {
   formatChordName,
   formatChordNotes,
@@ -20,23 +19,6 @@ import { INVERSION_NAMES } from './chordOptions';
 interface Props {
   /** `small` fits the header. */
   size: 'small' | 'medium' | 'large';
-}
-
-/** The newest key that sounds, or the last one that did. */
-function useLastKey(): PressedKey | null {
-  const { instrument } = useWorkflows();
-  const [lastKey, setLastKey] = useState<PressedKey | null>(null);
-  useEffect(
-    () =>
-      instrument.onChange(() => {
-        const keys = instrument.getSoundingKeys();
-        if (keys.length > 0) {
-          setLastKey(keys[keys.length - 1]);
-        }
-      }),
-    [instrument],
-  );
-  return lastKey;
 }
 
 function describeKey({ inversion, velocity }: PressedKey): string {

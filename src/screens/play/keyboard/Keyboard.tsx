@@ -2,10 +2,13 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSoundingKeys } from '../../../hooks/useInstrument';
-import { usePlaySettings } from '../../../hooks/usePlaySettings';
+import {
+  useChordIntervals,
+  usePlaySettings,
+} from '../../../hooks/usePlaySettings';
 import { useSize } from '../../../hooks/useSize';
 import { useWorkflows } from '../../../hooks/useWorkflows';
-import { OCTAVE } from '../../../music/chords/chords';
+import { buildChord, OCTAVE } from '../../../music/chords/chords';
 import { CHROMATIC, isInScale, type Tonality } from '../../../music/scales';
 import type { MidiPitch, Milliseconds } from '../../../types/units';
 import type { PressedKey } from '../../../workflows/play/Instrument';
@@ -36,8 +39,13 @@ export function Keyboard({ tonality, showsTypingLabels }: Props): ReactElement {
   const [{ octave, zoneCount, typingVelocity, typingInversion }] =
     usePlaySettings();
   const { width, height, onLayout } = useSize();
+  const intervals = useChordIntervals();
+  const soundingKeys = useSoundingKeys();
+  const chordPitches = soundingKeys.flatMap(key =>
+    buildChord(key.root, intervals, key.inversion),
+  );
   const soundingZones = new Map(
-    useSoundingKeys().map(key => [key.root, key.inversion]),
+    soundingKeys.map(key => [key.root, key.inversion]),
   );
   const keys = useMemo(
     () => layOutKeyboard(octave, width, height),
@@ -109,6 +117,7 @@ export function Keyboard({ tonality, showsTypingLabels }: Props): ReactElement {
               rect={rect}
               zoneCount={zoneCount}
               soundingZone={soundingZones.get(rect.pitch) ?? null}
+              isChordTone={chordPitches.includes(rect.pitch)}
               scaleMark={getScaleMark(rect.pitch, tonality)}
               typingLabel={
                 showsTypingLabels

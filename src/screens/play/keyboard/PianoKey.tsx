@@ -5,7 +5,7 @@ import type { KeyRect } from '../../../components/piano/keyGeometry';
 import { Text } from '../../../components/Text';
 import { OCTAVE } from '../../../music/chords/chords';
 import { pitchName } from '../../../music/scales';
-import { makeStyles, SPACE, useTheme } from '../../../theme';
+import { makeStyles, SPACE, useTheme, withAlpha } from '../../../theme';
 import type { MidiPitch } from '../../../types/units';
 import { listZoneBoundaries } from './keyZones';
 
@@ -14,8 +14,10 @@ export type ScaleMark = 'tonic' | 'degree' | null;
 interface Props {
   rect: KeyRect;
   zoneCount: number;
-  /** Null while the key is silent. */
+  /** Null unless the key is pressed or latched. */
   soundingZone: number | null;
+  /** The pitch belongs to a chord that sounds. */
+  isChordTone: boolean;
   scaleMark: ScaleMark;
   /** The computer key that plays this one. */
   typingLabel?: string;
@@ -27,6 +29,7 @@ export const PianoKey = memo(function PianoKeyView({
   rect,
   zoneCount,
   soundingZone,
+  isChordTone,
   scaleMark,
   typingLabel,
   onActivate,
@@ -38,7 +41,7 @@ export const PianoKey = memo(function PianoKeyView({
   const keyInk = isWhite ? keys.onWhite : keys.onBlack;
   const labelInk = soundingZone === 0 ? colours.onAccent : keyInk;
   const labelProps = {
-    variant: 'mono',
+    variant: 'tiny',
     maxFontSizeMultiplier: 1,
     style: { color: labelInk },
   } as const;
@@ -66,6 +69,7 @@ export const PianoKey = memo(function PianoKeyView({
       <View
         style={[styles.face, isWhite ? styles.whiteFace : styles.blackFace]}
       >
+        {isChordTone && <View style={styles.chordTone} />}
         {soundingZone !== null && (
           <View
             style={[
@@ -107,16 +111,16 @@ export const PianoKey = memo(function PianoKeyView({
   );
 });
 
-const useStyles = makeStyles(({ colours, keys, radius, dark }) => ({
+const useStyles = makeStyles(({ colours, keys, radius }) => ({
   key: { position: 'absolute', top: 0, cursor: 'pointer' },
-  whiteKey: { paddingHorizontal: 1 },
+  whiteKey: { paddingRight: 1 },
   blackKey: { zIndex: 1 },
   face: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: SPACE.xs,
-    paddingBottom: 6,
+    gap: 2,
+    paddingBottom: 5,
     borderBottomLeftRadius: radius.inner,
     borderBottomRightRadius: radius.inner,
     overflow: 'hidden',
@@ -124,9 +128,14 @@ const useStyles = makeStyles(({ colours, keys, radius, dark }) => ({
   },
   whiteFace: {
     backgroundColor: keys.white,
-    boxShadow: dark ? undefined : `inset 0 0 0 1px ${colours.outline}`,
+    boxShadow: `0 0 0 1px ${colours.outline}`,
   },
   blackFace: { backgroundColor: keys.black },
+  chordTone: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: withAlpha(colours.accent, 0.45),
+  },
   soundingZone: {
     position: 'absolute',
     left: 0,
@@ -136,6 +145,8 @@ const useStyles = makeStyles(({ colours, keys, radius, dark }) => ({
   boundaries: { position: 'absolute', top: 0, left: 0 },
   keycap: {
     width: 20,
+    marginBottom: SPACE.xs,
+    paddingVertical: 2,
     alignItems: 'center',
     borderWidth: 1,
     borderRadius: SPACE.xs,

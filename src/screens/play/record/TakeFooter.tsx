@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FooterBar } from '../../../components/FooterBar';
+import { useLayout } from '../../../hooks/useLayout';
 import { TakeMonitor } from '../../recording/TakeMonitor';
 import type { RecorderController } from '../../recording/useNoteRecorder';
 import { useEditorTarget } from '../../scenes/editor/useEditorTarget';
@@ -15,6 +16,7 @@ export function TakeFooter({
   recorder: RecorderController;
 }): ReactElement | null {
   const target = useEditorTarget();
+  const { size, short } = useLayout();
   if (!target) {
     return null;
   }
@@ -22,7 +24,9 @@ export function TakeFooter({
     return <StagedBar passage={{ kind: 'scene', scene: target.sceneNumber }} />;
   }
   return (
-    <FooterBar style={styles.footer}>
+    <FooterBar
+      style={[styles.footer, size === 'phone' && !short && styles.narrowFooter]}
+    >
       <View style={styles.monitor}>
         <TakeMonitor target={target} state={recorder.state} height={32} />
       </View>
@@ -38,5 +42,7 @@ export function TakeFooter({
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center' },
+  // Room for the monitor's status to wrap, so that the keys do not resize during a take.
+  narrowFooter: { minHeight: 112 },
   monitor: { flex: 1 },
 });

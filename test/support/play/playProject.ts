@@ -1,6 +1,6 @@
 import type { FakeSampler } from '../../../dev/sampler/FakeSampler';
 import { createContents, PROJECT } from '../audio/previewProject';
-import { padsWith } from './builders';
+import { padsWith } from '../projects/builders';
 
 export const PLAY_CHANNEL = 3;
 
