@@ -26,6 +26,11 @@ export interface Incoming {
   ignoresWarning: boolean;
 }
 
+interface Arrival {
+  at: Milliseconds;
+  arrive: () => void;
+}
+
 /** The unit's end of the cable. Every program hears all that the unit sends. */
 export class UsbSocket {
   readonly programs = new Set<Program>();
@@ -37,6 +42,8 @@ export class UsbSocket {
 
   private readonly random = seededRandom(1);
   private connection = 0;
+  /** By timestamp, then in the order sent. */
+  private readonly arrivals: Arrival[] = [];
 
   constructor(
     private readonly clock: Clock,
@@ -91,10 +98,21 @@ export class UsbSocket {
       }
     };
     this.queued.emit(bytes, at);
-    if (at > this.clock.now()) {
-      this.clock.after(at - this.clock.now(), arrive);
+    const now = this.clock.now();
+    const arrival = { at: Math.max(at, now), arrive };
+    this.arrivals.push(arrival);
+    this.arrivals.sort((a, b) => a.at - b.at);
+    if (at > now) {
+      this.clock.after(at - now, () => this.deliverUpTo(arrival));
     } else {
-      arrive();
+      this.deliverUpTo(arrival);
+    }
+  }
+
+  /** Real timers with close deadlines can fire out of order, but a MIDI port keeps the order of timestamps. */
+  private deliverUpTo(arrival: Arrival): void {
+    while (this.arrivals.includes(arrival)) {
+      this.arrivals.shift()?.arrive();
     }
   }
 
