@@ -12,7 +12,7 @@ import {
   tapKey,
 } from '../support/browser/play';
 import { getPoint } from '../support/browser/pointer';
-import { commitEdits, expectEditCount } from '../support/browser/sceneEditor';
+import { expectEditCount } from '../support/browser/sceneEditor';
 import { listSoundingPitches } from '../support/play/playProject';
 
 function expectSounding(sampler, pitches: number[]) {
@@ -147,7 +147,9 @@ test.describe('with a computer keyboard', () => {
     await expectEditCount(page, 1);
     expect(sampler.storedNotes(1, 'C', 1)).toEqual([]);
 
-    await commitEdits(page);
+    await pressButton(page, 'Commit');
+    await expect.poll(() => sampler.storedNotes(1, 'C', 1)).toHaveLength(3);
+    await bridge.waitUntilIdle();
     expect(sampler.storedNotes(1, 'C', 1)).toMatchObject(
       [60, 64, 67].map(pitch => ({ pad: 1, pitch, velocity: 96 })),
     );

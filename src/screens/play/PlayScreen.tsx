@@ -5,6 +5,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { usePlayTarget, useTempoAndTonality } from '../../hooks/usePlayTarget';
 import { useAppSelector } from '../../hooks/useStore';
 import { useHost } from '../../hooks/useWorkflows';
+import { selectCanRedo } from '../../state/projects/history';
 import { selectChosenView } from '../../state/projects/slice';
 import { SPACE } from '../../theme';
 import { Screen } from '../navigation/Screen';
@@ -31,11 +32,12 @@ export function PlayScreen(): ReactElement {
   const hasEdits = useAppSelector(state =>
     Boolean(selectChosenView(state)?.draft?.edits.length),
   );
+  const canRedo = useAppSelector(selectCanRedo);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   useInstrument(target);
   useMusicalTyping();
 
-  const hasStagedTake = recorder.lastTake !== null && hasEdits;
+  const hasStagedTake = recorder.lastTake !== null && (hasEdits || canRedo);
   const hasFooter =
     recorder.state.status !== 'idle' || hasStagedTake || isPreviewActive;
   const isCompact = size === 'phone' || short;

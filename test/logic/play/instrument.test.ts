@@ -94,6 +94,20 @@ test('keys work without a unit and send nothing', async () => {
   expect(sampler.notes).toEqual([]);
 });
 
+test('modulation reaches the unit, and is reset on leaving the tab', async () => {
+  const { instrument, sampler } = await startInstrument();
+  const messages: number[][] = [];
+  sampler.unit.socket.received.add(({ message }) =>
+    messages.push([...message]),
+  );
+  instrument.output.setControl('modulation', 0.5);
+  instrument.deactivate();
+  expect(messages).toEqual([
+    [0xb2, 1, 64],
+    [0xb2, 1, 0],
+  ]);
+});
+
 describe('controls', () => {
   function createSender() {
     const messages: number[][] = [];

@@ -37,22 +37,28 @@ export function ChordDisplay({ size }: Props): ReactElement {
   const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
   return (
-    <View role="group" aria-label="Now playing" style={styles.display}>
+    <View
+      role="group"
+      aria-label="Now playing"
+      style={size === 'small' ? styles.headerDisplay : styles.display}
+    >
       <Text
         variant="display"
         tone={isSounding ? 'accent' : 'text'}
-        style={[styles.name, styles[size]]}
+        style={styles[size]}
         {...lineProps}
       >
         {formatChordName(root, intervals)}
       </Text>
       <View style={styles.details}>
-        <Text variant="mono" {...lineProps}>
+        <Text variant="mono" style={styles.detail} {...lineProps}>
           {formatChordNotes(root, pitches)}
         </Text>
-        <Text variant="mono" tone="soft" {...lineProps}>
-          {key ? describeKey(key) : 'play a key'}
-        </Text>
+        {size !== 'small' && (
+          <Text variant="mono" tone="soft" style={styles.detail} {...lineProps}>
+            {key ? describeKey(key) : 'play a key'}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -67,9 +73,10 @@ const styles = StyleSheet.create({
     gap: SPACE.m,
     paddingHorizontal: SPACE.m,
   },
-  name: { flexShrink: 1 },
-  small: { fontSize: 20, lineHeight: 26 },
+  headerDisplay: { width: 136, alignItems: 'center' },
+  small: { fontSize: 17, lineHeight: 20 },
   medium: { fontSize: 28, lineHeight: 38, marginVertical: 10 },
   large: { fontSize: 44, lineHeight: 56, marginVertical: SPACE.m },
-  details: { maxWidth: '60%', alignItems: 'flex-end' },
+  detail: { textAlign: 'right' },
+  details: { flexShrink: 1, maxWidth: '100%' },
 });

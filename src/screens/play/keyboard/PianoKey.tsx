@@ -38,7 +38,7 @@ export const PianoKey = memo(function PianoKeyView({
   const { keys, colours } = useTheme();
   const { pitch, isWhite, left, width, height } = rect;
   const boundaries = listZoneBoundaries(rect, zoneCount);
-  const keyInk = isWhite ? keys.onWhite : keys.onBlack;
+  const keyInk = isWhite || isChordTone ? keys.onWhite : keys.onBlack;
   const labelInk = soundingZone === 0 ? colours.onAccent : keyInk;
   const labelProps = {
     variant: 'tiny',
@@ -67,7 +67,11 @@ export const PianoKey = memo(function PianoKeyView({
       ]}
     >
       <View
-        style={[styles.face, isWhite ? styles.whiteFace : styles.blackFace]}
+        style={[
+          styles.face,
+          isWhite ? styles.whiteFace : styles.blackFace,
+          isChordTone && styles.litFace,
+        ]}
       >
         {isChordTone && <View style={styles.chordTone} />}
         {soundingZone !== null && (
@@ -130,7 +134,11 @@ const useStyles = makeStyles(({ colours, keys, radius }) => ({
     backgroundColor: keys.white,
     boxShadow: `0 0 0 1px ${colours.outline}`,
   },
-  blackFace: { backgroundColor: keys.black },
+  blackFace: {
+    backgroundColor: keys.black,
+    boxShadow: `0 0 0 1px ${keys.black}`,
+  },
+  litFace: { backgroundColor: keys.white },
   chordTone: {
     position: 'absolute',
     inset: 0,
