@@ -4,7 +4,7 @@ import type { UnitFiles } from '../../services/DeviceLink';
 import { AppError } from '../../types/errors';
 import type { Slot } from '../../types/ids';
 
-// A restore can take minutes, during which the user can sample into any slot. The app has no
+// A transfer can take minutes, during which the user can sample into any slot. The app has no
 // copy of such a sound, so each slot is checked again just before it is changed.
 
 function createConflictError(slot: Slot): AppError {

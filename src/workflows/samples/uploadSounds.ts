@@ -22,6 +22,7 @@ import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { isSettingsRejection } from '../restore/buildSoundOperations';
 import { runOperations, type Operation } from '../restore/runOperations';
+import { requireEmptySlot } from '../restore/slotChecks';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { createUnitSound } from './createUnitSound';
 import { readAudio } from './readAudio';
@@ -75,6 +76,9 @@ class UploadBatch {
         sound,
         upload.attemptedSlot,
       );
+      if (!existingSlot) {
+        await requireEmptySlot(files, freeSlot);
+      }
       const slot = existingSlot ?? freeSlot;
       upload.onStatus({ state: 'uploading', slot });
       const write = existingSlot

@@ -5,7 +5,11 @@ import { queueFiles, startUpload } from '../../../src/state/samples/uploading';
 import { changeSettings } from '../../../src/state/settings';
 import { cropUpload } from '../../../src/workflows/samples/prepareUploads';
 import { createSine } from '../../support/audio/tones';
-import { connectApp, createProjectUsingSlot } from '../../support/backups/apps';
+import {
+  connectApp,
+  createProjectUsingSlot,
+  interruptAtStep,
+} from '../../support/backups/apps';
 import { createReadableFile } from '../../support/backups/files';
 import { noiseSound } from '../../support/backups/sounds';
 
@@ -41,6 +45,14 @@ test('occupied slots and slots that a pad references are skipped', async () => {
   });
   await uploadFiles(app, createWavFile(), createWavFile());
   expect(app.sampler.soundSlots()).toEqual([1, 3, 4]);
+});
+
+test('a sound sampled into a free slot during the batch is not overwritten', async () => {
+  const app = await connectApp(EMPTY_UNIT);
+  const sampled = noiseSound(9);
+  interruptAtStep(app, 'Sound 2 of 2', () => app.sampler.setSound(2, sampled));
+  await uploadFiles(app, createWavFile(), createWavFile());
+  expect(app.sampler.sound(2).pcm).toEqual(sampled.pcm);
 });
 
 test('a rate above 46,875 Hz is lowered to it, and the loop follows', async () => {
