@@ -105,10 +105,14 @@ export function extractProject<Sound>(
   };
 }
 
+export function hasRecordedEvents({ patterns }: Project): boolean {
+  return Object.values(patterns).some(pattern => pattern?.events.length);
+}
+
 /** Whether a pad has a sound or anything is recorded. */
 export function hasMusic(project: Project): boolean {
   return (
     ALL_PADS.some(id => padAt(project, id).slot > 0) ||
-    Object.values(project.patterns).some(pattern => pattern?.events.length)
+    hasRecordedEvents(project)
   );
 }

@@ -51,7 +51,9 @@ function describePads({ writes, revived }: RestoreAnalysis): Line[] {
     const pads = count(following.length, 'restored pad');
     lines.push([
       'changes',
-      `${pads} will use the same sound from another slot.`,
+      following.length === 1
+        ? `${pads} follows its sound to another slot.`
+        : `${pads} follow their sounds to other slots.`,
     ]);
   }
   if (revived.length > 0) {

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
 import type { BackupSummary } from '../../storage/BackupStore';
 import type { Tone } from '../../theme';
 
@@ -16,6 +17,9 @@ export interface StatusLabel {
 /** The date on which the unit was read or, if the file does not say, the date of the import. */
 export function formatBackupDate({ madeAt, createdAt }: BackupSummary): string {
   const time = madeAt ?? createdAt;
+  if (isToday(time)) {
+    return `Today ${format(time, 'HH:mm')}`;
+  }
   return format(time, isThisYear(time) ? 'd MMM' : 'd MMM yyyy');
 }
 

@@ -1,8 +1,8 @@
-import FileMusic from 'lucide-react-native/icons/file-music';
 import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { ActionMenu } from '../../components/ActionMenu';
 import { Button } from '../../components/Button';
+import type { IconShape } from '../../components/Icon';
 import { useAppDispatch } from '../../hooks/useStore';
 import { exportMidi } from '../../state/bounce/thunks';
 import type { ProjectSource } from '../backups/project/ProjectSource';
@@ -11,6 +11,7 @@ import { listPassageOptions, toPassage } from './passageOptions';
 
 interface Props {
   source: ProjectSource;
+  icon?: IconShape;
   disabled: boolean;
   style: StyleProp<ViewStyle>;
 }
@@ -32,7 +33,6 @@ export function BackupMidiButton({
     <>
       <Button
         label="Export MIDI"
-        icon={FileMusic}
         onPress={() => setIsOpen(true)}
         {...buttonProps}
       />

@@ -22,7 +22,11 @@ export function BackupInfoCard({ summary }: Props): ReactElement {
       <View style={styles.row}>
         <UnitPicture model={model} width={56} />
         <View style={styles.labels}>
-          <Text variant="strong">{`${MODEL_NAMES[model]} ${kind} backup`}</Text>
+          <Text variant="strong">{summary.name}</Text>
+          <Text
+            variant="small"
+            tone="soft"
+          >{`${MODEL_NAMES[model]} ${kind} backup`}</Text>
           <Text
             variant="small"
             tone="soft"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
 import { Row } from '../../../components/Row';
@@ -21,6 +21,37 @@ import { PassagePlayButton } from './PassagePlayButton';
 import type { ProjectSource } from './ProjectSource';
 
 const THUMBNAIL_HEIGHT = 40;
+
+interface PassageProps extends ComponentProps<typeof Row> {
+  source: ProjectSource;
+  passage: Passage;
+  /** Completes "Play …". */
+  name: string;
+}
+
+function PassageRow({
+  source,
+  passage,
+  name,
+  ...rowProps
+}: PassageProps): ReactElement {
+  return (
+    <Row
+      {...rowProps}
+      trailing={
+        <NoteThumbnail
+          project={source.project}
+          passage={passage}
+          height={THUMBNAIL_HEIGHT}
+          style={styles.thumbnail}
+        />
+      }
+      actions={
+        <PassagePlayButton source={source} passage={passage} name={name} />
+      }
+    />
+  );
+}
 
 interface PatternProps {
   source: ProjectSource;
@@ -45,11 +76,13 @@ export function PatternRow({
 }: PatternProps): ReactElement {
   const { project } = source;
   const { bars, events } = patternAt(project, id);
-  const passage: Passage = { kind: 'pattern', pattern: id };
   const figures = `${count(bars, 'bar')} · ${count(events.filter(isNote).length, 'note')}`;
   const detail = status?.text ?? describeUsage(project, id);
   return (
-    <Row
+    <PassageRow
+      source={source}
+      passage={{ kind: 'pattern', pattern: id }}
+      name={`pattern ${id}`}
       label={spokenName(`Pattern ${id}`, figures, detail)}
       title={id}
       figures={figures}
@@ -57,21 +90,6 @@ export function PatternRow({
       detailTone={status?.tone}
       checked={selection.items.includes(id)}
       onPress={() => selection.toggleItem(id)}
-      trailing={
-        <NoteThumbnail
-          project={project}
-          passage={passage}
-          height={THUMBNAIL_HEIGHT}
-          style={styles.thumbnail}
-        />
-      }
-      actions={
-        <PassagePlayButton
-          source={source}
-          passage={passage}
-          name={`pattern ${id}`}
-        />
-      }
     />
   );
 }
@@ -89,31 +107,18 @@ export function SceneRow({
 }: SceneProps): ReactElement {
   const { project } = source;
   const scene = scenesOf(project)[sceneNumber - 1];
-  const passage: Passage = { kind: 'scene', scene: sceneNumber };
   const name = project.sceneLabels[sceneNumber]?.name;
   return (
-    <Row
+    <PassageRow
+      source={source}
+      passage={{ kind: 'scene', scene: sceneNumber }}
+      name={`scene ${sceneNumber}`}
       title={name ? `Scene ${sceneNumber} · ${name}` : `Scene ${sceneNumber}`}
       figures={count(sceneBars(project, scene), 'bar')}
       detail={patternsOfScene(scene).join(' ')}
       detailVariant="mono"
       checked={selection.items.includes(sceneNumber)}
       onPress={() => selection.toggleItem(sceneNumber)}
-      trailing={
-        <NoteThumbnail
-          project={project}
-          passage={passage}
-          height={THUMBNAIL_HEIGHT}
-          style={styles.thumbnail}
-        />
-      }
-      actions={
-        <PassagePlayButton
-          source={source}
-          passage={passage}
-          name={`scene ${sceneNumber}`}
-        />
-      }
     />
   );
 }

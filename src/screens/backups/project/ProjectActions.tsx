@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import FileMusic from 'lucide-react-native/icons/file-music';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTransition, type ReactElement } from 'react';
@@ -12,6 +13,7 @@ import {
 import { SPACE } from '../../../theme';
 import { BackupMidiButton } from '../../bounce/BackupMidiButton';
 import { isImporting } from '../describeBackup';
+import { useHasInspector } from '../detail/DetailPage';
 import { useLibraryNavigation } from '../useLibraryNavigation';
 import type { ProjectSource } from './ProjectSource';
 
@@ -26,6 +28,10 @@ export function ProjectActions({ source }: Props): ReactElement {
   const { openDetail } = useLibraryNavigation();
   const [isExtracting, startExtracting] = useTransition();
   const [isCopying, startCopying] = useTransition();
+  const hasInspector = useHasInspector();
+  const canExtract = summary.kind === 'system';
+  // Three buttons fit one narrow row only without their icons.
+  const showsIcons = hasInspector || !canExtract;
   const buttonProps = { disabled: isImporting(summary), style: styles.button };
 
   async function extractProject(): Promise<void> {
@@ -46,10 +52,10 @@ export function ProjectActions({ source }: Props): ReactElement {
 
   return (
     <View style={styles.row}>
-      {summary.kind === 'system' && (
+      {canExtract && (
         <Button
           label="Extract project"
-          icon={PackageOpen}
+          icon={showsIcons ? PackageOpen : undefined}
           busy={isExtracting}
           onPress={() => startExtracting(extractProject)}
           {...buttonProps}
@@ -57,17 +63,21 @@ export function ProjectActions({ source }: Props): ReactElement {
       )}
       <Button
         label="Open a copy"
-        icon={SquarePen}
+        icon={showsIcons ? SquarePen : undefined}
         busy={isCopying}
         onPress={() => startCopying(openCopy)}
         {...buttonProps}
       />
-      <BackupMidiButton source={source} {...buttonProps} />
+      <BackupMidiButton
+        source={source}
+        icon={showsIcons ? FileMusic : undefined}
+        {...buttonProps}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  button: { flexGrow: 1, flexBasis: 150 },
+  button: { flexGrow: 1, paddingHorizontal: SPACE.s },
 });

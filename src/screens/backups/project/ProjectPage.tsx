@@ -61,6 +61,8 @@ export function ProjectPage({ source, initialTab }: Props): ReactElement {
   const isWholeBackup =
     summary.kind === 'project' && summary.projectNumbers.length === 1;
   const infoCard = <BackupInfoCard summary={summary} />;
+  const isTabGrouped = tab === 'patterns' || tab === 'pads';
+  const groupPicker = <GroupPicker value={group} onChange={setGroup} />;
   const padGrid = (
     <PadGrid
       source={source}
@@ -81,9 +83,7 @@ export function ProjectPage({ source, initialTab }: Props): ReactElement {
         value={tab}
         onChange={setChosenTab}
       />
-      {(hasInspector || tab === 'patterns' || tab === 'pads') && (
-        <GroupPicker value={group} onChange={setGroup} />
-      )}
+      {isTabGrouped && groupPicker}
       {tab === 'pads' ? padGrid : heading}
     </View>
   );
@@ -99,6 +99,7 @@ export function ProjectPage({ source, initialTab }: Props): ReactElement {
           <>
             {infoCard}
             {padGrid}
+            {!isTabGrouped && groupPicker}
           </>
         )
       }

@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import {
   getNumberedEntries,
   hasMusic,
+  hasRecordedEvents,
   type ByProject,
 } from '../../../music/backup';
 import { scenesOf } from '../../../music/blankProject';
@@ -32,11 +33,13 @@ interface CardProps {
 function ProjectCard({ number, project, onPress }: CardProps): ReactElement {
   const title = `Project ${number}`;
   const tempo = `${formatTempo(project.tempo)} BPM`;
-  const sceneCount = count(scenesOf(project).length, 'scene');
+  const contents = hasRecordedEvents(project)
+    ? count(scenesOf(project).length, 'scene')
+    : 'Pads only';
   return (
     <Card
       padding="s"
-      label={spokenName(title, tempo, sceneCount)}
+      label={spokenName(title, tempo, contents)}
       onPress={onPress}
     >
       <NoteThumbnail
@@ -46,7 +49,7 @@ function ProjectCard({ number, project, onPress }: CardProps): ReactElement {
         style={styles.thumbnail}
       />
       <Text variant="strong">{title}</Text>
-      <Text variant="mono" tone="soft">{`${tempo}\n${sceneCount}`}</Text>
+      <Text variant="mono" tone="soft">{`${tempo}\n${contents}`}</Text>
     </Card>
   );
 }
