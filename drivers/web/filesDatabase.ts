@@ -27,6 +27,8 @@ async function putFile(
     transaction.objectStore('bytes').put(buffer, name),
     transaction.objectStore('entries').put({ name, size: bytes.length }, name),
   ]);
+  // Frees the copy at once. An import would otherwise accumulate one of every sound.
+  buffer.transfer(0);
 }
 
 /** One flat directory of immutable files in IndexedDB, where many writes can share one disk flush. */

@@ -11,12 +11,20 @@ export function createBackupCodec(
   clock: Clock,
 ): BackupCodec {
   const slicer = new TimeSlicer(clock, SLICE_DURATION);
+  // These are transferred to the worker with the next sound. A busy worker collects garbage
+  // often, whereas the page would keep about 64 MB of unreferenced buffers.
+  const releasedBuffers: ArrayBufferLike[] = [];
   return {
-    decodeSound: (sound, options) =>
-      runner.run('decodeSound', sound, {
-        ...options,
-        transfer: [sound.data.buffer as ArrayBuffer],
-      }),
+    decodeSound(sound, options) {
+      const transfer = [
+        sound.data.buffer,
+        ...releasedBuffers.splice(0),
+      ] as ArrayBuffer[];
+      return runner.run('decodeSound', sound, { ...options, transfer });
+    },
+    releaseSound({ sound }) {
+      releasedBuffers.push(sound.pcm.buffer);
+    },
     deflateEntry: (content, options) =>
       runner.run('deflateEntry', content, options),
     runSteps: (steps, options) => slicer.run(steps, options),

@@ -10,6 +10,8 @@ export interface BackupCodec {
     sound: CompressedSound,
     options?: WorkOptions,
   ): Promise<WavParts | null>;
+  /** Frees the memory of a result of `decodeSound`, whose arrays are unusable afterwards. */
+  releaseSound(parts: WavParts): void;
   deflateEntry(
     content: Uint8Array,
     options?: WorkOptions,

@@ -116,6 +116,37 @@ for (const directory of ['kits/a', 'content']) {
   });
 }
 
+test('ranges of a large file are read at once, in any order', async () => {
+  const ranges = [
+    [0, 100],
+    [524_000, 1000],
+    [50, 600_000],
+    [1_499_990, 100],
+    [10, 20],
+  ];
+  const bytes = new Uint8Array(1_500_000).map((_, index) => index % 251);
+  const digests = await page.evaluate(async requestedRanges => {
+    await ports.files.write(
+      'kits/long',
+      new Uint8Array(1_500_000).map((_, index) => index % 251),
+    );
+    const file = await ports.files.open('kits/long');
+    await file.read(0, 1);
+    return Promise.all(
+      requestedRanges.map(([offset, length]) =>
+        file.read(offset, length).then(ports.files.digest),
+      ),
+    );
+  }, ranges);
+  expect(digests).toEqual(
+    ranges.map(([offset, length]) =>
+      createHash('sha256')
+        .update(bytes.subarray(offset, offset + length))
+        .digest('hex'),
+    ),
+  );
+});
+
 test('content writes that overlap a transaction are all stored', async () => {
   await page.evaluate(async () => {
     const writes: Promise<void>[] = [];

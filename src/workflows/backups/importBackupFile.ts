@@ -18,8 +18,10 @@ import type { Job } from '../jobs/Job';
 import { newId, timeNow } from '../stamps';
 import { splitIntoBatches } from './splitIntoBatches';
 
-/** Enough to overlap reading, inflating, hashing and writing. It also bounds the memory in use. */
+/** One batch is decoded while earlier ones are written. This bounds the memory in use. */
 const CONCURRENT_BATCH_COUNT = 3;
+/** Enough to overlap reading and inflating. */
+const CONCURRENT_DECODE_COUNT = 4;
 /** An official WAV has under 2 kB around its PCM. Larger chunks, such as cover art, are dropped. */
 const MAX_WAV_METADATA_SIZE: ByteCount = 8192;
 
@@ -40,6 +42,7 @@ class BackupImport {
   private readonly storedIds: ContentId[] = [];
   /** A nested archive is a forward-only stream, so reads must stay in file order. */
   private readonly readQueue = new Turns();
+  private readonly decodeQueue = new Turns();
   private readonly totalBytes: ByteCount;
   private processedBytes: ByteCount = 0;
 
@@ -148,14 +151,18 @@ class BackupImport {
 
   /** Omits damaged sounds. The others are stored at once, so that they can share a disk flush. */
   private async storeBatch(batch: OutlinedSound[]): Promise<BackupSound[]> {
-    const results = await mapConcurrently(batch, batch.length, sound =>
-      this.decodeSound(sound),
+    const results = await this.decodeQueue.take(() =>
+      mapConcurrently(batch, CONCURRENT_DECODE_COUNT, sound =>
+        this.decodeSound(sound),
+      ),
     );
     const decoded = results.filter(result => result !== null);
     return mapConcurrently(decoded, decoded.length, async ({ slot, parts }) => {
       const { pcm, ...info } = parts.sound;
       const content = await this.storeContent(pcm);
-      return { slot, info, content, wav: encodeWavMetadata(parts) };
+      const wav = encodeWavMetadata(parts);
+      this.context.services.backupCodec.releaseSound(parts);
+      return { slot, info, content, wav };
     });
   }
 

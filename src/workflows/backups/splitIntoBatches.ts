@@ -1,7 +1,7 @@
 import type { ByteCount } from '../../types/units';
 
 const MAX_BATCH_LENGTH = 24;
-const MAX_BATCH_SIZE: ByteCount = 2e6;
+const MAX_BATCH_SIZE: ByteCount = 1e6;
 
 /** Splits `files` into consecutive batches. A file over `MAX_BATCH_SIZE` is a batch by itself. */
 export function splitIntoBatches<File extends { size: ByteCount }>(
