@@ -26,7 +26,8 @@ import {
 } from '../support/browser/sceneEditor';
 import { buildGrooveFile } from '../support/midiFiles';
 
-const KICK_SOUND = createSine(80, 0.2);
+/** At a rate that the import does not resample. */
+const KICK_SOUND = createSine(80, 0.2, { sampleRate: 44100 });
 
 test.beforeEach(({ page }) => installAudioProbe(page));
 

@@ -1,4 +1,6 @@
 import { writeMidiFile } from '../../formats/midi/writeMidiFile';
+import { getScene, getScenePattern } from '../../music/arrange/makeUnique';
+import { assertPatternFits } from '../../music/bars/barLimits';
 import type { Change } from '../../music/edits/edit';
 import { ALL_PADS, mapNote } from '../../music/pads';
 import type { Project } from '../../music/project';
@@ -97,6 +99,9 @@ export function recordNotes(
     dispatch(toastDismissed());
     const unsubscribe = dispatch(recordUnitPads(recorder, home));
     try {
+      const scene = getScene(project, request.sceneNumber);
+      const pattern = getScenePattern(project, scene, request.group);
+      assertPatternFits(pattern, request.group, scene.signature);
       const take = await recorder.recordTake(
         project,
         request,

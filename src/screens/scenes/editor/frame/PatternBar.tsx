@@ -34,7 +34,8 @@ export function PatternBar({ target, onOpenSheet }: Props): ReactElement {
       {(size !== 'phone' || !sharingText) && (
         <>
           <Chip
-            label={`Pattern ${patternId}`}
+            label={size === 'phone' ? patternId : `Pattern ${patternId}`}
+            aria-label={`Pattern ${patternId}`}
             trailingIcon={ChevronDown}
             onPress={() => onOpenSheet('choosePattern')}
           />
