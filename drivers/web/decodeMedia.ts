@@ -19,6 +19,7 @@ import type {
   ReadableFile,
   SeekableFileWriter,
 } from '../../src/services/FileStore';
+import { AppError } from '../../src/types/errors';
 import type { ByteCount, Seconds } from '../../src/types/units';
 import { throwIfCancelled, type WorkOptions } from '../../src/types/work';
 
@@ -62,6 +63,12 @@ export async function readAudioDuration(
       throw new Error('The container has no tracks');
     }
     const track = await input.getPrimaryAudioTrack();
+    if (track && !(await track.canDecode())) {
+      throw new AppError(
+        'unrecognisedFile',
+        'This browser cannot decode the sound in this file, which may be Apple Lossless or Dolby. Save it again as WAV or FLAC.',
+      );
+    }
     return track && (await track.computeDuration());
   } finally {
     input.dispose();

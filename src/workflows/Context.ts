@@ -131,7 +131,7 @@ export async function openContext(services: Services): Promise<Context> {
     sounds,
     soundCache,
     projectSounds,
-    unitThumbnails: new UnitThumbnails(link, records),
+    unitThumbnails: new UnitThumbnails(link, records, services.clock),
     kits: await openKitStore(records),
     midiPatterns: await openMidiPatternStore(records),
     noteTemplates: await openNoteTemplateStore(records),

@@ -7,7 +7,7 @@ import { connectAndOpenSamples, pickUploads } from '../support/browser/samples';
 const TONE_FREQUENCY = 440;
 /** The fixed level of ffmpeg's sine source. */
 const TONE_AMPLITUDE = 1 / 8;
-const VIDEO_INPUT = '-f lavfi -i color=size=64x64:duration=1 -c:v mpeg4';
+const VIDEO_INPUT = '-f lavfi -i color=size=64x64:duration=1 -c:v libx264';
 
 function getToneInput(sampleRate: number) {
   return `-f lavfi -i sine=frequency=${TONE_FREQUENCY}:sample_rate=${sampleRate}:duration=1`;
@@ -92,4 +92,58 @@ test('a silent video, an empty file and damaged files are explained while the re
   await expect(page.getByText('This file is empty.')).toBeVisible();
   await expect(page.getByText(/^This file is damaged/)).toHaveCount(2);
   expect(sampler.sound(1).name).toBe('good');
+});
+
+test('files saved in less common ways upload with their audio', async ({
+  page,
+  bridge,
+}) => {
+  const sampler = bridge.plugSampler({});
+  const input = getToneInput(16000);
+  const coverArt =
+    '-f lavfi -i color=size=64x64:duration=0.04 -map 0 -map 1 -c:v png -disposition:v attached_pic';
+  await connectAndOpenSamples(page);
+  await pickUploads(page, {
+    'rf64.wav': encodeFile('rf64.wav', `${input} -rf64 always`),
+    'broadcast.wav': encodeFile(
+      'bwf.wav',
+      `${input} -c:a pcm_s24le -write_bext 1`,
+    ),
+    'piped.wav': execFileSync(
+      'ffmpeg',
+      `-v error ${input} -c:a pcm_f32le -f wav -`.split(' '),
+    ),
+    'really an mp3.wav': encodeFile('renamed.mp3', `${input} -b:a 160k`),
+    'cover art.flac': encodeFile('cover.flac', `${input} ${coverArt}`),
+    'no extension': encodeFile('plain.aiff', input),
+    'surround.mp4': encodeFile(
+      'surround.mp4',
+      `${input} ${VIDEO_INPUT} -af pan=5.1|FC=1.414*c0`,
+    ),
+    'fragmented.mp4': encodeFile(
+      'fragmented.mp4',
+      `${input} ${VIDEO_INPUT} -movflags frag_keyframe+empty_moov`,
+    ),
+  });
+  await pressButton(page, 'Upload 8 sounds');
+  await expect(page.getByRole('dialog').getByText('8 uploaded')).toBeVisible({
+    timeout: 60_000,
+  });
+
+  const amplitudes = sampler
+    .soundSlots()
+    .map(slot => measureTone(sampler.sound(slot)).amplitude);
+  expect(amplitudes).toEqual(Array(8).fill(expect.closeTo(TONE_AMPLITUDE, 1)));
+});
+
+test('a sound format that the browser cannot decode is not called damaged', async ({
+  page,
+  bridge,
+}) => {
+  bridge.plugSampler({});
+  await connectAndOpenSamples(page);
+  await pickUploads(page, {
+    'dolby.mp4': encodeFile('dolby.mp4', `${getToneInput(48000)} -c:a ac3`),
+  });
+  await expect(page.getByText(/cannot decode the sound/)).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import type { ListedSound, UnitEvent } from '../../services/DeviceLink';
+import type { ListedSound } from '../../services/DeviceLink';
 import { toFailure, type Failure } from '../../types/errors';
 import type { Serial, Slot } from '../../types/ids';
 import type { Unsubscribe } from '../../types/work';
@@ -23,6 +23,7 @@ export function watchLibrary(
   const source = { serial, files: link.background };
   const verifiedSlots = new Set<Slot>();
   const changedSlots = new Set<Slot>();
+  let listedSlots = new Set<Slot>();
   let pendingSounds: ListedSound[] = [];
   let isListingStale = true;
   let isReading = false;
@@ -38,6 +39,7 @@ export function watchLibrary(
   async function readListing(): Promise<void> {
     isListingStale = false;
     const listing = await soundCache.list(source);
+    listedSlots = new Set(listing.map(({ slot }) => slot));
     pendingSounds = [
       ...listing.filter(isUrgent),
       ...listing.filter(
@@ -72,20 +74,30 @@ export function watchLibrary(
     isReading = false;
   }
 
-  function handleEvent(event: UnitEvent): void {
-    if ('slot' in event) {
-      changedSlots.add(event.slot);
-      isListingStale = true;
-      if (!isReading) {
-        readPendingChanges();
-      }
+  function invalidateListing(): void {
+    isListingStale = true;
+    if (!isReading) {
+      readPendingChanges();
     }
   }
 
-  const unsubscribe = link.onEvent(handleEvent);
+  const subscriptions = [
+    link.onEvent(event => {
+      if ('slot' in event) {
+        changedSlots.add(event.slot);
+        invalidateListing();
+      }
+    }),
+    // The app's own writes must show even if the unit sends no event for them.
+    soundCache.onChange((_serial, slot, sound) => {
+      if (listedSlots.has(slot) !== (sound !== null)) {
+        invalidateListing();
+      }
+    }),
+  ];
   readPendingChanges();
   return () => {
     isStopped = true;
-    unsubscribe();
+    subscriptions.forEach(unsubscribe => unsubscribe());
   };
 }

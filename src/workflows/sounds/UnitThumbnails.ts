@@ -1,18 +1,20 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { SoundInfo } from '../../music/sound';
+import type { Clock } from '../../services/Clock';
 import type { DeviceLink } from '../../services/DeviceLink';
-import type { Records, Table } from '../../storage/Records';
+import type { Operation, Records, Table } from '../../storage/Records';
 import { Turns } from '../../storage/Turns';
 import type { UnitSound } from '../../storage/UnitSoundStore';
 import { BoundedCache } from '../../types/BoundedCache';
 import { AppError } from '../../types/errors';
-import type { ByteCount } from '../../types/units';
-import { throwIfCancelled } from '../../types/work';
+import type { ByteCount, Milliseconds } from '../../types/units';
+import { throwIfCancelled, type Unsubscribe } from '../../types/work';
 import { requireUnit } from '../unit/visitUnit';
 
 const POINT_COUNT = 200;
 const PCM_FULL_SCALE = 32768;
 const MAX_LEVEL = 255;
+const SAVE_DELAY: Milliseconds = 1000;
 /** Holds the thumbnails of two full units. */
 const CACHE_SIZE: ByteCount = 2 * 1024 * 1024;
 
@@ -48,10 +50,13 @@ export class UnitThumbnails {
   /** One read at a time, so that a request can still be cancelled while it waits. */
   private readonly readQueue = new Turns();
   private readonly table: Table<ThumbnailRecord>;
+  private readonly pendingWrites: Operation[] = [];
+  private cancelSave: Unsubscribe | null = null;
 
   constructor(
     private readonly link: DeviceLink,
     private readonly records: Records,
+    private readonly clock: Clock,
   ) {
     this.table = records.table<ThumbnailRecord>({
       name: 'thumbnails',
@@ -96,11 +101,18 @@ export class UnitThumbnails {
       await files.readWaveform(slot, info, POINT_COUNT),
       info.channels,
     );
-    // A lost row only means reading the thumbnail again.
-    this.records
-      .write([this.table.put({ key, levels: fromByteArray(levels) })])
-      .catch(() => {});
+    this.scheduleSave({ key, levels: fromByteArray(levels) });
     return this.cacheLevels(key, levels);
+  }
+
+  /** Debounced, because a database save for each row would make a scrolling list drop frames. */
+  private scheduleSave(record: ThumbnailRecord): void {
+    this.pendingWrites.push(this.table.put(record));
+    this.cancelSave?.();
+    this.cancelSave = this.clock.after(SAVE_DELAY, () => {
+      // A lost row only means reading the thumbnail again.
+      this.records.write(this.pendingWrites.splice(0)).catch(() => {});
+    });
   }
 
   private cacheLevels(key: string, levels: Uint8Array): Float32Array {

@@ -5,7 +5,12 @@ import { PhoneDisk } from './PhoneDisk';
 
 let fs;
 let files;
-const media = { encodeM4a: jest.fn(), extractAudio: jest.fn() };
+const media = {
+  encodeM4a: jest.fn(),
+  extractAudio: jest.fn(),
+  readAudioDuration: jest.fn(),
+};
+const PICKED_FILE = { name: 'clip.mov', absolutePath: '/caches/copies/1.mov' };
 const createConverter = () =>
   createNativeMediaConverter({ fs, media, safeguards: fs.safeguards });
 
@@ -28,7 +33,18 @@ test('a failed conversion leaves no partial file', async () => {
     throw new Error('No audio track');
   });
   await expect(
-    createConverter().extractAudio('bounces/input', 'scratch/output'),
+    createConverter().extractAudio(PICKED_FILE, 'scratch/output', {}),
   ).rejects.toMatchObject({ code: 'unrecognisedFile' });
   expect(fs.fileCount()).toBe(1);
+});
+
+test.each([
+  [12.5, 12.5],
+  [-1, null],
+])('a module duration of %d is reported as %p', async (duration, expected) => {
+  media.readAudioDuration.mockResolvedValue(duration);
+  expect(await createConverter().readAudioDuration(PICKED_FILE)).toBe(expected);
+  expect(media.readAudioDuration).toHaveBeenLastCalledWith(
+    PICKED_FILE.absolutePath,
+  );
 });

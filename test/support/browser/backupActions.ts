@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { openTab, pressButton } from './actions';
+import { openTab } from './actions';
+import { pickFiles } from './samples';
 
 /** Presses Import in Backups and picks `files`, which are keyed by file name. */
 export async function importFiles(
@@ -7,12 +8,5 @@ export async function importFiles(
   files: Record<string, Uint8Array>,
 ) {
   await openTab(page, 'Backups');
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Import');
-  const payloads = Object.entries(files).map(([name, bytes]) => ({
-    name,
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(bytes),
-  }));
-  await (await chooser).setFiles(payloads);
+  await pickFiles(page, 'Import', files);
 }

@@ -58,7 +58,7 @@ export function CropSheet({ id, title, status, onClose }: Props): ReactElement {
     <Sheet
       visible
       title={`Crop ${title}`}
-      subtitle={`Choose up to ${maxLength} seconds. The original stays as it is.`}
+      subtitle={`Choose up to ${maxLength} seconds. The original is kept.`}
       onClose={onClose}
       footer={
         <ButtonRow>

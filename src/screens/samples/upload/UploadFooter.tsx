@@ -56,7 +56,7 @@ export function UploadFooter({
     <>
       {unit && soundCount > 0 && (
         <Text variant="small" tone="soft">
-          {`Takes ${formatSize(cost)} of the ${formatSize(unit.freeBytes)} free. Playback stops.`}
+          {`Needs ${formatSize(cost)}, with ${formatSize(unit.freeBytes)} free. Playback stops.`}
         </Text>
       )}
       <ButtonRow>
