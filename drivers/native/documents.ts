@@ -12,6 +12,7 @@ import {
   type FileSystem,
 } from './disk';
 import { locate } from './files';
+import { isPickerCancellation } from './pickerErrors';
 
 interface Libraries {
   fs: FileSystem;
@@ -32,10 +33,7 @@ export function createNativeDocuments({
     try {
       return await picker.pick({ allowMultiSelection: true });
     } catch (error) {
-      const backedOut =
-        picker.isErrorWithCode(error) &&
-        error.code === picker.errorCodes.OPERATION_CANCELED;
-      if (backedOut) {
+      if (isPickerCancellation(picker, error)) {
         return [];
       }
       throw error;
