@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { connectEditorApp } from '../logic/sampleEditor/scenario';
 import type { TestApp } from '../support/app/TestApp';
 import { layOutAllViews } from '../support/screens/layOutAllViews';
 import { flushApp, renderApp } from '../support/screens/renderApp';
+
+const RENDER_TIMEOUT_MS = 20_000;
 
 async function pressControls(app: TestApp, ...labels: (string | RegExp)[]) {
   for (const label of labels) {
@@ -10,6 +12,13 @@ async function pressControls(app: TestApp, ...labels: (string | RegExp)[]) {
     await flushApp(app);
     layOutAllViews(358, 480);
   }
+}
+
+/** The audio engine runs on real timers. */
+function waitUntilRendered() {
+  return waitFor(() => expect(screen.getByLabelText('Save')).toBeEnabled(), {
+    timeout: RENDER_TIMEOUT_MS,
+  });
 }
 
 async function openFromPadDetail() {
@@ -22,6 +31,7 @@ async function openFromPadDetail() {
     'Pad Detail',
     'Open in Sample Editor',
   );
+  await waitUntilRendered();
   return app;
 }
 
@@ -33,6 +43,7 @@ test('the resulting size follows a repitch and its Undo', async () => {
   );
   await pressControls(app, 'Undo edit');
   expect(screen.getByLabelText('Resulting size')).toHaveTextContent(/^4 kB/);
+  await waitUntilRendered();
 });
 
 test('a sound is converted to a multi-sample on an EP-1320', async () => {

@@ -55,8 +55,8 @@ function WaveformCanvas({
   const y = useAxis({ size: height, length: 1 });
   const viewport = useViewport(x, y);
   const paint = useMemo(
-    () => createWaveformPainter(levels, height, colour),
-    [levels, height, colour],
+    () => createWaveformPainter(levels, colour),
+    [levels, colour],
   );
   useImperativeHandle(viewportRef, () => viewport, [viewport]);
 

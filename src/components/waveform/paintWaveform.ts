@@ -7,15 +7,14 @@ const BAR_WIDTH = 1.5;
 /** The fraction of the half height that a full-scale sample reaches. */
 const AMPLITUDE_FRACTION = 0.86;
 
-/** Draws one bar per `BAR_PITCH` points, for a surface `height` points high. */
+/** Draws one bar per `BAR_PITCH` points. The y axis runs from 0 to 1. */
 export function createWaveformPainter(
   levels: PeakLevels,
-  height: number,
   colour: string,
 ): Painter {
-  const amplitude = (height / 2) * AMPLITUDE_FRACTION;
   return ({ x, y }) => {
-    const centerY = height / 2 - y.offset;
+    const amplitude = (y.scale / 2) * AMPLITUDE_FRACTION;
+    const centerY = convertToPosition(y, 0.5);
     const endPosition = Math.min(
       x.size,
       convertToPosition(x, levels.frameCount),

@@ -34,7 +34,7 @@ export interface Chop {
 }
 
 /** Adjacent markers use different lanes, so that their touch targets do not overlap. */
-const LANES = ['top', 'bottom'] as const;
+const LANES = ['top', 'middle', 'bottom'] as const;
 
 export function useChop({
   edit,

@@ -48,20 +48,27 @@ export function useCrop({
     );
   }
 
+  function createHandles(): WaveformHandle[] {
+    const range = selection ?? bounds;
+    const [start, end] = createRangeHandles({
+      name: 'Crop',
+      range,
+      bounds,
+      sampleRate: plan.format.sampleRate,
+      onCommit: selectRange,
+    });
+    // An effect's tail lies after the end handle but is kept, so it must not look excluded.
+    const isBeforeTail =
+      range.to === bounds.to && frameMap.totalLength > bounds.to;
+    return [start, isBeforeTail ? { ...end, shade: undefined } : end];
+  }
+
   return {
     selection,
     format: croppedClip
       ? planRender({ ...edit, clip: croppedClip }).format
       : plan.format,
-    handles: isMultiSample
-      ? []
-      : createRangeHandles({
-          name: 'Crop',
-          range: selection ?? bounds,
-          bounds,
-          sampleRate: plan.format.sampleRate,
-          onCommit: selectRange,
-        }),
+    handles: isMultiSample ? [] : createHandles(),
     applyCrop() {
       if (croppedClip) {
         applyChanges({ clip: croppedClip });
