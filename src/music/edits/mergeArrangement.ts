@@ -1,6 +1,6 @@
 import equal from 'fast-deep-equal';
 import type { SceneNumber } from '../../types/ids';
-import { clamp, MAX_SONG_POSITIONS } from '../limits';
+import { clamp, MAX_SCENES, MAX_SONG_POSITIONS } from '../limits';
 import type { Project, Scene, SceneLabels } from '../project';
 import type { Arrangement, ArrangementChange } from './edit';
 
@@ -164,4 +164,37 @@ export function mergeArrangement(
       current.sceneLabels,
     ),
   };
+}
+
+/** The scenes of `after` where the change sets them, and otherwise those of `current`. */
+function forceScenes(
+  current: readonly Scene[],
+  { before, after, renumbers }: ArrangementChange,
+): Scene[] {
+  if (renumbers || after.scenes.length < before.scenes.length) {
+    // A project without stored scenes has an implicit scene 1.
+    const addedScenes = current.slice(Math.max(1, before.scenes.length));
+    return [...after.scenes, ...addedScenes].slice(0, MAX_SCENES);
+  }
+  const scenes = after.scenes.map((scene, index) =>
+    equal(scene, before.scenes[index]) ? (current[index] ?? scene) : scene,
+  );
+  return [...scenes, ...current.slice(scenes.length)];
+}
+
+/** Like `mergeArrangement`, but `change` wins each conflict. What it does not touch stays as in `current`. */
+export function forceArrangement(
+  current: Arrangement,
+  change: ArrangementChange,
+): Arrangement {
+  const { before, after, renumbers } = change;
+  const scenes = forceScenes(current.scenes, change);
+  const mergedSong = renumbers
+    ? null
+    : mergeSongs(before.song, after.song, current.song);
+  const song =
+    mergedSong && isPlayable(mergedSong, scenes.length)
+      ? mergedSong
+      : after.song;
+  return { ...after, scenes, song };
 }

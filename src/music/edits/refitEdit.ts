@@ -9,7 +9,7 @@ import {
 import type { Change, Edit, EventsChange } from './edit';
 import { sameSpot, subtractEvents } from './eventLists';
 import { END_LIVE_LOOPS } from './liveLoops';
-import { arrangementOf } from './mergeArrangement';
+import { arrangementOf, forceArrangement } from './mergeArrangement';
 
 function refitEvents(project: Project, change: EventsChange): Change[] {
   const { bars, events } = patternAt(project, change.pattern);
@@ -41,8 +41,10 @@ function refitChange(project: Project, change: Change): Change[] {
       return [{ ...change, before: project.patterns[change.pattern] ?? null }];
     case 'bars':
       return [{ ...change, before: patternAt(project, change.pattern).bars }];
-    case 'arrangement':
-      return [{ ...change, before: arrangementOf(project) }];
+    case 'arrangement': {
+      const before = arrangementOf(project);
+      return [{ ...change, before, after: forceArrangement(before, change) }];
+    }
     case 'tempo':
       return [{ ...change, before: project.tempo }];
     case 'pad':
