@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { assertEditFits } from '../../formats/project/assertEditFits';
 import type { Edit } from '../../music/edits/edit';
 import {
   endingLiveLoops,
@@ -28,18 +29,21 @@ const { editHeld } = heldEditSlice.actions;
 
 export function stagePlanned(plan: EditPlan): Thunk<boolean> {
   return (dispatch, getState) => {
-    const project = selectChosenView(getState())?.draft?.staged;
+    const draft = selectChosenView(getState())?.draft;
+    const project = draft?.staged;
     try {
       const edit = project && plan(project);
       if (!edit) {
         return false;
       }
+      assertEditFits(project, edit);
       if (wouldEndLiveLoops(project, edit)) {
         dispatch(editHeld(edit));
         return false;
       }
       dispatch(stage(edit));
-      return true;
+      // `stage` changes the draft synchronously, unless the edit does not apply.
+      return selectChosenView(getState())?.draft !== draft;
     } catch (error) {
       dispatch(showFailure(error));
       return false;

@@ -40,8 +40,8 @@ export function LengthControls({ project, target }: Props): ReactElement {
     planBars(current, target, { kind: 'extend', addedBars });
   const planDouble: EditPlan = current =>
     planBars(current, target, { kind: 'double' });
-  const extendLimit = getAvailability(() => planExtend(project)).detail;
-  const doubleLimit = getAvailability(() => planDouble(project)).detail;
+  const extendLimit = getAvailability(project, planExtend).detail;
+  const doubleLimit = getAvailability(project, planDouble).detail;
   const uncoveredCount = extendLimit
     ? 0
     : countUncoveredNotes(project, target, addedBars);

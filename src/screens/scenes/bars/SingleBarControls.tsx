@@ -32,8 +32,8 @@ export function SingleBarControls({ project, target }: Props): ReactElement {
     planBars(current, target, { kind: 'insert', barIndex });
   const planRemove: EditPlan = current =>
     planBars(current, target, { kind: 'remove', barIndex });
-  const insertLimit = getAvailability(() => planInsert(project)).detail;
-  const removeLimit = getAvailability(() => planRemove(project)).detail;
+  const insertLimit = getAvailability(project, planInsert).detail;
+  const removeLimit = getAvailability(project, planRemove).detail;
   return (
     <View style={styles.container}>
       <BarPicker

@@ -21,7 +21,7 @@ export const NewSceneCard = memo(function NewSceneButton({
   style,
 }: Props): ReactElement {
   const stage = useStage();
-  const { disabled, detail } = getAvailability(() => planNewScene(project));
+  const { disabled, detail } = getAvailability(project, planNewScene);
   return (
     <Card
       variant="dashed"

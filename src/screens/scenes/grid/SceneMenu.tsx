@@ -51,7 +51,9 @@ export function SceneMenu({
       label: 'Add to song',
       icon: ListPlus,
       onPress: () => actions.addToSong(sceneNumber),
-      ...getAvailability(() => planInsertPosition(project, 0, sceneNumber)),
+      ...getAvailability(project, current =>
+        planInsertPosition(current, 0, sceneNumber),
+      ),
     },
     {
       label: 'Name and colour',
@@ -69,8 +71,8 @@ export function SceneMenu({
       detail: 'An independent copy with its own patterns',
       icon: Copy,
       onPress: () => actions.duplicateScene(sceneNumber, 'independent'),
-      ...getAvailability(() =>
-        planDuplicateScene(project, sceneNumber, 'independent'),
+      ...getAvailability(project, current =>
+        planDuplicateScene(current, sceneNumber, 'independent'),
       ),
     },
     {
@@ -78,8 +80,8 @@ export function SceneMenu({
       detail: 'An edit to either is heard in both',
       icon: Link,
       onPress: () => actions.duplicateScene(sceneNumber, 'shared'),
-      ...getAvailability(() =>
-        planDuplicateScene(project, sceneNumber, 'shared'),
+      ...getAvailability(project, current =>
+        planDuplicateScene(current, sceneNumber, 'shared'),
       ),
     },
     {
@@ -101,7 +103,8 @@ export function SceneMenu({
       icon: Eraser,
       onPress: () => actions.clearScene(sceneNumber),
       ...getAvailability(
-        () => planClearScene(project, sceneNumber),
+        project,
+        current => planClearScene(current, sceneNumber),
         'It is already empty',
       ),
     },
@@ -114,7 +117,9 @@ export function SceneMenu({
       icon: Trash,
       danger: true,
       onPress: () => actions.deleteScene(sceneNumber),
-      ...getAvailability(() => planDeleteScene(project, sceneNumber)),
+      ...getAvailability(project, current =>
+        planDeleteScene(current, sceneNumber),
+      ),
     },
   ];
   return (

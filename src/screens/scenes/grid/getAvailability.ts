@@ -1,4 +1,6 @@
-import type { Edit } from '../../../music/edits/edit';
+import { assertEditFits } from '../../../formats/project/assertEditFits';
+import type { Project } from '../../../music/project';
+import type { EditPlan } from '../../../state/projects/planning';
 import { hasCode } from '../../../types/errors';
 
 export interface Availability {
@@ -9,13 +11,17 @@ export interface Availability {
 
 /** Dry-runs `plan`, so that a control can explain a limit before the user hits it. */
 export function getAvailability(
-  plan: () => Edit | null,
+  project: Project,
+  plan: EditPlan,
   noChangeDetail?: string,
 ): Availability {
   try {
-    return plan()
-      ? { disabled: false }
-      : { disabled: true, detail: noChangeDetail };
+    const edit = plan(project);
+    if (!edit) {
+      return { disabled: true, detail: noChangeDetail };
+    }
+    assertEditFits(project, edit);
+    return { disabled: false };
   } catch (error) {
     if (hasCode(error, 'limit')) {
       return { disabled: true, detail: error.message };

@@ -80,7 +80,7 @@ export function usePositionActions(
     plan: EditPlan,
     nextRange: IndexRange,
   ): Availability & { onPress: () => void } => ({
-    ...getAvailability(() => plan(project)),
+    ...getAvailability(project, plan),
     onPress: () => {
       if (stage(plan)) {
         selectAndReveal(nextRange);
