@@ -16,7 +16,10 @@ import {
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import {
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout';
 import { makeStyles, SPACE, useTheme, withAlpha } from '../theme';
 
@@ -32,16 +35,39 @@ const SCRIM_OPACITY = 0.6;
 const BACKDROP = { accessible: false, tabIndex: -1 } as const;
 
 export function SheetFrame(props: Props): ReactElement {
-  // Chosen once: a change of frame, as when a phone is turned, would lose typed text.
-  const [openedOn] = useState(useLayout().size);
-  return openedOn === 'phone' ? (
-    <BottomFrame {...props} />
+  // Chosen once, because another modal would remount the content and lose typed text.
+  const [initialSize] = useState(useLayout().size);
+  return initialSize === 'phone' ? (
+    <SlidingModal {...props} />
   ) : (
-    <CentredFrame {...props} />
+    <StaticModal {...props} />
   );
 }
 
-function BottomFrame({ onDismiss, children }: Props): ReactElement {
+/** Fills its modal, and positions `children` for the current window size. */
+function Panel({ onDismiss, wide, children }: Props): ReactElement {
+  const styles = useStyles();
+  const isAtBottom = useLayout().size === 'phone';
+  const insets = useSafeAreaInsets();
+  const panelStyle = isAtBottom
+    ? [styles.sheet, { paddingBottom: insets.bottom }]
+    : [styles.dialog, wide && styles.wide, { marginBottom: insets.bottom }];
+  const sidePadding = {
+    paddingHorizontal: Math.max(SPACE.m, insets.left, insets.right),
+  };
+  return (
+    <View style={isAtBottom ? styles.bottom : [styles.centre, sidePadding]}>
+      <Pressable
+        {...BACKDROP}
+        onPress={() => onDismiss?.()}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <View style={panelStyle}>{children}</View>
+    </View>
+  );
+}
+
+function SlidingModal({ onDismiss, ...panel }: Props): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
   const sheet = useRef<ActionSheetRef>(null);
@@ -69,14 +95,18 @@ function BottomFrame({ onDismiss, children }: Props): ReactElement {
       overlayColor={colours.scrim}
       defaultOverlayOpacity={SCRIM_OPACITY}
       backdropProps={BACKDROP}
-      containerStyle={styles.sheet}
+      drawUnderStatusBar={false}
+      containerStyle={styles.slidingContainer}
     >
-      {children}
+      <Panel
+        {...panel}
+        onDismiss={onDismiss && (() => sheet.current?.hide())}
+      />
     </ActionSheet>
   );
 }
 
-function CentredFrame({ onDismiss, wide, children }: Props): ReactElement {
+function StaticModal({ onDismiss, ...panel }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Modal
@@ -88,13 +118,8 @@ function CentredFrame({ onDismiss, wide, children }: Props): ReactElement {
       {/* On Android a modal is outside the app's own gesture root. */}
       <GestureHandlerRootView style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <SafeAreaView style={styles.centre}>
-            <Pressable
-              {...BACKDROP}
-              onPress={() => onDismiss?.()}
-              style={[StyleSheet.absoluteFill, styles.backdrop]}
-            />
-            <View style={[styles.dialog, wide && styles.wide]}>{children}</View>
+          <SafeAreaView edges={['top']} style={styles.fill}>
+            <Panel {...panel} onDismiss={onDismiss} />
           </SafeAreaView>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -103,7 +128,11 @@ function CentredFrame({ onDismiss, wide, children }: Props): ReactElement {
 }
 
 const useStyles = makeStyles(({ colours, radius, shadow }) => ({
+  // ActionSheet repositions only when its content is resized, so that must follow the window.
+  slidingContainer: { height: '100%', backgroundColor: 'transparent' },
+  bottom: { flex: 1, justifyContent: 'flex-end', paddingTop: SPACE.m },
   sheet: {
+    flexShrink: 1,
     backgroundColor: colours.page,
     borderTopLeftRadius: radius.card + SPACE.xs,
     borderTopRightRadius: radius.card + SPACE.xs,
@@ -115,7 +144,7 @@ const useStyles = makeStyles(({ colours, radius, shadow }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACE.m,
+    paddingVertical: SPACE.m,
   },
   backdrop: { cursor: 'auto' },
   dialog: {
