@@ -242,3 +242,19 @@ test('the Scenes and Song screens have no accessibility violation', async ({
   await expect(getButton(page, 'Duplicate')).toBeVisible();
   await expectNoAxeViolations(page);
 });
+
+test('the song summary on the Scenes tab is reordered by its handles', async ({
+  page,
+  bridge,
+}) => {
+  await openThreeScenes(page, bridge);
+
+  await dragPointer(
+    page,
+    await getHandlePoint(page, 1),
+    await getPoint(getPosition(page, 2), 0.9, 0.9),
+  );
+
+  await expectSong(page, [2, 1, 3]);
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Scenes');
+});

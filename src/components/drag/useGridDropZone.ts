@@ -16,11 +16,11 @@ interface Scroller {
 /** How far outside the grid's sides a drop still counts. */
 const SIDE_TOLERANCE = 16;
 
-/** Registers a scrolling grid as the session's drop zone. Attach the returned ref to its viewport. */
+/** Registers a grid as the session's drop zone. Attach the returned ref to its viewport. */
 export function useGridDropZone<Item>(
   session: DragSession<Item>,
   geometry: GridGeometry,
-  { offsetRef, scrollTo }: Scroller,
+  scroller?: Scroller,
 ): RefObject<View | null> {
   const viewportRef = useRef<View>(null);
   const frameRef = useRef<LayoutRectangle>({ x: 0, y: 0, width: 0, height: 0 });
@@ -43,7 +43,7 @@ export function useGridDropZone<Item>(
         }
         return getInsertionIndex(geometry, {
           x,
-          y: clamp(y, 0, height) + offsetRef.current,
+          y: clamp(y, 0, height) + (scroller?.offsetRef.current ?? 0),
         });
       },
       scrollAtEdge: (point, elapsedMs) => {
@@ -51,8 +51,8 @@ export function useGridDropZone<Item>(
           point.y - frameRef.current.y,
           frameRef.current.height,
         );
-        if (speed !== 0) {
-          scrollTo(offsetRef.current + speed * elapsedMs);
+        if (scroller && speed !== 0) {
+          scroller.scrollTo(scroller.offsetRef.current + speed * elapsedMs);
         }
       },
     };

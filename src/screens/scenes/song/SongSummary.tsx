@@ -1,21 +1,27 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card';
+import { DragPreview } from '../../../components/drag/DragPreview';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import type { Draft } from '../../../music/edits/draft';
 import { buildTimeline } from '../../../music/timeline';
 import { count } from '../../../text/quantities';
+import { SceneDragPreview } from '../grid/SceneDragPreview';
 import type { ScenesRoutes } from '../routes';
 import { formatLength, SONG_PASSAGE } from './describeSong';
-import { PositionButton } from './PositionButton';
+import { SummaryRows } from './SummaryRows';
+import { useSongDrag } from './useSongDrag';
 
 const MAX_ROW_COUNT = 12;
 
-/** The song's first positions, each of which opens the Song editor there. */
+/** The song's first positions, which can be reordered. A press opens the Song editor there. */
 export function SongSummary({ draft }: { draft: Draft }): ReactElement {
   const navigation = useNavigation<NavigationProp<ScenesRoutes>>();
+  const session = useSongDrag();
   const project = draft.staged;
   const openSong = (positionIndex?: number): void =>
     navigation.navigate('Song', { positionIndex });
@@ -41,24 +47,28 @@ export function SongSummary({ draft }: { draft: Draft }): ReactElement {
       title={`Song · ${formatLength(sections, project.tempo)}`}
       action={editAction}
     >
-      <RowGroup>
-        {sections.slice(0, MAX_ROW_COUNT).map((section, index) => (
-          <PositionButton
-            key={index}
-            draft={draft}
-            index={index}
-            section={section}
-            thumbnailWidth={88}
-            onPress={() => openSong(index)}
-          />
-        ))}
+      <Card padding="none" style={styles.card}>
+        <SummaryRows
+          draft={draft}
+          sections={sections.slice(0, MAX_ROW_COUNT)}
+          session={session}
+          onPress={openSong}
+        />
         {hiddenCount > 0 && (
           <Row
             title={count(hiddenCount, 'more position')}
             onPress={() => openSong(MAX_ROW_COUNT)}
           />
         )}
-      </RowGroup>
+      </Card>
+      <DragPreview
+        session={session}
+        renderItem={({ sceneNumber }) => (
+          <SceneDragPreview project={project} sceneNumber={sceneNumber} />
+        )}
+      />
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ card: { overflow: 'hidden' } });

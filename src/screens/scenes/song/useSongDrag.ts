@@ -33,22 +33,20 @@ export function getDraggedRange(
     : createRange(positionIndex);
 }
 
-export function useSongDrag({
-  range,
-  actions,
-}: SongSelection): SongDragSession {
+export function useSongDrag(selection?: SongSelection): SongDragSession {
+  const range = selection?.range ?? null;
   const stage = useStage();
   return useDragSession<SongDragItem>(
     ({ sceneNumber, positionIndex }, dropIndex) => {
       if (positionIndex === null) {
         stage(project => planInsertPosition(project, dropIndex, sceneNumber));
-        actions.selectRange(null);
+        selection?.actions.selectRange(null);
         return;
       }
       const draggedRange = getDraggedRange(positionIndex, range);
       const toIndex = getMoveIndex(draggedRange, dropIndex);
       if (stage(project => planMovePositions(project, draggedRange, toIndex))) {
-        actions.selectRange(
+        selection?.actions.selectRange(
           draggedRange === range
             ? createRange(toIndex, getRangeLength(range))
             : null,
