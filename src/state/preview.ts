@@ -1,5 +1,6 @@
 import type { AuditionedNote } from '../workflows/preview/NoteAudition';
 import type { PreviewTarget } from '../workflows/preview/PreviewState';
+import { COMMIT_JOB } from './projects/committing';
 import { selectChosenView } from './projects/slice';
 import { changeSettings } from './settings';
 import type { Thunk } from './store';
@@ -9,7 +10,9 @@ import { toastingFailure } from './toast';
 export function playPreview(target: PreviewTarget): Thunk {
   return toastingFailure(async (_dispatch, getState, context) => {
     const view = selectChosenView(getState());
-    if (view?.draft) {
+    // A commit's progress replaces the Stop button.
+    const isCommitting = getState().jobs.some(job => job.kind === COMMIT_JOB);
+    if (view?.draft && !isCommitting) {
       const { playFromApp } = getState().settings;
       context.noteAudition.stop();
       await context.preview.play({

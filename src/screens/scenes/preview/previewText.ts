@@ -22,7 +22,7 @@ const LIMITATION_NAMES: Record<MidiLimitation, string> = {
   padSettings: 'pad settings',
 };
 
-/** Says where Preview is heard. `isBrief` fits a narrow column: two lines, without the reasons. */
+/** Says where Preview is heard. `isBrief` omits the reasons. */
 export function formatRouting(
   { routing, device, fetchProgress }: PreviewState,
   { isBrief = false } = {},
@@ -48,9 +48,9 @@ export function formatRouting(
   const source = device === 'sampler' ? 'the app over USB' : 'the app';
   const explanation = isBrief ? '' : ` (${reasons.join(', ')})`;
   const appPart = `${listed(appGroups)} from ${source}${explanation}`;
-  const separator = isBrief ? '\n' : ' · ';
+
   return unitGroups.length > 0
-    ? `${listed(unitGroups)} on the unit${separator}${appPart}`
+    ? `${listed(unitGroups)} on the unit · ${appPart}`
     : `Playing ${appPart}`;
 }
 

@@ -23,6 +23,7 @@ import type { PreviewTarget } from '../../../workflows/preview/PreviewState';
 import { LocalCommitButton } from '../local/LocalCommitButton';
 import { PreviewButton } from '../preview/PreviewButton';
 import { PreviewControls } from '../preview/PreviewControls';
+import { PreviewStatus } from '../preview/PreviewStatus';
 import { CommitButton } from './CommitButton';
 import { CommitNotices } from './CommitNotices';
 import { ReviewSheet } from './ReviewSheet';
@@ -35,6 +36,7 @@ export const STAGED_BAR_JOB_KINDS = [COMMIT_JOB];
 export function StagedBar(previewTarget: PreviewTarget): ReactElement | null {
   const dispatch = useAppDispatch();
   const { size, short } = useLayout();
+  const isCompact = size === 'phone' || short;
   const isStacked = size === 'phone' && !short;
   const { preview } = useWorkflows();
   const draft = useDraft();
@@ -48,7 +50,7 @@ export function StagedBar(previewTarget: PreviewTarget): ReactElement | null {
   function togglePreview(): void {
     if (preview.getState().request) {
       preview.stop();
-    } else if (!commitJob) {
+    } else {
       dispatch(playPreview(previewTarget));
     }
   }
@@ -94,7 +96,7 @@ export function StagedBar(previewTarget: PreviewTarget): ReactElement | null {
               onReview={openReview}
             />
           )}
-          <PreviewControls />
+          <PreviewStatus isCompact={isCompact} />
           <View style={!isStacked && styles.row}>
             <View
               style={[
@@ -107,6 +109,7 @@ export function StagedBar(previewTarget: PreviewTarget): ReactElement | null {
                 home={record.home}
                 onPress={openReview}
               />
+              {isCompact && <PreviewControls isCompact />}
               <IconButton
                 icon={Undo2}
                 label="Undo edit"

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useConnection } from '../../../hooks/useConnection';
+import { useLayout } from '../../../hooks/useLayout';
 import type { UnitInfo } from '../../../services/DeviceLink';
 import type { ProjectHome } from '../../../storage/ProjectStore';
 import { count } from '../../../text/quantities';
 import { makeStyles, SPACE } from '../../../theme';
+import { useActivePreview } from '../preview/useActivePreview';
 
 interface Props {
   editCount: number;
@@ -25,7 +27,7 @@ function getCommitHint(
     return 'Connect a device to commit';
   }
   return unit.serial === home.serial
-    ? 'Committing stops the unit’s playback'
+    ? 'Committing stops playback'
     : 'These are for another unit';
 }
 
@@ -37,6 +39,9 @@ export function StagedSummary({
 }: Props): ReactElement {
   const styles = useStyles();
   const { unit } = useConnection();
+  const isPreviewing = useActivePreview() !== null;
+  // Preview's buttons share the row on a phone.
+  const isNarrow = useLayout().size === 'phone' && isPreviewing;
   const countText = count(editCount, 'staged edit');
   const hint = getCommitHint(home, unit);
   return (
@@ -52,7 +57,7 @@ export function StagedSummary({
         >
           <Text variant="strong" tone="accent" numberOfLines={1}>
             {countText}
-            <Text tone="soft"> · review</Text>
+            {!isNarrow && <Text tone="soft"> · review</Text>}
           </Text>
           <Text variant="tiny" tone="soft" numberOfLines={1}>
             {hint}
