@@ -70,6 +70,15 @@ module.exports = {
           { allowExpressions: true },
         ],
         'no-restricted-globals': ['error', '__DEV__'],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
+            message:
+              'React Native rejects a string outside Text, although browsers accept it.',
+          },
+        ],
       },
     },
   ],

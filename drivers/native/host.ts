@@ -35,7 +35,9 @@ export function createNativeHost(phone: Phone): Host {
     },
     haptic: () => haptics.trigger('impactLight'),
     ...watchKeys(phone.keys, phone.system, phone.isTyping),
-    // React Native reports no wheel.
+    // React Native reports no wheel or secondary click, and has no such cursors.
     onWheel: () => () => undefined,
+    onSecondaryClick: () => () => undefined,
+    setCursor: () => undefined,
   };
 }

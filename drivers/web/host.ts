@@ -1,4 +1,4 @@
-import type { Host, WheelTurn } from '../../src/services/Host';
+import type { Host, SecondaryClick, WheelTurn } from '../../src/services/Host';
 import type { Unsubscribe } from '../../src/types/work';
 import { confirmBeforeClose } from './confirmBeforeClose';
 import { createKeys, modifiersOf } from './keys';
@@ -39,6 +39,28 @@ function onWheel(
   return () => element.removeEventListener('wheel', report);
 }
 
+function onSecondaryClick(
+  view: unknown,
+  listener: (click: SecondaryClick) => void,
+): Unsubscribe {
+  const element = view as HTMLElement;
+  const handleContextMenu = (event: MouseEvent): void => {
+    event.preventDefault();
+    // A long press also fires this event, and is a gesture of its own.
+    if ((event as PointerEvent).pointerType === 'touch') {
+      return;
+    }
+    const { clientX: x, clientY: y } = event;
+    const { left, top } = element.getBoundingClientRect();
+    listener({
+      viewPosition: { x: x - left, y: y - top },
+      windowPosition: { x, y },
+    });
+  };
+  element.addEventListener('contextmenu', handleContextMenu);
+  return () => element.removeEventListener('contextmenu', handleContextMenu);
+}
+
 export function createWebHost(): Host {
   return {
     deviceClass: 'desktop',
@@ -52,6 +74,10 @@ export function createWebHost(): Host {
       }
     },
     onWheel,
+    onSecondaryClick,
+    setCursor: (view, cursor) => {
+      (view as HTMLElement).style.cursor = cursor;
+    },
     ...createKeys(),
   };
 }

@@ -27,6 +27,14 @@ export interface WheelTurn {
   alt: boolean;
 }
 
+export interface SecondaryClick {
+  viewPosition: { x: number; y: number };
+  windowPosition: { x: number; y: number };
+}
+
+export type MouseCursor =
+  'auto' | 'crosshair' | 'ew-resize' | 'move' | 'pointer';
+
 /** The small things that the phone, tablet or computer does for the app. */
 export interface Host {
   deviceClass: 'phone' | 'tablet' | 'desktop';
@@ -46,4 +54,11 @@ export interface Host {
   modifiers(): Omit<KeyPress, 'key'>;
   /** Takes the mouse wheel over a mounted view, given by its ref's value. */
   onWheel(view: unknown, listener: (turn: WheelTurn) => void): Unsubscribe;
+  /** Replaces the system's context menu over a mounted view. */
+  onSecondaryClick(
+    view: unknown,
+    listener: (click: SecondaryClick) => void,
+  ): Unsubscribe;
+  /** Sets the mouse cursor over a mounted view. React Native's `cursor` style has only `pointer`. */
+  setCursor(view: unknown, cursor: MouseCursor): void;
 }

@@ -204,3 +204,67 @@ test('a held finger draws a long note, and a swipe only scrolls', async ({
   await expect.poll(getRowY).toBeGreaterThan(y + 20);
   await expectEditCount(page, 1);
 });
+
+test('a mouse has cursors, a context menu and copy by drag', async ({
+  page,
+  bridge,
+  hasTouch,
+}) => {
+  test.skip(hasTouch, 'These are mouse gestures.');
+  const sampler = await openEditorTab(page, bridge, {
+    tab: 'Pitch',
+    events: [note({ tick: 48, length: 48 })],
+  });
+  const clickSecondary = async (...position: RollPosition) => {
+    const { x, y } = await getRollPoint(page, ...position);
+    await page.mouse.click(x, y, { button: 'right' });
+  };
+
+  await test.step('resize cursor', async () => {
+    const { x, y } = await getRollPoint(page, 94, 'C4');
+    await page.mouse.move(x, y);
+    await expect(getSurface(page, 'Piano roll')).toHaveCSS(
+      'cursor',
+      'ew-resize',
+    );
+  });
+  await test.step('context menu', async () => {
+    await clickSecondary(72, 'C4');
+    await page.getByRole('menuitem', { name: 'Copy' }).click();
+    await clickSecondary(200, 'C4');
+    await page.getByRole('menuitem', { name: 'Paste' }).click();
+  });
+  await test.step('copy by drag', async () => {
+    await page.keyboard.down('Control');
+    await dragInRoll(page, [72, 'C4'], [120, 'E4']);
+    await page.keyboard.up('Control');
+  });
+  await commitEdits(page);
+
+  expect(getStoredNotes(sampler)).toEqual([
+    [48, 60, 48],
+    [96, 64, 48],
+    [192, 60, 48],
+  ]);
+});
+
+test('the roll follows the playhead of the unit’s clock', async ({
+  page,
+  bridge,
+  isMobile,
+}) => {
+  test.skip(!isMobile, 'The desktop roll shows all four bars.');
+  const sampler = await openEditorTab(page, bridge, {
+    tab: 'Pitch',
+    bars: 4,
+    events: [note()],
+  });
+  const lastBarLabel = page.getByText('4.2', { exact: true });
+  await expect(getSurface(page, 'Piano roll')).toBeVisible();
+  await expect(lastBarLabel).not.toBeInViewport();
+
+  sampler.setClock(180);
+  sampler.play();
+
+  await expect(lastBarLabel).toBeInViewport();
+});

@@ -7,7 +7,8 @@ import {
 } from '../support/browser/actions';
 import { expect, test } from '../support/browser/fixtures';
 import type { MidiBridge } from '../support/browser/MidiBridge';
-import { getPoint } from '../support/browser/pointer';
+import { openEditorTab } from '../support/browser/pianoRoll';
+import { getPoint, pressPointer } from '../support/browser/pointer';
 import {
   commitEdits,
   dragSteps,
@@ -16,6 +17,7 @@ import {
   openScene,
   pressStep,
 } from '../support/browser/sceneEditor';
+import { note } from '../support/projects/builders';
 import { listChangedMembers } from '../support/projects/listChangedMembers';
 
 const COWBELL_PAD = 3;
@@ -112,4 +114,53 @@ test('a pitch changed by keyboard is previewed, and is stored only by Commit', a
     { ...firstNote, pitch },
     ...otherNotes,
   ]);
+});
+
+test('holding a step and then dragging moves its note', async ({
+  page,
+  bridge,
+  isMobile,
+}) => {
+  test.skip(!isMobile, 'A mouse uses the same gesture.');
+  await openEditorTab(page, bridge, { tab: 'Steps', events: [note()] });
+  const start = await getPoint(getStep(page, 1));
+  const end = await getPoint(getStep(page, 4));
+
+  const finger = await pressPointer(page, start);
+  // Timers fire in order, so this ends after the long press on any machine.
+  await page.evaluate(() => new Promise(resolve => setTimeout(resolve, 500)));
+  await finger.moveTo(end);
+  await finger.release();
+
+  await pressButton(page, '1 staged edit, review');
+  await expect(page.getByText('Moved a note')).toBeVisible();
+});
+
+test('an open sheet follows the window and keeps its typed text', async ({
+  page,
+  bridge,
+}) => {
+  await openEditorTab(page, bridge, { tab: 'Steps', events: [note()] });
+  await pressButton(page, /BPM · 4\/4$/);
+  const tempoField = page.getByRole('textbox', { name: 'Tempo' });
+  await tempoField.fill('87');
+  const getApplyMargins = () =>
+    page.getByRole('button', { name: 'Apply' }).evaluate(button => {
+      const { right, bottom } = button.getBoundingClientRect();
+      return {
+        right: Math.round(innerWidth - right),
+        bottom: Math.round(innerHeight - bottom),
+      };
+    });
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect
+    .poll(async () => (await getApplyMargins()).right)
+    .toBeGreaterThan(150);
+  for (const height of [700, 844]) {
+    await page.setViewportSize({ width: 390, height });
+    await expect.poll(getApplyMargins).toEqual({ right: 16, bottom: 16 });
+  }
+
+  await expect(tempoField).toHaveValue('87');
 });

@@ -140,3 +140,16 @@ test('Discard can be undone from its toast', async () => {
 
   expect(app.draft.edits).toHaveLength(1);
 });
+
+test('Refresh shows a take from the unit beneath the staged edits', async () => {
+  const app = await openEditor(await appWithBeat());
+  await pressKey(app, 'Enter');
+  app.sampler.record('A', 1, [{ tick: 288, pad: SNARE.pad }]);
+  await pressControls(app, 'More actions', /^Refresh/);
+
+  const snareTicks = app.draft.staged.patterns
+    .A01!.events.filter(event => event.pad === SNARE.pad)
+    .map(event => event.tick);
+  expect(snareTicks).toEqual([0, SNARE.tick, 288]);
+  expect(app.draft.edits).toHaveLength(1);
+});

@@ -1,8 +1,9 @@
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { clamp } from '../../music/limits';
 import type { Timeline } from '../../music/timeline';
-import { makeStyles, SPACE, useTheme } from '../../theme';
+import { makeStyles, SPACE, TOUCH_TARGET, useTheme } from '../../theme';
 import type { Ticks } from '../../types/units';
 import { Text } from '../Text';
 import { AxisLabels } from './AxisLabels';
@@ -21,7 +22,11 @@ interface Props {
   onPress?: (tick: Ticks) => void;
 }
 
-export const RULER_HEIGHT = 28;
+const MOUSE_HEIGHT = 28;
+
+export function useRulerHeight(): number {
+  return useLayout().size === 'desktop' ? MOUSE_HEIGHT : TOUCH_TARGET;
+}
 
 /** Bar and beat numbers for a tick axis, aligned to the right of its parent. */
 export function Ruler({
@@ -34,7 +39,7 @@ export function Ruler({
   const { colours } = useTheme();
   const viewport = useViewport(
     axis,
-    useAxis({ size: RULER_HEIGHT - 1, length: 1 }),
+    useAxis({ size: useRulerHeight() - 1, length: 1 }),
   );
   const paint = useCallback<Painter>(
     tile => paintTimeGrid(tile, timeline, colours),
@@ -46,7 +51,10 @@ export function Ruler({
         label="Ruler"
         viewport={viewport}
         onPress={({ x }) => ({
-          onTap: () => onPress?.(clamp(Math.round(x), 0, timeline.length - 1)),
+          onTap: () => {
+            axis.isPagingPaused.set(false);
+            onPress?.(clamp(Math.round(x), 0, timeline.length - 1));
+          },
         })}
       >
         <TileLayer viewport={viewport} paint={paint} />

@@ -4,6 +4,7 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
+  useEffectEvent,
 } from 'react';
 import {
   StyleSheet,
@@ -13,9 +14,13 @@ import {
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useHost } from '../../hooks/useWorkflows';
-import type { WheelTurn } from '../../services/Host';
+import type {
+  MouseCursor,
+  SecondaryClick,
+  WheelTurn,
+} from '../../services/Host';
 import type { Interaction, Pointer } from './interaction';
-import { getPointer } from './pressTracker';
+import { getPointer, type Position } from './pressTracker';
 import { scrollAxis, zoomAxis, type Viewport } from './useAxis';
 import { useSurfaceGesture } from './useSurfaceGesture';
 import { getMaxOffset } from './axis';
@@ -31,6 +36,9 @@ interface Props extends Pick<
   onPress?: (pointer: Pointer) => Interaction;
   /** Called as the mouse moves with no button down, and with null when it leaves. */
   onHover?: (pointer: Pointer | null) => void;
+  /** The mouse cursor at `pointer`. A drag keeps the one that it started with. */
+  getCursor?: (pointer: Pointer) => MouseCursor;
+  onSecondaryClick?: (pointer: Pointer, windowPosition: Position) => void;
   /** Makes it a tab stop, where arrow keys reach the screen's shortcuts. A click always focuses it. */
   isTabStop?: boolean;
   /** For moving the keyboard focus here. */
@@ -62,6 +70,8 @@ export function Surface({
   viewport,
   onPress,
   onHover,
+  getCursor,
+  onSecondaryClick,
   isTabStop,
   ref,
   children,
@@ -69,23 +79,43 @@ export function Surface({
 }: Props): ReactElement {
   const host = useHost();
   const view = useRef<View>(null);
-  const gesture = useSurfaceGesture(viewport, onPress);
+  const { gesture, cancelPress } = useSurfaceGesture(viewport, onPress);
   useEffect(
     () => host.onWheel(view.current, turn => applyWheel(viewport, turn)),
     [host, viewport],
   );
 
-  function handleHover({ nativeEvent }: PointerEvent, isInside: boolean): void {
+  const handleSecondaryClick = useEffectEvent(
+    ({ viewPosition, windowPosition }: SecondaryClick) => {
+      // On macOS, Control with the primary button has also started a press.
+      cancelPress();
+      onSecondaryClick?.(
+        getPointer(viewport, viewPosition, false),
+        windowPosition,
+      );
+    },
+  );
+  useEffect(
+    () =>
+      host.onSecondaryClick(view.current, click => handleSecondaryClick(click)),
+    [host],
+  );
+
+  function handleHover(
+    { nativeEvent, currentTarget }: PointerEvent,
+    isInside: boolean,
+  ): void {
     if (nativeEvent.buttons === 0 && nativeEvent.pointerType === 'mouse') {
       const { offsetX: x, offsetY: y } = nativeEvent;
-      onHover?.(isInside ? getPointer(viewport, { x, y }, false) : null);
+      const pointer = getPointer(viewport, { x, y }, false);
+      onHover?.(isInside ? pointer : null);
+      host.setCursor(currentTarget, getCursor?.(pointer) ?? 'auto');
     }
   }
 
   return (
     <View
       ref={view}
-
       style={[
         styles.surface,
         { width: viewport.x.limits.size, height: viewport.y.limits.size },

@@ -19,6 +19,8 @@ import {
 export interface Axis {
   scale: SharedValue<number>;
   offset: SharedValue<number>;
+  /** Set by a press, so that the playhead does not scroll away what is being edited. */
+  isPagingPaused: SharedValue<boolean>;
   limits: AxisLimits;
   initial: AxisTransform;
 }
@@ -110,9 +112,10 @@ export function useAxis({
   });
   const scale = useSharedValue(initial.scale);
   const offset = useSharedValue(initial.offset);
+  const isPagingPaused = useSharedValue(false);
   const axis = useMemo(
-    () => ({ scale, offset, limits, initial }),
-    [scale, offset, limits, initial],
+    () => ({ scale, offset, isPagingPaused, limits, initial }),
+    [scale, offset, isPagingPaused, limits, initial],
   );
 
   // An axis that was fully zoomed out stays so when resized, and gets `initialScale` for a new length.

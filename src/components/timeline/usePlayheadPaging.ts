@@ -6,7 +6,7 @@ import { readAxis, scrollAxis, type Axis } from './useAxis';
 /** Points left visible before the playhead after a page turn. */
 const LEAD_IN = 8;
 
-/** Scrolls to the playhead when it leaves the view, unless the user had already scrolled away from it. */
+/** Scrolls to the playhead when it leaves the view. A press pauses this until playback restarts. */
 export function usePlayheadPaging(
   axis: Axis,
   playhead: PlayheadValue | undefined,
@@ -14,14 +14,19 @@ export function usePlayheadPaging(
   useAnimatedReaction(
     () => playhead?.get() ?? -1,
     (value, previousValue) => {
-      if (value < 0 || previousValue === null || previousValue < 0) {
+      if (value < 0 || previousValue === null) {
+        return;
+      }
+      if (previousValue < 0) {
+        axis.isPagingPaused.set(false);
         return;
       }
       const { size } = axis.limits;
       const position = convertToPosition(readAxis(axis), value);
       const previousPosition = convertToPosition(readAxis(axis), previousValue);
       const wasVisible = previousPosition >= 0 && previousPosition <= size;
-      if (wasVisible && (position < 0 || position > size)) {
+      const isVisible = position >= 0 && position <= size;
+      if (wasVisible && !isVisible && !axis.isPagingPaused.get()) {
         scrollAxis(axis, position - LEAD_IN);
       }
     },

@@ -47,7 +47,7 @@ function followTouches(
 export function useSurfaceGesture(
   viewport: Viewport,
   onPress: PressTarget['onPress'],
-): PanGesture {
+): { gesture: PanGesture; cancelPress: () => void } {
   const isScrolling = useSharedValue(false);
   const previousTouches = useSharedValue<Position[]>([]);
   const target = {
@@ -71,6 +71,7 @@ export function useSurfaceGesture(
         'worklet';
         cancelAnimation(viewport.x.offset);
         cancelAnimation(viewport.y.offset);
+        viewport.x.isPagingPaused.set(true);
         previousTouches.set(allTouches);
         isScrolling.set(allTouches.length > 1);
         if (allTouches.length > 1) {
@@ -111,5 +112,5 @@ export function useSurfaceGesture(
       },
     };
   }, [tracker, viewport, isScrolling, previousTouches]);
-  return usePanGesture(config);
+  return { gesture: usePanGesture(config), cancelPress: tracker.finalizePress };
 }

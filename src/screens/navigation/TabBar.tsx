@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -47,6 +48,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
     if (index !== state.index && !event.defaultPrevented) {
       navigation.navigate(name);
     }
+  }
+
+  // In a short window the scene editor needs the height. Its Back button leads to the tabs.
+  const isEditingScene =
+    getFocusedRouteNameFromRoute(state.routes[state.index]) === 'Scene';
+  if (short && !isRail && isEditingScene) {
+    return <SafeAreaView edges={BAR_EDGES} style={styles.bottomInset} />;
   }
 
   return (
@@ -107,6 +115,7 @@ const useStyles = makeStyles(({ colours, radius }) => ({
     borderColor: colours.line,
     backgroundColor: colours.bar,
   },
+  bottomInset: { backgroundColor: colours.bar },
   rail: {
     borderRightWidth: 1,
     borderColor: colours.line,

@@ -50,6 +50,12 @@ export class TestHost implements Host {
     return NO_MODIFIERS;
   }
 
+  setCursor() {}
+
+  onSecondaryClick() {
+    return () => {};
+  }
+
   onWheel() {
     return () => {};
   }

@@ -13,7 +13,7 @@ export const KEYS_CHANNEL = 5;
 const TICKS_PER_BAR = 384;
 
 interface EditorOptions {
-  tab: 'Notes' | 'Pitch' | 'Fader';
+  tab: 'Notes' | 'Pitch' | 'Steps' | 'Fader';
   /** The events of pattern A01. */
   events: PatternEvent[];
   bars?: number;

@@ -14,7 +14,7 @@ import {
   Playhead,
   type PlayheadValue,
 } from '../../../components/timeline/Playhead';
-import { Ruler, RULER_HEIGHT } from '../../../components/timeline/Ruler';
+import { Ruler, useRulerHeight } from '../../../components/timeline/Ruler';
 import {
   buildColumnPath,
   type Painter,
@@ -97,7 +97,7 @@ function OverviewBody({
       : MAX_TICK_SCALE,
   });
   const y = useAxis({
-    size: height - RULER_HEIGHT - (isSong ? SECTION_LABELS_HEIGHT : 0),
+    size: height - useRulerHeight() - (isSong ? SECTION_LABELS_HEIGHT : 0),
     length: rows.reduce((total, row) => total + row.height, 0),
     minScale: MIN_ROW_HEIGHT,
     maxScale: MAX_ROW_HEIGHT,

@@ -103,6 +103,7 @@ export function SectionLabels({
       ({ start, length }) => tick < start + length,
     );
     if (section) {
+      axis.isPagingPaused.set(false);
       onPress?.(section.start);
     }
   }

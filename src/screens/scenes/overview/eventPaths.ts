@@ -86,3 +86,27 @@ export function buildLanePaths(
   line += `H${getTilePosition(band.x, to)}`;
   return { line, area: `${line}V${getValuePosition(band, 0)}H${left}z` };
 }
+
+/** The step line through the points of `lane` whose values differ from `storedLane`. */
+export function buildStagedLanePath(
+  band: Band,
+  lane: Lane,
+  storedLane: Lane,
+): string {
+  let path = '';
+  let isContinuing = false;
+  lane.points.forEach((point, index) => {
+    const nextTick = Math.min(
+      lane.points[index + 1]?.tick ?? Infinity,
+      band.length,
+    );
+    const isDrawn =
+      intersectsTile(band.x, point.tick, nextTick) &&
+      point.value !== getLaneValue(storedLane, point.tick);
+    if (isDrawn) {
+      path += `${isContinuing ? 'L' : 'M'}${getTilePosition(band.x, point.tick)} ${getValuePosition(band, point.value)}H${getTilePosition(band.x, nextTick)}`;
+    }
+    isContinuing = isDrawn;
+  });
+  return path;
+}

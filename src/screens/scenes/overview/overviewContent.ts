@@ -12,6 +12,7 @@ export interface OverviewContent {
   timeline: Timeline;
   rows: readonly OverviewRow[];
   faders: Project['faders'];
+  stored: Project;
   diffs: ReadonlyMap<PatternId, EventsDiff>;
 }
 
@@ -28,6 +29,7 @@ export function buildOverviewContent(
     timeline,
     rows: buildOverviewRows(timeline, stored),
     faders: staged.faders,
+    stored,
     diffs: new Map(
       [...patternIds].map(id => [id, diffEvents({ stored, staged }, id)]),
     ),

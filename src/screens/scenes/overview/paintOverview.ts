@@ -1,4 +1,3 @@
-import { convertToPosition } from '../../../components/timeline/axis';
 import {
   buildRectPath,
   buildRowPath,
@@ -10,21 +9,23 @@ import {
 import type { Tile } from '../../../components/timeline/tiles';
 import { paintTimeGrid } from '../../../components/timeline/timeGrid';
 import { getLane, getLaneValue } from '../../../music/automation/lane';
-import type { EventsDiff } from '../../../music/edits/diffEvents';
 import { indexPattern } from '../../../music/notes/patternIndex';
-import { isNote } from '../../../music/patterns';
 import type { Fader, FaderParameter } from '../../../music/project';
 import type { Colours } from '../../../theme/Theme';
-import { buildLanePaths, buildNotesPath, type Band } from './eventPaths';
+import { buildDiffPath } from './diffPaths';
+import { buildLanePaths, buildNotesPath } from './eventPaths';
 import { getNoteSpans } from './noteSpans';
 import type { OverviewContent } from './overviewContent';
 import type { OverviewRow } from './overviewRows';
-import { listTilePasses, type TilePass } from './tilePasses';
+import {
+  getBands,
+  listTilePasses,
+  type PassBand,
+  type TilePass,
+} from './tilePasses';
 
-type PassBand = TilePass & Band;
 type PadRow = Extract<OverviewRow, { kind: 'pad' }>;
 
-const ROW_PADDING = 3;
 const REPEAT_OPACITY = 0.35;
 
 function buildPassMarkerPath({ x, length, top, height }: PassBand): string {
@@ -51,16 +52,6 @@ function buildPassLanePaths(
     ? getLaneValue(lane, band.part.length - 1)
     : lane.restingValue;
   return buildLanePaths(band, { ...lane, restingValue });
-}
-
-function getBands(
-  tile: Tile,
-  row: OverviewRow,
-  passes: readonly TilePass[],
-): PassBand[] {
-  const top = convertToPosition(tile.y, row.top) + ROW_PADDING;
-  const height = row.height * tile.y.scale - 2 * ROW_PADDING;
-  return passes.map(pass => ({ ...pass, top, height }));
 }
 
 function paintPasses(
@@ -95,35 +86,12 @@ function paintPasses(
   ];
 }
 
-function buildDiffPath(
-  tile: Tile,
-  rows: readonly OverviewRow[],
-  passes: readonly TilePass[],
-  diffs: OverviewContent['diffs'],
-  side: keyof EventsDiff,
-): string {
-  let path = '';
-  for (const pass of passes) {
-    const notes = diffs.get(pass.part.id)?.[side].filter(isNote) ?? [];
-    for (const row of rows) {
-      if (row.kind === 'pad' && notes.length > 0) {
-        const [band] = getBands(tile, row, [pass]);
-        path += buildNotesPath(
-          band,
-          notes.filter(note => note.pad === row.pad),
-          row.pitchRange,
-        );
-      }
-    }
-  }
-  return path;
-}
-
 export function paintOverview(
   tile: Tile,
-  { timeline, rows, faders, diffs }: OverviewContent,
+  content: OverviewContent,
   colours: Colours,
 ): Shape[] {
+  const { timeline, rows, faders } = content;
   const visibleRows = rows.filter(({ top, height }) =>
     intersectsTile(tile.y, top, top + height),
   );
@@ -146,7 +114,7 @@ export function paintOverview(
     const repeats = passes.filter(pass => pass.isRepeat);
     shapes.push(
       {
-        d: buildDiffPath(tile, groupRows, firstPasses, diffs, 'removed'),
+        d: buildDiffPath(tile, groupRows, firstPasses, content, 'removed'),
         stroke: colours[group],
         strokeOpacity: 0.5,
       },
@@ -167,7 +135,7 @@ export function paintOverview(
         REPEAT_OPACITY,
       ),
       {
-        d: buildDiffPath(tile, groupRows, firstPasses, diffs, 'added'),
+        d: buildDiffPath(tile, groupRows, firstPasses, content, 'added'),
         stroke: colours.text,
         strokeDasharray: STAGED_DASH,
       },

@@ -1,4 +1,5 @@
-import type { TileAxis } from '../../../components/timeline/tiles';
+import { convertToPosition } from '../../../components/timeline/axis';
+import type { Tile, TileAxis } from '../../../components/timeline/tiles';
 import { getVisibleSections } from '../../../components/timeline/timeGrid';
 import {
   passesBetween,
@@ -7,6 +8,8 @@ import {
 } from '../../../music/timeline';
 import type { Group } from '../../../types/ids';
 import type { Ticks } from '../../../types/units';
+import type { Band } from './eventPaths';
+import type { OverviewRow } from './overviewRows';
 
 /** One pass of a pattern, with an x axis in the pattern's own ticks. */
 export interface TilePass {
@@ -16,6 +19,9 @@ export interface TilePass {
   isRepeat: boolean;
 }
 
+export type PassBand = TilePass & Band;
+
+const ROW_PADDING = 3;
 /** A pattern narrower than this is stretched over its section instead of being repeated. */
 const MIN_PASS_WIDTH = 3;
 
@@ -52,4 +58,14 @@ export function listTilePasses(
       }),
     );
   });
+}
+
+export function getBands(
+  tile: Tile,
+  row: OverviewRow,
+  passes: readonly TilePass[],
+): PassBand[] {
+  const top = convertToPosition(tile.y, row.top) + ROW_PADDING;
+  const height = row.height * tile.y.scale - 2 * ROW_PADDING;
+  return passes.map(pass => ({ ...pass, top, height }));
 }

@@ -8,7 +8,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../components/Text';
 import { Playhead } from '../../../../components/timeline/Playhead';
-import { Ruler, RULER_HEIGHT } from '../../../../components/timeline/Ruler';
+import { Ruler, useRulerHeight } from '../../../../components/timeline/Ruler';
 import type { Painter } from '../../../../components/timeline/shapes';
 import { Surface } from '../../../../components/timeline/Surface';
 import { TileLayer } from '../../../../components/timeline/TileLayer';
@@ -65,7 +65,7 @@ export function FaderCanvas({
   const { step } = editor.cellGrid;
   const { colours } = useTheme();
   const [{ faderTool }] = useEditorTools();
-  const laneHeight = height - RULER_HEIGHT;
+  const laneHeight = height - useRulerHeight();
   const ruler = usePatternRuler(
     target,
     width - GUTTER_WIDTH,
@@ -129,6 +129,7 @@ export function FaderCanvas({
           viewport={viewport}
           isTabStop
           onPress={pointer => GESTURES[faderTool](editor, pointer)}
+          getCursor={() => 'crosshair'}
           onHover={pointer =>
             editor.overlay.set(
               pointer && {

@@ -18,6 +18,7 @@ import type { Ticks } from '../../../../types/units';
 import {
   buildLanePaths,
   buildNotesPath,
+  buildStagedLanePath,
   getValuePosition,
   type Band,
 } from '../../overview/eventPaths';
@@ -106,26 +107,6 @@ function buildDotsPath(band: Band, points: readonly FaderPoint[]): string {
     .join('');
 }
 
-/** The step line through the points of `lane` whose values differ from `storedLane`. */
-function buildStagedPath(band: Band, lane: Lane, storedLane: Lane): string {
-  let path = '';
-  let isContinuing = false;
-  lane.points.forEach((point, index) => {
-    const nextTick = Math.min(
-      lane.points[index + 1]?.tick ?? Infinity,
-      band.length,
-    );
-    const isDrawn =
-      intersectsTile(band.x, point.tick, nextTick) &&
-      point.value !== getLaneValue(storedLane, point.tick);
-    if (isDrawn) {
-      path += `${isContinuing ? 'L' : 'M'}${getTilePosition(band.x, point.tick)} ${getValuePosition(band, point.value)}H${getTilePosition(band.x, nextTick)}`;
-    }
-    isContinuing = isDrawn;
-  });
-  return path;
-}
-
 /** The final value, which a repeat of the pattern holds until its first point. */
 function buildCarryOverPath(band: Band, lane: Lane): string {
   const y = getValuePosition(band, getLaneValue(lane, band.length - 1));
@@ -160,7 +141,7 @@ export function paintCurve(
     },
     { d: line, stroke: colour, strokeWidth: 2 },
     {
-      d: buildStagedPath(band, lane, storedLane),
+      d: buildStagedLanePath(band, lane, storedLane),
       stroke: colours.text,
       strokeWidth: 2,
       strokeDasharray: STAGED_DASH,

@@ -7,6 +7,7 @@ import { Chip } from '../../../../components/Chip';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
 import { useLayout } from '../../../../hooks/useLayout';
+import { useAppSelector } from '../../../../hooks/useStore';
 import { formatSignature } from '../../../../music/arrange/describeScene';
 import { count, formatTempo } from '../../../../text/quantities';
 import { SPACE } from '../../../../theme';
@@ -28,10 +29,13 @@ export function PatternBar({ target, onOpenSheet }: Props): ReactElement {
   const { makeUnique } = useSceneCommands(target);
   const openRecorder = useOpenRecorder();
   const sharingText = describeSharing(target);
+  const isPitchTab = useAppSelector(state => state.editor.tab === 'pitch');
+  // The piano roll needs the height, and the editor's menu has the same settings.
+  const showsSettings = size !== 'phone' || (!sharingText && !isPitchTab);
   const timingText = `${formatTempo(draft.staged.tempo)} BPM · ${formatSignature(scene.signature)}`;
   return (
     <View style={styles.bar}>
-      {(size !== 'phone' || !sharingText) && (
+      {showsSettings && (
         <>
           <Chip
             label={size === 'phone' ? patternId : `Pattern ${patternId}`}
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.s,
+    minHeight: SPACE.xs,
     marginVertical: 2,
   },
   timing: { flexShrink: 1 },

@@ -1,19 +1,15 @@
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import Copy from 'lucide-react-native/icons/copy';
-import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Magnet from 'lucide-react-native/icons/magnet';
-import Scissors from 'lucide-react-native/icons/scissors';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import SquareDashed from 'lucide-react-native/icons/square-dashed';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu } from '../../../../components/ActionMenu';
+import { ContextMenu } from '../../../../components/ContextMenu';
 import { IconButton } from '../../../../components/IconButton';
 import { Sheet } from '../../../../components/Sheet';
+import type { Position } from '../../../../components/timeline/pressTracker';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useShortcuts } from '../../../../hooks/useShortcuts';
 import { count } from '../../../../text/quantities';
+import { listNoteActions } from './listNoteActions';
 import { NoteInspector } from './NoteInspector';
 import { QuantiseSheet } from './QuantiseSheet';
 import type { RollEditor } from './RollEditor';
@@ -22,10 +18,18 @@ import type { NoteCommands } from './useNoteCommands';
 interface Props {
   editor: RollEditor;
   commands: NoteCommands;
+  /** Null while the context menu is closed. */
+  contextMenuPosition: Position | null;
+  onCloseContextMenu: () => void;
 }
 
 /** The toolbar buttons that act on the selection, and their sheets. */
-export function NoteActions({ editor, commands }: Props): ReactElement {
+export function NoteActions({
+  editor,
+  commands,
+  contextMenuPosition,
+  onCloseContextMenu,
+}: Props): ReactElement {
   const { size } = useLayout();
   const [sheet, setSheet] = useState<'menu' | 'inspector' | 'quantise' | null>(
     null,
@@ -33,7 +37,7 @@ export function NoteActions({ editor, commands }: Props): ReactElement {
   const closeSheet = (): void => setSheet(null);
   const openQuantise = (): void => setSheet('quantise');
   const isSelectionEmpty = editor.selection.length === 0;
-  const isPadEmpty = editor.notes.length === 0;
+  const actions = listNoteActions(editor, commands, openQuantise);
   useShortcuts([
     {
       section: 'Pitch',
@@ -64,53 +68,16 @@ export function NoteActions({ editor, commands }: Props): ReactElement {
         subtitle={`${editor.selection.length} of ${count(editor.notes.length, 'note')} selected`}
         visible={sheet === 'menu'}
         onClose={closeSheet}
-        actions={[
-          {
-            label: 'Select all',
-            icon: SquareDashed,
-            disabled: isPadEmpty,
-            onPress: commands.selectAll,
-          },
-          {
-            label: 'Duplicate',
-            icon: CopyPlus,
-            disabled: isSelectionEmpty,
-            onPress: commands.duplicateSelection,
-          },
-          {
-            label: 'Copy',
-            icon: Copy,
-            disabled: isSelectionEmpty,
-            onPress: commands.copySelection,
-          },
-          {
-            label: 'Cut',
-            icon: Scissors,
-            disabled: isSelectionEmpty,
-            onPress: commands.cutSelection,
-          },
-          {
-            label: 'Paste',
-            icon: ClipboardPaste,
-            detail: 'To choose where, tap a spot with the Select tool.',
-            disabled: !commands.canPaste,
-            onPress: commands.pasteClipboard,
-          },
-          {
-            label: 'Quantise',
-            icon: Magnet,
-            disabled: isPadEmpty,
-            onPress: openQuantise,
-          },
-          {
-            label: 'Delete',
-            icon: Trash,
-            danger: true,
-            disabled: isSelectionEmpty,
-            onPress: commands.removeSelection,
-          },
-        ]}
+        actions={actions}
       />
+      {contextMenuPosition && (
+        <ContextMenu
+          label="Notes"
+          position={contextMenuPosition}
+          actions={actions}
+          onClose={onCloseContextMenu}
+        />
+      )}
       <QuantiseSheet
         visible={sheet === 'quantise'}
         onClose={closeSheet}

@@ -1,7 +1,8 @@
 import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Playhead } from '../../../../components/timeline/Playhead';
-import { Ruler, RULER_HEIGHT } from '../../../../components/timeline/Ruler';
+import type { Position } from '../../../../components/timeline/pressTracker';
+import { Ruler, useRulerHeight } from '../../../../components/timeline/Ruler';
 import { Surface } from '../../../../components/timeline/Surface';
 import type { FrameSize } from '../../../../components/timeline/TimelineFrame';
 import type { Viewport } from '../../../../components/timeline/useAxis';
@@ -15,7 +16,8 @@ import { SPACE } from '../../../../theme';
 import { EmptyHint } from '../tools/EmptyHint';
 import { usePatternRuler } from '../tools/usePatternRuler';
 import type { EditorTarget } from '../useEditorTarget';
-import { getHoverOverlay } from './gestures/hover';
+import { getHoverOverlay, getRollCursor } from './gestures/hover';
+import { selectMenuTarget } from './gestures/selectMenuTarget';
 import { startRollGesture } from './gestures/startRollGesture';
 import { NotesLayer } from './NotesLayer';
 import { OverlayLayers } from './OverlayLayers';
@@ -34,6 +36,7 @@ interface Props extends FrameSize {
   showsVelocity: boolean;
   viewportRef: Ref<Viewport>;
   surfaceRef: Ref<View>;
+  onOpenContextMenu: (windowPosition: Position) => void;
 }
 
 /** `tickScale` and `rowHeight` are the initial zoom. */
@@ -49,7 +52,7 @@ const TOUCH_METRICS = {
   rowHeight: 24,
   velocityHeight: 88,
 };
-const MAX_VELOCITY_FRACTION = 0.18;
+const MAX_VELOCITY_FRACTION = 0.15;
 const MIN_VELOCITY_HEIGHT = 44;
 
 export function PianoRoll({
@@ -58,6 +61,7 @@ export function PianoRoll({
   showsVelocity,
   viewportRef,
   surfaceRef,
+  onOpenContextMenu,
   width,
   height,
 }: Props): ReactElement {
@@ -70,7 +74,8 @@ export function PianoRoll({
     MIN_VELOCITY_HEIGHT,
     metrics.velocityHeight,
   );
-  const rollHeight = height - RULER_HEIGHT - (showsVelocity ? laneHeight : 0);
+  const rollHeight =
+    height - useRulerHeight() - (showsVelocity ? laneHeight : 0);
   const ruler = usePatternRuler(
     target,
     width - metrics.gutterWidth,
@@ -101,6 +106,11 @@ export function PianoRoll({
           onPress={pointer =>
             startRollGesture(editor, pitchTool, host, pointer)
           }
+          getCursor={pointer => getRollCursor(editor, pitchTool, pointer)}
+          onSecondaryClick={(pointer, windowPosition) => {
+            selectMenuTarget(editor, pointer);
+            onOpenContextMenu(windowPosition);
+          }}
           onHover={pointer =>
             editor.overlay.set(
               pointer && getHoverOverlay(editor, pitchTool, pointer),

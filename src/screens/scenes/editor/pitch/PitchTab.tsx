@@ -1,10 +1,11 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import type { View } from 'react-native';
 import { Card } from '../../../../components/Card';
 import { Section } from '../../../../components/Section';
+import type { Position } from '../../../../components/timeline/pressTracker';
 import { TimelineFrame } from '../../../../components/timeline/TimelineFrame';
 import type { Viewport } from '../../../../components/timeline/useAxis';
 import { ZoomButtons } from '../../../../components/timeline/ZoomButtons';
@@ -39,6 +40,7 @@ function PitchEditor({ target }: Props): ReactElement {
   const [tools, setTools] = useEditorTools();
   const viewportRef = useRef<Viewport>(null);
   const surfaceRef = useRef<View>(null);
+  const [menuPosition, setMenuPosition] = useState<Position | null>(null);
   const editor = useRollEditor(target);
   const commands = useNoteCommands(editor, project);
   const showsVelocity = tools.showsVelocity ?? !short;
@@ -69,13 +71,19 @@ function PitchEditor({ target }: Props): ReactElement {
           onChange={pitchTool => setTools({ pitchTool })}
         />
         <ZoomButtons viewportRef={viewportRef} />
-        <NoteActions editor={editor} commands={commands} />
+        <NoteActions
+          editor={editor}
+          commands={commands}
+          contextMenuPosition={menuPosition}
+          onCloseContextMenu={() => setMenuPosition(null)}
+        />
       </Toolbar>
       <TimelineFrame>
         {size => (
           <PianoRoll
             {...size}
             surfaceRef={surfaceRef}
+            onOpenContextMenu={setMenuPosition}
             target={target}
             editor={editor}
             showsVelocity={showsVelocity}

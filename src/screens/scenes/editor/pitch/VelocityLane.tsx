@@ -104,7 +104,6 @@ function StemLayers({
 
   return (
     <>
-      {' '}
       <TileLayer viewport={viewport} paint={paintStems} />
       <TileLayer
         viewport={viewport}

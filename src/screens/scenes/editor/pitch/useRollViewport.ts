@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import {
   readAxis,
   scrollAxis,
@@ -21,6 +21,8 @@ import { getPitchRow, ROW_COUNT } from './rollGeometry';
 
 const MIN_ROW_HEIGHT = 7;
 const MAX_ROW_HEIGHT = 56;
+/** A rotation changes the height by more points than this, and a notice by fewer. */
+const MIN_RECENTER_DELTA = 90;
 
 /** The middle of the pad's pitch range, moved as far as is needed to show the note nearest `tick`. */
 function getCenterRow(
@@ -70,11 +72,20 @@ export function useRollViewport(
   });
   useEffect(() => centerNotes(), [editor.padId.pad]);
 
+  const previousHeight = useRef(height);
+  useEffect(() => {
+    if (Math.abs(height - previousHeight.current) > MIN_RECENTER_DELTA) {
+      centerNotes();
+    }
+    previousHeight.current = height;
+  }, [height]);
+
   const { revealRequests } = editor;
   useEffect(
     () =>
       revealRequests.add(({ tick, pitch }) => {
         const row = getPitchRow(pitch);
+        tickAxis.isPagingPaused.set(true);
         scrollIntoView(tickAxis, {
           from: tick - TICKS_PER_STEP,
           to: tick + 2 * TICKS_PER_STEP,

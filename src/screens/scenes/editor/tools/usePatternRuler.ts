@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { PlayheadValue } from '../../../../components/timeline/Playhead';
 import { MAX_TICK_SCALE } from '../../../../components/timeline/timeGrid';
 import { useAxis, type Axis } from '../../../../components/timeline/useAxis';
+import { usePlayheadPaging } from '../../../../components/timeline/usePlayheadPaging';
 import { usePlayhead } from '../../../../hooks/usePlayhead';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { getEndTick } from '../../../../music/notes/editScope';
@@ -34,19 +35,22 @@ export function usePatternRuler(
     (): Passage => ({ kind: 'pattern', pattern: patternId, signature }),
     [patternId, signature],
   );
+  const axis = useAxis({
+    size: width,
+    length: getEndTick(pattern, signature),
+    maxScale: MAX_TICK_SCALE,
+    initialScale,
+    initialCenter,
+  });
+  const playhead = usePlayhead(passage);
+  usePlayheadPaging(axis, playhead);
   return {
-    axis: useAxis({
-      size: width,
-      length: getEndTick(pattern, signature),
-      maxScale: MAX_TICK_SCALE,
-      initialScale,
-      initialCenter,
-    }),
+    axis,
     timeline: useMemo(
       () => buildTimeline(draft.staged, passage),
       [draft.staged, passage],
     ),
-    playhead: usePlayhead(passage),
+    playhead,
     onPress: usePlayFromTick({ kind: 'scene', scene: sceneNumber }),
   };
 }

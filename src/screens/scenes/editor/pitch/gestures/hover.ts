@@ -1,6 +1,7 @@
 import type { Pointer } from '../../../../../components/timeline/interaction';
 import { formatTickPosition } from '../../../../../music/notes/editScope';
 import { pitchName } from '../../../../../music/scales';
+import type { MouseCursor } from '../../../../../services/Host';
 import type { PitchTool } from '../../../../../state/editorTools';
 import type { RollEditor, RollOverlay } from '../RollEditor';
 import { findNoteHit, getNoteRegion } from '../rollGeometry';
@@ -23,4 +24,19 @@ export function getHoverOverlay(
       hit?.edge && tool !== 'erase' ? { note, edge: hit.edge } : undefined,
     readout: `${pitchName(note.pitch)} · ${formatTickPosition(note.tick, editor.signature)}`,
   };
+}
+
+export function getRollCursor(
+  editor: RollEditor,
+  tool: PitchTool,
+  pointer: Pointer,
+): MouseCursor {
+  const hit = findNoteHit(editor.notes, editor.selection, pointer);
+  if (!hit) {
+    return tool === 'select' ? 'crosshair' : 'auto';
+  }
+  if (tool === 'erase') {
+    return 'pointer';
+  }
+  return hit.edge ? 'ew-resize' : 'move';
 }

@@ -53,13 +53,17 @@ function getStepCount(
   return Math.sign(distance) * Math.ceil(Math.abs(distance));
 }
 
-/** Drags `notes` in time and pitch by their member `grabbed`. */
+/** Drags `notes` in time and pitch by their member `grabbed`. With `isCopy`, the originals stay. */
 export function startMove(
   editor: RollEditor,
   notes: readonly Note[],
   grabbed: Note,
   origin: Pointer,
+  isCopy: boolean,
 ): Interaction {
+  const source = isCopy
+    ? { verb: 'Duplicated', before: [] }
+    : { verb: 'Moved', before: notes };
   const grabbedIndex = notes.indexOf(grabbed);
   // Under scale lock the intervals change, so the notes must be painted again.
   const keepsIntervals = editor.allowedPitches.length === ROW_COUNT;
@@ -82,11 +86,7 @@ export function startMove(
         editor.signature,
       );
       editor.overlay.set({
-        edit: {
-          verb: 'Moved',
-          before: notes,
-          after: keepsIntervals ? notes : transposed,
-        },
+        edit: { ...source, after: keepsIntervals ? notes : transposed },
         rowShift: keepsIntervals
           ? grabbed.pitch - transposed[grabbedIndex].pitch
           : 0,
@@ -96,8 +96,7 @@ export function startMove(
     },
     onDrop: () =>
       editor.stageEdit({
-        verb: 'Moved',
-        before: notes,
+        ...source,
         after: shiftNotes(transposed, tickShift, editor.endTick),
       }),
     onFinalize: editor.overlay.clear,

@@ -30,11 +30,12 @@ function startNoteDrag(
   editor: RollEditor,
   { note, edge }: NoteHit,
   origin: Pointer,
+  isCopy: boolean,
 ): Interaction {
   const notes = editor.selection.includes(note) ? editor.selection : [note];
   return edge
     ? startResize(editor, notes, note, edge, origin)
-    : startMove(editor, notes, note, origin);
+    : startMove(editor, notes, note, origin, isCopy);
 }
 
 function startBackgroundGesture(
@@ -60,7 +61,7 @@ function startBackgroundGesture(
   };
 }
 
-/** Chooses the gesture for a press on the roll. Holding Alt turns snap off for that gesture. */
+/** Chooses the gesture for a press on the roll. Alt turns snap off, and Command or Control drags a copy. */
 export function startRollGesture(
   snappedEditor: RollEditor,
   tool: PitchTool,
@@ -78,7 +79,7 @@ export function startRollGesture(
   if (!hit) {
     return startBackgroundGesture(editor, tool, host, origin);
   }
-  const drag = startNoteDrag(editor, hit, origin);
+  const drag = startNoteDrag(editor, hit, origin, command);
   if (hit.isHandle) {
     // A handle covers the neighbouring cells, which must still take taps.
     return {
