@@ -41,10 +41,13 @@ export function chooseProject(choice: ProjectChoice): Thunk {
     }
     dispatch(readEnded({ id, failure: null }));
     try {
-      await context.drafts.load(id);
       if (home && home.serial === selectUnit(getState())?.serial) {
+        // The read replaces a lost file, or fails with the same error.
+        await context.drafts.load(id).catch(() => {});
         await readSavedProject(context, home);
         await dispatch(readSoundNames(home));
+      } else {
+        await context.drafts.load(id);
       }
     } catch (error) {
       dispatch(readEnded({ id, failure: toFailure(error) }));

@@ -83,6 +83,11 @@ export class Drafts {
     return this.known.get(id) ?? null;
   }
 
+  /** Available even if the project cannot be loaded. */
+  getEdits(id: ProjectId): readonly StagedEdit[] {
+    return this.editRows.editsOf(id);
+  }
+
   /** The project as it is this instant. Take it again after every wait. */
   current(id: ProjectId): LoadedProject {
     const project = this.loaded.get(id);

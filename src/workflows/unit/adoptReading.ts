@@ -2,7 +2,11 @@ import { holdsSong } from '../../formats/project/compareArchives';
 import { openProject } from '../../formats/project/projectFile';
 import { NOTHING_KEPT } from '../../music/keptByApp';
 import type { UnitIdentity } from '../../services/DeviceLink';
-import { idOfHome, type ProjectRecord } from '../../storage/ProjectStore';
+import {
+  idOfHome,
+  type ProjectRecord,
+  type ProjectId,
+} from '../../storage/ProjectStore';
 import type { ProjectNumber } from '../../types/ids';
 import type { Context } from '../Context';
 import { loadedFrom, type LoadedProject } from '../projects/Drafts';
@@ -43,6 +47,25 @@ function rebased(project: LoadedProject, found: Reading): LoadedProject {
   return loadedFrom(record, openProject(found.bytes), project.draft.edits);
 }
 
+/** If storage has lost every copy of the project, puts its staged edits on top of `found`. */
+async function recoverMissingFile(
+  { content, drafts }: Context,
+  id: ProjectId,
+  found: Reading,
+): Promise<void> {
+  const known = drafts.record(id);
+  if (!known || (await content.has(known.content))) {
+    return;
+  }
+  if (known.pending && (await content.has(known.pending.intended))) {
+    return;
+  }
+  const record = { ...known, content: found.content, pending: null };
+  await drafts.save(
+    loadedFrom(record, openProject(found.bytes), drafts.getEdits(id)),
+  );
+}
+
 /**
  * Makes bytes just read from a unit the stored version of their project, with its staged edits
  * on top. Every read goes through here, so an unproved write is settled by whichever comes first.
@@ -57,6 +80,7 @@ export async function adoptReading(
   const { content, drafts, units } = context;
   const id = idOfHome({ serial: unit.serial, number });
   const found = { bytes, content: await content.put(bytes) };
+  await recoverMissingFile(context, id, found);
   await drafts.load(id);
   const known = drafts.record(id);
   let project: LoadedProject;
