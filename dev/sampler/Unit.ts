@@ -31,7 +31,8 @@ export interface UnitOptions extends ProfileOptions {
   clock: Clock;
   /** Instant by default. The waits that the hardware's rules ask for hold either way. */
   timing?: Timing;
-  readPageSize?: 320 | 324;
+  /** 324 by default, and 320 on some units. */
+  readPageSize?: number;
   /** Sends each message in arbitrary pieces, with real-time bytes among them. */
   splitReplies?: boolean;
 }

@@ -21,6 +21,9 @@ const EDITS = [
   doubleBass,
 ];
 
+/** A unit sends 324 bytes. Cuts between read pages all leave the same state, so fewer pages cover as much. */
+const READ_PAGE_SIZE = 8192;
+
 export const EDIT_COUNT = EDITS.length;
 export const TAKE = { tick: 301, pad: 5, velocity: 77 };
 export const SETTLED = {
@@ -31,7 +34,7 @@ export const SETTLED = {
 };
 
 export async function createEditedApp() {
-  const app = await appWithBeat();
+  const app = await appWithBeat({ readPageSize: READ_PAGE_SIZE });
   for (const edit of EDITS) {
     await app.stage(edit);
   }
