@@ -1,4 +1,5 @@
 import equal from 'fast-deep-equal';
+import type { SoundInfo } from '../../music/sound';
 import type { ListedSound, UnitFiles } from '../../services/DeviceLink';
 import type { Records, Table } from '../../storage/Records';
 import type { SoundStore, StoredSound } from '../../storage/SoundStore';
@@ -78,6 +79,31 @@ export class SoundCache {
       info,
       content: await this.store.find(info),
     });
+  }
+
+  /**
+   * `describe` for several sounds. They are announced together, so that no render delays the next
+   * request. The caller holds the link, so that none of them can change meanwhile.
+   */
+  async describeBatch(
+    { serial, files }: SoundSource,
+    listing: readonly ListedSound[],
+  ): Promise<void> {
+    const infos: SoundInfo[] = [];
+    for (const sound of listing) {
+      infos.push(await files.describeSample(sound));
+    }
+    const contents = await Promise.all(
+      infos.map(info => this.store.find(info)),
+    );
+    listing.forEach(({ slot }, index) =>
+      this.remember({
+        serial,
+        slot,
+        info: infos[index],
+        content: contents[index],
+      }),
+    );
   }
 
   /** Makes sure that the app holds the sound as the unit has it now, downloading it only if it must. */

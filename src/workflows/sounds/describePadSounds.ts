@@ -10,18 +10,14 @@ export async function describePadSounds(
   serial: Serial,
   project: Project,
 ): Promise<void> {
-  requireUnit(link, serial);
-  const source = { serial, files: link };
   const slots = new Set(slotsUsed(project));
-  const listed = await soundCache.list(source);
-  // Holds back background reads, so that no thumbnail is read between two names.
-  const releaseLink = link.reserveForNotes();
-  try {
-    for (const sound of listed.filter(({ slot }) => slots.has(slot))) {
-      requireUnit(link, serial);
-      await soundCache.describe(source, sound);
-    }
-  } finally {
-    releaseLink();
-  }
+  await link.exclusive(async files => {
+    requireUnit(link, serial);
+    const source = { serial, files };
+    const listing = await soundCache.list(source);
+    await soundCache.describeBatch(
+      source,
+      listing.filter(({ slot }) => slots.has(slot)),
+    );
+  });
 }

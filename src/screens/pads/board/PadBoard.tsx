@@ -1,10 +1,9 @@
 import equal from 'fast-deep-equal';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DragPreview } from '../../../components/drag/DragPreview';
 import { Text } from '../../../components/Text';
 import { useSize } from '../../../hooks/useSize';
-import { useHost } from '../../../hooks/useWorkflows';
 import { clamp } from '../../../music/limits';
 import { listFields } from '../../../music/padEdits/padUpdates';
 import { ALL_PADS, padAt, padName } from '../../../music/pads';
@@ -16,6 +15,7 @@ import { GroupOverview } from './GroupOverview';
 import { PadTile } from './PadTile';
 import { SelectionBar } from './SelectionBar';
 import { usePadDrag } from './usePadDrag';
+import { usePadPress } from './usePadPress';
 
 interface Props {
   editor: PadEditor;
@@ -39,9 +39,8 @@ function getColumnCount(width: number, groupCount: number): number {
 
 /** The pads of a bank, laid out like the keypad. */
 export function PadBoard({ editor, header }: Props): ReactElement {
-  const host = useHost();
-  const { bank, selection, setSheet } = editor;
-  const { pressPad, isMultiSelect } = selection;
+  const { bank, selection } = editor;
+  const handlePress = usePadPress(editor);
   const { width, height, onLayout } = useSize();
   const drag = usePadDrag(editor);
 
@@ -55,25 +54,6 @@ export function PadBoard({ editor, header }: Props): ReactElement {
     Math.floor(groupHeight / 4) - SPACE.s,
     MIN_TILE_HEIGHT,
     MAX_TILE_HEIGHT,
-  );
-
-  const handlePress = useCallback(
-    (id: PadId) => {
-      const { command, shift } = host.modifiers();
-      const isAdditive = isMultiSelect || command || shift;
-      host.haptic();
-      pressPad(id, isAdditive);
-      // Building a selection is silent, so that it can be done during a performance.
-      if (isAdditive) {
-        return;
-      }
-      if (padAt(bank.project, id).slot > 0) {
-        bank.playPad(id);
-      } else if (!bank.blockedReason) {
-        setSheet({ kind: 'sound', pad: id });
-      }
-    },
-    [bank, host, isMultiSelect, pressPad, setSheet],
   );
 
   function renderTile(id: PadId): ReactElement {

@@ -107,7 +107,7 @@ function PadTileView({
             {length}
           </Text>
         </View>
-        {info ? (
+        {peaks.length > 0 ? (
           <Waveform
             peaks={peaks}
             height={height - TEXT_HEIGHT - 3 * padding}
@@ -115,6 +115,7 @@ function PadTileView({
           />
         ) : (
           <View style={styles.placeholder}>
+            {info && <View style={styles.baseline} />}
             {isEmpty && <Icon icon={Plus} tone="soft" size={18} />}
             {isSupertone(pad) && (
               <Icon icon={AudioWaveform} tone={id.group} size={18} />
@@ -164,5 +165,6 @@ const useStyles = makeStyles(({ colours }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   length: { flex: 1, textAlign: 'right' },
   name: { flex: 1 },
+  baseline: { alignSelf: 'stretch', height: 2, backgroundColor: colours.line },
   placeholder: { alignItems: 'center' },
 }));
