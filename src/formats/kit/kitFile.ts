@@ -20,7 +20,7 @@ export const KIT_MANIFEST_PATH = 'padloft-kit.json';
 export const KIT_PADS_PATH = 'pads.tar';
 const FORMAT_VERSION = 1;
 
-export interface KitManifest extends Omit<Kit, 'pads'> {
+interface KitManifest extends Omit<Kit, 'pads'> {
   sounds: { slot: Slot; name: string }[];
 }
 

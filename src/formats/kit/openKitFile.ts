@@ -23,7 +23,7 @@ const MAX_METADATA_SIZE: ByteCount = 1_000_000;
 /** The longest sound at the highest sample rate takes 5.3 MB. */
 const MAX_SOUND_SIZE: ByteCount = 16_000_000;
 
-export interface KitOutline extends Kit {
+interface KitOutline extends Kit {
   /** Only the sounds that a pad references. */
   sounds: { slot: Slot; readCompressed(): Promise<CompressedSound> }[];
 }

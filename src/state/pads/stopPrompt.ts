@@ -4,7 +4,7 @@ import type { Context } from '../../workflows/Context';
 import type { Thunk } from '../store';
 
 /** `playback`: a project write will stop the unit. `supertone`: the user must stop it. */
-export type StopReason = 'playback' | 'supertone';
+type StopReason = 'playback' | 'supertone';
 
 export const stopPromptSlice = createSlice({
   name: 'stopPrompt',
