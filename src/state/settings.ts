@@ -28,3 +28,13 @@ export function changeSettings(changes: Partial<Settings>): Thunk {
 export function selectThemeModel({ settings }: RootState): Model {
   return settings.themeOverride ?? settings.lastModel ?? 'ep133';
 }
+
+/** A null `audioInputId` selects the device automatically. */
+export function setAudioInput(audioInputId: string | null): Thunk {
+  return async (dispatch, _getState, { inputMonitor }) => {
+    await Promise.all([
+      dispatch(changeSettings({ audioInputId })),
+      inputMonitor.selectDevice(audioInputId),
+    ]);
+  };
+}

@@ -48,6 +48,7 @@ export async function startApp(services: Services): Promise<RunningApp> {
   const store = createStore(context);
   const settings = await context.settings.load();
   store.dispatch(settingsChanged(settings));
+  await context.inputMonitor.selectDevice(settings.audioInputId);
   const subscriptions = mirror(context, store.dispatch);
   subscriptions.push(
     store.subscribe(() => {

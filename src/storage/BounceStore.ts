@@ -6,7 +6,7 @@ import type { BounceId, BounceRecord, Stem } from './BounceRecord';
 import type { Records, Table } from './Records';
 import { Turns } from './Turns';
 
-const BOUNCE_DIRECTORY = 'bounces';
+export const BOUNCE_DIRECTORY = 'bounces';
 
 export function listStemPaths(stems: readonly Stem[]): string[] {
   return stems.flatMap(stem => stem.file?.path ?? []);

@@ -58,7 +58,9 @@ export class Records {
   constructor(database: OpenDatabase, files: FileStore) {
     this.database = database;
     this.rows = new Rows(database.adapter);
-    this.contents = new ContentStore(files, () => this.referredContents());
+    this.contents = new ContentStore(files, () =>
+      this.listReferencedContents(TABLE_NAMES),
+    );
   }
 
   table<Value>(definition: TableDefinition<Value>): Table<Value> {
@@ -167,9 +169,12 @@ export class Records {
   }
 
   /** Rejects if a list file is unreadable, which stops the sweep before it removes anything. */
-  private async referredContents(): Promise<Set<ContentId>> {
+  /** The content files that the records in `tableNames` refer to. */
+  async listReferencedContents(
+    tableNames: readonly TableName[],
+  ): Promise<Set<ContentId>> {
     const tables = await this.readInTurn(() =>
-      Promise.all(TABLE_NAMES.map(name => this.rows.read(name))),
+      Promise.all(tableNames.map(name => this.rows.read(name))),
     );
     const referredIds = new Set<ContentId>();
     for (const row of tables.flat()) {

@@ -16,6 +16,8 @@ export interface Settings {
   largeSceneGrid: boolean;
   defaultPadSettings: DefaultPadSettings;
   playFromApp: boolean;
+  /** Null selects the device automatically. */
+  audioInputId: string | null;
   soundCheckDone: boolean;
   connectAtStart: boolean;
   storageNoticeDismissed: boolean;
@@ -28,6 +30,7 @@ export const DEFAULT_SETTINGS: Settings = {
   largeSceneGrid: false,
   defaultPadSettings: FACTORY_PAD_SETTINGS,
   playFromApp: false,
+  audioInputId: null,
   soundCheckDone: false,
   connectAtStart: false,
   storageNoticeDismissed: false,
@@ -47,6 +50,7 @@ const CHECKS: Record<keyof Settings, Check> = {
   largeSceneGrid: isBoolean,
   defaultPadSettings: isDefaultPadSettings,
   playFromApp: isBoolean,
+  audioInputId: isText,
   soundCheckDone: isBoolean,
   connectAtStart: isBoolean,
   storageNoticeDismissed: isBoolean,

@@ -1,6 +1,36 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { SPACE } from '../../theme';
 import { Screen } from '../navigation/Screen';
+import { AboutSection } from './about/AboutSection';
+import { AppearanceSection } from './AppearanceSection';
+import { AudioSection } from './AudioSection';
+import { DefaultPadSection } from './DefaultPadSection';
+import { StorageSection } from './StorageSection';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings" />;
+  const hasTwoColumns = useLayout().size !== 'phone';
+  const columnStyle = [styles.stack, hasTwoColumns && styles.column];
+  return (
+    <Screen title="Settings">
+      <View style={[styles.stack, hasTwoColumns && styles.columns]}>
+        <View style={columnStyle}>
+          <AppearanceSection />
+          <DefaultPadSection />
+          <AudioSection />
+        </View>
+        <View style={columnStyle}>
+          <StorageSection />
+          <AboutSection />
+        </View>
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.l },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -48,7 +48,7 @@ export class InputMonitor {
     };
   }
 
-  selectDevice(deviceId: string): Promise<void> {
+  selectDevice(deviceId: string | null): Promise<void> {
     this.selectedDeviceId = deviceId;
     return this.reopenStream();
   }

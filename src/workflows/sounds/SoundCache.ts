@@ -8,7 +8,7 @@ import {
   unitSoundStore,
   type UnitSound,
 } from '../../storage/UnitSoundStore';
-import type { Serial, Slot } from '../../types/ids';
+import type { ContentId, Serial, Slot } from '../../types/ids';
 import { Listeners } from '../../types/Listeners';
 import type { WorkOptions } from '../../types/work';
 
@@ -130,6 +130,21 @@ export class SoundCache {
     );
     this.remember({ serial, ...stored });
     return stored;
+  }
+
+  /** Drops every reference to cached PCM, and keeps the descriptions. Resolves with the dropped content ids. */
+  async evictAudio(): Promise<ContentId[]> {
+    const cachedSounds = this.all().filter(sound => sound.content !== null);
+    const evictedSounds = cachedSounds.map(sound => ({
+      ...sound,
+      content: null,
+    }));
+    for (const sound of evictedSounds) {
+      this.known.set(idOfUnitSound(sound), sound);
+      this.changes.emit(sound.serial, sound.slot, sound);
+    }
+    await this.records.write(evictedSounds.map(sound => this.table.put(sound)));
+    return cachedSounds.flatMap(sound => sound.content ?? []);
   }
 
   private remember(sound: UnitSound): UnitSound {

@@ -7,7 +7,9 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useInputLevels } from '../../../hooks/useAudioInput';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { useWorkflows } from '../../../hooks/useWorkflows';
+import { setAudioInput } from '../../../state/settings';
 import type { InputStatus } from '../../../workflows/recording/InputMonitor';
 import { MicrophoneNotice } from '../../samples/recordings/MicrophoneNotice';
 
@@ -28,6 +30,7 @@ export function InputPanel({
   isLocked,
   expectsUnitAudio = true,
 }: Props): ReactElement {
+  const dispatch = useAppDispatch();
   const { inputMonitor } = useWorkflows();
   const retryAction: Action = {
     label: 'Retry',
@@ -67,7 +70,7 @@ export function InputPanel({
             }))}
             value={device.id}
             disabled={isLocked}
-            onChange={id => inputMonitor.selectDevice(id)}
+            onChange={id => dispatch(setAudioInput(id))}
           />
           <LiveLevelMeter />
           {expectsUnitAudio && device.isBuiltInMicrophone && (
