@@ -1,3 +1,4 @@
+import type { LinkStatus } from '../../services/DeviceLink';
 import { AppError, hasCode } from '../../types/errors';
 import type { Serial } from '../../types/ids';
 import type { Job } from '../../workflows/jobs/Job';
@@ -59,12 +60,18 @@ function runOrResume(
   };
 }
 
-/** Runs `save`, or resumes the journal in `progress`. A refusal or a cancellation is rolled back at once. */
+/** After a conflict the unit holds newer work, so only the user may decide to revert. */
+function canRollBack(error: unknown, status: LinkStatus): boolean {
+  const isWritable = status.state === 'connected' && status.restart === null;
+  return isWritable && !hasCode(error, 'conflict');
+}
+
+/** Runs `save`, or resumes the journal in `progress`. A failure is rolled back at once if the unit is still writable. */
 export function runJournaledSave(
   save: JournaledSave,
   progress: SaveProgress,
 ): Thunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { link }) => {
     const unfinished = selectUnfinishedRestore(getState());
     // Pad trims cannot be converted while only some of them match the slot's sound.
     if (unfinished && unfinished.id !== progress.restoreId) {
@@ -79,7 +86,7 @@ export function runJournaledSave(
       const interrupted = selectUnfinishedRestore(getState());
       if (interrupted?.serial === save.serial) {
         progress.restoreId = interrupted.id;
-        if (hasCode(error, 'refused') || hasCode(error, 'cancelled')) {
+        if (canRollBack(error, link.status())) {
           await dispatch(
             resumeRestore({ restoreId: interrupted.id, direction: 'revert' }),
           );

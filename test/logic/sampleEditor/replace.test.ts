@@ -116,6 +116,33 @@ test('the old sound is put back at once if the unit refuses the new one', async 
   expect(getSamplerState(app.sampler)).toEqual(expected);
 });
 
+describe('if the new sound fails its CRC check', () => {
+  async function failReplace() {
+    const { app, replace } = await prepareCropReplace();
+    const { sampler } = app;
+    const initialState = getSamplerState(sampler);
+    sampler.faults.corruptWrites = true;
+    sampler.onChange(() => {
+      if (sampler.sound(SLOT)?.pcm.length === 2000) {
+        sampler.faults.corruptWrites = false;
+      }
+    });
+    await expect(replace()).rejects.toMatchObject({ code: 'notVerified' });
+    return { sampler, initialState, replace };
+  }
+
+  test('the old sound is put back at once', async () => {
+    const { sampler, initialState } = await failReplace();
+    expect(getSamplerState(sampler)).toEqual(initialState);
+  });
+
+  test('Retry writes the new sound', async () => {
+    const { sampler, replace } = await failReplace();
+    await replace();
+    expect(sampler.sound(SLOT).pcm).toEqual(RAMP.pcm.slice(1000, 3000));
+  });
+});
+
 describe('with the cable cut', () => {
   const CUT_COUNT = 6;
   let expected;

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../../../components/Notice';
 import { useAppSelector } from '../../../../hooks/useStore';
-import { selectUnverifiedProject } from '../../../../state/restore/slice';
+import {
+  selectUnfinishedRestore,
+  selectUnverifiedProject,
+} from '../../../../state/restore/slice';
 import type { Failure } from '../../../../types/errors';
 
 interface Props {
@@ -15,14 +18,19 @@ export function SaveFailureNotice({
   onSaveFile,
 }: Props): ReactElement {
   const unverifiedProject = useAppSelector(selectUnverifiedProject);
-  const warning = unverifiedProject
-    ? ` Do not open Project ${unverifiedProject} on the sampler until Retry has worked.`
-    : '';
+  const unfinished = useAppSelector(selectUnfinishedRestore);
+  const sentences = [
+    failure.message,
+    unfinished?.kind === 'replace' &&
+      'Padloft has a copy of the old sound, and offers to put it back if you close this.',
+    unverifiedProject &&
+      `Do not open Project ${unverifiedProject} on the sampler until Retry has worked.`,
+  ];
   return (
     <Notice
       tone="bad"
       title="Not saved yet. Nothing is lost."
-      message={failure.message + warning}
+      message={sentences.filter(Boolean).join(' ')}
       actions={onSaveFile && [{ label: 'Save WAV', onPress: onSaveFile }]}
     />
   );
