@@ -4,6 +4,13 @@ export function viewOf(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
+/** Reads `pcm` as 16-bit integers in the platform's byte order. It is copied only if its offset is odd. */
+export function getInt16Samples(pcm: Uint8Array): Int16Array {
+  const aligned = pcm.byteOffset % 2 === 0 ? pcm : new Uint8Array(pcm);
+  const sampleCount = Math.floor(aligned.length / 2);
+  return new Int16Array(aligned.buffer, aligned.byteOffset, sampleCount);
+}
+
 export function joinBytes(pieces: readonly Uint8Array[]): Uint8Array {
   const joined = new Uint8Array(
     pieces.reduce((size, piece) => size + piece.length, 0),

@@ -1,3 +1,4 @@
+import { getInt16Samples } from '../../../src/formats/bytes';
 import { clamp } from '../../../src/music/limits';
 import type { Sound } from '../../../src/music/sound';
 import type { Frames } from '../../../src/types/units';
@@ -21,12 +22,6 @@ export interface PcmSource {
 /** About 1 ms: long enough to smooth a discontinuity, and too short to hear as a fade. */
 const EDGE_FADE: Frames = 48;
 
-function toSamples(pcm: Uint8Array): Int16Array {
-  const aligned = pcm.byteOffset % 2 === 0 ? pcm : new Uint8Array(pcm);
-  const length = Math.floor(aligned.length / 2);
-  return new Int16Array(aligned.buffer, aligned.byteOffset, length);
-}
-
 export function createPcmSource(sound: Sound, trim: FrameRange): PcmSource {
   const { channels } = sound;
   const frameSize = 2 * channels;
@@ -34,7 +29,7 @@ export function createPcmSource(sound: Sound, trim: FrameRange): PcmSource {
     channels,
     length: trim.to - trim.from,
     read: (from, to) =>
-      toSamples(
+      getInt16Samples(
         sound.pcm.subarray(
           (trim.from + from) * frameSize,
           (trim.from + to) * frameSize,

@@ -4,8 +4,8 @@ import type { Frames } from '../../types/units';
 import type { Steps } from '../../types/work';
 import { crcOf } from '../bytes';
 import { measureChannelPeak } from '../wav/stereoPcm';
+import { FULL_SCALE_16 } from './sampleEncodings';
 
-const FULL_SCALE = 32768;
 const FRAMES_PER_STEP: Frames = 8192;
 
 export function* measureAudioPeak(audio: FloatAudio): Steps<number> {
@@ -30,7 +30,7 @@ function quantizeBlock(
     for (let frame = 0; frame < samples.length; frame++) {
       const value = Math.round(samples[frame] * scale);
       output[frame * channelCount + channelIndex] =
-        value >= FULL_SCALE ? FULL_SCALE - 1 : value;
+        value >= FULL_SCALE_16 ? FULL_SCALE_16 - 1 : value;
     }
   });
   // Every platform that the app runs on is little-endian, like the unit.
@@ -42,7 +42,7 @@ export function* encodeSound(
   audio: FloatAudio,
   { name, settings }: Pick<SoundInfo, 'name' | 'settings'>,
 ): Steps<Sound> {
-  const scale = FULL_SCALE / Math.max(1, yield* measureAudioPeak(audio));
+  const scale = FULL_SCALE_16 / Math.max(1, yield* measureAudioPeak(audio));
   const frameCount = getFrameCount(audio);
   const channels = audio.channels.length === 1 ? 1 : 2;
   const pcm = new Uint8Array(2 * channels * frameCount);

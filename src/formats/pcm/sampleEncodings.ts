@@ -4,10 +4,12 @@ export interface SampleEncoding {
   width: ByteCount;
   /** Returns the sample at `offset`, with full scale at 1. */
   readSample(view: DataView, offset: ByteCount): number;
+  /** True if an `Int16Array` can read the samples. Every supported platform is little-endian. */
+  isNativeInt16?: boolean;
 }
 
 const FULL_SCALE_8 = 2 ** 7;
-const FULL_SCALE_16 = 2 ** 15;
+export const FULL_SCALE_16 = 2 ** 15;
 const FULL_SCALE_24 = 2 ** 23;
 const FULL_SCALE_32 = 2 ** 31;
 
@@ -27,7 +29,11 @@ export function createIntegerEncoding(
     },
     (view, offset) => view.getInt32(offset, isLittleEndian) / FULL_SCALE_32,
   ];
-  return { width, readSample: readers[width - 1] };
+  return {
+    width,
+    readSample: readers[width - 1],
+    isNativeInt16: width === 2 && isLittleEndian,
+  };
 }
 
 /** IEEE floats of `width` 4 or 8. NaN and infinities become silence, since a filter would spread them. */
