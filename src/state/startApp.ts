@@ -8,6 +8,7 @@ import { jobsChanged } from './jobs';
 import { chooseProject } from './projects/reading';
 import { projectChanged, projectRemoved } from './projects/slice';
 import { loadRestores } from './restore/slice';
+import { recoverRecordings } from './samples/recordings';
 import { settingsChanged } from './settings';
 import { soundsSeen } from './sounds';
 import { createStore, type AppDispatch, type AppStore } from './store';
@@ -66,6 +67,7 @@ export async function startApp(services: Services): Promise<RunningApp> {
   if (settings.connectAtStart) {
     store.dispatch(connect());
   }
+  store.dispatch(recoverRecordings());
   // A file that will not go now is tried again at the next start.
   context.content.sweep().catch(() => {});
   context.bounces.removeOrphanFiles().catch(() => {});

@@ -3,10 +3,23 @@ import type { RecordingRecord } from '../../storage/RecordingStore';
 import { toFailure, type Failure } from '../../types/errors';
 import { prepareUploads } from '../../workflows/samples/prepareUploads';
 import { openRecording } from '../../workflows/samples/recordings';
+import { saveInterruptedRecordings } from '../../workflows/samples/saveRecording';
 import { shareSounds } from '../../workflows/samples/shareSounds';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 import { SHARE_SOUNDS_JOB } from './library';
+
+export function recoverRecordings(): Thunk {
+  return toastingFailure(async (dispatch, _getState, context) => {
+    for (const { sound } of await saveInterruptedRecordings(context)) {
+      dispatch(
+        showToast(
+          `An interrupted recording was saved in Samples as “${sound.info.name}”.`,
+        ),
+      );
+    }
+  });
+}
 
 export function queueRecording(recording: RecordingRecord): Thunk {
   return (_dispatch, _getState, context) =>

@@ -1,19 +1,25 @@
-import { encodeSound } from '../../formats/pcm/encodeSound';
-import { measurePeak } from '../../formats/wav/stereoPcm';
-import type { FloatAudio } from '../../music/floatAudio';
-import { INPUT_SAMPLE_RATE, type InputBlock } from '../../services/AudioInput';
+import {
+  encodePcmChunk,
+  getFrameSize,
+  sliceSamples,
+  type PcmFormat,
+} from '../../formats/wav/stereoPcm';
+import { INPUT_SAMPLE_RATE } from '../../services/AudioInput';
 import type { RecordingRecord } from '../../storage/RecordingStore';
-import { findUniqueName } from '../../text/uniqueName';
 import { Listeners } from '../../types/Listeners';
 import type { ByteCount, Frames, Seconds } from '../../types/units';
 import { requireFreeSpace } from '../bounce/requireFreeSpace';
 import type { Context } from '../Context';
 import { BlockQueue } from '../recording/BlockQueue';
-import { saveRecording } from './recordings';
+import { newId } from '../stamps';
+import { SegmentWriter } from './recordingSegments';
+import { saveRecording } from './saveRecording';
 
 export const MAX_RECORDING_DURATION: Seconds = 120;
 const MAX_FRAME_COUNT: Frames = MAX_RECORDING_DURATION * INPUT_SAMPLE_RATE;
-const STEREO_FRAME_SIZE: ByteCount = 4;
+const PCM_FORMAT: PcmFormat = { bitDepth: 16, gain: 1 };
+/** While it is saved, a take is on disk both whole and as segments. */
+const REQUIRED_SPACE: ByteCount = 2 * MAX_FRAME_COUNT * getFrameSize(16);
 
 export interface RecorderStatus {
   state: 'idle' | 'starting' | 'recording' | 'saving';
@@ -28,10 +34,6 @@ type RecorderContext = Pick<
   Context,
   'inputMonitor' | 'recordings' | 'services' | 'sounds'
 >;
-
-function isMonoBlock({ left, right }: InputBlock): boolean {
-  return left.every((sample, frame) => sample === right[frame]);
-}
 
 /** Records the audio input into a stored recording. */
 export class SampleRecorder {
@@ -57,14 +59,14 @@ export class SampleRecorder {
     const releaseWakeLock = services.host.stayAwake();
     this.updateStatus({ state: 'starting' });
     try {
-      await requireFreeSpace(
-        services.files,
-        MAX_FRAME_COUNT * STEREO_FRAME_SIZE,
-      );
+      await requireFreeSpace(services.files, REQUIRED_SPACE);
       await inputMonitor.waitUntilOpen();
       const isStopped = this.getStatus().state !== 'starting';
-      const audio = isStopped ? null : await this.captureAudio();
-      return audio && (await this.saveAudio(audio));
+      const id = newId();
+      const segments = isStopped ? [] : await this.captureSegments(id);
+      return segments.length > 0
+        ? await saveRecording(this.context, id, segments)
+        : null;
     } finally {
       releaseInput();
       releaseWakeLock();
@@ -79,15 +81,11 @@ export class SampleRecorder {
     }
   }
 
-  private async captureAudio(): Promise<FloatAudio | null> {
-    const queue = new BlockQueue(
-      this.context.inputMonitor,
-      this.context.services,
-    );
-    const left = new Float32Array(MAX_FRAME_COUNT);
-    const right = new Float32Array(MAX_FRAME_COUNT);
+  private async captureSegments(recordingId: string): Promise<Uint8Array[]> {
+    const { inputMonitor, services } = this.context;
+    const queue = new BlockQueue(inputMonitor, services);
+    const writer = new SegmentWriter(services.files, recordingId);
     let frameCount = 0;
-    let isMono = true;
     this.blockQueue = queue;
     this.updateStatus({ state: 'recording' });
     while (frameCount < MAX_FRAME_COUNT) {
@@ -95,33 +93,17 @@ export class SampleRecorder {
       if (!block) {
         break;
       }
-      const length = Math.min(block.left.length, MAX_FRAME_COUNT - frameCount);
-      left.set(block.left.subarray(0, length), frameCount);
-      right.set(block.right.subarray(0, length), frameCount);
-      frameCount += length;
-      isMono &&= isMonoBlock(block);
+      const samples = sliceSamples(block, 0, MAX_FRAME_COUNT - frameCount);
+      const { pcm, peaks } = encodePcmChunk(samples, PCM_FORMAT);
+      writer.appendPcm(pcm);
+      frameCount += samples.left.length;
       this.updateStatus({
         duration: frameCount / INPUT_SAMPLE_RATE,
-        peaks: [...this.status.peaks, measurePeak(block)],
+        peaks: [...this.status.peaks, Math.max(0, ...peaks)],
       });
     }
     this.stopRecording();
-    const channels = (isMono ? [left] : [left, right]).map(samples =>
-      samples.subarray(0, frameCount),
-    );
-    return frameCount > 0 ? { sampleRate: INPUT_SAMPLE_RATE, channels } : null;
-  }
-
-  private async saveAudio(audio: FloatAudio): Promise<RecordingRecord> {
-    const { recordings, services } = this.context;
-    const usedNames = recordings
-      .listRecords()
-      .map(({ sound }) => sound.info.name);
-    const info = { name: findUniqueName('take', usedNames), settings: {} };
-    return saveRecording(
-      this.context,
-      await services.backupCodec.runSteps(encodeSound(audio, info), {}),
-    );
+    return writer.close();
   }
 
   private updateStatus(changes: Partial<RecorderStatus>): void {

@@ -1,24 +1,9 @@
 import { openSound } from '../../formats/pcm/openSound';
-import type { Sound } from '../../music/sound';
 import type { RecordingRecord } from '../../storage/RecordingStore';
 import type { Context } from '../Context';
 import type { CatalogSound, SoundCatalog } from '../sounds/soundCatalogs';
-import { newId, timeNow } from '../stamps';
 import { importWholeSound } from './importSound';
 import type { AudioSource } from './openAudioFile';
-
-export async function saveRecording(
-  { recordings, sounds }: Pick<Context, 'recordings' | 'sounds'>,
-  sound: Sound,
-): Promise<RecordingRecord> {
-  const recording = {
-    id: newId(),
-    sound: await sounds.put(0, sound),
-    createdAt: timeNow(),
-  };
-  await recordings.saveRecord(recording);
-  return recording;
-}
 
 export async function openRecording(
   { sounds }: Context,

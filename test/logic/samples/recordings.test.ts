@@ -36,6 +36,43 @@ test('a take made without a unit survives a restart of the app', async () => {
   expect(samplesOf(sound)).toEqual(Array(9600).fill(8192));
 });
 
+test('a take whose app is killed is recovered, in order, up to its last full second', async () => {
+  const app = await startOfflineApp();
+  const { audioInput } = app.services;
+  const secondCount = 12;
+  const levels = Array.from({ length: secondCount }, (_, index) => index + 1);
+  app.context.sampleRecorder.recordTake();
+  for (const level of levels) {
+    audioInput.getSample = () => level / 32768;
+    await app.clock.advance(1000);
+  }
+  await app.clock.advance(500);
+  await app.reload();
+
+  const [recording] = app.context.recordings.listRecords();
+  const samples = samplesOf(await app.context.sounds.get(recording.sound));
+  expect(samples).toHaveLength(secondCount * 48000);
+  expect(samples.filter((_, frame) => frame % 48000 === 24000)).toEqual(levels);
+});
+
+test('a take whose save failed is recovered at the next start', async () => {
+  const app = await startOfflineApp();
+  jest
+    .spyOn(app.services.files, 'digest')
+    .mockRejectedValueOnce(new Error('Disk failure'));
+  await expect(recordTake(app)).rejects.toThrow('Disk failure');
+  await app.reload();
+  const [{ sound }] = app.context.recordings.listRecords();
+  expect(framesOf(sound.info)).toBe(9600);
+});
+
+test('a deleted take is not recovered', async () => {
+  const app = await startOfflineApp();
+  await app.run(deleteRecording(await recordTake(app)));
+  await app.reload();
+  expect(app.context.recordings.listRecords()).toEqual([]);
+});
+
 test('losing the input keeps what was recorded', async () => {
   const app = await startOfflineApp();
   const { sound } = await recordTake(app, () =>
