@@ -58,6 +58,14 @@ export function framesOf(sound: SoundInfo): Frames {
   return Math.floor(sound.size / (2 * sound.channels));
 }
 
+export function hasTempo(settings: SoundSettings): boolean {
+  return Number(settings['sound.bpm']) > 0;
+}
+
+export function hasRegions({ regions }: SoundSettings): boolean {
+  return Array.isArray(regions) && regions.length > 0;
+}
+
 /** The free memory that a file of this size takes on a unit. */
 export function memoryCost(size: ByteCount): ByteCount {
   return Math.ceil(size / MEMORY_BLOCK) * MEMORY_BLOCK;

@@ -103,6 +103,8 @@ export interface UnitFiles {
   openProject(project: ProjectNumber): Promise<void>;
   listSamples(): Promise<ListedSound[]>;
   describeSample(sound: ListedSound): Promise<SoundInfo>;
+  /** The settings that a deleted sound left in the empty `slot`, if any. */
+  readStaleSettings(slot: Slot): Promise<SoundSettings>;
   /** Proved by its CRC. */
   readSample(slot: Slot, options?: WorkOptions): Promise<Sound>;
   /** Refused before any transfer if memory is short, and proved by its CRC afterwards. */

@@ -33,7 +33,9 @@ test.describe('on a phone', () => {
     await page.getByRole('textbox', { name: 'Start at slot' }).fill('600');
     await pressButton(page, 'Move 2 sounds');
 
-    await expect(page.getByText('Moved 2 sounds.')).toBeVisible();
+    await expect(
+      page.getByText('Moved 2 sounds to slots 600 and 601.'),
+    ).toBeVisible();
     expect(sampler.soundSlots()).toEqual([100, 400, 600, 601]);
     expect(sampler.pad(1, KICK_PAD).slot).toBe(600);
   });

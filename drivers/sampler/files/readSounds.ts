@@ -1,8 +1,13 @@
 import { crcOf } from '../../../src/formats/bytes';
 import { clamp } from '../../../src/music/limits';
-import { framesOf, type Sound, type SoundInfo } from '../../../src/music/sound';
+import {
+  framesOf,
+  type Sound,
+  type SoundInfo,
+  type SoundSettings,
+} from '../../../src/music/sound';
 import type { ListedSound } from '../../../src/services/DeviceLink';
-import { AppError } from '../../../src/types/errors';
+import { AppError, hasCode } from '../../../src/types/errors';
 import type { Slot } from '../../../src/types/ids';
 import type { WorkOptions } from '../../../src/types/work';
 import type { Connection } from '../Connection';
@@ -36,6 +41,21 @@ export async function describeSound(
   { slot, size }: ListedSound,
 ): Promise<SoundInfo> {
   return parseSoundInfo(await readMetadata(channel, soundNode(slot)), size);
+}
+
+export async function readStaleSettings(
+  { channel }: Connection,
+  slot: Slot,
+): Promise<SoundSettings> {
+  try {
+    return await readMetadata(channel, soundNode(slot));
+  } catch (error) {
+    // A refusal is harmless, and means that the slot has no metadata.
+    if (hasCode(error, 'refused')) {
+      return {};
+    }
+    throw error;
+  }
 }
 
 export async function readSound(

@@ -6,6 +6,8 @@ import { BLANK_PAD } from '../../../src/music/pads';
 import {
   createFullRangeRegion,
   framesOf,
+  hasRegions,
+  hasTempo,
   type Sound,
 } from '../../../src/music/sound';
 import {
@@ -122,13 +124,11 @@ export function changesFor(wanted: Metadata, held: Metadata): Metadata {
  */
 export function buildResets(sound: Sound, held: Metadata): Metadata {
   const untrimmed = { 'sample.start': 0, 'sample.end': framesOf(sound) };
-  const hasTempo = Number(held['sound.bpm']) > 0;
-  const hasZones = Array.isArray(held.regions) && held.regions.length > 0;
   return {
     ...only(PLAIN_SETTINGS, key => key in held),
     ...only(untrimmed, key => Number(held[key]) > 0),
-    ...(hasTempo && { 'sound.bpm': BLANK_PAD.tempo }),
-    ...(hasZones && { regions: [createFullRangeRegion(sound)] }),
+    ...(hasTempo(held) && { 'sound.bpm': BLANK_PAD.tempo }),
+    ...(hasRegions(held) && { regions: [createFullRangeRegion(sound)] }),
   };
 }
 

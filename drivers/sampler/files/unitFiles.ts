@@ -7,6 +7,7 @@ import {
   describeSound,
   listSounds,
   readSound,
+  readStaleSettings,
   readWaveform,
 } from './readSounds';
 import { changeSound, deleteSound, writeSound } from './writeSounds';
@@ -25,6 +26,7 @@ export function unitFiles(run: Runner): UnitFiles {
       run(link => readProject(link, project, options), options.signal),
     listSamples: () => run(listSounds),
     describeSample: sound => run(link => describeSound(link, sound)),
+    readStaleSettings: slot => run(link => readStaleSettings(link, slot)),
     readSample: (slot, options = {}) =>
       run(link => readSound(link, slot, options), options.signal),
     readWaveform: (slot, sound, points) =>

@@ -1,7 +1,11 @@
 import type { Slot } from '../../types/ids';
-import type { Contents } from '../backup';
+import { formatSlot, type Contents } from '../backup';
 import { LAST_SLOT, numbersUpTo } from '../limits';
 import { slotsUsed } from '../pads';
+import { formatNames } from '../restore/messages';
+import { hasRegions, hasTempo, type SoundSettings } from '../sound';
+
+const MAX_LISTED_SLOTS = 4;
 
 /** A pad that references an empty slot would play whatever is put there, so that slot is not free. */
 export function listFreeSlots({
@@ -28,4 +32,22 @@ export function selectFreeSlots(
     ...freeSlots.filter(slot => slot >= firstSlot),
     ...freeSlots.filter(slot => slot < firstSlot),
   ].slice(0, slotCount);
+}
+
+/** No known request clears a tempo or zones, so a sound without its own may inherit a deleted sound's. */
+export function inheritsStaleSettings(
+  settings: SoundSettings,
+  staleSettings: SoundSettings,
+): boolean {
+  return (
+    (hasTempo(staleSettings) && !hasTempo(settings)) ||
+    (hasRegions(staleSettings) && !hasRegions(settings))
+  );
+}
+
+export function formatDestinationSlots(slots: readonly Slot[]): string {
+  const labels = slots.map(formatSlot);
+  return labels.length > MAX_LISTED_SLOTS
+    ? `the free slots from ${labels[0]} to ${labels[labels.length - 1]}`
+    : formatNames('slot', labels);
 }

@@ -28,7 +28,7 @@ export async function chopToPads(
 ): Promise<FinishedRestore> {
   const { info, content } = fitSoundToUnit(sound, visit.target);
   const unit = await scanSlots(context, visit, job.part(0, 0.3));
-  const [slot] = allocateSlots(unit, firstSlot, 1);
+  const [slot] = await allocateSlots(visit, unit, firstSlot, [info]);
   const journal = {
     projects: await buildPadChanges(context, unit, [projectNumber], project =>
       assignSlices(project, slot, info, assignment),

@@ -1,5 +1,6 @@
 import { numbersUpTo, PROJECT_COUNT } from '../../music/limits';
 import { describeShortfall } from '../../music/restore/cost';
+import { formatDestinationSlots } from '../../music/samples/freeSlots';
 import { getMemoryShortfall } from '../../music/samples/memory';
 import { repointPads } from '../../music/samples/repointPads';
 import type { RestoreJournal } from '../../storage/RestoreStore';
@@ -12,7 +13,7 @@ import type { FinishedRestore } from '../restore/startRestore';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { buildPadChanges } from './buildPadChanges';
 import { fetchSounds, requireAllSounds } from './fetchSounds';
-import { runJournal } from './runJournal';
+import { formatSubject, runJournal } from './runJournal';
 import { allocateSlots, scanSlots } from './scanSlots';
 
 export interface MoveRequest {
@@ -43,11 +44,16 @@ export async function moveSounds(
   job: Job,
 ): Promise<FinishedRestore> {
   const unit = await scanSlots(context, visit, job.part(0, 0.2));
-  const freeSlots = allocateSlots(unit, firstSlot, slots.length);
   requireMemoryForCopies(unit, slots);
   const source = { serial: unit.serial, files: visit.files };
   const sounds = requireAllSounds(
     await fetchSounds(context, source, slots, job.part(0.2, 0.4)),
+  );
+  const freeSlots = await allocateSlots(
+    visit,
+    unit,
+    firstSlot,
+    sounds.map(({ info }) => info),
   );
   const destinations = new Map(
     sounds.map(({ slot }, index) => [slot, freeSlots[index]]),
@@ -70,10 +76,11 @@ export async function moveSounds(
     // With none listed, any pad that still references a slot prevents its deletion.
     priorReferences: {},
   };
+  const subject = `${formatSubject(sounds)} to ${formatDestinationSlots(freeSlots)}`;
   return runJournal(
     context,
     visit,
-    { kind: 'move', journal, unit, sounds },
+    { kind: 'move', journal, unit, sounds, subject },
     job.part(0.4, 1),
   );
 }

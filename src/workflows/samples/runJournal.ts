@@ -20,7 +20,7 @@ interface LibraryChange {
   subject?: string;
 }
 
-function formatSubject(sounds: readonly StoredSound[]): string {
+export function formatSubject(sounds: readonly StoredSound[]): string {
   return sounds.length === 1
     ? `sound ${formatSoundLabel(sounds[0].slot, sounds[0].info.name)}`
     : `${sounds.length} sounds`;

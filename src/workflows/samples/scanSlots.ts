@@ -1,4 +1,9 @@
-import { listFreeSlots, selectFreeSlots } from '../../music/samples/freeSlots';
+import {
+  inheritsStaleSettings,
+  listFreeSlots,
+  selectFreeSlots,
+} from '../../music/samples/freeSlots';
+import type { SoundInfo } from '../../music/sound';
 import { count } from '../../text/quantities';
 import { AppError } from '../../types/errors';
 import type { Slot } from '../../types/ids';
@@ -23,18 +28,36 @@ export function scanSlots(
   });
 }
 
-/** Returns `slotCount` free slots from `firstSlot` on. Throws if `unit` has fewer. */
-export function allocateSlots(
+/**
+ * Returns a free slot for each of `sounds`, in order from `firstSlot`. A slot whose stale settings
+ * the sound would inherit is skipped while others remain. Throws if `unit` has too few free slots.
+ */
+export async function allocateSlots(
+  { files }: UnitVisit,
   unit: UnitSnapshot,
   firstSlot: Slot,
-  slotCount: number,
-): Slot[] {
-  const slots = selectFreeSlots(listFreeSlots(unit), firstSlot, slotCount);
-  if (slots.length < slotCount) {
+  sounds: readonly SoundInfo[],
+): Promise<Slot[]> {
+  const freeSlots = listFreeSlots(unit);
+  let spareSlotCount = freeSlots.length - sounds.length;
+  if (spareSlotCount < 0) {
     throw new AppError(
       'limit',
-      `This needs ${count(slotCount, 'free slot')}, and the sampler has ${slots.length}. Nothing was written. Delete some unused sounds and try again.`,
+      `This needs ${count(sounds.length, 'free slot')}, and the sampler has ${freeSlots.length}. Nothing was written. Delete some unused sounds and try again.`,
     );
+  }
+  const slots: Slot[] = [];
+  for (const slot of selectFreeSlots(freeSlots, firstSlot, freeSlots.length)) {
+    if (slots.length === sounds.length) {
+      break;
+    }
+    const { settings } = sounds[slots.length];
+    const staleSettings = await files.readStaleSettings(slot);
+    if (spareSlotCount > 0 && inheritsStaleSettings(settings, staleSettings)) {
+      spareSlotCount -= 1;
+    } else {
+      slots.push(slot);
+    }
   }
   return slots;
 }

@@ -163,7 +163,12 @@ export async function uploadSounds(
   );
   const scanEnd = SCAN_TIME / totalTime;
   const unit = await scanSlots(context, visit, job.part(0, scanEnd));
-  const slots = allocateSlots(unit, firstSlot, uploads.length);
+  const slots = await allocateSlots(
+    visit,
+    unit,
+    firstSlot,
+    uploads.map(({ sound }) => sound.info),
+  );
   const batch = new UploadBatch(context, visit, unit, format);
   const operations = uploads.map((upload, index): Operation => ({
     label: `Sound ${index + 1} of ${uploads.length}`,
