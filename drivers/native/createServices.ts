@@ -17,6 +17,7 @@ import type { Services } from '../../src/services/Services';
 import keys from '../../src/specs/NativeKeys';
 import media from '../../src/specs/NativeMedia';
 import midiModule from '../../src/specs/NativeMidi';
+import openedFiles from '../../src/specs/NativeOpenedFiles';
 import safeguards from '../../src/specs/NativeSafeguards';
 import { createAudioEngine } from '../audio/createAudioEngine';
 import { createDeviceLink } from '../sampler/createDeviceLink';
@@ -58,7 +59,7 @@ export function createNativeServices(midi: MidiAccess): Services {
     clock,
     createLink: journal => createDeviceLink({ midi, clock, journal }),
     database: createNativeDatabase(files),
-    documents: createNativeDocuments({ fs, picker, shareSheet }),
+    documents: createNativeDocuments({ fs, openedFiles, picker, shareSheet }),
     files,
     host: createNativeHost({
       system,

@@ -2,26 +2,29 @@ import type * as Picker from '@react-native-documents/picker';
 import type Share from 'react-native-share';
 import type { Documents, SharedFile } from '../../src/services/Documents';
 import type { ReadableFile } from '../../src/services/FileStore';
+import type { Spec as OpenedFiles } from '../../src/specs/NativeOpenedFiles';
 import { safeFileName, splitFileName } from '../../src/text/fileNames';
 import { failingAs } from '../../src/text/storageErrors';
 import {
   folderOf,
-  readRange,
   removeIfThere,
   temporaryPaths,
   type FileSystem,
 } from './disk';
 import { locate } from './files';
+import { openLocalCopy, watchOpenedFiles } from './openedFiles';
 import { isPickerCancellation } from './pickerErrors';
 
 interface Libraries {
   fs: FileSystem;
+  openedFiles: OpenedFiles;
   picker: typeof Picker;
   shareSheet: typeof Share;
 }
 
 export function createNativeDocuments({
   fs,
+  openedFiles,
   picker,
   shareSheet,
 }: Libraries): Documents {
@@ -57,17 +60,7 @@ export function createNativeDocuments({
     const path = (await copyPath()) + splitFileName(name ?? '').extension;
     await fs.moveFile(kept, path);
     await removeIfThere(fs, folderOf(kept));
-
-    const { size } = await fs.stat(path);
-    return {
-      name: name ?? 'Untitled',
-      size,
-      absolutePath: path,
-      read: (offset, length) =>
-        failingAs('document', () =>
-          readRange(fs, { path, size }, offset, length),
-        ),
-    };
+    return openLocalCopy(fs, path, name ?? 'Untitled');
   }
 
   /** Returns the copy's URL. The sheet shows a file's own name, and on Android it can read only the caches. */
@@ -95,6 +88,7 @@ export function createNativeDocuments({
         await shareSheet.open({ urls, type: mimeType, failOnCancel: false });
       }),
     drops: null,
+    onOpened: watchOpenedFiles(fs, openedFiles, copyPath),
     keepFolder: null,
   };
 }

@@ -5,6 +5,7 @@ import { watchDrops } from './documentsDropped';
 import { toReadableFile } from './documentsReadable';
 import { storedFile } from './files';
 import { createKeepFolder } from './keepFolder';
+import { watchOpenedFiles } from './openedFiles';
 
 /** A browser does not say when a download has begun, so its address is kept this long. */
 const DOWNLOAD_ADDRESS_MS = 60_000;
@@ -13,6 +14,7 @@ export function createWebDocuments(): Documents {
   return {
     pick,
     drops: watchDrops(),
+    onOpened: watchOpenedFiles(),
     share,
     shareAll: null,
     keepFolder: createKeepFolder(),

@@ -1,7 +1,7 @@
 import type { Documents } from '../../src/services/Documents';
 import type { ReadableFile } from '../../src/services/FileStore';
-import { storageError } from '../../src/text/storageErrors';
 import { Listeners } from '../../src/types/Listeners';
+import { createUnreadableFile } from '../createUnreadableFile';
 import { toReadableFile } from './documentsReadable';
 
 type DragEventName = 'dragenter' | 'dragover' | 'dragleave' | 'drop';
@@ -67,9 +67,7 @@ async function filesUnder(entry: FileSystemEntry): Promise<ReadableFile[]> {
     const entries = await visibleEntries(entry as FileSystemDirectoryEntry);
     return (await Promise.all(entries.map(filesUnder))).flat();
   } catch (error) {
-    // Handed on all the same, so that the import names what it left out.
-    const failure = storageError('document', error);
-    return [{ name: entry.name, size: 0, read: () => Promise.reject(failure) }];
+    return [createUnreadableFile(entry.name, error)];
   }
 }
 

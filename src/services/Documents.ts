@@ -36,6 +36,8 @@ export interface Documents {
     onHover(listener: (hovering: boolean) => void): Unsubscribe;
     onFiles(listener: (files: ReadableFile[]) => void): Unsubscribe;
   } | null;
+  /** Files that the system or another app opens in this one. They are queued until there is a listener. */
+  onOpened(listener: (files: ReadableFile[]) => void): Unsubscribe;
   /** Hands over a file of the `FileStore` under a name: the share sheet, or a download. A download outlasts this call, so leave the file in place. */
   share(path: string, name: string, mimeType: string): Promise<void>;
   /** Shares several files in one share sheet. Null where the caller must archive them as one download. */

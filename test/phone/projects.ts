@@ -40,6 +40,16 @@ export function checkXcodeProject() {
     info.UIAppFonts,
     fonts.map(font => `fonts/${font}`),
   );
-  const privacy = parsePlist(textOf(`${IOS_FOLDER}/PrivacyInfo.xcprivacy`));
+  assert.ok(
+    info.UIApplicationSceneManifest,
+    'The iOS 27 SDK requires a scene manifest',
+  );
+
+  const privacyPath = path.join(ROOT, IOS_FOLDER, 'PrivacyInfo.xcprivacy');
+  assert.ok(
+    resources.includes(privacyPath),
+    `${privacyPath} is not a resource`,
+  );
+  const privacy = parsePlist(textOf(privacyPath));
   assert.equal(privacy.NSPrivacyTracking, false);
 }

@@ -1,10 +1,13 @@
 import type { Documents } from '../../../src/services/Documents';
 import type { FileStore, ReadableFile } from '../../../src/services/FileStore';
+import { Listeners } from '../../../src/types/Listeners';
 
 export class TestDocuments implements Documents {
   /** What the next `pick` gives. */
   toPick: ReadableFile[] = [];
   readonly shared: { name: string; mimeType: string; bytes: Uint8Array }[] = [];
+  readonly openedFiles = new Listeners<[ReadableFile[]]>();
+  readonly onOpened = this.openedFiles.add;
   drops: Documents['drops'] = null;
   shareAll: Documents['shareAll'] = null;
   keepFolder: Documents['keepFolder'] = null;

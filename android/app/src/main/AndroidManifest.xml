@@ -22,13 +22,37 @@
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
-        android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+        android:configChanges="density|fontScale|keyboard|keyboardHidden|layoutDirection|locale|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
         android:launchMode="singleTask"
+        android:theme="@style/LaunchTheme"
         android:windowSoftInputMode="adjustResize"
         android:exported="true">
         <intent-filter>
             <action android:name="android.intent.action.MAIN" />
             <category android:name="android.intent.category.LAUNCHER" />
+        </intent-filter>
+        <!-- A content URI need not contain the file's extension, and backups have no MIME type of their own. -->
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:scheme="content" />
+            <data android:mimeType="application/octet-stream" />
+            <data android:mimeType="application/zip" />
+            <data android:mimeType="audio/midi" />
+            <data android:mimeType="audio/mid" />
+            <data android:mimeType="audio/x-midi" />
+            <data android:mimeType="audio/sp-midi" />
+        </intent-filter>
+        <intent-filter>
+            <action android:name="android.intent.action.SEND" />
+            <action android:name="android.intent.action.SEND_MULTIPLE" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:mimeType="application/octet-stream" />
+            <data android:mimeType="application/zip" />
+            <data android:mimeType="audio/midi" />
+            <data android:mimeType="audio/mid" />
+            <data android:mimeType="audio/x-midi" />
+            <data android:mimeType="audio/sp-midi" />
         </intent-filter>
       </activity>
       <service android:name=".safeguards.BackgroundWorkService" android:exported="false" />

@@ -4,18 +4,21 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { useFileDrop } from '../../../hooks/useFileDrop';
+import { useOpenedFiles } from '../../../hooks/useOpenedFiles';
 import { useAppDispatch } from '../../../hooks/useStore';
+import type { ReadableFile } from '../../../services/FileStore';
 import { startImport } from '../../../state/backups/importing';
 import { queueFiles } from '../../../state/samples/uploading';
 import { makeStyles, SPACE, withAlpha } from '../../../theme';
 import { isMediaFileName } from '../../../workflows/samples/openAudioFile';
 
-/** Imports files that are dropped anywhere on the window, and shows them in the Backups list. */
+/** Imports files that are dropped on the window or opened from another app, and shows their tab. */
 export function DropTarget(): ReactElement | null {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const isHovering = useFileDrop(files => {
+
+  function handleFiles(files: ReadableFile[]): void {
     const mediaFiles = files.filter(({ name }) => isMediaFileName(name));
     const otherFiles = files.filter(({ name }) => !isMediaFileName(name));
     if (otherFiles.length > 0) {
@@ -34,7 +37,10 @@ export function DropTarget(): ReactElement | null {
       );
       dispatch(queueFiles(mediaFiles));
     }
-  });
+  }
+
+  useOpenedFiles(handleFiles);
+  const isHovering = useFileDrop(handleFiles);
   if (!isHovering) {
     return null;
   }
