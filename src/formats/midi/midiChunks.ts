@@ -3,9 +3,9 @@ import type { ByteCount } from '../../types/units';
 import { viewOf } from '../bytes';
 import { chunksOf, tagAt } from '../wav/chunks';
 
-const MIDI_CHUNK_HEADER_SIZE: ByteCount = 8;
+export const MIDI_CHUNK_HEADER_SIZE: ByteCount = 8;
 /** The header chunk, up to the end of its division field. */
-const MIN_HEADER_CHUNK_SIZE: ByteCount = 14;
+export const MIN_HEADER_CHUNK_SIZE: ByteCount = 14;
 const TRACK_COUNT_OFFSET: ByteCount = 10;
 
 /** How many leading bytes `isMidiFile` reads. */

@@ -2,8 +2,9 @@ import { strFromU8, strToU8 } from 'fflate';
 import type { MidiEvent } from 'midi-file';
 import { MAX_PITCH, MAX_VELOCITY } from '../../music/limits';
 import type { MidiNote, SignatureChange } from '../../music/midi/midiSong';
-import type { Bpm, ByteCount, MidiPitch } from '../../types/units';
+import type { Bpm, ByteCount } from '../../types/units';
 import type { Steps } from '../../types/work';
+import { ChannelNotes } from './ChannelNotes';
 import { createDamagedMidiError } from './midiChunks';
 import type { EventBatch } from './parseTrackBatches';
 
@@ -11,6 +12,8 @@ const MICROSECONDS_PER_MINUTE = 60_000_000;
 const MAX_TRACK_NAME_SIZE: ByteCount = 120;
 /** A shorter beat is not a whole number of ticks. */
 const MAX_DENOMINATOR = 128;
+const SUSTAIN_CONTROLLER = 64;
+const MIN_PEDAL_DOWN_VALUE = 64;
 
 /** Times are in the file's own ticks. */
 export interface TrackContents {
@@ -22,19 +25,13 @@ export interface TrackContents {
   signatures: SignatureChange[];
 }
 
-/** The notes of one channel and pitch. Those from `endedCount` on are still sounding. */
-interface NoteQueue {
-  notes: MidiNote[];
-  endedCount: number;
-}
-
 /** midi-file returns one character per byte. The padding completes a truncated UTF-8 sequence. */
 function decodeTrackName(text: string): string {
   const bytes = strToU8(`${text.slice(0, MAX_TRACK_NAME_SIZE)}   `, true);
   return strFromU8(bytes).split('\0')[0].trim();
 }
 
-/** A Note Off ends the oldest sounding note of its pitch. A note without one lasts to the end of the track. */
+/** A note that is never released lasts to the end of the track. */
 export function* readTrackEvents(
   batches: Iterable<EventBatch>,
 ): Steps<TrackContents> {
@@ -45,44 +42,31 @@ export function* readTrackEvents(
     tempos: [],
     signatures: [],
   };
-  const queues = new Map<number, NoteQueue>();
+  const channels = new Map<number, ChannelNotes>();
   let tick = 0;
 
-  function getQueue(channel: number, pitch: MidiPitch): NoteQueue {
-    const key = channel * (MAX_PITCH + 1) + pitch;
-    const queue = queues.get(key) ?? { notes: [], endedCount: 0 };
-    queues.set(key, queue);
-    return queue;
-  }
-
-  function startNote(
-    channel: number,
-    pitch: MidiPitch,
-    velocity: number,
-  ): void {
-    if (pitch > MAX_PITCH || velocity > MAX_VELOCITY) {
-      throw createDamagedMidiError();
-    }
-    const note = { tick, length: 0, pitch, velocity };
-    const channelNotes = track.notesByChannel.get(channel) ?? [];
-    channelNotes.push(note);
-    track.notesByChannel.set(channel, channelNotes);
-    getQueue(channel, pitch).notes.push(note);
-  }
-
-  function endOldestNote(queue: NoteQueue): void {
-    if (queue.endedCount < queue.notes.length) {
-      const note = queue.notes[queue.endedCount++];
-      note.length = tick - note.tick;
-    }
+  function getChannel(channelIndex: number): ChannelNotes {
+    const channel = channels.get(channelIndex) ?? new ChannelNotes();
+    channels.set(channelIndex, channel);
+    return channel;
   }
 
   function readEvent(event: MidiEvent): void {
     tick += event.deltaTime;
     if (event.type === 'noteOn') {
-      startNote(event.channel + 1, event.noteNumber, event.velocity);
+      const { channel, noteNumber, velocity } = event;
+      if (noteNumber > MAX_PITCH || velocity > MAX_VELOCITY) {
+        throw createDamagedMidiError();
+      }
+      getChannel(channel).pressKey(tick, noteNumber, velocity);
     } else if (event.type === 'noteOff') {
-      endOldestNote(getQueue(event.channel + 1, event.noteNumber));
+      getChannel(event.channel).releaseKey(tick, event.noteNumber);
+    } else if (
+      event.type === 'controller' &&
+      event.controllerType === SUSTAIN_CONTROLLER
+    ) {
+      const isDown = event.value >= MIN_PEDAL_DOWN_VALUE;
+      getChannel(event.channel).setPedal(tick, isDown);
     } else if (event.type === 'trackName') {
       track.name ||= decodeTrackName(event.text);
     } else if (event.type === 'setTempo' && event.microsecondsPerBeat > 0) {
@@ -100,9 +84,10 @@ export function* readTrackEvents(
     events.forEach(readEvent);
     yield progress;
   }
-  for (const queue of queues.values()) {
-    while (queue.endedCount < queue.notes.length) {
-      endOldestNote(queue);
+  for (const [channelIndex, channel] of channels) {
+    channel.endAllNotes(tick);
+    if (channel.notes.length > 0) {
+      track.notesByChannel.set(channelIndex + 1, channel.notes);
     }
   }
   return { ...track, endTick: tick };

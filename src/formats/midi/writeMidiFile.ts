@@ -1,5 +1,5 @@
 import { strFromU8, strToU8 } from 'fflate';
-import { writeMidi, type MidiEvent } from 'midi-file';
+import type { MidiEvent } from 'midi-file';
 import { clamp, MAX_PITCH, MAX_VELOCITY } from '../../music/limits';
 import type { Note } from '../../music/project';
 import {
@@ -14,6 +14,7 @@ import { buildTimeline, type Timeline } from '../../music/timeline';
 import { GROUPS, type Group } from '../../types/ids';
 import type { MidiPitch, Ticks } from '../../types/units';
 import { listControllerChanges } from './controllers';
+import { encodeMidiTracks } from './encodeMidiTracks';
 
 const MICROSECONDS_PER_MINUTE = 60_000_000;
 const MIDI_CLOCKS_PER_WHOLE_NOTE = 96;
@@ -161,14 +162,8 @@ export function writeMidiFile(score: Score): Uint8Array {
     ...listPadTracks(score, timeline).map(buildPadTrack),
     ...GROUPS.map(group => buildFaderTrack(score, timeline, group)),
   ].filter(track => track.events.length > 0);
-  return Uint8Array.from(
-    writeMidi({
-      header: {
-        format: 1,
-        numTracks: tracks.length,
-        ticksPerBeat: TICKS_PER_QUARTER,
-      },
-      tracks: tracks.map(track => toDeltaEvents(track, timeline.length)),
-    }),
+  return encodeMidiTracks(
+    { format: 1, numTracks: tracks.length, ticksPerBeat: TICKS_PER_QUARTER },
+    tracks.map(track => toDeltaEvents(track, timeline.length)),
   );
 }

@@ -197,3 +197,53 @@ test('a UTF-8 track name is decoded', () => {
   });
   expect(decodeMidi(bytes).tracks[0].name).toBe('A1 café');
 });
+
+describe('the sustain pedal', () => {
+  const KEY_DOWN = [0x90, 60, 100];
+  const KEY_UP = [0x80, 60, 0];
+  const PEDAL_DOWN = [0xb0, 64, 64];
+  const PEDAL_UP = [0xb0, 64, 63];
+  const END_OF_TRACK = [0xff, 0x2f, 0];
+
+  /** `messages` are 10 ticks apart. */
+  function readLengths(...messages: number[][]) {
+    const bytes = buildRawFile(
+      ...messages.flatMap(message => [10, ...message]),
+    );
+    return decodeMidi(bytes).tracks.map(({ notes }) =>
+      notes.map(({ length }) => length),
+    );
+  }
+
+  test('holds a released note until it is lifted', () => {
+    expect(
+      readLengths(KEY_DOWN, PEDAL_DOWN, KEY_UP, PEDAL_UP, END_OF_TRACK),
+    ).toEqual([[30]]);
+  });
+
+  test('does not end a note whose key is down', () => {
+    expect(readLengths(KEY_DOWN, PEDAL_DOWN, PEDAL_UP, KEY_UP)).toEqual([[30]]);
+  });
+
+  test('does not hold a note that was released before it', () => {
+    expect(readLengths(KEY_DOWN, KEY_UP, PEDAL_DOWN, PEDAL_UP)).toEqual([[10]]);
+  });
+
+  test('holds a note only until its pitch is played again', () => {
+    expect(
+      readLengths(PEDAL_DOWN, KEY_DOWN, KEY_UP, KEY_DOWN, KEY_UP, PEDAL_UP),
+    ).toEqual([[20, 20]]);
+  });
+
+  test('is lifted at the end of the track', () => {
+    expect(readLengths(KEY_DOWN, PEDAL_DOWN, KEY_UP, END_OF_TRACK)).toEqual([
+      [30],
+    ]);
+  });
+
+  test('has no effect on another channel', () => {
+    expect(
+      readLengths(KEY_DOWN, [0xb1, 64, 127], KEY_UP, END_OF_TRACK),
+    ).toEqual([[20]]);
+  });
+});
