@@ -1,6 +1,6 @@
 import { INPUT_SAMPLE_RATE } from '../src/services/AudioInput';
 import type { Clock } from '../src/services/Clock';
-import type { Frames, Milliseconds } from '../src/types/units';
+import type { Frames, Milliseconds, Seconds } from '../src/types/units';
 
 /** About four seconds of blocks: outlasts a stalled thread, and still follows clock drift. */
 const WINDOW_SIZE = 96;
@@ -17,13 +17,18 @@ export class CaptureTimestamper {
   private frameCount: Frames = 0;
   private originEstimates: Milliseconds[] = [];
 
-  constructor(private readonly clock: Clock) {}
+  /** `inputLatency` is the delay from the input's connector to the earliest possible delivery. */
+  constructor(
+    private readonly clock: Clock,
+    private readonly inputLatency: Seconds,
+  ) {}
 
   /** Call once per block, on delivery. Returns the capture time of its first frame. */
   stampBlock(blockFrameCount: Frames): Milliseconds {
     const startFrame = this.frameCount;
     this.frameCount += blockFrameCount;
-    const origin = this.clock.now() - toMilliseconds(this.frameCount);
+    const captureEndTime = this.clock.now() - this.inputLatency * 1000;
+    const origin = captureEndTime - toMilliseconds(this.frameCount);
     this.originEstimates = [...this.originEstimates, origin].slice(
       -WINDOW_SIZE,
     );

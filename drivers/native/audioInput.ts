@@ -13,6 +13,7 @@ import {
   type InputStream,
 } from '../../src/services/AudioInput';
 import type { Clock } from '../../src/services/Clock';
+import type { Spec as MediaModule } from '../../src/specs/NativeMedia';
 import { CaptureTimestamper } from '../CaptureTimestamper';
 import { createInputLostError, createInputOpenError } from '../mediaErrors';
 
@@ -21,6 +22,7 @@ interface Dependencies {
   clock: Clock;
   audioManager: typeof AudioManager;
   permissions: typeof Permissions;
+  media: Pick<MediaModule, 'getInputLatency'>;
   createRecorder(): AudioRecorder;
 }
 
@@ -158,7 +160,9 @@ export class NativeAudioInput implements AudioInput {
     recorder: AudioRecorder,
     listener: InputListener,
   ): Promise<void> {
-    const timestamper = new CaptureTimestamper(this.dependencies.clock);
+    const { clock, media } = this.dependencies;
+    const inputLatency = await media.getInputLatency();
+    const timestamper = new CaptureTimestamper(clock, inputLatency);
     recorder.onError(({ message }) =>
       listener.onError(createInputLostError(message)),
     );

@@ -49,6 +49,7 @@ export function createNativeServices(midi: MidiAccess): Services {
       system,
       clock,
       permissions,
+      media,
       audioManager: AudioManager,
       createRecorder: () => new AudioRecorder(),
     }),

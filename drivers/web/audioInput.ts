@@ -8,6 +8,7 @@ import {
   type InputStream,
 } from '../../src/services/AudioInput';
 import type { Clock } from '../../src/services/Clock';
+import type { Seconds } from '../../src/types/units';
 import { CaptureTimestamper } from '../CaptureTimestamper';
 import { createInputLostError, createInputOpenError } from '../mediaErrors';
 import processorUrl from './captureProcessor?worker&url';
@@ -17,6 +18,9 @@ import { isDomError } from './filesHandles';
 const BUILT_IN_LABEL = /built-?in|internal|microphone array|macbook|imac/i;
 /** Chromium lists the default devices a second time under these ids. */
 const ALIAS_IDS = ['default', 'communications'];
+
+/** TypeScript's DOM library omits the standard's `latency`. */
+type AudioTrackSettings = MediaTrackSettings & { latency?: Seconds };
 
 export function createWebAudioInput(clock: Clock): AudioInput {
   return {
@@ -91,7 +95,9 @@ async function openStream(
     throw error;
   }
 
-  const timestamper = new CaptureTimestamper(clock);
+  const { deviceId: id = track.id, latency = 0 }: AudioTrackSettings =
+    track.getSettings();
+  const timestamper = new CaptureTimestamper(clock, latency);
   const processor = new AudioWorkletNode(context, 'capture', {
     numberOfOutputs: 0,
     channelCount: 2,
@@ -102,6 +108,5 @@ async function openStream(
   track.onended = () => listener.onError(createInputLostError());
   context.createMediaStreamSource(new MediaStream([track])).connect(processor);
 
-  const id = track.getSettings().deviceId ?? track.id;
   return { device: toInputDevice(id, track.label), close };
 }

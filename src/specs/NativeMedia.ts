@@ -9,6 +9,8 @@ export interface Spec extends TurboModule {
   readAudioDuration(inputPath: string): Promise<number>;
   /** Decodes the first audio track to 16-bit PCM. `outputPath` must end in `.wav`. */
   extractAudio(inputPath: string, outputPath: string): Promise<void>;
+  /** The routed audio input's latency in seconds. It is 0 on Android, which does not report it. */
+  getInputLatency(): Promise<number>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('PadloftMedia');

@@ -42,11 +42,13 @@ function createInput(system: 'ios' | 'android') {
     clock: new VirtualClock(),
     audioManager,
     permissions,
+    media: { getInputLatency: async () => 0.012 },
     createRecorder: () => recorder,
   };
   const listener = { onBlock: jest.fn(), onError: jest.fn() };
   return {
     input: new NativeAudioInput(dependencies),
+    clock: dependencies.clock,
     recorder,
     audioManager,
     permissions,
@@ -104,6 +106,20 @@ test('a mono buffer fills both channels', async () => {
   });
 });
 
+test('a block’s timestamp precedes its delivery by its duration and the input latency', async () => {
+  const { input, clock, recorder, listener } = createInput('ios');
+  await input.open(null, listener);
+  const [, handleAudio] = recorder.onAudioReady.mock.lastCall;
+  handleAudio({
+    numFrames: 480,
+    buffer: {
+      numberOfChannels: 1,
+      getChannelData: () => new Float32Array(480),
+    },
+  });
+  expect(listener.onBlock.mock.lastCall[0].at).toBe(clock.now() - 10 - 12);
+});
+
 test('a recorder that fails to start is released', async () => {
   const { input, recorder, listener } = createInput('android');
   recorder.start.mockResolvedValue({ status: 'error', message: 'busy' });
@@ -115,7 +131,7 @@ test('a recorder that fails to start is released', async () => {
 
 test('a late delivery does not shift a block’s timestamp', async () => {
   const clock = new VirtualClock();
-  const timestamper = new CaptureTimestamper(clock);
+  const timestamper = new CaptureTimestamper(clock, 0);
   const timestamps: number[] = [];
   for (const deliveryGapMs of [110, 35, 0, 0]) {
     await clock.advance(deliveryGapMs);
