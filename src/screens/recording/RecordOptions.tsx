@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Dropdown } from '../../components/Dropdown';
@@ -26,9 +26,11 @@ const TOGGLES = [
 
 interface Props {
   disabled: boolean;
+  /** One further control, laid out like the options. */
+  children?: ReactNode;
 }
 
-export function RecordOptions({ disabled }: Props): ReactElement {
+export function RecordOptions({ disabled, children }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const options = useAppSelector(state => state.recordingOptions);
   return (
@@ -57,6 +59,7 @@ export function RecordOptions({ disabled }: Props): ReactElement {
         }
         style={styles.option}
       />
+      {children && <View style={styles.option}>{children}</View>}
     </View>
   );
 }

@@ -18,6 +18,11 @@ import {
   padName,
 } from '../../music/pads';
 import type { Project } from '../../music/project';
+import {
+  DEFAULT_PAD_VELOCITY,
+  getTouchVelocity,
+  type PadVelocityMode,
+} from '../../music/recording/padVelocity';
 import { makeStyles, SPACE, TOUCH_TARGET, useTheme } from '../../theme';
 import type { Group, PadId } from '../../types/ids';
 import type { PadHandlers } from './useNoteRecorder';
@@ -33,7 +38,13 @@ const MAX_FINGER_DRIFT = 100;
 interface PadProps extends PadId {
   soundName: string;
   hasSound: boolean;
+  velocityMode: PadVelocityMode;
   handlers: PadHandlers;
+}
+
+/** A key or a screen reader has no position on the pad. */
+function getKeyVelocity(mode: PadVelocityMode): number {
+  return mode === 'position' ? DEFAULT_PAD_VELOCITY : mode;
 }
 
 // Each pad has its own gesture, because Pressable follows only one finger at a time.
@@ -42,18 +53,25 @@ const RecordPad = memo(function PlayablePad({
   pad,
   soundName,
   hasSound,
+  velocityMode,
   handlers,
 }: PadProps): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
   const [isPressed, setIsPressed] = useState(false);
+  const [height, setHeight] = useState(TOUCH_TARGET);
   const id = { group, pad };
+  const tapPad = (): void => handlers.tapPad(id, getKeyVelocity(velocityMode));
   const gesture = useLongPressGesture({
     disableReanimated: true,
     minDuration: 0,
     maxDistance: MAX_FINGER_DRIFT,
-    onBegin: () => {
-      handlers.pressPad(id);
+    onBegin: ({ y }) => {
+      const velocity =
+        velocityMode === 'position'
+          ? getTouchVelocity(y, height)
+          : velocityMode;
+      handlers.pressPad(id, velocity);
       setIsPressed(true);
     },
     onFinalize: () => {
@@ -65,7 +83,7 @@ const RecordPad = memo(function PlayablePad({
   function handleKeyDown(event: ViewKeyEvent): void {
     if (event.nativeEvent.key === 'Enter') {
       event.preventDefault();
-      handlers.tapPad(id);
+      tapPad();
     }
   }
 
@@ -78,7 +96,8 @@ const RecordPad = memo(function PlayablePad({
         aria-label={spokenName(`Pad ${padName(id)}`, soundName)}
         tabIndex={0}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={() => handlers.tapPad(id)}
+        onAccessibilityAction={tapPad}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
         onKeyDown={handleKeyDown}
         style={[
           styles.pad,
@@ -104,11 +123,17 @@ const RecordPad = memo(function PlayablePad({
 interface Props {
   project: Project;
   group: Group;
+  velocityMode: PadVelocityMode;
   handlers: PadHandlers;
 }
 
 /** One group's pads, laid out like the unit's keypad and playable from a numeric keypad. */
-export function RecordPads({ project, group, handlers }: Props): ReactElement {
+export function RecordPads({
+  project,
+  group,
+  velocityMode,
+  handlers,
+}: Props): ReactElement {
   const styles = useStyles();
   const sounds = useProjectSounds();
   const keys = PAD_NUMBERS.map(pad => padKey(pad).replace('↵', 'Enter'));
@@ -117,7 +142,11 @@ export function RecordPads({ project, group, handlers }: Props): ReactElement {
       section: 'Record',
       keys,
       label: 'Play a pad',
-      run: ({ key }) => handlers.tapPad({ group, pad: keys.indexOf(key) + 1 }),
+      run: ({ key }) =>
+        handlers.tapPad(
+          { group, pad: keys.indexOf(key) + 1 },
+          getKeyVelocity(velocityMode),
+        ),
     },
   ]);
 
@@ -134,6 +163,7 @@ export function RecordPads({ project, group, handlers }: Props): ReactElement {
                 pad={pad}
                 soundName={getPadSoundName(settings, sounds)}
                 hasSound={settings.slot > 0}
+                velocityMode={velocityMode}
                 handlers={handlers}
               />
             );

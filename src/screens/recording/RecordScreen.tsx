@@ -1,10 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GroupPicker } from '../../components/GroupPicker';
 import { Text } from '../../components/Text';
 import { useConnection } from '../../hooks/useConnection';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import {
+  DEFAULT_PAD_VELOCITY,
+  type PadVelocityMode,
+} from '../../music/recording/padVelocity';
 import { editorMoved } from '../../state/editor';
 import { SPACE, TOUCH_TARGET } from '../../theme';
 import { Screen } from '../navigation/Screen';
@@ -19,17 +23,20 @@ import { RecordOptions } from './RecordOptions';
 import { RecordPads } from './RecordPads';
 import { TakeMonitor } from './TakeMonitor';
 import { useNoteRecorder } from './useNoteRecorder';
+import { VelocityDropdown } from './VelocityDropdown';
 
 function describeRecording(
   target: EditorTarget,
   isReplacing: boolean,
   hasUnit: boolean,
+  velocityMode: PadVelocityMode,
 ): string {
   const sharingText = describeSharing(target);
   const sentences = [
     hasUnit
       ? 'Play here, or on the unit: stopped, with KEYS off.'
       : 'Play these pads, or connect a device to play its own.',
+    velocityMode === 'position' && 'A pad is louder towards its bottom edge.',
     isReplacing && `A take replaces the notes of ${target.patternId}.`,
     sharingText && `${sharingText}.`,
   ];
@@ -43,6 +50,8 @@ function Recorder({ target }: { target: EditorTarget }): ReactElement {
   const { unit } = useConnection();
   const options = useAppSelector(state => state.recordingOptions);
   const recorder = useNoteRecorder({ sceneNumber, group, options });
+  const [velocityMode, setVelocityMode] =
+    useState<PadVelocityMode>(DEFAULT_PAD_VELOCITY);
   const takeGroup = recorder.state.take?.group ?? group;
   const isReplacing = !options.isOverdub && group === takeGroup;
   const isSideBySide = short || size === 'desktop';
@@ -71,15 +80,18 @@ function Recorder({ target }: { target: EditorTarget }): ReactElement {
           state={recorder.state}
           height={isCompact ? 48 : 160}
         />
-        <RecordOptions disabled={recorder.state.status !== 'idle'} />
+        <RecordOptions disabled={recorder.state.status !== 'idle'}>
+          <VelocityDropdown value={velocityMode} onChange={setVelocityMode} />
+        </RecordOptions>
         <Text variant="small" tone="soft">
-          {describeRecording(target, isReplacing, unit !== null)}
+          {describeRecording(target, isReplacing, unit !== null, velocityMode)}
         </Text>
       </ScrollView>
       <View style={styles.pads}>
         <RecordPads
           project={draft.staged}
           group={group}
+          velocityMode={velocityMode}
           handlers={recorder.padHandlers}
         />
       </View>

@@ -12,14 +12,13 @@ import {
   type NoteRecorderState,
 } from '../../workflows/recording/NoteRecorder';
 
-const PAD_VELOCITY = 100;
 /** A key or a screen reader reports no release, so its hit has this duration. */
 const TAP_DURATION: Milliseconds = 125;
 
 export interface PadHandlers {
-  pressPad(pad: PadId): void;
+  pressPad(pad: PadId, velocity: number): void;
   releasePad(pad: PadId): void;
-  tapPad(pad: PadId): void;
+  tapPad(pad: PadId, velocity: number): void;
 }
 
 export interface RecorderController {
@@ -44,16 +43,16 @@ export function useNoteRecorder(request: TakeRequest): RecorderController {
 
   const padHandlers = useMemo((): PadHandlers => {
     const { clock, host } = context.services;
-    function pressPad(pad: PadId): void {
-      recorder.pressPad(pad, PAD_VELOCITY, clock.now());
-      playNote(pad, undefined, PAD_VELOCITY);
+    function pressPad(pad: PadId, velocity: number): void {
+      recorder.pressPad(pad, velocity, clock.now());
+      playNote(pad, undefined, velocity);
       host.haptic();
     }
     return {
       pressPad,
       releasePad: pad => recorder.releasePad(pad, clock.now()),
-      tapPad(pad) {
-        pressPad(pad);
+      tapPad(pad, velocity) {
+        pressPad(pad, velocity);
         recorder.releasePad(pad, clock.now() + TAP_DURATION);
       },
     };

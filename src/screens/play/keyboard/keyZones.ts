@@ -5,7 +5,8 @@ import {
   type KeyRect,
 } from '../../../components/piano/keyGeometry';
 import { OCTAVE } from '../../../music/chords/chords';
-import { clamp, MAX_VELOCITY } from '../../../music/limits';
+import { clamp } from '../../../music/limits';
+import { getTouchVelocity } from '../../../music/recording/padVelocity';
 import { CHROMATIC, isWhiteKey, listScalePitches } from '../../../music/scales';
 import type { MidiPitch } from '../../../types/units';
 import type { PressedKey } from '../../../workflows/play/Instrument';
@@ -64,10 +65,9 @@ export function getKeyAtTouch(
   const zone = boundaries.filter(boundary => y < boundary).length;
   const top = boundaries[zone] ?? 0;
   const bottom = boundaries[zone - 1] ?? key.height;
-  const velocity = Math.ceil((MAX_VELOCITY * (y - top)) / (bottom - top));
   return {
     root: key.pitch,
     inversion: zone,
-    velocity: clamp(velocity, 1, MAX_VELOCITY),
+    velocity: getTouchVelocity(y - top, bottom - top),
   };
 }
