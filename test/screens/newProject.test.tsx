@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { startNewProject } from '../../src/state/localProjects/thunks';
+import { TestApp } from '../support/app/TestApp';
+import { createContents } from '../support/audio/previewProject';
 import { createSine } from '../support/audio/tones';
 import { buildPak, createReadableFile } from '../support/backups/files';
 import { importBytes, startOfflineApp } from '../support/backups/library';
@@ -10,7 +12,7 @@ import {
   pressKey,
 } from '../support/screens/editorActions';
 import { layOutAllViews } from '../support/screens/layOutAllViews';
-import { renderApp } from '../support/screens/renderApp';
+import { flushApp, renderApp } from '../support/screens/renderApp';
 
 async function openNewProject() {
   const app = await startOfflineApp();
@@ -103,4 +105,40 @@ test('leaving the Record screen stages the take', async () => {
   await pressControls(app, 'Back');
 
   expect(app.draft.edits).toMatchObject([{ title: 'Recorded 1 note' }]);
+});
+
+describe('a unit’s project whose sounds were never fetched', () => {
+  const NOTICE_TITLE = /pads are silent without the unit/;
+
+  async function openScenes() {
+    const app = await TestApp.connected({ contents: createContents() });
+    await renderApp(app);
+    await pressControls(app, 'Scenes');
+    return app;
+  }
+
+  async function unplugUnit(app) {
+    act(() => app.cable.unplug(app.sampler));
+    await flushApp(app);
+  }
+
+  test('has no notice while the unit stays connected', async () => {
+    await openScenes();
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  });
+
+  test('says that pads are silent once the unit is unplugged', async () => {
+    await unplugUnit(await openScenes());
+    expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+  });
+
+  test('has no silent pads after reconnecting and Keep sounds', async () => {
+    const app = await openScenes();
+    await unplugUnit(app);
+    act(() => app.cable.plug(app.sampler));
+    await flushApp(app);
+    await pressControls(app, 'Keep sounds');
+    await unplugUnit(app);
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  });
 });

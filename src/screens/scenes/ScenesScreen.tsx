@@ -10,6 +10,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { SPACE } from '../../theme';
 import { Screen } from '../navigation/Screen';
 import { SceneGrid } from './grid/SceneGrid';
+import { OfflineSoundsNotice } from './local/OfflineSoundsNotice';
 import { ProjectSoundsRow } from './local/ProjectSoundsRow';
 import { ProjectChooser } from './projects/ProjectChooser';
 import { ProjectMenu } from './projects/ProjectMenu';
@@ -29,9 +30,7 @@ export function ScenesScreen({
 }: NativeStackScreenProps<ScenesRoutes, 'Scenes'>): ReactElement {
   const draft = useFocusedDraft();
   const projectId = useAppSelector(state => state.projects.chosen?.id);
-  const isAppOnly = useAppSelector(
-    state => state.projects.chosen?.home === null,
-  );
+  const home = useAppSelector(state => state.projects.chosen?.home);
   const isFocused = useIsFocused();
   const isPhone = useLayout().size === 'phone';
   const isSongOffScreen =
@@ -59,7 +58,11 @@ export function ScenesScreen({
         {draft ? (
           <Fragment key={projectId}>
             <ReadFailureNotice />
-            {isAppOnly && <ProjectSoundsRow project={draft.staged} />}
+            {home ? (
+              <OfflineSoundsNotice home={home} project={draft.staged} />
+            ) : (
+              <ProjectSoundsRow project={draft.staged} />
+            )}
             {isFocused && <SongCommitNotice draft={draft} />}
             <SceneGrid draft={draft} footer={isPhone && songSummary} />
           </Fragment>

@@ -56,7 +56,7 @@ export function formatRouting(
 
 function formatSilentPads(padNames: string, routing: PreviewRouting): string {
   if (routing.obstacle === 'noUnit') {
-    return `Connect a device to fetch the sounds for ${padNames}`;
+    return `Silent until you connect the unit and press Keep sounds in Scenes: ${padNames}`;
   }
   return routing.pendingGroups.length > 0
     ? `Silent until the unit is ready: ${padNames}`
