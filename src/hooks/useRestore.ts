@@ -37,7 +37,6 @@ export function useRestore(
   source: RestoreSource,
   selection: Selection,
   serial: Serial | null,
-  onRestored?: (selection: Selection) => void,
 ): RestoreController {
   const context = useWorkflows();
   const dispatch = useAppDispatch();
@@ -93,9 +92,6 @@ export function useRestore(
       }
       const result = await dispatch(restoreToUnit(preview, request));
       setOutcome(result);
-      if (result.state === 'finished') {
-        onRestored?.(request);
-      }
       if ('preview' in result) {
         setPreviewState({ status: 'ready', preview: result.preview });
       }

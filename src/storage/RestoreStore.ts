@@ -6,6 +6,7 @@ import type { ProjectPad } from '../music/restore/plan';
 import type { Failure } from '../types/errors';
 import type { ContentId, ProjectNumber, Serial, Slot } from '../types/ids';
 import type { IsoTime } from '../types/units';
+import type { ProjectId } from './ProjectStore';
 import type { Records, Table } from './Records';
 import type { StoredSound } from './SoundStore';
 
@@ -43,6 +44,18 @@ export interface RestoreJournal {
 
 export type RestoreDirection = 'apply' | 'revert';
 
+/** An app-only project, and the staged edits that a commit of it includes. */
+export interface CommitOrigin {
+  projectId: ProjectId;
+  editIds: string[];
+}
+
+export interface CommitDetails extends CommitOrigin {
+  targetNumber: ProjectNumber;
+  /** The target project's name before the commit. */
+  previousName: string;
+}
+
 export interface RestoreSummary {
   id: string;
   serial: Serial;
@@ -50,6 +63,8 @@ export interface RestoreSummary {
   /** Example: "pattern A02". */
   subject: string;
   sourceTitle: string;
+  /** Present if `kind` is `commit`. */
+  commit?: CommitDetails;
   createdAt: IsoTime;
   /** The direction of the latest run. */
   direction: RestoreDirection;

@@ -1,5 +1,6 @@
 /** The operations that share the restore journal, and so its Resume and Undo. */
-export type JournalKind = 'restore' | 'move' | 'delete' | 'replace' | 'chop';
+export type JournalKind =
+  'restore' | 'commit' | 'move' | 'delete' | 'replace' | 'chop';
 
 interface JournalWording {
   /** Also the imperative. */
@@ -10,6 +11,11 @@ interface JournalWording {
 
 const WORDING: Record<JournalKind, JournalWording> = {
   restore: { noun: 'restore', gerund: 'Restoring', pastTense: 'Restored' },
+  commit: {
+    noun: 'commit',
+    gerund: 'Committing to',
+    pastTense: 'Committed to',
+  },
   move: { noun: 'move', gerund: 'Moving', pastTense: 'Moved' },
   delete: { noun: 'delete', gerund: 'Deleting', pastTense: 'Deleted' },
   replace: { noun: 'replace', gerund: 'Replacing', pastTense: 'Replaced' },

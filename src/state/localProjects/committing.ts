@@ -1,48 +1,47 @@
-import type { ProjectHome } from '../../storage/ProjectStore';
-import {
-  storeCommittedVersion,
-  type LocalCommit,
-} from '../../workflows/localProjects/localCommit';
+import type { ProjectId } from '../../storage/ProjectStore';
+import { storeCommittedVersion } from '../../workflows/localProjects/localCommit';
 import { editorMoved } from '../editor';
 import { renameProject } from '../projects/catalog';
 import { chooseProject } from '../projects/reading';
-import { choiceOfHome } from '../projects/slice';
-import { resumeRestore } from '../restore/thunks';
+import { choiceOfHome, type ProjectChoice } from '../projects/slice';
 import type { Thunk } from '../store';
-import { showToast, toastingFailure } from '../toast';
+import { toastingFailure } from '../toast';
 
-/** Continues in the unit's project at `home`, once the latest restore has written `localCommit` there. */
-export function finishLocalCommit(
-  localCommit: LocalCommit,
-  home: ProjectHome,
-): Thunk {
-  return toastingFailure(async (dispatch, getState, context) => {
-    const choice = choiceOfHome(home);
-    const { editor, restores, toast } = getState();
-    const restoreId = restores.summaries[0].id;
-    const previousName = context.drafts.record(choice.id)?.name ?? '';
-
-    const undoCommit: Thunk = async () => {
-      await dispatch(resumeRestore({ restoreId, direction: 'revert' }));
-      const summary = getState().restores.summaries.find(
-        ({ id }) => id === restoreId,
-      );
-      if (summary?.direction === 'revert') {
-        await dispatch(renameProject(choice.id, previousName));
-        await dispatch(
-          chooseProject({ id: localCommit.projectId, home: null }),
-        );
-      }
-    };
-
-    // The restore's own Undo would leave the name on the unit's project.
-    if (toast.shown) {
-      dispatch(showToast(toast.shown.message, undoCommit));
+/** Keeps the editor's position. Does nothing unless project `fromId` is the chosen one. */
+function switchProject(fromId: ProjectId, to: ProjectChoice): Thunk {
+  return async (dispatch, getState) => {
+    const { editor, projects } = getState();
+    if (projects.chosen?.id === fromId) {
+      const projectRead = dispatch(chooseProject(to));
+      dispatch(editorMoved(editor));
+      await projectRead;
     }
-    await storeCommittedVersion(context, localCommit);
-    await dispatch(renameProject(choice.id, localCommit.source.title));
-    const projectRead = dispatch(chooseProject(choice));
-    dispatch(editorMoved(editor));
-    await projectRead;
+  };
+}
+
+/** Call when journal `restoreId` has been applied or reverted. For a commit, it moves the name and the user along. */
+export function finishLocalCommit(restoreId: string): Thunk {
+  return toastingFailure(async (dispatch, getState, context) => {
+    const summary = getState().restores.summaries.find(
+      ({ id }) => id === restoreId,
+    );
+    if (!summary?.commit) {
+      return;
+    }
+    const { commit, direction, serial, sourceTitle } = summary;
+    const target = choiceOfHome({ serial, number: commit.targetNumber });
+    await context.drafts.load(target.id);
+    if (direction === 'apply') {
+      await dispatch(renameProject(target.id, sourceTitle));
+      if (await storeCommittedVersion(context, commit)) {
+        await dispatch(switchProject(commit.projectId, target));
+      }
+    } else {
+      await dispatch(renameProject(target.id, commit.previousName));
+      const origin = context.drafts.record(commit.projectId);
+      if (origin) {
+        await dispatch(switchProject(target.id, origin));
+      }
+    }
   });
 }

@@ -31,6 +31,7 @@ import {
   type VisitOutcome,
 } from '../../workflows/unit/visitUnit';
 import { offerFirstBackup } from '../backups/backupOffer';
+import { finishLocalCommit } from '../localProjects/committing';
 import type { Thunk } from '../store';
 import { showFailure, showToast, toastingFailure } from '../toast';
 import {
@@ -62,14 +63,13 @@ export function runRestoreJob<Result>(
 export function reportFinished(
   result: FinishedRestore,
   leftShut: ProjectNumber | null,
-  verb: string = getJournalWording(result.kind).pastTense,
 ): Thunk<void> {
   const { restoreId, subject, direction, rejectedSettings, skippedProjects } =
     result;
-  const { noun } = getJournalWording(result.kind);
+  const { noun, pastTense } = getJournalWording(result.kind);
   const sentences = [
     direction === 'apply'
-      ? `${verb} ${subject}.`
+      ? `${pastTense} ${subject}.`
       : `${capitalize(noun)} undone.`,
     rejectedSettings.length > 0 &&
       `The sampler did not take all settings of ${formatNames('sound', rejectedSettings.map(formatSlot))}.`,
@@ -103,18 +103,18 @@ export function restoreToUnit(
     if (selectIsRestoring(getState())) {
       return { state: 'cancelled' };
     }
-    const { isCommit } = preview.source.original;
+    const { commitOrigin } = preview.source.original;
     try {
       const { result, leftShut } = await dispatch(
         runRestoreJob(
           preview.unit.serial,
-          `${isCommit ? 'Committing to' : 'Restoring'} ${describeSelection(request)}`,
+          `${commitOrigin ? 'Committing to' : 'Restoring'} ${describeSelection(request)}`,
           (visit, job) => startRestore(context, visit, preview, request, job),
         ),
       );
       if (result.state === 'finished') {
-        const verb = isCommit ? 'Committed to' : 'Restored';
-        dispatch(reportFinished(result, leftShut, verb));
+        dispatch(reportFinished(result, leftShut));
+        await dispatch(finishLocalCommit(result.restoreId));
       } else if (result.state === 'planChanged') {
         // The user may have closed the sheet that shows the new plan.
         dispatch(
@@ -158,6 +158,7 @@ export function resumeRestore(request: ContinueRequest): Thunk {
       dispatch(restoreConflictChanged({ ...result, restoreId, direction }));
     } else {
       dispatch(reportFinished(result, leftShut));
+      await dispatch(finishLocalCommit(restoreId));
     }
   });
 }

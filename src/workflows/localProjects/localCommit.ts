@@ -3,61 +3,87 @@ import { getOriginTarget } from '../../formats/backup/origin';
 import { openProject } from '../../formats/project/projectFile';
 import { keptOf, NOTHING_KEPT } from '../../music/keptByApp';
 import { isKnownToHaveSongs } from '../../music/models';
-import type { ProjectId } from '../../storage/ProjectStore';
+import { getTargetProject, type Selection } from '../../music/restore/request';
+import { idOfHome, type ProjectId } from '../../storage/ProjectStore';
+import type { CommitDetails, CommitOrigin } from '../../storage/RestoreStore';
 import { buildEditedProjectBackup } from '../backups/buildEditedProjectBackup';
 import type { Context } from '../Context';
 import { loadedFrom } from '../projects/Drafts';
+import type { RestorePreview } from '../restore/previewRestore';
 import {
   createBackupSource,
   type RestoreSource,
 } from '../restore/RestoreSource';
 import { timeNow } from '../stamps';
 
-/** An app-only project with its staged edits applied, in the form that a restore writes to a unit. */
-export interface LocalCommit {
-  projectId: ProjectId;
-  /** Holds exactly one project. */
-  source: RestoreSource;
-  editIds: readonly string[];
+function listEditIds({ drafts }: Context, projectId: ProjectId): string[] {
+  return drafts.getEdits(projectId).map(edit => edit.id);
 }
 
-export async function buildLocalCommit(
+/** An app-only project with its staged edits applied, in the form that a restore writes to a unit. */
+export async function buildCommitSource(
   context: Context,
   projectId: ProjectId,
-): Promise<LocalCommit> {
-  const { draft } = context.drafts.current(projectId);
+): Promise<RestoreSource> {
+  const { staged } = context.drafts.current(projectId).draft;
+  const editIds = listEditIds(context, projectId);
   const backup = await buildEditedProjectBackup(context, projectId, {});
-  const kept = keptOf(
-    draft.staged,
-    isKnownToHaveSongs(getOriginTarget(backup)),
-  );
+  const kept = keptOf(staged, isKnownToHaveSongs(getOriginTarget(backup)));
   return {
-    projectId,
-    source: {
-      ...createBackupSource(backup),
-      isCommit: true,
-      projects: [{ ...backup.projects[0], kept }],
-    },
-    editIds: draft.edits.map(edit => edit.id),
+    ...createBackupSource(backup),
+    commitOrigin: { projectId, editIds },
+    projects: [{ ...backup.projects[0], kept }],
   };
 }
 
-/** Makes the written result the app's stored version, unless the edits have changed since. */
+/** Stored with the journal, so that a commit can be finished or undone after a restart. Undefined for a restore. */
+export function buildCommitDetails(
+  { drafts }: Context,
+  { source, unit }: RestorePreview,
+  selection: Selection,
+): CommitDetails | undefined {
+  const { commitOrigin } = source.original;
+  const targetNumber = getTargetProject(selection);
+  if (!commitOrigin || targetNumber === null) {
+    return undefined;
+  }
+  const targetId = idOfHome({ serial: unit.serial, number: targetNumber });
+  const previousName = drafts.record(targetId)?.name ?? '';
+  return { ...commitOrigin, targetNumber, previousName };
+}
+
+function isOriginUnchanged(
+  context: Context,
+  { projectId, editIds }: CommitOrigin,
+): boolean {
+  return (
+    context.drafts.record(projectId) !== null &&
+    equal(listEditIds(context, projectId), editIds)
+  );
+}
+
+/** Makes the committed edits the origin's stored version. Resolves false if it was edited or deleted since. */
 export async function storeCommittedVersion(
   context: Context,
-  { projectId, source, editIds }: LocalCommit,
-): Promise<void> {
-  const [{ content, kept = NOTHING_KEPT }] = source.projects;
-  const file = openProject(await context.content.get(content));
-  const { record, draft } = context.drafts.current(projectId);
-  const currentEditIds = draft.edits.map(edit => edit.id);
-  if (equal(currentEditIds, editIds)) {
-    const changes = {
-      content,
-      kept,
-      sounds: [...source.sounds],
-      updatedAt: timeNow(),
-    };
-    await context.drafts.save(loadedFrom({ ...record, ...changes }, file, []));
+  origin: CommitOrigin,
+): Promise<boolean> {
+  const { drafts } = context;
+  await drafts.load(origin.projectId);
+  if (!isOriginUnchanged(context, origin)) {
+    return false;
   }
+  const { projects, sounds } = await buildCommitSource(
+    context,
+    origin.projectId,
+  );
+  const [{ content, kept = NOTHING_KEPT }] = projects;
+  const file = openProject(await context.content.get(content));
+  // An edit may have been staged during the awaits.
+  if (!isOriginUnchanged(context, origin)) {
+    return false;
+  }
+  const { record } = drafts.current(origin.projectId);
+  const changes = { content, kept, sounds: [...sounds], updatedAt: timeNow() };
+  await drafts.save(loadedFrom({ ...record, ...changes }, file, []));
+  return true;
 }

@@ -15,6 +15,7 @@ import { slotsUsed } from '../../music/pads';
 import type { Project } from '../../music/project';
 import type { Selection } from '../../music/restore/request';
 import type { BackupRecord } from '../../storage/BackupStore';
+import type { CommitOrigin } from '../../storage/RestoreStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { ContentId, Model, ProjectNumber, Slot } from '../../types/ids';
 import type { Context } from '../Context';
@@ -22,8 +23,8 @@ import type { Context } from '../Context';
 /** Anything that can be written to a unit: a backup, a kit, or a project that exists only in the app. */
 export interface RestoreSource {
   title: string;
-  /** The user pressed Commit, so progress and result do not speak of a restore. */
-  isCommit?: boolean;
+  /** Present for the commit of an app-only project. */
+  commitOrigin?: CommitOrigin;
   model: Model;
   /** `content` is the project archive in the `ContentStore`. */
   projects: readonly {
@@ -108,7 +109,7 @@ export async function convertSource(
     files,
     contents: {
       model: source.model,
-      projectName: source.isCommit ? source.title : undefined,
+      projectName: source.commitOrigin ? source.title : undefined,
       projects,
       sounds: Object.fromEntries(sounds.map(({ slot, info }) => [slot, info])),
       damagedProjects,

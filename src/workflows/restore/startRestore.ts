@@ -13,6 +13,7 @@ import { estimateBackupDuration } from '../backups/estimateBackup';
 import { readSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
+import { buildCommitDetails } from '../localProjects/localCommit';
 import { newId, timeNow } from '../stamps';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { buildJournal } from './buildJournal';
@@ -73,7 +74,10 @@ async function refreshPreview(
 }
 
 export function createSummary(
-  details: Pick<RestoreSummary, 'serial' | 'kind' | 'subject' | 'sourceTitle'>,
+  details: Pick<
+    RestoreSummary,
+    'serial' | 'kind' | 'subject' | 'sourceTitle' | 'commit'
+  >,
 ): RestoreSummary {
   return {
     ...details,
@@ -125,9 +129,11 @@ export async function startRestore(
     return { state: 'planChanged', preview };
   }
 
+  const commit = buildCommitDetails(context, preview, request);
   const summary = createSummary({
     serial: preview.unit.serial,
-    kind: 'restore',
+    kind: commit ? 'commit' : 'restore',
+    commit,
     subject: describeSelection(request),
     sourceTitle: preview.source.original.title,
   });

@@ -5,8 +5,6 @@ import { withPad } from '../../../src/music/edits/applyEdit';
 import { changeEvents } from '../../../src/music/edits/changes';
 import { buildSoundPad } from '../../../src/music/edits/padSoundEdits';
 import { padAt, slotsUsed } from '../../../src/music/pads';
-import { selectUnit } from '../../../src/state/connection/slice';
-import { finishLocalCommit } from '../../../src/state/localProjects/committing';
 import {
   assignLocalPadSound,
   deleteProject,
@@ -15,15 +13,19 @@ import {
 } from '../../../src/state/localProjects/thunks';
 import { fetchProjectSounds } from '../../../src/state/projects/offlineSounds';
 import { chooseProject } from '../../../src/state/projects/reading';
-import { discard } from '../../../src/state/projects/staging';
+import { discard, stage } from '../../../src/state/projects/staging';
 import { undoFromToast } from '../../../src/state/toast';
 import { MODELS } from '../../../src/types/ids';
-import { buildLocalCommit } from '../../../src/workflows/localProjects/localCommit';
+import { buildCommitSource } from '../../../src/workflows/localProjects/localCommit';
 import { importSoundFile } from '../../../src/workflows/samples/importSound';
 import { TestApp } from '../../support/app/TestApp';
 import { createContents } from '../../support/audio/previewProject';
 import { createSine } from '../../support/audio/tones';
-import { runRestore } from '../../support/backups/apps';
+import {
+  continueLatestRestore,
+  interruptAtStep,
+  runRestore,
+} from '../../support/backups/apps';
 import { createReadableFile } from '../../support/backups/files';
 import { startOfflineApp } from '../../support/backups/library';
 import {
@@ -34,6 +36,7 @@ import {
 import { DRUMS, PreviewApp } from '../preview/scenario';
 
 const PAD_ID = { group: 'A', pad: 10 };
+const UPLOAD_STEP = 'Sound 1 of 1';
 const TONE = createSine(110, 0.05);
 
 async function assignSound(app, sound = TONE, pad = PAD_ID) {
@@ -54,18 +57,8 @@ async function createBeat(app, model = 'ep133') {
 }
 
 async function commitToSlot(app, number) {
-  const localCommit = await buildLocalCommit(app.context, app.record.id);
-  await runRestore(app, localCommit.source, {
-    kind: 'project',
-    from: 1,
-    to: number,
-  });
-  await app.run(
-    finishLocalCommit(localCommit, {
-      serial: selectUnit(app.state).serial,
-      number,
-    }),
-  );
+  const source = await buildCommitSource(app.context, app.record.id);
+  return runRestore(app, source, { kind: 'project', from: 1, to: number });
 }
 
 test.each(MODELS.flatMap(made => MODELS.map(connected => [made, connected])))(
@@ -106,6 +99,52 @@ test('undoing a Commit empties the slot and returns to the app’s project', asy
   expect(app.sampler.storedNotes(6, 'A', 1)).toEqual([]);
   expect(app.context.drafts.record(unitProjectId).name).toBe('');
   expect(app.draft.staged.patterns.A01.events).toEqual([note()]);
+});
+
+describe('a Commit that is interrupted, and resumed after a restart', () => {
+  let app;
+  let originId;
+  beforeAll(async () => {
+    app = await createBeat(await TestApp.connected());
+    originId = app.record.id;
+    interruptAtStep(app, UPLOAD_STEP, job => app.context.jobs.cancel(job.id));
+    expect(await commitToSlot(app, 6)).toEqual({ state: 'cancelled' });
+    await app.reload();
+    await continueLatestRestore(app, 'apply');
+  });
+
+  test('continues in the unit’s project, under the same name', () => {
+    expect(app.record).toMatchObject({
+      name: 'Night bus',
+      home: { number: 6 },
+    });
+  });
+
+  test('leaves no staged edits in the app’s project', () => {
+    expect(app.context.drafts.getEdits(originId)).toEqual([]);
+  });
+});
+
+test('an edit made during a Commit stays staged and on screen', async () => {
+  const app = await createBeat(await TestApp.connected());
+  const changes = [
+    changeEvents(app.draft.staged, 'A01', [], [note({ tick: 96 })]),
+  ];
+  interruptAtStep(app, UPLOAD_STEP, () =>
+    app.running.store.dispatch(
+      stage({ title: 'Late edit', detail: '', changes }),
+    ),
+  );
+  await commitToSlot(app, 6);
+  expect(app.draft.edits.at(-1).title).toBe('Late edit');
+});
+
+test('undoing a Commit from the history restores the slot’s name', async () => {
+  const app = await createBeat(await TestApp.connected());
+  await commitToSlot(app, 6);
+  const unitProjectId = app.record.id;
+  await continueLatestRestore(app, 'revert');
+  expect(app.context.drafts.record(unitProjectId).name).toBe('');
 });
 
 test('a project and its sounds survive a restart', async () => {

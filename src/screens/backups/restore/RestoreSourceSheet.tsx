@@ -32,8 +32,6 @@ interface Props {
   confirmLabel?: string;
   /** Further options, shown above the plan. */
   ExtraOptions?: ComponentType<OptionsProps>;
-  /** Receives the adjusted selection when the restore finishes, even if the sheet was closed meanwhile. */
-  onRestored?: (selection: Selection) => void;
   onClose: () => void;
 }
 
@@ -44,7 +42,6 @@ export function RestoreSourceSheet({
   title = `Restore ${describeSelection(selection)}`,
   confirmLabel = 'Restore',
   ExtraOptions,
-  onRestored,
   onClose,
 }: Props): ReactElement {
   const { unit } = useConnection();
@@ -52,7 +49,7 @@ export function RestoreSourceSheet({
   const isBlocked = useAppSelector(selectUnfinishedRestore) !== null;
   const serial = unit && !isBlocked ? unit.serial : null;
   const isRestoring = useAppSelector(selectIsRestoring);
-  const restore = useRestore(source, selection, serial, onRestored);
+  const restore = useRestore(source, selection, serial);
   const conversionNote =
     unit && unit.model !== source.model
       ? ` · converted from an ${MODEL_NAMES[source.model]}`

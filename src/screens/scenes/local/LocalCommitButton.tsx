@@ -1,22 +1,12 @@
-import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../../components/Button';
-import { useShortcuts } from '../../../hooks/useShortcuts';
-import { useAppDispatch, useAppStore } from '../../../hooks/useStore';
-import {
-  getTargetProject,
-  type Selection,
-} from '../../../music/restore/request';
-import { selectUnit } from '../../../state/connection/slice';
-import { finishLocalCommit } from '../../../state/localProjects/committing';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { toastingFailure } from '../../../state/toast';
 import type { ProjectId } from '../../../storage/ProjectStore';
 import type { ProjectNumber } from '../../../types/ids';
-import {
-  buildLocalCommit,
-  type LocalCommit,
-} from '../../../workflows/localProjects/localCommit';
+import { buildCommitSource } from '../../../workflows/localProjects/localCommit';
+import type { RestoreSource } from '../../../workflows/restore/RestoreSource';
 import { RestoreSourceSheet } from '../../backups/restore/RestoreSourceSheet';
+import { CommitTrigger } from '../staging/CommitTrigger';
 import { CommitSlotSheet } from './CommitSlotSheet';
 
 interface Props {
@@ -30,67 +20,42 @@ export function LocalCommitButton({
   disabled,
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
-  const [localCommit, setLocalCommit] = useState<LocalCommit | null>(null);
+  const [source, setSource] = useState<RestoreSource | null>(null);
   const [destination, setDestination] = useState<ProjectNumber | null>(null);
 
   function startCommit(): void {
     dispatch(
       toastingFailure(async (_dispatch, _getState, context) => {
         context.preview.stop();
-        setLocalCommit(await buildLocalCommit(context, projectId));
+        setSource(await buildCommitSource(context, projectId));
       }),
     );
   }
 
   function closeSheet(): void {
-    setLocalCommit(null);
+    setSource(null);
     setDestination(null);
   }
 
-  function handleWritten(selection: Selection): void {
-    const unit = selectUnit(store.getState());
-    const number = getTargetProject(selection);
-    if (localCommit && unit && number) {
-      dispatch(finishLocalCommit(localCommit, { serial: unit.serial, number }));
-    }
-  }
-
-  useShortcuts([
-    {
-      section: 'Staged edits',
-      keys: 'Mod+Enter',
-      label: 'Commit',
-      run: () => !disabled && startCommit(),
-    },
-  ]);
-
   return (
     <>
-      <Button
-        label="Commit"
-        variant="primary"
-        icon={Upload}
-        disabled={disabled}
-        onPress={startCommit}
-      />
-      {localCommit && destination === null && (
+      <CommitTrigger disabled={disabled} onPress={startCommit} />
+      {source && destination === null && (
         <CommitSlotSheet
           onChoose={home => setDestination(home.number)}
           onClose={closeSheet}
         />
       )}
-      {localCommit && destination !== null && (
+      {source && destination !== null && (
         <RestoreSourceSheet
-          source={localCommit.source}
+          source={source}
           selection={{
             kind: 'project',
-            from: localCommit.source.projects[0].number,
+            from: source.projects[0].number,
             to: destination,
           }}
           title="Commit to the sampler"
           confirmLabel="Commit"
-          onRestored={handleWritten}
           onClose={closeSheet}
         />
       )}

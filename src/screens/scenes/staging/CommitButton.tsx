@@ -1,10 +1,8 @@
-import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/Button';
-import { useShortcuts } from '../../../hooks/useShortcuts';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { commitProject } from '../../../state/projects/committing';
 import type { ProjectHome } from '../../../storage/ProjectStore';
+import { CommitTrigger } from './CommitTrigger';
 import { usePlaybackGuard } from './usePlaybackGuard';
 
 interface Props {
@@ -18,23 +16,9 @@ export function CommitButton({ home, disabled }: Props): ReactElement {
   const { requestAction, dialog } = usePlaybackGuard('commit', () =>
     dispatch(commitProject(home)),
   );
-  useShortcuts([
-    {
-      section: 'Staged edits',
-      keys: 'Mod+Enter',
-      label: 'Commit',
-      run: () => !disabled && requestAction(),
-    },
-  ]);
   return (
     <>
-      <Button
-        label="Commit"
-        variant="primary"
-        icon={Upload}
-        disabled={disabled}
-        onPress={requestAction}
-      />
+      <CommitTrigger disabled={disabled} onPress={requestAction} />
       {dialog}
     </>
   );
