@@ -1,6 +1,6 @@
 import type { AudioEngine } from '../../src/services/AudioEngine';
 import type { WorkRunner } from '../work/WorkRunner';
-import { renderPcm } from './pcm/renderPcm';
+import { renderPcm, runMeasurement } from './pcm/renderPcm';
 import { RunnerStream } from './RunnerStream';
 
 export function createAudioEngine(runner: WorkRunner): AudioEngine {
@@ -8,6 +8,8 @@ export function createAudioEngine(runner: WorkRunner): AudioEngine {
     render: (request, options = {}) =>
       new RunnerStream(runner, request, options),
     renderPcm: (request, options) => renderPcm(runner, request, options),
+    measureRender: (request, options) =>
+      runMeasurement(runner, request, options),
     applyEffect: (audio, operations, options) =>
       runner.run('applyOperations', { audio, operations }, options),
     detectKey: (audio, options) => runner.run('detectKey', audio, options),

@@ -3,7 +3,11 @@ import { deflateEntry } from '../../src/formats/zip/deflateEntry';
 import type { Steps } from '../../src/types/work';
 import { detectKey } from '../audio/analysis/detectKey';
 import { detectOnsets } from '../audio/analysis/detectOnsets';
-import { endPcmRender, readPcmBatch } from '../audio/pcm/pcmTasks';
+import {
+  endPcmRender,
+  measureRender,
+  readPcmBatch,
+} from '../audio/pcm/pcmTasks';
 import { applyOperations } from '../audio/processing/applyOperations';
 import { endRender, readRender } from '../audio/renderTasks';
 import { extractStems } from '../audio/stems/extractStems';
@@ -15,6 +19,7 @@ const TASKS = {
   detectKey,
   detectOnsets,
   extractStems,
+  measureRender,
   readPcmBatch,
   endPcmRender,
   decodeSound,

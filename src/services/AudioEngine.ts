@@ -92,10 +92,22 @@ export interface PcmRequest extends RenderRequest {
   writeChunks(chunks: readonly PcmChunk[]): Promise<void>;
 }
 
+export interface RenderMeasurement {
+  /** The largest absolute sample value. */
+  peak: number;
+  /** With tails, if the request keeps them. */
+  frameCount: Frames;
+}
+
 export interface AudioEngine {
   render(request: RenderRequest, options?: WorkOptions): RenderStream;
   /** Gives the samples of `render` as integers, at a fraction of its cost for a few pads or repeated bars. */
   renderPcm(request: PcmRequest, options?: WorkOptions): Promise<void>;
+  /** Measures what `renderPcm` would encode, without transferring any audio. */
+  measureRender(
+    request: RenderRequest,
+    options?: WorkOptions,
+  ): Promise<RenderMeasurement>;
   /**
    * Applies `operations` in order and returns new arrays; `audio` is unchanged. If they include an
    * effect and the result exceeds full scale, it is normalized instead of being left to clip.

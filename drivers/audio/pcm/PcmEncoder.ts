@@ -19,7 +19,7 @@ const RETENTION_BUDGET: ByteCount = 32 * 1024 * 1024;
 export type ChunkMessage = { chunk: PcmChunk; isRetained: boolean } | number;
 
 /** Only the renderer's caches return the same audio object twice, so equal keys imply equal samples. */
-function getSliceKey(slice: SliceLayers): string {
+export function getSliceKey(slice: SliceLayers): string {
   const layerKeys = slice.layers.map(layer => getLayerKey(layer, slice));
   return [slice.to - slice.from, ...layerKeys].join('|');
 }

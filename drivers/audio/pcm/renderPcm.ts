@@ -2,13 +2,19 @@ import {
   getFrameSize,
   type PcmChunk,
 } from '../../../src/formats/wav/stereoPcm';
-import type { PcmRequest } from '../../../src/services/AudioEngine';
+import type {
+  PcmRequest,
+  RenderMeasurement,
+  RenderRequest,
+} from '../../../src/services/AudioEngine';
+import { GROUPS } from '../../../src/types/ids';
 import { throwIfCancelled, type WorkOptions } from '../../../src/types/work';
 import type { WorkRunner } from '../../work/WorkRunner';
 import { packContent } from '../content';
 import { buildRenderTiming, getFrameCount } from '../render/timing';
 import { isolatePads } from './isolatePads';
 import type { ChunkMessage } from './PcmEncoder';
+import type { RenderSetup } from './pcmTasks';
 
 let lastRenderId = 0;
 
@@ -25,26 +31,46 @@ function resolveChunk(
   return message.chunk;
 }
 
-export async function renderPcm(
-  runner: WorkRunner,
-  { project, sounds, pads, format, writeChunks, ...plan }: PcmRequest,
-  { signal, onProgress }: WorkOptions = {},
-): Promise<void> {
-  const id = ++lastRenderId;
+function packRequest({ project, sounds, pads, ...plan }: RenderRequest): {
+  setup: RenderSetup;
+  shared?: Uint8Array[];
+} {
   const { packed, shared } = packContent(
     { project: isolatePads(project, pads), sounds, pads },
     null,
     plan.passage,
   );
-  const passageSize =
-    getFrameCount(buildRenderTiming(plan, project)) *
-    getFrameSize(format.bitDepth);
+  const groups = GROUPS.filter(group => pads.some(id => id.group === group));
+  const passageFrameCount = getFrameCount(buildRenderTiming(plan, project));
+  return {
+    setup: { plan: { ...plan, groups }, packed, passageFrameCount },
+    shared,
+  };
+}
+
+export async function runMeasurement(
+  runner: WorkRunner,
+  request: RenderRequest,
+  { signal, onProgress }: WorkOptions = {},
+): Promise<RenderMeasurement> {
+  const { setup, shared } = packRequest(request);
+  return runner.run('measureRender', setup, { shared, signal, onProgress });
+}
+
+export async function renderPcm(
+  runner: WorkRunner,
+  { format, writeChunks, ...request }: PcmRequest,
+  { signal, onProgress }: WorkOptions = {},
+): Promise<void> {
+  const id = ++lastRenderId;
+  const { setup, shared } = packRequest(request);
+  const passageSize = setup.passageFrameCount * getFrameSize(format.bitDepth);
   const retainedChunks: PcmChunk[] = [];
   let writtenSize = 0;
   try {
     let messages = await runner.run(
       'readPcmBatch',
-      { id, setup: { plan, format, packed } },
+      { id, setup: { ...setup, format } },
       { shared, signal },
     );
     while (messages.length > 0) {

@@ -34,7 +34,7 @@ export class Mixer {
     private readonly caches: Caches,
   ) {
     this.effect = new SendEffect(plan.sampleRate);
-    this.channels = GROUPS.map(
+    this.channels = (plan.groups ?? GROUPS).map(
       group => new GroupChannel(group, faders[group], plan, caches),
     );
   }

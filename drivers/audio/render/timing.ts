@@ -11,10 +11,14 @@ import type {
   RenderContent,
   RenderRequest,
 } from '../../../src/services/AudioEngine';
+import type { Group } from '../../../src/types/ids';
 import type { Bpm, Frames, Ticks } from '../../../src/types/units';
 
 /** The immutable parameters of a render. */
-export type RenderPlan = Omit<RenderRequest, keyof RenderContent>;
+export interface RenderPlan extends Omit<RenderRequest, keyof RenderContent> {
+  /** The groups that can be audible; defaults to all. The others still trigger the sidechain. */
+  groups?: readonly Group[];
+}
 
 /** The timing of a render. It is rebuilt whenever the project changes. */
 export interface RenderTiming {

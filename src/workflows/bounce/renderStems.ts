@@ -1,4 +1,4 @@
-import { getFrameSize, measurePeak } from '../../formats/wav/stereoPcm';
+import { getFrameSize } from '../../formats/wav/stereoPcm';
 import { ALL_PADS } from '../../music/pads';
 import type { Score } from '../../music/score';
 import type {
@@ -19,7 +19,6 @@ import type { Job } from '../jobs/Job';
 import { requireFreeSpace } from './requireFreeSpace';
 import { BOUNCE_SAMPLE_RATE, WavFileWriter } from './WavFileWriter';
 
-const BLOCK_FRAME_COUNT: Frames = 2 ** 16;
 /** −0.1 dBFS. */
 const PEAK_CEILING = 10 ** (-0.1 / 20);
 
@@ -66,16 +65,9 @@ function getSafeGain(peak: number): number {
 
 async function measureMix(render: StemRender, job: Job): Promise<FileSettings> {
   const output = render.options.includesEffect ? 'withEffect' : 'dry';
-  let peak = 0;
-  let frameCount = 0;
   const request = buildRequest(render, { pads: ALL_PADS, output });
-  const stream = render.services.audioEngine.render(request, job);
-  let block = await stream.read(BLOCK_FRAME_COUNT);
-  while (block) {
-    peak = Math.max(peak, measurePeak(block));
-    frameCount += block.left.length;
-    block = await stream.read(BLOCK_FRAME_COUNT);
-  }
+  const { audioEngine } = render.services;
+  const { peak, frameCount } = await audioEngine.measureRender(request, job);
   return { gain: getSafeGain(peak), frameCount };
 }
 

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   decodeStereoPcm,
   encodePcmChunk,
+  measurePeak,
   type PcmChunk,
 } from '../../../src/formats/wav/stereoPcm';
 import { FADER_PARAMETERS } from '../../../src/music/faders';
@@ -85,7 +86,8 @@ test('a repeated bar reuses its chunks', async () => {
   );
 });
 
-test('renderPcm gives the samples of render, with chokes, faders, sidechain and effects', async () => {
+/** Requests with chokes, faders, a sidechain and an effect. */
+function createRequestArbitrary() {
   const anyTick = fc.integer({ min: 0, max: 383 });
   const anyEvent = fc.oneof(
     {
@@ -131,37 +133,48 @@ test('renderPcm gives the samples of render, with chokes, faders, sidechain and 
     ),
     output: fc.constantFrom('dry', 'withEffect', 'effectReturn'),
   });
+  return anyScenario.map(({ patterns, padSettings, pads, output }) => {
+    const effects = { ...createEffects('Delay', 0.2, 0.1), sidechain };
+    const project = {
+      tempo: 233,
+      patterns,
+      pads: padsWith(padSettings),
+      effects,
+      scenes: [scene()],
+      song: [1, 1, 1],
+    };
+    return createRequest({
+      sound: SOUND,
+      project,
+      pads,
+      output,
+      sampleRate: 8000,
+      ending: { kind: 'tails' },
+    });
+  });
+}
+
+test('renderPcm gives the samples of render', async () => {
   await fc.assert(
-    fc.asyncProperty(
-      anyScenario,
-      async ({ patterns, padSettings, pads, output }) => {
-        const effects = { ...createEffects('Delay', 0.2, 0.1), sidechain };
-        const project = {
-          tempo: 233,
-          patterns,
-          pads: padsWith(padSettings),
-          effects,
-          scenes: [scene()],
-          song: [1, 1, 1],
-        };
-        const request = createRequest({
-          sound: SOUND,
-          project,
-          pads,
-          output,
-          sampleRate: 8000,
-          ending: { kind: 'tails' },
-        });
-        const actualPcm = Buffer.concat(
-          (await renderChunks(request)).map(chunk => chunk.pcm),
-        );
-        expect(
-          actualPcm.equals(
-            encodePcmChunk(await renderAudio(request), FORMAT).pcm,
-          ),
-        ).toBe(true);
-      },
-    ),
+    fc.asyncProperty(createRequestArbitrary(), async request => {
+      const chunks = await renderChunks(request);
+      const actualPcm = Buffer.concat(chunks.map(chunk => chunk.pcm));
+      const expected = encodePcmChunk(await renderAudio(request), FORMAT);
+      expect(actualPcm.equals(expected.pcm)).toBe(true);
+    }),
     { numRuns: 40 },
+  );
+});
+
+test('measureRender gives the peak and length of render', async () => {
+  await fc.assert(
+    fc.asyncProperty(createRequestArbitrary(), async request => {
+      const audio = await renderAudio(request);
+      expect(await engine.measureRender(request)).toEqual({
+        peak: measurePeak(audio),
+        frameCount: audio.left.length,
+      });
+    }),
+    { numRuns: 20 },
   );
 });

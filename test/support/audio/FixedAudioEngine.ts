@@ -86,6 +86,10 @@ export class FixedAudioEngine implements AudioEngine {
     return stream;
   }
 
+  async measureRender(request: RenderRequest) {
+    return { peak: LEVEL, frameCount: this.render(request).length };
+  }
+
   async renderPcm(request: PcmRequest, options: WorkOptions = {}) {
     const stream = this.render(request, options);
     for (let block = await stream.read(); block; block = await stream.read()) {
