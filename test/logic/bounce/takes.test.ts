@@ -161,12 +161,18 @@ describe('solo', () => {
     expect(getVolumes()).toEqual(ORIGINAL_VOLUMES);
   });
 
-  test('is refused if another project is open on the unit', async () => {
-    await createRealTimeBounce();
-    app.sampler.switchProject(2);
-    const take = await armTake('A7');
-    await expect(take.waitForResult()).rejects.toThrow('Open Project 1');
-  });
+  test.each([
+    ['pads', 'A7'],
+    ['stereo', 'Mix'],
+  ] as const)(
+    'is refused for the %s target if another project is open on the unit',
+    async (target, label) => {
+      await createRealTimeBounce({ target });
+      app.sampler.switchProject(2);
+      const take = await armTake(label);
+      await expect(take.waitForResult()).rejects.toThrow('Open Project 1');
+    },
+  );
 
   test.each<[string, () => unknown]>([
     ['the take', () => playUnit()],

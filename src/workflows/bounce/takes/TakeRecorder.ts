@@ -12,10 +12,10 @@ import { getFrameSize } from '../../../formats/wav/stereoPcm';
 import type { Context } from '../../Context';
 import type { Job } from '../../jobs/Job';
 import { BlockQueue } from '../../recording/BlockQueue';
-import { requireUnit } from '../../unit/visitUnit';
 import { requireFreeSpace } from '../requireFreeSpace';
 import { BOUNCE_SAMPLE_RATE, WavFileWriter } from '../WavFileWriter';
 import { captureTake } from './captureTake';
+import { requireOpenProject } from './requireOpenProject';
 import { saveTake, type RecordedTake } from './saveTake';
 import { endSolo, needsSolo, soloPads } from './soloPads';
 import { TakeTrigger } from './TakeTrigger';
@@ -102,7 +102,7 @@ export class TakeRecorder {
         'Only a project on a unit can be recorded in real time.',
       );
     }
-    requireUnit(this.context.link, home.serial);
+    await requireOpenProject(this.context.link, home);
     await requireFreeSpace(
       this.context.services.files,
       frameCount * getFrameSize(bitDepth),

@@ -25,13 +25,6 @@ export async function soloPads(
   audiblePads: readonly PadId[],
 ): Promise<void> {
   requireWritableUnit(link, home.serial);
-  const { openProject } = await link.info();
-  if (openProject !== home.number) {
-    throw new AppError(
-      'refused',
-      `The unit is on Project ${openProject}. Open Project ${home.number} on it, then arm again.`,
-    );
-  }
   const audibleNames = audiblePads.map(padName);
   const pads = ALL_PADS.filter(id => !audibleNames.includes(padName(id)));
   const layer = { home, pads, override: MUTE_IF_ASSIGNED };
