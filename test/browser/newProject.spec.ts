@@ -12,6 +12,7 @@ import {
   installAudioProbe,
 } from '../support/browser/audioProbe';
 import { importFiles } from '../support/browser/backupActions';
+import { downloadFile } from '../support/browser/bounce';
 import { expect, test } from '../support/browser/fixtures';
 import {
   chooseEditorAction,
@@ -24,7 +25,7 @@ import {
   openScene,
   pressStep,
 } from '../support/browser/sceneEditor';
-import { buildGrooveFile } from '../support/midiFiles';
+import { buildGrooveFile, decodeMidi } from '../support/midiFiles';
 
 /** At a rate that the import does not resample. */
 const KICK_SOUND = createSine(80, 0.2, { sampleRate: 44100 });
@@ -138,4 +139,32 @@ test('two fingers and the unit’s pads record one staged take', async ({
 
   await expect(page.getByText('1 staged edit', { exact: true })).toBeVisible();
   await expectNoAxeViolations(page);
+});
+
+test('a pad’s velocity can follow where it is hit', async ({
+  page,
+  isMobile,
+}) => {
+  test.skip(!isMobile, 'It needs a touch screen.');
+  await page.goto('/');
+  await createProject(page, 'Night bus');
+  await pressButton(page, /^Scene 1,/);
+  await chooseEditorAction(page, 'Record');
+  await pressButton(page, /^Velocity/);
+  await page.getByText('by position').click();
+  await pressButton(page, 'Record');
+  await expect(page.getByText('Recording · 0 notes')).toBeVisible();
+
+  const pad = page.getByRole('button', { name: 'Pad A7,' });
+  const { height } = await pad.boundingBox();
+  await pad.tap({ position: { x: 20, y: height / 4 } });
+  await expect(page.getByText('Recording · 1 note')).toBeVisible();
+  await pressButton(page, 'Stop');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'More for scene 1');
+  const { bytes } = await downloadFile(page, 'Export MIDI', 'menuitem');
+
+  const [{ velocity }] = decodeMidi(bytes).tracks[0].notes;
+  expect(velocity).toBeCloseTo(127 / 4, -1);
 });

@@ -30,7 +30,7 @@ async function openNewProject() {
   return openEditor(app);
 }
 
-test.each(['Device', 'Scenes', 'Backups'])(
+test.each(['Device', 'Scenes', 'Samples', 'Backups'])(
   'the empty %s tab offers Connect, Import and New Project',
   async tabName => {
     const app = await startOfflineApp();

@@ -1,14 +1,20 @@
 import Usb from 'lucide-react-native/icons/usb';
 import type { ReactElement } from 'react';
+import type { Action } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useConnection } from '../../hooks/useConnection';
 
 interface Props {
   message: string;
+  /** Listed after Connect. */
+  extraActions?: readonly Action[];
 }
 
 /** The no-device state of a sheet that needs a unit. */
-export function ConnectPrompt({ message }: Props): ReactElement {
+export function ConnectPrompt({
+  message,
+  extraActions = [],
+}: Props): ReactElement {
   const { status, connect, chooseUnit } = useConnection();
   const actions =
     status.state === 'choosing'
@@ -19,6 +25,7 @@ export function ConnectPrompt({ message }: Props): ReactElement {
       : [
           {
             label: 'Connect',
+            icon: Usb,
             busy: status.state === 'connecting',
             onPress: connect,
           },
@@ -28,7 +35,7 @@ export function ConnectPrompt({ message }: Props): ReactElement {
       icon={Usb}
       title="Connect a device"
       message={status.state === 'error' ? status.failure.message : message}
-      actions={actions}
+      actions={[...actions, ...extraActions]}
     />
   );
 }

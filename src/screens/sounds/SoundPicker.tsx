@@ -82,6 +82,7 @@ export function SoundPicker({
     <Sheet
       visible
       title={title}
+      subtitle={catalog && 'Press a sound’s name to use it.'}
       scrolls={!catalog}
       footer={footer}
       onClose={onClose}

@@ -6,6 +6,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { pickUploadFiles } from '../../../state/samples/uploading';
 import { ConnectPrompt } from '../../backups/ConnectPrompt';
+import { useFirstRunActions } from '../../navigation/useFirstRunActions';
 import type { SampleLibrary } from './useSampleLibrary';
 
 interface Props {
@@ -18,6 +19,7 @@ export function LibraryPlaceholder({
   onShowAll,
 }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
+  const { importBackup, newProject } = useFirstRunActions();
   if (library.entries.length > 0) {
     return (
       <EmptyState
@@ -30,7 +32,10 @@ export function LibraryPlaceholder({
   }
   if (!library.isConnected) {
     return (
-      <ConnectPrompt message="Its sounds are listed here. You can record without it, and upload later." />
+      <ConnectPrompt
+        message="Its sounds are listed here. You can record without it, and upload later."
+        extraActions={[newProject, importBackup]}
+      />
     );
   }
   if (library.isListing) {
