@@ -27,6 +27,7 @@ export const DESKTOP: Project = {
 const SIZE_INDEPENDENT_SPECS = [
   'devEntry.spec.ts',
   'host.spec.ts',
+  'install.spec.ts',
   'stemModel.spec.ts',
   'storage*.spec.ts',
 ];
@@ -41,6 +42,8 @@ export const SHIPPED_BUILD: PlaywrightTestConfig = {
   use: {
     baseURL: ADDRESS,
     launchOptions: chromiumLaunch(),
+    // Precaching in every test's context would only cost time. install.spec.ts allows them.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     actionTimeout: 20000,
   },

@@ -2,6 +2,9 @@ import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, mergeConfig, type Plugin, type UserConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import { pwaOptions } from './pwaOptions.mts';
+import { splitScreens } from './splitScreens.mts';
 
 export function inProject(path: string): string {
   return fileURLToPath(new URL(`../${path}`, import.meta.url));
@@ -82,10 +85,11 @@ export default defineConfig(({ mode }) =>
   mergeConfig(reactNativeWeb(mode), {
     root: inProject('desktop'),
     base: './',
+    plugins: [splitScreens(), VitePWA(pwaOptions)],
     build: {
       outDir: inProject('dist'),
       emptyOutDir: true,
-      // The app is one bundle, as it is on a phone.
+      // The `startup` benchmark has the limit that matters, on the gzipped size.
       chunkSizeWarningLimit: 3000,
     },
   }),

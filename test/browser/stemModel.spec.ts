@@ -11,8 +11,10 @@ const filesByPath = new Map([
 
 test.beforeAll(async () => {
   const { build } = await import('vite');
+  const { reactNativeWeb } = await import('../../desktop/vite.config.mts');
   const { output } = await build({
-    configFile: path.join(__dirname, '../../desktop/vite.config.mts'),
+    ...reactNativeWeb('production'),
+    configFile: false,
     logLevel: 'error',
     build: {
       write: false,

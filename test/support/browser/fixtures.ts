@@ -2,6 +2,9 @@ import { test as base, expect } from '@playwright/test';
 import { MidiBridge } from './MidiBridge';
 import { skipBackupOffer } from './skipBackupOffer';
 
+const SERVICE_WORKER_WARNING =
+  'Service Worker registration blocked by Playwright';
+
 interface Fixtures {
   /** `test.use({ skipsBackupOffer: false })` leaves the offer of a first backup for the test to answer. */
   skipsBackupOffer: boolean;
@@ -28,7 +31,8 @@ export const test = base.extend<Fixtures>({
       const errors: string[] = [];
       context.on('weberror', event => errors.push(event.error().message));
       context.on('console', message => {
-        if (['error', 'warning'].includes(message.type())) {
+        const isProblem = ['error', 'warning'].includes(message.type());
+        if (isProblem && message.text() !== SERVICE_WORKER_WARNING) {
           errors.push(message.text());
         }
       });
