@@ -19,8 +19,10 @@ import media from '../../src/specs/NativeMedia';
 import midiModule from '../../src/specs/NativeMidi';
 import openedFiles from '../../src/specs/NativeOpenedFiles';
 import safeguards from '../../src/specs/NativeSafeguards';
+import syncDirectoryModule from '../../src/specs/NativeSyncDirectory';
 import { createAudioEngine } from '../audio/createAudioEngine';
 import { createDeviceLink } from '../sampler/createDeviceLink';
+import { DirectorySyncStore } from '../sync/DirectorySyncStore';
 import { systemClock } from '../systemClock';
 import { createBackupCodec } from '../work/createBackupCodec';
 import { createSlicedRunner } from '../work/slicedRunner';
@@ -32,6 +34,7 @@ import { NativeFiles } from './files';
 import { createNativeHost } from './host';
 import { createNativeMediaConverter } from './mediaConverter';
 import { NativeMidiAccess } from './midi';
+import { createNativeSyncDirectory } from './syncDirectory';
 
 export function createNativeMidi(): MidiAccess {
   return new NativeMidiAccess(midiModule, systemClock);
@@ -42,6 +45,12 @@ export function createNativeServices(midi: MidiAccess): Services {
   const system = Platform.OS === 'ios' ? 'ios' : 'android';
   const files = new NativeFiles(fs, safeguards);
   const workRunner = createSlicedRunner(clock);
+  const keyValues = createAsyncStorage('padloft-settings');
+  const directory = createNativeSyncDirectory({
+    nativeModule: syncDirectoryModule,
+    picker,
+    keyValues,
+  });
   return {
     audioEngine: createAudioEngine(workRunner),
     backupCodec: createBackupCodec(workRunner, clock),
@@ -73,9 +82,13 @@ export function createNativeServices(midi: MidiAccess): Services {
       keys,
       safeguards,
     }),
-    keyValues: createAsyncStorage('padloft-settings'),
+    keyValues,
     mediaConverter: createNativeMediaConverter({ fs, media, safeguards }),
     stemModelRunner: null,
+    sync: {
+      store: new DirectorySyncStore({ directory, clock, files, keyValues }),
+      picker: directory,
+    },
     windowLock: null,
   };
 }

@@ -3,6 +3,7 @@ import type { MidiAccess } from '../../src/services/MidiAccess';
 import type { Services } from '../../src/services/Services';
 import { createAudioEngine } from '../audio/createAudioEngine';
 import { createDeviceLink } from '../sampler/createDeviceLink';
+import { DirectorySyncStore } from '../sync/DirectorySyncStore';
 import { systemClock } from '../systemClock';
 import { createBackupCodec } from '../work/createBackupCodec';
 import { createWebAudioInput } from './audioInput';
@@ -13,6 +14,7 @@ import { createWebFiles } from './files';
 import { createWebHost } from './host';
 import { createWebMediaConverter } from './mediaConverter';
 import { createStemModelRunner } from './stemModel/createStemModelRunner';
+import { createWebSyncDirectory } from './syncDirectory';
 import { createWindowLock } from './windowLock';
 import { createWorkerRunner } from './workerRunner';
 import { startWorker } from './workerStart';
@@ -21,6 +23,7 @@ export function createWebServices(midi: MidiAccess): Services {
   const clock = systemClock;
   const files = createWebFiles();
   const workRunner = createWorkerRunner(startWorker);
+  const directory = createWebSyncDirectory();
   return {
     audioEngine: createAudioEngine(workRunner),
     backupCodec: createBackupCodec(workRunner, clock),
@@ -36,6 +39,15 @@ export function createWebServices(midi: MidiAccess): Services {
     keyValues: AsyncStorage,
     mediaConverter: createWebMediaConverter(files),
     stemModelRunner: createStemModelRunner(),
+    sync: directory && {
+      store: new DirectorySyncStore({
+        directory,
+        clock,
+        files,
+        keyValues: AsyncStorage,
+      }),
+      picker: directory,
+    },
     windowLock: createWindowLock(),
   };
 }

@@ -11,6 +11,8 @@ import type { Host } from './Host';
 import type { KeyValueStore } from './KeyValueStore';
 import type { MediaConverter } from './MediaConverter';
 import type { StemModelRunner } from './StemModelRunner';
+import type { SyncDirectoryPicker } from './SyncDirectory';
+import type { SyncStore } from './SyncStore';
 import type { TransferJournal } from './TransferJournal';
 import type { WindowLock } from './WindowLock';
 
@@ -32,4 +34,6 @@ export interface Services {
   audioInput: AudioInput;
   mediaConverter: MediaConverter;
   audioOutput: AudioOutput;
+  /** Null in a browser that cannot open a directory. */
+  sync: { store: SyncStore; picker: SyncDirectoryPicker } | null;
 }

@@ -12,6 +12,7 @@ import { recoverRecordings } from './samples/recordings';
 import { settingsChanged } from './settings';
 import { soundsSeen } from './sounds';
 import { createStore, type AppDispatch, type AppStore } from './store';
+import { syncStatusChanged } from './sync';
 
 export interface RunningApp {
   store: AppStore;
@@ -38,6 +39,7 @@ function mirror(context: Context, dispatch: AppDispatch): Unsubscribe[] {
     context.bounces.onChange((id, record) =>
       dispatch(record ? bounceSaved(record) : bounceRemoved(id)),
     ),
+    context.settings.onReplace(changes => dispatch(settingsChanged(changes))),
     jobs.onChange(running => dispatch(jobsChanged(running))),
     link.onStatus(status => dispatch(followStatus(status))),
   ];
@@ -68,6 +70,16 @@ export async function startApp(services: Services): Promise<RunningApp> {
     store.dispatch(connect());
   }
   store.dispatch(recoverRecordings());
+  if (context.sync) {
+    subscriptions.push(
+      context.sync.onStatus(status =>
+        store.dispatch(syncStatusChanged(status)),
+      ),
+    );
+    if (settings.isSyncEnabled) {
+      context.sync.startSync();
+    }
+  }
   // A file that will not go now is tried again at the next start.
   context.content.sweep().catch(() => {});
   context.bounces.removeOrphanFiles().catch(() => {});

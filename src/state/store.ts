@@ -26,6 +26,7 @@ import { recordingOptionsSlice } from './recording/slice';
 import { restoresSlice } from './restore/slice';
 import { settingsSlice } from './settings';
 import { soundsSlice } from './sounds';
+import { syncSlice } from './sync';
 import { toastSlice } from './toast';
 
 const reducer = combineSlices(
@@ -48,6 +49,7 @@ const reducer = combineSlices(
   settingsSlice,
   soundsSlice,
   stopPromptSlice,
+  syncSlice,
   toastSlice,
 );
 

@@ -53,6 +53,21 @@ export class RecordCollection<Value extends { id: string }> {
     return this.writeQueue.take(() => this.writeRecord(id, null));
   }
 
+  /** Writes `record`, or removes it if null, only if `predicate` accepts the result of every earlier write. */
+  replaceRecordIf(
+    id: string,
+    predicate: (current: Value | null) => boolean,
+    record: Value | null,
+  ): Promise<boolean> {
+    return this.writeQueue.take(async () => {
+      const isAccepted = predicate(this.findRecord(id));
+      if (isAccepted) {
+        await this.writeRecord(id, record);
+      }
+      return isAccepted;
+    });
+  }
+
   private async writeRecord(id: string, record: Value | null): Promise<void> {
     await this.records.write([
       record ? this.table.put(record) : this.table.remove(id),

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import {
   FACTORY_PAD_SETTINGS,
   isDefaultPadSettings,
@@ -7,6 +8,7 @@ import type { KeyValueStore } from '../services/KeyValueStore';
 import { failingAs } from '../text/storageErrors';
 import { MODELS } from '../types/ids';
 import type { Model } from '../types/ids';
+import { Listeners } from '../types/Listeners';
 import { Turns } from './Turns';
 
 export interface Settings {
@@ -22,6 +24,9 @@ export interface Settings {
   connectAtStart: boolean;
   storageNoticeDismissed: boolean;
   lastProjectId: string | null;
+  isSyncEnabled: boolean;
+  /** Null until a sync directory is picked. */
+  syncDirectoryName: string | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -35,6 +40,8 @@ export const DEFAULT_SETTINGS: Settings = {
   connectAtStart: false,
   storageNoticeDismissed: false,
   lastProjectId: null,
+  isSyncEnabled: false,
+  syncDirectoryName: null,
 };
 
 type Check = (value: unknown) => boolean;
@@ -55,6 +62,8 @@ const CHECKS: Record<keyof Settings, Check> = {
   connectAtStart: isBoolean,
   storageNoticeDismissed: isBoolean,
   lastProjectId: isText,
+  isSyncEnabled: isBoolean,
+  syncDirectoryName: isText,
 };
 
 export const SETTINGS_KEY = 'padloft.settings';
@@ -62,6 +71,13 @@ export const SETTINGS_KEY = 'padloft.settings';
 export class SettingsStore {
   private readonly store: KeyValueStore;
   private readonly turns = new Turns();
+  private readonly updates = new Listeners<[Partial<Settings>]>();
+  private readonly replacements = new Listeners<[Partial<Settings>]>();
+
+  /** Reports the changes that `update` has stored. */
+  readonly onUpdate = this.updates.add;
+  /** Reports the changes that `replaceValue` has stored. */
+  readonly onReplace = this.replacements.add;
 
   constructor(store: KeyValueStore) {
     this.store = store;
@@ -74,12 +90,35 @@ export class SettingsStore {
   /** Keeps every other key, even those that only a newer Padloft knows. */
   update(changes: Partial<Settings>): Promise<Settings> {
     return this.turns.take(async () => {
-      const updated = { ...(await this.stored()), ...changes };
-      await failingAs('notSaved', () =>
-        this.store.setItem(SETTINGS_KEY, JSON.stringify(updated)),
-      );
-      return withDefaults(updated);
+      const settings = await this.writeChanges(changes);
+      this.updates.emit(changes);
+      return settings;
     });
+  }
+
+  /** Compare-and-swap: resolves false, and changes nothing, unless `key` still has `expectedValue`. */
+  replaceValue(
+    key: keyof Settings,
+    expectedValue: unknown,
+    value: unknown,
+  ): Promise<boolean> {
+    return this.turns.take(async () => {
+      if (!equal(withDefaults(await this.stored())[key], expectedValue)) {
+        return false;
+      }
+      const changes = { [key]: value };
+      await this.writeChanges(changes);
+      this.replacements.emit(changes);
+      return true;
+    });
+  }
+
+  private async writeChanges(changes: Partial<Settings>): Promise<Settings> {
+    const updated = { ...(await this.stored()), ...changes };
+    await failingAs('notSaved', () =>
+      this.store.setItem(SETTINGS_KEY, JSON.stringify(updated)),
+    );
+    return withDefaults(updated);
   }
 
   private async stored(): Promise<Record<string, unknown>> {

@@ -20,6 +20,9 @@ export const TABLE_NAMES = [
   'kits',
   'note_templates',
   'chord_presets',
+  'preference_copies',
+  'sync_entries',
+  'sync_cursor',
 ] as const;
 
 export type TableName = (typeof TABLE_NAMES)[number];

@@ -24,6 +24,7 @@ export type ErrorCode =
   // This phone or computer
   | 'storage'
   | 'audio'
+  | 'sync'
   | 'unexpected';
 
 /** A failure whose message is written for the musician. `detail` is for the connection log. */

@@ -16,6 +16,10 @@ import {
   type NoteTemplateRecord,
 } from '../storage/NoteTemplateStore';
 import { PadOverrideStore } from '../storage/PadOverrideStore';
+import {
+  openPreferenceCopyStore,
+  type PreferenceCopyRecord,
+} from '../storage/PreferenceCopyStore';
 import type { RecordCollection } from '../storage/RecordCollection';
 import {
   openRecordingStore,
@@ -42,6 +46,8 @@ import { UploadQueue } from './samples/UploadQueue';
 import { ProjectSounds } from './sounds/ProjectSounds';
 import { SoundCache } from './sounds/SoundCache';
 import { UnitThumbnails } from './sounds/UnitThumbnails';
+import type { SyncContext } from './sync/SyncCycle';
+import { SyncEngine } from './sync/SyncEngine';
 import { TransferGuard } from './unit/TransferGuard';
 
 /** What every workflow works with: the services, and the storage opened on them. */
@@ -77,6 +83,9 @@ export interface Context {
   noteAudition: NoteAudition;
   chordPresets: RecordCollection<ChordPresetRecord>;
   instrument: Instrument;
+  preferenceCopies: RecordCollection<PreferenceCopyRecord>;
+  /** Null where `services.sync` is. */
+  sync: SyncEngine | null;
 }
 
 export async function openContext(services: Services): Promise<Context> {
@@ -97,7 +106,7 @@ export async function openContext(services: Services): Promise<Context> {
   const previewContext = { services, link, drafts, projectSounds, player };
   const preview = new Preview(previewContext);
   const clockFollower = new ClockFollower(link, services.clock);
-  return {
+  const context: SyncContext = {
     services,
     link,
     clockFollower,
@@ -146,7 +155,10 @@ export async function openContext(services: Services): Promise<Context> {
       preview,
       drafts,
     }),
+    preferenceCopies: await openPreferenceCopyStore(records),
   };
+  const sync = services.sync && new SyncEngine(context, services.sync.store);
+  return { ...context, sync };
 }
 
 export async function closeContext({
@@ -156,7 +168,9 @@ export async function closeContext({
   player,
   preview,
   records,
+  sync,
 }: Context): Promise<void> {
+  sync?.stopSync();
   instrument.deactivate();
   noteAudition.stop();
   player.stop();

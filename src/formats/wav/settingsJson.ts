@@ -43,7 +43,7 @@ function isRegion(value: unknown): boolean {
 }
 
 /** A known key must hold its kind of value. An unknown one is kept as it is. */
-function isSetting([key, value]: [string, unknown]): boolean {
+export function isSetting([key, value]: [string, unknown]): boolean {
   if (key === 'regions') {
     return Array.isArray(value) && value.every(isRegion);
   }

@@ -28,6 +28,10 @@ export const DEFAULT_INTERVALS: ButtonIntervals = {
   ninth: [14],
 };
 
+export function isChordButton(id: string): id is ChordButton {
+  return Object.keys(DEFAULT_INTERVALS).includes(id);
+}
+
 export function sortDistinct(values: readonly number[]): number[] {
   return [...new Set(values)].sort((a, b) => a - b);
 }

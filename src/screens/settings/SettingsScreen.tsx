@@ -8,6 +8,8 @@ import { AppearanceSection } from './AppearanceSection';
 import { AudioSection } from './AudioSection';
 import { DefaultPadSection } from './DefaultPadSection';
 import { StorageSection } from './StorageSection';
+import { PreferenceCopiesSection } from './sync/PreferenceCopiesSection';
+import { SyncSection } from './sync/SyncSection';
 
 export function SettingsScreen(): ReactElement {
   const hasTwoColumns = useLayout().size !== 'phone';
@@ -21,6 +23,8 @@ export function SettingsScreen(): ReactElement {
           <AudioSection />
         </View>
         <View style={columnStyle}>
+          <SyncSection />
+          <PreferenceCopiesSection />
           <StorageSection />
           <AboutSection />
         </View>

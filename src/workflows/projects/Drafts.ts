@@ -88,6 +88,16 @@ export class Drafts {
     return this.editRows.editsOf(id);
   }
 
+  /** Also answers for a project that is not loaded. */
+  listEdits(id: ProjectId): readonly StagedEdit[] {
+    return this.editRows.editsOf(id);
+  }
+
+  /** Whether the latest save failed, so that storage differs from what is shown. */
+  hasFailedSave(id: ProjectId): boolean {
+    return !this.editRows.isTrusted(id);
+  }
+
   /** The project as it is this instant. Take it again after every wait. */
   current(id: ProjectId): LoadedProject {
     const project = this.loaded.get(id);

@@ -66,6 +66,10 @@ export class EditRows {
     this.rowsOf(project).trusted = false;
   }
 
+  isTrusted(project: ProjectId): boolean {
+    return this.rowsOf(project).trusted;
+  }
+
   private rowsOf(project: ProjectId): Rows {
     const rows = this.byProject.get(project) ?? {
       edits: [],

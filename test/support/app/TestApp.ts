@@ -1,3 +1,4 @@
+import type { SyncStore } from '../../../src/services/SyncStore';
 import { answerBackupOffer } from '../../../src/state/backups/backupOffer';
 import { confirmRestart, connect } from '../../../src/state/connection/thunks';
 import { commitProject } from '../../../src/state/projects/committing';
@@ -10,6 +11,7 @@ import { startApp, type RunningApp } from '../../../src/state/startApp';
 import type { Thunk } from '../../../src/state/store';
 import { fakeUnit, type FakeUnitOptions } from '../fakeUnit';
 import { MemoryStorage } from '../storage/MemoryStorage';
+import { MemorySyncStore } from '../sync/MemorySyncStore';
 import { testServices } from './testServices';
 
 /** Long enough for a reconnect and the background reads, and shorter than the unit's own late save. */
@@ -21,6 +23,8 @@ export class TestApp {
   readonly cable;
   readonly sampler;
   readonly storage = new MemoryStorage();
+  /** Set before `start` to share a store between installs. */
+  syncStore: SyncStore = new MemorySyncStore();
   services!: ReturnType<typeof testServices>;
   running!: RunningApp;
   /** Set to false to leave the offer of a first backup for the test to answer. */
@@ -58,7 +62,12 @@ export class TestApp {
   }
 
   async start() {
-    this.services = testServices(this.clock, this.cable, this.storage);
+    this.services = testServices(
+      this.clock,
+      this.cable,
+      this.storage,
+      this.syncStore,
+    );
     this.running = await this.clock.run(startApp(this.services));
     const { store } = this.running;
     store.subscribe(() => {

@@ -4,11 +4,13 @@ import { createSlicedRunner } from '../../../drivers/work/slicedRunner';
 import type { Clock } from '../../../src/services/Clock';
 import type { MidiAccess } from '../../../src/services/MidiAccess';
 import type { Services } from '../../../src/services/Services';
+import type { SyncStore } from '../../../src/services/SyncStore';
 import { FixedAudioEngine } from '../audio/FixedAudioEngine';
 import { TestAudioInput } from '../audio/TestAudioInput';
 import { TestMediaConverter } from '../audio/TestMediaConverter';
 import { TestAudioOutput } from '../audio/TestAudioOutput';
 import { MemoryStorage } from '../storage/MemoryStorage';
+import { MemorySyncStore } from '../sync/MemorySyncStore';
 import { TestDocuments } from './TestDocuments';
 import { TestHost } from './TestHost';
 
@@ -17,6 +19,7 @@ export function testServices(
   clock: Clock,
   midi: MidiAccess,
   storage = new MemoryStorage(),
+  syncStore: SyncStore = new MemorySyncStore(),
 ) {
   return {
     clock,
@@ -27,6 +30,13 @@ export function testServices(
     documents: new TestDocuments(storage.files),
     backupCodec: createBackupCodec(createSlicedRunner(clock), clock),
     stemModelRunner: null,
+    sync: {
+      store: syncStore,
+      picker: {
+        pickDirectory: async (): Promise<string | null> => 'Music',
+        requestAccess: null,
+      },
+    },
     windowLock: null,
     createLink: journal => createDeviceLink({ midi, clock, journal }),
     audioEngine: new FixedAudioEngine(),

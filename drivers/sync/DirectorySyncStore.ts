@@ -1,0 +1,191 @@
+import uuid from 'react-native-uuid';
+import {
+  encodeChangeFile,
+  parseChangeFile,
+} from '../../src/formats/sync/changeFile';
+import {
+  resolveVersions,
+  type SyncRecord,
+} from '../../src/formats/sync/SyncRecord';
+import type { Clock } from '../../src/services/Clock';
+import type { FileStore } from '../../src/services/FileStore';
+import type { KeyValueStore } from '../../src/services/KeyValueStore';
+import type { SyncDirectory } from '../../src/services/SyncDirectory';
+import type {
+  PullResult,
+  SyncCursor,
+  SyncStore,
+} from '../../src/services/SyncStore';
+import { AppError } from '../../src/types/errors';
+import type { ContentId } from '../../src/types/ids';
+import type { Milliseconds } from '../../src/types/units';
+import {
+  findOpenPagePath,
+  getContentPath,
+  listChangeFiles,
+  listInstallIds,
+  listPagePaths,
+  PAGE_SIZE,
+} from './directoryLayout';
+import { guardDirectory } from './guardDirectory';
+
+const INSTALL_ID_KEY = 'padloft.syncInstallId';
+const MAX_RECORDS_PER_FILE = 500;
+/** A stale listing can make a writer overfill a page, so full pages are listed again at this interval. */
+const FULL_SCAN_INTERVAL_MS: Milliseconds = 15 * 60_000;
+
+interface Dependencies {
+  directory: SyncDirectory;
+  clock: Clock;
+  files: Pick<FileStore, 'digest'>;
+  keyValues: KeyValueStore;
+}
+
+/** Each install writes only below its own subdirectory, and names each file after its SHA-256. */
+export class DirectorySyncStore implements SyncStore {
+  private readonly directory: SyncDirectory;
+  private nextFullScanAt: Milliseconds = -Infinity;
+
+  readonly resolve = resolveVersions;
+
+  constructor(private readonly dependencies: Dependencies) {
+    this.directory = guardDirectory(dependencies.directory, dependencies.clock);
+  }
+
+  async push(records: readonly SyncRecord[]): Promise<void> {
+    const installId = await this.loadInstallId();
+    for (let start = 0; start < records.length; start += MAX_RECORDS_PER_FILE) {
+      const bytes = encodeChangeFile(
+        records.slice(start, start + MAX_RECORDS_PER_FILE),
+      );
+      const checksum = await this.dependencies.files.digest(bytes);
+      const pagePath = await findOpenPagePath(this.directory, installId);
+      await this.directory.writeFile(`${pagePath}/${checksum}.json`, bytes);
+    }
+  }
+
+  async pull(since: SyncCursor): Promise<PullResult> {
+    const now = this.dependencies.clock.now();
+    const pagePaths = await listPagePaths(this.directory);
+    const isFullScan = now >= this.nextFullScanAt || pagePaths.length === 0;
+    if (isFullScan) {
+      this.nextFullScanAt = now;
+      await this.assertNotEmptied(since);
+    }
+
+    const cursor = { ...since };
+    const batches: SyncRecord[][] = [];
+    let unsupportedFileCount = 0;
+    for (const pagePath of pagePaths) {
+      const pulledChecksums = since[pagePath] ?? [];
+      if (!isFullScan && pulledChecksums.length >= PAGE_SIZE) {
+        continue;
+      }
+      const newFiles = await this.readNewFiles(pagePath, pulledChecksums);
+      for (const [checksum, bytes] of newFiles) {
+        const records = parseChangeFile(bytes);
+        if (records) {
+          batches.push(records);
+          cursor[pagePath] = [...(cursor[pagePath] ?? []), checksum];
+        } else {
+          unsupportedFileCount += 1;
+        }
+      }
+    }
+
+    if (isFullScan) {
+      this.nextFullScanAt = now + FULL_SCAN_INTERVAL_MS;
+    }
+    return { records: batches.flat(), cursor, unsupportedFileCount };
+  }
+
+  async pushContent(id: ContentId, bytes: Uint8Array): Promise<void> {
+    if (!(await this.pullContent(id))) {
+      const path = getContentPath(await this.loadInstallId(), id);
+      await this.directory.writeFile(path, bytes);
+    }
+  }
+
+  async pullContent(id: ContentId): Promise<Uint8Array | null> {
+    for (const installId of await listInstallIds(this.directory)) {
+      const bytes = await this.readIntactFile(
+        getContentPath(installId, id),
+        id,
+      );
+      if (bytes) {
+        return bytes;
+      }
+    }
+    return null;
+  }
+
+  async hasHistory(cursor: SyncCursor): Promise<boolean> {
+    const expectedCount = Object.values(cursor).flat().length;
+    return (
+      expectedCount > 0 &&
+      (await this.countListedFiles(cursor)) === expectedCount
+    );
+  }
+
+  /** Pushing to an emptied directory would publish records without their content files. */
+  private async assertNotEmptied(cursor: SyncCursor): Promise<void> {
+    if (
+      Object.keys(cursor).length > 0 &&
+      (await this.countListedFiles(cursor)) === 0
+    ) {
+      throw new AppError(
+        'sync',
+        'Padloft’s files are no longer in the sync folder. Choose the folder again to refill it.',
+      );
+    }
+  }
+
+  private async countListedFiles(cursor: SyncCursor): Promise<number> {
+    let fileCount = 0;
+    for (const [pagePath, checksums] of Object.entries(cursor)) {
+      const files = await listChangeFiles(this.directory, pagePath);
+      const listedChecksums = new Set(files.map(file => file.checksum));
+      fileCount += checksums.filter(id => listedChecksums.has(id)).length;
+    }
+    return fileCount;
+  }
+
+  /** The intact files of a page that are not in `pulledChecksums`, by checksum. */
+  private async readNewFiles(
+    pagePath: string,
+    pulledChecksums: readonly ContentId[],
+  ): Promise<Map<ContentId, Uint8Array>> {
+    const files = await listChangeFiles(this.directory, pagePath);
+    const newFiles = new Map<ContentId, Uint8Array>();
+    for (const { path, checksum } of files) {
+      if (pulledChecksums.includes(checksum)) {
+        continue;
+      }
+      const bytes = await this.readIntactFile(path, checksum);
+      if (bytes) {
+        newFiles.set(checksum, bytes);
+      }
+    }
+    return newFiles;
+  }
+
+  private async readIntactFile(
+    path: string,
+    checksum: ContentId,
+  ): Promise<Uint8Array | null> {
+    const bytes = await this.directory.readFile(path);
+    const actualChecksum = await this.dependencies.files.digest(bytes);
+    return actualChecksum === checksum ? bytes : null;
+  }
+
+  private async loadInstallId(): Promise<string> {
+    const { keyValues } = this.dependencies;
+    const storedId = await keyValues.getItem(INSTALL_ID_KEY);
+    if (storedId !== null) {
+      return storedId;
+    }
+    const installId = uuid.v4();
+    await keyValues.setItem(INSTALL_ID_KEY, installId);
+    return installId;
+  }
+}

@@ -1,0 +1,68 @@
+import Cloud from 'lucide-react-native/icons/cloud';
+import Folder from 'lucide-react-native/icons/folder';
+import type { ReactElement } from 'react';
+import type { Action } from '../../../components/Button';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
+import { Section } from '../../../components/Section';
+import { Switch } from '../../../components/Switch';
+import { Text } from '../../../components/Text';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useWorkflows } from '../../../hooks/useWorkflows';
+import {
+  disableSync,
+  enableSync,
+  pickSyncDirectory,
+  resumeSync,
+} from '../../../state/sync';
+import { describeSyncStatus } from './describeSyncStatus';
+import { SyncNotices } from './SyncNotices';
+
+export function SyncSection(): ReactElement {
+  const dispatch = useAppDispatch();
+  const isSupported = useWorkflows().sync !== null;
+  const status = useAppSelector(state => state.sync);
+  const directoryName = useAppSelector(
+    state => state.settings.syncDirectoryName,
+  );
+  const isActive = status.state === 'syncing' || status.state === 'synced';
+  const syncAction: Action = {
+    label: 'Sync now',
+    busy: status.state === 'syncing',
+    onPress: () => dispatch(resumeSync()),
+  };
+  return (
+    <Section title="Sync" action={isActive ? syncAction : undefined}>
+      <RowGroup>
+        <Switch
+          icon={Cloud}
+          label="Sync across your devices"
+          detail={
+            isSupported
+              ? describeSyncStatus(status)
+              : 'This browser cannot open a folder. Use Chrome or Edge.'
+          }
+          value={status.state !== 'off'}
+          disabled={!isSupported}
+          onChange={isEnabled =>
+            dispatch(isEnabled ? enableSync() : disableSync())
+          }
+        />
+        {directoryName !== null && (
+          <Row
+            icon={Folder}
+            title="Sync folder"
+            detail={directoryName}
+            onPress={() => dispatch(pickSyncDirectory())}
+          />
+        )}
+      </RowGroup>
+      <SyncNotices />
+      <Text variant="small" tone="soft">
+        Choose the same folder of your own cloud drive on each device. It
+        carries projects, kits, snapshots, MIDI patterns, chords, templates and
+        settings. Backups and bounces stay on this device.
+      </Text>
+    </Section>
+  );
+}

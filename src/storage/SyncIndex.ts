@@ -1,0 +1,138 @@
+import type { SyncRecord } from '../formats/sync/SyncRecord';
+import type { SyncCursor } from '../services/SyncStore';
+import type { ContentId } from '../types/ids';
+import type { Records, Table } from './Records';
+
+export type ItemAddress = Pick<SyncRecord, 'kind' | 'id'>;
+
+/** The sync state of one item on this install. */
+export interface SyncEntry extends ItemAddress {
+  /** The known versions without a descendant, with the winner first. */
+  heads: readonly SyncRecord[];
+  /** The version from which the local item derives. */
+  base: SyncRecord | null;
+  /** The local item's checksum at `base`. Null if it was absent. */
+  baseChecksum: ContentId | null;
+  /** The content files of `base`, which need no upload. */
+  baseContentIds: readonly ContentId[];
+  /** Versions that have not been pushed. */
+  outbox: readonly SyncRecord[];
+}
+
+interface CursorPage {
+  id: string;
+  checksums: readonly string[];
+}
+
+export function getItemKey({ kind, id }: ItemAddress): string {
+  return `${kind}/${id}`;
+}
+
+export function hasUnappliedWinner({
+  heads: [winner],
+  base,
+}: SyncEntry): boolean {
+  const { branch, vector } = winner;
+  return base?.branch !== branch || base.vector[branch] !== vector[branch];
+}
+
+/** The durable sync state, mirrored in memory. The mirror changes only after a durable write. */
+export class SyncIndex {
+  private readonly entryTable: Table<SyncEntry>;
+  private readonly cursorTable: Table<CursorPage>;
+  private readonly entries = new Map<string, SyncEntry>();
+  /** Kept separately, so that a cycle never visits the entries that need no work. */
+  private readonly pendingEntries = new Map<string, SyncEntry>();
+  private cursor: SyncCursor = {};
+
+  private constructor(private readonly records: Records) {
+    this.entryTable = records.table<SyncEntry>({
+      name: 'sync_entries',
+      idOf: getItemKey,
+    });
+    this.cursorTable = records.table<CursorPage>({
+      name: 'sync_cursor',
+      idOf: page => page.id,
+    });
+  }
+
+  static async open(records: Records): Promise<SyncIndex> {
+    const index = new SyncIndex(records);
+    const entries = await index.entryTable.all();
+    const pages = await index.cursorTable.all();
+    entries.forEach(entry => index.cacheEntry(entry));
+    index.cursor = Object.fromEntries(
+      pages.map(page => [page.id, page.checksums]),
+    );
+    return index;
+  }
+
+  getCursor(): SyncCursor {
+    return this.cursor;
+  }
+
+  /** An item that was never synced has an entry without versions. */
+  getEntry({ kind, id }: ItemAddress): SyncEntry {
+    return (
+      this.entries.get(getItemKey({ kind, id })) ?? {
+        kind,
+        id,
+        heads: [],
+        base: null,
+        baseChecksum: null,
+        baseContentIds: [],
+        outbox: [],
+      }
+    );
+  }
+
+  listEntries(): SyncEntry[] {
+    return [...this.entries.values()];
+  }
+
+  /** The entries with a version to push or to apply. */
+  listPendingEntries(): SyncEntry[] {
+    return [...this.pendingEntries.values()];
+  }
+
+  /** Saves `entries` and `cursor` atomically. */
+  async saveEntries(
+    entries: readonly SyncEntry[],
+    cursor: SyncCursor = this.cursor,
+  ): Promise<void> {
+    const changedPages = Object.entries(cursor).filter(
+      ([id, checksums]) => checksums !== this.cursor[id],
+    );
+    if (entries.length === 0 && changedPages.length === 0) {
+      return;
+    }
+    await this.records.write([
+      ...entries.map(entry => this.entryTable.put(entry)),
+      ...changedPages.map(([id, checksums]) =>
+        this.cursorTable.put({ id, checksums }),
+      ),
+    ]);
+    entries.forEach(entry => this.cacheEntry(entry));
+    this.cursor = cursor;
+  }
+
+  async clearAll(): Promise<void> {
+    await this.records.write([
+      ...[...this.entries.keys()].map(key => this.entryTable.remove(key)),
+      ...Object.keys(this.cursor).map(id => this.cursorTable.remove(id)),
+    ]);
+    this.entries.clear();
+    this.pendingEntries.clear();
+    this.cursor = {};
+  }
+
+  private cacheEntry(entry: SyncEntry): void {
+    const key = getItemKey(entry);
+    this.entries.set(key, entry);
+    if (entry.outbox.length > 0 || hasUnappliedWinner(entry)) {
+      this.pendingEntries.set(key, entry);
+    } else {
+      this.pendingEntries.delete(key);
+    }
+  }
+}

@@ -1,0 +1,91 @@
+import type { JsonObject } from '../../../formats/jsonObject';
+import {
+  getOriginalId,
+  type SyncRecord,
+} from '../../../formats/sync/SyncRecord';
+import { isProjectValue } from '../../../formats/sync/valueValidators';
+import type { Edit } from '../../../music/edits/edit';
+import type {
+  ProjectHome,
+  ProjectId,
+  ProjectRecord,
+} from '../../../storage/ProjectStore';
+import { formatCopyName } from './SyncAdapter';
+
+/** The synced fields of a project. A pending write and its failure belong to one install. */
+export interface ProjectValue extends Pick<
+  ProjectRecord,
+  'name' | 'model' | 'firmware' | 'content' | 'kept' | 'sounds'
+> {
+  /** Without ids, which key the local rows and so must differ between a project and its conflict copy. */
+  edits: readonly Edit[];
+}
+
+/** The inverse of `idOfHome`. Null for an app-only project, which includes every conflict copy. */
+export function parseProjectHome(id: ProjectId): ProjectHome | null {
+  const match = /^unit\/(.*)\/([1-9])$/.exec(id);
+  return match && { serial: match[1], number: Number(match[2]) };
+}
+
+/** Copies only the fields of a `ProjectValue`. */
+export function buildProjectValue(source: ProjectValue): ProjectValue {
+  const { name, model, firmware, content, kept, sounds } = source;
+  const edits = source.edits.map(({ title, detail, changes }) => ({
+    title,
+    detail,
+    changes,
+  }));
+  return { name, model, firmware, content, kept, sounds, edits };
+}
+
+export function buildProjectRecord(
+  { id, updatedAt }: SyncRecord,
+  value: ProjectValue,
+): ProjectRecord {
+  const { name, model, firmware, content, kept, sounds } = value;
+  const home = parseProjectHome(id);
+  return {
+    id,
+    home,
+    name,
+    model,
+    firmware,
+    content,
+    kept,
+    sounds,
+    pending: null,
+    notWritten: null,
+    updatedAt,
+  };
+}
+
+/** Reading a unit is not an edit: it must never win a conflict against another install's work. */
+export function selectTrackedFields(
+  id: ProjectId,
+  value: ProjectValue,
+): Partial<ProjectValue> {
+  const { name, kept, edits } = value;
+  return parseProjectHome(id) ? { name, kept, edits } : value;
+}
+
+export function parseProjectValue(
+  { id, isConflictCopy }: SyncRecord,
+  json: JsonObject,
+): ProjectValue | null {
+  if (!isProjectValue(json)) {
+    return null;
+  }
+  const value = buildProjectValue(json as unknown as ProjectValue);
+  if (parseProjectHome(id)) {
+    // A unit's project plays the unit's sounds. Only its conflict copy needs `value.sounds`.
+    return { ...value, sounds: [] };
+  }
+  if (isConflictCopy) {
+    const originalHome = parseProjectHome(getOriginalId(id));
+    const defaultName = originalHome
+      ? `Project ${originalHome.number}`
+      : 'Untitled';
+    return { ...value, name: formatCopyName(value.name || defaultName) };
+  }
+  return value;
+}

@@ -1,0 +1,79 @@
+import {
+  buildConflictCopy,
+  type SyncRecord,
+} from '../../formats/sync/SyncRecord';
+import type { SyncStore } from '../../services/SyncStore';
+import { getItemKey, type SyncEntry } from '../../storage/SyncIndex';
+import type { SyncCycle } from './SyncCycle';
+
+/** Returns the new heads with the winner first, or null if `heads` already include `record`. */
+function insertHead(
+  store: SyncStore,
+  heads: readonly SyncRecord[],
+  record: SyncRecord,
+): SyncRecord[] | null {
+  const concurrentHeads: SyncRecord[] = [];
+  for (const head of heads) {
+    const { winner, isConflict } = store.resolve(head, record);
+    if (isConflict) {
+      concurrentHeads.push(head);
+    } else if (winner === head) {
+      return null;
+    }
+  }
+  return [...concurrentHeads, record].sort((a, b) =>
+    store.resolve(a, b).winner === a ? -1 : 1,
+  );
+}
+
+/** A deletion, or a version with the winner's value, needs no copy. */
+function listConflictLosers([
+  winner,
+  ...losers
+]: readonly SyncRecord[]): SyncRecord[] {
+  return losers.filter(
+    ({ valueId }) => valueId !== null && valueId !== winner.valueId,
+  );
+}
+
+/**
+ * Returns the entries that `records` change, including those of new conflict copies. Nothing is saved.
+ * `unsavedEntries` take precedence over the index.
+ */
+export function mergeVersions(
+  { store, index, adapters }: SyncCycle,
+  records: readonly SyncRecord[],
+  unsavedEntries: readonly SyncEntry[] = [],
+): SyncEntry[] {
+  const changedEntries = new Map(
+    unsavedEntries.map(entry => [getItemKey(entry), entry]),
+  );
+  const uncheckedKeys = new Set<string>();
+
+  function addVersion(
+    record: SyncRecord,
+    { needsPush }: { needsPush: boolean },
+  ): void {
+    const key = getItemKey(record);
+    const entry = changedEntries.get(key) ?? index.getEntry(record);
+    const heads = insertHead(store, entry.heads, record);
+    if (heads) {
+      const outbox = needsPush ? [...entry.outbox, record] : entry.outbox;
+      changedEntries.set(key, { ...entry, heads, outbox });
+      uncheckedKeys.add(key);
+    }
+  }
+
+  records.forEach(record => addVersion(record, { needsPush: false }));
+  // A copy can itself conflict with an edit of an earlier copy. The iteration also visits keys added meanwhile.
+  for (const key of uncheckedKeys) {
+    uncheckedKeys.delete(key);
+    for (const loser of listConflictLosers(
+      changedEntries.get(key)?.heads ?? [],
+    )) {
+      const copyKind = adapters.get(loser.kind)?.copyKind ?? loser.kind;
+      addVersion(buildConflictCopy(loser, copyKind), { needsPush: true });
+    }
+  }
+  return [...changedEntries.values()];
+}

@@ -1,0 +1,57 @@
+import { BLANK_PROJECT } from '../../../src/music/blankProject';
+import type { SyncStore } from '../../../src/services/SyncStore';
+import { enableSync } from '../../../src/state/sync';
+import type { KitRecord } from '../../../src/storage/KitStore';
+import { timeNow } from '../../../src/workflows/stamps';
+import { TestApp } from '../app/TestApp';
+import { MemorySyncStore } from './MemorySyncStore';
+
+/** Runs one cycle on each of `apps`, in order. */
+export async function syncInstalls(...apps: TestApp[]) {
+  for (const app of apps) {
+    await app.clock.run(app.context.sync!.syncNow());
+  }
+}
+
+export async function startInstall(store: SyncStore) {
+  const app = new TestApp();
+  app.syncStore = store;
+  await app.start();
+  await app.run(enableSync());
+  await syncInstalls(app);
+  return app;
+}
+
+export async function startTwoInstalls() {
+  const store = new MemorySyncStore();
+  return {
+    store,
+    phone: await startInstall(store),
+    tablet: await startInstall(store),
+  };
+}
+
+export function saveKit(app: TestApp, fields: Partial<KitRecord>) {
+  return app.context.kits.saveRecord({
+    id: 'kit',
+    kind: 'kit',
+    name: 'Kit',
+    model: 'ep133',
+    pads: BLANK_PROJECT.pads,
+    sounds: [],
+    createdAt: '2026-01-01T00:00:00.000Z',
+    updatedAt: timeNow(),
+    ...fields,
+  });
+}
+
+export function listKitNames(app: TestApp) {
+  return app.context.kits
+    .listRecords()
+    .map(kit => kit.name)
+    .sort();
+}
+
+export function getTimeFromNow(offsetMinutes: number) {
+  return new Date(Date.now() + offsetMinutes * 60_000).toISOString();
+}
