@@ -109,7 +109,11 @@ function combineEstimates(
   if (rootNote < 0) {
     return null;
   }
-  return { rootNote, cents: Math.round(100 * meanPitch) - 100 * rootNote };
+  return {
+    rootNote,
+    cents: Math.round(100 * meanPitch) - 100 * rootNote,
+    confidence: inlierEnergy / totalEnergy,
+  };
 }
 
 /** The pitch of mono `audio`, or null unless it is one steady note. */

@@ -7,6 +7,8 @@ export interface DetectedPitch {
   rootNote: MidiPitch;
   /** The offset from `rootNote`, from -50 (flat) to 50 (sharp). */
   cents: number;
+  /** The fraction of the sound's energy that has this pitch. */
+  confidence: number;
 }
 
 export interface DetectedKey {

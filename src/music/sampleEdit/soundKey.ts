@@ -1,7 +1,8 @@
-import type { DetectedKey } from '../processing/analysis';
-import { KEY_NAMES } from '../scales';
+import type { DetectedKey, DetectedPitch } from '../processing/analysis';
+import { KEY_NAMES, pitchName } from '../scales';
 
 const MIN_KEY_CONFIDENCE = 0.3;
+const MIN_AUDIBLE_CENTS = 5;
 
 export interface SoundKey extends Pick<DetectedKey, 'key' | 'mode'> {
   /** From 0 to 1, or null for a key that the user set. */
@@ -25,6 +26,22 @@ export function formatSoundKey({ key, mode, confidence }: SoundKey): string {
     : `${name}, ${formatConfidence(confidence)}`;
 }
 
-export function formatConfidence(confidence: number): string {
+/** Such as "A4, 12 cents flat, 97% sure". */
+export function formatDetectedPitch({
+  rootNote,
+  cents,
+  confidence,
+}: DetectedPitch): string {
+  const offset = Math.abs(cents);
+  const parts = [
+    pitchName(rootNote),
+    offset >= MIN_AUDIBLE_CENTS &&
+      `${offset} cents ${cents < 0 ? 'flat' : 'sharp'}`,
+    formatConfidence(confidence),
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+function formatConfidence(confidence: number): string {
   return `${Math.round(confidence * 100)}% sure`;
 }

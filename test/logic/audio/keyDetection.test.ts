@@ -89,7 +89,7 @@ describe('pitch', () => {
       const { pitch } = await engine.detectKey(
         createFloatSine(440, 0.05, sampleRate),
       );
-      expect(pitch).toEqual({ rootNote: 69, cents: 0 });
+      expect(pitch).toEqual({ rootNote: 69, cents: 0, confidence: 1 });
     },
   );
 

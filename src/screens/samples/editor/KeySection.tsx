@@ -6,7 +6,7 @@ import { Section } from '../../../components/Section';
 import { Stepper } from '../../../components/Stepper';
 import { MAX_PITCH } from '../../../music/limits';
 import {
-  formatConfidence,
+  formatDetectedPitch,
   formatSoundKey,
   getReliableKey,
   type SoundKey,
@@ -31,9 +31,9 @@ function describeDetection({ detectedKey }: SampleEditor): string {
   if (!detectedKey.current) {
     return detectedKey.failure?.message ?? 'Listening…';
   }
-  const { pitch, confidence } = detectedKey.current;
+  const { pitch } = detectedKey.current;
   if (pitch) {
-    return `Heard the note ${pitchName(pitch.rootNote)}, ${formatConfidence(confidence)}`;
+    return `Heard the note ${formatDetectedPitch(pitch)}`;
   }
   const key = getReliableKey(detectedKey.current);
   return key ? `Heard ${formatSoundKey(key)}` : 'No clear key';
