@@ -1,4 +1,4 @@
-import type { Group, PadId, Slot } from '../../types/ids';
+import { GROUPS, type Group, type PadId, type Slot } from '../../types/ids';
 import { buildSoundPad } from '../edits/padSoundEdits';
 import type { FrameRange } from '../frameRange';
 import { mapNote, PAD_NUMBERS, padAt } from '../pads';
@@ -19,6 +19,29 @@ export function listPadsInNoteOrder(group: Group): PadId[] {
   return PAD_NUMBERS.map(pad => ({ group, pad })).sort(
     (a, b) => mapNote(a) - mapNote(b),
   );
+}
+
+export interface PadRunStart {
+  group: Group;
+  /** An index into `listPadsInNoteOrder`. */
+  firstPadIndex: number;
+}
+
+/** The first run of `padCount` consecutive empty pads, or null if `project` has none. */
+export function findEmptyPadRun(
+  project: Project,
+  padCount: number,
+): PadRunStart | null {
+  for (const group of GROUPS) {
+    let runLength = 0;
+    for (const [index, id] of listPadsInNoteOrder(group).entries()) {
+      runLength = padAt(project, id).slot === 0 ? runLength + 1 : 0;
+      if (runLength === padCount) {
+        return { group, firstPadIndex: index + 1 - padCount };
+      }
+    }
+  }
+  return null;
 }
 
 /** Gives every pad the sound in `slot`, trimmed to its slice. */

@@ -4,12 +4,14 @@ import {
   getMarkerLimits,
   insertMarker,
 } from '../../../src/music/chop/markers';
+import { findEmptyPadRun } from '../../../src/music/chop/slicePads';
 import {
   convertToSourceSlices,
   DEFAULT_CHOP,
   listSlices,
 } from '../../../src/music/chop/slices';
 import { createIdentityMap } from '../../../src/music/sampleEdit/frameMap';
+import { padsWith, projectWith } from '../../support/projects/builders';
 
 const ONSETS = Array.from({ length: 20 }, (_, index) => ({
   frame: 100 * index,
@@ -103,4 +105,26 @@ test('manual slices follow their audio through a crop and a reverse', () => {
     { from: 0, to: 600 },
     { from: 600, to: 800 },
   ]);
+});
+
+describe('the default pads of a chop', () => {
+  // In note order, pad 10 is the first, pad 7 the fourth and pad 4 the seventh.
+  const usedPad = { slot: 1 };
+  const project = projectWith({
+    pads: padsWith({
+      A: { 7: usedPad },
+      B: { 10: usedPad },
+      C: { 4: usedPad },
+      D: { 4: usedPad },
+    }),
+  });
+
+  test.each([
+    [3, { group: 'A', firstPadIndex: 0 }],
+    [8, { group: 'A', firstPadIndex: 4 }],
+    [9, { group: 'B', firstPadIndex: 1 }],
+    [12, null],
+  ])('for %i slices start at %j', (sliceCount, expected) => {
+    expect(findEmptyPadRun(project, sliceCount)).toEqual(expected);
+  });
 });

@@ -1,8 +1,12 @@
+import type { ByProject } from '../../../../music/backup';
 import {
+  findEmptyPadRun,
   listPadsInNoteOrder,
+  type PadRunStart,
   type SliceAssignment,
 } from '../../../../music/chop/slicePads';
 import type { FrameRange } from '../../../../music/frameRange';
+import type { Project } from '../../../../music/project';
 import type { EditableSound } from '../../../../music/sampleEdit/SampleEdit';
 import {
   getAudioFormat,
@@ -33,15 +37,12 @@ export interface SaveSubject {
   slices?: readonly FrameRange[];
 }
 
-export interface SaveForm {
+export interface SaveForm extends PadRunStart {
   name: string;
   kind: Destination['kind'];
   firstSlot: Slot;
   kitId: string | null;
   projectNumber: ProjectNumber;
-  group: Group;
-  /** An index into `listPadsInNoteOrder`. */
-  firstPadIndex: number;
   inMuteGroup: boolean;
 }
 
@@ -95,11 +96,15 @@ export function listDestinations(
   ];
 }
 
-/** The default destination overwrites no sound. */
+/** The default destination overwrites no sound, and no pad if the open project has enough empty ones. */
 export function createSaveForm(
   { sounds, slices, replace }: SaveSubject,
   unit: UnitInfo | null,
+  projects: ByProject<Project>,
 ): SaveForm {
+  const projectNumber = unit?.openProject ?? 1;
+  const project = projects[projectNumber];
+  const emptyRun = project && slices && findEmptyPadRun(project, slices.length);
   const onlineKind = slices ? 'pads' : 'slots';
   const offlineKind = slices ? 'slicedKit' : 'files';
   return {
@@ -107,9 +112,9 @@ export function createSaveForm(
     kind: unit ? onlineKind : offlineKind,
     firstSlot: replace?.target.slot ?? 1,
     kitId: null,
-    projectNumber: unit?.openProject ?? 1,
-    group: 'A',
-    firstPadIndex: 0,
+    projectNumber,
+    group: emptyRun?.group ?? 'A',
+    firstPadIndex: emptyRun?.firstPadIndex ?? 0,
     inMuteGroup: true,
   };
 }

@@ -14,6 +14,7 @@ import {
   saveSounds,
   selectEditorTarget,
 } from '../../../../state/sampleEditor/saveSounds';
+import { selectLibraryProjects } from '../../../../state/samples/library';
 import { formatSize } from '../../../../text/quantities';
 import type { Failure } from '../../../../types/errors';
 import { useSubmission } from '../../../pads/useSubmission';
@@ -45,8 +46,11 @@ export function useSaveForm(
   const dispatch = useAppDispatch();
   const { unit } = useConnection();
   const target = useAppSelector(selectEditorTarget, shallowEqual);
+  const projects = useAppSelector(selectLibraryProjects);
   const { isBusy, failure, submit } = useSubmission();
-  const [form, setForm] = useState(() => createSaveForm(subject, unit));
+  const [form, setForm] = useState(() =>
+    createSaveForm(subject, unit, projects),
+  );
   const [progress, setProgress] = useState(createSaveProgress);
   const [submittedForm, setSubmittedForm] = useState<SaveForm | null>(null);
   const destinations = listDestinations(subject, form);
