@@ -10,6 +10,7 @@ import type { FinishedRestore } from '../../workflows/restore/startRestore';
 import type { UnitVisit } from '../../workflows/unit/UnitVisit';
 import {
   restoreConflictChanged,
+  selectIsRestoring,
   selectUnfinishedRestore,
 } from '../restore/slice';
 import {
@@ -20,7 +21,7 @@ import {
 import type { Thunk } from '../store';
 import type { SaveProgress } from './SaveRequest';
 
-interface JournaledSave {
+export interface JournaledSave {
   serial: Serial;
   title: string;
   start(visit: UnitVisit, job: Job): Promise<FinishedRestore>;
@@ -72,6 +73,13 @@ export function runJournaledSave(
   progress: SaveProgress,
 ): Thunk {
   return async (dispatch, getState, { link }) => {
+    // A rollback must never pick up the journal of another job.
+    if (selectIsRestoring(getState())) {
+      throw new AppError(
+        'conflict',
+        'Another change to the sampler is still running. Try again when it has finished.',
+      );
+    }
     const unfinished = selectUnfinishedRestore(getState());
     // Pad trims cannot be converted while only some of them match the slot's sound.
     if (unfinished && unfinished.id !== progress.restoreId) {

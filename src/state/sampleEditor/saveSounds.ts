@@ -20,8 +20,8 @@ import { selectUnit } from '../connection/slice';
 import { editKit } from '../kits/thunks';
 import type { RootState, Thunk } from '../store';
 import { showToast } from '../toast';
-import { runJournaledSave } from './journaledSave';
-import type { SaveProgress, SaveRequest } from './SaveRequest';
+import { runJournaledSave, type JournaledSave } from './journaledSave';
+import type { Destination, SaveProgress, SaveRequest } from './SaveRequest';
 import { SAVE_SOUNDS_JOB, saveToSlots } from './saveToSlots';
 
 /** The connected unit, or else the last model. With neither, the model that has every feature. */
@@ -39,6 +39,27 @@ function prepareWrite(expectedSerial?: Serial): Thunk<Promise<Serial>> {
       throw new AppError('cancelled', 'Cancelled.');
     }
     return serial;
+  };
+}
+
+function saveWithJournal(
+  sound: StoredSound,
+  destination: Extract<Destination, { kind: 'replace' | 'pads' }>,
+  progress: SaveProgress,
+): Thunk {
+  return async (dispatch, _getState, context) => {
+    const target = destination.kind === 'replace' ? destination.target : null;
+    const save: JournaledSave = {
+      serial: await dispatch(prepareWrite(target?.serial)),
+      title: target
+        ? `Replacing sound ${formatSlot(target.slot)}`
+        : 'Chopping to pads',
+      start: (visit, job) =>
+        destination.kind === 'replace'
+          ? replaceSound(context, visit, sound, destination, job)
+          : chopToPads(context, visit, sound, destination, job),
+    };
+    return dispatch(runJournaledSave(save, progress));
   };
 }
 
@@ -74,37 +95,9 @@ export function saveSounds(
     );
     const [sound] = stored;
     switch (destination.kind) {
-      case 'replace': {
-        const { target } = destination;
-        const serial = await dispatch(prepareWrite(target.serial));
-        const title = `Replacing sound ${formatSlot(target.slot)}`;
-        return dispatch(
-          runJournaledSave(
-            {
-              serial,
-              title,
-              start: (visit, job) =>
-                replaceSound(context, visit, sound, destination, job),
-            },
-            progress,
-          ),
-        );
-      }
-      case 'pads': {
-        const serial = await dispatch(prepareWrite());
-        const title = 'Chopping to pads';
-        return dispatch(
-          runJournaledSave(
-            {
-              serial,
-              title,
-              start: (visit, job) =>
-                chopToPads(context, visit, sound, destination, job),
-            },
-            progress,
-          ),
-        );
-      }
+      case 'replace':
+      case 'pads':
+        return dispatch(saveWithJournal(sound, destination, progress));
       case 'slots': {
         const serial = await dispatch(prepareWrite());
         return dispatch(

@@ -1,3 +1,4 @@
+import { RESTORE_JOB } from '../../../src/state/restore/slice';
 import { undoFromToast } from '../../../src/state/toast';
 import { noiseSound } from '../../support/backups/sounds';
 import { getSamplerState } from '../../support/backups/samplerState';
@@ -114,6 +115,12 @@ test('the old sound is put back at once if the unit refuses the new one', async 
   app.sampler.faults.refuse('openWrite');
   await expect(replace()).rejects.toMatchObject({ code: 'refused' });
   expect(getSamplerState(app.sampler)).toEqual(expected);
+});
+
+test('a Replace is refused while a restore is running', async () => {
+  const { app, replace } = await prepareCropReplace();
+  app.context.jobs.run(RESTORE_JOB, 'Restoring', () => new Promise(() => {}));
+  await expect(replace()).rejects.toThrow('still running');
 });
 
 describe('if the new sound fails its CRC check', () => {
