@@ -63,8 +63,7 @@ export function SamplesToolbar({
           onPress={onRecord}
         />
         <Button
-          label="Edit"
-          aria-label="Edit a file"
+          label="Edit file"
           icon={Scissors}
           style={styles.button}
           onPress={() => openEditor()}
@@ -93,6 +92,6 @@ export function SamplesToolbar({
 
 const styles = StyleSheet.create({
   toolbar: { gap: 12 },
-  buttons: { flexDirection: 'row', gap: SPACE.s },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   button: { flexGrow: 1 },
 });

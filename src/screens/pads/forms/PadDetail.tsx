@@ -127,6 +127,7 @@ export function PadDetail({ editor, id, onClose }: Props): ReactElement {
           onChange={handleChange}
         />
       )}
+      {info && source && <EditSoundButton source={source} onOpen={onClose} />}
       {isSupertone(values) && bank.target?.model === 'ep40' && (
         <SupertonePanel pad={values} />
       )}
@@ -136,7 +137,6 @@ export function PadDetail({ editor, id, onClose }: Props): ReactElement {
         <EnvelopeFields {...fieldProps} />
         <MidiFields {...fieldProps} />
       </FieldColumns>
-      {info && source && <EditSoundButton source={source} onOpen={onClose} />}
     </FormPanel>
   );
 }

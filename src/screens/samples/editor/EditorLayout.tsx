@@ -1,19 +1,36 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type DimensionValue,
+} from 'react-native';
 import { Section } from '../../../components/Section';
-import { useLayout } from '../../../hooks/useLayout';
+import { useLayout, type LayoutSize } from '../../../hooks/useLayout';
 import { SPACE } from '../../../theme';
 import { EditorWaveform } from './EditorWaveform';
 import { KeySection } from './KeySection';
 import { PanelColumns } from './PanelColumns';
 import { ResultSection } from './ResultSection';
 import { ToolList, ToolTabs } from './ToolPicker';
-import type { Workspace } from './useWorkspace';
+import type { Tool, Workspace } from './useWorkspace';
 
 interface Props {
   workspace: Workspace;
   /** The current tool's panel. */
   children: ReactNode;
+}
+
+/** Takes the height that the panel of `tool` does not need. Fixed per tool, so that an edit never moves the handles. */
+function getWaveformHeight(size: LayoutSize, tool: Tool): DimensionValue {
+  switch (size) {
+    case 'phone':
+      return '36%';
+    case 'tablet':
+      return tool === 'chop' ? '60%' : '44%';
+    case 'desktop':
+      return tool === 'edit' || tool === 'chop' ? '64%' : '48%';
+  }
 }
 
 /** Keeps the waveform in view while the panel scrolls. */
@@ -42,7 +59,7 @@ export function EditorLayout({ workspace, children }: Props): ReactElement {
           style={
             short
               ? styles.sideWaveform
-              : [styles.topWaveform, hasSidebars && styles.tallWaveform]
+              : [styles.topWaveform, { height: getWaveformHeight(size, tool) }]
           }
         >
           <EditorWaveform
@@ -78,8 +95,7 @@ export function EditorLayout({ workspace, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', gap: SPACE.m },
   column: { flex: 1, gap: SPACE.s },
-  topWaveform: { height: '36%', minHeight: 160 },
-  tallWaveform: { height: '48%' },
+  topWaveform: { minHeight: 160 },
   sideWaveform: { flex: 1, paddingBottom: SPACE.s },
   panel: {
     flexGrow: 1,
