@@ -39,5 +39,7 @@ export function createNativeHost(phone: Phone): Host {
     onWheel: () => () => undefined,
     onSecondaryClick: () => () => undefined,
     setCursor: () => undefined,
+    // A native view is already transformed without being drawn again.
+    promoteToLayer: () => undefined,
   };
 }

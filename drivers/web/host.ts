@@ -78,6 +78,9 @@ export function createWebHost(): Host {
     setCursor: (view, cursor) => {
       (view as HTMLElement).style.cursor = cursor;
     },
+    promoteToLayer: view => {
+      (view as HTMLElement).style.willChange = 'transform';
+    },
     ...createKeys(),
   };
 }

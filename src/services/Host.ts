@@ -61,4 +61,6 @@ export interface Host {
   ): Unsubscribe;
   /** Sets the mouse cursor over a mounted view. React Native's `cursor` style has only `pointer`. */
   setCursor(view: unknown, cursor: MouseCursor): void;
+  /** Keeps the pixels of a mounted view, so that a transform does not rasterise it again. */
+  promoteToLayer(view: unknown): void;
 }

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, type View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   type SharedValue,
@@ -7,6 +7,7 @@ import Animated, {
 import type { Interval } from './axis';
 import { getRenderedInterval } from './tiles';
 import type { Axis } from './useAxis';
+import { useLayerRef } from './useLayerRef';
 import { useTileRange } from './useTileRange';
 
 type Direction = 'horizontal' | 'vertical';
@@ -27,6 +28,7 @@ interface TranslationProps {
   direction: Direction;
   distance: SharedValue<number>;
   factor: number;
+  ref?: Ref<View>;
   children: ReactNode;
 }
 
@@ -34,6 +36,7 @@ function Translation({
   direction,
   distance,
   factor,
+  ref,
   children,
 }: TranslationProps): ReactElement {
   const transformStyle = useAnimatedStyle(() => {
@@ -47,7 +50,7 @@ function Translation({
     };
   });
   return (
-    <Animated.View style={[styles.label, transformStyle]}>
+    <Animated.View ref={ref} style={[styles.label, transformStyle]}>
       {children}
     </Animated.View>
   );
@@ -59,9 +62,15 @@ export function AxisLabels({
   direction,
   getLabels,
 }: Props): ReactElement {
+  const layerRef = useLayerRef();
   const range = useTileRange(axis);
   return (
-    <Translation direction={direction} distance={axis.offset} factor={-1}>
+    <Translation
+      ref={layerRef}
+      direction={direction}
+      distance={axis.offset}
+      factor={-1}
+    >
       {getLabels(getRenderedInterval(range), range.scale).map(
         ({ value, content }) => (
           <Translation

@@ -6,6 +6,7 @@ import Animated, {
 import { makeStyles } from '../../theme';
 import { convertToPosition } from './axis';
 import { readAxis, type Axis } from './useAxis';
+import { useLayerRef } from './useLayerRef';
 
 /** A shared value in content units. Null or negative hides the playhead. */
 export type PlayheadValue = Pick<SharedValue<number | null>, 'get'>;
@@ -17,6 +18,7 @@ interface Props {
 
 export function Playhead({ axis, value }: Props): ReactElement {
   const styles = useStyles();
+  const layerRef = useLayerRef();
   const positionStyle = useAnimatedStyle(() => {
     const current = value.get() ?? -1;
     return {
@@ -29,7 +31,9 @@ export function Playhead({ axis, value }: Props): ReactElement {
       ],
     };
   });
-  return <Animated.View style={[styles.playhead, positionStyle]} />;
+  return (
+    <Animated.View ref={layerRef} style={[styles.playhead, positionStyle]} />
+  );
 }
 
 const useStyles = makeStyles(({ colours }) => ({

@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { makeStyles } from '../../theme';
 import { getMaxOffset } from './axis';
 import { readAxis, type Axis } from './useAxis';
+import { useLayerRef } from './useLayerRef';
 
 interface Props {
   axis: Axis;
@@ -13,6 +14,7 @@ const MIN_THUMB_WIDTH = 16;
 /** Shows which part of a horizontal axis is in view. Hidden while all of it is. */
 export function ScrollIndicator({ axis }: Props): ReactElement {
   const styles = useStyles();
+  const layerRef = useLayerRef();
   const thumbStyle = useAnimatedStyle(() => {
     const { size } = axis.limits;
     const { scale, offset } = readAxis(axis);
@@ -26,7 +28,7 @@ export function ScrollIndicator({ axis }: Props): ReactElement {
       ],
     };
   });
-  return <Animated.View style={[styles.thumb, thumbStyle]} />;
+  return <Animated.View ref={layerRef} style={[styles.thumb, thumbStyle]} />;
 }
 
 const useStyles = makeStyles(({ colours }) => ({

@@ -6,6 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import type { Painter, Shape } from './shapes';
 import { getTileAxis, listTileIndices } from './tiles';
 import type { Viewport } from './useAxis';
+import { useLayerRef } from './useLayerRef';
 import { useTileRange } from './useTileRange';
 
 interface Props {
@@ -82,6 +83,8 @@ function Layer({
   shiftX = 0,
   shiftY = 0,
 }: Props): ReactElement {
+  const viewportLayerRef = useLayerRef();
+  const tileLayerRef = useLayerRef();
   const columns = useTileRange(x, shiftX);
   const rows = useTileRange(y, shiftY);
   const scaleX = columns.scale;
@@ -104,10 +107,14 @@ function Layer({
 
   return (
     <Animated.View
+      ref={viewportLayerRef}
       aria-hidden
-      style={[styles.layer, styles.composited, transformStyle]}
+      style={[styles.layer, transformStyle]}
     >
-      <View style={[styles.layer, { transform: tileTransform }]}>
+      <View
+        ref={tileLayerRef}
+        style={[styles.layer, { transform: tileTransform }]}
+      >
         {listTileIndices(rows).flatMap(row =>
           listTileIndices(columns).map(column => (
             <MemoizedTile
@@ -138,7 +145,5 @@ const styles = StyleSheet.create({
     transformOrigin: 'left top',
     pointerEvents: 'none',
   },
-  // Gives the layer its own surface, so that scrolling does not rasterise it again.
-  composited: { backfaceVisibility: 'hidden' },
   tile: { position: 'absolute' },
 });

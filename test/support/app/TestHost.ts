@@ -52,6 +52,8 @@ export class TestHost implements Host {
 
   setCursor() {}
 
+  promoteToLayer() {}
+
   onSecondaryClick() {
     return () => {};
   }
