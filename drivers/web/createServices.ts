@@ -12,6 +12,7 @@ import { createWebDatabase } from './database';
 import { createWebDocuments } from './documents';
 import { createWebFiles } from './files';
 import { createWebHost } from './host';
+import { keepFilesAlive } from './keepFilesAlive';
 import { createWebMediaConverter } from './mediaConverter';
 import { createStemModelRunner } from './stemModel/createStemModelRunner';
 import { createWebSyncDirectory } from './syncDirectory';
@@ -22,6 +23,7 @@ import { startWorker } from './workerStart';
 export function createWebServices(midi: MidiAccess): Services {
   const clock = systemClock;
   const files = createWebFiles();
+  keepFilesAlive();
   const workRunner = createWorkerRunner(startWorker);
   const directory = createWebSyncDirectory();
   return {
