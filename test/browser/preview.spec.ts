@@ -26,7 +26,7 @@ test.beforeEach(async ({ page, bridge, isMobile }) => {
 test('Preview plays on the unit and from the app until the screen is left', async ({
   page,
 }) => {
-  await expect(page.getByText('A on the unit B from the app')).toBeVisible();
+  await expect(page.getByText('A on the unit · B from the app')).toBeVisible();
   await expect.poll(() => sampler.notes.length).toBeGreaterThan(0);
   const audibleSeconds = await getAudibleSeconds(page);
   await expect

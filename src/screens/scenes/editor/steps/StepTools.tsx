@@ -25,7 +25,7 @@ const TOOLS: readonly ToolOption<StepTool>[] = [
 ];
 
 const TOOL_HINTS: Record<StepTool, string> = {
-  draw: 'Hold a note to edit it',
+  draw: 'Hold to edit',
   select: 'Tap to edit, drag to move',
 };
 
