@@ -4,19 +4,20 @@ import {
   type ButtonIntervals,
   type Intervals,
 } from '../music/chords/chords';
-import { playChanged, type PlayState } from '../state/play/slice';
+import type { PlaySettings } from '../music/chords/playSettings';
+import { changePlaySettings } from '../state/play/thunks';
 import { getButtonIntervals } from '../workflows/play/chordPresets';
 import { useAppDispatch, useAppSelector } from './useStore';
 import { useWorkflows } from './useWorkflows';
 
 export function usePlaySettings(): [
-  PlayState,
-  (changes: Partial<PlayState>) => void,
+  PlaySettings,
+  (changes: Partial<PlaySettings>) => void,
 ] {
   const dispatch = useAppDispatch();
-  const settings = useAppSelector(state => state.play);
+  const settings = useAppSelector(state => state.play.settings);
   const changeSettings = useCallback(
-    (changes: Partial<PlayState>) => dispatch(playChanged(changes)),
+    (changes: Partial<PlaySettings>) => dispatch(changePlaySettings(changes)),
     [dispatch],
   );
   return [settings, changeSettings];

@@ -46,7 +46,8 @@ export function usePlayTarget(): PlayTarget | null {
   const { drafts } = useWorkflows();
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const [{ pad: chosenPad, usesKeys }] = usePlaySettings();
+  const [{ pad: chosenPad }] = usePlaySettings();
+  const usesKeys = useAppSelector(state => state.play.usesKeys);
   const openProjectId = useAppSelector(selectOpenProjectId);
   const view = useAppSelector(
     state =>

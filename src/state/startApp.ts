@@ -5,6 +5,7 @@ import { backupRemoved, backupsChanged } from './backups/slice';
 import { bounceRemoved, bounceSaved } from './bounce/slice';
 import { connect, followStatus } from './connection/thunks';
 import { jobsChanged } from './jobs';
+import { loadPlaySettings } from './play/thunks';
 import { chooseProject } from './projects/reading';
 import { projectChanged, projectRemoved } from './projects/slice';
 import { loadRestores } from './restore/slice';
@@ -51,6 +52,7 @@ export async function startApp(services: Services): Promise<RunningApp> {
   const store = createStore(context);
   const settings = await context.settings.load();
   store.dispatch(settingsChanged(settings));
+  await store.dispatch(loadPlaySettings());
   await context.inputMonitor.selectDevice(settings.audioInputId);
   const subscriptions = mirror(context, store.dispatch);
   subscriptions.push(

@@ -13,6 +13,8 @@ export const TABLE_NAMES = [
   'backup_manifests',
   'restores',
   'pad_overrides',
+  'pad_setups',
+  'play_settings',
   'bounces',
   'recordings',
   'midi_patterns',

@@ -26,6 +26,10 @@ import {
   type RecordingRecord,
 } from '../storage/RecordingStore';
 import { openRecords, type Records } from '../storage/Records';
+import {
+  openPadSetupStore,
+  type PadSetupRecord,
+} from '../storage/PadSetupStore';
 import { SettingsStore } from '../storage/SettingsStore';
 import { SoundStore } from '../storage/SoundStore';
 import { UnitStore } from '../storage/UnitStore';
@@ -65,6 +69,7 @@ export interface Context {
   backups: BackupLibrary;
   drafts: Drafts;
   padOverrides: PadOverrides;
+  padSetups: RecordCollection<PadSetupRecord>;
   bounces: BounceStore;
   inputMonitor: InputMonitor;
   takeRecorder: TakeRecorder;
@@ -120,6 +125,7 @@ export async function openContext(services: Services): Promise<Context> {
     backups: await BackupLibrary.open(records),
     drafts,
     padOverrides,
+    padSetups: await openPadSetupStore(records),
     bounces,
     inputMonitor,
     takeRecorder: new TakeRecorder({

@@ -1,20 +1,34 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TestApp } from '../support/app/TestApp';
+import { startOfflineApp } from '../support/backups/library';
 import { createPlayContents, listNoteOns } from '../support/play/playProject';
 import { layOutAllViews } from '../support/screens/layOutAllViews';
 import { flushApp, renderApp } from '../support/screens/renderApp';
 
-test('a key activated by a screen reader plays the saved custom chord', async () => {
-  const app = await TestApp.connected({ contents: createPlayContents() });
+async function openPlayTab(app: TestApp) {
   await renderApp(app);
   fireEvent.press(screen.getByRole('tab', { name: 'Play' }));
   await flushApp(app);
   layOutAllViews(280, 300);
+  return app;
+}
 
-  for (const label of ['Custom chords', '11 semitones', 'Save']) {
+async function connectAndOpenPlayTab() {
+  return openPlayTab(
+    await TestApp.connected({ contents: createPlayContents() }),
+  );
+}
+
+async function pressControls(app: TestApp, labels: string[]) {
+  for (const label of labels) {
     fireEvent.press(screen.getByLabelText(label));
     await act(() => app.clock.advance(100));
   }
+}
+
+test('a key activated by a screen reader plays the saved custom chord', async () => {
+  const app = await connectAndOpenPlayTab();
+  await pressControls(app, ['Custom chords', '11 semitones', 'Save']);
   fireEvent(screen.getByLabelText('Key D4'), 'accessibilityAction');
   await act(() => app.clock.advance(1000));
 
@@ -23,4 +37,33 @@ test('a key activated by a screen reader plays the saved custom chord', async ()
     62, 66, 69, 73,
   ]);
   expect(app.sampler.hangingNotes).toEqual([]);
+});
+
+test('Audition plays an unsaved chord with a bass note once, even with Hold on', async () => {
+  const app = await connectAndOpenPlayTab();
+  await pressControls(app, [
+    'Hold',
+    'Custom chords',
+    '−1 octave, 0 notes',
+    '12 semitones below',
+    'Audition',
+  ]);
+  await act(() => app.clock.advance(1000));
+
+  expect(listNoteOns(app.sampler).map(({ note }) => note)).toEqual([
+    48, 60, 64, 67,
+  ]);
+  expect(app.sampler.hangingNotes).toEqual([]);
+});
+
+test('Audition plays from the app without a unit', async () => {
+  const app = await openPlayTab(await startOfflineApp());
+  await pressControls(app, ['Custom chords', 'Audition']);
+  expect(app.context.player.getState('chord audition').status).toBe('playing');
+});
+
+test('the first run offers New Project below the keys', async () => {
+  const app = await openPlayTab(await startOfflineApp());
+  await pressControls(app, ['New Project']);
+  expect(screen.getByLabelText('Name')).toBeOnTheScreen();
 });

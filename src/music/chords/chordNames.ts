@@ -1,6 +1,6 @@
 import type { MidiPitch } from '../../types/units';
 import { isWhiteKey, KEY_NAMES } from '../scales';
-import { OCTAVE, sortDistinct, type Intervals } from './chords';
+import { getPitchClass, OCTAVE, sortDistinct, type Intervals } from './chords';
 
 const ROOT_NAMES = 'C C# D E♭ E F F# G A♭ A B♭ B'.split(' ');
 const LETTERS = 'CDEFGAB';
@@ -8,7 +8,7 @@ const LETTERS = 'CDEFGAB';
 const LETTER_STEPS = [0, 1, 1, 2, 2, 3, 4, 4, 5, 5, 6, 6];
 
 /** Scale degrees by interval, up to two octaves. */
-export const DEGREE_NAMES =
+const DEGREE_NAMES =
   'root ♭2 2 ♭3 3 4 ♭5 5 ♭6 6 ♭7 7 8 ♭9 9 #9 10 11 #11 12 ♭13 13 ♭14 14 15'.split(
     ' ',
   );
@@ -43,12 +43,15 @@ const QUALITIES: Record<string, string | undefined> = {
   '0 4 8': 'aug',
 };
 
+/** An interval below the root or beyond two octaves is named by its pitch class. */
+export function formatDegree(interval: number): string {
+  return DEGREE_NAMES[interval] ?? DEGREE_NAMES[getPitchClass(interval)];
+}
+
 /** Such as "C min 7". A single note is named by its letter alone. */
 export function formatChordName(root: MidiPitch, intervals: Intervals): string {
   const rootName = ROOT_NAMES[root % OCTAVE];
-  const pitchClasses = sortDistinct(
-    intervals.map(interval => interval % OCTAVE),
-  ).join(' ');
+  const pitchClasses = sortDistinct(intervals.map(getPitchClass)).join(' ');
   return pitchClasses === '0'
     ? rootName
     : `${rootName} ${QUALITIES[pitchClasses] ?? 'custom'}`;
@@ -57,7 +60,7 @@ export function formatChordName(root: MidiPitch, intervals: Intervals): string {
 function spellPitchClass(root: MidiPitch, pitch: MidiPitch): string {
   const sharpName = KEY_NAMES[pitch % OCTAVE];
   const rootIndex = LETTERS.indexOf(ROOT_NAMES[root % OCTAVE][0]);
-  const letterIndex = rootIndex + LETTER_STEPS[(pitch - root) % OCTAVE];
+  const letterIndex = rootIndex + LETTER_STEPS[getPitchClass(pitch - root)];
   if (
     isWhiteKey(pitch) ||
     sharpName[0] === LETTERS[letterIndex % LETTERS.length]

@@ -2,13 +2,16 @@ import type { MidiPitch } from '../../types/units';
 import { MAX_PITCH } from '../limits';
 
 export const OCTAVE = 12;
+/** The range of a custom interval: the root's octave, and two on each side. */
+export const MIN_INTERVAL = -2 * OCTAVE;
+export const MAX_INTERVAL = 3 * OCTAVE - 1;
 export const TRIADS = ['major', 'minor', 'suspended', 'diminished'] as const;
 export const EXTENSIONS = ['sixth', 'seventh', 'ninth'] as const;
 
 export type Triad = (typeof TRIADS)[number];
 export type Extension = (typeof EXTENSIONS)[number];
 export type ChordButton = Triad | Extension;
-/** Semitones above the root, ascending and distinct. */
+/** Semitones from the root, ascending and distinct. Negative ones lie below it. */
 export type Intervals = readonly number[];
 export type ButtonIntervals = Record<ChordButton, Intervals>;
 
@@ -34,6 +37,11 @@ export function isChordButton(id: string): id is ChordButton {
 
 export function sortDistinct(values: readonly number[]): number[] {
   return [...new Set(values)].sort((a, b) => a - b);
+}
+
+/** From 0 to 11, also for a negative `interval`. */
+export function getPitchClass(interval: number): number {
+  return ((interval % OCTAVE) + OCTAVE) % OCTAVE;
 }
 
 /** Adds or removes `interval`. The last one is never removed, since a button must play something. */
@@ -68,7 +76,7 @@ function invertChord([lowest, ...others]: MidiPitch[]): MidiPitch[] {
   return sortDistinct([...others, raised]);
 }
 
-/** The chord's pitches, ascending. Those above the MIDI range are omitted. `intervals` must not be empty. */
+/** The chord's pitches, ascending. Those outside the MIDI range are omitted. `intervals` must not be empty. */
 export function buildChord(
   root: MidiPitch,
   intervals: Intervals,
@@ -78,5 +86,5 @@ export function buildChord(
   for (let index = 0; index < inversion; index++) {
     pitches = invertChord(pitches);
   }
-  return pitches.filter(pitch => pitch <= MAX_PITCH);
+  return pitches.filter(pitch => pitch >= 0 && pitch <= MAX_PITCH);
 }

@@ -5,12 +5,16 @@ import { useLayout } from '../../hooks/useLayout';
 import { usePlayTarget, useTempoAndTonality } from '../../hooks/usePlayTarget';
 import { useAppSelector } from '../../hooks/useStore';
 import { useHost } from '../../hooks/useWorkflows';
+import { selectBackups } from '../../state/backups/slice';
+import { selectUnit } from '../../state/connection/slice';
 import { selectCanRedo } from '../../state/projects/history';
 import { selectChosenView } from '../../state/projects/slice';
+import type { RootState } from '../../state/store';
 import { SPACE } from '../../theme';
 import { Screen } from '../navigation/Screen';
 import { STAGED_BAR_JOB_KINDS } from '../scenes/staging/StagedBar';
 import { ChordDisplay } from './chords/ChordDisplay';
+import { FirstRunFooter } from './FirstRunFooter';
 import { ControlStrip } from './keyboard/ControlStrip';
 import { Keyboard } from './keyboard/Keyboard';
 import { TypingLegend } from './keyboard/TypingLegend';
@@ -21,6 +25,14 @@ import { PlaySheets, type SheetName } from './PlaySheets';
 import { RecordButton } from './record/RecordButton';
 import { TakeFooter } from './record/TakeFooter';
 import { useKeyRecorder } from './record/useKeyRecorder';
+
+function selectIsFirstRun(state: RootState): boolean {
+  return (
+    !selectUnit(state) &&
+    Object.keys(state.projects.views).length === 0 &&
+    selectBackups(state).length === 0
+  );
+}
 
 export function PlayScreen(): ReactElement {
   const { deviceClass } = useHost();
@@ -33,6 +45,7 @@ export function PlayScreen(): ReactElement {
     Boolean(selectChosenView(state)?.draft?.edits.length),
   );
   const canRedo = useAppSelector(selectCanRedo);
+  const isFirstRun = useAppSelector(selectIsFirstRun);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   useInstrument(target);
   useMusicalTyping();
@@ -40,6 +53,8 @@ export function PlayScreen(): ReactElement {
   const hasStagedTake = recorder.lastTake !== null && (hasEdits || canRedo);
   const hasFooter =
     recorder.state.status !== 'idle' || hasStagedTake || isPreviewActive;
+  // A short window needs all of its height for the keys.
+  const idleFooter = isFirstRun && !short && <FirstRunFooter />;
   const isCompact = size === 'phone' || short;
   const showsTyping = deviceClass !== 'phone' && !isCompact;
   const spacing = isCompact ? SPACE.s : SPACE.m;
@@ -61,7 +76,7 @@ export function PlayScreen(): ReactElement {
           <RecordButton target={target} recorder={recorder} />
         </>
       }
-      footer={hasFooter && <TakeFooter recorder={recorder} />}
+      footer={hasFooter ? <TakeFooter recorder={recorder} /> : idleFooter}
       inlineJobKinds={hasFooter ? STAGED_BAR_JOB_KINDS : []}
       contentStyle={{ gap: spacing, paddingBottom: spacing }}
     >
@@ -72,7 +87,7 @@ export function PlayScreen(): ReactElement {
       >
         <PlayControls
           target={target}
-          hasFooter={hasFooter}
+          hasFooter={hasFooter || isFirstRun}
           onOpenSheet={setSheetName}
         />
       </ScrollView>

@@ -23,7 +23,12 @@ export function PlaySheets({ name, target, onClose }: Props): ReactElement {
     case 'pad':
       return <PadSheet target={target} onClose={onClose} />;
     case 'chords':
-      return <ChordEditorSheet onClose={onClose} />;
+      return (
+        <ChordEditorSheet
+          isPadReady={target?.readiness?.isReady ?? false}
+          onClose={onClose}
+        />
+      );
     case 'keyboard':
       return <KeyboardSheet tonality={tonality} onClose={onClose} />;
     case 'arpeggio':

@@ -1,12 +1,37 @@
-import { listFields, pickFields } from '../../music/padEdits/padUpdates';
+import type { PlaySettings } from '../../music/chords/playSettings';
 import { padAt } from '../../music/pads';
 import type { Pad } from '../../music/project';
+import type { PadSetupRecord } from '../../storage/PadSetupStore';
+import {
+  readPlaySettings,
+  writePlaySettings,
+} from '../../storage/PlaySettingsStore';
 import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
 import type { PadId } from '../../types/ids';
+import { refreshPads } from '../../workflows/pads/storedPads';
+import { buildSetupRecord } from '../../workflows/play/padSetups';
 import { changeUnitPads } from '../pads/changeUnitPads';
 import type { Thunk } from '../store';
 import { toastingFailure } from '../toast';
-import { playChanged, type PadSetup } from './slice';
+import { playSettingsChanged } from './slice';
+
+export function loadPlaySettings(): Thunk {
+  return async (dispatch, _getState, { records }) => {
+    dispatch(playSettingsChanged((await readPlaySettings(records)) ?? {}));
+  };
+}
+
+/** Applies `changes` synchronously, then stores them. */
+export function changePlaySettings(changes: Partial<PlaySettings>): Thunk {
+  return toastingFailure(async (dispatch, getState, { records }) => {
+    const previousSettings = getState().play.settings;
+    dispatch(playSettingsChanged(changes));
+    const { settings } = getState().play;
+    if (settings !== previousSettings) {
+      await writePlaySettings(records, settings);
+    }
+  });
+}
 
 function writePadFields(
   home: ProjectHome,
@@ -28,17 +53,31 @@ export function setUpPad(
   pad: PadId,
   changes: Partial<Pad>,
 ): Thunk {
-  return toastingFailure(async (dispatch, _getState, { drafts }) => {
+  return toastingFailure(async (dispatch, _getState, context) => {
+    const { drafts, padSetups } = context;
+    // The pad may have been edited on the unit since its project was read.
+    await refreshPads(context, home, [pad]);
     const { stored } = drafts.current(idOfHome(home)).draft;
-    const previous = pickFields(padAt(stored, pad), listFields(changes));
+    const setup = buildSetupRecord(
+      padSetups.listRecords(),
+      { home, pad },
+      padAt(stored, pad),
+      changes,
+    );
     await dispatch(writePadFields(home, pad, changes));
-    dispatch(playChanged({ pad, lastSetup: { home, pad, previous } }));
+    await padSetups.saveRecord(setup);
+    await dispatch(changePlaySettings({ pad }));
   });
 }
 
-export function undoPadSetup({ home, pad, previous }: PadSetup): Thunk {
-  return toastingFailure(async dispatch => {
-    await dispatch(writePadFields(home, pad, previous));
-    dispatch(playChanged({ lastSetup: null }));
+export function undoPadSetup({
+  id,
+  home,
+  pad,
+  previousFields,
+}: PadSetupRecord): Thunk {
+  return toastingFailure(async (dispatch, _getState, { padSetups }) => {
+    await dispatch(writePadFields(home, pad, previousFields));
+    await padSetups.removeRecord(id);
   });
 }

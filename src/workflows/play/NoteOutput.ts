@@ -69,13 +69,18 @@ export class NoteOutput {
     startedNotes.forEach(note => this.noteEvents.emit({ ...note, time }));
   }
 
-  playStep({ notes, at, duration }: ArpeggioStep): void {
+  /** Sends timed notes without reporting them to `onNote`. Returns whether the unit accepts them. */
+  sendStep({ notes, at, duration }: ArpeggioStep): boolean {
     const { channel } = this;
-    if (this.isReady()) {
-      this.link.preview(
-        notes.map(note => ({ ...note, channel, at, duration })),
-      );
-    }
+    return (
+      this.isReady() &&
+      this.link.preview(notes.map(note => ({ ...note, channel, at, duration })))
+    );
+  }
+
+  playStep(step: ArpeggioStep): void {
+    const { notes, at, duration } = step;
+    this.sendStep(step);
     for (const note of notes) {
       this.noteEvents.emit({ ...note, time: at });
       this.noteEvents.emit({ ...note, velocity: 0, time: at + duration });

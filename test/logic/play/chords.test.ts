@@ -7,6 +7,9 @@ import {
   buildChord,
   DEFAULT_INTERVALS,
   getChordIntervals,
+  getPitchClass,
+  MAX_INTERVAL,
+  MIN_INTERVAL,
   sortDistinct,
   toggleInterval,
 } from '../../../src/music/chords/chords';
@@ -48,9 +51,11 @@ describe('chords', () => {
 
   it('keeps the pitch classes of any chord in every inversion', () => {
     const listPitchClasses = (pitches: number[]) =>
-      pitches.map(pitch => pitch % 12).sort();
+      pitches.map(getPitchClass).sort();
     const anyIntervals = fc
-      .array(fc.nat(24), { minLength: 1 })
+      .array(fc.integer({ min: MIN_INTERVAL, max: MAX_INTERVAL }), {
+        minLength: 1,
+      })
       .map(sortDistinct);
     fc.assert(
       fc.property(anyIntervals, fc.nat(2), (intervals, inversion) => {
@@ -63,6 +68,18 @@ describe('chords', () => {
 
   it('omits pitches above the MIDI range', () => {
     expect(buildChord(122, MAJOR, 0)).toEqual([122, 126]);
+  });
+
+  it('omits pitches below the MIDI range', () => {
+    expect(buildChord(12, [-24, -12, 0], 0)).toEqual([0, 12]);
+  });
+
+  it('names a chord with notes below its root', () => {
+    expect(formatChordName(60, [-12, -2, 3, 7])).toBe('C min 7');
+  });
+
+  it('spells a black key below the root', () => {
+    expect(formatChordNotes(62, [54, 62])).toBe('F#3 D4');
   });
 
   it('spells black keys by their interval', () => {

@@ -5,9 +5,12 @@ import {
   suggestPad,
 } from '../../../src/music/chords/padReadiness';
 import { applyPadUpdates } from '../../../src/music/padEdits/padUpdates';
-import { ALL_PADS } from '../../../src/music/pads';
+import { ALL_PADS, padAt } from '../../../src/music/pads';
 import { setUpPad, undoPadSetup } from '../../../src/state/play/thunks';
+import { findActiveSetup } from '../../../src/workflows/play/padSetups';
+import type { TestApp } from '../../support/app/TestApp';
 import { listNoteOns, PLAY_PROJECT } from '../../support/play/playProject';
+import { saveSettings } from '../pads/scenario';
 import { createKey, startInstrument } from './scenario';
 
 const B7 = { group: 'B', pad: 1 } as const;
@@ -29,6 +32,14 @@ async function setUpB7() {
     setUpPad(app.record.home!, B7, planPadSetup(app.draft.stored, B7, false)!),
   );
   return { ...scenario, originalPad };
+}
+
+function findSetup(app: TestApp) {
+  return findActiveSetup(
+    app.context.padSetups.listRecords(),
+    { home: app.record.home!, pad: B7 },
+    padAt(app.draft.stored, B7),
+  );
 }
 
 test('suggests the pad that is ready', () => {
@@ -85,6 +96,38 @@ test('after a set-up, a chord plays only that pad', async () => {
 test('undoing a set-up restores every field of the pad', async () => {
   const { app, sampler, originalPad } = await setUpB7();
   expect(sampler.pad(1, B7)).not.toEqual(originalPad);
-  await app.run(undoPadSetup(app.state.play.lastSetup!));
+  await app.run(undoPadSetup(findSetup(app)!));
   expect(sampler.pad(1, B7)).toEqual(originalPad);
+});
+
+test('a set-up can be undone after a restart', async () => {
+  const { app, instrument, sampler, originalPad } = await setUpB7();
+  instrument.deactivate();
+  await app.reload();
+  await app.settle();
+  await app.run(undoPadSetup(findSetup(app)!));
+  expect(sampler.pad(1, B7)).toEqual(originalPad);
+});
+
+test('one undo reverts a set-up that was made in two steps', async () => {
+  const { app, sampler, originalPad } = await setUpB7();
+  await app.run(setUpPad(app.record.home!, B7, { midiChannel: 9 }));
+  await app.run(undoPadSetup(findSetup(app)!));
+  expect(sampler.pad(1, B7)).toEqual(originalPad);
+});
+
+test('an undo restores a value that was set on the unit after the project was read', async () => {
+  const { app, link, sampler } = await startInstrument();
+  await app.clock.run(link.changePad(1, B7, { 'envelope.release': 90 }));
+  await app.run(
+    setUpPad(app.record.home!, B7, { playMode: 'key', release: 15 }),
+  );
+  await app.run(undoPadSetup(findSetup(app)!));
+  expect(sampler.pad(1, B7).release).toBe(90);
+});
+
+test('there is no undo once the pad has been given another channel', async () => {
+  const { app } = await setUpB7();
+  await saveSettings(app, [B7], { midiChannel: 12 });
+  expect(findSetup(app)).toBeNull();
 });

@@ -1,4 +1,5 @@
 import equal from 'fast-deep-equal';
+import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,14 +34,18 @@ import { saveButtonIntervals } from '../../../workflows/play/chordPresets';
 import { getOctaveRoot } from '../keyboard/keyZones';
 import { EXTENSION_OPTIONS, TRIAD_OPTIONS } from './chordOptions';
 import { IntervalGrid } from './IntervalGrid';
+import { useChordAudition } from './useChordAudition';
 
 interface Props {
+  /** Whether the chosen pad can play chords. */
+  isPadReady: boolean;
   onClose: () => void;
 }
 
-export function ChordEditorSheet({ onClose }: Props): ReactElement {
+export function ChordEditorSheet({ isPadReady, onClose }: Props): ReactElement {
   const { chordPresets } = useWorkflows();
   const [{ triad, octave }] = usePlaySettings();
+  const auditionChord = useChordAudition(isPadReady);
   const storedButtons = useButtonIntervals();
   const [buttons, setButtons] = useState(storedButtons);
   const [button, setButton] = useState<ChordButton>(triad ?? 'major');
@@ -54,6 +59,7 @@ export function ChordEditorSheet({ onClose }: Props): ReactElement {
     },
     buttons,
   );
+  const pitches = buildChord(root, exampleIntervals, 0);
 
   function setIntervals(intervals: Intervals): void {
     setButtons({ ...buttons, [button]: intervals });
@@ -79,6 +85,11 @@ export function ChordEditorSheet({ onClose }: Props): ReactElement {
         <>
           {errorMessage && <Notice tone="bad" message={errorMessage} />}
           <ButtonRow>
+            <Button
+              label="Audition"
+              icon={Play}
+              onPress={() => auditionChord(pitches)}
+            />
             <Button
               label="Reset"
               icon={RotateCcw}
@@ -116,11 +127,15 @@ export function ChordEditorSheet({ onClose }: Props): ReactElement {
           {formatChordName(root, exampleIntervals)}
         </Text>
         <Text variant="mono" tone="soft" numberOfLines={2} style={styles.notes}>
-          {formatChordNotes(root, buildChord(root, exampleIntervals, 0))}
+          {formatChordNotes(root, pitches)}
         </Text>
       </View>
-      <Section title="Semitones above the key">
-        <IntervalGrid intervals={buttons[button]} onChange={setIntervals} />
+      <Section title="Octave and semitones from the key">
+        <IntervalGrid
+          key={button}
+          intervals={buttons[button]}
+          onChange={setIntervals}
+        />
       </Section>
     </Sheet>
   );

@@ -1,9 +1,9 @@
+import type { PlaySettings } from '../../../music/chords/playSettings';
 import { clamp, MAX_VELOCITY } from '../../../music/limits';
 import {
   MAX_OCTAVE,
   MAX_ZONE_COUNT,
   MIN_OCTAVE,
-  type PlayState,
 } from '../../../state/play/slice';
 
 /** The keys that play notes, by semitone above C, as a US keyboard labels them. */
@@ -22,10 +22,10 @@ function stepVelocity(velocity: number, direction: 1 | -1): number {
 /** The settings that the key at `code` changes, or null if it changes none. */
 export function getTypingChanges(
   code: string,
-  settings: PlayState,
-): Partial<PlayState> | null {
+  settings: PlaySettings,
+): Partial<PlaySettings> | null {
   const { octave, typingVelocity, typingInversion } = settings;
-  const changesByCode: Record<string, Partial<PlayState>> = {
+  const changesByCode: Record<string, Partial<PlaySettings>> = {
     KeyZ: { octave: Math.max(octave - 1, MIN_OCTAVE) },
     KeyX: { octave: Math.min(octave + 1, MAX_OCTAVE) },
     KeyC: { typingVelocity: stepVelocity(typingVelocity, -1) },

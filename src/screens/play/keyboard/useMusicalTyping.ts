@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useAppStore } from '../../../hooks/useStore';
 import { useWorkflows } from '../../../hooks/useWorkflows';
-import { playChanged } from '../../../state/play/slice';
+import { changePlaySettings } from '../../../state/play/thunks';
 import { getOctaveRoot } from './keyZones';
 import { getTypingChanges, NOTE_KEY_CODES } from './typingKeys';
 
@@ -13,10 +13,10 @@ export function useMusicalTyping(): void {
 
   const subscribeToKeys = useCallback(() => {
     function handleKeyDown(code: string): void {
-      const settings = store.getState().play;
+      const { settings } = store.getState().play;
       const changes = getTypingChanges(code, settings);
       if (changes) {
-        store.dispatch(playChanged(changes));
+        store.dispatch(changePlaySettings(changes));
       } else if (NOTE_KEY_CODES.includes(code)) {
         instrument.pressKey(code, {
           root: getOctaveRoot(settings.octave) + NOTE_KEY_CODES.indexOf(code),

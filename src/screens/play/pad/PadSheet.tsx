@@ -1,6 +1,5 @@
-import equal from 'fast-deep-equal';
 import Piano from 'lucide-react-native/icons/piano';
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { EmptyState } from '../../../components/EmptyState';
@@ -8,13 +7,14 @@ import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useConnection } from '../../../hooks/useConnection';
-import { usePlaySettings } from '../../../hooks/usePlaySettings';
 import type { PlayTarget } from '../../../hooks/usePlayTarget';
-import { useAppDispatch } from '../../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useWorkflows } from '../../../hooks/useWorkflows';
 import { planPadSetup } from '../../../music/chords/padReadiness';
-import { padName } from '../../../music/pads';
+import { padAt, padName } from '../../../music/pads';
 import { setUpPad, undoPadSetup } from '../../../state/play/thunks';
 import type { Thunk } from '../../../state/store';
+import { findActiveSetup } from '../../../workflows/play/padSetups';
 import { ConnectPrompt } from '../../backups/ConnectPrompt';
 import { PadChoiceGrid } from './PadChoiceGrid';
 import { ReadinessList } from './ReadinessList';
@@ -31,7 +31,12 @@ function SetupActions({
   const { project, pad, readiness } = target;
   const { home } = target.record;
   const dispatch = useAppDispatch();
-  const [{ usesKeys, lastSetup }] = usePlaySettings();
+  const { padSetups } = useWorkflows();
+  const usesKeys = useAppSelector(state => state.play.usesKeys);
+  const setups = useSyncExternalStore(
+    padSetups.onChange,
+    padSetups.listRecords,
+  );
 
   /** Closes the sheet first, since it would cover the write's progress and its Undo. */
   function startWrite(write: Thunk): void {
@@ -39,19 +44,21 @@ function SetupActions({
     dispatch(write);
   }
 
+  const setup =
+    home &&
+    readiness &&
+    findActiveSetup(setups, { home, pad }, padAt(project, pad));
+  const undoButton = setup && (
+    <Button
+      label="Undo set-up"
+      onPress={() => startWrite(undoPadSetup(setup))}
+    />
+  );
+
   if (!home || !readiness || readiness.isReady) {
-    const canUndo =
-      readiness &&
-      lastSetup &&
-      equal([lastSetup.home, lastSetup.pad], [home, pad]);
     return (
       <ButtonRow>
-        {canUndo && (
-          <Button
-            label="Undo set-up"
-            onPress={() => startWrite(undoPadSetup(lastSetup))}
-          />
-        )}
+        {undoButton}
         <Button label="Done" variant="primary" onPress={onClose} />
       </ButtonRow>
     );
@@ -71,6 +78,7 @@ function SetupActions({
         This changes the pad on the unit, in its patterns too. You can undo it.
       </Text>
       <ButtonRow>
+        {undoButton}
         <Button
           label={`Set up pad ${padName(pad)}`}
           variant="primary"

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { Switch } from '../../../components/Switch';
-import { usePlaySettings } from '../../../hooks/usePlaySettings';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { PadReadiness } from '../../../music/chords/padReadiness';
+import { usesKeysChanged } from '../../../state/play/slice';
 
 interface Check {
   title: string;
@@ -51,7 +52,8 @@ export function ReadinessList({
 }: {
   readiness: PadReadiness;
 }): ReactElement {
-  const [settings, changeSettings] = usePlaySettings();
+  const dispatch = useAppDispatch();
+  const usesKeys = useAppSelector(state => state.play.usesKeys);
   return (
     <RowGroup>
       <Row
@@ -64,8 +66,8 @@ export function ReadinessList({
       />
       <Switch
         label="I use KEYS on the unit instead"
-        value={settings.usesKeys}
-        onChange={usesKeys => changeSettings({ usesKeys })}
+        value={usesKeys}
+        onChange={value => dispatch(usesKeysChanged(value))}
       />
     </RowGroup>
   );
