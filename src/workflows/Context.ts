@@ -44,6 +44,7 @@ import { Player } from './playback/Player';
 import { NoteAudition } from './preview/NoteAudition';
 import { Preview } from './preview/Preview';
 import { Drafts } from './projects/Drafts';
+import { PrefetchGate } from './projects/PrefetchGate';
 import { InputMonitor } from './recording/InputMonitor';
 import { SampleRecorder } from './samples/SampleRecorder';
 import { UploadQueue } from './samples/UploadQueue';
@@ -68,6 +69,7 @@ export interface Context {
   units: UnitStore;
   backups: BackupLibrary;
   drafts: Drafts;
+  prefetchGate: PrefetchGate;
   padOverrides: PadOverrides;
   padSetups: RecordCollection<PadSetupRecord>;
   bounces: BounceStore;
@@ -124,6 +126,7 @@ export async function openContext(services: Services): Promise<Context> {
     units,
     backups: await BackupLibrary.open(records),
     drafts,
+    prefetchGate: new PrefetchGate(),
     padOverrides,
     padSetups: await openPadSetupStore(records),
     bounces,

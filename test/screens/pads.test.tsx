@@ -1,12 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { connect } from '../../src/state/connection/thunks';
 import {
   assignLocalPadSound,
   startNewProject,
 } from '../../src/state/localProjects/thunks';
+import { timeNow } from '../../src/workflows/stamps';
 import { connectPadsApp, KICK_ID } from '../logic/pads/scenario';
-import type { TestApp } from '../support/app/TestApp';
+import { TestApp } from '../support/app/TestApp';
+import { connectApp } from '../support/backups/apps';
 import { startOfflineApp } from '../support/backups/library';
 import { noiseSound } from '../support/backups/sounds';
+import { createPlayContents, listNoteOns } from '../support/play/playProject';
+import { padsWith, projectWith } from '../support/projects/builders';
 import { layOutAllViews } from '../support/screens/layOutAllViews';
 import { flushApp, renderApp } from '../support/screens/renderApp';
 
@@ -14,6 +19,7 @@ async function pressControl(app: TestApp, label: string | RegExp) {
   fireEvent.press(screen.getAllByLabelText(label).at(-1)!);
   await flushApp(app);
   layOutAllViews(358, 480);
+  await flushApp(app);
 }
 
 async function openPads(app: TestApp) {
@@ -77,4 +83,69 @@ test('a new snapshot opens with four groups', async () => {
   await pressControl(app, /^Snapshot/);
   await pressControl(app, 'Save');
   expect(screen.getByLabelText('Group D, 0 sounds')).toBeOnTheScreen();
+});
+
+test('a pad sounds when it is added to a multiple selection, and not when it is removed', async () => {
+  const app = await openPads(await connectPadsApp());
+  await pressControl(app, 'Select several');
+  await pressControl(app, /^Pad A7/);
+  await pressControl(app, /^Pad A7/);
+  expect(listNoteOns(app.sampler).map(({ note }) => note)).toEqual([45]);
+});
+
+test('a tap does not download a long sound while the unit refuses notes', async () => {
+  const sounds = { 1: noiseSound(1, { size: 300_000 }) };
+  const projects = {
+    1: projectWith({ pads: padsWith({ A: { 1: { slot: 1 } } }) }),
+  };
+  const app = await openPads(await connectApp({ projects, sounds }));
+  await act(() => app.clock.run(app.context.link.readProject(1)));
+  await pressControl(app, /^Pad A7/);
+  expect(app.context.projectSounds.findStoredSound(app.record, 1)).toBeNull();
+});
+
+describe('after Connect on Pads', () => {
+  let app: TestApp;
+
+  beforeEach(async () => {
+    app = new TestApp({ contents: createPlayContents() });
+    await app.start();
+    await openPads(app);
+    await act(() => app.run(connect()));
+    await flushApp(app);
+  });
+
+  test('only the shown project is read', () => {
+    expect(app.context.drafts.views()).toHaveLength(1);
+  });
+
+  test('opening the chooser reads the other projects', async () => {
+    await pressControl(app, /^Choose project/);
+    expect(app.context.drafts.views()).toHaveLength(9);
+  });
+});
+
+test('a kit takes a recording without a unit, converted to the rate of a unit', async () => {
+  const app = await startOfflineApp();
+  const sound = await app.clock.run(
+    app.context.sounds.put(0, {
+      ...noiseSound(1, { name: 'door' }),
+      sampleRate: 48000,
+    }),
+  );
+  await app.clock.run(
+    app.context.recordings.saveRecord({
+      id: 'take',
+      sound,
+      createdAt: timeNow(),
+    }),
+  );
+  await renderApp(app);
+  for (const label of ['Backups', 'New kit', 'Save', /^Pad A7/, /^Use door/]) {
+    await pressControl(app, label);
+  }
+  const [{ pads, sounds }] = app.context.kits.listRecords();
+  expect(sounds).toMatchObject([
+    { slot: pads.A[0].slot, info: { name: 'door', sampleRate: 46875 } },
+  ]);
 });

@@ -70,6 +70,22 @@ export function applyPadOperation(
   }
 }
 
+/** The pads that `operation` gives another sound, or none. */
+export function listReplacedPads(operation: PadOperation): readonly PadId[] {
+  switch (operation.kind) {
+    case 'settings':
+      return [];
+    case 'assign':
+      return [operation.pad];
+    case 'clear':
+      return operation.pads;
+    case 'copy':
+      return operation.to;
+    case 'move':
+      return [operation.from, operation.to];
+  }
+}
+
 /** Such as "pad A7" or "pads A7 and B1". */
 export function formatPadList(pads: readonly PadId[]): string {
   return formatNames('pad', pads.map(padName));

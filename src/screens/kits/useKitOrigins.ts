@@ -1,11 +1,10 @@
-import { useEffect } from 'react';
 import type { Option } from '../../components/Option';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAllProjects } from '../../hooks/useAllProjects';
+import { useAppSelector } from '../../hooks/useStore';
 import { hasMusic } from '../../music/backup';
 import { MODEL_NAMES } from '../../music/models';
 import { selectBackups } from '../../state/backups/slice';
 import { selectUnit } from '../../state/connection/slice';
-import { loadStoredProjects } from '../../state/projects/catalog';
 import type { KitOrigin } from '../../workflows/kits/createKit';
 import { formatProjectTitle } from '../scenes/projects/describeProject';
 
@@ -18,15 +17,10 @@ interface OriginOption extends Option<string> {
 
 /** What a new kit can start from: empty pads first, then projects, then the projects of backups. */
 export function useKitOrigins(): OriginOption[] {
-  const dispatch = useAppDispatch();
-  const views = useAppSelector(state => state.projects.views);
+  const views = useAllProjects();
   const backups = useAppSelector(selectBackups);
   const serial = useAppSelector(state => selectUnit(state)?.serial);
   const model = useAppSelector(state => state.settings.lastModel ?? 'ep133');
-
-  useEffect(() => {
-    dispatch(loadStoredProjects());
-  }, [dispatch]);
 
   const projectOptions = Object.values(views).flatMap(
     (view): OriginOption[] => {

@@ -6,6 +6,10 @@ import type { SoundInfo } from '../../music/sound';
 import type { ProjectRecord } from '../../storage/ProjectStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { Group, PadId } from '../../types/ids';
+import type { ByteCount } from '../../types/units';
+
+/** About two seconds of cable time. A download cannot be interrupted, so Save and Mute would wait for it. */
+export const MAX_AUTOMATIC_DOWNLOAD: ByteCount = 280_000;
 
 /** A set of pads that the pad editor shows and changes: a project's, a kit's or a snapshot's. */
 export interface PadBank {

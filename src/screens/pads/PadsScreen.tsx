@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { useFocusedDraft } from '../../hooks/useFocusedDraft';
 import { useLayout } from '../../hooks/useLayout';
 import { useProjectRecord } from '../../hooks/useProject';
+import { useWorkflows } from '../../hooks/useWorkflows';
 import type { Draft } from '../../music/edits/draft';
 import { padName } from '../../music/pads';
 import { PADS_JOB } from '../../state/pads/changeUnitPads';
@@ -105,6 +107,7 @@ function ProjectPads({ record, draft }: Props): ReactElement {
 export function PadsScreen(): ReactElement {
   const record = useProjectRecord();
   const draft = useFocusedDraft();
+  useFocusEffect(useWorkflows().prefetchGate.pauseReads);
   if (record && draft) {
     return <ProjectPads key={record.id} record={record} draft={draft} />;
   }

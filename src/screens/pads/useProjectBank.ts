@@ -22,7 +22,7 @@ import { GROUPS, type PadId } from '../../types/ids';
 import { createPadSource } from '../../workflows/kits/kitSources';
 import { writeTargetOf } from '../../workflows/projects/writeTarget';
 import type { RestoreSource } from '../../workflows/restore/RestoreSource';
-import type { PadBank } from './PadBank';
+import { MAX_AUTOMATIC_DOWNLOAD, type PadBank } from './PadBank';
 
 /** A sound that must be uploaded before `pad` can play it. */
 export interface PadUpload {
@@ -113,8 +113,20 @@ export function useProjectBank(
       const hasAudio =
         isSupertone(pad) ||
         context.projectSounds.findStoredSound(owner, pad.slot);
+      const isLargeSound =
+        (soundInfos[pad.slot]?.size ?? 0) > MAX_AUTOMATIC_DOWNLOAD;
+      const isUnitBusy =
+        context.link.notesReadyAt() > context.services.clock.now();
       if (blockedReason === NO_DEVICE && !hasAudio) {
         dispatch(showToast(`${NO_DEVICE} to hear this sound`));
+      } else if (!hasAudio && isLargeSound && isUnitBusy) {
+        // The audition would fall back to downloading the sound.
+        dispatch(
+          showToast(
+            blockedReason ??
+              'The unit is busy. Tap the pad again in a few seconds.',
+          ),
+        );
       } else {
         auditionNote(padId);
       }

@@ -1,5 +1,6 @@
 import {
   describePadOperation,
+  listReplacedPads,
   type PadOperation,
 } from '../../music/padEdits/padOperation';
 import {
@@ -13,6 +14,7 @@ import { count, listed } from '../../text/quantities';
 import { AppError } from '../../types/errors';
 import type { Job } from '../../workflows/jobs/Job';
 import { needsProjectWrite } from '../../workflows/pads/liveFields';
+import { clearPadEffects } from '../../workflows/pads/padEffects';
 import {
   rewritePads,
   undoPadRewrite,
@@ -168,7 +170,7 @@ export function changeUnitPads(
   home: ProjectHome,
   operation: PadOperation,
 ): Thunk {
-  return async (dispatch, _getState, { link }) => {
+  return async (dispatch, _getState, { link, padOverrides }) => {
     requireWritableUnit(link, home.serial);
     if (!(await dispatch(offerFirstBackup()))) {
       throw new AppError('cancelled', 'Cancelled.');
@@ -180,6 +182,7 @@ export function changeUnitPads(
       return dispatch(saveLiveUpdates(home, operation.updates, false));
     }
     const rewrite = await dispatch(writeOperation(home, operation));
+    await clearPadEffects(padOverrides, home, listReplacedPads(operation));
     dispatch(
       showToast(
         describePadOperation(operation) + formatReopenAdvice(rewrite),

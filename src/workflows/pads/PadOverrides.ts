@@ -130,6 +130,10 @@ export class PadOverrides {
     return this.listStoredPads(home).length > 0;
   }
 
+  isOverridden(address: PadAddress): boolean {
+    return this.store.findRecord(address) !== null;
+  }
+
   /** Pads of the connected unit that hold a temporary value which no layer wants and no automatic write will remove. */
   readonly countUnrestoredPads = (): number => {
     if (

@@ -1,4 +1,5 @@
 import { MAX_SEMITONES } from '../../formats/project/members/padLayout';
+import { OCTAVE } from '../../music/chords/chords';
 import { clamp } from '../../music/limits';
 import { isSupertone } from '../../music/pads';
 import type { Pad } from '../../music/project';
@@ -6,12 +7,10 @@ import { hasPad } from '../../music/restore/slotReferences';
 import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
 import type { PadId } from '../../types/ids';
 import type { PadOverrides } from './PadOverrides';
-import { MUTE, type PadOverride } from './padValues';
+import { hasSupertoneSlot, MUTE, type PadOverride } from './padValues';
 
 export const PAD_EFFECTS = ['mute', 'pitchUp', 'pitchDown', 'reverse'] as const;
 export type PadEffect = (typeof PAD_EFFECTS)[number];
-
-const OCTAVE = 12;
 
 function createPitchOverride(semitones: number): PadOverride {
   return values => ({
@@ -23,13 +22,21 @@ function createPitchOverride(semitones: number): PadOverride {
   });
 }
 
+const REVERSE: PadOverride = values => ({
+  'time.mode': values['time.mode'] === 'rev' ? 'off' : 'rev',
+});
+
+/** A pad can become empty or a Supertone pad while an effect is latched on it. */
+function restrictToSamples(override: PadOverride): PadOverride {
+  return values =>
+    Number(values.sym) > 0 && !hasSupertoneSlot(values) ? override(values) : {};
+}
+
 const OVERRIDES: Record<PadEffect, PadOverride> = {
-  mute: MUTE,
-  pitchUp: createPitchOverride(OCTAVE),
-  pitchDown: createPitchOverride(-OCTAVE),
-  reverse: values => ({
-    'time.mode': values['time.mode'] === 'rev' ? 'off' : 'rev',
-  }),
+  mute: restrictToSamples(MUTE),
+  pitchUp: restrictToSamples(createPitchOverride(OCTAVE)),
+  pitchDown: restrictToSamples(createPitchOverride(-OCTAVE)),
+  reverse: restrictToSamples(REVERSE),
 };
 
 function getLayerName(home: ProjectHome, effect: PadEffect): string {
@@ -76,4 +83,17 @@ export async function setPadEffect(
     await overrides.clearLayer(name);
     throw error;
   }
+}
+
+/** Never rejects: `setPadEffect` leaves an effect off after a failure. */
+export async function clearPadEffects(
+  overrides: PadOverrides,
+  home: ProjectHome,
+  pads: readonly PadId[],
+): Promise<void> {
+  await Promise.allSettled(
+    PAD_EFFECTS.map(effect =>
+      setPadEffect(overrides, home, effect, pads, false),
+    ),
+  );
 }

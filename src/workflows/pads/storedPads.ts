@@ -52,11 +52,14 @@ export async function refreshPads(
     const unit = requireUnit(link, home.serial);
     const { record, file } = drafts.current(id);
     // Neither temporary values nor an unverified write may become the stored version.
-    if (record.pending || padOverrides.hasOverrides(home)) {
+    if (record.pending) {
       return;
     }
+    const readablePads = pads.filter(
+      pad => !padOverrides.isOverridden({ home, pad }),
+    );
     const updates: PadUpdate[] = [];
-    for (const pad of pads) {
+    for (const pad of readablePads) {
       const values = await files.readPad(home.number, pad);
       updates.push({
         pad,

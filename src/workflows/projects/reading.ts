@@ -84,6 +84,7 @@ export async function readOtherProjects(
   for (const number of numbersUpTo(PROJECT_COUNT).filter(
     other => other !== except,
   )) {
+    await context.prefetchGate.waitUntilOpen();
     try {
       await readInBackground(context, { serial, number });
     } catch (error) {

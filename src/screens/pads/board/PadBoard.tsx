@@ -9,6 +9,7 @@ import { listFields } from '../../../music/padEdits/padUpdates';
 import { ALL_PADS, padAt, padName } from '../../../music/pads';
 import { SPACE } from '../../../theme';
 import type { PadId } from '../../../types/ids';
+import { supportsEffects } from '../../../workflows/pads/padEffects';
 import { getBankSoundName } from '../describePad';
 import type { PadEditor } from '../usePadEditor';
 import { GroupOverview } from './GroupOverview';
@@ -58,6 +59,7 @@ export function PadBoard({ editor, header }: Props): ReactElement {
 
   function renderTile(id: PadId): ReactElement {
     const pad = padAt(bank.project, id);
+    const storedPad = padAt(bank.storedProject, id);
     const hasUnsavedChanges =
       listFields(editor.getUnsavedChanges(id)).length > 0;
     return (
@@ -69,9 +71,8 @@ export function PadBoard({ editor, header }: Props): ReactElement {
         owner={bank.owner}
         height={tileHeight}
         isSelected={selection.pads.includes(id)}
-        isEdited={
-          hasUnsavedChanges || !equal(pad, padAt(bank.storedProject, id))
-        }
+        isEdited={hasUnsavedChanges || !equal(pad, storedPad)}
+        canHaveEffects={supportsEffects(storedPad)}
         drag={drag}
         onPress={handlePress}
       />

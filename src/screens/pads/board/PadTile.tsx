@@ -30,6 +30,7 @@ interface Props {
   isSelected: boolean;
   /** Has staged or unsaved changes. */
   isEdited: boolean;
+  canHaveEffects: boolean;
   drag: PadDrag;
   onPress: (id: PadId) => void;
 }
@@ -47,6 +48,7 @@ function PadTileView({
   height,
   isSelected,
   isEdited,
+  canHaveEffects,
   drag,
   onPress,
 }: Props): ReactElement {
@@ -58,7 +60,7 @@ function PadTileView({
     () => session.getState()?.dropIndex === dropIndex,
   );
   const peaks = usePadPeaks(owner, pad.slot);
-  const effects = useActiveEffects(owner.home, [id]);
+  const effects = useActiveEffects(owner.home, canHaveEffects ? [id] : []);
   const isEmpty = pad.slot === 0;
   const name = formatSoundName(pad, info);
   const length = formatPadLength(pad, info);

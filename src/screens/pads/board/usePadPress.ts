@@ -16,16 +16,17 @@ export function usePadPress(editor: PadEditor): (id: PadId) => void {
     id => {
       const { bank, selection, setSheet } = editorRef.current;
       const { command, shift } = host.modifiers();
-      const isAdditive = selection.isMultiSelect || command || shift;
+      const hasModifier = command || shift;
+      const isDeselecting =
+        selection.isMultiSelect && selection.pads.includes(id);
       host.haptic();
-      selection.pressPad(id, isAdditive);
-      // Building a selection is silent, so that it can be done during a performance.
-      if (isAdditive) {
+      selection.pressPad(id, hasModifier);
+      if (hasModifier || isDeselecting) {
         return;
       }
       if (padAt(bank.project, id).slot > 0) {
         bank.playPad(id);
-      } else if (!bank.blockedReason) {
+      } else if (!bank.blockedReason && !selection.isMultiSelect) {
         setSheet({ kind: 'sound', pad: id });
       }
     },

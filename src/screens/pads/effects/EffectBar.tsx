@@ -35,7 +35,7 @@ export function EffectBar({ editor, home }: Props): ReactElement {
   const { padOverrides, services } = useWorkflows();
   const { bank, selection } = editor;
   const pads = selection.pads.filter(id =>
-    supportsEffects(padAt(bank.project, id)),
+    supportsEffects(padAt(bank.storedProject, id)),
   );
   const activeEffects = useActiveEffects(home, pads);
   const [isHoldMode, setIsHoldMode] = useState(false);

@@ -8,7 +8,6 @@ import { isSupertone, padAt, padName } from '../../../music/pads';
 import type { Pad } from '../../../music/project';
 import { AppError } from '../../../types/errors';
 import type { PadId } from '../../../types/ids';
-import type { ByteCount } from '../../../types/units';
 import type { WorkOptions } from '../../../types/work';
 import { needsProjectWrite } from '../../../workflows/pads/liveFields';
 import type { Playable } from '../../../workflows/playback/Playable';
@@ -17,6 +16,7 @@ import { EditSoundButton } from '../../samples/editor/EditSoundButton';
 import { formatPadLength, formatSoundName } from '../describePad';
 import { EnvelopeFields, MidiFields, SoundFields } from '../fields/PadFields';
 import { PlaybackFields } from '../fields/PlaybackFields';
+import { MAX_AUTOMATIC_DOWNLOAD } from '../PadBank';
 import type { PadEditor } from '../usePadEditor';
 import { useSubmission } from '../useSubmission';
 import { describeChanges } from './describeChanges';
@@ -31,9 +31,6 @@ interface Props {
   /** As in `FormPanel`. */
   onClose?: () => void;
 }
-
-/** About two seconds of cable time. A download cannot be interrupted, so Save would wait for it. */
-const MAX_AUTOMATIC_DOWNLOAD: ByteCount = 280_000;
 
 export function PadDetail({ editor, id, onClose }: Props): ReactElement {
   const { projectSounds } = useWorkflows();

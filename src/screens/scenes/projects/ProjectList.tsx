@@ -1,10 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
+import { useAllProjects } from '../../../hooks/useAllProjects';
 import { useConnection } from '../../../hooks/useConnection';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { loadStoredProjects } from '../../../state/projects/catalog';
 import type { ProjectChoice } from '../../../state/projects/slice';
 import { SPACE } from '../../../theme';
 import { buildProjectSections } from './projectSections';
@@ -16,16 +15,11 @@ interface Props {
 
 /** Every project that the app can open, in a section per unit. */
 export function ProjectList({ onChoose }: Props): ReactElement {
-  const dispatch = useAppDispatch();
   const { unit } = useConnection();
-  const views = useAppSelector(state => state.projects.views);
+  const views = useAllProjects();
   const records = Object.values(views).flatMap(view =>
     view ? [view.record] : [],
   );
-
-  useEffect(() => {
-    dispatch(loadStoredProjects());
-  }, [dispatch]);
 
   return (
     <>
