@@ -67,3 +67,21 @@ test('the first run offers New Project below the keys', async () => {
   await pressControls(app, ['New Project']);
   expect(screen.getByLabelText('Name')).toBeOnTheScreen();
 });
+
+test('background reads wait while the tab has a pad to play', async () => {
+  const app = await connectAndOpenPlayTab();
+  app.context.link.background.readProject(2).catch(() => {});
+  await act(() => app.clock.advance(1000));
+  expect(screen.getByText('Ready')).toBeOnTheScreen();
+});
+
+test('the readiness follows a pad that is changed on the unit', async () => {
+  const app = await connectAndOpenPlayTab();
+  app.context.link.changePad(
+    1,
+    { group: 'C', pad: 1 },
+    { 'sound.playmode': 'oneshot' },
+  );
+  await act(() => app.clock.advance(1000));
+  expect(screen.getByText('Needs set-up')).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { useFocusedDraft } from '../../hooks/useFocusedDraft';
 import { useLayout } from '../../hooks/useLayout';
 import { useProjectRecord } from '../../hooks/useProject';
+import { useUnitPadEvents } from '../../hooks/useUnitPadEvents';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import type { Draft } from '../../music/edits/draft';
 import { padName } from '../../music/pads';
@@ -27,7 +28,6 @@ import { PadsNotices } from './PadsNotices';
 import { PadWorkspace } from './PadWorkspace';
 import { usePadEditor } from './usePadEditor';
 import { useProjectBank, type PadUpload } from './useProjectBank';
-import { useUnitPadEvents } from './useUnitPadEvents';
 
 interface Props {
   record: ProjectRecord;

@@ -25,6 +25,7 @@ import { PlaySheets, type SheetName } from './PlaySheets';
 import { RecordButton } from './record/RecordButton';
 import { TakeFooter } from './record/TakeFooter';
 import { useKeyRecorder } from './record/useKeyRecorder';
+import { useTargetUnit } from './useTargetUnit';
 
 function selectIsFirstRun(state: RootState): boolean {
   return (
@@ -48,6 +49,7 @@ export function PlayScreen(): ReactElement {
   const isFirstRun = useAppSelector(selectIsFirstRun);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   useInstrument(target);
+  useTargetUnit(target?.readiness ? target.record.home : null);
   useMusicalTyping();
 
   const hasStagedTake = recorder.lastTake !== null && (hasEdits || canRedo);

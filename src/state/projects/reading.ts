@@ -23,7 +23,7 @@ const DAMAGED: Failure = {
   message: 'This project on the unit cannot be read.',
 };
 
-function readSoundNames(home: ProjectHome): Thunk {
+export function readSoundNames(home: ProjectHome): Thunk {
   return async (_dispatch, _getState, context) => {
     const { staged } = context.drafts.current(idOfHome(home)).draft;
     // Without its names a pad shows its slot number, which is no reason for an error.

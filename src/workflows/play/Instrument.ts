@@ -173,7 +173,6 @@ export class Instrument {
     this.arpeggiator.setInput(
       arpeggio && notes.length > 0 ? { ...arpeggio, notes, tempo } : null,
     );
-    this.monitor.setPlaying(notes.length > 0);
     this.soundingKeys = this.listKeys();
     this.lastKey =
       this.soundingKeys[this.soundingKeys.length - 1] ?? this.lastKey;

@@ -10,17 +10,13 @@ export type OutputStatus =
 
 /** The link has no event for a change of `notesReadyAt`. */
 const POLL_INTERVAL: Milliseconds = 100;
-/** Background reads stay paused this long after the last key, so that a rest does not resume them. */
-const RESERVATION_TIMEOUT: Milliseconds = 30_000;
 
-/** Tracks whether the unit accepts notes, and keeps it available while keys are played. */
+/** Tracks whether the unit accepts notes. */
 export class OutputMonitor {
   private readonly changes = new Listeners<[OutputStatus]>();
   private status: OutputStatus = 'noUnit';
   private isTransferring = false;
   private cancelTimer: Unsubscribe | null = null;
-  private releaseReservation: Unsubscribe | null = null;
-  private reservationDeadline: Milliseconds = 0;
 
   readonly onChange = this.changes.add;
   readonly getStatus = (): OutputStatus => this.status;
@@ -37,9 +33,6 @@ export class OutputMonitor {
   }
 
   startPolling(): void {
-    if (this.clock.now() > this.reservationDeadline) {
-      this.endReservation();
-    }
     this.updateStatus();
     this.cancelTimer = this.clock.after(POLL_INTERVAL, () =>
       this.startPolling(),
@@ -48,22 +41,6 @@ export class OutputMonitor {
 
   stopPolling(): void {
     this.cancelTimer?.();
-    this.endReservation();
-  }
-
-  /** Pauses background reads, which would make the unit refuse notes. */
-  setPlaying(isPlaying: boolean): void {
-    this.reservationDeadline = isPlaying
-      ? Infinity
-      : this.clock.now() + RESERVATION_TIMEOUT;
-    if (isPlaying) {
-      this.releaseReservation ??= this.link.reserveForNotes();
-    }
-  }
-
-  private endReservation(): void {
-    this.releaseReservation?.();
-    this.releaseReservation = null;
   }
 
   private updateStatus(): void {

@@ -10,6 +10,7 @@ import { hasPad } from '../../../music/restore/slotReferences';
 import { count } from '../../../text/quantities';
 import { makeStyles, SPACE, useTheme } from '../../../theme';
 import { GROUPS, type PadId } from '../../../types/ids';
+import { supportsEffects } from '../../../workflows/pads/padEffects';
 import { useActiveEffects } from '../effects/useActiveEffects';
 import type { PadEditor } from '../usePadEditor';
 import { usePadPeaks } from '../usePadPeaks';
@@ -32,7 +33,9 @@ function PadDot({ editor, id, colour }: DotProps): ReactElement {
   const { bank, selection } = editor;
   // Prefetches the thumbnails of the groups that are not shown.
   usePadPeaks(bank.owner, padAt(bank.project, id).slot);
-  const isMuted = useActiveEffects(bank.owner.home, [id]).includes('mute');
+  const isMuted =
+    useActiveEffects(bank.owner.home, [id]).includes('mute') &&
+    supportsEffects(padAt(bank.storedProject, id));
   if (hasPad(selection.pads, id)) {
     return <View style={[styles.dot, styles.ring, { borderColor: colour }]} />;
   }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DragPreview } from '../../../components/drag/DragPreview';
 import { Text } from '../../../components/Text';
+import { useLayout } from '../../../hooks/useLayout';
 import { useSize } from '../../../hooks/useSize';
 import { clamp } from '../../../music/limits';
 import { listFields } from '../../../music/padEdits/padUpdates';
@@ -47,6 +48,8 @@ export function PadBoard({ editor, header }: Props): ReactElement {
 
   const columnCount = getColumnCount(width, bank.groups.length);
   const isWide = columnCount > 1;
+  // A short window has room for one more row of pads without it.
+  const scrollsHeader = useLayout().short && isWide;
   const groups = isWide ? bank.groups : [selection.group];
   const groupHeight =
     (height - SPACE.xs) / (groups.length / columnCount) -
@@ -79,20 +82,25 @@ export function PadBoard({ editor, header }: Props): ReactElement {
     );
   }
 
+  const controls = (
+    <View style={isWide ? styles.headerRow : styles.headerColumn}>
+      {header && <View style={isWide && styles.fill}>{header}</View>}
+      {width > 0 && groups.length < bank.groups.length && (
+        <GroupOverview editor={editor} dropZone={drag.dropZone} />
+      )}
+      <SelectionBar editor={editor} />
+    </View>
+  );
+
   return (
     <View style={styles.board}>
-      <View style={isWide ? styles.headerRow : styles.headerColumn}>
-        {header && <View style={isWide && styles.fill}>{header}</View>}
-        {width > 0 && groups.length < bank.groups.length && (
-          <GroupOverview editor={editor} dropZone={drag.dropZone} />
-        )}
-        <SelectionBar editor={editor} />
-      </View>
+      {!scrollsHeader && controls}
       <ScrollView
         onLayout={onLayout}
         style={isWide ? styles.wideScroller : styles.scroller}
         contentContainerStyle={styles.wrap}
       >
+        {scrollsHeader && <View style={styles.scrolledHeader}>{controls}</View>}
         {width > 0 &&
           groups.map((group, index) => (
             // Keyed by index, so that a tile being dragged stays mounted when another group is shown.
@@ -137,6 +145,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   headerRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   headerColumn: { gap: SPACE.s },
+  scrolledHeader: { width: '100%', paddingHorizontal: SPACE.xs + SPACE.s },
   scroller: { flex: 1, marginHorizontal: -SPACE.xs },
   wideScroller: { flex: 1, marginHorizontal: -SPACE.xs - SPACE.s },
   wideGroup: { paddingHorizontal: SPACE.s },

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import { useAppSelector } from '../../hooks/useStore';
-import { useWorkflows } from '../../hooks/useWorkflows';
-import { padName } from '../../music/pads';
-import { selectUnit } from '../../state/connection/slice';
-import type { ProjectHome } from '../../storage/ProjectStore';
-import type { PadId } from '../../types/ids';
-import type { Unsubscribe } from '../../types/work';
-import { refreshPads } from '../../workflows/pads/storedPads';
+import { useAppSelector } from './useStore';
+import { useWorkflows } from './useWorkflows';
+import { padName } from '../music/pads';
+import { selectUnit } from '../state/connection/slice';
+import type { ProjectHome } from '../storage/ProjectStore';
+import type { PadId } from '../types/ids';
+import type { Unsubscribe } from '../types/work';
+import { refreshPads } from '../workflows/pads/storedPads';
 
 /** A knob on the unit sends an event for every step. */
 const REFRESH_DEBOUNCE_MS = 300;
@@ -14,7 +14,7 @@ const REFRESH_DEBOUNCE_MS = 300;
 /** Follows the pad that is pressed on the unit, and re-reads pads that are changed there. */
 export function useUnitPadEvents(
   home: ProjectHome | null,
-  onPadPressed: (pad: PadId) => void,
+  onPadPressed?: (pad: PadId) => void,
 ): void {
   const context = useWorkflows();
   const isConnected = useAppSelector(
@@ -39,7 +39,7 @@ export function useUnitPadEvents(
         return;
       }
       if (event.kind === 'padPressed') {
-        onPadPressed(event.pad);
+        onPadPressed?.(event.pad);
       } else {
         changedPads.set(padName(event.pad), event.pad);
         cancelRefresh?.();
