@@ -1,6 +1,6 @@
 /** The operations that share the restore journal, and so its Resume and Undo. */
 export type JournalKind =
-  'restore' | 'commit' | 'move' | 'delete' | 'replace' | 'chop';
+  'restore' | 'commit' | 'load' | 'move' | 'delete' | 'replace' | 'chop';
 
 interface JournalWording {
   /** Also the imperative. */
@@ -16,6 +16,7 @@ const WORDING: Record<JournalKind, JournalWording> = {
     gerund: 'Committing to',
     pastTense: 'Committed to',
   },
+  load: { noun: 'load', gerund: 'Loading', pastTense: 'Loaded' },
   move: { noun: 'move', gerund: 'Moving', pastTense: 'Moved' },
   delete: { noun: 'delete', gerund: 'Deleting', pastTense: 'Deleted' },
   replace: { noun: 'replace', gerund: 'Replacing', pastTense: 'Replaced' },

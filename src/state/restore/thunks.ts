@@ -19,6 +19,7 @@ import {
   buildCheckedPlan,
   type RestorePreview,
 } from '../../workflows/restore/previewRestore';
+import { getSourceJournalKind } from '../../workflows/restore/RestoreSource';
 import {
   startRestore,
   type FinishedRestore,
@@ -103,12 +104,14 @@ export function restoreToUnit(
     if (selectIsRestoring(getState())) {
       return { state: 'cancelled' };
     }
-    const { commitOrigin } = preview.source.original;
+    const { gerund } = getJournalWording(
+      getSourceJournalKind(preview.source.original),
+    );
     try {
       const { result, leftShut } = await dispatch(
         runRestoreJob(
           preview.unit.serial,
-          `${commitOrigin ? 'Committing to' : 'Restoring'} ${describeSelection(request)}`,
+          `${gerund} ${describeSelection(request)}`,
           (visit, job) => startRestore(context, visit, preview, request, job),
         ),
       );
@@ -118,7 +121,7 @@ export function restoreToUnit(
       } else if (result.state === 'planChanged') {
         // The user may have closed the sheet that shows the new plan.
         dispatch(
-          showToast('The sampler has changed, so nothing was restored yet.'),
+          showToast('The sampler has changed, so nothing was written yet.'),
         );
       }
       return result;

@@ -25,6 +25,7 @@ async function createSource(
   };
   return {
     title: kit.name,
+    isKit: true,
     model: kit.model,
     projects: [project],
     sounds: kit.sounds,

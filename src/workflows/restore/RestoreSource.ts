@@ -13,6 +13,7 @@ import {
 import { NOTHING_KEPT, withKept, type KeptByApp } from '../../music/keptByApp';
 import { slotsUsed } from '../../music/pads';
 import type { Project } from '../../music/project';
+import type { JournalKind } from '../../music/restore/journalWording';
 import type { Selection } from '../../music/restore/request';
 import type { BackupRecord } from '../../storage/BackupStore';
 import type { CommitOrigin } from '../../storage/RestoreStore';
@@ -23,6 +24,8 @@ import type { Context } from '../Context';
 /** Anything that can be written to a unit: a backup, a kit, or a project that exists only in the app. */
 export interface RestoreSource {
   title: string;
+  /** True for a kit, a snapshot or the sound for one pad. */
+  isKit?: boolean;
   /** Present for the commit of an app-only project. */
   commitOrigin?: CommitOrigin;
   model: Model;
@@ -53,6 +56,16 @@ export function createBackupSource(record: BackupRecord): RestoreSource {
     damagedProjects: record.absentProjects.map(({ number }) => number),
     damagedSounds: record.absentSounds.map(({ slot }) => slot),
   };
+}
+
+export function getSourceJournalKind({
+  commitOrigin,
+  isKit,
+}: RestoreSource): JournalKind {
+  if (commitOrigin) {
+    return 'commit';
+  }
+  return isKit ? 'load' : 'restore';
 }
 
 function selectSounds(

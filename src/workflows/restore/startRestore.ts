@@ -21,6 +21,7 @@ import { createSafetyBackup, NO_SAFETY_BACKUP } from './createSafetyBackup';
 import { buildCheckedPlan, type RestorePreview } from './previewRestore';
 import { planSteps } from './planSteps';
 import { RestoreRun, type FinishedRun } from './RestoreRun';
+import { getSourceJournalKind } from './RestoreSource';
 
 /** Typical duration of the initial read, used to divide the progress range. */
 const READ_SECONDS = 4;
@@ -132,7 +133,7 @@ export async function startRestore(
   const commit = buildCommitDetails(context, preview, request);
   const summary = createSummary({
     serial: preview.unit.serial,
-    kind: commit ? 'commit' : 'restore',
+    kind: getSourceJournalKind(preview.source.original),
     commit,
     subject: describeSelection(request),
     sourceTitle: preview.source.original.title,

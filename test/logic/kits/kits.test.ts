@@ -165,6 +165,11 @@ describe('loading', () => {
     expect([pan, app.sampler.sound(slot)!.pcm]).toEqual([-7, CLAP.pcm]);
   });
 
+  test('is reported as a load', async () => {
+    await loadKit('D');
+    expect(app.state.toast.shown!.message).toBe('Loaded the pads of group D.');
+  });
+
   test('reuses a sound that is already on the unit', async () => {
     await loadKit('C');
     await loadKit('D');

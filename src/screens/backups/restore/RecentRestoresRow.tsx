@@ -29,7 +29,7 @@ function describeRestore({
     status !== 'finished' && 'Not finished',
     status === 'finished' && direction === 'revert' && 'Undone',
     formatDistanceToNow(createdAt, { addSuffix: true }),
-    kind === 'restore' || kind === 'commit'
+    ['restore', 'commit', 'load'].includes(kind)
       ? sourceTitle
       : `${getJournalWording(kind).pastTense} in ${sourceTitle}`,
   ];
