@@ -1,3 +1,4 @@
+import { MAX_INTERVAL, MIN_INTERVAL } from '../../music/chords/chords';
 import { KIT_KINDS } from '../../music/kit';
 import { LAST_SLOT, MAX_PITCH, PADS_PER_GROUP } from '../../music/limits';
 import { MODELS } from '../../types/ids';
@@ -79,5 +80,5 @@ export const isNoteTemplateValue = matchObject({
 });
 
 export const isChordValue = matchObject({
-  intervals: matchArray(isPitch, 1, MAX_PITCH),
+  intervals: matchArray(matchInteger(MIN_INTERVAL, MAX_INTERVAL), 1, MAX_PITCH),
 });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { isChordValue } from '../../../src/formats/sync/valueValidators';
 import {
   formatChordName,
   formatChordNotes,
@@ -100,6 +101,12 @@ describe('custom chords', () => {
 
   it('never removes the last interval of a button', () => {
     expect(toggleInterval([7], 7)).toEqual([7]);
+  });
+
+  it('are accepted by sync over the whole interval range', () => {
+    expect(isChordValue({ intervals: [MIN_INTERVAL, MAX_INTERVAL] })).toBe(
+      true,
+    );
   });
 
   it('survive a restart', async () => {
