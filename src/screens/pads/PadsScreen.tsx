@@ -114,7 +114,7 @@ export function PadsScreen(): ReactElement {
   return (
     <Screen title="Pads" width="column">
       <ProjectChooser />
-      <ProjectPlaceholder />
+      <ProjectPlaceholder purpose="Hear, mute, trim and arrange all 48 pads here." />
     </Screen>
   );
 }

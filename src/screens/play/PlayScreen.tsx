@@ -1,7 +1,13 @@
-import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useState, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useInstrument, useIsPreviewActive } from '../../hooks/useInstrument';
 import { useLayout } from '../../hooks/useLayout';
+import { useOnLeave } from '../../hooks/useOnLeave';
 import { usePlayTarget, useTempoAndTonality } from '../../hooks/usePlayTarget';
 import { useAppSelector } from '../../hooks/useStore';
 import { useHost } from '../../hooks/useWorkflows';
@@ -27,6 +33,9 @@ import { TakeFooter } from './record/TakeFooter';
 import { useKeyRecorder } from './record/useKeyRecorder';
 import { useTargetUnit } from './useTargetUnit';
 
+/** Below this window height the keys need the room, and only the pad sheet has the first-run actions. */
+const MIN_HEIGHT_FOR_FIRST_RUN_FOOTER = 760;
+
 function selectIsFirstRun(state: RootState): boolean {
   return (
     !selectUnit(state) &&
@@ -38,6 +47,7 @@ function selectIsFirstRun(state: RootState): boolean {
 export function PlayScreen(): ReactElement {
   const { deviceClass } = useHost();
   const { size, short } = useLayout();
+  const { height } = useWindowDimensions();
   const target = usePlayTarget();
   const { tonality } = useTempoAndTonality(target);
   const recorder = useKeyRecorder(target?.pad ?? null);
@@ -48,6 +58,8 @@ export function PlayScreen(): ReactElement {
   const canRedo = useAppSelector(selectCanRedo);
   const isFirstRun = useAppSelector(selectIsFirstRun);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const closeSheet = useCallback(() => setSheetName(null), []);
+  useOnLeave(closeSheet);
   useInstrument(target);
   useTargetUnit(target?.readiness ? target.record.home : null);
   useMusicalTyping();
@@ -55,8 +67,8 @@ export function PlayScreen(): ReactElement {
   const hasStagedTake = recorder.lastTake !== null && (hasEdits || canRedo);
   const hasFooter =
     recorder.state.status !== 'idle' || hasStagedTake || isPreviewActive;
-  // A short window needs all of its height for the keys.
-  const idleFooter = isFirstRun && !short && <FirstRunFooter />;
+  const idleFooter = isFirstRun &&
+    height >= MIN_HEIGHT_FOR_FIRST_RUN_FOOTER && <FirstRunFooter />;
   const isCompact = size === 'phone' || short;
   const showsTyping = deviceClass !== 'phone' && !isCompact;
   const spacing = isCompact ? SPACE.s : SPACE.m;
@@ -100,11 +112,7 @@ export function PlayScreen(): ReactElement {
       </View>
       {showsTyping && <TypingLegend />}
       {sheetName && (
-        <PlaySheets
-          name={sheetName}
-          target={target}
-          onClose={() => setSheetName(null)}
-        />
+        <PlaySheets name={sheetName} target={target} onClose={closeSheet} />
       )}
     </Screen>
   );

@@ -16,6 +16,7 @@ import { setUpPad, undoPadSetup } from '../../../state/play/thunks';
 import type { Thunk } from '../../../state/store';
 import { findActiveSetup } from '../../../workflows/play/padSetups';
 import { ConnectPrompt } from '../../backups/ConnectPrompt';
+import { useFirstRunActions } from '../../navigation/useFirstRunActions';
 import { PadChoiceGrid } from './PadChoiceGrid';
 import { ReadinessList } from './ReadinessList';
 
@@ -89,6 +90,23 @@ function SetupActions({
   );
 }
 
+/** The ways to get a project without a unit. */
+function OfflineActions({ onClose }: Pick<Props, 'onClose'>): ReactElement {
+  const { importBackup, newProject } = useFirstRunActions();
+
+  function handleNewProject(): void {
+    onClose();
+    newProject.onPress();
+  }
+
+  return (
+    <ButtonRow>
+      <Button {...importBackup} />
+      <Button {...newProject} onPress={handleNewProject} />
+    </ButtonRow>
+  );
+}
+
 export function PadSheet({ target, onClose }: Props): ReactElement {
   const { unit } = useConnection();
   return (
@@ -104,6 +122,7 @@ export function PadSheet({ target, onClose }: Props): ReactElement {
       {!unit && (
         <ConnectPrompt message="The keys work without a unit, but the sound comes from it." />
       )}
+      {!unit && !target && <OfflineActions onClose={onClose} />}
       {target && <PadChoiceGrid target={target} />}
       {target?.readiness && <ReadinessList readiness={target.readiness} />}
       {unit && !target && (

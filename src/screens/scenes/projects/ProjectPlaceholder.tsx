@@ -14,7 +14,14 @@ import { useTheme } from '../../../theme';
 import { useFirstRunActions } from '../../navigation/useFirstRunActions';
 import { formatProjectTitle } from './describeProject';
 
-function NoDeviceState(): ReactElement {
+interface Props {
+  /** One sentence that says what the screen is for. */
+  purpose?: string;
+}
+
+function NoDeviceState({
+  purpose = 'Write patterns, edit scenes and arrange a song here.',
+}: Props): ReactElement {
   const navigation = useNavigation();
   const { status, connect } = useConnection();
   const { importBackup, newProject } = useFirstRunActions();
@@ -41,7 +48,7 @@ function NoDeviceState(): ReactElement {
       message={
         status.state === 'error'
           ? status.failure.message
-          : 'Write patterns, edit scenes and arrange a song here. Open your sampler’s projects, or start without it.'
+          : `${purpose} Open your sampler’s projects, or start without it.`
       }
       actions={[
         connectAction,
@@ -54,7 +61,7 @@ function NoDeviceState(): ReactElement {
 }
 
 /** The no-device, loading or failed state of a screen whose `useDraft` is null. */
-export function ProjectPlaceholder(): ReactElement {
+export function ProjectPlaceholder({ purpose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { colours } = useTheme();
   const { unit } = useConnection();
@@ -62,7 +69,7 @@ export function ProjectPlaceholder(): ReactElement {
   const record = useProjectRecord();
   const canChooseProject = !chosen && Object.keys(views).length > 0;
   if (!unit && !record && !canChooseProject) {
-    return <NoDeviceState />;
+    return <NoDeviceState purpose={purpose} />;
   }
   if (!chosen) {
     return (
