@@ -41,7 +41,7 @@ export const pwaOptions: Partial<VitePWAOptions> = {
   injectRegister: false,
   workbox: {
     clientsClaim: true,
-    globPatterns: ['**/*.{html,js,css,svg,ttf}'],
+    globPatterns: ['**/*.{html,js,css,svg,ttf,woff2}'],
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_SIZE,
     // The model runtime's 15 MB are cached at their first use.
     runtimeCaching: [
