@@ -95,11 +95,21 @@ function collectFontLicences(): LicenceEntry[] {
 
 export function collectLicences(): LicenceEntry[] {
   const ffmpeg = {
-    name: 'FFmpeg (in @mediabunny/aac-encoder and react-native-audio-api)',
+    name: 'FFmpeg (in @mediabunny/aac-encoder)',
     licence: 'LGPL-2.1-or-later',
     text: readLicenceFiles(
       'node_modules/@mediabunny/aac-encoder/licenses/ffmpeg',
     ),
   };
-  return [...collectFontLicences(), ffmpeg, ...collectPackageLicences()];
+  const workbox = {
+    name: 'Workbox (in the desktop app)',
+    licence: 'MIT',
+    text: readLicenceFiles('node_modules/workbox-window'),
+  };
+  return [
+    ...collectFontLicences(),
+    ffmpeg,
+    workbox,
+    ...collectPackageLicences(),
+  ];
 }
