@@ -1,5 +1,20 @@
 const plainNode = {
   testEnvironment: 'node',
+  // Looking up a global in Jest's sandbox is slow enough to dominate byte and sample loops.
+  sandboxInjectedGlobals: [
+    'Array',
+    'ArrayBuffer',
+    'DataView',
+    'Float32Array',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Set',
+    'String',
+    'Uint8Array',
+  ],
   setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
   // These tests load no React Native code, and SWC compiles them much faster than its Babel preset.
   transform: {

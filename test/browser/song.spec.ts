@@ -15,6 +15,7 @@ import {
   getPoint,
   pressPointer,
 } from '../support/browser/pointer';
+import { LARGE_READ_PAGE_SIZE } from '../support/fakeUnit';
 import {
   archiveOf,
   note,
@@ -76,6 +77,7 @@ async function openThreeScenes(
     },
   };
   const sampler = bridge.plugSampler({
+    readPageSize: LARGE_READ_PAGE_SIZE,
     contents: { projects: { 1: archiveOf(project) }, sounds },
   });
   await openAppAndConnect(page);

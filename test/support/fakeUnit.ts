@@ -24,3 +24,6 @@ export function fakeUnit({
   cable.plug(sampler);
   return { clock, cable, sampler };
 }
+
+/** A unit sends 324 bytes per page. Fewer pages save hundreds of messages in a test that is not about paging. */
+export const LARGE_READ_PAGE_SIZE = 8192;

@@ -3,6 +3,7 @@ import type { FakeSampler } from '../../../dev/sampler/FakeSampler';
 import { byGroup } from '../../../src/music/groups';
 import { BLANK_PAD, PAD_NUMBERS } from '../../../src/music/pads';
 import type { PatternEvent } from '../../../src/music/project';
+import { LARGE_READ_PAGE_SIZE } from '../fakeUnit';
 import { archiveOf, note, projectWith, scene } from '../projects/builders';
 import { openAppAndConnect } from './actions';
 import type { MidiBridge } from './MidiBridge';
@@ -47,6 +48,7 @@ export async function openEditorTab(
     pcm: new Uint8Array(200),
   };
   const sampler = bridge.plugSampler({
+    readPageSize: LARGE_READ_PAGE_SIZE,
     contents: { projects: { 1: archiveOf(project) }, sounds: { 1: sound } },
   });
 
