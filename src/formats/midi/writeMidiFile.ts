@@ -139,13 +139,14 @@ function toDeltaEvents({ name, events }: Track, endTick: Ticks): MidiEvent[] {
     { type: 'trackName', deltaTime: 0, text: encodeText(name) },
   ];
   // The index breaks ties, since `sort` is not stable under Hermes.
-  const sortedEntries = [...events.entries()].sort(
-    ([indexA, a], [indexB, b]) => a.tick - b.tick || indexA - indexB,
+  const sortedIndexes = [...events.keys()].sort(
+    (a, b) => events[a].tick - events[b].tick || a - b,
   );
   let previousTick = 0;
-  for (const [, { tick, ...event }] of sortedEntries) {
-    deltaEvents.push({ ...event, deltaTime: tick - previousTick });
-    previousTick = tick;
+  for (const index of sortedIndexes) {
+    const event = events[index];
+    deltaEvents.push({ deltaTime: event.tick - previousTick, ...event });
+    previousTick = event.tick;
   }
   deltaEvents.push({
     type: 'endOfTrack',
