@@ -67,7 +67,8 @@ export const Waveform = memo(function WaveformBars({
           d={path}
           stroke={colours[tone]}
           strokeWidth={BAR_WIDTH}
-          strokeLinecap="round"
+          // Round caps look the same at this width, but are slower to rasterize in a scrolling list.
+          strokeLinecap="square"
         />
       </Svg>
     </View>
