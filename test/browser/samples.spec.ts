@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { writeWav } from '../../src/formats/wav/writeWav';
 import { createSine } from '../support/audio/tones';
 import { BEAT_UNIT, encodeContents } from '../support/backups/apps';
@@ -16,6 +17,17 @@ import { connectAndOpenSamples, pickUploads } from '../support/browser/samples';
 
 test.use({ launchOptions: FILE_INPUT_LAUNCH, permissions: ['microphone'] });
 test.beforeAll(writeInputFile);
+
+function hasStoredSegment(page: Page) {
+  return page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const directory = await root.getDirectoryHandle('recording-segments', {
+      create: true,
+    });
+    const firstEntry = await directory.keys().next();
+    return !firstEntry.done;
+  });
+}
 
 test.describe('on a phone', () => {
   test.skip(({ isMobile }) => !isMobile);
@@ -82,6 +94,21 @@ test.describe('on a phone', () => {
       samplerate: 46875,
       'sound.rootnote': 69,
     });
+  });
+
+  test('a take that a reload interrupts is recovered', async ({ page }) => {
+    await page.goto('/');
+    await openTab(page, 'Samples');
+    await pressButton(page, 'Record');
+    await pressButton(page, 'Start recording');
+    await expect.poll(() => hasStoredSegment(page)).toBe(true);
+    await page.reload();
+
+    await openTab(page, 'Samples');
+    await page.getByRole('tab', { name: /^Recordings/ }).click();
+    await expect(
+      page.getByRole('button', { name: /^Recording take/ }),
+    ).toBeVisible();
   });
 });
 
