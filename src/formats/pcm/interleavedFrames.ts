@@ -1,6 +1,6 @@
 import type { RangedBytes } from '../zip/rangedBytes';
 import { AppError } from '../../types/errors';
-import type { ByteCount } from '../../types/units';
+import type { ByteCount, Frames } from '../../types/units';
 import { getInt16Samples, viewOf } from '../bytes';
 import type { AudioFile } from './AudioFile';
 import { FULL_SCALE_16, type SampleEncoding } from './sampleEncodings';
@@ -18,35 +18,36 @@ export type FrameReader = Pick<
   'channelCount' | 'frameCount' | 'readFrames'
 >;
 
-/** Avoids a call per sample, which dominates the cost on Hermes. */
-function decodeInt16Channels(
-  bytes: Uint8Array,
-  channels: readonly Float32Array[],
-): void {
-  const source = getInt16Samples(bytes);
-  const channelCount = channels.length;
-  const scale = 1 / FULL_SCALE_16;
-  for (const [channelIndex, samples] of channels.entries()) {
-    const frameCount = samples.length;
-    for (let frame = 0; frame < frameCount; frame++) {
-      samples[frame] = source[frame * channelCount + channelIndex] * scale;
-    }
-  }
+interface ChannelLayout {
+  channelIndex: number;
+  channelCount: number;
+  frameCount: Frames;
 }
 
-function decodeChannels(
-  bytes: Uint8Array,
-  channels: readonly Float32Array[],
-  { width, readSample }: SampleEncoding,
-): void {
-  const view = viewOf(bytes);
-  const frameSize = width * channels.length;
-  for (const [channelIndex, samples] of channels.entries()) {
-    const channelOffset = channelIndex * width;
-    for (let frame = 0; frame < samples.length; frame++) {
-      samples[frame] = readSample(view, frame * frameSize + channelOffset);
-    }
+/** Avoids a call per sample, which dominates the cost on Hermes. */
+function decodeInt16Channel(
+  source: Int16Array,
+  { channelIndex, channelCount, frameCount }: ChannelLayout,
+): Float32Array {
+  const samples = new Float32Array(frameCount);
+  const scale = 1 / FULL_SCALE_16;
+  for (let frame = 0; frame < frameCount; frame++) {
+    samples[frame] = source[frame * channelCount + channelIndex] * scale;
   }
+  return samples;
+}
+
+function decodeChannel(
+  view: DataView,
+  { channelIndex, channelCount, frameCount }: ChannelLayout,
+  { width, readSample }: SampleEncoding,
+): Float32Array {
+  const samples = new Float32Array(frameCount);
+  for (let frame = 0; frame < frameCount; frame++) {
+    const offset = (frame * channelCount + channelIndex) * width;
+    samples[frame] = readSample(view, offset);
+  }
+  return samples;
 }
 
 export function createInterleavedReader(
@@ -67,16 +68,12 @@ export function createInterleavedReader(
           `Expected ${byteCount} bytes at frame ${startFrame}, read ${bytes.length}`,
         );
       }
-      const channels = Array.from(
-        { length: channelCount },
-        () => new Float32Array(frameCount),
-      );
-      if (encoding.isNativeInt16) {
-        decodeInt16Channels(bytes, channels);
-      } else {
-        decodeChannels(bytes, channels, encoding);
-      }
-      return channels;
+      return Array.from({ length: channelCount }, (_, channelIndex) => {
+        const layout = { channelIndex, channelCount, frameCount };
+        return encoding.isNativeInt16
+          ? decodeInt16Channel(getInt16Samples(bytes), layout)
+          : decodeChannel(viewOf(bytes), layout, encoding);
+      });
     },
   };
 }
