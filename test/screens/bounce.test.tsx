@@ -52,3 +52,13 @@ test('a denied microphone disables Arm and offers the system settings', async ()
   expect(screen.getByLabelText('Arm')).toBeDisabled();
   expect(app.services.audioInput.settingsOpenCount).toBe(1);
 });
+
+test('Share warns about a pass that is not recorded yet', async () => {
+  const app = await TestApp.connected(createUnitOptions(SUPERTONE_BEAT));
+  await openBounceScreen(app);
+  await pressControl(app, /^Stereo/);
+  await pressControl(app, 'Bounce');
+  await pressControl(app, 'Share all');
+
+  expect(screen.getByText('1 pass is not recorded yet')).toBeOnTheScreen();
+});

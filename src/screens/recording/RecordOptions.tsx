@@ -26,7 +26,7 @@ const TOGGLES = [
 
 interface Props {
   disabled: boolean;
-  /** One further control, laid out like the options. */
+  /** One further control, shown beside Quantise. */
   children?: ReactNode;
 }
 
@@ -34,37 +34,41 @@ export function RecordOptions({ disabled, children }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const options = useAppSelector(state => state.recordingOptions);
   return (
-    <View style={styles.options}>
-      {TOGGLES.map(({ option, label }) => (
-        <Chip
-          key={option}
-          label={label}
-          icon={options[option] ? Check : undefined}
-          selected={options[option]}
+    <View>
+      <View style={styles.row}>
+        {TOGGLES.map(({ option, label }) => (
+          <Chip
+            key={option}
+            label={label}
+            icon={options[option] ? Check : undefined}
+            selected={options[option]}
+            disabled={disabled}
+            onPress={() =>
+              dispatch(recordingOptionsChanged({ [option]: !options[option] }))
+            }
+            style={styles.option}
+          />
+        ))}
+      </View>
+      <View style={styles.row}>
+        <Dropdown
+          label="Quantise"
+          prefix="Quantise"
+          options={QUANTISE_OPTIONS}
+          value={options.quantiseSnap}
           disabled={disabled}
-          onPress={() =>
-            dispatch(recordingOptionsChanged({ [option]: !options[option] }))
+          onChange={quantiseSnap =>
+            dispatch(recordingOptionsChanged({ quantiseSnap }))
           }
           style={styles.option}
         />
-      ))}
-      <Dropdown
-        label="Quantise"
-        prefix="Quantise"
-        options={QUANTISE_OPTIONS}
-        value={options.quantiseSnap}
-        disabled={disabled}
-        onChange={quantiseSnap =>
-          dispatch(recordingOptionsChanged({ quantiseSnap }))
-        }
-        style={styles.option}
-      />
-      {children && <View style={styles.option}>{children}</View>}
+        {children && <View style={styles.option}>{children}</View>}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
-  option: { flexGrow: 1, flexBasis: 150 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
+  option: { flexGrow: 1 },
 });

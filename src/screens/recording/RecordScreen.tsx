@@ -32,10 +32,15 @@ function describeRecording(
   velocityMode: PadVelocityMode,
 ): string {
   const sharingText = describeSharing(target);
+  const { draft, group } = target;
+  const hasSounds = draft.staged.pads[group].some(pad => pad.slot > 0);
+  const playingAdvice = hasUnit
+    ? 'Play here, or on the unit: stopped, with KEYS off.'
+    : 'Play these pads, or connect a device to play its own.';
   const sentences = [
-    hasUnit
-      ? 'Play here, or on the unit: stopped, with KEYS off.'
-      : 'Play these pads, or connect a device to play its own.',
+    hasSounds
+      ? playingAdvice
+      : `Group ${group} has no sounds yet, so a take will be silent.`,
     velocityMode === 'position' && 'A pad is louder towards its bottom edge.',
     isReplacing && `A take replaces the notes of ${target.patternId}.`,
     sharingText && `${sharingText}.`,

@@ -19,6 +19,7 @@ import { formatDecibels, toDecibels } from '../../../text/decibels';
 import { count, formatSize, formatTempo } from '../../../text/quantities';
 import { SPACE } from '../../../theme';
 import { getTotalStemSize } from '../../../workflows/bounce/shareStems';
+import { countUnrecordedTakes } from '../../../workflows/bounce/takes/saveTake';
 import { formatBounceDate } from '../bounceText';
 
 function formatFileCount({ stems }: BounceRecord): string {
@@ -31,8 +32,10 @@ function formatFileCount({ stems }: BounceRecord): string {
 
 function describeProcessing(record: BounceRecord): string {
   const { isRealTime, ending, stagedEditCount, gain } = record;
+  const realTimeVerb =
+    countUnrecordedTakes(record.stems) > 0 ? 'Started' : 'Recorded';
   return [
-    `${isRealTime ? 'Recorded' : 'Rendered'} ${formatBounceDate(record)}, ${ending === 'cut' ? 'cut to an exact loop' : 'with tails'}.`,
+    `${isRealTime ? realTimeVerb : 'Rendered'} ${formatBounceDate(record)}, ${ending === 'cut' ? 'cut to an exact loop' : 'with tails'}.`,
     stagedEditCount > 0 && `Includes ${count(stagedEditCount, 'staged edit')}.`,
     gain < 1 &&
       `Every file is turned down by ${formatDecibels(-toDecibels(gain))}, so that nothing clips.`,

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { JobProgress } from '../../../components/JobProgress';
+import { Notice } from '../../../components/Notice';
 import type { Option } from '../../../components/Option';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
@@ -17,6 +18,7 @@ import {
   type ShareFormat,
 } from '../../../workflows/bounce/shareStems';
 import { getStemFileName } from '../../../workflows/bounce/stemNames';
+import { countUnrecordedTakes } from '../../../workflows/bounce/takes/saveTake';
 
 interface Props {
   record: BounceRecord;
@@ -46,6 +48,7 @@ export function ShareSheet({ record, stems, onClose }: Props): ReactElement {
   const audibleStems = groupStems.filter(stem => stem.file);
   const selectedStems = omitsSilent ? audibleStems : groupStems;
   const silentCount = groupStems.length - audibleStems.length;
+  const unrecordedCount = countUnrecordedTakes(groupStems);
   const sizeText =
     audibleStems.length > 0
       ? formatSize(getTotalStemSize(audibleStems))
@@ -76,6 +79,13 @@ export function ShareSheet({ record, stems, onClose }: Props): ReactElement {
           options={GROUP_OPTIONS}
           value={group}
           onChange={setGroup}
+        />
+      )}
+      {unrecordedCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${count(unrecordedCount, 'pass is', 'passes are')} not recorded yet`}
+          message="What you share now will lack that sound."
         />
       )}
       {!isSingleFile && silentCount > 0 && (

@@ -56,6 +56,10 @@ export function listPendingTakes(stems: readonly Stem[]): Stem[] {
   return stems.filter(stem => stem.origin === 'take' && !hasUsableTake(stem));
 }
 
+export function countUnrecordedTakes(stems: readonly Stem[]): number {
+  return stems.filter(stem => stem.origin === 'take' && !stem.file).length;
+}
+
 /** Makes `take` the stem's file, unless that would replace a usable take with a defective one. */
 export async function saveTake(
   bounces: BounceStore,
