@@ -16,7 +16,7 @@ const PASSBAND_EDGE = 0.91;
 /** At the lower rate. The low-pass filter's impulse response is negligible beyond this length. */
 const FILTER_LENGTH: Frames = 320;
 /** The minimum ratio of a block's length to its overlap. */
-const MIN_BLOCK_RATIO = 8;
+const MIN_BLOCK_RATIO = 12;
 
 /** The low-pass gain of each bin below the Nyquist frequency of an FFT of `length`. */
 function createLowPassGains(length: number, scale: number): Float64Array {
