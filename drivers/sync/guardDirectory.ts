@@ -19,7 +19,7 @@ export function guardDirectory(
         reject(
           new AppError(
             'sync',
-            'Padloft cannot reach the sync folder, or may not save in it.',
+            'Padloft cannot open the sync folder or save in it.',
             String(error),
           ),
         );

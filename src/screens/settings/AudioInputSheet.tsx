@@ -16,6 +16,7 @@ export function AudioInputSheet(
   const audioInputId = useAppSelector(state => state.settings.audioInputId);
   const input = useAudioInput(props.visible);
   const isRecording = useIsRecordingAudio();
+  const openDeviceId = input.state === 'open' ? input.device.id : null;
   return (
     <Sheet
       title="Audio input"
@@ -27,7 +28,7 @@ export function AudioInputSheet(
         isLocked={isRecording}
         expectsUnitAudio={false}
       />
-      {input.state === 'open' && (
+      {(openDeviceId !== null || audioInputId !== null) && (
         <RowGroup>
           <Switch
             label="Choose automatically"
@@ -35,7 +36,7 @@ export function AudioInputSheet(
             value={audioInputId === null}
             disabled={isRecording}
             onChange={isAutomatic =>
-              dispatch(setAudioInput(isAutomatic ? null : input.device.id))
+              dispatch(setAudioInput(isAutomatic ? null : openDeviceId))
             }
           />
         </RowGroup>

@@ -19,12 +19,12 @@ export function SettingsScreen(): ReactElement {
       <View style={[styles.stack, hasTwoColumns && styles.columns]}>
         <View style={columnStyle}>
           <AppearanceSection />
-          <DefaultPadSection />
-          <AudioSection />
-        </View>
-        <View style={columnStyle}>
           <SyncSection />
           <PreferenceCopiesSection />
+          <DefaultPadSection />
+        </View>
+        <View style={columnStyle}>
+          <AudioSection />
           <StorageSection />
           <AboutSection />
         </View>

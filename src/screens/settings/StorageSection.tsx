@@ -41,7 +41,7 @@ export function StorageSection(): ReactElement {
             title="Storage used"
             detail={
               usage
-                ? `Backups, kits and projects ${formatSize(usage.libraryBytes)} · Bounces ${formatSize(usage.bounceBytes)} · ${formatSize(usage.freeBytes)} free`
+                ? `Backups, kits and projects ${formatSize(usage.libraryBytes)}\nBounces ${formatSize(usage.bounceBytes)} · ${formatSize(usage.freeBytes)} free`
                 : 'Measuring…'
             }
             trailing={

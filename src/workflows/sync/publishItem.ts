@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import { parseJsonObject } from '../../formats/jsonObject';
 import {
   buildNextVector,
   type BranchId,
@@ -12,7 +13,7 @@ import type { IsoTime } from '../../types/units';
 import { throwIfCancelled } from '../../types/work';
 import { newId } from '../stamps';
 import type { SyncAdapter } from './adapters/SyncAdapter';
-import { readLocalState } from './localState';
+import { computeChecksum, readLocalState } from './localState';
 import { mergeVersions } from './mergeVersions';
 import type { SyncCycle } from './SyncCycle';
 
@@ -74,6 +75,25 @@ async function uploadValue(
   return valueId;
 }
 
+/** Detects values that differ only in untracked fields. */
+async function hasChecksum(
+  cycle: SyncCycle,
+  adapter: SyncAdapter,
+  version: SyncRecord,
+  checksum: ContentId | null,
+): Promise<boolean> {
+  if (!adapter.selectTrackedFields || version.valueId === null) {
+    return false;
+  }
+  const bytes = await cycle.store.pullContent(version.valueId);
+  const json = bytes && parseJsonObject(bytes);
+  const value = json && adapter.parseValue(version, json);
+  return (
+    value !== null &&
+    (await computeChecksum(cycle, adapter, version.id, value)) === checksum
+  );
+}
+
 /** Puts a new version in the outbox if the local item has changed. `changedAt` dates an item without `updatedAt`. */
 export async function publishItem(
   cycle: SyncCycle,
@@ -97,7 +117,11 @@ export async function publishItem(
   };
 
   const [winner] = entry.heads;
-  if (winner?.valueId === valueId) {
+  const equalsWinner =
+    winner &&
+    (winner.valueId === valueId ||
+      (await hasChecksum(cycle, adapter, winner, checksum)));
+  if (equalsWinner) {
     await cycle.index.saveEntries([{ ...updatedEntry, base: winner }]);
     return;
   }

@@ -180,6 +180,15 @@ describe('a project of a unit', () => {
     expect(findConflictCopy(desktop)).toBeUndefined();
   });
 
+  test('gets no copy when concurrent versions differ only in cached sounds', async () => {
+    const { desktop, phone } = await startWithSharedProject();
+    await desktop.run(fetchProjectSounds(desktop.record.id));
+    await stageTempo(desktop, 140);
+    await stageTempo(phone, 140);
+    await syncInstalls(desktop, phone);
+    expect(findConflictCopy(phone)).toBeUndefined();
+  });
+
   test('is not pushed while it has a pending write', async () => {
     const { desktop, phone } = await startWithSharedProject();
     await stageTempo(desktop, 140);

@@ -37,7 +37,7 @@ export function AboutSection(): ReactElement {
         </RowGroup>
         <Text variant="small" tone="soft">
           Padloft {version} is an independent app. It is not made, endorsed or
-          supported by the maker of the EP-133, EP-40 and EP-1320.
+          supported by the samplers’ maker.
         </Text>
       </Section>
       <ConnectionLogSheet visible={openSheet === 'log'} onClose={closeSheet} />

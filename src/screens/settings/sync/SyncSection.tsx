@@ -1,7 +1,7 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import Folder from 'lucide-react-native/icons/folder';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import type { Action } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
@@ -26,13 +26,8 @@ export function SyncSection(): ReactElement {
     state => state.settings.syncDirectoryName,
   );
   const isActive = status.state === 'syncing' || status.state === 'synced';
-  const syncAction: Action = {
-    label: 'Sync now',
-    busy: status.state === 'syncing',
-    onPress: () => dispatch(resumeSync()),
-  };
   return (
-    <Section title="Sync" action={isActive ? syncAction : undefined}>
+    <Section title="Sync">
       <RowGroup>
         <Switch
           icon={Cloud}
@@ -54,6 +49,14 @@ export function SyncSection(): ReactElement {
             title="Sync folder"
             detail={directoryName}
             onPress={() => dispatch(pickSyncDirectory())}
+          />
+        )}
+        {isActive && (
+          <Row
+            icon={RefreshCw}
+            title="Sync now"
+            trailing={null}
+            onPress={() => dispatch(resumeSync())}
           />
         )}
       </RowGroup>

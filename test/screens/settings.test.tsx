@@ -1,0 +1,63 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { strFromU8 } from 'fflate';
+import { TestApp } from '../support/app/TestApp';
+import { startOfflineApp } from '../support/backups/library';
+import { flushApp, renderApp } from '../support/screens/renderApp';
+
+async function pressControl(app: TestApp, role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushApp(app);
+}
+
+async function openSettings(app: TestApp) {
+  await renderApp(app);
+  await pressControl(app, 'button', 'Settings');
+  return app;
+}
+
+test('About says that Padloft collects no data and is independent', async () => {
+  await openSettings(await startOfflineApp());
+  expect(screen.getByText('Padloft collects no data')).toBeOnTheScreen();
+  expect(screen.getByText(/is an independent app/)).toBeOnTheScreen();
+});
+
+test('cancelling the directory picker leaves sync off', async () => {
+  const app = await openSettings(await startOfflineApp());
+  const pickDirectory = jest
+    .spyOn(app.services.sync.picker, 'pickDirectory')
+    .mockResolvedValue(null);
+  await pressControl(app, 'switch', /^Sync across/);
+  expect(pickDirectory).toHaveBeenCalled();
+  expect(
+    screen.getByRole('switch', { name: /^Sync across/ }),
+  ).not.toBeChecked();
+});
+
+test('the connection log is shared as a text file', async () => {
+  const app = await openSettings(await TestApp.connected());
+  await pressControl(app, 'button', /^Connection log/);
+  const lastLine = app.context.link.log().at(-1)!;
+  await pressControl(app, 'button', 'Share log');
+  const [file] = app.services.documents.shared;
+  expect(strFromU8(file.bytes)).toContain(`${lastLine.time} ${lastLine.text}`);
+});
+
+test('the selected audio input is stored', async () => {
+  const app = await openSettings(await startOfflineApp());
+  await pressControl(app, 'button', /^Audio input/);
+  await pressControl(app, 'switch', /^Choose automatically/);
+  const { id } = await app.context.inputMonitor.waitUntilOpen();
+  expect(await app.context.settings.load()).toMatchObject({ audioInputId: id });
+});
+
+test('restoring the backup copy of a setting applies it', async () => {
+  const app = await startOfflineApp();
+  await app.context.preferenceCopies.saveRecord({
+    id: 'themeOverride~0123456789abcdef',
+    setting: 'ep40',
+    updatedAt: '2026-01-01T00:00:00.000Z',
+  });
+  await openSettings(app);
+  await pressControl(app, 'button', 'Restore Theme');
+  expect(screen.getByRole('radio', { name: 'EP-40 theme' })).toBeChecked();
+});
