@@ -33,9 +33,13 @@ function createVersion(
   valueId: ContentId | null,
   updatedAt: IsoTime,
 ): SyncRecord {
-  // The heads that lost to `base` already have their copies. One that beats it stays concurrent.
+  // Only losers have conflict copies. The winner has none, so it stays concurrent unless it is `base`.
+  const losers = heads.slice(1);
   const parents = base
-    ? [base, ...heads.filter(head => store.resolve(base, head).winner === base)]
+    ? [
+        base,
+        ...losers.filter(head => store.resolve(base, head).winner === base),
+      ]
     : [];
   const branch =
     base && createdVersions.has(base) ? base.branch : createBranchId();

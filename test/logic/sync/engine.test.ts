@@ -150,6 +150,22 @@ describe('conflicts', () => {
     expect(listKitNames(phone)).toEqual(['Edited (backup copy)']);
   });
 
+  test('an edit does not supersede an unseen winner that is older than its base', async () => {
+    const { phone, tablet, store } = await startTwoInstalls();
+    const desktop = await startInstall(store);
+    await saveKit(phone, { name: 'Base', updatedAt: getTimeFromNow(3) });
+    await syncInstalls(phone, tablet);
+    await saveKit(tablet, { name: 'Slow clock', updatedAt: getTimeFromNow(1) });
+    await saveKit(desktop, { name: 'Unseen', updatedAt: getTimeFromNow(2) });
+    await saveKit(phone, { name: 'Latest', updatedAt: getTimeFromNow(4) });
+    await syncInstalls(tablet, desktop, phone);
+    expect(listKitNames(phone)).toEqual([
+      'Latest',
+      'Slow clock (backup copy)',
+      'Unseen (backup copy)',
+    ]);
+  });
+
   test('an edit made during a download is kept', async () => {
     const { phone, tablet, store } = await startWithSharedKit();
     await saveKit(phone, { name: 'Remote', updatedAt: getTimeFromNow(1) });
