@@ -93,9 +93,84 @@ function collectFontLicences(): LicenceEntry[] {
     }));
 }
 
+/** The licence comment of a library whose source react-native-audio-api includes. */
+function readAudioLibraryLicence(filePath: string, pattern: RegExp) {
+  const source = readText(
+    'node_modules/react-native-audio-api/common/cpp/audioapi',
+    filePath,
+  );
+  const match = pattern.exec(source);
+  if (!match) {
+    throw new Error(`${filePath} has no match for ${pattern}`);
+  }
+  return match[0].replace(/^ *(\/\/|\*)? */gm, '');
+}
+
+function collectNativeLicences(): LicenceEntry[] {
+  const entries = [
+    {
+      name: 'Hermes',
+      licence: 'MIT',
+      // The parser is published from the engine's repository, under the same licence.
+      text: readLicenceFiles('node_modules/hermes-parser'),
+    },
+    {
+      name: 'FMDB',
+      licence: 'MIT',
+      text: readLicenceFiles(
+        'node_modules/@nozbe/watermelondb/native/ios/WatermelonDB/FMDB',
+      ),
+    },
+    {
+      name: 'concurrentqueue',
+      licence: 'BSD-2-Clause',
+      text: readAudioLibraryLicence(
+        'libs/concurrentqueue/concurrentqueue.h',
+        /Copyright.*?SUCH DAMAGE\./s,
+      ),
+    },
+    {
+      name: 'cpp-base64',
+      licence: 'Zlib',
+      text: readAudioLibraryLicence(
+        'libs/base64/base64.h',
+        /Copyright.*?source distribution\./s,
+      ),
+    },
+    {
+      name: 'miniaudio',
+      licence: 'MIT-0',
+      text: readAudioLibraryLicence(
+        'libs/miniaudio/miniaudio.h',
+        /Copyright \d+ David Reid.*?\nSOFTWARE\./s,
+      ),
+    },
+    {
+      name: 'PFFFT',
+      licence: 'FFTPACK licence',
+      text: readAudioLibraryLicence(
+        'libs/pffft/pffft.c',
+        /Copyright.*?SOFTWARE\./s,
+      ),
+    },
+    {
+      name: 'r8brain-free-src',
+      licence: 'MIT',
+      text: readAudioLibraryLicence(
+        'dsp/r8brain/r8bbase.h',
+        /The MIT License.*?Voxengo"/s,
+      ),
+    },
+  ];
+  return entries.map(entry => ({
+    ...entry,
+    name: `${entry.name} (in the phone app)`,
+  }));
+}
+
 export function collectLicences(): LicenceEntry[] {
   const ffmpeg = {
-    name: 'FFmpeg (in @mediabunny/aac-encoder)',
+    name: 'FFmpeg AAC encoder (in the desktop app)',
     licence: 'LGPL-2.1-or-later',
     text: readLicenceFiles(
       'node_modules/@mediabunny/aac-encoder/licenses/ffmpeg',
@@ -110,6 +185,7 @@ export function collectLicences(): LicenceEntry[] {
     ...collectFontLicences(),
     ffmpeg,
     workbox,
+    ...collectNativeLicences(),
     ...collectPackageLicences(),
   ];
 }
