@@ -1,19 +1,11 @@
 import { registerSW } from 'virtual:pwa-register';
-import {
-  isCloseGuarded,
-  onCloseGuardChange,
-} from '../drivers/web/confirmBeforeClose';
+import { waitUntilIdle } from '../drivers/web/confirmBeforeClose';
 import { Listeners } from '../src/types/Listeners';
 
 /** Work can start between the request for an update and its activation. */
-function reloadWhenIdle(): void {
-  const reloadIfIdle = (): void => {
-    if (!isCloseGuarded()) {
-      window.location.reload();
-    }
-  };
-  onCloseGuardChange(reloadIfIdle);
-  reloadIfIdle();
+async function reloadWhenIdle(): Promise<void> {
+  await waitUntilIdle();
+  window.location.reload();
 }
 
 /** Registers the service worker. A new version waits for `installUpdate`, or for every window to close. */

@@ -1,5 +1,9 @@
 import { Listeners } from '../../src/types/Listeners';
+import type { Milliseconds } from '../../src/types/units';
 import type { Unsubscribe } from '../../src/types/work';
+
+/** Consecutive transfers release the guard for a few milliseconds between them. */
+const MIN_IDLE_DURATION_MS: Milliseconds = 1000;
 
 const unloadHandlers = new Set<EventListener>();
 const changes = new Listeners();
@@ -21,4 +25,24 @@ export function confirmBeforeClose(): Unsubscribe {
     unloadHandlers.delete(handleUnload);
     changes.emit();
   };
+}
+
+/** Resolves once nothing has guarded the window for `MIN_IDLE_DURATION_MS`. */
+export function waitUntilIdle(): Promise<void> {
+  return new Promise(resolve => {
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = onCloseGuardChange(restartTimer);
+
+    function restartTimer(): void {
+      clearTimeout(timeoutId);
+      if (!isCloseGuarded()) {
+        timeoutId = setTimeout(() => {
+          unsubscribe();
+          resolve();
+        }, MIN_IDLE_DURATION_MS);
+      }
+    }
+
+    restartTimer();
+  });
 }
