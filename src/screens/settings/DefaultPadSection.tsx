@@ -13,7 +13,8 @@ import { BLANK_PAD } from '../../music/pads';
 import type { Pad, PlayMode } from '../../music/project';
 import { FACTORY_PAD_SETTINGS } from '../../music/samples/defaultPadSettings';
 import { EnvelopeFields, SoundFields } from '../pads/fields/PadFields';
-import { formatPan, PLAY_MODE_LABELS } from '../pads/fields/padFieldText';
+import { PLAY_MODE_LABELS } from '../pads/fields/padFieldText';
+import { formatPadSettings } from './formatPadSettings';
 
 /** The modes that every model supports. */
 const COMMON_PLAY_MODES: readonly PlayMode[] = ['oneshot', 'key', 'legato'];
@@ -38,7 +39,7 @@ export function DefaultPadSection(): ReactElement {
           <Row
             icon={SlidersHorizontal}
             title="Default pad settings"
-            detail={`${PLAY_MODE_LABELS[values.playMode]} · Volume ${values.volume} · Pan ${formatPan(values.pan)}`}
+            detail={formatPadSettings(defaultPadSettings)}
             onPress={() => setSheetOpen(true)}
           />
         </RowGroup>

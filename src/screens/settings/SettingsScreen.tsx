@@ -21,9 +21,9 @@ export function SettingsScreen(): ReactElement {
           <AppearanceSection />
           <SyncSection />
           <PreferenceCopiesSection />
-          <DefaultPadSection />
         </View>
         <View style={columnStyle}>
+          <DefaultPadSection />
           <AudioSection />
           <StorageSection />
           <AboutSection />

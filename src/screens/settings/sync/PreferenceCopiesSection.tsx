@@ -10,14 +10,19 @@ import { Text } from '../../../components/Text';
 import { getOriginalId } from '../../../formats/sync/SyncRecord';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useWorkflows } from '../../../hooks/useWorkflows';
+import { MODEL_NAMES } from '../../../music/models';
+import type { DefaultPadSettings } from '../../../music/samples/defaultPadSettings';
 import {
   deletePreferenceCopy,
   restorePreferenceCopy,
 } from '../../../state/sync';
+import type { PreferenceCopyRecord } from '../../../storage/PreferenceCopyStore';
+import type { Model } from '../../../types/ids';
 import {
   isSyncedSettingKey,
   type SyncedSettingKey,
 } from '../../../workflows/sync/adapters/settingAdapter';
+import { formatPadSettings } from '../formatPadSettings';
 
 const SETTING_LABELS: Record<SyncedSettingKey, string> = {
   themeOverride: 'Theme',
@@ -28,6 +33,23 @@ const SETTING_LABELS: Record<SyncedSettingKey, string> = {
 function formatCopyTitle(copyId: string): string {
   const id = getOriginalId(copyId);
   return isSyncedSettingKey(id) ? SETTING_LABELS[id] : `Chord button: ${id}`;
+}
+
+function formatCopyValue({
+  id,
+  intervals = [],
+  setting,
+}: PreferenceCopyRecord): string {
+  switch (getOriginalId(id)) {
+    case 'themeOverride':
+      return setting ? MODEL_NAMES[setting as Model] : 'Follows the unit';
+    case 'largeSceneGrid':
+      return setting ? 'On' : 'Off';
+    case 'defaultPadSettings':
+      return formatPadSettings(setting as DefaultPadSettings);
+    default:
+      return `Semitones ${intervals.join(', ')}`;
+  }
 }
 
 export function PreferenceCopiesSection(): ReactElement | null {
@@ -49,7 +71,7 @@ export function PreferenceCopiesSection(): ReactElement | null {
             <Row
               key={copy.id}
               title={title}
-              detail={format(copy.updatedAt, 'd MMM yyyy, HH:mm')}
+              detail={`${formatCopyValue(copy)}\n${format(copy.updatedAt, 'd MMM yyyy, HH:mm')}`}
               actions={
                 <>
                   <IconButton
