@@ -2,6 +2,7 @@ import { CONTENT_DIRECTORY, type FileStore } from '../services/FileStore';
 import { storageError } from '../text/storageErrors';
 import type { ContentId } from '../types/ids';
 import type { ByteCount } from '../types/units';
+import type { Unsubscribe } from '../types/work';
 import { Turns } from './Turns';
 
 /** For files that matter only until the app closes, such as an export on its way out. It has no subfolders. */
@@ -18,6 +19,7 @@ export class ContentStore {
   private readonly referred: () => Promise<Set<ContentId>>;
   /** Ids that running work has seen, and so may be about to put in a record. */
   private readonly spared = new Set<ContentId>();
+  private readonly retainers = new Set<(id: ContentId) => boolean>();
   /** Sparing cannot stop a removal that has begun, so `put` and `has` wait for it. */
   private readonly removals = new Turns();
   private readonly storing = new Map<ContentId, Promise<void>>();
@@ -67,6 +69,12 @@ export class ContentStore {
     ids.forEach(id => this.spared.add(id));
   }
 
+  /** No sweep removes a file that `isInUse` accepts. For work that is neither a job nor a record. */
+  retainFiles(isInUse: (id: ContentId) => boolean): Unsubscribe {
+    this.retainers.add(isInUse);
+    return () => this.retainers.delete(isInUse);
+  }
+
   /** Removes the files that no record refers to and no work has seen. Safe at any time. */
   async sweep(): Promise<void> {
     this.sweepsUnderWay++;
@@ -113,7 +121,8 @@ export class ContentStore {
   }
 
   private async removeUnlessSpared(id: ContentId): Promise<void> {
-    if (this.maySweep && !this.spared.has(id)) {
+    const isRetained = [...this.retainers].some(isInUse => isInUse(id));
+    if (this.maySweep && !this.spared.has(id) && !isRetained) {
       await this.files.remove(contentPath(id));
     }
   }

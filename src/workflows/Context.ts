@@ -113,6 +113,8 @@ export async function openContext(services: Services): Promise<Context> {
   const previewContext = { services, link, drafts, projectSounds, player };
   const preview = new Preview(previewContext);
   const clockFollower = new ClockFollower(link, services.clock);
+  const uploadQueue = new UploadQueue();
+  records.contents.retainFiles(id => uploadQueue.hasContent(id));
   const context: SyncContext = {
     services,
     link,
@@ -145,7 +147,7 @@ export async function openContext(services: Services): Promise<Context> {
       services,
       sounds,
     }),
-    uploadQueue: new UploadQueue(),
+    uploadQueue,
     sounds,
     soundCache,
     projectSounds,

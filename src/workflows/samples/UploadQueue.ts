@@ -5,7 +5,7 @@ import {
 import type { StoredSound } from '../../storage/SoundStore';
 import { Turns } from '../../storage/Turns';
 import type { Failure } from '../../types/errors';
-import type { Slot } from '../../types/ids';
+import type { ContentId, Slot } from '../../types/ids';
 import { Listeners } from '../../types/Listeners';
 import type { Frames } from '../../types/units';
 import { newId } from '../stamps';
@@ -79,6 +79,12 @@ export class UploadQueue {
 
   hasItem(id: string): boolean {
     return this.state.items.some(item => item.id === id);
+  }
+
+  hasContent(contentId: ContentId): boolean {
+    return this.state.items.some(
+      ({ status }) => 'sound' in status && status.sound.content === contentId,
+    );
   }
 
   setStatus(id: string, status: ItemStatus): void {

@@ -51,7 +51,6 @@ export async function clearSoundCache({
   content,
   jobs,
   soundCache,
-  uploadQueue,
 }: Context): Promise<void> {
   const evictedIds = await soundCache.evictAudio();
   // A running job may hold a content id that no record has yet.
@@ -61,12 +60,5 @@ export async function clearSoundCache({
       'Padloft is busy, so it will free the space at its next start.',
     );
   }
-  const queuedIds = uploadQueue
-    .getState()
-    .items.flatMap(({ status }) =>
-      'sound' in status ? [status.sound.content] : [],
-    );
-  await content.sweepWhileIdle(
-    evictedIds.filter(id => !queuedIds.includes(id)),
-  );
+  await content.sweepWhileIdle(evictedIds);
 }

@@ -49,11 +49,11 @@ export class Reconciler {
   private readonly invalidVersions = new WeakSet<SyncRecord>();
   private needsFullScan = true;
 
-  markDirty({ kind, id }: ItemAddress): void {
+  markDirty({ kind, id }: ItemAddress, changedAt: IsoTime = timeNow()): void {
     this.dirtyItems.set(getItemKey({ kind, id }), {
       kind,
       id,
-      changedAt: timeNow(),
+      changedAt,
     });
   }
 
@@ -88,9 +88,13 @@ export class Reconciler {
     const localItems = [...adapters].flatMap(([kind, adapter]) =>
       adapter.listIds().map(id => ({ kind, id })),
     );
-    [...localItems, ...index.listEntries()]
-      .filter(address => !this.dirtyItems.has(getItemKey(address)))
-      .forEach(address => this.markDirty(address));
+    const isClean = (address: ItemAddress): boolean =>
+      !this.dirtyItems.has(getItemKey(address));
+    localItems.filter(isClean).forEach(address => this.markDirty(address));
+    // The time of these deletions is unknown. The current time would beat every later edit.
+    for (const entry of index.listEntries().filter(isClean)) {
+      this.markDirty(entry, entry.base?.updatedAt);
+    }
   }
 
   private async publishDirtyItems(cycle: SyncCycle): Promise<Failure | null> {

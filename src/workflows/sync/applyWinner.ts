@@ -84,11 +84,19 @@ export async function applyWinner(
     return 'invalid';
   }
   const contentIds = adapter.listContentIds?.(value) ?? [];
-  if (!(await downloadContents(cycle, contentIds))) {
-    return 'deferred';
+  // No record refers to these files yet, and sync is not a job, so a sweep can start meanwhile.
+  const releaseFiles = cycle.context.content.retainFiles(id =>
+    contentIds.includes(id),
+  );
+  try {
+    if (!(await downloadContents(cycle, contentIds))) {
+      return 'deferred';
+    }
+    if (adapter.hasValidContents && !(await adapter.hasValidContents(value))) {
+      return 'invalid';
+    }
+    return await replaceLocalItem(cycle, adapter, entry, value, contentIds);
+  } finally {
+    releaseFiles();
   }
-  if (adapter.hasValidContents && !(await adapter.hasValidContents(value))) {
-    return 'invalid';
-  }
-  return replaceLocalItem(cycle, adapter, entry, value, contentIds);
 }

@@ -50,12 +50,27 @@ export function mergeVersions(
   );
   const uncheckedKeys = new Set<string>();
 
+  function getEntry(record: SyncRecord): SyncEntry {
+    return changedEntries.get(getItemKey(record)) ?? index.getEntry(record);
+  }
+
+  function buildCopy(loser: SyncRecord): SyncRecord {
+    const copyKind = adapters.get(loser.kind)?.copyKind ?? loser.kind;
+    return buildConflictCopy(loser, copyKind);
+  }
+
+  /** Also true if the copy has since been edited or deleted. */
+  function hasCopy(loser: SyncRecord): boolean {
+    const copy = buildCopy(loser);
+    return insertHead(store, getEntry(copy).heads, copy) === null;
+  }
+
   function addVersion(
     record: SyncRecord,
     { needsPush }: { needsPush: boolean },
   ): void {
     const key = getItemKey(record);
-    const entry = changedEntries.get(key) ?? index.getEntry(record);
+    const entry = getEntry(record);
     const heads = insertHead(store, entry.heads, record);
     if (heads) {
       const outbox = needsPush ? [...entry.outbox, record] : entry.outbox;
@@ -68,11 +83,14 @@ export function mergeVersions(
   // A copy can itself conflict with an edit of an earlier copy. The iteration also visits keys added meanwhile.
   for (const key of uncheckedKeys) {
     uncheckedKeys.delete(key);
-    for (const loser of listConflictLosers(
-      changedEntries.get(key)?.heads ?? [],
-    )) {
-      const copyKind = adapters.get(loser.kind)?.copyKind ?? loser.kind;
-      addVersion(buildConflictCopy(loser, copyKind), { needsPush: true });
+    const losers = listConflictLosers(changedEntries.get(key)?.heads ?? []);
+    for (const loser of losers) {
+      const isValueCopied = losers.some(
+        other => other.valueId === loser.valueId && hasCopy(other),
+      );
+      if (!isValueCopied) {
+        addVersion(buildCopy(loser), { needsPush: true });
+      }
     }
   }
   return [...changedEntries.values()];

@@ -51,6 +51,17 @@ test('clearing the cache keeps the audio of a queued upload', async () => {
   expect(await app.context.content.has(sound.content)).toBe(true);
 });
 
+test('the sweep after a deletion keeps the audio of a queued upload', async () => {
+  const { app, sound } = await startWithCachedSounds();
+  const { content, fileReclaimer, soundCache, uploadQueue } = app.context;
+  const [itemId] = uploadQueue.addItems(['Kick']);
+  uploadQueue.setStatus(itemId, { state: 'ready', sound });
+  await soundCache.evictAudio();
+  fileReclaimer.releaseFiles([sound.content]);
+  await content.sweep();
+  expect(await content.has(sound.content)).toBe(true);
+});
+
 test('clearing the cache removes no file during a job', async () => {
   const { app, sound } = await startWithCachedSounds();
   await app.context.jobs.run('backUp', 'Backing up', () =>

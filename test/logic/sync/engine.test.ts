@@ -39,6 +39,22 @@ describe('synced items', () => {
     expect(await tablet.context.sounds.get(snapshot.sounds[0])).toEqual(sound);
   });
 
+  test('a sweep during validation keeps the audio of the incoming kit', async () => {
+    const { phone, tablet } = await startTwoInstalls();
+    const { content } = tablet.context;
+    const sine = createSine(80, 0.01);
+    const sound = await phone.context.sounds.put(1, sine);
+    await tablet.context.sounds.put(1, sine);
+    await saveKit(phone, { sounds: [sound] });
+    jest.spyOn(content, 'get').mockImplementationOnce(async () => {
+      await content.sweepWhileIdle([sound.content]);
+      return sine.pcm;
+    });
+    await syncInstalls(phone, tablet);
+    expect(listKitNames(tablet)).toEqual(['Kit']);
+    expect(await content.has(sound.content)).toBe(true);
+  });
+
   test('a MIDI pattern arrives', async () => {
     const { phone, tablet } = await startTwoInstalls();
     const pattern = await phone.clock.run(
@@ -142,12 +158,34 @@ describe('conflicts', () => {
     expect(listKitNames(phone)).toEqual(['Same']);
   });
 
+  test('two losers with the same value share one copy', async () => {
+    const { phone, tablet, store } = await startWithSharedKit();
+    const desktop = await startInstall(store);
+    await saveKit(phone, { name: 'Newer', updatedAt: getTimeFromNow(2) });
+    await saveKit(tablet, { name: 'Older' });
+    await saveKit(desktop, { name: 'Older', updatedAt: getTimeFromNow(1) });
+    await syncInstalls(phone, tablet, desktop, phone);
+    expect(listKitNames(phone)).toEqual(['Newer', 'Older (backup copy)']);
+  });
+
   test('an edit that loses to a deletion becomes a copy', async () => {
     const { phone, tablet } = await startWithSharedKit();
     await saveKit(tablet, { name: 'Edited', updatedAt: getTimeFromNow(-1) });
     await phone.context.kits.removeRecord('kit');
     await syncInstalls(phone, tablet, phone);
     expect(listKitNames(phone)).toEqual(['Edited (backup copy)']);
+  });
+
+  test('a deletion made while sync is off loses to a later edit', async () => {
+    const { phone, tablet } = await startTwoInstalls();
+    await saveKit(phone, { name: 'Shared', updatedAt: getTimeFromNow(-10) });
+    await syncInstalls(phone, tablet);
+    await phone.run(disableSync());
+    await phone.context.kits.removeRecord('kit');
+    await saveKit(tablet, { name: 'Edited', updatedAt: getTimeFromNow(-1) });
+    await phone.run(enableSync());
+    await syncInstalls(phone, tablet, phone);
+    expect(listKitNames(phone)).toEqual(['Edited']);
   });
 
   test('an edit does not supersede an unseen winner that is older than its base', async () => {
