@@ -1,4 +1,4 @@
-import { EFFECT_NAMES } from '../../music/effects';
+import { getEffectName } from '../../music/effects';
 import {
   ALL_PADS,
   getPadSoundName,
@@ -6,7 +6,6 @@ import {
   padAt,
   padName,
 } from '../../music/pads';
-import type { Project } from '../../music/project';
 import { listPlayingPads, type Score } from '../../music/score';
 import { buildTimeline } from '../../music/timeline';
 import type { BounceOptions, Stem } from '../../storage/BounceRecord';
@@ -39,13 +38,6 @@ export function classifyPads(
     supertonePads: assignedPads.filter(id => isSupertone(padAt(project, id))),
     missingSoundPads: samplePads.filter(id => !hasSound(id)),
   };
-}
-
-/** The name of the project's send effect, or null if it is off. */
-export function getEffectName({ effects }: Project): string | null {
-  return effects && effects.effect > 0
-    ? (EFFECT_NAMES[effects.effect] ?? null)
-    : null;
 }
 
 function createStem(outline: StemOutline): Stem {

@@ -8,7 +8,7 @@ import { Segmented } from '../../../components/Segmented';
 import { Switch } from '../../../components/Switch';
 import type { BitDepth } from '../../../formats/wav/sampleFormat';
 import { count } from '../../../text/quantities';
-import { getEffectName } from '../../../workflows/bounce/planStems';
+import { getEffectName } from '../../../music/effects';
 import type { BounceFormState } from './useBounceForm';
 
 interface Props {

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useConnection } from '../../../hooks/useConnection';
 import { useWorkflows } from '../../../hooks/useWorkflows';
+import { getEffectName } from '../../../music/effects';
 import { scenesOf } from '../../../music/blankProject';
 import { clamp } from '../../../music/limits';
 import { slotsUsed } from '../../../music/pads';
@@ -15,7 +16,6 @@ import {
 } from '../../../workflows/bounce/BounceRequest';
 import {
   classifyPads,
-  getEffectName,
   planStems,
   type PadUsage,
 } from '../../../workflows/bounce/planStems';

@@ -4,7 +4,7 @@ import { Card } from '../../../../components/Card';
 import { Meter } from '../../../../components/Meter';
 import { Section } from '../../../../components/Section';
 import { Text } from '../../../../components/Text';
-import { EFFECT_NAMES } from '../../../../music/effects';
+import { getEffectName } from '../../../../music/effects';
 import {
   FADER_PARAMETERS,
   getRestingPosition,
@@ -17,10 +17,6 @@ import { GROUPS } from '../../../../types/ids';
 
 interface Props {
   project: Project;
-}
-
-export function getEffectName({ effects }: Project): string {
-  return EFFECT_NAMES[effects?.effect ?? 0];
 }
 
 function formatPercent(fraction: number): string {
@@ -58,7 +54,7 @@ export function MixSummary({ project }: Props): ReactElement {
     <>
       <Section title="Effect">
         <Card style={styles.card}>
-          <Text variant="heading">{getEffectName(project)}</Text>
+          <Text variant="heading">{getEffectName(project) ?? 'Off'}</Text>
           {effects && effects.effect > 0 && (
             <>
               <LabelledMeter

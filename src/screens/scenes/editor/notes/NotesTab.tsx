@@ -17,7 +17,8 @@ import { PassageOverview } from '../../overview/PassageOverview';
 import { EditorColumns } from '../EditorColumns';
 import { usePlayFromTick } from '../tools/usePlayFromTick';
 import { useEditorTarget, type EditorTarget } from '../useEditorTarget';
-import { getEffectName, MixSummary } from './MixSummary';
+import { getEffectName } from '../../../../music/effects';
+import { MixSummary } from './MixSummary';
 
 interface Props {
   target: EditorTarget;
@@ -88,7 +89,7 @@ function NotesView({ target }: Props): ReactElement {
           numberOfLines={2}
           style={styles.effect}
         >
-          {size !== 'desktop' && `FX: ${getEffectName(draft.staged)}`}
+          {size !== 'desktop' && `FX: ${getEffectName(draft.staged) ?? 'Off'}`}
         </Text>
         <ZoomButtons viewportRef={viewportRef} />
       </View>
