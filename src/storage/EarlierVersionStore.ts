@@ -1,7 +1,7 @@
 import type { KeptByApp } from '../music/keptByApp';
 import type { ContentId, Model } from '../types/ids';
 import type { IsoTime } from '../types/units';
-import type { ProjectHome } from './ProjectStore';
+import type { ProjectHome, ProjectId } from './ProjectStore';
 import type { Records, Table } from './Records';
 
 /** A project exactly as the unit held it just before the app wrote over it. */
@@ -14,6 +14,14 @@ export interface EarlierVersion {
   /** What replaced it, such as "3 edits committed". */
   replacedBy: string;
   createdAt: IsoTime;
+}
+
+/** Derived from `content`, so that a retried write does not list the same version twice. */
+export function getEarlierVersionId(
+  projectId: ProjectId,
+  content: ContentId,
+): string {
+  return `${projectId}/${content}`;
 }
 
 export function earlierVersionStore(records: Records): Table<EarlierVersion> {

@@ -26,6 +26,11 @@ export interface PendingWrite {
   kept: KeptByApp;
 }
 
+interface EditState {
+  kept: KeptByApp;
+  edits: readonly StagedEdit[];
+}
+
 export interface ProjectRecord {
   id: ProjectId;
   /** Null for a project that lives only in the app. */
@@ -43,6 +48,8 @@ export interface ProjectRecord {
   pending: PendingWrite | null;
   /** Why the last write did not go through. */
   notWritten: Failure | null;
+  /** The state before each reading that cleared edits since the user's last change. To sync, they equal the current one. */
+  statesBeforeClearing?: readonly EditState[];
   updatedAt: IsoTime;
 }
 

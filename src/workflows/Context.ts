@@ -53,6 +53,7 @@ import { SoundCache } from './sounds/SoundCache';
 import { UnitThumbnails } from './sounds/UnitThumbnails';
 import type { SyncContext } from './sync/SyncCycle';
 import { SyncEngine } from './sync/SyncEngine';
+import { FreshReadings } from './unit/FreshReadings';
 import { TransferGuard } from './unit/TransferGuard';
 
 /** What every workflow works with: the services, and the storage opened on them. */
@@ -69,6 +70,7 @@ export interface Context {
   units: UnitStore;
   backups: BackupLibrary;
   drafts: Drafts;
+  freshReadings: FreshReadings;
   prefetchGate: PrefetchGate;
   padOverrides: PadOverrides;
   padSetups: RecordCollection<PadSetupRecord>;
@@ -128,6 +130,7 @@ export async function openContext(services: Services): Promise<Context> {
     units,
     backups: await BackupLibrary.open(records),
     drafts,
+    freshReadings: new FreshReadings(link),
     prefetchGate: new PrefetchGate(),
     padOverrides,
     padSetups: await openPadSetupStore(records),

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import {
   openProject,
   type ProjectFile,
@@ -88,11 +89,6 @@ export class Drafts {
     return this.editRows.editsOf(id);
   }
 
-  /** Also answers for a project that is not loaded. */
-  listEdits(id: ProjectId): readonly StagedEdit[] {
-    return this.editRows.editsOf(id);
-  }
-
   /** Whether the latest save failed, so that storage differs from what is shown. */
   hasFailedSave(id: ProjectId): boolean {
     return !this.editRows.isTrusted(id);
@@ -121,10 +117,10 @@ export class Drafts {
 
   /** Shows the project at once, and resolves when it and `alongside` are stored, as one. */
   save(project: LoadedProject, alongside: Operation[] = []): Promise<void> {
-    const { record, draft } = project;
-    const rows = this.editRows.replace(record.id, draft.edits);
+    const record = this.expireClearedStates(project);
+    const rows = this.editRows.replace(record.id, project.draft.edits);
     this.known.set(record.id, record);
-    this.loaded.set(record.id, project);
+    this.loaded.set(record.id, { ...project, record });
     const stored = this.store(record.id, [
       this.table.put(record),
       ...rows,
@@ -153,6 +149,23 @@ export class Drafts {
     const stored = this.store(id, [this.table.remove(id), ...rows]);
     this.changes.emit(id, null);
     return stored;
+  }
+
+  /** Any change other than the one that sets `statesBeforeClearing` is the user's, and must reach sync. */
+  private expireClearedStates({ record, draft }: LoadedProject): ProjectRecord {
+    const { statesBeforeClearing, ...otherFields } = record;
+    const previous = this.known.get(record.id);
+    if (
+      !statesBeforeClearing ||
+      statesBeforeClearing !== previous?.statesBeforeClearing
+    ) {
+      return record;
+    }
+    const isUnchanged =
+      record.name === previous.name &&
+      equal(record.kept, previous.kept) &&
+      equal(draft.edits, this.editRows.editsOf(record.id));
+    return isUnchanged ? record : otherFields;
   }
 
   private async store(id: ProjectId, operations: Operation[]): Promise<void> {

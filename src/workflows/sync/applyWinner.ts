@@ -49,7 +49,7 @@ async function replaceLocalItem(
     winner,
     item?.value ?? null,
     value,
-    entry.baseContentIds,
+    entry,
   );
   if (!isReplaced) {
     return 'deferred';

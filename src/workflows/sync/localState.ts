@@ -23,11 +23,16 @@ export function computeChecksum(
 export async function readLocalState(
   cycle: SyncCycle,
   adapter: SyncAdapter,
-  { id, base }: SyncEntry,
+  { id, base, baseChecksum }: SyncEntry,
 ): Promise<LocalState> {
   const item = await adapter.readItem(id);
   if (!item || (item.isDefault && !base)) {
     return { item, checksum: null };
+  }
+  for (const value of item.equivalentValues ?? []) {
+    if ((await computeChecksum(cycle, adapter, id, value)) === baseChecksum) {
+      return { item, checksum: baseChecksum };
+    }
   }
   return {
     item,

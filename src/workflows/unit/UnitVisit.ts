@@ -11,7 +11,10 @@ import {
 import type { StagedEdit } from '../../music/edits/edit';
 import { NOTHING_KEPT, type KeptByApp } from '../../music/keptByApp';
 import type { UnitFiles, UnitInfo } from '../../services/DeviceLink';
-import { earlierVersionStore } from '../../storage/EarlierVersionStore';
+import {
+  earlierVersionStore,
+  getEarlierVersionId,
+} from '../../storage/EarlierVersionStore';
 import {
   idOfHome,
   type PendingWrite,
@@ -179,8 +182,7 @@ export class UnitVisit {
     const id = this.idOf(number);
     const contentId = await content.put(bytes);
     const version = {
-      // Named by content, so that a retried write does not list the same version twice.
-      id: `${id}/${contentId}`,
+      id: getEarlierVersionId(id, contentId),
       home: { serial: this.unit.serial, number },
       model: this.target.model,
       content: contentId,

@@ -10,6 +10,7 @@ import {
 import type { ProjectNumber } from '../../types/ids';
 import type { Context } from '../Context';
 import { loadedFrom, type LoadedProject } from '../projects/Drafts';
+import { rebaseProject } from '../projects/rebaseProject';
 import { timeNow } from '../stamps';
 import { settlePendingWrite, type Reading } from './settlePendingWrite';
 
@@ -33,18 +34,6 @@ function firstSight(
     updatedAt: timeNow(),
   };
   return loadedFrom(record, openProject(found.bytes), []);
-}
-
-function rebased(project: LoadedProject, found: Reading): LoadedProject {
-  if (found.content === project.record.content) {
-    return project;
-  }
-  const record = {
-    ...project.record,
-    content: found.content,
-    updatedAt: timeNow(),
-  };
-  return loadedFrom(record, openProject(found.bytes), project.draft.edits);
 }
 
 /** If storage has lost every copy of the project, puts its staged edits on top of `found`. */
@@ -77,7 +66,7 @@ export async function adoptReading(
   number: ProjectNumber,
   bytes: Uint8Array,
 ): Promise<void> {
-  const { content, drafts, units } = context;
+  const { content, drafts, freshReadings, units } = context;
   const id = idOfHome({ serial: unit.serial, number });
   const found = { bytes, content: await content.put(bytes) };
   await recoverMissingFile(context, id, found);
@@ -100,9 +89,13 @@ export async function adoptReading(
       ...project,
       record: { ...project.record, content: settledContent },
     };
+  } else if (found.content === known.content) {
+    project = drafts.current(id);
   } else {
-    project = rebased(drafts.current(id), found);
+    const file = openProject(bytes);
+    project = rebaseProject(units, drafts.current(id), file, found.content);
   }
+  freshReadings.addProject(id);
   if (project.record !== known || known.firmware !== unit.firmware) {
     await drafts.save({
       ...project,

@@ -5,6 +5,7 @@ import {
   changePattern,
 } from '../../../src/music/edits/changes';
 import type { Change } from '../../../src/music/edits/edit';
+import { planSetTempo } from '../../../src/music/edits/sceneEdits';
 import type { Note, Project } from '../../../src/music/project';
 import type { PatternId } from '../../../src/types/ids';
 import { TestApp } from '../../support/app/TestApp';
@@ -52,6 +53,9 @@ export const addToSong = (number: number) =>
   plan(project =>
     changeArrangement(project, { song: [...project.song!, number] }),
   );
+
+export const setTempo = (tempo: number) => (project: Project) =>
+  planSetTempo(project, tempo);
 
 export const doubleBass = plan(project =>
   changePattern(project, 'B01', {

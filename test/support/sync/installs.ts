@@ -4,6 +4,7 @@ import { enableSync } from '../../../src/state/sync';
 import type { KitRecord } from '../../../src/storage/KitStore';
 import { timeNow } from '../../../src/workflows/stamps';
 import { TestApp } from '../app/TestApp';
+import type { FakeUnitOptions } from '../fakeUnit';
 import { MemorySyncStore } from './MemorySyncStore';
 
 /** Runs one cycle on each of `apps`, in order. */
@@ -13,8 +14,11 @@ export async function syncInstalls(...apps: TestApp[]) {
   }
 }
 
-export async function startInstall(store: SyncStore) {
-  const app = new TestApp();
+export async function startInstall(
+  store: SyncStore,
+  options?: FakeUnitOptions,
+) {
+  const app = new TestApp(options);
   app.syncStore = store;
   await app.start();
   await app.run(enableSync());

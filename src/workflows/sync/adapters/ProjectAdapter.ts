@@ -1,16 +1,24 @@
 import equal from 'fast-deep-equal';
 import { openProject } from '../../../formats/project/projectFile';
-import type { SyncRecord } from '../../../formats/sync/SyncRecord';
+import {
+  resolveVersions,
+  type SyncRecord,
+} from '../../../formats/sync/SyncRecord';
 import { draftOf } from '../../../music/edits/draft';
 import { NOTHING_KEPT, withKept } from '../../../music/keptByApp';
 import { slotsUsed } from '../../../music/pads';
+import {
+  earlierVersionStore,
+  getEarlierVersionId,
+} from '../../../storage/EarlierVersionStore';
 import type { ProjectId, ProjectRecord } from '../../../storage/ProjectStore';
 import type { StoredSound } from '../../../storage/SoundStore';
 import type { ContentId } from '../../../types/ids';
 import type { Unsubscribe } from '../../../types/work';
-import type { Context } from '../../Context';
-import { loadedFrom } from '../../projects/Drafts';
+import { loadedFrom, type LoadedProject } from '../../projects/Drafts';
+import { rebaseProject } from '../../projects/rebaseProject';
 import { withNewId } from '../../stamps';
+import type { SyncContext } from '../SyncCycle';
 import { canDecode, hasMatchingAudio } from './contentChecks';
 import {
   buildProjectRecord,
@@ -19,7 +27,7 @@ import {
   selectTrackedFields,
   type ProjectValue,
 } from './projectValue';
-import type { LocalItem, SyncAdapter } from './SyncAdapter';
+import type { LocalBase, LocalItem, SyncAdapter } from './SyncAdapter';
 
 const UNEDITED_FIELDS: Partial<ProjectValue> = {
   name: '',
@@ -31,12 +39,7 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
   readonly parseValue = parseProjectValue;
   readonly selectTrackedFields = selectTrackedFields;
 
-  constructor(
-    private readonly context: Pick<
-      Context,
-      'content' | 'drafts' | 'jobs' | 'link' | 'projectSounds'
-    >,
-  ) {}
+  constructor(private readonly context: SyncContext) {}
 
   listIds(): ProjectId[] {
     return this.context.drafts.views().map(view => view.record.id);
@@ -70,6 +73,9 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
       value: { ...value, sounds },
       updatedAt: record.updatedAt,
       isDefault,
+      equivalentValues: record.statesBeforeClearing?.map(state =>
+        buildProjectValue({ ...record, ...state }),
+      ),
     };
   }
 
@@ -91,7 +97,7 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
     version: SyncRecord,
     expectedValue: ProjectValue | null,
     value: ProjectValue | null,
-    baseContentIds: readonly ContentId[],
+    localBase: LocalBase,
   ): Promise<boolean> {
     const { content, drafts } = this.context;
     const { id } = version;
@@ -105,16 +111,18 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
       return canRemove;
     }
 
-    const record =
-      localRecord && this.hasFresherArchive(localRecord, value, baseContentIds)
-        ? {
-            ...localRecord,
-            name: value.name,
-            kept: value.kept,
-            notWritten: null,
-          }
-        : buildProjectRecord(version, value);
-    const file = openProject(await content.get(record.content));
+    let project = loadedFrom(
+      buildProjectRecord(version, value),
+      openProject(await content.get(value.content)),
+      value.edits.map(withNewId),
+    );
+    if (
+      localRecord?.home &&
+      localRecord.content !== value.content &&
+      (await this.hasFresherArchive(version, value, localBase))
+    ) {
+      project = await this.rebaseOntoLocalArchive(project, localRecord);
+    }
     // No await may separate this check from the save.
     if (
       drafts.record(id) !== localRecord ||
@@ -122,12 +130,12 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
     ) {
       return false;
     }
-    await drafts.save(loadedFrom(record, file, value.edits.map(withNewId)));
+    await drafts.save(project);
     return true;
   }
 
   private buildValue(record: ProjectRecord): ProjectValue {
-    const edits = this.context.drafts.listEdits(record.id);
+    const edits = this.context.drafts.getEdits(record.id);
     return buildProjectValue({ ...record, edits });
   }
 
@@ -144,19 +152,38 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
   }
 
   /** Whether the local read of a unit's project is the later one. Decided without clocks, which may be skewed. */
-  private hasFresherArchive(
-    { home }: ProjectRecord,
+  private async hasFresherArchive(
+    version: SyncRecord,
     incoming: ProjectValue,
-    baseContentIds: readonly ContentId[],
-  ): boolean {
-    if (!home) {
-      return false;
+    { base, baseContentIds }: LocalBase,
+  ): Promise<boolean> {
+    const { freshReadings, records } = this.context;
+    if (
+      freshReadings.hasProject(version.id) ||
+      baseContentIds.includes(incoming.content)
+    ) {
+      return true;
     }
-    const status = this.context.link.status();
-    const isConnected =
-      status.state === 'connected' && status.unit.serial === home.serial;
-    const isIncomingUnchanged = baseContentIds.includes(incoming.content);
-    return isConnected || isIncomingUnchanged;
+    // An author that has seen `base` may have restored the overwritten archive since.
+    const hasSeenBase = base && !resolveVersions(base, version).isConflict;
+    const overwrittenVersion = await earlierVersionStore(records).get(
+      getEarlierVersionId(version.id, incoming.content),
+    );
+    return overwrittenVersion !== null && !hasSeenBase;
+  }
+
+  private async rebaseOntoLocalArchive(
+    incoming: LoadedProject,
+    { content, model, firmware }: ProjectRecord,
+  ): Promise<LoadedProject> {
+    const file = openProject(await this.context.content.get(content));
+    const record = { ...incoming.record, model, firmware };
+    return rebaseProject(
+      this.context.units,
+      { ...incoming, record },
+      file,
+      content,
+    );
   }
 
   private async listCachedSounds(

@@ -1,5 +1,6 @@
 import type { JsonObject } from '../../../formats/jsonObject';
 import type { SyncRecord } from '../../../formats/sync/SyncRecord';
+import type { SyncEntry } from '../../../storage/SyncIndex';
 import type { ContentId } from '../../../types/ids';
 import type { IsoTime } from '../../../types/units';
 import type { Unsubscribe } from '../../../types/work';
@@ -11,7 +12,11 @@ export interface LocalItem<Value = unknown> {
   updatedAt: IsoTime | null;
   /** Holds no work of the user's, so it is not published as a first version. */
   isDefault: boolean;
+  /** Earlier values that differ from `value` by no action of the user's. */
+  equivalentValues?: readonly Value[];
 }
+
+export type LocalBase = Pick<SyncEntry, 'base' | 'baseContentIds'>;
 
 /** Connects one kind of local item to sync. */
 export interface SyncAdapter<Value = unknown> {
@@ -34,7 +39,7 @@ export interface SyncAdapter<Value = unknown> {
     record: SyncRecord,
     expectedValue: Value | null,
     value: Value | null,
-    baseContentIds: readonly ContentId[],
+    localBase: LocalBase,
   ): Promise<boolean>;
 }
 

@@ -1,0 +1,55 @@
+import type { ProjectFile } from '../../formats/project/projectFile';
+import { draftOf } from '../../music/edits/draft';
+import { findWrittenEdits } from '../../music/edits/findWrittenEdits';
+import type { ProjectRecord } from '../../storage/ProjectStore';
+import type { UnitStore } from '../../storage/UnitStore';
+import type { ContentId } from '../../types/ids';
+import { loadedFrom, type LoadedProject } from './Drafts';
+import { writeTargetOf } from './writeTarget';
+
+function isSongOnUnit(
+  units: UnitStore,
+  { home, model, firmware }: ProjectRecord,
+  file: ProjectFile,
+): boolean {
+  const target =
+    home && model && writeTargetOf(units, { ...home, model, firmware });
+  return file.project.song !== null || Boolean(target?.hasSongs);
+}
+
+/**
+ * Moves the staged edits onto `file`, a later reading of the unit, and clears those that it
+ * already holds. `updatedAt` stays, because a reading must not win a sync conflict.
+ */
+export function rebaseProject(
+  units: UnitStore,
+  { record, draft }: LoadedProject,
+  file: ProjectFile,
+  content: ContentId,
+): LoadedProject {
+  const hasSongs = isSongOnUnit(units, record, file);
+  const writtenEdits = findWrittenEdits(draft, file.project, hasSongs);
+  if (writtenEdits.size === 0) {
+    return loadedFrom({ ...record, content }, file, draft.edits);
+  }
+
+  const { staged: committed } = draftOf(
+    draft.stored,
+    draft.edits.filter(edit => writtenEdits.has(edit)),
+  );
+  const kept = {
+    sceneLabels: committed.sceneLabels,
+    song: hasSongs ? record.kept.song : committed.song,
+  };
+  const statesBeforeClearing = [
+    ...(record.statesBeforeClearing ?? []),
+    { kept: record.kept, edits: draft.edits },
+  ];
+  const edits = draft.edits.filter(edit => !writtenEdits.has(edit));
+  const notWritten = edits.length > 0 ? record.notWritten : null;
+  return loadedFrom(
+    { ...record, content, kept, notWritten, statesBeforeClearing },
+    file,
+    edits,
+  );
+}

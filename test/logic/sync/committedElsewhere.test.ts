@@ -1,0 +1,248 @@
+import { planLabelScene } from '../../../src/music/arrange/sceneEdits';
+import { planAddAllScenes } from '../../../src/music/arrange/songEdits';
+import { connect } from '../../../src/state/connection/thunks';
+import type { EditPlan } from '../../../src/state/projects/planning';
+import { chooseProject, refresh } from '../../../src/state/projects/reading';
+import { choiceOfHome } from '../../../src/state/projects/slice';
+import { discard } from '../../../src/state/projects/staging';
+import { disableSync, enableSync } from '../../../src/state/sync';
+import type { TestApp } from '../../support/app/TestApp';
+import type { FakeUnitOptions } from '../../support/fakeUnit';
+import { archiveOf, note } from '../../support/projects/builders';
+import { startInstall, syncInstalls } from '../../support/sync/installs';
+import {
+  add,
+  addToSong,
+  appWithBeat,
+  BEAT,
+  doubleBass,
+  KICK,
+  move,
+  projectOnUnit,
+  setTempo,
+  SNARE,
+} from '../commit/scenario';
+
+const HAT = note({ tick: 24, pad: 4 });
+const CLAP = note({ tick: 288, pad: 5 });
+
+/** Runs one cycle on each of `apps`, and leaves sync off, so that no timer runs another. */
+async function syncOnce(...apps: TestApp[]) {
+  for (const app of apps) {
+    await app.run(enableSync());
+    await syncInstalls(app);
+    await app.run(disableSync());
+  }
+}
+
+/** Both installs have `plans` staged, and `desktop` has the unit. */
+async function startWithSharedEdits(
+  plans: EditPlan[],
+  options?: FakeUnitOptions,
+) {
+  const desktop = await appWithBeat(options);
+  for (const plan of plans) {
+    await desktop.stage(plan);
+  }
+  await syncOnce(desktop);
+  const { clock, sampler } = desktop;
+  const phone = await startInstall(desktop.syncStore, { clock });
+  phone.cable.unplug(phone.sampler);
+  await phone.run(disableSync());
+  await phone.run(chooseProject(desktop.record));
+
+  async function unplugUnit() {
+    desktop.cable.unplug(sampler);
+    phone.cable.unplug(sampler);
+    await desktop.settle();
+  }
+
+  async function moveUnitTo(app: TestApp) {
+    await unplugUnit();
+    app.cable.plug(sampler);
+    await app.run(connect());
+    await app.settle();
+  }
+
+  return { desktop, phone, sampler, moveUnitTo, unplugUnit };
+}
+
+/** `desktop` has committed `plans`, and `phone` has read the unit since without syncing. */
+async function startAfterCommit(plans: EditPlan[], options?: FakeUnitOptions) {
+  const installs = await startWithSharedEdits(plans, options);
+  await installs.desktop.commit();
+  await installs.moveUnitTo(installs.phone);
+  return installs;
+}
+
+function listAppOnlyProjects(app: TestApp) {
+  return app.context.drafts.views().filter(({ record }) => !record.home);
+}
+
+describe('an install that has not synced', () => {
+  test('clears the committed edits when it reads the unit', async () => {
+    const { phone } = await startAfterCommit([add(HAT), doubleBass]);
+    expect(phone.draft.edits).toEqual([]);
+  });
+
+  test('clears them on Refresh after a take into the same pattern', async () => {
+    const app = await appWithBeat();
+    await app.stage(doubleBass);
+    app.sampler.setProject(1, archiveOf(app.draft.staged));
+    app.sampler.record('B', 1, [{ tick: 500, pad: 4 }]);
+    await app.run(refresh(app.record.home!));
+    expect(app.draft.edits).toEqual([]);
+  });
+
+  test('does not apply them again inside Commit', async () => {
+    const app = await appWithBeat();
+    await app.stage(move(SNARE, 120));
+    await app.stage(add({ ...SNARE, velocity: 40 }));
+    await app.stage(doubleBass);
+    const committedBytes = archiveOf(app.draft.staged);
+    app.sampler.setProject(1, committedBytes);
+    const expectedProject = projectOnUnit(app);
+    await app.commit();
+    expect(app.record.notWritten).toBeNull();
+    expect(projectOnUnit(app)).toEqual(expectedProject);
+  });
+
+  test('keeps a later edit of its own staged', async () => {
+    const { desktop, phone, moveUnitTo } = await startWithSharedEdits([
+      add(HAT),
+    ]);
+    await phone.stage(move(HAT, 48));
+    const [, laterEdit] = phone.draft.edits;
+    await desktop.commit();
+    await moveUnitTo(phone);
+    expect(phone.draft.edits).toEqual([laterEdit]);
+  });
+
+  test('keeps the scene name of a cleared edit', async () => {
+    const label = { name: 'Hook', colour: 3 };
+    const { phone } = await startAfterCommit([
+      project => planLabelScene(project, 2, label),
+      addToSong(2),
+    ]);
+    expect(phone.draft).toMatchObject({
+      edits: [],
+      stored: { sceneLabels: { 2: label } },
+    });
+  });
+
+  test('keeps a song edit staged if the unit stores no song', async () => {
+    const contents = {
+      projects: { 1: archiveOf({ ...BEAT, song: null }, 'ep1320') },
+      sounds: {},
+    };
+    const { phone } = await startAfterCommit([planAddAllScenes, add(HAT)], {
+      model: 'ep1320',
+      contents,
+    });
+    expect(phone.draft.edits).toHaveLength(1);
+    expect(phone.draft.staged.song).toEqual([1, 2]);
+  });
+});
+
+describe('clearing committed edits', () => {
+  test('is no conflict with later work, even after a restart', async () => {
+    const { desktop, phone } = await startAfterCommit([add(HAT)]);
+    await desktop.stage(add(CLAP));
+    await phone.reload();
+    await syncOnce(phone, desktop, phone);
+    expect(phone.draft.staged.patterns.A01!.events).toContainEqual(CLAP);
+    expect(listAppOnlyProjects(phone)).toEqual([]);
+  });
+
+  test('does not make an older edit win against a newer one', async () => {
+    const { desktop, phone, moveUnitTo } = await startWithSharedEdits([
+      add(HAT),
+    ]);
+    await phone.stage(setTempo(80));
+    await desktop.commit();
+    await desktop.stage(setTempo(140));
+    await moveUnitTo(phone);
+    await syncOnce(phone, desktop);
+    expect(desktop.draft.staged.tempo).toBe(140);
+  });
+
+  test('does not hide the next edit from sync', async () => {
+    const { desktop, phone } = await startAfterCommit([add(HAT)]);
+    await phone.stage(add(CLAP));
+    await syncOnce(phone, desktop);
+    expect(desktop.draft.staged.patterns.A01!.events).toContainEqual(CLAP);
+  });
+
+  test('does not hide a Discard of the remaining edits from sync', async () => {
+    const { desktop, phone, sampler } = await startWithSharedEdits([
+      setTempo(100),
+      add(HAT),
+    ]);
+    sampler.setProject(1, archiveOf({ ...BEAT, tempo: 100 }));
+    await desktop.run(refresh(desktop.record.home!));
+    await desktop.run(discard());
+    await syncOnce(desktop, phone);
+    expect(phone.draft.edits).toEqual([]);
+  });
+});
+
+describe('an incoming version that still has the committed edits', () => {
+  async function startWithConcurrentEdit() {
+    const installs = await startWithSharedEdits([doubleBass, move(KICK, 12)]);
+    await installs.desktop.commit();
+    await installs.phone.stage(setTempo(140));
+    return installs;
+  }
+
+  test('stages only its new edit while the unit is connected', async () => {
+    const { desktop, phone } = await startWithConcurrentEdit();
+    await syncOnce(desktop, phone, desktop);
+    expect(desktop.draft.edits).toMatchObject([{ title: 'Set the tempo' }]);
+  });
+
+  test('stages only its new edit after the unit is unplugged', async () => {
+    const { desktop, phone, unplugUnit } = await startWithConcurrentEdit();
+    await unplugUnit();
+    await syncOnce(desktop, phone, desktop);
+    expect(desktop.draft.edits).toMatchObject([{ title: 'Set the tempo' }]);
+  });
+
+  test('is not published again without them', async () => {
+    const { desktop, phone } = await startWithConcurrentEdit();
+    await syncOnce(desktop, phone, desktop);
+    const pushContent = jest.spyOn(desktop.syncStore, 'pushContent');
+    await syncOnce(desktop);
+    expect(pushContent).not.toHaveBeenCalled();
+  });
+});
+
+describe('an incoming edit that only a stale archive holds', () => {
+  /** `phone` has read a tempo set on the unit, and staged the tempo that `desktop` last read. */
+  async function startWithRevertingEdit() {
+    const installs = await startWithSharedEdits([add(HAT)]);
+    const { phone, sampler, moveUnitTo } = installs;
+    sampler.setProject(1, archiveOf({ ...BEAT, tempo: 140 }));
+    await moveUnitTo(phone);
+    await phone.stage(setTempo(BEAT.tempo));
+    await syncOnce(phone);
+    return installs;
+  }
+
+  test('stays staged without the unit', async () => {
+    const { desktop } = await startWithRevertingEdit();
+    await syncOnce(desktop);
+    expect(desktop.draft.edits).toHaveLength(2);
+  });
+
+  test('stays staged if the unit is connected but not read yet', async () => {
+    const { desktop, moveUnitTo } = await startWithRevertingEdit();
+    const { id, home } = desktop.record;
+    await desktop.run(chooseProject(choiceOfHome({ ...home!, number: 2 })));
+    desktop.context.prefetchGate.pauseReads();
+    await moveUnitTo(desktop);
+    await syncOnce(desktop);
+    const { draft } = desktop.context.drafts.current(id);
+    expect(draft.stored.tempo).toBe(140);
+    expect(draft.edits).toHaveLength(2);
+  });
+});
