@@ -52,7 +52,11 @@ export class DirectorySyncStore implements SyncStore {
     this.directory = guardDirectory(dependencies.directory, dependencies.clock);
   }
 
-  async push(records: readonly SyncRecord[]): Promise<void> {
+  async push(
+    records: readonly SyncRecord[],
+    since: SyncCursor = {},
+  ): Promise<SyncCursor> {
+    const cursor = { ...since };
     const installId = await this.loadInstallId();
     for (let start = 0; start < records.length; start += MAX_RECORDS_PER_FILE) {
       const bytes = encodeChangeFile(
@@ -61,7 +65,10 @@ export class DirectorySyncStore implements SyncStore {
       const checksum = await this.dependencies.files.digest(bytes);
       const pagePath = await findOpenPagePath(this.directory, installId);
       await this.directory.writeFile(`${pagePath}/${checksum}.json`, bytes);
+      // A repeated push can write a file that has already been pulled.
+      cursor[pagePath] = [...new Set(cursor[pagePath]).add(checksum)];
     }
+    return cursor;
   }
 
   async pull(since: SyncCursor): Promise<PullResult> {

@@ -1,11 +1,11 @@
 import type { Resolution, SyncRecord } from '../formats/sync/SyncRecord';
 import type { ContentId } from '../types/ids';
 
-/** The changes that have been pulled, by page. Only the store interprets it; `{}` is the beginning. */
+/** The changes that have been pulled or pushed, by page. Only the store interprets it; `{}` is the beginning. */
 export type SyncCursor = Readonly<Record<string, readonly string[]>>;
 
 export interface PullResult {
-  /** In any order, possibly repeated, and including this install's own. */
+  /** In any order, and possibly repeated or this install's own. */
   records: SyncRecord[];
   /** Shares the unchanged pages of `since`. */
   cursor: SyncCursor;
@@ -15,8 +15,8 @@ export interface PullResult {
 
 /** Append-only storage that a user's installs share. Failures have the code `sync`. */
 export interface SyncStore {
-  /** Push the content files that `records` refer to first. Repeating a push is harmless. */
-  push(records: readonly SyncRecord[]): Promise<void>;
+  /** Resolves with `since` advanced past `records`. Push their content files first. Repeating a push is harmless. */
+  push(records: readonly SyncRecord[], since?: SyncCursor): Promise<SyncCursor>;
   pull(since: SyncCursor): Promise<PullResult>;
   resolve(local: SyncRecord, remote: SyncRecord): Resolution;
   pushContent(id: ContentId, bytes: Uint8Array): Promise<void>;

@@ -1,4 +1,5 @@
 import equal from 'fast-deep-equal';
+import { isIsoTime } from '../formats/sync/validators';
 import {
   FACTORY_PAD_SETTINGS,
   isDefaultPadSettings,
@@ -9,6 +10,7 @@ import { failingAs } from '../text/storageErrors';
 import { MODELS } from '../types/ids';
 import type { Model } from '../types/ids';
 import { Listeners } from '../types/Listeners';
+import type { IsoTime } from '../types/units';
 import { Turns } from './Turns';
 
 export interface Settings {
@@ -68,6 +70,11 @@ const CHECKS: Record<keyof Settings, Check> = {
 
 export const SETTINGS_KEY = 'padloft.settings';
 
+/** Each time is stored beside its setting, so that both change in one write. */
+function getTimeKey(key: string): string {
+  return `${key}.updatedAt`;
+}
+
 export class SettingsStore {
   private readonly store: KeyValueStore;
   private readonly turns = new Turns();
@@ -87,10 +94,28 @@ export class SettingsStore {
     return this.turns.take(async () => withDefaults(await this.stored()));
   }
 
+  /** `updatedAt` is the time of the last `update` of `key`, or null if none is stored. */
+  loadSetting(
+    key: keyof Settings,
+  ): Promise<{ value: unknown; updatedAt: IsoTime | null }> {
+    return this.turns.take(async () => {
+      const stored = await this.stored();
+      const time = stored[getTimeKey(key)];
+      return {
+        value: withDefaults(stored)[key],
+        updatedAt: isIsoTime(time) ? (time as IsoTime) : null,
+      };
+    });
+  }
+
   /** Keeps every other key, even those that only a newer Padloft knows. */
   update(changes: Partial<Settings>): Promise<Settings> {
+    const now = new Date().toISOString();
+    const times = Object.fromEntries(
+      Object.keys(changes).map(key => [getTimeKey(key), now]),
+    );
     return this.turns.take(async () => {
-      const settings = await this.writeChanges(changes);
+      const settings = await this.writeChanges({ ...changes, ...times });
       this.updates.emit(changes);
       return settings;
     });

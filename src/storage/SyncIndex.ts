@@ -1,4 +1,9 @@
-import type { SyncRecord } from '../formats/sync/SyncRecord';
+import {
+  getOriginalId,
+  includesVersion,
+  isCopyId,
+  type SyncRecord,
+} from '../formats/sync/SyncRecord';
 import type { SyncCursor } from '../services/SyncStore';
 import type { ContentId } from '../types/ids';
 import type { Records, Table } from './Records';
@@ -13,8 +18,10 @@ export interface SyncEntry extends ItemAddress {
   base: SyncRecord | null;
   /** The local item's checksum at `base`. Null if it was absent. */
   baseChecksum: ContentId | null;
-  /** The content files of `base`, which need no upload. */
+  /** The content files of `base`. */
   baseContentIds: readonly ContentId[];
+  /** The store may lack `base` or its content files, because another directory was picked. */
+  needsUpload?: boolean;
   /** Versions that have not been pushed. */
   outbox: readonly SyncRecord[];
 }
@@ -28,12 +35,28 @@ export function getItemKey({ kind, id }: ItemAddress): string {
   return `${kind}/${id}`;
 }
 
+function createEmptyEntry({ kind, id }: ItemAddress): SyncEntry {
+  return {
+    kind,
+    id,
+    heads: [],
+    base: null,
+    baseChecksum: null,
+    baseContentIds: [],
+    outbox: [],
+  };
+}
+
 export function hasUnappliedWinner({
   heads: [winner],
   base,
 }: SyncEntry): boolean {
-  const { branch, vector } = winner;
-  return base?.branch !== branch || base.vector[branch] !== vector[branch];
+  return winner !== undefined && !(base && includesVersion(base, winner));
+}
+
+/** Whether the store has neither `base` nor a descendant, so that only the local item holds it. */
+export function isBaseMissing({ base, heads }: SyncEntry): boolean {
+  return base !== null && !heads.some(head => includesVersion(head, base));
 }
 
 /** The durable sync state, mirrored in memory. The mirror changes only after a durable write. */
@@ -72,18 +95,8 @@ export class SyncIndex {
   }
 
   /** An item that was never synced has an entry without versions. */
-  getEntry({ kind, id }: ItemAddress): SyncEntry {
-    return (
-      this.entries.get(getItemKey({ kind, id })) ?? {
-        kind,
-        id,
-        heads: [],
-        base: null,
-        baseChecksum: null,
-        baseContentIds: [],
-        outbox: [],
-      }
-    );
+  getEntry(address: ItemAddress): SyncEntry {
+    return this.entries.get(getItemKey(address)) ?? createEmptyEntry(address);
   }
 
   listEntries(): SyncEntry[] {
@@ -116,13 +129,24 @@ export class SyncIndex {
     this.cursor = cursor;
   }
 
-  async clearAll(): Promise<void> {
+  /** Forgets what the store holds. Each `base` stays, so that its ancestors in another store are no conflicts. */
+  async resetStoreState(): Promise<void> {
+    // A base can supersede a loser. If its copy has not been applied, the loser must conflict again.
+    const idsWithUnappliedCopy = new Set(
+      this.listPendingEntries()
+        .filter(entry => hasUnappliedWinner(entry) && isCopyId(entry.id))
+        .map(entry => getOriginalId(entry.id)),
+    );
+    const entries = this.listEntries().map(entry =>
+      entry.base && !idsWithUnappliedCopy.has(getOriginalId(entry.id))
+        ? { ...entry, heads: [], outbox: [], needsUpload: true }
+        : createEmptyEntry(entry),
+    );
     await this.records.write([
-      ...[...this.entries.keys()].map(key => this.entryTable.remove(key)),
+      ...entries.map(entry => this.entryTable.put(entry)),
       ...Object.keys(this.cursor).map(id => this.cursorTable.remove(id)),
     ]);
-    this.entries.clear();
-    this.pendingEntries.clear();
+    entries.forEach(entry => this.cacheEntry(entry));
     this.cursor = {};
   }
 

@@ -27,9 +27,16 @@ export interface Resolution {
   isConflict: boolean;
 }
 
+/** The `updatedAt` of a first version whose time is unknown. It loses to every dated change. */
+export const UNKNOWN_TIME: IsoTime = new Date(0).toISOString();
+
 const COPY_ID_SEPARATOR = '~';
 
-function includesVersion(record: SyncRecord, ancestor: SyncRecord): boolean {
+/** Whether `record` is `ancestor` or descends from it. */
+export function includesVersion(
+  record: SyncRecord,
+  ancestor: SyncRecord,
+): boolean {
   return (
     (record.vector[ancestor.branch] ?? 0) >= ancestor.vector[ancestor.branch]
   );
@@ -76,6 +83,10 @@ export function buildConflictCopy(loser: SyncRecord, kind: string): SyncRecord {
     vector: { [branch]: vector[branch] },
     isConflictCopy: true,
   };
+}
+
+export function isCopyId(id: string): boolean {
+  return id.includes(COPY_ID_SEPARATOR);
 }
 
 export function getOriginalId(copyId: string): string {

@@ -1,4 +1,4 @@
-import type { SyncRecord } from '../../formats/sync/SyncRecord';
+import { UNKNOWN_TIME, type SyncRecord } from '../../formats/sync/SyncRecord';
 import {
   getItemKey,
   hasUnappliedWinner,
@@ -34,12 +34,20 @@ function convertToItemFailure(error: unknown): Failure {
   return toFailure(error);
 }
 
-async function pushOutbox({ store, index }: SyncCycle): Promise<void> {
+async function pushOutbox({ store, index, signal }: SyncCycle): Promise<void> {
   const entries = index
     .listPendingEntries()
     .filter(entry => entry.outbox.length > 0);
-  await store.push(entries.flatMap(entry => entry.outbox));
-  await index.saveEntries(entries.map(entry => ({ ...entry, outbox: [] })));
+  const cursor = await store.push(
+    entries.flatMap(entry => entry.outbox),
+    index.getCursor(),
+  );
+  // Another directory may have been picked since the content files were uploaded.
+  throwIfCancelled(signal);
+  await index.saveEntries(
+    entries.map(entry => ({ ...entry, outbox: [] })),
+    cursor,
+  );
 }
 
 /** Reconciles the local items with the store. A cycle visits only the items that changed on either side. */
@@ -88,12 +96,12 @@ export class Reconciler {
     const localItems = [...adapters].flatMap(([kind, adapter]) =>
       adapter.listIds().map(id => ({ kind, id })),
     );
-    const isClean = (address: ItemAddress): boolean =>
-      !this.dirtyItems.has(getItemKey(address));
-    localItems.filter(isClean).forEach(address => this.markDirty(address));
-    // The time of these deletions is unknown. The current time would beat every later edit.
-    for (const entry of index.listEntries().filter(isClean)) {
-      this.markDirty(entry, entry.base?.updatedAt);
+    for (const address of [...localItems, ...index.listEntries()]) {
+      if (!this.dirtyItems.has(getItemKey(address))) {
+        // The time of a change found this way is unknown. The current time would beat every later edit.
+        const { base } = index.getEntry(address);
+        this.markDirty(address, base?.updatedAt ?? UNKNOWN_TIME);
+      }
     }
   }
 

@@ -82,8 +82,15 @@ export class SyncEngine {
   adoptDirectory(): Promise<void> {
     return this.cycleQueue.take(async () => {
       const index = await this.loadIndex();
-      if (!(await this.store.hasHistory(index.getCursor()))) {
-        await index.clearAll();
+      // The content files of these versions may be in the previous directory only.
+      const hasUnpushedVersions = index
+        .listPendingEntries()
+        .some(entry => entry.outbox.length > 0);
+      if (
+        hasUnpushedVersions ||
+        !(await this.store.hasHistory(index.getCursor()))
+      ) {
+        await index.resetStoreState();
       }
     });
   }

@@ -1,5 +1,5 @@
 import { parseJsonObject } from '../../formats/jsonObject';
-import type { SyncEntry } from '../../storage/SyncIndex';
+import { isBaseMissing, type SyncEntry } from '../../storage/SyncIndex';
 import type { ContentId } from '../../types/ids';
 import { throwIfCancelled } from '../../types/work';
 import type { SyncAdapter } from './adapters/SyncAdapter';
@@ -42,7 +42,8 @@ async function replaceLocalItem(
       : await computeChecksum(cycle, adapter, entry.id, value);
   const { item, checksum } = await readLocalState(cycle, adapter, entry);
   throwIfCancelled(cycle.signal);
-  if (checksum !== entry.baseChecksum || cycle.context.jobs.isBusy()) {
+  const isUnpublished = checksum !== entry.baseChecksum || isBaseMissing(entry);
+  if (isUnpublished || cycle.context.jobs.isBusy()) {
     return 'deferred';
   }
   const isReplaced = await adapter.replaceItem(
@@ -55,7 +56,13 @@ async function replaceLocalItem(
     return 'deferred';
   }
   await cycle.index.saveEntries([
-    { ...entry, base: winner, baseChecksum, baseContentIds: contentIds },
+    {
+      ...entry,
+      base: winner,
+      baseChecksum,
+      baseContentIds: contentIds,
+      needsUpload: false,
+    },
   ]);
   return 'applied';
 }

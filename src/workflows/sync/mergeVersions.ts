@@ -4,6 +4,8 @@ import {
 } from '../../formats/sync/SyncRecord';
 import type { SyncStore } from '../../services/SyncStore';
 import { getItemKey, type SyncEntry } from '../../storage/SyncIndex';
+import { createVersion } from './createVersion';
+import { findDuplicateCopies } from './findDuplicateCopies';
 import type { SyncCycle } from './SyncCycle';
 
 /** Returns the new heads with the winner first, or null if `heads` already include `record`. */
@@ -41,10 +43,11 @@ function listConflictLosers([
  * `unsavedEntries` take precedence over the index.
  */
 export function mergeVersions(
-  { store, index, adapters }: SyncCycle,
+  cycle: SyncCycle,
   records: readonly SyncRecord[],
   unsavedEntries: readonly SyncEntry[] = [],
 ): SyncEntry[] {
+  const { store, index, adapters } = cycle;
   const changedEntries = new Map(
     unsavedEntries.map(entry => [getItemKey(entry), entry]),
   );
@@ -92,6 +95,12 @@ export function mergeVersions(
         addVersion(buildCopy(loser), { needsPush: true });
       }
     }
+  }
+  for (const copy of findDuplicateCopies(cycle, changedEntries)) {
+    const entry = { ...getEntry(copy), base: copy };
+    addVersion(createVersion(cycle, entry, null, copy.updatedAt), {
+      needsPush: true,
+    });
   }
   return [...changedEntries.values()];
 }

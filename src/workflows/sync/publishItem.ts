@@ -1,61 +1,20 @@
 import { strToU8 } from 'fflate';
 import { parseJsonObject } from '../../formats/jsonObject';
 import {
-  buildNextVector,
-  type BranchId,
+  includesVersion,
   type SyncRecord,
 } from '../../formats/sync/SyncRecord';
 import { MAX_SYNC_FILE_SIZE } from '../../services/SyncDirectory';
-import type { SyncEntry } from '../../storage/SyncIndex';
+import { isBaseMissing, type SyncEntry } from '../../storage/SyncIndex';
 import { AppError } from '../../types/errors';
 import type { ContentId } from '../../types/ids';
 import type { IsoTime } from '../../types/units';
 import { throwIfCancelled } from '../../types/work';
-import { newId } from '../stamps';
 import type { SyncAdapter } from './adapters/SyncAdapter';
+import { createVersion } from './createVersion';
 import { computeChecksum, readLocalState } from './localState';
 import { mergeVersions } from './mergeVersions';
 import type { SyncCycle } from './SyncCycle';
-
-/**
- * The versions created since the app started. Only these continue their branch, so two installs
- * restored from one device backup never give different versions the same number.
- */
-const createdVersions = new WeakSet<SyncRecord>();
-
-function createBranchId(): BranchId {
-  return newId().replace(/-/g, '').slice(-16);
-}
-
-function createVersion(
-  { store }: SyncCycle,
-  { kind, id, base, heads }: SyncEntry,
-  valueId: ContentId | null,
-  updatedAt: IsoTime,
-): SyncRecord {
-  // Only losers have conflict copies. The winner has none, so it stays concurrent unless it is `base`.
-  const losers = heads.slice(1);
-  const parents = base
-    ? [
-        base,
-        ...losers.filter(head => store.resolve(base, head).winner === base),
-      ]
-    : [];
-  const branch =
-    base && createdVersions.has(base) ? base.branch : createBranchId();
-  const vector = buildNextVector(parents, branch);
-  const version = {
-    kind,
-    id,
-    branch,
-    vector,
-    updatedAt,
-    valueId,
-    isConflictCopy: false,
-  };
-  createdVersions.add(version);
-  return version;
-}
 
 /** Uploads `contentIds` and then the JSON of `value`, whose id is the result. */
 async function uploadValue(
@@ -98,7 +57,46 @@ async function hasChecksum(
   );
 }
 
-/** Puts a new version in the outbox if the local item has changed. `changedAt` dates an item without `updatedAt`. */
+function isBaseSuperseded({ base, heads }: SyncEntry): boolean {
+  return (
+    base !== null &&
+    heads.some(
+      head => includesVersion(head, base) && !includesVersion(base, head),
+    )
+  );
+}
+
+/** A known version that already has the local item's value, whose files must have been uploaded. */
+async function findEqualVersion(
+  cycle: SyncCycle,
+  adapter: SyncAdapter,
+  entry: SyncEntry,
+  valueId: ContentId | null,
+  checksum: ContentId | null,
+): Promise<SyncRecord | null> {
+  const {
+    base,
+    baseChecksum,
+    heads: [winner],
+  } = entry;
+  if (base && checksum === baseChecksum) {
+    // An applied value cannot always be encoded to its author's bytes again.
+    const hasValue =
+      base.valueId === null ||
+      (await cycle.store.pullContent(base.valueId)) !== null;
+    return hasValue ? base : null;
+  }
+  if (!winner || isBaseMissing(entry)) {
+    return null;
+  }
+  // Applying a conflict copy changes its name, so equal bytes are not an equal item.
+  const equalsWinner =
+    (winner.valueId === valueId && !winner.isConflictCopy) ||
+    (await hasChecksum(cycle, adapter, winner, checksum));
+  return equalsWinner ? winner : null;
+}
+
+/** Puts a version in the outbox if the store lacks the local item. `changedAt` dates an item without `updatedAt`. */
 export async function publishItem(
   cycle: SyncCycle,
   adapter: SyncAdapter,
@@ -106,41 +104,30 @@ export async function publishItem(
   changedAt: IsoTime,
 ): Promise<void> {
   const { item, checksum } = await readLocalState(cycle, adapter, entry);
-  if (checksum === entry.baseChecksum) {
+  const needsBaseUpload = entry.needsUpload && !isBaseSuperseded(entry);
+  if (checksum === entry.baseChecksum && !needsBaseUpload) {
     return;
   }
   const contentIds = (item && adapter.listContentIds?.(item.value)) ?? [];
   const newContentIds = contentIds.filter(
-    id => !entry.baseContentIds.includes(id),
+    id => entry.needsUpload || !entry.baseContentIds.includes(id),
   );
   const valueId = item && (await uploadValue(cycle, item.value, newContentIds));
+  const version =
+    (await findEqualVersion(cycle, adapter, entry, valueId, checksum)) ??
+    createVersion(cycle, entry, valueId, item?.updatedAt ?? changedAt);
+
   const updatedEntry = {
     ...entry,
+    base: version,
     baseChecksum: checksum,
     baseContentIds: contentIds,
+    needsUpload: false,
   };
-
-  const [winner] = entry.heads;
-  const equalsWinner =
-    winner &&
-    (winner.valueId === valueId ||
-      (await hasChecksum(cycle, adapter, winner, checksum)));
-  if (equalsWinner) {
-    await cycle.index.saveEntries([{ ...updatedEntry, base: winner }]);
-    return;
-  }
-  const version = createVersion(
-    cycle,
-    entry,
-    valueId,
-    item?.updatedAt ?? changedAt,
-  );
-  const outbox = [...entry.outbox, version];
+  const outbox = isBaseMissing(updatedEntry)
+    ? [...entry.outbox, version]
+    : entry.outbox;
   await cycle.index.saveEntries(
-    mergeVersions(
-      cycle,
-      [version],
-      [{ ...updatedEntry, base: version, outbox }],
-    ),
+    mergeVersions(cycle, [version], [{ ...updatedEntry, outbox }]),
   );
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { pickSyncDirectory } from '../../../src/state/sync';
 import type { TestApp } from '../../support/app/TestApp';
 import { createSine } from '../../support/audio/tones';
 import { FAULTS, FaultyDirectory } from '../../support/sync/FaultyDirectory';
@@ -27,6 +28,7 @@ const anyStep = fc.record({
     'sync',
     'sync',
     'restart',
+    'pick',
   ),
   installIndex: fc.nat(INSTALL_COUNT - 1),
   kitIndex: fc.nat(5),
@@ -74,6 +76,12 @@ async function runSteps(installs: Install[], steps: Step[]) {
     const { app, view, skewMinutes } = installs[step.installIndex];
     view.faults = [...step.faults];
     if (step.action === 'sync') {
+      await syncInstalls(app);
+      continue;
+    }
+    if (step.action === 'pick') {
+      // A late listing makes the directory look like a stale copy.
+      await app.run(pickSyncDirectory());
       await syncInstalls(app);
       continue;
     }

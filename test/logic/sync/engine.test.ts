@@ -11,20 +11,15 @@ import { timeNow } from '../../../src/workflows/stamps';
 import { createSine } from '../../support/audio/tones';
 import { buildGrooveFile } from '../../support/midiFiles';
 import {
+  findCopyId,
   getTimeFromNow,
   listKitNames,
   saveKit,
   startInstall,
   startTwoInstalls,
+  startWithSharedKit,
   syncInstalls,
 } from '../../support/sync/installs';
-
-async function startWithSharedKit() {
-  const installs = await startTwoInstalls();
-  await saveKit(installs.phone, { name: 'Shared' });
-  await syncInstalls(installs.phone, installs.tablet);
-  return installs;
-}
 
 describe('synced items', () => {
   test('a snapshot arrives with its audio', async () => {
@@ -135,12 +130,19 @@ describe('conflicts', () => {
     await saveKit(phone, { name: 'Newer', updatedAt: getTimeFromNow(2) });
     await saveKit(tablet, { name: 'Older' });
     await syncInstalls(phone, tablet);
-    const copy = tablet.context.kits
-      .listRecords()
-      .find(kit => kit.id !== 'kit')!;
-    await tablet.context.kits.removeRecord(copy.id);
+    await tablet.context.kits.removeRecord(findCopyId(tablet));
     await syncInstalls(tablet);
     expect(listKitNames(await startInstall(store))).toEqual(['Newer']);
+  });
+
+  test('removing the suffix from the name of a copy is synced', async () => {
+    const { phone, tablet } = await startWithSharedKit();
+    await saveKit(phone, { name: 'Newer', updatedAt: getTimeFromNow(2) });
+    await saveKit(tablet, { name: 'Older' });
+    await syncInstalls(phone, tablet);
+    await saveKit(tablet, { id: findCopyId(tablet), name: 'Older' });
+    await syncInstalls(tablet, phone);
+    expect(listKitNames(phone)).toEqual(['Newer', 'Older']);
   });
 
   test('a later edit on a slow clock is no conflict', async () => {

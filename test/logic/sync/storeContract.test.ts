@@ -78,6 +78,12 @@ describe.each([
     }
   });
 
+  test('advances the cursor past its own push only', async () => {
+    await writer.push([OLDER]);
+    const cursor = await reader.push([NEWER], {});
+    expect((await reader.pull(cursor)).records).toEqual([OLDER]);
+  });
+
   test('pulls pushed content', async () => {
     await writer.pushContent(CONTENT.id, CONTENT.bytes);
     expect(await reader.pullContent(CONTENT.id)).toEqual(CONTENT.bytes);

@@ -14,11 +14,14 @@ export class MemorySyncStore implements SyncStore {
   readonly resolve = resolveVersions;
   isReachable = true;
 
-  async push(records: readonly SyncRecord[]) {
-    if (records.length > 0) {
-      this.assertReachable();
-      this.batches.set(newId(), JSON.stringify(records));
+  async push(records: readonly SyncRecord[], since: SyncCursor = {}) {
+    if (records.length === 0) {
+      return since;
     }
+    this.assertReachable();
+    const batchId = newId();
+    this.batches.set(batchId, JSON.stringify(records));
+    return { batches: [...(since.batches ?? []), batchId] };
   }
 
   async pull(since: SyncCursor) {
@@ -45,6 +48,12 @@ export class MemorySyncStore implements SyncStore {
   async hasHistory(cursor: SyncCursor) {
     this.assertReachable();
     return cursor.batches?.every(id => this.batches.has(id)) ?? false;
+  }
+
+  /** Delivers the files of `source`, as a drive does between the replicas of a directory. */
+  receiveFiles(source: MemorySyncStore) {
+    source.batches.forEach((json, id) => this.batches.set(id, json));
+    source.contents.forEach((bytes, id) => this.contents.set(id, bytes));
   }
 
   private assertReachable() {

@@ -36,6 +36,11 @@ export class NodeSyncDirectory implements SyncDirectory {
       .filter(name => fs.statSync(path.join(this.root, name)).isFile());
   }
 
+  replaceFiles(source: NodeSyncDirectory) {
+    this.removeAll();
+    fs.cpSync(source.root, this.root, { recursive: true });
+  }
+
   removeAll() {
     fs.rmSync(this.root, { recursive: true, force: true });
   }

@@ -49,11 +49,22 @@ export function saveKit(app: TestApp, fields: Partial<KitRecord>) {
   });
 }
 
+export async function startWithSharedKit() {
+  const installs = await startTwoInstalls();
+  await saveKit(installs.phone, { name: 'Shared' });
+  await syncInstalls(installs.phone, installs.tablet);
+  return installs;
+}
+
 export function listKitNames(app: TestApp) {
   return app.context.kits
     .listRecords()
     .map(kit => kit.name)
     .sort();
+}
+
+export function findCopyId(app: TestApp) {
+  return app.context.kits.listRecords().find(kit => kit.id !== 'kit')!.id;
 }
 
 export function getTimeFromNow(offsetMinutes: number) {

@@ -7,7 +7,7 @@ import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { getOriginalId } from '../../../formats/sync/SyncRecord';
+import { getOriginalId, UNKNOWN_TIME } from '../../../formats/sync/SyncRecord';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { MODEL_NAMES } from '../../../music/models';
@@ -52,6 +52,13 @@ function formatCopyValue({
   }
 }
 
+function formatCopyDetail(copy: PreferenceCopyRecord): string {
+  const value = formatCopyValue(copy);
+  return copy.updatedAt === UNKNOWN_TIME
+    ? value
+    : `${value}\n${format(copy.updatedAt, 'd MMM yyyy, HH:mm')}`;
+}
+
 export function PreferenceCopiesSection(): ReactElement | null {
   const dispatch = useAppDispatch();
   const { preferenceCopies } = useWorkflows();
@@ -71,7 +78,7 @@ export function PreferenceCopiesSection(): ReactElement | null {
             <Row
               key={copy.id}
               title={title}
-              detail={`${formatCopyValue(copy)}\n${format(copy.updatedAt, 'd MMM yyyy, HH:mm')}`}
+              detail={formatCopyDetail(copy)}
               actions={
                 <>
                   <IconButton

@@ -51,10 +51,10 @@ export function createSettingAdapter(
       if (!isSyncedSettingKey(key)) {
         return null;
       }
-      const setting = (await settings.load())[key];
+      const { value: setting, updatedAt } = await settings.loadSetting(key);
       return {
         value: { setting },
-        updatedAt: null,
+        updatedAt,
         isDefault: equal(setting, DEFAULT_SETTINGS[key]),
       };
     },
