@@ -19,6 +19,8 @@ export interface PendingWrite {
   intended: ContentId;
   /** What the unit held that is known to be no newer music: the old project, or a bad copy of ours. */
   replaced: ContentId;
+  /** Present unless the write is a commit. `base` is the stored version that `intended` replaces. */
+  operation?: { base: ContentId; reason: string };
   /** The staged edits that `intended` includes. */
   editIds: string[];
   /** Staged in place of `editIds`, for a write that moves the notes which those edits refer to. */

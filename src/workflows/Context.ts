@@ -17,6 +17,10 @@ import {
 } from '../storage/NoteTemplateStore';
 import { PadOverrideStore } from '../storage/PadOverrideStore';
 import {
+  openPadSetupStore,
+  type PadSetupRecord,
+} from '../storage/PadSetupStore';
+import {
   openPreferenceCopyStore,
   type PreferenceCopyRecord,
 } from '../storage/PreferenceCopyStore';
@@ -26,10 +30,7 @@ import {
   type RecordingRecord,
 } from '../storage/RecordingStore';
 import { openRecords, type Records } from '../storage/Records';
-import {
-  openPadSetupStore,
-  type PadSetupRecord,
-} from '../storage/PadSetupStore';
+import { SaveRetrier } from '../storage/SaveRetrier';
 import { SettingsStore } from '../storage/SettingsStore';
 import { SoundStore } from '../storage/SoundStore';
 import { UnitStore } from '../storage/UnitStore';
@@ -66,6 +67,7 @@ export interface Context {
   records: Records;
   content: ContentStore;
   fileReclaimer: FileReclaimer;
+  saveRetrier: SaveRetrier;
   settings: SettingsStore;
   units: UnitStore;
   backups: BackupLibrary;
@@ -104,7 +106,8 @@ export async function openContext(services: Services): Promise<Context> {
   const jobs = new JobRunner(services.clock, services.host);
   const sounds = new SoundStore(records);
   const soundCache = await SoundCache.open(records, sounds);
-  const drafts = await Drafts.open(records, records.contents);
+  const saveRetrier = new SaveRetrier(services.clock);
+  const drafts = await Drafts.open(records, records.contents, saveRetrier);
   const projectSounds = new ProjectSounds(link, soundCache, sounds);
   const overrideStore = await PadOverrideStore.open(records);
   const padOverrides = new PadOverrides(link, overrideStore, services.clock);
@@ -126,6 +129,7 @@ export async function openContext(services: Services): Promise<Context> {
     records,
     content: records.contents,
     fileReclaimer: new FileReclaimer(records.contents, jobs),
+    saveRetrier,
     settings: new SettingsStore(services.keyValues),
     units,
     backups: await BackupLibrary.open(records),
@@ -147,6 +151,7 @@ export async function openContext(services: Services): Promise<Context> {
     sampleRecorder: new SampleRecorder({
       inputMonitor,
       recordings,
+      saveRetrier,
       services,
       sounds,
     }),
@@ -182,6 +187,7 @@ export async function closeContext({
   player,
   preview,
   records,
+  saveRetrier,
   sync,
 }: Context): Promise<void> {
   sync?.stopSync();
@@ -190,5 +196,6 @@ export async function closeContext({
   player.stop();
   preview.stop();
   await link.disconnect();
+  saveRetrier.stopRetries();
   await records.close();
 }

@@ -1,7 +1,5 @@
 import type { ProjectId } from '../../storage/ProjectStore';
-import { storeCommittedVersion } from '../../workflows/localProjects/localCommit';
 import { editorMoved } from '../editor';
-import { renameProject } from '../projects/catalog';
 import { chooseProject } from '../projects/reading';
 import { choiceOfHome, type ProjectChoice } from '../projects/slice';
 import type { Thunk } from '../store';
@@ -19,7 +17,7 @@ function switchProject(fromId: ProjectId, to: ProjectChoice): Thunk {
   };
 }
 
-/** Call when journal `restoreId` has been applied or reverted. For a commit, it moves the name and the user along. */
+/** Call when journal `restoreId` has been applied or reverted. For a commit, it moves the user along. */
 export function finishLocalCommit(restoreId: string): Thunk {
   return toastingFailure(async (dispatch, getState, context) => {
     const summary = getState().restores.summaries.find(
@@ -28,20 +26,16 @@ export function finishLocalCommit(restoreId: string): Thunk {
     if (!summary?.commit) {
       return;
     }
-    const { commit, direction, serial, sourceTitle } = summary;
+    const { commit, direction, serial } = summary;
     const target = choiceOfHome({ serial, number: commit.targetNumber });
-    await context.drafts.load(target.id);
-    if (direction === 'apply') {
-      await dispatch(renameProject(target.id, sourceTitle));
-      if (await storeCommittedVersion(context, commit)) {
-        await dispatch(switchProject(commit.projectId, target));
-      }
-    } else {
-      await dispatch(renameProject(target.id, commit.previousName));
-      const origin = context.drafts.record(commit.projectId);
-      if (origin) {
-        await dispatch(switchProject(target.id, origin));
-      }
+    const origin = context.drafts.record(commit.projectId);
+    if (!origin) {
+      return;
+    }
+    if (direction === 'revert') {
+      await dispatch(switchProject(target.id, origin));
+    } else if (context.drafts.getEdits(origin.id).length === 0) {
+      await dispatch(switchProject(origin.id, target));
     }
   });
 }

@@ -34,7 +34,7 @@ export function duplicateProject(id: ProjectId): Thunk {
       `${record.name} copy`.trim(),
     );
     const copy = { ...record, id: newId(), name, updatedAt: timeNow() };
-    await drafts.save(loadedFrom(copy, file, draft.edits.map(withNewId)));
+    await drafts.addProject(loadedFrom(copy, file, draft.edits.map(withNewId)));
     await dispatch(chooseProject(copy));
     dispatch(showToast(`You are now in “${name}”`));
   });
@@ -59,7 +59,13 @@ export function deleteProject(id: ProjectId): Thunk {
   return toastingFailure(async (dispatch, _getState, context) => {
     const project = context.drafts.current(id);
     const { name } = project.record;
-    await context.drafts.remove(id);
+    try {
+      await context.drafts.remove(id);
+    } catch (error) {
+      // The project is still stored, so it must be listed again.
+      await context.drafts.save(project).catch(() => {});
+      throw error;
+    }
     const message = name ? `Deleted “${name}”` : 'Deleted the project';
     dispatch(showToast(message, undoDeletion(project)));
     context.fileReclaimer.releaseFiles(listProjectFiles(project.record));

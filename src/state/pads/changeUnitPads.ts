@@ -11,6 +11,7 @@ import {
 import { isSupertone, padAt, padName } from '../../music/pads';
 import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
 import { count, listed } from '../../text/quantities';
+import { formatReopenAdvice } from '../../text/reopenAdvice';
 import { AppError } from '../../types/errors';
 import type { Job } from '../../workflows/jobs/Job';
 import { needsProjectWrite } from '../../workflows/pads/liveFields';
@@ -47,12 +48,6 @@ function runRewrite(
       rewrite,
     );
   };
-}
-
-function formatReopenAdvice(rewrite: PadRewrite | null): string {
-  return rewrite?.leftShut
-    ? `. Open Project ${rewrite.leftShut} on the unit again.`
-    : '';
 }
 
 function writeOperation(
@@ -145,7 +140,9 @@ function saveLiveUpdates(
       const undoThunk = isUndo
         ? undefined
         : toastingFailure(saveLiveUpdates(home, undoUpdates, true));
-      dispatch(showToast(message + formatReopenAdvice(rewrite), undoThunk));
+      dispatch(
+        showToast(message + formatReopenAdvice(rewrite?.leftShut), undoThunk),
+      );
     }
     if (failures.length > 0) {
       throw createFailureError(failures);
@@ -158,7 +155,7 @@ function undoRewrite(home: ProjectHome, rewrite: PadRewrite): Thunk {
     const result = await dispatch(
       runRewrite(home, job => undoPadRewrite(context, home, rewrite, job)),
     );
-    dispatch(showToast(`Undone${formatReopenAdvice(result)}`));
+    dispatch(showToast(`Undone${formatReopenAdvice(result.leftShut)}`));
   });
 }
 
@@ -185,7 +182,7 @@ export function changeUnitPads(
     await clearPadEffects(padOverrides, home, listReplacedPads(operation));
     dispatch(
       showToast(
-        describePadOperation(operation) + formatReopenAdvice(rewrite),
+        describePadOperation(operation) + formatReopenAdvice(rewrite.leftShut),
         undoRewrite(home, rewrite),
       ),
     );

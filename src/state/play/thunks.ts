@@ -9,7 +9,10 @@ import {
 import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
 import type { PadId } from '../../types/ids';
 import { refreshPads } from '../../workflows/pads/storedPads';
-import { buildSetupRecord } from '../../workflows/play/padSetups';
+import {
+  buildSetupRecord,
+  findActiveSetup,
+} from '../../workflows/play/padSetups';
 import { changeUnitPads } from '../pads/changeUnitPads';
 import type { Thunk } from '../store';
 import { toastingFailure } from '../toast';
@@ -58,12 +61,14 @@ export function setUpPad(
     // The pad may have been edited on the unit since its project was read.
     await refreshPads(context, home, [pad]);
     const { stored } = drafts.current(idOfHome(home)).draft;
-    const setup = buildSetupRecord(
-      padSetups.listRecords(),
-      { home, pad },
-      padAt(stored, pad),
-      changes,
-    );
+    const setups = padSetups.listRecords();
+    const address = { home, pad };
+    const currentPad = padAt(stored, pad);
+    const setup = buildSetupRecord(setups, address, currentPad, changes);
+    // Stored first, since an interrupted write may still change the pad. An earlier set-up stays active either way.
+    const { expectedFields } =
+      findActiveSetup(setups, address, currentPad) ?? setup;
+    await padSetups.saveRecord({ ...setup, expectedFields });
     await dispatch(writePadFields(home, pad, changes));
     await padSetups.saveRecord(setup);
     await dispatch(changePlaySettings({ pad }));

@@ -1,12 +1,14 @@
-import type { ProjectHome } from '../../storage/ProjectStore';
+import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
+import { formatReopenAdvice } from '../../text/reopenAdvice';
 import { commit, hasUnitChanges } from '../../workflows/projects/commit';
+import { repeatPendingWrite } from '../../workflows/projects/repeatPendingWrite';
 import { offerFirstBackup } from '../backups/backupOffer';
 import type { Thunk } from '../store';
-import { showToast } from '../toast';
+import { showToast, toastingFailure } from '../toast';
 
 export const COMMIT_JOB = 'commit';
 
-/** Commit and Retry. A failure shows on the project itself, as "not written". */
+/** A failure shows on the project itself, as "not written". */
 export function commitProject(home: ProjectHome): Thunk {
   return async (dispatch, getState, context) => {
     if (
@@ -28,10 +30,31 @@ export function commitProject(home: ProjectHome): Thunk {
         showToast('Saved in Padloft. Nothing on the unit had to change.'),
       );
     } else if (outcome.state === 'written') {
-      const advice = outcome.leftShut
-        ? `. Open Project ${outcome.leftShut} on the unit again.`
-        : '';
+      const advice = formatReopenAdvice(outcome.leftShut);
       dispatch(showToast(`Committed to Project ${home.number}${advice}`));
     }
   };
+}
+
+/** Retry. Only the retry of a commit writes the staged edits. */
+export function retryProjectWrite(home: ProjectHome): Thunk {
+  return toastingFailure(async (dispatch, getState, context) => {
+    const pending = context.drafts.record(idOfHome(home))?.pending;
+    if (!pending?.operation) {
+      return dispatch(commitProject(home));
+    }
+    if (getState().jobs.some(job => job.kind === COMMIT_JOB)) {
+      return;
+    }
+    const projectName = `Project ${home.number}`;
+    const { result: isWritten, leftShut } = await context.jobs.run(
+      COMMIT_JOB,
+      `Writing ${projectName}`,
+      job => repeatPendingWrite(context, home, pending, job),
+    );
+    const message = isWritten
+      ? `Finished writing ${projectName}`
+      : `${projectName} is whole again. It had changed on the unit, so make your last change again`;
+    dispatch(showToast(message + formatReopenAdvice(leftShut)));
+  });
 }

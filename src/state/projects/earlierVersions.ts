@@ -1,4 +1,5 @@
 import type { EarlierVersion } from '../../storage/EarlierVersionStore';
+import { formatReopenAdvice } from '../../text/reopenAdvice';
 import { restoreEarlierVersion } from '../../workflows/projects/earlierVersions';
 import { offerFirstBackup } from '../backups/backupOffer';
 import type { Thunk } from '../store';
@@ -18,9 +19,7 @@ export function restoreVersion(version: EarlierVersion): Thunk {
       `Bringing back ${projectName}`,
       job => restoreEarlierVersion(context, version, job),
     );
-    const advice = leftShut
-      ? `. Open Project ${leftShut} on the unit again.`
-      : '';
+    const advice = formatReopenAdvice(leftShut);
     const undoThunk = replacedVersion
       ? restoreVersion(replacedVersion)
       : undefined;

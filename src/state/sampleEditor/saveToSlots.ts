@@ -26,7 +26,7 @@ function listRemainingUploads(
       return [];
     }
     const attemptedSlot =
-      previous?.state === 'uploading' ? previous.slot : undefined;
+      previous?.state === 'uploading' ? previous.slot : previous?.attemptedSlot;
     return [
       {
         sound,

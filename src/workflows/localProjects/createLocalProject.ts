@@ -38,6 +38,6 @@ export async function createLocalProject(
     notWritten: null,
     updatedAt: timeNow(),
   };
-  await drafts.save(loadedFrom(record, file, []));
+  await drafts.addProject(loadedFrom(record, file, []));
   return record;
 }

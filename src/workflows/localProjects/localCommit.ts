@@ -5,7 +5,11 @@ import { keptOf, NOTHING_KEPT } from '../../music/keptByApp';
 import { isKnownToHaveSongs } from '../../music/models';
 import { getTargetProject, type Selection } from '../../music/restore/request';
 import { idOfHome, type ProjectId } from '../../storage/ProjectStore';
-import type { CommitDetails, CommitOrigin } from '../../storage/RestoreStore';
+import type {
+  CommitDetails,
+  CommitOrigin,
+  RestoreSummary,
+} from '../../storage/RestoreStore';
 import { buildEditedProjectBackup } from '../backups/buildEditedProjectBackup';
 import type { Context } from '../Context';
 import { loadedFrom } from '../projects/Drafts';
@@ -62,15 +66,15 @@ function isOriginUnchanged(
   );
 }
 
-/** Makes the committed edits the origin's stored version. Resolves false if it was edited or deleted since. */
-export async function storeCommittedVersion(
+/** Makes the committed edits the origin's stored version. Does nothing if it was edited or deleted since. */
+async function storeCommittedVersion(
   context: Context,
   origin: CommitOrigin,
-): Promise<boolean> {
+): Promise<void> {
   const { drafts } = context;
   await drafts.load(origin.projectId);
   if (!isOriginUnchanged(context, origin)) {
-    return false;
+    return;
   }
   const { projects, sounds } = await buildCommitSource(
     context,
@@ -80,10 +84,27 @@ export async function storeCommittedVersion(
   const file = openProject(await context.content.get(content));
   // An edit may have been staged during the awaits.
   if (!isOriginUnchanged(context, origin)) {
-    return false;
+    return;
   }
   const { record } = drafts.current(origin.projectId);
   const changes = { content, kept, sounds: [...sounds], updatedAt: timeNow() };
   await drafts.save(loadedFrom({ ...record, ...changes }, file, []));
-  return true;
+}
+
+/** Stores the app's side of a commit that has been applied or reverted on the unit. It is safe to repeat. */
+export async function storeCommitResult(
+  context: Context,
+  { commit, direction, serial, sourceTitle }: RestoreSummary,
+): Promise<void> {
+  if (!commit) {
+    return;
+  }
+  const { drafts } = context;
+  const targetId = idOfHome({ serial, number: commit.targetNumber });
+  const name = direction === 'apply' ? sourceTitle.trim() : commit.previousName;
+  await drafts.load(targetId);
+  await drafts.saveRecord(targetId, { name, updatedAt: timeNow() });
+  if (direction === 'apply') {
+    await storeCommittedVersion(context, commit);
+  }
 }

@@ -16,6 +16,7 @@ import type { ProjectNumber } from '../../types/ids';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { withNewId } from '../stamps';
+import { requireReadableFile } from '../unit/UnitVisit';
 import { requireWritableUnit, visitUnit } from '../unit/visitUnit';
 
 /** A finished project write, with what its undo needs. */
@@ -80,13 +81,8 @@ async function rewriteDraft(
       await visit.rewriteProject(
         home.number,
         job.part(0, 0.75, 'Getting the unit ready'),
-        ({ file }) => {
-          if (!file) {
-            throw new AppError(
-              'damagedProject',
-              `Project ${home.number} on the unit cannot be read. Bring back an earlier version or restore a backup first.`,
-            );
-          }
+        fresh => {
+          const file = requireReadableFile(fresh);
           before = drafts.current(id).draft;
           const { stored, edits } = buildPlan(before);
           const write = {

@@ -13,6 +13,7 @@ import {
   type ProjectRecord,
 } from '../../storage/ProjectStore';
 import type { Operation, Records, Table } from '../../storage/Records';
+import { SaveRetrier } from '../../storage/SaveRetrier';
 import { AppError } from '../../types/errors';
 import { Listeners } from '../../types/Listeners';
 import { EditRows } from './EditRows';
@@ -60,9 +61,14 @@ export class Drafts {
     private readonly table: Table<ProjectRecord>,
     private readonly known: Map<ProjectId, ProjectRecord>,
     private readonly editRows: EditRows,
+    private readonly saveRetrier: SaveRetrier,
   ) {}
 
-  static async open(records: Records, content: ContentStore): Promise<Drafts> {
+  static async open(
+    records: Records,
+    content: ContentStore,
+    saveRetrier: SaveRetrier,
+  ): Promise<Drafts> {
     const table = projectStore(records);
     const known = new Map(
       (await table.all()).map(record => [record.id, record]),
@@ -73,6 +79,7 @@ export class Drafts {
       table,
       known,
       await EditRows.open(records),
+      saveRetrier,
     );
   }
 
@@ -130,6 +137,17 @@ export class Drafts {
     return stored;
   }
 
+  /** Saves a new project, and removes it again if it cannot be stored. */
+  async addProject(project: LoadedProject): Promise<void> {
+    try {
+      await this.save(project);
+    } catch (error) {
+      // Nothing was stored, so a failure of this write is harmless.
+      await this.remove(project.record.id).catch(() => {});
+      throw error;
+    }
+  }
+
   saveRecord(
     id: ProjectId,
     changed: Partial<ProjectRecord>,
@@ -173,7 +191,15 @@ export class Drafts {
       await this.records.write(operations);
     } catch (error) {
       this.editRows.distrust(id);
+      this.saveRetrier.scheduleRetry(id, () => this.repeatFailedSave(id));
       throw error;
+    }
+  }
+
+  private async repeatFailedSave(id: ProjectId): Promise<void> {
+    const project = this.loaded.get(id);
+    if (project && this.hasFailedSave(id)) {
+      await this.save(project);
     }
   }
 

@@ -15,7 +15,11 @@ import { AppError, toFailure, type Failure } from '../../types/errors';
 import type { ProjectNumber } from '../../types/ids';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
-import { UNFINISHED_WRITE, type ProjectWrite } from '../unit/UnitVisit';
+import {
+  requireReadableFile,
+  UNFINISHED_WRITE,
+  type ProjectWrite,
+} from '../unit/UnitVisit';
 import { requireWritableUnit, visitUnit } from '../unit/visitUnit';
 import { loadedFrom, type LoadedProject } from './Drafts';
 import { writeTargetOf } from './writeTarget';
@@ -100,12 +104,7 @@ async function writeToUnit(
       home.number,
       job.part(0, 0.75, 'Getting the unit ready'),
       fresh => {
-        if (!fresh.file) {
-          throw new AppError(
-            'damagedProject',
-            `Project ${home.number} on the unit cannot be read. Bring back an earlier version or restore a backup first.`,
-          );
-        }
+        requireReadableFile(fresh);
         return stagedWrite(context.drafts.current(id), visit.target);
       },
     );

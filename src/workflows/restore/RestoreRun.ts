@@ -15,6 +15,7 @@ import { AppError, hasCode, toFailure } from '../../types/errors';
 import type { ProjectNumber, Slot } from '../../types/ids';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
+import { storeCommitResult } from '../localProjects/localCommit';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { buildSoundOperations } from './buildSoundOperations';
 import { hasSameMusic, type ProjectStep } from './planProjectSteps';
@@ -72,6 +73,7 @@ export class RestoreRun {
         serial: steps.unit.serial,
         files: visit.files,
       });
+      await storeCommitResult(context, this.record.summary);
     } catch (error) {
       if (!hasCode(error, 'cancelled')) {
         // The record is already unfinished; failing to add the cause must not hide `error`.

@@ -1,9 +1,10 @@
 import { estimateWriteTime } from '../../music/restore/cost';
+import type { SoundSettings } from '../../music/sound';
 import type { ListedSound, UnitFiles } from '../../services/DeviceLink';
-import { hasCode } from '../../types/errors';
 import type { Slot } from '../../types/ids';
 import type { Milliseconds } from '../../types/units';
 import type { Context } from '../Context';
+import { awaitSoundWrite } from './awaitSoundWrite';
 import type { RestoreSteps } from './planSteps';
 import type { Operation } from './runOperations';
 import { requireEmptySlot, requireSameAudio } from './slotChecks';
@@ -16,19 +17,6 @@ interface SoundOperations {
   writes: Operation[];
 }
 
-/** True if `error` means that the sound in `slot` was written without some of its settings. */
-export async function isSettingsRejection(
-  files: UnitFiles,
-  slot: Slot,
-  error: unknown,
-): Promise<boolean> {
-  // The link deletes a sound whose audio fails verification.
-  return (
-    hasCode(error, 'notVerified') &&
-    (await files.listSamples()).some(entry => entry.slot === slot)
-  );
-}
-
 export function buildSoundOperations(
   context: Context,
   files: UnitFiles,
@@ -37,15 +25,10 @@ export function buildSoundOperations(
 ): SoundOperations {
   const finishWrite = async (
     entry: ListedSound,
+    settings: SoundSettings,
     write: Promise<void>,
   ): Promise<void> => {
-    try {
-      await write;
-    } catch (error) {
-      // A rejected setting fails on every retry, so it must not block the remaining steps.
-      if (!(await isSettingsRejection(files, entry.slot, error))) {
-        throw error;
-      }
+    if (!(await awaitSoundWrite(files, entry.slot, settings, write))) {
       onSettingsRejected(entry.slot);
     }
     await context.soundCache.describe({ serial: unit.serial, files }, entry);
@@ -68,7 +51,11 @@ export function buildSoundOperations(
     run: async () => {
       await requireSameAudio(files, slot, unit.sounds[slot]);
       const size = unit.sounds[slot]?.size ?? 0;
-      await finishWrite({ slot, size }, files.changeSample(slot, changes));
+      await finishWrite(
+        { slot, size },
+        changes,
+        files.changeSample(slot, changes),
+      );
     },
   }));
   const uploads = sounds.uploads.map((stored, index): Operation => ({
@@ -80,6 +67,7 @@ export function buildSoundOperations(
       await requireEmptySlot(files, slot);
       await finishWrite(
         { slot, size: sound.size },
+        sound.settings,
         files.writeSample(slot, sound, { onProgress }),
       );
     },

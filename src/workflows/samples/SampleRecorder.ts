@@ -32,7 +32,7 @@ const IDLE_STATUS: RecorderStatus = { state: 'idle', duration: 0, peaks: [] };
 
 type RecorderContext = Pick<
   Context,
-  'inputMonitor' | 'recordings' | 'services' | 'sounds'
+  'inputMonitor' | 'recordings' | 'saveRetrier' | 'services' | 'sounds'
 >;
 
 /** Records the audio input into a stored recording. */

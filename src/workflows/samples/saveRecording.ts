@@ -1,11 +1,15 @@
 import type { FileStore } from '../../services/FileStore';
 import type { RecordingRecord } from '../../storage/RecordingStore';
 import { findUniqueName } from '../../text/uniqueName';
+import { AppError, hasCode } from '../../types/errors';
 import type { Context } from '../Context';
 import { timeNow } from '../stamps';
 import { joinSegments, listSegmentPaths } from './recordingSegments';
 
-type RecordingContext = Pick<Context, 'recordings' | 'services' | 'sounds'>;
+type RecordingContext = Pick<
+  Context,
+  'recordings' | 'saveRetrier' | 'services' | 'sounds'
+>;
 
 async function removeSegments(files: FileStore, id: string): Promise<void> {
   for (const path of (await listSegmentPaths(files)).get(id) ?? []) {
@@ -14,7 +18,7 @@ async function removeSegments(files: FileStore, id: string): Promise<void> {
 }
 
 /** Stores `segments` as the recording `id`, and then removes their files. */
-export async function saveRecording(
+async function writeRecording(
   { recordings, services, sounds }: RecordingContext,
   id: string,
   segments: readonly Uint8Array[],
@@ -35,6 +39,29 @@ export async function saveRecording(
   // Segments that remain are removed at the next start.
   await removeSegments(services.files, id).catch(() => {});
   return recording;
+}
+
+/** Stores a take. If that fails, the take stays in memory and is stored once storage accepts it. */
+export async function saveRecording(
+  context: RecordingContext,
+  id: string,
+  segments: readonly Uint8Array[],
+): Promise<RecordingRecord> {
+  const write = (): Promise<RecordingRecord> =>
+    writeRecording(context, id, segments);
+  try {
+    return await write();
+  } catch (error) {
+    if (!hasCode(error, 'storage')) {
+      throw error;
+    }
+    context.saveRetrier.scheduleRetry(id, write);
+    throw new AppError(
+      'storage',
+      'Your recording is not saved yet. Keep Padloft open and free some space, and it will appear in Samples.',
+      error.detail,
+    );
+  }
 }
 
 /** Stores the takes that a crash or a failed save left as segments. Call it before any take starts. */

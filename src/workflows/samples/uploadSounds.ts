@@ -17,12 +17,11 @@ import {
 } from '../../types/errors';
 import type { Slot } from '../../types/ids';
 import type { Milliseconds } from '../../types/units';
-import type { UnitSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
-import { isSettingsRejection } from '../restore/buildSoundOperations';
+import { awaitSoundWrite } from '../restore/awaitSoundWrite';
 import { runOperations, type Operation } from '../restore/runOperations';
-import { requireEmptySlot } from '../restore/slotChecks';
+import { requireEmptySlot, requireSameAudio } from '../restore/slotChecks';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { createUnitSound } from './createUnitSound';
 import { readAudio } from './readAudio';
@@ -41,7 +40,7 @@ const SOUND_ERROR_CODES: readonly ErrorCode[] = [
 export type UploadStatus =
   | { state: 'uploading'; slot: Slot }
   | { state: 'uploaded'; slot: Slot; hasAllSettings: boolean }
-  | { state: 'refused'; failure: Failure };
+  | { state: 'refused'; failure: Failure; attemptedSlot?: Slot };
 
 export interface SoundUpload {
   sound: StoredSound;
@@ -60,33 +59,55 @@ class UploadBatch {
   constructor(
     private readonly context: Context,
     private readonly visit: UnitVisit,
-    private readonly unit: UnitSnapshot,
+
     private readonly format: UploadFormat,
   ) {}
 
+  /** The slot in which an interrupted attempt has left the audio of `upload`, or null. */
+  async findExistingAudio(
+    { sound, attemptedSlot }: SoundUpload,
+    job: Job,
+  ): Promise<Slot | null> {
+    const { files } = this.visit;
+    if (attemptedSlot === undefined) {
+      return null;
+    }
+    const entry = (await files.listSamples()).find(
+      ({ slot }) => slot === attemptedSlot,
+    );
+    if (!entry) {
+      return null;
+    }
+    const existing = await files.describeSample(entry);
+    const { size, crc } = await this.loadSound(sound, job);
+    return existing.size === size && existing.crc === crc ? entry.slot : null;
+  }
+
+  /** With `hasAudio`, only the settings are written. */
   async uploadSound(
     upload: SoundUpload,
-    freeSlot: Slot,
+    slot: Slot,
+    hasAudio: boolean,
     job: Job,
   ): Promise<void> {
-    const { files } = this.visit;
+    const { files, unit } = this.visit;
     try {
       const sound = await this.loadSound(upload.sound, job);
-      const existingSlot = await this.findExistingAudio(
-        sound,
-        upload.attemptedSlot,
-      );
-      if (!existingSlot) {
-        await requireEmptySlot(files, freeSlot);
-      }
-      const slot = existingSlot ?? freeSlot;
+      await (hasAudio
+        ? requireSameAudio(files, slot, sound)
+        : requireEmptySlot(files, slot));
       upload.onStatus({ state: 'uploading', slot });
-      const write = existingSlot
+      const write = hasAudio
         ? files.changeSample(slot, sound.settings)
         : files.writeSample(slot, sound, { onProgress: job.onProgress });
-      const hasAllSettings = await this.awaitWrite(slot, write);
+      const hasAllSettings = await awaitSoundWrite(
+        files,
+        slot,
+        sound.settings,
+        write,
+      );
       await this.context.soundCache.describe(
-        { serial: this.unit.serial, files },
+        { serial: unit.serial, files },
         { slot, size: sound.size },
       );
       upload.onStatus({ state: 'uploaded', slot, hasAllSettings });
@@ -94,7 +115,11 @@ class UploadBatch {
       if (!SOUND_ERROR_CODES.some(code => hasCode(error, code))) {
         throw error;
       }
-      upload.onStatus({ state: 'refused', failure: toFailure(error) });
+      upload.onStatus({
+        state: 'refused',
+        failure: toFailure(error),
+        attemptedSlot: slot,
+      });
     }
   }
 
@@ -115,31 +140,7 @@ class UploadBatch {
         { signal },
       );
     }
-    return { ...sound, settings: fitSettingsToUnit(sound, this.unit) };
-  }
-
-  private async findExistingAudio(
-    { size, crc }: Sound,
-    slot: Slot | undefined,
-  ): Promise<Slot | null> {
-    if (slot === undefined || this.unit.sounds[slot]?.size !== size) {
-      return null;
-    }
-    const existing = await this.visit.files.describeSample({ slot, size });
-    return existing.crc === crc ? slot : null;
-  }
-
-  /** Resolves false if the audio was verified but the unit rejected a setting. */
-  private async awaitWrite(slot: Slot, write: Promise<void>): Promise<boolean> {
-    try {
-      await write;
-      return true;
-    } catch (error) {
-      if (await isSettingsRejection(this.visit.files, slot, error)) {
-        return false;
-      }
-      throw error;
-    }
+    return { ...sound, settings: fitSettingsToUnit(sound, this.visit.target) };
   }
 }
 
@@ -153,7 +154,17 @@ export async function uploadSounds(
   const sizes = uploads.map(({ sound }) =>
     getConvertedSize(sound.info, format),
   );
-  const shortfall = getMemoryShortfall(sizes, visit.unit.freeBytes);
+  const batch = new UploadBatch(context, visit, format);
+  const existingSlots = await Promise.all(
+    uploads.map(upload => batch.findExistingAudio(upload, job)),
+  );
+  const newUploads = uploads.filter(
+    (_, index) => existingSlots[index] === null,
+  );
+  const shortfall = getMemoryShortfall(
+    sizes.filter((_, index) => existingSlots[index] === null),
+    visit.unit.freeBytes,
+  );
   if (shortfall > 0) {
     throw new AppError('notEnoughMemory', describeShortfall(shortfall));
   }
@@ -163,17 +174,21 @@ export async function uploadSounds(
   );
   const scanEnd = SCAN_TIME / totalTime;
   const unit = await scanSlots(context, visit, job.part(0, scanEnd));
-  const slots = await allocateSlots(
+  const freeSlots = await allocateSlots(
     visit,
     unit,
     firstSlot,
-    uploads.map(({ sound }) => sound.info),
+    newUploads.map(({ sound }) => sound.info),
   );
-  const batch = new UploadBatch(context, visit, unit, format);
-  const operations = uploads.map((upload, index): Operation => ({
-    label: `Sound ${index + 1} of ${uploads.length}`,
-    estimatedTime: estimateWriteTime(sizes[index]),
-    run: soundJob => batch.uploadSound(upload, slots[index], soundJob),
-  }));
+  const operations = uploads.map((upload, index): Operation => {
+    const existingSlot = existingSlots[index];
+    const slot = existingSlot ?? freeSlots[newUploads.indexOf(upload)];
+    return {
+      label: `Sound ${index + 1} of ${uploads.length}`,
+      estimatedTime: estimateWriteTime(sizes[index]),
+      run: soundJob =>
+        batch.uploadSound(upload, slot, existingSlot !== null, soundJob),
+    };
+  });
   await runOperations(operations, job.part(scanEnd, 1));
 }

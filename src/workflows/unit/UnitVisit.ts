@@ -58,6 +58,19 @@ export interface ProjectWrite {
   replacementEdits?: readonly StagedEdit[];
 }
 
+export function requireReadableFile({
+  number,
+  file,
+}: FreshProject): ProjectFile {
+  if (!file) {
+    throw new AppError(
+      'damagedProject',
+      `Project ${number} on the unit cannot be read. Bring back an earlier version or restore a backup first.`,
+    );
+  }
+  return file;
+}
+
 /** The true project, and the unit's own copy too if that differs and holds any music. */
 function versionsReplaced(
   { found, file }: FreshProject,
@@ -215,6 +228,11 @@ export class UnitVisit {
       replacementEdits: write.replacementEdits,
       kept: write.kept ?? drafts.current(id).record.kept,
     };
+    const isCommit = write.editIds && !write.replacementEdits;
+    if (!isCommit) {
+      const base = drafts.current(id).record.content;
+      pending.operation = { base, reason: write.reason };
+    }
     await drafts.saveRecord(id, { pending, notWritten: UNFINISHED_WRITE });
     return pending;
   }

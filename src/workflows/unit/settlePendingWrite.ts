@@ -27,6 +27,14 @@ export interface Reading {
   content: ContentId;
 }
 
+/** Edits that were merely staged during another kind of write have not failed. */
+function hasEditsToRetry(
+  pending: PendingWrite,
+  edits: readonly StagedEdit[],
+): boolean {
+  return edits.length > 0 && !pending.operation;
+}
+
 /** The write went through: its edits are no longer staged, and later ones still are. */
 function afterLanding(
   project: LoadedProject,
@@ -80,7 +88,7 @@ function afterNewerMusic(
 ): LoadedProject {
   const { record } = project;
   const edits = getUnappliedEdits(project, pending, file);
-  const notWritten = edits.length > 0 ? record.notWritten : null;
+  const notWritten = hasEditsToRetry(pending, edits) ? record.notWritten : null;
   return loadedFrom(
     { ...record, content, pending: null, notWritten },
     file,
@@ -129,7 +137,9 @@ export function settlePendingWrite(
     return afterLanding(project, pending, found);
   }
   if (holdsSameProject(file.bytes, found.bytes)) {
-    const notWritten = draft.edits.length > 0 ? record.notWritten : null;
+    const notWritten = hasEditsToRetry(pending, draft.edits)
+      ? record.notWritten
+      : null;
     return { ...project, record: { ...record, pending: null, notWritten } };
   }
   const spoilt = {

@@ -100,7 +100,7 @@ test.each([
   ['fails its CRC', faults => (faults.corruptWrites = true)],
   [
     'loses its settings',
-    faults => [2, 3].forEach(nth => faults.refuse('setMetadata', nth)),
+    faults => [4, 5].forEach(nth => faults.refuse('setMetadata', nth)),
   ],
 ])(
   'originals and projects are untouched if a copy %s',

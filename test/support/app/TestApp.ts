@@ -62,12 +62,7 @@ export class TestApp {
   }
 
   async start() {
-    this.services = testServices(
-      this.clock,
-      this.cable,
-      this.storage,
-      this.syncStore,
-    );
+    this.services = this.createServices();
     this.running = await this.clock.run(startApp(this.services));
     const { store } = this.running;
     store.subscribe(() => {
@@ -118,5 +113,9 @@ export class TestApp {
       await this.run(confirmRestart());
       await this.settle();
     }
+  }
+
+  protected createServices() {
+    return testServices(this.clock, this.cable, this.storage, this.syncStore);
   }
 }

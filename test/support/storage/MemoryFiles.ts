@@ -8,6 +8,8 @@ export class MemoryFiles implements FileStore {
   diskFull = false;
   free = 8_000_000_000;
   agreesToKeep = true;
+  /** Awaited before each write, append and removal, so that a test can delay one. */
+  beforeChange = async () => {};
 
   async read(path: string) {
     const bytes = this.stored.get(path);
@@ -28,6 +30,7 @@ export class MemoryFiles implements FileStore {
   }
 
   async write(path: string, bytes: Uint8Array) {
+    await this.beforeChange();
     this.checkRoom();
     this.stored.set(path, new Uint8Array(bytes));
   }
@@ -36,10 +39,12 @@ export class MemoryFiles implements FileStore {
     const pieces: Uint8Array[] = [];
     return {
       append: async (bytes: Uint8Array) => {
+        await this.beforeChange();
         this.checkRoom();
         pieces.push(new Uint8Array(bytes));
       },
       appendChunks: async (chunks: readonly Uint8Array[]) => {
+        await this.beforeChange();
         this.checkRoom();
         pieces.push(...chunks);
       },
@@ -60,6 +65,7 @@ export class MemoryFiles implements FileStore {
   }
 
   async remove(path: string) {
+    await this.beforeChange();
     this.stored.delete(path);
   }
 

@@ -7,11 +7,11 @@ import { RestartNotice } from '../../../components/RestartNotice';
 import { useConnection } from '../../../hooks/useConnection';
 import { useAppDispatch } from '../../../hooks/useStore';
 import type { LinkStatus } from '../../../services/DeviceLink';
-import { commitProject } from '../../../state/projects/committing';
+import { retryProjectWrite } from '../../../state/projects/committing';
 import type { ProjectHome } from '../../../storage/ProjectStore';
 import { count } from '../../../text/quantities';
-import type { ErrorCode, Failure } from '../../../types/errors';
 import { SPACE } from '../../../theme';
+import type { ErrorCode, Failure } from '../../../types/errors';
 import { usePlaybackGuard } from './usePlaybackGuard';
 
 interface Props {
@@ -57,7 +57,7 @@ export function CommitNotices({
   const dispatch = useAppDispatch();
   const { status } = useConnection();
   const retryGuard = usePlaybackGuard('commit', () =>
-    dispatch(commitProject(home)),
+    dispatch(retryProjectWrite(home)),
   );
   const title = failure ? 'Edits not written' : undefined;
   return (

@@ -1,0 +1,8 @@
+import type { ProjectNumber } from '../types/ids';
+
+/** The end of a toast that has no full stop. Empty unless the unit could not be switched back to `leftShut`. */
+export function formatReopenAdvice(
+  leftShut: ProjectNumber | null | undefined,
+): string {
+  return leftShut ? `. Open Project ${leftShut} on the unit again.` : '';
+}

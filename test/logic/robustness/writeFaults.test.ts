@@ -1,0 +1,58 @@
+import fc from 'fast-check';
+import { FaultSweep } from '../../support/faults/FaultSweep';
+import { LOCAL_WRITES } from '../../support/faults/localWrites';
+import { UNIT_WRITES } from '../../support/faults/unitWrites';
+import {
+  failOnConsoleErrors,
+  getSeed,
+  IS_EXHAUSTIVE,
+  SWEEP_TIMEOUT_MS,
+} from '../../support/sweeps';
+
+const SAMPLED_CELL_COUNT = 2;
+const WRITES = [...UNIT_WRITES, ...LOCAL_WRITES];
+
+failOnConsoleErrors();
+
+test.each(WRITES)(
+  '$name survives faults',
+  async write => {
+    const sweep = await FaultSweep.create(write);
+    const allCells = sweep.listCells();
+    const cells = IS_EXHAUSTIVE
+      ? allCells
+      : fc.sample(fc.noBias(fc.constantFrom(...allCells)), {
+          numRuns: SAMPLED_CELL_COUNT,
+          seed: getSeed(write.name),
+        });
+    for (const cell of cells) {
+      await sweep.checkCell(cell);
+    }
+  },
+  SWEEP_TIMEOUT_MS,
+);
+
+// Each of these cells needs code of its own, so the sample must not miss it.
+test.each([
+  [
+    'swap pads with their notes',
+    'cable cut before the request',
+    'writePage',
+    60,
+  ],
+  ['swap pads with their notes', 'refusal', 'openWrite', 0],
+  ['bring back an earlier version', 'killed app', 'writePage', 60],
+  ['commit a new project', 'killed app', 'databaseSave', -6],
+  ['restore sounds', 'refusal', 'setMetadata', 3],
+  ['upload files', 'refusal', 'start', 0],
+  ['upload files', 'dropped reply', 'setMetadata', 3],
+  ['set up a pad for Play', 'dropped reply', 'setMetadata', 0],
+  ['stage an edit', 'full disk', 'databaseSave', 0],
+  ['start a new project', 'full disk', 'databaseSave', 0],
+  ['record a sample', 'full disk', 'fileChange', 0],
+] as const)('%s: %s at %s %i', async (name, faultName, stepKind, index) => {
+  const sweep = await FaultSweep.create(
+    WRITES.find(write => write.name === name)!,
+  );
+  await sweep.checkCell(sweep.findCell(faultName, stepKind, index));
+});
