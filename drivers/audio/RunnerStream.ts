@@ -4,6 +4,7 @@ import type {
   RenderedBlock,
   RenderRequest,
   RenderStream,
+  StereoAudio,
   UnrenderedPad,
 } from '../../src/services/AudioEngine';
 import { AppError } from '../../src/types/errors';
@@ -16,6 +17,7 @@ import {
   buildRenderTiming,
   type RenderPlan,
 } from './render/timing';
+import { createSilence } from './stereo';
 import { listUnrenderedPads } from './unrenderedPads';
 
 const DEFAULT_BLOCK_SIZE: Frames = 2 ** 14;
@@ -36,6 +38,7 @@ export class RunnerStream implements RenderStream {
   private content: RenderContent;
   private sentContent: RenderContent | null = null;
   private lastRead: Promise<unknown> = Promise.resolve();
+  private recycledBlock: StereoAudio | undefined;
   private framesRead: Frames = 0;
   private isClosed = false;
 
@@ -67,6 +70,10 @@ export class RunnerStream implements RenderStream {
     return block;
   }
 
+  recycleBlock(block: StereoAudio): void {
+    this.recycledBlock = block;
+  }
+
   /** Changes are sent with the next read, so consecutive updates are batched. */
   update(changes: Partial<RenderContent>): void {
     this.content = mergeContent(this.content, changes);
@@ -85,6 +92,12 @@ export class RunnerStream implements RenderStream {
     this.options.signal?.removeEventListener('abort', this.close);
   };
 
+  private takeBuffer(frames: Frames): StereoAudio {
+    const block = this.recycledBlock;
+    this.recycledBlock = undefined;
+    return block?.left.length === frames ? block : createSilence(frames);
+  }
+
   private async readNext(frames: Frames): Promise<RenderedBlock | null> {
     const { signal, onProgress } = this.options;
     throwIfCancelled(signal);
@@ -98,10 +111,12 @@ export class RunnerStream implements RenderStream {
     );
     const plan = this.sentContent ? undefined : this.plan;
     this.sentContent = this.content;
-    const request = { id: this.id, frames, plan, packed };
+    const target = this.takeBuffer(frames);
+    const request = { id: this.id, target, plan, packed };
     const block = await this.runner.run('readRender', request, {
       shared,
       signal,
+      transfer: [target.left.buffer, target.right.buffer] as ArrayBuffer[],
     });
     throwIfCancelled(signal);
     if (block) {

@@ -20,8 +20,8 @@ export interface Caches {
 export function createCaches(): Caches {
   return {
     stretches: new BoundedCache(16 * MEGABYTE),
-    prefixes: new BoundedCache(16 * MEGABYTE),
-    slices: new BoundedCache(40 * MEGABYTE),
-    groupSums: new BoundedCache(28 * MEGABYTE),
+    prefixes: new BoundedCache(24 * MEGABYTE),
+    slices: new BoundedCache(36 * MEGABYTE),
+    groupSums: new BoundedCache(32 * MEGABYTE),
   };
 }

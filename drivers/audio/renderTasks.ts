@@ -1,6 +1,8 @@
-import type { RenderedBlock } from '../../src/services/AudioEngine';
+import type {
+  RenderedBlock,
+  StereoAudio,
+} from '../../src/services/AudioEngine';
 import { AppError } from '../../src/types/errors';
-import type { Frames } from '../../src/types/units';
 import type { Steps } from '../../src/types/work';
 import { unpackSounds, type PackedContent } from './content';
 import type { RenderPlan } from './render/timing';
@@ -8,7 +10,8 @@ import { Renderer } from './render/Renderer';
 
 interface ReadOrder {
   id: number;
-  frames: Frames;
+  /** Overwritten with the next frames. */
+  target: StereoAudio;
   /** Set on a stream's first read. */
   plan?: RenderPlan;
   /** Set on the first read, and on the first read after each update. */
@@ -26,7 +29,7 @@ export function createRestartError(): AppError {
 }
 
 export function* readRender(
-  { id, frames, plan, packed }: ReadOrder,
+  { id, target, plan, packed }: ReadOrder,
   shared: readonly Uint8Array[],
 ): Steps<RenderedBlock | null> {
   if (packed) {
@@ -42,7 +45,7 @@ export function* readRender(
   if (!renderer) {
     throw createRestartError();
   }
-  return yield* renderer.read(frames);
+  return yield* renderer.readInto(target);
 }
 
 export function* endRender(id: number): Steps<void> {

@@ -39,6 +39,14 @@ export function copyInto(
   }
 }
 
+export function fillWithSilence(
+  target: StereoAudio,
+  from: Frames,
+  to: Frames,
+): void {
+  getChannels(target).forEach(samples => samples.fill(0, from, to));
+}
+
 /** A reusable stereo buffer. Each `getBuffer` call invalidates the previous result. */
 export class ScratchBuffer {
   private audio = createSilence(0);

@@ -76,6 +76,8 @@ export interface RenderStream {
    * the signal is aborted.
    */
   read(frames?: Frames): Promise<RenderedBlock | null>;
+  /** Gives up a block's arrays, so that a later read need not allocate. The caller must not use them again. */
+  recycleBlock(block: StereoAudio): void;
   /**
    * Applies, without a click, to all that is not rendered yet: within a sixth of a second of
    * where the last read ended. The place in the passage is kept.

@@ -12,7 +12,7 @@ export interface AudioSink {
   getEarliestFrame(): Frames;
   /** The `Clock` time at which `frame` is audible. It follows the drift between the two clocks. */
   getFrameTime(frame: Frames): Milliseconds;
-  /** `audio` must be at `sampleRate` and hold at least one frame. */
+  /** Copies `audio`, which must be at `sampleRate` and hold at least one frame. */
   schedule(audio: StereoAudio, frame: Frames): void;
   /** Fades out at `frame`, or immediately, and discards the audio scheduled after that. */
   close(frame?: Frames): void;

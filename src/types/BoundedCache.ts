@@ -1,4 +1,4 @@
-import type { ByteCount } from '../../src/types/units';
+import type { ByteCount } from './units';
 
 /** A least-recently-used cache whose entries total at most `budget` bytes. */
 export class BoundedCache<Key, Value> {

@@ -6,73 +6,54 @@ export interface MixInput {
   slope: number;
 }
 
+/** An input that shares the target's indexes, which saves an addition and an overflow check per sample. */
+type AlignedInput = Omit<MixInput, 'offset'>;
+
 // On Hermes a typed-array access costs about twenty additions. One loop per input count
 // writes each frame once, instead of accumulating input by input.
 
-function mixOne(
-  target: Float32Array,
-  from: number,
-  to: number,
-  inputs: readonly MixInput[],
-): void {
-  const { samples, offset, gain, slope } = inputs[0];
+function mixOne(target: Float32Array, inputs: readonly AlignedInput[]): void {
+  const { samples, gain, slope } = inputs[0];
   if (gain === 1 && slope === 0) {
-    target.set(samples.subarray(from + offset, to + offset), from);
+    target.set(samples);
     return;
   }
-  for (let i = from; i < to; i++) {
-    target[i] = samples[i + offset] * (gain + slope * i);
+  for (let i = 0, count = target.length; i < count; i++) {
+    target[i] = samples[i] * (gain + slope * i);
   }
 }
 
-function mixTwo(
-  target: Float32Array,
-  from: number,
-  to: number,
-  inputs: readonly MixInput[],
-): void {
-  const { samples: a, offset: offsetA, gain: gainA, slope: slopeA } = inputs[0];
-  const { samples: b, offset: offsetB, gain: gainB, slope: slopeB } = inputs[1];
-  for (let i = from; i < to; i++) {
-    target[i] =
-      a[i + offsetA] * (gainA + slopeA * i) +
-      b[i + offsetB] * (gainB + slopeB * i);
+function mixTwo(target: Float32Array, inputs: readonly AlignedInput[]): void {
+  const { samples: a, gain: gainA, slope: slopeA } = inputs[0];
+  const { samples: b, gain: gainB, slope: slopeB } = inputs[1];
+  for (let i = 0, count = target.length; i < count; i++) {
+    target[i] = a[i] * (gainA + slopeA * i) + b[i] * (gainB + slopeB * i);
   }
 }
 
-function mixThree(
-  target: Float32Array,
-  from: number,
-  to: number,
-  inputs: readonly MixInput[],
-): void {
-  const { samples: a, offset: offsetA, gain: gainA, slope: slopeA } = inputs[0];
-  const { samples: b, offset: offsetB, gain: gainB, slope: slopeB } = inputs[1];
-  const { samples: c, offset: offsetC, gain: gainC, slope: slopeC } = inputs[2];
-  for (let i = from; i < to; i++) {
+function mixThree(target: Float32Array, inputs: readonly AlignedInput[]): void {
+  const { samples: a, gain: gainA, slope: slopeA } = inputs[0];
+  const { samples: b, gain: gainB, slope: slopeB } = inputs[1];
+  const { samples: c, gain: gainC, slope: slopeC } = inputs[2];
+  for (let i = 0, count = target.length; i < count; i++) {
     target[i] =
-      a[i + offsetA] * (gainA + slopeA * i) +
-      b[i + offsetB] * (gainB + slopeB * i) +
-      c[i + offsetC] * (gainC + slopeC * i);
+      a[i] * (gainA + slopeA * i) +
+      b[i] * (gainB + slopeB * i) +
+      c[i] * (gainC + slopeC * i);
   }
 }
 
-function mixFour(
-  target: Float32Array,
-  from: number,
-  to: number,
-  inputs: readonly MixInput[],
-): void {
-  const { samples: a, offset: offsetA, gain: gainA, slope: slopeA } = inputs[0];
-  const { samples: b, offset: offsetB, gain: gainB, slope: slopeB } = inputs[1];
-  const { samples: c, offset: offsetC, gain: gainC, slope: slopeC } = inputs[2];
-  const { samples: d, offset: offsetD, gain: gainD, slope: slopeD } = inputs[3];
-  for (let i = from; i < to; i++) {
+function mixFour(target: Float32Array, inputs: readonly AlignedInput[]): void {
+  const { samples: a, gain: gainA, slope: slopeA } = inputs[0];
+  const { samples: b, gain: gainB, slope: slopeB } = inputs[1];
+  const { samples: c, gain: gainC, slope: slopeC } = inputs[2];
+  const { samples: d, gain: gainD, slope: slopeD } = inputs[3];
+  for (let i = 0, count = target.length; i < count; i++) {
     target[i] =
-      a[i + offsetA] * (gainA + slopeA * i) +
-      b[i + offsetB] * (gainB + slopeB * i) +
-      c[i + offsetC] * (gainC + slopeC * i) +
-      d[i + offsetD] * (gainD + slopeD * i);
+      a[i] * (gainA + slopeA * i) +
+      b[i] * (gainB + slopeB * i) +
+      c[i] * (gainC + slopeC * i) +
+      d[i] * (gainD + slopeD * i);
   }
 }
 
@@ -85,15 +66,21 @@ export function mixInputs(
   to: number,
   inputs: readonly MixInput[],
 ): void {
-  const firstCount = Math.min(inputs.length, MIXERS.length);
-  if (firstCount === 0) {
+  if (inputs.length === 0) {
     target.fill(0, from, to);
     return;
   }
-  MIXERS[firstCount - 1](target, from, to, inputs);
-  const partialSum = { samples: target, offset: 0, gain: 1, slope: 0 };
+  const output = target.subarray(from, to);
+  const aligned = inputs.map(({ samples, offset, gain, slope }) => ({
+    samples: samples.subarray(from + offset, to + offset),
+    gain: gain + slope * from,
+    slope,
+  }));
+  const firstCount = Math.min(inputs.length, MIXERS.length);
+  MIXERS[firstCount - 1](output, aligned);
+  const partialSum = { samples: output, gain: 1, slope: 0 };
   for (let next = firstCount; next < inputs.length; next += MIXERS.length - 1) {
-    const batch = inputs.slice(next, next + MIXERS.length - 1);
-    MIXERS[batch.length](target, from, to, [partialSum, ...batch]);
+    const batch = aligned.slice(next, next + MIXERS.length - 1);
+    MIXERS[batch.length](output, [partialSum, ...batch]);
   }
 }

@@ -12,30 +12,34 @@ export function resample(
   target: Float32Array,
   source: Int16Array,
   channel: number,
-  channels: number,
+  channelCount: number,
   fraction: number,
   step: number,
 ): void {
-  const frames = target.length;
-  let y0 = source[channel];
-  let y1 = source[channel + channels];
-  let y2 = source[channel + 2 * channels];
-  let readIndex = channel + 3 * channels;
-  let y3 = source[readIndex];
-  let t = fraction;
-  for (let i = 0; i < frames; i++) {
-    while (t >= 1) {
-      t -= 1;
-      readIndex += channels;
-      y0 = y1;
-      y1 = y2;
-      y2 = y3;
-      y3 = source[readIndex];
-    }
+  const frameCount = target.length;
+  // Includes the factor of 0.5 that all Catmull-Rom coefficients share.
+  const scale = 0.5 / FULL_SCALE;
+  let y0 = source[channel] * scale;
+  let y1 = source[channel + channelCount] * scale;
+  let y2 = source[channel + 2 * channelCount] * scale;
+  let readIndex = channel + 3 * channelCount;
+  let writeIndex = 0;
+  // Without the unary plus, V8 allocates a boxed number for `t` in every iteration.
+  let t = +fraction;
+  while (writeIndex < frameCount) {
+    const y3 = source[readIndex] * scale;
+    const constant = y1 + y1;
+    const linear = y2 - y0;
     const cubic = 3 * (y1 - y2) + y3 - y0;
-    const square = 2 * y0 - 5 * y1 + 4 * y2 - y3;
-    const delta = 0.5 * t * (y2 - y0 + t * (square + t * cubic));
-    target[i] = (y1 + delta) / FULL_SCALE;
-    t += step;
+    const quadratic = y0 + y2 - constant - cubic;
+    for (; t < 1 && writeIndex < frameCount; t += step) {
+      target[writeIndex++] =
+        constant + t * (linear + t * (quadratic + t * cubic));
+    }
+    t -= 1;
+    readIndex += channelCount;
+    y0 = y1;
+    y1 = y2;
+    y2 = y3;
   }
 }

@@ -9,7 +9,7 @@ import type { Steps } from '../../../src/types/work';
 import { createCaches, type Caches } from '../caches';
 import { mergeContent } from '../content';
 import { createGainPoint, mixLayers, type Layer } from '../layers';
-import { copyInto, sliceAudio, createSilence } from '../stereo';
+import { copyInto, fillWithSilence, sliceAudio } from '../stereo';
 import type { RenderPlan } from './timing';
 import { Mixer } from './Mixer';
 import { NO_PROGRESS } from './progress';
@@ -54,44 +54,44 @@ export class Renderer {
     this.mixer.update(this.content, this.transport.frame);
   }
 
-  /** A block is short only at the loop point and at the end. */
-  *read(frames: Frames): Steps<RenderedBlock | null> {
+  /** Overwrites `target` with the next frames. The block is shorter only at the loop point and at the end. */
+  *readInto(target: StereoAudio): Steps<RenderedBlock | null> {
     if (!this.hasStarted) {
       yield* this.seek();
     }
+    const capacity = target.left.length;
     let block: RenderedBlock | null = null;
     let filled = 0;
-    while (filled < frames) {
+    while (filled < capacity) {
       this.pending ??= yield* this.renderSlice();
       if (!this.pending) {
         break;
       }
       const { slice, audio, readCount } = this.pending;
-      const left = slice.to - slice.from - readCount;
-      const count = Math.min(left, frames - filled);
+      const unreadCount = slice.to - slice.from - readCount;
+      const count = Math.min(unreadCount, capacity - filled);
+      const readEnd = readCount + count;
       if (count > 0) {
         const tick = slice.tick + readCount / slice.framesPerTick;
-        block ??= { ...createSilence(frames), tick };
-        if (audio) {
-          copyInto(
-            block,
-            filled,
-            sliceAudio(audio, readCount, readCount + count),
-          );
-        }
+        block ??= { ...target, tick };
+      }
+      if (audio) {
+        copyInto(target, filled, sliceAudio(audio, readCount, readEnd));
+      } else {
+        fillWithSilence(target, filled, filled + count);
       }
       filled += count;
       this.pending =
-        count < left ? { slice, audio, readCount: readCount + count } : null;
-      if (block && count === left && slice.endsLoop) {
+        count < unreadCount ? { slice, audio, readCount: readEnd } : null;
+      if (block && !this.pending && slice.endsLoop) {
         break;
       }
       yield NO_PROGRESS;
     }
-    return block && filled < frames ? truncateBlock(block, filled) : block;
+    return block && filled < capacity ? truncateBlock(block, filled) : block;
   }
 
-  /** An alternative to `read`: the next slice, unmixed and valid until the next call. Null at the end. */
+  /** An alternative to `readInto`: the next slice, unmixed and valid until the next call. Null at the end. */
   *readLayers(): Steps<SliceLayers | null> {
     if (!this.hasStarted) {
       yield* this.seek();

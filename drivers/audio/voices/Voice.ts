@@ -9,9 +9,9 @@ import {
   getVibratoSemitones,
   getVolumeGain,
 } from '../response';
-import { copyInto, createSilence } from '../stereo';
+import { createSilence, sliceAudio } from '../stereo';
 import { buildEnvelope, getEnvelopeEnd } from './envelope';
-import { resampleCached, resampleSource } from './resampling';
+import { resampleCached, resampleInto } from './resampling';
 import type { Instrument, NoteOn } from './Instrument';
 import { ReadCursor } from './ReadCursor';
 import { unrollZoneLoop, type Zone } from './zones';
@@ -157,21 +157,19 @@ export class Voice {
     const { cursor, source } = this;
     if (cursor.hasConstantSpeed) {
       const { prefixes } = this.instrument.caches;
-      return resampleCached(
-        prefixes,
-        this.prefixKey,
+      const voice = {
+        cacheKey: this.prefixKey,
         source,
-        cursor.step,
-        ages,
-      );
+        step: cursor.step,
+        frameCount: this.getAgeAt(this.end),
+      };
+      return resampleCached(prefixes, voice, ages);
     }
     const audio = createSilence(ages.to - ages.from, source.channels);
     for (const { age, position, step, frames } of cursor.getRuns(ages)) {
-      copyInto(
-        audio,
-        age - ages.from,
-        resampleSource(source, position, step, frames),
-      );
+      const offset = age - ages.from;
+      const run = sliceAudio(audio, offset, offset + frames);
+      resampleInto(run, source, position, step);
     }
     return audio;
   }

@@ -1,3 +1,4 @@
+import { clamp } from '../../../src/music/limits';
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames } from '../../../src/types/units';
 import type { BoundedCache } from '../../../src/types/BoundedCache';
@@ -21,29 +22,34 @@ export interface ResampledPrefix {
 /** Longer notes repeat too rarely to justify the memory. */
 const MAX_PREFIX_LENGTH: Frames = 2 ** 16;
 
-/** Resamples `frames` output frames from `position`, advancing by `step` per frame. */
-export function resampleSource(
+/** Fills `target` from `position` of the source, advancing by `step` per frame. */
+export function resampleInto(
+  target: StereoAudio,
   source: PcmSource,
   position: number,
   step: number,
-  frames: Frames,
-): StereoAudio {
+): void {
   const first = Math.floor(position);
-  const last = Math.floor(position + (frames - 1) * step);
+  const last = Math.floor(position + (target.left.length - 1) * step);
   const input = readPadded(source, first - FRAMES_BEFORE, last + FRAMES_AFTER);
-  const audio = createSilence(frames, source.channels);
-  getChannels(audio).forEach((samples, channel) =>
+  getChannels(target).forEach((samples, channel) =>
     resample(samples, input, channel, source.channels, position - first, step),
   );
-  return audio;
 }
 
-/** Resamples a range of a constant-speed voice, reusing the prefix cached under `cacheKey`. */
+/** A voice whose speed has not changed since its start. */
+export interface ConstantSpeedVoice {
+  cacheKey: string;
+  source: PcmSource;
+  step: number;
+  /** The expected duration, which sizes the prefix so that it rarely has to grow. */
+  frameCount: Frames;
+}
+
+/** Resamples a range of the voice, reusing its cached prefix. */
 export function resampleCached(
   prefixes: BoundedCache<string, ResampledPrefix>,
-  cacheKey: string,
-  source: PcmSource,
-  step: number,
+  { cacheKey, source, step, frameCount }: ConstantSpeedVoice,
   { from, to }: FrameRange,
 ): StereoAudio {
   const prefix = prefixes.get(cacheKey) ?? {
@@ -51,27 +57,20 @@ export function resampleCached(
     filled: 0,
   };
   if (from > prefix.filled || to > MAX_PREFIX_LENGTH) {
-    return resampleSource(source, from * step, step, to - from);
+    const audio = createSilence(to - from, source.channels);
+    resampleInto(audio, source, from * step, step);
+    return audio;
   }
   if (to > prefix.audio.left.length) {
-    const fullLength = Math.ceil(source.length / step);
-    const capacity = Math.max(
-      to,
-      Math.min(2 * to, fullLength, MAX_PREFIX_LENGTH),
-    );
+    const capacity = clamp(frameCount, to, MAX_PREFIX_LENGTH);
     const larger = createSilence(capacity, source.channels);
     copyInto(larger, 0, prefix.audio);
     prefix.audio = larger;
     prefixes.set(cacheKey, prefix, getByteLength(larger));
   }
   if (to > prefix.filled) {
-    const extension = resampleSource(
-      source,
-      prefix.filled * step,
-      step,
-      to - prefix.filled,
-    );
-    copyInto(prefix.audio, prefix.filled, extension);
+    const extension = sliceAudio(prefix.audio, prefix.filled, to);
+    resampleInto(extension, source, prefix.filled * step, step);
     prefix.filled = to;
   }
   return sliceAudio(prefix.audio, from, to);

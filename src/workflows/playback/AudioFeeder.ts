@@ -12,6 +12,7 @@ const BUFFER_AHEAD: Milliseconds = 500;
 export interface AudioReader {
   /** Resolves with 1 to `frameCount` frames, or null at the end. */
   read(frameCount: Frames): Promise<StereoAudio | null>;
+  recycleBlock?(block: StereoAudio): void;
   close?(): void;
 }
 
@@ -45,6 +46,7 @@ export class AudioFeeder {
       await this.prefetch();
       while (this.nextBlock && !this.isStopped) {
         this.scheduleBlock(this.nextBlock, isSynchronised);
+        this.reader.recycleBlock?.(this.nextBlock);
         await this.waitUntilBuffered(BUFFER_AHEAD);
         this.nextBlock = this.isStopped
           ? null

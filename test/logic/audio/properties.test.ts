@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { Renderer } from '../../../drivers/audio/render/Renderer';
+import { createSilence } from '../../../drivers/audio/stereo';
 import { BoundedCache } from '../../../src/types/BoundedCache';
 import { TimeSlicer } from '../../../drivers/work/TimeSlicer';
 import { EFFECT_NAMES } from '../../../src/music/effects';
@@ -169,7 +170,7 @@ test('the caches change nothing', () =>
         groupSums: new BoundedCache(0),
       });
       const whole = await new TimeSlicer(new VirtualClock(), 1).run(
-        renderer.read(2 ** 17),
+        renderer.readInto(createSilence(2 ** 17)),
       );
       expectSameSignal((await renderAudio(request)).right, whole!.right);
     }),

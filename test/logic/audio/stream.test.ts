@@ -244,3 +244,16 @@ describe('a stream', () => {
     ).toThrow('cannot make sound');
   });
 });
+
+test('a recycled block keeps nothing of its earlier audio', async () => {
+  const request = createRequest({ sound: IMPULSE, ending: { kind: 'cut' } });
+  const stream = engine.render(request);
+  const firstSecond = (await stream.read(SAMPLE_RATE))!;
+  expect(getPeak(firstSecond.left)).toBeGreaterThan(0);
+
+  stream.recycleBlock(firstSecond);
+  const nextSecond = (await stream.read(SAMPLE_RATE))!;
+
+  expect(nextSecond.left).toBe(firstSecond.left);
+  expect([getPeak(nextSecond.left), getPeak(nextSecond.right)]).toEqual([0, 0]);
+});

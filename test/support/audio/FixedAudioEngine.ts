@@ -51,6 +51,8 @@ export class FixedStream implements RenderStream {
     return { left, right: left.slice(), tick };
   }
 
+  recycleBlock() {}
+
   update(changes: Partial<RenderContent>) {
     this.request = { ...this.request, ...changes };
   }

@@ -36,7 +36,7 @@ export class TestSink implements AudioSink {
         'schedule() requires an open sink and a non-empty block.',
       );
     }
-    this.blocks.push({ left, right, frame });
+    this.blocks.push({ left: left.slice(), right: right.slice(), frame });
   }
 
   close(frame = 0) {
