@@ -1,6 +1,18 @@
-import { joinBytes } from '../../src/formats/bytes';
+import { getTotalSize, joinBytes } from '../../src/formats/bytes';
 import type { SeekableFileWriter } from '../../src/services/FileStore';
 import { storageError } from '../../src/text/storageErrors';
+import type { ByteCount } from '../../src/types/units';
+
+export interface FileStream {
+  write(position: ByteCount, chunks: readonly Uint8Array[]): Promise<void>;
+  close(): Promise<void>;
+  abort(): Promise<void>;
+}
+
+interface WriterOptions {
+  openStream?: (handle: FileSystemFileHandle) => Promise<FileStream>;
+  onWhole?: (handle: FileSystemFileHandle) => Promise<void>;
+}
 
 export function isDomError(error: unknown, name: string): boolean {
   return error instanceof DOMException && error.name === name;
@@ -19,14 +31,28 @@ export async function orNullIfMissing<Result>(
   }
 }
 
+async function openWritableStream(
+  handle: FileSystemFileHandle,
+): Promise<FileStream> {
+  const stream = await handle.createWritable();
+  return {
+    write: (position, chunks) => {
+      const data = joinBytes(chunks) as BufferSource;
+      return stream.write({ type: 'write', position, data });
+    },
+    close: () => stream.close(),
+    abort: () => stream.abort(),
+  };
+}
+
 /** Writes a new file, and removes it again if any step fails. */
 export async function openWriter(
   folder: FileSystemDirectoryHandle,
   name: string,
-  onWhole?: (handle: FileSystemFileHandle) => Promise<void>,
+  { openStream = openWritableStream, onWhole }: WriterOptions = {},
 ): Promise<SeekableFileWriter> {
   const handle = await folder.getFileHandle(name, { create: true });
-  const stream = await handle.createWritable().catch(async error => {
+  const stream = await openStream(handle).catch(async error => {
     await folder.removeEntry(name);
     throw error;
   });
@@ -51,17 +77,18 @@ export async function openWriter(
     }
   }
 
-  function writeAt(position: number, bytes: Uint8Array): Promise<void> {
-    size = Math.max(size, position + bytes.length);
-    return step(() =>
-      stream.write({ type: 'write', position, data: bytes as BufferSource }),
-    );
+  function writeAt(
+    position: ByteCount,
+    chunks: readonly Uint8Array[],
+  ): Promise<void> {
+    size = Math.max(size, position + getTotalSize(chunks));
+    return step(() => stream.write(position, chunks));
   }
 
   return {
-    append: bytes => writeAt(size, bytes),
-    overwrite: writeAt,
-    appendChunks: chunks => writeAt(size, joinBytes(chunks)),
+    append: bytes => writeAt(size, [bytes]),
+    overwrite: (offset, bytes) => writeAt(offset, [bytes]),
+    appendChunks: chunks => writeAt(size, chunks),
     close: () =>
       step(async () => {
         await stream.close();

@@ -3,7 +3,8 @@ import type {
   StoredFile,
 } from '../../src/services/FileStore';
 import { failingAs } from '../../src/text/storageErrors';
-import { openWriter, orNullIfMissing } from './filesHandles';
+import { openWriter, orNullIfMissing, type FileStream } from './filesHandles';
+import { FileWriterClient } from './FileWriterClient';
 
 /** The app empties this directory when it starts, which clears what a closed window left. */
 const DRAFT_DIRECTORY = 'scratch';
@@ -15,6 +16,8 @@ interface MovableHandle extends FileSystemFileHandle {
 
 /** Finding a directory again would take as long as reading a small file. */
 const openDirectories = new Map<string, FileSystemDirectoryHandle>();
+
+let fileWriter: FileWriterClient | null = null;
 
 export function findFile(path: string): Promise<File | null> {
   return orNullIfMissing(async () => {
@@ -30,9 +33,11 @@ export function createFile(path: string): Promise<SeekableFileWriter> {
       resolvePath(path, { create: true }),
       openDirectory([DRAFT_DIRECTORY], { create: true }),
     ]);
-    return openWriter(drafts, crypto.randomUUID(), draft =>
-      (draft as MovableHandle).move(target.directory, target.name),
-    );
+    return openWriter(drafts, crypto.randomUUID(), {
+      openStream: openWorkerStream,
+      onWhole: draft =>
+        (draft as MovableHandle).move(target.directory, target.name),
+    });
   });
 }
 
@@ -57,6 +62,13 @@ export async function listFiles(path: string): Promise<StoredFile[]> {
   return files
     .filter(file => file !== null)
     .map(({ name, size }) => ({ name, size }));
+}
+
+function openWorkerStream(handle: FileSystemFileHandle): Promise<FileStream> {
+  if (!fileWriter || fileWriter.hasCrashed) {
+    fileWriter = new FileWriterClient();
+  }
+  return fileWriter.openStream(handle);
 }
 
 async function resolvePath(

@@ -12,15 +12,24 @@ export function getInt16Samples(pcm: Uint8Array): Int16Array {
 }
 
 export function joinBytes(pieces: readonly Uint8Array[]): Uint8Array {
-  const joined = new Uint8Array(
-    pieces.reduce((size, piece) => size + piece.length, 0),
-  );
+  const joined = new Uint8Array(getTotalSize(pieces));
+  copyPieces(pieces, joined);
+  return joined;
+}
+
+export function getTotalSize(pieces: readonly Uint8Array[]): number {
+  return pieces.reduce((size, piece) => size + piece.length, 0);
+}
+
+export function copyPieces(
+  pieces: readonly Uint8Array[],
+  target: Uint8Array,
+): void {
   let offset = 0;
   for (const piece of pieces) {
-    joined.set(piece, offset);
+    target.set(piece, offset);
     offset += piece.length;
   }
-  return joined;
 }
 
 /** The unsigned CRC-32. Give the CRC of the bytes before these to carry on from them. */

@@ -55,6 +55,17 @@ test('an abort leaves nothing, and does not undo a close', async () => {
   expect(await list('scratch')).toEqual([]);
 });
 
+test('a write fails if the writer cannot load, and the next one succeeds', async () => {
+  await page.route('**/fileWriterWorker.ts', route => route.abort(), {
+    times: 1,
+  });
+  await expect(write('kits/kick', 'thud')).rejects.toThrow('could not save');
+  expect(await list('scratch')).toEqual([]);
+
+  await write('kits/kick', 'thud');
+  expect(await read('kits/kick')).toBe('thud');
+});
+
 for (const directory of ['kits/a', 'content']) {
   const filePath = `${directory}/kick`;
 

@@ -1,31 +1,35 @@
 import type { BrowserContext, Page } from '@playwright/test';
-import { buildSync } from 'esbuild';
 import path from 'node:path';
+import { bundleModule, getModulePathname } from '../bundleModule';
 import type {} from './portsPage';
 
 /** Playwright answers for it, so nothing listens there. Storage needs a secure origin such as localhost. */
 const ORIGIN = 'http://localhost:5220';
 
-let script: string | undefined;
+const ENTRY_PATHNAME = getModulePathname(path.join(__dirname, 'portsPage.ts'));
+
+const bundlesByPathname = new Map<string, string>();
+
+async function getBundle(pathname: string) {
+  const bundle =
+    bundlesByPathname.get(pathname) ?? (await bundleModule(pathname));
+  bundlesByPathname.set(pathname, bundle);
+  return bundle;
+}
 
 export async function openPortsPage(context: BrowserContext) {
-  script ??= buildSync({
-    entryPoints: [path.join(__dirname, 'portsPage.ts')],
-    bundle: true,
-    write: false,
-    define: { global: 'globalThis', 'process.env.NODE_ENV': '"production"' },
-  }).outputFiles[0].text;
   const page = await context.newPage();
-  await page.route(`${ORIGIN}/**`, route =>
-    route.fulfill(
-      route.request().url().endsWith('.js')
-        ? { contentType: 'text/javascript', body: script }
+  await page.route(`${ORIGIN}/**`, async route => {
+    const { pathname } = new URL(route.request().url());
+    await route.fulfill(
+      pathname.endsWith('.ts')
+        ? { contentType: 'text/javascript', body: await getBundle(pathname) }
         : {
             contentType: 'text/html',
-            body: '<script src="ports.js"></script>',
+            body: `<script type="module" src="${ENTRY_PATHNAME}"></script>`,
           },
-    ),
-  );
+    );
+  });
   await page.goto(ORIGIN);
   return page;
 }
