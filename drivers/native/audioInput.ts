@@ -16,6 +16,7 @@ import type { Clock } from '../../src/services/Clock';
 import type { Spec as MediaModule } from '../../src/specs/NativeMedia';
 import { CaptureTimestamper } from '../CaptureTimestamper';
 import { createInputLostError, createInputOpenError } from '../mediaErrors';
+import { InputWatchdog } from './InputWatchdog';
 
 interface Dependencies {
   system: 'ios' | 'android';
@@ -83,35 +84,51 @@ export class NativeAudioInput implements AudioInput {
 
   async listDevices(): Promise<InputDevice[]> {
     const { audioManager, system } = this.dependencies;
-    const { availableInputs } = await audioManager.getDevicesInfo();
-    if (system === 'ios') {
-      return availableInputs.map(toInputDevice);
+    if (system === 'android') {
+      // The library cannot select an input on Android, so only the routed one is listed.
+      const device = await this.getRoutedDevice();
+      return device ? [device] : [];
     }
-    // The library cannot select an input on Android, so only the routed one is listed.
-    const byPriority = ANDROID_ROUTING_ORDER.flatMap(category =>
-      availableInputs.filter(input => input.category === category),
-    );
-    return byPriority.slice(0, 1).map(toInputDevice);
+    try {
+      // In the playback category, iOS lists no inputs.
+      await this.activateRecordingSession();
+      const { availableInputs } = await audioManager.getDevicesInfo();
+      return availableInputs.map(toInputDevice);
+    } catch (error) {
+      this.restorePlaybackSession();
+      throw createInputOpenError(error);
+    }
   }
 
   async open(
     deviceId: string | null,
     listener: InputListener,
   ): Promise<InputStream> {
-    const { audioManager, createRecorder } = this.dependencies;
+    const { clock, createRecorder } = this.dependencies;
     const recorder = createRecorder();
+    let watchdog: InputWatchdog | undefined;
     const close = async (): Promise<void> => {
+      watchdog?.stop();
       recorder.clearOnAudioReady();
       recorder.clearOnError();
       await recorder.stop();
-      audioManager.setAudioSessionOptions({
-        iosCategory: 'playback',
-        iosMode: 'default',
-      });
+      this.restorePlaybackSession();
     };
     try {
       const device = await this.activateDevice(deviceId);
-      await this.startRecorder(recorder, listener);
+      await this.startRecorder(recorder, {
+        onBlock(block) {
+          watchdog?.recordBlock();
+          listener.onBlock(block);
+        },
+        onError: error => listener.onError(error),
+      });
+      watchdog = new InputWatchdog({
+        clock,
+        deviceId: device.id,
+        getRoutedDeviceId: async () => (await this.getRoutedDevice())?.id,
+        onLost: detail => listener.onError(createInputLostError(detail)),
+      });
       return { device, close };
     } catch (error) {
       await close();
@@ -126,21 +143,36 @@ export class NativeAudioInput implements AudioInput {
       : ANDROID.RECORD_AUDIO;
   }
 
+  private async getRoutedDevice(): Promise<InputDevice | undefined> {
+    const { audioManager, system } = this.dependencies;
+    const { availableInputs, currentInputs } =
+      await audioManager.getDevicesInfo();
+    // On Android, the library leaves `currentInputs` empty.
+    const [input] =
+      system === 'ios'
+        ? currentInputs
+        : ANDROID_ROUTING_ORDER.flatMap(category =>
+            availableInputs.filter(other => other.category === category),
+          );
+    return input && toInputDevice(input);
+  }
+
   private async activateDevice(deviceId: string | null): Promise<InputDevice> {
-    const [device] =
-      this.dependencies.system === 'ios'
-        ? await this.activateIosSession(deviceId)
-        : await this.listDevices();
+    const { audioManager, system } = this.dependencies;
+    if (system === 'ios') {
+      await this.activateRecordingSession();
+      if (deviceId !== null) {
+        await audioManager.setInputDevice(deviceId);
+      }
+    }
+    const device = await this.getRoutedDevice();
     if (!device) {
       throw new Error(`No input is routed for deviceId ${deviceId}`);
     }
     return device;
   }
 
-  /** Resolves with the inputs of the resulting route. */
-  private async activateIosSession(
-    deviceId: string | null,
-  ): Promise<InputDevice[]> {
+  private activateRecordingSession(): Promise<void> {
     const { audioManager } = this.dependencies;
     // The measurement mode disables the system's input processing.
     audioManager.setAudioSessionOptions({
@@ -148,12 +180,14 @@ export class NativeAudioInput implements AudioInput {
       iosMode: 'measurement',
       iosOptions: ['defaultToSpeaker'],
     });
-    await audioManager.setAudioSessionActivity(true);
-    if (deviceId !== null) {
-      await audioManager.setInputDevice(deviceId);
-    }
-    const { currentInputs } = await audioManager.getDevicesInfo();
-    return currentInputs.map(toInputDevice);
+    return audioManager.setAudioSessionActivity(true);
+  }
+
+  private restorePlaybackSession(): void {
+    this.dependencies.audioManager.setAudioSessionOptions({
+      iosCategory: 'playback',
+      iosMode: 'default',
+    });
   }
 
   private async startRecorder(

@@ -36,7 +36,7 @@ export interface AudioInput {
   requestPermission(): Promise<InputPermission>;
   /** Null in a browser, where a page cannot open the site settings. */
   openSystemSettings: (() => Promise<void>) | null;
-  /** The selectable devices. Requires the permission. */
+  /** The selectable devices. Requires the permission. On iOS it starts the recording session, which ends when a stream closes. */
   listDevices(): Promise<InputDevice[]>;
   /** A null `deviceId` selects the system default. Open one stream at a time. */
   open(deviceId: string | null, listener: InputListener): Promise<InputStream>;

@@ -91,18 +91,14 @@ export class InputMonitor {
     if (!isGranted) {
       return { state: 'denied' };
     }
-    const device = this.chooseDevice(await this.input.listDevices());
+    const devices = await this.input.listDevices();
+    const device = this.chooseDevice(devices);
     this.stream = await this.input.open(device?.id ?? null, {
       onBlock: block => this.blocks.emit(block),
       onError: error =>
         this.setStatus({ state: 'failed', failure: toFailure(error) }),
     });
-    // iOS lists every input only once a recording session is active.
-    return {
-      state: 'open',
-      device: this.stream.device,
-      devices: await this.input.listDevices(),
-    };
+    return { state: 'open', device: this.stream.device, devices };
   }
 
   /** The user's selection, or else the connected unit's USB audio. */

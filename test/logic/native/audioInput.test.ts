@@ -1,5 +1,6 @@
 import { CaptureTimestamper } from '../../../drivers/CaptureTimestamper';
 import { NativeAudioInput } from '../../../drivers/native/audioInput';
+import { InputMonitor } from '../../../src/workflows/recording/InputMonitor';
 import { VirtualClock } from '../../support/VirtualClock';
 
 const SUCCESS = { status: 'success' };
@@ -24,18 +25,24 @@ function createInput(system: 'ios' | 'android') {
     clearOnAudioReady: jest.fn(),
     clearOnError: jest.fn(),
   };
+  const inputs = [...INPUTS[system]];
   const audioManager = {
-    getDevicesInfo: async () => ({
-      availableInputs: INPUTS[system],
-      currentInputs: system === 'ios' ? [INPUTS.ios[0]] : [],
-    }),
+    async getDevicesInfo() {
+      if (system === 'android') {
+        return { availableInputs: inputs, currentInputs: [] };
+      }
+      const [options] = audioManager.setAudioSessionOptions.mock.lastCall ?? [];
+      const canRecord = options?.iosCategory === 'playAndRecord';
+      const availableInputs = canRecord ? inputs : [];
+      return { availableInputs, currentInputs: availableInputs.slice(0, 1) };
+    },
     setAudioSessionOptions: jest.fn(),
     setAudioSessionActivity: jest.fn(),
     setInputDevice: jest.fn(),
   };
   const permissions = {
     PERMISSIONS: { IOS: {}, ANDROID: {} },
-    check: jest.fn(),
+    check: jest.fn().mockResolvedValue('granted'),
   };
   const dependencies = {
     system,
@@ -49,11 +56,24 @@ function createInput(system: 'ios' | 'android') {
   return {
     input: new NativeAudioInput(dependencies),
     clock: dependencies.clock,
+    inputs,
     recorder,
     audioManager,
     permissions,
     listener,
   };
+}
+
+/** Delivers 10 ms of silence. */
+function deliverBlock(recorder) {
+  const [, handleAudio] = recorder.onAudioReady.mock.lastCall;
+  handleAudio({
+    numFrames: 480,
+    buffer: {
+      numberOfChannels: 1,
+      getChannelData: () => new Float32Array(480),
+    },
+  });
 }
 
 test.each([
@@ -80,6 +100,58 @@ test('iOS reports the routed input, not the requested one', async () => {
   expect((await input.open('usb', listener)).device.isBuiltInMicrophone).toBe(
     true,
   );
+});
+
+test('iOS selects the input that the user chose while it was closed', async () => {
+  const { input, audioManager } = createInput('ios');
+  const link = { status: () => ({ state: 'disconnected' }) };
+  const monitor = new InputMonitor(input, link);
+  await monitor.selectDevice('usb');
+  monitor.acquire();
+  await monitor.waitUntilOpen();
+  expect(audioManager.setInputDevice).toHaveBeenCalledWith('usb');
+});
+
+test.each(['ios', 'android'] as const)(
+  'on %s, unplugging the open input is one error, not a switch to another input',
+  async system => {
+    const { input, inputs, clock, listener } = createInput(system);
+    const { device } = await input.open(null, listener);
+    inputs.splice(
+      inputs.findIndex(({ id }) => id === device.id),
+      1,
+    );
+    await clock.advance(2000);
+    expect(listener.onError.mock.calls).toMatchObject([[{ code: 'audio' }]]);
+  },
+);
+
+test('an interruption of the blocks is an error', async () => {
+  const { input, clock, recorder, listener } = createInput('ios');
+  await input.open(null, listener);
+  deliverBlock(recorder);
+  await clock.advance(2000);
+  expect(listener.onError.mock.calls).toMatchObject([[{ code: 'audio' }]]);
+});
+
+test('an input that starts slowly and then keeps delivering has no error', async () => {
+  const { input, clock, recorder, listener } = createInput('ios');
+  await input.open(null, listener);
+  await clock.advance(3000);
+  for (let blockIndex = 0; blockIndex < 10; blockIndex++) {
+    deliverBlock(recorder);
+    await clock.advance(300);
+  }
+  expect(listener.onError).not.toHaveBeenCalled();
+});
+
+test('a closed stream reports no error', async () => {
+  const { input, clock, recorder, listener } = createInput('ios');
+  const stream = await input.open(null, listener);
+  deliverBlock(recorder);
+  await stream.close();
+  await clock.advance(2000);
+  expect(listener.onError).not.toHaveBeenCalled();
 });
 
 test('Android lists only the input that the system routes', async () => {
@@ -109,14 +181,7 @@ test('a mono buffer fills both channels', async () => {
 test('a block’s timestamp precedes its delivery by its duration and the input latency', async () => {
   const { input, clock, recorder, listener } = createInput('ios');
   await input.open(null, listener);
-  const [, handleAudio] = recorder.onAudioReady.mock.lastCall;
-  handleAudio({
-    numFrames: 480,
-    buffer: {
-      numberOfChannels: 1,
-      getChannelData: () => new Float32Array(480),
-    },
-  });
+  deliverBlock(recorder);
   expect(listener.onBlock.mock.lastCall[0].at).toBe(clock.now() - 10 - 12);
 });
 
