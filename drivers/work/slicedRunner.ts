@@ -4,8 +4,11 @@ import { getTask } from './tasks';
 import { TimeSlicer } from './TimeSlicer';
 import type { WorkRunner } from './WorkRunner';
 
-/** Leaves most of a screen frame for everything else. */
-const UI_SLICE_DURATION: Milliseconds = 5;
+/**
+ * React Native fires timers only on display frames, even with a delay of 0, so one slice runs per
+ * 16.7 ms. A shorter slice would leave the thread idle, and slow every task by the same ratio.
+ */
+const UI_SLICE_DURATION: Milliseconds = 12;
 
 /** Runs tasks on the caller's own thread, a few milliseconds at a time. */
 export function createSlicedRunner(
