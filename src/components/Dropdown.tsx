@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   Dimensions,
+  StatusBar,
   StyleSheet,
   View,
   type StyleProp,
@@ -149,6 +150,8 @@ export function Dropdown<Value>({
 const useStyles = makeStyles(({ colours, radius, shadow }) => ({
   frame: { flexShrink: 1 },
   list: {
+    // The library adds Android's status bar height, which an edge-to-edge window's coordinates already include.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colours.outline,

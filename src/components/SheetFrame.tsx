@@ -96,6 +96,8 @@ function SlidingModal({ onDismiss, ...panel }: Props): ReactElement {
       defaultOverlayOpacity={SCRIM_OPACITY}
       backdropProps={BACKDROP}
       drawUnderStatusBar={false}
+      // `Panel` has this padding inside its background, so that it reaches the screen's edge.
+      useBottomSafeAreaPadding={false}
       containerStyle={styles.slidingContainer}
     >
       <Panel

@@ -26,6 +26,8 @@ const screenOptions: NativeStackNavigationOptions = {
   // In a browser a card takes away the size of the screen beneath it, and a FlashList
   // without a size mounts every row. Phones keep the card, for its swipe back.
   presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+  // From iOS 26 the default is a swipe from anywhere, which competes with every drag to the right.
+  fullScreenGestureEnabled: false,
 };
 
 /** Spread these on every stack navigator. */

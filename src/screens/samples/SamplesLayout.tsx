@@ -59,6 +59,7 @@ export function SamplesLayout({
       )}
       {size !== 'phone' && detailHint && (
         <ScrollView
+          keyboardShouldPersistTaps="handled"
           style={styles.sideColumn}
           contentContainerStyle={styles.sideContent}
         >

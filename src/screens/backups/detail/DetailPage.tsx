@@ -54,6 +54,7 @@ export function DetailPage({
       <View style={styles.main}>{children}</View>
       {inspector ? (
         <ScrollView
+          keyboardShouldPersistTaps="handled"
           style={styles.inspector}
           contentContainerStyle={styles.inspectorContent}
         >

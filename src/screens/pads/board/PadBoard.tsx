@@ -96,6 +96,7 @@ export function PadBoard({ editor, header }: Props): ReactElement {
     <View style={styles.board}>
       {!scrollsHeader && controls}
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         onLayout={onLayout}
         style={isWide ? styles.wideScroller : styles.scroller}
         contentContainerStyle={styles.wrap}

@@ -30,6 +30,7 @@ export function FormPanel({ onClose, ...props }: Props): ReactElement {
         </Text>
       </View>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={styles.scroller}
         contentContainerStyle={styles.content}
       >

@@ -71,7 +71,11 @@ export function EditorLayout({ workspace, children }: Props): ReactElement {
         </View>
         <View style={styles.column}>
           {!hasSidebars && <ToolTabs workspace={workspace} />}
-          <ScrollView key={tool} contentContainerStyle={styles.panel}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            key={tool}
+            contentContainerStyle={styles.panel}
+          >
             {children}
             {!hasSidebars && tool === 'edit' && (
               <PanelColumns>

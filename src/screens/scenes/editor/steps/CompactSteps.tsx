@@ -32,6 +32,7 @@ export function CompactSteps({ editor, onInspect }: Props): ReactElement {
   const rowCount = Math.ceil(page.stepCount / MAX_STRIP_COLUMN_COUNT);
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       contentContainerStyle={[
         styles.content,
