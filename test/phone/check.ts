@@ -8,7 +8,11 @@ import {
   checkReleaseBundle,
 } from './bundles';
 import { checkKotlinModules, checkObjCModules, runCodegen } from './codegen';
-import { checkAndroidProject, checkXcodeProject } from './projects';
+import {
+  checkAndroidProject,
+  checkModalControllerName,
+  checkXcodeProject,
+} from './projects';
 import { checkSameBytes } from './sameBytes';
 import { checkKotlinSyntax, checkSwiftSyntax } from './syntax';
 
@@ -26,6 +30,7 @@ const CHECKS: Check[] = [
   { name: 'iOS methods match codegen and Swift', run: checkObjCModules },
   { name: 'Android project', run: checkAndroidProject },
   { name: 'Xcode project', run: checkXcodeProject },
+  { name: 'modal controller’s class name', run: checkModalControllerName },
   ...['ios', 'android'].flatMap(platform => [
     {
       name: `${platform} release bundle holds only phone code`,

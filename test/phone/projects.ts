@@ -53,3 +53,19 @@ export function checkXcodeProject() {
   const privacy = parsePlist(textOf(privacyPath));
   assert.equal(privacy.NSPrivacyTracking, false);
 }
+
+/** `AppWindow` finds this class by name, so a rename in React Native would not fail the build. */
+export function checkModalControllerName() {
+  const [className] = captured(
+    textOf(`${IOS_FOLDER}/AppWindow.swift`),
+    /"(RCT\w+)"/g,
+  );
+  const [headerPath] = filesIn(
+    'node_modules/react-native/React',
+    `${path.sep}${className}.h`,
+  );
+  assert.ok(
+    textOf(headerPath).includes(`@interface ${className} : UIViewController`),
+    `${headerPath} does not declare the view controller ${className}`,
+  );
+}
