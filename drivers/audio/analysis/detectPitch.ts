@@ -2,7 +2,6 @@ import type { FloatAudio } from '../../../src/music/floatAudio';
 import type { DetectedPitch } from '../../../src/music/processing/analysis';
 import type { Frames, Hertz, Seconds } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
-import { createComplexArray } from '../fft/ComplexArray';
 import { Fft } from '../fft/Fft';
 import { getWindowLength } from '../fft/windows';
 import {
@@ -40,6 +39,18 @@ function getWindowCorrelation(lag: number): number {
   return (
     ((1 - lag) * (2 + Math.cos(angle))) / 3 + Math.sin(angle) / (2 * Math.PI)
   );
+}
+
+/** The inverse transform of `powers`. The result is valid until the next transform. */
+function computeAutocorrelation(fft: Fft, powers: Float64Array): Float64Array {
+  const { real } = fft.data;
+  const { binIndices } = fft;
+  fft.clearData();
+  for (let bin = 0; bin < powers.length; bin++) {
+    real[binIndices[bin]] = powers[bin];
+  }
+  fft.transformInverse();
+  return real;
 }
 
 /** Boersma's method: the signal's autocorrelation is divided by that of the window. */
@@ -143,15 +154,11 @@ export function* detectPitch({
     const powers = readSpectrum(start);
     const energy = sumValues(powers);
     totalEnergy += energy;
-    const autocorrelation = createComplexArray(lagCount);
-    autocorrelation.real.set(
+    const autocorrelation = computeAutocorrelation(
+      fft,
       powers.subarray(0, Math.ceil(MAX_FREQUENCY / binWidth)),
     );
-    fft.transformInverse(autocorrelation);
-    const period = findPeriod(
-      autocorrelation.real,
-      LAG_OVERSAMPLING * windowLength,
-    );
+    const period = findPeriod(autocorrelation, LAG_OVERSAMPLING * windowLength);
     const bin =
       period &&
       findFundamentalBin(

@@ -1,7 +1,6 @@
 import type { FloatAudio } from '../../../src/music/floatAudio';
 import type { Frames, Hertz } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
-import { createComplexArray } from '../fft/ComplexArray';
 import { Fft } from '../fft/Fft';
 import { createHannWindow, readWindowed } from '../fft/windows';
 import { resampleAudio } from '../processing/resampleAudio';
@@ -14,16 +13,18 @@ export function createSpectrumReader(
 ): (start: Frames) => Float64Array {
   const fft = new Fft(fftLength);
   const window = createHannWindow(windowLength);
-  const { real, imaginary } = createComplexArray(fftLength);
+  const { real, imaginary } = fft.data;
+  const { binIndices } = fft;
   const binCount = fftLength / 2;
   return start => {
     readWindowed(real, samples, start, window);
     imaginary.fill(0);
-    fft.transformForward({ real, imaginary });
+    fft.transformForward();
     const powers = new Float64Array(binCount);
     for (let bin = 0; bin < binCount; bin++) {
-      const re = real[bin];
-      const im = imaginary[bin];
+      const index = binIndices[bin];
+      const re = real[index];
+      const im = imaginary[index];
       powers[bin] = re * re + im * im;
     }
     return powers;

@@ -1,77 +1,71 @@
-import { createComplexArray, type ComplexArray } from './ComplexArray';
-import { runRadix2Pass, runRadix4Pass } from './evenRadixPasses';
-import { runRadix3Pass, runRadix5Pass } from './oddRadixPasses';
-import { runRadix7Pass } from './radix7Pass';
-
-// The butterflies are unrolled because array accesses dominate the cost on Hermes.
-const PASSES = [
-  { radix: 4, run: runRadix4Pass },
-  { radix: 2, run: runRadix2Pass },
-  { radix: 3, run: runRadix3Pass },
-  { radix: 5, run: runRadix5Pass },
-  { radix: 7, run: runRadix7Pass },
-];
-
-/** Null if `length` has a prime factor above 7. */
-function planPasses(length: number): typeof PASSES | null {
-  const passes: typeof PASSES = [];
-  let quotient = length;
-  for (const pass of PASSES) {
-    while (quotient > 1 && quotient % pass.radix === 0) {
-      passes.push(pass);
-      quotient /= pass.radix;
-    }
-  }
-  return quotient === 1 ? passes : null;
-}
+import type { ComplexArray } from './ComplexArray';
+import {
+  createDigitReversal,
+  planForwardPasses,
+  planInversePasses,
+  selectKernels,
+  type Kernel,
+  type PlannedPass,
+} from './planPasses';
+import { getWorkspace, WORKSPACE_LENGTH } from './workspace';
 
 export function isFftLength(length: number): boolean {
-  return planPasses(length) !== null;
+  return selectKernels(length) !== null;
 }
 
-function swapParts({ real, imaginary }: ComplexArray): ComplexArray {
-  return { real: imaginary, imaginary: real };
-}
-
-/** An unscaled, mixed-radix Stockham FFT. Each transform replaces `data`. */
+/**
+ * An unscaled, in-place, mixed-radix Cooley-Tukey FFT. Spectra stay in digit-reversed order,
+ * which saves a sorting pass in each direction.
+ */
 export class Fft {
-  private readonly passes: typeof PASSES;
-  private readonly twiddles: ComplexArray;
-  private readonly scratch: ComplexArray;
+  /** The input and the output. It is a view of the shared workspace, so its contents do not survive a yield. */
+  readonly data: ComplexArray;
+  /** The index in `data` of each bin of a spectrum. */
+  readonly binIndices: Int32Array;
+  private readonly kernels: Kernel[];
+  private forwardPasses?: PlannedPass[];
+  private inversePasses?: PlannedPass[];
 
-  constructor(length: number) {
-    const passes = planPasses(length);
-    if (!passes) {
+  /** `firstIndex` is the workspace index of `data`, for transforms that are in use together. */
+  constructor(
+    readonly length: number,
+    readonly firstIndex = 0,
+  ) {
+    const kernels = selectKernels(length);
+    if (!kernels) {
       throw new RangeError(
         `length ${length} is not a product of 2, 3, 5 and 7.`,
       );
     }
-    this.passes = passes;
-    this.scratch = createComplexArray(length);
-    this.twiddles = createComplexArray(length);
-    for (let i = 0; i < length; i++) {
-      const angle = (-2 * Math.PI * i) / length;
-      this.twiddles.real[i] = Math.cos(angle);
-      this.twiddles.imaginary[i] = Math.sin(angle);
+    const endIndex = firstIndex + length;
+    if (endIndex > WORKSPACE_LENGTH) {
+      throw new RangeError(
+        `length ${length} from firstIndex ${firstIndex} exceeds the workspace of ${WORKSPACE_LENGTH}.`,
+      );
     }
+    const { real, imaginary } = getWorkspace();
+    this.data = {
+      real: real.subarray(firstIndex, endIndex),
+      imaginary: imaginary.subarray(firstIndex, endIndex),
+    };
+    this.binIndices = createDigitReversal(kernels);
+    this.kernels = kernels;
   }
 
-  transformForward(data: ComplexArray): void {
-    let input = data;
-    let output = this.scratch;
-    let stride = 1;
-    for (const { radix, run } of this.passes) {
-      run(input, output, this.twiddles, stride);
-      [input, output] = [output, input];
-      stride *= radix;
-    }
-    if (input !== data) {
-      data.real.set(input.real);
-      data.imaginary.set(input.imaginary);
-    }
+  transformForward(): void {
+    const { kernels, length, firstIndex } = this;
+    this.forwardPasses ??= planForwardPasses(kernels, length, firstIndex);
+    this.forwardPasses.forEach(pass => pass.run(pass));
   }
 
-  transformInverse(data: ComplexArray): void {
-    this.transformForward(swapParts(data));
+  transformInverse(): void {
+    const { kernels, length, firstIndex } = this;
+    this.inversePasses ??= planInversePasses(kernels, length, firstIndex);
+    this.inversePasses.forEach(pass => pass.run(pass));
+  }
+
+  clearData(): void {
+    this.data.real.fill(0);
+    this.data.imaginary.fill(0);
   }
 }

@@ -1,83 +1,89 @@
-import type { ComplexArray } from './ComplexArray';
+import type { FftPass } from './FftPass';
+import { getWorkspace } from './workspace';
 
-export function runRadix2Pass(
-  input: ComplexArray,
-  output: ComplexArray,
-  twiddles: ComplexArray,
-  stride: number,
-): void {
-  const { real: inRe, imaginary: inIm } = input;
-  const { real: outRe, imaginary: outIm } = output;
-  const { real: twiddleRe, imaginary: twiddleIm } = twiddles;
-  const span = (inRe.length / 2) | 0;
-  for (let start = 0; start < span; start += stride) {
-    const w1Re = twiddleRe[start];
-    const w1Im = twiddleIm[start];
-    for (let i = start; i < start + stride; i++) {
-      const x0Re = inRe[i];
-      const x0Im = inIm[i];
-      const x1Re = inRe[i + span];
-      const x1Im = inIm[i + span];
-      const y1Re = x0Re - x1Re;
-      const y1Im = x0Im - x1Im;
-      const target = i + start;
-      outRe[target] = x0Re + x1Re;
-      outIm[target] = x0Im + x1Im;
-      outRe[target + stride] = y1Re * w1Re - y1Im * w1Im;
-      outIm[target + stride] = y1Re * w1Im + y1Im * w1Re;
+const WORKSPACE = getWorkspace();
+
+export function runRadix2Pass(pass: FftPass): void {
+  const { real, imaginary } = WORKSPACE;
+  const { twiddles, span, groupStride, butterflyStride, groupExtent } = pass;
+  const twiddleCount = twiddles.length;
+  let start = pass.firstIndex;
+  for (let t = 0; t < twiddleCount; t += 2, start += groupStride) {
+    const w1Re = twiddles[t];
+    const w1Im = twiddles[t + 1];
+    const end = start + groupExtent;
+    for (let i0 = start; i0 < end; i0 += butterflyStride) {
+      const i1 = i0 + span;
+      const x0Re = real[i0];
+      const x0Im = imaginary[i0];
+      let x1Re = real[i1];
+      let x1Im = imaginary[i1];
+      if (t > 0) {
+        const rotated1Re = x1Re * w1Re - x1Im * w1Im;
+        x1Im = x1Re * w1Im + x1Im * w1Re;
+        x1Re = rotated1Re;
+      }
+      real[i0] = x0Re + x1Re;
+      imaginary[i0] = x0Im + x1Im;
+      real[i1] = x0Re - x1Re;
+      imaginary[i1] = x0Im - x1Im;
     }
   }
 }
 
-export function runRadix4Pass(
-  input: ComplexArray,
-  output: ComplexArray,
-  twiddles: ComplexArray,
-  stride: number,
-): void {
-  const { real: inRe, imaginary: inIm } = input;
-  const { real: outRe, imaginary: outIm } = output;
-  const { real: twiddleRe, imaginary: twiddleIm } = twiddles;
-  const span = (inRe.length / 4) | 0;
-  for (let start = 0; start < span; start += stride) {
-    const w1Re = twiddleRe[start];
-    const w1Im = twiddleIm[start];
-    const w2Re = twiddleRe[2 * start];
-    const w2Im = twiddleIm[2 * start];
-    const w3Re = twiddleRe[3 * start];
-    const w3Im = twiddleIm[3 * start];
-    for (let i = start; i < start + stride; i++) {
-      const x0Re = inRe[i];
-      const x0Im = inIm[i];
-      const x1Re = inRe[i + span];
-      const x1Im = inIm[i + span];
-      const x2Re = inRe[i + 2 * span];
-      const x2Im = inIm[i + 2 * span];
-      const x3Re = inRe[i + 3 * span];
-      const x3Im = inIm[i + 3 * span];
+export function runRadix4Pass(pass: FftPass): void {
+  const { real, imaginary } = WORKSPACE;
+  const { twiddles, span, groupStride, butterflyStride, groupExtent } = pass;
+  const { direction } = pass;
+  const twiddleCount = twiddles.length;
+  let start = pass.firstIndex;
+  for (let t = 0; t < twiddleCount; t += 2, start += groupStride) {
+    const w1Re = twiddles[t];
+    const w1Im = twiddles[t + 1];
+    const w2Re = w1Re * w1Re - w1Im * w1Im;
+    const w2Im = 2 * w1Re * w1Im;
+    const w3Re = w1Re * w2Re - w1Im * w2Im;
+    const w3Im = w1Re * w2Im + w1Im * w2Re;
+    const end = start + groupExtent;
+    for (let i0 = start; i0 < end; i0 += butterflyStride) {
+      const i1 = i0 + span;
+      const i2 = i1 + span;
+      const i3 = i2 + span;
+      const x0Re = real[i0];
+      const x0Im = imaginary[i0];
+      let x1Re = real[i1];
+      let x1Im = imaginary[i1];
+      let x2Re = real[i2];
+      let x2Im = imaginary[i2];
+      let x3Re = real[i3];
+      let x3Im = imaginary[i3];
+      if (t > 0) {
+        const rotated1Re = x1Re * w1Re - x1Im * w1Im;
+        x1Im = x1Re * w1Im + x1Im * w1Re;
+        x1Re = rotated1Re;
+        const rotated2Re = x2Re * w2Re - x2Im * w2Im;
+        x2Im = x2Re * w2Im + x2Im * w2Re;
+        x2Re = rotated2Re;
+        const rotated3Re = x3Re * w3Re - x3Im * w3Im;
+        x3Im = x3Re * w3Im + x3Im * w3Re;
+        x3Re = rotated3Re;
+      }
       const evenSumRe = x0Re + x2Re;
       const evenSumIm = x0Im + x2Im;
       const evenDiffRe = x0Re - x2Re;
       const evenDiffIm = x0Im - x2Im;
       const oddSumRe = x1Re + x3Re;
       const oddSumIm = x1Im + x3Im;
-      const oddDiffRe = x1Re - x3Re;
-      const oddDiffIm = x1Im - x3Im;
-      const y1Re = evenDiffRe + oddDiffIm;
-      const y1Im = evenDiffIm - oddDiffRe;
-      const y2Re = evenSumRe - oddSumRe;
-      const y2Im = evenSumIm - oddSumIm;
-      const y3Re = evenDiffRe - oddDiffIm;
-      const y3Im = evenDiffIm + oddDiffRe;
-      const target = i + 3 * start;
-      outRe[target] = evenSumRe + oddSumRe;
-      outIm[target] = evenSumIm + oddSumIm;
-      outRe[target + stride] = y1Re * w1Re - y1Im * w1Im;
-      outIm[target + stride] = y1Re * w1Im + y1Im * w1Re;
-      outRe[target + 2 * stride] = y2Re * w2Re - y2Im * w2Im;
-      outIm[target + 2 * stride] = y2Re * w2Im + y2Im * w2Re;
-      outRe[target + 3 * stride] = y3Re * w3Re - y3Im * w3Im;
-      outIm[target + 3 * stride] = y3Re * w3Im + y3Im * w3Re;
+      const oddDiffRe = direction * (x1Re - x3Re);
+      const oddDiffIm = direction * (x1Im - x3Im);
+      real[i0] = evenSumRe + oddSumRe;
+      imaginary[i0] = evenSumIm + oddSumIm;
+      real[i1] = evenDiffRe + oddDiffIm;
+      imaginary[i1] = evenDiffIm - oddDiffRe;
+      real[i2] = evenSumRe - oddSumRe;
+      imaginary[i2] = evenSumIm - oddSumIm;
+      real[i3] = evenDiffRe - oddDiffIm;
+      imaginary[i3] = evenDiffIm + oddDiffRe;
     }
   }
 }

@@ -1,88 +1,106 @@
-import type { ComplexArray } from './ComplexArray';
+import type { FftPass } from './FftPass';
+import { getWorkspace } from './workspace';
+
+const WORKSPACE = getWorkspace();
 
 // Inputs j and radix - j have conjugate roots of unity, so each pair reduces to a sum and a difference.
 
-export function runRadix3Pass(
-  input: ComplexArray,
-  output: ComplexArray,
-  twiddles: ComplexArray,
-  stride: number,
-): void {
-  const { real: inRe, imaginary: inIm } = input;
-  const { real: outRe, imaginary: outIm } = output;
-  const { real: twiddleRe, imaginary: twiddleIm } = twiddles;
-  const span = (inRe.length / 3) | 0;
-  const cos1 = twiddleRe[span];
-  const sin1 = -twiddleIm[span];
-  for (let start = 0; start < span; start += stride) {
-    const w1Re = twiddleRe[start];
-    const w1Im = twiddleIm[start];
-    const w2Re = twiddleRe[2 * start];
-    const w2Im = twiddleIm[2 * start];
-    for (let i = start; i < start + stride; i++) {
-      const x0Re = inRe[i];
-      const x0Im = inIm[i];
-      const x1Re = inRe[i + span];
-      const x1Im = inIm[i + span];
-      const x2Re = inRe[i + 2 * span];
-      const x2Im = inIm[i + 2 * span];
+export function runRadix3Pass(pass: FftPass): void {
+  const { real, imaginary } = WORKSPACE;
+  const { twiddles, span, groupStride, butterflyStride, groupExtent } = pass;
+  const cos1 = Math.cos((2 * Math.PI) / 3);
+  const sin1 = pass.direction * Math.sin((2 * Math.PI) / 3);
+  const twiddleCount = twiddles.length;
+  let start = pass.firstIndex;
+  for (let t = 0; t < twiddleCount; t += 2, start += groupStride) {
+    const w1Re = twiddles[t];
+    const w1Im = twiddles[t + 1];
+    const w2Re = w1Re * w1Re - w1Im * w1Im;
+    const w2Im = 2 * w1Re * w1Im;
+    const end = start + groupExtent;
+    for (let i0 = start; i0 < end; i0 += butterflyStride) {
+      const i1 = i0 + span;
+      const i2 = i1 + span;
+      const x0Re = real[i0];
+      const x0Im = imaginary[i0];
+      let x1Re = real[i1];
+      let x1Im = imaginary[i1];
+      let x2Re = real[i2];
+      let x2Im = imaginary[i2];
+      if (t > 0) {
+        const rotated1Re = x1Re * w1Re - x1Im * w1Im;
+        x1Im = x1Re * w1Im + x1Im * w1Re;
+        x1Re = rotated1Re;
+        const rotated2Re = x2Re * w2Re - x2Im * w2Im;
+        x2Im = x2Re * w2Im + x2Im * w2Re;
+        x2Re = rotated2Re;
+      }
       const sum1Re = x1Re + x2Re;
       const sum1Im = x1Im + x2Im;
       const diff1Re = x1Re - x2Re;
       const diff1Im = x1Im - x2Im;
+      real[i0] = x0Re + sum1Re;
+      imaginary[i0] = x0Im + sum1Im;
       const even1Re = x0Re + cos1 * sum1Re;
       const even1Im = x0Im + cos1 * sum1Im;
       const odd1Re = sin1 * diff1Re;
       const odd1Im = sin1 * diff1Im;
-      const y1Re = even1Re + odd1Im;
-      const y1Im = even1Im - odd1Re;
-      const y2Re = even1Re - odd1Im;
-      const y2Im = even1Im + odd1Re;
-      const target = i + 2 * start;
-      outRe[target] = x0Re + sum1Re;
-      outIm[target] = x0Im + sum1Im;
-      outRe[target + stride] = y1Re * w1Re - y1Im * w1Im;
-      outIm[target + stride] = y1Re * w1Im + y1Im * w1Re;
-      outRe[target + 2 * stride] = y2Re * w2Re - y2Im * w2Im;
-      outIm[target + 2 * stride] = y2Re * w2Im + y2Im * w2Re;
+      real[i1] = even1Re + odd1Im;
+      imaginary[i1] = even1Im - odd1Re;
+      real[i2] = even1Re - odd1Im;
+      imaginary[i2] = even1Im + odd1Re;
     }
   }
 }
 
-export function runRadix5Pass(
-  input: ComplexArray,
-  output: ComplexArray,
-  twiddles: ComplexArray,
-  stride: number,
-): void {
-  const { real: inRe, imaginary: inIm } = input;
-  const { real: outRe, imaginary: outIm } = output;
-  const { real: twiddleRe, imaginary: twiddleIm } = twiddles;
-  const span = (inRe.length / 5) | 0;
-  const cos1 = twiddleRe[span];
-  const sin1 = -twiddleIm[span];
-  const cos2 = twiddleRe[2 * span];
-  const sin2 = -twiddleIm[2 * span];
-  for (let start = 0; start < span; start += stride) {
-    const w1Re = twiddleRe[start];
-    const w1Im = twiddleIm[start];
-    const w2Re = twiddleRe[2 * start];
-    const w2Im = twiddleIm[2 * start];
-    const w3Re = twiddleRe[3 * start];
-    const w3Im = twiddleIm[3 * start];
-    const w4Re = twiddleRe[4 * start];
-    const w4Im = twiddleIm[4 * start];
-    for (let i = start; i < start + stride; i++) {
-      const x0Re = inRe[i];
-      const x0Im = inIm[i];
-      const x1Re = inRe[i + span];
-      const x1Im = inIm[i + span];
-      const x2Re = inRe[i + 2 * span];
-      const x2Im = inIm[i + 2 * span];
-      const x3Re = inRe[i + 3 * span];
-      const x3Im = inIm[i + 3 * span];
-      const x4Re = inRe[i + 4 * span];
-      const x4Im = inIm[i + 4 * span];
+export function runRadix5Pass(pass: FftPass): void {
+  const { real, imaginary } = WORKSPACE;
+  const { twiddles, span, groupStride, butterflyStride, groupExtent } = pass;
+  const cos1 = Math.cos((2 * Math.PI) / 5);
+  const sin1 = pass.direction * Math.sin((2 * Math.PI) / 5);
+  const cos2 = Math.cos((4 * Math.PI) / 5);
+  const sin2 = pass.direction * Math.sin((4 * Math.PI) / 5);
+  const twiddleCount = twiddles.length;
+  let start = pass.firstIndex;
+  for (let t = 0; t < twiddleCount; t += 2, start += groupStride) {
+    const w1Re = twiddles[t];
+    const w1Im = twiddles[t + 1];
+    const w2Re = w1Re * w1Re - w1Im * w1Im;
+    const w2Im = 2 * w1Re * w1Im;
+    const w3Re = w1Re * w2Re - w1Im * w2Im;
+    const w3Im = w1Re * w2Im + w1Im * w2Re;
+    const w4Re = w2Re * w2Re - w2Im * w2Im;
+    const w4Im = 2 * w2Re * w2Im;
+    const end = start + groupExtent;
+    for (let i0 = start; i0 < end; i0 += butterflyStride) {
+      const i1 = i0 + span;
+      const i2 = i1 + span;
+      const i3 = i2 + span;
+      const i4 = i3 + span;
+      const x0Re = real[i0];
+      const x0Im = imaginary[i0];
+      let x1Re = real[i1];
+      let x1Im = imaginary[i1];
+      let x2Re = real[i2];
+      let x2Im = imaginary[i2];
+      let x3Re = real[i3];
+      let x3Im = imaginary[i3];
+      let x4Re = real[i4];
+      let x4Im = imaginary[i4];
+      if (t > 0) {
+        const rotated1Re = x1Re * w1Re - x1Im * w1Im;
+        x1Im = x1Re * w1Im + x1Im * w1Re;
+        x1Re = rotated1Re;
+        const rotated2Re = x2Re * w2Re - x2Im * w2Im;
+        x2Im = x2Re * w2Im + x2Im * w2Re;
+        x2Re = rotated2Re;
+        const rotated3Re = x3Re * w3Re - x3Im * w3Im;
+        x3Im = x3Re * w3Im + x3Im * w3Re;
+        x3Re = rotated3Re;
+        const rotated4Re = x4Re * w4Re - x4Im * w4Im;
+        x4Im = x4Re * w4Im + x4Im * w4Re;
+        x4Re = rotated4Re;
+      }
       const sum1Re = x1Re + x4Re;
       const sum1Im = x1Im + x4Im;
       const diff1Re = x1Re - x4Re;
@@ -91,33 +109,24 @@ export function runRadix5Pass(
       const sum2Im = x2Im + x3Im;
       const diff2Re = x2Re - x3Re;
       const diff2Im = x2Im - x3Im;
+      real[i0] = x0Re + sum1Re + sum2Re;
+      imaginary[i0] = x0Im + sum1Im + sum2Im;
       const even1Re = x0Re + cos1 * sum1Re + cos2 * sum2Re;
       const even1Im = x0Im + cos1 * sum1Im + cos2 * sum2Im;
       const odd1Re = sin1 * diff1Re + sin2 * diff2Re;
       const odd1Im = sin1 * diff1Im + sin2 * diff2Im;
-      const y1Re = even1Re + odd1Im;
-      const y1Im = even1Im - odd1Re;
-      const y4Re = even1Re - odd1Im;
-      const y4Im = even1Im + odd1Re;
+      real[i1] = even1Re + odd1Im;
+      imaginary[i1] = even1Im - odd1Re;
+      real[i4] = even1Re - odd1Im;
+      imaginary[i4] = even1Im + odd1Re;
       const even2Re = x0Re + cos2 * sum1Re + cos1 * sum2Re;
       const even2Im = x0Im + cos2 * sum1Im + cos1 * sum2Im;
       const odd2Re = sin2 * diff1Re - sin1 * diff2Re;
       const odd2Im = sin2 * diff1Im - sin1 * diff2Im;
-      const y2Re = even2Re + odd2Im;
-      const y2Im = even2Im - odd2Re;
-      const y3Re = even2Re - odd2Im;
-      const y3Im = even2Im + odd2Re;
-      const target = i + 4 * start;
-      outRe[target] = x0Re + sum1Re + sum2Re;
-      outIm[target] = x0Im + sum1Im + sum2Im;
-      outRe[target + stride] = y1Re * w1Re - y1Im * w1Im;
-      outIm[target + stride] = y1Re * w1Im + y1Im * w1Re;
-      outRe[target + 2 * stride] = y2Re * w2Re - y2Im * w2Im;
-      outIm[target + 2 * stride] = y2Re * w2Im + y2Im * w2Re;
-      outRe[target + 3 * stride] = y3Re * w3Re - y3Im * w3Im;
-      outIm[target + 3 * stride] = y3Re * w3Im + y3Im * w3Re;
-      outRe[target + 4 * stride] = y4Re * w4Re - y4Im * w4Im;
-      outIm[target + 4 * stride] = y4Re * w4Im + y4Im * w4Re;
+      real[i2] = even2Re + odd2Im;
+      imaginary[i2] = even2Im - odd2Re;
+      real[i3] = even2Re - odd2Im;
+      imaginary[i3] = even2Im + odd2Re;
     }
   }
 }

@@ -5,9 +5,12 @@ import {
   type AudioOperation,
 } from '../../../src/music/processing/operations';
 import type { Steps } from '../../../src/types/work';
-import { isFftLength } from '../fft/Fft';
 import { allocateAudio } from './levels';
-import { resampleByFft, type RateRatio } from './resampleByFft';
+import {
+  canResampleByFft,
+  resampleByFft,
+  type RateRatio,
+} from './resampleByFft';
 import { resampleBySinc } from './resampleBySinc';
 
 type RateOperation = Extract<AudioOperation, { kind: 'resample' | 'repitch' }>;
@@ -42,8 +45,8 @@ export function* resampleAudio(
   const output = allocateAudio(
     getOutputFormat(getAudioFormat(input), [operation]),
   );
-  // The FFT is several times faster, and supports the ratio of any two standard rates.
-  if (isFftLength(ratio.inputPeriod) && isFftLength(ratio.outputPeriod)) {
+  // The FFT is several times faster.
+  if (canResampleByFft(ratio)) {
     yield* resampleByFft(input, output, ratio);
   } else {
     yield* resampleBySinc(input, output);

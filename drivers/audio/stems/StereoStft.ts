@@ -6,7 +6,7 @@ import { createHannWindow, readWindowed } from '../fft/windows';
 
 /** The spectra of one window. All but `packed` hold the bins from 0 to the Nyquist frequency. */
 export interface StereoSpectrum {
-  /** The transform of left + i * right. */
+  /** The transform of left + i * right, in the order of `Fft.binIndices`. */
   packed: ComplexArray;
   /** The transform of left + right. */
   mid: ComplexArray;
@@ -21,14 +21,12 @@ export class StereoStft {
   readonly binCount: number;
   private readonly fft: Fft;
   private readonly window: Float64Array;
-  private readonly scratch: ComplexArray;
 
   constructor(private readonly windowLength: Frames) {
     this.hopLength = windowLength / 2;
     this.binCount = windowLength / 2 + 1;
     this.fft = new Fft(windowLength);
     this.window = createHannWindow(windowLength).map(Math.sqrt);
-    this.scratch = createComplexArray(windowLength);
   }
 
   /** Mono audio is analysed as two equal channels. */
@@ -37,21 +35,23 @@ export class StereoStft {
     centre: Frames,
   ): StereoSpectrum {
     const { windowLength, binCount } = this;
-    const packed = createComplexArray(windowLength);
-    const { real, imaginary } = packed;
+    const { real, imaginary } = this.fft.data;
+    const { binIndices } = this.fft;
     readWindowed(real, left, centre - windowLength / 2, this.window);
     readWindowed(imaginary, right, centre - windowLength / 2, this.window);
-    this.fft.transformForward(packed);
+    this.fft.transformForward();
+    const packed = { real: real.slice(), imaginary: imaginary.slice() };
 
     const mid = createComplexArray(binCount);
     const side = createComplexArray(binCount);
     const powers = new Float64Array(binCount);
     for (let bin = 0; bin < binCount; bin++) {
-      const mirrorBin = (windowLength - bin) % windowLength;
-      const leftRe = real[bin] + real[mirrorBin];
-      const leftIm = imaginary[bin] - imaginary[mirrorBin];
-      const rightRe = imaginary[bin] + imaginary[mirrorBin];
-      const rightIm = real[mirrorBin] - real[bin];
+      const index = binIndices[bin];
+      const mirrorIndex = binIndices[(windowLength - bin) % windowLength];
+      const leftRe = real[index] + real[mirrorIndex];
+      const leftIm = imaginary[index] - imaginary[mirrorIndex];
+      const rightRe = imaginary[index] + imaginary[mirrorIndex];
+      const rightIm = real[mirrorIndex] - real[index];
       mid.real[bin] = leftRe + rightRe;
       mid.imaginary[bin] = leftIm + rightIm;
       side.real[bin] = leftRe - rightRe;
@@ -72,19 +72,21 @@ export class StereoStft {
     spectrum: StereoSpectrum,
     mask: Float64Array,
   ): void {
-    const { windowLength, binCount, window, scratch } = this;
+    const { windowLength, binCount, window } = this;
+    const { data, binIndices } = this.fft;
     const { real, imaginary } = spectrum.packed;
     for (let bin = 0; bin < windowLength; bin++) {
       const gain =
         mask[bin < binCount ? bin : windowLength - bin] / windowLength;
-      scratch.real[bin] = real[bin] * gain;
-      scratch.imaginary[bin] = imaginary[bin] * gain;
+      const index = binIndices[bin];
+      data.real[index] = real[index] * gain;
+      data.imaginary[index] = imaginary[index] * gain;
     }
-    this.fft.transformInverse(scratch);
+    this.fft.transformInverse();
 
     const start = centre - windowLength / 2;
     output.channels.forEach((samples, channel) => {
-      const block = channel === 0 ? scratch.real : scratch.imaginary;
+      const block = channel === 0 ? data.real : data.imaginary;
       const end = Math.min(windowLength, samples.length - start);
       for (let i = Math.max(0, -start); i < end; i++) {
         samples[start + i] += block[i] * window[i];
