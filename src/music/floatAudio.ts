@@ -9,3 +9,17 @@ export interface FloatAudio {
 export function getFrameCount(audio: FloatAudio): Frames {
   return audio.channels[0].length;
 }
+
+export function allocateChannels(
+  channelCount: number,
+  frameCount: Frames,
+): Float32Array[] {
+  return Array.from(
+    { length: channelCount },
+    () => new Float32Array(frameCount),
+  );
+}
+
+export function copyAudio({ sampleRate, channels }: FloatAudio): FloatAudio {
+  return { sampleRate, channels: channels.map(samples => samples.slice()) };
+}

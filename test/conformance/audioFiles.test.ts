@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { openAiffFile } from '../../src/formats/aiff/openAiffFile';
+import { readFrames } from '../../src/formats/pcm/AudioFile';
 import { openWavFile } from '../../src/formats/wav/openWavFile';
 import { readWav } from '../../src/formats/wav/readWav';
 import { clamp } from '../../src/music/limits';
@@ -35,7 +36,7 @@ test.each(listFixtures('aiff', /\.aif[fc]$/))(
       channelCount: expected.channels,
       frameCount: expected.samplesPerChannel,
     });
-    const channels = await file.readFrames(0, file.frameCount);
+    const channels = await readFrames(file, 0, file.frameCount);
     const errors = channels.flatMap((samples, index) => {
       const [start, end] = [
         expected.startSamples[index],
@@ -74,7 +75,7 @@ test.each(listFixtures('wav', /\.wav$/))(
   async name => {
     const bytes = readFixture(name);
     const file = await openWavFile(createReadableFile(bytes));
-    const channels = await file.readFrames(0, file.frameCount);
+    const channels = await readFrames(file, 0, file.frameCount);
     const interleaved = Int16Array.from(
       { length: file.frameCount * channels.length },
       (_, index) => {

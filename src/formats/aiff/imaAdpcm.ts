@@ -72,16 +72,16 @@ export function createImaAdpcmReader({
   return {
     channelCount,
     frameCount: Math.floor(size / blockSize) * FRAMES_PER_PACKET,
-    async readFrames(startFrame, frameCount) {
+    async decodeFrames(startFrame, channels) {
       const firstBlock = Math.floor(startFrame / FRAMES_PER_PACKET);
       const start = startFrame % FRAMES_PER_PACKET;
-      const end = start + frameCount;
+      const end = start + channels[0].length;
       const blockCount = Math.ceil(end / FRAMES_PER_PACKET);
       const bytes = await file.read(
         offset + firstBlock * blockSize,
         blockCount * blockSize,
       );
-      return Array.from({ length: channelCount }, (_, channelIndex) => {
+      channels.forEach((output, channelIndex) => {
         const samples = new Float32Array(blockCount * FRAMES_PER_PACKET);
         const state = { predictor: 0, stepIndex: 0 };
         for (let block = 0; block < blockCount; block++) {
@@ -91,7 +91,7 @@ export function createImaAdpcmReader({
             samples.subarray(block * FRAMES_PER_PACKET),
           );
         }
-        return samples.subarray(start, end);
+        output.set(samples.subarray(start, end));
       });
     },
   };

@@ -1,3 +1,4 @@
+import { allocateChannels } from '../../music/floatAudio';
 import type { SoundSettings } from '../../music/sound';
 import type { Frames, Hertz } from '../../types/units';
 
@@ -9,6 +10,20 @@ export interface AudioFile {
   frameCount: Frames;
   /** The sampler settings that the file carries. */
   settings: SoundSettings;
-  /** One array per channel, with full scale at 1. The range must lie within the file. */
-  readFrames(startFrame: Frames, frameCount: Frames): Promise<Float32Array[]>;
+  /** Fills one array per channel, all of one length, with full scale at 1. The range must lie within the file. */
+  decodeFrames(
+    startFrame: Frames,
+    channels: readonly Float32Array[],
+  ): Promise<void>;
+}
+
+/** Decodes a range of `file` into new arrays. */
+export async function readFrames(
+  file: Pick<AudioFile, 'channelCount' | 'decodeFrames'>,
+  startFrame: Frames,
+  frameCount: Frames,
+): Promise<Float32Array[]> {
+  const channels = allocateChannels(file.channelCount, frameCount);
+  await file.decodeFrames(startFrame, channels);
+  return channels;
 }

@@ -1,9 +1,9 @@
 import type { RangedBytes } from '../zip/rangedBytes';
 import { AppError } from '../../types/errors';
-import type { ByteCount, Frames } from '../../types/units';
-import { getInt16Samples, viewOf } from '../bytes';
+import type { ByteCount } from '../../types/units';
+import { viewOf } from '../bytes';
 import type { AudioFile } from './AudioFile';
-import { FULL_SCALE_16, type SampleEncoding } from './sampleEncodings';
+import type { SampleEncoding } from './sampleEncodings';
 
 /** The byte range of `file` that holds its samples. */
 export interface SampleData {
@@ -15,39 +15,23 @@ export interface SampleData {
 
 export type FrameReader = Pick<
   AudioFile,
-  'channelCount' | 'frameCount' | 'readFrames'
+  'channelCount' | 'frameCount' | 'decodeFrames'
 >;
 
-interface ChannelLayout {
-  channelIndex: number;
-  channelCount: number;
-  frameCount: Frames;
-}
-
-/** Avoids a call per sample, which dominates the cost on Hermes. */
-function decodeInt16Channel(
-  source: Int16Array,
-  { channelIndex, channelCount, frameCount }: ChannelLayout,
-): Float32Array {
-  const samples = new Float32Array(frameCount);
-  const scale = 1 / FULL_SCALE_16;
-  for (let frame = 0; frame < frameCount; frame++) {
-    samples[frame] = source[frame * channelCount + channelIndex] * scale;
-  }
-  return samples;
-}
-
-function decodeChannel(
-  view: DataView,
-  { channelIndex, channelCount, frameCount }: ChannelLayout,
+function decodeBySample(
+  bytes: Uint8Array,
+  channels: readonly Float32Array[],
   { width, readSample }: SampleEncoding,
-): Float32Array {
-  const samples = new Float32Array(frameCount);
-  for (let frame = 0; frame < frameCount; frame++) {
-    const offset = (frame * channelCount + channelIndex) * width;
-    samples[frame] = readSample(view, offset);
+): void {
+  const view = viewOf(bytes);
+  const channelCount = channels.length;
+  for (let channel = 0; channel < channelCount; channel++) {
+    const samples = channels[channel];
+    for (let frame = 0, count = samples.length; frame < count; frame++) {
+      const offset = (frame * channelCount + channel) * width;
+      samples[frame] = readSample(view, offset);
+    }
   }
-  return samples;
 }
 
 export function createInterleavedReader(
@@ -58,8 +42,8 @@ export function createInterleavedReader(
   return {
     channelCount,
     frameCount: Math.floor(size / frameSize),
-    async readFrames(startFrame, frameCount) {
-      const byteCount = frameCount * frameSize;
+    async decodeFrames(startFrame, channels) {
+      const byteCount = channels[0].length * frameSize;
       const bytes = await file.read(offset + startFrame * frameSize, byteCount);
       if (bytes.length < byteCount) {
         throw new AppError(
@@ -68,12 +52,11 @@ export function createInterleavedReader(
           `Expected ${byteCount} bytes at frame ${startFrame}, read ${bytes.length}`,
         );
       }
-      return Array.from({ length: channelCount }, (_, channelIndex) => {
-        const layout = { channelIndex, channelCount, frameCount };
-        return encoding.isNativeInt16
-          ? decodeInt16Channel(getInt16Samples(bytes), layout)
-          : decodeChannel(viewOf(bytes), layout, encoding);
-      });
+      if (encoding.decodeFrames) {
+        encoding.decodeFrames(bytes, channels, encoding.width);
+      } else {
+        decodeBySample(bytes, channels, encoding);
+      }
     },
   };
 }

@@ -1,17 +1,29 @@
 import type { ByteCount } from '../../types/units';
+import {
+  decodeFloat32Frames,
+  decodeInt16Frames,
+  decodeInt24Frames,
+  type FrameDecoder,
+} from './frameDecoders';
 
 export interface SampleEncoding {
   width: ByteCount;
   /** Returns the sample at `offset`, with full scale at 1. */
   readSample(view: DataView, offset: ByteCount): number;
-  /** True if an `Int16Array` can read the samples. Every supported platform is little-endian. */
-  isNativeInt16?: boolean;
+  /** A faster equivalent of calling `readSample` for each sample. */
+  decodeFrames?: FrameDecoder;
 }
 
 const FULL_SCALE_8 = 2 ** 7;
 export const FULL_SCALE_16 = 2 ** 15;
 const FULL_SCALE_24 = 2 ** 23;
 const FULL_SCALE_32 = 2 ** 31;
+
+/** By width, for little-endian samples. */
+const INTEGER_DECODERS: Partial<Record<ByteCount, FrameDecoder>> = {
+  2: decodeInt16Frames,
+  3: decodeInt24Frames,
+};
 
 /** Signed integers of `width` 1 to 4. */
 export function createIntegerEncoding(
@@ -32,7 +44,7 @@ export function createIntegerEncoding(
   return {
     width,
     readSample: readers[width - 1],
-    isNativeInt16: width === 2 && isLittleEndian,
+    decodeFrames: isLittleEndian ? INTEGER_DECODERS[width] : undefined,
   };
 }
 
@@ -50,6 +62,8 @@ export function createFloatEncoding(
           : Math.fround(view.getFloat64(offset, isLittleEndian));
       return Number.isFinite(sample) ? sample : 0;
     },
+    decodeFrames:
+      width === 4 && isLittleEndian ? decodeFloat32Frames : undefined,
   };
 }
 

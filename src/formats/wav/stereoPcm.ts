@@ -36,18 +36,36 @@ export function getFrameSize(bitDepth: BitDepth): ByteCount {
 
 /** The largest absolute sample value. */
 export function measureChannelPeak(samples: Float32Array): number {
-  let maximum = 0;
-  let minimum = 0;
-  // Comparisons, because Hermes does not inline `Math` calls.
-  for (let index = 0, count = samples.length; index < count; index++) {
-    const sample = samples[index];
-    if (sample > maximum) {
-      maximum = sample;
-    } else if (sample < minimum) {
-      minimum = sample;
+  const count = samples.length;
+  let maxSquare = 0;
+  let index = 0;
+  // Squares and comparisons, because Hermes does not inline `Math` calls.
+  // Four samples per iteration halve the time in V8.
+  for (; index + 4 <= count; index += 4) {
+    const a = samples[index];
+    const b = samples[index + 1];
+    const c = samples[index + 2];
+    const d = samples[index + 3];
+    if (a * a > maxSquare) {
+      maxSquare = a * a;
+    }
+    if (b * b > maxSquare) {
+      maxSquare = b * b;
+    }
+    if (c * c > maxSquare) {
+      maxSquare = c * c;
+    }
+    if (d * d > maxSquare) {
+      maxSquare = d * d;
     }
   }
-  return Math.max(maximum, -minimum);
+  for (; index < count; index++) {
+    const square = samples[index] * samples[index];
+    if (square > maxSquare) {
+      maxSquare = square;
+    }
+  }
+  return Math.sqrt(maxSquare);
 }
 
 export function measurePeak({ left, right }: StereoSamples): number {

@@ -1,4 +1,4 @@
-import type { AudioFile } from '../../formats/pcm/AudioFile';
+import { readFrames, type AudioFile } from '../../formats/pcm/AudioFile';
 import { measureChannelPeak } from '../../formats/wav/stereoPcm';
 import type { Frames } from '../../types/units';
 import { throwIfCancelled } from '../../types/work';
@@ -17,7 +17,8 @@ export async function readOverviewPeaks(
   for (let index = 0; index < PEAK_COUNT; index++) {
     throwIfCancelled(signal);
     const start = Math.floor((index * file.frameCount) / PEAK_COUNT);
-    const channels = await file.readFrames(
+    const channels = await readFrames(
+      file,
       start,
       Math.min(FRAMES_PER_PEAK, file.frameCount - start),
     );
@@ -32,7 +33,7 @@ export function createFileFrameSource(file: AudioFile): FrameSource {
     frameCount: file.frameCount,
     async readFrames(startFrame, frameCount) {
       const [left, right = left] = downmixToStereo(
-        await file.readFrames(startFrame, frameCount),
+        await readFrames(file, startFrame, frameCount),
       );
       return { left, right };
     },

@@ -1,14 +1,16 @@
 import type { AudioFile } from '../../formats/pcm/AudioFile';
-import type { FloatAudio } from '../../music/floatAudio';
+import { allocateChannels, type FloatAudio } from '../../music/floatAudio';
 import type { Clock } from '../../services/Clock';
 import type { Frames, Milliseconds } from '../../types/units';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { FrameRange } from '../playback/Playable';
 
-const BLOCK_FRAME_COUNT: Frames = 2 ** 15;
+const BLOCK_FRAME_COUNT: Frames = 2 ** 16;
+/** The blocks of a batch are requested together, so that one is decoded while the others are read. */
+const BATCH_FRAME_COUNT: Frames = 4 * BLOCK_FRAME_COUNT;
 const MAX_BLOCKING_TIME: Milliseconds = 30;
 
-/** Channel layouts vary, so every channel after the first two is added to both sides. */
+/** Channel layouts vary, so every channel after the first two is added to both sides, in place. */
 export function downmixToStereo(
   channels: readonly Float32Array[],
 ): Float32Array[] {
@@ -23,6 +25,19 @@ export function downmixToStereo(
   return sides;
 }
 
+async function readBlock(
+  file: AudioFile,
+  startFrame: Frames,
+  sides: readonly Float32Array[],
+): Promise<void> {
+  const channels = [
+    ...sides,
+    ...allocateChannels(file.channelCount - sides.length, sides[0].length),
+  ];
+  await file.decodeFrames(startFrame, channels);
+  downmixToStereo(channels);
+}
+
 /** Decodes `range` of `file`, by default all of it, to mono or stereo audio. */
 export async function readAudio(
   clock: Clock,
@@ -30,21 +45,21 @@ export async function readAudio(
   { range, signal, onProgress }: WorkOptions & { range?: FrameRange } = {},
 ): Promise<FloatAudio> {
   const { from, to } = range ?? { from: 0, to: file.frameCount };
-  const channels = Array.from(
-    { length: Math.min(2, file.channelCount) },
-    () => new Float32Array(to - from),
-  );
+  const frameCount = to - from;
+  const channels = allocateChannels(Math.min(2, file.channelCount), frameCount);
   let lastYieldTime = clock.now();
-  for (let start = from; start < to; start += BLOCK_FRAME_COUNT) {
+  for (let start = 0; start < frameCount; start += BATCH_FRAME_COUNT) {
     throwIfCancelled(signal);
-    const block = await file.readFrames(
-      start,
-      Math.min(BLOCK_FRAME_COUNT, to - start),
-    );
-    downmixToStereo(block).forEach((samples, index) =>
-      channels[index].set(samples, start - from),
-    );
-    onProgress?.((start - from) / (to - from));
+    const end = Math.min(frameCount, start + BATCH_FRAME_COUNT);
+    const reads: Promise<void>[] = [];
+    for (let frame = start; frame < end; frame += BLOCK_FRAME_COUNT) {
+      const sides = channels.map(samples =>
+        samples.subarray(frame, frame + BLOCK_FRAME_COUNT),
+      );
+      reads.push(readBlock(file, from + frame, sides));
+    }
+    await Promise.all(reads);
+    onProgress?.(start / frameCount);
     // Reads from memory resolve as microtasks, which would starve the UI.
     if (clock.now() - lastYieldTime > MAX_BLOCKING_TIME) {
       await new Promise<void>(resolve => clock.after(0, resolve));

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { openAiffFile } from '../../../src/formats/aiff/openAiffFile';
+import { readFrames } from '../../../src/formats/pcm/AudioFile';
 import { encodeSound } from '../../../src/formats/pcm/encodeSound';
 import { openWavFile } from '../../../src/formats/wav/openWavFile';
+import { measureChannelPeak } from '../../../src/formats/wav/stereoPcm';
 import { writeWav } from '../../../src/formats/wav/writeWav';
 import { remapSettings } from '../../../src/music/samples/remapSettings';
 import { AppError } from '../../../src/types/errors';
 import { finishSteps } from '../../../src/types/steps';
-import { downmixToStereo } from '../../../src/workflows/samples/readAudio';
 import { createReadableFile } from '../../support/backups/files';
 import { noiseSound, samplesOf, zonesAt } from '../../support/backups/sounds';
 
@@ -43,7 +44,7 @@ describe.each([
         const file = await openFile(createReadableFile(writeFile(sound)));
         const audio = {
           sampleRate: file.sampleRate,
-          channels: await file.readFrames(0, file.frameCount),
+          channels: await readFrames(file, 0, file.frameCount),
         };
         expect(finishSteps(encodeSound(audio, sound))).toEqual(sound);
       }),
@@ -61,7 +62,7 @@ describe.each([
           const bytes = writeFile(sound).slice(0, size);
           bytes[offset] = byte;
           const error = await openFile(createReadableFile(bytes))
-            .then(file => file.readFrames(0, file.frameCount))
+            .then(file => readFrames(file, 0, file.frameCount))
             .then(
               () => null,
               cause => cause,
@@ -78,13 +79,14 @@ test('audio above full scale is attenuated instead of clipped', () => {
   expect(samplesOf(sound)).toEqual([16384, -32768]);
 });
 
-test('a centre channel is heard on both sides', () => {
-  const sides = downmixToStereo([0, 0, 1].map(value => Float32Array.of(value)));
-  expect(sides).toEqual([
-    Float32Array.of(Math.SQRT1_2),
-    Float32Array.of(Math.SQRT1_2),
-  ]);
-});
+test('the peak of any samples is their largest magnitude', () =>
+  fc.assert(
+    fc.property(fc.float32Array({ noNaN: true }), samples => {
+      expect(measureChannelPeak(samples)).toBe(
+        Math.max(0, ...samples.map(Math.abs)),
+      );
+    }),
+  ));
 
 describe('remapSettings', () => {
   const LOOP = { 'sound.loopstart': 100, 'sound.loopend': 300 };

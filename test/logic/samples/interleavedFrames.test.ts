@@ -1,39 +1,64 @@
 import fc from 'fast-check';
+import { readFrames } from '../../../src/formats/pcm/AudioFile';
 import { createInterleavedReader } from '../../../src/formats/pcm/interleavedFrames';
-import { createIntegerEncoding } from '../../../src/formats/pcm/sampleEncodings';
+import {
+  createFloatEncoding,
+  createIntegerEncoding,
+} from '../../../src/formats/pcm/sampleEncodings';
 
 const INT16 = createIntegerEncoding(2, true);
-const FRAME_COUNT = 8;
+const INT24 = createIntegerEncoding(3, true);
+const FLOAT32 = createFloatEncoding(4, true);
 
-function readFrames(bytes, { offset = 0, channelCount = 1, encoding = INT16 }) {
+function decodeBytes(
+  bytes,
+  encoding,
+  { offset = 0, channelCount = 1, frameCount },
+) {
   const file = {
     size: bytes.length,
     read: async (start, length) => bytes.subarray(start, start + length),
   };
-  const size = 2 * channelCount * FRAME_COUNT;
+  const size = encoding.width * channelCount * frameCount;
   const data = { file, offset, size, channelCount };
-  return createInterleavedReader(data, encoding).readFrames(0, FRAME_COUNT);
+  return readFrames(createInterleavedReader(data, encoding), 0, frameCount);
 }
 
-test('the 16-bit decoder equals the general one at any byte offset', () =>
+test.each([
+  ['16-bit', INT16],
+  ['24-bit', INT24],
+  ['padded 24-bit', { ...INT24, width: 4 }],
+  ['float', FLOAT32],
+])('the %s decoder equals the general one at any byte offset', (_, encoding) =>
   fc.assert(
     fc.asyncProperty(
-      fc.uint8Array({ minLength: 64, maxLength: 64 }),
+      fc.uint8Array({ minLength: 128, maxLength: 128 }),
       fc.record({
         offset: fc.nat(3),
         channelCount: fc.integer({ min: 1, max: 3 }),
+        frameCount: fc.nat(10),
       }),
       async (bytes, layout) => {
-        const encoding = { ...INT16, isNativeInt16: false };
-        expect(await readFrames(bytes, layout)).toEqual(
-          await readFrames(bytes, { ...layout, encoding }),
+        const generalEncoding = { ...encoding, decodeFrames: undefined };
+        expect(await decodeBytes(bytes, encoding, layout)).toEqual(
+          await decodeBytes(bytes, generalEncoding, layout),
         );
       },
     ),
-  ));
+  ),
+);
+
+test('non-finite floats become silence', async () => {
+  const { buffer } = Float32Array.of(NaN, Infinity, -Infinity, 0.5);
+  expect(
+    await decodeBytes(new Uint8Array(buffer), FLOAT32, { frameCount: 4 }),
+  ).toEqual([Float32Array.of(0, 0, 0, 0.5)]);
+});
 
 test('a short read is an error', async () => {
-  await expect(readFrames(new Uint8Array(10), {})).rejects.toMatchObject({
+  await expect(
+    decodeBytes(new Uint8Array(10), INT16, { frameCount: 8 }),
+  ).rejects.toMatchObject({
     code: 'damagedSound',
   });
 });
