@@ -1,6 +1,7 @@
 import type { AudioEngine } from '../../src/services/AudioEngine';
 import type { WorkRunner } from '../work/WorkRunner';
 import { renderPcm, runMeasurement } from './pcm/renderPcm';
+import { runOperations } from './processing/runOperations';
 import { RunnerStream } from './RunnerStream';
 
 export function createAudioEngine(runner: WorkRunner): AudioEngine {
@@ -11,7 +12,7 @@ export function createAudioEngine(runner: WorkRunner): AudioEngine {
     measureRender: (request, options) =>
       runMeasurement(runner, request, options),
     applyEffect: (audio, operations, options) =>
-      runner.run('applyOperations', { audio, operations }, options),
+      runOperations(runner, audio, operations, options),
     detectKey: (audio, options) => runner.run('detectKey', audio, options),
     detectOnsets: (audio, options) =>
       runner.run('detectOnsets', audio, options),

@@ -96,6 +96,7 @@ export function createWorkerRunner(
 ): WorkRunner {
   let link: WorkerLink | null = null;
   return {
+    clonesInput: true,
     async run<Name extends TaskName>(
       name: Name,
       input: TaskInput<Name>,

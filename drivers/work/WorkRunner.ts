@@ -10,6 +10,8 @@ export interface RunOptions extends WorkOptions {
 
 /** Runs CPU-heavy tasks without blocking the UI. Concurrent tasks are interleaved. */
 export interface WorkRunner {
+  /** True if a task receives a structured clone of its input, as in a worker. */
+  readonly clonesInput?: boolean;
   run<Name extends TaskName>(
     name: Name,
     input: TaskInput<Name>,

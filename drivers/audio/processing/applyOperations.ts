@@ -1,4 +1,8 @@
-import { getFrameCount, type FloatAudio } from '../../../src/music/floatAudio';
+import {
+  copyAudio,
+  getFrameCount,
+  type FloatAudio,
+} from '../../../src/music/floatAudio';
 import type {
   EffectKind,
   EffectOperation,
@@ -9,8 +13,9 @@ import {
   isEffect,
   type AudioOperation,
 } from '../../../src/music/processing/operations';
+import { sliceAudio } from '../../../src/music/sampleEdit/clip';
 import { stepsBetween } from '../../../src/types/steps';
-import type { Frames, Hertz } from '../../../src/types/units';
+import type { Hertz } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { mixInputs } from '../kernels/mix';
 import {
@@ -57,14 +62,14 @@ function createProcessor<Kind extends EffectKind>(
 function* applyEffect(
   input: FloatAudio,
   effect: EffectOperation,
+  isWritable: boolean,
 ): Steps<FloatAudio> {
   const format = getOutputFormat(getAudioFormat(input), [effect]);
   const { frameCount } = format;
-  const output = allocateAudio(format);
+  const tailLength = frameCount - getFrameCount(input);
+  const output = isWritable && tailLength === 0 ? input : allocateAudio(format);
   const processBlock = createProcessor(effect, input.sampleRate);
-  const fadeLength = Math.round(
-    (frameCount - getFrameCount(input)) * TAIL_FADE_FRACTION,
-  );
+  const fadeLength = Math.round(tailLength * TAIL_FADE_FRACTION);
   const fadeStart = frameCount - fadeLength;
   yield* forEachBlock(frameCount, (from, to) => {
     const blocks = output.channels.map(samples => samples.subarray(from, to));
@@ -102,27 +107,17 @@ function* reverseAudio(input: FloatAudio): Steps<FloatAudio> {
   return output;
 }
 
-function copyFrames(
-  { sampleRate, channels }: FloatAudio,
-  from: Frames,
-  to: Frames,
-): FloatAudio {
-  return {
-    sampleRate,
-    channels: channels.map(samples => samples.slice(from, to)),
-  };
-}
-
-/** Returns `audio` itself if the operation has no effect on it. */
+/** Returns `audio` itself if the operation has no effect on it, or if it `isWritable` and was overwritten. */
 function* applyOperation(
   audio: FloatAudio,
   operation: AudioOperation,
+  isWritable: boolean,
 ): Steps<FloatAudio> {
   switch (operation.kind) {
     case 'crop':
-      return copyFrames(audio, operation.from, operation.to);
+      return sliceAudio(audio, operation);
     case 'normalize':
-      return yield* normalizeAudio(audio);
+      return yield* normalizeAudio(audio, { isInPlace: isWritable });
     case 'reverse':
       return yield* reverseAudio(audio);
     case 'mono':
@@ -131,16 +126,19 @@ function* applyOperation(
     case 'repitch':
       return yield* resampleAudio(audio, operation);
     default:
-      return yield* applyEffect(audio, operation);
+      return yield* applyEffect(audio, operation, isWritable);
   }
 }
 
 export function* applyOperations({
   audio,
   operations,
+  isWritable = false,
 }: {
   audio: FloatAudio;
   operations: readonly AudioOperation[];
+  /** True if `audio` is a copy that the task may overwrite or return. */
+  isWritable?: boolean;
 }): Steps<FloatAudio> {
   operations.forEach(validateOperation);
   const hasEffect = operations.some(isEffect);
@@ -150,17 +148,17 @@ export function* applyOperations({
     output = yield* stepsBetween(
       index / stageCount,
       (index + 1) / stageCount,
-      applyOperation(output, operation),
+      applyOperation(output, operation, isWritable || output !== audio),
     );
   }
   if (hasEffect) {
     output = yield* stepsBetween(
       operations.length / stageCount,
       1,
-      normalizeAudio(output, FULL_SCALE),
+      normalizeAudio(output, { isInPlace: true, minPeak: FULL_SCALE }),
     );
   }
   yield 1;
-  // On phones `audio` holds the caller's own arrays, which the result must not alias.
-  return output === audio ? copyFrames(audio, 0, getFrameCount(audio)) : output;
+  const aliasesCaller = output === audio && !isWritable;
+  return aliasesCaller ? copyAudio(audio) : output;
 }

@@ -1,5 +1,9 @@
 import { measureAudioPeak } from '../../../src/formats/pcm/encodeSound';
-import { getFrameCount, type FloatAudio } from '../../../src/music/floatAudio';
+import {
+  allocateChannels,
+  getFrameCount,
+  type FloatAudio,
+} from '../../../src/music/floatAudio';
 import {
   getAudioFormat,
   NORMALIZED_PEAK_DECIBELS,
@@ -18,11 +22,7 @@ export function allocateAudio({
   channelCount,
   frameCount,
 }: AudioFormat): FloatAudio {
-  const channels = Array.from(
-    { length: channelCount },
-    () => new Float32Array(frameCount),
-  );
-  return { sampleRate, channels };
+  return { sampleRate, channels: allocateChannels(channelCount, frameCount) };
 }
 
 /** Sets `target` to the weighted sum of `inputs`. Only the first input may be `target` itself. */
@@ -38,28 +38,43 @@ export function mixSignals(
   );
 }
 
+/** Four samples per iteration halve the time in V8. */
 function scaleSamples(
   target: Float32Array,
   source: Float32Array,
   gain: number,
 ): void {
   const frameCount = target.length;
-  for (let i = 0; i < frameCount; i++) {
+  let i = 0;
+  for (; i + 4 <= frameCount; i += 4) {
+    target[i] = source[i] * gain;
+    target[i + 1] = source[i + 1] * gain;
+    target[i + 2] = source[i + 2] * gain;
+    target[i + 3] = source[i + 3] * gain;
+  }
+  for (; i < frameCount; i++) {
     target[i] = source[i] * gain;
   }
 }
 
-/** Scales to `NORMALIZED_PEAK_DECIBELS`. If the peak is at most `minPeak`, `audio` is returned without a copy. */
+interface NormalizeOptions {
+  /** Overwrites `audio` instead of allocating the result. */
+  isInPlace: boolean;
+  /** If the peak is at most this, `audio` is returned unchanged. */
+  minPeak?: number;
+}
+
+/** Scales to `NORMALIZED_PEAK_DECIBELS`. */
 export function* normalizeAudio(
   audio: FloatAudio,
-  minPeak = 0,
+  { isInPlace, minPeak = 0 }: NormalizeOptions,
 ): Steps<FloatAudio> {
   const peak = yield* measureAudioPeak(audio);
   if (peak <= minPeak) {
     return audio;
   }
   const gain = convertDecibelsToGain(NORMALIZED_PEAK_DECIBELS) / peak;
-  const output = allocateAudio(getAudioFormat(audio));
+  const output = isInPlace ? audio : allocateAudio(getAudioFormat(audio));
   yield* forEachBlock(getFrameCount(audio), (from, to) =>
     audio.channels.forEach((samples, channel) =>
       scaleSamples(

@@ -3,6 +3,7 @@ import { buildPeakLevels, type PeakLevels } from '../../music/peakLevels';
 import type { AudioOperation } from '../../music/processing/operations';
 import { getClipAudio } from '../../music/sampleEdit/clip';
 import type { RenderPlan } from '../../music/sampleEdit/renderPlan';
+import type { AudioEngine } from '../../services/AudioEngine';
 import type { WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
 
@@ -17,9 +18,6 @@ function joinParts(
   { format, parts }: RenderPlan,
   outputs: readonly FloatAudio[],
 ): FloatAudio {
-  if (outputs.length === 1) {
-    return outputs[0];
-  }
   const channels = Array.from(
     { length: format.channelCount },
     (_, channelIndex) => {
@@ -36,12 +34,19 @@ function joinParts(
   return { sampleRate: format.sampleRate, channels };
 }
 
-export async function renderEdit(
-  { services }: Context,
+/** The result of `plan`. The source audio is never modified. */
+export async function renderAudio(
+  audioEngine: AudioEngine,
   plan: RenderPlan,
   { signal, onProgress }: WorkOptions = {},
-): Promise<RenderedEdit> {
-  const stageCount = plan.parts.length + (plan.isNormalized ? 1 : 0);
+): Promise<FloatAudio> {
+  const finalOperations: AudioOperation[] = plan.isNormalized
+    ? [{ kind: 'normalize' }]
+    : [];
+  const isSinglePart = plan.parts.length === 1;
+  const stageCount = isSinglePart
+    ? 1
+    : plan.parts.length + finalOperations.length;
   const runStage = async (
     stageIndex: number,
     audio: FloatAudio,
@@ -49,23 +54,32 @@ export async function renderEdit(
   ): Promise<FloatAudio> =>
     operations.length === 0
       ? audio
-      : services.audioEngine.applyEffect(audio, operations, {
+      : audioEngine.applyEffect(audio, operations, {
           signal,
           onProgress: fraction =>
             onProgress?.((stageIndex + fraction) / stageCount),
         });
 
+  if (isSinglePart) {
+    // One call lets the engine normalize its intermediate result in place.
+    const [{ clip, operations }] = plan.parts;
+    return runStage(0, getClipAudio(clip), [...operations, ...finalOperations]);
+  }
   const outputs: FloatAudio[] = [];
   for (const [index, { clip, operations }] of plan.parts.entries()) {
     outputs.push(await runStage(index, getClipAudio(clip), operations));
   }
-  const audio = await runStage(
-    outputs.length,
-    joinParts(plan, outputs),
-    plan.isNormalized ? [{ kind: 'normalize' }] : [],
-  );
+  return runStage(outputs.length, joinParts(plan, outputs), finalOperations);
+}
+
+export async function renderEdit(
+  { services }: Context,
+  plan: RenderPlan,
+  options: WorkOptions = {},
+): Promise<RenderedEdit> {
+  const audio = await renderAudio(services.audioEngine, plan, options);
   const levels = await services.backupCodec.runSteps(buildPeakLevels(audio), {
-    signal,
+    signal: options.signal,
   });
   return { plan, audio, levels };
 }

@@ -3,9 +3,12 @@ import { WorkerHost } from '../../../drivers/web/workerHost';
 import type { FromWorker, ToWorker } from '../../../drivers/web/workerMessages';
 import { createWorkerRunner } from '../../../drivers/web/workerRunner';
 import { createSlicedRunner } from '../../../drivers/work/slicedRunner';
+import { createEffect } from '../../../src/music/processing/effects';
+import { createFloatSine } from '../../support/audio/floatAudio';
 import { getPeak, subtractSignals } from '../../support/audio/measure';
 import {
   createRequest,
+  engine as slicedEngine,
   readAudio,
   renderAudio,
 } from '../../support/audio/renders';
@@ -53,6 +56,23 @@ test('a worker renders the same audio as the sliced runner', async () => {
   const actual = await readAudio(createEngine().engine.render(REQUEST));
   const expected = await renderAudio(REQUEST);
   expect(getPeak(subtractSignals(actual.left, expected.left))).toBe(0);
+});
+
+describe('processing in a worker', () => {
+  const operations = [{ kind: 'normalize' }, createEffect('tremolo')] as const;
+
+  test('gives the same audio as the sliced runner', async () => {
+    const audio = createFloatSine(440, 0.1);
+    expect(await createEngine().engine.applyEffect(audio, operations)).toEqual(
+      await slicedEngine.applyEffect(audio, operations),
+    );
+  });
+
+  test('leaves the source unchanged', async () => {
+    const audio = createFloatSine(440, 0.1);
+    await createEngine().engine.applyEffect(audio, operations);
+    expect(audio).toEqual(createFloatSine(440, 0.1));
+  });
 });
 
 test.each([
