@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { ROOT } from '../../bench/harness/paths';
 import type { LicenceEntry } from '../../src/screens/settings/about/LicenceEntry';
+import { collectDownloadedLicences } from './downloadedLibraries';
 
 export const LICENCES_PATH = path.join(ROOT, 'assets/licences.json');
 
@@ -186,6 +187,7 @@ export function collectLicences(): LicenceEntry[] {
     ffmpeg,
     workbox,
     ...collectNativeLicences(),
+    ...collectDownloadedLicences(),
     ...collectPackageLicences(),
   ];
 }
