@@ -26,5 +26,6 @@ export function createNativeAudioOutput(
       return output.openSink(hasSampler ? 'sampler' : 'system');
     },
     requestDeviceAccess: null,
+    speakerSelector: null,
   };
 }

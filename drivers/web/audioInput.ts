@@ -13,11 +13,10 @@ import { CaptureTimestamper } from '../CaptureTimestamper';
 import { createInputLostError, createInputOpenError } from '../mediaErrors';
 import processorUrl from './captureProcessor?worker&url';
 import { isDomError } from './filesHandles';
+import { listMediaDevices } from './listMediaDevices';
 
 /** A browser reports no device type, so the label is the only evidence. */
 const BUILT_IN_LABEL = /built-?in|internal|microphone array|macbook|imac/i;
-/** Chromium lists the default devices a second time under these ids. */
-const ALIAS_IDS = ['default', 'communications'];
 
 /** TypeScript's DOM library omits the standard's `latency`. */
 type AudioTrackSettings = MediaTrackSettings & { latency?: Seconds };
@@ -53,11 +52,8 @@ async function requestPermission(): Promise<InputPermission> {
 }
 
 async function listDevices(): Promise<InputDevice[]> {
-  const devices = await navigator.mediaDevices.enumerateDevices();
-  return devices
-    .filter(({ kind }) => kind === 'audioinput')
-    .filter(({ deviceId }) => !ALIAS_IDS.includes(deviceId))
-    .map(({ deviceId, label }) => toInputDevice(deviceId, label));
+  const devices = await listMediaDevices('audioinput');
+  return devices.map(({ deviceId, label }) => toInputDevice(deviceId, label));
 }
 
 function toInputDevice(id: string, name: string): InputDevice {

@@ -42,15 +42,28 @@ export function setPlayFromApp(playFromApp: boolean): Thunk {
   };
 }
 
+/** Moves a running preview to the current output, which a seek reopens. */
+function reopenPreviewOutput(): Thunk<void> {
+  return (_dispatch, _getState, { preview, services }) => {
+    const tick = preview.getTickAtTime(services.clock.now());
+    if (tick !== null) {
+      preview.seek(tick);
+    }
+  };
+}
+
 export function requestSamplerOutput(): Thunk {
-  return toastingFailure(
-    async (_dispatch, _getState, { preview, services }) => {
-      await services.audioOutput.requestDeviceAccess?.();
-      const tick = preview.getTickAtTime(services.clock.now());
-      if (tick !== null) {
-        // Seeking reopens the output, which can now find the sampler.
-        preview.seek(tick);
-      }
-    },
-  );
+  return toastingFailure(async (dispatch, _getState, { services }) => {
+    await services.audioOutput.requestDeviceAccess?.();
+    dispatch(reopenPreviewOutput());
+  });
+}
+
+/** A null `speakerId` selects the system's output. */
+export function setSpeaker(speakerId: string | null): Thunk {
+  return (dispatch, _getState, { services }) => {
+    services.audioOutput.speakerSelector?.selectSpeaker(speakerId);
+    dispatch(reopenPreviewOutput());
+    return dispatch(changeSettings({ speakerId }));
+  };
 }

@@ -54,6 +54,7 @@ export async function startApp(services: Services): Promise<RunningApp> {
   store.dispatch(settingsChanged(settings));
   await store.dispatch(loadPlaySettings());
   await context.inputMonitor.selectDevice(settings.audioInputId);
+  services.audioOutput.speakerSelector?.selectSpeaker(settings.speakerId);
   const subscriptions = mirror(context, store.dispatch);
   subscriptions.push(
     store.subscribe(() => {

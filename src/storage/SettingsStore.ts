@@ -22,6 +22,8 @@ export interface Settings {
   playFromApp: boolean;
   /** Null selects the device automatically. */
   audioInputId: string | null;
+  /** Null selects the system's output. */
+  speakerId: string | null;
   soundCheckDone: boolean;
   connectAtStart: boolean;
   storageNoticeDismissed: boolean;
@@ -38,6 +40,7 @@ export const DEFAULT_SETTINGS: Settings = {
   defaultPadSettings: FACTORY_PAD_SETTINGS,
   playFromApp: false,
   audioInputId: null,
+  speakerId: null,
   soundCheckDone: false,
   connectAtStart: false,
   storageNoticeDismissed: false,
@@ -60,6 +63,7 @@ const CHECKS: Record<keyof Settings, Check> = {
   defaultPadSettings: isDefaultPadSettings,
   playFromApp: isBoolean,
   audioInputId: isText,
+  speakerId: isText,
   soundCheckDone: isBoolean,
   connectAtStart: isBoolean,
   storageNoticeDismissed: isBoolean,

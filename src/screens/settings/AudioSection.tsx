@@ -7,9 +7,12 @@ import { Section } from '../../components/Section';
 import { useSettings } from '../../hooks/useSettings';
 import { AudioInputSheet } from './AudioInputSheet';
 import { AudioOutputSheet, getOutputLabel } from './AudioOutputSheet';
+import { useSpeakers } from './useSpeakers';
 
 export function AudioSection(): ReactElement {
-  const [{ audioInputId, playFromApp }] = useSettings();
+  const [{ audioInputId, playFromApp, speakerId }] = useSettings();
+  const speakerList = useSpeakers();
+  const speaker = speakerList.speakers.find(({ id }) => id === speakerId);
   const [openSheet, setOpenSheet] = useState<'input' | 'output' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
@@ -25,13 +28,21 @@ export function AudioSection(): ReactElement {
           <Row
             icon={Speaker}
             title="Audio output"
-            detail={getOutputLabel(playFromApp)}
+            detail={
+              playFromApp && speaker
+                ? speaker.name
+                : getOutputLabel(playFromApp)
+            }
             onPress={() => setOpenSheet('output')}
           />
         </RowGroup>
       </Section>
       <AudioInputSheet visible={openSheet === 'input'} onClose={closeSheet} />
-      <AudioOutputSheet visible={openSheet === 'output'} onClose={closeSheet} />
+      <AudioOutputSheet
+        speakerList={speakerList}
+        visible={openSheet === 'output'}
+        onClose={closeSheet}
+      />
     </>
   );
 }

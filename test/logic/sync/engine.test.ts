@@ -104,6 +104,7 @@ describe('synced items', () => {
     await phone.run(
       changeSettings({
         audioInputId: 'usb',
+        speakerId: 'headphones',
         playFromApp: true,
         connectAtStart: true,
         lastProjectId: 'a',

@@ -61,6 +61,7 @@ export class TestSink implements AudioSink {
 export class TestAudioOutput implements AudioOutput {
   readonly sinks: TestSink[] = [];
   readonly requestDeviceAccess = null;
+  readonly speakerSelector = null;
   sampleRate = 48000;
   /** The speed of the sample clock relative to the `Clock`. */
   clockRatio = 1;
