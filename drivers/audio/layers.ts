@@ -2,7 +2,7 @@ import type { StereoAudio } from '../../src/services/AudioEngine';
 import type { Frames } from '../../src/types/units';
 import { mixInputs, type MixInput } from './kernels/mix';
 import type { FrameRange } from './RampedValue';
-import { isMono } from './stereo';
+import { isMono, type ScratchBuffer } from './stereo';
 
 /** Channel gains at `frame`, interpolated linearly to the next point. */
 export interface GainPoint {
@@ -111,4 +111,26 @@ export function mixLayers(
   } else if (!isMono(target)) {
     target.right.set(target.left);
   }
+}
+
+function isPassThrough({ audio, gains }: Layer, range: FrameRange): boolean {
+  return (
+    audio.left.length === range.to - range.from &&
+    gains.every(({ left, right }) => left === 1 && right === 1)
+  );
+}
+
+/** The sum of layers that span `range`. It is read-only, since it may be a layer's own audio. */
+export function flattenLayers(
+  layers: readonly Layer[],
+  range: FrameRange,
+  scratch: ScratchBuffer,
+): StereoAudio {
+  if (layers.length === 1 && isPassThrough(layers[0], range)) {
+    return layers[0].audio;
+  }
+  const { left, right } = scratch.getBuffer(range.to - range.from);
+  const sum = { left, right: isMonoMix(layers) ? left : right };
+  mixLayers(sum, range.from, layers);
+  return sum;
 }

@@ -5,13 +5,15 @@ import {
 } from '../../../src/formats/wav/stereoPcm';
 import type { ByteCount, Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
-import { mixLayers } from '../layers';
+import { flattenLayers } from '../layers';
 import { NO_PROGRESS } from '../render/progress';
 import type { Renderer, SliceLayers } from '../render/Renderer';
 import { getLayerKey } from '../render/sumGroups';
 import { ScratchBuffer } from '../stereo';
 
 const BATCH_FRAME_COUNT: Frames = 2 ** 20;
+/** A repeated slice costs little more than yielding does. */
+const REPEATS_PER_STEP = 4;
 /** The most PCM that the reader is asked to retain for repeats. */
 const RETENTION_BUDGET: ByteCount = 32 * 1024 * 1024;
 
@@ -44,9 +46,13 @@ export class PcmEncoder {
       if (!slice) {
         break;
       }
-      messages.push(this.encodeSlice(slice));
+      const message = this.encodeSlice(slice);
+      messages.push(message);
       frameCount += slice.to - slice.from;
-      yield NO_PROGRESS;
+      const isRepeat = typeof message === 'number';
+      if (!isRepeat || messages.length % REPEATS_PER_STEP === 0) {
+        yield NO_PROGRESS;
+      }
     }
     return messages;
   }
@@ -57,8 +63,7 @@ export class PcmEncoder {
     if (chunkIndex !== undefined) {
       return chunkIndex;
     }
-    const audio = this.scratch.getBuffer(slice.to - slice.from);
-    mixLayers(audio, slice.from, slice.layers);
+    const audio = flattenLayers(slice.layers, slice, this.scratch);
     const chunk = encodePcmChunk(audio, this.format);
     const isRetained = this.retainedSize + chunk.pcm.length <= RETENTION_BUDGET;
     if (isRetained) {

@@ -4,7 +4,7 @@ import { BoundedCache } from '../../../src/types/BoundedCache';
 import { stepsBetween } from '../../../src/types/steps';
 import type { ByteCount, Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
-import { mixLayers } from '../layers';
+import { flattenLayers } from '../layers';
 import type { Renderer } from '../render/Renderer';
 import { ScratchBuffer } from '../stereo';
 import { getSliceKey } from './PcmEncoder';
@@ -25,8 +25,7 @@ export function* measureSlices(
     const key = getSliceKey(slice);
     if (!measuredKeys.get(key)) {
       measuredKeys.set(key, true, key.length);
-      const audio = scratch.getBuffer(slice.to - slice.from);
-      mixLayers(audio, slice.from, slice.layers);
+      const audio = flattenLayers(slice.layers, slice, scratch);
       peak = Math.max(peak, measurePeak(audio));
     }
     frameCount += slice.to - slice.from;

@@ -59,6 +59,7 @@ function forEachControlBlock(
 
 /** A group's LPF and HPF. A fully open filter is bypassed. */
 export class GroupFilters {
+  hasTail = false;
   private readonly left = new FilterState();
   private readonly right = new FilterState();
   private readonly scratch = new ScratchBuffer();
@@ -68,13 +69,8 @@ export class GroupFilters {
     private readonly sampleRate: Hertz,
   ) {}
 
-  get hasTail(): boolean {
-    return this.left.all.some(isAudible) || this.right.all.some(isAudible);
-  }
-
   /** Null represents silence, in `voices` and in the result. */
   apply(voices: StereoAudio | null, range: FrameRange): StereoAudio | null {
-    const { left, right } = this;
     const { LPF, HPF } = this.faders.positions;
     const isOpen =
       LPF.isConstantAt(NEUTRAL_POSITIONS.LPF, range) &&
@@ -82,6 +78,18 @@ export class GroupFilters {
     if ((isOpen || !voices) && !this.hasTail) {
       return voices;
     }
+    const output = this.filterChannels(voices, range);
+    this.hasTail = [this.left, this.right].some(state =>
+      state.all.some(isAudible),
+    );
+    return output;
+  }
+
+  private filterChannels(
+    voices: StereoAudio | null,
+    range: FrameRange,
+  ): StereoAudio {
+    const { left, right } = this;
     const frames = range.to - range.from;
     const input = voices ?? createSilence(frames, 1);
     const output = this.scratch.getBuffer(frames);

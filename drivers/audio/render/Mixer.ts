@@ -9,7 +9,7 @@ import type { Steps } from '../../../src/types/work';
 import type { Caches } from '../caches';
 import { SendEffect } from '../effects/SendEffect';
 import { applyLimiter } from '../kernels/dynamics';
-import { mixLayers, type Layer } from '../layers';
+import { flattenLayers, mixLayers, type Layer } from '../layers';
 import type { FrameRange } from '../RampedValue';
 import { ScratchBuffer } from '../stereo';
 import type { RenderPlan } from './timing';
@@ -87,7 +87,10 @@ export class Mixer {
     ];
   }
 
-  /** Renders the slice last passed to `applyEvents`. The buffer is reused; null represents silence. */
+  /**
+   * Renders the slice last passed to `applyEvents`; null represents silence. The result is valid
+   * until the next call, and may be modified only if the output is `speaker`.
+   */
   *render(range: FrameRange): Steps<StereoAudio | null> {
     const { output, sampleRate } = this.plan;
     const layers = yield* this.renderLayers(range);
@@ -96,12 +99,13 @@ export class Mixer {
       return null;
     }
     yield NO_PROGRESS;
+    if (output !== 'speaker') {
+      return flattenLayers(layers, range, this.scratch);
+    }
     const audio = this.scratch.getBuffer(range.to - range.from);
     mixLayers(audio, range.from, layers);
-    if (output === 'speaker') {
-      const decay = Math.exp(-1 / (LIMITER_RELEASE * sampleRate));
-      this.peak = applyLimiter(audio.left, audio.right, this.peak, decay);
-    }
+    const decay = Math.exp(-1 / (LIMITER_RELEASE * sampleRate));
+    this.peak = applyLimiter(audio.left, audio.right, this.peak, decay);
     return audio;
   }
 }

@@ -2,6 +2,7 @@ import { clamp } from '../../music/limits';
 import type { ByteCount, Frames } from '../../types/units';
 import type { BitDepth } from './sampleFormat';
 
+/** Mono audio may use one array for both channels. */
 interface StereoSamples {
   left: Float32Array;
   right: Float32Array;
@@ -27,7 +28,9 @@ export function sliceSamples(
   from: Frames,
   to?: Frames,
 ): StereoSamples {
-  return { left: left.subarray(from, to), right: right.subarray(from, to) };
+  const leftSlice = left.subarray(from, to);
+  const rightSlice = right === left ? leftSlice : right.subarray(from, to);
+  return { left: leftSlice, right: rightSlice };
 }
 
 export function getFrameSize(bitDepth: BitDepth): ByteCount {
@@ -69,7 +72,10 @@ export function measureChannelPeak(samples: Float32Array): number {
 }
 
 export function measurePeak({ left, right }: StereoSamples): number {
-  return Math.max(measureChannelPeak(left), measureChannelPeak(right));
+  const leftPeak = measureChannelPeak(left);
+  return right === left
+    ? leftPeak
+    : Math.max(leftPeak, measureChannelPeak(right));
 }
 
 function clampSamples(
