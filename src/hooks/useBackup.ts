@@ -1,7 +1,11 @@
 import { useEffect, useState } from 'react';
 import type { BackupSummary } from '../storage/BackupStore';
 import { toFailure, type Failure } from '../types/errors';
-import { loadBackup, type LoadedBackup } from '../workflows/backups/loadBackup';
+import {
+  findUnsavedBackup,
+  loadBackup,
+  type LoadedBackup,
+} from '../workflows/backups/loadBackup';
 import { useWorkflows } from './useWorkflows';
 
 interface LoadResult {
@@ -16,12 +20,20 @@ export function useBackup(
   summary: BackupSummary,
 ): LoadResult & { retry(): void } {
   const context = useWorkflows();
-  const [result, setResult] = useState(LOADING);
+  // An import in progress is in memory, so its first render needs no load.
+  const [initial] = useState(() => ({
+    summary,
+    backup: findUnsavedBackup(context, summary.id),
+  }));
+  const [result, setResult] = useState({ ...LOADING, backup: initial.backup });
   const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {
+    if (initial.backup && summary === initial.summary) {
+      return;
+    }
     let isCurrent = true;
-    loadBackup(context, summary.id).then(
+    loadBackup(context, summary.id, initial.backup).then(
       backup => isCurrent && setResult({ backup, failure: null }),
       error =>
         isCurrent && setResult({ backup: null, failure: toFailure(error) }),
@@ -29,7 +41,7 @@ export function useBackup(
     return () => {
       isCurrent = false;
     };
-  }, [context, summary, attemptCount]);
+  }, [context, summary, initial, attemptCount]);
 
   function retry(): void {
     setResult(LOADING);

@@ -108,6 +108,18 @@ test.describe('on a desktop', () => {
     await expectNoAxeViolations(page);
   });
 
+  test('an import takes the selection, and a press takes it back', async ({
+    page,
+  }) => {
+    await page.goto('/');
+    await importBeat(page);
+    await pressButton(page, /^Gig,/);
+    await importFiles(page, { 'Drums.pak': buildPak({}, { 1: KICK }) });
+    await expect(page.getByRole('heading', { name: 'Drums' })).toBeVisible();
+    await pressButton(page, /^Gig,/);
+    await expect(page.getByRole('heading', { name: 'Gig' })).toBeVisible();
+  });
+
   test('search finds a sound inside a backup', async ({ page }) => {
     await page.goto('/');
     await importFiles(page, {

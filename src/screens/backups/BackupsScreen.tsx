@@ -96,7 +96,7 @@ export function BackupsScreen({
   const [isNewKitOpen, setIsNewKitOpen] = useState(false);
   const { openDetail } = useLibraryNavigation();
   const items = useLibraryItems();
-  const target = useSelectedTarget(items, route.params?.target);
+  const target = useSelectedTarget(items, route.params);
   const actions: Action[] = [
     {
       label: 'Import',

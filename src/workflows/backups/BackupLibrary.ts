@@ -81,9 +81,14 @@ export class BackupLibrary {
     return this.soundNameCache.get(id) ?? [];
   }
 
-  /** The projects of an unsaved backup, whose content files may not exist yet. Otherwise empty. */
-  getUnsavedFiles(id: BackupId): ByProject<ProjectFile> {
-    return this.unsavedRecords.get(id)?.files ?? {};
+  /** Null once the backup is saved. Until then, its content files may not exist. */
+  getUnsavedBackup(id: BackupId): UnsavedBackup | null {
+    const unsaved = this.unsavedRecords.get(id);
+    if (!unsaved) {
+      return null;
+    }
+    const record = { ...unsaved.record, ...this.summaries.get(id) };
+    return { record, files: unsaved.files };
   }
 
   /** Lists a backup without storing it, so that an import can be browsed while it runs. */

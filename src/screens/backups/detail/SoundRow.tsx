@@ -1,6 +1,6 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
@@ -25,7 +25,11 @@ interface Props {
   selection: ItemSelection<Slot>;
 }
 
-export function SoundRow({ backupId, entry, selection }: Props): ReactElement {
+export const SoundRow = memo(function SoundRowContent({
+  backupId,
+  entry,
+  selection,
+}: Props): ReactElement {
   const { sounds } = useWorkflows();
   const openEditor = useOpenSampleEditor();
   const peaks = useSoundPeaks(entry.stored);
@@ -71,7 +75,7 @@ export function SoundRow({ backupId, entry, selection }: Props): ReactElement {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   waveform: { width: '24%' },

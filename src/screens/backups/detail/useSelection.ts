@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 export interface ItemSelection<Item> {
   items: readonly Item[];
@@ -8,11 +8,13 @@ export interface ItemSelection<Item> {
 
 export function useSelection<Item>(): ItemSelection<Item> {
   const [items, setItems] = useState<readonly Item[]>([]);
-  const toggleItem = (item: Item): void =>
-    setItems(current =>
-      current.includes(item)
-        ? current.filter(other => other !== item)
-        : [...current, item],
-    );
-  return { items, toggleItem, setItems };
+  return useMemo(() => {
+    const toggleItem = (item: Item): void =>
+      setItems(current =>
+        current.includes(item)
+          ? current.filter(other => other !== item)
+          : [...current, item],
+      );
+    return { items, toggleItem, setItems };
+  }, [items]);
 }

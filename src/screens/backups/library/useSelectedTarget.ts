@@ -1,32 +1,40 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useState } from 'react';
 import { useAppSelector } from '../../../hooks/useStore';
 import { IMPORT_JOB } from '../../../state/backups/importing';
-import type { LibraryTarget } from '../routes';
+import type { BackupsRoutes, LibraryTarget } from '../routes';
 import { useLibraryNavigation } from '../useLibraryNavigation';
 import type { LibraryItem } from './LibraryItem';
 
-/** The target to show beside the list, or null in a narrow window. It defaults to the newest item. */
+/**
+ * The target to show beside the list, or null in a narrow window. It follows `params`, and
+ * defaults to the newest item. That default is local state, because setting a route's params
+ * renders every navigator again.
+ */
 export function useSelectedTarget(
   items: readonly LibraryItem[],
-  requested: LibraryTarget | undefined,
+  params: BackupsRoutes['Backups'],
 ): LibraryTarget | null {
-  const { isSplitView, openDetail } = useLibraryNavigation();
-  const isImportRunning = useAppSelector(state =>
-    state.jobs.some(job => job.kind === IMPORT_JOB),
-  );
+  const { isSplitView } = useLibraryNavigation();
   const newest = items.length > 0 ? items[0].target : null;
-  const isListed = items.some(item => item.target.id === requested?.id);
-
-  // Only an import moves the selection. A backup that a job adds must not close an open sheet.
-  const selectNewestIfNeeded = useEffectEvent(() => {
-    if (isSplitView && newest && (!isListed || isImportRunning)) {
-      openDetail(newest);
-    }
+  const [previous, setPrevious] = useState({
+    params,
+    newestId: newest?.id,
+    target: params?.target ?? null,
   });
-  useEffect(() => selectNewestIfNeeded(), [isSplitView, isListed, newest?.id]);
+  const hasNewParams = params !== previous.params;
+  const hasNewItem = newest?.id !== previous.newestId;
+  // Only an import moves the selection. A backup that a job adds must not close an open sheet.
+  const hasImportedItem = useAppSelector(
+    state => hasNewItem && state.jobs.some(job => job.kind === IMPORT_JOB),
+  );
 
-  if (!isSplitView) {
-    return null;
+  let target = hasNewParams ? (params?.target ?? null) : previous.target;
+  const isListed = items.some(item => item.target.id === target?.id);
+  if (isSplitView && (!isListed || hasImportedItem)) {
+    target = newest;
   }
-  return isListed && requested ? requested : newest;
+  if (hasNewParams || hasNewItem || target !== previous.target) {
+    setPrevious({ params, newestId: newest?.id, target });
+  }
+  return isSplitView ? target : null;
 }
