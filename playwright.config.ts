@@ -26,6 +26,7 @@ export const DESKTOP: Project = {
 /** These do not depend on the layout, so they run only at the desktop size. */
 const SIZE_INDEPENDENT_SPECS = [
   'audioOutput.spec.ts',
+  'compressionStreams.spec.ts',
   'devEntry.spec.ts',
   'host.spec.ts',
   'install.spec.ts',

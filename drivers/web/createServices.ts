@@ -5,9 +5,9 @@ import { createAudioEngine } from '../audio/createAudioEngine';
 import { createDeviceLink } from '../sampler/createDeviceLink';
 import { DirectorySyncStore } from '../sync/DirectorySyncStore';
 import { systemClock } from '../systemClock';
-import { createBackupCodec } from '../work/createBackupCodec';
 import { createWebAudioInput } from './audioInput';
 import { createWebAudioOutput } from './audioOutput';
+import { createWebBackupCodec } from './backupCodec';
 import { createWebDatabase } from './database';
 import { createWebDocuments } from './documents';
 import { createWebFiles } from './files';
@@ -28,7 +28,7 @@ export function createWebServices(midi: MidiAccess): Services {
   const directory = createWebSyncDirectory();
   return {
     audioEngine: createAudioEngine(workRunner),
-    backupCodec: createBackupCodec(workRunner, clock),
+    backupCodec: createWebBackupCodec(clock),
     audioInput: createWebAudioInput(clock),
     audioOutput: createWebAudioOutput(clock),
     clock,

@@ -1,4 +1,9 @@
-import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import {
+  openDB,
+  type DBSchema,
+  type IDBPDatabase,
+  type IDBPTransaction,
+} from 'idb';
 import type { StoredFile } from '../../src/services/FileStore';
 import type { ByteCount } from '../../src/types/units';
 import { runDurably, type WriteTransaction } from './runDurably';
@@ -10,6 +15,8 @@ interface Stores extends DBSchema {
   /** Separate from `bytes`, so that a listing loads no audio. */
   entries: { key: string; value: StoredFile };
 }
+
+type ReadTransaction = IDBPTransaction<Stores, ('bytes' | 'entries')[]>;
 
 interface WriteBatch {
   files: Map<string, Uint8Array>;
@@ -23,12 +30,13 @@ async function putFile(
 ): Promise<void> {
   // Storing a view would store the whole of the buffer behind it.
   const { buffer } = bytes.slice();
-  await Promise.all([
+  const requests = [
     transaction.objectStore('bytes').put(buffer, name),
     transaction.objectStore('entries').put({ name, size: bytes.length }, name),
-  ]);
-  // Frees the copy at once. An import would otherwise accumulate one of every sound.
+  ];
+  // `put` has cloned the copy. An import would otherwise accumulate one of every sound.
   buffer.transfer(0);
+  await Promise.all(requests);
 }
 
 /** One flat directory of immutable files in IndexedDB, where many writes can share one disk flush. */
@@ -36,15 +44,17 @@ export class FilesDatabase {
   private connection: Promise<IDBPDatabase<Stores>> | null = null;
   /** The batch that further writes can still join. */
   private nextBatch: WriteBatch | null = null;
+  /** The transaction that further reads can still join. */
+  private nextRead: Promise<ReadTransaction> | null = null;
 
   async readFile(name: string): Promise<ArrayBuffer | null> {
-    const database = await this.connect();
-    return (await database.get('bytes', name)) ?? null;
+    const transaction = await this.joinRead();
+    return (await transaction.objectStore('bytes').get(name)) ?? null;
   }
 
   async getSize(name: string): Promise<ByteCount | null> {
-    const database = await this.connect();
-    return (await database.get('entries', name))?.size ?? null;
+    const transaction = await this.joinRead();
+    return (await transaction.objectStore('entries').get(name))?.size ?? null;
   }
 
   async listFiles(): Promise<StoredFile[]> {
@@ -68,6 +78,22 @@ export class FilesDatabase {
       transaction.objectStore('entries').delete(name),
       transaction.done,
     ]);
+  }
+
+  /** Reads that start together share a transaction. */
+  private joinRead(): Promise<ReadTransaction> {
+    this.nextRead ??= this.startRead();
+    return this.nextRead;
+  }
+
+  private async startRead(): Promise<ReadTransaction> {
+    const database = await this.connect().finally(() => {
+      this.nextRead = null;
+    });
+    const transaction = database.transaction(['bytes', 'entries']);
+    // Each request reports its own failure.
+    transaction.done.catch(() => {});
+    return transaction;
   }
 
   private queueBatch(): WriteBatch {

@@ -1,3 +1,4 @@
+import { inflateEntry } from '../../src/formats/zip/inflateEntry';
 import type { BackupCodec } from '../../src/services/BackupCodec';
 import type { Clock } from '../../src/services/Clock';
 import type { Milliseconds } from '../../src/types/units';
@@ -11,22 +12,17 @@ export function createBackupCodec(
   clock: Clock,
 ): BackupCodec {
   const slicer = new TimeSlicer(clock, SLICE_DURATION);
-  // These are transferred to the worker with the next sound. A busy worker collects garbage
-  // often, whereas the page would keep about 64 MB of unreferenced buffers.
-  const releasedBuffers: ArrayBufferLike[] = [];
   return {
-    decodeSound(sound, options) {
-      const transfer = [
-        sound.data.buffer,
-        ...releasedBuffers.splice(0),
-      ] as ArrayBuffer[];
-      return runner.run('decodeSound', sound, { ...options, transfer });
-    },
-    releaseSound({ sound }) {
-      releasedBuffers.push(sound.pcm.buffer);
+    inflateEntry: ({ entry, data }, options) =>
+      slicer.run(inflateEntry(data, entry), options),
+    decodeSounds(sounds, options) {
+      const transfer = sounds.map(sound => sound.data.buffer as ArrayBuffer);
+      return runner.run('decodeSounds', sounds, { ...options, transfer });
     },
     deflateEntry: (content, options) =>
       runner.run('deflateEntry', content, options),
+    // Hermes cannot detach a buffer, so only its garbage collector frees one.
+    releaseArrays: () => {},
     runSteps: (steps, options) => slicer.run(steps, options),
   };
 }

@@ -1,4 +1,4 @@
-import { decodeSound } from '../../src/formats/backup/decodeSound';
+import { decodeSounds } from '../../src/formats/backup/decodeSound';
 import { deflateEntry } from '../../src/formats/zip/deflateEntry';
 import type { Steps } from '../../src/types/work';
 import { detectKey } from '../audio/analysis/detectKey';
@@ -22,7 +22,7 @@ const TASKS = {
   measureRender,
   readPcmBatch,
   endPcmRender,
-  decodeSound,
+  decodeSounds,
   deflateEntry,
   readRender,
   endRender,

@@ -116,8 +116,19 @@ export class ContentStore {
   }
 
   private async store(id: ContentId, bytes: Uint8Array): Promise<void> {
-    await this.removals.finished();
-    await this.get(id).catch(() => this.files.write(contentPath(id), bytes));
+    const isIntact = await this.verifyFile(id).catch(() => false);
+    if (!isIntact) {
+      await this.files.write(contentPath(id), bytes);
+    }
+  }
+
+  /** Resolves with false if the file is missing, and rejects if it is damaged or unreadable. */
+  private async verifyFile(id: ContentId): Promise<boolean> {
+    const exists = await this.has(id);
+    if (exists) {
+      await this.get(id);
+    }
+    return exists;
   }
 
   private async removeUnlessSpared(id: ContentId): Promise<void> {

@@ -127,6 +127,20 @@ for (const directory of ['kits/a', 'content']) {
   });
 }
 
+test('sequential reads across several read-aheads return every byte', async () => {
+  const mismatchCount = await page.evaluate(async () => {
+    const bytes = new Uint8Array(3_000_000).map((_, index) => index % 251);
+    await ports.files.write('kits/long', bytes);
+    const file = await ports.files.open('kits/long');
+    const copy = new Uint8Array(file.size);
+    for (let offset = 0; offset < file.size; offset += 50_000) {
+      copy.set(await file.read(offset, 50_000), offset);
+    }
+    return bytes.filter((byte, index) => byte !== copy[index]).length;
+  });
+  expect(mismatchCount).toBe(0);
+});
+
 test('ranges of a large file are read at once, in any order', async () => {
   const ranges = [
     [0, 100],

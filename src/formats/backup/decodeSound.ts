@@ -1,15 +1,11 @@
 import { stepsBetween } from '../../types/steps';
 import type { Steps } from '../../types/work';
 import { splitWav, type WavParts } from '../wav/readWav';
-import { inflateEntry } from '../zip/inflateEntry';
-import type { ZipEntry } from '../zip/records';
+import { type CompressedEntry, inflateEntry } from '../zip/inflateEntry';
 import { isCorruptionError } from './importErrors';
 
-/** Plain data, so that it can be posted to a worker. */
-export interface CompressedSound {
+export interface CompressedSound extends CompressedEntry {
   name: string;
-  entry: ZipEntry;
-  data: Uint8Array;
 }
 
 /** Inflates, verifies and parses one sound. Returns null if it is damaged. */
@@ -27,4 +23,16 @@ export function* decodeSound({
     }
     throw error;
   }
+}
+
+export function* decodeSounds(
+  sounds: readonly CompressedSound[],
+): Steps<(WavParts | null)[]> {
+  const results: (WavParts | null)[] = [];
+  for (const [index, sound] of sounds.entries()) {
+    const start = index / sounds.length;
+    const end = (index + 1) / sounds.length;
+    results.push(yield* stepsBetween(start, end, decodeSound(sound)));
+  }
+  return results;
 }

@@ -15,7 +15,7 @@ import {
   createUnrecognisedError,
 } from './importErrors';
 import type { BackupFile, BackupOutline, SkippedFile } from './outline';
-import { outlineDirectory } from './outlineDirectory';
+import { type InflateEntry, outlineDirectory } from './outlineDirectory';
 
 const UNRELATED_MESSAGE = 'This file is not part of a backup.';
 const DUPLICATE_MESSAGE = 'An earlier file has its place in the backup.';
@@ -23,6 +23,12 @@ const INVALID_META_MESSAGE =
   'This file cannot be read, so the backup’s date is unknown and its model is a guess.';
 const CRC_MISMATCH_MESSAGE =
   'This file is damaged in part. What is whole was kept, but may have a wrong name or number.';
+
+/** The caller's way of running CPU-heavy work, with its own cancellation. */
+export interface ArchiveCodec {
+  inflateEntry: InflateEntry;
+  runSteps: RunSteps;
+}
 
 function translateZipError(error: unknown): unknown {
   return error instanceof ZipError ? createArchiveError(error.reason) : error;
@@ -35,11 +41,11 @@ class ArchiveScanner {
   private readonly failedBackups: SkippedFile[] = [];
   private readonly skippedFiles: SkippedFile[] = [];
 
-  constructor(private readonly runSteps: RunSteps) {}
+  constructor(private readonly codec: ArchiveCodec) {}
 
   async scanArchive(zip: RangedBytes, name: string): Promise<BackupFile> {
     const entries = await this.budget.listEntries(zip, 0);
-    const nestedFiles = new NestedFiles(zip, this.runSteps);
+    const nestedFiles = new NestedFiles(zip, this.codec.runSteps);
     for (const entry of await this.scanDirectories(zip, name, entries)) {
       await this.recordFailure(entry.name, async () =>
         this.scanNestedFile(await nestedFiles.openEntry(entry), entry),
@@ -86,7 +92,7 @@ class ArchiveScanner {
       }
     }
     const { directories, duplicates, unrelated } = groupEntries(entries);
-    const source = { zip, runSteps: this.runSteps };
+    const source = { zip, inflateEntry: this.codec.inflateEntry };
     for (const directory of directories) {
       const name = (directories.length > 1 && directory.path) || archiveName;
       await this.recordFailure(name, async () => {
@@ -125,11 +131,11 @@ class ArchiveScanner {
 
 /**
  * Outlines each backup in `file`, identified by content, without reading its sounds.
- * Rejects with `unrecognisedBackup` or `limit`. All CPU-heavy work goes through `runSteps`.
+ * Rejects with `unrecognisedBackup` or `limit`.
  */
 export async function openBackupFile(
   file: RangedBytes & { name: string },
-  runSteps: RunSteps,
+  codec: ArchiveCodec,
 ): Promise<BackupFile> {
   if (file.size === 0) {
     throw createUnrecognisedError(
@@ -143,7 +149,7 @@ export async function openBackupFile(
     };
   }
   try {
-    return await new ArchiveScanner(runSteps).scanArchive(file, file.name);
+    return await new ArchiveScanner(codec).scanArchive(file, file.name);
   } catch (error) {
     throw translateZipError(error);
   }

@@ -1,9 +1,8 @@
 import type { ProjectNumber } from '../../types/ids';
-import type { RunSteps } from '../../types/steps';
 import type { ByteCount } from '../../types/units';
 import { MAX_ARCHIVE_SIZE } from '../project/archive';
 import { openProject, type ProjectFile } from '../project/projectFile';
-import { inflateEntry, readCompressedData } from '../zip/inflateEntry';
+import { type CompressedEntry, readCompressedData } from '../zip/inflateEntry';
 import type { RangedBytes } from '../zip/rangedBytes';
 import type { ZipEntry } from '../zip/records';
 import type { BackupDirectory } from './groupEntries';
@@ -19,9 +18,12 @@ const MAX_META_SIZE: ByteCount = 65536;
 /** Four times the longest sound that a sampler holds. */
 const MAX_WAV_SIZE: ByteCount = 16e6;
 
+/** Resolves with an entry's verified content, or rejects with a `ZipError`. */
+export type InflateEntry = (compressed: CompressedEntry) => Promise<Uint8Array>;
+
 interface ArchiveSource {
   zip: RangedBytes;
-  runSteps: RunSteps;
+  inflateEntry: InflateEntry;
 }
 
 /** Resolves with null if the entry is damaged. I/O failures and cancellation are rethrown. */
@@ -45,20 +47,20 @@ async function readEntry<Result>(
 }
 
 function readMetaEntry(
-  { zip, runSteps }: ArchiveSource,
+  { zip, inflateEntry }: ArchiveSource,
   entry: ZipEntry,
 ): Promise<Uint8Array | null> {
   return readEntry(zip, entry, MAX_META_SIZE, data =>
-    runSteps(inflateEntry(data, entry)),
+    inflateEntry({ entry, data }),
   );
 }
 
 function readProjectEntry(
-  { zip, runSteps }: ArchiveSource,
+  { zip, inflateEntry }: ArchiveSource,
   entry: ZipEntry,
 ): Promise<ProjectFile | null> {
   return readEntry(zip, entry, MAX_ARCHIVE_SIZE, async data =>
-    openProject(await runSteps(inflateEntry(data, entry))),
+    openProject(await inflateEntry({ entry, data })),
   );
 }
 

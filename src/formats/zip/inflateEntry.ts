@@ -17,6 +17,12 @@ import {
 /** Covers the extra fields that common tools write. The official tool's take 45 bytes. */
 const TYPICAL_EXTRA_SIZE: ByteCount = 128;
 
+/** An entry with its compressed bytes. Plain data, so that it can be posted to a worker. */
+export interface CompressedEntry {
+  entry: ZipEntry;
+  data: Uint8Array;
+}
+
 /** Deflate uses at most nine bits per byte, plus a small header per block. */
 function getMaxCompressedSize(size: ByteCount): ByteCount {
   return size * 1.25 + 1024;
@@ -87,15 +93,21 @@ export async function readCompressedData(
     : readCheckedRange(zip, offset + headerSize, compressedSize);
 }
 
-/** Verifies the size and CRC. It allocates `entry.size` bytes, so the caller must limit that. */
+/**
+ * Verifies the size and CRC. A stored entry is returned without a copy. Any other allocates
+ * `entry.size` bytes, so the caller must limit that.
+ */
 export function* inflateEntry(
   compressed: Uint8Array,
   entry: ZipEntry,
 ): Steps<Uint8Array> {
-  const content = new Uint8Array(entry.size);
+  const isStored = entry.method === METHOD.stored;
+  const content = isStored ? compressed : new Uint8Array(entry.size);
   let crc = 0;
   const inflater = new Inflater(entry, (chunk, offset) => {
-    content.set(chunk, offset);
+    if (!isStored) {
+      content.set(chunk, offset);
+    }
     crc = crcOf(chunk, crc);
   });
   while (inflater.inputOffset < compressed.length) {

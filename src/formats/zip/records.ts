@@ -79,13 +79,15 @@ export async function readCheckedRange(
   return length === 0 ? new Uint8Array(0) : zip.read(offset, length);
 }
 
+const NON_ASCII = /[\x80-\xff]/;
 const UTF8 =
   /^(?:[^\x80-\xff]|[\xc2-\xdf][\x80-\xbf]|[\xe0-\xef][\x80-\xbf]{2}|[\xf0-\xf4][\x80-\xbf]{3})*$/;
 
 export function decodeName(bytes: Uint8Array): string {
   // macOS writes UTF-8 without setting the UTF-8 flag, so the flag is ignored.
   const latin1 = strFromU8(bytes, true);
-  const name = UTF8.test(latin1) ? strFromU8(bytes) : latin1;
+  const isUtf8 = NON_ASCII.test(latin1) && UTF8.test(latin1);
+  const name = isUtf8 ? strFromU8(bytes) : latin1;
   // Some Windows programs use a backslash as the path separator.
   return name.includes('/') ? name : name.replace(/\\/g, '/');
 }

@@ -1,4 +1,5 @@
 import { fromByteArray } from 'base64-js';
+import type { CompressedSound } from '../../formats/backup/decodeSound';
 import { openBackupFile } from '../../formats/backup/openBackupFile';
 import type {
   BackupOutline,
@@ -16,12 +17,10 @@ import type { ByteCount } from '../../types/units';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { newId, timeNow } from '../stamps';
-import { splitIntoBatches } from './splitIntoBatches';
+import { splitIntoBatches, sumSizes } from './splitIntoBatches';
 
-/** One batch is decoded while earlier ones are written. This bounds the memory in use. */
+/** Enough to overlap reading, decoding, hashing and writing. This bounds the memory in use. */
 const CONCURRENT_BATCH_COUNT = 3;
-/** Enough to overlap reading and inflating. */
-const CONCURRENT_DECODE_COUNT = 4;
 /** An official WAV has under 2 kB around its PCM. Larger chunks, such as cover art, are dropped. */
 const MAX_WAV_METADATA_SIZE: ByteCount = 8192;
 
@@ -42,7 +41,6 @@ class BackupImport {
   private readonly storedIds: ContentId[] = [];
   /** A nested archive is a forward-only stream, so reads must stay in file order. */
   private readonly readQueue = new Turns();
-  private readonly decodeQueue = new Turns();
   private readonly totalBytes: ByteCount;
   private processedBytes: ByteCount = 0;
 
@@ -51,9 +49,7 @@ class BackupImport {
     private readonly outlines: BackupOutline[],
     private readonly job: Job,
   ) {
-    this.totalBytes = outlines
-      .flatMap(outline => outline.sounds)
-      .reduce((total, sound) => total + sound.size, 0);
+    this.totalBytes = sumSizes(outlines.flatMap(outline => outline.sounds));
   }
 
   async storeBackups(): Promise<BackupRecord[]> {
@@ -151,38 +147,46 @@ class BackupImport {
 
   /** Omits damaged sounds. The others are stored at once, so that they can share a disk flush. */
   private async storeBatch(batch: OutlinedSound[]): Promise<BackupSound[]> {
-    const results = await this.decodeQueue.take(() =>
-      mapConcurrently(batch, CONCURRENT_DECODE_COUNT, sound =>
-        this.decodeSound(sound),
-      ),
+    const compressed = await this.readQueue.take(() => this.readBatch(batch));
+    const results = await this.context.services.backupCodec.decodeSounds(
+      [...compressed.values()],
+      { signal: this.job.signal },
     );
-    const decoded = results.filter(result => result !== null);
-    return mapConcurrently(decoded, decoded.length, async ({ slot, parts }) => {
-      const { pcm, ...info } = parts.sound;
-      const content = await this.storeContent(pcm);
-      const wav = encodeWavMetadata(parts);
-      this.context.services.backupCodec.releaseSound(parts);
-      return { slot, info, content, wav };
+    const decoded = [...compressed.keys()].flatMap((slot, index) => {
+      const parts = results[index];
+      return parts ? [{ slot, parts }] : [];
     });
+    const sounds = await mapConcurrently(
+      decoded,
+      decoded.length,
+      ({ slot, parts }) => this.storeSound(slot, parts),
+    );
+    this.processedBytes += sumSizes(batch);
+    this.job.onProgress(this.processedBytes / Math.max(1, this.totalBytes));
+    return sounds;
   }
 
-  /** Resolves with null if the sound is damaged. */
-  private async decodeSound({
-    slot,
-    size,
-    readCompressed,
-  }: OutlinedSound): Promise<{ slot: Slot; parts: WavParts } | null> {
-    const { backupCodec } = this.context.services;
-    const { signal } = this.job;
-    const compressed = await this.readQueue.take(async () => {
+  /** Omits the sounds whose ZIP headers are damaged. */
+  private async readBatch(
+    batch: OutlinedSound[],
+  ): Promise<Map<Slot, CompressedSound>> {
+    const sounds = new Map<Slot, CompressedSound>();
+    for (const { slot, readCompressed } of batch) {
       await this.job.checkpoint();
-      return readCompressed();
-    });
-    const parts =
-      compressed && (await backupCodec.decodeSound(compressed, { signal }));
-    this.processedBytes += size;
-    this.job.onProgress(this.processedBytes / Math.max(1, this.totalBytes));
-    return parts && { slot, parts };
+      const sound = await readCompressed();
+      if (sound) {
+        sounds.set(slot, sound);
+      }
+    }
+    return sounds;
+  }
+
+  private async storeSound(slot: Slot, parts: WavParts): Promise<BackupSound> {
+    const { pcm, ...info } = parts.sound;
+    const content = await this.storeContent(pcm);
+    const wav = encodeWavMetadata(parts);
+    this.context.services.backupCodec.releaseArrays([pcm]);
+    return { slot, info, content, wav };
   }
 
   private async storeContent(bytes: Uint8Array): Promise<ContentId> {
@@ -202,9 +206,11 @@ export async function importBackupFile(
   job: Job,
 ): Promise<ImportedBackups> {
   const { backupCodec } = context.services;
-  const { backups, skippedFiles } = await openBackupFile(file, steps =>
-    backupCodec.runSteps(steps, { signal: job.signal }),
-  );
+  const { signal } = job;
+  const { backups, skippedFiles } = await openBackupFile(file, {
+    inflateEntry: entry => backupCodec.inflateEntry(entry, { signal }),
+    runSteps: steps => backupCodec.runSteps(steps, { signal }),
+  });
   const backupImport = new BackupImport(context, backups, job);
   try {
     return { records: await backupImport.storeBackups(), skippedFiles };

@@ -3,6 +3,10 @@ import type { ByteCount } from '../../types/units';
 const MAX_BATCH_LENGTH = 24;
 const MAX_BATCH_SIZE: ByteCount = 1e6;
 
+export function sumSizes(files: readonly { size: ByteCount }[]): ByteCount {
+  return files.reduce((total, file) => total + file.size, 0);
+}
+
 /** Splits `files` into consecutive batches. A file over `MAX_BATCH_SIZE` is a batch by itself. */
 export function splitIntoBatches<File extends { size: ByteCount }>(
   files: readonly File[],

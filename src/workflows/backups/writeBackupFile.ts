@@ -6,18 +6,29 @@ import {
   type BackupEntry,
 } from '../../formats/backup/backupEntries';
 import { getOriginTarget } from '../../formats/backup/origin';
+import { joinBytes } from '../../formats/bytes';
 import {
   checkProject,
   isSafeProject,
 } from '../../formats/project/checkProject';
+import type { DeflatedEntry } from '../../formats/zip/deflateEntry';
 import { ZipWriter } from '../../formats/zip/ZipWriter';
 import type { FileWriter } from '../../services/FileStore';
 import type { BackupRecord, BackupSound } from '../../storage/BackupStore';
 import type { ProjectNumber } from '../../types/ids';
+import { mapConcurrently } from '../../types/mapConcurrently';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
+import { splitIntoBatches, sumSizes } from './splitIntoBatches';
 
 export const BACKUP_EXTENSIONS = { system: '.pak', project: '.ppak' };
+
+/** Enough to keep the desktop's workers busy. This bounds the memory in use. */
+const CONCURRENT_BATCH_COUNT = 6;
+
+interface NamedDeflatedEntry extends DeflatedEntry {
+  name: string;
+}
 
 export interface BackupFileResult {
   fileName: string;
@@ -69,7 +80,33 @@ async function readSoundEntry(
   return createSoundEntry(stored.slot, await sounds.get(stored), originalWav);
 }
 
-async function appendEntries(
+async function deflateEntries(
+  { services }: Context,
+  entries: readonly BackupEntry[],
+  signal: AbortSignal | undefined,
+): Promise<NamedDeflatedEntry[]> {
+  const results: NamedDeflatedEntry[] = [];
+  for (const { name, content } of entries) {
+    const deflated = await services.backupCodec.deflateEntry(content, {
+      signal,
+    });
+    results.push({ ...deflated, name });
+  }
+  return results;
+}
+
+async function deflateSounds(
+  context: Context,
+  sounds: readonly BackupSound[],
+  signal: AbortSignal | undefined,
+): Promise<NamedDeflatedEntry[]> {
+  const entries = await mapConcurrently(sounds, sounds.length, sound =>
+    readSoundEntry(context, sound),
+  );
+  return deflateEntries(context, entries, signal);
+}
+
+async function writeEntries(
   context: Context,
   record: BackupRecord,
   projectEntries: readonly BackupEntry[],
@@ -78,30 +115,42 @@ async function appendEntries(
 ): Promise<void> {
   const now = new Date();
   const zip = new ZipWriter(now);
-  const appendEntry = async ({ name, content }: BackupEntry): Promise<void> => {
+  const appendEntries = async (
+    entries: NamedDeflatedEntry[],
+  ): Promise<void> => {
     throwIfCancelled(signal);
-    const { backupCodec } = context.services;
-    const deflated = await backupCodec.deflateEntry(content, { signal });
-    await writer.append(zip.addEntry(name, deflated));
+    const chunks = entries.map(entry => zip.addEntry(entry.name, entry));
+    await writer.append(joinBytes(chunks));
   };
 
-  for (const entry of projectEntries) {
-    await appendEntry(entry);
-  }
+  await appendEntries(await deflateEntries(context, projectEntries, signal));
 
-  const totalBytes = record.sounds.reduce(
-    (sum, { info }) => sum + info.size,
-    0,
-  );
+  const sounds = record.sounds.map(sound => ({
+    ...sound,
+    size: sound.info.size,
+  }));
+  const totalBytes = sumSizes(sounds);
   let writtenBytes = 0;
-  for (const sound of record.sounds) {
-    await appendEntry(await readSoundEntry(context, sound));
-    writtenBytes += sound.info.size;
+  let lastAppend = Promise.resolve();
+  const writeBatch = async (batch: typeof sounds): Promise<void> => {
+    // Each append waits for the previous one, and is skipped if that failed.
+    lastAppend = Promise.all([
+      deflateSounds(context, batch, signal),
+      lastAppend,
+    ]).then(([entries]) => appendEntries(entries));
+    await lastAppend;
+    writtenBytes += sumSizes(batch);
     onProgress?.(writtenBytes / Math.max(1, totalBytes));
-  }
+  };
+  await mapConcurrently(
+    splitIntoBatches(sounds),
+    CONCURRENT_BATCH_COUNT,
+    writeBatch,
+  );
 
   const originalMeta = record.meta ? toByteArray(record.meta) : null;
-  await appendEntry(createMetaEntry(record, now, originalMeta));
+  const metaEntry = createMetaEntry(record, now, originalMeta);
+  await appendEntries(await deflateEntries(context, [metaEntry], signal));
   await writer.append(zip.finish());
 }
 
@@ -116,7 +165,7 @@ export async function writeBackupFile(
   const fileName = getBackupFileName(record, unsafeProjects);
   const writer = await createFile(fileName);
   try {
-    await appendEntries(context, record, entries, writer, options);
+    await writeEntries(context, record, entries, writer, options);
     await writer.close();
     return { fileName, unsafeProjects };
   } catch (error) {

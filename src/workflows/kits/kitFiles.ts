@@ -91,8 +91,8 @@ export async function importKitFile(
     }
     for (const { slot, readCompressed } of outline.sounds) {
       await job.checkpoint();
-      const parts = await context.services.backupCodec.decodeSound(
-        await readCompressed(),
+      const [parts] = await context.services.backupCodec.decodeSounds(
+        [await readCompressed()],
         { signal: job.signal },
       );
       if (!parts) {

@@ -6,7 +6,7 @@ import {
   openBytes,
   buildPak,
   createReadableFile,
-  runSynchronously,
+  SYNCHRONOUS_CODEC,
 } from '../../support/backups/files';
 import { buildRawZip } from '../../support/backups/rawZip';
 import { noiseSound } from '../../support/backups/sounds';
@@ -160,7 +160,7 @@ describe('what opens', () => {
     const file = createReadableFile(
       buildPak({ 1: PROJECT }, { 9: noiseSound(9, { size: 5e5 }) }),
     );
-    const { backups } = await openBackupFile(file, runSynchronously);
+    const { backups } = await openBackupFile(file, SYNCHRONOUS_CODEC);
     expect(backups[0].sounds).toMatchObject([{ slot: 9, name: 'noise 9' }]);
     expect(file.bytesRead).toBeLessThan(70000);
   });

@@ -12,8 +12,10 @@ import { choiceOfHome } from '../../../src/state/projects/slice';
 import { contentPath } from '../../../src/storage/ContentStore';
 import { TestApp } from '../../support/app/TestApp';
 import { BEAT_PAK } from '../../support/backups/beatPak';
+import { buildPak } from '../../support/backups/files';
 import { importBytes, startOfflineApp } from '../../support/backups/library';
 import { BASS, KICK, SNARE } from '../../support/backups/music';
+import { noiseSound } from '../../support/backups/sounds';
 import { liveArchive, note } from '../../support/projects/builders';
 import { add } from '../commit/scenario';
 import { buildModifiedPak } from './samplePak';
@@ -32,6 +34,12 @@ describe('exporting a backup', () => {
     const { name, bytes } = getSharedFile(await importAndExport(BEAT_PAK));
     expect(name).toBe('Gig.pak');
     expect(unzipSync(bytes)).toEqual(unzipSync(BEAT_PAK));
+  });
+
+  test('keeps the order of the sounds when a later batch is deflated first', async () => {
+    const pak = buildPak({}, { 1: noiseSound(1, { size: 1e6 }), 2: KICK });
+    const { bytes } = getSharedFile(await importAndExport(pak));
+    expect(Object.keys(unzipSync(bytes))).toEqual(Object.keys(unzipSync(pak)));
   });
 
   test('marks the file name of an incomplete backup', async () => {

@@ -19,18 +19,18 @@ import { buildRawZip } from '../../support/backups/rawZip';
 import { noiseSound } from '../../support/backups/sounds';
 import { buildModifiedPak } from './samplePak';
 
-/** Starts an import of `BEAT_PAK` whose last sound is not decoded until `resume` is called. */
+/** Starts an import of `BEAT_PAK` whose last batch is not decoded until `resume` is called. */
 async function startPausedImport() {
   const app = await startOfflineApp();
   const { backupCodec } = app.services;
-  const { decodeSound } = backupCodec;
+  const { decodeSounds } = backupCodec;
   let unblock;
   const blocker = new Promise(resolve => (unblock = resolve));
-  backupCodec.decodeSound = async (sound, options) => {
-    if (sound.name === 'voice') {
+  backupCodec.decodeSounds = async (sounds, options) => {
+    if (sounds.some(sound => sound.name === 'voice')) {
       await blocker;
     }
-    return decodeSound(sound, options);
+    return decodeSounds(sounds, options);
   };
   app.running.store.dispatch(startImport([createReadableFile(BEAT_PAK)]));
   await app.settle();

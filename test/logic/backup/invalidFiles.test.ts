@@ -10,7 +10,7 @@ import {
   createReadableFile,
   readAllSounds,
   readSound,
-  runSynchronously,
+  SYNCHRONOUS_CODEC,
 } from '../../support/backups/files';
 import { mutationsOf } from '../../support/backups/mutations';
 import { buildRawZip } from '../../support/backups/rawZip';
@@ -73,7 +73,7 @@ describe('damage', () => {
 
   test('an I/O failure is not reported as damage', async () => {
     const file = createReadableFile(PAK);
-    const { backups } = await openBackupFile(file, runSynchronously);
+    const { backups } = await openBackupFile(file, SYNCHRONOUS_CODEC);
     file.read = () =>
       Promise.reject(new AppError('storage', 'The drive has gone.'));
     await expect(readSound(backups[0].sounds[0])).rejects.toMatchObject({
@@ -85,7 +85,10 @@ describe('damage', () => {
     const cancel = () =>
       Promise.reject(new AppError('cancelled', 'Cancelled.'));
     await expect(
-      openBackupFile(createReadableFile(PAK), cancel),
+      openBackupFile(createReadableFile(PAK), {
+        inflateEntry: cancel,
+        runSteps: cancel,
+      }),
     ).rejects.toMatchObject({ code: 'cancelled' });
   });
 

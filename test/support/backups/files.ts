@@ -5,7 +5,10 @@ import {
   createSoundEntry,
 } from '../../../src/formats/backup/backupEntries';
 import { decodeSound } from '../../../src/formats/backup/decodeSound';
-import { openBackupFile } from '../../../src/formats/backup/openBackupFile';
+import {
+  type ArchiveCodec,
+  openBackupFile,
+} from '../../../src/formats/backup/openBackupFile';
 import type {
   BackupOrigin,
   BackupOutline,
@@ -13,6 +16,7 @@ import type {
 } from '../../../src/formats/backup/outline';
 import { joinBytes } from '../../../src/formats/bytes';
 import { deflateEntry } from '../../../src/formats/zip/deflateEntry';
+import { inflateEntry } from '../../../src/formats/zip/inflateEntry';
 import { ZipWriter } from '../../../src/formats/zip/ZipWriter';
 import { getNumberedEntries } from '../../../src/music/backup';
 import type { Sound } from '../../../src/music/sound';
@@ -20,6 +24,12 @@ import { finishSteps, type RunSteps } from '../../../src/types/steps';
 import { checkedArchiveOf } from '../projects/builders';
 
 export const runSynchronously: RunSteps = async steps => finishSteps(steps);
+
+export const SYNCHRONOUS_CODEC: ArchiveCodec = {
+  inflateEntry: ({ entry, data }) =>
+    runSynchronously(inflateEntry(data, entry)),
+  runSteps: runSynchronously,
+};
 
 export const ORIGIN: BackupOrigin = {
   kind: 'system',
@@ -48,7 +58,7 @@ export function createReadableFile(bytes: Uint8Array, name = 'backup.pak') {
 }
 
 export function openBytes(bytes: Uint8Array, name?: string) {
-  return openBackupFile(createReadableFile(bytes, name), runSynchronously);
+  return openBackupFile(createReadableFile(bytes, name), SYNCHRONOUS_CODEC);
 }
 
 export function writeZip(entries: BackupEntry[], time: Date) {

@@ -3,6 +3,8 @@ import { crc32, deflateRawSync } from 'node:zlib';
 export interface RawEntry {
   name: string;
   content: Uint8Array | string;
+  /** Replaces the compressed form of `content`. */
+  compressed?: Uint8Array;
   /** The remaining fields override the values in the headers. */
   method?: number;
   flags?: number;
@@ -33,7 +35,8 @@ export function buildRawZip(
       Buffer.from(entry.content),
     ];
     const { size = content.length, crc = crc32(content) } = entry;
-    const compressed = method === 8 ? deflateRawSync(content) : content;
+    const { compressed = method === 8 ? deflateRawSync(content) : content } =
+      entry;
     const extra = zip64
       ? join(u16(1), u16(24), u64(size), u64(compressed.length), u64(offset))
       : (entry.extra ?? zeros(0));

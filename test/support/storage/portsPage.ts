@@ -1,3 +1,4 @@
+import { decompressEntry } from '../../../drivers/web/compressionStreams';
 import { createWebDatabase } from '../../../drivers/web/database';
 import { createWebDocuments } from '../../../drivers/web/documents';
 import { createWebFiles } from '../../../drivers/web/files';
@@ -30,6 +31,7 @@ async function open() {
 const pagePorts = {
   files,
   documents: createWebDocuments(),
+  decompressEntry,
   state,
   open,
   async start(how: 'acquire' | 'takeOver') {
