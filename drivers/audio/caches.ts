@@ -1,5 +1,5 @@
-import type { StereoAudio } from '../../src/services/AudioEngine';
 import { BoundedCache } from '../../src/types/BoundedCache';
+import { SliceCache } from './SliceCache';
 import type { ResampledPrefix } from './voices/resampling';
 import type { PcmSource } from './voices/pcmSource';
 
@@ -12,16 +12,16 @@ export interface Caches {
   /** Sounds resampled to a pitch. */
   prefixes: BoundedCache<string, ResampledPrefix>;
   /** A group's mixed slices, keyed by their voices and the age of each. */
-  slices: BoundedCache<string, StereoAudio>;
+  slices: SliceCache;
   /** Sums of the groups' slices, keyed by those slices and their gains. */
-  groupSums: BoundedCache<string, StereoAudio>;
+  groupSums: SliceCache;
 }
 
 export function createCaches(): Caches {
   return {
     stretches: new BoundedCache(16 * MEGABYTE),
     prefixes: new BoundedCache(24 * MEGABYTE),
-    slices: new BoundedCache(36 * MEGABYTE),
-    groupSums: new BoundedCache(32 * MEGABYTE),
+    slices: new SliceCache(36 * MEGABYTE),
+    groupSums: new SliceCache(32 * MEGABYTE),
   };
 }

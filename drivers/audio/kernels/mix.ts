@@ -24,36 +24,38 @@ function mixOne(target: Float32Array, inputs: readonly AlignedInput[]): void {
 }
 
 function mixTwo(target: Float32Array, inputs: readonly AlignedInput[]): void {
-  const { samples: a, gain: gainA, slope: slopeA } = inputs[0];
-  const { samples: b, gain: gainB, slope: slopeB } = inputs[1];
+  let { samples: a, gain: gainA, slope: slopeA } = inputs[0];
+  let { samples: b, gain: gainB, slope: slopeB } = inputs[1];
   for (let i = 0, count = target.length; i < count; i++) {
-    target[i] = a[i] * (gainA + slopeA * i) + b[i] * (gainB + slopeB * i);
+    target[i] = a[i] * gainA + b[i] * gainB;
+    gainA += slopeA;
+    gainB += slopeB;
   }
 }
 
 function mixThree(target: Float32Array, inputs: readonly AlignedInput[]): void {
-  const { samples: a, gain: gainA, slope: slopeA } = inputs[0];
-  const { samples: b, gain: gainB, slope: slopeB } = inputs[1];
-  const { samples: c, gain: gainC, slope: slopeC } = inputs[2];
+  let { samples: a, gain: gainA, slope: slopeA } = inputs[0];
+  let { samples: b, gain: gainB, slope: slopeB } = inputs[1];
+  let { samples: c, gain: gainC, slope: slopeC } = inputs[2];
   for (let i = 0, count = target.length; i < count; i++) {
-    target[i] =
-      a[i] * (gainA + slopeA * i) +
-      b[i] * (gainB + slopeB * i) +
-      c[i] * (gainC + slopeC * i);
+    target[i] = a[i] * gainA + b[i] * gainB + c[i] * gainC;
+    gainA += slopeA;
+    gainB += slopeB;
+    gainC += slopeC;
   }
 }
 
 function mixFour(target: Float32Array, inputs: readonly AlignedInput[]): void {
-  const { samples: a, gain: gainA, slope: slopeA } = inputs[0];
-  const { samples: b, gain: gainB, slope: slopeB } = inputs[1];
-  const { samples: c, gain: gainC, slope: slopeC } = inputs[2];
-  const { samples: d, gain: gainD, slope: slopeD } = inputs[3];
+  let { samples: a, gain: gainA, slope: slopeA } = inputs[0];
+  let { samples: b, gain: gainB, slope: slopeB } = inputs[1];
+  let { samples: c, gain: gainC, slope: slopeC } = inputs[2];
+  let { samples: d, gain: gainD, slope: slopeD } = inputs[3];
   for (let i = 0, count = target.length; i < count; i++) {
-    target[i] =
-      a[i] * (gainA + slopeA * i) +
-      b[i] * (gainB + slopeB * i) +
-      c[i] * (gainC + slopeC * i) +
-      d[i] * (gainD + slopeD * i);
+    target[i] = a[i] * gainA + b[i] * gainB + c[i] * gainC + d[i] * gainD;
+    gainA += slopeA;
+    gainB += slopeB;
+    gainC += slopeC;
+    gainD += slopeD;
   }
 }
 

@@ -24,15 +24,16 @@ export function resample(
   let y2 = source[channel + 2 * channelCount] * scale;
   let readIndex = channel + 3 * channelCount;
   let writeIndex = 0;
-  // Without the unary plus, V8 allocates a boxed number for `t` in every iteration.
+  // Unary plus unboxes these once. Otherwise V8 does it, and allocates, in every iteration.
   let t = +fraction;
+  const increment = +step;
   while (writeIndex < frameCount) {
     const y3 = source[readIndex] * scale;
     const constant = y1 + y1;
     const linear = y2 - y0;
     const cubic = 3 * (y1 - y2) + y3 - y0;
     const quadratic = y0 + y2 - constant - cubic;
-    for (; t < 1 && writeIndex < frameCount; t += step) {
+    for (; t < 1 && writeIndex < frameCount; t += increment) {
       target[writeIndex++] =
         constant + t * (linear + t * (quadratic + t * cubic));
     }

@@ -8,7 +8,7 @@ import type { Group } from '../../../src/types/ids';
 import type { Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import type { Caches } from '../caches';
-import { listBoundaries, isMonoMix, mixLayers, type Layer } from '../layers';
+import { listBoundaries, type Layer } from '../layers';
 import { RampedValue, type FrameRange } from '../RampedValue';
 import {
   getDuckGain,
@@ -17,7 +17,6 @@ import {
   getPanFaderValue,
   getPanGain,
 } from '../response';
-import { getByteLength, createSilence } from '../stereo';
 import type { RenderPlan } from './timing';
 import { listControlFrames } from './controlFrames';
 import { GroupFaders } from './GroupFaders';
@@ -137,7 +136,7 @@ export class GroupChannel {
     }
     const frames = range.to - range.from;
     const cacheKey = `${frames} ${voices.map(voice => voice.getCacheKey(range)).join('|')}`;
-    const cached = this.caches.slices.get(cacheKey);
+    const cached = this.caches.slices.getMix(cacheKey);
     if (cached) {
       return cached;
     }
@@ -149,13 +148,7 @@ export class GroupChannel {
       layers.push(voice.renderLayer(range));
       yield NO_PROGRESS;
     }
-    const audio = createSilence(frames, isMonoMix(layers) ? 1 : 2);
-    mixLayers(audio, range.from, layers);
-    this.caches.slices.set(
-      cacheKey,
-      audio,
-      getByteLength(audio) + cacheKey.length,
-    );
+    const audio = this.caches.slices.addMix(cacheKey, layers, range);
     yield NO_PROGRESS;
     return audio;
   }

@@ -66,9 +66,11 @@ export class Mixer {
     return this.channels.some(channel => channel.isActiveAt(frame));
   }
 
-  /** The unmixed inputs of the slice last passed to `applyEvents`. */
+  /** The unmixed inputs of the slice last passed to `applyEvents`. They are valid until the next call. */
   *renderLayers(range: FrameRange): Steps<Layer[]> {
     const { output } = this.plan;
+    this.caches.slices.evictExcess();
+    this.caches.groupSums.evictExcess();
     const dry: GroupLayer[] = [];
     const sends: Layer[] = [];
     for (const channel of this.channels) {

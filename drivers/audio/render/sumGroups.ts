@@ -1,8 +1,7 @@
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Caches } from '../caches';
-import { createFadeLayer, isMonoMix, mixLayers, type Layer } from '../layers';
+import { createFadeLayer, type Layer } from '../layers';
 import type { FrameRange } from '../RampedValue';
-import { createSilence, getByteLength } from '../stereo';
 
 export interface GroupLayer extends Layer {
   /** True if `audio` is an entry of the slice cache, so that its identity implies its content. */
@@ -35,11 +34,6 @@ export function sumGroups(
     return layers;
   }
   const cacheKey = layers.map(layer => getLayerKey(layer, range)).join('|');
-  let sum = cache.get(cacheKey);
-  if (!sum) {
-    sum = createSilence(range.to - range.from, isMonoMix(layers) ? 1 : 2);
-    mixLayers(sum, range.from, layers);
-    cache.set(cacheKey, sum, getByteLength(sum) + cacheKey.length);
-  }
+  const sum = cache.getMix(cacheKey) ?? cache.addMix(cacheKey, layers, range);
   return [createFadeLayer(sum, range, 1, 1)];
 }
