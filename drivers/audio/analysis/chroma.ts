@@ -29,6 +29,8 @@ export interface Chroma {
   overall: number[];
   opening: number[];
   ending: number[];
+  /** One per analysis window. */
+  windows: number[][];
   /** The fraction of the energy that is in sinusoidal partials. */
   tonalFraction: number;
 }
@@ -74,6 +76,7 @@ export function* computeChroma({
   const overall = new Float64Array(BIN_COUNT);
   const opening = new Float64Array(BIN_COUNT);
   const ending = new Float64Array(BIN_COUNT);
+  const histograms: Float64Array[] = [];
   let totalEnergy = 0;
   let tonalEnergy = 0;
 
@@ -82,6 +85,8 @@ export function* computeChroma({
     const position = centre / samples.length;
     const openingWeight = Math.exp(-position / BOUNDARY_FRACTION);
     const endingWeight = Math.exp((position - 1) / BOUNDARY_FRACTION);
+    const histogram = new Float64Array(BIN_COUNT);
+    histograms.push(histogram);
     totalEnergy += sumValues(powers, firstBin);
     for (let bin = firstBin; bin < endBin; bin++) {
       const noiseFloor =
@@ -99,6 +104,7 @@ export function* computeChroma({
         );
         const weight = Math.sqrt(powers[bin]) * registerWeight;
         const index = Math.round(pitch * BINS_PER_SEMITONE) % BIN_COUNT;
+        histogram[index] += weight;
         overall[index] += weight;
         opening[index] += weight * openingWeight;
         ending[index] += weight * endingWeight;
@@ -109,10 +115,16 @@ export function* computeChroma({
 
   yield* forEachBlock(samples.length, accumulateWindow, windowLength / 4);
   const tuningOffset = estimateTuning(overall);
+  const windows: number[][] = [];
+  for (const histogram of histograms) {
+    windows.push(sumBySemitone(histogram, tuningOffset));
+    yield 1;
+  }
   return {
     overall: sumBySemitone(overall, tuningOffset),
     opening: sumBySemitone(opening, tuningOffset),
     ending: sumBySemitone(ending, tuningOffset),
+    windows,
     tonalFraction: totalEnergy > 0 ? tonalEnergy / totalEnergy : 0,
   };
 }

@@ -28,10 +28,14 @@ function createPluck(pitch, seconds = 0.6) {
 }
 
 describe('key', () => {
-  test('is correct for 90 % of one progression per key', async () => {
-    expect(await evaluateKeyDetection('tuning', 24)).toBeGreaterThanOrEqual(
-      0.9,
-    );
+  test('is correct for 90 % of progressions that start or end on the tonic', async () => {
+    const { correct } = await evaluateKeyDetection('heldOut', 24, 'anchored');
+    expect(correct).toBeGreaterThanOrEqual(0.9);
+  });
+
+  test('is correct for most progressions that do neither', async () => {
+    const { correct } = await evaluateKeyDetection('heldOut', 24, 'unanchored');
+    expect(correct).toBeGreaterThan(0.5);
   });
 
   test('has high confidence for a cadence', async () => {

@@ -21,7 +21,7 @@ function createBursts(levels, sampleRate = 48000) {
 }
 
 test('drum onsets have 95 % recall and precision within 5 ms', async () => {
-  const { recall, precision } = await evaluateOnsetDetection('tuning', 8);
+  const { recall, precision } = await evaluateOnsetDetection('heldOut', 8);
   expect(recall).toBeGreaterThanOrEqual(0.95);
   expect(precision).toBeGreaterThanOrEqual(0.95);
 });

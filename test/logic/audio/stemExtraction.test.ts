@@ -30,7 +30,7 @@ function expectSumToEqual(stems, source) {
 describe('the built-in separator', () => {
   test('reaches the SDR targets on synthetic mixes', async () => {
     const [drums, bass, vocals, guitar] = await evaluateStemExtraction(
-      'tuning',
+      'heldOut',
       2,
       'stereo',
     );

@@ -5,7 +5,7 @@ import { getRms, subtractSignals, sumSignals, toDecibels } from '../measure';
 import { engine } from '../renders';
 import { synthesizeProgression, synthesizeStems } from './arrangements';
 import { synthesizeDrumTrack } from './drums';
-import { drawProgression, type Partition } from './harmony';
+import { drawProgression, type Anchoring, type Partition } from './harmony';
 import {
   addSignal,
   convertToFrames,
@@ -14,7 +14,7 @@ import {
   SYNTHESIS_RATE,
 } from './signals';
 
-// Constants are chosen, and tests run, on the `tuning` partition. Only the benchmark uses `heldOut`.
+// Choose constants on the `tuning` partition only. The tests and the benchmark use `heldOut`.
 const FIRST_SEEDS: Record<Partition, number> = {
   tuning: 1000,
   heldOut: 900000,
@@ -30,26 +30,34 @@ function createAudio(channels: Float32Array[]) {
   return { sampleRate: SYNTHESIS_RATE, channels };
 }
 
-/** The fraction with the correct key and mode. Every 24 progressions cover all keys. */
+/** The fractions with the correct key and with its relative key. Every 24 progressions cover all keys. */
 export async function evaluateKeyDetection(
   partition: Partition,
   progressionCount: number,
+  anchoring: Anchoring,
 ) {
   let correctCount = 0;
+  let relativeCount = 0;
   for (let index = 0; index < progressionCount; index++) {
     const random = createRandom(partition, index);
     const key = index % 12;
     const mode = KEY_MODES[Math.floor(index / 12) % 2];
     const samples = synthesizeProgression(
       random,
-      drawProgression(random, partition, key, mode),
+      drawProgression(random, partition, key, mode, anchoring),
     );
     const detected = await engine.detectKey(createAudio([samples]));
+    const relativeKey = (key + (mode === 'major' ? 9 : 3)) % 12;
     if (detected.key === key && detected.mode === mode) {
       correctCount++;
+    } else if (detected.key === relativeKey && detected.mode !== mode) {
+      relativeCount++;
     }
   }
-  return correctCount / progressionCount;
+  return {
+    correct: correctCount / progressionCount,
+    relative: relativeCount / progressionCount,
+  };
 }
 
 /** Scores every detected onset, whatever its strength. Every second loop has reverb. */

@@ -22,7 +22,7 @@ const CHORDS: Record<string, number[]> = {
   VII: [10, 2, 5],
 };
 
-/** Each starts on the tonic or ends with a cadence to it; otherwise its key would be ambiguous. */
+/** Each starts on the tonic or ends with a cadence to it. */
 const PROGRESSIONS = {
   tuning: {
     major: [
@@ -74,14 +74,53 @@ const PROGRESSIONS = {
 
 export type Partition = keyof typeof PROGRESSIONS;
 
+/** An anchored progression starts or ends on the tonic chord, and an unanchored one does neither. */
+export type Anchoring = 'anchored' | 'unanchored';
+
+function isAnchored(symbols: string[]) {
+  return [symbols[0], symbols.at(-1)!].some(symbol => CHORDS[symbol][0] === 0);
+}
+
+/** Every unanchored rotation of `progressions`, as when a loop is cut at another chord. */
+function listUnanchoredRotations(progressions: string[]) {
+  return progressions
+    .map(progression => progression.split(' '))
+    .flatMap(symbols =>
+      symbols.map((_, start) => [
+        ...symbols.slice(start),
+        ...symbols.slice(0, start),
+      ]),
+    )
+    .filter(symbols => !isAnchored(symbols))
+    .map(symbols => symbols.join(' '));
+}
+
+function listProgressions(
+  partition: Partition,
+  mode: KeyMode,
+  anchoring: Anchoring,
+) {
+  if (anchoring === 'anchored') {
+    return PROGRESSIONS[partition][mode];
+  }
+  const tuning = listUnanchoredRotations(PROGRESSIONS.tuning[mode]);
+  const heldOut = listUnanchoredRotations(PROGRESSIONS.heldOut[mode]).filter(
+    progression => !tuning.includes(progression),
+  );
+  return partition === 'tuning' ? tuning : heldOut;
+}
+
 /** Returns each chord's pitch classes, root first. */
 export function drawProgression(
   random: Random,
   partition: Partition,
   key: number,
   mode: KeyMode,
+  anchoring: Anchoring = 'anchored',
 ) {
-  const symbols = random.pick(PROGRESSIONS[partition][mode]).split(' ');
+  const symbols = random
+    .pick(listProgressions(partition, mode, anchoring))
+    .split(' ');
   return symbols.map(symbol =>
     CHORDS[symbol].map(degree => (key + degree) % 12),
   );
