@@ -119,6 +119,9 @@ export class RunnerStream implements RenderStream {
       transfer: [target.left.buffer, target.right.buffer] as ArrayBuffer[],
     });
     throwIfCancelled(signal);
+    if (this.isClosed) {
+      return null;
+    }
     if (block) {
       this.framesRead += block.left.length;
       onProgress?.(

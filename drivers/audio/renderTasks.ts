@@ -49,5 +49,6 @@ export function* readRender(
 }
 
 export function* endRender(id: number): Steps<void> {
+  renderers.get(id)?.releaseMemory();
   renderers.delete(id);
 }

@@ -1,5 +1,5 @@
 import type { StereoAudio } from '../../src/services/AudioEngine';
-import type { ByteCount, Frames } from '../../src/types/units';
+import type { Frames } from '../../src/types/units';
 
 /** Mono audio shares one array between both channels, so that it is processed once. */
 export function isMono(audio: StereoAudio): boolean {
@@ -8,10 +8,6 @@ export function isMono(audio: StereoAudio): boolean {
 
 export function getChannels(audio: StereoAudio): Float32Array[] {
   return isMono(audio) ? [audio.left] : [audio.left, audio.right];
-}
-
-export function getByteLength(audio: StereoAudio): ByteCount {
-  return audio.left.byteLength * getChannels(audio).length;
 }
 
 export function createSilence(frames: Frames, channels = 2): StereoAudio {

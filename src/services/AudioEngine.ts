@@ -83,7 +83,7 @@ export interface RenderStream {
    * where the last read ended. The place in the passage is kept.
    */
   update(changes: Partial<RenderContent>): void;
-  /** Frees a stream that was not read to its end. Later reads give null. */
+  /** Frees a stream that was not read to its end. Pending and later reads give null. */
   close(): void;
 }
 

@@ -33,7 +33,7 @@ export class PcmEncoder {
   private retainedSize: ByteCount = 0;
 
   constructor(
-    private readonly renderer: Renderer,
+    readonly renderer: Renderer,
     private readonly format: PcmFormat,
   ) {}
 

@@ -39,11 +39,14 @@ function createRenderer(
   });
 }
 
-export function measureRender(
+export function* measureRender(
   setup: RenderSetup,
   shared: readonly Uint8Array[],
 ): Steps<RenderMeasurement> {
-  return measureSlices(createRenderer(setup, shared), setup.passageFrameCount);
+  const renderer = createRenderer(setup, shared);
+  const measurement = yield* measureSlices(renderer, setup.passageFrameCount);
+  renderer.releaseMemory();
+  return measurement;
 }
 
 /** `setup` is passed with a render's first read only. */
@@ -63,5 +66,6 @@ export function* readPcmBatch(
 }
 
 export function* endPcmRender(id: number): Steps<void> {
+  encodersById.get(id)?.renderer.releaseMemory();
   encodersById.delete(id);
 }

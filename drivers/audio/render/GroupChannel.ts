@@ -136,9 +136,9 @@ export class GroupChannel {
     }
     const frames = range.to - range.from;
     const cacheKey = `${frames} ${voices.map(voice => voice.getCacheKey(range)).join('|')}`;
-    const cached = this.caches.slices.getMix(cacheKey);
+    const cached = this.caches.slices.getEntry(cacheKey);
     if (cached) {
-      return cached;
+      return cached.audio;
     }
     const layers: Layer[] = [];
     for (const voice of voices) {

@@ -6,7 +6,7 @@ import type {
 import { GROUPS } from '../../../src/types/ids';
 import type { Frames, Seconds } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
-import type { Caches } from '../caches';
+import { trimCaches, type Caches } from '../caches';
 import { SendEffect } from '../effects/SendEffect';
 import { applyLimiter } from '../kernels/dynamics';
 import { flattenLayers, mixLayers, type Layer } from '../layers';
@@ -69,8 +69,7 @@ export class Mixer {
   /** The unmixed inputs of the slice last passed to `applyEvents`. They are valid until the next call. */
   *renderLayers(range: FrameRange): Steps<Layer[]> {
     const { output } = this.plan;
-    this.caches.slices.evictExcess();
-    this.caches.groupSums.evictExcess();
+    trimCaches(this.caches);
     const dry: GroupLayer[] = [];
     const sends: Layer[] = [];
     for (const channel of this.channels) {

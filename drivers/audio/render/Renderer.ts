@@ -6,7 +6,7 @@ import type {
 } from '../../../src/services/AudioEngine';
 import type { Frames, Seconds } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
-import { createCaches, type Caches } from '../caches';
+import { createCaches, trimCaches, type Caches } from '../caches';
 import { mergeContent } from '../content';
 import { createGainPoint, mixLayers, type Layer } from '../layers';
 import { copyInto, fillWithSilence, sliceAudio } from '../stereo';
@@ -40,7 +40,7 @@ export class Renderer {
   constructor(
     private readonly plan: RenderPlan,
     private content: RenderContent,
-    caches: Caches = createCaches(),
+    private readonly caches: Caches = createCaches(),
   ) {
     this.transport = new Transport(plan, content.project);
     this.mixer = new Mixer(plan, content.project, caches);
@@ -103,6 +103,11 @@ export class Renderer {
     const { from, to } = slice;
     const layers = to > from ? yield* this.mixer.renderLayers(slice) : [];
     return { from, to, layers };
+  }
+
+  /** Frees the cached audio for other renders. The result of a read in progress is undefined. */
+  releaseMemory(): void {
+    trimCaches(this.caches, 0);
   }
 
   /** Applies the events before the start tick with all pads muted, then unmutes the active voices. */

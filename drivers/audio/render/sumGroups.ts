@@ -34,6 +34,7 @@ export function sumGroups(
     return layers;
   }
   const cacheKey = layers.map(layer => getLayerKey(layer, range)).join('|');
-  const sum = cache.getMix(cacheKey) ?? cache.addMix(cacheKey, layers, range);
+  const sum =
+    cache.getEntry(cacheKey)?.audio ?? cache.addMix(cacheKey, layers, range);
   return [createFadeLayer(sum, range, 1, 1)];
 }

@@ -1,23 +1,11 @@
 import { clamp } from '../../../src/music/limits';
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames } from '../../../src/types/units';
-import type { BoundedCache } from '../../../src/types/BoundedCache';
+import type { AudioCache } from '../AudioCache';
 import { FRAMES_AFTER, FRAMES_BEFORE, resample } from '../kernels/resample';
 import type { FrameRange } from '../RampedValue';
-import {
-  getByteLength,
-  getChannels,
-  copyInto,
-  sliceAudio,
-  createSilence,
-} from '../stereo';
+import { getChannels, copyInto, sliceAudio, createSilence } from '../stereo';
 import { readPadded, type PcmSource } from './pcmSource';
-
-/** The first `filled` frames of a source, resampled at one speed. */
-export interface ResampledPrefix {
-  audio: StereoAudio;
-  filled: Frames;
-}
 
 /** Longer notes repeat too rarely to justify the memory. */
 const MAX_PREFIX_LENGTH: Frames = 2 ** 16;
@@ -48,30 +36,29 @@ export interface ConstantSpeedVoice {
 
 /** Resamples a range of the voice, reusing its cached prefix. */
 export function resampleCached(
-  prefixes: BoundedCache<string, ResampledPrefix>,
+  prefixes: AudioCache,
   { cacheKey, source, step, frameCount }: ConstantSpeedVoice,
   { from, to }: FrameRange,
 ): StereoAudio {
-  const prefix = prefixes.get(cacheKey) ?? {
-    audio: createSilence(0),
-    filled: 0,
-  };
-  if (from > prefix.filled || to > MAX_PREFIX_LENGTH) {
+  let prefix = prefixes.getEntry(cacheKey);
+  const filledCount = prefix?.filledCount ?? 0;
+  if (from > filledCount || to > MAX_PREFIX_LENGTH) {
     const audio = createSilence(to - from, source.channels);
     resampleInto(audio, source, from * step, step);
     return audio;
   }
-  if (to > prefix.audio.left.length) {
+  if (!prefix || to > prefix.audio.left.length) {
     const capacity = clamp(frameCount, to, MAX_PREFIX_LENGTH);
-    const larger = createSilence(capacity, source.channels);
-    copyInto(larger, 0, prefix.audio);
-    prefix.audio = larger;
-    prefixes.set(cacheKey, prefix, getByteLength(larger));
+    const larger = prefixes.addEntry(cacheKey, capacity, source.channels);
+    if (prefix) {
+      copyInto(larger.audio, 0, prefix.audio);
+    }
+    prefix = larger;
   }
-  if (to > prefix.filled) {
-    const extension = sliceAudio(prefix.audio, prefix.filled, to);
-    resampleInto(extension, source, prefix.filled * step, step);
-    prefix.filled = to;
+  if (to > filledCount) {
+    const extension = sliceAudio(prefix.audio, filledCount, to);
+    resampleInto(extension, source, filledCount * step, step);
+    prefix.filledCount = to;
   }
   return sliceAudio(prefix.audio, from, to);
 }

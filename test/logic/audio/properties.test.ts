@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { Renderer } from '../../../drivers/audio/render/Renderer';
-import { SliceCache } from '../../../drivers/audio/SliceCache';
+import { AudioCache } from '../../../drivers/audio/AudioCache';
 import { createSilence } from '../../../drivers/audio/stereo';
 import { BoundedCache } from '../../../src/types/BoundedCache';
 import { TimeSlicer } from '../../../drivers/work/TimeSlicer';
@@ -166,9 +166,9 @@ test('the caches change nothing', () =>
     fc.asyncProperty(anyRequest, async request => {
       const renderer = new Renderer(request, request, {
         stretches: new BoundedCache(0),
-        prefixes: new BoundedCache(0),
-        slices: new SliceCache(0),
-        groupSums: new SliceCache(0),
+        prefixes: new AudioCache(0),
+        slices: new AudioCache(0),
+        groupSums: new AudioCache(0),
       });
       const whole = await new TimeSlicer(new VirtualClock(), 1).run(
         renderer.readInto(createSilence(2 ** 17)),

@@ -1,0 +1,76 @@
+import { createFadeLayer } from '../../../drivers/audio/layers';
+import { AudioCache } from '../../../drivers/audio/AudioCache';
+import { createAudioEngine } from '../../../drivers/audio/createAudioEngine';
+import { hasFreeSlabs } from '../../../drivers/audio/slabPool';
+import { createSlicedRunner } from '../../../drivers/work/slicedRunner';
+import { createRequest } from '../../support/audio/renders';
+import { createConstant } from '../../support/audio/tones';
+import { VirtualClock } from '../../support/VirtualClock';
+
+const MEGABYTE = 1024 * 1024;
+/** A mono slice of this range is a quarter of a megabyte. */
+const RANGE = { from: 0, to: 2 ** 16 };
+
+function addConstantSlice(cache: AudioCache, level: number) {
+  const left = new Float32Array(RANGE.to).fill(level);
+  const layer = createFadeLayer({ left, right: left }, RANGE, 1, 1);
+  return cache.addMix(`level ${level}`, [layer], RANGE);
+}
+
+/** Adds slices at levels 0 to `sliceCount - 1`, evicting before each as the mixer does. */
+function fillCache(cache: AudioCache, sliceCount: number) {
+  return Array.from({ length: sliceCount }, (_, level) => {
+    cache.evictExcess();
+    return addConstantSlice(cache, level);
+  });
+}
+
+test('the oldest slices are evicted, and the newest keep their samples', () => {
+  const cache = new AudioCache(4 * MEGABYTE);
+  fillCache(cache, 40);
+
+  expect(cache.getEntry('level 0')).toBeUndefined();
+  for (let level = 32; level < 40; level++) {
+    const { left } = cache.getEntry(`level ${level}`)!.audio;
+    expect(new Set(left)).toEqual(new Set([level]));
+  }
+});
+
+test('evicted memory is reused', () => {
+  const slices = fillCache(new AudioCache(4 * MEGABYTE), 100);
+
+  const buffers = new Set(slices.map(({ left }) => left.buffer));
+  expect(buffers.size).toBeLessThanOrEqual(3);
+});
+
+test('a slice over the budget stays intact until the next eviction', () => {
+  const cache = new AudioCache(0);
+  const firstSlice = addConstantSlice(cache, -1);
+  for (let level = 0; level < 20; level++) {
+    addConstantSlice(cache, level);
+  }
+
+  expect(new Set(firstSlice.left)).toEqual(new Set([-1]));
+});
+
+test('evicting a replaced entry keeps its replacement', () => {
+  const cache = new AudioCache(3 * MEGABYTE);
+  fillCache(cache, 8);
+  const replacement = cache.addEntry('level 0', RANGE.to, 1);
+
+  cache.evictExcess();
+
+  expect(cache.getEntry('level 1')).toBeUndefined();
+  expect(cache.getEntry('level 0')).toBe(replacement);
+});
+
+test('the memory of a finished render is pooled, then freed', async () => {
+  const clock = new VirtualClock();
+  const engine = createAudioEngine(createSlicedRunner(clock));
+  await engine.measureRender(createRequest({ sound: createConstant(0.1) }));
+  expect(hasFreeSlabs()).toBe(true);
+
+  await clock.advance(3000);
+
+  expect(hasFreeSlabs()).toBe(false);
+});
