@@ -90,7 +90,9 @@ test('a refused directory pauses sync until Resume', async ({ page }) => {
     document.dispatchEvent(new Event('visibilitychange')),
   );
   await expect(page.getByText('Sync paused')).toBeVisible();
+  await pressButton(page, 'Back');
 
+  await pressButton(page, 'Settings, sync paused');
   await pressButton(page, 'Resume');
   await expect(page.getByText(/^Synced at/)).toBeVisible();
 });

@@ -1,11 +1,14 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { StatusPill } from '../../components/StatusPill';
 import { Touchable } from '../../components/Touchable';
 import { useConnection } from '../../hooks/useConnection';
+import { useAppSelector } from '../../hooks/useStore';
 import type { LinkStatus } from '../../services/DeviceLink';
 import { SPACE, TOUCH_TARGET } from '../../theme';
 
@@ -28,6 +31,7 @@ function describeConnection(
 export function HeaderStatus(): ReactElement {
   const navigation = useNavigation();
   const { status } = useConnection();
+  const isSyncPaused = useAppSelector(({ sync }) => sync.state === 'paused');
   const routeName = useRoute().name;
 
   function openDeviceScreen(): void {
@@ -53,12 +57,18 @@ export function HeaderStatus(): ReactElement {
         )}
       </View>
       {routeName !== 'Settings' && (
-        <IconButton
-          icon={Settings}
-          label="Settings"
-          onPress={() => navigation.navigate('Settings')}
-          style={styles.settings}
-        />
+        <View style={styles.settings}>
+          <IconButton
+            icon={Settings}
+            label={isSyncPaused ? 'Settings, sync paused' : 'Settings'}
+            onPress={() => navigation.navigate('Settings')}
+          />
+          {isSyncPaused && (
+            <View style={styles.badge}>
+              <Icon icon={CloudOff} tone="warning" size={14} />
+            </View>
+          )}
+        </View>
       )}
     </View>
   );
@@ -69,4 +79,5 @@ const styles = StyleSheet.create({
   pill: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   pillHighlight: { marginVertical: SPACE.s, borderRadius: SPACE.l },
   settings: { marginRight: -SPACE.s },
+  badge: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
 });
