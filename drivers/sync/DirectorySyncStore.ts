@@ -28,6 +28,7 @@ import {
   PAGE_SIZE,
 } from './directoryLayout';
 import { guardDirectory } from './guardDirectory';
+import { resolveRootParent } from './resolveRootParent';
 
 const INSTALL_ID_KEY = 'padloft.syncInstallId';
 const MAX_RECORDS_PER_FILE = 500;
@@ -43,13 +44,19 @@ interface Dependencies {
 
 /** Each install writes only below its own subdirectory, and names each file after its SHA-256. */
 export class DirectorySyncStore implements SyncStore {
-  private readonly directory: SyncDirectory;
+  private readonly pickedDirectory: SyncDirectory;
+  /** Resolved by `pull` and `hasHistory`, one of which is the first call after a pick. */
+  private directory: SyncDirectory;
   private nextFullScanAt: Milliseconds = -Infinity;
 
   readonly resolve = resolveVersions;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.directory = guardDirectory(dependencies.directory, dependencies.clock);
+    this.pickedDirectory = guardDirectory(
+      dependencies.directory,
+      dependencies.clock,
+    );
+    this.directory = this.pickedDirectory;
   }
 
   async push(
@@ -72,6 +79,7 @@ export class DirectorySyncStore implements SyncStore {
   }
 
   async pull(since: SyncCursor): Promise<PullResult> {
+    this.directory = await resolveRootParent(this.pickedDirectory);
     const now = this.dependencies.clock.now();
     const pagePaths = await listPagePaths(this.directory);
     const isFullScan = now >= this.nextFullScanAt || pagePaths.length === 0;
@@ -113,6 +121,21 @@ export class DirectorySyncStore implements SyncStore {
     }
   }
 
+  async pushOwnContent(id: ContentId, bytes: Uint8Array): Promise<boolean> {
+    const path = getContentPath(await this.loadInstallId(), id);
+    if (await this.readIntactFile(path, id)) {
+      return false;
+    }
+    await this.directory.writeFile(path, bytes);
+    return true;
+  }
+
+  /** Every release takes an empty file for one that has not arrived. */
+  async eraseOwnContent(id: ContentId): Promise<void> {
+    const path = getContentPath(await this.loadInstallId(), id);
+    await this.directory.writeFile(path, new Uint8Array());
+  }
+
   async pullContent(id: ContentId): Promise<Uint8Array | null> {
     for (const installId of await listInstallIds(this.directory)) {
       const bytes = await this.readIntactFile(
@@ -127,6 +150,7 @@ export class DirectorySyncStore implements SyncStore {
   }
 
   async hasHistory(cursor: SyncCursor): Promise<boolean> {
+    this.directory = await resolveRootParent(this.pickedDirectory);
     const expectedCount = Object.values(cursor).flat().length;
     return (
       expectedCount > 0 &&

@@ -1,7 +1,7 @@
 import type { SyncDirectory } from '../../src/services/SyncDirectory';
 import type { ContentId } from '../../src/types/ids';
 
-const ROOT_DIRECTORY = 'Padloft Sync';
+export const ROOT_DIRECTORY = 'Padloft Sync';
 const INSTALL_ID_PATTERN = /^[0-9a-f-]{36}$/;
 const PAGE_NAME_PATTERN = /^\d+$/;
 /** Also matches the names that drives give to duplicates, such as `… (1).json`. */

@@ -30,7 +30,8 @@ function splitPath(path: string): { parentNames: string[]; fileName: string } {
 }
 
 async function listEntries(path: string): Promise<string[]> {
-  const directory = await orNullIfMissing(() => openDirectory(path.split('/')));
+  const directoryNames = path.split('/').filter(Boolean);
+  const directory = await orNullIfMissing(() => openDirectory(directoryNames));
   const names: string[] = [];
   for await (const name of directory?.keys() ?? []) {
     names.push(name);

@@ -5,7 +5,7 @@ export const MAX_SYNC_FILE_SIZE: ByteCount = 32 * 1024 * 1024;
 
 /** Files below a directory of the user's cloud drive. Every method rejects if the directory is unreachable. */
 export interface SyncDirectory {
-  /** The names of files and subdirectories, possibly stale. Empty if `path` does not exist. */
+  /** The names of files and subdirectories, possibly stale. Empty if `path` does not exist. `''` is the directory itself. */
   listEntries(path: string): Promise<string[]>;
   /** Empty if the file is missing or exceeds `MAX_SYNC_FILE_SIZE`. A drive may also deliver it truncated. */
   readFile(path: string): Promise<Uint8Array>;

@@ -6,7 +6,7 @@ import { TurboModuleRegistry } from 'react-native';
  * `path` is relative, with `/` separators. Every method rejects if that directory is unreachable.
  */
 export interface Spec extends TurboModule {
-  /** The names of files and subdirectories. Empty if `path` does not exist. */
+  /** The names of files and subdirectories. Empty if `path` does not exist. `''` is the picked directory. */
   listEntries(bookmark: string, path: string): Promise<string[]>;
   /** Base64. Empty if the file is missing, not yet downloaded, or larger than `maxByteCount`. */
   readFile(

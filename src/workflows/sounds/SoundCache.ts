@@ -132,6 +132,23 @@ export class SoundCache {
     return stored;
   }
 
+  /** Adds audio that another install fetched, except to a slot that has audio or was last seen with another sound. */
+  async addMissingSounds(
+    serial: Serial,
+    sounds: readonly StoredSound[],
+  ): Promise<void> {
+    const missingSounds = sounds.filter(({ slot, info }) => {
+      const seen = this.lastSeen(serial, slot);
+      return !seen || (!seen.content && seen.info.crc === info.crc);
+    });
+    missingSounds.forEach(sound => this.remember({ ...sound, serial }));
+    if (missingSounds.length > 0) {
+      await this.records.write(
+        missingSounds.map(sound => this.store.createIndexUpdate(sound)),
+      );
+    }
+  }
+
   /** Drops every reference to cached PCM, and keeps the descriptions. Resolves with the dropped content ids. */
   async evictAudio(): Promise<ContentId[]> {
     const cachedSounds = this.all().filter(sound => sound.content !== null);

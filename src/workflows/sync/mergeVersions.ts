@@ -6,6 +6,7 @@ import type { SyncStore } from '../../services/SyncStore';
 import { getItemKey, type SyncEntry } from '../../storage/SyncIndex';
 import { createVersion } from './createVersion';
 import { findDuplicateCopies } from './findDuplicateCopies';
+import { pullValue } from './pullValue';
 import type { SyncCycle } from './SyncCycle';
 
 /** Returns the new heads with the winner first, or null if `heads` already include `record`. */
@@ -38,15 +39,34 @@ function listConflictLosers([
   );
 }
 
+/** False if a value has not arrived, so that the loser is copied. */
+async function includesLoser(
+  cycle: SyncCycle,
+  winner: SyncRecord,
+  loser: SyncRecord,
+): Promise<boolean> {
+  const adapter = cycle.adapters.get(winner.kind);
+  if (!adapter?.includesValue) {
+    return false;
+  }
+  const winnerValue = await pullValue(cycle, adapter, winner);
+  const loserValue = await pullValue(cycle, adapter, loser);
+  return (
+    winnerValue !== null &&
+    loserValue !== null &&
+    adapter.includesValue(winner.id, winnerValue, loserValue)
+  );
+}
+
 /**
  * Returns the entries that `records` change, including those of new conflict copies. Nothing is saved.
  * `unsavedEntries` take precedence over the index.
  */
-export function mergeVersions(
+export async function mergeVersions(
   cycle: SyncCycle,
   records: readonly SyncRecord[],
   unsavedEntries: readonly SyncEntry[] = [],
-): SyncEntry[] {
+): Promise<SyncEntry[]> {
   const { store, index, adapters } = cycle;
   const changedEntries = new Map(
     unsavedEntries.map(entry => [getItemKey(entry), entry]),
@@ -86,12 +106,13 @@ export function mergeVersions(
   // A copy can itself conflict with an edit of an earlier copy. The iteration also visits keys added meanwhile.
   for (const key of uncheckedKeys) {
     uncheckedKeys.delete(key);
-    const losers = listConflictLosers(changedEntries.get(key)?.heads ?? []);
+    const heads = changedEntries.get(key)?.heads ?? [];
+    const losers = listConflictLosers(heads);
     for (const loser of losers) {
       const isValueCopied = losers.some(
         other => other.valueId === loser.valueId && hasCopy(other),
       );
-      if (!isValueCopied) {
+      if (!isValueCopied && !(await includesLoser(cycle, heads[0], loser))) {
         addVersion(buildCopy(loser), { needsPush: true });
       }
     }

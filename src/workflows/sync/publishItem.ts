@@ -1,5 +1,4 @@
 import { strToU8 } from 'fflate';
-import { parseJsonObject } from '../../formats/jsonObject';
 import {
   includesVersion,
   type SyncRecord,
@@ -14,15 +13,20 @@ import type { SyncAdapter } from './adapters/SyncAdapter';
 import { createVersion } from './createVersion';
 import { computeChecksum, readLocalState } from './localState';
 import { mergeVersions } from './mergeVersions';
+import { trackSupersededValue } from './pruneValues';
+import { pullValue } from './pullValue';
 import type { SyncCycle } from './SyncCycle';
 
-/** Uploads `contentIds` and then the JSON of `value`, whose id is the result. */
+/** Uploads `contentIds` and then the JSON of `value`. */
 async function uploadValue(
   { context, store, signal }: SyncCycle,
+  { isPruned }: SyncAdapter,
   value: unknown,
   contentIds: readonly ContentId[],
-): Promise<ContentId> {
-  const bytes = strToU8(JSON.stringify(value));
+): Promise<{ valueId: ContentId; isNewOwnFile: boolean }> {
+  // The first release skips the upload of any file that another install has.
+  // The newline keeps its values from matching one that is erased later.
+  const bytes = strToU8(JSON.stringify(value) + (isPruned ? '\n' : ''));
   if (bytes.length > MAX_SYNC_FILE_SIZE) {
     throw new AppError(
       'limit',
@@ -34,8 +38,14 @@ async function uploadValue(
     await store.pushContent(contentId, await context.content.get(contentId));
   }
   const valueId = await context.services.files.digest(bytes);
+  if (isPruned) {
+    return {
+      valueId,
+      isNewOwnFile: await store.pushOwnContent(valueId, bytes),
+    };
+  }
   await store.pushContent(valueId, bytes);
-  return valueId;
+  return { valueId, isNewOwnFile: false };
 }
 
 /** Detects values that differ only in untracked fields. */
@@ -45,12 +55,10 @@ async function hasChecksum(
   version: SyncRecord,
   checksum: ContentId | null,
 ): Promise<boolean> {
-  if (!adapter.selectTrackedFields || version.valueId === null) {
+  if (!adapter.selectTrackedFields) {
     return false;
   }
-  const bytes = await cycle.store.pullContent(version.valueId);
-  const json = bytes && parseJsonObject(bytes);
-  const value = json && adapter.parseValue(version, json);
+  const value = await pullValue(cycle, adapter, version);
   return (
     value !== null &&
     (await computeChecksum(cycle, adapter, version.id, value)) === checksum
@@ -112,7 +120,9 @@ export async function publishItem(
   const newContentIds = contentIds.filter(
     id => entry.needsUpload || !entry.baseContentIds.includes(id),
   );
-  const valueId = item && (await uploadValue(cycle, item.value, newContentIds));
+  const upload =
+    item && (await uploadValue(cycle, adapter, item.value, newContentIds));
+  const valueId = upload && upload.valueId;
   const version =
     (await findEqualVersion(cycle, adapter, entry, valueId, checksum)) ??
     createVersion(cycle, entry, valueId, item?.updatedAt ?? changedAt);
@@ -123,11 +133,12 @@ export async function publishItem(
     baseChecksum: checksum,
     baseContentIds: contentIds,
     needsUpload: false,
+    ...trackSupersededValue(entry, version, upload?.isNewOwnFile ?? false),
   };
   const outbox = isBaseMissing(updatedEntry)
     ? [...entry.outbox, version]
     : entry.outbox;
   await cycle.index.saveEntries(
-    mergeVersions(cycle, [version], [{ ...updatedEntry, outbox }]),
+    await mergeVersions(cycle, [version], [{ ...updatedEntry, outbox }]),
   );
 }

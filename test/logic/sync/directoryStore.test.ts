@@ -60,6 +60,19 @@ test('two installs write the same record to different files', async () => {
   expect(directory.listFilePaths()).toHaveLength(2);
 });
 
+test('an install that picks `Padloft Sync` itself exchanges records with the others', async () => {
+  const store = createDirectoryStore(directory);
+  const innerStore = createDirectoryStore(
+    directory.openSubdirectory('Padloft Sync'),
+  );
+  const cursor = await store.push([RECORD]);
+  expect((await innerStore.pull({})).records).toEqual([RECORD]);
+
+  const reply = buildRecord({ id: 'reply' });
+  await innerStore.push([reply]);
+  expect((await store.pull(cursor)).records).toEqual([reply]);
+});
+
 test('an operation that never settles times out', async () => {
   const clock = new VirtualClock();
   jest.spyOn(directory, 'listEntries').mockReturnValue(new Promise(() => {}));

@@ -1,6 +1,7 @@
 import { demoContents } from '../../../dev/demo/demoContents';
 import { planSetTempo } from '../../../src/music/edits/sceneEdits';
 import { NOTHING_KEPT } from '../../../src/music/keptByApp';
+import { slotsUsed } from '../../../src/music/pads';
 import {
   deleteProject,
   startNewProject,
@@ -14,7 +15,7 @@ import { requireUnit } from '../../../src/workflows/unit/visitUnit';
 import { TestApp } from '../../support/app/TestApp';
 import { archiveOf, projectWith } from '../../support/projects/builders';
 import {
-  getTimeFromNow,
+  postdateProject,
   startInstall,
   startTwoInstalls,
   syncInstalls,
@@ -22,13 +23,6 @@ import {
 
 function stageTempo(app: TestApp, tempo: number) {
   return app.stage(project => planSetTempo(project, tempo));
-}
-
-/** Makes the chosen project of `app` win the next conflict. */
-function postdateProject(app: TestApp) {
-  return app.context.drafts.saveRecord(app.record.id, {
-    updatedAt: getTimeFromNow(1),
-  });
 }
 
 function findConflictCopy(app: TestApp) {
@@ -187,6 +181,25 @@ describe('a project of a unit', () => {
     await stageTempo(phone, 140);
     await syncInstalls(desktop, phone);
     expect(findConflictCopy(phone)).toBeUndefined();
+  });
+
+  test('gets no copy of a commit that is concurrent with a later edit', async () => {
+    const { desktop, phone } = await startWithSharedProject();
+    await desktop.commit();
+    await stageTempo(phone, 140);
+    await syncInstalls(desktop, phone, desktop);
+    expect(findConflictCopy(desktop)).toBeUndefined();
+  });
+
+  test('plays the sounds that the editing install has fetched', async () => {
+    const { desktop, phone } = await startWithSharedProject();
+    await desktop.run(fetchProjectSounds(desktop.record.id));
+    await stageTempo(desktop, 140);
+    await syncInstalls(desktop, phone);
+    await phone.reload();
+    const slots = slotsUsed(phone.draft.staged);
+    const sounds = await phone.context.projectSounds.load(phone.record, slots);
+    expect(new Set(sounds.keys())).toEqual(new Set(slots));
   });
 
   test('is not pushed while it has a pending write', async () => {

@@ -8,9 +8,15 @@ import { VirtualClock } from '../VirtualClock';
 
 /** A real temporary directory. Its calls are synchronous, so a virtual clock cannot time them out. */
 export class NodeSyncDirectory implements SyncDirectory {
-  private readonly root = fs.mkdtempSync(
-    path.join(os.tmpdir(), 'padloft-sync-'),
-  );
+  constructor(
+    private readonly root = fs.mkdtempSync(
+      path.join(os.tmpdir(), 'padloft-sync-'),
+    ),
+  ) {}
+
+  openSubdirectory(name: string) {
+    return new NodeSyncDirectory(path.join(this.root, name));
+  }
 
   async listEntries(relativePath: string) {
     const absolutePath = path.join(this.root, relativePath);

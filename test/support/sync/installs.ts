@@ -2,6 +2,7 @@ import { BLANK_PROJECT } from '../../../src/music/blankProject';
 import type { SyncStore } from '../../../src/services/SyncStore';
 import { enableSync } from '../../../src/state/sync';
 import type { KitRecord } from '../../../src/storage/KitStore';
+import { AppError } from '../../../src/types/errors';
 import { timeNow } from '../../../src/workflows/stamps';
 import { TestApp } from '../app/TestApp';
 import type { FakeUnitOptions } from '../fakeUnit';
@@ -12,6 +13,13 @@ export async function syncInstalls(...apps: TestApp[]) {
   for (const app of apps) {
     await app.clock.run(app.context.sync!.syncNow());
   }
+}
+
+export function syncWithFailedPush(app: TestApp) {
+  jest
+    .spyOn(app.syncStore, 'push')
+    .mockRejectedValueOnce(new AppError('sync', 'The push failed.'));
+  return syncInstalls(app);
 }
 
 export async function startInstall(
@@ -69,4 +77,11 @@ export function findCopyId(app: TestApp) {
 
 export function getTimeFromNow(offsetMinutes: number) {
   return new Date(Date.now() + offsetMinutes * 60_000).toISOString();
+}
+
+/** Makes the chosen project of `app` win the next conflict. */
+export function postdateProject(app: TestApp, offsetMinutes = 1) {
+  return app.context.drafts.saveRecord(app.record.id, {
+    updatedAt: getTimeFromNow(offsetMinutes),
+  });
 }

@@ -13,7 +13,7 @@ import {
 } from '../../../storage/EarlierVersionStore';
 import type { ProjectId, ProjectRecord } from '../../../storage/ProjectStore';
 import type { StoredSound } from '../../../storage/SoundStore';
-import type { ContentId } from '../../../types/ids';
+import type { ContentId, Serial } from '../../../types/ids';
 import type { Unsubscribe } from '../../../types/work';
 import { loadedFrom, type LoadedProject } from '../../projects/Drafts';
 import { rebaseProject } from '../../projects/rebaseProject';
@@ -23,6 +23,7 @@ import { canDecode, hasMatchingAudio } from './contentChecks';
 import {
   buildProjectRecord,
   buildProjectValue,
+  includesProjectValue,
   parseProjectValue,
   selectTrackedFields,
   type ProjectValue,
@@ -36,6 +37,8 @@ const UNEDITED_FIELDS: Partial<ProjectValue> = {
 };
 
 export class ProjectAdapter implements SyncAdapter<ProjectValue> {
+  readonly isPruned = true;
+  readonly includesValue = includesProjectValue;
   readonly parseValue = parseProjectValue;
   readonly selectTrackedFields = selectTrackedFields;
 
@@ -123,6 +126,9 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
     ) {
       project = await this.rebaseOntoLocalArchive(project, localRecord);
     }
+    if (project.record.home) {
+      await this.cacheSounds(project.record.home.serial, value.sounds);
+    }
     // No await may separate this check from the save.
     if (
       drafts.record(id) !== localRecord ||
@@ -184,6 +190,17 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
       file,
       content,
     );
+  }
+
+  /** Lets the project play without its unit. A connected unit is the better source. */
+  private async cacheSounds(
+    serial: Serial,
+    sounds: readonly StoredSound[],
+  ): Promise<void> {
+    const status = this.context.link.status();
+    if (status.state !== 'connected' || status.unit.serial !== serial) {
+      await this.context.soundCache.addMissingSounds(serial, sounds);
+    }
   }
 
   private async listCachedSounds(

@@ -22,6 +22,8 @@ export type LocalBase = Pick<SyncEntry, 'base' | 'baseContentIds'>;
 export interface SyncAdapter<Value = unknown> {
   /** The kind of its conflict copies, if they cannot be items of its own kind. */
   copyKind?: string;
+  /** Its superseded values are erased from the store. */
+  isPruned?: boolean;
   listIds(): string[];
   onChange(listener: (id: string) => void): Unsubscribe;
   /** A locked item is not published. */
@@ -29,6 +31,8 @@ export interface SyncAdapter<Value = unknown> {
   readItem(id: string): Promise<LocalItem<Value> | null>;
   /** The part of `value` whose change makes a new version. By default, all of it. */
   selectTrackedFields?(id: string, value: Value): unknown;
+  /** Whether `value` holds all of the user's work in `other`, which then needs no conflict copy. */
+  includesValue?(id: string, value: Value, other: Value): boolean;
   listContentIds?(value: Value): ContentId[];
   /** Null if `json` is invalid. */
   parseValue(record: SyncRecord, json: JsonObject): Value | null;

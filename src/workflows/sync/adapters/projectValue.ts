@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import type { JsonObject } from '../../../formats/jsonObject';
 import {
   getOriginalId,
@@ -52,7 +53,7 @@ export function buildProjectRecord(
     firmware,
     content,
     kept,
-    sounds,
+    sounds: home ? [] : sounds,
     pending: null,
     notWritten: null,
     updatedAt,
@@ -68,6 +69,19 @@ export function selectTrackedFields(
   return parseProjectHome(id) ? { name, kept, edits } : value;
 }
 
+/** True if `value` only adds staged edits to `other`. A unit's project has none after a commit. */
+export function includesProjectValue(
+  id: ProjectId,
+  value: ProjectValue,
+  other: ProjectValue,
+): boolean {
+  const edits = value.edits.slice(0, other.edits.length);
+  return equal(
+    selectTrackedFields(id, { ...value, edits }),
+    selectTrackedFields(id, other),
+  );
+}
+
 export function parseProjectValue(
   { id, isConflictCopy }: SyncRecord,
   json: JsonObject,
@@ -76,10 +90,6 @@ export function parseProjectValue(
     return null;
   }
   const value = buildProjectValue(json as unknown as ProjectValue);
-  if (parseProjectHome(id)) {
-    // A unit's project plays the unit's sounds. Only its conflict copy needs `value.sounds`.
-    return { ...value, sounds: [] };
-  }
   if (isConflictCopy) {
     const originalHome = parseProjectHome(getOriginalId(id));
     const defaultName = originalHome
