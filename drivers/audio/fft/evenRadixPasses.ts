@@ -13,7 +13,7 @@ export function runRadix2Pass(pass: FftPass): void {
     const w1Im = twiddles[t + 1];
     const end = start + groupExtent;
     for (let i0 = start; i0 < end; i0 += butterflyStride) {
-      const i1 = i0 + span;
+      const i1 = (i0 + span) | 0;
       const x0Re = real[i0];
       const x0Im = imaginary[i0];
       let x1Re = real[i1];
@@ -46,9 +46,9 @@ export function runRadix4Pass(pass: FftPass): void {
     const w3Im = w1Re * w2Im + w1Im * w2Re;
     const end = start + groupExtent;
     for (let i0 = start; i0 < end; i0 += butterflyStride) {
-      const i1 = i0 + span;
-      const i2 = i1 + span;
-      const i3 = i2 + span;
+      const i1 = (i0 + span) | 0;
+      const i2 = (i1 + span) | 0;
+      const i3 = (i2 + span) | 0;
       const x0Re = real[i0];
       const x0Im = imaginary[i0];
       let x1Re = real[i1];

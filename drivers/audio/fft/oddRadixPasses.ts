@@ -19,8 +19,8 @@ export function runRadix3Pass(pass: FftPass): void {
     const w2Im = 2 * w1Re * w1Im;
     const end = start + groupExtent;
     for (let i0 = start; i0 < end; i0 += butterflyStride) {
-      const i1 = i0 + span;
-      const i2 = i1 + span;
+      const i1 = (i0 + span) | 0;
+      const i2 = (i1 + span) | 0;
       const x0Re = real[i0];
       const x0Im = imaginary[i0];
       let x1Re = real[i1];
@@ -73,10 +73,10 @@ export function runRadix5Pass(pass: FftPass): void {
     const w4Im = 2 * w2Re * w2Im;
     const end = start + groupExtent;
     for (let i0 = start; i0 < end; i0 += butterflyStride) {
-      const i1 = i0 + span;
-      const i2 = i1 + span;
-      const i3 = i2 + span;
-      const i4 = i3 + span;
+      const i1 = (i0 + span) | 0;
+      const i2 = (i1 + span) | 0;
+      const i3 = (i2 + span) | 0;
+      const i4 = (i3 + span) | 0;
       const x0Re = real[i0];
       const x0Im = imaginary[i0];
       let x1Re = real[i1];

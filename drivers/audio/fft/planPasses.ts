@@ -11,6 +11,7 @@ export interface Kernel {
 export type PlannedPass = FftPass & Pick<Kernel, 'run'>;
 
 // The butterflies are unrolled because array accesses dominate the cost on Hermes.
+// `| 0`, there and here, keeps indices as integers that V8 need not check for overflow.
 const KERNELS: Kernel[] = [
   { radix: 7, run: runRadix7Pass },
   { radix: 5, run: runRadix5Pass },

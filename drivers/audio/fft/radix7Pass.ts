@@ -30,12 +30,12 @@ export function runRadix7Pass(pass: FftPass): void {
     const w6Im = 2 * w3Re * w3Im;
     const end = start + groupExtent;
     for (let i0 = start; i0 < end; i0 += butterflyStride) {
-      const i1 = i0 + span;
-      const i2 = i1 + span;
-      const i3 = i2 + span;
-      const i4 = i3 + span;
-      const i5 = i4 + span;
-      const i6 = i5 + span;
+      const i1 = (i0 + span) | 0;
+      const i2 = (i1 + span) | 0;
+      const i3 = (i2 + span) | 0;
+      const i4 = (i3 + span) | 0;
+      const i5 = (i4 + span) | 0;
+      const i6 = (i5 + span) | 0;
       const x0Re = real[i0];
       const x0Im = imaginary[i0];
       let x1Re = real[i1];

@@ -6,8 +6,8 @@ import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { FrameRange } from '../playback/Playable';
 
 const BLOCK_FRAME_COUNT: Frames = 2 ** 16;
-/** The blocks of a batch are requested together, so that one is decoded while the others are read. */
-const BATCH_FRAME_COUNT: Frames = 4 * BLOCK_FRAME_COUNT;
+/** Several blocks are requested at once, so that one is decoded while the others are read. */
+const CONCURRENT_READ_COUNT = 4;
 const MAX_BLOCKING_TIME: Milliseconds = 30;
 
 /** Channel layouts vary, so every channel after the first two is added to both sides, in place. */
@@ -47,24 +47,34 @@ export async function readAudio(
   const { from, to } = range ?? { from: 0, to: file.frameCount };
   const frameCount = to - from;
   const channels = allocateChannels(Math.min(2, file.channelCount), frameCount);
+  let nextFrame = 0;
+  let decodedCount = 0;
   let lastYieldTime = clock.now();
-  for (let start = 0; start < frameCount; start += BATCH_FRAME_COUNT) {
-    throwIfCancelled(signal);
-    const end = Math.min(frameCount, start + BATCH_FRAME_COUNT);
-    const reads: Promise<void>[] = [];
-    for (let frame = start; frame < end; frame += BLOCK_FRAME_COUNT) {
-      const sides = channels.map(samples =>
-        samples.subarray(frame, frame + BLOCK_FRAME_COUNT),
-      );
-      reads.push(readBlock(file, from + frame, sides));
+
+  async function readRemainingBlocks(): Promise<void> {
+    while (nextFrame < frameCount) {
+      throwIfCancelled(signal);
+      onProgress?.(decodedCount / frameCount);
+      const start = nextFrame;
+      nextFrame += BLOCK_FRAME_COUNT;
+      const sides = channels.map(samples => samples.subarray(start, nextFrame));
+      await readBlock(file, from + start, sides);
+      decodedCount += sides[0].length;
+      // Reads from memory resolve as microtasks, which would starve the UI.
+      if (clock.now() - lastYieldTime > MAX_BLOCKING_TIME) {
+        await new Promise<void>(resolve => clock.after(0, resolve));
+        lastYieldTime = clock.now();
+      }
     }
-    await Promise.all(reads);
-    onProgress?.(start / frameCount);
-    // Reads from memory resolve as microtasks, which would starve the UI.
-    if (clock.now() - lastYieldTime > MAX_BLOCKING_TIME) {
-      await new Promise<void>(resolve => clock.after(0, resolve));
-      lastYieldTime = clock.now();
-    }
+  }
+
+  try {
+    await Promise.all(
+      Array.from({ length: CONCURRENT_READ_COUNT }, readRemainingBlocks),
+    );
+  } finally {
+    // Stops the other readers after a failure.
+    nextFrame = frameCount;
   }
   return { sampleRate: Math.round(file.sampleRate), channels };
 }

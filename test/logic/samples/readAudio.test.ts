@@ -38,3 +38,20 @@ test('a centre channel is added to both sides', async () => {
     Float32Array.of(Math.SQRT1_2),
   ]);
 });
+
+test('a failed read stops the others', async () => {
+  const error = new Error('Read failed');
+  const waitForTimer = () => new Promise(resolve => setImmediate(resolve));
+  const decodeFrames = jest.fn(waitForTimer).mockRejectedValueOnce(error);
+  const file = {
+    sampleRate: 44100,
+    channelCount: 1,
+    frameCount: 2e6,
+    settings: {},
+    decodeFrames,
+  };
+  await expect(readAudio(new VirtualClock(), file)).rejects.toBe(error);
+  decodeFrames.mockClear();
+  await waitForTimer();
+  expect(decodeFrames).not.toHaveBeenCalled();
+});
