@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { TextField } from '../../components/TextField';
 import { MAX_SOUND_NAME } from '../../music/limits';
 import { sanitizeSoundName } from '../../music/soundLimits';
@@ -40,23 +38,16 @@ export function SoundNameSheet({
   }
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title="Rename"
-      dismissible={name === initialName}
+      isEdited={name !== initialName}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button label="Cancel" onPress={onClose} />
-          <Button
-            label="Save"
-            variant="primary"
-            busy={isSaving}
-            disabled={!canSave}
-            onPress={handleSave}
-          />
-        </ButtonRow>
-      }
+      confirmAction={{
+        label: 'Save',
+        busy: isSaving,
+        disabled: !canSave,
+        onPress: handleSave,
+      }}
     >
       <TextField
         label="Name"
@@ -71,6 +62,6 @@ export function SoundNameSheet({
         autoCorrect={false}
         onSubmitEditing={canSave ? handleSave : undefined}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,8 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
-import { Notice } from '../../../components/Notice';
-import { Sheet } from '../../../components/Sheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { TextField } from '../../../components/TextField';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { saveBackupDetails } from '../../../state/backups/library';
@@ -35,24 +32,17 @@ export function RenameSheet({ summary, onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title="Name and notes"
-      dismissible={!isEdited}
+      isEdited={isEdited}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button label="Cancel" onPress={onClose} />
-          <Button
-            label="Save"
-            variant="primary"
-            disabled={isNameEmpty}
-            onPress={handleSave}
-          />
-        </ButtonRow>
-      }
+      confirmAction={{
+        label: 'Save',
+        disabled: isNameEmpty,
+        onPress: handleSave,
+      }}
+      failure={failure}
     >
-      {failure && <Notice tone="bad" message={failure.message} />}
       <TextField
         label="Name"
         value={name}
@@ -69,6 +59,6 @@ export function RenameSheet({ summary, onClose }: Props): ReactElement {
         multiline
         hint="Search finds notes. They are not part of an exported file."
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
-import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
-import { Sheet } from '../../../components/Sheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { UnitPicture } from '../../../components/UnitPicture';
@@ -59,25 +56,18 @@ function NewProjectForm(): ReactElement {
   }
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title="New Project"
       subtitle="It stays in Padloft until you commit it to a sampler."
-      dismissible={name === defaultName}
+      isEdited={name !== defaultName}
       onClose={closeSheet}
-      footer={
-        <ButtonRow>
-          <Button label="Cancel" onPress={closeSheet} />
-          <Button
-            label="Create"
-            variant="primary"
-            busy={isCreating}
-            onPress={createProject}
-          />
-        </ButtonRow>
-      }
+      confirmAction={{
+        label: 'Create',
+        busy: isCreating,
+        onPress: createProject,
+      }}
+      failure={failure}
     >
-      {failure && <Notice tone="bad" message={failure.message} />}
       <TextField
         selectTextOnFocus
         label="Name"
@@ -111,7 +101,7 @@ function NewProjectForm(): ReactElement {
           ))}
         </View>
       </Section>
-    </Sheet>
+    </FormSheet>
   );
 }
 

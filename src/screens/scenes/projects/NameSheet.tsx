@@ -1,7 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
-import { Sheet } from '../../../components/Sheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { TextField } from '../../../components/TextField';
 
 interface Props {
@@ -33,17 +31,11 @@ export function NameSheet({
   }
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={title}
-      dismissible={name === initialName}
+      isEdited={name !== initialName}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button label="Cancel" onPress={onClose} />
-          <Button label="Save" variant="primary" onPress={handleSave} />
-        </ButtonRow>
-      }
+      confirmAction={{ label: 'Save', onPress: handleSave }}
     >
       <TextField
         autoFocus
@@ -57,6 +49,6 @@ export function NameSheet({
         onSubmitEditing={handleSave}
       />
       {children}
-    </Sheet>
+    </FormSheet>
   );
 }
