@@ -64,36 +64,45 @@ export class BlockResampler {
     const { gains } = this;
     const sources = this.inputFft.binIndices;
     const targets = this.outputFft.binIndices;
-    const inputLength = sources.length;
-    const outputLength = targets.length;
+    const inputLength = sources.length | 0;
+    const lastSource = inputLength - 1;
+    const lastTarget = (lastSource + targets.length) | 0;
+    const binCount = gains.length | 0;
+    const passbandCount = (binCount * PASSBAND_EDGE) | 0;
+    const passbandGain = gains[0];
     const stepRe = Math.cos((2 * Math.PI * offset) / inputLength);
     const stepIm = Math.sin((2 * Math.PI * offset) / inputLength);
     let phaseRe = 1;
     let phaseIm = 0;
-    real[inputLength] = real[0] * gains[0];
-    imaginary[inputLength] = imaginary[0] * gains[0];
-    for (let bin = 1, binCount = gains.length; bin < binCount; bin++) {
+    let mirrorSource = lastSource;
+    let mirrorTarget = lastTarget;
+    real[inputLength] = real[0] * passbandGain;
+    imaginary[inputLength] = imaginary[0] * passbandGain;
+    for (let bin = 1; bin < binCount; bin++) {
       const nextRe = phaseRe * stepRe - phaseIm * stepIm;
       phaseIm = phaseRe * stepIm + phaseIm * stepRe;
       phaseRe = nextRe;
-      const gain = gains[bin];
+      const gain = bin < passbandCount ? passbandGain : gains[bin];
       const gainRe = gain * phaseRe;
       const gainIm = gain * phaseIm;
 
       const source = sources[bin];
-      const target = inputLength + targets[bin];
+      const outputIndex = targets[bin];
+      const target = (inputLength + outputIndex) | 0;
       const re = real[source];
       const im = imaginary[source];
       real[target] = re * gainRe - im * gainIm;
       imaginary[target] = im * gainRe + re * gainIm;
 
       // The negative frequency has the conjugate gain.
-      const mirrorSource = sources[inputLength - bin];
-      const mirrorTarget = inputLength + targets[outputLength - bin];
       const mirrorRe = real[mirrorSource];
       const mirrorIm = imaginary[mirrorSource];
       real[mirrorTarget] = mirrorRe * gainRe + mirrorIm * gainIm;
       imaginary[mirrorTarget] = mirrorIm * gainRe - mirrorRe * gainIm;
+
+      // The next one has the complementary digits of `bin`, so its index is as far from the end.
+      mirrorSource = (lastSource - source) | 0;
+      mirrorTarget = (lastTarget - outputIndex) | 0;
     }
   }
 }
