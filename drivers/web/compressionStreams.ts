@@ -47,7 +47,7 @@ async function readChunks(
   return output;
 }
 
-/** Rejects as soon as the output exceeds `maxOutputSize`. Piping would leave twice the garbage. */
+/** Rejects as soon as the output exceeds `maxOutputSize`. `pipeTo` would double the garbage. */
 async function transformBytes(
   input: Uint8Array,
   stream: CompressionStream | DecompressionStream,

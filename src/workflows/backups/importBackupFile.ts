@@ -20,7 +20,7 @@ import { newId, timeNow } from '../stamps';
 import { splitIntoBatches, sumSizes } from './splitIntoBatches';
 
 /** Enough to overlap reading, decoding, hashing and writing. This bounds the memory in use. */
-const CONCURRENT_BATCH_COUNT = 3;
+const CONCURRENT_BATCH_COUNT = 4;
 /** An official WAV has under 2 kB around its PCM. Larger chunks, such as cover art, are dropped. */
 const MAX_WAV_METADATA_SIZE: ByteCount = 8192;
 
