@@ -39,6 +39,11 @@ export class AudioCache {
   /** Adds an unfilled entry, which replaces any other with that key. */
   addEntry(key: string, frameCount: Frames, channelCount: number): CacheEntry {
     const sampleCount = frameCount * channelCount;
+    if (sampleCount > SLAB_SAMPLE_COUNT) {
+      throw new RangeError(
+        `An entry of ${sampleCount} samples exceeds SLAB_SAMPLE_COUNT (${SLAB_SAMPLE_COUNT})`,
+      );
+    }
     const slab = this.getSlabWithSpace(sampleCount);
     const start = slab.usedCount;
     const samples = slab.samples.subarray(start, start + sampleCount);

@@ -11,7 +11,7 @@ export interface FileStream {
 
 interface WriterOptions {
   openStream?: (handle: FileSystemFileHandle) => Promise<FileStream>;
-  onWhole?: (handle: FileSystemFileHandle) => Promise<void>;
+  onComplete?: (handle: FileSystemFileHandle) => Promise<void>;
 }
 
 export function isDomError(error: unknown, name: string): boolean {
@@ -45,36 +45,44 @@ async function openWritableStream(
   };
 }
 
-/** Writes a new file, and removes it again if any step fails. */
+/** Writes a new file in the order of the calls, and removes it again if any step fails. */
 export async function openWriter(
-  folder: FileSystemDirectoryHandle,
+  directory: FileSystemDirectoryHandle,
   name: string,
-  { openStream = openWritableStream, onWhole }: WriterOptions = {},
+  { openStream = openWritableStream, onComplete }: WriterOptions = {},
 ): Promise<SeekableFileWriter> {
-  const handle = await folder.getFileHandle(name, { create: true });
+  const handle = await directory.getFileHandle(name, { create: true });
   const stream = await openStream(handle).catch(async error => {
-    await folder.removeEntry(name);
+    await directory.removeEntry(name).catch(console.warn);
     throw error;
   });
   let isFinished = false;
+  let lastStep = Promise.resolve();
   let size = 0;
 
   async function abort(): Promise<void> {
     if (!isFinished) {
       isFinished = true;
-      // A failure to tidy up must not hide the failure that led here.
+      // A cleanup error must not hide the error that caused the abort.
       await stream.abort().catch(console.warn);
-      await folder.removeEntry(name).catch(console.warn);
+      await directory.removeEntry(name).catch(console.warn);
     }
   }
 
-  async function step(work: () => Promise<void>): Promise<void> {
-    try {
-      await work();
-    } catch (error) {
-      await abort();
-      throw storageError('notSaved', error);
-    }
+  // A failed step stays in the chain, so that a file with a gap can never be closed.
+  function queueStep(runStep: () => Promise<void>): Promise<void> {
+    lastStep = lastStep
+      .then(() => {
+        if (isFinished) {
+          throw new Error(`${name} is closed`);
+        }
+        return runStep();
+      })
+      .catch(async error => {
+        await abort();
+        throw storageError('notSaved', error);
+      });
+    return lastStep;
   }
 
   function writeAt(
@@ -82,7 +90,7 @@ export async function openWriter(
     chunks: readonly Uint8Array[],
   ): Promise<void> {
     size = Math.max(size, position + getTotalSize(chunks));
-    return step(() => stream.write(position, chunks));
+    return queueStep(() => stream.write(position, chunks));
   }
 
   return {
@@ -90,9 +98,9 @@ export async function openWriter(
     overwrite: (offset, bytes) => writeAt(offset, [bytes]),
     appendChunks: chunks => writeAt(size, chunks),
     close: () =>
-      step(async () => {
+      queueStep(async () => {
         await stream.close();
-        await onWhole?.(handle);
+        await onComplete?.(handle);
         isFinished = true;
       }),
     abort,

@@ -35,7 +35,7 @@ export function createFile(path: string): Promise<SeekableFileWriter> {
     ]);
     return openWriter(drafts, crypto.randomUUID(), {
       openStream: openWorkerStream,
-      onWhole: draft =>
+      onComplete: draft =>
         (draft as MovableHandle).move(target.directory, target.name),
     });
   });

@@ -1,10 +1,21 @@
 import { createFadeLayer } from '../../../drivers/audio/layers';
 import { AudioCache } from '../../../drivers/audio/AudioCache';
 import { createAudioEngine } from '../../../drivers/audio/createAudioEngine';
-import { hasFreeSlabs } from '../../../drivers/audio/slabPool';
+import {
+  clearSlabPool,
+  hasFreeSlabs,
+  releaseSlabArray,
+  SLAB_SAMPLE_COUNT,
+} from '../../../drivers/audio/slabPool';
 import { createSlicedRunner } from '../../../drivers/work/slicedRunner';
-import { createRequest } from '../../support/audio/renders';
-import { createConstant } from '../../support/audio/tones';
+import {
+  createNote,
+  createRequest,
+  engine,
+  renderAudio,
+} from '../../support/audio/renders';
+import { createConstant, createSine } from '../../support/audio/tones';
+import { padsWith } from '../../support/projects/builders';
 import { VirtualClock } from '../../support/VirtualClock';
 
 const MEGABYTE = 1024 * 1024;
@@ -66,11 +77,59 @@ test('evicting a replaced entry keeps its replacement', () => {
 
 test('the memory of a finished render is pooled, then freed', async () => {
   const clock = new VirtualClock();
-  const engine = createAudioEngine(createSlicedRunner(clock));
-  await engine.measureRender(createRequest({ sound: createConstant(0.1) }));
+  const timedEngine = createAudioEngine(createSlicedRunner(clock));
+  await timedEngine.measureRender(
+    createRequest({ sound: createConstant(0.1) }),
+  );
   expect(hasFreeSlabs()).toBe(true);
 
   await clock.advance(3000);
 
   expect(hasFreeSlabs()).toBe(false);
+});
+
+test('an entry larger than a slab is refused instead of truncated', () => {
+  const cache = new AudioCache(4 * MEGABYTE);
+
+  expect(() => cache.addEntry('long', SLAB_SAMPLE_COUNT, 2)).toThrow(
+    RangeError,
+  );
+});
+
+/** Two groups with rests between their notes, so that all three audio caches are used. */
+function createTwoGroupRequest(frequency: number) {
+  const pattern = { bars: 1, events: [createNote(5), createNote(200)] };
+  return createRequest({
+    sound: createSine(frequency, 0.3),
+    sampleRate: 8000,
+    project: {
+      pads: padsWith({ A: { 1: { slot: 1 } }, B: { 1: { slot: 1, pan: 16 } } }),
+      patterns: { A01: pattern, B01: pattern },
+    },
+  });
+}
+
+test('the previous contents of a pooled slab never reach the output', async () => {
+  const request = createTwoGroupRequest(220);
+  clearSlabPool();
+  const expected = await renderAudio(request);
+  for (let index = 0; index < 3; index++) {
+    releaseSlabArray(new Float32Array(SLAB_SAMPLE_COUNT).fill(NaN));
+  }
+
+  expect(await renderAudio(request)).toEqual(expected);
+});
+
+test('a stream that is closed during a read leaves the next render intact', async () => {
+  const request = createTwoGroupRequest(220);
+  const expected = await renderAudio(request);
+  const closedStream = engine.render(createTwoGroupRequest(330));
+  await closedStream.read(100);
+  const pendingRead = closedStream.read(2 ** 14);
+  await Promise.resolve();
+
+  closedStream.close();
+
+  expect(await renderAudio(request)).toEqual(expected);
+  await pendingRead;
 });
