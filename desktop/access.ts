@@ -10,6 +10,12 @@ function nameAndFocus(dialog: Element): void {
   }
 }
 
+/** react-native-web leaves `aria-modal` on a covered modal but removes its role, which is invalid ARIA. */
+function updateModality(dialog: Element): void {
+  dialog.role ??= 'group';
+  dialog.ariaModal = dialog.role === 'dialog' ? 'true' : null;
+}
+
 /** The sheet and dropdown libraries give their modals no name, and leave the focus on the backdrop. */
 export function enterDialog({ target }: FocusEvent): void {
   const dialog = (target as Element).closest('[aria-modal]:not([aria-label])');
@@ -20,6 +26,9 @@ export function enterDialog({ target }: FocusEvent): void {
       childList: true,
       characterData: true,
       subtree: true,
+    });
+    new MutationObserver(() => updateModality(dialog)).observe(dialog, {
+      attributeFilter: ['role'],
     });
   }
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import { makeStyles, SPACE } from '../theme';
 import { useArrowFocus } from './keyboard';
 import type { Option } from './Option';
@@ -30,6 +31,7 @@ export function Segmented<Value>({
   style,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const { narrow } = useLayout();
   const focusProps = useArrowFocus(options.length, index =>
     onChange(options[index].value),
   );
@@ -49,7 +51,11 @@ export function Segmented<Value>({
             selected={selected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, hasEqualWidths && styles.equalSegment]}
+            style={[
+              styles.segment,
+              narrow && styles.narrowSegment,
+              hasEqualWidths && styles.equalSegment,
+            ]}
             {...focusProps(index)}
           >
             {selected && <View style={styles.thumb} />}
@@ -86,6 +92,7 @@ const useStyles = makeStyles(({ colours, radius }) => ({
     paddingHorizontal: 12,
     borderRadius: radius.button,
   },
+  narrowSegment: { paddingHorizontal: SPACE.xs },
   equalSegment: { flexBasis: 0, paddingHorizontal: SPACE.xs },
   thumb: {
     position: 'absolute',
