@@ -5,9 +5,10 @@ import type { Frames, Milliseconds } from '../../types/units';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { FrameRange } from '../playback/Playable';
 
-const BLOCK_FRAME_COUNT: Frames = 2 ** 16;
-/** Several blocks are requested at once, so that one is decoded while the others are read. */
-const CONCURRENT_READ_COUNT = 4;
+/** Over all channels. Blocks are large because each read in a browser is a round trip to another process. */
+const BLOCK_SAMPLE_COUNT = 2 ** 19;
+/** One block is decoded while the next is read. */
+const CONCURRENT_READ_COUNT = 2;
 const MAX_BLOCKING_TIME: Milliseconds = 30;
 
 /** Channel layouts vary, so every channel after the first two is added to both sides, in place. */
@@ -47,6 +48,7 @@ export async function readAudio(
   const { from, to } = range ?? { from: 0, to: file.frameCount };
   const frameCount = to - from;
   const channels = allocateChannels(Math.min(2, file.channelCount), frameCount);
+  const blockLength = Math.ceil(BLOCK_SAMPLE_COUNT / file.channelCount);
   let nextFrame = 0;
   let decodedCount = 0;
   let lastYieldTime = clock.now();
@@ -56,7 +58,7 @@ export async function readAudio(
       throwIfCancelled(signal);
       onProgress?.(decodedCount / frameCount);
       const start = nextFrame;
-      nextFrame += BLOCK_FRAME_COUNT;
+      nextFrame += blockLength;
       const sides = channels.map(samples => samples.subarray(start, nextFrame));
       await readBlock(file, from + start, sides);
       decodedCount += sides[0].length;
@@ -73,7 +75,7 @@ export async function readAudio(
       Array.from({ length: CONCURRENT_READ_COUNT }, readRemainingBlocks),
     );
   } finally {
-    // Stops the other readers after a failure.
+    // Stops the other reader after a failure.
     nextFrame = frameCount;
   }
   return { sampleRate: Math.round(file.sampleRate), channels };

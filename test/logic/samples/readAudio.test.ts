@@ -6,8 +6,8 @@ import { createReadableFile } from '../../support/backups/files';
 import { noiseSound, samplesOf } from '../../support/backups/sounds';
 import { VirtualClock } from '../../support/VirtualClock';
 
-test('a range of many blocks has every frame in order', async () => {
-  const range = { from: 3, to: 400001 };
+test('a range of several blocks has every frame in order', async () => {
+  const range = { from: 3, to: 600001 };
   const sound = noiseSound(1, { size: 4 * (range.to + 5), channels: 2 });
   const expected = samplesOf(sound).slice(2 * range.from, 2 * range.to);
   const { channels } = await readAudio(new VirtualClock(), openSound(sound), {
