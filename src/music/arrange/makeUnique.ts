@@ -2,6 +2,7 @@ import { AppError } from '../../types/errors';
 import {
   GROUPS,
   type Group,
+  type PatternId,
   type PatternNumber,
   type SceneNumber,
 } from '../../types/ids';
@@ -45,6 +46,7 @@ export function getScenePattern(
 export function findFreePatternNumber(
   project: Project,
   group: Group,
+  reservedIds?: ReadonlySet<PatternId>,
 ): PatternNumber {
   const referencedNumbers = new Set(
     scenesOf(project).map(scene => scene.patterns[group]),
@@ -52,6 +54,7 @@ export function findFreePatternNumber(
   const freeNumber = numbersUpTo(MAX_PATTERNS).find(
     number =>
       !referencedNumbers.has(number) &&
+      !reservedIds?.has(patternId(group, number)) &&
       !project.patterns[patternId(group, number)]?.events.length,
   );
   if (freeNumber === undefined) {

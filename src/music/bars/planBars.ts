@@ -87,7 +87,11 @@ function applyOperation(
   }
 }
 
-function formatTitle(operation: BarsOperation): string {
+export function formatBarsTarget({ scene, group }: BarsTarget): string {
+  return group ? `Scene ${scene} · group ${group}` : `Scene ${scene}`;
+}
+
+export function formatBarsOperation(operation: BarsOperation): string {
   switch (operation.kind) {
     case 'extend':
       return `Extended by ${count(operation.addedBars, 'bar')}`;
@@ -128,10 +132,8 @@ export function planBars(
     replacements[group] = replacement;
   }
   return {
-    title: formatTitle(operation),
-    detail: target.group
-      ? `Scene ${target.scene} · group ${target.group}`
-      : `Scene ${target.scene}`,
+    title: formatBarsOperation(operation),
+    detail: formatBarsTarget(target),
     changes: replaceScenePatterns(project, target.scene, replacements),
   };
 }

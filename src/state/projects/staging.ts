@@ -1,11 +1,13 @@
 import type { Edit } from '../../music/edits/edit';
+import type { TakeMerge } from '../../music/edits/mergeTakes';
+import { refitEdit } from '../../music/edits/refitEdit';
 import type { ProjectId } from '../../storage/ProjectStore';
 import { count } from '../../text/quantities';
 import type { Drafts } from '../../workflows/projects/Drafts';
 import {
   dropEdit,
-  insistOnEdit,
   replaceEdits,
+  resolveConflict,
   stageEdit,
 } from '../../workflows/projects/staging';
 import type { RootState, Thunk } from '../store';
@@ -87,7 +89,15 @@ export function stage(edit: Edit): Thunk {
 }
 
 export function keepMine(editId: string): Thunk {
-  return undoableStep((drafts, id) => insistOnEdit(drafts, id, editId));
+  return undoableStep((drafts, id) =>
+    resolveConflict(drafts, id, editId, refitEdit),
+  );
+}
+
+export function keepBoth(editId: string, merge: TakeMerge): Thunk {
+  return undoableStep((drafts, id) =>
+    resolveConflict(drafts, id, editId, () => merge.edit),
+  );
 }
 
 /** Runs a step that removes edits, and offers Undo under words that say how many went. */

@@ -6,7 +6,7 @@ import {
   type Draft,
 } from '../../music/edits/draft';
 import type { Edit, StagedEdit } from '../../music/edits/edit';
-import { refitEdit } from '../../music/edits/refitEdit';
+import type { Project } from '../../music/project';
 import type { ProjectId } from '../../storage/ProjectStore';
 import { AppError } from '../../types/errors';
 import { timeNow, withNewId } from '../stamps';
@@ -64,16 +64,17 @@ export function dropEdit(
   return changeDraft(drafts, id, draft => withoutEdit(draft, editId));
 }
 
-/** Settles a conflict in favour of the staged edit. Dropping the edit settles it for the unit. */
-export function insistOnEdit(
+/** Replaces a conflicting edit with one that fits `project`. Dropping the edit resolves it for the unit. */
+export function resolveConflict(
   drafts: Drafts,
   id: ProjectId,
   editId: string,
+  getReplacement: (project: Project, edit: Edit) => Edit,
 ): Promise<void> {
   return changeDraft(drafts, id, draft => {
     const project = projectBefore(draft, editId);
     const edits = draft.edits.map(edit =>
-      edit.id === editId ? withNewId(refitEdit(project, edit)) : edit,
+      edit.id === editId ? withNewId(getReplacement(project, edit)) : edit,
     );
     return draftOf(draft.stored, edits);
   });

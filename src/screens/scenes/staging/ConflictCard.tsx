@@ -11,6 +11,7 @@ import type { StagedEdit } from '../../../music/edits/edit';
 import { drop, keepMine } from '../../../state/projects/staging';
 import { SPACE } from '../../../theme';
 import { DifferenceList } from './DifferenceList';
+import { TakeNotice } from './TakeNotice';
 
 interface Props {
   draft: Draft;
@@ -58,6 +59,7 @@ export function ConflictCard({ draft, edit }: Props): ReactElement {
           />
         </Section>
       </View>
+      <TakeNotice draft={draft} edit={edit} unitProject={theirs} />
       <DifferenceList
         first={theirs}
         firstLabel="on the unit"
