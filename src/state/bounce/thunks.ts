@@ -1,5 +1,6 @@
 import type { Score } from '../../music/score';
 import type { BounceId, BounceRecord, Stem } from '../../storage/BounceRecord';
+import { AppError } from '../../types/errors';
 import {
   loadBounceScore,
   type BounceRequest,
@@ -17,6 +18,8 @@ import {
   type ShareRequest,
 } from '../../workflows/bounce/shareStems';
 import { getStemTitle } from '../../workflows/bounce/stemNames';
+import { needsSolo } from '../../workflows/bounce/takes/soloPads';
+import { offerFirstBackup } from '../backups/backupOffer';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 import {
@@ -67,7 +70,12 @@ export function recordTake(
   record: BounceRecord,
   stem: Stem,
 ): Thunk<Promise<Stem>> {
-  return (_dispatch, _getState, { jobs, player, preview, takeRecorder }) => {
+  return async (dispatch, _getState, context) => {
+    const { jobs, player, preview, takeRecorder } = context;
+    // A solo writes the other pads' volumes.
+    if (needsSolo(stem.pads) && !(await dispatch(offerFirstBackup()))) {
+      throw new AppError('cancelled', 'Cancelled.');
+    }
     // The app's own audio and notes can reach the unit, and would be recorded.
     player.stop();
     preview.stop();

@@ -1,3 +1,5 @@
+import { selectLastFullBackup } from '../../../src/state/backups/backUp';
+import { answerBackupOffer } from '../../../src/state/backups/backupOffer';
 import { recordTake } from '../../../src/state/bounce/thunks';
 import type { BounceOptions } from '../../../src/storage/BounceRecord';
 import { listPendingTakes } from '../../../src/workflows/bounce/takes/saveTake';
@@ -335,4 +337,39 @@ test('the input is closed after a take', async () => {
   await createRealTimeBounce();
   await recordPass('A7');
   expect(app.services.audioInput.isOpen).toBe(false);
+});
+
+describe('the offer of a first backup', () => {
+  async function armWithOffer(target: BounceOptions['target'], label: string) {
+    await createRealTimeBounce({ target });
+    app.skipsBackupOffer = false;
+    return armTake(label);
+  }
+
+  test('cancels a pad pass before any volume is written', async () => {
+    const take = await armWithOffer('pads', 'A7');
+    await app.run(answerBackupOffer('cancel'));
+
+    await expect(take.waitForResult()).rejects.toMatchObject({
+      code: 'cancelled',
+    });
+    expect(app.context.padOverrides.revision).toBe(0);
+  });
+
+  test('is followed by the solo once the backup is stored', async () => {
+    await armWithOffer('pads', 'A7');
+    await app.run(answerBackupOffer('backUp'));
+    await app.settle();
+
+    expect(
+      selectLastFullBackup(app.state, app.record.home!.serial),
+    ).toBeTruthy();
+    expect(getVolumes()).toEqual({ A7: 90, A8: 0, B7: 0, C7: 0 });
+  });
+
+  test('is not made for a stereo pass, which writes nothing', async () => {
+    await armWithOffer('stereo', 'Mix');
+
+    expect(app.context.takeRecorder.getStatus()?.phase).toBe('armed');
+  });
 });
