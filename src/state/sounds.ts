@@ -5,6 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { SoundInfo } from '../music/sound';
 import type { Serial, Slot } from '../types/ids';
+import { isReservedKey } from '../types/isReservedKey';
 
 export type SoundInfos = Partial<Record<Slot, SoundInfo>>;
 
@@ -24,7 +25,10 @@ export const soundsSlice = createSlice({
       // Names arrive by the hundred, a few milliseconds apart.
       prepare: prepareAutoBatched<SeenSound[]>(),
       reducer(state, { payload }: PayloadAction<SeenSound[]>) {
-        for (const { serial, slot, info } of payload) {
+        const validSounds = payload.filter(
+          ({ serial }) => !isReservedKey(serial),
+        );
+        for (const { serial, slot, info } of validSounds) {
           const sounds = (state[serial] ??= {});
           if (info) {
             sounds[slot] = info;

@@ -1,4 +1,5 @@
 import type { Services } from '../services/Services';
+import { failingAs } from '../text/storageErrors';
 import type { Unsubscribe } from '../types/work';
 import { closeContext, openContext, type Context } from '../workflows/Context';
 import { backupRemoved, backupsChanged } from './backups/slice';
@@ -46,8 +47,7 @@ function mirror(context: Context, dispatch: AppDispatch): Unsubscribe[] {
   ];
 }
 
-/** Opens storage, and picks up where the user left off. */
-export async function startApp(services: Services): Promise<RunningApp> {
+async function openApp(services: Services): Promise<RunningApp> {
   const context = await openContext(services);
   const store = createStore(context);
   const settings = await context.settings.load();
@@ -92,4 +92,9 @@ export async function startApp(services: Services): Promise<RunningApp> {
     await closeContext(context);
   };
   return { store, context, stop };
+}
+
+/** Opens storage, and picks up where the user left off. Rejects with `storage` if a record is malformed. */
+export function startApp(services: Services): Promise<RunningApp> {
+  return failingAs('notRead', () => openApp(services));
 }

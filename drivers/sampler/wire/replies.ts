@@ -1,8 +1,11 @@
 import { strFromU8 } from 'fflate';
+import { isJsonObject } from '../../../src/formats/jsonObject';
+import { isSetting } from '../../../src/formats/wav/settingsJson';
 import { modelOfSku } from '../../../src/music/models';
 import type { SoundInfo } from '../../../src/music/sound';
 import type { UnitIdentity, UnitInfo } from '../../../src/services/DeviceLink';
 import type { ProjectNumber } from '../../../src/types/ids';
+import { isReservedKey } from '../../../src/types/isReservedKey';
 import type { ByteCount } from '../../../src/types/units';
 import { notUnderstood } from '../failures';
 import { projectOfNode, type NodeId } from './nodes';
@@ -48,7 +51,7 @@ export function parseGreeting(
   }
   const serial = values.get('serial');
   // In any other mode, such as during an update, nobody knows what a file command does.
-  if (!serial || values.get('mode') !== 'normal') {
+  if (!serial || isReservedKey(serial) || values.get('mode') !== 'normal') {
     throw notUnderstood(`Greeting: ${greeting}`);
   }
   const sku = values.get('sku') ?? identitySku;
@@ -127,15 +130,41 @@ export function parseOpenProject(metadata: Metadata): ProjectNumber {
 
 const NOT_SETTINGS = ['name', 'channels', 'samplerate', 'format', 'crc'];
 
+function isPrimitive(value: unknown): boolean {
+  return value === null || typeof value !== 'object';
+}
+
+/** Looser than `isSetting`: a unit may report a mode as a number, and none of its values may be dropped. */
+function isUsableEntry([key, value]: [string, unknown]): boolean {
+  if (key === 'regions') {
+    return (
+      Array.isArray(value) &&
+      value.every(
+        region =>
+          isJsonObject(region) && Object.values(region).every(isPrimitive),
+      )
+    );
+  }
+  return isPrimitive(value) || isSetting([key, value]);
+}
+
 export function parseSoundInfo(metadata: Metadata, size: ByteCount): SoundInfo {
   const channels = numberAt(metadata, 'channels');
   if (channels !== 1 && channels !== 2) {
     throw notUnderstood(`A sound has ${channels} channels`);
   }
+  const sampleRate = numberAt(metadata, 'samplerate');
+  const isValid =
+    Number.isInteger(sampleRate) &&
+    sampleRate > 0 &&
+    Object.entries(metadata).every(isUsableEntry);
+  if (!isValid) {
+    throw notUnderstood(`Invalid sound metadata: ${JSON.stringify(metadata)}`);
+  }
   return {
     name: String(metadata.name ?? ''),
     channels,
-    sampleRate: numberAt(metadata, 'samplerate'),
+    sampleRate,
     size,
     crc: numberAt(metadata, 'crc') >>> 0,
     settings: Object.fromEntries(

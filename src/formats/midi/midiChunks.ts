@@ -61,7 +61,10 @@ export function splitMidiChunks(fileBytes: Uint8Array): MidiChunks {
   }
   const bytes = isRiffMidi(fileBytes) ? unwrapRiffMidi(fileBytes) : fileBytes;
   const headerChunk = readChunk(bytes, 0);
-  if (headerChunk.length < MIN_HEADER_CHUNK_SIZE) {
+  if (
+    tagAt(headerChunk, 0) !== 'MThd' ||
+    headerChunk.length < MIN_HEADER_CHUNK_SIZE
+  ) {
     throw createDamagedMidiError();
   }
   const trackCount = viewOf(headerChunk).getUint16(TRACK_COUNT_OFFSET);

@@ -1,7 +1,7 @@
 import type { ByteCount } from '../../types/units';
 import { joinBytes } from '../bytes';
-import { sameBytes } from './sameBytes';
 import { damaged } from './refusals';
+import { sameBytes } from './sameBytes';
 import {
   BLOCK,
   newHeader,
@@ -11,7 +11,7 @@ import {
 } from './tarHeader';
 
 export const MAX_ARCHIVE_SIZE: ByteCount = 1_000_000;
-const END_MARK: ByteCount = 2 * BLOCK;
+export const END_MARK: ByteCount = 2 * BLOCK;
 
 export interface Member {
   name: string;

@@ -5,14 +5,16 @@ import { formatSize } from '../../text/quantities';
 import { AppError, hasCode } from '../../types/errors';
 import type { PatternId } from '../../types/ids';
 import type { ByteCount } from '../../types/units';
-import { MAX_ARCHIVE_SIZE, readArchive } from './archive';
+import { END_MARK, MAX_ARCHIVE_SIZE, readArchive } from './archive';
 import type { CheckedArchive } from './checkedArchive';
 import { checkPads } from './checks/checkPads';
 import { checkPatterns } from './checks/checkPatterns';
 import { checkScenes } from './checks/checkScenes';
 import { checkSettings } from './checks/checkSettings';
 import type { Contents, Inspection } from './checks/inspection';
-import { PHASER } from './members/effects';
+import { EFFECT, PHASER } from './members/effects';
+import { checkField } from './members/fields';
+import { EFFECTS } from './members/names';
 import { decodeOutline } from './members/pattern';
 import { decodeProject } from './projectFile';
 import { unsafe } from './refusals';
@@ -27,13 +29,18 @@ export interface CheckOptions {
   freeBytes?: ByteCount;
 }
 
-const NO_CONTENTS: Contents = { files: new Map(), project: BLANK_PROJECT };
+const NO_CONTENTS: Contents = {
+  files: new Map(),
+  project: BLANK_PROJECT,
+  hasWholeEndMark: true,
+};
 
 function contentsOf(bytes: Uint8Array): Contents {
   try {
     const archive = readArchive(bytes);
     return {
       files: archive.files,
+      hasWholeEndMark: archive.trailer.length >= END_MARK,
       project: decodeProject(archive, decodeOutline),
     };
   } catch (error) {
@@ -57,7 +64,7 @@ function inspect(
   return { ...contents, target, original: source };
 }
 
-function checkModelFeatures({ project, target }: Inspection): void {
+function checkModelFeatures({ files, project, target }: Inspection): void {
   if (target.model === 'ep40') {
     return;
   }
@@ -66,6 +73,11 @@ function checkModelFeatures({ project, target }: Inspection): void {
   }
   if (project.effects?.effect === PHASER) {
     throw unsafe('This project uses the phaser, which needs an EP-40');
+  }
+  // An effect that is out of range is decoded as none.
+  const effects = files.get(EFFECTS);
+  if (effects) {
+    checkField(effects, EFFECT, 'The effect settings');
   }
 }
 
@@ -105,6 +117,9 @@ export function checkProject(
     );
   }
   const inspection = inspect(bytes, options);
+  if (!inspection.hasWholeEndMark) {
+    throw unsafe('The end of this project is missing');
+  }
   checkPatterns(inspection);
   checkModelFeatures(inspection);
   checkPads(inspection);

@@ -11,7 +11,7 @@ import {
 import type { WriteTarget } from './encodeProject';
 import { padFeaturesMissingFrom } from './features';
 import { EFFECT, PHASER } from './members/effects';
-import { longestForm } from './members/fields';
+import { longestForm, writeFields } from './members/fields';
 import {
   EFFECTS,
   LIVE,
@@ -20,11 +20,11 @@ import {
   SCENES,
 } from './members/names';
 import { patchPad } from './members/pad';
-import { PAD_LAYOUT, PAD_SIZES } from './members/padLayout';
+import { PAD_FIELDS, PAD_LAYOUT, PAD_SIZES } from './members/padLayout';
 import { shortenScenes } from './members/patchScenes';
 import { blankHeader, encodePattern } from './members/pattern';
-import { sameBytes } from './sameBytes';
 import { openProject, type ProjectFile } from './projectFile';
+import { sameBytes } from './sameBytes';
 
 export interface ConvertedProject {
   file: ProjectFile;
@@ -101,6 +101,10 @@ function convertPads(conversion: Conversion): void {
       record = longestForm(record, PAD_LAYOUT);
     } else if (!toEp40 && isWide(record)) {
       record = record.subarray(0, PAD_SIZES.usual);
+    }
+    if (!toEp40) {
+      // `patchPad` keeps an out-of-range slot, which another model could take for a Supertone engine.
+      writeFields(record, [[PAD_FIELDS.slot, pad.slot]], `Pad ${padName(id)}`);
     }
     conversion.changes.set(padMember(id), record);
   }

@@ -60,6 +60,13 @@ export function decodeProject(
   if (members.length > 0 && !members.some(({ name }) => isKnownMember(name))) {
     throw damaged('It holds no pads, patterns or scenes');
   }
+  const nonFile = members.find(
+    ({ name, kind }) =>
+      kind !== 'file' && isKnownMember(name) && !FOLDERS.includes(name),
+  );
+  if (nonFile) {
+    throw damaged('Part of it cannot be read', `${nonFile.name} is not a file`);
+  }
   const settings = files.get(SETTINGS);
   const scenes = files.get(SCENES);
   const effects = files.get(EFFECTS);

@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import { isReservedKey } from '../../types/isReservedKey';
 import { parseJsonObject } from '../jsonObject';
 import type { SyncRecord } from './SyncRecord';
 import {
@@ -39,7 +40,9 @@ export function parseChangeFile(bytes: Uint8Array): SyncRecord[] | null {
     return null;
   }
   const records = json.records as SyncRecord[];
-  return records.every(({ vector, branch }) => vector[branch] > 0)
+  return records.every(
+    ({ id, vector, branch }) => vector[branch] > 0 && !isReservedKey(id),
+  )
     ? records
     : null;
 }

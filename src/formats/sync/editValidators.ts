@@ -23,6 +23,7 @@ import {
 // These accept all that a unit's fields can hold. `checkProject` enforces the safe ranges before a write.
 
 const isByte = matchInteger(0, 255);
+const isPositiveByte = matchInteger(1, 255);
 const isPatternId = matchPattern(/^[A-D]\d\d$/);
 
 export function matchGroups(isValue: Validator): Validator {
@@ -83,7 +84,10 @@ const isEventList = matchArray(event =>
 
 const isScene = matchObject({
   patterns: matchGroups(isByte),
-  signature: matchObject({ numerator: isByte, denominator: isByte }),
+  signature: matchObject({
+    numerator: isPositiveByte,
+    denominator: isPositiveByte,
+  }),
 });
 const isArrangement = matchObject({
   scenes: matchArray(isScene, 0, MAX_SCENES),
@@ -91,7 +95,7 @@ const isArrangement = matchObject({
   sceneLabels: isSceneLabels,
   song: isSong,
 });
-const isPattern = matchObject({ bars: isByte, events: isEventList });
+const isPattern = matchObject({ bars: isPositiveByte, events: isEventList });
 const isPadId = matchObject({
   group: matchOneOf(GROUPS),
   pad: matchInteger(1, PADS_PER_GROUP),
@@ -111,9 +115,12 @@ function matchChange(
 }
 
 const CHANGE_VALIDATORS = [
-  matchChange('events', isEventList, { pattern: isPatternId, bars: isByte }),
+  matchChange('events', isEventList, {
+    pattern: isPatternId,
+    bars: isPositiveByte,
+  }),
   matchChange('pattern', allowNull(isPattern), { pattern: isPatternId }),
-  matchChange('bars', isByte, { pattern: isPatternId }),
+  matchChange('bars', isPositiveByte, { pattern: isPatternId }),
   matchChange('arrangement', isArrangement, { renumbers: isBoolean }),
   matchChange('tempo', isNumber),
   matchChange('pad', isPad, { pad: isPadId }),

@@ -4,7 +4,14 @@ import { framesOf, type SoundInfo, type SoundSettings } from '../sound';
 import { convertToSoundSettings } from './defaultPadSettings';
 import { remapSettings } from './remapSettings';
 
-const MAX_SOUND_TEMPO = 999;
+/** The settings that are removed, and not clamped, if they are out of range. */
+const RANGES_BY_KEY = {
+  'sound.bpm': { min: 1, max: 999 },
+  'sound.bars': { min: 0, max: 999 },
+  'sample.start': { min: 0, max: Infinity },
+  'sample.end': { min: 0, max: Infinity },
+};
+const LOOP_KEYS = ['sound.loopstart', 'sound.loopend'] as const;
 
 /** Returns the settings of `sound` within the ranges of `target`, since one invalid value makes a unit refuse them all. */
 export function fitSettingsToUnit(
@@ -29,9 +36,20 @@ export function fitSettingsToUnit(
   if (!timeModes.includes(settings['time.mode'] ?? '')) {
     delete settings['time.mode'];
   }
-  const tempo = settings['sound.bpm'] ?? 0;
-  if (tempo < 1 || tempo > MAX_SOUND_TEMPO) {
-    delete settings['sound.bpm'];
+  for (const [key, { min, max }] of Object.entries(RANGES_BY_KEY)) {
+    const value = settings[key];
+    if (typeof value !== 'number' || value < min || value > max) {
+      delete settings[key];
+    }
+  }
+  for (const key of LOOP_KEYS) {
+    const frame = settings[key];
+    if (frame !== undefined && !(frame >= 0)) {
+      settings[key] = -1;
+    }
+  }
+  if (settings.regions) {
+    settings['sample.mode'] = 'multi';
   }
   return settings;
 }

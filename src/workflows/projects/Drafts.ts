@@ -14,6 +14,7 @@ import {
 } from '../../storage/ProjectStore';
 import type { Operation, Records, Table } from '../../storage/Records';
 import { SaveRetrier } from '../../storage/SaveRetrier';
+import { failingAs } from '../../text/storageErrors';
 import { AppError } from '../../types/errors';
 import { Listeners } from '../../types/Listeners';
 import { EditRows } from './EditRows';
@@ -110,16 +111,9 @@ export class Drafts {
     return project;
   }
 
-  async load(id: ProjectId): Promise<void> {
-    const record = this.known.get(id);
-    if (!record || this.loaded.has(id)) {
-      return;
-    }
-    const file = openProject(await this.content.get(record.content));
-    if (this.known.get(id) === record && !this.loaded.has(id)) {
-      this.loaded.set(id, loadedFrom(record, file, this.editRows.editsOf(id)));
-      this.changes.emit(id, this.viewOf(record));
-    }
+  /** Rejects with `storage` if the stored record or its edits are malformed. */
+  load(id: ProjectId): Promise<void> {
+    return failingAs('damaged', () => this.decodeProject(id));
   }
 
   /** Shows the project at once, and resolves when it and `alongside` are stored, as one. */
@@ -184,6 +178,18 @@ export class Drafts {
       equal(record.kept, previous.kept) &&
       equal(draft.edits, this.editRows.editsOf(record.id));
     return isUnchanged ? record : otherFields;
+  }
+
+  private async decodeProject(id: ProjectId): Promise<void> {
+    const record = this.known.get(id);
+    if (!record || this.loaded.has(id)) {
+      return;
+    }
+    const file = openProject(await this.content.get(record.content));
+    if (this.known.get(id) === record && !this.loaded.has(id)) {
+      this.loaded.set(id, loadedFrom(record, file, this.editRows.editsOf(id)));
+      this.changes.emit(id, this.viewOf(record));
+    }
   }
 
   private async store(id: ProjectId, operations: Operation[]): Promise<void> {

@@ -17,6 +17,7 @@ import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { storeCommitResult } from '../localProjects/localCommit';
 import type { UnitVisit } from '../unit/UnitVisit';
+import { requireWritableUnit } from '../unit/visitUnit';
 import { buildSoundOperations } from './buildSoundOperations';
 import { hasSameMusic, type ProjectStep } from './planProjectSteps';
 import type { RestoreSteps } from './planSteps';
@@ -66,6 +67,8 @@ export class RestoreRun {
     const { context, visit, steps } = this;
     const operations = this.buildOperations();
     await job.checkpoint();
+    // A read that preceded this run may have cut a stream.
+    requireWritableUnit(context.link);
     await this.saveSummary({ status: 'unfinished', failure: null });
     try {
       await runOperations(operations, job);

@@ -27,9 +27,9 @@ import { runRestore } from '../../support/backups/apps';
 import { BEAT_PAK } from '../../support/backups/beatPak';
 import { createReadableFile } from '../../support/backups/files';
 import { importBytes, startOfflineApp } from '../../support/backups/library';
-import { mutationsOf } from '../../support/backups/mutations';
 import { getSamplerState } from '../../support/backups/samplerState';
 import { noiseSound } from '../../support/backups/sounds';
+import { mutateBytes } from '../../support/fuzz/mutations';
 import { listChangedMembers } from '../../support/projects/listChangedMembers';
 import { connectPadsApp, KICK_ID } from '../pads/scenario';
 
@@ -258,7 +258,7 @@ describe('the kit file', () => {
 
   test('is imported intact or not at all after any corruption', async () => {
     await fc.assert(
-      fc.asyncProperty(mutationsOf(fileBytes), async bytes => {
+      fc.asyncProperty(mutateBytes(fileBytes), async bytes => {
         await app.run(startImport([createReadableFile(bytes)]));
         expect(app.state.importProblems[0]?.failure?.code).not.toBe(
           'unexpected',

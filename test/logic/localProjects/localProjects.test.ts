@@ -255,3 +255,11 @@ test('a unit’s project whose sounds were fetched is audible without the unit',
   await app.playPreview(DRUMS, 1000);
   expect(app.getAudioOnsetTimes()).toHaveLength(2);
 });
+
+test('a project that cannot be deleted stays listed', async () => {
+  const app = await createBeat(await startOfflineApp());
+  const { id } = app.record;
+  app.storage.setDiskFull(true);
+  await app.run(deleteProject(id));
+  expect(app.context.drafts.getEdits(id)).toHaveLength(2);
+});

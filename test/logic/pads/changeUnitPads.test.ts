@@ -1,8 +1,11 @@
+import { seededRandom } from '../../../bench/harness/random';
 import { openProject } from '../../../src/formats/project/projectFile';
 import { changeEvents } from '../../../src/music/edits/changes';
 import { countPadNotes } from '../../../src/music/padEdits/padEvents';
 import { ALL_PADS, padAt } from '../../../src/music/pads';
 import type { Pad } from '../../../src/music/project';
+import { disconnect } from '../../../src/state/connection/thunks';
+import { retryProjectWrite } from '../../../src/state/projects/committing';
 import { undoFromToast } from '../../../src/state/toast';
 import type { PadId } from '../../../src/types/ids';
 import {
@@ -14,8 +17,6 @@ import { refreshPads } from '../../../src/workflows/pads/storedPads';
 import type { TestApp } from '../../support/app/TestApp';
 import { interruptAtStep } from '../../support/backups/apps';
 import { note } from '../../support/projects/builders';
-import { disconnect } from '../../../src/state/connection/thunks';
-import { seededRandom } from '../../../bench/harness/random';
 import {
   answerStopPrompts,
   connectPadsApp,
@@ -268,4 +269,20 @@ describe('performance effects', () => {
     }
     expect(app.sampler.crashes).toEqual([]);
   });
+});
+
+test('Retry after a cut pad change keeps a pad that was changed on the unit since', async () => {
+  const { sampler } = app;
+  sampler.faults.cutWriteLeaves = 'partial';
+  sampler.faults.cutAtRequest('writePage', 60);
+  await expect(
+    runOperation(app, { kind: 'clear', pads: [SNARE_ID] }),
+  ).rejects.toThrow('disconnected');
+  sampler.unit.projects.changePad(1, EMPTY_ID, { slot: 77 });
+  await app.reconnect();
+  await app.run(retryProjectWrite(app.record.home!));
+
+  expect(app.state.toast.shown!.message).toMatch(/make your last change again/);
+  expect(sampler.pad(1, EMPTY_ID).slot).toBe(77);
+  expect(sampler.storedNotes(1, 'A', 1)).toHaveLength(2);
 });

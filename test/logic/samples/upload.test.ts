@@ -239,3 +239,13 @@ test.each([
     ).toEqual(['a', 'b']);
   },
 );
+
+test('a retry needs no memory for a sound that has already arrived', async () => {
+  const app = await connectApp(EMPTY_UNIT);
+  app.sampler.setFreeBytes(5000);
+  app.sampler.faults.cutAtRequest('start', 1);
+  await uploadFiles(app, createWavFile());
+  await app.reconnect();
+  await app.run(startUpload());
+  expect(getStatuses(app)).toMatchObject([{ state: 'uploaded', slot: 1 }]);
+});

@@ -7,8 +7,8 @@ import { isEdit } from '../../../src/formats/sync/editValidators';
 import { BLANK_PROJECT } from '../../../src/music/blankProject';
 import { editsBetween } from '../../../src/music/edits/editsBetween';
 import { NOTHING_KEPT } from '../../../src/music/keptByApp';
-import { archiveOf } from '../../support/projects/builders';
 import { anyProject } from '../../support/projects/arbitraries';
+import { archiveOf } from '../../support/projects/builders';
 import { startInstall } from '../../support/sync/installs';
 import { MemorySyncStore } from '../../support/sync/MemorySyncStore';
 import {
@@ -164,4 +164,14 @@ test('parseChangeFile rejects a record with an array in any field', () => {
       expect(parseChangeFile(encodeChangeFile([record]))).toBeNull();
     }),
   );
+});
+
+test('isEdit rejects a pattern of no bars, whose passes would never end', () => {
+  const change = { target: 'bars', pattern: 'A01', before: 1, after: 0 };
+  expect(isEdit({ title: '', detail: '', changes: [change] })).toBe(false);
+});
+
+test('parseChangeFile rejects an id that cannot key an object', () => {
+  const records = [buildRecord({ id: '__proto__' })];
+  expect(parseChangeFile(encodeChangeFile(records))).toBeNull();
 });

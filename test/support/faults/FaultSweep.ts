@@ -10,6 +10,7 @@ import {
   getUnitState,
   listRetainedDigests,
   listUnitDigests,
+  omitEditBoundary,
   readObservedState,
 } from './observedState';
 import { isSuccessReported, runAction } from './runAction';
@@ -198,7 +199,6 @@ export class FaultSweep {
     recovery: Recovery,
     failedAction: WriteAction | null,
   ) {
-    const { initialState, finalState } = this.reference;
     if (recovery.reloads) {
       await app.reload();
     }
@@ -210,12 +210,11 @@ export class FaultSweep {
       await app.settle();
     }
 
-    const expected = recovery.undoes ? initialState : finalState;
-    expectEqual(await readObservedState(app), expected);
+    await this.expectRecovered(app, recovery);
     expect(app.services.host.wakeLocks).toBe(0);
     app.cable.unplug(app.sampler);
     await app.reload();
-    expectEqual(await readObservedState(app), expected);
+    await this.expectRecovered(app, recovery);
     await this.expectNothingLost(app);
     expect(app.sampler.crashes).toEqual([]);
   }
@@ -247,6 +246,16 @@ export class FaultSweep {
       !equal(await readObservedState(app), this.reference.finalState)
     ) {
       await runAction(app, await this.write.prepareAction(app));
+    }
+  }
+
+  private async expectRecovered(app: TestApp, { undoes }: Recovery) {
+    const { initialState, finalState } = this.reference;
+    const state = await readObservedState(app);
+    if (undoes) {
+      expectEqual(omitEditBoundary(state), omitEditBoundary(initialState));
+    } else {
+      expectEqual(state, finalState);
     }
   }
 

@@ -19,12 +19,7 @@ export class InterruptibleApp extends TestApp {
       readPageSize: this.sampler.unit.readPageSize,
       contents: this.sampler.snapshot(),
     });
-    copy.storage.database.version = this.storage.database.version;
-    for (const part of ['database', 'files', 'keyValues']) {
-      for (const [key, value] of this.storage[part].stored) {
-        copy.storage[part].stored.set(key, value);
-      }
-    }
+    copy.storage.copyFrom(this.storage);
     await copy.start();
     await copy.settle();
     return copy;

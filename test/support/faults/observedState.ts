@@ -95,6 +95,16 @@ export async function readObservedState(app: TestApp) {
   };
 }
 
+/** Undoing the commit of an app-only project keeps its music, but does not stage its edits again. */
+export function omitEditBoundary(
+  state: Awaited<ReturnType<typeof readObservedState>>,
+) {
+  const projects = state.projects.map(project =>
+    project.number ? project : { ...project, stored: null, hasEdits: null },
+  );
+  return { ...state, projects };
+}
+
 /** The SHA-256 of each project and sound on the unit. */
 export function listUnitDigests(sampler: FakeSampler) {
   const { projects, sounds } = sampler.snapshot();

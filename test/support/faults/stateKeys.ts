@@ -4,22 +4,26 @@ import { listUnitDigests } from './observedState';
 const IDS_AND_TIMES =
   /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}|\d{4}-\d\d-\d\dT[\d:.]+Z/g;
 
+/** A stored `Failure` is only displayed. */
+const FAILURE = /\{\\"code\\":[^}]*\}/g;
+
 /** Equal for two apps that behave the same after a reload. */
-export function getDurableKey({ cable, sampler, storage }: TestApp) {
+export function getDurableKey({ sampler, storage }: TestApp) {
   const entries = [
     ...storage.database.stored.values(),
     ...storage.files.stored.keys(),
     ...storage.keyValues.stored.values(),
   ];
   return JSON.stringify([
-    entries.map(entry => entry.replace(IDS_AND_TIMES, '')).sort(),
+    entries
+      .map(entry => entry.replace(IDS_AND_TIMES, '').replace(FAILURE, ''))
+      .sort(),
     storage.files.diskFull,
     listUnitDigests(sampler),
     sampler.soundSlots().map(slot => [slot, sampler.soundMetadata(slot)]),
     sampler.openProject,
     sampler.state,
     sampler.unit.streams.isSpoiled,
-    cable.isPlugged(sampler),
   ]);
 }
 

@@ -14,6 +14,15 @@ export class MemoryStorage {
     return openRecords(this);
   }
 
+  copyFrom(source: MemoryStorage) {
+    this.database.version = source.database.version;
+    for (const part of ['database', 'files', 'keyValues']) {
+      source[part].stored.forEach((value, key) =>
+        this[part].stored.set(key, value),
+      );
+    }
+  }
+
   setDiskFull(isFull: boolean) {
     this.database.diskFull = isFull;
     this.files.diskFull = isFull;

@@ -1,8 +1,13 @@
+import { LAST_SLOT } from '../../../music/limits';
 import { MODEL_NAMES, type Target } from '../../../music/models';
 import { padAt, padName } from '../../../music/pads';
 import type { Pad } from '../../../music/project';
 import { padFeaturesMissingFrom } from '../features';
-import { checkChangedFields, longestForm } from '../members/fields';
+import {
+  checkChangedFields,
+  longestForm,
+  storedValue,
+} from '../members/fields';
 import { PAD_OF_MEMBER } from '../members/names';
 import { PAD_FIELDS, PAD_LAYOUT, PAD_SIZES } from '../members/padLayout';
 import { unsafe } from '../refusals';
@@ -44,7 +49,11 @@ export function checkPads(inspection: Inspection): void {
     }
     const owner = `Pad ${padName(id)}`;
     checkFeatures(padAt(project, id), target, owner);
-    if (target.model !== 'ep40' && stored.length >= PAD_SIZES.ep40) {
+    // A slot that is out of range is decoded as none, so `checkFeatures` does not see it.
+    const needsEp40 =
+      stored.length >= PAD_SIZES.ep40 ||
+      storedValue(stored, PAD_FIELDS.slot) > LAST_SLOT;
+    if (target.model !== 'ep40' && needsEp40) {
       throw unsafe(`${owner} was not made for an ${MODEL_NAMES[target.model]}`);
     }
     checkValues(stored, original.files.get(name) ?? PAD_LAYOUT.blank, owner);

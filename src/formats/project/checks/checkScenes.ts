@@ -4,14 +4,17 @@ import { newlyDangling } from '../completeScenes';
 import { checkField, storedValue, type Field } from '../members/fields';
 import { SCENES } from '../members/names';
 import {
+  fillerOf,
   isLongForm,
   NO_PATTERN,
   SCENE_FIELDS,
+  sceneBytes,
   SELECTED,
   SONG_FIELDS,
   SONG_LENGTH,
 } from '../members/scenes';
 import { unsafe } from '../refusals';
+import { sameBytes } from '../sameBytes';
 import type { Inspection } from './inspection';
 
 function checkSceneInUse(stored: Uint8Array, index: number): void {
@@ -34,6 +37,11 @@ function checkUnusedScene(stored: Uint8Array, index: number): void {
     storedValue(stored, denominator) !== FOUR_FOUR.denominator
   ) {
     throw unsafe(`Scene ${index + 1} is unused but is not in 4/4`);
+  }
+  if (!sameBytes(sceneBytes(stored, index + 1), fillerOf(stored))) {
+    throw unsafe(
+      `Scene ${index + 1} has no patterns but is not marked as unused`,
+    );
   }
 }
 

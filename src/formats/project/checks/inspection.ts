@@ -4,6 +4,8 @@ import type { Files } from '../archive';
 
 export interface Contents {
   files: Files;
+  /** An archive opens with one zero block at its end, but a unit writes two. */
+  hasWholeEndMark: boolean;
   /** Its patterns have no events: the checks read the records themselves. */
   project: Project;
 }

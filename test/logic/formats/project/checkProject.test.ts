@@ -200,3 +200,30 @@ test('the archive is under 1 MB and fits the free memory, in whole blocks', () =
     outcomeOf(() => checkProject(bytes, { ...ep40, freeBytes: 8183 })),
   ).toMatch(/^notEnoughMemory/);
 });
+
+test.each([
+  [
+    'a slot above the Supertone range',
+    { 'pads/a/p01': rawPad(27, { 1: [0xff, 0x7f] }) },
+    'Pad A7',
+  ],
+  [
+    'an effect above the phaser',
+    { fx_settings: rawEffects(200) },
+    'effect 200',
+  ],
+  [
+    'an empty scene among the old filler',
+    { scenes: rawScenes([first, [0, 0, 0, 0, 4, 4]], { filler: 1 }) },
+    'Scene 2',
+  ],
+])('%s is refused, although the project opens', (_name, members, words) => {
+  expect(check(members)).toMatch(refusal(words));
+});
+
+test('the archive ends with two zero blocks', () => {
+  const bytes = rawArchive({}).subarray(0, -512);
+  expect(outcomeOf(() => checkProject(bytes, ep40))).toMatch(
+    refusal('end of this project'),
+  );
+});
