@@ -17,10 +17,12 @@ import type { ByteCount } from '../../types/units';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { newId, timeNow } from '../stamps';
-import { splitIntoBatches, sumSizes } from './splitIntoBatches';
+import {
+  CONCURRENT_BATCH_COUNT,
+  splitIntoBatches,
+  sumSizes,
+} from './splitIntoBatches';
 
-/** Enough to overlap reading, decoding, hashing and writing. This bounds the memory in use. */
-const CONCURRENT_BATCH_COUNT = 4;
 /** An official WAV has under 2 kB around its PCM. Larger chunks, such as cover art, are dropped. */
 const MAX_WAV_METADATA_SIZE: ByteCount = 8192;
 

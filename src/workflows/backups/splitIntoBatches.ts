@@ -3,6 +3,9 @@ import type { ByteCount } from '../../types/units';
 const MAX_BATCH_LENGTH = 24;
 const MAX_BATCH_SIZE: ByteCount = 1e6;
 
+/** Enough to overlap reading, compression, hashing and writing. This bounds the memory in use. */
+export const CONCURRENT_BATCH_COUNT = 6;
+
 export function sumSizes(files: readonly { size: ByteCount }[]): ByteCount {
   return files.reduce((total, file) => total + file.size, 0);
 }

@@ -19,12 +19,13 @@ import type { ProjectNumber } from '../../types/ids';
 import { mapConcurrently } from '../../types/mapConcurrently';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
-import { splitIntoBatches, sumSizes } from './splitIntoBatches';
+import {
+  CONCURRENT_BATCH_COUNT,
+  splitIntoBatches,
+  sumSizes,
+} from './splitIntoBatches';
 
 export const BACKUP_EXTENSIONS = { system: '.pak', project: '.ppak' };
-
-/** Enough to keep the desktop's workers busy. This bounds the memory in use. */
-const CONCURRENT_BATCH_COUNT = 6;
 
 interface NamedDeflatedEntry extends DeflatedEntry {
   name: string;
