@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
 import type { Interval } from './axis';
 import { getRenderedInterval } from './tiles';
 import type { Axis } from './useAxis';
@@ -15,7 +16,7 @@ type Direction = 'horizontal' | 'vertical';
 export interface AxisLabel {
   /** Where the label's top left corner sits, in content units. Unique within the axis. */
   value: number;
-  content: ReactNode;
+  content: ReactElement;
 }
 
 interface Props {
@@ -56,6 +57,33 @@ function Translation({
   );
 }
 
+interface LabelProps extends AxisLabel {
+  direction: Direction;
+  scale: SharedValue<number>;
+}
+
+function Label({ direction, scale, value, content }: LabelProps): ReactElement {
+  return (
+    <Translation direction={direction} distance={scale} factor={value}>
+      {content}
+    </Translation>
+  );
+}
+
+/** `getLabels` makes new elements on each call, so contents are compared by their props. */
+function areLabelsEqual(
+  { content: previousContent, ...previous }: LabelProps,
+  { content: nextContent, ...next }: LabelProps,
+): boolean {
+  return (
+    shallowEqual(previous, next) &&
+    previousContent.type === nextContent.type &&
+    shallowEqual(previousContent.props, nextContent.props)
+  );
+}
+
+const MemoizedLabel = memo(Label, areLabelsEqual);
+
 /** Text that follows an axis without being stretched by its zoom. */
 export function AxisLabels({
   axis,
@@ -71,18 +99,14 @@ export function AxisLabels({
       distance={axis.offset}
       factor={-1}
     >
-      {getLabels(getRenderedInterval(range), range.scale).map(
-        ({ value, content }) => (
-          <Translation
-            key={value}
-            direction={direction}
-            distance={axis.scale}
-            factor={value}
-          >
-            {content}
-          </Translation>
-        ),
-      )}
+      {getLabels(getRenderedInterval(range), range.scale).map(label => (
+        <MemoizedLabel
+          key={label.value}
+          direction={direction}
+          scale={axis.scale}
+          {...label}
+        />
+      ))}
     </Translation>
   );
 }

@@ -1,108 +1,55 @@
-import equal from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
-import type { Painter, Shape } from './shapes';
-import { getTileAxis, listTileIndices } from './tiles';
-import type { Viewport } from './useAxis';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+import type { Painter } from './shapes';
+import { listTileIndices, type TileRange } from './tiles';
+import { PainterContext, TileView } from './TileView';
+import { readShiftedAxis, type Viewport } from './useAxis';
 import { useLayerRef } from './useLayerRef';
 import { useTileRange } from './useTileRange';
 
 interface Props {
   viewport: Viewport;
-  /** Must be memoised: every tile is painted again when it changes. */
-  paint: Painter;
-  /** These translate the layer, in content units, without painting it again. */
-  shiftX?: number;
-  shiftY?: number;
+  /** Must be memoised: every tile is painted again when it changes. With null, no view is mounted. */
+  paint: Painter | null;
+  /** These translate the layer, in content units, without a render. */
+  shiftX?: SharedValue<number>;
+  shiftY?: SharedValue<number>;
 }
 
-interface TileProps {
-  paint: Painter;
-  column: number;
-  row: number;
-  width: number;
-  height: number;
-  scaleX: number;
-  scaleY: number;
+interface GridProps extends Omit<Props, 'paint'> {
+  columns: TileRange;
+  rows: TileRange;
 }
 
-interface SvgProps {
-  shapes: Shape[];
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
-
-function TileSvg({ shapes, left, top, width, height }: SvgProps): ReactElement {
-  return (
-    <Svg width={width} height={height} style={[styles.tile, { left, top }]}>
-      {shapes.map((shape, index) => (
-        <Path key={index} fill="none" {...shape} />
-      ))}
-    </Svg>
-  );
-}
-
-// An edit changes few tiles, and comparing path data is far cheaper than rendering it.
-const MemoizedSvg = memo(TileSvg, equal);
-
-function TileView({
-  paint,
-  column,
-  row,
-  width,
-  height,
-  scaleX,
-  scaleY,
-}: TileProps): ReactElement | null {
-  const x = getTileAxis(scaleX, width, column);
-  const y = getTileAxis(scaleY, height, row);
-  const shapes = paint({ x, y }).filter(shape => shape.d !== '');
-  if (shapes.length === 0) {
-    return null;
-  }
-  return (
-    <MemoizedSvg
-      shapes={shapes}
-      left={x.offset}
-      top={y.offset}
-      width={width}
-      height={height}
-    />
-  );
-}
-
-const MemoizedTile = memo(TileView);
-
-function Layer({
+function TileGrid({
   viewport: { x, y },
-  paint,
-  shiftX = 0,
-  shiftY = 0,
-}: Props): ReactElement {
+  shiftX,
+  shiftY,
+  columns,
+  rows,
+}: GridProps): ReactElement {
   const viewportLayerRef = useLayerRef();
   const tileLayerRef = useLayerRef();
-  const columns = useTileRange(x, shiftX);
-  const rows = useTileRange(y, shiftY);
-  const scaleX = columns.scale;
-  const scaleY = rows.scale;
-  const transformStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: -Math.round(x.offset.get()) },
-      { translateY: -Math.round(y.offset.get()) },
-      { scaleX: x.scale.get() / x.initial.scale },
-      { scaleY: y.scale.get() / y.initial.scale },
-    ],
-  }));
+  const transformStyle = useAnimatedStyle(() => {
+    const horizontal = readShiftedAxis(x, shiftX);
+    const vertical = readShiftedAxis(y, shiftY);
+    return {
+      transform: [
+        { translateX: -Math.round(horizontal.offset) },
+        { translateY: -Math.round(vertical.offset) },
+        { scaleX: horizontal.scale / x.initial.scale },
+        { scaleY: vertical.scale / y.initial.scale },
+      ],
+    };
+  });
   // React commits this inverse scale together with the tiles, so no frame shows one without the other.
   const tileTransform = [
-    { scaleX: x.initial.scale / scaleX },
-    { scaleY: y.initial.scale / scaleY },
-    { translateX: Math.round(shiftX * scaleX) },
-    { translateY: Math.round(shiftY * scaleY) },
+    { scaleX: x.initial.scale / columns.scale },
+    { scaleY: y.initial.scale / rows.scale },
   ];
 
   return (
@@ -117,20 +64,33 @@ function Layer({
       >
         {listTileIndices(rows).flatMap(row =>
           listTileIndices(columns).map(column => (
-            <MemoizedTile
+            <TileView
               key={`${column}:${row}`}
-              paint={paint}
               column={column}
               row={row}
               width={columns.tileSize}
               height={rows.tileSize}
-              scaleX={scaleX}
-              scaleY={scaleY}
+              scaleX={columns.scale}
+              scaleY={rows.scale}
             />
           )),
         )}
       </View>
     </Animated.View>
+  );
+}
+
+const MemoizedGrid = memo(TileGrid);
+
+function Layer({ paint, ...props }: Props): ReactElement | null {
+  const columns = useTileRange(props.viewport.x, props.shiftX);
+  const rows = useTileRange(props.viewport.y, props.shiftY);
+  return (
+    paint && (
+      <PainterContext value={paint}>
+        <MemoizedGrid {...props} columns={columns} rows={rows} />
+      </PainterContext>
+    )
   );
 }
 
@@ -145,5 +105,4 @@ const styles = StyleSheet.create({
     transformOrigin: 'left top',
     pointerEvents: 'none',
   },
-  tile: { position: 'absolute' },
 });

@@ -19,8 +19,13 @@ export class OverlayStore<Overlay> {
   }
 }
 
-export function useOverlay<Overlay>(
+/** One field of the overlay. A change of the other fields does not render the caller. */
+export function useOverlayField<Overlay, Key extends keyof Overlay>(
   store: OverlayStore<Overlay>,
-): Overlay | null {
-  return useSyncExternalStore(store.subscribe, store.getSnapshot);
+  key: Key,
+): Overlay[Key] | undefined {
+  return useSyncExternalStore(
+    store.subscribe,
+    () => store.getSnapshot()?.[key],
+  );
 }

@@ -32,12 +32,13 @@ export function getTileRange(
   transform: AxisTransform,
   limits: AxisLimits,
   scale: number,
+  overscan: number = OVERSCAN,
 ): TileRange {
   const tileSize = Math.min(MAX_TILE_SIZE, Math.ceil(limits.size));
-  const from = Math.max(0, convertToValue(transform, -OVERSCAN));
+  const from = Math.max(0, convertToValue(transform, -overscan));
   const to = Math.min(
     limits.length,
-    convertToValue(transform, limits.size + OVERSCAN),
+    convertToValue(transform, limits.size + overscan),
   );
   return {
     scale,
@@ -45,6 +46,20 @@ export function getTileRange(
     firstIndex: Math.floor((from * scale) / tileSize),
     lastIndex: Math.ceil(Math.round(to * scale) / tileSize) - 1,
   };
+}
+
+/** Whether the tiles of `range` fill the viewport that `transform` shows. */
+export function coversViewport(
+  range: TileRange,
+  transform: AxisTransform,
+  limits: AxisLimits,
+): boolean {
+  const visible = getTileRange(transform, limits, range.scale, 0);
+  return (
+    range.tileSize === visible.tileSize &&
+    range.firstIndex <= visible.firstIndex &&
+    range.lastIndex >= visible.lastIndex
+  );
 }
 
 export function listTileIndices({

@@ -50,6 +50,16 @@ export function readAxis(axis: Axis): AxisTransform {
   return { scale: axis.scale.get(), offset: axis.offset.get() };
 }
 
+/** The transform of content that is translated by `shift` units, rounded to whole points. */
+export function readShiftedAxis(
+  axis: Axis,
+  shift?: SharedValue<number>,
+): AxisTransform {
+  'worklet';
+  const { scale, offset } = readAxis(axis);
+  return { scale, offset: offset - Math.round((shift?.get() ?? 0) * scale) };
+}
+
 function writeAxis(axis: Axis, transform: AxisTransform): void {
   'worklet';
   axis.scale.set(transform.scale);

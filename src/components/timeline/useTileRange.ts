@@ -3,14 +3,15 @@ import {
   startTransition,
   useCallback,
   useEffect,
+  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
-import { useAnimatedReaction } from 'react-native-reanimated';
+import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { AxisTransform } from './axis';
-import { getTileRange, type TileRange } from './tiles';
-import { readAxis, type Axis } from './useAxis';
+import { coversViewport, getTileRange, type TileRange } from './tiles';
+import { readShiftedAxis, type Axis } from './useAxis';
 
 /** During a zoom, tiles are stretched up to this ratio before they are rendered again. */
 const MAX_STRETCH = 2;
@@ -20,12 +21,19 @@ const ZOOM_DEBOUNCE_MS = 220;
  * Tracks `axis` for content translated by `shift` units. Re-renders only when a tile enters or
  * leaves the view, or when a zoom ends.
  */
-export function useTileRange(axis: Axis, shift: number = 0): TileRange {
+export function useTileRange(
+  axis: Axis,
+  shift?: SharedValue<number>,
+): TileRange {
   const { initial, limits } = axis;
   const [range, setRange] = useState(() =>
     getTileRange(initial, limits, initial.scale),
   );
   const latestRange = useRef(range);
+  const mountedRange = useRef(range);
+  useLayoutEffect(() => {
+    mountedRange.current = range;
+  }, [range]);
   const debounceTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const handleChange = useCallback(
@@ -34,11 +42,11 @@ export function useTileRange(axis: Axis, shift: number = 0): TileRange {
         const next = getTileRange(transform, limits, scale);
         const previous = latestRange.current;
         latestRange.current = next;
-        if (next.scale !== previous.scale) {
-          // Every tile changes. The stretched ones stay visible while React renders in time slices.
-          startTransition(() => setRange(next));
-        } else if (!equal(next, previous)) {
+        if (!coversViewport(mountedRange.current, transform, limits)) {
           setRange(next);
+        } else if (!equal(next, previous)) {
+          // The mounted tiles fill the view meanwhile, so React can render in time slices.
+          startTransition(() => setRange(next));
         }
       }
       clearTimeout(debounceTimer.current);
@@ -56,10 +64,7 @@ export function useTileRange(axis: Axis, shift: number = 0): TileRange {
   );
 
   useAnimatedReaction(
-    () => {
-      const { scale, offset } = readAxis(axis);
-      return { scale, offset: offset - shift * scale };
-    },
+    () => readShiftedAxis(axis, shift),
     transform => scheduleOnRN(handleChange, transform),
   );
   useEffect(() => () => clearTimeout(debounceTimer.current), []);

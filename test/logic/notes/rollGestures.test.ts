@@ -104,6 +104,42 @@ test('a move under scale lock ends in the scale', () => {
   );
 });
 
+test.each([
+  ['without', listScalePitches(CHROMATIC)],
+  ['under', PENTATONIC_PITCHES],
+])(
+  'a selection moved %s scale lock lands where its preview was',
+  (_name, allowedPitches) => {
+    const anyNote = fc
+      .record({ tick: fc.nat(383), pitch: fc.nat(127) })
+      .map(values => note(values));
+    fc.assert(
+      fc.property(fc.array(anyNote), anyPosition, (others, position) => {
+        const notes = [...others, note({ tick: 96 })];
+        const editor = createEditor(notes, {
+          selection: notes,
+          allowedPitches,
+        });
+        const staged = runDrag(editor, [108, 60], position);
+        const { edit, tickShift, rowShift } = editor.overlay.getSnapshot()!;
+        const previewed = edit!.after.map(({ tick, pitch }) =>
+          note({ tick: tick + tickShift!, pitch: pitch - rowShift! }),
+        );
+        expect(staged.after).toEqual(previewed);
+      }),
+    );
+  },
+);
+
+test('a move keeps its previewed edit, so that no layer is painted again', () => {
+  const editor = createEditor([note()]);
+  const interaction = startPress(editor, [12, 60]);
+  interaction.onDrag!(createPointer([60, 62]));
+  const firstEdit = editor.overlay.getSnapshot()!.edit;
+  interaction.onDrag!(createPointer([108, 65]));
+  expect(editor.overlay.getSnapshot()!.edit).toBe(firstEdit);
+});
+
 test('a vertical drag keeps the tick of any played note', () => {
   fc.assert(
     fc.property(fc.nat(383), tick => {

@@ -7,6 +7,7 @@ import {
   zoomTransform,
 } from '../../../src/components/timeline/axis';
 import {
+  coversViewport,
   getRenderedInterval,
   getTileRange,
   listTileIndices,
@@ -85,6 +86,32 @@ describe('tiles', () => {
         );
       }),
     );
+  });
+
+  test('still cover the view after a scroll within the overscan', () => {
+    fc.assert(
+      fc.property(
+        anyTransform,
+        fc.integer({ min: -90, max: 90 }),
+        (axis, distance) => {
+          const range = getTileRange(axis, LIMITS, axis.scale);
+          const scrolled = clampTransform(
+            { ...axis, offset: axis.offset + distance },
+            LIMITS,
+          );
+          expect(coversViewport(range, scrolled, LIMITS)).toBe(true);
+        },
+      ),
+    );
+  });
+
+  test.each([
+    ['a jump back', { scale: 1, offset: 4000 }],
+    ['a jump forward', { scale: 1, offset: 6000 }],
+    ['zooming far out', { scale: 0.25, offset: 950 }],
+  ])('no longer cover the view after %s', (_name, transform) => {
+    const range = getTileRange({ scale: 1, offset: 5000 }, LIMITS, 1);
+    expect(coversViewport(range, transform, LIMITS)).toBe(false);
   });
 
   test('are bounded in number at any zoom', () => {

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { useOverlay } from '../../../../components/timeline/overlayStore';
+import { useOverlayField } from '../../../../components/timeline/overlayStore';
 import {
   buildColumnPath,
   type Painter,
@@ -33,7 +33,7 @@ export function CurveLayer({
   const { lane, endTick, range } = editor;
   const { stored } = draft;
   const { colours } = useTheme();
-  const { edit, readout } = useOverlay(editor.overlay) ?? {};
+  const edit = useOverlayField(editor.overlay, 'edit');
 
   const paint = useMemo((): Painter => {
     const storedLane = getLane(
@@ -62,7 +62,7 @@ export function CurveLayer({
   return (
     <>
       <TileLayer viewport={viewport} paint={paint} />
-      {readout && <Readout text={readout} />}
+      <Readout overlay={editor.overlay} />
     </>
   );
 }

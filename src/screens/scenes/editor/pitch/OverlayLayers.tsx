@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
-import { useOverlay } from '../../../../components/timeline/overlayStore';
+import { useOverlayField } from '../../../../components/timeline/overlayStore';
 import type { Painter } from '../../../../components/timeline/shapes';
 import { TileLayer } from '../../../../components/timeline/TileLayer';
 import type { Viewport } from '../../../../components/timeline/useAxis';
@@ -14,6 +14,7 @@ import {
 } from './paintRoll';
 import type { RollEditor } from './RollEditor';
 import { getNoteRegion } from './rollGeometry';
+import { usePreviewShift } from './usePreviewShift';
 
 interface Props {
   editor: RollEditor;
@@ -27,9 +28,13 @@ const MAX_HANDLE_NOTE_COUNT = 8;
 /** The selection and the gesture in progress. Each layer is painted again only when its own input changes. */
 export function OverlayLayers({ editor, viewport }: Props): ReactElement {
   const { colours } = useTheme();
-  const { edit, tickShift, rowShift, selection, region, hoveredEdge, readout } =
-    useOverlay(editor.overlay) ?? {};
-  const { cursor } = editor;
+  const { cursor, overlay } = editor;
+  const edit = useOverlayField(overlay, 'edit');
+  const selection = useOverlayField(overlay, 'selection');
+  const region = useOverlayField(overlay, 'region');
+  const hoveredEdge = useOverlayField(overlay, 'hoveredEdge');
+  const tickShift = usePreviewShift(overlay, 'tickShift');
+  const rowShift = usePreviewShift(overlay, 'rowShift');
   const { step } = editor.cellGrid;
   const colour = colours[editor.padId.group];
   const dimmed = edit?.before ?? NO_NOTES;
@@ -99,15 +104,21 @@ export function OverlayLayers({ editor, viewport }: Props): ReactElement {
 
   return (
     <>
-      <TileLayer viewport={viewport} paint={paintSelection} />
       <TileLayer
         viewport={viewport}
-        paint={paintPreview}
+        paint={selected.length + dimmed.length > 0 ? paintSelection : null}
+      />
+      <TileLayer
+        viewport={viewport}
+        paint={edit ? paintPreview : null}
         shiftX={tickShift}
         shiftY={rowShift}
       />
-      <TileLayer viewport={viewport} paint={paintPointer} />
-      {readout && <Readout text={readout} />}
+      <TileLayer
+        viewport={viewport}
+        paint={cursor || region || hoveredEdge ? paintPointer : null}
+      />
+      <Readout overlay={overlay} />
     </>
   );
 }

@@ -1,7 +1,7 @@
-import { useCallback, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../../components/Text';
-import { useOverlay } from '../../../../components/timeline/overlayStore';
+import { useOverlayField } from '../../../../components/timeline/overlayStore';
 import {
   Playhead,
   type PlayheadValue,
@@ -29,6 +29,7 @@ import { makeStyles, SPACE, useTheme } from '../../../../theme';
 import { startVelocityGesture } from './gestures/velocity';
 import type { RollEditor } from './RollEditor';
 import { VELOCITY_AXIS_LENGTH } from './rollGeometry';
+import { usePreviewShift } from './usePreviewShift';
 
 interface Props {
   editor: RollEditor;
@@ -64,6 +65,18 @@ function buildStemsPath(tile: Tile, notes: readonly Note[]): string {
   return path;
 }
 
+/** Null if there are no `notes` to highlight. */
+function useHighlightPainter(
+  notes: readonly Note[] | undefined,
+): Painter | null {
+  const fill = useTheme().colours.text;
+  return useMemo(
+    () =>
+      notes?.length ? tile => [{ d: buildStemsPath(tile, notes), fill }] : null,
+    [notes, fill],
+  );
+}
+
 interface StemLayersProps extends Pick<Props, 'editor' | 'timeline'> {
   viewport: Viewport;
 }
@@ -74,42 +87,29 @@ function StemLayers({
   viewport,
 }: StemLayersProps): ReactElement {
   const { colours } = useTheme();
-  const overlay = useOverlay(editor.overlay);
-  const { notes } = editor;
+  const { notes, overlay } = editor;
+  const edit = useOverlayField(overlay, 'edit');
+  const selection = useOverlayField(overlay, 'selection') ?? editor.selection;
+  const tickShift = usePreviewShift(overlay, 'tickShift');
   const colour = colours[editor.padId.group];
-  const hidden = overlay?.edit?.before;
-  const highlighted =
-    overlay?.edit?.after ?? overlay?.selection ?? editor.selection;
+  const hidden = edit?.before;
 
-  const paintStems = useCallback<Painter>(
-    tile => {
-      const hiddenSet = new Set(hidden);
-      return [
-        ...paintTimeGrid(tile, timeline, colours),
-        {
-          d: buildStemsPath(
-            tile,
-            notes.filter(note => !hiddenSet.has(note)),
-          ),
-          fill: colour,
-        },
-      ];
-    },
-    [notes, hidden, timeline, colours, colour],
-  );
-  const paintHighlighted = useCallback<Painter>(
-    tile => [{ d: buildStemsPath(tile, highlighted), fill: colours.text }],
-    [highlighted, colours],
-  );
+  const paintStems = useMemo((): Painter => {
+    const hiddenSet = new Set(hidden);
+    const shown = notes.filter(note => !hiddenSet.has(note));
+    return tile => [
+      ...paintTimeGrid(tile, timeline, colours),
+      { d: buildStemsPath(tile, shown), fill: colour },
+    ];
+  }, [notes, hidden, timeline, colours, colour]);
+  const paintSelection = useHighlightPainter(selection);
+  const paintPreview = useHighlightPainter(edit?.after);
 
   return (
     <>
       <TileLayer viewport={viewport} paint={paintStems} />
-      <TileLayer
-        viewport={viewport}
-        paint={paintHighlighted}
-        shiftX={overlay?.tickShift}
-      />
+      <TileLayer viewport={viewport} paint={edit ? null : paintSelection} />
+      <TileLayer viewport={viewport} paint={paintPreview} shiftX={tickShift} />
     </>
   );
 }

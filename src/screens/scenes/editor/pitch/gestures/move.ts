@@ -4,6 +4,7 @@ import type {
 } from '../../../../../components/timeline/interaction';
 import { formatTickPosition } from '../../../../../music/notes/editScope';
 import { snapDistance } from '../../../../../music/notes/grid';
+import type { NoteEdit } from '../../../../../music/notes/noteEdit';
 import {
   clampShift,
   getScaleIndex,
@@ -53,6 +54,20 @@ function getStepCount(
   return Math.sign(distance) * Math.ceil(Math.abs(distance));
 }
 
+/** The earliest, latest, lowest and highest of `notes`. They alone limit how far all can move. */
+function listOutermostNotes(notes: readonly Note[]): Note[] {
+  const findMinimum = (getValue: (note: Note) => number): Note =>
+    notes.reduce((minimum, note) =>
+      getValue(note) < getValue(minimum) ? note : minimum,
+    );
+  return [
+    findMinimum(note => note.tick),
+    findMinimum(note => -note.tick),
+    findMinimum(note => note.pitch),
+    findMinimum(note => -note.pitch),
+  ];
+}
+
 /** Drags `notes` in time and pitch by their member `grabbed`. With `isCopy`, the originals stay. */
 export function startMove(
   editor: RollEditor,
@@ -61,15 +76,21 @@ export function startMove(
   origin: Pointer,
   isCopy: boolean,
 ): Interaction {
-  const source = isCopy
-    ? { verb: 'Duplicated', before: [] }
-    : { verb: 'Moved', before: notes };
-  const grabbedIndex = notes.indexOf(grabbed);
+  const { allowedPitches, endTick, signature } = editor;
+  const outermost = listOutermostNotes(notes);
   // Under scale lock the intervals change, so the notes must be painted again.
-  const keepsIntervals = editor.allowedPitches.length === ROW_COUNT;
-  let transposed = notes;
+  const keepsIntervals = allowedPitches.length === ROW_COUNT;
+  let edit: NoteEdit = isCopy
+    ? { verb: 'Duplicated', before: [], after: notes }
+    : { verb: 'Moved', before: notes, after: notes };
+  let { pitch } = grabbed;
   let stepCount = 0;
   let tickShift = 0;
+
+  function transposeSubset(subset: readonly Note[]): readonly Note[] {
+    return transposeNotes(subset, stepCount, allowedPitches);
+  }
+
   return {
     onDrag: pointer => {
       // Measured from the row's centre, so that a grab near its border does not transpose at once.
@@ -77,27 +98,30 @@ export function startMove(
       const nextStepCount = getStepCount(editor, grabbed, { ...pointer, y });
       if (nextStepCount !== stepCount) {
         stepCount = nextStepCount;
-        transposed = transposeNotes(notes, stepCount, editor.allowedPitches);
-        editor.auditionNote(transposed[grabbedIndex].pitch, grabbed.velocity);
+        pitch = transposeSubset([grabbed, ...outermost])[0].pitch;
+        edit = keepsIntervals
+          ? edit
+          : { ...edit, after: transposeSubset(notes) };
+        editor.auditionNote(pitch, grabbed.velocity);
       }
-      tickShift = getTickShift(editor, notes, grabbed, pointer.x - origin.x);
-      const position = formatTickPosition(
-        grabbed.tick + tickShift,
-        editor.signature,
+      tickShift = getTickShift(
+        editor,
+        outermost,
+        grabbed,
+        pointer.x - origin.x,
       );
+      const position = formatTickPosition(grabbed.tick + tickShift, signature);
       editor.overlay.set({
-        edit: { ...source, after: keepsIntervals ? notes : transposed },
-        rowShift: keepsIntervals
-          ? grabbed.pitch - transposed[grabbedIndex].pitch
-          : 0,
+        edit,
+        rowShift: keepsIntervals ? grabbed.pitch - pitch : 0,
         tickShift,
-        readout: `${pitchName(transposed[grabbedIndex].pitch)} · ${position}`,
+        readout: `${pitchName(pitch)} · ${position}`,
       });
     },
     onDrop: () =>
       editor.stageEdit({
-        ...source,
-        after: shiftNotes(transposed, tickShift, editor.endTick),
+        ...edit,
+        after: shiftNotes(transposeSubset(notes), tickShift, endTick),
       }),
     onFinalize: editor.overlay.clear,
   };
