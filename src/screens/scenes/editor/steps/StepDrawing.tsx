@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../../../components/Text';
+import { useOverlayField } from '../../../../components/timeline/overlayStore';
 import { STAGED_DASH } from '../../../../components/timeline/shapes';
 import { padAt } from '../../../../music/pads';
 import { pitchName } from '../../../../music/scales';
 import { useTheme } from '../../../../theme';
-import type { CellBox, CellLayout } from './cellLayout';
-import { buildStepPaths } from './stepPaths';
+import type { CellBox, CellLayout, Rect } from './cellLayout';
+import { buildCellPaths, buildGridPaths, listCells } from './stepPaths';
 import { StepPlayhead } from './StepPlayhead';
 import type { StepEditor } from './StepEditor';
 
@@ -20,7 +21,35 @@ interface Props {
 const MIN_LABELLED_WIDTH = 32;
 const LABEL_BOTTOM_OFFSET = 18.5;
 
-/** Draws the cells of `layout`. It takes no input. */
+interface PitchLabelProps extends Rect {
+  text: string;
+  backgroundColor: string;
+}
+
+const PitchLabel = memo(function PitchLabelView({
+  left,
+  top,
+  width,
+  height,
+  text,
+  backgroundColor,
+}: PitchLabelProps): ReactElement {
+  const position = { left, top: top + height - LABEL_BOTTOM_OFFSET, width };
+  return (
+    <View style={[styles.labelBox, position]}>
+      <Text
+        variant="mono"
+        tone="onAccent"
+        allowFontScaling={false}
+        style={[styles.label, { backgroundColor }]}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+});
+
+/** Draws the cells of `layout`. It takes no input, and is all that renders during a stroke. */
 export function StepDrawing({
   editor,
   layout,
@@ -28,34 +57,38 @@ export function StepDrawing({
 }: Props): ReactElement {
   const { colours } = useTheme();
   const { draft, group } = editor.target;
-  const paths = buildStepPaths(editor, layout, isCompact);
+  const matrix = useOverlayField(editor.overlay, 'matrix') ?? editor.matrix;
+  const cells = listCells(matrix, layout);
+  const storedCells = useMemo(
+    () => listCells(editor.storedMatrix, layout),
+    [editor.storedMatrix, layout],
+  );
+  const gridPaths = useMemo(
+    () => buildGridPaths(editor, layout, isCompact),
+    [editor, layout, isCompact],
+  );
+  const paths = {
+    ...gridPaths,
+    ...buildCellPaths(cells, storedCells, layout, isCompact),
+  };
 
   /** Only a step that plays something other than its pad's root is labelled. */
   function renderPitchLabel(
     { address, rect }: CellBox,
     index: number,
   ): ReactElement | null {
-    const cell = editor.displayedMatrix.getCell(address);
+    const cell = cells[index];
     const { root } = padAt(draft.staged, { group, pad: address.pad });
     if (!cell || cell.voices.every(([note]) => note.pitch === root)) {
       return null;
     }
-    const position = {
-      left: rect.left,
-      top: rect.top + rect.height - LABEL_BOTTOM_OFFSET,
-      width: rect.width,
-    };
     return (
-      <View key={index} style={[styles.labelBox, position]}>
-        <Text
-          variant="mono"
-          tone="onAccent"
-          allowFontScaling={false}
-          style={[styles.label, { backgroundColor: colours[group] }]}
-        >
-          {pitchName(cell.pitch) + (cell.voices.length > 1 ? '+' : '')}
-        </Text>
-      </View>
+      <PitchLabel
+        key={index}
+        {...rect}
+        text={pitchName(cell.pitch) + (cell.voices.length > 1 ? '+' : '')}
+        backgroundColor={colours[group]}
+      />
     );
   }
 

@@ -1,4 +1,5 @@
 import type { DerivedValue } from 'react-native-reanimated';
+import type { OverlayStore } from '../../../../components/timeline/overlayStore';
 import type { StepPage } from '../../../../music/steps/stepGrid';
 import type {
   StepAddress,
@@ -12,13 +13,17 @@ import type { EditorTarget } from '../useEditorTarget';
 
 export type StepTool = 'draw' | 'select';
 
+export interface StepOverlay {
+  /** The staged pattern with the stroke in progress applied. */
+  matrix: StepMatrix;
+}
+
 /** The state and commands that the Steps tab's views share. */
 export interface StepEditor {
   target: EditorTarget;
   /** The staged pattern. */
   matrix: StepMatrix;
-  /** The staged pattern with the stroke in progress applied. */
-  displayedMatrix: StepMatrix;
+  overlay: OverlayStore<StepOverlay>;
   /** The pattern as last read from the unit. */
   storedMatrix: StepMatrix;
   pages: readonly StepPage[];

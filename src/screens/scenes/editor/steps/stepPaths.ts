@@ -4,22 +4,18 @@ import { MAX_VELOCITY } from '../../../../music/limits';
 import {
   isSameAddress,
   type StepCell,
+  type StepMatrix,
 } from '../../../../music/steps/StepMatrix';
 import { TICKS_PER_STEP, ticksPerBeat } from '../../../../music/time';
 import type { CellLayout, Rect } from './cellLayout';
 import type { StepEditor } from './StepEditor';
 
 /** SVG path data, one string for each style. */
-export type StepPaths = Record<
-  | 'evenBeats'
-  | 'oddBeats'
-  | 'hits'
-  | 'offGridMarks'
-  | 'staged'
-  | 'removed'
-  | 'cursor',
-  string
->;
+type GridPaths = Record<'evenBeats' | 'oddBeats' | 'cursor', string>;
+type CellPaths = Record<'hits' | 'offGridMarks' | 'staged' | 'removed', string>;
+
+/** One entry for each box of a layout. Null for an empty step. */
+type LayoutCells = readonly (StepCell | null)[];
 
 const MIN_HIT_HEIGHT_RATIO = 0.35;
 const HIT_GAP = 1.5;
@@ -74,33 +70,49 @@ function buildOffGridPath(
     : `M${area.left + area.width} ${area.top}v${size}l${-size} ${-size}z`;
 }
 
-/** A compact cell is too small to show velocity or the cursor. */
-export function buildStepPaths(
-  editor: StepEditor,
+function getCellFrame(rect: Rect, isCompact: boolean): Rect {
+  return insetRect(rect, isCompact ? 1.25 : 2.5);
+}
+
+export function listCells(matrix: StepMatrix, layout: CellLayout): LayoutCells {
+  return layout.boxes.map(({ address }) => matrix.getCell(address));
+}
+
+/** The paths that a stroke leaves unchanged. A compact cell is too small to show the cursor. */
+export function buildGridPaths(
+  { cursor, page, target }: StepEditor,
   layout: CellLayout,
   isCompact: boolean,
-): StepPaths {
-  const { displayedMatrix, storedMatrix, cursor, page, target } = editor;
+): GridPaths {
   const stepsPerBeat = ticksPerBeat(target.scene.signature) / TICKS_PER_STEP;
-  const paths = {
-    evenBeats: '',
-    oddBeats: '',
-    hits: '',
-    offGridMarks: '',
-    staged: '',
-    removed: '',
-    cursor: '',
-  };
+  const paths = { evenBeats: '', oddBeats: '', cursor: '' };
   for (const { address, rect } of layout.boxes) {
-    const frame = insetRect(rect, isCompact ? 1.25 : 2.5);
-    const area = isCompact ? frame : insetRect(frame, 3);
-    const cell = displayedMatrix.getCell(address);
-    const storedCell = storedMatrix.getCell(address);
     const beatIndex = Math.floor(
       (address.step - page.firstStep) / stepsPerBeat,
     );
-    paths[beatIndex % 2 === 0 ? 'evenBeats' : 'oddBeats'] +=
-      buildBoxPath(frame);
+    paths[beatIndex % 2 === 0 ? 'evenBeats' : 'oddBeats'] += buildBoxPath(
+      getCellFrame(rect, isCompact),
+    );
+    if (!isCompact && isSameAddress(address, cursor)) {
+      paths.cursor = buildBoxPath(insetRect(rect, 0.75));
+    }
+  }
+  return paths;
+}
+
+/** The notes and their staged marks. A compact cell is too small to show velocity. */
+export function buildCellPaths(
+  cells: LayoutCells,
+  storedCells: LayoutCells,
+  layout: CellLayout,
+  isCompact: boolean,
+): CellPaths {
+  const paths = { hits: '', offGridMarks: '', staged: '', removed: '' };
+  layout.boxes.forEach(({ rect }, index) => {
+    const frame = getCellFrame(rect, isCompact);
+    const area = isCompact ? frame : insetRect(frame, 3);
+    const cell = cells[index];
+    const storedCell = storedCells[index];
     if (cell) {
       paths.hits += buildHitsPath(
         cell,
@@ -117,9 +129,6 @@ export function buildStepPaths(
     if (!cell && storedCell) {
       paths.removed += buildBoxPath(insetRect(area, 0.5));
     }
-    if (!isCompact && isSameAddress(address, cursor)) {
-      paths.cursor = buildBoxPath(insetRect(rect, 0.75));
-    }
-  }
+  });
   return paths;
 }

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { OverlayStore } from '../../../../components/timeline/overlayStore';
 import { useAuditionNote } from '../../../../hooks/useAuditionNote';
 import { useStage } from '../../../../hooks/useStage';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
@@ -27,7 +28,7 @@ import { editorMoved } from '../../../../state/editor';
 import type { PadNumber } from '../../../../types/ids';
 import { useActivePad } from '../useActivePad';
 import type { EditorTarget } from '../useEditorTarget';
-import type { StepEditor, StepTool } from './StepEditor';
+import type { StepEditor, StepOverlay, StepTool } from './StepEditor';
 import { usePlayingStep } from './usePlayingStep';
 
 export function useStepEditor(
@@ -49,7 +50,7 @@ export function useStepEditor(
   const playingStep = usePlayingStep(target);
   const [isFollowing, setIsFollowing] = useState(false);
   const [tool, setTool] = useState<StepTool>('draw');
-  const [pendingEdit, setPendingEdit] = useState<Edit | null>(null);
+  const [overlay] = useState(() => new OverlayStore<StepOverlay>());
 
   const stepTarget = { patternId, signature };
   const matrix = buildStepMatrix(draft.staged, stepTarget);
@@ -91,17 +92,21 @@ export function useStepEditor(
   }
 
   function showStroke(stroke: Stroke | null): void {
-    const edit = stroke && planStroke(draft.staged, stepTarget, stroke);
-    setPendingEdit(edit);
-    if (stroke) {
-      setIsFollowing(false);
-      host.haptic();
-      auditionCell(buildEditedMatrix(edit).getCell(stroke.to));
+    if (!stroke) {
+      overlay.clear();
+      return;
     }
+    const editedMatrix = buildEditedMatrix(
+      planStroke(draft.staged, stepTarget, stroke),
+    );
+    overlay.set({ matrix: editedMatrix });
+    setIsFollowing(false);
+    host.haptic();
+    auditionCell(editedMatrix.getCell(stroke.to));
   }
 
   function stageStroke(stroke: Stroke): void {
-    setPendingEdit(null);
+    overlay.clear();
     setCursor(stroke.to);
     stage(project => planStroke(project, stepTarget, stroke));
   }
@@ -131,7 +136,7 @@ export function useStepEditor(
   return {
     target,
     matrix,
-    displayedMatrix: buildEditedMatrix(pendingEdit),
+    overlay,
     storedMatrix: buildStepMatrix(draft.stored, stepTarget),
     pages,
     page: pages.find(page => containsStep(page, cursor.step)) ?? pages[0],
