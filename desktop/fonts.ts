@@ -18,12 +18,18 @@ const SYSTEM_SANS = ['Segoe UI', 'Helvetica Neue', 'Roboto', 'DejaVu Sans']
   .map(name => `local("${name}")`)
   .join();
 
+// No font of ours has ↵. Looking for it in one would fetch the whole file, and lay out all text again.
+const ENTER_KEY_DESCRIPTORS = { unicodeRange: 'U+21B5' };
+
 export function addFonts(): void {
   for (const family of Object.values(FONTS)) {
     const file = FILES[`../assets/fonts/${family}.ttf`];
     // Of two faces in a family, the later is tried first.
     document.fonts.add(new FontFace(family, SYSTEM_SANS));
     document.fonts.add(new FontFace(family, `url("${file}")`));
+    document.fonts.add(
+      new FontFace(family, SYSTEM_SANS, ENTER_KEY_DESCRIPTORS),
+    );
     const subsetFile = SUBSET_FILES[`./fonts/${family}.woff2`];
     if (subsetFile) {
       document.fonts.add(

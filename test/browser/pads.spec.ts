@@ -91,6 +91,18 @@ test('a pad dragged to another group moves there', async ({
   expect(sampler.pad(1, { group: 'B', pad: 5 }).slot).toBe(slot);
 });
 
+test('a drag from the edge of a pad moves that pad, not its neighbour', async ({
+  page,
+}) => {
+  await dragPointer(
+    page,
+    await getPoint(getPad(page, 'A2'), 0.03, 0.9),
+    await getPoint(getPad(page, 'A1'), 0.5, 0.9),
+  );
+  await pressButton(page, /^(Move|Swap)$/);
+  await expect(page.getByText('Moved pad A2 to A1')).toBeVisible();
+});
+
 test('a group captured as a kit loads onto another group', async ({
   page,
   isMobile,

@@ -1,16 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useHost } from '../../hooks/useWorkflows';
 import type { DragSession } from './DragSession';
+import type { Point } from './gridGeometry';
 
 /** How a finger starts the drag without blocking the scroll view around it. A mouse starts it by moving. */
 type Activation = 'immediate' | 'longPress' | 'horizontal' | 'vertical';
 
 interface Props<Item> {
   session: DragSession<Item>;
-  item: Item;
+  /** Called when a drag starts, with the point in this view at which the press began. */
+  getItem: (origin: Point) => Item;
   /** The item's index, if it is a cell of the drop zone. */
   sourceIndex?: number;
   activation: Activation;
@@ -34,7 +36,7 @@ const TOUCH_ACTIONS = {
 
 export function DragSource<Item>({
   session,
-  item,
+  getItem,
   sourceIndex,
   activation,
   style,
@@ -43,10 +45,15 @@ export function DragSource<Item>({
   const host = useHost();
   const { pointer } = session;
   const mode = host.deviceClass === 'desktop' ? 'immediate' : activation;
+  const originRef = useRef<Point>({ x: 0, y: 0 });
+
+  function handleBegin(x: number, y: number): void {
+    originRef.current = { x, y };
+  }
 
   function handleStart(): void {
     host.haptic();
-    session.start(item, sourceIndex ?? null);
+    session.start(getItem(originRef.current), sourceIndex ?? null);
   }
 
   function handleEnd(x: number, y: number, isCancelled: boolean): void {
@@ -58,6 +65,11 @@ export function DragSource<Item>({
     activateAfterLongPress: mode === 'longPress' ? LONG_PRESS_MS : undefined,
     activeOffsetX: mode === 'horizontal' ? ACTIVE_OFFSETS : undefined,
     activeOffsetY: mode === 'vertical' ? ACTIVE_OFFSETS : undefined,
+    maxPointers: 1,
+    onBegin: ({ x, y }) => {
+      'worklet';
+      scheduleOnRN(handleBegin, x, y);
+    },
     onActivate: ({ absoluteX, absoluteY }) => {
       'worklet';
       pointer.set({ x: absoluteX, y: absoluteY });

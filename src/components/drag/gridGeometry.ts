@@ -27,6 +27,17 @@ export function getCellOrigin(
   };
 }
 
+/** The cell that contains `point`, or the nearest one if `point` is outside the grid. */
+export function getCellIndex(
+  { itemCount, columnCount, cellWidth, cellHeight }: GridGeometry,
+  point: Point,
+): number {
+  const lastRow = Math.ceil(itemCount / columnCount) - 1;
+  const row = clamp(Math.floor(point.y / cellHeight), 0, lastRow);
+  const column = clamp(Math.floor(point.x / cellWidth), 0, columnCount - 1);
+  return Math.min(row * columnCount + column, itemCount - 1);
+}
+
 /** The gap nearest to `point`, in content coordinates: from 0, before the first item, to `itemCount`. */
 export function getInsertionIndex(
   { itemCount, columnCount, cellWidth, cellHeight }: GridGeometry,

@@ -1,17 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
-import { useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FooterBar } from '../../components/FooterBar';
 import { IconButton } from '../../components/IconButton';
 import { useFocusedDraft } from '../../hooks/useFocusedDraft';
 import { useLayout } from '../../hooks/useLayout';
-import { useProjectRecord } from '../../hooks/useProject';
+import { useProjectRecord, useProjectSounds } from '../../hooks/useProject';
 import { useUnitPadEvents } from '../../hooks/useUnitPadEvents';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import type { Draft } from '../../music/edits/draft';
 import { padName } from '../../music/pads';
 import { PADS_JOB } from '../../state/pads/changeUnitPads';
+import type { SoundInfos } from '../../state/sounds';
 import type { ProjectRecord } from '../../storage/ProjectStore';
 import { SPACE } from '../../theme';
 import { SOURCE_PROJECT_NUMBER } from '../../workflows/kits/kitSources';
@@ -34,10 +35,18 @@ interface Props {
   draft: Draft;
 }
 
-function ProjectPads({ record, draft }: Props): ReactElement {
+interface ViewProps extends Props {
+  soundInfos: SoundInfos;
+}
+
+function ProjectPadsView({
+  record,
+  draft,
+  soundInfos,
+}: ViewProps): ReactElement {
   const [upload, setUpload] = useState<PadUpload | null>(null);
   const [isCapturing, setIsCapturing] = useState(false);
-  const bank = useProjectBank(record, draft, setUpload);
+  const bank = useProjectBank(record, draft, soundInfos, setUpload);
   const editor = usePadEditor(bank, useLayout().size === 'desktop');
   const { home } = record;
   useUnitPadEvents(home, editor.selection.followPad);
@@ -102,6 +111,14 @@ function ProjectPads({ record, draft }: Props): ReactElement {
       )}
     </Screen>
   );
+}
+
+const MemoizedPadsView = memo(ProjectPadsView);
+
+function ProjectPads(props: Props): ReactElement {
+  // Each tile subscribes to its own sound, so the names need not wait for a render of the screen.
+  const soundInfos = useDeferredValue(useProjectSounds());
+  return <MemoizedPadsView {...props} soundInfos={soundInfos} />;
 }
 
 export function PadsScreen(): ReactElement {

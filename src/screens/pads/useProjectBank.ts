@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useAuditionNote } from '../../hooks/useAuditionNote';
-import { useProjectSounds } from '../../hooks/useProject';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import type { Draft } from '../../music/edits/draft';
@@ -52,11 +51,11 @@ function getBlockedReason(
 export function useProjectBank(
   record: ProjectRecord,
   draft: Draft,
+  soundInfos: PadBank['soundInfos'],
   onUploadNeeded: (upload: PadUpload) => void,
 ): PadBank {
   const dispatch = useAppDispatch();
   const context = useWorkflows();
-  const soundInfos = useProjectSounds();
   const auditionNote = useAuditionNote();
   const { id, home, sounds, model, firmware } = record;
   const blockedReason = useAppSelector(state =>

@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DragPreview } from '../../../components/drag/DragPreview';
 import { Text } from '../../../components/Text';
@@ -7,13 +7,14 @@ import { useLayout } from '../../../hooks/useLayout';
 import { useSize } from '../../../hooks/useSize';
 import { clamp } from '../../../music/limits';
 import { listFields } from '../../../music/padEdits/padUpdates';
-import { ALL_PADS, padAt, padName } from '../../../music/pads';
+import { padAt, padName } from '../../../music/pads';
 import { SPACE } from '../../../theme';
 import type { PadId } from '../../../types/ids';
 import { supportsEffects } from '../../../workflows/pads/padEffects';
 import { getBankSoundName } from '../describePad';
 import type { PadEditor } from '../usePadEditor';
 import { GroupOverview } from './GroupOverview';
+import { PAD_ROW_COUNT, PadGrid } from './PadGrid';
 import { PadTile } from './PadTile';
 import { SelectionBar } from './SelectionBar';
 import { usePadDrag } from './usePadDrag';
@@ -43,10 +44,14 @@ function getColumnCount(width: number, groupCount: number): number {
 export function PadBoard({ editor, header }: Props): ReactElement {
   const { bank, selection } = editor;
   const handlePress = usePadPress(editor);
-  const { width, height, onLayout } = useSize();
+  // The width arranges the header, which sets the scroller's height. They are measured in that order, so the tiles render once.
+  const { width, onLayout: onBoardLayout } = useSize();
+  const scroller = useSize();
+  // The tiles mount in time slices, between which the link can request the names of their sounds.
+  const height = useDeferredValue(scroller.height);
   const drag = usePadDrag(editor);
 
-  const columnCount = getColumnCount(width, bank.groups.length);
+  const columnCount = getColumnCount(width + 2 * SPACE.xs, bank.groups.length);
   const isWide = columnCount > 1;
   // A short window has room for one more row of pads without it.
   const scrollsHeader = useLayout().short && isWide;
@@ -55,7 +60,7 @@ export function PadBoard({ editor, header }: Props): ReactElement {
     (height - SPACE.xs) / (groups.length / columnCount) -
     (isWide ? CAPTION_HEIGHT : 0);
   const tileHeight = clamp(
-    Math.floor(groupHeight / 4) - SPACE.s,
+    Math.floor(groupHeight / PAD_ROW_COUNT) - SPACE.s,
     MIN_TILE_HEIGHT,
     MAX_TILE_HEIGHT,
   );
@@ -70,7 +75,6 @@ export function PadBoard({ editor, header }: Props): ReactElement {
         key={id.pad}
         id={id}
         pad={pad}
-        info={bank.soundInfos[pad.slot]}
         owner={bank.owner}
         height={tileHeight}
         isSelected={selection.pads.includes(id)}
@@ -93,40 +97,46 @@ export function PadBoard({ editor, header }: Props): ReactElement {
   );
 
   return (
-    <View style={styles.board}>
+    <View onLayout={onBoardLayout} style={styles.board}>
       {!scrollsHeader && controls}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        onLayout={onLayout}
-        style={isWide ? styles.wideScroller : styles.scroller}
-        contentContainerStyle={styles.wrap}
-      >
-        {scrollsHeader && <View style={styles.scrolledHeader}>{controls}</View>}
-        {width > 0 &&
-          groups.map((group, index) => (
-            // Keyed by index, so that a tile being dragged stays mounted when another group is shown.
-            <View
-              key={index}
-              role="group"
-              aria-label={`Group ${group} pads`}
-              style={[
-                { width: `${100 / columnCount}%` },
-                isWide && styles.wideGroup,
-              ]}
-            >
-              {isWide && (
-                <Text
-                  variant="caption"
-                  tone={group}
-                  style={styles.caption}
-                >{`Group ${group}`}</Text>
-              )}
-              <View style={styles.wrap}>
-                {ALL_PADS.filter(id => id.group === group).map(renderTile)}
+      {width > 0 && (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          onLayout={scroller.onLayout}
+          style={isWide ? styles.wideScroller : styles.scroller}
+          contentContainerStyle={styles.wrap}
+        >
+          {scrollsHeader && (
+            <View style={styles.scrolledHeader}>{controls}</View>
+          )}
+          {height > 0 &&
+            groups.map((group, index) => (
+              // Keyed by index, so that a tile being dragged stays mounted when another group is shown.
+              <View
+                key={index}
+                role="group"
+                aria-label={`Group ${group} pads`}
+                style={[
+                  { width: `${100 / columnCount}%` },
+                  isWide && styles.wideGroup,
+                ]}
+              >
+                {isWide && (
+                  <Text
+                    variant="caption"
+                    tone={group}
+                    style={styles.caption}
+                  >{`Group ${group}`}</Text>
+                )}
+                <PadGrid
+                  group={group}
+                  session={drag.session}
+                  renderTile={renderTile}
+                />
               </View>
-            </View>
-          ))}
-      </ScrollView>
+            ))}
+        </ScrollView>
+      )}
       <DragPreview
         session={drag.session}
         renderItem={id => (

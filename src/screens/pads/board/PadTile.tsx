@@ -4,27 +4,24 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { DragSource } from '../../../components/drag/DragSource';
 import { Icon } from '../../../components/Icon';
 import { spokenName } from '../../../components/spokenName';
 import { Text } from '../../../components/Text';
-import { Waveform } from '../../../components/Waveform';
 import { getPadIndex, isSupertone, padKey, padName } from '../../../music/pads';
 import type { Pad } from '../../../music/project';
-import type { SoundInfo } from '../../../music/sound';
 import { makeStyles, SPACE, withAlpha } from '../../../theme';
 import type { PadId } from '../../../types/ids';
 import { formatPadLength, formatSoundName } from '../describePad';
 import { EFFECT_LABELS } from '../effects/effectLabels';
 import { useActiveEffects } from '../effects/useActiveEffects';
 import type { PadBank } from '../PadBank';
-import { usePadPeaks } from '../usePadPeaks';
+import { usePadSoundInfo } from '../usePadSoundInfo';
+import { PadThumbnail } from './PadThumbnail';
 import type { PadDrag } from './usePadDrag';
 
 interface Props {
   id: PadId;
   pad: Pad;
-  info: SoundInfo | undefined;
   owner: PadBank['owner'];
   height: number;
   isSelected: boolean;
@@ -43,7 +40,6 @@ const TEXT_HEIGHT = 40;
 function PadTileView({
   id,
   pad,
-  info,
   owner,
   height,
   isSelected,
@@ -59,7 +55,7 @@ function PadTileView({
     session.subscribe,
     () => session.getState()?.dropIndex === dropIndex,
   );
-  const peaks = usePadPeaks(owner, pad.slot);
+  const info = usePadSoundInfo(owner, pad.slot);
   const effects = useActiveEffects(owner.home, canHaveEffects ? [id] : []);
   const isEmpty = pad.slot === 0;
   const name = formatSoundName(pad, info);
@@ -74,12 +70,7 @@ function PadTileView({
   );
 
   return (
-    <DragSource
-      session={session}
-      item={id}
-      activation="longPress"
-      style={styles.cell}
-    >
+    <View style={styles.cell}>
       <Card
         ref={dropZone.createTargetRef(dropIndex)}
         label={label}
@@ -109,21 +100,18 @@ function PadTileView({
             {length}
           </Text>
         </View>
-        {peaks.length > 0 ? (
-          <Waveform
-            peaks={peaks}
-            height={height - TEXT_HEIGHT - 3 * padding}
-            tone={effects.includes('mute') ? 'soft' : id.group}
-          />
-        ) : (
-          <View style={styles.placeholder}>
-            {info && <View style={styles.baseline} />}
-            {isEmpty && <Icon icon={Plus} tone="soft" size={18} />}
-            {isSupertone(pad) && (
-              <Icon icon={AudioWaveform} tone={id.group} size={18} />
-            )}
-          </View>
-        )}
+        <PadThumbnail
+          owner={owner}
+          slot={pad.slot}
+          height={height - TEXT_HEIGHT - 3 * padding}
+          tone={effects.includes('mute') ? 'soft' : id.group}
+        >
+          {info && <View style={styles.baseline} />}
+          {isEmpty && <Icon icon={Plus} tone="soft" size={18} />}
+          {isSupertone(pad) && (
+            <Icon icon={AudioWaveform} tone={id.group} size={18} />
+          )}
+        </PadThumbnail>
         <View style={styles.row}>
           <Text
             variant="small"
@@ -143,7 +131,7 @@ function PadTileView({
           ))}
         </View>
       </Card>
-    </DragSource>
+    </View>
   );
 }
 
@@ -168,5 +156,4 @@ const useStyles = makeStyles(({ colours }) => ({
   length: { flex: 1, textAlign: 'right' },
   name: { flex: 1 },
   baseline: { alignSelf: 'stretch', height: 2, backgroundColor: colours.line },
-  placeholder: { alignItems: 'center' },
 }));

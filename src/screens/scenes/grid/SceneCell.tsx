@@ -64,7 +64,7 @@ export const SceneCell = memo(function DraggableSceneCard({
   return (
     <DragSource
       session={session}
-      item={sceneNumber}
+      getItem={() => sceneNumber}
       sourceIndex={sceneNumber - 1}
       activation="longPress"
       style={styles.cell}

@@ -41,7 +41,7 @@ export const PositionRow = memo(function DraggablePosition({
     sceneNumber: getPositions(draft.staged)[index],
     positionIndex: index,
   };
-  const source = { session, item, sourceIndex: index };
+  const source = { session, getItem: () => item, sourceIndex: index };
 
   function handlePress(): void {
     if (!session.shouldIgnorePress()) {

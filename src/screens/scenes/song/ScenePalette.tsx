@@ -62,7 +62,7 @@ export const ScenePalette = memo(function SceneList({
     return (
       <DragSource
         session={session}
-        item={{ sceneNumber, positionIndex: null }}
+        getItem={() => ({ sceneNumber, positionIndex: null })}
         activation={horizontal ? 'vertical' : 'horizontal'}
         style={cellStyle}
       >
