@@ -22,9 +22,11 @@ function getHitTicks(firstTick: Ticks, hitCount: number): Ticks[] {
 /** The longest voice that starts with the first of `notes`. */
 function findFirstVoice(notes: readonly Note[]): Voice {
   const [first] = notes;
-  for (let hitCount = MAX_RATCHET; hitCount > 1; hitCount--) {
+  const candidates = notes.filter(note => note.pitch === first.pitch);
+  const maxHitCount = Math.min(MAX_RATCHET, candidates.length);
+  for (let hitCount = maxHitCount; hitCount > 1; hitCount--) {
     const hits = getHitTicks(first.tick, hitCount).map(tick =>
-      notes.find(note => note.tick === tick && note.pitch === first.pitch),
+      candidates.find(note => note.tick === tick),
     );
     if (hits.every(hit => hit !== undefined)) {
       return hits;
