@@ -12,13 +12,13 @@ import { startOfflineApp } from '../support/backups/library';
 import { noiseSound } from '../support/backups/sounds';
 import { createPlayContents, listNoteOns } from '../support/play/playProject';
 import { padsWith, projectWith } from '../support/projects/builders';
-import { layOutAllViews } from '../support/screens/layOutAllViews';
+import { layOutPadBoard } from '../support/screens/layOutAllViews';
 import { flushApp, renderApp } from '../support/screens/renderApp';
 
 async function pressControl(app: TestApp, label: string | RegExp) {
   fireEvent.press(screen.getAllByLabelText(label).at(-1)!);
   await flushApp(app);
-  layOutAllViews(358, 480);
+  layOutPadBoard();
   await flushApp(app);
 }
 

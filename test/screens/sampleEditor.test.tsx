@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { connectEditorApp } from '../logic/sampleEditor/scenario';
 import type { TestApp } from '../support/app/TestApp';
-import { layOutAllViews } from '../support/screens/layOutAllViews';
+import { layOutPadBoard } from '../support/screens/layOutAllViews';
 import { flushApp, renderApp } from '../support/screens/renderApp';
 
 const RENDER_TIMEOUT_MS = 20_000;
@@ -10,7 +10,7 @@ async function pressControls(app: TestApp, ...labels: (string | RegExp)[]) {
   for (const label of labels) {
     fireEvent.press(screen.getAllByLabelText(label).at(-1)!);
     await flushApp(app);
-    layOutAllViews(358, 480);
+    layOutPadBoard();
   }
 }
 

@@ -12,3 +12,9 @@ export function layOutAllViews(width: number, height: number) {
     });
   }
 }
+
+/** Lays out a phone screen in two passes, because the pads' scroller mounts once their board has a width. */
+export function layOutPadBoard() {
+  layOutAllViews(358, 480);
+  layOutAllViews(358, 480);
+}

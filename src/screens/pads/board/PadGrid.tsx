@@ -6,13 +6,14 @@ import {
   getCellIndex,
   type Point,
 } from '../../../components/drag/gridGeometry';
+import { numbersUpTo } from '../../../music/limits';
 import { ALL_PADS } from '../../../music/pads';
 import type { Group, PadId } from '../../../types/ids';
 
 interface Props {
   group: Group;
   session: DragSession<PadId>;
-  /** Each tile must be a third as wide as the grid, and as high as the others. */
+  /** The tiles must fill their row, and all have the same size. */
   renderTile: (id: PadId) => ReactElement;
 }
 
@@ -41,14 +42,19 @@ export function PadGrid({ group, session, renderTile }: Props): ReactElement {
         onLayout={({ nativeEvent }) => {
           sizeRef.current = nativeEvent.layout;
         }}
-        style={styles.grid}
       >
-        {pads.map(renderTile)}
+        {numbersUpTo(PAD_ROW_COUNT).map(row => (
+          <View key={row} style={styles.row}>
+            {pads
+              .slice((row - 1) * COLUMN_COUNT, row * COLUMN_COUNT)
+              .map(renderTile)}
+          </View>
+        ))}
       </View>
     </DragSource>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { flexDirection: 'row' },
 });

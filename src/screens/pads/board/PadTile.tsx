@@ -70,76 +70,75 @@ function PadTileView({
   );
 
   return (
-    <View style={styles.cell}>
-      <Card
-        ref={dropZone.createTargetRef(dropIndex)}
-        label={label}
-        padding="none"
-        variant={isEmpty ? 'dashed' : 'card'}
-        selected={isSelected}
-        onPress={() => !session.shouldIgnorePress() && onPress(id)}
-        style={[
-          styles.tile,
-          { minHeight: height, paddingVertical: padding },
-          isEmpty && !isSelected && styles.empty,
-          isEdited && styles.edited,
-          isDropTarget && styles.dropTarget,
-        ]}
-      >
-        <View style={styles.row}>
-          <Text variant="strong" tone={isEmpty ? 'soft' : id.group}>
-            {padKey(id.pad)}
-          </Text>
-          {isSelected && <Icon icon={Check} tone="accent" size={14} />}
-          <Text
-            variant="mono"
-            tone="soft"
-            numberOfLines={1}
-            style={styles.length}
-          >
-            {length}
-          </Text>
-        </View>
-        <PadThumbnail
-          owner={owner}
-          slot={pad.slot}
-          height={height - TEXT_HEIGHT - 3 * padding}
-          tone={effects.includes('mute') ? 'soft' : id.group}
+    <Card
+      ref={dropZone.createTargetRef(dropIndex)}
+      label={label}
+      padding="none"
+      variant={isEmpty ? 'dashed' : 'card'}
+      selected={isSelected}
+      onPress={() => !session.shouldIgnorePress() && onPress(id)}
+      style={[
+        styles.tile,
+        { minHeight: height, paddingVertical: padding },
+        isEmpty && !isSelected && styles.empty,
+        isEdited && styles.edited,
+        isDropTarget && styles.dropTarget,
+      ]}
+    >
+      <View style={styles.row}>
+        <Text variant="strong" tone={isEmpty ? 'soft' : id.group}>
+          {padKey(id.pad)}
+        </Text>
+        {isSelected && <Icon icon={Check} tone="accent" size={14} />}
+        <Text
+          variant="mono"
+          tone="soft"
+          numberOfLines={1}
+          style={styles.length}
         >
-          {info && <View style={styles.baseline} />}
-          {isEmpty && <Icon icon={Plus} tone="soft" size={18} />}
-          {isSupertone(pad) && (
-            <Icon icon={AudioWaveform} tone={id.group} size={18} />
-          )}
-        </PadThumbnail>
-        <View style={styles.row}>
-          <Text
-            variant="small"
-            tone={info || isSupertone(pad) ? 'text' : 'soft'}
-            numberOfLines={1}
-            style={styles.name}
-          >
-            {isEmpty ? ' ' : name}
-          </Text>
-          {effects.map(effect => (
-            <Icon
-              key={effect}
-              icon={EFFECT_LABELS[effect].icon}
-              tone="accent"
-              size={14}
-            />
-          ))}
-        </View>
-      </Card>
-    </View>
+          {length}
+        </Text>
+      </View>
+      <PadThumbnail
+        owner={owner}
+        slot={pad.slot}
+        height={height - TEXT_HEIGHT - 3 * padding}
+        tone={effects.includes('mute') ? 'soft' : id.group}
+      >
+        {info && <View style={styles.baseline} />}
+        {isEmpty && <Icon icon={Plus} tone="soft" size={18} />}
+        {isSupertone(pad) && (
+          <Icon icon={AudioWaveform} tone={id.group} size={18} />
+        )}
+      </PadThumbnail>
+      <View style={styles.row}>
+        <Text
+          variant="small"
+          tone={info || isSupertone(pad) ? 'text' : 'soft'}
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {isEmpty ? ' ' : name}
+        </Text>
+        {effects.map(effect => (
+          <Icon
+            key={effect}
+            icon={EFFECT_LABELS[effect].icon}
+            tone="accent"
+            size={14}
+          />
+        ))}
+      </View>
+    </Card>
   );
 }
 
 export const PadTile = memo(PadTileView);
 
 const useStyles = makeStyles(({ colours }) => ({
-  cell: { width: '33.33%', padding: SPACE.xs },
   tile: {
+    flex: 1,
+    margin: SPACE.xs,
     alignItems: 'stretch',
     justifyContent: 'space-between',
     paddingHorizontal: 10,
