@@ -8,13 +8,14 @@ export class RecordCollection<Value extends { id: string }> {
     [id: string, record: Value | null]
   >();
   private readonly writeQueue = new Turns();
+  private recordList: readonly Value[] | null = null;
   /** `record` is null after a removal. */
   readonly onChange = this.changes.add;
 
   private constructor(
     private readonly records: Records,
     private readonly table: Table<Value>,
-    private values: readonly Value[],
+    private readonly recordsById: Map<string, Value>,
   ) {}
 
   static async open<Value extends { id: string }>(
@@ -25,14 +26,19 @@ export class RecordCollection<Value extends { id: string }> {
       ...definition,
       idOf: value => value.id,
     });
-    return new RecordCollection(records, table, await table.all());
+    const values = await table.all();
+    const recordsById = new Map(values.map(value => [value.id, value]));
+    return new RecordCollection(records, table, recordsById);
   }
 
   /** Returns the same array until the next change. */
-  readonly listRecords = (): readonly Value[] => this.values;
+  readonly listRecords = (): readonly Value[] => {
+    this.recordList ??= [...this.recordsById.values()];
+    return this.recordList;
+  };
 
   findRecord(id: string): Value | null {
-    return this.values.find(value => value.id === id) ?? null;
+    return this.recordsById.get(id) ?? null;
   }
 
   saveRecord(record: Value): Promise<void> {
@@ -72,8 +78,11 @@ export class RecordCollection<Value extends { id: string }> {
     await this.records.write([
       record ? this.table.put(record) : this.table.remove(id),
     ]);
-    const others = this.values.filter(value => value.id !== id);
-    this.values = record ? [...others, record] : others;
+    this.recordsById.delete(id);
+    if (record) {
+      this.recordsById.set(id, record);
+    }
+    this.recordList = null;
     this.changes.emit(id, record);
   }
 }
