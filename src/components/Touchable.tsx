@@ -1,5 +1,12 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  Dimensions,
   Pressable,
   StyleSheet,
   View,
@@ -72,6 +79,16 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const styles = useStyles();
   const [hovered, setHovered] = useState(false);
+
+  // A resize moves the control away from a resting pointer without a pointer event.
+  useEffect(() => {
+    if (hovered) {
+      const subscription = Dimensions.addEventListener('change', () =>
+        setHovered(false),
+      );
+      return () => subscription.remove();
+    }
+  }, [hovered]);
 
   // Pressable takes Enter for every role, but Space only for buttons.
   function handleKey(event: ViewKeyEvent): void {

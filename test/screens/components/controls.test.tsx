@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components/Button';
 import { Checkbox } from '../../../src/components/Checkbox';
 import { Dropdown } from '../../../src/components/Dropdown';
@@ -9,6 +9,7 @@ import { Stepper } from '../../../src/components/Stepper';
 import { Switch } from '../../../src/components/Switch';
 import { TextField } from '../../../src/components/TextField';
 import { keyDown, renderInFrame } from '../../support/screens/render';
+import { setWindow } from '../../support/screens/window';
 
 const OPTIONS = [
   { value: 0, label: 'Off' },
@@ -27,6 +28,20 @@ test.each([
   renderInFrame(<Button label="Commit" onPress={changed} {...state} />);
   fireEvent.press(screen.getByRole('button', { name: 'Commit', ...state }));
   expect(changed).toHaveBeenCalledTimes(times);
+});
+
+test('a resize clears the hover highlight', () => {
+  renderInFrame(<Button label="Commit" onPress={changed} />);
+  const getMarkup = () => JSON.stringify(screen.toJSON());
+  const restingMarkup = getMarkup();
+  fireEvent(screen.getByRole('button'), 'pointerEnter', {
+    nativeEvent: { pointerType: 'mouse' },
+  });
+  expect(getMarkup()).not.toBe(restingMarkup);
+
+  act(() => setWindow('desktop'));
+
+  expect(getMarkup()).toBe(restingMarkup);
 });
 
 test('segments are chosen by touch and by the arrow keys, which wrap', () => {
