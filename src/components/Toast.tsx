@@ -12,6 +12,8 @@ import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   message: string;
+  /** When the timeout began, since the epoch. Defaults to the time of mounting. */
+  shownTime?: Milliseconds;
   isError?: boolean;
   /** Such as Undo. Its handler must dismiss the toast; `onDismiss` is not called. */
   action?: Action;
@@ -20,10 +22,12 @@ interface Props {
 
 const TIME_TO_READ: Milliseconds = 5000;
 const TIME_TO_ACT: Milliseconds = 10000;
+const MIN_TIMEOUT: Milliseconds = 1000;
 
 /** A passing message, which waits while it has the pointer or the focus. Give each new one a new `key`. */
 export function Toast({
   message,
+  shownTime,
   isError = false,
   action,
   onDismiss,
@@ -36,10 +40,14 @@ export function Toast({
 
   useEffect(() => {
     if (!held) {
-      const timer = setTimeout(() => expire(), lifetime);
+      const age = shownTime === undefined ? 0 : Date.now() - shownTime;
+      const timer = setTimeout(
+        () => expire(),
+        Math.max(lifetime - age, MIN_TIMEOUT),
+      );
       return () => clearTimeout(timer);
     }
-  }, [held, lifetime, message]);
+  }, [held, lifetime, message, shownTime]);
 
   return (
     <View

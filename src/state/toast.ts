@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { toFailure } from '../types/errors';
+import type { Milliseconds } from '../types/units';
 import type { Thunk } from './store';
 
 export interface ToastMessage {
@@ -12,18 +13,25 @@ interface ToastState {
   /** Counts up, so that the same words shown twice are two toasts. */
   id: number;
   shown: ToastMessage | null;
+  /** Since the epoch. Each screen mounts its own toast, which must not restart the timeout. */
+  shownTime: Milliseconds;
 }
 
-const initialState: ToastState = { id: 0, shown: null };
+const initialState: ToastState = { id: 0, shown: null, shownTime: 0 };
 
 export const toastSlice = createSlice({
   name: 'toast',
   initialState,
   reducers: {
-    toastShown: (state, { payload }: PayloadAction<ToastMessage>) => ({
-      id: state.id + 1,
-      shown: payload,
-    }),
+    toastShown: {
+      prepare: (shown: ToastMessage) => ({
+        payload: { shown, shownTime: Date.now() },
+      }),
+      reducer: (state, { payload }: PayloadAction<Omit<ToastState, 'id'>>) => ({
+        id: state.id + 1,
+        ...payload,
+      }),
+    },
     toastDismissed: state => ({ ...state, shown: null }),
   },
 });

@@ -5,7 +5,11 @@ import { toastDismissed, undoFromToast } from '../../state/toast';
 
 export function CurrentToast(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const { id: toastId, shown: toast } = useAppSelector(state => state.toast);
+  const {
+    id: toastId,
+    shown: toast,
+    shownTime,
+  } = useAppSelector(state => state.toast);
   const undoAction = {
     label: 'Undo',
     onPress: () => dispatch(undoFromToast()),
@@ -15,6 +19,7 @@ export function CurrentToast(): ReactElement | null {
       <Toast
         key={toastId}
         message={toast.message}
+        shownTime={shownTime}
         isError={toast.tone === 'bad'}
         action={toast.canUndo ? undoAction : undefined}
         onDismiss={() => dispatch(toastDismissed())}

@@ -90,6 +90,18 @@ test('a toast goes by itself, but not from under the pointer', () => {
   expect(calls).toEqual(['dismiss']);
 });
 
+test('a toast that another screen has shown keeps its timeout', () => {
+  renderInFrame(
+    <Toast
+      message="Saved"
+      shownTime={Date.now() - 3000}
+      onDismiss={record('dismiss')}
+    />,
+  );
+  act(() => jest.advanceTimersByTime(2000));
+  expect(calls).toEqual(['dismiss']);
+});
+
 test('a screen that fails can be left or tried again', () => {
   const logged = jest.spyOn(console, 'error').mockImplementation();
   let broken = true;
