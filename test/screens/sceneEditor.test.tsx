@@ -118,6 +118,20 @@ test('Keep the unit’s drops the staged side of a conflict', async () => {
   expect(app.record.notWritten).toBeNull();
 });
 
+test('a take under a staged Double is named, and Keep both keeps it', async () => {
+  const app = await openEditor(await TestApp.connected());
+  await pressKey(app, 'Enter');
+  await pressControls(app, 'Commit', '2 bars', 'Double', 'Close');
+  app.sampler.record('A', 1, [{ tick: 200, pad: 3 }]);
+  await pressControls(app, 'Commit', 'Compare');
+  expect(screen.getByText('The unit has 1 new note in A01')).toBeOnTheScreen();
+
+  await pressControls(app, 'Keep both', 'Close', 'Commit');
+
+  const ticks = app.sampler.storedNotes(1, 'A', 1).map(({ tick }) => tick);
+  expect(ticks).toEqual([0, 200, 768, 968]);
+});
+
 test('Earlier versions brings back what a commit replaced', async () => {
   const app = await openEditor(await appWithBeat());
   await pressKey(app, 'Enter');

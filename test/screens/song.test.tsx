@@ -2,16 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { appWithBeat } from '../logic/commit/scenario';
 import { TestApp } from '../support/app/TestApp';
 import { oldFormArchive } from '../support/projects/builders';
-import { flushApp, renderApp } from '../support/screens/renderApp';
-
-async function pressControl(app: TestApp, label: string | RegExp) {
-  fireEvent.press(screen.getByLabelText(label));
-  await flushApp(app);
-}
+import { pressControls } from '../support/screens/editorActions';
+import { renderApp } from '../support/screens/renderApp';
 
 async function openScenesTab(app: TestApp) {
   await renderApp(app);
-  await pressControl(app, 'Scenes');
+  await pressControls(app, 'Scenes');
   return app;
 }
 
@@ -26,20 +22,20 @@ test('without a unit or a stored project, Scenes asks for a device', async () =>
 
 test('a renamed project shows its name in the chooser', async () => {
   const app = await openScenesTab(await appWithBeat());
-  await pressControl(app, 'More for this project');
-  await pressControl(app, 'Rename');
+  await pressControls(app, 'More for this project');
+  await pressControls(app, 'Rename');
   fireEvent.changeText(screen.getByLabelText('Name'), ' Night bus ');
 
-  await pressControl(app, 'Save');
+  await pressControls(app, 'Save');
 
   expect(screen.getByText('Project 1 · Night bus')).toBeOnTheScreen();
 });
 
 test('the Song editor duplicates the position that it was opened on', async () => {
   const app = await openScenesTab(await appWithBeat());
-  await pressControl(app, /^Position 1,/);
+  await pressControls(app, /^Position 1,/);
 
-  await pressControl(app, 'Duplicate');
+  await pressControls(app, 'Duplicate');
 
   expect(app.draft.staged.song).toEqual([1, 1]);
 });
@@ -50,7 +46,35 @@ test('the Song editor says when the unit has no songs', async () => {
     await TestApp.connected({ model: 'ep1320', contents }),
   );
 
-  await pressControl(app, 'Edit song');
+  await pressControls(app, 'Edit song');
 
   expect(screen.getByText(/the song stays in Padloft/)).toBeOnTheScreen();
+});
+
+describe('the notice of a committed song', () => {
+  async function commitLongerSong() {
+    const app = await openScenesTab(await appWithBeat());
+    await pressControls(app, /^Position 1,/, 'Duplicate', 'Commit');
+    return app;
+  }
+
+  test('leads to a bounce of the song', async () => {
+    await pressControls(await commitLongerSong(), 'Bounce');
+
+    expect(screen.getByLabelText('Scene or song, Song')).toBeOnTheScreen();
+  });
+
+  test('goes with the next edit', async () => {
+    await pressControls(await commitLongerSong(), 'Duplicate');
+
+    expect(screen.queryByText('The song is on the unit')).toBeNull();
+  });
+});
+
+test('a unit’s project without sounds leads to Pads', async () => {
+  const app = await openScenesTab(await TestApp.connected());
+
+  await pressControls(app, /^Sounds, Start here/);
+
+  expect(screen.getByRole('heading', { name: 'Pads' })).toBeOnTheScreen();
 });

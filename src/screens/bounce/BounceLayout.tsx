@@ -48,6 +48,7 @@ export function BounceLayout({
     return (
       <>
         <Segmented
+          hasEqualWidths
           label="Bounces"
           value={tab}
           onChange={setTab}

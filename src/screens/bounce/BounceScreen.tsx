@@ -26,7 +26,7 @@ function ProjectBounce({ params }: { params: BounceParams }): ReactElement {
     return (
       <BounceLayout>
         {chooser}
-        <ProjectPlaceholder />
+        <ProjectPlaceholder purpose="Turn a scene or a song into stems, a mix or MIDI here." />
       </BounceLayout>
     );
   }

@@ -17,7 +17,10 @@ const SUMMARY_STATES = {
   error: { label: 'Could not connect', tone: 'bad' },
 } as const;
 
-const SUPPORTED_MODELS = Object.values(MODEL_NAMES).join(', ');
+// The word joiner prevents a line break after the hyphen of a name.
+const SUPPORTED_MODELS = Object.values(MODEL_NAMES)
+  .join(', ')
+  .replace(/-/g, '-\u2060');
 
 /** Every state of the link except `connected`. */
 export function ConnectCard(): ReactElement | null {

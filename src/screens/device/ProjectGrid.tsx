@@ -4,6 +4,7 @@ import { Section } from '../../components/Section';
 import { numbersUpTo, PROJECT_COUNT } from '../../music/limits';
 import type { UnitInfo } from '../../services/DeviceLink';
 import { SPACE } from '../../theme';
+import { useFirstRunActions } from '../navigation/useFirstRunActions';
 import { ProjectCard } from './ProjectCard';
 
 interface Props {
@@ -11,8 +12,9 @@ interface Props {
 }
 
 export function ProjectGrid({ unit }: Props): ReactElement {
+  const { newProject } = useFirstRunActions();
   return (
-    <Section title="Projects on the unit">
+    <Section title="Projects on the unit" action={newProject}>
       <View style={styles.grid}>
         {numbersUpTo(PROJECT_COUNT).map(number => (
           <View key={number} style={styles.cell}>

@@ -6,6 +6,7 @@ import { Segmented } from '../../components/Segmented';
 import { spokenName } from '../../components/spokenName';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../hooks/useLayout';
 import { findFamilyByPitch } from '../../music/midi/drumFamilies';
 import type { MappedTrack } from '../../music/midi/planMidiImport';
 import {
@@ -24,6 +25,10 @@ const KIND_OPTIONS = [
   { value: 'drums', label: 'Drums across pads' },
   { value: 'melody', label: 'Melody on one pad' },
 ] as const;
+const SHORT_KIND_OPTIONS = [
+  { value: 'drums', label: 'Drums' },
+  { value: 'melody', label: 'Melody' },
+] as const;
 const MAX_TRANSPOSITION = 48;
 const OMIT_OPTION: Option<PadNumber | undefined> = {
   value: undefined,
@@ -37,6 +42,7 @@ interface Props extends MappedTrack {
 /** Chooses which pads play one track. */
 export function MappingEditor({ track, mapping, form }: Props): ReactElement {
   const { soundNames, request } = form;
+  const { narrow } = useLayout();
   const changeMapping = (changed: TrackMapping): void =>
     form.changeMapping(track, changed);
   const pitches = useMemo(
@@ -64,7 +70,7 @@ export function MappingEditor({ track, mapping, form }: Props): ReactElement {
       <Segmented
         role="radio"
         label={`How to play ${track.name}`}
-        options={KIND_OPTIONS}
+        options={narrow ? SHORT_KIND_OPTIONS : KIND_OPTIONS}
         value={mapping.kind}
         onChange={changeKind}
       />

@@ -23,9 +23,10 @@ export function Header({
   actions,
 }: HeaderProps): ReactElement {
   const goBack = useGoBack();
-  const { size, short } = useLayout();
+  const { size, short, narrow } = useLayout();
   const stacked = size === 'phone' && Boolean(subtitle);
-  const titleSize = (stacked || short) && styles.smallTitle;
+  const isCrowded = narrow && Boolean(goBack || actions);
+  const titleSize = (stacked || short || isCrowded) && styles.smallTitle;
   return (
     <View style={[styles.header, short && styles.slim]}>
       {goBack && (
@@ -51,12 +52,18 @@ export function Header({
             <Text
               variant="title"
               tone="soft"
+              maxFontSizeMultiplier={1.3}
               style={titleSize}
             >{` / ${subtitle}`}</Text>
           ) : null}
         </Text>
         {stacked && (
-          <Text variant="small" tone="soft" numberOfLines={1}>
+          <Text
+            variant="small"
+            tone="soft"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {subtitle}
           </Text>
         )}
@@ -67,7 +74,7 @@ export function Header({
         </View>
       ) : null}
       <ShortcutsHelp />
-      <HeaderStatus />
+      <HeaderStatus isCompact={isCrowded} />
     </View>
   );
 }

@@ -24,13 +24,16 @@ const TABS: Record<keyof TabRoutes, { label: string; icon: IconShape }> = {
   BackupsTab: { label: 'Backups', icon: Archive },
 };
 
+/** In a low window these take the bar's height. Their Back button leads to the tabs. */
+const EDITOR_ROUTE_NAMES = ['Scene', 'Song', 'Record'];
+
 const BAR_EDGES: Edge[] = ['left', 'right', 'bottom'];
 const RAIL_EDGES: Edge[] = ['left', 'top', 'bottom'];
 
 /** The bar at the bottom, which becomes a rail at the side of a desktop window. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { size, short } = useLayout();
+  const { size, short, low } = useLayout();
   const isRail = size === 'desktop';
   const focusProps = useArrowFocus(state.routes.length);
   const tabStyle = isRail
@@ -50,10 +53,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
     }
   }
 
-  // In a short window the scene editor needs the height. Its Back button leads to the tabs.
-  const isEditingScene =
-    getFocusedRouteNameFromRoute(state.routes[state.index]) === 'Scene';
-  if (short && !isRail && isEditingScene) {
+  const routeName = getFocusedRouteNameFromRoute(state.routes[state.index]);
+  const isEditing = EDITOR_ROUTE_NAMES.some(name => name === routeName);
+  if (isEditing && !isRail && low) {
     return <SafeAreaView edges={BAR_EDGES} style={styles.bottomInset} />;
   }
 

@@ -1,5 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GroupPicker } from '../../components/GroupPicker';
 import { Text } from '../../components/Text';
 import { useConnection } from '../../hooks/useConnection';
@@ -60,6 +65,8 @@ function Recorder({ target }: { target: EditorTarget }): ReactElement {
   const takeGroup = recorder.state.take?.group ?? group;
   const isReplacing = !options.isOverdub && group === takeGroup;
   const isSideBySide = short || size === 'desktop';
+  const { fontScale } = useWindowDimensions();
+  const minPadsHeight = 4 * TOUCH_TARGET * fontScale + 3 * SPACE.s;
   const isCompact = short || size === 'phone';
 
   return (
@@ -92,7 +99,9 @@ function Recorder({ target }: { target: EditorTarget }): ReactElement {
           {describeRecording(target, isReplacing, unit !== null, velocityMode)}
         </Text>
       </ScrollView>
-      <View style={styles.pads}>
+      <View
+        style={[styles.fill, !isSideBySide && { minHeight: minPadsHeight }]}
+      >
         <RecordPads
           project={draft.staged}
           group={group}
@@ -119,5 +128,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   topControls: { flexGrow: 0 },
   controls: { gap: SPACE.s },
-  pads: { flex: 1, minHeight: 4 * TOUCH_TARGET + 3 * SPACE.s },
 });

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { useFocusedDraft } from '../../hooks/useFocusedDraft';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../hooks/useStore';
+import { slotsUsed } from '../../music/pads';
 import { SPACE } from '../../theme';
 import { Screen } from '../navigation/Screen';
 import { SceneGrid } from './grid/SceneGrid';
@@ -58,12 +59,11 @@ export function ScenesScreen({
         {draft ? (
           <Fragment key={projectId}>
             <ReadFailureNotice />
-            {home ? (
-              <OfflineSoundsNotice home={home} project={draft.staged} />
-            ) : (
+            {home && <OfflineSoundsNotice home={home} project={draft.staged} />}
+            {(!home || slotsUsed(draft.staged).length === 0) && (
               <ProjectSoundsRow project={draft.staged} />
             )}
-            {isFocused && <SongCommitNotice draft={draft} />}
+            {isFocused && <SongCommitNotice />}
             <SceneGrid draft={draft} footer={isPhone && songSummary} />
           </Fragment>
         ) : (

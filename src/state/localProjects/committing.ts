@@ -1,7 +1,11 @@
 import type { ProjectId } from '../../storage/ProjectStore';
 import { editorMoved } from '../editor';
 import { chooseProject } from '../projects/reading';
-import { choiceOfHome, type ProjectChoice } from '../projects/slice';
+import {
+  choiceOfHome,
+  songWritten,
+  type ProjectChoice,
+} from '../projects/slice';
 import type { Thunk } from '../store';
 import { toastingFailure } from '../toast';
 
@@ -36,6 +40,7 @@ export function finishLocalCommit(restoreId: string): Thunk {
       await dispatch(switchProject(target.id, origin));
     } else if (context.drafts.getEdits(origin.id).length === 0) {
       await dispatch(switchProject(origin.id, target));
+      dispatch(songWritten(target.id));
     }
   });
 }

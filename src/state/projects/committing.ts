@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
 import { formatReopenAdvice } from '../../text/reopenAdvice';
 import { commit, hasUnitChanges } from '../../workflows/projects/commit';
@@ -5,6 +6,7 @@ import { repeatPendingWrite } from '../../workflows/projects/repeatPendingWrite'
 import { offerFirstBackup } from '../backups/backupOffer';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
+import { songWritten } from './slice';
 
 export const COMMIT_JOB = 'commit';
 
@@ -20,6 +22,8 @@ export function commitProject(home: ProjectHome): Thunk {
     if (getState().jobs.some(job => job.kind === COMMIT_JOB)) {
       return;
     }
+    const id = idOfHome(home);
+    const draft = getState().projects.views[id]?.draft;
     const outcome = await context.jobs.run(
       COMMIT_JOB,
       `Committing Project ${home.number}`,
@@ -32,6 +36,9 @@ export function commitProject(home: ProjectHome): Thunk {
     } else if (outcome.state === 'written') {
       const advice = formatReopenAdvice(outcome.leftShut);
       dispatch(showToast(`Committed to Project ${home.number}${advice}`));
+      if (!equal(draft?.staged.song, draft?.stored.song)) {
+        dispatch(songWritten(id));
+      }
     }
   };
 }

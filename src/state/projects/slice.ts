@@ -19,9 +19,16 @@ interface ProjectsState {
   views: Partial<Record<ProjectId, ProjectView>>;
   /** Why a project could not be read, until it has been. */
   failures: Partial<Record<ProjectId, Failure | null>>;
+  /** The project whose song a Commit has just changed, until its next edit. */
+  writtenSongId: ProjectId | null;
 }
 
-const initialState: ProjectsState = { chosen: null, views: {}, failures: {} };
+const initialState: ProjectsState = {
+  chosen: null,
+  views: {},
+  failures: {},
+  writtenSongId: null,
+};
 
 export const projectsSlice = createSlice({
   name: 'projects',
@@ -29,12 +36,22 @@ export const projectsSlice = createSlice({
   reducers: {
     projectChosen(state, { payload }: PayloadAction<ProjectChoice>) {
       state.chosen = { id: payload.id, home: payload.home };
+      state.writtenSongId = null;
     },
     projectChanged(state, { payload }: PayloadAction<ProjectView>) {
       // Immer leaves a frozen value alone, and would otherwise walk all of its notes.
       Object.assign(state.views, {
         [payload.record.id]: Object.freeze(payload),
       });
+      if (state.writtenSongId === payload.record.id && payload.editCount > 0) {
+        state.writtenSongId = null;
+      }
+    },
+    songWritten(state, { payload }: PayloadAction<ProjectId>) {
+      state.writtenSongId = payload;
+    },
+    songNoticeDismissed(state) {
+      state.writtenSongId = null;
     },
     projectRemoved(state, { payload }: PayloadAction<ProjectId>) {
       delete state.views[payload];
@@ -51,8 +68,14 @@ export const projectsSlice = createSlice({
   },
 });
 
-export const { projectChosen, projectChanged, projectRemoved, readEnded } =
-  projectsSlice.actions;
+export const {
+  projectChosen,
+  projectChanged,
+  projectRemoved,
+  readEnded,
+  songWritten,
+  songNoticeDismissed,
+} = projectsSlice.actions;
 
 export function choiceOfHome(home: ProjectHome): ProjectChoice {
   return { id: idOfHome(home), home };

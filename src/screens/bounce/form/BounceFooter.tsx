@@ -10,6 +10,7 @@ import {
   estimateBounceSize,
   getPassageFrameCount,
 } from '../../../workflows/bounce/BounceRequest';
+import { describeFailure } from '../../device/connectionText';
 import { formatPassTime } from '../bounceText';
 import type { BounceFormState } from './useBounceForm';
 import type { BounceRunner } from './useBounceRunner';
@@ -79,6 +80,9 @@ export function BounceFooter({
           message={runner.failure.message}
           onDismiss={runner.dismissFailure}
         />
+      )}
+      {isRealTime && status.state === 'error' && (
+        <Notice tone="bad" {...describeFailure(status.failure)} />
       )}
       <View style={styles.row}>
         <View style={styles.summary}>

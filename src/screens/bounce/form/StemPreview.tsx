@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Section } from '../../../components/Section';
+import { useLayout } from '../../../hooks/useLayout';
 import type { Stem } from '../../../storage/BounceRecord';
 import { SPACE } from '../../../theme';
 import { GROUPS } from '../../../types/ids';
@@ -22,6 +23,7 @@ export function StemPreview({
   describeMixdown,
   getProgress,
 }: Props): ReactElement {
+  const { narrow } = useLayout();
   const mainStems = stems.filter(stem => !stem.isExtra);
   const extraStems = stems.filter(stem => stem.isExtra);
   const hasPadStems = mainStems.length > GROUPS.length;
@@ -44,7 +46,7 @@ export function StemPreview({
     <>
       <Section title="Files">
         {hasPadStems ? (
-          <Grid columnCount={2} gap={SPACE.m}>
+          <Grid columnCount={narrow ? 1 : 2} gap={SPACE.m}>
             {GROUPS.map(group => (
               <Grid
                 key={group}

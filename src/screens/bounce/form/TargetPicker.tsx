@@ -16,7 +16,7 @@ interface Props {
 
 const TARGETS: { target: BounceTarget; title: string; detail: string }[] = [
   { target: 'pads', title: 'Pad stems', detail: '48 files' },
-  { target: 'groups', title: 'Groups', detail: '4 mixdowns' },
+  { target: 'groups', title: 'Groups', detail: '4 mixes' },
   { target: 'stereo', title: 'Stereo', detail: '1 mix' },
 ];
 

@@ -4,8 +4,10 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { JobProgress } from '../../../components/JobProgress';
 import { useCancelJob, useJob } from '../../../hooks/useJobs';
 import { useWorkflows } from '../../../hooks/useWorkflows';
+import { BACKUP_JOB } from '../../../state/backups/backUp';
 import { TAKE_JOB } from '../../../state/bounce/thunks';
 import { hasUsableTake } from '../../../workflows/bounce/takes/saveTake';
 import type { TakeStatus } from '../../../workflows/bounce/takes/TakeRecorder';
@@ -53,8 +55,13 @@ export function RecorderButtons({
   onClose,
 }: Props): ReactElement {
   const { stem, nextStem, status, armTake, selectStem } = recorder;
+  const backupJob = useJob(BACKUP_JOB);
   if (status) {
     return <ActiveTakeButtons status={status} />;
+  }
+  // Arm can start the first backup, and the pass waits for it.
+  if (backupJob) {
+    return <JobProgress job={backupJob} />;
   }
   const armAction = {
     label: stem.file ? 'Retake' : 'Arm',

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
@@ -48,27 +48,22 @@ export function LengthControls({ project, target }: Props): ReactElement {
   return (
     <Section title="Make it longer">
       <RowGroup>
-        <Row
-          title={`To ${bars + addedBars} bars`}
-          actions={
-            <>
-              <Stepper
-                label="Bars to add"
-                value={addedBars}
-                min={1}
-                max={maxAddedBars}
-                format={value => `+${value}`}
-                onChange={setRequestedBars}
-                style={styles.stepper}
-              />
-              <Button
-                label="Extend"
-                disabled={extendLimit !== undefined}
-                onPress={() => stage(planExtend)}
-              />
-            </>
-          }
-        />
+        <View style={styles.extendRow}>
+          <Stepper
+            label="Bars to add"
+            value={addedBars}
+            min={1}
+            max={maxAddedBars}
+            format={value => `To ${bars + value} bars`}
+            onChange={setRequestedBars}
+            style={styles.stepper}
+          />
+          <Button
+            label="Extend"
+            disabled={extendLimit !== undefined}
+            onPress={() => stage(planExtend)}
+          />
+        </View>
         <Row
           title={`To ${bars * 2} bars`}
           detail={doubleLimit ?? 'Notes and fader moves play twice.'}
@@ -94,5 +89,6 @@ export function LengthControls({ project, target }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stepper: { marginRight: SPACE.s },
+  extendRow: { flexDirection: 'row', gap: SPACE.s, padding: SPACE.s },
+  stepper: { flex: 1 },
 });

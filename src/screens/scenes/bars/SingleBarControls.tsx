@@ -77,6 +77,6 @@ export function SingleBarControls({ project, target }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   container: { gap: SPACE.s },
-  buttons: { flexDirection: 'row', gap: SPACE.s },
-  button: { flex: 1, paddingHorizontal: SPACE.s },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  button: { flexGrow: 1, paddingHorizontal: SPACE.s },
 });

@@ -5,19 +5,21 @@ import { useDraft, useProjectRecord } from '../../../hooks/useProject';
 import { padAt, padName } from '../../../music/pads';
 import type { PadId } from '../../../types/ids';
 import { PadSoundPicker } from './PadSoundPicker';
+import { useOpenSounds } from './useOpenSounds';
 
 interface Props {
   pad: PadId;
-  /** Shown instead of the offer if the pad has a sound or belongs to a unit. */
+  /** Shown instead of the offer if the pad has a sound. */
   children: ReactNode;
 }
 
-/** Offers a sound for an empty pad of an app-only project. */
+/** Offers a sound for an empty pad. A unit's pads are written at once, so those are filled in Pads. */
 export function EmptyPadOffer({ pad, children }: Props): ReactNode {
   const draft = useDraft();
   const isAppOnly = useProjectRecord()?.home === null;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  if (!isAppOnly || !draft || padAt(draft.staged, pad).slot > 0) {
+  const openSounds = useOpenSounds();
+  if (!draft || padAt(draft.staged, pad).slot > 0) {
     return children;
   }
   return (
@@ -26,7 +28,7 @@ export function EmptyPadOffer({ pad, children }: Props): ReactNode {
         variant="link"
         label="Add a sound"
         aria-label={`Add a sound to pad ${padName(pad)}`}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={isAppOnly ? () => setIsPickerOpen(true) : openSounds}
       />
       {isPickerOpen && (
         <PadSoundPicker pad={pad} onClose={() => setIsPickerOpen(false)} />

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { GroupPicker } from '../../../components/GroupPicker';
@@ -26,6 +30,7 @@ import {
   padAt,
   padKey,
   padName,
+  slotsUsed,
 } from '../../../music/pads';
 import type { Project } from '../../../music/project';
 import { editorMoved } from '../../../state/editor';
@@ -33,6 +38,7 @@ import { SPACE } from '../../../theme';
 import { GROUPS, type PadId } from '../../../types/ids';
 import { formatSoundLength } from '../../backups/detail/describeSound';
 import { Screen } from '../../navigation/Screen';
+import type { ScenesRoutes } from '../routes';
 import { STAGED_BAR_JOB_KINDS, StagedBar } from '../staging/StagedBar';
 import { PadSoundPicker } from './PadSoundPicker';
 
@@ -95,7 +101,7 @@ function PadSoundTile({ id, project, onPress }: TileProps): ReactElement {
 /** The 48 pads of an app-only project. Pressing one chooses its sound. */
 export function ProjectSoundsScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const navigation = useNavigation<NativeStackNavigationProp<ScenesRoutes>>();
   const draft = useDraft();
   const record = useProjectRecord();
   const { scene, group: editorGroup } = useAppSelector(state => state.editor);
@@ -142,10 +148,20 @@ export function ProjectSoundsScreen(): ReactElement {
               </Section>
             ))}
           </View>
-          <Text variant="small" tone="soft">
-            Press a pad to choose its sound from your sampler, a backup or a
-            file.
-          </Text>
+          {slotsUsed(draft.staged).length === 0 ? (
+            <Text variant="small" tone="soft">
+              Press a pad to choose its sound from your sampler, a backup or a
+              file.
+            </Text>
+          ) : (
+            <ButtonRow>
+              <Button
+                label={`Write notes in Scene ${scene}`}
+                icon={Pencil}
+                onPress={() => navigation.replace('Scene')}
+              />
+            </ButtonRow>
+          )}
           {pickerPad && (
             <PadSoundPicker
               pad={pickerPad}

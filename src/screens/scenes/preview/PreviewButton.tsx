@@ -3,26 +3,18 @@ import equal from 'fast-deep-equal';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useEffect, useRef, type ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { Button } from '../../../components/Button';
 import { useOnLeave } from '../../../hooks/useOnLeave';
 import { usePreview } from '../../../hooks/usePreview';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { PreviewTarget } from '../../../workflows/preview/PreviewState';
-
-interface Props extends PreviewTarget {
-  disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
-}
+import { CompactButton } from '../staging/CompactButton';
 
 /** Starts and stops Preview. A running Preview follows the props, and stops when the screen is left. */
 export function PreviewButton({
   passage,
   startTick,
   loopRange,
-  disabled,
-  style,
-}: Props): ReactElement {
+}: PreviewTarget): ReactElement {
   const { state, start, stop, seek, setLoopRange } = usePreview();
   const projectId = useAppSelector(({ projects }) => projects.chosen?.id);
   const isFocused = useIsFocused();
@@ -54,20 +46,13 @@ export function PreviewButton({
   });
 
   return request ? (
-    <Button
+    <CompactButton
       label="Stop"
       aria-label="Stop Preview"
       icon={Square}
       onPress={stop}
-      style={style}
     />
   ) : (
-    <Button
-      label="Preview"
-      icon={Play}
-      onPress={() => start(target)}
-      disabled={disabled}
-      style={style}
-    />
+    <CompactButton label="Preview" icon={Play} onPress={() => start(target)} />
   );
 }

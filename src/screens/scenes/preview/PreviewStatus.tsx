@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { useLayout } from '../../../hooks/useLayout';
 import { useSettings } from '../../../hooks/useSettings';
 import { SPACE } from '../../../theme';
 import { PreviewControls } from './PreviewControls';
@@ -17,6 +18,7 @@ interface Props {
 
 function SoundCheckPrompt({ usesUnit }: { usesUnit: boolean }): ReactElement {
   const [{ soundCheckDone }, changeSettings] = useSettings();
+  const { narrow } = useLayout();
   const [isSheetVisible, setSheetVisible] = useState(false);
   const finishSoundCheck = (): void => changeSettings({ soundCheckDone: true });
 
@@ -33,7 +35,8 @@ function SoundCheckPrompt({ usesUnit }: { usesUnit: boolean }): ReactElement {
             Does it sound right?
           </Text>
           <Button
-            label="Sound check"
+            label={narrow ? 'Check' : 'Sound check'}
+            aria-label="Sound check"
             variant="quiet"
             onPress={openSoundCheck}
           />

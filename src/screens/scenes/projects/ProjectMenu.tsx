@@ -74,7 +74,7 @@ export function ProjectMenu(): ReactElement | null {
       {
         label: 'Earlier versions',
         icon: History,
-        onPress: () => navigation.navigate('EarlierVersions'),
+        onPress: () => navigation.navigate('EarlierVersions', { home }),
       },
     );
   } else {

@@ -11,6 +11,7 @@ import type { ProjectChoice } from '../../../state/projects/slice';
 import { count } from '../../../text/quantities';
 import { makeStyles, SPACE, type Tone } from '../../../theme';
 import type { ProjectView } from '../../../workflows/projects/Drafts';
+import { MAX_FONT_SCALE } from '../grid/SceneBadge';
 import { formatProjectTitle } from './describeProject';
 
 interface Props {
@@ -76,10 +77,20 @@ export function ProjectTile({
       ) : (
         <View style={styles.placeholder} />
       )}
-      <Text variant="strong" numberOfLines={1} style={styles.title}>
+      <Text
+        variant="strong"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.title}
+      >
         {home && name ? `${home.number} ${name}` : title}
       </Text>
-      <Text variant="mono" tone={status.tone} numberOfLines={1}>
+      <Text
+        variant="mono"
+        tone={status.tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {status.text}
       </Text>
     </Card>

@@ -21,6 +21,9 @@ interface Props {
   onClose: () => void;
 }
 
+/** A longer list is virtualised, in a sheet of fixed height. */
+const MAX_PLAIN_CARD_COUNT = 12;
+
 export function ReplaceSheet({ project, range, onClose }: Props): ReactElement {
   const stage = useStage();
 
@@ -29,34 +32,52 @@ export function ReplaceSheet({ project, range, onClose }: Props): ReactElement {
     stage(current => planReplacePositions(current, range, sceneNumber));
   }
 
+  function renderCard(sceneNumber: SceneNumber): ReactElement {
+    return (
+      <SceneCard
+        project={project}
+        sceneNumber={sceneNumber}
+        thumbnailHeight={48}
+        onPress={() => handleChoose(sceneNumber)}
+        style={styles.card}
+      />
+    );
+  }
+
+  const sceneNumbers = numbersUpTo(scenesOf(project).length);
+  const isVirtualised = sceneNumbers.length > MAX_PLAIN_CARD_COUNT;
   return (
     <Sheet
       visible
-      scrolls={false}
+      scrolls={!isVirtualised}
       title={`Replace ${formatPositionRange(range).toLowerCase()}`}
       subtitle="Choose the scene to play instead."
       onClose={onClose}
     >
-      <View style={styles.grid}>
-        <FlashList
-          numColumns={3}
-          data={numbersUpTo(scenesOf(project).length)}
-          renderItem={({ item: sceneNumber }) => (
-            <SceneCard
-              project={project}
-              sceneNumber={sceneNumber}
-              thumbnailHeight={48}
-              onPress={() => handleChoose(sceneNumber)}
-              style={styles.card}
-            />
-          )}
-        />
-      </View>
+      {isVirtualised ? (
+        <View style={styles.list}>
+          <FlashList
+            numColumns={3}
+            data={sceneNumbers}
+            renderItem={({ item }) => renderCard(item)}
+          />
+        </View>
+      ) : (
+        <View style={styles.grid}>
+          {sceneNumbers.map(sceneNumber => (
+            <View key={sceneNumber} style={styles.cell}>
+              {renderCard(sceneNumber)}
+            </View>
+          ))}
+        </View>
+      )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, margin: -SPACE.xs },
+  list: { flex: 1, margin: -SPACE.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
+  cell: { width: '33.33%' },
   card: { margin: SPACE.xs },
 });

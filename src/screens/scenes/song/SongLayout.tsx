@@ -38,7 +38,7 @@ function CompactLayout({
       label="Song view"
       options={TABS}
       value={tab}
-      disabled={!timeline}
+
       onChange={setRequestedTab}
     />
   );
@@ -48,7 +48,7 @@ function CompactLayout({
     return (
       <View style={styles.row}>
         <View style={styles.sidebar}>
-          {tabs}
+          {timeline && tabs}
           {inspector ? (
             <ScrollView>{inspector}</ScrollView>
           ) : (
@@ -61,7 +61,7 @@ function CompactLayout({
   }
   return (
     <View style={styles.column}>
-      {tabs}
+      {timeline && tabs}
       {editor}
       {renderSelection('toolbar') ?? (tab === 'list' && renderPalette(true))}
     </View>
@@ -80,7 +80,6 @@ function WideLayout({
   const toggleListAction = {
     label: showsList ? 'Larger timeline' : 'Show positions',
     icon: showsList ? ChevronDown : ChevronUp,
-    disabled: !timeline,
     onPress: () => setIsListHidden(showsList),
   };
   const inspector = (
@@ -100,7 +99,7 @@ function WideLayout({
         {timeline}
         <Section
           title="Positions"
-          action={toggleListAction}
+          action={timeline ? toggleListAction : undefined}
           style={showsList && styles.fill}
         >
           {showsList && list}

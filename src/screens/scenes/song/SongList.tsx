@@ -31,6 +31,7 @@ const THUMBNAIL_WIDTHS: Record<LayoutSize, number> = {
   tablet: 200,
   desktop: 220,
 };
+const NARROW_THUMBNAIL_WIDTH = 56;
 
 export function SongList({
   draft,
@@ -39,12 +40,12 @@ export function SongList({
   session,
 }: Props): ReactElement {
   const stage = useStage();
-  const { size } = useLayout();
+  const { size, short, narrow } = useLayout();
   const { range, revealRequest } = selection;
   const positionCount = getPositions(draft.staged).length;
   const emptyState = (
     <EmptyState
-      icon={ListMusic}
+      icon={short || narrow ? undefined : ListMusic}
       title="No song yet"
       message="Tap a scene to add it, or drag it here."
       actions={[
@@ -67,7 +68,9 @@ export function SongList({
             draft={draft}
             index={index}
             section={timeline.sections[index]}
-            thumbnailWidth={THUMBNAIL_WIDTHS[size]}
+            thumbnailWidth={
+              narrow ? NARROW_THUMBNAIL_WIDTH : THUMBNAIL_WIDTHS[size]
+            }
             isSelected={range !== null && isInRange(index, range)}
             revealRequest={
               revealRequest?.index === index ? revealRequest : null

@@ -1,10 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { Notice } from '../../../components/Notice';
-import { useProjectRecord } from '../../../hooks/useProject';
+import { useConnection } from '../../../hooks/useConnection';
+import { useLayout } from '../../../hooks/useLayout';
+import { useDraft, useProjectRecord } from '../../../hooks/useProject';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { getPositions } from '../../../music/arrange/songEdits';
-import type { Draft } from '../../../music/edits/draft';
+import { songNoticeDismissed } from '../../../state/projects/slice';
 import { writeTargetOf } from '../../../workflows/projects/writeTarget';
+import { useExportActions } from '../../bounce/useExportActions';
 
 /** Where a Commit stores the chosen project's song. Null for a project that cannot be committed. */
 function useSongStorage(): 'unit' | 'app' | null {
@@ -33,44 +37,35 @@ export function SongStorageNotice(): ReactElement | null {
   );
 }
 
-/** A Commit replaces the stored project and empties the edits. Discard and Undo only do the latter. */
-function isCommitTransition(previous: Draft, next: Draft): boolean {
-  return (
-    previous.edits.length > 0 &&
-    next.edits.length === 0 &&
-    next.stored !== previous.stored
-  );
-}
-
-/** After a Commit, and until the next edit, explains how to play the song on the unit. */
-export function SongCommitNotice({
-  draft,
-}: {
-  draft: Draft;
-}): ReactElement | null {
+/** After a Commit that changed the song, and until the next edit, says how to play and export it. */
+export function SongCommitNotice(): ReactElement | null {
+  const dispatch = useAppDispatch();
   const storage = useSongStorage();
-  const [previousDraft, setPreviousDraft] = useState(draft);
-  const [isVisible, setIsVisible] = useState(false);
-  if (draft !== previousDraft) {
-    setPreviousDraft(draft);
-    setIsVisible(
-      isCommitTransition(previousDraft, draft) ||
-        (isVisible && draft.edits.length === 0),
-    );
-  }
+  const record = useProjectRecord();
+  const draft = useDraft();
+  const { unit } = useConnection();
+  const { short } = useLayout();
+  const exportActions = useExportActions({ kind: 'song' });
+  const writtenSongId = useAppSelector(state => state.projects.writtenSongId);
   if (
-    !isVisible ||
+    !draft ||
+    !record?.home ||
+    record.id !== writtenSongId ||
     storage !== 'unit' ||
     getPositions(draft.stored).length < 2
   ) {
     return null;
   }
+  const { number } = record.home;
+  const openAdvice =
+    unit?.openProject === number ? '' : `Open Project ${number} on it. `;
   return (
     <Notice
       tone="good"
       title="The song is on the unit"
-      message="Hold MAIN and press ENTER for the song list. Press SHIFT and PLAY to start it."
-      onDismiss={() => setIsVisible(false)}
+      message={`${openAdvice}Hold MAIN and press ENTER for the song list. Press SHIFT and PLAY to start it.`}
+      actions={short ? [] : exportActions}
+      onDismiss={() => dispatch(songNoticeDismissed())}
     />
   );
 }

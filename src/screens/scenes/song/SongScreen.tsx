@@ -44,7 +44,8 @@ function SongEditor({
   projectTitle,
   initialIndex,
 }: EditorProps): ReactElement {
-  const isPhone = useLayout().size === 'phone';
+  const { size } = useLayout();
+  const isPhone = size === 'phone';
   const project = draft.staged;
   const positionCount = getPositions(project).length;
   const timeline = useMemo(
@@ -109,10 +110,13 @@ function SongEditor({
     project.tempo,
   );
   const summary = `${songLength} · ${positionCount} of ${MAX_SONG_POSITIONS}`;
+  const titles =
+    size === 'desktop'
+      ? { title: projectTitle, subtitle: 'Song' }
+      : { title: 'Song', subtitle: isPhone ? summary : undefined };
   return (
     <Screen
-      title={isPhone ? 'Song' : projectTitle}
-      subtitle={isPhone ? summary : 'Song'}
+      {...titles}
       actions={
         <>
           {!isPhone && <Text variant="mono">{`${summary} positions`}</Text>}
@@ -123,8 +127,8 @@ function SongEditor({
       footer={<StagedBar {...playback.target} />}
       inlineJobKinds={STAGED_BAR_JOB_KINDS}
     >
-      <SongStorageNotice />
-      <SongCommitNotice draft={draft} />
+      {!draft.stored.song && <SongStorageNotice />}
+      <SongCommitNotice />
       <SongLayout
         list={
           <SongList

@@ -1,10 +1,13 @@
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { RestartNotice } from '../../../components/RestartNotice';
 import { useConnection } from '../../../hooks/useConnection';
+import { useLayout } from '../../../hooks/useLayout';
 import { useAppDispatch } from '../../../hooks/useStore';
 import type { LinkStatus } from '../../../services/DeviceLink';
 import { retryProjectWrite } from '../../../state/projects/committing';
@@ -59,6 +62,7 @@ export function CommitNotices({
   const retryGuard = usePlaybackGuard('commit', () =>
     dispatch(retryProjectWrite(home)),
   );
+  const ActionButton = useLayout().narrow ? IconButton : Button;
   const title = failure ? 'Edits not written' : undefined;
   return (
     <>
@@ -71,7 +75,12 @@ export function CommitNotices({
             message={`${count(conflictCount, 'edit clashes', 'edits clash')} with changes made on the unit.`}
             style={styles.notice}
           />
-          <Button label="Compare" onPress={onReview} />
+          <ActionButton
+            label="Compare"
+            variant="secondary"
+            icon={GitCompareArrows}
+            onPress={onReview}
+          />
         </View>
       )}
       {conflictCount === 0 && failure && (
@@ -82,8 +91,9 @@ export function CommitNotices({
             message={describeFailure(failure, status, home)}
             style={styles.notice}
           />
-          <Button
+          <ActionButton
             label="Retry"
+            variant="secondary"
             icon={RotateCw}
             onPress={retryGuard.requestAction}
           />

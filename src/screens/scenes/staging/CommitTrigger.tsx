@@ -1,7 +1,7 @@
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/Button';
 import { useShortcuts } from '../../../hooks/useShortcuts';
+import { CompactButton } from './CompactButton';
 
 interface Props {
   disabled: boolean;
@@ -19,7 +19,7 @@ export function CommitTrigger({ disabled, onPress }: Props): ReactElement {
     },
   ]);
   return (
-    <Button
+    <CompactButton
       label="Commit"
       variant="primary"
       icon={Upload}

@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
@@ -10,6 +9,7 @@ import type { Draft } from '../../../music/edits/draft';
 import type { StagedEdit } from '../../../music/edits/edit';
 import { drop, keepMine } from '../../../state/projects/staging';
 import { SPACE } from '../../../theme';
+import { CompactButton } from './CompactButton';
 import { DifferenceList } from './DifferenceList';
 import { TakeNotice } from './TakeNotice';
 
@@ -42,7 +42,7 @@ export function ConflictCard({ draft, edit }: Props): ReactElement {
             passage={passage}
             height={THUMBNAIL_HEIGHT}
           />
-          <Button
+          <CompactButton
             label="Keep the unit’s"
             onPress={() => dispatch(drop(edit.id))}
           />
@@ -53,7 +53,7 @@ export function ConflictCard({ draft, edit }: Props): ReactElement {
             passage={passage}
             height={THUMBNAIL_HEIGHT}
           />
-          <Button
+          <CompactButton
             label="Keep mine"
             onPress={() => dispatch(keepMine(edit.id))}
           />

@@ -2,7 +2,6 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { FooterBar } from '../../../components/FooterBar';
 import { IconButton } from '../../../components/IconButton';
@@ -24,6 +23,7 @@ import { LocalCommitButton } from '../local/LocalCommitButton';
 import { PreviewButton } from '../preview/PreviewButton';
 import { PreviewControls } from '../preview/PreviewControls';
 import { PreviewStatus } from '../preview/PreviewStatus';
+import { CompactButton } from './CompactButton';
 import { CommitButton } from './CommitButton';
 import { CommitNotices } from './CommitNotices';
 import { ReviewSheet } from './ReviewSheet';
@@ -124,7 +124,7 @@ export function StagedBar(previewTarget: PreviewTarget): ReactElement | null {
               />
             </View>
             <ButtonRow>
-              <Button
+              <CompactButton
                 label="Discard"
                 disabled={draft.edits.length === 0}
                 onPress={() => dispatch(discard())}

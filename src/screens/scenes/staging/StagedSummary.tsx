@@ -40,8 +40,10 @@ export function StagedSummary({
   const styles = useStyles();
   const { unit } = useConnection();
   const isPreviewing = useActivePreview() !== null;
+  const { size, narrow } = useLayout();
   // Preview's buttons share the row on a phone.
-  const isNarrow = useLayout().size === 'phone' && isPreviewing;
+  const sharesRow = size === 'phone' && isPreviewing;
+  const showsHint = !(sharesRow && narrow);
   const countText = count(editCount, 'staged edit');
   const hint = getCommitHint(home, unit);
   return (
@@ -55,13 +57,19 @@ export function StagedSummary({
           onPress={onPress}
           style={styles.button}
         >
-          <Text variant="strong" tone="accent" numberOfLines={1}>
+          <Text
+            variant="strong"
+            tone="accent"
+            numberOfLines={showsHint ? 1 : 2}
+          >
             {countText}
-            {!isNarrow && <Text tone="soft"> · review</Text>}
+            {!sharesRow && <Text tone="soft"> · review</Text>}
           </Text>
-          <Text variant="tiny" tone="soft" numberOfLines={1}>
-            {hint}
-          </Text>
+          {showsHint && (
+            <Text variant="tiny" tone="soft" numberOfLines={1}>
+              {hint}
+            </Text>
+          )}
         </Touchable>
       )}
     </View>

@@ -4,9 +4,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Columns4 from 'lucide-react-native/icons/columns-4';
 import Copy from 'lucide-react-native/icons/copy';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Eraser from 'lucide-react-native/icons/eraser';
 import History from 'lucide-react-native/icons/history';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Piano from 'lucide-react-native/icons/piano';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Timer from 'lucide-react-native/icons/timer';
@@ -17,9 +19,11 @@ import { useConnection } from '../../../../hooks/useConnection';
 import { useProjectRecord } from '../../../../hooks/useProject';
 import { useShortcuts } from '../../../../hooks/useShortcuts';
 import { useAppDispatch } from '../../../../hooks/useStore';
+import { editorMoved } from '../../../../state/editor';
 import { refresh } from '../../../../state/projects/reading';
 import { useExportActions } from '../../../bounce/useExportActions';
 import { useOpenRecorder } from '../../../recording/useOpenRecorder';
+import { useSceneActions } from '../../grid/useSceneActions';
 import { usePlaybackGuard } from '../../staging/usePlaybackGuard';
 import type { EditorTarget } from '../useEditorTarget';
 import { describeSharing } from './describeSharing';
@@ -46,6 +50,9 @@ export function EditorMenu({
     kind: 'scene',
     scene: target.sceneNumber,
   });
+  const sceneActions = useSceneActions(scene =>
+    dispatch(editorMoved({ scene })),
+  );
   const openRecorder = useOpenRecorder();
   const sharingText = describeSharing(target);
   const refreshGuard = usePlaybackGuard(
@@ -97,6 +104,17 @@ export function EditorMenu({
       label: 'Tempo and time signature',
       icon: Timer,
       onPress: () => onChangeSheet('timing'),
+    },
+    {
+      label: 'Duplicate scene',
+      icon: CopyPlus,
+      onPress: () =>
+        sceneActions.duplicateScene(target.sceneNumber, 'independent'),
+    },
+    {
+      label: 'Add to song',
+      icon: ListPlus,
+      onPress: () => sceneActions.addToSong(target.sceneNumber),
     },
     ...exportActions,
   ];

@@ -25,14 +25,16 @@ interface Props {
 /** The pattern's settings and where else it is used. A phone has room for one, and sharing comes first. */
 export function PatternBar({ target, onOpenSheet }: Props): ReactElement {
   const { draft, scene, patternId, pattern } = target;
-  const { size } = useLayout();
+  const { size, low, narrow } = useLayout();
   const { makeUnique } = useSceneCommands(target);
   const openRecorder = useOpenRecorder();
   const sharingText = describeSharing(target);
-  const isPitchTab = useAppSelector(state => state.editor.tab === 'pitch');
-  // The piano roll needs the height, and the editor's menu has the same settings.
-  const showsSettings = size !== 'phone' || (!sharingText && !isPitchTab);
-  const timingText = `${formatTempo(draft.staged.tempo)} BPM · ${formatSignature(scene.signature)}`;
+  const tab = useAppSelector(state => state.editor.tab);
+  const needsHeight = tab === 'pitch' || (low && tab === 'fader');
+  // The editor's menu has the same settings.
+  const showsSettings = size !== 'phone' || (!sharingText && !needsHeight);
+  const tempoUnit = narrow ? '' : ' BPM';
+  const timingText = `${formatTempo(draft.staged.tempo)}${tempoUnit} · ${formatSignature(scene.signature)}`;
   return (
     <View style={styles.bar}>
       {showsSettings && (

@@ -33,7 +33,7 @@ function NotesView({ target }: Props): ReactElement {
   const { draft, sceneNumber, patternId } = target;
   const { signature } = target.scene;
   const dispatch = useAppDispatch();
-  const { size } = useLayout();
+  const { size, narrow } = useLayout();
   const sounds = useProjectSounds();
   const viewportRef = useRef<Viewport>(null);
   const [scope, setScope] = useState<'scene' | 'pattern'>('scene');
@@ -81,12 +81,13 @@ function NotesView({ target }: Props): ReactElement {
           options={SCOPES}
           value={scope}
           onChange={setScope}
-          style={styles.scope}
+          style={narrow ? styles.narrowScope : styles.scope}
         />
         <Text
           variant="mono"
           tone="soft"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
           style={styles.effect}
         >
           {size !== 'desktop' && `FX: ${getEffectName(draft.staged) ?? 'Off'}`}
@@ -115,5 +116,6 @@ export function NotesTab(): ReactElement | null {
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   scope: { width: 160 },
+  narrowScope: { minWidth: 112 },
   effect: { flex: 1, textAlign: 'right' },
 });

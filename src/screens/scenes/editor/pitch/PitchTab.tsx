@@ -36,14 +36,14 @@ const TOOLS: readonly ToolOption<PitchTool>[] = [
 
 function PitchEditor({ target }: Props): ReactElement {
   const project = target.draft.staged;
-  const { short } = useLayout();
+  const { low } = useLayout();
   const [tools, setTools] = useEditorTools();
   const viewportRef = useRef<Viewport>(null);
   const surfaceRef = useRef<View>(null);
   const [menuPosition, setMenuPosition] = useState<Position | null>(null);
   const editor = useRollEditor(target);
   const commands = useNoteCommands(editor, project);
-  const showsVelocity = tools.showsVelocity ?? !short;
+  const showsVelocity = tools.showsVelocity ?? !low;
   useRollShortcuts(editor, commands, surfaceRef);
 
   return (

@@ -27,7 +27,8 @@ const FULL_WINDOW_HEIGHT = 760;
 /** The phone layout: an overview of all pads, and the active pad's steps as a large strip. */
 export function CompactSteps({ editor, onInspect }: Props): ReactElement {
   const { short } = useLayout();
-  const isStripFirst = useWindowDimensions().height < FULL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isStripFirst = height / fontScale < FULL_WINDOW_HEIGHT;
   const { page, cursor, target } = editor;
   const rowCount = Math.ceil(page.stepCount / MAX_STRIP_COLUMN_COUNT);
   return (

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../../components/Chip';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
+import { useLayout } from '../../../../hooks/useLayout';
 import { SPACE } from '../../../../theme';
 import { EmptyPadOffer } from '../../local/EmptyPadOffer';
 import { ToolPicker, type ToolOption } from '../tools/ToolPicker';
@@ -25,7 +26,7 @@ const TOOLS: readonly ToolOption<StepTool>[] = [
 ];
 
 const TOOL_HINTS: Record<StepTool, string> = {
-  draw: 'Hold to edit',
+  draw: 'Tap to add, hold to edit',
   select: 'Tap to edit, drag to move',
 };
 
@@ -35,6 +36,8 @@ export function StepTools({
   children,
 }: Props): ReactElement {
   const { tool, setTool } = editor;
+  const { narrow } = useLayout();
+  const InspectButton = narrow ? IconButton : Chip;
   return (
     <View style={styles.toolbar}>
       <View style={styles.tools}>
@@ -50,11 +53,15 @@ export function StepTools({
         pad={{ group: editor.target.group, pad: editor.cursor.pad }}
       >
         <Text variant="tiny" tone="soft" numberOfLines={3} style={styles.hint}>
-          {TOOL_HINTS[tool]}
+          {!narrow && TOOL_HINTS[tool]}
         </Text>
       </EmptyPadOffer>
       {onInspect && (
-        <Chip icon={SlidersHorizontal} label="Edit step" onPress={onInspect} />
+        <InspectButton
+          icon={SlidersHorizontal}
+          label="Edit step"
+          onPress={onInspect}
+        />
       )}
       {children}
     </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Dropdown } from '../../../../components/Dropdown';
 import { useEditorTools } from '../../../../hooks/useEditorTools';
+import { useLayout } from '../../../../hooks/useLayout';
 import { SNAPS } from '../../../../music/notes/grid';
 
 const OPTIONS = SNAPS.map(snap => ({
@@ -12,10 +13,11 @@ const OPTIONS = SNAPS.map(snap => ({
 
 export function SnapDropdown(): ReactElement {
   const [{ snap }, setTools] = useEditorTools();
+  const { narrow } = useLayout();
   return (
     <Dropdown
       label="Snap"
-      prefix="Snap"
+      prefix={narrow ? undefined : 'Snap'}
       options={OPTIONS}
       value={snap}
       onChange={value => setTools({ snap: value })}
