@@ -1,7 +1,7 @@
+import type { FrameRange } from '../../src/music/frameRange';
 import type { StereoAudio } from '../../src/services/AudioEngine';
 import type { ByteCount, Frames } from '../../src/types/units';
 import { isMonoMix, mixLayers, type Layer } from './layers';
-import type { FrameRange } from './RampedValue';
 import {
   acquireSlabArray,
   releaseSlabArray,

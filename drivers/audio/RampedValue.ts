@@ -1,10 +1,5 @@
+import type { FrameRange } from '../../src/music/frameRange';
 import type { Frames } from '../../src/types/units';
-
-/** `to` is exclusive. */
-export interface FrameRange {
-  from: Frames;
-  to: Frames;
-}
 
 interface Breakpoint {
   frame: Frames;

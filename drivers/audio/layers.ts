@@ -1,7 +1,7 @@
+import type { FrameRange } from '../../src/music/frameRange';
 import type { StereoAudio } from '../../src/services/AudioEngine';
 import type { Frames } from '../../src/types/units';
 import { mixInputs, type MixInput } from './kernels/mix';
-import type { FrameRange } from './RampedValue';
 import { isMono, type ScratchBuffer } from './stereo';
 
 /** Channel gains at `frame`, interpolated linearly to the next point. */

@@ -1,4 +1,9 @@
-import { clamp, MAX_PITCH, MAX_VELOCITY } from '../../src/music/limits';
+import {
+  clamp,
+  MAX_PITCH,
+  MAX_VELOCITY,
+  MIDI_CHANNEL_COUNT,
+} from '../../src/music/limits';
 import type { MidiAddress } from '../../src/music/midiRouting';
 import type { TimedNote } from '../../src/services/DeviceLink';
 import type { Milliseconds } from '../../src/types/units';
@@ -11,7 +16,6 @@ const END_LEAD: Milliseconds = 25;
 export const SHORTEST: Milliseconds = 1;
 /** How long after its time a message is taken to have left the port. */
 export const DELIVERY: Milliseconds = 20;
-const CHANNELS = 16;
 
 export interface Voice {
   note: TimedNote;
@@ -32,7 +36,7 @@ export function getVoiceKey({ channel, pitch }: MidiAddress): string {
 
 export function isPlayable(note: TimedNote): boolean {
   return (
-    isWholeUpTo(note.channel, CHANNELS) &&
+    isWholeUpTo(note.channel, MIDI_CHANNEL_COUNT) &&
     (note.pitch === 0 || isWholeUpTo(note.pitch, MAX_PITCH)) &&
     note.velocity > 0 &&
     note.duration >= 0 &&

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { formatSoundLabel } from '../music/backup';
-import { formatNames } from '../music/restore/messages';
 import type { BackupManifest, BackupSummary } from '../storage/BackupStore';
 import { count } from '../text/quantities';
+import { formatNames } from '../text/sentences';
 import { useWorkflows } from './useWorkflows';
 
 function formatFailedItems({

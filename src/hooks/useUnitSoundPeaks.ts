@@ -1,7 +1,7 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
+import { getFingerprintKey } from '../music/sound';
 import { selectUnit } from '../state/connection/slice';
 import type { Serial, Slot } from '../types/ids';
-import { getThumbnailKey } from '../workflows/sounds/UnitThumbnails';
 import { useSoundPeaks } from './useSoundPeaks';
 import { useAppSelector } from './useStore';
 import { useWorkflows } from './useWorkflows';
@@ -26,7 +26,7 @@ export function useUnitSoundPeaks(
     key: string;
     peaks: Float32Array;
   } | null>(null);
-  const key = sound ? getThumbnailKey(sound.info) : '';
+  const key = sound ? getFingerprintKey(sound.info) : '';
   const thumbnail =
     loaded?.key === key ? loaded.peaks : unitThumbnails.getCachedPeaks(key);
 

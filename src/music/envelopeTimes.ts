@@ -5,6 +5,9 @@ import { createLinearCurve, zipPoints } from './curves';
 
 /** The maximum of `attack` and `release`. This release plays the whole sound. */
 export const MAX_ENVELOPE_VALUE = 255;
+/** The release that the unit itself gives a pad on switching it to key mode. */
+export const KEY_MODE_RELEASE = 15;
+
 /** The sampler's shortest attack and release. Also used to smooth any gain step. */
 export const DECLICK_FADE: Seconds = 0.005;
 

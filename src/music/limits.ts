@@ -13,11 +13,22 @@ export const MAX_TEMPO: Bpm = 399;
 export const MAX_VELOCITY = 127;
 export const MAX_PITCH = 127;
 export const MAX_FADER_VALUE = 32767;
+export const MAX_VOLUME = 200;
+/** Pan and pitch have this range in both directions. */
+export const MAX_PAN = 16;
+export const MAX_SEMITONES = 12;
+export const MIDI_CHANNEL_COUNT = 16;
+export const MIDI_CHANNELS: readonly number[] = numbersUpTo(MIDI_CHANNEL_COUNT);
+
 export const LAST_SLOT = 999;
 export const MAX_SOUND_NAME = 16;
 
 export function clamp(value: number, lowest: number, highest: number): number {
   return Math.min(highest, Math.max(lowest, value));
+}
+
+export function clampTempo(tempo: Bpm): Bpm {
+  return clamp(tempo, MIN_TEMPO, MAX_TEMPO);
 }
 
 /** 1, 2, … `last`: how the hardware numbers everything. */

@@ -2,12 +2,10 @@ import equal from 'fast-deep-equal';
 import type { Group, PadId } from '../types/ids';
 import type { MidiPitch } from '../types/units';
 import { byGroup } from './groups';
-import { numbersUpTo } from './limits';
+import { MIDI_CHANNELS } from './limits';
 import { ALL_PADS, mapNote, PAD_NUMBERS, padAt } from './pads';
 import { isFaderPoint, isNote } from './patterns';
 import type { Note, PatternEvent, Project } from './project';
-
-const MIDI_CHANNELS = numbersUpTo(16);
 
 /** The channel and note number of a MIDI message. */
 export interface MidiAddress {

@@ -1,4 +1,6 @@
+import equal from 'fast-deep-equal';
 import { GROUPS, type PadId, type PadNumber, type Slot } from '../types/ids';
+import { sortDistinct } from '../types/numbers';
 import type { MidiPitch } from '../types/units';
 import { LAST_SLOT, numbersUpTo, PADS_PER_GROUP } from './limits';
 import type { Pad, Project } from './project';
@@ -12,6 +14,11 @@ export const ALL_PADS: readonly PadId[] = GROUPS.flatMap(group =>
 // Pads are numbered from the top left, but their MIDI notes run from the bottom left.
 const KEYS = ['7', '8', '9', '4', '5', '6', '1', '2', '3', '.', '0', '↵'];
 const GROUP_A_NOTES = [45, 46, 47, 42, 43, 44, 39, 40, 41, 36, 37, 38];
+
+/** From the bottom left of the keypad, where a kit or a scale starts. */
+export const PADS_IN_NOTE_ORDER: readonly PadNumber[] = [...PAD_NUMBERS].sort(
+  (a, b) => GROUP_A_NOTES[a - 1] - GROUP_A_NOTES[b - 1],
+);
 
 export const BLANK_PAD: Pad = {
   slot: 0,
@@ -65,12 +72,17 @@ export function isSupertone(pad: Pad): boolean {
   return pad.slot > LAST_SLOT;
 }
 
+/** False for an empty pad and for a Supertone pad. The sample may have been deleted. */
+export function hasSampleSlot(pad: Pad): boolean {
+  return pad.slot > 0 && !isSupertone(pad);
+}
+
 /** The sound slots that the project's pads name, in order. Some may have been deleted. */
 export function slotsUsed(project: Project): Slot[] {
   const slots = ALL_PADS.map(id => padAt(project, id))
-    .filter(pad => pad.slot > 0 && !isSupertone(pad))
+    .filter(hasSampleSlot)
     .map(pad => pad.slot);
-  return [...new Set(slots)].sort((a, b) => a - b);
+  return sortDistinct(slots);
 }
 
 /** The name of the pad's sound, falling back to its slot while `sounds` lacks it. */
@@ -84,4 +96,39 @@ export function getPadSoundName(
   return pad.slot === 0
     ? 'no sound'
     : (sounds[pad.slot]?.name ?? `sound ${pad.slot}`);
+}
+
+export function hasPad(ids: readonly PadId[], id: PadId): boolean {
+  return ids.some(({ group, pad }) => group === id.group && pad === id.pad);
+}
+
+export function withPad(project: Project, id: PadId, pad: Pad): Project {
+  const pads = project.pads[id.group].map((other, index) =>
+    index === id.pad - 1 ? pad : other,
+  );
+  return { ...project, pads: { ...project.pads, [id.group]: pads } };
+}
+
+/** Replaces pads `ids`. An unchanged pad keeps its object identity. */
+export function replacePads(
+  project: Project,
+  ids: readonly PadId[],
+  getPad: (id: PadId) => Pad,
+): Project {
+  return ids.reduce((result, id) => {
+    const pad = getPad(id);
+    return equal(pad, padAt(result, id)) ? result : withPad(result, id, pad);
+  }, project);
+}
+
+/** Maps the slot of each of `ids` through `destinations`. Returns `project` itself if no pad changes. */
+export function repointPads(
+  project: Project,
+  destinations: ReadonlyMap<Slot, Slot>,
+  ids: readonly PadId[] = ALL_PADS,
+): Project {
+  return replacePads(project, ids, id => {
+    const pad = padAt(project, id);
+    return { ...pad, slot: destinations.get(pad.slot) ?? pad.slot };
+  });
 }

@@ -16,6 +16,9 @@ import type {
   Scene,
 } from './project';
 
+/** What a group that names no pattern reads as. It is never written. */
+export const NO_PATTERN = 0;
+
 const NO_EVENTS: readonly PatternEvent[] = [];
 
 export function patternId(group: Group, number: PatternNumber): PatternId {

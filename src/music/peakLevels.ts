@@ -1,7 +1,7 @@
 import type { Frames } from '../types/units';
 import type { Steps } from '../types/work';
 import type { FrameRange } from './frameRange';
-import type { Sound } from './sound';
+import { PCM_FULL_SCALE, type Sound } from './sound';
 
 /** The lowest and highest sample of each run of `framesPerPeak` frames. */
 interface PeakLevel {
@@ -25,7 +25,6 @@ export type PeakSource =
 
 const REDUCTION_FACTOR = 8;
 const PEAKS_PER_STEP = 2048;
-const PCM_FULL_SCALE = 32768;
 
 function* reduceLevel(level: PeakLevel): Steps<PeakLevel> {
   const peakCount = Math.ceil(level.lows.length / REDUCTION_FACTOR);

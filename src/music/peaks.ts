@@ -1,4 +1,5 @@
-const FULL_SCALE = 32768;
+import { PCM_FULL_SCALE } from './sound';
+
 /** Bounds the work for a long sound, which a phone would otherwise scan for several frames. */
 const MAX_SAMPLES_PER_PEAK = 256;
 
@@ -20,7 +21,7 @@ export function computePeaks(pcm: Uint8Array, peakCount: number): Float32Array {
     for (let index = start; index < end; index += stride) {
       peak = Math.max(peak, Math.abs(view.getInt16(2 * index, true)));
     }
-    peaks[peakIndex] = peak / FULL_SCALE;
+    peaks[peakIndex] = peak / PCM_FULL_SCALE;
   }
   return peaks;
 }

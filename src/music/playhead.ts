@@ -1,5 +1,5 @@
 import type { Ticks } from '../types/units';
-import type { Passage, Timeline } from './timeline';
+import { findSection, type Passage, type Timeline } from './timeline';
 
 /**
  * Converts `tick` of the `timeline` that is playing to a tick within a scene or pattern.
@@ -10,9 +10,7 @@ export function getTickInPassage(
   tick: Ticks,
   target: Exclude<Passage, { kind: 'song' }>,
 ): Ticks | null {
-  const section = timeline.sections.find(
-    ({ start, length }) => tick < start + length,
-  );
+  const section = findSection(timeline, tick);
   if (!section) {
     return null;
   }

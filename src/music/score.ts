@@ -1,13 +1,13 @@
 import isEqual from 'fast-deep-equal';
 import type { PadId } from '../types/ids';
 import type { Ticks } from '../types/units';
-import { getSceneName } from './arrange/describeScene';
 import type { BySlot } from './backup';
 import { byGroup } from './groups';
 import { listGroupEvents } from './playedParts';
 import { ALL_PADS, getPadSoundName, PAD_NUMBERS, padAt, padName } from './pads';
 import { isNote } from './patterns';
 import type { Note, Project, TimeSignature } from './project';
+import { getSceneName } from './scenes';
 import { placeEvents, type Passage, type Timeline } from './timeline';
 
 export type ScorePassage = Extract<Passage, { kind: 'scene' | 'song' }>;

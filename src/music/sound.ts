@@ -52,6 +52,34 @@ export interface Sound extends SoundInfo {
   pcm: Uint8Array;
 }
 
+/** All that a unit can tell of a sound's audio without sending it. */
+export type Fingerprint = Pick<SoundInfo, 'crc' | 'size'>;
+
+export const PCM_FULL_SCALE = 32768;
+
+/** The settings of a sound that nobody has changed. */
+export const DEFAULT_SOUND_SETTINGS: Readonly<SoundSettings> = {
+  'sound.loopstart': -1,
+  'sound.loopend': -1,
+  'sound.amplitude': 100,
+  'sound.playmode': 'oneshot',
+  'sound.pan': 0,
+  'sound.pitch': 0,
+  'sound.rootnote': 60,
+  'sound.bars': 1,
+  'time.mode': 'off',
+  'envelope.attack': 0,
+  'envelope.release': 255,
+};
+
+/** The settings whose value is a frame of the audio. */
+export const POSITION_KEYS = [
+  'sample.start',
+  'sample.end',
+  'sound.loopstart',
+  'sound.loopend',
+] as const;
+
 const MEMORY_BLOCK: ByteCount = 4092;
 
 export function framesOf(sound: SoundInfo): Frames {
@@ -83,4 +111,9 @@ export function createFullRangeRegion(sound: SoundInfo): SoundRegion {
     'sound.loopstart': settings['sound.loopstart'] ?? -1,
     'sound.loopend': settings['sound.loopend'] ?? -1,
   };
+}
+
+/** Stored records use this as their id. */
+export function getFingerprintKey({ crc, size }: Fingerprint): string {
+  return `${crc}/${size}`;
 }

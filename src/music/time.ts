@@ -1,4 +1,5 @@
-import type { Bpm, Seconds, Ticks } from '../types/units';
+import type { Bpm, Milliseconds, Seconds, Ticks } from '../types/units';
+import { clampTempo } from './limits';
 import type { TimeSignature } from './project';
 
 export const TICKS_PER_QUARTER: Ticks = 96;
@@ -20,4 +21,15 @@ export function ticksToSeconds(ticks: Ticks, tempo: Bpm): Seconds {
 
 export function secondsToTicks(seconds: Seconds, tempo: Bpm): Ticks {
   return (seconds * tempo * TICKS_PER_QUARTER) / 60;
+}
+
+export function getTickDuration(tempo: Bpm): Milliseconds {
+  return ticksToSeconds(1, clampTempo(tempo)) * 1000;
+}
+
+export function formatSignature({
+  numerator,
+  denominator,
+}: TimeSignature): string {
+  return `${numerator}/${denominator}`;
 }

@@ -126,6 +126,14 @@ export function buildTimeline(project: Project, passage: Passage): Timeline {
   return { sections, length: start, bars: startBar };
 }
 
+/** The section that plays at `tick`. Undefined past the end. */
+export function findSection(
+  { sections }: Timeline,
+  tick: Ticks,
+): Section | undefined {
+  return sections.find(({ start, length }) => tick < start + length);
+}
+
 /** The passes that overlap `from` up to `to`, section by section and then group by group. */
 export function passesBetween(
   timeline: Timeline,

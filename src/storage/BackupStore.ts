@@ -2,6 +2,7 @@ import { strFromU8, strToU8 } from 'fflate';
 import type { BackupOrigin } from '../formats/backup/outline';
 import type { KeptByApp } from '../music/keptByApp';
 import type { ContentId, ProjectNumber, Serial, Slot } from '../types/ids';
+import { sumValues } from '../types/numbers';
 import type { ByteCount, IsoTime } from '../types/units';
 import type { Operation, Records, Table } from './Records';
 import type { StoredSound } from './SoundStore';
@@ -103,7 +104,7 @@ export function summarizeBackup(record: BackupRecord): BackupSummary {
   ];
   return {
     ...header,
-    sizeBytes: sizes.reduce((total, size) => total + size, 0),
+    sizeBytes: sumValues(sizes),
     projectNumbers: projects.map(project => project.number),
     soundCount: sounds.length,
     pendingCount,

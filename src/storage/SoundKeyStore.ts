@@ -1,15 +1,9 @@
 import type { SoundKey } from '../music/sampleEdit/soundKey';
-import type { SoundInfo } from '../music/sound';
+import { getFingerprintKey, type Fingerprint } from '../music/sound';
 import type { Records, Table } from './Records';
-
-type Fingerprint = Pick<SoundInfo, 'crc' | 'size'>;
 
 interface SoundKeyRecord extends Fingerprint {
   key: SoundKey;
-}
-
-function getRecordId({ crc, size }: Fingerprint): string {
-  return `${crc}/${size}`;
 }
 
 /** A unit has no field for a sound's musical key, so it is stored by the audio's fingerprint. */
@@ -19,12 +13,12 @@ export class SoundKeyStore {
   constructor(private readonly records: Records) {
     this.table = records.table<SoundKeyRecord>({
       name: 'sound_keys',
-      idOf: getRecordId,
+      idOf: getFingerprintKey,
     });
   }
 
   async readKey(sound: Fingerprint): Promise<SoundKey | null> {
-    const record = await this.table.get(getRecordId(sound));
+    const record = await this.table.get(getFingerprintKey(sound));
     return record?.key ?? null;
   }
 
@@ -32,7 +26,7 @@ export class SoundKeyStore {
   writeKey({ crc, size }: Fingerprint, key: SoundKey | null): Promise<void> {
     const operation = key
       ? this.table.put({ crc, size, key })
-      : this.table.remove(getRecordId({ crc, size }));
+      : this.table.remove(getFingerprintKey({ crc, size }));
     return this.records.write([operation]);
   }
 

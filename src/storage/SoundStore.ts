@@ -1,4 +1,9 @@
-import type { Sound, SoundInfo } from '../music/sound';
+import {
+  getFingerprintKey,
+  type Fingerprint,
+  type Sound,
+  type SoundInfo,
+} from '../music/sound';
 import type { ContentId, Slot } from '../types/ids';
 import type { Operation, Records, Table } from './Records';
 
@@ -10,14 +15,8 @@ export interface StoredSound {
   content: ContentId;
 }
 
-type Fingerprint = Pick<SoundInfo, 'crc' | 'size'>;
-
 interface IndexEntry extends Fingerprint {
   content: ContentId;
-}
-
-function keyOf({ crc, size }: Fingerprint): string {
-  return `${crc}/${size}`;
 }
 
 /** Audio kept once by content, and found again by what a unit can tell of it without sending it. */
@@ -26,7 +25,10 @@ export class SoundStore {
 
   constructor(private readonly records: Records) {
     // The index names no contents, so it keeps no file that nothing else wants.
-    this.index = records.table<IndexEntry>({ name: 'sounds', idOf: keyOf });
+    this.index = records.table<IndexEntry>({
+      name: 'sounds',
+      idOf: getFingerprintKey,
+    });
   }
 
   async put(slot: Slot, sound: Sound): Promise<StoredSound> {
@@ -43,7 +45,7 @@ export class SoundStore {
   }
 
   async find(sound: Fingerprint): Promise<ContentId | null> {
-    const entry = await this.index.get(keyOf(sound));
+    const entry = await this.index.get(getFingerprintKey(sound));
     return entry && (await this.records.contents.has(entry.content))
       ? entry.content
       : null;

@@ -1,10 +1,10 @@
 import { EFFECT_NAMES, type EffectName } from '../../../src/music/effects';
+import type { FrameRange } from '../../../src/music/frameRange';
 import { clamp } from '../../../src/music/limits';
 import type { Effects } from '../../../src/music/project';
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames, Hertz } from '../../../src/types/units';
 import { createFadeLayer, mixLayers, type Layer } from '../layers';
-import type { FrameRange } from '../RampedValue';
 import { ScratchBuffer } from '../stereo';
 import type { Effect, EffectFactory } from './Effect';
 import { createChorus, createPhaser } from './modulation';

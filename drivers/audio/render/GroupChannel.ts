@@ -1,4 +1,5 @@
 import { DECLICK_FADE } from '../../../src/music/envelopeTimes';
+import type { FrameRange } from '../../../src/music/frameRange';
 import type { Fader } from '../../../src/music/project';
 import type {
   RenderContent,
@@ -9,7 +10,7 @@ import type { Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import type { Caches } from '../caches';
 import { listBoundaries, type Layer } from '../layers';
-import { RampedValue, type FrameRange } from '../RampedValue';
+import { RampedValue } from '../RampedValue';
 import {
   getDuckGain,
   getDuckSeconds,

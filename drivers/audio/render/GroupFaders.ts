@@ -3,11 +3,12 @@ import {
   getRestingPosition,
   type FaderName,
 } from '../../../src/music/faders';
+import type { FrameRange } from '../../../src/music/frameRange';
 import { clamp, MAX_FADER_VALUE } from '../../../src/music/limits';
 import { isFaderPoint } from '../../../src/music/patterns';
 import type { Fader, FaderPoint, Pattern } from '../../../src/music/project';
 import type { Frames, Hertz } from '../../../src/types/units';
-import { RampedValue, type FrameRange } from '../RampedValue';
+import { RampedValue } from '../RampedValue';
 import { FADER_GLIDE } from '../response';
 
 /** The positions of a group's twelve faders through time, each from 0 to 1. */

@@ -1,4 +1,5 @@
 import { NEUTRAL_POSITIONS } from '../../../src/music/faders';
+import type { FrameRange } from '../../../src/music/frameRange';
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames, Hertz } from '../../../src/types/units';
 import {
@@ -8,7 +9,7 @@ import {
 } from '../kernels/filters';
 import { mixInputs } from '../kernels/mix';
 import { listBoundaries } from '../layers';
-import type { RampedValue, FrameRange } from '../RampedValue';
+import type { RampedValue } from '../RampedValue';
 import { getHighPassCutoff, getLowPassCutoff } from '../response';
 import { isMono, ScratchBuffer, createSilence } from '../stereo';
 import { listControlFrames } from './controlFrames';

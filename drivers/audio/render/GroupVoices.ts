@@ -1,7 +1,7 @@
+import type { FrameRange } from '../../../src/music/frameRange';
 import type { Note } from '../../../src/music/project';
 import type { PadNumber } from '../../../src/types/ids';
 import type { Frames, Ticks } from '../../../src/types/units';
-import type { FrameRange } from '../RampedValue';
 import {
   getPitchFaderSemitones,
   getTimeFaderFactor,

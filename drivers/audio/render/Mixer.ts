@@ -1,3 +1,4 @@
+import type { FrameRange } from '../../../src/music/frameRange';
 import type { Effects, Project } from '../../../src/music/project';
 import type {
   RenderContent,
@@ -10,7 +11,6 @@ import { trimCaches, type Caches } from '../caches';
 import { SendEffect } from '../effects/SendEffect';
 import { applyLimiter } from '../kernels/dynamics';
 import { flattenLayers, mixLayers, type Layer } from '../layers';
-import type { FrameRange } from '../RampedValue';
 import { ScratchBuffer } from '../stereo';
 import type { RenderPlan } from './timing';
 import { GroupChannel } from './GroupChannel';

@@ -1,8 +1,10 @@
+import type { FrameRange } from '../../../src/music/frameRange';
 import { wrapIntoLoop } from '../../../src/music/loopRange';
 import { isFaderPoint } from '../../../src/music/patterns';
 import type { PatternEvent, Project } from '../../../src/music/project';
 import { FOUR_FOUR, ticksPerBar } from '../../../src/music/time';
 import {
+  findSection,
   placeEvents,
   type Part,
   type PlacedEvent,
@@ -10,7 +12,6 @@ import {
 } from '../../../src/music/timeline';
 import type { Group } from '../../../src/types/ids';
 import type { Bpm, Frames, Seconds, Ticks } from '../../../src/types/units';
-import type { FrameRange } from '../RampedValue';
 import {
   buildRenderTiming,
   type RenderTiming,
@@ -106,9 +107,7 @@ export class Transport {
     const { tick, frame: from } = this;
     const anchorFrame = this.anchor.frame;
     const { timeline, loop, tempo, framesPerTick } = this.timing;
-    const section = timeline.sections.find(
-      ({ start, length }) => tick < start + length,
-    );
+    const section = findSection(timeline, tick);
     const barLength = ticksPerBar(section?.signature ?? FOUR_FOUR);
     const barEnd = getNextGridLine(
       section?.start ?? timeline.length,

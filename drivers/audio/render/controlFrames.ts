@@ -1,5 +1,5 @@
+import type { FrameRange } from '../../../src/music/frameRange';
 import type { Frames } from '../../../src/types/units';
-import type { FrameRange } from '../RampedValue';
 
 /** The interval at which a gliding fader is sampled. */
 const CONTROL_PERIOD: Frames = 256;

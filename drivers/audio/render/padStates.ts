@@ -1,4 +1,4 @@
-import { isSupertone } from '../../../src/music/pads';
+import { hasPad, isSupertone } from '../../../src/music/pads';
 import type { Pad } from '../../../src/music/project';
 import type { RenderContent } from '../../../src/services/AudioEngine';
 import type { Group } from '../../../src/types/ids';
@@ -38,6 +38,6 @@ export function buildPadStates(
   return project.pads[group].map((pad, index) => ({
     instrument: getInstrument(pad, index),
     inMuteGroup: pad.inMuteGroup && pad.slot > 0,
-    isAudible: pads.some(id => id.group === group && id.pad === index + 1),
+    isAudible: hasPad(pads, { group, pad: index + 1 }),
   }));
 }

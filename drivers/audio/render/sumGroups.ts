@@ -1,7 +1,7 @@
+import type { FrameRange } from '../../../src/music/frameRange';
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Caches } from '../caches';
 import { createFadeLayer, type Layer } from '../layers';
-import type { FrameRange } from '../RampedValue';
 
 export interface GroupLayer extends Layer {
   /** True if `audio` is an entry of the slice cache, so that its identity implies its content. */

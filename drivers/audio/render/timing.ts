@@ -1,4 +1,4 @@
-import { clamp, MAX_TEMPO, MIN_TEMPO } from '../../../src/music/limits';
+import { clamp, clampTempo } from '../../../src/music/limits';
 import {
   resolveLoopRange,
   wrapIntoLoop,
@@ -34,7 +34,7 @@ export function buildRenderTiming(
   project: Project,
 ): RenderTiming {
   const timeline = buildTimeline(project, plan.passage);
-  const tempo = clamp(project.tempo, MIN_TEMPO, MAX_TEMPO);
+  const tempo = clampTempo(project.tempo);
   const framesPerTick = plan.sampleRate / secondsToTicks(1, tempo);
   const loop =
     plan.ending.kind === 'loop' && timeline.length > 0

@@ -1,5 +1,5 @@
+import type { FrameRange } from '../../../src/music/frameRange';
 import type { Frames } from '../../../src/types/units';
-import type { FrameRange } from '../RampedValue';
 
 /** From `age`, the position advances by `step` source frames per output frame. */
 interface SpeedChange {

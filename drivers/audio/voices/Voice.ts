@@ -1,8 +1,10 @@
 import { DECLICK_FADE } from '../../../src/music/envelopeTimes';
+import type { FrameRange } from '../../../src/music/frameRange';
+import { MAX_PAN } from '../../../src/music/limits';
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames, MidiPitch } from '../../../src/types/units';
 import { listBoundaries, type Layer } from '../layers';
-import { RampedValue, type FrameRange } from '../RampedValue';
+import { RampedValue } from '../RampedValue';
 import {
   getPanGain,
   getVelocityGain,
@@ -16,8 +18,6 @@ import type { Instrument, NoteOn } from './Instrument';
 import { ReadCursor } from './ReadCursor';
 import { unrollZoneLoop, type Zone } from './zones';
 import type { PcmSource } from './pcmSource';
-
-const FULL_PAN = 16;
 
 /** One note. Its state advances without rendering, so muted and skipped voices are cheap. */
 export class Voice {
@@ -135,8 +135,8 @@ export class Voice {
     const { envelope, muteGain, noteOn } = this;
     const { volume, pan } = this.instrument.pad;
     const gain = getVolumeGain(volume) * getVelocityGain(noteOn.velocity);
-    const left = gain * getPanGain(-pan / FULL_PAN);
-    const right = gain * getPanGain(pan / FULL_PAN);
+    const left = gain * getPanGain(-pan / MAX_PAN);
+    const right = gain * getPanGain(pan / MAX_PAN);
     const ages = this.toAgeRange(range);
     const breakpoints = envelope
       .getBreakpointFrames(ages)

@@ -1,4 +1,5 @@
 import { getInt16Samples } from '../../../src/formats/bytes';
+import type { FrameRange } from '../../../src/music/frameRange';
 import { clamp } from '../../../src/music/limits';
 import type { Sound } from '../../../src/music/sound';
 import type { Frames } from '../../../src/types/units';
@@ -7,7 +8,6 @@ import {
   fadeBefore,
   reverseFrames,
 } from '../kernels/frames';
-import type { FrameRange } from '../RampedValue';
 
 /** Lazily read 16-bit audio, with trim, reverse, loops and stretching already applied. */
 export interface PcmSource {

@@ -1,9 +1,9 @@
+import type { FrameRange } from '../../../src/music/frameRange';
 import { clamp } from '../../../src/music/limits';
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames } from '../../../src/types/units';
 import type { AudioCache } from '../AudioCache';
 import { FRAMES_AFTER, FRAMES_BEFORE, resample } from '../kernels/resample';
-import type { FrameRange } from '../RampedValue';
 import { getChannels, copyInto, sliceAudio, createSilence } from '../stereo';
 import { readPadded, type PcmSource } from './pcmSource';
 

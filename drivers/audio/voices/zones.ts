@@ -1,8 +1,8 @@
+import type { FrameRange } from '../../../src/music/frameRange';
 import { clamp, MAX_PITCH } from '../../../src/music/limits';
 import type { Pad } from '../../../src/music/project';
 import type { Sound, SoundRegion } from '../../../src/music/sound';
 import type { Frames, MidiPitch } from '../../../src/types/units';
-import type { FrameRange } from '../RampedValue';
 import {
   loopSource,
   reverseSource,

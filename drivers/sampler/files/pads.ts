@@ -1,3 +1,7 @@
+import {
+  KEY_MODE_RELEASE,
+  MAX_ENVELOPE_VALUE,
+} from '../../../src/music/envelopeTimes';
 import { LAST_SLOT } from '../../../src/music/limits';
 import type { PadValues } from '../../../src/services/DeviceLink';
 import type { PadId, ProjectNumber } from '../../../src/types/ids';
@@ -34,8 +38,8 @@ const MODE_WORDS: Record<string, string[] | undefined> = {
 
 /** The release that the unit itself pairs with a play mode. */
 const PAIRED_RELEASE: Record<string, number | undefined> = {
-  oneshot: 255,
-  key: 15,
+  oneshot: MAX_ENVELOPE_VALUE,
+  key: KEY_MODE_RELEASE,
 };
 
 function toPadValues(metadata: Metadata): PadValues {

@@ -5,6 +5,7 @@ import { firmwareAtLeast } from '../../../src/music/models';
 import { BLANK_PAD } from '../../../src/music/pads';
 import {
   createFullRangeRegion,
+  DEFAULT_SOUND_SETTINGS,
   framesOf,
   hasRegions,
   hasTempo,
@@ -13,6 +14,7 @@ import {
 import {
   getMaxSoundDuration,
   MAX_SAMPLE_RATE,
+  sanitizeSoundName,
 } from '../../../src/music/soundLimits';
 import type { UnitIdentity } from '../../../src/services/DeviceLink';
 import { AppError } from '../../../src/types/errors';
@@ -22,21 +24,11 @@ import type { Metadata } from '../wire/replies';
 /** A unit reports fractions to two places. */
 const PRECISION = 0.0051;
 
-/** The settings of a sound that nobody has changed. */
-const PLAIN_SETTINGS: Metadata = {
-  'sound.loopstart': -1,
-  'sound.loopend': -1,
-  'sound.amplitude': 100,
-  'sound.playmode': 'oneshot',
-  'sound.pan': 0,
-  'sound.pitch': 0,
-  'sound.rootnote': 60,
-  'sound.bars': 1,
-  'time.mode': 'off',
-  'envelope.attack': 0,
-  'envelope.release': 255,
-};
-const COMMON_KEYS = ['name', 'sound.bpm', ...Object.keys(PLAIN_SETTINGS)];
+const COMMON_KEYS = [
+  'name',
+  'sound.bpm',
+  ...Object.keys(DEFAULT_SOUND_SETTINGS),
+];
 const TRIM_KEYS = ['sample.start', 'sample.end'];
 const MULTI_SAMPLE_KEYS = ['sample.mode', 'regions'];
 
@@ -50,8 +42,7 @@ function only(
 }
 
 export function checkName(name: string): void {
-  // Nobody has seen whether a unit escapes a quote or a backslash when it reports the name.
-  if (name.length > MAX_SOUND_NAME || /[^ -~]|["\\]/.test(name)) {
+  if (sanitizeSoundName(name) !== name) {
     throw new AppError(
       'limit',
       `A sound's name can have up to ${MAX_SOUND_NAME} characters, with no accents, quotation marks or backslashes.`,
@@ -125,7 +116,7 @@ export function changesFor(wanted: Metadata, held: Metadata): Metadata {
 export function buildResets(sound: Sound, held: Metadata): Metadata {
   const untrimmed = { 'sample.start': 0, 'sample.end': framesOf(sound) };
   return {
-    ...only(PLAIN_SETTINGS, key => key in held),
+    ...only(DEFAULT_SOUND_SETTINGS, key => key in held),
     ...only(untrimmed, key => Number(held[key]) > 0),
     ...(hasTempo(held) && { 'sound.bpm': BLANK_PAD.tempo }),
     ...(hasRegions(held) && { regions: [createFullRangeRegion(sound)] }),

@@ -2,7 +2,7 @@
 // bits, followed by the rest of each.
 const RUN = 7;
 
-export function packedLength(length: number): number {
+function packedLength(length: number): number {
   return length + Math.ceil(length / RUN);
 }
 

@@ -3,6 +3,7 @@ import type { ByteCount } from '../../types/units';
 import { viewOf } from '../bytes';
 import { chunksOf, tagAt } from '../wav/chunks';
 
+export const MICROSECONDS_PER_MINUTE = 60_000_000;
 export const MIDI_CHUNK_HEADER_SIZE: ByteCount = 8;
 /** The header chunk, up to the end of its division field. */
 export const MIN_HEADER_CHUNK_SIZE: ByteCount = 14;

@@ -5,10 +5,9 @@ import type { MidiNote, SignatureChange } from '../../music/midi/midiSong';
 import type { Bpm, ByteCount } from '../../types/units';
 import type { Steps } from '../../types/work';
 import { ChannelNotes } from './ChannelNotes';
-import { createDamagedMidiError } from './midiChunks';
+import { createDamagedMidiError, MICROSECONDS_PER_MINUTE } from './midiChunks';
 import type { EventBatch } from './parseTrackBatches';
 
-const MICROSECONDS_PER_MINUTE = 60_000_000;
 const MAX_TRACK_NAME_SIZE: ByteCount = 120;
 /** A shorter beat is not a whole number of ticks. */
 const MAX_DENOMINATOR = 128;

@@ -15,8 +15,8 @@ import { GROUPS, type Group } from '../../types/ids';
 import type { MidiPitch, Ticks } from '../../types/units';
 import { listControllerChanges } from './controllers';
 import { encodeMidiTracks } from './encodeMidiTracks';
+import { MICROSECONDS_PER_MINUTE } from './midiChunks';
 
-const MICROSECONDS_PER_MINUTE = 60_000_000;
 const MIDI_CLOCKS_PER_WHOLE_NOTE = 96;
 const THIRTY_SECONDS_PER_QUARTER = 8;
 
@@ -138,13 +138,9 @@ function toDeltaEvents({ name, events }: Track, endTick: Ticks): MidiEvent[] {
   const deltaEvents: MidiEvent[] = [
     { type: 'trackName', deltaTime: 0, text: encodeText(name) },
   ];
-  // The index breaks ties, since `sort` is not stable under Hermes.
-  const sortedIndexes = [...events.keys()].sort(
-    (a, b) => events[a].tick - events[b].tick || a - b,
-  );
+  const sortedEvents = [...events].sort((a, b) => a.tick - b.tick);
   let previousTick = 0;
-  for (const index of sortedIndexes) {
-    const event = events[index];
+  for (const event of sortedEvents) {
     deltaEvents.push({ deltaTime: event.tick - previousTick, ...event });
     previousTick = event.tick;
   }

@@ -33,7 +33,7 @@ export interface Archive {
 /** New content by name. Null removes the file. */
 export type FileChanges = Map<string, Uint8Array | null>;
 
-export function paddedSize(size: ByteCount): ByteCount {
+function paddedSize(size: ByteCount): ByteCount {
   return Math.ceil(size / BLOCK) * BLOCK;
 }
 

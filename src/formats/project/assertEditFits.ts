@@ -1,35 +1,14 @@
+import {
+  estimateArchiveSize,
+  estimatePatternSize,
+} from '../../music/archiveSize';
 import { MAX_EVENT_COUNT } from '../../music/bars/barLimits';
 import type { Edit } from '../../music/edits/edit';
-import { ALL_PADS } from '../../music/pads';
 import type { Project } from '../../music/project';
 import { AppError } from '../../types/errors';
 import type { PatternId } from '../../types/ids';
 import type { ByteCount } from '../../types/units';
-import { MAX_ARCHIVE_SIZE, paddedSize } from './archive';
-import { RECORD_SIZE } from './members/event';
-import { FOLDERS } from './members/names';
-import { blankHeader } from './members/pattern';
-import { BLOCK } from './tarHeader';
-
-/** Scenes take 3 blocks. Settings, effects and the end mark take 2 each. */
-const OTHER_BLOCK_COUNT = 9;
-const SIZE_WITHOUT_PATTERNS: ByteCount =
-  (FOLDERS.length + 2 * ALL_PADS.length + OTHER_BLOCK_COUNT) * BLOCK;
-const MAX_HEADER_SIZE: ByteCount = blankHeader('ep40').length;
-
-/** `eventCount` is undefined for an absent pattern. */
-function getMemberSize(eventCount: number | undefined): ByteCount {
-  return eventCount === undefined
-    ? 0
-    : BLOCK + paddedSize(MAX_HEADER_SIZE + eventCount * RECORD_SIZE);
-}
-
-function estimateArchiveSize({ patterns }: Project): ByteCount {
-  return Object.values(patterns).reduce(
-    (size, pattern) => size + getMemberSize(pattern?.events.length),
-    SIZE_WITHOUT_PATTERNS,
-  );
-}
+import { MAX_ARCHIVE_SIZE } from './archive';
 
 /** The resulting event count of each pattern whose events `edit` changes. */
 function countEditedEvents(
@@ -63,8 +42,8 @@ export function assertEditFits(project: Project, edit: Edit): void {
       );
     }
     growth +=
-      getMemberSize(eventCount) -
-      getMemberSize(project.patterns[id]?.events.length);
+      estimatePatternSize(eventCount) -
+      estimatePatternSize(project.patterns[id]?.events.length);
   }
   if (growth > 0 && estimateArchiveSize(project) + growth >= MAX_ARCHIVE_SIZE) {
     throw new AppError(

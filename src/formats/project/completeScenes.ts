@@ -1,11 +1,10 @@
 import { MAX_PATTERNS, numbersUpTo } from '../../music/limits';
-import { patternId, scenesUsing } from '../../music/patterns';
+import { NO_PATTERN, patternId, scenesUsing } from '../../music/patterns';
 import type { Project } from '../../music/project';
 import { sceneBars } from '../../music/timeline';
 import { AppError } from '../../types/errors';
 import { GROUPS, type Group, type PatternId } from '../../types/ids';
 import type { Bars } from '../../types/units';
-import { NO_PATTERN } from './members/scenes';
 
 export interface Reference {
   /** The scene's number less one. */

@@ -10,23 +10,12 @@ import { scenesOf } from '../blankProject';
 import { changeArrangement, changePattern } from '../edits/changes';
 import type { Change, Edit } from '../edits/edit';
 import { MAX_PATTERNS, numbersUpTo } from '../limits';
-import { patternId, scenesUsing } from '../patterns';
+import { NO_PATTERN, patternId, scenesUsing } from '../patterns';
 import type { Pattern, Project, Scene } from '../project';
+import { getScene } from '../scenes';
 import { sceneBars } from '../timeline';
 
 export type PatternsByGroup = Partial<Record<Group, Pattern>>;
-
-/** Throws an `AppError` if `sceneNumber` is out of range, as it can be after an undo. */
-export function getScene(project: Project, sceneNumber: SceneNumber): Scene {
-  const scene = scenesOf(project)[sceneNumber - 1];
-  if (!scene) {
-    throw new AppError(
-      'conflict',
-      `Scene ${sceneNumber} is no longer in this project.`,
-    );
-  }
-  return scene;
-}
 
 /** The pattern that `scene` plays in `group`. An absent pattern gets a length that preserves the scene's. */
 export function getScenePattern(
@@ -112,8 +101,7 @@ export function replaceScenePatterns(
     if (!replacement) {
       continue;
     }
-    // Pattern number 0 means "no pattern" and cannot be written.
-    if (sharedGroups.includes(group) || patterns[group] === 0) {
+    if (sharedGroups.includes(group) || patterns[group] === NO_PATTERN) {
       patterns[group] = findFreePatternNumber(project, group);
       changes.push(
         changePattern(project, patternId(group, patterns[group]), replacement),

@@ -14,11 +14,10 @@ import type {
   SceneLabel,
   TimeSignature,
 } from '../project';
-import { getSceneName } from './describeScene';
+import { getScene, getSceneName } from '../scenes';
 import { createRange, moveRange, replaceRange } from './indexRange';
 import {
   findFreePatternNumber,
-  getScene,
   getScenePattern,
   replaceScenePatterns,
   type PatternsByGroup,

@@ -7,7 +7,7 @@ import { changeArrangement } from '../edits/changes';
 import type { Edit } from '../edits/edit';
 import { MAX_SONG_POSITIONS, numbersUpTo } from '../limits';
 import type { Project } from '../project';
-import { getSceneName } from './describeScene';
+import { getScene, getSceneName } from '../scenes';
 import {
   createRange,
   getRangeLength,
@@ -15,7 +15,7 @@ import {
   replaceRange,
   type IndexRange,
 } from './indexRange';
-import { getScene, planMakeUnique } from './makeUnique';
+import { planMakeUnique } from './makeUnique';
 import { copyScene, insertScene } from './sceneEdits';
 
 const NO_POSITIONS: readonly SceneNumber[] = [];

@@ -1,10 +1,9 @@
 import { AppError } from '../../types/errors';
 import type { Group } from '../../types/ids';
 import type { Bars } from '../../types/units';
-import { formatSignature } from '../arrange/describeScene';
 import { LAST_TICK, MAX_BARS } from '../limits';
 import type { Pattern, TimeSignature } from '../project';
-import { ticksPerBar } from '../time';
+import { formatSignature, ticksPerBar } from '../time';
 
 /** A pattern stores its record count in 16 bits. */
 export const MAX_EVENT_COUNT = 65535;

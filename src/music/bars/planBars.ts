@@ -3,7 +3,6 @@ import { AppError } from '../../types/errors';
 import { GROUPS, type Group, type SceneNumber } from '../../types/ids';
 import type { Bars, Ticks } from '../../types/units';
 import {
-  getScene,
   getScenePattern,
   replaceScenePatterns,
   type PatternsByGroup,
@@ -11,6 +10,7 @@ import {
 import type { Edit } from '../edits/edit';
 import { eventsBetween, indexAtTick, isNote } from '../patterns';
 import type { Pattern, Project } from '../project';
+import { getScene } from '../scenes';
 import { ticksPerBar } from '../time';
 import { sceneBars } from '../timeline';
 import { assertPatternFits } from './barLimits';

@@ -1,9 +1,8 @@
 import { GROUPS, type Group, type PadId, type Slot } from '../../types/ids';
 import { buildSoundPad } from '../edits/padSoundEdits';
 import type { FrameRange } from '../frameRange';
-import { mapNote, PAD_NUMBERS, padAt } from '../pads';
+import { padAt, PADS_IN_NOTE_ORDER, replacePads } from '../pads';
 import type { Project } from '../project';
-import { replacePads } from '../restore/replacePads';
 import type { SoundInfo } from '../sound';
 
 export interface SliceAssignment {
@@ -16,9 +15,7 @@ export interface SliceAssignment {
 
 /** The pads of `group` in the order of their MIDI notes, which starts at the bottom left. */
 export function listPadsInNoteOrder(group: Group): PadId[] {
-  return PAD_NUMBERS.map(pad => ({ group, pad })).sort(
-    (a, b) => mapNote(a) - mapNote(b),
-  );
+  return PADS_IN_NOTE_ORDER.map(pad => ({ group, pad }));
 }
 
 export interface PadRunStart {

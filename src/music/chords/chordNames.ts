@@ -1,6 +1,7 @@
+import { sortDistinct } from '../../types/numbers';
 import type { MidiPitch } from '../../types/units';
 import { isWhiteKey, KEY_NAMES } from '../scales';
-import { getPitchClass, OCTAVE, sortDistinct, type Intervals } from './chords';
+import { getPitchClass, OCTAVE, type Intervals } from './chords';
 
 const ROOT_NAMES = 'C C# D E♭ E F F# G A♭ A B♭ B'.split(' ');
 const LETTERS = 'CDEFGAB';

@@ -1,3 +1,4 @@
+import { sortDistinct } from '../../types/numbers';
 import type { MidiPitch } from '../../types/units';
 import { MAX_PITCH } from '../limits';
 
@@ -33,10 +34,6 @@ export const DEFAULT_INTERVALS: ButtonIntervals = {
 
 export function isChordButton(id: string): id is ChordButton {
   return Object.keys(DEFAULT_INTERVALS).includes(id);
-}
-
-export function sortDistinct(values: readonly number[]): number[] {
-  return [...new Set(values)].sort((a, b) => a - b);
 }
 
 /** From 0 to 11, also for a negative `interval`. */

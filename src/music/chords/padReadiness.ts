@@ -1,12 +1,10 @@
 import type { PadId } from '../../types/ids';
-import { numbersUpTo } from '../limits';
-import { ALL_PADS, BLANK_PAD, padAt, padName } from '../pads';
+import { KEY_MODE_RELEASE } from '../envelopeTimes';
+import { MIDI_CHANNELS } from '../limits';
+import { ALL_PADS, BLANK_PAD, listAssignedPads, padAt, padName } from '../pads';
 import type { Pad, Project } from '../project';
 
 export const DEFAULT_CHANNEL = 1;
-const CHANNELS = numbersUpTo(16);
-/** The release that the unit itself gives a pad on switching it to key mode. */
-const KEY_MODE_RELEASE = 15;
 
 export interface PadReadiness {
   /** The channel to send notes on. */
@@ -19,7 +17,7 @@ export interface PadReadiness {
 }
 
 function listFreeChannels(project: Project): number[] {
-  return CHANNELS.filter(channel =>
+  return MIDI_CHANNELS.filter(channel =>
     ALL_PADS.every(id => padAt(project, id).midiChannel !== channel),
   );
 }
@@ -31,7 +29,7 @@ function findRoute(
 ): Pick<PadReadiness, 'route' | 'channel'> {
   const channel = padAt(project, id).midiChannel;
   const [freeChannel = DEFAULT_CHANNEL] = listFreeChannels(project);
-  if (usesKeys || !CHANNELS.includes(channel)) {
+  if (usesKeys || !MIDI_CHANNELS.includes(channel)) {
     return { route: usesKeys ? 'keys' : 'noteMap', channel: freeChannel };
   }
   const isShared = ALL_PADS.filter(other => padName(other) !== padName(id))
@@ -84,7 +82,7 @@ export function planPadSetup(
 
 /** The pad with a sound that needs the least set-up. Null if no pad has a sound. */
 export function suggestPad(project: Project): PadId | null {
-  const pads = ALL_PADS.filter(id => padAt(project, id).slot > 0);
+  const pads = listAssignedPads(project);
   return (
     pads.find(id => getPadReadiness(project, id, false).isReady) ??
     pads.find(id => padAt(project, id).playMode === 'key') ??

@@ -2,8 +2,13 @@ import equal from 'fast-deep-equal';
 import { listed } from '../../text/quantities';
 import type { PadId } from '../../types/ids';
 import { formatSoundLabel } from '../backup';
-import { LAST_SLOT } from '../limits';
-import { ALL_PADS, isSupertone, padAt, padName } from '../pads';
+import {
+  ALL_PADS,
+  getPadSoundName,
+  isSupertone,
+  padAt,
+  padName,
+} from '../pads';
 import type { Pad } from '../project';
 import {
   type Difference,
@@ -57,7 +62,7 @@ function describePadSound(
 ): string {
   const pad = padAt(project, id);
   if (isSupertone(pad)) {
-    return `Supertone ${pad.slot - LAST_SLOT - 1}`;
+    return getPadSoundName(pad, {});
   }
   const sound = sounds[pad.slot];
   const label = formatSoundLabel(pad.slot, sound?.name);

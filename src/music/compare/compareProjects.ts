@@ -4,6 +4,7 @@ import { GROUPS, type SceneNumber } from '../../types/ids';
 import { scenesOf } from '../blankProject';
 import { numbersUpTo } from '../limits';
 import { patternId } from '../patterns';
+import { formatSignature } from '../time';
 import { songOf } from '../timeline';
 import { comparePads } from './comparePads';
 import { comparePatterns } from './comparePatterns';
@@ -71,7 +72,7 @@ function getSceneFields(
   const { patterns, signature } = scenesOf(project)[number - 1];
   return [
     ...GROUPS.map(group => patternId(group, patterns[group])),
-    `${signature.numerator}/${signature.denominator}`,
+    formatSignature(signature),
   ];
 }
 

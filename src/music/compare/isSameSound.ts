@@ -1,7 +1,12 @@
 import equal from 'fast-deep-equal';
 import { UNNAMED_SOUND } from '../backup';
 import { getZones } from '../restore/multiSamples';
-import { framesOf, type SoundInfo, type SoundSettings } from '../sound';
+import {
+  DEFAULT_SOUND_SETTINGS,
+  framesOf,
+  type SoundInfo,
+  type SoundSettings,
+} from '../sound';
 
 /** A sound on a unit, of which only the size is known until it has been described. */
 export type KnownSound = Pick<SoundInfo, 'size'> & Partial<SoundInfo>;
@@ -27,18 +32,8 @@ export type PadDefault = keyof typeof PAD_DEFAULT_NAMES;
 /** A backup file omits default settings that a unit reports explicitly. */
 function applyDefaultSettings(sound: SoundInfo): SoundSettings {
   return {
-    'sound.loopstart': -1,
-    'sound.loopend': -1,
-    'sound.amplitude': 100,
-    'sound.pitch': 0,
-    'sound.pan': 0,
-    'sound.playmode': 'oneshot',
-    'sound.rootnote': 60,
-    'envelope.attack': 0,
-    'envelope.release': 255,
-    'time.mode': 'off',
+    ...DEFAULT_SOUND_SETTINGS,
     'sound.bpm': 0,
-    'sound.bars': 1,
     'sample.start': 0,
     'sample.end': framesOf(sound),
     ...sound.settings,

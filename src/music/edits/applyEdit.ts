@@ -1,8 +1,8 @@
 import equal from 'fast-deep-equal';
-import type { PadId, PatternId } from '../../types/ids';
-import { padAt } from '../pads';
+import type { PatternId } from '../../types/ids';
+import { padAt, withPad } from '../pads';
 import { patternAt } from '../patterns';
-import type { Pad, Pattern, Project } from '../project';
+import type { Pattern, Project } from '../project';
 import { buildTimeline } from '../timeline';
 import type { Change, Edit, EventsChange } from './edit';
 import { replaceEvents } from './eventLists';
@@ -20,13 +20,6 @@ export function withPattern(
     delete patterns[id];
   }
   return { ...project, patterns };
-}
-
-export function withPad(project: Project, id: PadId, pad: Pad): Project {
-  const pads = project.pads[id.group].map((other, index) =>
-    index === id.pad - 1 ? pad : other,
-  );
-  return { ...project, pads: { ...project.pads, [id.group]: pads } };
 }
 
 /** The pattern has been shortened since, so that some of the new events would be silent. */

@@ -1,6 +1,6 @@
 import { hasCode } from '../../types/errors';
 import type { PatternId } from '../../types/ids';
-import { findFreePatternNumber, getScene } from '../arrange/makeUnique';
+import { findFreePatternNumber } from '../arrange/makeUnique';
 import { findBarsRequest, type BarsRequest } from '../bars/findBarsRequest';
 import { planBars } from '../bars/planBars';
 import {
@@ -11,6 +11,7 @@ import {
   patternsOfScene,
 } from '../patterns';
 import type { PatternEvent, Project } from '../project';
+import { getScene } from '../scenes';
 import { ticksPerBar } from '../time';
 import { changePattern } from './changes';
 import { projectBefore, type Draft } from './draft';

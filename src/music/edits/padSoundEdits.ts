@@ -1,6 +1,13 @@
 import type { PadId, Slot } from '../../types/ids';
 import { formatSlot } from '../backup';
-import { clamp, MAX_PITCH } from '../limits';
+import { MAX_ENVELOPE_VALUE } from '../envelopeTimes';
+import {
+  clamp,
+  MAX_PAN,
+  MAX_PITCH,
+  MAX_SEMITONES,
+  MAX_VOLUME,
+} from '../limits';
 import { BLANK_PAD, padAt, padName } from '../pads';
 import { isNote, listRecordedPatterns, patternAt } from '../patterns';
 import type { Pad, PlayMode, Project } from '../project';
@@ -8,10 +15,6 @@ import { framesOf, type SoundInfo } from '../sound';
 import type { Edit } from './edit';
 
 const PLAY_MODES: readonly PlayMode[] = ['oneshot', 'key', 'legato'];
-const MAX_VOLUME = 200;
-const MAX_SEMITONES = 12;
-const MAX_PAN = 16;
-const MAX_ENVELOPE = 255;
 
 /** A pad that starts from the settings of `sound`. They may come from any file, so each is clamped. */
 export function buildSoundPad(slot: Slot, sound: SoundInfo): Pad {
@@ -41,8 +44,13 @@ export function buildSoundPad(slot: Slot, sound: SoundInfo): Pad {
     volume: readInteger('sound.amplitude', BLANK_PAD.volume, 0, MAX_VOLUME),
     pitch: readNumber('sound.pitch', 0, -MAX_SEMITONES, MAX_SEMITONES),
     pan: readInteger('sound.pan', 0, -MAX_PAN, MAX_PAN),
-    attack: readInteger('envelope.attack', 0, 0, MAX_ENVELOPE),
-    release: readInteger('envelope.release', MAX_ENVELOPE, 0, MAX_ENVELOPE),
+    attack: readInteger('envelope.attack', 0, 0, MAX_ENVELOPE_VALUE),
+    release: readInteger(
+      'envelope.release',
+      MAX_ENVELOPE_VALUE,
+      0,
+      MAX_ENVELOPE_VALUE,
+    ),
     root: readInteger('sound.rootnote', BLANK_PAD.root, 0, MAX_PITCH),
   };
 }

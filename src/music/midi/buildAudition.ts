@@ -3,14 +3,7 @@ import type { Bpm, Hertz } from '../../types/units';
 import { BLANK_PROJECT } from '../blankProject';
 import { inTickOrder } from '../edits/eventLists';
 import { byGroup } from '../groups';
-import {
-  clamp,
-  LAST_SLOT,
-  MAX_BARS,
-  MAX_TEMPO,
-  MIN_TEMPO,
-  PADS_PER_GROUP,
-} from '../limits';
+import { clampTempo, LAST_SLOT, MAX_BARS, PADS_PER_GROUP } from '../limits';
 import { BLANK_PAD, PAD_NUMBERS } from '../pads';
 import { eventsBetween } from '../patterns';
 import type { Note, Pad, Project } from '../project';
@@ -174,5 +167,5 @@ export function buildAuditionProject(
 }
 
 export function getAuditionTempo({ tempo }: MidiSong): Bpm {
-  return clamp(tempo ?? BLANK_PROJECT.tempo, MIN_TEMPO, MAX_TEMPO);
+  return clampTempo(tempo ?? BLANK_PROJECT.tempo);
 }

@@ -2,15 +2,15 @@ import { count } from '../../text/quantities';
 import { AppError } from '../../types/errors';
 import type { Group, SceneNumber } from '../../types/ids';
 import type { Bpm, MidiPitch } from '../../types/units';
-import { getScene } from '../arrange/makeUnique';
+import { planSetSignature, planSetTempo } from '../arrange/sceneSettingEdits';
 import { MAX_EVENT_COUNT } from '../bars/barLimits';
 import { chainChanges } from '../edits/chainChanges';
 import type { Edit } from '../edits/edit';
-import { planSetSignature, planSetTempo } from '../edits/sceneEdits';
 import { LAST_TICK, MAX_PITCH, MAX_TEMPO, MIN_TEMPO } from '../limits';
 import { buildNoteWriteChanges } from '../notes/writeNotes';
 import { eventsBetween } from '../patterns';
 import type { Note, Pad, Project, TimeSignature } from '../project';
+import { getScene } from '../scenes';
 import { ticksPerBar } from '../time';
 import {
   getBarSignature,

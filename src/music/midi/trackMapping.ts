@@ -5,7 +5,7 @@ import {
   type PadNumber,
 } from '../../types/ids';
 import type { MidiPitch } from '../../types/units';
-import { ALL_PADS, mapNote, PAD_NUMBERS, padName } from '../pads';
+import { ALL_PADS, mapNote, padName, PADS_IN_NOTE_ORDER } from '../pads';
 import { toAsciiLabel } from '../score';
 import { findFamilyByName } from './drumFamilies';
 import type { MidiNote, MidiSong, MidiTrack } from './midiSong';
@@ -33,11 +33,6 @@ export type PadSoundNames = readonly (string | null)[];
 const getGroupANote = (pad: PadNumber): MidiPitch =>
   mapNote({ group: 'A', pad });
 
-/** From the bottom left of the keypad, where a kit starts. */
-const PADS_IN_NOTE_ORDER = [...PAD_NUMBERS].sort(
-  (a, b) => getGroupANote(a) - getGroupANote(b),
-);
-
 export function countNotesByPitch(
   notes: readonly MidiNote[],
 ): Map<MidiPitch, number> {
@@ -49,7 +44,7 @@ export function countNotesByPitch(
 }
 
 /** The pad that a track is named after, as in the files that the app writes. */
-export function findNamedPad({ name, channel }: MidiTrack): PadId | undefined {
+function findNamedPad({ name, channel }: MidiTrack): PadId | undefined {
   return ALL_PADS.find(
     id =>
       name.startsWith(`${toAsciiLabel(padName(id))} `) &&

@@ -36,7 +36,7 @@ export function buildCellGrid(snap: Snap, signature: TimeSignature): Grid {
   return snap === 'off' ? { ...grid, step: TICKS_PER_STEP } : grid;
 }
 
-export function getBarStart(tick: Ticks, { barLength }: Grid): Ticks {
+function getBarStart(tick: Ticks, { barLength }: Grid): Ticks {
   return Math.floor(tick / barLength) * barLength;
 }
 

@@ -1,13 +1,14 @@
 import type { Group, SceneNumber } from '../../types/ids';
 import type { Bars } from '../../types/units';
-import { getScene, replaceScenePatterns } from '../arrange/makeUnique';
+import { replaceScenePatterns } from '../arrange/makeUnique';
 import { assertPatternFits } from '../bars/barLimits';
 import { repeatPattern } from '../bars/patternBars';
 import { changeEvents, changePattern } from '../edits/changes';
 import type { Change } from '../edits/edit';
 import { insertEvents, subtractEvents } from '../edits/eventLists';
-import { isNote, patternAt, patternId } from '../patterns';
+import { isNote, NO_PATTERN, patternAt, patternId } from '../patterns';
 import type { Note, Pattern, Project, TimeSignature } from '../project';
+import { getScene } from '../scenes';
 import { ticksPerBar } from '../time';
 import { getNoteKey } from './noteEdit';
 
@@ -66,8 +67,7 @@ export function buildNoteWriteChanges(
   const before = patternAt(project, id);
   const after = mergeNotes(before, write, scene.signature);
   assertPatternFits(after, group, scene.signature);
-  // Pattern number 0 means "no pattern" and cannot be written.
-  if (scene.patterns[group] === 0) {
+  if (scene.patterns[group] === NO_PATTERN) {
     return replaceScenePatterns(project, sceneNumber, { [group]: after });
   }
   if (after.bars !== before.bars) {

@@ -1,5 +1,5 @@
 import type { MidiPitch } from '../../types/units';
-import { BLANK_PAD, mapNote, PAD_NUMBERS } from '../pads';
+import { BLANK_PAD, PAD_NUMBERS, PADS_IN_NOTE_ORDER } from '../pads';
 import { SCALES, type Scale } from '../scales';
 
 export interface NoteTemplate {
@@ -9,8 +9,6 @@ export interface NoteTemplate {
   notes: readonly MidiPitch[];
 }
 
-const LOWEST_MAP_NOTE = 36;
-
 /** `getNote` receives each pad's index from the bottom left, the order in which the unit plays scales. */
 function buildTemplate(
   id: string,
@@ -18,7 +16,7 @@ function buildTemplate(
   getNote: (index: number) => MidiPitch,
 ): NoteTemplate {
   const notes = PAD_NUMBERS.map(pad =>
-    getNote(mapNote({ group: 'A', pad }) - LOWEST_MAP_NOTE),
+    getNote(PADS_IN_NOTE_ORDER.indexOf(pad)),
   );
   return { id, name, notes };
 }

@@ -1,13 +1,12 @@
+import { formatNames } from '../../text/sentences';
 import type { PadId, Slot } from '../../types/ids';
 import type { BySlot } from '../backup';
 import { applyEdit } from '../edits/applyEdit';
 import type { Edit } from '../edits/edit';
 import { editsBetween } from '../edits/editsBetween';
 import { planAssignSound } from '../edits/padSoundEdits';
-import { BLANK_PAD, padAt, padName } from '../pads';
+import { BLANK_PAD, padAt, padName, replacePads } from '../pads';
 import type { Pad, Project } from '../project';
-import { formatNames } from '../restore/messages';
-import { replacePads } from '../restore/replacePads';
 import type { SoundInfo } from '../sound';
 import { applyPadUpdates, type PadUpdate } from './padUpdates';
 import { swapPadNotes } from './swapPadNotes';

@@ -8,7 +8,7 @@ import { scenesOf } from '../blankProject';
 import { withPattern } from '../edits/applyEdit';
 import { insertEvents } from '../edits/eventLists';
 import { MAX_PATTERNS, numbersUpTo } from '../limits';
-import { longestBars, patternId, scenesUsing } from '../patterns';
+import { longestBars, NO_PATTERN, patternId, scenesUsing } from '../patterns';
 import type { Pattern, Project, Scene, TimeSignature } from '../project';
 import { FOUR_FOUR, ticksPerBar } from '../time';
 import { sceneBars } from '../timeline';
@@ -103,8 +103,7 @@ function swapInScenes(
     const duplicate = sharers.find(({ pattern }) =>
       equal(pattern, plan.pattern),
     );
-    // Pattern number 0 means "no pattern" and cannot be written.
-    const canKeepNumber = sharers.length === 0 && plan.oldNumber > 0;
+    const canKeepNumber = sharers.length === 0 && plan.oldNumber !== NO_PATTERN;
     const newNumber = canKeepNumber
       ? plan.oldNumber
       : (duplicate?.newNumber ?? findFreePatternNumber(result, group));

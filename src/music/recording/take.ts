@@ -7,7 +7,6 @@ import {
   type SceneNumber,
 } from '../../types/ids';
 import type { MidiPitch, Ticks } from '../../types/units';
-import { getScene } from '../arrange/makeUnique';
 import { applyChanges } from '../edits/applyEdit';
 import { chainChanges } from '../edits/chainChanges';
 import type { Change, Edit } from '../edits/edit';
@@ -19,6 +18,7 @@ import { buildNoteWriteChanges, type NoteWrite } from '../notes/writeNotes';
 import { padAt } from '../pads';
 import { patternAt, patternId } from '../patterns';
 import type { Note, Project } from '../project';
+import { getScene } from '../scenes';
 
 export interface RecordingOptions {
   hasCountIn: boolean;

@@ -1,6 +1,7 @@
 import equal from 'fast-deep-equal';
 import { AppError } from '../../types/errors';
 import type { Group, PatternId, SceneNumber } from '../../types/ids';
+import { sortDistinct } from '../../types/numbers';
 import { scenesOf } from '../blankProject';
 import { withPattern } from '../edits/applyEdit';
 import { byGroup } from '../groups';
@@ -21,7 +22,7 @@ import {
   type AssignmentResult,
 } from './assignPatterns';
 import type { Move, Placement } from './plan';
-import { sortUnique, type Numbering } from './request';
+import type { Numbering } from './request';
 import { isSameSceneContent, getAudiblePatterns } from './sceneContent';
 
 interface PlanState {
@@ -168,7 +169,7 @@ export function assignScenes(
   numbers: readonly SceneNumber[],
   numbering: Numbering,
 ): AssignmentResult<SceneNumber> {
-  const selected = sortUnique(numbers);
+  const selected = sortDistinct(numbers);
   const start = { ...target.project, scenes: scenesOf(target.project) };
   const replacing = findScenesToReplace(source, start, selected, numbering);
   const state: PlanState = {

@@ -1,7 +1,9 @@
 import { formatSize } from '../../text/quantities';
+import { sumValues } from '../../types/numbers';
 import type { ByteCount, Milliseconds, Seconds } from '../../types/units';
+import { estimateArchiveSize } from '../archiveSize';
 import { BLANK_PROJECT } from '../blankProject';
-import type { Project } from '../project';
+import { getTotalMemoryCost } from '../memory';
 import { memoryCost } from '../sound';
 import type {
   MemoryRequirement,
@@ -20,21 +22,6 @@ const PROJECT_SWITCH_ROUND_TRIP: Milliseconds = 2700;
 const FREED_PER_MILLISECOND: ByteCount = 100;
 /** Requests to open a file and to write and verify its metadata. */
 const REQUESTS_PER_FILE = 6;
-
-const BLOCK: ByteCount = 512;
-/** Directory entries, 48 pads, scenes, settings and effects. */
-const SIZE_WITHOUT_PATTERNS: ByteCount = 111 * BLOCK;
-
-function sumValues(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
-function estimateArchiveSize({ patterns }: Project): ByteCount {
-  const blocks = Object.values(patterns).map(
-    pattern => 1 + Math.ceil((6 + 8 * (pattern?.events.length ?? 0)) / BLOCK),
-  );
-  return SIZE_WITHOUT_PATTERNS + sumValues(blocks) * BLOCK;
-}
 
 function estimateTransferTime(
   size: ByteCount,
@@ -76,7 +63,7 @@ export function getMemoryRequirement(
   );
   const sizes = [largest, ...uploads.map(({ sound }) => sound.size)];
   const freed = removals.map(slot => memoryCost(unit.sounds[slot]?.size ?? 0));
-  const needed = sumValues(sizes.map(memoryCost));
+  const needed = getTotalMemoryCost(sizes);
   const available = Math.min(
     unit.capacityBytes,
     unit.freeBytes + sumValues(freed),

@@ -1,11 +1,10 @@
 import type { ProjectNumber } from '../../types/ids';
 import { hasMusic, getNumberedKeys } from '../backup';
-import { padName } from '../pads';
+import { hasPad, padName } from '../pads';
 import { findChangedPads, findProjectsLosingLiveLoops } from './sideEffects';
 import { buildLines, type Line } from './messages';
 import type { Placement, ProjectWrite, RestoreAnalysis } from './plan';
 import type { PlanInput, UnitContents } from './request';
-import { hasPad } from './slotReferences';
 
 function hasMusicIn(
   { projects }: UnitContents,

@@ -1,7 +1,8 @@
 import { count, listed } from '../../text/quantities';
+import { formatNames } from '../../text/sentences';
+import { sortDistinct } from '../../types/numbers';
 import { padName } from '../pads';
-import { formatNames } from './messages';
-import { sortUnique, type Selection } from './request';
+import type { Selection } from './request';
 
 /** Names `selection` in lower case: "pattern A02 and 3 sounds", "project 4", "everything". */
 export function describeSelection(selection: Selection): string {
@@ -22,7 +23,7 @@ export function describeSelection(selection: Selection): string {
       } = selection;
       const parts = [
         patterns.length > 0 && formatNames('pattern', [...patterns].sort()),
-        scenes.length > 0 && formatNames('scene', sortUnique(scenes)),
+        scenes.length > 0 && formatNames('scene', sortDistinct(scenes)),
         groups.length > 0 &&
           `the pads of ${formatNames('group', [...groups].sort())}`,
         pads.length > 0 && formatNames('pad', pads.map(padName)),

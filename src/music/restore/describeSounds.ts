@@ -1,16 +1,11 @@
 import { count } from '../../text/quantities';
+import { formatNames, formatSentence } from '../../text/sentences';
 import type { Slot } from '../../types/ids';
 import { formatSlot, formatSoundLabel } from '../backup';
 import { padAt } from '../pads';
 import { hasMultiSamples } from '../soundLimits';
+import { buildLines, type Line, formatPadNames } from './messages';
 import { getZones } from './multiSamples';
-import {
-  buildLines,
-  type Line,
-  formatNames,
-  formatPadNames,
-  formatSentence,
-} from './messages';
 import type { AbsentSound, Move, RestoreAnalysis } from './plan';
 import type { PlanInput } from './request';
 import { getUnsupportedReason } from './adaptToUnit';

@@ -3,7 +3,7 @@ import type { PadId, ProjectNumber } from '../../types/ids';
 import { hasMusic } from '../backup';
 import { BLANK_PROJECT, scenesOf } from '../blankProject';
 import { numbersUpTo, PROJECT_COUNT } from '../limits';
-import { ALL_PADS, padAt } from '../pads';
+import { ALL_PADS, padAt, replacePads } from '../pads';
 import type { Project } from '../project';
 import { assignPatterns } from './assignPatterns';
 import { assignScenes } from './assignScenes';
@@ -14,7 +14,6 @@ import {
   replacesContents,
   type PlanInput,
 } from './request';
-import { replacePads } from './replacePads';
 
 function createMissingItemError(item: string): AppError {
   return new AppError('conflict', `This backup has no ${item}.`);

@@ -1,8 +1,7 @@
 import equal from 'fast-deep-equal';
 import type { PatternId } from '../../types/ids';
-import { ALL_PADS, padAt } from '../pads';
+import { ALL_PADS, padAt, replacePads } from '../pads';
 import type { Project } from '../project';
-import { replacePads } from './replacePads';
 
 /**
  * Three-way merge: applies the patterns, pads and scenes that differ between `base` and `target`

@@ -1,22 +1,13 @@
 import equal from 'fast-deep-equal';
 import { type BackupContents, mapNumberedValues } from '../backup';
-import { clamp } from '../limits';
-import { ALL_PADS, padAt } from '../pads';
+import { clamp, MAX_SEMITONES } from '../limits';
+import { ALL_PADS, padAt, replacePads } from '../pads';
 import type { Pad, Project } from '../project';
 import {
   createFullRangeRegion,
   type SoundInfo,
   type SoundRegion,
 } from '../sound';
-import { replacePads } from './replacePads';
-
-const OCTAVE = 12;
-
-/** A single full-range zone counts as none. */
-export function getZones(sound: SoundInfo | undefined): readonly SoundRegion[] {
-  const regions = sound?.settings.regions ?? [];
-  return sound && equal(regions, [createFullRangeRegion(sound)]) ? [] : regions;
-}
 
 function removeZones(sound: SoundInfo): SoundInfo {
   const settings = { ...sound.settings };
@@ -40,7 +31,7 @@ function trimToNearestZone(pad: Pad, zones: readonly SoundRegion[]): Pad {
     ...pad,
     trimStart: nearest['sample.start'],
     trimLength: nearest['sample.end'] - nearest['sample.start'],
-    pitch: clamp(pitch, -OCTAVE, OCTAVE),
+    pitch: clamp(pitch, -MAX_SEMITONES, MAX_SEMITONES),
   };
 }
 
@@ -56,4 +47,10 @@ export function flattenMultiSamples(backup: BackupContents): BackupContents {
     projects: mapNumberedValues(backup.projects, adaptProject),
     sounds: mapNumberedValues(backup.sounds, removeZones),
   };
+}
+
+/** A single full-range zone counts as none. */
+export function getZones(sound: SoundInfo | undefined): readonly SoundRegion[] {
+  const regions = sound?.settings.regions ?? [];
+  return sound && equal(regions, [createFullRangeRegion(sound)]) ? [] : regions;
 }

@@ -2,7 +2,7 @@ import equal from 'fast-deep-equal';
 import { AppError, type Failure, toFailure } from '../../types/errors';
 import type { Slot } from '../../types/ids';
 import type { BackupContents } from '../backup';
-import { padAt } from '../pads';
+import { padAt, repointPads } from '../pads';
 import { findChangedScenes, findProjectsLosingLiveLoops } from './sideEffects';
 import {
   describeShortfall,
@@ -25,7 +25,6 @@ import type {
 import { planSounds, type SoundAnalysis } from './planSounds';
 import type { RestoreRequest, PlanInput, UnitContents } from './request';
 import { adaptToUnit } from './adaptToUnit';
-import { replacePads } from './replacePads';
 
 /** Maps backup slots to unit slots, omitting identical pairs. */
 function buildSlotMapping({
@@ -43,17 +42,14 @@ function buildSlotMapping({
   );
 }
 
-function repointPads(
+function repointWrite(
   draft: ProjectWrite,
   slots: Map<Slot, Slot>,
 ): ProjectWrite {
   const repointed = draft.pads.filter(id =>
     slots.has(padAt(draft.result, id).slot),
   );
-  const result = replacePads(draft.result, repointed, id => {
-    const pad = padAt(draft.result, id);
-    return { ...pad, slot: slots.get(pad.slot) ?? pad.slot };
-  });
+  const result = repointPads(draft.result, slots, repointed);
   return { ...draft, result, repointed };
 }
 
@@ -73,7 +69,7 @@ function analyzeRestore(
   );
   const sounds = planSounds(input, drafts);
   const slots = buildSlotMapping(sounds);
-  const projects = drafts.map(draft => repointPads(draft, slots));
+  const projects = drafts.map(draft => repointWrite(draft, slots));
   const isUnchanged = ({ to, result }: ProjectWrite): boolean =>
     equal({ ...unit.projects[to], sceneLabels: result.sceneLabels }, result);
   const writes = projects.filter(

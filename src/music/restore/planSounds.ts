@@ -1,4 +1,5 @@
 import type { Slot } from '../../types/ids';
+import { sortDistinct } from '../../types/numbers';
 import { getNumberedEntries, getNumberedKeys } from '../backup';
 import {
   findDifferingDefaults,
@@ -16,7 +17,7 @@ import type {
   SoundUpdate,
   Upload,
 } from './plan';
-import { sortUnique, replacesContents, type PlanInput } from './request';
+import { replacesContents, type PlanInput } from './request';
 import {
   referencesSlot,
   getRestoredReferences,
@@ -76,7 +77,7 @@ function findAbsentSounds(
   kept: ReadonlySet<Slot>,
 ): AbsentSound[] {
   const { backup, selected, restored } = state;
-  return sortUnique([...selected, ...restored.keys()])
+  return sortDistinct([...selected, ...restored.keys()])
     .filter(slot => !backup.sounds[slot])
     .map(slot => {
       const ifOccupied = isSubstituteSound(state, slot)

@@ -84,10 +84,6 @@ export function filterBySourceSizes<Listed extends { size: ByteCount }>(
   return listed.filter(({ size }) => sizes.has(size));
 }
 
-export function sortUnique(numbers: readonly number[]): number[] {
-  return [...new Set(numbers)].sort((a, b) => a - b);
-}
-
 /** Returns the destination project, or null if `selection` is not about one project. */
 export function getTargetProject(selection: Selection): ProjectNumber | null {
   return 'from' in selection ? (selection.to ?? selection.from) : null;

@@ -10,7 +10,7 @@ import type { ChangedScenes, ProjectWrite, RestoreWork } from './plan';
 import type { UnitContents } from './request';
 import { getPlayedPads, isSameSceneContent } from './sceneContent';
 
-export function getResultingSounds(
+function getResultingSounds(
   { removals, uploads }: Pick<RestoreWork, 'removals' | 'uploads'>,
   before: BySlot<KnownSound>,
 ): BySlot<KnownSound> {

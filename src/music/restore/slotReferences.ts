@@ -1,6 +1,6 @@
 import type { PadId, ProjectNumber, Slot } from '../../types/ids';
 import { type ByProject, getNumberedEntries } from '../backup';
-import { ALL_PADS, isSupertone, padAt } from '../pads';
+import { ALL_PADS, hasPad, hasSampleSlot, padAt } from '../pads';
 import type { Project } from '../project';
 import type { ProjectPad, ProjectWrite } from './plan';
 
@@ -14,17 +14,13 @@ function collectReferences(
   for (const [number, project, ids] of projects) {
     for (const id of ids) {
       const pad = padAt(project, id);
-      if (pad.slot > 0 && !isSupertone(pad)) {
+      if (hasSampleSlot(pad)) {
         const others = users.get(pad.slot) ?? [];
         users.set(pad.slot, [...others, { project: number, pad: id }]);
       }
     }
   }
   return users;
-}
-
-export function hasPad(ids: readonly PadId[], id: PadId): boolean {
-  return ids.some(({ group, pad }) => group === id.group && pad === id.pad);
 }
 
 /** Returns the restored pads, keyed by backup slot. */

@@ -1,31 +1,26 @@
 import type { MidiPitch } from '../../types/units';
+import { KEY_MODE_RELEASE } from '../envelopeTimes';
 import { clamp, MAX_PITCH } from '../limits';
 import { buildRegions, readLoop, writeLoop } from '../multiSample/regions';
 import { BLANK_PAD } from '../pads';
-import type { SoundSettings } from '../sound';
+import { POSITION_KEYS, type SoundSettings } from '../sound';
 import { includeTail, mapToOutput, type FrameMap } from './frameMap';
 import type { RenderPlan } from './renderPlan';
 import type { SampleEdit } from './SampleEdit';
 
-const POSITION_KEYS = [
-  'sound.loopstart',
-  'sound.loopend',
-  'sample.start',
-  'sample.end',
-  'sample.mode',
-  'regions',
-];
+const POSITION_AND_ZONE_KEYS = [...POSITION_KEYS, 'sample.mode', 'regions'];
 
-/** The unit pairs this play mode with this release. */
 const KEY_MODE: SoundSettings = {
   'sound.playmode': 'key',
-  'envelope.release': 15,
+  'envelope.release': KEY_MODE_RELEASE,
 };
 
 /** Omits every setting that refers to a frame of the audio. */
 export function omitPositions(settings: SoundSettings): SoundSettings {
   return Object.fromEntries(
-    Object.entries(settings).filter(([key]) => !POSITION_KEYS.includes(key)),
+    Object.entries(settings).filter(
+      ([key]) => !POSITION_AND_ZONE_KEYS.includes(key),
+    ),
   );
 }
 

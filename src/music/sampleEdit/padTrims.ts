@@ -1,9 +1,8 @@
 import type { Slot } from '../../types/ids';
 import type { Frames } from '../../types/units';
 import type { FrameRange } from '../frameRange';
-import { ALL_PADS, padAt } from '../pads';
+import { ALL_PADS, padAt, replacePads } from '../pads';
 import type { Pad, Project } from '../project';
-import { replacePads } from '../restore/replacePads';
 import {
   includeTail,
   mapToOutput,

@@ -1,8 +1,8 @@
+import { formatNames } from '../../text/sentences';
 import type { Slot } from '../../types/ids';
 import { formatSlot, type Contents } from '../backup';
 import { LAST_SLOT, numbersUpTo } from '../limits';
 import { slotsUsed } from '../pads';
-import { formatNames } from '../restore/messages';
 import { hasRegions, hasTempo, type SoundSettings } from '../sound';
 
 const MAX_LISTED_SLOTS = 4;

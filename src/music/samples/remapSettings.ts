@@ -1,6 +1,6 @@
 import type { Frames } from '../../types/units';
 import { clamp } from '../limits';
-import type { SoundRegion, SoundSettings } from '../sound';
+import { POSITION_KEYS, type SoundRegion, type SoundSettings } from '../sound';
 
 /** A crop from `startFrame`, then resampling by `rateRatio`, which leaves `frameCount` frames. */
 export interface FrameMapping {
@@ -8,13 +8,6 @@ export interface FrameMapping {
   rateRatio: number;
   frameCount: Frames;
 }
-
-const POSITION_KEYS = [
-  'sample.start',
-  'sample.end',
-  'sound.loopstart',
-  'sound.loopend',
-] as const;
 
 type Positions = Partial<Pick<SoundRegion, (typeof POSITION_KEYS)[number]>>;
 

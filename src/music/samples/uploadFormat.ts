@@ -1,4 +1,5 @@
 import type { ByteCount, Hertz } from '../../types/units';
+import { getTotalMemoryCost } from '../memory';
 import {
   getOutputFormat,
   getPcmSize,
@@ -6,7 +7,6 @@ import {
   type AudioOperation,
 } from '../processing/operations';
 import { framesOf, type SoundInfo } from '../sound';
-import { getTotalMemoryCost } from './memory';
 
 /** The rate at which the units record. A higher one only costs memory. */
 export const UNIT_SAMPLE_RATE: Hertz = 46875;

@@ -1,13 +1,13 @@
 import { count } from '../../text/quantities';
-import type { PatternId } from '../../types/ids';
 import type { MidiPitch } from '../../types/units';
 import { changeEvents } from '../edits/changes';
 import type { Edit } from '../edits/edit';
 import { clamp, MAX_PITCH } from '../limits';
+import type { EditScope } from '../notes/editScope';
 import { indexPattern } from '../notes/patternIndex';
 import { padAt, padName } from '../pads';
 import { groupOfPattern, indexAtTick, patternAt } from '../patterns';
-import type { Note, Project, TimeSignature } from '../project';
+import type { Note, Project } from '../project';
 import { TICKS_PER_STEP } from '../time';
 import { StepMatrix, type StepAddress } from './StepMatrix';
 import {
@@ -16,12 +16,6 @@ import {
   setStepField,
   type StepField,
 } from './stepValues';
-
-/** A pattern, and the time signature of the scene in which it is edited. */
-export interface StepTarget {
-  patternId: PatternId;
-  signature: TimeSignature;
-}
 
 const DEFAULT_VELOCITY = 100;
 
@@ -35,14 +29,14 @@ const FIELD_TITLES: Record<StepField, string> = {
 
 export function buildStepMatrix(
   project: Project,
-  target: StepTarget,
+  target: EditScope,
 ): StepMatrix {
   return new StepMatrix(patternAt(project, target.patternId), target.signature);
 }
 
 function getRootPitch(
   project: Project,
-  { patternId }: StepTarget,
+  { patternId }: EditScope,
   { pad }: StepAddress,
 ): MidiPitch {
   return padAt(project, { group: groupOfPattern(patternId), pad }).root;
@@ -54,7 +48,7 @@ function formatNoteCount(notes: readonly Note[]): string {
 
 /** For example "A7 step 5", "A7 steps 5 to 9" or "3 pads, steps 1 to 4". */
 function formatAddresses(
-  { patternId }: StepTarget,
+  { patternId }: EditScope,
   addresses: readonly StepAddress[],
 ): string {
   const pads = [...new Set(addresses.map(({ pad }) => pad))];
@@ -73,7 +67,7 @@ function formatAddresses(
 /** The pitch of the pad's previous note, so that a new note stays in the key and octave of its line. */
 function getDefaultPitch(
   project: Project,
-  target: StepTarget,
+  target: EditScope,
   address: StepAddress,
 ): MidiPitch {
   const { notesByPad } = indexPattern(patternAt(project, target.patternId));
@@ -88,7 +82,7 @@ function getDefaultPitch(
 /** The note that painting `address` adds. */
 function createStepNote(
   project: Project,
-  target: StepTarget,
+  target: EditScope,
   address: StepAddress,
 ): Note {
   return {
@@ -105,7 +99,7 @@ function createStepNote(
 /** Adds a note to each of `addresses` that is empty. */
 export function planAddSteps(
   project: Project,
-  target: StepTarget,
+  target: EditScope,
   addresses: readonly StepAddress[],
 ): Edit | null {
   const matrix = buildStepMatrix(project, target);
@@ -127,7 +121,7 @@ export function planAddSteps(
 
 export function planEraseSteps(
   project: Project,
-  target: StepTarget,
+  target: EditScope,
   addresses: readonly StepAddress[],
 ): Edit | null {
   const matrix = buildStepMatrix(project, target);
@@ -146,7 +140,7 @@ export function planEraseSteps(
 /** Moves a step to an empty one, keeping its offset from the grid and its interval from the pad's root. */
 export function planMoveStep(
   project: Project,
-  target: StepTarget,
+  target: EditScope,
   from: StepAddress,
   to: StepAddress,
 ): Edit | null {
@@ -179,7 +173,7 @@ export function planMoveStep(
 /** Sets one value of a step. `value` is clamped to the field's range. */
 export function planSetStepField(
   project: Project,
-  target: StepTarget,
+  target: EditScope,
   address: StepAddress,
   field: StepField,
   value: number,

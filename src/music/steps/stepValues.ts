@@ -1,4 +1,5 @@
 import { count } from '../../text/quantities';
+import { sortDistinct } from '../../types/numbers';
 import type { Ticks } from '../../types/units';
 import { clamp, LAST_TICK, MAX_PITCH, MAX_VELOCITY } from '../limits';
 import type { Note } from '../project';
@@ -126,5 +127,5 @@ export const COMMON_LENGTHS: readonly Ticks[] = [
 export function listLengthChoices(cell: StepCell): Ticks[] {
   const { max } = getFieldRange(cell, 'length');
   const lengths = COMMON_LENGTHS.filter(length => length <= max);
-  return [...new Set([...lengths, cell.length])].sort((a, b) => a - b);
+  return sortDistinct([...lengths, cell.length]);
 }

@@ -1,11 +1,7 @@
 import type { Edit } from '../edits/edit';
+import type { EditScope } from '../notes/editScope';
 import type { Project } from '../project';
-import {
-  planAddSteps,
-  planEraseSteps,
-  planMoveStep,
-  type StepTarget,
-} from './stepEdits';
+import { planAddSteps, planEraseSteps, planMoveStep } from './stepEdits';
 import { isSameAddress, type StepAddress, type StepMatrix } from './StepMatrix';
 
 /** One tap or drag on the step grid. `add` and `erase` cover the steps of one pad from `from` to `to`. */
@@ -42,7 +38,7 @@ export function extendStroke(
 
 export function planStroke(
   project: Project,
-  target: StepTarget,
+  target: EditScope,
   { kind, from, to }: Stroke,
 ): Edit | null {
   if (kind === 'move') {

@@ -1,10 +1,10 @@
 import Drum from 'lucide-react-native/icons/drum';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useMemo } from 'react';
-import { capitalize } from '../../music/restore/messages';
 import type { KitRecord } from '../../storage/KitStore';
 import { count, formatSize } from '../../text/quantities';
 import { matchesQuery } from '../../text/search';
+import { capitalize } from '../../text/sentences';
 import type { LibraryItem } from '../backups/library/LibraryItem';
 import { useKits } from './useKits';
 

@@ -6,11 +6,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { Switch } from '../../components/Switch';
 import { Text } from '../../components/Text';
-import {
-  formatSignature,
-  getSceneName,
-} from '../../music/arrange/describeScene';
-import { getScene } from '../../music/arrange/makeUnique';
 import { scenesOf } from '../../music/blankProject';
 import { numbersUpTo } from '../../music/limits';
 import { getAdoptableTiming } from '../../music/midi/planMidiImport';
@@ -21,6 +16,8 @@ import {
   scenesUsing,
 } from '../../music/patterns';
 import type { Project } from '../../music/project';
+import { getScene, getSceneName } from '../../music/scenes';
+import { formatSignature } from '../../music/time';
 import { count, formatTempo } from '../../text/quantities';
 import { formatSceneNumbers } from '../scenes/editor/frame/describeSharing';
 import type { MidiImportForm } from './useMidiImport';

@@ -11,12 +11,12 @@ import {
 } from '../../hooks/usePlayer';
 import { useProjectRecord } from '../../hooks/useProject';
 import { useWorkflows } from '../../hooks/useWorkflows';
-import { getScene } from '../../music/arrange/makeUnique';
 import { applyChanges } from '../../music/edits/applyEdit';
 import { getEndTick } from '../../music/notes/editScope';
 import { PAD_NUMBERS, padAt, padName } from '../../music/pads';
 import { patternAt, patternId } from '../../music/patterns';
 import type { Project } from '../../music/project';
+import { getScene } from '../../music/scenes';
 import { listPlayingPads } from '../../music/score';
 import { ticksToSeconds } from '../../music/time';
 import { buildTimeline, type Passage } from '../../music/timeline';

@@ -8,7 +8,6 @@ import { PositionLine } from '../../components/PositionLine';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { usePlaybackPosition } from '../../hooks/usePlayer';
-import { formatSignature } from '../../music/arrange/describeScene';
 import { MAX_BARS } from '../../music/limits';
 import {
   buildAuditionProject,
@@ -21,7 +20,7 @@ import {
   type MidiSong,
   type MidiTrack,
 } from '../../music/midi/midiSong';
-import { ticksToSeconds } from '../../music/time';
+import { formatSignature, ticksToSeconds } from '../../music/time';
 import type { MidiPatternRecord } from '../../storage/MidiPatternStore';
 import { count, formatTempo } from '../../text/quantities';
 import { SPACE } from '../../theme';

@@ -1,12 +1,12 @@
 import { formatSlot } from '../../music/backup';
 import { describeSelection } from '../../music/restore/describeSelection';
 import { getJournalWording } from '../../music/restore/journalWording';
-import { capitalize, formatNames } from '../../music/restore/messages';
 import {
   replacesContents,
   type RestoreRequest,
 } from '../../music/restore/request';
 import { RestoreStore } from '../../storage/RestoreStore';
+import { capitalize, formatNames } from '../../text/sentences';
 import { toFailure, type Failure } from '../../types/errors';
 import type { ProjectNumber, Serial } from '../../types/ids';
 import { requestKeepFolderAccess } from '../../workflows/backups/copyToKeepFolder';

@@ -1,8 +1,8 @@
 import { formatSlot } from '../../music/backup';
-import { formatNames } from '../../music/restore/messages';
 import { FULL_QUALITY } from '../../music/samples/uploadFormat';
 import type { StoredSound } from '../../storage/SoundStore';
 import { count } from '../../text/quantities';
+import { formatNames } from '../../text/sentences';
 import { AppError } from '../../types/errors';
 import type { Serial, Slot } from '../../types/ids';
 import {

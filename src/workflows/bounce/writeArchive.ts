@@ -5,6 +5,7 @@ import type {
   ReadableFile,
 } from '../../services/FileStore';
 import { AppError } from '../../types/errors';
+import { sumSizes } from '../../types/numbers';
 import type { ByteCount } from '../../types/units';
 import { throwIfCancelled } from '../../types/work';
 import type { Job } from '../jobs/Job';
@@ -13,10 +14,6 @@ import { requireFreeSpace } from './requireFreeSpace';
 const CHUNK_SIZE: ByteCount = 2 ** 19;
 /** fflate writes no ZIP64 records. The margin below 4 GiB is for headers. */
 const MAX_ARCHIVE_SIZE: ByteCount = 4_200_000_000;
-
-function getTotalSize(entries: readonly ReadableFile[]): ByteCount {
-  return entries.reduce((sum, entry) => sum + entry.size, 0);
-}
 
 async function appendEntries(
   writer: FileWriter,
@@ -36,7 +33,7 @@ async function appendEntries(
     }
   };
 
-  const totalSize = getTotalSize(entries);
+  const totalSize = sumSizes(entries);
   let writtenSize = 0;
   for (const entry of entries) {
     await job.checkpoint();
@@ -63,13 +60,13 @@ export async function writeArchive(
   entries: readonly ReadableFile[],
   job: Job,
 ): Promise<void> {
-  if (getTotalSize(entries) > MAX_ARCHIVE_SIZE) {
+  if (sumSizes(entries) > MAX_ARCHIVE_SIZE) {
     throw new AppError(
       'limit',
       'One file can hold up to 4.2 GB. Share one group at a time, or as M4A.',
     );
   }
-  await requireFreeSpace(files, getTotalSize(entries));
+  await requireFreeSpace(files, sumSizes(entries));
   const writer = await files.create(path);
   try {
     await appendEntries(writer, entries, job);

@@ -1,10 +1,9 @@
 import { encodeKitPads } from '../../formats/kit/kitFile';
 import { BLANK_PROJECT } from '../../music/blankProject';
-import { withPad } from '../../music/edits/applyEdit';
 import { byGroup } from '../../music/groups';
 import { LAST_SLOT, numbersUpTo } from '../../music/limits';
 import { applyPadOperation } from '../../music/padEdits/padOperation';
-import { padAt } from '../../music/pads';
+import { padAt, withPad } from '../../music/pads';
 import type { Project } from '../../music/project';
 import type { KitRecord } from '../../storage/KitStore';
 import type { StoredSound } from '../../storage/SoundStore';

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { hasPad } from '../../music/pads';
 import { getPadKey, type PadAddress } from '../../storage/PadOverrideStore';
 import type { ProjectHome } from '../../storage/ProjectStore';
 import type { PadId } from '../../types/ids';
@@ -21,9 +22,7 @@ export class OverrideLayers {
   private getTarget({ home, pad }: PadAddress): PadTarget {
     const overrides = [...this.layersByName.values()]
       .filter(layer => isEqual(layer.home, home))
-      .filter(layer =>
-        layer.pads.some(id => id.group === pad.group && id.pad === pad.pad),
-      )
+      .filter(layer => hasPad(layer.pads, pad))
       .map(layer => layer.override);
     return { home, pad, overrides };
   }

@@ -2,6 +2,7 @@ import {
   PLAY_MODES,
   TIME_MODES,
 } from '../../formats/project/members/padLayout';
+import { MIDI_CHANNELS } from '../../music/limits';
 import { isSupertone } from '../../music/pads';
 import type { Pad, TimeMode } from '../../music/project';
 import type { PadValues } from '../../services/DeviceLink';
@@ -83,7 +84,7 @@ export function decodeLiveFields(base: Pad, values: PadValues): Pad {
     release: readNumber(METADATA_KEYS.release, base.release),
     inMuteGroup: Boolean(values[METADATA_KEYS.inMuteGroup] ?? base.inMuteGroup),
     // A Supertone pad may hold 0xFF bytes for its channel and its trim.
-    midiChannel: midiChannel >= 0 && midiChannel <= 16 ? midiChannel : 0,
+    midiChannel: MIDI_CHANNELS.includes(midiChannel) ? midiChannel : 0,
     playMode:
       PLAY_MODES.find(mode => mode === values[METADATA_KEYS.playMode]) ??
       base.playMode,

@@ -1,9 +1,7 @@
-import { MAX_SEMITONES } from '../../formats/project/members/padLayout';
 import { OCTAVE } from '../../music/chords/chords';
-import { clamp } from '../../music/limits';
-import { isSupertone } from '../../music/pads';
+import { clamp, MAX_SEMITONES } from '../../music/limits';
+import { hasPad, hasSampleSlot } from '../../music/pads';
 import type { Pad } from '../../music/project';
-import { hasPad } from '../../music/restore/slotReferences';
 import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
 import type { PadId } from '../../types/ids';
 import type { PadOverrides } from './PadOverrides';
@@ -45,7 +43,7 @@ function getLayerName(home: ProjectHome, effect: PadEffect): string {
 
 /** Changing a Supertone pad while it sounds crashes the unit. */
 export function supportsEffects(pad: Pad): boolean {
-  return pad.slot > 0 && !isSupertone(pad);
+  return hasSampleSlot(pad);
 }
 
 export function listEffectPads(

@@ -1,8 +1,7 @@
 import equal from 'fast-deep-equal';
 import { encodeProject } from '../../formats/project/encodeProject';
-import { withPad } from '../../music/edits/applyEdit';
 import type { PadUpdate } from '../../music/padEdits/padUpdates';
-import { padAt, slotsUsed } from '../../music/pads';
+import { padAt, slotsUsed, withPad } from '../../music/pads';
 import type { UnitIdentity } from '../../services/DeviceLink';
 import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
 import type { PadId } from '../../types/ids';

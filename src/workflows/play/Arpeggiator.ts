@@ -4,10 +4,11 @@ import {
   type ArpeggioSettings,
   type ChordNote,
 } from '../../music/arpeggio/arpeggio';
+import { getTickDuration } from '../../music/time';
 import type { Clock } from '../../services/Clock';
 import type { Bpm, Milliseconds } from '../../types/units';
 import type { Unsubscribe } from '../../types/work';
-import { getTickDuration, type BeatGrid } from './beatGrid';
+import type { BeatGrid } from './beatGrid';
 
 /** A step sent ahead cannot be recalled, so this is also the latency of a chord change. */
 const LOOKAHEAD: Milliseconds = 50;

@@ -1,6 +1,6 @@
-import { clamp, MAX_TEMPO, MIN_TEMPO } from '../../music/limits';
-import { ticksToSeconds } from '../../music/time';
-import type { Bpm, Milliseconds, Ticks } from '../../types/units';
+import { MAX_TEMPO } from '../../music/limits';
+import { getTickDuration } from '../../music/time';
+import type { Milliseconds, Ticks } from '../../types/units';
 import type { ClockFollower } from '../clock/ClockFollower';
 import type { Context } from '../Context';
 
@@ -9,10 +9,6 @@ export interface BeatGrid {
   tick: Ticks;
   time: Milliseconds;
   tickDuration: Milliseconds;
-}
-
-export function getTickDuration(tempo: Bpm): Milliseconds {
-  return ticksToSeconds(1, clamp(tempo, MIN_TEMPO, MAX_TEMPO)) * 1000;
 }
 
 /** Null until enough pulses have arrived to estimate the tempo. */

@@ -1,9 +1,8 @@
-import type { Sound } from '../../music/sound';
+import { PCM_FULL_SCALE, type Sound } from '../../music/sound';
 import type { Frames, Hertz } from '../../types/units';
 import type { FrameSource } from './Playable';
 
 const BYTES_PER_SAMPLE = 2;
-const FULL_SCALE = 32768;
 
 export function createSoundSource(sound: Sound): FrameSource {
   const { pcm, channels, sampleRate } = sound;
@@ -18,7 +17,7 @@ export function createSoundSource(sound: Sound): FrameSource {
     const samples = new Float32Array(frameCount);
     const offset = startFrame * frameSize + channel * BYTES_PER_SAMPLE;
     for (let i = 0; i < frameCount; i++) {
-      samples[i] = view.getInt16(offset + i * frameSize, true) / FULL_SCALE;
+      samples[i] = view.getInt16(offset + i * frameSize, true) / PCM_FULL_SCALE;
     }
     return samples;
   }

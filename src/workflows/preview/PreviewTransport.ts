@@ -1,5 +1,5 @@
 import { wrapIntoLoop } from '../../music/loopRange';
-import { ticksToSeconds } from '../../music/time';
+import { getTickDuration } from '../../music/time';
 import type { Milliseconds, Ticks } from '../../types/units';
 import type { PreviewPlan } from './previewPlan';
 
@@ -29,7 +29,7 @@ export class PreviewTransport {
     time: Milliseconds,
     { tempo, loop }: PreviewPlan['timing'],
   ): Segment[] {
-    const msPerTick = ticksToSeconds(1, tempo) * 1000;
+    const msPerTick = getTickDuration(tempo);
     const added: Segment[] = [];
     while (this.cursor.time < time && loop.to > loop.from) {
       const startTime = this.cursor.time;

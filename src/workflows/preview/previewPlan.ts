@@ -1,14 +1,14 @@
 import equal from 'fast-deep-equal';
 import { applyChanges } from '../../music/edits/applyEdit';
 import { byGroup } from '../../music/groups';
-import { clamp, MAX_TEMPO, MIN_TEMPO } from '../../music/limits';
+import { clampTempo } from '../../music/limits';
 import { resolveLoopRange, type LoopRange } from '../../music/loopRange';
 import {
   buildMidiRoutes,
   findMidiLimitation,
   type MidiRoutes,
 } from '../../music/midiRouting';
-import { isSupertone } from '../../music/pads';
+import { hasSampleSlot } from '../../music/pads';
 import { isNote } from '../../music/patterns';
 import { listGroupEvents } from '../../music/playedParts';
 import type { Pad, PatternEvent, Project } from '../../music/project';
@@ -68,9 +68,8 @@ function listPlayedSlots(
 ): Slot[] {
   const padNumbers = new Set(events.filter(isNote).map(note => note.pad));
   return pads
-    .filter((pad, index) => padNumbers.has(index + 1) && !isSupertone(pad))
-    .map(pad => pad.slot)
-    .filter(slot => slot > 0);
+    .filter((pad, index) => padNumbers.has(index + 1) && hasSampleSlot(pad))
+    .map(pad => pad.slot);
 }
 
 export function buildPreviewPlan(
@@ -106,7 +105,7 @@ export function buildPreviewPlan(
     timeline,
     midiRoutes,
     timing: {
-      tempo: clamp(project.tempo, MIN_TEMPO, MAX_TEMPO),
+      tempo: clampTempo(project.tempo),
       loop: resolveLoopRange(request.loopRange ?? {}, timeline.length),
     },
     routing: {

@@ -1,9 +1,9 @@
 import equal from 'fast-deep-equal';
-import { getScene } from '../../music/arrange/makeUnique';
-import { clamp, MAX_TEMPO, MIN_TEMPO } from '../../music/limits';
+import { clamp } from '../../music/limits';
 import type { Project } from '../../music/project';
 import type { NoteTake, TakeRequest } from '../../music/recording/take';
-import { ticksPerBar, ticksPerBeat, ticksToSeconds } from '../../music/time';
+import { getScene } from '../../music/scenes';
+import { getTickDuration, ticksPerBar, ticksPerBeat } from '../../music/time';
 import { buildTimeline, type Passage } from '../../music/timeline';
 import type { OutputDevice } from '../../services/AudioOutput';
 import type { PadId } from '../../types/ids';
@@ -57,8 +57,7 @@ export class NoteRecorder {
     const { signature } = getScene(project, request.sceneNumber);
     const { hasCountIn, hasMetronome } = request.options;
     const loopLength = buildTimeline(project, passage).length;
-    const tickDuration =
-      ticksToSeconds(1, clamp(project.tempo, MIN_TEMPO, MAX_TEMPO)) * 1000;
+    const tickDuration = getTickDuration(project.tempo);
     const countInTicks = hasCountIn ? ticksPerBar(signature) : 0;
 
     this.isStopRequested = false;

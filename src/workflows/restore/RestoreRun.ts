@@ -4,13 +4,13 @@ import {
   getJournalWording,
   type JournalKind,
 } from '../../music/restore/journalWording';
-import { capitalize } from '../../music/restore/messages';
 import {
   RestoreStore,
   type RestoreDirection,
   type RestoreRecord,
   type RestoreSummary,
 } from '../../storage/RestoreStore';
+import { capitalize } from '../../text/sentences';
 import { AppError, hasCode, toFailure } from '../../types/errors';
 import type { ProjectNumber, Slot } from '../../types/ids';
 import type { Context } from '../Context';

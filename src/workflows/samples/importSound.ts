@@ -18,7 +18,7 @@ import { createUnitSound } from './createUnitSound';
 import { openAudioFile, type AudioSource } from './openAudioFile';
 import { readAudio } from './readAudio';
 
-export function getMaxDuration(source: AudioSource, firmware: string): Seconds {
+function getMaxDuration(source: AudioSource, firmware: string): Seconds {
   return getMaxSoundDuration(source.channelCount === 1 ? 1 : 2, firmware);
 }
 

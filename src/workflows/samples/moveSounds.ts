@@ -1,8 +1,8 @@
 import { numbersUpTo, PROJECT_COUNT } from '../../music/limits';
+import { getMemoryShortfall } from '../../music/memory';
+import { repointPads } from '../../music/pads';
 import { describeShortfall } from '../../music/restore/cost';
 import { formatDestinationSlots } from '../../music/samples/freeSlots';
-import { getMemoryShortfall } from '../../music/samples/memory';
-import { repointPads } from '../../music/samples/repointPads';
 import type { RestoreJournal } from '../../storage/RestoreStore';
 import { AppError } from '../../types/errors';
 import type { Slot } from '../../types/ids';

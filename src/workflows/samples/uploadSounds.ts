@@ -1,7 +1,7 @@
 import { openSound } from '../../formats/pcm/openSound';
+import { getMemoryShortfall } from '../../music/memory';
 import { describeShortfall, estimateWriteTime } from '../../music/restore/cost';
 import { fitSettingsToUnit } from '../../music/samples/fitSettingsToUnit';
-import { getMemoryShortfall } from '../../music/samples/memory';
 import {
   getConvertedSize,
   type UploadFormat,

@@ -1,7 +1,8 @@
-import { CONTENT_DIRECTORY, type StoredFile } from '../../services/FileStore';
+import { CONTENT_DIRECTORY } from '../../services/FileStore';
 import { BOUNCE_DIRECTORY } from '../../storage/BounceStore';
 import { TABLE_NAMES, type TableName } from '../../storage/schema';
 import { AppError } from '../../types/errors';
+import { sumSizes } from '../../types/numbers';
 import type { ByteCount } from '../../types/units';
 import type { Context } from '../Context';
 
@@ -15,10 +16,6 @@ export interface StorageUsage {
   /** Content files that only the sound cache refers to. */
   cacheBytes: ByteCount;
   freeBytes: ByteCount;
-}
-
-function sumSizes(files: readonly StoredFile[]): ByteCount {
-  return files.reduce((sum, file) => sum + file.size, 0);
 }
 
 export async function measureStorageUsage({

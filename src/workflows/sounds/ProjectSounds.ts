@@ -7,6 +7,7 @@ import { Turns } from '../../storage/Turns';
 import { BoundedCache } from '../../types/BoundedCache';
 import { hasCode } from '../../types/errors';
 import type { ContentId, Slot } from '../../types/ids';
+import { sumSizes } from '../../types/numbers';
 import type { ByteCount } from '../../types/units';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import { requireUnit } from '../unit/visitUnit';
@@ -83,7 +84,7 @@ export class ProjectSounds {
     requireUnit(this.link, source.serial);
     const listing = await this.soundCache.list(source);
     const entries = listing.filter(({ slot }) => slots.includes(slot));
-    const totalBytes = entries.reduce((sum, { size }) => sum + size, 0);
+    const totalBytes = sumSizes(entries);
     const reportBytes = (byteCount: ByteCount): void =>
       onProgress?.(byteCount / Math.max(1, totalBytes));
 

@@ -1,5 +1,5 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import type { SoundInfo } from '../../music/sound';
+import { getFingerprintKey, PCM_FULL_SCALE } from '../../music/sound';
 import type { Clock } from '../../services/Clock';
 import type { DeviceLink } from '../../services/DeviceLink';
 import type { Operation, Records, Table } from '../../storage/Records';
@@ -12,24 +12,19 @@ import { throwIfCancelled, type Unsubscribe } from '../../types/work';
 import { requireUnit } from '../unit/visitUnit';
 
 const POINT_COUNT = 200;
-const PCM_FULL_SCALE = 32768;
 const MAX_LEVEL = 255;
 const SAVE_DELAY: Milliseconds = 1000;
 /** Holds the thumbnails of two full units. */
 const CACHE_SIZE: ByteCount = 2 * 1024 * 1024;
 
 interface ThumbnailRecord {
+  /** From `getFingerprintKey`, so that a moved or copied sound keeps its thumbnail. */
   key: string;
   /** Base64, one byte per point. */
   levels: string;
 }
 
 type SoundAddress = Pick<UnitSound, 'serial' | 'slot' | 'info'>;
-
-/** Independent of the slot, so that a moved or copied sound keeps its thumbnail. */
-export function getThumbnailKey({ crc, size }: SoundInfo): string {
-  return `${crc}/${size}`;
-}
 
 /** `samples` holds a low and a high value for each point and channel. */
 function convertToLevels(
@@ -73,7 +68,7 @@ export class UnitThumbnails {
     sound: SoundAddress,
     signal?: AbortSignal,
   ): Promise<Float32Array> {
-    const key = getThumbnailKey(sound.info);
+    const key = getFingerprintKey(sound.info);
     const record = await this.table.get(key);
     if (record) {
       return this.cacheLevels(key, toByteArray(record.levels));
@@ -88,7 +83,7 @@ export class UnitThumbnails {
     signal?: AbortSignal,
   ): Promise<Float32Array> {
     const files = this.link.background;
-    const key = getThumbnailKey(info);
+    const key = getFingerprintKey(info);
     throwIfCancelled(signal);
     requireUnit(this.link, serial);
     // `info` may predate a change made on the unit, and must not key another sound's waveform.

@@ -1,4 +1,4 @@
-import { ALL_PADS, isSupertone, padAt } from '../../music/pads';
+import { ALL_PADS, hasSampleSlot, padAt } from '../../music/pads';
 import type { Project } from '../../music/project';
 import type { Serial } from '../../types/ids';
 import type { SoundCache } from './SoundCache';
@@ -10,6 +10,6 @@ export function countUncachedPads(
   project: Project,
 ): number {
   return ALL_PADS.map(id => padAt(project, id))
-    .filter(pad => pad.slot > 0 && !isSupertone(pad))
+    .filter(hasSampleSlot)
     .filter(pad => !soundCache.lastSeen(serial, pad.slot)?.content).length;
 }

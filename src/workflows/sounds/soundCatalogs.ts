@@ -1,4 +1,4 @@
-import { formatSlot } from '../../music/backup';
+import { formatSampleTitle } from '../../music/samples/sampleList';
 import type { SoundInfo } from '../../music/sound';
 import type { ListedSound } from '../../services/DeviceLink';
 import type { BackupSummary } from '../../storage/BackupStore';
@@ -36,10 +36,6 @@ export interface SoundCatalog {
 /** How many sounds are described between updates of the list. */
 const DESCRIBE_BATCH_SIZE = 16;
 
-function formatTitle(slot: Slot, info: SoundInfo | null): string {
-  return `${formatSlot(slot)} ${info?.name ?? ''}`.trim();
-}
-
 /** A catalog of sounds whose audio the app already holds. */
 export function createStoredCatalog(
   id: string,
@@ -51,7 +47,7 @@ export function createStoredCatalog(
     index: number,
   ): CatalogSound => ({
     id: `${id}/${index}`,
-    title: slot > 0 ? formatTitle(slot, info) : info.name,
+    title: slot > 0 ? formatSampleTitle({ slot, info }) : info.name,
     info,
     content,
     load: async () => ({ slot, info, content }),
@@ -100,7 +96,7 @@ export function createUnitCatalog(
     const info = cached?.info ?? null;
     return {
       id: `${serial}/${slot}`,
-      title: formatTitle(slot, info),
+      title: formatSampleTitle({ slot, info }),
       info,
       content: cached?.content ?? null,
       unitSlot: { serial, slot },

@@ -1,11 +1,11 @@
 import { openProject } from '../../../src/formats/project/projectFile';
+import { planSetTempo } from '../../../src/music/arrange/sceneSettingEdits';
 import {
   changeArrangement,
   changeEvents,
   changePattern,
 } from '../../../src/music/edits/changes';
 import type { Change } from '../../../src/music/edits/edit';
-import { planSetTempo } from '../../../src/music/edits/sceneEdits';
 import type { Note, Project } from '../../../src/music/project';
 import type { PatternId } from '../../../src/types/ids';
 import { TestApp } from '../../support/app/TestApp';

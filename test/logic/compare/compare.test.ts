@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { getNumberedKeys } from '../../../src/music/backup';
 import { BLANK_PROJECT } from '../../../src/music/blankProject';
 import { compareContents } from '../../../src/music/compare/compareContents';
-import { withPad, withPattern } from '../../../src/music/edits/applyEdit';
-import { padAt } from '../../../src/music/pads';
+import { withPattern } from '../../../src/music/edits/applyEdit';
+import { padAt, withPad } from '../../../src/music/pads';
 import { anyContents } from '../../support/backups/arbitraries';
 import {
   BASS,

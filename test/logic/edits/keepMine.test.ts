@@ -1,9 +1,9 @@
 import { planMoveScene } from '../../../src/music/arrange/sceneEdits';
+import { planChoosePattern } from '../../../src/music/arrange/sceneSettingEdits';
 import { planInsertPosition } from '../../../src/music/arrange/songEdits';
 import { applyEdit } from '../../../src/music/edits/applyEdit';
 import type { Edit } from '../../../src/music/edits/edit';
 import { refitEdit } from '../../../src/music/edits/refitEdit';
-import { planChoosePattern } from '../../../src/music/edits/sceneEdits';
 import type { Project } from '../../../src/music/project';
 import { projectWith, scene } from '../../support/projects/builders';
 

@@ -1,14 +1,14 @@
-import { buildConflictVersions } from '../../../src/music/edits/conflictVersions';
-import {
-  planClearPattern,
-  planCopyPattern,
-} from '../../../src/music/edits/patternEdits';
 import {
   parseTempo,
   planAddPattern,
   planChoosePattern,
   planSetTempo,
-} from '../../../src/music/edits/sceneEdits';
+} from '../../../src/music/arrange/sceneSettingEdits';
+import { buildConflictVersions } from '../../../src/music/edits/conflictVersions';
+import {
+  planClearPattern,
+  planCopyPattern,
+} from '../../../src/music/edits/patternEdits';
 import { TestApp } from '../../support/app/TestApp';
 import { rawArchive, rawScenes } from '../../support/projects/rawArchives';
 import { appWithBeat, BEAT, projectOnUnit } from '../commit/scenario';

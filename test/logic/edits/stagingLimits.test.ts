@@ -1,8 +1,7 @@
 import { MAX_ARCHIVE_SIZE } from '../../../src/formats/project/archive';
 import { assertEditFits } from '../../../src/formats/project/assertEditFits';
 import { changePattern } from '../../../src/music/edits/changes';
-import { ALL_PADS, BLANK_PAD } from '../../../src/music/pads';
-import { withPad } from '../../../src/music/edits/applyEdit';
+import { ALL_PADS, BLANK_PAD, withPad } from '../../../src/music/pads';
 import { archiveOf, note } from '../../support/projects/builders';
 import { add, appWithBeat, BEAT, move, plan } from '../commit/scenario';
 

@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 import { writeWav } from '../../../src/formats/wav/writeWav';
 import { BLANK_PROJECT } from '../../../src/music/blankProject';
-import { withPad } from '../../../src/music/edits/applyEdit';
 import { changeEvents } from '../../../src/music/edits/changes';
 import { buildSoundPad } from '../../../src/music/edits/padSoundEdits';
-import { padAt, slotsUsed } from '../../../src/music/pads';
+import { padAt, slotsUsed, withPad } from '../../../src/music/pads';
 import {
   assignLocalPadSound,
   deleteProject,

@@ -11,13 +11,13 @@ import {
   getPitchClass,
   MAX_INTERVAL,
   MIN_INTERVAL,
-  sortDistinct,
   toggleInterval,
 } from '../../../src/music/chords/chords';
 import {
   getKeyAtTouch,
   layOutKeyboard,
 } from '../../../src/screens/play/keyboard/keyZones';
+import { sortDistinct } from '../../../src/types/numbers';
 import {
   getButtonIntervals,
   saveButtonIntervals,

@@ -1,5 +1,5 @@
-import { withPad, withPattern } from '../../../src/music/edits/applyEdit';
-import { BLANK_PAD } from '../../../src/music/pads';
+import { withPattern } from '../../../src/music/edits/applyEdit';
+import { BLANK_PAD, withPad } from '../../../src/music/pads';
 import { getPatternIds } from '../../../src/music/restore/assignPatterns';
 import { planRestore } from '../../../src/music/restore/planRestore';
 import {

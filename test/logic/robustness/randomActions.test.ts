@@ -1,7 +1,6 @@
 import { seededRandom } from '../../../dev/sampler/seededRandom';
-import { withPad } from '../../../src/music/edits/applyEdit';
 import { numbersUpTo } from '../../../src/music/limits';
-import { BLANK_PAD } from '../../../src/music/pads';
+import { BLANK_PAD, withPad } from '../../../src/music/pads';
 import { refresh } from '../../../src/state/projects/reading';
 import { MODELS, type Model } from '../../../src/types/ids';
 import { BEAT } from '../../support/backups/music';

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { isPositionStaged } from '../../../src/music/arrange/describeScene';
 import {
   createRange,
   getMoveIndex,
@@ -26,6 +25,7 @@ import {
   planRepeatPositions,
   planReplacePositions,
 } from '../../../src/music/arrange/songEdits';
+import { isPositionStaged } from '../../../src/music/arrange/stagedParts';
 import { applyEdit } from '../../../src/music/edits/applyEdit';
 import { draftOf } from '../../../src/music/edits/draft';
 import { numbersUpTo } from '../../../src/music/limits';

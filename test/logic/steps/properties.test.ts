@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { checkProject } from '../../../src/formats/project/checkProject';
 import { encodeProject } from '../../../src/formats/project/encodeProject';
+import {
+  planChoosePattern,
+  planSetSignature,
+  planSetTempo,
+} from '../../../src/music/arrange/sceneSettingEdits';
 import { applyEdit } from '../../../src/music/edits/applyEdit';
 import { diffEvents } from '../../../src/music/edits/diffEvents';
 import type { EventsChange } from '../../../src/music/edits/edit';
@@ -8,11 +13,6 @@ import {
   planClearPattern,
   planCopyPattern,
 } from '../../../src/music/edits/patternEdits';
-import {
-  planChoosePattern,
-  planSetSignature,
-  planSetTempo,
-} from '../../../src/music/edits/sceneEdits';
 import { isNote } from '../../../src/music/patterns';
 import type { Project } from '../../../src/music/project';
 import {

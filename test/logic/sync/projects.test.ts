@@ -1,5 +1,5 @@
 import { demoContents } from '../../../dev/demo/demoContents';
-import { planSetTempo } from '../../../src/music/edits/sceneEdits';
+import { planSetTempo } from '../../../src/music/arrange/sceneSettingEdits';
 import { NOTHING_KEPT } from '../../../src/music/keptByApp';
 import { slotsUsed } from '../../../src/music/pads';
 import {

@@ -1,4 +1,4 @@
-import { planSetTempo } from '../../../src/music/edits/sceneEdits';
+import { planSetTempo } from '../../../src/music/arrange/sceneSettingEdits';
 import { backUpUnit, resumeBackup } from '../../../src/state/backups/backUp';
 import { startImport } from '../../../src/state/backups/importing';
 import {

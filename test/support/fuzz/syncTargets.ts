@@ -17,11 +17,10 @@ import {
   isKitValue,
   isProjectValue,
 } from '../../../src/formats/sync/valueValidators';
-import { withPad } from '../../../src/music/edits/applyEdit';
 import { draftOf } from '../../../src/music/edits/draft';
 import { editsBetween } from '../../../src/music/edits/editsBetween';
 import { withKept } from '../../../src/music/keptByApp';
-import { BLANK_PAD } from '../../../src/music/pads';
+import { BLANK_PAD, withPad } from '../../../src/music/pads';
 import type { KitRecord } from '../../../src/storage/KitStore';
 import { BEAT, KICK_PAD } from '../backups/music';
 import { noiseSound } from '../backups/sounds';

@@ -4,16 +4,16 @@ import {
   planMoveScene,
   planNewScene,
 } from '../../../src/music/arrange/sceneEdits';
+import {
+  planChoosePattern,
+  planSetTempo,
+} from '../../../src/music/arrange/sceneSettingEdits';
 import { planInsertPosition } from '../../../src/music/arrange/songEdits';
 import { planBars } from '../../../src/music/bars/planBars';
 import {
   planClearPattern,
   planCopyPattern,
 } from '../../../src/music/edits/patternEdits';
-import {
-  planChoosePattern,
-  planSetTempo,
-} from '../../../src/music/edits/sceneEdits';
 import { PROJECT_COUNT } from '../../../src/music/limits';
 import type { PadOperation } from '../../../src/music/padEdits/padOperation';
 import { padName } from '../../../src/music/pads';

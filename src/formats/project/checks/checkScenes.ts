@@ -1,3 +1,4 @@
+import { NO_PATTERN } from '../../../music/patterns';
 import { FOUR_FOUR } from '../../../music/time';
 import { GROUPS } from '../../../types/ids';
 import { newlyDangling } from '../completeScenes';
@@ -6,7 +7,6 @@ import { SCENES } from '../members/names';
 import {
   fillerOf,
   isLongForm,
-  NO_PATTERN,
   SCENE_FIELDS,
   sceneBytes,
   SELECTED,

@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import { clamp } from '../../../music/limits';
+import { clamp, MAX_SEMITONES } from '../../../music/limits';
 import { BLANK_PAD, isSupertone, padName } from '../../../music/pads';
 import type { Pad } from '../../../music/project';
 import type { PadId } from '../../../types/ids';
@@ -12,7 +12,6 @@ import {
   writeFields,
 } from './fields';
 import {
-  MAX_SEMITONES,
   PAD_FIELDS,
   PAD_LAYOUT,
   PAD_PITCH,

@@ -1,4 +1,11 @@
-import { MAX_PITCH, MAX_TEMPO } from '../../../music/limits';
+import {
+  MAX_PAN,
+  MAX_PITCH,
+  MAX_SEMITONES,
+  MAX_TEMPO,
+  MAX_VOLUME,
+  MIDI_CHANNEL_COUNT,
+} from '../../../music/limits';
 import { BLANK_PAD, isSupertone } from '../../../music/pads';
 import type { Pad, PlayMode, TimeMode } from '../../../music/project';
 import {
@@ -23,7 +30,6 @@ export const PLAY_MODES: readonly PlayMode[] = [
   'legato',
   'loop',
 ];
-export const MAX_SEMITONES = 12;
 export const PAD_PITCH = decimal('pitch', -MAX_SEMITONES, MAX_SEMITONES);
 
 const LAST_ENGINE = 1009;
@@ -31,14 +37,14 @@ const MAX_FRAMES = 0xffffffff;
 
 export const PAD_FIELDS = {
   slot: field('Uint16', 1, whole('sound slot', 0, LAST_ENGINE)),
-  midiChannel: field('Uint8', 3, whole('MIDI channel', 0, 16)),
+  midiChannel: field('Uint8', 3, whole('MIDI channel', 0, MIDI_CHANNEL_COUNT)),
   trimStart: field('Uint32', 4, whole('trim start', 0, MAX_FRAMES)),
   trimLength: field('Uint32', 8, whole('trim length', 0, MAX_FRAMES)),
   // A sound without a tempo has 0.
   tempo: field('Float32', 12, decimal('tempo', 0, MAX_TEMPO)),
-  volume: field('Uint8', 16, whole('volume', 0, 200)),
+  volume: field('Uint8', 16, whole('volume', 0, MAX_VOLUME)),
   semitones: field('Int8', 17, PAD_PITCH),
-  pan: field('Int8', 18, whole('pan', -16, 16)),
+  pan: field('Int8', 18, whole('pan', -MAX_PAN, MAX_PAN)),
   attack: field('Uint8', 19, whole('attack', 0, 255)),
   release: field('Uint8', 20, whole('release', 0, 255)),
   timeMode: field('Uint8', 21, whole('time mode', 0, TIME_MODES.length - 1)),

@@ -5,6 +5,7 @@ import {
   MAX_SONG_POSITIONS,
   numbersUpTo,
 } from '../../../music/limits';
+import { NO_PATTERN } from '../../../music/patterns';
 import type { Project, Scene } from '../../../music/project';
 import { FOUR_FOUR } from '../../../music/time';
 import { GROUPS, type SceneNumber } from '../../../types/ids';
@@ -15,8 +16,6 @@ import { field, readField, whole } from './fields';
 export type SceneList = Pick<Project, 'scenes' | 'selectedScene' | 'song'>;
 
 export const SCENES_SIZES = { short: 612, long: 712 };
-/** What a group that names no pattern reads as. It is never written. */
-export const NO_PATTERN = 0;
 export const ZERO_FILLER = Uint8Array.of(0, 0, 0, 0, 4, 4);
 const OLD_FILLER = Uint8Array.of(1, 1, 1, 1, 4, 4);
 const SCENE_SIZE = 6;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../../components/Notice';
 import { formatSlot } from '../../../music/backup';
-import { formatNames } from '../../../music/restore/messages';
 import { count } from '../../../text/quantities';
+import { formatNames } from '../../../text/sentences';
 import type { SoundEntry } from '../detail/soundEntries';
 
 interface Props {

@@ -11,9 +11,9 @@ import {
   scenesUsing,
 } from '../../../music/patterns';
 import type { Project } from '../../../music/project';
-import { formatNames } from '../../../music/restore/messages';
 import { sceneBars, type Passage } from '../../../music/timeline';
 import { count } from '../../../text/quantities';
+import { formatNames } from '../../../text/sentences';
 import type { PatternId, SceneNumber } from '../../../types/ids';
 import type { StatusLabel } from '../describeBackup';
 import type { ItemSelection } from '../detail/useSelection';

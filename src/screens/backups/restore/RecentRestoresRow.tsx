@@ -9,7 +9,6 @@ import { Sheet } from '../../../components/Sheet';
 import { useConnection } from '../../../hooks/useConnection';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { getJournalWording } from '../../../music/restore/journalWording';
-import { capitalize } from '../../../music/restore/messages';
 import { selectIsRestoring } from '../../../state/restore/slice';
 import { resumeRestore } from '../../../state/restore/thunks';
 import {
@@ -17,6 +16,7 @@ import {
   type RestoreDirection,
   type RestoreSummary,
 } from '../../../storage/RestoreStore';
+import { capitalize } from '../../../text/sentences';
 
 function describeRestore({
   kind,

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { formatSlot } from '../../../music/backup';
-import { formatNames, formatSentence } from '../../../music/restore/messages';
 import { restoreConflictChanged } from '../../../state/restore/slice';
 import { resumeRestore } from '../../../state/restore/thunks';
+import { formatNames, formatSentence } from '../../../text/sentences';
 
 /** Confirms a resume or undo that would overwrite newer changes. Mounted once, at the app's root. */
 export function RestoreConflictDialog(): ReactElement | null {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { RowGroup } from '../../../components/RowGroup';
 import { Switch } from '../../../components/Switch';
 import { padName } from '../../../music/pads';
-import { formatNames, formatSentence } from '../../../music/restore/messages';
 import type { RestorePlan } from '../../../music/restore/plan';
+import { formatNames, formatSentence } from '../../../text/sentences';
 import type { OptionsProps } from './DestinationOptions';
 
 interface Props extends OptionsProps {

@@ -3,7 +3,6 @@ import { Notice } from '../../../components/Notice';
 import { useConnection } from '../../../hooks/useConnection';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { getJournalWording } from '../../../music/restore/journalWording';
-import { capitalize } from '../../../music/restore/messages';
 import {
   selectIsRestoring,
   selectUnfinishedRestore,
@@ -11,6 +10,7 @@ import {
 } from '../../../state/restore/slice';
 import { dismissRestore, resumeRestore } from '../../../state/restore/thunks';
 import type { RestoreDirection } from '../../../storage/RestoreStore';
+import { capitalize } from '../../../text/sentences';
 
 interface Props {
   /** Called when the user starts a resume or an undo. */

@@ -14,8 +14,8 @@ import {
 import { scenesOf } from '../../../music/blankProject';
 import { findBusiestScene } from '../../../music/findBusiestScene';
 import type { Project } from '../../../music/project';
-import { formatNames, formatSentence } from '../../../music/restore/messages';
 import { count, formatTempo } from '../../../text/quantities';
+import { formatNames, formatSentence } from '../../../text/sentences';
 import { SPACE } from '../../../theme';
 import type { ProjectNumber } from '../../../types/ids';
 

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useWorkflows } from '../../../hooks/useWorkflows';
-import { hasPad } from '../../../music/restore/slotReferences';
+import { hasPad } from '../../../music/pads';
 import type { ProjectHome } from '../../../storage/ProjectStore';
 import type { PadId } from '../../../types/ids';
 import {

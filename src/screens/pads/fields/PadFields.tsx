@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Section } from '../../../components/Section';
-import { MAX_SEMITONES } from '../../../formats/project/members/padLayout';
 import { MAX_ENVELOPE_VALUE } from '../../../music/envelopeTimes';
-import { clamp, MAX_PITCH } from '../../../music/limits';
+import { clamp, MAX_PITCH, MAX_SEMITONES } from '../../../music/limits';
 import type { Pad } from '../../../music/project';
 import { FieldSlider } from './FieldSlider';
 import { FieldStepper } from './FieldStepper';

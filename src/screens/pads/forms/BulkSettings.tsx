@@ -10,7 +10,7 @@ import {
 } from '../../../music/padEdits/padUpdates';
 import { BLANK_PAD, padAt } from '../../../music/pads';
 import type { Pad } from '../../../music/project';
-import { capitalize } from '../../../music/restore/messages';
+import { capitalize } from '../../../text/sentences';
 import { needsProjectWrite } from '../../../workflows/pads/liveFields';
 import { EnvelopeFields, MidiFields, SoundFields } from '../fields/PadFields';
 import { PlaybackFields } from '../fields/PlaybackFields';

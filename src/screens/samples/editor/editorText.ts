@@ -3,8 +3,8 @@ import {
   getPcmSize,
   type AudioFormat,
 } from '../../../music/processing/operations';
-import { capitalize } from '../../../music/restore/messages';
 import { formatSize, listed } from '../../../text/quantities';
+import { capitalize } from '../../../text/sentences';
 import type { Frames, Hertz } from '../../../types/units';
 
 /** Such as "1.25s". */

@@ -5,8 +5,8 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { formatSlot } from '../../../music/backup';
 import { padName } from '../../../music/pads';
-import { capitalize, formatNames } from '../../../music/restore/messages';
 import type { SampleEntry } from '../../../music/samples/sampleList';
+import { capitalize, formatNames } from '../../../text/sentences';
 import type { ProjectNumber } from '../../../types/ids';
 
 interface Props {

@@ -9,7 +9,7 @@ import { FooterBar } from '../../../components/FooterBar';
 import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { getTotalMemoryCost } from '../../../music/samples/memory';
+import { getTotalMemoryCost } from '../../../music/memory';
 import {
   selectLibrarySounds,
   shareSamples,

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { formatSlot } from '../../../music/backup';
-import { formatNames } from '../../../music/restore/messages';
 import {
   deleteSamples,
   deleteSamplesPermanently,
 } from '../../../state/samples/library';
+import { formatNames } from '../../../text/sentences';
 import type { Serial, Slot } from '../../../types/ids';
 
 export type DeleteSlots = (serial: Serial, slots: readonly Slot[]) => void;

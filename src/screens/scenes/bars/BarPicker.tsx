@@ -3,11 +3,11 @@ import { Pressable, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
 import { THUMBNAIL_MARGIN } from '../../../components/thumbnailPaths';
-import { getScene } from '../../../music/arrange/makeUnique';
 import { getTargetBars, type BarsTarget } from '../../../music/bars/planBars';
 import { numbersUpTo } from '../../../music/limits';
 import { patternId } from '../../../music/patterns';
 import type { Project } from '../../../music/project';
+import { getScene } from '../../../music/scenes';
 import type { Passage } from '../../../music/timeline';
 import { makeStyles, withAlpha } from '../../../theme';
 

@@ -7,7 +7,6 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { Stepper } from '../../../components/Stepper';
 import { useStage } from '../../../hooks/useStage';
-import { getScene } from '../../../music/arrange/makeUnique';
 import { getMaxBars } from '../../../music/bars/barLimits';
 import {
   countUncoveredNotes,
@@ -16,6 +15,7 @@ import {
   type BarsTarget,
 } from '../../../music/bars/planBars';
 import type { Project } from '../../../music/project';
+import { getScene } from '../../../music/scenes';
 import type { EditPlan } from '../../../state/projects/planning';
 import { count } from '../../../text/quantities';
 import { SPACE } from '../../../theme';

@@ -9,7 +9,7 @@ import {
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { isSceneStaged } from '../../../music/arrange/describeScene';
+import { isSceneStaged } from '../../../music/arrange/stagedParts';
 import type { Draft } from '../../../music/edits/draft';
 import { editorMoved } from '../../../state/editor';
 import { makeStyles, SPACE, TOUCH_TARGET } from '../../../theme';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
 import { Text } from '../../../components/Text';
-import { getSceneName } from '../../../music/arrange/describeScene';
 import type { Project } from '../../../music/project';
+import { getSceneName } from '../../../music/scenes';
 import type { SceneNumber } from '../../../types/ids';
 
 interface Props {

@@ -9,7 +9,6 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { ActionMenu, type MenuAction } from '../../../components/ActionMenu';
-import { getSceneName } from '../../../music/arrange/describeScene';
 import {
   planClearScene,
   planDeleteScene,
@@ -21,6 +20,7 @@ import {
 } from '../../../music/arrange/songEdits';
 import { scenesOf } from '../../../music/blankProject';
 import type { Project } from '../../../music/project';
+import { getSceneName } from '../../../music/scenes';
 import { count } from '../../../text/quantities';
 import type { SceneNumber } from '../../../types/ids';
 import { useExportActions } from '../../bounce/useExportActions';

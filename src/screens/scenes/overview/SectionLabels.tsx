@@ -18,8 +18,8 @@ import {
   useViewport,
   type Axis,
 } from '../../../components/timeline/useAxis';
-import { getSceneName } from '../../../music/arrange/describeScene';
 import type { Project } from '../../../music/project';
+import { getSceneName } from '../../../music/scenes';
 import type { Timeline } from '../../../music/timeline';
 import { SPACE, useTheme } from '../../../theme';
 import type { Ticks } from '../../../types/units';

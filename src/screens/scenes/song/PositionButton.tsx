@@ -4,13 +4,11 @@ import { NoteThumbnail } from '../../../components/NoteThumbnail';
 import { spokenName } from '../../../components/spokenName';
 import { Text } from '../../../components/Text';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
-import {
-  formatSignature,
-  getSceneName,
-  isPositionStaged,
-} from '../../../music/arrange/describeScene';
 import { getPositions } from '../../../music/arrange/songEdits';
+import { isPositionStaged } from '../../../music/arrange/stagedParts';
 import type { Draft } from '../../../music/edits/draft';
+import { getSceneName } from '../../../music/scenes';
+import { formatSignature } from '../../../music/time';
 import type { Section } from '../../../music/timeline';
 import { count } from '../../../text/quantities';
 import { makeStyles, SPACE, useTheme } from '../../../theme';

@@ -1,4 +1,4 @@
-import { ALL_PADS, padName } from '../../../music/pads';
+import { ALL_PADS, hasPad } from '../../../music/pads';
 import type { ProjectHome } from '../../../storage/ProjectStore';
 import { AppError } from '../../../types/errors';
 import type { PadId } from '../../../types/ids';
@@ -25,8 +25,7 @@ export async function soloPads(
   audiblePads: readonly PadId[],
 ): Promise<void> {
   requireWritableUnit(link, home.serial);
-  const audibleNames = audiblePads.map(padName);
-  const pads = ALL_PADS.filter(id => !audibleNames.includes(padName(id)));
+  const pads = ALL_PADS.filter(id => !hasPad(audiblePads, id));
   const layer = { home, pads, override: MUTE_IF_ASSIGNED };
   const options = { isUnitStopped: true };
   if (await padOverrides.setLayer(SOLO_LAYER, layer, options)) {

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useConnection } from '../../../../hooks/useConnection';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { getMemoryShortfall } from '../../../../music/memory';
 import { getPcmSize } from '../../../../music/processing/operations';
 import type { EditableSound } from '../../../../music/sampleEdit/SampleEdit';
 import { describeUnitLimit } from '../../../../music/sampleEdit/unitLimits';
-import { getMemoryShortfall } from '../../../../music/samples/memory';
 import {
   createSaveProgress,
   type Destination,

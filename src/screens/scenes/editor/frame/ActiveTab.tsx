@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../../../components/EmptyState';
 import { useStage } from '../../../../hooks/useStage';
 import { useAppSelector } from '../../../../hooks/useStore';
-import { NO_PATTERN } from '../../../../formats/project/members/scenes';
-import { planAddPattern } from '../../../../music/edits/sceneEdits';
+import { planAddPattern } from '../../../../music/arrange/sceneSettingEdits';
+import { NO_PATTERN } from '../../../../music/patterns';
 import { EDITOR_TABS } from '../editorTabs';
 import type { EditorTarget } from '../useEditorTarget';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Sheet } from '../../../../components/Sheet';
 import { useStage } from '../../../../hooks/useStage';
-import { planChoosePattern } from '../../../../music/edits/sceneEdits';
+import { planChoosePattern } from '../../../../music/arrange/sceneSettingEdits';
 import type { PatternId } from '../../../../types/ids';
 import type { EditorTarget } from '../useEditorTarget';
 import { PatternList } from './PatternList';

@@ -8,7 +8,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useAppSelector } from '../../../../hooks/useStore';
-import { formatSignature } from '../../../../music/arrange/describeScene';
+import { formatSignature } from '../../../../music/time';
 import { count, formatTempo } from '../../../../text/quantities';
 import { SPACE } from '../../../../theme';
 import { useOpenRecorder } from '../../../recording/useOpenRecorder';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
-import { isSceneStaged } from '../../../../music/arrange/describeScene';
+import { isSceneStaged } from '../../../../music/arrange/stagedParts';
 import { scenesOf } from '../../../../music/blankProject';
 import type { Draft } from '../../../../music/edits/draft';
 import { patternsOfScene } from '../../../../music/patterns';

@@ -13,7 +13,7 @@ import {
   parseTempo,
   planSetSignature,
   planSetTempo,
-} from '../../../../music/edits/sceneEdits';
+} from '../../../../music/arrange/sceneSettingEdits';
 import { MAX_TEMPO, MIN_TEMPO } from '../../../../music/limits';
 import { formatTempo } from '../../../../text/quantities';
 import { SPACE } from '../../../../theme';

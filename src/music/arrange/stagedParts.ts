@@ -4,22 +4,6 @@ import { scenesOf } from '../blankProject';
 import type { Draft } from '../edits/draft';
 import { spliceBetween } from '../edits/mergeArrangement';
 import { patternsOfScene } from '../patterns';
-import type { Project, TimeSignature } from '../project';
-
-/** The scene's label, or "Scene 3" if it has none. */
-export function getSceneName(
-  project: Project,
-  sceneNumber: SceneNumber,
-): string {
-  return project.sceneLabels[sceneNumber]?.name || `Scene ${sceneNumber}`;
-}
-
-export function formatSignature({
-  numerator,
-  denominator,
-}: TimeSignature): string {
-  return `${numerator}/${denominator}`;
-}
 
 /** Whether the song position at `index` is new or changed. One that an insertion only shifted is not. */
 export function isPositionStaged(

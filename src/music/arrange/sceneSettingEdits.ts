@@ -2,18 +2,15 @@ import equal from 'fast-deep-equal';
 import { formatTempo } from '../../text/quantities';
 import type { Group, PatternId, SceneNumber } from '../../types/ids';
 import type { Bpm } from '../../types/units';
-import { formatSignature } from '../arrange/describeScene';
-import {
-  getScene,
-  getScenePattern,
-  replaceScenePatterns,
-} from '../arrange/makeUnique';
+import { getScenePattern, replaceScenePatterns } from './makeUnique';
 import { scenesOf } from '../blankProject';
 import { MAX_TEMPO, MIN_TEMPO } from '../limits';
 import { groupOfPattern, numberOfPattern } from '../patterns';
 import type { Project, Scene, TimeSignature } from '../project';
-import { changeArrangement } from './changes';
-import type { Edit } from './edit';
+import { getScene } from '../scenes';
+import { formatSignature } from '../time';
+import { changeArrangement } from '../edits/changes';
+import type { Edit } from '../edits/edit';
 
 function planSceneUpdate(
   project: Project,

@@ -1,5 +1,5 @@
-import type { ByteCount } from '../../types/units';
-import { memoryCost } from '../sound';
+import type { ByteCount } from '../types/units';
+import { memoryCost } from './sound';
 
 /** The unit memory that sounds of the given PCM `sizes` take. */
 export function getTotalMemoryCost(sizes: readonly ByteCount[]): ByteCount {
