@@ -1,4 +1,3 @@
-import { strFromU8, strToU8 } from 'fflate';
 import type { BackupOrigin } from '../formats/backup/outline';
 import type { KeptByApp } from '../music/keptByApp';
 import type { ContentId, ProjectNumber, Serial, Slot } from '../types/ids';
@@ -140,12 +139,14 @@ export class BackupStore {
 
   async readManifest(id: BackupId): Promise<BackupManifest | null> {
     const row = await this.getManifestTable().get(id);
-    return row && this.readJson<BackupManifest>(row.manifest);
+    return row && this.records.contents.getJson<BackupManifest>(row.manifest);
   }
 
   async readSoundNames(id: BackupId): Promise<SoundName[]> {
     const row = await this.getManifestTable().get(id);
-    return row ? this.readJson<SoundName[]>(row.soundNames) : [];
+    return row
+      ? this.records.contents.getJson<SoundName[]>(row.soundNames)
+      : [];
   }
 
   /** Writes the record and `extraOperations` in one transaction. */
@@ -155,8 +156,8 @@ export class BackupStore {
   ): Promise<void> {
     const [, contents] = splitRecord(record);
     const [manifest, soundNames] = await Promise.all([
-      this.writeJson(contents),
-      this.writeJson(listSoundNames(contents)),
+      this.records.contents.putJson(contents),
+      this.records.contents.putJson(listSoundNames(contents)),
     ]);
     const manifests = this.getManifestTable([
       manifest,
@@ -191,13 +192,5 @@ export class BackupStore {
       idOf: row => row.id,
       contentsOf: () => referencedIds,
     });
-  }
-
-  private async readJson<Value>(id: ContentId): Promise<Value> {
-    return JSON.parse(strFromU8(await this.records.contents.get(id)));
-  }
-
-  private writeJson(value: unknown): Promise<ContentId> {
-    return this.records.contents.put(strToU8(JSON.stringify(value)));
   }
 }

@@ -1,7 +1,7 @@
+import { strFromU8, strToU8 } from 'fflate';
 import { CONTENT_DIRECTORY, type FileStore } from '../services/FileStore';
 import { storageError } from '../text/storageErrors';
 import type { ContentId } from '../types/ids';
-import type { ByteCount } from '../types/units';
 import type { Unsubscribe } from '../types/work';
 import { Turns } from './Turns';
 
@@ -53,16 +53,19 @@ export class ContentStore {
     return bytes;
   }
 
+  putJson(value: unknown): Promise<ContentId> {
+    return this.put(strToU8(JSON.stringify(value)));
+  }
+
+  async getJson<Value>(id: ContentId): Promise<Value> {
+    return JSON.parse(strFromU8(await this.get(id)));
+  }
+
   /** Whether the file is there. Only `get` and `put` check what is in it. */
   async has(id: ContentId): Promise<boolean> {
     this.spared.add(id);
     await this.removals.finished();
     return (await this.files.sizeOf(contentPath(id))) !== null;
-  }
-
-  async usedBytes(): Promise<ByteCount> {
-    const stored = await this.files.list(CONTENT_DIRECTORY);
-    return stored.reduce((sum, file) => sum + file.size, 0);
   }
 
   spare(ids: readonly ContentId[]): void {

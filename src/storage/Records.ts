@@ -162,14 +162,15 @@ export class Records {
   }
 
   private async parse<Value>(row: Row): Promise<Value> {
-    const json = row.json_file
-      ? strFromU8(await this.contents.get(row.json_file))
-      : row.json;
-    return JSON.parse(json);
+    return row.json_file
+      ? this.contents.getJson(row.json_file)
+      : JSON.parse(row.json);
   }
 
-  /** Rejects if a list file is unreadable, which stops the sweep before it removes anything. */
-  /** The content files that the records in `tableNames` refer to. */
+  /**
+   * The content files that the records in `tableNames` refer to. Rejects if a list file is
+   * unreadable, which stops a sweep before it removes anything.
+   */
   async listReferencedContents(
     tableNames: readonly TableName[],
   ): Promise<Set<ContentId>> {

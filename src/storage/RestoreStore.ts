@@ -1,4 +1,3 @@
-import { strFromU8, strToU8 } from 'fflate';
 import type { BySlot } from '../music/backup';
 import type { KeptByApp } from '../music/keptByApp';
 import type { JournalKind } from '../music/restore/journalWording';
@@ -106,10 +105,8 @@ export class RestoreStore {
     return this.table.get(id);
   }
 
-  async readJournal(record: RestoreRecord): Promise<RestoreJournal> {
-    return JSON.parse(
-      strFromU8(await this.records.contents.get(record.journal)),
-    );
+  readJournal(record: RestoreRecord): Promise<RestoreJournal> {
+    return this.records.contents.getJson(record.journal);
   }
 
   /** Stores `journal` as a content file. The record is not durable until `writeRecord`. */
@@ -120,10 +117,9 @@ export class RestoreStore {
     const referencedContents = [...journal.projects, ...journal.sounds]
       .flatMap(({ before, after }) => [before?.content, after?.content])
       .filter(id => id !== undefined);
-    const json = strToU8(JSON.stringify(journal));
     return {
       summary,
-      journal: await this.records.contents.put(json),
+      journal: await this.records.contents.putJson(journal),
       referencedContents,
     };
   }

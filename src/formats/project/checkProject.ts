@@ -1,10 +1,7 @@
 import { BLANK_PROJECT } from '../../music/blankProject';
 import type { Target } from '../../music/models';
-import { memoryCost } from '../../music/sound';
-import { formatSize } from '../../text/quantities';
 import { AppError, hasCode } from '../../types/errors';
 import type { PatternId } from '../../types/ids';
-import type { ByteCount } from '../../types/units';
 import { END_MARK, MAX_ARCHIVE_SIZE, readArchive } from './archive';
 import type { CheckedArchive } from './checkedArchive';
 import { checkPads } from './checks/checkPads';
@@ -26,7 +23,7 @@ export interface CheckOptions {
    * Without it, everything counts as set by the app.
    */
   original?: Uint8Array;
-  freeBytes?: ByteCount;
+  
 }
 
 const NO_CONTENTS: Contents = {
@@ -93,19 +90,10 @@ function checkLiveLoops({ project, original }: Inspection): void {
   }
 }
 
-function checkMemory(size: ByteCount, freeBytes: ByteCount): void {
-  const needed = memoryCost(size);
-  if (needed > freeBytes) {
-    throw new AppError(
-      'notEnoughMemory',
-      `This project needs ${formatSize(needed - freeBytes)} more memory than the sampler has free. Nothing was written. Delete a sound and try again.`,
-    );
-  }
-}
 
 /**
  * The gate for every project on its way to a unit or into an exported backup: a bad one reads
- * back perfectly and then crashes the unit. Throws `unsafeProject` or `notEnoughMemory`.
+ * back perfectly and then crashes the unit. Throws `unsafeProject`.
  */
 export function checkProject(
   bytes: Uint8Array,
@@ -126,7 +114,6 @@ export function checkProject(
   checkScenes(inspection);
   checkSettings(inspection);
   checkLiveLoops(inspection);
-  checkMemory(bytes.length, options.freeBytes ?? Infinity);
   return { model: options.target.model, bytes } as CheckedArchive;
 }
 

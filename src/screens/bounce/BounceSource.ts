@@ -13,7 +13,7 @@ import {
 import { slotsUsed } from '../../music/pads';
 import type { ProjectNumber } from '../../types/ids';
 import type { LoadedBackup } from '../../workflows/backups/loadBackup';
-import type { SoundOwner } from '../../workflows/bounce/BounceRequest';
+import type { SoundOwner } from '../../workflows/sounds/ProjectSounds';
 import { formatProjectTitle } from '../scenes/projects/describeProject';
 
 /** A project that can be bounced or exported, wherever it is stored. */

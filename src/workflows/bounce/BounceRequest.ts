@@ -1,4 +1,3 @@
-import { strFromU8, strToU8 } from 'fflate';
 import { getFrameSize } from '../../formats/wav/stereoPcm';
 import type { Score } from '../../music/score';
 import { ticksToSeconds } from '../../music/time';
@@ -8,18 +7,16 @@ import type {
   BounceRecord,
   Stem,
 } from '../../storage/BounceRecord';
-import type { ProjectRecord } from '../../storage/ProjectStore';
 import type { Slot } from '../../types/ids';
 import type { ByteCount, Frames } from '../../types/units';
 import type { Context } from '../Context';
+import type { SoundOwner } from '../sounds/ProjectSounds';
 import { newId, timeNow } from '../stamps';
+import { isUnitConnected } from '../unit/connectedUnit';
 import { BOUNCE_SAMPLE_RATE } from './WavFileWriter';
 
 /** The allowance for tails until a render has measured them. */
 const ESTIMATED_TAIL_FRAME_COUNT: Frames = 2 * BOUNCE_SAMPLE_RATE;
-
-/** Where a project's sounds are: on the unit at `home`, or else in `sounds`. */
-export type SoundOwner = Pick<ProjectRecord, 'home' | 'sounds'>;
 
 export interface BounceRequest {
   score: Score;
@@ -63,10 +60,7 @@ export async function listAvailableSlots(
   if (!home) {
     return new Set(sounds.map(sound => sound.slot));
   }
-  const status = link.status();
-  const isConnected =
-    status.state === 'connected' && status.unit.serial === home.serial;
-  const availableSounds = isConnected
+  const availableSounds = isUnitConnected(link, home.serial)
     ? await link.listSamples()
     : soundCache
         .all()
@@ -91,7 +85,7 @@ export async function saveBounce(
     frameCount: getPassageFrameCount(score),
     stagedEditCount,
     gain,
-    score: await content.put(strToU8(JSON.stringify(score))),
+    score: await content.putJson(score),
     stems,
   };
   await bounces.saveRecord(record);
@@ -103,6 +97,6 @@ export async function loadBounceScore(
   { content }: Context,
   record: BounceRecord,
 ): Promise<Score> {
-  const score: Score = JSON.parse(strFromU8(await content.get(record.score)));
+  const score = await content.getJson<Score>(record.score);
   return { ...score, title: record.name };
 }

@@ -10,6 +10,7 @@ import type { StereoAudio } from '../../services/AudioEngine';
 import type { FileStore, SeekableFileWriter } from '../../services/FileStore';
 import type { WavFileInfo } from '../../storage/BounceRecord';
 import type { Frames, Hertz } from '../../types/units';
+import { writeAndClose } from '../files/writeAndClose';
 
 export const BOUNCE_SAMPLE_RATE: Hertz = 48000;
 /** Two hours. Longer 24-bit files exceed 2 GiB, which many programs cannot read. */
@@ -42,17 +43,13 @@ export class WavFileWriter {
     writeAudio: (writer: WavFileWriter) => Promise<void>,
   ): Promise<WavFileInfo> {
     const output = await files.create(settings.path);
-    try {
-      const writer = new WavFileWriter(output, settings);
+    const writer = new WavFileWriter(output, settings);
+    await writeAndClose(output, async () => {
       await output.append(writer.encodeHeader());
       await writeAudio(writer);
       await output.overwrite(0, writer.encodeHeader());
-      await output.close();
-      return writer.getInfo();
-    } catch (error) {
-      await output.abort();
-      throw error;
-    }
+    });
+    return writer.getInfo();
   }
 
   appendAudio(audio: StereoAudio): Promise<void> {

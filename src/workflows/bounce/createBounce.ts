@@ -4,6 +4,7 @@ import type { BounceRecord, Stem } from '../../storage/BounceRecord';
 import { listStemPaths } from '../../storage/BounceStore';
 import { AppError } from '../../types/errors';
 import type { Context } from '../Context';
+import { requireFreeSpace } from '../files/requireFreeSpace';
 import type { Job } from '../jobs/Job';
 import { describePadSounds } from '../sounds/describePadSounds';
 import { requireUnit } from '../unit/visitUnit';
@@ -16,7 +17,6 @@ import {
 } from './BounceRequest';
 import { classifyPads, planStems } from './planStems';
 import { renderStems, type StemRender } from './renderStems';
-import { requireFreeSpace } from './requireFreeSpace';
 import { MAX_FRAME_COUNT } from './WavFileWriter';
 
 export const BOUNCE_JOB = 'bounce';

@@ -9,12 +9,12 @@ import type { BounceRecord } from '../../storage/BounceRecord';
 import { formatTempo } from '../../text/quantities';
 import { AppError } from '../../types/errors';
 import type { Context } from '../Context';
+import { createScratchPath } from '../files/createScratchPath';
+import { writeZipFile } from '../files/writeZipFile';
 import type { Job } from '../jobs/Job';
 import { loadBounceScore } from './BounceRequest';
-import { createScratchPath } from './shareStems';
 import { getStemFileName, getStemTitle } from './stemNames';
 import { BOUNCE_SAMPLE_RATE } from './WavFileWriter';
-import { writeArchive } from './writeArchive';
 
 export async function shareMidiFile(
   { documents, files }: Services,
@@ -78,7 +78,7 @@ export async function shareDawProject(
     })),
   );
   const path = createScratchPath('dawproject');
-  await writeArchive(files, path, [...xmlEntries, ...audioEntries], job);
+  await writeZipFile(files, path, [...xmlEntries, ...audioEntries], job);
   await documents.share(
     path,
     `${record.name}.dawproject`,

@@ -15,8 +15,8 @@ import type {
 } from '../../storage/BounceRecord';
 import { listStemPaths, type BounceStore } from '../../storage/BounceStore';
 import type { Frames } from '../../types/units';
+import { requireFreeSpace } from '../files/requireFreeSpace';
 import type { Job } from '../jobs/Job';
-import { requireFreeSpace } from './requireFreeSpace';
 import { BOUNCE_SAMPLE_RATE, WavFileWriter } from './WavFileWriter';
 
 /** −0.1 dBFS. */

@@ -1,14 +1,12 @@
 import type { SharedFile } from '../../services/Documents';
 import type { Services } from '../../services/Services';
 import type { BounceRecord, Stem } from '../../storage/BounceRecord';
-import { SCRATCH_FOLDER } from '../../storage/ContentStore';
 import type { ByteCount, Frames } from '../../types/units';
+import { createScratchPath } from '../files/createScratchPath';
+import { shareFiles } from '../files/shareFiles';
 import type { Job } from '../jobs/Job';
-import { newId } from '../stamps';
-import { requireFreeSpace } from './requireFreeSpace';
 import { getStemFileName } from './stemNames';
 import { WavFileWriter } from './WavFileWriter';
-import { writeArchive } from './writeArchive';
 
 export type ShareFormat = 'wav' | 'm4a';
 
@@ -24,10 +22,6 @@ const MIME_TYPES: Record<ShareFormat, string> = {
 };
 /** One AAC frame: the shortest silence that both formats can hold. */
 const SILENT_FRAME_COUNT: Frames = 1024;
-
-export function createScratchPath(extension: string): string {
-  return `${SCRATCH_FOLDER}/${newId()}.${extension}`;
-}
 
 export function getTotalStemSize(stems: readonly Stem[]): ByteCount {
   return stems.reduce((sum, stem) => sum + (stem.file?.size ?? 0), 0);
@@ -87,56 +81,23 @@ async function prepareFiles(
   return sharedFiles;
 }
 
-export async function shareAsArchive(
-  { documents, files }: Services,
-  name: string,
-  sharedFiles: readonly SharedFile[],
-  job: Job,
-): Promise<void> {
-  const entries = await Promise.all(
-    sharedFiles.map(async file => ({
-      ...(await files.open(file.path)),
-      name: file.name,
-    })),
-  );
-  const path = createScratchPath('zip');
-  await writeArchive(files, path, entries, job);
-  await documents.share(path, `${name}.zip`, 'application/zip');
-}
-
-/** Shares one file as it is, and several in one share sheet or else as one ZIP download. */
 export async function shareStems(
   services: Services,
   request: ShareRequest,
   job: Job,
 ): Promise<void> {
   const { record, stems, format } = request;
-  const { documents, files } = services;
   const encodeShare = format === 'm4a' ? 0.9 : 0;
   const sharedFiles = await prepareFiles(
     services,
     request,
     job.part(0, encodeShare, 'Preparing files'),
   );
-  if (sharedFiles.length === 1) {
-    await documents.share(
-      sharedFiles[0].path,
-      sharedFiles[0].name,
-      MIME_TYPES[format],
-    );
-  } else if (documents.shareAll) {
-    // The share sheet is given a copy of each file.
-    await requireFreeSpace(
-      files,
-      format === 'wav' ? getTotalStemSize(stems) : 0,
-    );
-    await documents.shareAll(sharedFiles, MIME_TYPES[format]);
-  } else {
-    await shareAsArchive(
-      services,
-      record.name,
-      sharedFiles,
-      job.part(encodeShare, 1, 'Packing a ZIP'),
-    );
-  }
+  const share = {
+    sharedFiles,
+    mimeType: MIME_TYPES[format],
+    archiveName: record.name,
+    copySize: format === 'wav' ? getTotalStemSize(stems) : 0,
+  };
+  await shareFiles(services, share, job.part(encodeShare, 1));
 }

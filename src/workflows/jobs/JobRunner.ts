@@ -3,13 +3,14 @@ import type { Host } from '../../services/Host';
 import { Listeners } from '../../types/Listeners';
 import type { Milliseconds, Seconds } from '../../types/units';
 import { throwIfCancelled } from '../../types/work';
+import { watchSuspension } from '../watchSuspension';
 import type { Job, JobStatus } from './Job';
 
 // A transfer reports every few milliseconds, which is more than a screen should draw.
-const REPORT_EVERY: Milliseconds = 100;
-const ESTIMATE_AFTER: Milliseconds = 1500;
+const REPORT_INTERVAL: Milliseconds = 100;
+const ESTIMATE_DELAY: Milliseconds = 1500;
 
-interface Running {
+interface RunningJob {
   status: JobStatus;
   controller: AbortController;
   startedAt: Milliseconds;
@@ -17,7 +18,7 @@ interface Running {
 }
 
 function estimateTimeLeft(elapsed: Milliseconds, done: number): Seconds | null {
-  if (elapsed < ESTIMATE_AFTER || done < 0.02) {
+  if (elapsed < ESTIMATE_DELAY || done < 0.02) {
     return null;
   }
   return (elapsed / 1000) * ((1 - done) / done);
@@ -25,11 +26,11 @@ function estimateTimeLeft(elapsed: Milliseconds, done: number): Seconds | null {
 
 /** Gives every workflow its progress, Cancel and wake lock. */
 export class JobRunner {
-  private readonly running = new Map<number, Running>();
+  private readonly running = new Map<number, RunningJob>();
   private readonly changes = new Listeners<[JobStatus[]]>();
   private readonly wakeUps = new Listeners();
   private lastId = 0;
-  private suspended = false;
+  private isSuspended = false;
 
   readonly onChange = this.changes.add;
 
@@ -37,9 +38,8 @@ export class JobRunner {
     private readonly clock: Clock,
     private readonly host: Host,
   ) {
-    host.onForeground(inFront => {
-      // A computer keeps a hidden window running; a phone would cut it off mid-file.
-      this.suspended = !inFront && host.deviceClass !== 'desktop';
+    watchSuspension(host, isSuspended => {
+      this.isSuspended = isSuspended;
       this.wakeUps.emit();
     });
   }
@@ -51,7 +51,7 @@ export class JobRunner {
   ): Promise<Result> {
     this.lastId += 1;
     const id = this.lastId;
-    const running: Running = {
+    const running: RunningJob = {
       status: {
         id,
         kind,
@@ -69,7 +69,7 @@ export class JobRunner {
     this.running.set(id, running);
     this.publish();
     try {
-      return await work(this.jobOver(running, 0, 1));
+      return await work(this.createJob(running, 0, 1));
     } finally {
       releaseWakeLock();
       this.running.delete(id);
@@ -90,31 +90,32 @@ export class JobRunner {
     return this.running.size > 0;
   }
 
-  private jobOver(running: Running, start: number, end: number): Job {
+  private createJob(running: RunningJob, start: number, end: number): Job {
     const { signal } = running.controller;
-    const within = (done: number): number => start + (end - start) * done;
+    const scaleProgress = (done: number): number =>
+      start + (end - start) * done;
     return {
       signal,
-      onProgress: done => this.report(running, within(done)),
-      checkpoint: () => this.waitUntilInFront(signal),
+      onProgress: done => this.report(running, scaleProgress(done)),
+      checkpoint: () => this.waitUntilResumed(signal),
       part: (from, to, step) => {
         running.status = {
           ...running.status,
           step: step ?? running.status.step,
         };
-        this.report(running, within(from), step !== undefined);
-        return this.jobOver(running, within(from), within(to));
+        this.report(running, scaleProgress(from), step !== undefined);
+        return this.createJob(running, scaleProgress(from), scaleProgress(to));
       },
     };
   }
 
   private report(
-    running: Running,
+    running: RunningJob,
     progress: number,
-    atOnce: boolean = false,
+    isImmediate: boolean = false,
   ): void {
     const now = this.clock.now();
-    if (atOnce || now - running.reportedAt >= REPORT_EVERY) {
+    if (isImmediate || now - running.reportedAt >= REPORT_INTERVAL) {
       const done = Math.max(progress, running.status.done);
       running.reportedAt = now;
       this.update(running, {
@@ -124,8 +125,8 @@ export class JobRunner {
     }
   }
 
-  private async waitUntilInFront(signal: AbortSignal): Promise<void> {
-    while (this.suspended && !signal.aborted) {
+  private async waitUntilResumed(signal: AbortSignal): Promise<void> {
+    while (this.isSuspended && !signal.aborted) {
       await new Promise<void>(resolve => {
         const stopListening = this.wakeUps.add(() => {
           stopListening();
@@ -136,7 +137,7 @@ export class JobRunner {
     throwIfCancelled(signal);
   }
 
-  private update(running: Running, changed: Partial<JobStatus>): void {
+  private update(running: RunningJob, changed: Partial<JobStatus>): void {
     running.status = { ...running.status, ...changed };
     this.publish();
   }

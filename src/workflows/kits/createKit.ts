@@ -16,6 +16,7 @@ import { loadBackup } from '../backups/loadBackup';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { refreshProject } from '../projects/reading';
+import { isUnitConnected } from '../unit/connectedUnit';
 import { requireUnit } from '../unit/visitUnit';
 import { buildKitRecord } from './kitRecords';
 
@@ -61,8 +62,7 @@ async function readProjectContents(
   const { drafts, link, projectSounds } = context;
   await drafts.load(id);
   const { home } = drafts.current(id).record;
-  const status = link.status();
-  if (status.state === 'connected' && status.unit.serial === home?.serial) {
+  if (home && isUnitConnected(link, home.serial)) {
     await captureFromUnit(context, home, group, job);
   }
   const { record, draft } = drafts.current(id);

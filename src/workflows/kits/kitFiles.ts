@@ -12,12 +12,12 @@ import { openKitFile } from '../../formats/kit/openKitFile';
 import { writeWav } from '../../formats/wav/writeWav';
 import { ZipWriter } from '../../formats/zip/ZipWriter';
 import type { FileWriter, ReadableFile } from '../../services/FileStore';
-import { SCRATCH_FOLDER } from '../../storage/ContentStore';
 import type { KitRecord } from '../../storage/KitStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { Context } from '../Context';
+import { createScratchPath } from '../files/createScratchPath';
+import { writeAndClose } from '../files/writeAndClose';
 import type { Job } from '../jobs/Job';
-import { newId } from '../stamps';
 import { buildKitRecord } from './kitRecords';
 
 // With `application/zip`, some share targets append `.zip` to the name or unpack the file.
@@ -65,15 +65,9 @@ export async function shareKitFile(
   job: Job,
 ): Promise<void> {
   const { files, documents } = context.services;
-  const path = `${SCRATCH_FOLDER}/${newId()}`;
+  const path = createScratchPath('padkit');
   const writer = await files.create(path);
-  try {
-    await appendKit(context, kit, writer, job);
-    await writer.close();
-  } catch (error) {
-    await writer.abort();
-    throw error;
-  }
+  await writeAndClose(writer, () => appendKit(context, kit, writer, job));
   await documents.share(path, kit.name + KIT_EXTENSION, MIME_TYPE);
 }
 

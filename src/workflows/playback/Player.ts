@@ -4,6 +4,7 @@ import type { Services } from '../../services/Services';
 import { Listeners } from '../../types/Listeners';
 import type { Seconds } from '../../types/units';
 import { throwIfCancelled } from '../../types/work';
+import { watchSuspension } from '../watchSuspension';
 import { AudioFeeder } from './AudioFeeder';
 import { openPlayable, type OpenedPlayable } from './openPlayable';
 import type { LoadPlayable, Playable } from './Playable';
@@ -52,10 +53,8 @@ export class Player {
       'audioEngine' | 'audioOutput' | 'clock' | 'host'
     >,
   ) {
-    const { host } = services;
-    host.onForeground(isForeground => {
-      // A phone suspends the timers that feed the output.
-      if (!isForeground && host.deviceClass !== 'desktop') {
+    watchSuspension(services.host, isSuspended => {
+      if (isSuspended) {
         this.stop();
       }
     });

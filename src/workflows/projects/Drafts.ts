@@ -99,7 +99,7 @@ export class Drafts {
 
   /** Whether the latest save failed, so that storage differs from what is shown. */
   hasFailedSave(id: ProjectId): boolean {
-    return !this.editRows.isTrusted(id);
+    return !this.editRows.isSaved(id);
   }
 
   /** The project as it is this instant. Take it again after every wait. */
@@ -196,7 +196,7 @@ export class Drafts {
     try {
       await this.records.write(operations);
     } catch (error) {
-      this.editRows.distrust(id);
+      this.editRows.markSaveFailed(id);
       this.saveRetrier.scheduleRetry(id, () => this.repeatFailedSave(id));
       throw error;
     }

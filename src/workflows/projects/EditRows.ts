@@ -10,7 +10,7 @@ interface Rows {
   edits: readonly StagedEdit[];
   /** Rows that were to be removed. After a failed save they may still be there. */
   removed: Set<string>;
-  trusted: boolean;
+  isSaved: boolean;
 }
 
 /** Works out the fewest rows to write when a project's list of edits changes. */
@@ -38,7 +38,7 @@ export class EditRows {
     const rows = this.rowsOf(project);
     let unchanged = 0;
     while (
-      rows.trusted &&
+      rows.isSaved &&
       unchanged < edits.length &&
       rows.edits[unchanged] === edits[unchanged]
     ) {
@@ -48,9 +48,9 @@ export class EditRows {
     const writtenIds = new Set(written.map(edit => edit.id));
     const replacedIds = rows.edits.slice(unchanged).map(edit => edit.id);
     replacedIds.forEach(id => rows.removed.add(id));
-    const staleIds = rows.trusted ? replacedIds : [...rows.removed];
+    const staleIds = rows.isSaved ? replacedIds : [...rows.removed];
     rows.edits = edits;
-    rows.trusted = true;
+    rows.isSaved = true;
     return [
       ...staleIds
         .filter(id => !writtenIds.has(id))
@@ -62,19 +62,19 @@ export class EditRows {
   }
 
   /** A save failed, so the next one writes the whole list. */
-  distrust(project: ProjectId): void {
-    this.rowsOf(project).trusted = false;
+  markSaveFailed(project: ProjectId): void {
+    this.rowsOf(project).isSaved = false;
   }
 
-  isTrusted(project: ProjectId): boolean {
-    return this.rowsOf(project).trusted;
+  isSaved(project: ProjectId): boolean {
+    return this.rowsOf(project).isSaved;
   }
 
   private rowsOf(project: ProjectId): Rows {
     const rows = this.byProject.get(project) ?? {
       edits: [],
       removed: new Set<string>(),
-      trusted: true,
+      isSaved: true,
     };
     this.byProject.set(project, rows);
     return rows;

@@ -31,7 +31,7 @@ export type CommitOutcome =
   | { state: 'cancelled' }
   | { state: 'notWritten'; failure: Failure };
 
-function stagedWrite(
+function buildStagedWrite(
   { draft, file }: LoadedProject,
   target: WriteTarget,
 ): ProjectWrite & { kept: KeptByApp } {
@@ -68,7 +68,7 @@ export function hasUnitChanges(
 }
 
 /** Spares the unit a stop and a write when none of its bytes would change. */
-async function keepInAppIfEnough(
+async function commitWithoutWrite(
   { drafts, units }: Context,
   home: ProjectHome,
 ): Promise<boolean> {
@@ -77,7 +77,7 @@ async function keepInAppIfEnough(
   if (record.pending || draft.conflicts.length > 0) {
     return false;
   }
-  const { bytes, kept } = stagedWrite(
+  const { bytes, kept } = buildStagedWrite(
     project,
     writeTargetOf(units, { ...record, serial: home.serial }),
   );
@@ -105,7 +105,7 @@ async function writeToUnit(
       job.part(0, 0.75, 'Getting the unit ready'),
       fresh => {
         requireReadableFile(fresh);
-        return stagedWrite(context.drafts.current(id), visit.target);
+        return buildStagedWrite(context.drafts.current(id), visit.target);
       },
     );
     job.part(0.75, 1, 'Finishing');
@@ -137,7 +137,7 @@ export async function commit(
 ): Promise<CommitOutcome> {
   context.preview.stop();
   try {
-    if (await keepInAppIfEnough(context, home)) {
+    if (await commitWithoutWrite(context, home)) {
       return { state: 'keptInApp' };
     }
     return await writeToUnit(context, home, job);

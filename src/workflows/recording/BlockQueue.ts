@@ -1,6 +1,7 @@
 import type { InputBlock } from '../../services/AudioInput';
 import type { Services } from '../../services/Services';
 import type { Unsubscribe } from '../../types/work';
+import { watchSuspension } from '../watchSuspension';
 import type { InputMonitor } from './InputMonitor';
 
 const BLOCK_TIMEOUT_MS = 10_000;
@@ -19,15 +20,14 @@ export class BlockQueue {
     monitor: InputMonitor,
     private readonly services: Pick<Services, 'clock' | 'host'>,
   ) {
-    const { host } = services;
     this.subscriptions = [
       monitor.onBlock(block => {
         this.blocks.push(block);
         this.resumeReader?.();
       }),
       monitor.onStatus(() => this.end()),
-      host.onForeground(isForeground => {
-        if (!isForeground && host.deviceClass !== 'desktop') {
+      watchSuspension(services.host, isSuspended => {
+        if (isSuspended) {
           this.end();
         }
       }),

@@ -6,7 +6,6 @@ import {
   replacesContents,
   type RestoreRequest,
 } from '../../music/restore/request';
-import { RestoreStore, type RestoreSummary } from '../../storage/RestoreStore';
 import { AppError } from '../../types/errors';
 import type { ProjectNumber } from '../../types/ids';
 import { estimateBackupDuration } from '../backups/estimateBackup';
@@ -14,14 +13,13 @@ import { readSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { buildCommitDetails } from '../localProjects/localCommit';
-import { newId, timeNow } from '../stamps';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { buildJournal } from './buildJournal';
 import { createSafetyBackup, NO_SAFETY_BACKUP } from './createSafetyBackup';
 import { buildCheckedPlan, type RestorePreview } from './previewRestore';
-import { planSteps } from './planSteps';
-import { RestoreRun, type FinishedRun } from './RestoreRun';
+import type { FinishedRun } from './RestoreRun';
 import { getSourceJournalKind } from './RestoreSource';
+import { createSummary, startJournal } from './startJournal';
 
 /** Typical duration of the initial read, used to divide the progress range. */
 const READ_SECONDS = 4;
@@ -71,23 +69,6 @@ async function refreshPreview(
   return {
     source,
     unit: await readSnapshot(context, reader, { ...job, candidates }),
-  };
-}
-
-export function createSummary(
-  details: Pick<
-    RestoreSummary,
-    'serial' | 'kind' | 'subject' | 'sourceTitle' | 'commit'
-  >,
-): RestoreSummary {
-  return {
-    ...details,
-    id: newId(),
-    createdAt: timeNow(),
-    direction: 'apply',
-    status: 'unfinished',
-    failure: null,
-    startedProjects: [],
   };
 }
 
@@ -147,12 +128,10 @@ export async function startRestore(
       )
     : NO_SAFETY_BACKUP;
   const journal = await buildJournal(context, preview, plan, sounds);
-  const steps = await planSteps(context, journal, preview.unit);
-  const record = await new RestoreStore(context.records).buildRecord(
-    summary,
-    journal,
-  );
-  const run = await new RestoreRun(context, visit, record, steps).execute(
+  const run = await startJournal(
+    context,
+    visit,
+    { summary, journal, unit: preview.unit },
     job.part(backupEnd, 1),
   );
   return { ...run, copyWarning };

@@ -11,7 +11,7 @@ import { formatDuration, formatSize } from '../../text/quantities';
 import { AppError } from '../../types/errors';
 import type { ByteCount, Hertz, Seconds } from '../../types/units';
 import type { WorkOptions } from '../../types/work';
-import { createScratchPath } from '../bounce/shareStems';
+import { createScratchPath } from '../files/createScratchPath';
 
 const MAX_FILE_SIZE: ByteCount = 2e9;
 const MAX_DURATION: Seconds = 30 * 60;

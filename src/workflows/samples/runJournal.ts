@@ -1,13 +1,12 @@
 import { formatSoundLabel } from '../../music/backup';
 import type { JournalKind } from '../../music/restore/journalWording';
-import { RestoreStore, type RestoreJournal } from '../../storage/RestoreStore';
+import type { RestoreJournal } from '../../storage/RestoreStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { UnitSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
-import { planSteps } from '../restore/planSteps';
-import { RestoreRun } from '../restore/RestoreRun';
-import { createSummary, type FinishedRestore } from '../restore/startRestore';
+import { createSummary, startJournal } from '../restore/startJournal';
+import type { FinishedRestore } from '../restore/startRestore';
 import type { UnitVisit } from '../unit/UnitVisit';
 
 interface LibraryChange {
@@ -42,20 +41,18 @@ export async function runJournal(
   const infos = Object.fromEntries(
     sounds.map(({ slot, info }) => [slot, info]),
   );
-  const steps = await planSteps(context, journal, {
-    ...unit,
-    sounds: { ...unit.sounds, ...infos },
-  });
+  const describedUnit = { ...unit, sounds: { ...unit.sounds, ...infos } };
   const summary = createSummary({
     serial: unit.serial,
     kind,
     subject,
     sourceTitle: 'Samples',
   });
-  const record = await new RestoreStore(context.records).buildRecord(
-    summary,
-    journal,
+  const run = await startJournal(
+    context,
+    visit,
+    { summary, journal, unit: describedUnit },
+    job,
   );
-  const run = await new RestoreRun(context, visit, record, steps).execute(job);
   return { ...run, copyWarning: null };
 }

@@ -3,11 +3,10 @@ import { formatSlot, UNNAMED_SOUND } from '../../music/backup';
 import type { SharedFile } from '../../services/Documents';
 import type { StoredSound } from '../../storage/SoundStore';
 import { safeFileName } from '../../text/fileNames';
-import { createScratchPath, shareAsArchive } from '../bounce/shareStems';
 import type { Context } from '../Context';
+import { createScratchPath } from '../files/createScratchPath';
+import { shareFiles } from '../files/shareFiles';
 import type { Job } from '../jobs/Job';
-
-const WAV_MIME_TYPE = 'audio/wav';
 
 function formatFileName({ slot, info }: StoredSound): string {
   const name = info.name || UNNAMED_SOUND;
@@ -16,13 +15,13 @@ function formatFileName({ slot, info }: StoredSound): string {
   );
 }
 
-/** Shares WAV files that carry each sound's settings. Where only one file can be shared, several become a ZIP. */
+/** Shares WAV files that carry each sound's settings. */
 export async function shareSounds(
   context: Context,
   sounds: readonly StoredSound[],
   job: Job,
 ): Promise<void> {
-  const { documents, files } = context.services;
+  const { files } = context.services;
   const sharedFiles: SharedFile[] = [];
   for (const sound of sounds) {
     await job.checkpoint();
@@ -31,17 +30,9 @@ export async function shareSounds(
     sharedFiles.push({ path, name: formatFileName(sound) });
     job.onProgress(sharedFiles.length / sounds.length / 2);
   }
-  if (sharedFiles.length === 1) {
-    const [{ path, name }] = sharedFiles;
-    await documents.share(path, name, WAV_MIME_TYPE);
-  } else if (documents.shareAll) {
-    await documents.shareAll(sharedFiles, WAV_MIME_TYPE);
-  } else {
-    await shareAsArchive(
-      context.services,
-      'Samples',
-      sharedFiles,
-      job.part(0.5, 1, 'Packing a ZIP'),
-    );
-  }
+  await shareFiles(
+    context.services,
+    { sharedFiles, mimeType: 'audio/wav', archiveName: 'Samples' },
+    job.part(0.5, 1),
+  );
 }

@@ -1,8 +1,7 @@
 import { strToU8 } from 'fflate';
 import { version } from '../../../package.json';
-import { SCRATCH_FOLDER } from '../../storage/ContentStore';
 import type { Context } from '../Context';
-import { newId } from '../stamps';
+import { createScratchPath } from '../files/createScratchPath';
 
 export async function shareConnectionLog({
   link,
@@ -10,7 +9,7 @@ export async function shareConnectionLog({
 }: Context): Promise<void> {
   const header = `Padloft ${version} (${services.host.deviceClass})`;
   const lines = link.log().map(({ time, text }) => `${time} ${text}`);
-  const path = `${SCRATCH_FOLDER}/${newId()}`;
+  const path = createScratchPath('txt');
   await services.files.write(path, strToU8([header, ...lines, ''].join('\n')));
   await services.documents.share(
     path,

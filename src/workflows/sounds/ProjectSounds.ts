@@ -10,12 +10,14 @@ import type { ContentId, Slot } from '../../types/ids';
 import { sumSizes } from '../../types/numbers';
 import type { ByteCount } from '../../types/units';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
+import { isUnitConnected } from '../unit/connectedUnit';
 import { requireUnit } from '../unit/visitUnit';
 import type { SoundCache, SoundSource } from './SoundCache';
 
 const PCM_CACHE_SIZE: ByteCount = 32 * 1024 * 1024;
 
-type SoundOwner = Pick<ProjectRecord, 'home' | 'sounds'>;
+/** Where a project's sounds are: on the unit at `home`, or else in `sounds`. */
+export type SoundOwner = Pick<ProjectRecord, 'home' | 'sounds'>;
 
 /** Loads the audio of a project's slots. A slot whose sound is unavailable is absent from the result. */
 export class ProjectSounds {
@@ -38,12 +40,15 @@ export class ProjectSounds {
     slots: readonly Slot[],
     options: WorkOptions = {},
   ): Promise<SoundsBySlot> {
-    const status = this.link.status();
-    const serial = status.state === 'connected' ? status.unit.serial : null;
-    if (slots.length === 0 || serial !== record.home?.serial) {
+    const { home } = record;
+    if (
+      slots.length === 0 ||
+      !home ||
+      !isUnitConnected(this.link, home.serial)
+    ) {
       return this.loadCached(record, slots);
     }
-    const source = { serial, files: this.link };
+    const source = { serial: home.serial, files: this.link };
     return this.fetchQueue.take(() => this.fetchSounds(source, slots, options));
   }
 

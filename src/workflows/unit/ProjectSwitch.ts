@@ -13,10 +13,10 @@ import { adoptReading } from './adoptReading';
  * an open project is stale to read and unsafe to write.
  */
 export class ProjectSwitch {
-  private open: ProjectNumber;
+  private currentProject: ProjectNumber;
   /** The project that the user had open. */
-  home: ProjectNumber;
-  private openedByUs = false;
+  userProject: ProjectNumber;
+  private isOpenedByJob = false;
 
   constructor(
     private readonly context: Context,
@@ -24,52 +24,52 @@ export class ProjectSwitch {
     private readonly unit: UnitInfo,
   ) {
     const { switched } = context.units.get(unit.serial);
-    this.open = unit.openProject;
+    this.currentProject = unit.openProject;
     // A job that was cut short left the unit on a spare project.
-    this.home =
+    this.userProject =
       switched?.to === unit.openProject ? switched.from : unit.openProject;
   }
 
   /** A project that this job opened a moment ago has nothing unsaved, so it can be read as it is. */
   async leaveToRead(project: ProjectNumber): Promise<void> {
-    if (!this.openedByUs && this.unit.model !== null) {
+    if (!this.isOpenedByJob && this.unit.model !== null) {
       await this.leave(project);
     }
   }
 
   async leave(project: ProjectNumber): Promise<void> {
-    await this.noticeSwitchByHand();
-    if (this.open !== project) {
+    await this.detectManualSwitch();
+    if (this.currentProject !== project) {
       return;
     }
     const spare = await this.findSpare();
     await this.context.units.update(this.unit.serial, {
-      switched: { from: this.home, to: spare },
+      switched: { from: this.userProject, to: spare },
       spareProject: spare,
     });
     await this.files.openProject(spare);
-    this.open = spare;
-    this.openedByUs = true;
+    this.currentProject = spare;
+    this.isOpenedByJob = true;
   }
 
-  /** Resolves false if the user's project must stay shut, because a write of it is unproved. */
-  async goBack(): Promise<boolean> {
-    await this.noticeSwitchByHand();
-    if (this.open !== this.home) {
-      if (this.isUnproved(this.home)) {
+  /** Resolves false if the user's project must stay closed, because a write of it is unverified. */
+  async switchBack(): Promise<boolean> {
+    await this.detectManualSwitch();
+    if (this.currentProject !== this.userProject) {
+      if (this.hasPendingWrite(this.userProject)) {
         // A write that was refused at its start has left the project as it was.
         await adoptReading(
           this.context,
           this.unit,
-          this.home,
-          await this.files.readProject(this.home),
+          this.userProject,
+          await this.files.readProject(this.userProject),
         );
       }
-      if (this.isUnproved(this.home)) {
+      if (this.hasPendingWrite(this.userProject)) {
         return false;
       }
-      await this.files.openProject(this.home);
-      this.open = this.home;
+      await this.files.openProject(this.userProject);
+      this.currentProject = this.userProject;
     }
     if (this.context.units.get(this.unit.serial).switched) {
       await this.context.units.update(this.unit.serial, { switched: null });
@@ -78,16 +78,16 @@ export class ProjectSwitch {
   }
 
   /** The unit does not report it, and the user may do it at any time during a long job. */
-  private async noticeSwitchByHand(): Promise<void> {
+  private async detectManualSwitch(): Promise<void> {
     const { openProject } = await this.files.info();
-    if (openProject !== this.open) {
-      this.open = openProject;
-      this.home = openProject;
-      this.openedByUs = false;
+    if (openProject !== this.currentProject) {
+      this.currentProject = openProject;
+      this.userProject = openProject;
+      this.isOpenedByJob = false;
     }
   }
 
-  private isUnproved(number: ProjectNumber): boolean {
+  private hasPendingWrite(number: ProjectNumber): boolean {
     const record = this.context.drafts.record(
       idOfHome({ serial: this.unit.serial, number }),
     );
@@ -103,8 +103,8 @@ export class ProjectSwitch {
       ...fromLast,
     ])) {
       if (
-        candidate !== this.open &&
-        !this.isUnproved(candidate) &&
+        candidate !== this.currentProject &&
+        !this.hasPendingWrite(candidate) &&
         (await this.passesChecks(candidate))
       ) {
         return candidate;
@@ -112,7 +112,7 @@ export class ProjectSwitch {
     }
     throw new AppError(
       'unsafeProject',
-      `Project ${this.open} is open on the unit, and no other project there is safe for Padloft to switch to. Open another one on the unit, then try again.`,
+      `Project ${this.currentProject} is open on the unit, and no other project there is safe for Padloft to switch to. Open another one on the unit, then try again.`,
     );
   }
 

@@ -1,6 +1,7 @@
 import type { DeviceLink } from '../../services/DeviceLink';
 import type { Host } from '../../services/Host';
 import type { Unsubscribe } from '../../types/work';
+import { watchSuspension } from '../watchSuspension';
 
 /** Keeps the host from cutting a stream, including the background reads that belong to no job. */
 export class TransferGuard {
@@ -12,7 +13,7 @@ export class TransferGuard {
     private readonly host: Host,
   ) {
     link.onTransfer(isActive => this.handleTransfer(isActive));
-    host.onForeground(isInFront => this.handleForeground(isInFront));
+    watchSuspension(host, isSuspended => this.handleSuspension(isSuspended));
   }
 
   isTransferring(): boolean {
@@ -28,13 +29,13 @@ export class TransferGuard {
     }
   }
 
-  /** A phone suspends a background app, so no new stream may open there. */
-  private handleForeground(isInFront: boolean): void {
-    if (isInFront) {
+  /** A suspension would cut any stream that opened meanwhile. */
+  private handleSuspension(isSuspended: boolean): void {
+    if (isSuspended) {
+      this.resumeBackgroundReads ??= this.link.reserveForNotes();
+    } else {
       this.resumeBackgroundReads?.();
       this.resumeBackgroundReads = null;
-    } else if (this.host.deviceClass !== 'desktop') {
-      this.resumeBackgroundReads ??= this.link.reserveForNotes();
     }
   }
 }

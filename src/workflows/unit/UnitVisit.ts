@@ -72,7 +72,7 @@ export function requireReadableFile({
 }
 
 /** The true project, and the unit's own copy too if that differs and holds any music. */
-function versionsReplaced(
+function listReplacedVersions(
   { found, file }: FreshProject,
   write: ProjectWrite,
 ): Uint8Array[] {
@@ -158,7 +158,7 @@ export class UnitVisit {
       await adoptReading(this.context, this.unit, number, fresh.found);
       return;
     }
-    for (const bytes of versionsReplaced(fresh, write)) {
+    for (const bytes of listReplacedVersions(fresh, write)) {
       await this.storeEarlierVersion(number, bytes, write.reason);
     }
     const pending = await this.storeIntent(fresh, write);

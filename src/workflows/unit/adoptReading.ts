@@ -14,7 +14,7 @@ import { rebaseProject } from '../projects/rebaseProject';
 import { timeNow } from '../stamps';
 import { settlePendingWrite, type Reading } from './settlePendingWrite';
 
-function firstSight(
+function createUnitProject(
   unit: UnitIdentity,
   number: ProjectNumber,
   found: Reading,
@@ -74,7 +74,7 @@ export async function adoptReading(
   const known = drafts.record(id);
   let project: LoadedProject;
   if (!known) {
-    project = firstSight(unit, number, found);
+    project = createUnitProject(unit, number, found);
   } else if (known.pending) {
     const intended = await content.get(known.pending.intended);
     project = settlePendingWrite(

@@ -36,7 +36,7 @@ function hasEditsToRetry(
 }
 
 /** The write went through: its edits are no longer staged, and later ones still are. */
-function afterLanding(
+function settleAsWritten(
   project: LoadedProject,
   pending: PendingWrite,
   found: Reading,
@@ -80,7 +80,7 @@ function getUnappliedEdits(
 }
 
 /** Whether the write went through cannot be told, so only what is not there yet stays staged. */
-function afterNewerMusic(
+function settleAsSuperseded(
   project: LoadedProject,
   pending: PendingWrite,
   file: ProjectFile,
@@ -124,7 +124,7 @@ function stageRecordedEvents(
 
 /**
  * Works out what became of an unproved write from what the unit holds now. While the result
- * still has `pending`, the unit's copy is spoilt and the stored version is the true one.
+ * still has `pending`, the unit's copy is corrupt and the stored version is the true one.
  */
 export function settlePendingWrite(
   project: LoadedProject,
@@ -134,7 +134,7 @@ export function settlePendingWrite(
 ): LoadedProject {
   const { record, file, draft } = project;
   if (holdsSameProject(intended, found.bytes)) {
-    return afterLanding(project, pending, found);
+    return settleAsWritten(project, pending, found);
   }
   if (holdsSameProject(file.bytes, found.bytes)) {
     const notWritten = hasEditsToRetry(pending, draft.edits)
@@ -142,7 +142,7 @@ export function settlePendingWrite(
       : null;
     return { ...project, record: { ...record, pending: null, notWritten } };
   }
-  const spoilt = {
+  const corruptedRecord = {
     ...record,
     pending: { ...pending, replaced: found.content },
   };
@@ -150,7 +150,7 @@ export function settlePendingWrite(
     found.content === pending.replaced ||
     isRemnantOf(found.bytes, intended)
   ) {
-    return { ...project, record: spoilt };
+    return { ...project, record: corruptedRecord };
   }
   const newer = openProject(found.bytes);
   const ours = openProject(intended).project;
@@ -168,13 +168,13 @@ export function settlePendingWrite(
     pending.replacementEdits &&
     equal(newer.project.pads, ours.pads)
   ) {
-    return afterLanding(project, pending, found);
+    return settleAsWritten(project, pending, found);
   }
   if (!cut || isNewProject) {
-    return afterNewerMusic(project, pending, newer, found.content);
+    return settleAsSuperseded(project, pending, newer, found.content);
   }
   const rebased = rebaseOntoArchive(
-    { ...project, record: spoilt },
+    { ...project, record: corruptedRecord },
     pending,
     cut.mergedArchive,
   );

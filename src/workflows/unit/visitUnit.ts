@@ -50,19 +50,22 @@ export function visitUnit<Result>(
     const unit = await files.info();
     const projectSwitch = new ProjectSwitch(context, files, unit);
     // Failing to switch back undoes nothing, and must not hide why the work failed.
-    const goBack = (): Promise<boolean> =>
-      projectSwitch.goBack().catch(() => false);
+    const switchBack = (): Promise<boolean> =>
+      projectSwitch.switchBack().catch(() => false);
     try {
       const result = await work(
         new UnitVisit(context, projectSwitch, files, unit),
       );
       // Queued behind this visit. It reapplies the overrides that reads suspended.
       context.padOverrides.trySyncPads();
-      return { result, leftShut: (await goBack()) ? null : projectSwitch.home };
+      return {
+        result,
+        leftShut: (await switchBack()) ? null : projectSwitch.userProject,
+      };
     } catch (error) {
       // Overrides must not be reapplied to a project whose write may be incomplete.
       context.padOverrides.clearAllLayers();
-      await goBack();
+      await switchBack();
       throw error;
     }
   });

@@ -9,7 +9,7 @@ import {
 import type { BounceRecord } from '../../../src/storage/BounceRecord';
 import type { ShareFormat } from '../../../src/workflows/bounce/shareStems';
 import { getStemFileName } from '../../../src/workflows/bounce/stemNames';
-import { writeArchive } from '../../../src/workflows/bounce/writeArchive';
+import { writeZipFile } from '../../../src/workflows/files/writeZipFile';
 import type { TestApp } from '../../support/app/TestApp';
 import { parseStereoWav } from '../../support/audio/parseStereoWav';
 import {
@@ -100,7 +100,7 @@ test('a share sheet gets several files without a ZIP', async () => {
 test('an archive over the ZIP size limit is refused before any read', async () => {
   const entry = { name: 'large.wav', size: 4_300_000_000, read: jest.fn() };
   const result = app.context.jobs.run('test', '', job =>
-    writeArchive(app.storage.files, 'scratch/a', [entry], job),
+    writeZipFile(app.storage.files, 'scratch/a', [entry], job),
   );
   await expect(result).rejects.toMatchObject({ code: 'limit' });
   expect(entry.read).not.toHaveBeenCalled();

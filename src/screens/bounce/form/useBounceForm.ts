@@ -12,13 +12,13 @@ import type { Slot } from '../../../types/ids';
 import {
   listAvailableSlots,
   type BounceRequest,
-  type SoundOwner,
 } from '../../../workflows/bounce/BounceRequest';
 import {
   classifyPads,
   planStems,
   type PadUsage,
 } from '../../../workflows/bounce/planStems';
+import type { SoundOwner } from '../../../workflows/sounds/ProjectSounds';
 import { buildScore, type BounceSource } from '../BounceSource';
 import type { BounceParams } from '../routes';
 

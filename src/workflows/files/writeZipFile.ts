@@ -8,8 +8,9 @@ import { AppError } from '../../types/errors';
 import { sumSizes } from '../../types/numbers';
 import type { ByteCount } from '../../types/units';
 import { throwIfCancelled } from '../../types/work';
-import type { Job } from '../jobs/Job';
 import { requireFreeSpace } from './requireFreeSpace';
+import type { Job } from '../jobs/Job';
+import { writeAndClose } from './writeAndClose';
 
 const CHUNK_SIZE: ByteCount = 2 ** 19;
 /** fflate writes no ZIP64 records. The margin below 4 GiB is for headers. */
@@ -54,7 +55,7 @@ async function appendEntries(
 }
 
 /** Streams `entries` into an uncompressed ZIP file at `path`, each under its `name`. */
-export async function writeArchive(
+export async function writeZipFile(
   files: FileStore,
   path: string,
   entries: readonly ReadableFile[],
@@ -68,11 +69,5 @@ export async function writeArchive(
   }
   await requireFreeSpace(files, sumSizes(entries));
   const writer = await files.create(path);
-  try {
-    await appendEntries(writer, entries, job);
-    await writer.close();
-  } catch (error) {
-    await writer.abort();
-    throw error;
-  }
+  await writeAndClose(writer, () => appendEntries(writer, entries, job));
 }
