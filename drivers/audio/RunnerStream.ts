@@ -13,8 +13,8 @@ import { throwIfCancelled, type WorkOptions } from '../../src/types/work';
 import type { WorkRunner } from '../work/WorkRunner';
 import { packContent, mergeContent } from './content';
 import {
-  getFrameCount,
   buildRenderTiming,
+  countRenderFrames,
   type RenderPlan,
 } from './render/timing';
 import { createSilence } from './stereo';
@@ -77,7 +77,7 @@ export class RunnerStream implements RenderStream {
   /** Changes are sent with the next read, so consecutive updates are batched. */
   update(changes: Partial<RenderContent>): void {
     this.content = mergeContent(this.content, changes);
-    this.length = getFrameCount(
+    this.length = countRenderFrames(
       buildRenderTiming(this.plan, this.content.project),
     );
     this.unrendered = listUnrenderedPads({ ...this.plan, ...this.content });

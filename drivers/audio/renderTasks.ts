@@ -8,7 +8,7 @@ import { unpackSounds, type PackedContent } from './content';
 import type { RenderPlan } from './render/timing';
 import { Renderer } from './render/Renderer';
 
-interface ReadOrder {
+interface ReadRequest {
   id: number;
   /** Overwritten with the next frames. */
   target: StereoAudio;
@@ -29,7 +29,7 @@ export function createRestartError(): AppError {
 }
 
 export function* readRender(
-  { id, target, plan, packed }: ReadOrder,
+  { id, target, plan, packed }: ReadRequest,
   shared: readonly Uint8Array[],
 ): Steps<RenderedBlock | null> {
   if (packed) {

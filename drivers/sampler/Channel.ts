@@ -3,7 +3,12 @@ import { AppError } from '../../src/types/errors';
 import { Listeners } from '../../src/types/Listeners';
 import type { ByteCount, Milliseconds } from '../../src/types/units';
 import type { Unsubscribe } from '../../src/types/work';
-import { disconnected, needsRestart, noAnswer, refused } from './failures';
+import {
+  createDisconnectedError,
+  createRestartError,
+  createNoAnswerError,
+  createRefusedError,
+} from './failures';
 import type { LinkContext } from './LinkContext';
 import { parseEvent, type FileEvent } from './wire/events';
 import {
@@ -26,10 +31,10 @@ export const IDENTITY_TIMEOUT: Milliseconds = 400;
 const QUICK_TIMEOUT: Milliseconds = 3000;
 const SLOW_TIMEOUT: Milliseconds = 15000;
 // After the app itself has stalled, a timer can fire ahead of a reply that came in time.
-const GRACE: Milliseconds = 100;
+const TIMEOUT_GRACE_PERIOD: Milliseconds = 100;
 const USUAL_FRAME_LIMIT: ByteCount = 512;
 
-interface Awaited {
+interface PendingRequest {
   /** Null while the unit's identity is awaited. */
   id: number | null;
   resolve(body: Uint8Array): void;
@@ -50,7 +55,7 @@ export class Channel {
 
   private product = 0;
   private lastId: number;
-  private awaited: Awaited | null = null;
+  private pendingRequest: PendingRequest | null = null;
   private cancelTimeout: Unsubscribe | null = null;
   private stoppedBy: AppError | null = null;
   private readonly subscriptions: Unsubscribe[];
@@ -64,9 +69,11 @@ export class Channel {
     this.lastId = Math.floor(context.clock.now()) % ID_COUNT;
     const { log, midi } = context;
     const reader = new MidiReader({
-      sysex: message => log.shield(() => this.receive(decodeFrame(message))),
-      realTime: (byte, at) => log.shield(() => this.realTime.emit(byte, at)),
-      note: note => log.shield(() => this.events.emit(note)),
+      sysex: message =>
+        log.runLoggingErrors(() => this.receive(decodeFrame(message))),
+      realTime: (byte, at) =>
+        log.runLoggingErrors(() => this.realTime.emit(byte, at)),
+      note: note => log.runLoggingErrors(() => this.events.emit(note)),
     });
     this.subscriptions = [
       port.onBytes((bytes, at) => reader.read(bytes, at)),
@@ -128,20 +135,20 @@ export class Channel {
     }
   }
 
-  close(reason: AppError = disconnected()): void {
+  close(reason: AppError = createDisconnectedError()): void {
     if (this.isClosed) {
       return;
     }
     this.isClosed = true;
     this.stop(reason);
     this.subscriptions.forEach(unsubscribe => unsubscribe());
-    this.context.log.shield(() => this.port.close());
+    this.context.log.runLoggingErrors(() => this.port.close());
     this.closes.emit(reason);
   }
 
   private stop(reason: AppError): void {
     this.stoppedBy = reason;
-    this.takeAwaited()?.reject(reason);
+    this.takePendingRequest()?.reject(reason);
   }
 
   private exchange(
@@ -151,28 +158,30 @@ export class Channel {
   ): Promise<Uint8Array> {
     return new Promise((resolve, reject) => {
       this.throwIfStopped();
-      this.awaited = { id, resolve, reject };
-      this.giveUpAfter(timeout);
+      this.pendingRequest = { id, resolve, reject };
+      this.startTimeout(timeout);
       this.send(frame);
     });
   }
 
-  private giveUpAfter(timeout: Milliseconds): void {
+  private startTimeout(timeout: Milliseconds): void {
     const { clock } = this.context;
     this.cancelTimeout?.();
     this.cancelTimeout = clock.after(timeout, () => {
-      this.cancelTimeout = clock.after(GRACE, () => {
-        this.takeAwaited()?.reject(noAnswer(`No reply in ${timeout} ms`));
+      this.cancelTimeout = clock.after(TIMEOUT_GRACE_PERIOD, () => {
+        this.takePendingRequest()?.reject(
+          createNoAnswerError(`No reply in ${timeout} ms`),
+        );
       });
     });
   }
 
-  private takeAwaited(): Awaited | null {
-    const { awaited } = this;
-    this.awaited = null;
+  private takePendingRequest(): PendingRequest | null {
+    const { pendingRequest } = this;
+    this.pendingRequest = null;
     this.cancelTimeout?.();
     this.cancelTimeout = null;
-    return awaited;
+    return pendingRequest;
   }
 
   private receive(frame: Frame | null): void {
@@ -187,27 +196,27 @@ export class Channel {
         this.events.emit(event);
       }
     } else if (frame.kind === 'log') {
-      const fault = needsRestart('firmwareFault');
+      const fault = createRestartError('firmwareFault');
       this.context.log.add(`Log frame from the firmware: ${frame.text}`);
       this.stop(fault);
       this.faults.emit(fault);
-    } else if (this.awaited?.id === null) {
+    } else if (this.pendingRequest?.id === null) {
       this.product = frame.product;
       this.sku = frame.sku;
-      this.takeAwaited()?.resolve(new Uint8Array(0));
+      this.takePendingRequest()?.resolve(new Uint8Array(0));
     }
   }
 
   private receiveReply({ id, status, body }: Reply): void {
-    if (this.awaited?.id !== id) {
+    if (this.pendingRequest?.id !== id) {
       this.context.log.add(`Ignored reply ${id}: late, or another program's`);
     } else if (status === STATUS_STILL_WORKING) {
-      this.giveUpAfter(SLOW_TIMEOUT);
+      this.startTimeout(SLOW_TIMEOUT);
     } else if (status === STATUS_DONE) {
-      this.takeAwaited()?.resolve(body);
+      this.takePendingRequest()?.resolve(body);
     } else {
       const reason = `Status ${status}: ${readText(body)}`;
-      this.takeAwaited()?.reject(refused(reason));
+      this.takePendingRequest()?.reject(createRefusedError(reason));
     }
   }
 }

@@ -2,8 +2,9 @@ import type { UnitInfo } from '../../src/services/DeviceLink';
 import { AppError, hasCode } from '../../src/types/errors';
 import { Listeners } from '../../src/types/Listeners';
 import type { Milliseconds } from '../../src/types/units';
+import { createCancelledError } from '../../src/types/work';
 import type { Channel } from './Channel';
-import { disconnected } from './failures';
+import { createDisconnectedError } from './failures';
 import { Guard } from './Guard';
 import { JobQueue, type Lane } from './JobQueue';
 import type { LinkContext, TransportMessage } from './LinkContext';
@@ -80,8 +81,8 @@ export class Connection {
       } finally {
         await queue.close(
           this.isEnding
-            ? disconnected()
-            : new AppError('cancelled', 'Cancelled.', 'Its turn had ended'),
+            ? createDisconnectedError()
+            : createCancelledError('Its turn had ended'),
         );
         this.exclusiveQueue = null;
         this.mark.clear();
@@ -120,8 +121,8 @@ export class Connection {
   /** Lets the file in flight and the last notes finish first. */
   async close(): Promise<void> {
     this.isEnding = true;
-    const inFlight = this.queue.close(disconnected());
-    await (this.exclusiveQueue?.close(disconnected()) ?? inFlight);
+    const inFlight = this.queue.close(createDisconnectedError());
+    await (this.exclusiveQueue?.close(createDisconnectedError()) ?? inFlight);
     await this.notes.finish();
     await this.mark.clear();
     this.channel.close();

@@ -1,7 +1,7 @@
 import type { LogLine } from '../../src/services/DeviceLink';
 import { AppError } from '../../src/types/errors';
 
-const KEPT_LINES = 500;
+const MAX_LINE_COUNT = 500;
 
 /** Recent requests and failures, in technical words. */
 export class ConnectionLog {
@@ -9,7 +9,7 @@ export class ConnectionLog {
 
   add(text: string): void {
     this.kept.push({ time: new Date().toISOString(), text });
-    if (this.kept.length > KEPT_LINES) {
+    if (this.kept.length > MAX_LINE_COUNT) {
       this.kept.shift();
     }
   }
@@ -23,7 +23,7 @@ export class ConnectionLog {
   }
 
   /** Runs code whose failure must not cut a stream, such as a listener. */
-  shield(action: () => void): void {
+  runLoggingErrors(action: () => void): void {
     try {
       action();
     } catch (error) {

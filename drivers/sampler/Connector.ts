@@ -8,14 +8,14 @@ import type { Milliseconds } from '../../src/types/units';
 import type { Unsubscribe } from '../../src/types/work';
 import type { Connection } from './Connection';
 import { openConnection } from './discovery';
-import { disconnected } from './failures';
+import { createDisconnectedError } from './failures';
 import type { LinkContext } from './LinkContext';
 import { findUnit, type Search } from './search';
 import { takeTurns } from './waiting';
 
-const USUAL_PATIENCE: Milliseconds = 2500;
+const SEARCH_TIMEOUT: Milliseconds = 2500;
 /** A unit that was just plugged in or switched on shows its port before it answers. */
-const STARTING_PATIENCE: Milliseconds = 8000;
+const STARTUP_SEARCH_TIMEOUT: Milliseconds = 8000;
 
 /** Makes and ends connections, one change at a time, and keeps the link's status. */
 export class Connector {
@@ -28,8 +28,8 @@ export class Connector {
   private deviceIds: string[] = [];
   private lastSerial: Serial | undefined;
   /** Whether the unit connected last was found to need a restart. */
-  private isRestartAsked = false;
-  private mishapCount = 0;
+  private isRestartRequired = false;
+  private restartRequestCount = 0;
 
   constructor(private readonly context: LinkContext) {}
 
@@ -39,7 +39,7 @@ export class Connector {
       if (serial !== undefined && serial !== this.connection?.unit.serial) {
         await this.connection?.close();
       }
-      return this.search({ serial, patience: USUAL_PATIENCE });
+      return this.search({ serial, timeout: SEARCH_TIMEOUT });
     });
   }
 
@@ -54,30 +54,33 @@ export class Connector {
 
   confirmRestart(): Promise<LinkStatus> {
     // Taken now: by its turn, another unit may have connected or another stream been cut.
-    const restarted = this.isRestartAsked ? this.lastSerial : undefined;
-    const { mishapCount } = this;
+    const restarted = this.isRestartRequired ? this.lastSerial : undefined;
+    const { restartRequestCount } = this;
     this.watchDevices();
     return this.inTurn(async () => {
       const serial = this.connection?.unit.serial ?? restarted;
       await this.connection?.close();
-      if (restarted !== undefined && mishapCount === this.mishapCount) {
+      if (
+        restarted !== undefined &&
+        restartRequestCount === this.restartRequestCount
+      ) {
         await this.context.journal.setMarked(restarted, false);
-        this.isRestartAsked = false;
+        this.isRestartRequired = false;
       }
-      return this.search({ serial, patience: STARTING_PATIENCE });
+      return this.search({ serial, timeout: STARTUP_SEARCH_TIMEOUT });
     }).catch(error => this.fail(error));
   }
 
   private async search(search: Search): Promise<LinkStatus> {
-    const hasGivenUp = (): boolean => this.stopWatching === null;
-    if (this.connection || hasGivenUp()) {
+    const isCancelled = (): boolean => this.stopWatching === null;
+    if (this.connection || isCancelled()) {
       return this.status;
     }
     this.setStatus({ state: 'connecting' });
     try {
       const found = await findUnit(this.context, search, {
         listDevices: () => this.listDevices(),
-        hasGivenUp,
+        isCancelled,
       });
       if (Array.isArray(found)) {
         this.setStatus({ state: 'choosing', units: found });
@@ -86,8 +89,8 @@ export class Connector {
       }
       return this.status;
     } catch (error) {
-      const wasPulledOut = search.newDevices && hasCode(error, 'noDevice');
-      return this.fail(wasPulledOut ? disconnected() : error);
+      const wasUnplugged = search.newDevices && hasCode(error, 'noDevice');
+      return this.fail(wasUnplugged ? createDisconnectedError() : error);
     }
   }
 
@@ -101,10 +104,10 @@ export class Connector {
     };
     this.connection = connection;
     this.lastSerial = connection.unit.serial;
-    this.isRestartAsked = guard.restartCause() !== null;
-    guard.mishaps.add(() => {
-      this.isRestartAsked = true;
-      this.mishapCount++;
+    this.isRestartRequired = guard.restartCause() !== null;
+    guard.restartRequests.add(() => {
+      this.isRestartRequired = true;
+      this.restartRequestCount++;
       publish();
     });
     channel.closes.add(reason => {
@@ -133,7 +136,7 @@ export class Connector {
     if (newDevices.length > 0) {
       const preferred = this.lastSerial;
       this.inTurn(() =>
-        this.search({ preferred, newDevices, patience: STARTING_PATIENCE }),
+        this.search({ preferred, newDevices, timeout: STARTUP_SEARCH_TIMEOUT }),
       );
     } else if (this.status.state === 'choosing') {
       this.connect();
@@ -156,7 +159,7 @@ export class Connector {
   private setStatus(status: LinkStatus): void {
     if (!isEqual(status, this.status)) {
       this.status = status;
-      this.context.log.shield(() => this.statuses.emit(status));
+      this.context.log.runLoggingErrors(() => this.statuses.emit(status));
     }
   }
 }

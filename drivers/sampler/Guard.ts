@@ -4,7 +4,7 @@ import { Listeners } from '../../src/types/Listeners';
 import type { Milliseconds } from '../../src/types/units';
 import { throwIfCancelled } from '../../src/types/work';
 import type { Channel } from './Channel';
-import { needsRestart, readOnly } from './failures';
+import { createReadOnlyError, createRestartError } from './failures';
 import type { LinkContext } from './LinkContext';
 import type { NoteSender } from './NoteSender';
 import type { StreamMark } from './StreamMark';
@@ -24,11 +24,11 @@ export interface StreamOptions {
 /** Decides when a unit may get a write, a stream or a note. */
 export class Guard {
   /** A stream was cut short, or the firmware failed. */
-  readonly mishaps = new Listeners();
+  readonly restartRequests = new Listeners();
   isStreamOpen = false;
 
   private hasFaulted = false;
-  private areNotesHeld = false;
+  private areNotesBlocked = false;
   private readonly writableAt: Milliseconds;
 
   constructor(
@@ -43,7 +43,7 @@ export class Guard {
     channel.faults.add(() => {
       this.hasFaulted = true;
       this.cutStream();
-      this.mishaps.emit();
+      this.restartRequests.emit();
     });
   }
 
@@ -56,7 +56,7 @@ export class Guard {
 
   /** A stream that was cut may still be open on the unit, so it bars notes too. */
   notesReadyAt(): Milliseconds {
-    if (this.areNotesHeld || this.restartCause()) {
+    if (this.areNotesBlocked || this.restartCause()) {
       return Infinity;
     }
     const { settledAt, createdAt } = this.context;
@@ -66,24 +66,24 @@ export class Guard {
   /** Comes before anything that changes the unit. */
   async beforeWrite(): Promise<void> {
     if (this.unit.model === null) {
-      throw readOnly();
+      throw createReadOnlyError();
     }
     const cause = this.restartCause();
     if (cause) {
-      throw needsRestart(cause);
+      throw createRestartError(cause);
     }
     await waitUntil(this.context.clock, this.writableAt);
   }
 
   /** Runs `work` once the last note has ended, and lets no other begin meanwhile. */
   async withoutNotes<Result>(work: () => Promise<Result>): Promise<Result> {
-    this.areNotesHeld = true;
+    this.areNotesBlocked = true;
     try {
       await this.notes.finish();
       this.channel.throwIfStopped();
       return await work();
     } finally {
-      this.areNotesHeld = false;
+      this.areNotesBlocked = false;
     }
   }
 
@@ -124,7 +124,7 @@ export class Guard {
       return result;
     } catch (error) {
       this.cutStream();
-      throw hasCode(error, 'refused') ? stoppedPartWay(error) : error;
+      throw hasCode(error, 'refused') ? createInterruptedError(error) : error;
     }
   }
 
@@ -148,12 +148,12 @@ export class Guard {
       this.isStreamOpen = false;
       this.mark.isCut = true;
       this.context.log.add('A stream was cut short');
-      this.mishaps.emit();
+      this.restartRequests.emit();
     }
   }
 }
 
-function stoppedPartWay({ detail }: AppError): AppError {
+function createInterruptedError({ detail }: AppError): AppError {
   return new AppError(
     'refused',
     'The sampler stopped the transfer part way. Switch it off and on, then try again.',

@@ -1,6 +1,6 @@
 import type { Clock } from '../../src/services/Clock';
 import { AppError } from '../../src/types/errors';
-import { throwIfCancelled } from '../../src/types/work';
+import { createCancelledError, throwIfCancelled } from '../../src/types/work';
 
 export type Lane = 'user' | 'background';
 
@@ -38,7 +38,7 @@ export class JobQueue {
       throwIfCancelled(signal);
       const leave = (): void => {
         this.waiting[lane].delete(job);
-        reject(new AppError('cancelled', 'Cancelled.'));
+        reject(createCancelledError());
       };
       const run = async (): Promise<void> => {
         signal?.removeEventListener('abort', leave);

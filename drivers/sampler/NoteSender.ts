@@ -7,12 +7,12 @@ import type { Unsubscribe } from '../../src/types/work';
 import { ControlSender } from './ControlSender';
 import {
   buildNoteOn,
-  DELIVERY,
+  DELIVERY_LATENCY,
   getDueTime,
   getVoiceKey,
   insertVoice,
   isPlayable,
-  SHORTEST,
+  MIN_NOTE_DURATION,
   takeDueMessages,
   type Message,
   type Voice,
@@ -81,7 +81,7 @@ export class NoteSender {
       const voice = this.voices.get(key)?.find(({ end }) => end === Infinity);
       this.heldNotes.delete(key);
       if (held && voice) {
-        voice.end = Math.max(now, voice.start + SHORTEST);
+        voice.end = Math.max(now, voice.start + MIN_NOTE_DURATION);
         // One note-off per note-on, in case the unit gave each retrigger its own voice.
         const noteOff = { note: held.note, velocity: 0, at: voice.end };
         this.send(Array(held.retriggerCount).fill(noteOff));
@@ -109,7 +109,7 @@ export class NoteSender {
       voice => voice.sent === 'start' && !isHeld(voice),
     );
     for (const voice of started) {
-      voice.end = Math.max(now, voice.start + SHORTEST);
+      voice.end = Math.max(now, voice.start + MIN_NOTE_DURATION);
       voice.sent = 'both';
     }
     this.send(started.map(({ note, end }) => ({ note, velocity: 0, at: end })));
@@ -139,7 +139,7 @@ export class NoteSender {
     this.endAll();
     if (!this.isQuiet()) {
       const lastEnd = Math.max(...this.all().map(voice => voice.end));
-      await waitUntil(this.clock, lastEnd + DELIVERY);
+      await waitUntil(this.clock, lastEnd + DELIVERY_LATENCY);
     }
   }
 
@@ -160,7 +160,7 @@ export class NoteSender {
     const now = this.clock.now();
     const pitches = [...this.voices.values()];
     this.send(pitches.flatMap(voices => takeDueMessages(voices, now)));
-    this.keepOnly(voice => voice.end + DELIVERY > now);
+    this.keepOnly(voice => voice.end + DELIVERY_LATENCY > now);
     this.wakeWhenDue(now);
     if (this.isQuiet()) {
       this.onQuiet();

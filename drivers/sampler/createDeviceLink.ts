@@ -1,9 +1,9 @@
 import type { DeviceLink } from '../../src/services/DeviceLink';
+import { createNoDeviceError } from '../../src/text/unitErrors';
 import { Listeners } from '../../src/types/Listeners';
 import type { Connection, Runner } from './Connection';
 import { ConnectionLog } from './ConnectionLog';
 import { Connector } from './Connector';
-import { noDevice } from './failures';
 import { unitFiles } from './files/unitFiles';
 import type { Lane } from './JobQueue';
 import type { LinkContext, LinkPorts } from './LinkContext';
@@ -34,7 +34,7 @@ export function createDeviceLink({
 
   function connected(): Connection {
     if (!connector.connection) {
-      throw noDevice();
+      throw createNoDeviceError();
     }
     return connector.connection;
   }

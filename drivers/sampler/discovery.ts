@@ -14,24 +14,24 @@ export interface FoundUnit {
   channel: Channel;
 }
 
-export interface RollCall {
+export interface ProbeResult {
   units: FoundUnit[];
   /** Why a sampler that made itself heard cannot be used. */
-  trouble: AppError | null;
+  fault: AppError | null;
 }
 
 /** Asks every device what it is. Any but a sampler gets that one message, and is closed again. */
-export async function callRoll(
+export async function probeDevices(
   context: LinkContext,
   devices: MidiDevice[],
-): Promise<RollCall> {
-  const roll: RollCall = { units: [], trouble: null };
+): Promise<ProbeResult> {
+  const probe: ProbeResult = { units: [], fault: null };
   const answers = await Promise.all(
     devices.map(device =>
-      meet(context, device).catch(error => {
+      identifyDevice(context, device).catch(error => {
         context.log.addFailure(error);
         if (hasCode(error, 'needsRestart') || hasCode(error, 'unexpected')) {
-          roll.trouble = error;
+          probe.fault = error;
         }
         return null;
       }),
@@ -40,16 +40,16 @@ export async function callRoll(
   for (const found of answers.filter(answer => answer !== null)) {
     const { serial } = found.identity;
     // MIDI routing software can show one unit under a second name.
-    if (roll.units.some(unit => unit.identity.serial === serial)) {
+    if (probe.units.some(unit => unit.identity.serial === serial)) {
       found.channel.close();
     } else {
-      roll.units.push(found);
+      probe.units.push(found);
     }
   }
-  return roll;
+  return probe;
 }
 
-async function meet(
+async function identifyDevice(
   context: LinkContext,
   { id, name }: MidiDevice,
 ): Promise<FoundUnit> {

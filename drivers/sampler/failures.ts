@@ -8,11 +8,7 @@ const RESTART_MESSAGES: Record<RestartCause, string> = {
     'The sampler has reported a fault. Switch it off and on before you go on.',
 };
 
-export function noDevice(): AppError {
-  return new AppError('noDevice', 'Connect a device');
-}
-
-export function noAnswer(detail?: string): AppError {
+export function createNoAnswerError(detail?: string): AppError {
   return new AppError(
     'noAnswer',
     'The sampler is not answering. Check that it is switched on and that no other app is using it.',
@@ -20,32 +16,35 @@ export function noAnswer(detail?: string): AppError {
   );
 }
 
-export function disconnected(): AppError {
+export function createDisconnectedError(): AppError {
   return new AppError(
     'disconnected',
     'The sampler was disconnected. Connect it and try again.',
   );
 }
 
-export function needsRestart(cause: RestartCause, detail?: string): AppError {
+export function createRestartError(
+  cause: RestartCause,
+  detail?: string,
+): AppError {
   return new AppError('needsRestart', RESTART_MESSAGES[cause], detail);
 }
 
-export function readOnly(): AppError {
-  return new AppError(
-    'readOnly',
-    'Padloft does not know this model, so it only reads from it. Nothing was changed.',
-  );
-}
-
-export function refused(detail: string): AppError {
+export function createRefusedError(detail: string): AppError {
   return new AppError('refused', 'The sampler refused to do that.', detail);
 }
 
-export function notUnderstood(detail: string): AppError {
+export function createProtocolError(detail: string): AppError {
   return new AppError(
     'unexpected',
     'The sampler gave an answer that Padloft does not understand.',
     detail,
+  );
+}
+
+export function createReadOnlyError(): AppError {
+  return new AppError(
+    'readOnly',
+    'Padloft does not know this model, so it only reads from it. Nothing was changed.',
   );
 }

@@ -13,9 +13,9 @@ import { isWholeUpTo } from './wire/nodes';
 // app is busy with. An end goes late, because Stop or a repeat of the pitch may yet move it.
 const START_LEAD: Milliseconds = 250;
 const END_LEAD: Milliseconds = 25;
-export const SHORTEST: Milliseconds = 1;
+export const MIN_NOTE_DURATION: Milliseconds = 1;
 /** How long after its time a message is taken to have left the port. */
-export const DELIVERY: Milliseconds = 20;
+export const DELIVERY_LATENCY: Milliseconds = 20;
 
 export interface Voice {
   note: TimedNote;
@@ -53,8 +53,8 @@ export function insertVoice(
   let start = Math.max(note.at, now);
   const endBefore = (next: Voice | undefined): Milliseconds =>
     Math.min(
-      Math.max(note.at + note.duration, start + SHORTEST),
-      (next?.start ?? Infinity) - SHORTEST,
+      Math.max(note.at + note.duration, start + MIN_NOTE_DURATION),
+      (next?.start ?? Infinity) - MIN_NOTE_DURATION,
     );
   let index = 0;
   for (; index < voices.length && voices[index].start <= start; index++) {
@@ -89,7 +89,7 @@ export function getDueTime(
         (next?.start ?? Infinity) - START_LEAD,
       );
     case 'both':
-      return voice.end + DELIVERY;
+      return voice.end + DELIVERY_LATENCY;
   }
 }
 

@@ -1,11 +1,12 @@
 import type { UnitIdentity } from '../../src/services/DeviceLink';
 import type { MidiDevice } from '../../src/services/MidiAccess';
+import { createNoDeviceError } from '../../src/text/unitErrors';
 import { AppError } from '../../src/types/errors';
 import type { Serial } from '../../src/types/ids';
 import type { Milliseconds } from '../../src/types/units';
 import { IDENTITY_TIMEOUT } from './Channel';
-import { callRoll, type FoundUnit, type RollCall } from './discovery';
-import { noAnswer, noDevice } from './failures';
+import { probeDevices, type FoundUnit, type ProbeResult } from './discovery';
+import { createNoAnswerError } from './failures';
 import type { LinkContext } from './LinkContext';
 import { waitUntil } from './waiting';
 
@@ -17,12 +18,12 @@ export interface Search {
   /** Devices just plugged in, which are worth waiting for although another unit answers. */
   newDevices?: string[];
   /** How long to keep asking. */
-  patience: Milliseconds;
+  timeout: Milliseconds;
 }
 
 interface Searcher {
   listDevices(): Promise<MidiDevice[]>;
-  hasGivenUp(): boolean;
+  isCancelled(): boolean;
 }
 
 /** Resolves with the unit to connect to, or with those among which the user must choose. */
@@ -32,24 +33,24 @@ export async function findUnit(
   searcher: Searcher,
 ): Promise<FoundUnit | UnitIdentity[]> {
   const { clock } = context;
-  const deadline = clock.now() + search.patience;
+  const deadline = clock.now() + search.timeout;
   for (;;) {
     const devices = await searcher.listDevices();
     if (devices.length === 0) {
-      throw noDevice();
+      throw createNoDeviceError();
     }
-    const nextRound = clock.now() + IDENTITY_TIMEOUT;
-    const roll = await callRoll(context, devices);
+    const nextProbeTime = clock.now() + IDENTITY_TIMEOUT;
+    const probe = await probeDevices(context, devices);
     if (
-      roll.trouble ||
-      roll.units.some(unit => isAwaited(unit, search)) ||
+      probe.fault ||
+      probe.units.some(unit => isAwaited(unit, search)) ||
       clock.now() >= deadline ||
-      searcher.hasGivenUp()
+      searcher.isCancelled()
     ) {
-      return choose(roll, search);
+      return selectUnit(probe, search);
     }
-    roll.units.forEach(unit => unit.channel.close());
-    await waitUntil(clock, nextRound);
+    probe.units.forEach(unit => unit.channel.close());
+    await waitUntil(clock, nextProbeTime);
   }
 }
 
@@ -60,8 +61,8 @@ function isAwaited(unit: FoundUnit, { serial, newDevices }: Search): boolean {
   return newDevices?.includes(unit.channel.deviceId) ?? true;
 }
 
-function choose(
-  { units, trouble }: RollCall,
+function selectUnit(
+  { units, fault }: ProbeResult,
   { serial, preferred }: Search,
 ): FoundUnit | UnitIdentity[] {
   const chosen =
@@ -75,8 +76,8 @@ function choose(
   if (units.length > 1) {
     return units.map(unit => unit.identity);
   }
-  if (trouble || units.length === 0) {
-    throw trouble ?? noAnswer();
+  if (fault || units.length === 0) {
+    throw fault ?? createNoAnswerError();
   }
   throw new AppError(
     'otherUnit',

@@ -1,9 +1,9 @@
 import type { LockHolder, WindowLock } from '../../src/services/WindowLock';
 
 const NAME = 'padloft-window';
-const WAIT_MS = 500;
+const REQUEST_TIMEOUT_MS = 500;
 /** A window that has neither answered nor let go after this many requests is frozen. */
-const MOST_REQUESTS = 10;
+const MAX_REQUEST_COUNT = 10;
 
 type Message = 'handOver' | 'busy';
 
@@ -13,11 +13,11 @@ export function createWindowLock(): WindowLock {
 
 class WebWindowLock implements WindowLock {
   private readonly channel = new BroadcastChannel(NAME);
-  private held: { holder: LockHolder; letGo(): void } | null = null;
+  private held: { holder: LockHolder; release(): void } | null = null;
   private wasRefused = false;
 
   constructor() {
-    this.channel.onmessage = event => this.hear(event.data);
+    this.channel.onmessage = event => this.handleMessage(event.data);
   }
 
   async acquire(holder: LockHolder): Promise<boolean> {
@@ -29,8 +29,8 @@ class WebWindowLock implements WindowLock {
 
   async takeOver(holder: LockHolder): Promise<boolean> {
     this.wasRefused = false;
-    for (let requests = 0; requests < MOST_REQUESTS; requests++) {
-      this.say('handOver');
+    for (let requests = 0; requests < MAX_REQUEST_COUNT; requests++) {
+      this.sendMessage('handOver');
       // A second press may have won the lock in the meantime.
       if ((await this.wait(holder)) || this.held) {
         return true;
@@ -42,22 +42,24 @@ class WebWindowLock implements WindowLock {
     return this.request(holder, { steal: true });
   }
 
-  private say(message: Message): void {
+  private sendMessage(message: Message): void {
     this.channel.postMessage(message);
   }
 
-  private hear(message: Message): void {
+  private handleMessage(message: Message): void {
     if (message === 'busy') {
       this.wasRefused = true;
     } else if (this.held?.holder.isBusy()) {
-      this.say('busy');
+      this.sendMessage('busy');
     } else {
-      this.held?.letGo();
+      this.held?.release();
     }
   }
 
   private wait(holder: LockHolder): Promise<boolean> {
-    return this.request(holder, { signal: AbortSignal.timeout(WAIT_MS) });
+    return this.request(holder, {
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    });
   }
 
   /** Says whether the lock was granted, and goes on holding it. */
@@ -73,13 +75,13 @@ class WebWindowLock implements WindowLock {
           }
         })
         // Either another window has taken the lock, or the wait ran out.
-        .catch(() => (isGranted ? this.held?.letGo() : resolve(false)));
+        .catch(() => (isGranted ? this.held?.release() : resolve(false)));
     });
   }
 
   private async hold(holder: LockHolder): Promise<void> {
-    await new Promise<void>(letGo => {
-      this.held = { holder, letGo };
+    await new Promise<void>(release => {
+      this.held = { holder, release };
     });
     this.held = null;
     await holder.onLost().catch(console.error);

@@ -12,8 +12,12 @@ export interface WorkOptions {
 /** Heavy work that yields its progress, from 0 to 1, after each short block. */
 export type Steps<Result> = Generator<number, Result, void>;
 
+export function createCancelledError(detail?: string): AppError {
+  return new AppError('cancelled', 'Cancelled.', detail);
+}
+
 export function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) {
-    throw new AppError('cancelled', 'Cancelled.');
+    throw createCancelledError();
   }
 }

@@ -6,9 +6,9 @@ import {
 import type { ByteCount, Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { flattenLayers } from '../layers';
+import { getSliceKey } from '../render/layerKeys';
 import { NO_PROGRESS } from '../render/progress';
 import type { Renderer, SliceLayers } from '../render/Renderer';
-import { getLayerKey } from '../render/sumGroups';
 import { ScratchBuffer } from '../stereo';
 
 const BATCH_FRAME_COUNT: Frames = 2 ** 20;
@@ -19,12 +19,6 @@ const RETENTION_BUDGET: ByteCount = 32 * 1024 * 1024;
 
 /** A new chunk, or the index of a retained one among all retained so far. */
 export type ChunkMessage = { chunk: PcmChunk; isRetained: boolean } | number;
-
-/** Only the renderer's caches return the same audio object twice, so equal keys imply equal samples. */
-export function getSliceKey(slice: SliceLayers): string {
-  const layerKeys = slice.layers.map(layer => getLayerKey(layer, slice));
-  return [slice.to - slice.from, ...layerKeys].join('|');
-}
 
 /** Encodes a render slice by slice. A slice that repeats is mixed, encoded and transferred only once. */
 export class PcmEncoder {

@@ -5,9 +5,9 @@ import { stepsBetween } from '../../../src/types/steps';
 import type { ByteCount, Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { flattenLayers } from '../layers';
+import { getSliceKey } from '../render/layerKeys';
 import type { Renderer } from '../render/Renderer';
 import { ScratchBuffer } from '../stereo';
-import { getSliceKey } from './PcmEncoder';
 
 const SLICE_KEY_BUDGET: ByteCount = 4 * 1024 * 1024;
 

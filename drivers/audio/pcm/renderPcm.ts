@@ -11,7 +11,7 @@ import { GROUPS } from '../../../src/types/ids';
 import { throwIfCancelled, type WorkOptions } from '../../../src/types/work';
 import type { WorkRunner } from '../../work/WorkRunner';
 import { packContent } from '../content';
-import { buildRenderTiming, getFrameCount } from '../render/timing';
+import { buildRenderTiming, countRenderFrames } from '../render/timing';
 import { isolatePads } from './isolatePads';
 import type { ChunkMessage } from './PcmEncoder';
 import type { RenderSetup } from './pcmTasks';
@@ -41,7 +41,7 @@ function packRequest({ project, sounds, pads, ...plan }: RenderRequest): {
     plan.passage,
   );
   const groups = GROUPS.filter(group => pads.some(id => id.group === group));
-  const passageFrameCount = getFrameCount(buildRenderTiming(plan, project));
+  const passageFrameCount = countRenderFrames(buildRenderTiming(plan, project));
   return {
     setup: { plan: { ...plan, groups }, packed, passageFrameCount },
     shared,

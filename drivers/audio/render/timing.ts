@@ -47,7 +47,7 @@ export function buildRenderTiming(
 }
 
 /** From the start tick to the end of the passage. Infinity for a loop. */
-export function getFrameCount({
+export function countRenderFrames({
   timeline,
   framesPerTick,
   start,

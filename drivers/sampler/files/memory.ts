@@ -8,15 +8,15 @@ import { waitUntil } from '../waiting';
 import { readMemory } from './metadata';
 
 // Space starts to come back about a second after a delete, then block by block.
-const LONGEST_PAUSE: Milliseconds = 3000;
-const ASK_EVERY: Milliseconds = 200;
+const RECLAIM_TIMEOUT: Milliseconds = 3000;
+const POLL_INTERVAL: Milliseconds = 200;
 
 export async function refreshMemory(link: Connection): Promise<void> {
   link.update(await readMemory(link.channel));
 }
 
 /** Refuses a file that does not fit, but not while the unit is still freeing space. */
-export async function requireRoom(
+export async function requireFreeMemory(
   link: Connection,
   size: ByteCount,
   signal: AbortSignal | undefined,
@@ -25,14 +25,14 @@ export async function requireRoom(
   const cost = memoryCost(size);
   await refreshMemory(link);
   while (link.unit.freeBytes < cost) {
-    if (clock.now() - link.spaceFreedAt > LONGEST_PAUSE) {
+    if (clock.now() - link.spaceFreedAt > RECLAIM_TIMEOUT) {
       const missing = formatSize(cost - link.unit.freeBytes);
       throw new AppError(
         'notEnoughMemory',
         `Not enough memory: the sampler needs ${missing} more. Nothing was written. Delete some sounds and try again.`,
       );
     }
-    await waitUntil(clock, clock.now() + ASK_EVERY);
+    await waitUntil(clock, clock.now() + POLL_INTERVAL);
     throwIfCancelled(signal);
     await refreshMemory(link);
   }

@@ -1,6 +1,6 @@
 import type { ProjectNumber } from '../../../src/types/ids';
 import type { Channel } from '../Channel';
-import { notUnderstood } from '../failures';
+import { createProtocolError } from '../failures';
 import { PROJECTS_NODE, SOUNDS_NODE, type NodeId } from '../wire/nodes';
 import {
   parseMemory,
@@ -14,14 +14,14 @@ import {
 import { getMetadata } from '../wire/requests';
 
 // The longest known, a multi-sample's, takes six.
-const MOST_PAGES = 64;
+const MAX_PAGE_COUNT = 64;
 
 export async function readMetadata(
   channel: Channel,
   node: NodeId,
 ): Promise<Metadata> {
   let json = '';
-  for (let page = 0; page < MOST_PAGES; page++) {
+  for (let page = 0; page < MAX_PAGE_COUNT; page++) {
     const reply = await channel.request(getMetadata(node, page));
     const piece = parsePage(reply, page);
     json += readText(piece);
@@ -29,7 +29,7 @@ export async function readMetadata(
       return json === '' ? {} : parseMetadata(json);
     }
   }
-  throw notUnderstood(`The metadata of ${node} does not end`);
+  throw createProtocolError(`The metadata of ${node} does not end`);
 }
 
 export async function readMemory(channel: Channel): Promise<Memory> {

@@ -20,12 +20,12 @@ import {
   setMetadata,
   writePage,
 } from '../wire/requests';
-import { refreshMemory, requireRoom } from './memory';
+import { refreshMemory, requireFreeMemory } from './memory';
 import { readMetadata, readOpenProject } from './metadata';
 import { download, upload } from './streams';
 
-const LONGEST_SWITCH: Milliseconds = 4000;
-const ASK_EVERY: Milliseconds = 50;
+const SWITCH_TIMEOUT: Milliseconds = 4000;
+const POLL_INTERVAL: Milliseconds = 50;
 
 async function refreshOpenProject(link: Connection): Promise<ProjectNumber> {
   link.update({ openProject: await readOpenProject(link.channel) });
@@ -59,7 +59,7 @@ export async function writeProject(
       `This project was prepared for an ${MODEL_NAMES[model]}, and the sampler is an ${link.unit.product}. Nothing was written.`,
     );
   }
-  await requireRoom(link, bytes.length, options.signal);
+  await requireFreeMemory(link, bytes.length, options.signal);
   // The unit saves its open project by itself, over whatever was written.
   if ((await refreshOpenProject(link)) === project) {
     throw new AppError(
@@ -94,7 +94,7 @@ async function confirmOpen(
   project: ProjectNumber,
 ): Promise<void> {
   const { clock } = link.context;
-  const deadline = clock.now() + LONGEST_SWITCH;
+  const deadline = clock.now() + SWITCH_TIMEOUT;
   while ((await refreshOpenProject(link)) !== project) {
     if (clock.now() >= deadline) {
       throw new AppError(
@@ -102,7 +102,7 @@ async function confirmOpen(
         `The sampler did not switch to project ${project}. Open it on the sampler yourself, then try again.`,
       );
     }
-    await waitUntil(clock, clock.now() + ASK_EVERY);
+    await waitUntil(clock, clock.now() + POLL_INTERVAL);
   }
 }
 

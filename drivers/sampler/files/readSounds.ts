@@ -17,8 +17,8 @@ import { audition, list, openToRead, openWaveform } from '../wire/requests';
 import { readMetadata } from './metadata';
 import { download } from './streams';
 
-const MOST_POINTS = 2000;
-const MOST_FRAMES_PER_POINT = 0xffff;
+const MAX_POINT_COUNT = 2000;
+const MAX_FRAMES_PER_POINT = 0xffff;
 
 export async function listSounds({
   channel,
@@ -81,14 +81,18 @@ export async function readWaveform(
   link: Connection,
   slot: Slot,
   sound: SoundInfo,
-  wantedPoints: number,
+  requestedPointCount: number,
 ): Promise<Int16Array> {
   const frames = framesOf(sound);
-  const points = Math.min(Math.floor(wantedPoints), frames, MOST_POINTS);
+  const points = Math.min(
+    Math.floor(requestedPointCount),
+    frames,
+    MAX_POINT_COUNT,
+  );
   if (!(points > 0)) {
     return new Int16Array(0);
   }
-  const step = clamp(Math.floor(frames / points), 1, MOST_FRAMES_PER_POINT);
+  const step = clamp(Math.floor(frames / points), 1, MAX_FRAMES_PER_POINT);
   const bytes = await download(link, openWaveform(slot, step, points), {});
   // Every platform that the app runs on is little-endian, like these samples.
   return new Int16Array(bytes.buffer, 0, bytes.length >> 1);

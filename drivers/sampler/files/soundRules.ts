@@ -32,7 +32,7 @@ const COMMON_KEYS = [
 const TRIM_KEYS = ['sample.start', 'sample.end'];
 const MULTI_SAMPLE_KEYS = ['sample.mode', 'regions'];
 
-function only(
+function filterEntries(
   values: Metadata,
   isKept: (key: string, value: unknown) => boolean,
 ): Metadata {
@@ -75,13 +75,16 @@ export function checkSound(sound: Sound, { firmware }: UnitIdentity): void {
 }
 
 /** One key that a unit does not take makes it refuse all the others with it. */
-export function acceptedBy(unit: UnitIdentity, values: Metadata): Metadata {
+export function pickSupportedKeys(
+  unit: UnitIdentity,
+  values: Metadata,
+): Metadata {
   const keys = [
     ...COMMON_KEYS,
     ...(firmwareAtLeast(unit.firmware, 2, 5) ? TRIM_KEYS : []),
     ...(unit.model === 'ep133' ? [] : MULTI_SAMPLE_KEYS),
   ];
-  return only(
+  return filterEntries(
     values,
     (key, value) =>
       keys.includes(key) &&
@@ -90,44 +93,46 @@ export function acceptedBy(unit: UnitIdentity, values: Metadata): Metadata {
   );
 }
 
-/** The values of `wanted` that `held` lacks. */
-export function differences(wanted: Metadata, held: Metadata): Metadata {
-  return only(wanted, (key, value) => {
-    const heldValue = held[key];
+/** The values of `expected` that `actual` lacks. */
+export function diffMetadata(expected: Metadata, actual: Metadata): Metadata {
+  return filterEntries(expected, (key, value) => {
+    const heldValue = actual[key];
     return typeof value === 'number' && typeof heldValue === 'number'
       ? Math.abs(value - heldValue) > PRECISION
       : !isEqual(value, heldValue);
   });
 }
 
-/** What to send so that a sound holds `wanted`. A play mode never goes without a release. */
-export function changesFor(wanted: Metadata, held: Metadata): Metadata {
-  const changes = differences(wanted, held);
+/** What to send so that a sound holds `expected`. A play mode never goes without a release. */
+export function buildChanges(expected: Metadata, actual: Metadata): Metadata {
+  const changes = diffMetadata(expected, actual);
   if ('sound.playmode' in changes) {
-    changes['envelope.release'] ??= held['envelope.release'];
+    changes['envelope.release'] ??= actual['envelope.release'];
   }
   return changes;
 }
 
 /**
  * Metadata can outlive a deleted sound. Returns the values that keep `sound` from inheriting any in
- * `held`. No known request removes a tempo or zones, so those are overwritten with neutral values.
+ * `actual`. No known request removes a tempo or zones, so those are overwritten with neutral values.
  */
-export function buildResets(sound: Sound, held: Metadata): Metadata {
+export function buildResets(sound: Sound, actual: Metadata): Metadata {
   const untrimmed = { 'sample.start': 0, 'sample.end': framesOf(sound) };
   return {
-    ...only(DEFAULT_SOUND_SETTINGS, key => key in held),
-    ...only(untrimmed, key => Number(held[key]) > 0),
-    ...(hasTempo(held) && { 'sound.bpm': BLANK_PAD.tempo }),
-    ...(hasRegions(held) && { regions: [createFullRangeRegion(sound)] }),
+    ...filterEntries(DEFAULT_SOUND_SETTINGS, key => key in actual),
+    ...filterEntries(untrimmed, key => Number(actual[key]) > 0),
+    ...(hasTempo(actual) && { 'sound.bpm': BLANK_PAD.tempo }),
+    ...(hasRegions(actual) && { regions: [createFullRangeRegion(sound)] }),
   };
 }
 
-/** True if the plain `sound` would play through a deleted multi-sample's zones in `held`. */
-export function hasStaleZones(sound: Sound, held: Metadata): boolean {
+/** True if the plain `sound` would play through a deleted multi-sample's zones in `actual`. */
+export function hasStaleZones(sound: Sound, actual: Metadata): boolean {
   return (
     sound.settings.regions === undefined &&
-    Array.isArray(held.regions) &&
-    held.regions.some(region => !isEqual(region, createFullRangeRegion(sound)))
+    Array.isArray(actual.regions) &&
+    actual.regions.some(
+      region => !isEqual(region, createFullRangeRegion(sound)),
+    )
   );
 }

@@ -1,7 +1,7 @@
 import type { ByteCount } from '../../../src/types/units';
 import { throwIfCancelled, type WorkOptions } from '../../../src/types/work';
 import type { Connection } from '../Connection';
-import { notUnderstood } from '../failures';
+import { createProtocolError } from '../failures';
 import type { StreamOptions } from '../Guard';
 import type { Request } from '../wire/frames';
 import { parseOpenedSize, parsePage } from '../wire/replies';
@@ -31,7 +31,7 @@ function progressReporter(
   return done => {
     if (onProgress && (done === 1 || done - reported >= PROGRESS_STEP)) {
       reported = done;
-      context.log.shield(() => onProgress(done));
+      context.log.runLoggingErrors(() => onProgress(done));
     }
   };
 }
@@ -46,14 +46,16 @@ export async function download(
   const file = await link.guard.stream(open, options, async opened => {
     const size = parseOpenedSize(opened);
     if (size > LONGEST_FILE) {
-      throw notUnderstood(`A file of ${size} bytes`);
+      throw createProtocolError(`A file of ${size} bytes`);
     }
     const bytes = new Uint8Array(size);
     for (let page = 0, filled = 0; filled < size; page++) {
       const reply = await link.channel.request(readPage(page));
       const content = parsePage(reply, page).subarray(0, size - filled);
       if (content.length === 0) {
-        throw notUnderstood(`The file ended at ${filled} of ${size} bytes`);
+        throw createProtocolError(
+          `The file ended at ${filled} of ${size} bytes`,
+        );
       }
       bytes.set(content, filled);
       filled += content.length;

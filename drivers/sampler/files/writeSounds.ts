@@ -7,15 +7,15 @@ import type { Connection } from '../Connection';
 import { soundNode } from '../wire/nodes';
 import type { Metadata } from '../wire/replies';
 import * as requests from '../wire/requests';
-import { refreshMemory, requireRoom } from './memory';
+import { refreshMemory, requireFreeMemory } from './memory';
 import { readMetadata } from './metadata';
 import {
-  acceptedBy,
+  pickSupportedKeys,
   buildResets,
-  changesFor,
+  buildChanges,
   checkName,
   checkSound,
-  differences,
+  diffMetadata,
   hasStaleZones,
 } from './soundRules';
 import { upload } from './streams';
@@ -29,22 +29,25 @@ export async function writeSound(
   const { channel } = link;
   checkSound(sound, link.unit);
   const open = requests.openSoundToWrite(slot, sound);
-  await requireRoom(link, sound.size, options.signal);
+  await requireFreeMemory(link, sound.size, options.signal);
   const file = { open, page: requests.writePage, bytes: sound.pcm };
   await upload(link, file, options);
 
-  const wanted = acceptedBy(link.unit, { ...sound.settings, name: sound.name });
-  await describeNewSound(link, slot, sound, wanted);
+  const expected = pickSupportedKeys(link.unit, {
+    ...sound.settings,
+    name: sound.name,
+  });
+  await writeInitialMetadata(link, slot, sound, expected);
   await channel.start();
-  const held = await readMetadata(channel, slot);
-  const untaken = Object.keys(differences(wanted, held));
-  const flaw = fatalFlaw(sound, held, untaken);
-  if (flaw) {
+  const actual = await readMetadata(channel, slot);
+  const rejectedKeys = Object.keys(diffMetadata(expected, actual));
+  const fatalError = findFatalError(sound, actual, rejectedKeys);
+  if (fatalError) {
     await deleteSound(link, slot);
-    throw flaw;
+    throw fatalError;
   }
   await refreshMemory(link);
-  requireAllTaken(slot, untaken);
+  requireNoRejectedKeys(slot, rejectedKeys);
 }
 
 export async function changeSound(
@@ -52,15 +55,15 @@ export async function changeSound(
   slot: Slot,
   values: Metadata,
 ): Promise<void> {
-  const held = await readMetadata(link.channel, soundNode(slot));
-  const changes = changesFor(acceptedBy(link.unit, values), held);
+  const actual = await readMetadata(link.channel, soundNode(slot));
+  const changes = buildChanges(pickSupportedKeys(link.unit, values), actual);
   if (typeof changes.name === 'string') {
     checkName(changes.name);
   }
   if (Object.keys(changes).length > 0) {
     await writeMetadata(link, slot, changes);
     const readBack = await readMetadata(link.channel, slot);
-    requireAllTaken(slot, Object.keys(differences(changes, readBack)));
+    requireNoRejectedKeys(slot, Object.keys(diffMetadata(changes, readBack)));
   }
 }
 
@@ -70,14 +73,17 @@ export async function deleteSound(link: Connection, slot: Slot): Promise<void> {
   await refreshMemory(link);
 }
 
-async function describeNewSound(
+async function writeInitialMetadata(
   link: Connection,
   slot: Slot,
   sound: Sound,
-  wanted: Metadata,
+  expected: Metadata,
 ): Promise<void> {
-  const held = await readMetadata(link.channel, slot);
-  const changes = changesFor({ ...buildResets(sound, held), ...wanted }, held);
+  const actual = await readMetadata(link.channel, slot);
+  const changes = buildChanges(
+    { ...buildResets(sound, actual), ...expected },
+    actual,
+  );
   try {
     const format = { channels: sound.channels, samplerate: sound.sampleRate };
     await writeMetadata(link, slot, { ...format, ...changes });
@@ -106,40 +112,40 @@ async function writeMetadata(
 }
 
 /** Why a sound that was just written would play wrongly, and must not stay on the unit. */
-function fatalFlaw(
+function findFatalError(
   sound: Sound,
-  held: Metadata,
-  untaken: string[],
+  actual: Metadata,
+  rejectedKeys: string[],
 ): AppError | null {
-  if (typeof held.crc !== 'number' || held.crc >>> 0 !== sound.crc) {
+  if (typeof actual.crc !== 'number' || actual.crc >>> 0 !== sound.crc) {
     return new AppError(
       'notVerified',
       'The sound arrived damaged, so it was removed from the sampler again. Check the cable and try again.',
-      `The PCM has CRC ${sound.crc}, and the unit says ${held.crc}`,
+      `The PCM has CRC ${sound.crc}, and the unit says ${actual.crc}`,
     );
   }
-  if (hasStaleZones(sound, held)) {
+  if (hasStaleZones(sound, actual)) {
     return new AppError(
       'refused',
       'That slot still has the zones of a deleted multi-sample, so the sound was removed again. Choose another slot.',
     );
   }
-  if (untaken.includes('regions')) {
+  if (rejectedKeys.includes('regions')) {
     return new AppError(
       'refused',
       "The sampler did not take this multi-sample's zones, so the sound was removed again. Save it as a WAV and load it with the maker's sample tool.",
-      `Not taken: ${untaken.join(', ')}`,
+      `Not taken: ${rejectedKeys.join(', ')}`,
     );
   }
   return null;
 }
 
-function requireAllTaken(slot: Slot, untaken: string[]): void {
-  if (untaken.length > 0) {
+function requireNoRejectedKeys(slot: Slot, rejectedKeys: string[]): void {
+  if (rejectedKeys.length > 0) {
     throw new AppError(
       'notVerified',
       `Sound ${slot} is on the sampler, but the sampler did not take all of its settings.`,
-      `Not taken: ${untaken.join(', ')}`,
+      `Not taken: ${rejectedKeys.join(', ')}`,
     );
   }
 }

@@ -109,6 +109,6 @@ function decodeIdentity(sysex: Uint8Array): Frame | null {
   return { kind: 'identity', product: sysex[2], sku };
 }
 
-function holdsAt(bytes: Uint8Array, at: number, wanted: number[]): boolean {
-  return wanted.every((byte, index) => bytes[at + index] === byte);
+function holdsAt(bytes: Uint8Array, at: number, expected: number[]): boolean {
+  return expected.every((byte, index) => bytes[at + index] === byte);
 }

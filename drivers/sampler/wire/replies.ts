@@ -7,7 +7,7 @@ import type { UnitIdentity, UnitInfo } from '../../../src/services/DeviceLink';
 import type { ProjectNumber } from '../../../src/types/ids';
 import { isReservedKey } from '../../../src/types/isReservedKey';
 import type { ByteCount } from '../../../src/types/units';
-import { notUnderstood } from '../failures';
+import { createProtocolError } from '../failures';
 import { projectOfNode, type NodeId } from './nodes';
 
 export type Metadata = Record<string, unknown>;
@@ -24,7 +24,7 @@ const NAME_AT = 7;
 
 export function readU16(body: Uint8Array, at: number): number {
   if (at + 2 > body.length) {
-    throw notUnderstood(`A body of ${body.length} bytes is too short`);
+    throw createProtocolError(`A body of ${body.length} bytes is too short`);
   }
   return (body[at] << 8) | body[at + 1];
 }
@@ -52,7 +52,7 @@ export function parseGreeting(
   const serial = values.get('serial');
   // In any other mode, such as during an update, nobody knows what a file command does.
   if (!serial || isReservedKey(serial) || values.get('mode') !== 'normal') {
-    throw notUnderstood(`Greeting: ${greeting}`);
+    throw createProtocolError(`Greeting: ${greeting}`);
   }
   const sku = values.get('sku') ?? identitySku;
   return {
@@ -74,10 +74,10 @@ export function parseOpenedSize(body: Uint8Array): ByteCount {
 }
 
 /** The content of a page, which must be the one that was asked for. */
-export function parsePage(body: Uint8Array, wanted: number): Uint8Array {
+export function parsePage(body: Uint8Array, expected: number): Uint8Array {
   const page = readU16(body, 0);
-  if (page !== wanted) {
-    throw notUnderstood(`Asked for page ${wanted} and got ${page}`);
+  if (page !== expected) {
+    throw createProtocolError(`Asked for page ${expected} and got ${page}`);
   }
   return body.subarray(2);
 }
@@ -88,7 +88,7 @@ export function parseChildren(content: Uint8Array): Child[] {
   while (at < content.length) {
     const nameEnd = content.indexOf(0, at + NAME_AT);
     if (nameEnd < 0) {
-      throw notUnderstood('A listing ends inside an entry');
+      throw createProtocolError('A listing ends inside an entry');
     }
     const size = readU32(content, at + SIZE_AT);
     children.push({ node: readU16(content, at), size });
@@ -101,14 +101,14 @@ export function parseMetadata(json: string): Metadata {
   try {
     return { ...JSON.parse(json) };
   } catch {
-    throw notUnderstood(`Metadata is not JSON: ${json}`);
+    throw createProtocolError(`Metadata is not JSON: ${json}`);
   }
 }
 
 function numberAt(metadata: Metadata, key: string): number {
   const value = metadata[key];
   if (typeof value !== 'number') {
-    throw notUnderstood(`No ${key} in ${JSON.stringify(metadata)}`);
+    throw createProtocolError(`No ${key} in ${JSON.stringify(metadata)}`);
   }
   return value;
 }
@@ -123,7 +123,7 @@ export function parseMemory(metadata: Metadata): Memory {
 export function parseOpenProject(metadata: Metadata): ProjectNumber {
   const project = projectOfNode(numberAt(metadata, 'active'));
   if (project === null) {
-    throw notUnderstood(`Node ${metadata.active} is not a project`);
+    throw createProtocolError(`Node ${metadata.active} is not a project`);
   }
   return project;
 }
@@ -151,7 +151,7 @@ function isUsableEntry([key, value]: [string, unknown]): boolean {
 export function parseSoundInfo(metadata: Metadata, size: ByteCount): SoundInfo {
   const channels = numberAt(metadata, 'channels');
   if (channels !== 1 && channels !== 2) {
-    throw notUnderstood(`A sound has ${channels} channels`);
+    throw createProtocolError(`A sound has ${channels} channels`);
   }
   const sampleRate = numberAt(metadata, 'samplerate');
   const isValid =
@@ -159,7 +159,9 @@ export function parseSoundInfo(metadata: Metadata, size: ByteCount): SoundInfo {
     sampleRate > 0 &&
     Object.entries(metadata).every(isUsableEntry);
   if (!isValid) {
-    throw notUnderstood(`Invalid sound metadata: ${JSON.stringify(metadata)}`);
+    throw createProtocolError(
+      `Invalid sound metadata: ${JSON.stringify(metadata)}`,
+    );
   }
   return {
     name: String(metadata.name ?? ''),

@@ -2,7 +2,11 @@ import type { Stems } from '../../../src/music/processing/analysis';
 import type { StemModelRunner } from '../../../src/services/StemModelRunner';
 import { AppError } from '../../../src/types/errors';
 import type { ByteCount } from '../../../src/types/units';
-import { throwIfCancelled, type WorkOptions } from '../../../src/types/work';
+import {
+  createCancelledError,
+  throwIfCancelled,
+  type WorkOptions,
+} from '../../../src/types/work';
 import { createModelRunError, createWrongModelError } from './errors';
 import type { ModelReply, ModelRequest } from './messages';
 
@@ -19,9 +23,7 @@ async function runInWorker(
   });
   try {
     return await new Promise((resolve, reject) => {
-      signal?.addEventListener('abort', () =>
-        reject(new AppError('cancelled', 'Cancelled.')),
-      );
+      signal?.addEventListener('abort', () => reject(createCancelledError()));
       worker.onerror = event => reject(createModelRunError(event.message));
       worker.onmessageerror = event => reject(createModelRunError(event.type));
       worker.onmessage = ({ data: reply }: MessageEvent<ModelReply>) => {

@@ -10,7 +10,7 @@ import type {
   PadOverrideStore,
 } from '../../storage/PadOverrideStore';
 import type { ProjectHome } from '../../storage/ProjectStore';
-import { AppError } from '../../types/errors';
+import { createNoDeviceError } from '../../text/unitErrors';
 import type { PadId, Serial } from '../../types/ids';
 import { Listeners } from '../../types/Listeners';
 import { IdleDetector } from './IdleDetector';
@@ -61,7 +61,7 @@ export class PadOverrides {
     options?: SyncOptions,
   ): Promise<boolean> {
     if (layer.home.serial !== this.writableSerial) {
-      return Promise.reject(new AppError('noDevice', 'Connect a device'));
+      return Promise.reject(createNoDeviceError());
     }
     this.layers.layersByName.set(name, layer);
     const result = this.syncPads(options);

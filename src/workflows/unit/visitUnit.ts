@@ -1,4 +1,5 @@
 import type { DeviceLink, UnitInfo } from '../../services/DeviceLink';
+import { createNoDeviceError } from '../../text/unitErrors';
 import { AppError } from '../../types/errors';
 import type { ProjectNumber, Serial } from '../../types/ids';
 import type { Context } from '../Context';
@@ -15,7 +16,7 @@ export interface VisitOutcome<Result> {
 export function requireUnit(link: DeviceLink, serial?: Serial): UnitInfo {
   const status = link.status();
   if (status.state !== 'connected') {
-    throw new AppError('noDevice', 'Connect a device');
+    throw createNoDeviceError();
   }
   if (serial !== undefined && status.unit.serial !== serial) {
     throw new AppError(

@@ -2,7 +2,7 @@ import assert from 'node:assert';
 import fc from 'fast-check';
 import { checkSoundChanges } from '../../../dev/sampler/memory/metadataRules';
 import { profileOf } from '../../../dev/sampler/profile';
-import { acceptedBy } from '../../../drivers/sampler/files/soundRules';
+import { pickSupportedKeys } from '../../../drivers/sampler/files/soundRules';
 import { crcOf, joinBytes } from '../../../src/formats/bytes';
 import { readFrames, type AudioFile } from '../../../src/formats/pcm/AudioFile';
 import { encodeSound } from '../../../src/formats/pcm/encodeSound';
@@ -59,7 +59,10 @@ export function assertUsableSound(sound: Sound) {
   };
   readZones({ ...sound, audio });
   writeWav(sound);
-  checkSoundChanges(acceptedBy(UNIT, fitSettingsToUnit(sound, UNIT)), UNIT);
+  checkSoundChanges(
+    pickSupportedKeys(UNIT, fitSettingsToUnit(sound, UNIT)),
+    UNIT,
+  );
 }
 
 function buildWav(formatChunk: Uint8Array, ...otherChunks: Uint8Array[]) {
