@@ -10,7 +10,7 @@ import { numbersUpTo } from '../../src/music/limits';
 import { finishSteps } from '../../src/types/steps';
 import { BEAT_PAK } from '../support/backups/beatPak';
 import { buildPak } from '../support/backups/files';
-import { mutationsOf } from '../support/backups/mutations';
+import { mutateBytes } from '../support/fuzz/mutations';
 import { buildRawZip, type RawEntry } from '../support/backups/rawZip';
 import { noiseSound } from '../support/backups/sounds';
 import { openTab, pressButton } from '../support/browser/actions';
@@ -107,7 +107,7 @@ test('a mutated entry gives the same result as with fflate alone', async ({
       getInflateResult({ entry, data }),
     );
   };
-  await fc.assert(fc.asyncProperty(mutationsOf(deflated), compareResults), {
+  await fc.assert(fc.asyncProperty(mutateBytes(deflated), compareResults), {
     examples: [[deflated]],
     numRuns: 200,
   });
