@@ -121,21 +121,6 @@ export class DirectorySyncStore implements SyncStore {
     }
   }
 
-  async pushOwnContent(id: ContentId, bytes: Uint8Array): Promise<boolean> {
-    const path = getContentPath(await this.loadInstallId(), id);
-    if (await this.readIntactFile(path, id)) {
-      return false;
-    }
-    await this.directory.writeFile(path, bytes);
-    return true;
-  }
-
-  /** Every release takes an empty file for one that has not arrived. */
-  async eraseOwnContent(id: ContentId): Promise<void> {
-    const path = getContentPath(await this.loadInstallId(), id);
-    await this.directory.writeFile(path, new Uint8Array());
-  }
-
   async pullContent(id: ContentId): Promise<Uint8Array | null> {
     for (const installId of await listInstallIds(this.directory)) {
       const bytes = await this.readIntactFile(

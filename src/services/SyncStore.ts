@@ -13,18 +13,13 @@ export interface PullResult {
   unsupportedFileCount: number;
 }
 
-/** Storage that a user's installs share. Failures have the code `sync`. */
+/** Append-only storage that a user's installs share. Failures have the code `sync`. */
 export interface SyncStore {
   /** Resolves with `since` advanced past `records`. Push their content files first. Repeating a push is harmless. */
   push(records: readonly SyncRecord[], since?: SyncCursor): Promise<SyncCursor>;
   pull(since: SyncCursor): Promise<PullResult>;
   resolve(local: SyncRecord, remote: SyncRecord): Resolution;
-  /** Does nothing if any install has pushed `id`. */
   pushContent(id: ContentId, bytes: Uint8Array): Promise<void>;
-  /** Stores a copy for this install, and resolves false if it had one. No install may pass `id` to `pushContent`. */
-  pushOwnContent(id: ContentId, bytes: Uint8Array): Promise<boolean>;
-  /** Erases the copy that `pushOwnContent` stored, and no other install's. */
-  eraseOwnContent(id: ContentId): Promise<void>;
   /** Null until an intact copy has arrived. */
   pullContent(id: ContentId): Promise<Uint8Array | null>;
   /** Whether `cursor` is past the beginning, and the store holds every change that it covers. */

@@ -6,15 +6,9 @@ import {
 } from '../formats/sync/SyncRecord';
 import type { SyncCursor } from '../services/SyncStore';
 import type { ContentId } from '../types/ids';
-import type { IsoTime } from '../types/units';
 import type { Records, Table } from './Records';
 
 export type ItemAddress = Pick<SyncRecord, 'kind' | 'id'>;
-
-export interface SupersededValue {
-  valueId: ContentId;
-  supersededAt: IsoTime;
-}
 
 /** The sync state of one item on this install. */
 export interface SyncEntry extends ItemAddress {
@@ -30,10 +24,6 @@ export interface SyncEntry extends ItemAddress {
   needsUpload?: boolean;
   /** Versions that have not been pushed. */
   outbox: readonly SyncRecord[];
-  /** The value file of `base` is this install's, and none of its other unreplaced versions uses it. */
-  isBaseErasable?: boolean;
-  /** Own value files whose every version was replaced on its branch. They await erasure. */
-  supersededValues?: readonly SupersededValue[];
 }
 
 interface CursorPage {
@@ -149,13 +139,7 @@ export class SyncIndex {
     );
     const entries = this.listEntries().map(entry =>
       entry.base && !idsWithUnappliedCopy.has(getOriginalId(entry.id))
-        ? {
-            ...entry,
-            heads: [],
-            outbox: [],
-            supersededValues: [],
-            needsUpload: true,
-          }
+        ? { ...entry, heads: [], outbox: [], needsUpload: true }
         : createEmptyEntry(entry),
     );
     await this.records.write([

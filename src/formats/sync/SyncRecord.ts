@@ -89,14 +89,6 @@ export function isCopyId(id: string): boolean {
   return id.includes(COPY_ID_SEPARATOR);
 }
 
-/** The original's id, and that of each copy from which `copyId` derives. */
-export function listSourceIds(copyId: string): string[] {
-  const segments = copyId.split(COPY_ID_SEPARATOR).slice(0, -1);
-  return segments.map((_, index) =>
-    segments.slice(0, index + 1).join(COPY_ID_SEPARATOR),
-  );
-}
-
 export function getOriginalId(copyId: string): string {
   return copyId.split(COPY_ID_SEPARATOR)[0];
 }

@@ -5,16 +5,13 @@ import {
   type ItemAddress,
 } from '../../storage/SyncIndex';
 import { hasCode, toFailure, type Failure } from '../../types/errors';
-import type { IsoTime, Milliseconds } from '../../types/units';
+import type { IsoTime } from '../../types/units';
 import { throwIfCancelled } from '../../types/work';
 import { timeNow } from '../stamps';
 import { applyWinner } from './applyWinner';
 import { mergeVersions } from './mergeVersions';
-import { pruneValues } from './pruneValues';
 import { publishItem } from './publishItem';
 import type { SyncCycle } from './SyncCycle';
-
-const PRUNE_INTERVAL_MS: Milliseconds = 60 * 60_000;
 
 export interface CycleReport {
   /** Incoming versions that could not be applied yet. */
@@ -59,7 +56,6 @@ export class Reconciler {
   /** Validated again at the next start, when the app may have been updated. */
   private readonly invalidVersions = new WeakSet<SyncRecord>();
   private needsFullScan = true;
-  private nextPruneAt: Milliseconds = -Infinity;
 
   markDirty({ kind, id }: ItemAddress, changedAt: IsoTime = timeNow()): void {
     this.dirtyItems.set(getItemKey({ kind, id }), {
@@ -89,22 +85,11 @@ export class Reconciler {
     throwIfCancelled(signal);
     await pushOutbox(cycle);
     const report = await this.applyWinners(cycle);
-    await this.pruneIfDue(cycle);
     return {
       deferredCount: report.deferredCount,
       invalidCount: report.invalidCount + unsupportedFileCount,
       itemFailure: report.itemFailure ?? publishFailure,
     };
-  }
-
-  private async pruneIfDue(cycle: SyncCycle): Promise<void> {
-    const now = cycle.context.services.clock.now();
-    if (now < this.nextPruneAt) {
-      return;
-    }
-    // A failure costs only space, so it does not pause sync.
-    const hasRemainingValues = await pruneValues(cycle).catch(() => false);
-    this.nextPruneAt = hasRemainingValues ? now : now + PRUNE_INTERVAL_MS;
   }
 
   private markAllDirty({ adapters, index }: SyncCycle): void {

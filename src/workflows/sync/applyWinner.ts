@@ -1,5 +1,4 @@
 import { parseJsonObject } from '../../formats/jsonObject';
-import { listSourceIds, type SyncRecord } from '../../formats/sync/SyncRecord';
 import { isBaseMissing, type SyncEntry } from '../../storage/SyncIndex';
 import type { ContentId } from '../../types/ids';
 import { throwIfCancelled } from '../../types/work';
@@ -7,22 +6,8 @@ import type { SyncAdapter } from './adapters/SyncAdapter';
 import { computeChecksum, readLocalState } from './localState';
 import type { SyncCycle } from './SyncCycle';
 
-/**
- * `deferred`: a file has not arrived, a job is running, or the local item has an unpublished change.
- * `obsolete`: the value may never arrive, and holds no current work.
- */
-type ApplyResult = 'applied' | 'deferred' | 'obsolete' | 'invalid';
-
-/** Whether `version` is the copy of a loser that its author has replaced, and may have erased. */
-function isObsoleteCopy({ index }: SyncCycle, version: SyncRecord): boolean {
-  const { kind, id, branch, vector, isConflictCopy } = version;
-  const heads = listSourceIds(id).flatMap(
-    sourceId => index.getEntry({ kind, id: sourceId }).heads,
-  );
-  return (
-    isConflictCopy && heads.some(head => head.vector[branch] > vector[branch])
-  );
-}
+/** `deferred`: a file has not arrived, a job is running, or the local item has an unpublished change. */
+type ApplyResult = 'applied' | 'deferred' | 'invalid';
 
 /** Resolves false if a file has not arrived. */
 async function downloadContents(
@@ -77,7 +62,6 @@ async function replaceLocalItem(
       baseChecksum,
       baseContentIds: contentIds,
       needsUpload: false,
-      isBaseErasable: false,
     },
   ]);
   return 'applied';
@@ -99,7 +83,7 @@ export async function applyWinner(
 
   const bytes = await cycle.store.pullContent(winner.valueId);
   if (!bytes) {
-    return isObsoleteCopy(cycle, winner) ? 'obsolete' : 'deferred';
+    return 'deferred';
   }
   const json = parseJsonObject(bytes);
   const value = json && adapter.parseValue(winner, json);

@@ -13,20 +13,16 @@ import type { SyncAdapter } from './adapters/SyncAdapter';
 import { createVersion } from './createVersion';
 import { computeChecksum, readLocalState } from './localState';
 import { mergeVersions } from './mergeVersions';
-import { trackSupersededValue } from './pruneValues';
 import { pullValue } from './pullValue';
 import type { SyncCycle } from './SyncCycle';
 
-/** Uploads `contentIds` and then the JSON of `value`. */
+/** Uploads `contentIds` and then the JSON of `value`, whose id is the result. */
 async function uploadValue(
   { context, store, signal }: SyncCycle,
-  { isPruned }: SyncAdapter,
   value: unknown,
   contentIds: readonly ContentId[],
-): Promise<{ valueId: ContentId; isNewOwnFile: boolean }> {
-  // The first release skips the upload of any file that another install has.
-  // The newline keeps its values from matching one that is erased later.
-  const bytes = strToU8(JSON.stringify(value) + (isPruned ? '\n' : ''));
+): Promise<ContentId> {
+  const bytes = strToU8(JSON.stringify(value));
   if (bytes.length > MAX_SYNC_FILE_SIZE) {
     throw new AppError(
       'limit',
@@ -38,14 +34,8 @@ async function uploadValue(
     await store.pushContent(contentId, await context.content.get(contentId));
   }
   const valueId = await context.services.files.digest(bytes);
-  if (isPruned) {
-    return {
-      valueId,
-      isNewOwnFile: await store.pushOwnContent(valueId, bytes),
-    };
-  }
   await store.pushContent(valueId, bytes);
-  return { valueId, isNewOwnFile: false };
+  return valueId;
 }
 
 /** Detects values that differ only in untracked fields. */
@@ -120,9 +110,7 @@ export async function publishItem(
   const newContentIds = contentIds.filter(
     id => entry.needsUpload || !entry.baseContentIds.includes(id),
   );
-  const upload =
-    item && (await uploadValue(cycle, adapter, item.value, newContentIds));
-  const valueId = upload && upload.valueId;
+  const valueId = item && (await uploadValue(cycle, item.value, newContentIds));
   const version =
     (await findEqualVersion(cycle, adapter, entry, valueId, checksum)) ??
     createVersion(cycle, entry, valueId, item?.updatedAt ?? changedAt);
@@ -133,7 +121,6 @@ export async function publishItem(
     baseChecksum: checksum,
     baseContentIds: contentIds,
     needsUpload: false,
-    ...trackSupersededValue(entry, version, upload?.isNewOwnFile ?? false),
   };
   const outbox = isBaseMissing(updatedEntry)
     ? [...entry.outbox, version]

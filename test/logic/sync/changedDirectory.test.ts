@@ -1,5 +1,6 @@
 import { pickSyncDirectory } from '../../../src/state/sync';
 import { storageError } from '../../../src/text/storageErrors';
+import { AppError } from '../../../src/types/errors';
 import type { TestApp } from '../../support/app/TestApp';
 import { createSine } from '../../support/audio/tones';
 import {
@@ -8,7 +9,6 @@ import {
   saveKit,
   startInstall,
   syncInstalls,
-  syncWithFailedPush,
 } from '../../support/sync/installs';
 import {
   createDirectoryStore,
@@ -26,6 +26,13 @@ function startNewInstall() {
 async function pickDirectory(app: TestApp) {
   await app.run(pickSyncDirectory());
   await syncInstalls(app);
+}
+
+function syncWithFailedPush(app: TestApp) {
+  jest
+    .spyOn(app.syncStore, 'push')
+    .mockRejectedValueOnce(new AppError('sync', 'The push failed.'));
+  return syncInstalls(app);
 }
 
 async function pickStaleCopy() {

@@ -1,3 +1,4 @@
+import { addMonths } from 'date-fns/addMonths';
 import { demoContents } from '../../../dev/demo/demoContents';
 import { planSetTempo } from '../../../src/music/arrange/sceneSettingEdits';
 import { NOTHING_KEPT } from '../../../src/music/keptByApp';
@@ -30,6 +31,8 @@ function findConflictCopy(app: TestApp) {
     .views()
     .find(({ record }) => record.name.endsWith('(backup copy)'))!;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('an app-only project', () => {
   async function startWithSharedProject() {
@@ -65,6 +68,30 @@ describe('an app-only project', () => {
 
     await tablet.run(chooseProject(findConflictCopy(tablet).record));
     expect(tablet.draft.staged.tempo).toBe(90);
+  });
+
+  test('gets a conflict copy that the drive delivers a month late', async () => {
+    const { phone, tablet } = await startWithSharedProject();
+    await stageTempo(phone, 90);
+    await syncInstalls(phone);
+    await stageTempo(tablet, 140);
+    await postdateProject(tablet);
+    const push = jest.spyOn(tablet.syncStore, 'push');
+    push.mockImplementationOnce(async (_records, cursor) => cursor!);
+    await syncInstalls(tablet);
+    const [lateRecords] = push.mock.calls[0];
+
+    await stageTempo(phone, 80);
+    await postdateProject(phone, 2);
+    await syncInstalls(phone);
+    const nextMonth = addMonths(Date.now(), 1).getTime();
+    jest.spyOn(Date, 'now').mockReturnValue(nextMonth);
+    await phone.reload();
+    await tablet.syncStore.push(lateRecords);
+    await syncInstalls(phone);
+
+    const { record } = findConflictCopy(tablet);
+    expect(phone.context.drafts.record(record.id)).toEqual(record);
   });
 
   test('is applied again after its save failed and the app restarted', async () => {

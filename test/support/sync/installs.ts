@@ -2,7 +2,6 @@ import { BLANK_PROJECT } from '../../../src/music/blankProject';
 import type { SyncStore } from '../../../src/services/SyncStore';
 import { enableSync } from '../../../src/state/sync';
 import type { KitRecord } from '../../../src/storage/KitStore';
-import { AppError } from '../../../src/types/errors';
 import { timeNow } from '../../../src/workflows/stamps';
 import { TestApp } from '../app/TestApp';
 import type { FakeUnitOptions } from '../fakeUnit';
@@ -13,13 +12,6 @@ export async function syncInstalls(...apps: TestApp[]) {
   for (const app of apps) {
     await app.clock.run(app.context.sync!.syncNow());
   }
-}
-
-export function syncWithFailedPush(app: TestApp) {
-  jest
-    .spyOn(app.syncStore, 'push')
-    .mockRejectedValueOnce(new AppError('sync', 'The push failed.'));
-  return syncInstalls(app);
 }
 
 export async function startInstall(

@@ -37,7 +37,6 @@ const UNEDITED_FIELDS: Partial<ProjectValue> = {
 };
 
 export class ProjectAdapter implements SyncAdapter<ProjectValue> {
-  readonly isPruned = true;
   readonly includesValue = includesProjectValue;
   readonly parseValue = parseProjectValue;
   readonly selectTrackedFields = selectTrackedFields;

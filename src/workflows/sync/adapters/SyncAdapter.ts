@@ -22,8 +22,6 @@ export type LocalBase = Pick<SyncEntry, 'base' | 'baseContentIds'>;
 export interface SyncAdapter<Value = unknown> {
   /** The kind of its conflict copies, if they cannot be items of its own kind. */
   copyKind?: string;
-  /** Its superseded values are erased from the store. */
-  isPruned?: boolean;
   listIds(): string[];
   onChange(listener: (id: string) => void): Unsubscribe;
   /** A locked item is not published. */
