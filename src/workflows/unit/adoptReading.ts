@@ -77,14 +77,14 @@ export async function adoptReading(
     project = createUnitProject(unit, number, found);
   } else if (known.pending) {
     const intended = await content.get(known.pending.intended);
-    project = settlePendingWrite(
-      drafts.current(id),
-      known.pending,
-      intended,
-      found,
-    );
+    const unsettled = drafts.current(id);
+    project = settlePendingWrite(unsettled, known.pending, intended, found);
     // Settling can merge an archive that is neither the stored nor the found one.
     const settledContent = await content.put(project.file.bytes);
+    if (drafts.current(id) !== unsettled) {
+      // Saving `project` would drop the change that was made during the await.
+      return adoptReading(context, unit, number, bytes);
+    }
     project = {
       ...project,
       record: { ...project.record, content: settledContent },
