@@ -18,6 +18,8 @@ interface FieldComparison {
 
 interface EditComparison {
   edit: StagedEdit;
+  /** The staged project after `edit`. Null if `edit` is a conflict. */
+  result: Project | null;
   fields: FieldComparison[];
 }
 
@@ -41,7 +43,6 @@ function isSameProject({ stored, staged }: Draft, found: Project): boolean {
   return presentCount >= missingCount;
 }
 
-/** Omits the conflicts of `draft`, which have no result to compare. */
 function compareEdits(
   draft: Draft,
   found: Project,
@@ -53,6 +54,7 @@ function compareEdits(
     const before = project;
     const after = applyEdit(before, edit);
     if (!after) {
+      comparisons.push({ edit, result: null, fields: [] });
       continue;
     }
     const fields = edit.changes
@@ -65,7 +67,7 @@ function compareEdits(
           matchesAfter: equal(foundValue, readValue(after)),
         };
       });
-    comparisons.push({ edit, fields });
+    comparisons.push({ edit, result: after, fields });
     project = after;
   }
   return comparisons;
@@ -99,13 +101,21 @@ function groupByTarget(
   );
 }
 
-/** The prefix grows by each run of edits whose fields all match after it, and did not all match before it. */
-function findWrittenPrefix(sequence: readonly EditComparison[]): StagedEdit[] {
+/**
+ * The prefix grows by each run of edits whose fields all match after it, and did not all match
+ * before it. It ends at a conflict, which no commit writes.
+ */
+function findMatchingPrefix(
+  sequence: readonly EditComparison[],
+): EditComparison[] {
   const runKeys = new Set<string>();
   const mismatchedKeys = new Set<string>();
   let hasNetChange = false;
-  let writtenCount = 0;
-  for (const [index, { fields }] of sequence.entries()) {
+  let prefixLength = 0;
+  for (const [index, { result, fields }] of sequence.entries()) {
+    if (!result) {
+      break;
+    }
     for (const { key, matchesBefore, matchesAfter } of fields) {
       hasNetChange ||= !runKeys.has(key) && !matchesBefore;
       runKeys.add(key);
@@ -116,12 +126,42 @@ function findWrittenPrefix(sequence: readonly EditComparison[]): StagedEdit[] {
       }
     }
     if (hasNetChange && mismatchedKeys.size === 0) {
-      writtenCount = index + 1;
+      prefixLength = index + 1;
       runKeys.clear();
       hasNetChange = false;
     }
   }
-  return sequence.slice(0, writtenCount).map(({ edit }) => edit);
+  return sequence.slice(0, prefixLength);
+}
+
+/** Whether a pattern that `prefix` replaces has events in `found` that `prefix` does not leave there. */
+function hasExtraEvents(
+  prefix: readonly EditComparison[],
+  found: Project,
+): boolean {
+  const expected = prefix.at(-1)?.result;
+  return prefix
+    .flatMap(({ edit }) => edit.changes)
+    .filter(change => change.target === 'pattern')
+    .some(({ pattern }) => {
+      const { rest: extraEvents } = subtractEvents(
+        found.patterns[pattern]?.events ?? [],
+        expected?.patterns[pattern]?.events ?? [],
+      );
+      return extraEvents.length > 0;
+    });
+}
+
+function findWrittenPrefix(
+  sequence: readonly EditComparison[],
+  found: Project,
+): StagedEdit[] {
+  const prefix = findMatchingPrefix(sequence);
+  // A scene recorded on the unit matches a staged new one. The remaining edits must not merge into it unasked.
+  if (prefix.length < sequence.length && hasExtraEvents(prefix, found)) {
+    return [];
+  }
+  return prefix.map(({ edit }) => edit);
 }
 
 /** The edits of `draft` whose result `found` already holds. `found` must be a later reading than `draft.stored`. */
@@ -134,5 +174,7 @@ export function findWrittenEdits(
     return new Set();
   }
   const sequences = groupByTarget(compareEdits(draft, found, hasSongs));
-  return new Set(sequences.flatMap(findWrittenPrefix));
+  return new Set(
+    sequences.flatMap(sequence => findWrittenPrefix(sequence, found)),
+  );
 }

@@ -153,6 +153,20 @@ test('keeps an edit that the unit holds only in part', () => {
   expect(listUnwrittenIndexes([addBoth], commitPlans([add(HAT)]))).toEqual([0]);
 });
 
+test('keeps an edit that follows a conflict on its target', () => {
+  const { edits } = stagePlans([setTempo(110)]);
+  const conflicted = draftOf({ ...BEAT, tempo: 120 }, edits);
+  const laterEdit = { ...setTempo(BEAT.tempo)(conflicted.staged)!, id: '1' };
+  const draft = withEdit(conflicted, laterEdit);
+  expect(listUnwrittenEdits(draft, BEAT)).toEqual(draft.edits);
+});
+
+test('keeps edits that cancel out', () => {
+  const found = commitPlans([add(RECORDED_NOTE)]);
+  const plans = [add(HAT), eraseNote(HAT)];
+  expect(listUnwrittenIndexes(plans, found)).toEqual([0, 1]);
+});
+
 test('keeps a song edit that an insertion elsewhere imitates', () => {
   const stored = { ...BEAT, song: [1, 1, 2] };
   const repeat = plan(project =>

@@ -1,11 +1,18 @@
-import { planLabelScene } from '../../../src/music/arrange/sceneEdits';
+import {
+  planClearScene,
+  planDuplicateScene,
+  planLabelScene,
+  planNewScene,
+} from '../../../src/music/arrange/sceneEdits';
 import { planAddAllScenes } from '../../../src/music/arrange/songEdits';
+import { applyEdit } from '../../../src/music/edits/applyEdit';
 import { connect } from '../../../src/state/connection/thunks';
 import type { EditPlan } from '../../../src/state/projects/planning';
 import { chooseProject, refresh } from '../../../src/state/projects/reading';
 import { choiceOfHome } from '../../../src/state/projects/slice';
-import { discard } from '../../../src/state/projects/staging';
+import { discard, redo, undo } from '../../../src/state/projects/staging';
 import { disableSync, enableSync } from '../../../src/state/sync';
+import type { PatternId } from '../../../src/types/ids';
 import type { TestApp } from '../../support/app/TestApp';
 import type { FakeUnitOptions } from '../../support/fakeUnit';
 import { archiveOf, note } from '../../support/projects/builders';
@@ -144,7 +151,63 @@ describe('an install that has not synced', () => {
   });
 });
 
+describe('an edit that the unit matches by chance', () => {
+  test.each<[string, EditPlan, PatternId]>([
+    ['a new scene', planNewScene, 'A02'],
+    [
+      'a duplicate',
+      project => planDuplicateScene(project, 2, 'independent'),
+      'A02',
+    ],
+    ['a cleared scene', project => planClearScene(project, 1), 'B01'],
+  ])(
+    'is a conflict if %s has other notes there',
+    async (_name, plan, pattern) => {
+      const app = await appWithBeat();
+      await app.stage(plan);
+      const { staged } = app.draft;
+      const recorded = applyEdit(staged, add(CLAP, pattern)(staged))!;
+      app.sampler.setProject(1, archiveOf(recorded));
+      await app.stage(add(HAT, pattern));
+      await app.commit();
+      expect(projectOnUnit(app).patterns[pattern]).toEqual(
+        recorded.patterns[pattern],
+      );
+      expect(app.record.notWritten).toMatchObject({ code: 'conflict' });
+    },
+  );
+
+  test('survives a reading from before the unit was unplugged', async () => {
+    const { desktop, phone, sampler, moveUnitTo, unplugUnit } =
+      await startWithSharedEdits([add(HAT)]);
+    sampler.setProject(1, archiveOf({ ...BEAT, tempo: 140 }));
+    await desktop.run(refresh(desktop.record.home!));
+    await unplugUnit();
+    sampler.setProject(1, archiveOf(BEAT));
+    await phone.stage(setTempo(140));
+    await syncOnce(phone, desktop);
+    await moveUnitTo(desktop);
+    expect(desktop.draft.staged.tempo).toBe(140);
+  });
+});
+
 describe('clearing committed edits', () => {
+  test('leaves only the later edits to Undo and Redo', async () => {
+    const { desktop, phone, moveUnitTo } = await startWithSharedEdits([
+      addToSong(2),
+    ]);
+    await phone.stage(addToSong(2));
+    await desktop.commit();
+    await moveUnitTo(phone);
+    await phone.run(undo());
+    await phone.run(undo());
+    expect(phone.draft).toMatchObject({ edits: [], staged: { song: [1, 2] } });
+
+    await phone.run(redo());
+    await phone.run(redo());
+    expect(phone.draft.staged.song).toEqual([1, 2, 2]);
+  });
+
   test('is no conflict with later work, even after a restart', async () => {
     const { desktop, phone } = await startAfterCommit([add(HAT)]);
     await desktop.stage(add(CLAP));
@@ -200,10 +263,12 @@ describe('an incoming version that still has the committed edits', () => {
     expect(desktop.draft.edits).toMatchObject([{ title: 'Set the tempo' }]);
   });
 
-  test('stages only its new edit after the unit is unplugged', async () => {
-    const { desktop, phone, unplugUnit } = await startWithConcurrentEdit();
+  test('stages only its new edit once an unplugged unit is read again', async () => {
+    const { desktop, phone, moveUnitTo, unplugUnit } =
+      await startWithConcurrentEdit();
     await unplugUnit();
     await syncOnce(desktop, phone, desktop);
+    await moveUnitTo(desktop);
     expect(desktop.draft.edits).toMatchObject([{ title: 'Set the tempo' }]);
   });
 

@@ -177,18 +177,23 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
     return overwrittenVersion !== null && !hasSeenBase;
   }
 
+  /** Returns `incoming` if only a disconnected unit's reading holds some of its edits: that unit may have changed since. */
   private async rebaseOntoLocalArchive(
     incoming: LoadedProject,
-    { content, model, firmware }: ProjectRecord,
+    { id, content, model, firmware }: ProjectRecord,
   ): Promise<LoadedProject> {
+    const { freshReadings, units } = this.context;
     const file = openProject(await this.context.content.get(content));
     const record = { ...incoming.record, model, firmware };
-    return rebaseProject(
-      this.context.units,
+    const rebased = rebaseProject(
+      units,
       { ...incoming, record },
       file,
       content,
     );
+    const hasAllEdits =
+      rebased.draft.edits.length === incoming.draft.edits.length;
+    return hasAllEdits || freshReadings.hasProject(id) ? rebased : incoming;
   }
 
   /** Lets the project play without its unit. A connected unit is the better source. */
