@@ -48,6 +48,12 @@ const EMPTY_QUEUE: UploadQueueState = {
   failure: null,
 };
 
+function closeSource(status: ItemStatus): void {
+  if (status.state === 'tooLong') {
+    status.source.close();
+  }
+}
+
 /** The files on their way to the unit. It holds open files, so it is not in the Redux store. */
 export class UploadQueue {
   /** Decodes one batch of files at a time, which bounds memory use. */
@@ -87,7 +93,12 @@ export class UploadQueue {
     );
   }
 
+  /** The user may have removed item `id` while it was being prepared. */
   setStatus(id: string, status: ItemStatus): void {
+    if (!this.hasItem(id)) {
+      closeSource(status);
+      return;
+    }
     this.updateState({
       items: this.state.items.map(item =>
         item.id === id ? { ...item, status } : item,
@@ -98,9 +109,7 @@ export class UploadQueue {
   /** An emptied queue closes its sheet and forgets its options. */
   removeItems(shouldRemove: (item: UploadItem) => boolean): void {
     for (const { status } of this.state.items.filter(shouldRemove)) {
-      if (status.state === 'tooLong') {
-        status.source.close();
-      }
+      closeSource(status);
     }
     const items = this.state.items.filter(item => !shouldRemove(item));
     this.updateState(items.length > 0 ? { items } : EMPTY_QUEUE);
