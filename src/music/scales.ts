@@ -1,5 +1,7 @@
+import { formatTempo } from '../text/quantities';
 import type { MidiPitch } from '../types/units';
 import { MAX_PITCH } from './limits';
+import type { Project } from './project';
 
 export interface Scale {
   name: string;
@@ -72,4 +74,12 @@ export function formatTonality({ key, scale }: Tonality): string {
   return scale === CHROMATIC.scale
     ? 'Chromatic'
     : `${KEY_NAMES[key]} ${SCALES[scale].name}`;
+}
+
+/** Such as "93.5 BPM · A minor". The chromatic scale, index 0, has no key. */
+export function formatTempoAndKey({ tempo, key, scale }: Project): string {
+  const tempoText = `${formatTempo(tempo)} BPM`;
+  return scale === 0
+    ? tempoText
+    : `${tempoText} · ${KEY_NAMES[key]} ${SCALES[scale].name}`;
 }

@@ -1,3 +1,4 @@
+import { formatSeconds } from '../text/quantities';
 import type { ByteCount, Frames, Hertz } from '../types/units';
 import { MAX_PITCH } from './limits';
 
@@ -116,4 +117,9 @@ export function createFullRangeRegion(sound: SoundInfo): SoundRegion {
 /** Stored records use this as their id. */
 export function getFingerprintKey({ crc, size }: Fingerprint): string {
   return `${crc}/${size}`;
+}
+
+/** Such as "0.36s". */
+export function formatSoundLength(info: SoundInfo): string {
+  return formatSeconds(framesOf(info) / info.sampleRate);
 }

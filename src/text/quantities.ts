@@ -38,3 +38,8 @@ export function formatDuration(duration: Seconds): string {
 export function formatTempo(tempo: Bpm): string {
   return String(Number(tempo.toFixed(2)));
 }
+
+/** Such as "0.36s". */
+export function formatSeconds(duration: Seconds): string {
+  return `${duration.toFixed(2)}s`;
+}

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FooterBar } from '../../components/FooterBar';
 import { JobProgress } from '../../components/JobProgress';
+import { MutedPadsNotice } from '../../components/MutedPadsNotice';
 import { Section } from '../../components/Section';
 import { Segmented } from '../../components/Segmented';
 import { useJob } from '../../hooks/useJobs';
@@ -10,7 +11,6 @@ import { SPACE } from '../../theme';
 import { BOUNCE_JOB } from '../../workflows/bounce/createBounce';
 import { Screen } from '../navigation/Screen';
 import { RenderProgress } from './form/RenderProgress';
-import { MutedPadsNotice } from './MutedPadsNotice';
 import { SavedBounces } from './SavedBounces';
 import { useBounces } from './useBounces';
 

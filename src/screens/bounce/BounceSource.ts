@@ -11,10 +11,10 @@ import {
   type ScorePassage,
 } from '../../music/score';
 import { slotsUsed } from '../../music/pads';
+import { formatProjectTitle } from '../../text/projectTitle';
 import type { ProjectNumber } from '../../types/ids';
 import type { LoadedBackup } from '../../workflows/backups/loadBackup';
 import type { SoundOwner } from '../../workflows/sounds/ProjectSounds';
-import { formatProjectTitle } from '../scenes/projects/describeProject';
 
 /** A project that can be bounced or exported, wherever it is stored. */
 export interface BounceSource {

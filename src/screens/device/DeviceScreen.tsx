@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MutedPadsNotice } from '../../components/MutedPadsNotice';
 import { RestartNotice } from '../../components/RestartNotice';
+import { UnfinishedRestoreNotice } from '../../components/UnfinishedRestoreNotice';
 import { useConnection } from '../../hooks/useConnection';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE } from '../../theme';
-import { UnfinishedRestoreNotice } from '../backups/restore/UnfinishedRestoreNotice';
-import { MutedPadsNotice } from '../bounce/MutedPadsNotice';
 import { Screen } from '../navigation/Screen';
 import { ClockSection } from './ClockSection';
 import { ConnectCard } from './ConnectCard';

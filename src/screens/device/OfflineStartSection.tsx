@@ -5,8 +5,8 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useProjectRecord } from '../../hooks/useProject';
+import { formatProjectTitle } from '../../text/projectTitle';
 import { useFirstRunActions } from '../navigation/useFirstRunActions';
-import { formatProjectTitle } from '../scenes/projects/describeProject';
 
 /** What can be done while no unit is connected. */
 export function OfflineStartSection(): ReactElement {

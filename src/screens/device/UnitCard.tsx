@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
+import { MemoryMeter } from '../../components/MemoryMeter';
 import { Notice } from '../../components/Notice';
 import { useConnection } from '../../hooks/useConnection';
 import { useAppSelector } from '../../hooks/useStore';
@@ -10,7 +11,6 @@ import type { LinkStatus, UnitInfo } from '../../services/DeviceLink';
 import { idOfHome } from '../../storage/ProjectStore';
 import { formatTempo } from '../../text/quantities';
 import { SPACE } from '../../theme';
-import { MemoryMeter } from './MemoryMeter';
 import { UnitSummary } from './UnitSummary';
 
 interface Props {

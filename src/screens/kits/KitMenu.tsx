@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
 import { IconButton } from '../../components/IconButton';
+import { NameSheet } from '../../components/NameSheet';
 import { KIT_EXTENSION } from '../../formats/kit/kitFile';
 import { useAppDispatch } from '../../hooks/useStore';
 import {
@@ -15,7 +16,6 @@ import {
   shareKit,
 } from '../../state/kits/thunks';
 import type { KitRecord } from '../../storage/KitStore';
-import { NameSheet } from '../scenes/projects/NameSheet';
 import { describeKit } from './useKitItems';
 
 export function KitMenu({ kit }: { kit: KitRecord }): ReactElement {

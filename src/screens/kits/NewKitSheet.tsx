@@ -13,13 +13,13 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useJob } from '../../hooks/useJobs';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useSubmission } from '../../hooks/useSubmission';
 import { MAX_KIT_NAME_LENGTH, type KitKind } from '../../music/kit';
 import { KIT_JOB, saveNewKit } from '../../state/kits/thunks';
 import type { KitRecord } from '../../storage/KitStore';
 import type { ProjectId } from '../../storage/ProjectStore';
 import { findUniqueName } from '../../text/uniqueName';
 import type { Group } from '../../types/ids';
-import { useSubmission } from '../pads/useSubmission';
 import { useKitOrigins } from './useKitOrigins';
 import { useKits } from './useKits';
 

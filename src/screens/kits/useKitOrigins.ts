@@ -5,8 +5,8 @@ import { hasMusic } from '../../music/backup';
 import { MODEL_NAMES } from '../../music/models';
 import { selectBackups } from '../../state/backups/slice';
 import { selectUnit } from '../../state/connection/slice';
+import { formatProjectTitle } from '../../text/projectTitle';
 import type { KitOrigin } from '../../workflows/kits/createKit';
-import { formatProjectTitle } from '../scenes/projects/describeProject';
 
 /** `value` is a project's id, or another key that is unique among the options. */
 interface OriginOption extends Option<string> {

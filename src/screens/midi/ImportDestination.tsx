@@ -19,7 +19,7 @@ import type { Project } from '../../music/project';
 import { getScene, getSceneName } from '../../music/scenes';
 import { formatSignature } from '../../music/time';
 import { count, formatTempo } from '../../text/quantities';
-import { formatSceneNumbers } from '../scenes/editor/frame/describeSharing';
+import { formatSceneNumbers } from '../../text/sceneNumbers';
 import type { MidiImportForm } from './useMidiImport';
 
 interface Props {

@@ -9,6 +9,7 @@ import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
 import { Button } from '../../components/Button';
 import { FooterBar } from '../../components/FooterBar';
 import { IconButton } from '../../components/IconButton';
+import { NameSheet } from '../../components/NameSheet';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
@@ -24,11 +25,10 @@ import type {
   MidiPatternId,
   MidiPatternRecord,
 } from '../../storage/MidiPatternStore';
+import { formatProjectTitle } from '../../text/projectTitle';
 import { SPACE } from '../../theme';
 import { DetailPage } from '../backups/detail/DetailPage';
 import { useFirstRunActions } from '../navigation/useFirstRunActions';
-import { formatProjectTitle } from '../scenes/projects/describeProject';
-import { NameSheet } from '../scenes/projects/NameSheet';
 import { MidiImportSheet } from './MidiImportSheet';
 import { MidiSongView } from './MidiSongView';
 import { useMidiSong } from './useMidiSong';

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { MutedPadsNotice } from '../../components/MutedPadsNotice';
 import { Text } from '../../components/Text';
 import { useConnection } from '../../hooks/useConnection';
 import { useJob } from '../../hooks/useJobs';
@@ -10,7 +11,6 @@ import { PADS_JOB } from '../../state/pads/changeUnitPads';
 import { selectIsRestoring } from '../../state/restore/slice';
 import type { ProjectRecord } from '../../storage/ProjectStore';
 import { SPACE } from '../../theme';
-import { MutedPadsNotice } from '../bounce/MutedPadsNotice';
 import { CommitNotices } from '../scenes/staging/CommitNotices';
 import { ReviewSheet } from '../scenes/staging/ReviewSheet';
 import { StagedSummary } from '../scenes/staging/StagedSummary';

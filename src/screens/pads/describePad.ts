@@ -2,14 +2,10 @@ import { formatSlot } from '../../music/backup';
 import { getPadSoundName, padAt } from '../../music/pads';
 import type { Pad } from '../../music/project';
 import { framesOf, type SoundInfo } from '../../music/sound';
+import { formatSeconds } from '../../text/quantities';
 import type { PadId } from '../../types/ids';
-import type { Seconds } from '../../types/units';
 import type { FrameRange } from '../../workflows/playback/Playable';
 import type { PadBank } from './PadBank';
-
-export function formatSeconds(duration: Seconds): string {
-  return `${duration.toFixed(2)}s`;
-}
 
 /** The frames that the pad plays. A trim length of 0 plays to the sound's end. */
 export function getTrimRange(pad: Pad, info: SoundInfo): FrameRange {

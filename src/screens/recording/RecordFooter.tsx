@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FooterBar } from '../../components/FooterBar';
 import { IconButton } from '../../components/IconButton';
+import { NameSheet } from '../../components/NameSheet';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { useMidiPatterns } from '../../hooks/useMidiPatterns';
@@ -19,7 +20,6 @@ import { keepTakeAsPattern } from '../../state/recording/thunks';
 import { count } from '../../text/quantities';
 import { findUniqueName } from '../../text/uniqueName';
 import { SPACE } from '../../theme';
-import { NameSheet } from '../scenes/projects/NameSheet';
 import type { RecorderController } from './useNoteRecorder';
 
 interface Props {

@@ -8,6 +8,10 @@ import {
 import { GroupPicker } from '../../components/GroupPicker';
 import { Text } from '../../components/Text';
 import { useConnection } from '../../hooks/useConnection';
+import {
+  useEditorTarget,
+  type EditorTarget,
+} from '../../hooks/useEditorTarget';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
@@ -19,10 +23,6 @@ import { SPACE, TOUCH_TARGET } from '../../theme';
 import { Screen } from '../navigation/Screen';
 import { describeSharing } from '../scenes/editor/frame/describeSharing';
 import { SceneScreen } from '../scenes/editor/SceneScreen';
-import {
-  useEditorTarget,
-  type EditorTarget,
-} from '../scenes/editor/useEditorTarget';
 import { RecordFooter } from './RecordFooter';
 import { RecordOptions } from './RecordOptions';
 import { RecordPads } from './RecordPads';

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { NoteThumbnail } from '../../components/NoteThumbnail';
 import { PositionLine } from '../../components/PositionLine';
 import { Text } from '../../components/Text';
+import type { EditorTarget } from '../../hooks/useEditorTarget';
 import { usePlayhead } from '../../hooks/usePlayhead';
 import { applyChanges } from '../../music/edits/applyEdit';
 import { getEndTick } from '../../music/notes/editScope';
@@ -12,7 +13,6 @@ import type { Passage } from '../../music/timeline';
 import { count, formatTempo } from '../../text/quantities';
 import { makeStyles, SPACE, withAlpha } from '../../theme';
 import type { NoteRecorderState } from '../../workflows/recording/NoteRecorder';
-import type { EditorTarget } from '../scenes/editor/useEditorTarget';
 
 interface Props {
   target: EditorTarget;

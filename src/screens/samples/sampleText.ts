@@ -1,11 +1,10 @@
 import { formatSlot } from '../../music/backup';
 import { padName } from '../../music/pads';
 import type { ProjectPad } from '../../music/restore/plan';
-import type { SoundInfo } from '../../music/sound';
+import { formatSoundLength, type SoundInfo } from '../../music/sound';
 import { formatSize } from '../../text/quantities';
 import type { Slot } from '../../types/ids';
 import type { Hertz } from '../../types/units';
-import { formatSoundLength } from '../backups/detail/describeSound';
 
 export function formatLengthAndSize(info: SoundInfo): string {
   return `${formatSoundLength(info)} · ${formatSize(info.size)}`;

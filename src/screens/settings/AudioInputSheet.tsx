@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { InputPanel } from '../../components/InputPanel';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet, type SheetProps } from '../../components/Sheet';
 import { Switch } from '../../components/Switch';
@@ -6,7 +7,6 @@ import { Text } from '../../components/Text';
 import { useAudioInput } from '../../hooks/useAudioInput';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { setAudioInput } from '../../state/settings';
-import { InputPanel } from '../bounce/recorder/InputPanel';
 import { useIsRecordingAudio } from './useIsRecordingAudio';
 
 export function AudioInputSheet(

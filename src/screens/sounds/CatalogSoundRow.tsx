@@ -7,10 +7,10 @@ import { Waveform } from '../../components/Waveform';
 import { useSoundPeaks } from '../../hooks/useSoundPeaks';
 import { useUnitSoundPeaks } from '../../hooks/useUnitSoundPeaks';
 import { useWorkflows } from '../../hooks/useWorkflows';
+import { formatSoundLength } from '../../music/sound';
 import type { WorkOptions } from '../../types/work';
 import type { Playable } from '../../workflows/playback/Playable';
 import type { CatalogSound } from '../../workflows/sounds/soundCatalogs';
-import { formatSoundLength } from '../backups/detail/describeSound';
 
 interface Props {
   sound: CatalogSound;

@@ -2,6 +2,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ConnectPrompt } from '../../components/ConnectPrompt';
 import { Dropdown } from '../../components/Dropdown';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -17,7 +18,6 @@ import {
   type CatalogSound,
   type SoundCatalog,
 } from '../../workflows/sounds/soundCatalogs';
-import { ConnectPrompt } from '../backups/ConnectPrompt';
 import { SoundList } from './SoundList';
 import { useSoundCatalogs } from './useSoundCatalogs';
 import { useSoundLoader } from './useSoundLoader';

@@ -3,6 +3,7 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { ConnectPrompt } from '../../../components/ConnectPrompt';
 import { EmptyState } from '../../../components/EmptyState';
 import { JobProgress } from '../../../components/JobProgress';
 import { RestartNotice } from '../../../components/RestartNotice';
@@ -23,7 +24,6 @@ import {
 } from '../../../state/backups/backUp';
 import { formatEstimate } from '../../../text/estimates';
 import type { BackupScope } from '../../../workflows/backups/readInventory';
-import { ConnectPrompt } from '../ConnectPrompt';
 import { UnitProjectPicker } from '../UnitProjectPicker';
 import { IncompleteBackupNotice } from './IncompleteBackupNotice';
 import { KeepFolderRow } from './KeepFolderRow';

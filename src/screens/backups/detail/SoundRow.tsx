@@ -11,12 +11,12 @@ import { Waveform } from '../../../components/Waveform';
 import { useSoundPeaks } from '../../../hooks/useSoundPeaks';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { formatSlot } from '../../../music/backup';
+import { formatSoundLength } from '../../../music/sound';
 import type { BackupId } from '../../../storage/BackupStore';
 import { formatSize } from '../../../text/quantities';
 import type { Slot } from '../../../types/ids';
 import { useOpenSampleEditor } from '../../samples/editor/routes';
-import { ABSENCE_LABELS, formatSoundLength } from './describeSound';
-import type { SoundEntry } from './soundEntries';
+import { ABSENCE_LABELS, type SoundEntry } from './soundEntries';
 import type { ItemSelection } from './useSelection';
 
 interface Props {

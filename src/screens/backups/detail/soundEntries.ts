@@ -4,6 +4,7 @@ import type {
   BackupSound,
 } from '../../../storage/BackupStore';
 import type { Slot } from '../../../types/ids';
+import type { StatusLabel } from '../describeBackup';
 
 /** A sound as the pages list it. `missing` is a slot that a pad names but the source did not have. */
 export type SoundEntry = { slot: Slot; name: string } & (
@@ -39,3 +40,10 @@ export function findSoundEntry(
     }
   );
 }
+
+export const ABSENCE_LABELS: Record<AbsenceReason | 'missing', StatusLabel> = {
+  pending: { text: 'Not copied yet', tone: 'soft' },
+  damaged: { text: 'Damaged', tone: 'bad' },
+  unreadable: { text: 'Unreadable', tone: 'bad' },
+  missing: { text: 'Missing', tone: 'warning' },
+};

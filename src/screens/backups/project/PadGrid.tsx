@@ -17,11 +17,15 @@ import {
   padName,
 } from '../../../music/pads';
 import type { Pad } from '../../../music/project';
+import { formatSoundLength } from '../../../music/sound';
 import { SPACE } from '../../../theme';
 import type { Group, PadId } from '../../../types/ids';
 import type { StatusLabel } from '../describeBackup';
-import { ABSENCE_LABELS, formatSoundLength } from '../detail/describeSound';
-import { findSoundEntry, type SoundEntry } from '../detail/soundEntries';
+import {
+  ABSENCE_LABELS,
+  findSoundEntry,
+  type SoundEntry,
+} from '../detail/soundEntries';
 import type { ItemSelection } from '../detail/useSelection';
 import { getPlaybackId, type ProjectSource } from './ProjectSource';
 

@@ -4,8 +4,10 @@ import {
   type ComponentType,
   type ReactElement,
 } from 'react';
+import { ConnectPrompt } from '../../../components/ConnectPrompt';
 import { RestartNotice } from '../../../components/RestartNotice';
 import { Sheet } from '../../../components/Sheet';
+import { UnfinishedRestoreNotice } from '../../../components/UnfinishedRestoreNotice';
 import { useConnection } from '../../../hooks/useConnection';
 import { useRestore } from '../../../hooks/useRestore';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -17,11 +19,9 @@ import {
   selectUnfinishedRestore,
 } from '../../../state/restore/slice';
 import type { RestoreSource } from '../../../workflows/restore/RestoreSource';
-import { ConnectPrompt } from '../ConnectPrompt';
 import type { OptionsProps } from './DestinationOptions';
 import { RestoreBody } from './RestoreBody';
 import { RestoreFooter } from './RestoreFooter';
-import { UnfinishedRestoreNotice } from './UnfinishedRestoreNotice';
 
 interface Props {
   source: RestoreSource;

@@ -1,11 +1,11 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/IconButton';
+import { usePlaybackGuard } from '../../../components/usePlaybackGuard';
 import { useConnection } from '../../../hooks/useConnection';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { refresh } from '../../../state/projects/reading';
 import type { ProjectHome } from '../../../storage/ProjectStore';
-import { usePlaybackGuard } from '../../scenes/staging/usePlaybackGuard';
 
 /** Reads what was recorded on the unit since it last saved, so that the bounce includes it. */
 export function RefreshButton({ home }: { home: ProjectHome }): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Grid } from '../../../components/Grid';
 import { Section } from '../../../components/Section';
 import { useLayout } from '../../../hooks/useLayout';
 import type { Stem } from '../../../storage/BounceRecord';
 import { SPACE } from '../../../theme';
 import { GROUPS } from '../../../types/ids';
-import { Grid } from '../Grid';
 import { StemCell } from './StemCell';
 
 interface Props {

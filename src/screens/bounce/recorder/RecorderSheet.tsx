@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { ConnectPrompt } from '../../../components/ConnectPrompt';
+import { InputPanel } from '../../../components/InputPanel';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { useAudioInput } from '../../../hooks/useAudioInput';
@@ -6,9 +8,7 @@ import { useConnection } from '../../../hooks/useConnection';
 import type { BounceRecord, Stem } from '../../../storage/BounceRecord';
 import { getStemTitle } from '../../../workflows/bounce/stemNames';
 import { listPendingTakes } from '../../../workflows/bounce/takes/saveTake';
-import { ConnectPrompt } from '../../backups/ConnectPrompt';
 import { formatFrameDuration } from '../bounceText';
-import { InputPanel } from './InputPanel';
 import { RecorderButtons } from './RecorderButtons';
 import { TakePrompt } from './TakePrompt';
 import { TakeReview } from './TakeReview';

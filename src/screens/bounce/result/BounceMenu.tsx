@@ -5,12 +5,12 @@ import { useState, type ReactElement } from 'react';
 import { ActionMenu } from '../../../components/ActionMenu';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
+import { NameSheet } from '../../../components/NameSheet';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { deleteBounce, renameBounce } from '../../../state/bounce/thunks';
 import type { BounceRecord } from '../../../storage/BounceRecord';
 import { count, formatSize } from '../../../text/quantities';
 import { getTotalStemSize } from '../../../workflows/bounce/shareStems';
-import { NameSheet } from '../../scenes/projects/NameSheet';
 import { useBounceNavigation } from '../routes';
 
 function describeDeletion({ stems }: BounceRecord): string {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { Grid } from '../../../components/Grid';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { useLayout, type LayoutSize } from '../../../hooks/useLayout';
 import type { Stem } from '../../../storage/BounceRecord';
 import { SPACE } from '../../../theme';
 import { GROUPS } from '../../../types/ids';
-import { Grid } from '../Grid';
 import { StemRow, type StemRowProps } from './StemRow';
 
 const GROUP_COLUMN_COUNTS: Record<LayoutSize, number> = {

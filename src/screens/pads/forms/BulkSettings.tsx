@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
+import { useSubmission } from '../../../hooks/useSubmission';
 import type { NoteTemplate } from '../../../music/padEdits/noteTemplates';
 import { formatPadList } from '../../../music/padEdits/padOperation';
 import {
@@ -15,7 +16,6 @@ import { needsProjectWrite } from '../../../workflows/pads/liveFields';
 import { EnvelopeFields, MidiFields, SoundFields } from '../fields/PadFields';
 import { PlaybackFields } from '../fields/PlaybackFields';
 import type { PadEditor } from '../usePadEditor';
-import { useSubmission } from '../useSubmission';
 import { describeChanges, formatFieldList } from './describeChanges';
 import { FormFooter } from './FormFooter';
 import { FieldColumns, FormPanel } from './FormPanel';

@@ -5,10 +5,10 @@ import { JobProgress } from '../../../components/JobProgress';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useJob } from '../../../hooks/useJobs';
+import type { Submission } from '../../../hooks/useSubmission';
 import { PADS_JOB } from '../../../state/pads/changeUnitPads';
 import { SPACE } from '../../../theme';
 import type { PadBank } from '../PadBank';
-import type { Submission } from '../useSubmission';
 import { PLAYBACK_STOP_HINT } from './describeChanges';
 
 interface Props {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { PlayButton } from '../../../components/PlayButton';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { listFields } from '../../../music/padEdits/padUpdates';
 import { isSupertone, padAt, padName, withPad } from '../../../music/pads';
@@ -17,7 +18,6 @@ import { EnvelopeFields, MidiFields, SoundFields } from '../fields/PadFields';
 import { PlaybackFields } from '../fields/PlaybackFields';
 import { MAX_AUTOMATIC_DOWNLOAD } from '../PadBank';
 import type { PadEditor } from '../usePadEditor';
-import { useSubmission } from '../useSubmission';
 import { describeChanges } from './describeChanges';
 import { FormFooter } from './FormFooter';
 import { FieldColumns, FormPanel } from './FormPanel';

@@ -6,6 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { spokenName } from '../../../components/spokenName';
 import { TextField } from '../../../components/TextField';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { MAX_PITCH } from '../../../music/limits';
 import type { NoteTemplate } from '../../../music/padEdits/noteTemplates';
@@ -15,7 +16,6 @@ import { timeNow } from '../../../workflows/stamps';
 import { FieldStepper } from '../fields/FieldStepper';
 import { formatMidiNote } from '../fields/padFieldText';
 import { Keypad } from '../sheets/Keypad';
-import { useSubmission } from '../useSubmission';
 
 interface Props {
   template: NoteTemplate;

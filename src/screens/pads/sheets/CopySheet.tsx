@@ -1,6 +1,7 @@
 import equal from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
 import { Sheet } from '../../../components/Sheet';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { formatPadList } from '../../../music/padEdits/padOperation';
 import { hasPad, padAt, padName } from '../../../music/pads';
 import { formatNames } from '../../../text/sentences';
@@ -9,7 +10,6 @@ import { getBankSoundName } from '../describePad';
 import { FormFooter } from '../forms/FormFooter';
 import type { PadBank } from '../PadBank';
 import type { PadEditor } from '../usePadEditor';
-import { useSubmission } from '../useSubmission';
 import { DestinationPicker } from './DestinationPicker';
 
 interface Props {

@@ -3,6 +3,7 @@ import { Notice } from '../../../components/Notice';
 import { RowGroup } from '../../../components/RowGroup';
 import { Sheet } from '../../../components/Sheet';
 import { Switch } from '../../../components/Switch';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { listMoveWarnings } from '../../../music/padEdits/listMoveWarnings';
 import { countPadNotes } from '../../../music/padEdits/padEvents';
 import { padAt, padName } from '../../../music/pads';
@@ -12,7 +13,6 @@ import { getBankSoundName } from '../describePad';
 import { FormFooter } from '../forms/FormFooter';
 import type { PadBank } from '../PadBank';
 import type { PadEditor } from '../usePadEditor';
-import { useSubmission } from '../useSubmission';
 import { DestinationPicker } from './DestinationPicker';
 
 interface Props {

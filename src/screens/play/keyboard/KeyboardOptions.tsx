@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dropdown } from '../../../components/Dropdown';
 import { Segmented } from '../../../components/Segmented';
+import {
+  KEY_OPTIONS,
+  SCALE_OPTIONS,
+} from '../../../components/tonalityOptions';
 import { usePlaySettings } from '../../../hooks/usePlaySettings';
 import { numbersUpTo } from '../../../music/limits';
 import type { Tonality } from '../../../music/scales';
 import { MAX_ZONE_COUNT } from '../../../state/play/slice';
 import { count } from '../../../text/quantities';
 import { SPACE } from '../../../theme';
-import {
-  KEY_OPTIONS,
-  SCALE_OPTIONS,
-} from '../../scenes/editor/pitch/ScaleSheet';
 
 const ZONE_OPTIONS = numbersUpTo(MAX_ZONE_COUNT).map(value => ({
   value,

@@ -6,6 +6,7 @@ import { Dropdown } from '../../../components/Dropdown';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useEditorTarget } from '../../../hooks/useEditorTarget';
 import type { PlayTarget } from '../../../hooks/usePlayTarget';
 import { useDraft, useProjectRecord } from '../../../hooks/useProject';
 import { useAppDispatch } from '../../../hooks/useStore';
@@ -14,12 +15,11 @@ import { padName } from '../../../music/pads';
 import { patternId } from '../../../music/patterns';
 import { editorMoved } from '../../../state/editor';
 import { chooseProject } from '../../../state/projects/reading';
+import { formatProjectTitle } from '../../../text/projectTitle';
 import { RecordOptions } from '../../recording/RecordOptions';
 import { TakeMonitor } from '../../recording/TakeMonitor';
 import type { RecorderController } from '../../recording/useNoteRecorder';
 import { describeSharing } from '../../scenes/editor/frame/describeSharing';
-import { useEditorTarget } from '../../scenes/editor/useEditorTarget';
-import { formatProjectTitle } from '../../scenes/projects/describeProject';
 
 interface Props {
   target: PlayTarget;

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FooterBar } from '../../../components/FooterBar';
+import { useEditorTarget } from '../../../hooks/useEditorTarget';
 import { useLayout } from '../../../hooks/useLayout';
 import { TakeMonitor } from '../../recording/TakeMonitor';
 import type { RecorderController } from '../../recording/useNoteRecorder';
-import { useEditorTarget } from '../../scenes/editor/useEditorTarget';
 import { StagedBar } from '../../scenes/staging/StagedBar';
 
 /** The take in progress, and afterwards the staged edits. */

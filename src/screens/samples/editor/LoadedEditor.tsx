@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import type { Action } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
+import { UnfinishedRestoreNotice } from '../../../components/UnfinishedRestoreNotice';
 import { formatSoundLabel, UNNAMED_SOUND } from '../../../music/backup';
 import { count } from '../../../text/quantities';
 import type { LoadedSource } from '../../../workflows/sampleEditor/loadSource';
-import { UnfinishedRestoreNotice } from '../../backups/restore/UnfinishedRestoreNotice';
 import { Screen } from '../../navigation/Screen';
 import { EditorFooter } from './EditorFooter';
 import { EditorLayout } from './EditorLayout';

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { useAsyncValue } from '../../../hooks/useAsyncValue';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { toastingFailure } from '../../../state/toast';
@@ -17,7 +18,6 @@ import { Screen } from '../../navigation/Screen';
 import { SoundPicker } from '../../sounds/SoundPicker';
 import { LoadedEditor } from './LoadedEditor';
 import type { SampleEditorRoutes } from './routes';
-import { useAsyncValue } from './useAsyncValue';
 
 export function SampleEditorScreen(): ReactElement {
   const context = useWorkflows();

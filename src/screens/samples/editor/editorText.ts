@@ -3,13 +3,13 @@ import {
   getPcmSize,
   type AudioFormat,
 } from '../../../music/processing/operations';
-import { formatSize, listed } from '../../../text/quantities';
+import { formatSeconds, formatSize, listed } from '../../../text/quantities';
 import { capitalize } from '../../../text/sentences';
 import type { Frames, Hertz } from '../../../types/units';
 
 /** Such as "1.25s". */
 export function formatFrames(frameCount: Frames, sampleRate: Hertz): string {
-  return `${(frameCount / sampleRate).toFixed(2)}s`;
+  return formatSeconds(frameCount / sampleRate);
 }
 
 export function formatChannels({ channelCount }: AudioFormat): string {

@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { useAsyncValue, type AsyncValue } from '../../../hooks/useAsyncValue';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { BLANK_PAD } from '../../../music/pads';
 import type { DetectedKey } from '../../../music/processing/analysis';
@@ -29,7 +30,6 @@ import {
   renderEdit,
   type RenderedEdit,
 } from '../../../workflows/sampleEditor/renderEdit';
-import { useAsyncValue, type AsyncValue } from './useAsyncValue';
 
 export interface SampleEditor {
   original: EditableSound;

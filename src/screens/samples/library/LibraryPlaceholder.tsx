@@ -1,11 +1,11 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
+import { ConnectPrompt } from '../../../components/ConnectPrompt';
 import { EmptyState } from '../../../components/EmptyState';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { pickUploadFiles } from '../../../state/samples/uploading';
-import { ConnectPrompt } from '../../backups/ConnectPrompt';
 import { useFirstRunActions } from '../../navigation/useFirstRunActions';
 import type { SampleLibrary } from './useSampleLibrary';
 

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { InputPanel } from '../../../components/InputPanel';
 import { Notice } from '../../../components/Notice';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
@@ -18,7 +19,6 @@ import { useWorkflows } from '../../../hooks/useWorkflows';
 import { showFailure } from '../../../state/toast';
 import type { RecordingRecord } from '../../../storage/RecordingStore';
 import { toFailure, type Failure } from '../../../types/errors';
-import { InputPanel } from '../../bounce/recorder/InputPanel';
 import { LiveWaveform } from './LiveWaveform';
 import { RecordingRow } from './RecordingRow';
 

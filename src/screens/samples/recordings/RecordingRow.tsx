@@ -7,8 +7,8 @@ import { spokenName } from '../../../components/spokenName';
 import { Waveform } from '../../../components/Waveform';
 import { useSoundPeaks } from '../../../hooks/useSoundPeaks';
 import { useWorkflows } from '../../../hooks/useWorkflows';
+import { formatSoundLength } from '../../../music/sound';
 import type { RecordingRecord } from '../../../storage/RecordingStore';
-import { formatSoundLength } from '../../backups/detail/describeSound';
 
 interface Props {
   recording: RecordingRecord;

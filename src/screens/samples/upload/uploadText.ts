@@ -3,13 +3,13 @@ import {
   getConvertedSize,
   type UploadFormat,
 } from '../../../music/samples/uploadFormat';
+import { formatSoundLength } from '../../../music/sound';
 import { formatDuration, formatSize } from '../../../text/quantities';
 import type { Tone } from '../../../theme';
 import type {
   ItemStatus,
   UploadItem,
 } from '../../../workflows/samples/UploadQueue';
-import { formatSoundLength } from '../../backups/detail/describeSound';
 
 const STATE_LABELS: Record<ItemStatus['state'], string> = {
   preparing: 'being read',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Dropdown } from '../../../components/Dropdown';
 import { spokenName } from '../../../components/spokenName';
+import type { EditorTarget } from '../../../hooks/useEditorTarget';
 import { useProjectSounds } from '../../../hooks/useProject';
 import {
   getPadSoundName,
@@ -10,7 +11,6 @@ import {
   padName,
 } from '../../../music/pads';
 import type { PadNumber } from '../../../types/ids';
-import type { EditorTarget } from './useEditorTarget';
 
 interface Props {
   target: EditorTarget;

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { EditorTarget } from '../../../hooks/useEditorTarget';
 import { useLayout } from '../../../hooks/useLayout';
 import { useProjectRecord } from '../../../hooks/useProject';
 import { scenesOf } from '../../../music/blankProject';
+import { formatProjectTitle } from '../../../text/projectTitle';
 import { SPACE } from '../../../theme';
 import { Screen } from '../../navigation/Screen';
-import { formatProjectTitle } from '../projects/describeProject';
 import { STAGED_BAR_JOB_KINDS, StagedBar } from '../staging/StagedBar';
 import { ActiveTab } from './frame/ActiveTab';
 import { EditorPickers } from './frame/EditorPickers';
@@ -14,7 +15,6 @@ import { HeaderActions } from './frame/HeaderActions';
 import { PatternBar } from './frame/PatternBar';
 import { SceneList } from './frame/SceneList';
 import { useEditorShortcuts } from './frame/useEditorShortcuts';
-import type { EditorTarget } from './useEditorTarget';
 
 interface Props {
   target: EditorTarget;

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
+import { useEditorTarget } from '../../../hooks/useEditorTarget';
 import { useDraft } from '../../../hooks/useProject';
 import { useAppSelector } from '../../../hooks/useStore';
 import { Screen } from '../../navigation/Screen';
 import { ProjectPlaceholder } from '../projects/ProjectPlaceholder';
 import { STAGED_BAR_JOB_KINDS, StagedBar } from '../staging/StagedBar';
 import { SceneEditor } from './SceneEditor';
-import { useEditorTarget } from './useEditorTarget';
 
 export function SceneScreen(): ReactElement {
   const navigation = useNavigation();

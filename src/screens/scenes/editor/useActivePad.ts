@@ -1,7 +1,7 @@
+import type { EditorTarget } from '../../../hooks/useEditorTarget';
 import { useAppSelector } from '../../../hooks/useStore';
 import { indexPattern } from '../../../music/notes/patternIndex';
 import type { PadNumber } from '../../../types/ids';
-import type { EditorTarget } from './useEditorTarget';
 
 /** The selected pad. Until there is one: the pad with the most notes, or else the first with a sound. */
 export function useActivePad({

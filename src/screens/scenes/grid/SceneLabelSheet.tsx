@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { useArrowFocus } from '../../../components/keyboard';
+import { NameSheet } from '../../../components/NameSheet';
 import { Section } from '../../../components/Section';
 import { Touchable } from '../../../components/Touchable';
 import { useStage } from '../../../hooks/useStage';
@@ -15,7 +16,6 @@ import {
   useTheme,
 } from '../../../theme';
 import type { SceneNumber } from '../../../types/ids';
-import { NameSheet } from '../projects/NameSheet';
 
 interface Props {
   sceneNumber: SceneNumber;

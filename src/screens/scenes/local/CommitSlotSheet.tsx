@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ConnectPrompt } from '../../../components/ConnectPrompt';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { useConnection } from '../../../hooks/useConnection';
@@ -10,7 +11,6 @@ import { loadStoredProjects } from '../../../state/projects/catalog';
 import { choiceOfHome } from '../../../state/projects/slice';
 import { idOfHome, type ProjectHome } from '../../../storage/ProjectStore';
 import { SPACE } from '../../../theme';
-import { ConnectPrompt } from '../../backups/ConnectPrompt';
 import { ProjectTile } from '../projects/ProjectTile';
 
 interface Props {

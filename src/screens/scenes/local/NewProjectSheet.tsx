@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { MAX_NAME_LENGTH } from '../../../components/NameSheet';
 import { Section } from '../../../components/Section';
 import { FormSheet } from '../../../components/FormSheet';
 import { Text } from '../../../components/Text';
@@ -21,7 +22,6 @@ import { startNewProject } from '../../../state/localProjects/thunks';
 import { SPACE } from '../../../theme';
 import { toFailure, type Failure } from '../../../types/errors';
 import { MODELS, type Model } from '../../../types/ids';
-import { MAX_NAME_LENGTH } from '../projects/NameSheet';
 
 function NewProjectForm(): ReactElement {
   const dispatch = useAppDispatch();

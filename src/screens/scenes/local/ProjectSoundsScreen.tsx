@@ -33,10 +33,10 @@ import {
   slotsUsed,
 } from '../../../music/pads';
 import type { Project } from '../../../music/project';
+import { formatSoundLength } from '../../../music/sound';
 import { editorMoved } from '../../../state/editor';
 import { SPACE } from '../../../theme';
 import { GROUPS, type PadId } from '../../../types/ids';
-import { formatSoundLength } from '../../backups/detail/describeSound';
 import { Screen } from '../../navigation/Screen';
 import type { ScenesRoutes } from '../routes';
 import { STAGED_BAR_JOB_KINDS, StagedBar } from '../staging/StagedBar';

@@ -10,10 +10,11 @@ import { Sheet } from '../../../components/Sheet';
 import { spokenName } from '../../../components/spokenName';
 import { useDraft, useProjectRecord } from '../../../hooks/useProject';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { formatTempoAndKey } from '../../../music/scales';
 import { newProjectRequested } from '../../../state/localProjects/slice';
 import { chooseProject } from '../../../state/projects/reading';
 import type { ProjectChoice } from '../../../state/projects/slice';
-import { formatProjectTitle, formatTempoAndKey } from './describeProject';
+import { formatProjectTitle } from '../../../text/projectTitle';
 import { ProjectList } from './ProjectList';
 
 interface Props {

@@ -10,6 +10,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu, type MenuAction } from '../../../components/ActionMenu';
 import { IconButton } from '../../../components/IconButton';
+import { NameSheet } from '../../../components/NameSheet';
+import { usePlaybackGuard } from '../../../components/usePlaybackGuard';
 import { useConnection } from '../../../hooks/useConnection';
 import { useProjectRecord } from '../../../hooks/useProject';
 import { useAppDispatch } from '../../../hooks/useStore';
@@ -21,9 +23,7 @@ import {
 import { renameProject } from '../../../state/projects/catalog';
 import { fetchProjectSounds } from '../../../state/projects/offlineSounds';
 import { refresh } from '../../../state/projects/reading';
-import { usePlaybackGuard } from '../staging/usePlaybackGuard';
-import { formatProjectTitle } from './describeProject';
-import { NameSheet } from './NameSheet';
+import { formatProjectTitle } from '../../../text/projectTitle';
 
 /** The button and menu for actions on the chosen project as a whole. */
 export function ProjectMenu(): ReactElement | null {

@@ -10,9 +10,9 @@ import { useConnection } from '../../../hooks/useConnection';
 import { useProjectRecord } from '../../../hooks/useProject';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { chooseProject } from '../../../state/projects/reading';
+import { formatProjectTitle } from '../../../text/projectTitle';
 import { useTheme } from '../../../theme';
 import { useFirstRunActions } from '../../navigation/useFirstRunActions';
-import { formatProjectTitle } from './describeProject';
 
 interface Props {
   /** One sentence that says what the screen is for. */

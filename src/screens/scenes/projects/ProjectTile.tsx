@@ -8,11 +8,11 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { scenesOf } from '../../../music/blankProject';
 import { findBusiestScene } from '../../../music/findBusiestScene';
 import type { ProjectChoice } from '../../../state/projects/slice';
+import { formatProjectTitle } from '../../../text/projectTitle';
 import { count } from '../../../text/quantities';
 import { makeStyles, SPACE, type Tone } from '../../../theme';
 import type { ProjectView } from '../../../workflows/projects/Drafts';
 import { MAX_FONT_SCALE } from '../grid/SceneBadge';
-import { formatProjectTitle } from './describeProject';
 
 interface Props {
   choice: ProjectChoice;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { usePlaybackGuard } from '../../../components/usePlaybackGuard';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { commitProject } from '../../../state/projects/committing';
 import type { ProjectHome } from '../../../storage/ProjectStore';
 import { CommitTrigger } from './CommitTrigger';
-import { usePlaybackGuard } from './usePlaybackGuard';
 
 interface Props {
   home: ProjectHome;

@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { RestartNotice } from '../../../components/RestartNotice';
+import { usePlaybackGuard } from '../../../components/usePlaybackGuard';
 import { useConnection } from '../../../hooks/useConnection';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAppDispatch } from '../../../hooks/useStore';
@@ -15,7 +16,6 @@ import type { ProjectHome } from '../../../storage/ProjectStore';
 import { count } from '../../../text/quantities';
 import { SPACE } from '../../../theme';
 import type { ErrorCode, Failure } from '../../../types/errors';
-import { usePlaybackGuard } from './usePlaybackGuard';
 
 interface Props {
   home: ProjectHome;

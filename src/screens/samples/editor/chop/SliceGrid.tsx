@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../../components/Card';
+import { Grid } from '../../../../components/Grid';
 import { Text } from '../../../../components/Text';
 import { Waveform } from '../../../../components/Waveform';
 import { listPadsInNoteOrder } from '../../../../music/chop/slicePads';
@@ -11,7 +12,6 @@ import {
   type PeakLevels,
 } from '../../../../music/peakLevels';
 import { SPACE } from '../../../../theme';
-import { Grid } from '../../../bounce/Grid';
 import { formatFrames } from '../editorText';
 import type { SampleEditor } from '../useSampleEditor';
 

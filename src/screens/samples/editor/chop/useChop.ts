@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { WaveformHandle } from '../../../../components/waveform/WaveformHandle';
+import { useAsyncValue } from '../../../../hooks/useAsyncValue';
 import { useWorkflows } from '../../../../hooks/useWorkflows';
 import {
   getMarkerLimits,
@@ -17,7 +18,6 @@ import type { Failure } from '../../../../types/errors';
 import type { Frames } from '../../../../types/units';
 import type { WorkOptions } from '../../../../types/work';
 import { getHandleDefaults } from '../rangeHandles';
-import { useAsyncValue } from '../useAsyncValue';
 import type { SampleEditor } from '../useSampleEditor';
 
 export interface Chop {

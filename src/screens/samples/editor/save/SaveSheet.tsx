@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../../components/Button';
 import { ButtonRow } from '../../../../components/ButtonRow';
+import { ConnectPrompt } from '../../../../components/ConnectPrompt';
 import { JobProgress } from '../../../../components/JobProgress';
 import { Notice } from '../../../../components/Notice';
 import { RestartNotice } from '../../../../components/RestartNotice';
@@ -10,14 +11,13 @@ import { Sheet } from '../../../../components/Sheet';
 import { Switch } from '../../../../components/Switch';
 import { Text } from '../../../../components/Text';
 import { TextField } from '../../../../components/TextField';
+import { UnfinishedRestoreNotice } from '../../../../components/UnfinishedRestoreNotice';
 import { useConnection } from '../../../../hooks/useConnection';
 import { useJobs } from '../../../../hooks/useJobs';
 import { MAX_SOUND_NAME } from '../../../../music/limits';
 import { getPcmSize } from '../../../../music/processing/operations';
 import { sanitizeSoundName } from '../../../../music/soundLimits';
 import { count, formatSize, listed } from '../../../../text/quantities';
-import { ConnectPrompt } from '../../../backups/ConnectPrompt';
-import { UnfinishedRestoreNotice } from '../../../backups/restore/UnfinishedRestoreNotice';
 import { DestinationOptions } from './DestinationOptions';
 import { getDestinationText } from './destinationText';
 import {

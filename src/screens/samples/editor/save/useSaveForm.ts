@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useConnection } from '../../../../hooks/useConnection';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { useSubmission } from '../../../../hooks/useSubmission';
 import { getMemoryShortfall } from '../../../../music/memory';
 import { getPcmSize } from '../../../../music/processing/operations';
 import type { EditableSound } from '../../../../music/sampleEdit/SampleEdit';
@@ -17,7 +18,6 @@ import {
 import { selectLibraryProjects } from '../../../../state/samples/library';
 import { formatSize } from '../../../../text/quantities';
 import type { Failure } from '../../../../types/errors';
-import { useSubmission } from '../../../pads/useSubmission';
 import {
   createSaveForm,
   hasZones,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useSubmission } from '../../../../hooks/useSubmission';
 import { useWorkflows } from '../../../../hooks/useWorkflows';
 import {
   STEM_NAMES,
@@ -13,7 +14,6 @@ import {
   type Extraction,
   type Stem,
 } from '../../../../workflows/sampleEditor/stems';
-import { useSubmission } from '../../../pads/useSubmission';
 import type { SampleEditor } from '../useSampleEditor';
 
 const STEMS_JOB = 'extractStems';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { WaveformHandle } from '../../../../components/waveform/WaveformHandle';
+import { useSubmission } from '../../../../hooks/useSubmission';
 import { useWorkflows } from '../../../../hooks/useWorkflows';
 import { shiftRange, type FrameRange } from '../../../../music/frameRange';
 import { readLoop } from '../../../../music/multiSample/regions';
@@ -21,7 +22,6 @@ import {
   decodeFile,
   decodeStoredSound,
 } from '../../../../workflows/sampleEditor/loadSource';
-import { useSubmission } from '../../../pads/useSubmission';
 import { createRangeHandles } from '../rangeHandles';
 import type { SampleEditor } from '../useSampleEditor';
 

@@ -6,6 +6,7 @@ import {
 } from '../../../../components/timeline/shapes';
 import { TileLayer } from '../../../../components/timeline/TileLayer';
 import type { Viewport } from '../../../../components/timeline/useAxis';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { getLane } from '../../../../music/automation/lane';
 import {
   applyLaneEdit,
@@ -14,7 +15,6 @@ import {
 import { patternAt } from '../../../../music/patterns';
 import { useTheme } from '../../../../theme';
 import { Readout } from '../tools/Readout';
-import type { EditorTarget } from '../useEditorTarget';
 import { getLaneBand, paintCurve } from './paintLane';
 import type { LaneEditor } from './useLaneEditor';
 

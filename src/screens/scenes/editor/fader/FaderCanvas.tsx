@@ -21,6 +21,7 @@ import {
   type Viewport,
 } from '../../../../components/timeline/useAxis';
 import { useViewportShortcuts } from '../../../../components/timeline/useViewportShortcuts';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useEditorTools } from '../../../../hooks/useEditorTools';
 import {
   convertToFaderLevel,
@@ -32,7 +33,6 @@ import { count } from '../../../../text/quantities';
 import { SPACE, TYPE, useTheme } from '../../../../theme';
 import { EmptyHint } from '../tools/EmptyHint';
 import { usePatternRuler } from '../tools/usePatternRuler';
-import type { EditorTarget } from '../useEditorTarget';
 import { CurveLayer } from './CurveLayer';
 import { startDraw } from './gestures/draw';
 import { startErase } from './gestures/erase';

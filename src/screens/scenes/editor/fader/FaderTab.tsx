@@ -13,6 +13,10 @@ import { Sheet } from '../../../../components/Sheet';
 import { TimelineFrame } from '../../../../components/timeline/TimelineFrame';
 import type { Viewport } from '../../../../components/timeline/useAxis';
 import { ZoomButtons } from '../../../../components/timeline/ZoomButtons';
+import {
+  useEditorTarget,
+  type EditorTarget,
+} from '../../../../hooks/useEditorTarget';
 import { useEditorTools } from '../../../../hooks/useEditorTools';
 import { useLayout } from '../../../../hooks/useLayout';
 import { FADER_DESCRIPTIONS, FADER_PARAMETERS } from '../../../../music/faders';
@@ -23,7 +27,6 @@ import { EditorColumns } from '../EditorColumns';
 import { SnapDropdown } from '../tools/SnapDropdown';
 import { Toolbar } from '../tools/Toolbar';
 import { ToolPicker, type ToolOption } from '../tools/ToolPicker';
-import { useEditorTarget, type EditorTarget } from '../useEditorTarget';
 import { FaderCanvas } from './FaderCanvas';
 import { LaneInspector } from './LaneInspector';
 import { useLaneEditor } from './useLaneEditor';

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { Interval } from '../../../../components/timeline/axis';
 import { OverlayStore } from '../../../../components/timeline/overlayStore';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useEditorTools } from '../../../../hooks/useEditorTools';
 import { useStage } from '../../../../hooks/useStage';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
@@ -18,7 +19,6 @@ import {
 import type { FaderParameter, TimeSignature } from '../../../../music/project';
 import { editorMoved } from '../../../../state/editor';
 import type { Ticks } from '../../../../types/units';
-import type { EditorTarget } from '../useEditorTarget';
 
 /** What a gesture in progress draws over the lane. */
 interface LaneOverlay {

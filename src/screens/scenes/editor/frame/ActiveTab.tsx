@@ -1,12 +1,12 @@
 import Grid2x2Plus from 'lucide-react-native/icons/grid-2x2-plus';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../../components/EmptyState';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useStage } from '../../../../hooks/useStage';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { planAddPattern } from '../../../../music/arrange/sceneSettingEdits';
 import { NO_PATTERN } from '../../../../music/patterns';
 import { EDITOR_TABS } from '../editorTabs';
-import type { EditorTarget } from '../useEditorTarget';
 
 interface Props {
   target: EditorTarget;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Sheet } from '../../../../components/Sheet';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useStage } from '../../../../hooks/useStage';
 import { planChoosePattern } from '../../../../music/arrange/sceneSettingEdits';
 import type { PatternId } from '../../../../types/ids';
-import type { EditorTarget } from '../useEditorTarget';
 import { PatternList } from './PatternList';
 
 interface Props {

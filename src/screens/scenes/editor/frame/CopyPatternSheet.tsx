@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { GroupPicker } from '../../../../components/GroupPicker';
 import { Sheet } from '../../../../components/Sheet';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useStageWithToast } from '../../../../hooks/useStage';
 import { planCopyPattern } from '../../../../music/edits/patternEdits';
 import type { PatternId } from '../../../../types/ids';
-import type { EditorTarget } from '../useEditorTarget';
 import { PatternList } from './PatternList';
 
 interface Props {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Dropdown } from '../../../../components/Dropdown';
 import { GroupPicker } from '../../../../components/GroupPicker';
 import { Segmented } from '../../../../components/Segmented';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { byGroup } from '../../../../music/groups';
@@ -10,7 +11,6 @@ import { editorMoved } from '../../../../state/editor';
 import { SPACE } from '../../../../theme';
 import { GROUPS, type Group } from '../../../../types/ids';
 import { EDITOR_TABS } from '../editorTabs';
-import type { EditorTarget } from '../useEditorTarget';
 
 interface Props {
   target: EditorTarget;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { MidiSourceSheet } from '../../../midi/MidiSourceSheet';
 import { BarsSheet } from '../../bars/BarsSheet';
-import type { EditorTarget } from '../useEditorTarget';
 import { ChoosePatternSheet } from './ChoosePatternSheet';
 import { CopyPatternSheet } from './CopyPatternSheet';
 import { EditorMenu } from './EditorMenu';

@@ -10,8 +10,8 @@ import { MAX_PATTERNS, numbersUpTo } from '../../../../music/limits';
 import { isNote, patternId, scenesUsing } from '../../../../music/patterns';
 import type { Project } from '../../../../music/project';
 import { count } from '../../../../text/quantities';
+import { formatSceneNumbers } from '../../../../text/sceneNumbers';
 import type { Group, PatternId } from '../../../../types/ids';
-import { formatSceneNumbers } from './describeSharing';
 
 interface Props {
   project: Project;

@@ -8,6 +8,7 @@ import { Sheet } from '../../../../components/Sheet';
 import { Stepper } from '../../../../components/Stepper';
 import { Text } from '../../../../components/Text';
 import { TextField } from '../../../../components/TextField';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useStage } from '../../../../hooks/useStage';
 import {
   parseTempo,
@@ -17,7 +18,6 @@ import {
 import { MAX_TEMPO, MIN_TEMPO } from '../../../../music/limits';
 import { formatTempo } from '../../../../text/quantities';
 import { SPACE } from '../../../../theme';
-import type { EditorTarget } from '../useEditorTarget';
 
 interface Props {
   target: EditorTarget;

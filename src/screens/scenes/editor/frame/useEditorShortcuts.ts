@@ -1,9 +1,9 @@
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useShortcuts } from '../../../../hooks/useShortcuts';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { editorMoved } from '../../../../state/editor';
 import { GROUPS } from '../../../../types/ids';
 import { EDITOR_TABS } from '../editorTabs';
-import type { EditorTarget } from '../useEditorTarget';
 import type { EditorSheet } from './EditorSheets';
 import { useSceneCommands } from './useSceneCommands';
 

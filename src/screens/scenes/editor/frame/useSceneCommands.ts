@@ -1,3 +1,4 @@
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useStage, useStageWithToast } from '../../../../hooks/useStage';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { planMakeUnique } from '../../../../music/arrange/makeUnique';
@@ -5,7 +6,6 @@ import { scenesOf } from '../../../../music/blankProject';
 import { planClearPattern } from '../../../../music/edits/patternEdits';
 import { clamp } from '../../../../music/limits';
 import { editorMoved } from '../../../../state/editor';
-import type { EditorTarget } from '../useEditorTarget';
 
 interface SceneCommands {
   hasPreviousScene: boolean;

@@ -4,6 +4,10 @@ import { Segmented } from '../../../../components/Segmented';
 import { Text } from '../../../../components/Text';
 import type { Viewport } from '../../../../components/timeline/useAxis';
 import { ZoomButtons } from '../../../../components/timeline/ZoomButtons';
+import {
+  useEditorTarget,
+  type EditorTarget,
+} from '../../../../hooks/useEditorTarget';
 import { useLayout } from '../../../../hooks/useLayout';
 import { usePlayhead } from '../../../../hooks/usePlayhead';
 import { useProjectSounds } from '../../../../hooks/useProject';
@@ -16,7 +20,6 @@ import type { OverviewLocation } from '../../overview/overviewRows';
 import { PassageOverview } from '../../overview/PassageOverview';
 import { EditorColumns } from '../EditorColumns';
 import { usePlayFromTick } from '../tools/usePlayFromTick';
-import { useEditorTarget, type EditorTarget } from '../useEditorTarget';
 import { getEffectName } from '../../../../music/effects';
 import { MixSummary } from './MixSummary';
 

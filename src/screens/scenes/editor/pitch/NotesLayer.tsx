@@ -6,12 +6,12 @@ import {
 import { TileLayer } from '../../../../components/timeline/TileLayer';
 import { paintTimeGrid } from '../../../../components/timeline/timeGrid';
 import type { Viewport } from '../../../../components/timeline/useAxis';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useEditorTools } from '../../../../hooks/useEditorTools';
 import { diffEvents } from '../../../../music/edits/diffEvents';
 import { isNote } from '../../../../music/patterns';
 import type { Timeline } from '../../../../music/timeline';
 import { useTheme } from '../../../../theme';
-import type { EditorTarget } from '../useEditorTarget';
 import { buildRollNotesPath, paintNotes, paintScaleGuide } from './paintRoll';
 import type { RollEditor } from './RollEditor';
 

@@ -9,13 +9,16 @@ import type { Position } from '../../../../components/timeline/pressTracker';
 import { TimelineFrame } from '../../../../components/timeline/TimelineFrame';
 import type { Viewport } from '../../../../components/timeline/useAxis';
 import { ZoomButtons } from '../../../../components/timeline/ZoomButtons';
+import {
+  useEditorTarget,
+  type EditorTarget,
+} from '../../../../hooks/useEditorTarget';
 import { useEditorTools } from '../../../../hooks/useEditorTools';
 import { useLayout } from '../../../../hooks/useLayout';
 import type { PitchTool } from '../../../../state/editorTools';
 import { EditorColumns } from '../EditorColumns';
 import { Toolbar } from '../tools/Toolbar';
 import { ToolPicker, type ToolOption } from '../tools/ToolPicker';
-import { useEditorTarget, type EditorTarget } from '../useEditorTarget';
 import { NoteActions } from './NoteActions';
 import { NoteInspector } from './NoteInspector';
 import { PianoRoll } from './PianoRoll';

@@ -5,9 +5,13 @@ import { Dropdown } from '../../../../components/Dropdown';
 import { RowGroup } from '../../../../components/RowGroup';
 import { Sheet } from '../../../../components/Sheet';
 import { Switch } from '../../../../components/Switch';
+import {
+  KEY_OPTIONS,
+  SCALE_OPTIONS,
+} from '../../../../components/tonalityOptions';
 import { useEditorTools } from '../../../../hooks/useEditorTools';
 import { useShortcuts } from '../../../../hooks/useShortcuts';
-import { KEY_NAMES, SCALES, type Tonality } from '../../../../music/scales';
+import type { Tonality } from '../../../../music/scales';
 import { SPACE } from '../../../../theme';
 
 interface Props {
@@ -16,12 +20,6 @@ interface Props {
   tonality: Tonality;
   showsVelocity: boolean;
 }
-
-export const KEY_OPTIONS = KEY_NAMES.map((label, value) => ({ label, value }));
-export const SCALE_OPTIONS = SCALES.map(({ name }, value) => ({
-  label: name,
-  value,
-}));
 
 export function ScaleSheet({
   tonality,

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { OverlayStore } from '../../../../components/timeline/overlayStore';
 import { useAuditionNote } from '../../../../hooks/useAuditionNote';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useEditorTools } from '../../../../hooks/useEditorTools';
 import { useStage } from '../../../../hooks/useStage';
 import { useAppDispatch } from '../../../../hooks/useStore';
@@ -23,7 +24,6 @@ import { CHROMATIC, listScalePitches } from '../../../../music/scales';
 import { editorMoved } from '../../../../state/editor';
 import { Listeners } from '../../../../types/Listeners';
 import { useActivePad } from '../useActivePad';
-import type { EditorTarget } from '../useEditorTarget';
 import type { Cell, RollEditor, RollOverlay } from './RollEditor';
 
 const DEFAULT_VELOCITY = 100;

@@ -1,5 +1,6 @@
 import type { DerivedValue } from 'react-native-reanimated';
 import type { OverlayStore } from '../../../../components/timeline/overlayStore';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import type { StepPage } from '../../../../music/steps/stepGrid';
 import type {
   StepAddress,
@@ -9,7 +10,6 @@ import type {
 import type { StepField } from '../../../../music/steps/stepValues';
 import type { Stroke } from '../../../../music/steps/stroke';
 import type { PadNumber } from '../../../../types/ids';
-import type { EditorTarget } from '../useEditorTarget';
 
 export type StepTool = 'draw' | 'select';
 

@@ -3,10 +3,13 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../../../components/Card';
 import { Section } from '../../../../components/Section';
 import { Sheet } from '../../../../components/Sheet';
+import {
+  useEditorTarget,
+  type EditorTarget,
+} from '../../../../hooks/useEditorTarget';
 import { useLayout } from '../../../../hooks/useLayout';
 import { PAD_NUMBERS, padName } from '../../../../music/pads';
 import { EditorColumns } from '../EditorColumns';
-import { useEditorTarget, type EditorTarget } from '../useEditorTarget';
 import { CompactSteps } from './CompactSteps';
 import { PadRows } from './PadRows';
 import { PagePicker } from './PagePicker';

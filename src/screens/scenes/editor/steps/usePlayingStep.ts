@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { usePlayhead } from '../../../../hooks/usePlayhead';
 import { TICKS_PER_STEP, ticksPerBar } from '../../../../music/time';
 import type { Passage } from '../../../../music/timeline';
-import type { EditorTarget } from '../useEditorTarget';
 
 /** The index of the pattern's step that is playing, or -1 while the scene is not playing. */
 export function usePlayingStep({

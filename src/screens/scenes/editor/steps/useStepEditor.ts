@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { OverlayStore } from '../../../../components/timeline/overlayStore';
 import { useAuditionNote } from '../../../../hooks/useAuditionNote';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useStage } from '../../../../hooks/useStage';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { useHost } from '../../../../hooks/useWorkflows';
@@ -27,7 +28,6 @@ import { TICKS_PER_STEP } from '../../../../music/time';
 import { editorMoved } from '../../../../state/editor';
 import type { PadNumber } from '../../../../types/ids';
 import { useActivePad } from '../useActivePad';
-import type { EditorTarget } from '../useEditorTarget';
 import type { StepEditor, StepOverlay, StepTool } from './StepEditor';
 import { usePlayingStep } from './usePlayingStep';
 

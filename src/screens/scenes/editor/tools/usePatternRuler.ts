@@ -3,6 +3,7 @@ import type { PlayheadValue } from '../../../../components/timeline/Playhead';
 import { MAX_TICK_SCALE } from '../../../../components/timeline/timeGrid';
 import { useAxis, type Axis } from '../../../../components/timeline/useAxis';
 import { usePlayheadPaging } from '../../../../components/timeline/usePlayheadPaging';
+import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { usePlayhead } from '../../../../hooks/usePlayhead';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { getEndTick } from '../../../../music/notes/editScope';
@@ -12,7 +13,6 @@ import {
   type Timeline,
 } from '../../../../music/timeline';
 import type { Ticks } from '../../../../types/units';
-import type { EditorTarget } from '../useEditorTarget';
 import { usePlayFromTick } from './usePlayFromTick';
 
 interface PatternRuler {

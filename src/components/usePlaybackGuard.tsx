@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { useWorkflows } from '../../../hooks/useWorkflows';
+import { useWorkflows } from '../hooks/useWorkflows';
+import { ConfirmDialog } from './ConfirmDialog';
 
 interface PlaybackGuard {
   /** Runs the action, after a confirmation if the unit is known to be playing. */

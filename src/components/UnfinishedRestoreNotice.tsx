@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { Notice } from '../../../components/Notice';
-import { useConnection } from '../../../hooks/useConnection';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { getJournalWording } from '../../../music/restore/journalWording';
+import { useConnection } from '../hooks/useConnection';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { getJournalWording } from '../music/restore/journalWording';
 import {
   selectIsRestoring,
   selectUnfinishedRestore,
   selectUnverifiedProject,
-} from '../../../state/restore/slice';
-import { dismissRestore, resumeRestore } from '../../../state/restore/thunks';
-import type { RestoreDirection } from '../../../storage/RestoreStore';
-import { capitalize } from '../../../text/sentences';
+} from '../state/restore/slice';
+import { dismissRestore, resumeRestore } from '../state/restore/thunks';
+import type { RestoreDirection } from '../storage/RestoreStore';
+import { capitalize } from '../text/sentences';
+import { Notice } from './Notice';
 
 interface Props {
   /** Called when the user starts a resume or an undo. */

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import type { Action } from '../../../components/Button';
-import { Dropdown } from '../../../components/Dropdown';
-import { LevelMeter } from '../../../components/LevelMeter';
-import { Notice } from '../../../components/Notice';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { Section } from '../../../components/Section';
-import { Text } from '../../../components/Text';
-import { useInputLevels } from '../../../hooks/useAudioInput';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { useWorkflows } from '../../../hooks/useWorkflows';
-import { setAudioInput } from '../../../state/settings';
-import type { InputStatus } from '../../../workflows/recording/InputMonitor';
-import { MicrophoneNotice } from '../../samples/recordings/MicrophoneNotice';
+import { useInputLevels } from '../hooks/useAudioInput';
+import { useAppDispatch } from '../hooks/useStore';
+import { useWorkflows } from '../hooks/useWorkflows';
+import { setAudioInput } from '../state/settings';
+import type { InputStatus } from '../workflows/recording/InputMonitor';
+import type { Action } from './Button';
+import { Dropdown } from './Dropdown';
+import { LevelMeter } from './LevelMeter';
+import { MicrophoneNotice } from './MicrophoneNotice';
+import { Notice } from './Notice';
+import { ProgressBar } from './ProgressBar';
+import { Section } from './Section';
+import { Text } from './Text';
 
 interface Props {
   input: InputStatus;

@@ -1,9 +1,9 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { Notice } from '../../components/Notice';
-import { useAppDispatch } from '../../hooks/useStore';
-import { useWorkflows } from '../../hooks/useWorkflows';
-import { restorePads } from '../../state/bounce/thunks';
-import { count } from '../../text/quantities';
+import { useAppDispatch } from '../hooks/useStore';
+import { useWorkflows } from '../hooks/useWorkflows';
+import { restorePads } from '../state/bounce/thunks';
+import { count } from '../text/quantities';
+import { Notice } from './Notice';
 
 /** Shown while temporary pad values cannot be restored without the user's confirmation. */
 export function MutedPadsNotice(): ReactElement | null {

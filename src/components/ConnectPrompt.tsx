@@ -1,8 +1,8 @@
 import Usb from 'lucide-react-native/icons/usb';
 import type { ReactElement } from 'react';
-import type { Action } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { useConnection } from '../../hooks/useConnection';
+import { useConnection } from '../hooks/useConnection';
+import type { Action } from './Button';
+import { EmptyState } from './EmptyState';
 
 interface Props {
   message: string;

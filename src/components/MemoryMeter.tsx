@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Meter } from '../../components/Meter';
-import { Text } from '../../components/Text';
-import type { UnitInfo } from '../../services/DeviceLink';
-import { formatSize } from '../../text/quantities';
-import { SPACE } from '../../theme';
+import type { UnitInfo } from '../services/DeviceLink';
+import { formatSize } from '../text/quantities';
+import { SPACE } from '../theme';
+import { Meter } from './Meter';
+import { Text } from './Text';
 
 const ALMOST_FULL_RATIO = 0.95;
 

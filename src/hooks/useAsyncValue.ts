@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { toFailure, type Failure } from '../../../types/errors';
-import type { WorkOptions } from '../../../types/work';
+import { toFailure, type Failure } from '../types/errors';
+import type { WorkOptions } from '../types/work';
 
 type Compute<Value> = (options: WorkOptions) => Promise<Value>;
 

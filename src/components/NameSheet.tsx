@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FormSheet } from '../../../components/FormSheet';
-import { TextField } from '../../../components/TextField';
+import { FormSheet } from './FormSheet';
+import { TextField } from './TextField';
 
 interface Props {
   title: string;
@@ -14,7 +14,7 @@ interface Props {
 
 export const MAX_NAME_LENGTH = 40;
 
-/** Edits the name of a project or a scene. Mount it only while it is open. */
+/** Edits a name. Mount it only while it is open. */
 export function NameSheet({
   title,
   initialName,

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { useAppDispatch } from '../../hooks/useStore';
-import { showFailure } from '../../state/toast';
-import { hasCode, toFailure, type Failure } from '../../types/errors';
+import { showFailure } from '../state/toast';
+import { hasCode, toFailure, type Failure } from '../types/errors';
+import { useAppDispatch } from './useStore';
 
 export interface Submission {
   isBusy: boolean;

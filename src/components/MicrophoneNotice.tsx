@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { Action } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { useWorkflows } from '../../../hooks/useWorkflows';
+import { useWorkflows } from '../hooks/useWorkflows';
+import type { Action } from './Button';
+import { Notice } from './Notice';
 
 interface Props {
   onRetry: () => void;

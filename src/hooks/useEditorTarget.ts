@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useDraft } from '../../../hooks/useProject';
-import { useAppSelector } from '../../../hooks/useStore';
-import { scenesOf } from '../../../music/blankProject';
-import type { Draft } from '../../../music/edits/draft';
-import { patternAt, patternId } from '../../../music/patterns';
-import type { Pattern, Scene } from '../../../music/project';
-import type { Group, PatternId, SceneNumber } from '../../../types/ids';
+import { scenesOf } from '../music/blankProject';
+import type { Draft } from '../music/edits/draft';
+import { patternAt, patternId } from '../music/patterns';
+import type { Pattern, Scene } from '../music/project';
+import type { Group, PatternId, SceneNumber } from '../types/ids';
+import { useDraft } from './useProject';
+import { useAppSelector } from './useStore';
 
 /** The editor slice's position, resolved against the staged project. */
 export interface EditorTarget {
