@@ -27,11 +27,14 @@ test('the Device screen starts a backup and then shows its age', async () => {
   expect(screen.getByText(/^Last backup .* ago$/)).toBeOnTheScreen();
 });
 
-test('the Back up sheet says that an unknown model cannot be backed up', async () => {
+test('the Back up sheet saves an unknown model to a file', async () => {
   const app = await TestApp.connected({ sku: UNKNOWN_SKU });
   await renderApp(app);
-  await pressButton(app, 'Back up everything, Not available for this model');
-  expect(screen.getByText(/cannot back up this model/)).toBeOnTheScreen();
+  await pressButton(app, 'Back up everything, To a file');
+  await pressButton(app, 'Back up to a file');
+  expect(app.context.services.documents.shared).toMatchObject([
+    { name: 'EP-999 backup.pak' },
+  ]);
 });
 
 test('the restore sheet shows the plan, then runs it', async () => {

@@ -6,6 +6,7 @@ import {
   type Target,
 } from '../../music/models';
 import { type Model, MODELS } from '../../types/ids';
+import type { IsoTime } from '../../types/units';
 import { parseJsonObject } from '../jsonObject';
 import { readArchive } from '../project/archive';
 import {
@@ -69,22 +70,42 @@ export function readMeta(bytes: Uint8Array): BackupOrigin | null {
   };
 }
 
+interface UnitMeta {
+  kind: BackupOrigin['kind'];
+  product: string;
+  sku: string;
+  baseSku: string;
+  firmware: string;
+  madeAt: IsoTime;
+}
+
 /** Key for key as the official tool writes it. */
-export function encodeMeta(origin: BackupOrigin, now: Date): Uint8Array {
-  const [defaultSku] = MODEL_SKUS[origin.model];
+export function encodeUnitMeta(unit: UnitMeta): Uint8Array {
   const meta = {
     info: INFO,
     pak_version: 1,
-    pak_type: origin.kind === 'project' ? 'project' : 'user',
+    pak_type: unit.kind === 'project' ? 'project' : 'user',
     pak_release: '1.2.0',
-    device_name: MODEL_NAMES[origin.model],
-    device_sku: origin.sku ?? defaultSku,
-    device_version: getOriginTarget(origin).firmware,
-    generated_at: origin.madeAt ?? now.toISOString(),
+    device_name: unit.product,
+    device_sku: unit.sku,
+    device_version: unit.firmware,
+    generated_at: unit.madeAt,
     author: 'computer',
-    base_sku: origin.baseSku ?? defaultSku,
+    base_sku: unit.baseSku,
   };
   return strToU8(JSON.stringify(meta, null, 2));
+}
+
+export function encodeMeta(origin: BackupOrigin, now: Date): Uint8Array {
+  const [defaultSku] = MODEL_SKUS[origin.model];
+  return encodeUnitMeta({
+    kind: origin.kind,
+    product: MODEL_NAMES[origin.model],
+    sku: origin.sku ?? defaultSku,
+    baseSku: origin.baseSku ?? defaultSku,
+    firmware: getOriginTarget(origin).firmware,
+    madeAt: origin.madeAt ?? now.toISOString(),
+  });
 }
 
 function isFromEp40({ bytes }: ProjectFile): boolean {

@@ -20,7 +20,7 @@ function formatStatus(
   isInterrupted: boolean,
 ): string {
   if (unit && !unit.model) {
-    return 'Not available for this model';
+    return 'To a file';
   }
   if (isInterrupted) {
     return 'The last backup is incomplete';

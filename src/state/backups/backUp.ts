@@ -23,8 +23,8 @@ import { selectBackup, selectBackups } from './slice';
 
 export const BACKUP_JOB = 'backUp';
 
-/** Fraction of the progress range before the copy to the keep folder. */
-const TRANSFER_FRACTION = 0.95;
+/** Fraction of the progress range before the backup is written to a file. */
+export const TRANSFER_FRACTION = 0.95;
 
 export function getDefaultBackupName(
   product: string,

@@ -3,25 +3,36 @@ import { SCRATCH_FOLDER } from '../../storage/ContentStore';
 import type { WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
 import { newId } from '../stamps';
-import { writeBackupFile, type BackupFileResult } from './writeBackupFile';
+import {
+  prepareBackupFile,
+  writeArchive,
+  type ArchiveContents,
+  type BackupFileResult,
+} from './writeBackupFile';
 
 // With `application/zip`, some share targets append `.zip` to the name or unpack the file.
 const MIME_TYPE = 'application/octet-stream';
 
-/** Writes `record` as a `.pak` or `.ppak`, and hands it to the share sheet or downloads it. */
+/** Hands the archive to the share sheet, or downloads it. */
+export async function shareArchive(
+  context: Context,
+  contents: ArchiveContents,
+  fileName: string,
+  options: WorkOptions,
+): Promise<void> {
+  const { files, documents } = context.services;
+  const path = `${SCRATCH_FOLDER}/${newId()}`;
+  await writeArchive(context, contents, await files.create(path), options);
+  await documents.share(path, fileName, MIME_TYPE);
+}
+
+/** Shares `record` as a `.pak` or `.ppak`. */
 export async function shareBackupFile(
   context: Context,
   record: BackupRecord,
   options: WorkOptions,
 ): Promise<BackupFileResult> {
-  const { files, documents } = context.services;
-  const path = `${SCRATCH_FOLDER}/${newId()}`;
-  const result = await writeBackupFile(
-    context,
-    record,
-    () => files.create(path),
-    options,
-  );
-  await documents.share(path, result.fileName, MIME_TYPE);
+  const { contents, ...result } = await prepareBackupFile(context, record);
+  await shareArchive(context, contents, result.fileName, options);
   return result;
 }

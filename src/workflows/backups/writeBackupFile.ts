@@ -37,17 +37,19 @@ export interface BackupFileResult {
   unsafeProjects: ProjectNumber[];
 }
 
+export interface ArchiveContents {
+  projectEntries: readonly BackupEntry[];
+  sounds: readonly BackupSound[];
+  metaEntry: BackupEntry;
+}
+
 /** The name marks an incomplete backup, because the official format cannot. */
-function getBackupFileName(
-  record: BackupRecord,
-  unsafeProjects: readonly ProjectNumber[],
+export function formatBackupFileName(
+  { name, kind }: Pick<BackupRecord, 'name' | 'kind'>,
+  isComplete: boolean,
 ): string {
-  const omittedCount =
-    record.absentProjects.length +
-    record.absentSounds.length +
-    unsafeProjects.length;
-  const suffix = omittedCount > 0 ? ' (incomplete)' : '';
-  return `${record.name}${suffix}${BACKUP_EXTENSIONS[record.kind]}`;
+  const suffix = isComplete ? '' : ' (incomplete)';
+  return `${name}${suffix}${BACKUP_EXTENSIONS[kind]}`;
 }
 
 async function readProjectEntries(
@@ -109,13 +111,12 @@ async function deflateSounds(
 
 async function writeEntries(
   context: Context,
-  record: BackupRecord,
-  projectEntries: readonly BackupEntry[],
+  contents: ArchiveContents,
   writer: FileWriter,
   { signal, onProgress }: WorkOptions,
 ): Promise<void> {
-  const now = new Date();
-  const zip = new ZipWriter(now);
+  const { projectEntries, metaEntry } = contents;
+  const zip = new ZipWriter(new Date());
   const appendEntries = async (
     entries: NamedDeflatedEntry[],
   ): Promise<void> => {
@@ -126,7 +127,7 @@ async function writeEntries(
 
   await appendEntries(await deflateEntries(context, projectEntries, signal));
 
-  const sounds = record.sounds.map(sound => ({
+  const sounds = contents.sounds.map(sound => ({
     ...sound,
     size: sound.info.size,
   }));
@@ -149,28 +150,60 @@ async function writeEntries(
     writeBatch,
   );
 
-  const originalMeta = record.meta ? toByteArray(record.meta) : null;
-  const metaEntry = createMetaEntry(record, now, originalMeta);
   await appendEntries(await deflateEntries(context, [metaEntry], signal));
   await writer.append(zip.finish());
 }
 
-/** Writes `record` in the official tool's layout. The file is closed, or aborted on any failure. */
+/** Writes `contents` in the official tool's layout. `writer` is closed, or aborted on any failure. */
+export async function writeArchive(
+  context: Context,
+  contents: ArchiveContents,
+  writer: FileWriter,
+  options: WorkOptions,
+): Promise<void> {
+  try {
+    await writeEntries(context, contents, writer, options);
+    await writer.close();
+  } catch (error) {
+    await writer.abort();
+    throw error;
+  }
+}
+
+/** Reads and checks the projects of `record`. Its sounds are read while they are written. */
+export async function prepareBackupFile(
+  context: Context,
+  record: BackupRecord,
+): Promise<BackupFileResult & { contents: ArchiveContents }> {
+  const { entries, unsafeProjects } = await readProjectEntries(context, record);
+  const omittedCount =
+    record.absentProjects.length +
+    record.absentSounds.length +
+    unsafeProjects.length;
+  const originalMeta = record.meta ? toByteArray(record.meta) : null;
+  return {
+    fileName: formatBackupFileName(record, omittedCount === 0),
+    unsafeProjects,
+    contents: {
+      projectEntries: entries,
+      sounds: record.sounds,
+      metaEntry: createMetaEntry(record, new Date(), originalMeta),
+    },
+  };
+}
+
 export async function writeBackupFile(
   context: Context,
   record: BackupRecord,
   createFile: (fileName: string) => Promise<FileWriter>,
   options: WorkOptions,
 ): Promise<BackupFileResult> {
-  const { entries, unsafeProjects } = await readProjectEntries(context, record);
-  const fileName = getBackupFileName(record, unsafeProjects);
-  const writer = await createFile(fileName);
-  try {
-    await writeEntries(context, record, entries, writer, options);
-    await writer.close();
-    return { fileName, unsafeProjects };
-  } catch (error) {
-    await writer.abort();
-    throw error;
-  }
+  const { contents, ...result } = await prepareBackupFile(context, record);
+  await writeArchive(
+    context,
+    contents,
+    await createFile(result.fileName),
+    options,
+  );
+  return result;
 }

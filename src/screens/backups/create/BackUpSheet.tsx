@@ -1,11 +1,5 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { ConnectPrompt } from '../../../components/ConnectPrompt';
-import { EmptyState } from '../../../components/EmptyState';
-import { JobProgress } from '../../../components/JobProgress';
 import { RestartNotice } from '../../../components/RestartNotice';
 import { Segmented } from '../../../components/Segmented';
 import { Sheet } from '../../../components/Sheet';
@@ -25,8 +19,10 @@ import {
 import { formatEstimate } from '../../../text/estimates';
 import type { BackupScope } from '../../../workflows/backups/readInventory';
 import { UnitProjectPicker } from '../UnitProjectPicker';
+import { BackUpFooter } from './BackUpFooter';
 import { IncompleteBackupNotice } from './IncompleteBackupNotice';
 import { KeepFolderRow } from './KeepFolderRow';
+import { UnknownModelSheet } from './UnknownModelSheet';
 
 const MAX_NAME_LENGTH = 80;
 
@@ -37,11 +33,10 @@ const KIND_OPTIONS = [
 
 interface FormProps {
   unit: UnitInfo;
-  needsRestart: boolean;
   onClose: () => void;
 }
 
-function BackUpForm({ unit, needsRestart, onClose }: FormProps): ReactElement {
+function BackUpForm({ unit, onClose }: FormProps): ReactElement {
   const dispatch = useAppDispatch();
   const job = useJob(BACKUP_JOB);
   const interrupted = useAppSelector(state =>
@@ -67,23 +62,14 @@ function BackUpForm({ unit, needsRestart, onClose }: FormProps): ReactElement {
       dismissible={name === ''}
       onClose={onClose}
       footer={
-        job ? (
-          <JobProgress job={job} />
-        ) : (
-          <ButtonRow>
-            <Button
-              label={
-                kind === 'system'
-                  ? 'Back up everything'
-                  : `Back up Project ${number}`
-              }
-              icon={ShieldCheck}
-              variant="primary"
-              disabled={needsRestart}
-              onPress={handleConfirm}
-            />
-          </ButtonRow>
-        )
+        <BackUpFooter
+          label={
+            kind === 'system'
+              ? 'Back up everything'
+              : `Back up Project ${number}`
+          }
+          onConfirm={handleConfirm}
+        />
       }
     >
       <RestartNotice />
@@ -137,22 +123,10 @@ export function BackUpSheet({ visible, onClose }: Props): ReactElement | null {
       </Sheet>
     );
   }
-  if (!status.unit.model) {
-    return (
-      <Sheet visible title="Back up" onClose={onClose}>
-        <EmptyState
-          icon={ShieldOff}
-          title="Padloft cannot back up this model yet"
-          message="It could not be sure that the backup is complete, or put it back. Use the maker’s sample tool for this sampler."
-        />
-      </Sheet>
-    );
-  }
-  return (
-    <BackUpForm
-      unit={status.unit}
-      needsRestart={status.restart !== null}
-      onClose={onClose}
-    />
+  const { unit } = status;
+  return unit.model ? (
+    <BackUpForm unit={unit} onClose={onClose} />
+  ) : (
+    <UnknownModelSheet product={unit.product} onClose={onClose} />
   );
 }
