@@ -1,16 +1,19 @@
 import { useEffect, useMemo, useState } from 'react';
+import { getBytesToFree } from '../music/restore/makeRoom';
 import type { RestorePlan } from '../music/restore/plan';
 import type { RestoreRequest, Selection } from '../music/restore/request';
+import { selectUnit } from '../state/connection/slice';
 import { restoreToUnit, type RestoreOutcome } from '../state/restore/thunks';
 import { toFailure, type Failure } from '../types/errors';
 import type { Serial } from '../types/ids';
+import type { ByteCount } from '../types/units';
 import {
   buildCheckedPlan,
   previewRestore,
   type RestorePreview,
 } from '../workflows/restore/previewRestore';
 import type { RestoreSource } from '../workflows/restore/RestoreSource';
-import { useAppDispatch } from './useStore';
+import { useAppDispatch, useAppSelector } from './useStore';
 import { useWorkflows } from './useWorkflows';
 
 export type PreviewState =
@@ -23,6 +26,10 @@ export interface RestoreController {
   request: RestoreRequest;
   /** Null until the preview is ready. */
   plan: RestorePlan | null;
+  /** The memory that deleting the unit's sounds has to free. 0 if that is needless or cannot help. */
+  bytesToFree: ByteCount;
+  /** True until `request.removableSounds` covers `bytesToFree`. */
+  needsRemovals: boolean;
   /** The result of the latest `confirm` for the current request. */
   outcome: RestoreOutcome | null;
   changeRequest(request: RestoreRequest): void;
@@ -73,11 +80,29 @@ export function useRestore(
     () => preview && buildCheckedPlan(preview, request),
     [preview, request],
   );
+  const bytesToFree =
+    preview && plan ? getBytesToFree(plan, { unit: preview.unit, request }) : 0;
+  const needsRemovals =
+    bytesToFree > 0 && plan?.refusal?.code === 'notEnoughMemory';
+
+  // A unit frees the memory of a deleted sound over many seconds.
+  const requiredBytes =
+    preview && needsRemovals ? preview.unit.freeBytes + bytesToFree : Infinity;
+  const hasFreedMemory = useAppSelector(
+    state => (selectUnit(state)?.freeBytes ?? 0) >= requiredBytes,
+  );
+  useEffect(() => {
+    if (hasFreedMemory) {
+      setQuery(current => ({ ...current }));
+    }
+  }, [hasFreedMemory]);
 
   return {
     previewState,
     request,
     plan,
+    bytesToFree,
+    needsRemovals,
     outcome,
     changeRequest(changed) {
       setOutcome(null);

@@ -93,6 +93,11 @@ export interface LogLine {
 export interface UnitFiles {
   /** Asks the unit afresh. */
   info(): Promise<UnitInfo>;
+  /** A delete frees memory slowly. Resolves with the free bytes once they reach `requiredBytes` or stop rising. */
+  waitForMemory(
+    requiredBytes: ByteCount,
+    signal?: AbortSignal,
+  ): Promise<ByteCount>;
   readProject(
     project: ProjectNumber,
     options?: WorkOptions,

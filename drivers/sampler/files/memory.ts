@@ -15,25 +15,37 @@ export async function refreshMemory(link: Connection): Promise<void> {
   link.update(await readMemory(link.channel));
 }
 
+/** Resolves with the free memory once it reaches `requiredBytes` or has stopped rising. */
+export async function waitForMemory(
+  link: Connection,
+  requiredBytes: ByteCount,
+  signal: AbortSignal | undefined,
+): Promise<ByteCount> {
+  const { clock } = link.context;
+  await refreshMemory(link);
+  while (
+    link.unit.freeBytes < requiredBytes &&
+    clock.now() - link.spaceFreedAt <= RECLAIM_TIMEOUT
+  ) {
+    await waitUntil(clock, clock.now() + POLL_INTERVAL);
+    throwIfCancelled(signal);
+    await refreshMemory(link);
+  }
+  return link.unit.freeBytes;
+}
+
 /** Refuses a file that does not fit, but not while the unit is still freeing space. */
 export async function requireFreeMemory(
   link: Connection,
   size: ByteCount,
   signal: AbortSignal | undefined,
 ): Promise<void> {
-  const { clock } = link.context;
   const cost = memoryCost(size);
-  await refreshMemory(link);
-  while (link.unit.freeBytes < cost) {
-    if (clock.now() - link.spaceFreedAt > RECLAIM_TIMEOUT) {
-      const missing = formatSize(cost - link.unit.freeBytes);
-      throw new AppError(
-        'notEnoughMemory',
-        `Not enough memory: the sampler needs ${missing} more. Nothing was written. Delete some sounds and try again.`,
-      );
-    }
-    await waitUntil(clock, clock.now() + POLL_INTERVAL);
-    throwIfCancelled(signal);
-    await refreshMemory(link);
+  const shortfall = cost - (await waitForMemory(link, cost, signal));
+  if (shortfall > 0) {
+    throw new AppError(
+      'notEnoughMemory',
+      `Not enough memory: the sampler needs ${formatSize(shortfall)} more. Nothing was written. Delete some sounds and try again.`,
+    );
   }
 }

@@ -1,5 +1,6 @@
 import type { UnitFiles } from '../../../src/services/DeviceLink';
 import type { Runner } from '../Connection';
+import { waitForMemory } from './memory';
 import { changePad, readPad } from './pads';
 import { openProject, readInfo, readProject, writeProject } from './projects';
 import {
@@ -22,6 +23,8 @@ export function unitFiles(run: Runner): UnitFiles {
 
   return {
     info: () => run(readInfo),
+    waitForMemory: (requiredBytes, signal) =>
+      run(link => waitForMemory(link, requiredBytes, signal), signal),
     readProject: (project, options = {}) =>
       run(link => readProject(link, project, options), options.signal),
     listSamples: () => run(listSounds),

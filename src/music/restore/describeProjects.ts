@@ -1,6 +1,7 @@
-import type { ProjectNumber } from '../../types/ids';
+import { formatTempo } from '../../text/quantities';
+import type { PadId, ProjectNumber } from '../../types/ids';
 import { hasMusic, getNumberedKeys } from '../backup';
-import { hasPad, padName } from '../pads';
+import { hasPad, padAt, padName } from '../pads';
 import { findChangedPads, findProjectsLosingLiveLoops } from './sideEffects';
 import { buildLines, type Line } from './messages';
 import type { Placement, ProjectWrite, RestoreAnalysis } from './plan';
@@ -60,16 +61,33 @@ function describePlacements(
   ];
 }
 
-function describeParts(
-  write: ProjectWrite,
-  { backup, unit }: PlanInput,
+/** The tempo belongs to the project, so restored scenes take the destination's. */
+function describeTempoChange(
+  { from, to, scenes, result }: ProjectWrite,
+  { backup }: PlanInput,
 ): Line[] {
+  const tempo = formatTempo(result.tempo);
+  const sourceTempo = formatTempo((backup.projects[from] ?? result).tempo);
+  return scenes.length > 0 && tempo !== sourceTempo
+    ? [
+        [
+          'warnings',
+          `Project ${to} stays at ${tempo} BPM. In the backup, the tempo is ${sourceTempo}.`,
+        ],
+      ]
+    : [];
+}
+
+function describeParts(write: ProjectWrite, input: PlanInput): Line[] {
+  const { backup, unit } = input;
   const { from, to, pads } = write;
   const changed = findChangedPads(write, unit);
   const same = pads.filter(id => !hasPad(changed, id));
   const inUse = changed.filter(
     ({ group, pad }) => unit.projects[to]?.pads[group][pad - 1].slot,
   );
+  const emptied = inUse.filter(id => padAt(write.result, id).slot === 0);
+  const isFilled = (id: PadId): boolean => !emptied.includes(id);
   const losses = backup.losses?.[from]?.pads ?? [];
   return [
     ...describePlacements('pattern', write.patterns, to),
@@ -77,14 +95,20 @@ function describeParts(
     ...buildLines(
       'changes',
       'pad',
-      changed.map(padName),
+      changed.filter(isFilled).map(padName),
       `{goes|go} into project ${to}`,
     ),
     ...buildLines(
       'replaced',
       'pad',
-      inUse.map(padName),
+      inUse.filter(isFilled).map(padName),
       `of project ${to} {is|are} replaced`,
+    ),
+    ...buildLines(
+      'replaced',
+      'pad',
+      emptied.map(padName),
+      `of project ${to} {is|are} emptied`,
     ),
     ...buildLines(
       'alreadyThere',
@@ -92,6 +116,7 @@ function describeParts(
       same.map(padName),
       `{is|are} already in project ${to}`,
     ),
+    ...describeTempoChange(write, input),
     ...losses
       .filter(({ pad }) => hasPad(pads, pad))
       .map(({ words }): Line => ['warnings', words]),

@@ -7,7 +7,8 @@ import { hasMultiSamples } from '../soundLimits';
 import { buildLines, type Line, formatPadNames } from './messages';
 import { getZones } from './multiSamples';
 import type { AbsentSound, Move, RestoreAnalysis } from './plan';
-import type { PlanInput } from './request';
+import { replacesContents, type PlanInput } from './request';
+import { getRetainedReferences } from './slotReferences';
 import { getUnsupportedReason } from './adaptToUnit';
 
 const CAUSES: Record<AbsentSound['cause'], string> = {
@@ -55,6 +56,29 @@ function describePads({ writes, revived }: RestoreAnalysis): Line[] {
     lines.push([
       'changes',
       formatSentence(`${formatPadNames(revived)} will play again`),
+    ]);
+  }
+  return lines;
+}
+
+function describeRemovals(
+  { removals, writes }: RestoreAnalysis,
+  { unit, request }: PlanInput,
+): Line[] {
+  // `unit` may lack a name at the preview and have it at the start, which would count as a changed plan.
+  const sounds = { ...unit.sounds, ...request.removableSounds };
+  const references = getRetainedReferences(unit.projects, writes);
+  const silencedPads = removals.flatMap(slot => references.get(slot) ?? []);
+  const lines = buildLines(
+    'replaced',
+    'sound',
+    removals.map(slot => formatSoundLabel(slot, sounds[slot]?.name)),
+    '{is|are} removed from the sampler',
+  );
+  if (silencedPads.length > 0 && !replacesContents(request)) {
+    lines.push([
+      'replaced',
+      formatSentence(`${formatPadNames(silencedPads)} will be silent`),
     ]);
   }
   return lines;
@@ -112,12 +136,7 @@ export function describeSounds(
       updated,
       '{gets its|get their} name and settings back',
     ),
-    ...buildLines(
-      'replaced',
-      'sound',
-      analysis.removals.map(formatUnitLabel),
-      '{is|are} removed from the sampler',
-    ),
+    ...describeRemovals(analysis, input),
     ...describePads(analysis),
     ...analysis.absent.map(each => describeAbsentSound(each, input)),
     ...buildLines(

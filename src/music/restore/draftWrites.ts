@@ -10,6 +10,7 @@ import { assignScenes } from './assignScenes';
 import type { Move, ProjectWrite } from './plan';
 import {
   getNumbering,
+  includesOldSounds,
   type PartsSelection,
   replacesContents,
   type PlanInput,
@@ -68,7 +69,7 @@ function buildPartsWrite(
   const pads = [
     ...ALL_PADS.filter(({ group }) => groups.includes(group)),
     ...(selection.pads ?? []),
-    ...(selection.includeOldSounds ? oldSoundPads : []),
+    ...(includesOldSounds(selection, input.unit) ? oldSoundPads : []),
   ];
   // A project with both live loops and patterns or scenes can crash the firmware.
   const hasLiveLoops = target.hasLiveLoops && sceneResult.project === target;

@@ -65,7 +65,7 @@ export interface AbsentSound {
 
 /** The operations of a restore, in execution order. */
 export interface RestoreWork {
-  /** Empty unless `request.replace` is set. Requires a full backup first. */
+  /** Empty unless the request has `replace` or `removableSounds`. */
   removals: Slot[];
   /** Empty unless `request.replace` is set: metadata changes to retained sounds. */
   updates: SoundUpdate[];
@@ -110,6 +110,8 @@ export interface RestorePlan extends RestoreAnalysis {
   /** Nothing may be transferred unless this is null. */
   refusal: Failure | null;
   nothingToDo: boolean;
+  /** A full backup must precede the restore, because it can delete sounds. */
+  needsBackup: boolean;
   /** The unit's scenes that will sound different, in projects that are not replaced whole. */
   changedScenes: ChangedScenes[];
   /** The user must agree that a project's loops will no longer start by themselves. */

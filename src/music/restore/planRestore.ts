@@ -12,6 +12,7 @@ import {
 import { describeProjects } from './describeProjects';
 import { describeSounds } from './describeSounds';
 import { buildDraftWrites } from './draftWrites';
+import { planRequestedRemovals } from './makeRoom';
 import { findOldSounds } from './oldSounds';
 import { buildLines } from './messages';
 import type {
@@ -23,7 +24,12 @@ import type {
   RestorePlan,
 } from './plan';
 import { planSounds, type SoundAnalysis } from './planSounds';
-import type { RestoreRequest, PlanInput, UnitContents } from './request';
+import {
+  replacesContents,
+  type RestoreRequest,
+  type PlanInput,
+  type UnitContents,
+} from './request';
 import { adaptToUnit } from './adaptToUnit';
 
 /** Maps backup slots to unit slots, omitting identical pairs. */
@@ -75,12 +81,14 @@ function analyzeRestore(
   const writes = projects.filter(
     write => !isUnchanged(write) || isWriteForced(write),
   );
-  return {
+  const analysis = {
     ...sounds,
     writes,
     matching: projects.filter(write => !writes.includes(write)),
     oldSounds,
   };
+  const requestedRemovals = planRequestedRemovals(analysis, input);
+  return { ...analysis, removals: [...sounds.removals, ...requestedRemovals] };
 }
 
 function getMemoryRefusal(
@@ -99,7 +107,7 @@ function getMemoryRefusal(
     : 'restore less';
   return {
     code: 'notEnoughMemory',
-    message: `${describeShortfall(shortfall)} Delete some sounds, or ${alternative}.`,
+    message: `${describeShortfall(shortfall)} Make room, or ${alternative}.`,
   };
 }
 
@@ -139,6 +147,7 @@ function buildPlan(analysis: RestoreAnalysis, input: PlanInput): RestorePlan {
     ...analysis,
     refusal: getMemoryRefusal(memory, input),
     nothingToDo: [removals, updates, uploads, writes].flat().length === 0,
+    needsBackup: replacesContents(input.request) || removals.length > 0,
     changedScenes: changed,
     endsLiveLoops: findProjectsLosingLiveLoops(analysis, unit).length > 0,
     memory,

@@ -9,8 +9,10 @@ import type {
 import type { ByteCount } from '../../types/units';
 import {
   type BackupContents,
+  type BySlot,
   type Contents,
   getNumberedEntries,
+  hasMusic,
 } from '../backup';
 import type { KnownSound } from '../compare/isSameSound';
 import type { Target } from '../models';
@@ -45,7 +47,7 @@ export interface PartsSelection extends FromProject {
    * Defaults to `own` if `to` equals `from`, otherwise `free`.
    */
   numbers?: Numbering;
-  /** Also restores the pads in the plan's `oldSounds`. */
+  /** Also restores the pads in the plan's `oldSounds`. See `includesOldSounds` for the default. */
   includeOldSounds?: boolean;
 }
 
@@ -61,6 +63,8 @@ export type Selection =
 export type RestoreRequest = Selection & {
   /** A pad whose sound the backup lacks plays whatever the unit has in that slot. */
   useUnitsSounds?: boolean;
+  /** The unit's sounds to delete if memory is short. A slot whose size has changed is spared. */
+  removableSounds?: BySlot<KnownSound>;
 };
 
 export interface PlanInput {
@@ -95,4 +99,16 @@ export function getNumbering({
   numbers,
 }: PartsSelection): Numbering {
   return numbers ?? (from === to ? 'own' : 'free');
+}
+
+/** Defaults to true only for scenes that go into an empty project, where they would be silent. */
+export function includesOldSounds(
+  { from, to = from, scenes = [], includeOldSounds }: PartsSelection,
+  { projects }: Pick<Contents, 'projects'>,
+): boolean {
+  const target = projects[to];
+  return (
+    includeOldSounds ??
+    (scenes.length > 0 && target !== undefined && !hasMusic(target))
+  );
 }

@@ -1,10 +1,7 @@
 import { formatSlot } from '../../music/backup';
 import { describeSelection } from '../../music/restore/describeSelection';
 import { getJournalWording } from '../../music/restore/journalWording';
-import {
-  replacesContents,
-  type RestoreRequest,
-} from '../../music/restore/request';
+import type { RestoreRequest } from '../../music/restore/request';
 import { RestoreStore } from '../../storage/RestoreStore';
 import { capitalize, formatNames } from '../../text/sentences';
 import { toFailure, type Failure } from '../../types/errors';
@@ -92,13 +89,11 @@ export function restoreToUnit(
   request: RestoreRequest,
 ): Thunk<Promise<RestoreOutcome>> {
   return async (dispatch, getState, context) => {
-    if (replacesContents(request)) {
-      // Replacing always makes a full backup, so there is nothing to offer.
+    const plan = buildCheckedPlan(preview, request);
+    if (plan.needsBackup) {
+      // The restore makes a full backup itself, so there is nothing to offer.
       await requestKeepFolderAccess(context);
-    } else if (
-      !buildCheckedPlan(preview, request).nothingToDo &&
-      !(await dispatch(offerFirstBackup()))
-    ) {
+    } else if (!plan.nothingToDo && !(await dispatch(offerFirstBackup()))) {
       return { state: 'cancelled' };
     }
     if (selectIsRestoring(getState())) {

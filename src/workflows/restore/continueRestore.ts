@@ -15,8 +15,12 @@ import {
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import type { UnitVisit } from '../unit/UnitVisit';
-import { invertJournal, requireStoredSound } from './buildJournal';
-import { createSafetyBackup, NO_SAFETY_BACKUP } from './createSafetyBackup';
+import { invertJournal } from './buildJournal';
+import {
+  createSafetyBackup,
+  NO_SAFETY_BACKUP,
+  pinBackedUpSounds,
+} from './createSafetyBackup';
 import { planSteps } from './planSteps';
 import { RestoreRun } from './RestoreRun';
 import type { FinishedRestore } from './startRestore';
@@ -87,7 +91,7 @@ export async function continueRestore(
     journal,
     job.part(0, 0.1, 'Checking the sampler'),
   );
-  const steps = await planSteps(context, journal, unit);
+  const steps = await planSteps(context, visit, journal, unit, job);
 
   const projects = steps.projects.conflicts;
   const slots = steps.sounds.conflicts;
@@ -105,12 +109,10 @@ export async function continueRestore(
         job.part(0.1, backupEnd),
       )
     : NO_SAFETY_BACKUP;
-  // A conflicting sound may be deleted only while it is the one that was backed up.
-  const expectedSounds = { ...unit.sounds };
-  for (const slot of slots) {
-    expectedSounds[slot] = requireStoredSound(sounds, slot).info;
-  }
-  const checkedSteps = { ...steps, unit: { ...unit, sounds: expectedSounds } };
+  const checkedSteps = {
+    ...steps,
+    unit: pinBackedUpSounds(unit, slots, sounds),
+  };
 
   const record = { ...stored, summary: { ...stored.summary, direction } };
   const run = await new RestoreRun(

@@ -1,9 +1,12 @@
 import type { StoredSound } from '../../storage/SoundStore';
+import type { Slot } from '../../types/ids';
 import { copyToKeepFolder } from '../backups/copyToKeepFolder';
 import { createBackup } from '../backups/createBackup';
+import type { UnitSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import type { UnitVisit } from '../unit/UnitVisit';
+import { requireStoredSound } from './buildJournal';
 
 export interface SafetyBackup {
   sounds: StoredSound[];
@@ -32,4 +35,20 @@ export async function createSafetyBackup(
     job.part(0.95, 1),
   );
   return { sounds: record.sounds, copyWarning };
+}
+
+/**
+ * Returns `unit` with the metadata of `backedUpSounds` in `slots`, so that each of those sounds is
+ * deleted only while it is the one that was backed up. Throws if one was not backed up.
+ */
+export function pinBackedUpSounds(
+  unit: UnitSnapshot,
+  slots: readonly Slot[],
+  backedUpSounds: readonly StoredSound[],
+): UnitSnapshot {
+  const sounds = { ...unit.sounds };
+  for (const slot of slots) {
+    sounds[slot] = requireStoredSound(backedUpSounds, slot).info;
+  }
+  return { ...unit, sounds };
 }

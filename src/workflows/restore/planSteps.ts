@@ -6,6 +6,8 @@ import type { RestoreJournal } from '../../storage/RestoreStore';
 import { AppError } from '../../types/errors';
 import type { UnitSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
+import type { Job } from '../jobs/Job';
+import type { UnitVisit } from '../unit/UnitVisit';
 import { planProjectSteps, type ProjectSteps } from './planProjectSteps';
 import { planSoundSteps, type SoundSteps } from './planSoundSteps';
 
@@ -19,8 +21,10 @@ export interface RestoreSteps {
 /** Plans what remains of `journal`. Throws if memory is short or a stored sound is corrupt. */
 export async function planSteps(
   context: Context,
+  { files }: UnitVisit,
   journal: RestoreJournal,
   unit: UnitSnapshot,
+  { signal }: Job,
 ): Promise<RestoreSteps> {
   const projects = await planProjectSteps(context, journal.projects, unit);
   const retainedProjects = { ...unit.projects };
@@ -37,10 +41,14 @@ export async function planSteps(
     unit,
   );
   if (shortfall > 0) {
-    throw new AppError(
-      'notEnoughMemory',
-      `${describeShortfall(shortfall)} Delete some sounds and try again.`,
-    );
+    const requiredBytes = unit.freeBytes + shortfall;
+    const freeBytes = await files.waitForMemory(requiredBytes, signal);
+    if (freeBytes < requiredBytes) {
+      throw new AppError(
+        'notEnoughMemory',
+        `${describeShortfall(requiredBytes - freeBytes)} Delete some sounds and try again.`,
+      );
+    }
   }
   // `get` verifies the digest, so a corrupt file is found before anything is deleted.
   for (const { content } of sounds.uploads) {

@@ -42,7 +42,7 @@ export async function startJournal(
   { summary, journal, unit }: NewJournal,
   job: Job,
 ): Promise<FinishedRun> {
-  const steps = await planSteps(context, journal, unit);
+  const steps = await planSteps(context, visit, journal, unit, job);
   const store = new RestoreStore(context.records);
   const record = await store.buildRecord(summary, journal);
   return new RestoreRun(context, visit, record, steps).execute(job);

@@ -15,7 +15,11 @@ import type { Job } from '../jobs/Job';
 import { buildCommitDetails } from '../localProjects/localCommit';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { buildJournal } from './buildJournal';
-import { createSafetyBackup, NO_SAFETY_BACKUP } from './createSafetyBackup';
+import {
+  createSafetyBackup,
+  NO_SAFETY_BACKUP,
+  pinBackedUpSounds,
+} from './createSafetyBackup';
 import { buildCheckedPlan, type RestorePreview } from './previewRestore';
 import type { FinishedRun } from './RestoreRun';
 import { getSourceJournalKind } from './RestoreSource';
@@ -81,17 +85,17 @@ export async function startRestore(
   job: Job,
 ): Promise<StartOutcome> {
   const approvedPlan = buildCheckedPlan(approvedPreview, request);
-  const needsBackup = replacesContents(request);
-  const backupSeconds = needsBackup
+  const backupSeconds = approvedPlan.needsBackup
     ? estimateBackupDuration(context, visit.unit, { kind: 'system' })
     : 0;
   const totalSeconds = READ_SECONDS + backupSeconds + approvedPlan.duration;
   const readEnd = READ_SECONDS / totalSeconds;
   const backupEnd = readEnd + backupSeconds / totalSeconds;
 
-  // Other projects affect a plan only through the slots that uploads may take.
-  const onlyProject =
-    approvedPlan.uploads.length === 0 ? getTargetProject(request) : null;
+  // Other projects affect a plan only through the slots that it fills or empties.
+  const changesSlots =
+    approvedPlan.uploads.length + approvedPlan.removals.length > 0;
+  const onlyProject = changesSlots ? null : getTargetProject(request);
   const preview = await refreshPreview(
     context,
     visit,
@@ -119,19 +123,23 @@ export async function startRestore(
     subject: describeSelection(request),
     sourceTitle: preview.source.original.title,
   });
-  const { sounds, copyWarning } = needsBackup
+  const backupName = replacesContents(request)
+    ? `Before restoring ${summary.sourceTitle}`
+    : 'Before making room';
+  const { sounds, copyWarning } = plan.needsBackup
     ? await createSafetyBackup(
         context,
         visit,
-        `Before restoring ${summary.sourceTitle}`,
+        backupName,
         job.part(readEnd, backupEnd),
       )
     : NO_SAFETY_BACKUP;
   const journal = await buildJournal(context, preview, plan, sounds);
+  const unit = pinBackedUpSounds(preview.unit, plan.removals, sounds);
   const run = await startJournal(
     context,
     visit,
-    { summary, journal, unit: preview.unit },
+    { summary, journal, unit },
     job.part(backupEnd, 1),
   );
   return { ...run, copyWarning };

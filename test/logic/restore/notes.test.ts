@@ -200,3 +200,28 @@ describe('refusals', () => {
     });
   });
 });
+
+test('a scene brings its sounds into an empty project by default', () => {
+  const { writes } = planParts({}, { scenes: [1], to: 2 });
+  expect(writes[0].result.pads.A[0].slot).toBe(1);
+});
+
+test('a scene that goes into a project of another tempo gets a warning', () => {
+  const { messages } = planParts(
+    { 1: { ...EDITED, tempo: 93.5 } },
+    { scenes: [2] },
+  );
+  expect(messages.warnings).toEqual([
+    'Project 1 stays at 93.5 BPM. In the backup, the tempo is 120.',
+  ]);
+});
+
+test('a pad that the source leaves empty is listed as emptied', () => {
+  const existing = withPad(
+    BEAT,
+    { group: 'C', pad: 1 },
+    { ...BLANK_PAD, slot: 7 },
+  );
+  const { messages } = planParts({ 1: existing }, { groups: ['C'] });
+  expect(messages.replaced).toEqual(['Pad C7 of project 1 is emptied.']);
+});

@@ -60,7 +60,7 @@ export const anyParts = fc.record({
   groups: several(anyGroup, 1),
   sounds: several(anySlot, 2),
   numbers: fc.constantFrom('own', 'free'),
-  withOldSounds: fc.boolean(),
+  includeOldSounds: fc.boolean(),
 });
 
 export const anyRequest = fc.oneof(

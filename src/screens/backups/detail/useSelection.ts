@@ -6,8 +6,10 @@ export interface ItemSelection<Item> {
   setItems(items: readonly Item[]): void;
 }
 
-export function useSelection<Item>(): ItemSelection<Item> {
-  const [items, setItems] = useState<readonly Item[]>([]);
+export function useSelection<Item>(
+  initialItems: readonly Item[] = [],
+): ItemSelection<Item> {
+  const [items, setItems] = useState(initialItems);
   return useMemo(() => {
     const toggleItem = (item: Item): void =>
       setItems(current =>

@@ -2,21 +2,26 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import type { RestoreController } from '../../../hooks/useRestore';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectIsRestoring } from '../../../state/restore/slice';
+import { count } from '../../../text/quantities';
 import { SPACE } from '../../../theme';
 import { ChangeThumbnails } from './ChangeThumbnails';
 import { DestinationOptions } from './DestinationOptions';
 import { PlanMessageList } from './PlanMessageList';
+import { SharedPadsNotice } from './SharedPadsNotice';
 import { SoundOptions } from './SoundOptions';
 
 interface Props {
   restore: RestoreController;
+  onMakeRoom: () => void;
 }
 
-export function RestoreBody({ restore }: Props): ReactElement {
+export function RestoreBody({ restore, onMakeRoom }: Props): ReactElement {
   const { previewState, plan, request, outcome } = restore;
   const isRunning = useAppSelector(selectIsRestoring);
   if (previewState.status === 'failed') {
@@ -45,7 +50,9 @@ export function RestoreBody({ restore }: Props): ReactElement {
     onChange: restore.changeRequest,
     disabled: isRunning,
   };
-  const failure = outcome?.state === 'failed' ? outcome.failure : plan.refusal;
+  // The footer shows a shortfall that Make room can resolve.
+  const refusal = restore.needsRemovals ? null : plan.refusal;
+  const failure = outcome?.state === 'failed' ? outcome.failure : refusal;
   return (
     <>
       {outcome?.state === 'planChanged' && (
@@ -69,7 +76,18 @@ export function RestoreBody({ restore }: Props): ReactElement {
         />
       )}
       <ChangeThumbnails plan={plan} projects={unit.projects} />
-      <SoundOptions plan={plan} {...optionProps} />
+      <SoundOptions plan={plan} projects={unit.projects} {...optionProps} />
+      <SharedPadsNotice plan={plan} projects={unit.projects} {...optionProps} />
+      {restore.bytesToFree > 0 && plan.removals.length > 0 && (
+        <RowGroup>
+          <Row
+            title={`${count(plan.removals.length, 'sound makes', 'sounds make')} room`}
+            detail="Choose others"
+            disabled={isRunning}
+            onPress={onMakeRoom}
+          />
+        </RowGroup>
+      )}
       <PlanMessageList plan={plan} serial={unit.serial} />
     </>
   );

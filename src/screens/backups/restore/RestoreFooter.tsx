@@ -1,12 +1,8 @@
-import History from 'lucide-react-native/icons/history';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Checkbox } from '../../../components/Checkbox';
 import { JobProgress } from '../../../components/JobProgress';
-import { Meter } from '../../../components/Meter';
-import { Text } from '../../../components/Text';
 import { useBackupEstimate } from '../../../hooks/useBackupEstimate';
 import { useConnection } from '../../../hooks/useConnection';
 import { useJob } from '../../../hooks/useJobs';
@@ -17,37 +13,31 @@ import { BACKUP_JOB } from '../../../state/backups/backUp';
 import { RESTORE_JOB } from '../../../state/restore/slice';
 import { formatEstimate } from '../../../text/estimates';
 import { formatSize } from '../../../text/quantities';
-import { SPACE } from '../../../theme';
+import { MemoryFooter } from './MemoryFooter';
 
 interface CostProps {
   plan: RestorePlan;
-  includesBackup: boolean;
+  children: ReactNode;
 }
 
-function PlanCost({ plan, includesBackup }: CostProps): ReactElement {
+function PlanCost({ plan, children }: CostProps): ReactElement {
   const backupDuration = useBackupEstimate({ kind: 'system' });
-  const duration = plan.duration + (includesBackup ? backupDuration : 0);
+  const duration = plan.duration + (plan.needsBackup ? backupDuration : 0);
   const { needed, available, shortfall } = plan.memory;
-  const memoryText = `${formatSize(needed)} of ${formatSize(available)} free`;
   return (
-    <View style={styles.cost}>
-      <View style={styles.labels}>
-        <Text variant="caption">Memory needed</Text>
-        <Text variant="mono" tone={shortfall > 0 ? 'bad' : 'text'}>
-          {memoryText}
-        </Text>
-      </View>
-      <Meter
-        label="Memory needed"
-        value={needed / available}
-        valueText={memoryText}
-        tone={shortfall > 0 ? 'bad' : 'accent'}
-      />
-      <Text
-        variant="small"
-        tone="soft"
-      >{`About ${formatEstimate(duration)}. Playback on the sampler stops.`}</Text>
-    </View>
+    <MemoryFooter
+      label="Memory needed"
+      value={needed / available}
+      valueText={`${formatSize(needed)} · ${formatSize(available)} free`}
+      isShort={shortfall > 0}
+      hint={
+        shortfall > 0
+          ? `This needs ${formatSize(shortfall)} more than the sampler has free.`
+          : `About ${formatEstimate(duration)}. Playback on the sampler stops.`
+      }
+    >
+      {children}
+    </MemoryFooter>
   );
 }
 
@@ -55,6 +45,7 @@ interface Props {
   restore: RestoreController;
   plan: RestorePlan;
   confirmLabel: string;
+  onMakeRoom: () => void;
   onClose: () => void;
 }
 
@@ -62,6 +53,7 @@ export function RestoreFooter({
   restore,
   plan,
   confirmLabel,
+  onMakeRoom,
   onClose,
 }: Props): ReactElement {
   const { status } = useConnection();
@@ -69,7 +61,9 @@ export function RestoreFooter({
   const backupJob = useJob(BACKUP_JOB);
   const [acceptsLoopLoss, setAcceptsLoopLoss] = useState(false);
   const needsRestart = status.state === 'connected' && status.restart !== null;
-  const isReplacing = replacesContents(restore.request);
+  const verb = replacesContents(restore.request)
+    ? 'replace'
+    : confirmLabel.toLowerCase();
 
   const job = backupJob ?? restoreJob;
   if (job) {
@@ -91,7 +85,6 @@ export function RestoreFooter({
   }
   return (
     <>
-      <PlanCost plan={plan} includesBackup={isReplacing} />
       {plan.endsLiveLoops && (
         <Checkbox
           label="Stop the loops starting by themselves"
@@ -99,30 +92,25 @@ export function RestoreFooter({
           onChange={setAcceptsLoopLoss}
         />
       )}
-      <ButtonRow>
-        <Button label="Cancel" onPress={onClose} />
-        <Button
-          label={isReplacing ? 'Back up and replace' : confirmLabel}
-          icon={History}
-          variant="primary"
-          disabled={
-            plan.refusal !== null ||
-            needsRestart ||
-            (plan.endsLiveLoops && !acceptsLoopLoss)
-          }
-          onPress={restore.confirm}
-        />
-      </ButtonRow>
+      <PlanCost plan={plan}>
+        <ButtonRow>
+          <Button label="Cancel" onPress={onClose} />
+          {restore.needsRemovals ? (
+            <Button label="Make room" variant="primary" onPress={onMakeRoom} />
+          ) : (
+            <Button
+              label={plan.needsBackup ? `Back up and ${verb}` : confirmLabel}
+              variant="primary"
+              disabled={
+                plan.refusal !== null ||
+                needsRestart ||
+                (plan.endsLiveLoops && !acceptsLoopLoss)
+              }
+              onPress={restore.confirm}
+            />
+          )}
+        </ButtonRow>
+      </PlanCost>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  cost: { gap: SPACE.xs, paddingBottom: SPACE.xs },
-  labels: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-});

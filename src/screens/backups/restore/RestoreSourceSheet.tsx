@@ -1,6 +1,7 @@
 import {
   useEffect,
   useEffectEvent,
+  useState,
   type ComponentType,
   type ReactElement,
 } from 'react';
@@ -9,6 +10,7 @@ import { RestartNotice } from '../../../components/RestartNotice';
 import { Sheet } from '../../../components/Sheet';
 import { UnfinishedRestoreNotice } from '../../../components/UnfinishedRestoreNotice';
 import { useConnection } from '../../../hooks/useConnection';
+import { useLayout } from '../../../hooks/useLayout';
 import { useRestore } from '../../../hooks/useRestore';
 import { useAppSelector } from '../../../hooks/useStore';
 import { MODEL_NAMES } from '../../../music/models';
@@ -20,6 +22,7 @@ import {
 } from '../../../state/restore/slice';
 import type { RestoreSource } from '../../../workflows/restore/RestoreSource';
 import type { OptionsProps } from './DestinationOptions';
+import { MakeRoomSheet } from './MakeRoomSheet';
 import { RestoreBody } from './RestoreBody';
 import { RestoreFooter } from './RestoreFooter';
 
@@ -44,12 +47,15 @@ export function RestoreSourceSheet({
   ExtraOptions,
   onClose,
 }: Props): ReactElement {
+  const { short } = useLayout();
   const { unit } = useConnection();
   // An interrupted restore can leave a sound without its settings, so it is resolved first.
   const isBlocked = useAppSelector(selectUnfinishedRestore) !== null;
   const serial = unit && !isBlocked ? unit.serial : null;
   const isRestoring = useAppSelector(selectIsRestoring);
   const restore = useRestore(source, selection, serial);
+  const [isMakeRoomOpen, setIsMakeRoomOpen] = useState(false);
+  const openMakeRoom = (): void => setIsMakeRoomOpen(true);
   const conversionNote =
     unit && unit.model !== source.model
       ? ` · converted from an ${MODEL_NAMES[source.model]}`
@@ -66,6 +72,7 @@ export function RestoreSourceSheet({
   return (
     <Sheet
       visible
+      wide={short}
       title={title}
       subtitle={`From “${source.title}”${conversionNote}`}
       onClose={onClose}
@@ -75,6 +82,7 @@ export function RestoreSourceSheet({
             restore={restore}
             plan={restore.plan}
             confirmLabel={confirmLabel}
+            onMakeRoom={openMakeRoom}
             onClose={onClose}
           />
         )
@@ -92,7 +100,19 @@ export function RestoreSourceSheet({
           disabled={isRestoring}
         />
       )}
-      {serial !== null && <RestoreBody restore={restore} />}
+      {serial !== null && (
+        <RestoreBody restore={restore} onMakeRoom={openMakeRoom} />
+      )}
+      {isMakeRoomOpen && restore.plan && (
+        <MakeRoomSheet
+          plan={restore.plan}
+          bytesToFree={restore.bytesToFree}
+          onConfirm={removableSounds =>
+            restore.changeRequest({ ...restore.request, removableSounds })
+          }
+          onClose={() => setIsMakeRoomOpen(false)}
+        />
+      )}
     </Sheet>
   );
 }

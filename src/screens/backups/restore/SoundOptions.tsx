@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
 import { RowGroup } from '../../../components/RowGroup';
 import { Switch } from '../../../components/Switch';
+import type { ByProject } from '../../../music/backup';
 import { padName } from '../../../music/pads';
+import type { Project } from '../../../music/project';
 import type { RestorePlan } from '../../../music/restore/plan';
+import { includesOldSounds } from '../../../music/restore/request';
 import { formatNames, formatSentence } from '../../../text/sentences';
 import type { OptionsProps } from './DestinationOptions';
 
-interface Props extends OptionsProps {
+export interface PlanOptionsProps extends OptionsProps {
   plan: RestorePlan;
+  /** The unit's projects before the restore. */
+  projects: ByProject<Project>;
 }
 
 function describeOldSounds(oldSounds: RestorePlan['oldSounds']): string {
@@ -23,10 +28,11 @@ function describeOldSounds(oldSounds: RestorePlan['oldSounds']): string {
 /** The optional choices about sounds that `plan` offers, if any. */
 export function SoundOptions({
   plan,
+  projects,
   request,
   onChange,
   disabled,
-}: Props): ReactElement | null {
+}: PlanOptionsProps): ReactElement | null {
   const offersOldSounds = request.kind === 'parts' && plan.oldSounds.length > 0;
   const offersSubstitutes =
     request.useUnitsSounds ||
@@ -42,7 +48,7 @@ export function SoundOptions({
         <Switch
           label="Bring back the old sounds"
           detail={describeOldSounds(plan.oldSounds)}
-          value={request.includeOldSounds ?? false}
+          value={includesOldSounds(request, { projects })}
           disabled={disabled}
           onChange={includeOldSounds =>
             onChange({ ...request, includeOldSounds })
