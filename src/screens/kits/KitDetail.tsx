@@ -18,23 +18,28 @@ import { useKits } from './useKits';
 function KitPage({ kit }: { kit: KitRecord }): ReactElement {
   // A snapshot needs the width for its four groups.
   const hasInspector = useHasInspector() && kit.kind === 'kit';
-  const isDesktop = useLayout().size === 'desktop';
+  const { size, short } = useLayout();
   const editor = usePadEditor(useKitBank(kit), hasInspector);
   const isEmpty = !hasMusic(editor.bank.project);
 
   return (
     <DetailPage
       title={kit.name}
-      subtitle={describeKit(kit)}
-      actions={<KitMenu kit={kit} />}
+      subtitle={short ? undefined : describeKit(kit)}
+      actions={
+        <>
+          {short && <LoadKitButton kit={kit} variant="quiet" />}
+          <KitMenu kit={kit} />
+        </>
+      }
       footer={
-        <FooterBar style={isDesktop && styles.footerRow}>
+        <FooterBar style={size === 'desktop' && styles.footerRow}>
           <PadActionBar editor={editor} isPrimary={false} />
-          <LoadKitButton kit={kit} />
+          {!short && <LoadKitButton kit={kit} variant="primary" />}
         </FooterBar>
       }
     >
-      {isEmpty && (
+      {isEmpty && !short && (
         <Notice message="Tap a pad to give it a sound. Every change is saved as you go." />
       )}
       <PadWorkspace editor={editor} />

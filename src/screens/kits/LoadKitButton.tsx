@@ -38,8 +38,13 @@ function GroupOption({
   );
 }
 
+interface Props {
+  kit: KitRecord;
+  variant: 'primary' | 'quiet';
+}
+
 /** Opens the plan for loading `kit`. It is a restore, so it reuses sounds, checks memory and can be undone. */
-export function LoadKitButton({ kit }: { kit: KitRecord }): ReactElement {
+export function LoadKitButton({ kit, variant }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const context = useWorkflows();
   const projectNumber = useAppSelector(
@@ -57,7 +62,7 @@ export function LoadKitButton({ kit }: { kit: KitRecord }): ReactElement {
       <Button
         label="Load onto the sampler"
         icon={Upload}
-        variant="primary"
+        variant={variant}
         disabled={!hasMusic(buildKitProject(kit))}
         onPress={() => dispatch(toastingFailure(openPlan))}
       />

@@ -41,7 +41,11 @@ export function useKitBank(kit: KitRecord): PadBank {
           ),
         ),
       assignSound(pad, sound) {
-        const message = `Chose a sound for pad ${padName(pad)}`;
+        // Filling an empty pad loses nothing, and a toast would cover the next pads.
+        const message =
+          padAt(project, pad).slot > 0
+            ? `Replaced the sound of pad ${padName(pad)}`
+            : null;
         dispatch(
           toastingFailure(
             editKit(kit.id, message, current =>

@@ -10,6 +10,9 @@ import { useKits } from './useKits';
 
 /** Such as "Kit · 9 sounds · 1.2 MB". */
 export function describeKit({ kind, sounds }: KitRecord): string {
+  if (sounds.length === 0) {
+    return `${capitalize(kind)} · no sounds`;
+  }
   const size = sounds.reduce((total, sound) => total + sound.info.size, 0);
   return [
     capitalize(kind),

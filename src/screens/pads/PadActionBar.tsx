@@ -1,10 +1,12 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import type { PadEditor } from './usePadEditor';
+
+const MIN_WIDTH_WITH_ICONS = 360;
 
 /** The buttons for the selected pads. */
 export function PadActionBar({
@@ -17,18 +19,20 @@ export function PadActionBar({
   const { selection, assignedPads, hasInspector, setSheet } = editor;
   const [pad] = assignedPads;
   const isBulk = assignedPads.length > 1;
+  const { width, fontScale } = useWindowDimensions();
+  const showsIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
   return (
     <View style={styles.bar}>
       <ButtonRow>
         <Button
           label="More"
-          icon={Ellipsis}
+          icon={showsIcons ? Ellipsis : undefined}
           disabled={selection.pads.length === 0}
           onPress={() => setSheet({ kind: 'menu', pads: selection.pads })}
         />
         <Button
           label="Copy"
-          icon={Copy}
+          icon={showsIcons ? Copy : undefined}
           disabled={assignedPads.length !== 1}
           onPress={() => setSheet({ kind: 'copy', pad })}
         />
@@ -47,4 +51,4 @@ export function PadActionBar({
   );
 }
 
-const styles = StyleSheet.create({ bar: { flexGrow: 1 } });
+const styles = StyleSheet.create({ bar: { flexGrow: 1, maxWidth: '100%' } });

@@ -40,10 +40,10 @@ function offerUndo(message: string, previous: KitRecord): Thunk<void> {
   };
 }
 
-/** Stores the result of `update` and offers Undo. Rejects with an `AppError`. */
+/** Stores the result of `update` and, given a `message`, offers Undo. Rejects with an `AppError`. */
 export function editKit(
   id: string,
-  message: string,
+  message: string | null,
   update: (kit: KitRecord) => KitRecord,
 ): Thunk {
   return async (dispatch, _getState, { kits }) => {
@@ -52,7 +52,7 @@ export function editKit(
       ...update(kit),
       updatedAt: timeNow(),
     }));
-    if (previous) {
+    if (previous && message !== null) {
       dispatch(offerUndo(message, previous));
     }
   };

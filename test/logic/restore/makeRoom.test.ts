@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { BLANK_PROJECT } from '../../../src/music/blankProject';
 import { suggestRemovals } from '../../../src/music/restore/makeRoom';
 import { planRestore } from '../../../src/music/restore/planRestore';
-import { getTotalMemoryCost } from '../../../src/music/samples/memory';
+import { getTotalMemoryCost } from '../../../src/music/memory';
 import { selectBackups } from '../../../src/state/backups/slice';
 import { restoreToUnit } from '../../../src/state/restore/thunks';
 import {

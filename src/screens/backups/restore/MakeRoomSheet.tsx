@@ -15,7 +15,7 @@ import {
   suggestRemovals,
 } from '../../../music/restore/makeRoom';
 import type { RestorePlan } from '../../../music/restore/plan';
-import { getTotalMemoryCost } from '../../../music/samples/memory';
+import { getTotalMemoryCost } from '../../../music/memory';
 import { formatSize } from '../../../text/quantities';
 import { SPACE } from '../../../theme';
 import type { ByteCount } from '../../../types/units';

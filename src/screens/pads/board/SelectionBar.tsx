@@ -7,7 +7,6 @@ import { useShortcuts } from '../../../hooks/useShortcuts';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { listAssignedPads } from '../../../music/pads';
 import { undoFromToast } from '../../../state/toast';
-import { SPACE } from '../../../theme';
 import type { PadEditor } from '../usePadEditor';
 
 export function SelectionBar({ editor }: { editor: PadEditor }): ReactElement {
@@ -56,6 +55,6 @@ export function SelectionBar({ editor }: { editor: PadEditor }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
-  mode: { marginRight: 'auto' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  mode: { flexShrink: 1, marginRight: 'auto' },
 });

@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: 320,
     maxWidth: 440,
     gap: SPACE.xs,

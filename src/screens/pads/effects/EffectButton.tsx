@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Icon, type IconShape } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
-import { makeStyles, SPACE } from '../../../theme';
+import { makeStyles } from '../../../theme';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   icon: IconShape;
@@ -17,7 +17,13 @@ export function EffectButton({ icon, ...touchable }: Props): ReactElement {
       style={[styles.button, touchable.selected && styles.selected]}
     >
       <Icon icon={icon} tone={tone} size={16} />
-      <Text variant="tiny" tone={tone} numberOfLines={1} selectable={false}>
+      <Text
+        variant="tiny"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        selectable={false}
+      >
         {touchable.label}
       </Text>
     </Touchable>
@@ -27,10 +33,10 @@ export function EffectButton({ icon, ...touchable }: Props): ReactElement {
 const useStyles = makeStyles(({ colours, radius }) => ({
   button: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 56,
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: 2,
     borderWidth: 1,
     borderColor: colours.line,
     borderRadius: radius.inner,
