@@ -9,6 +9,7 @@ import { assignPatterns } from './assignPatterns';
 import { assignScenes } from './assignScenes';
 import type { Move, ProjectWrite } from './plan';
 import {
+  fillsEmptyProject,
   getNumbering,
   includesOldSounds,
   type PartsSelection,
@@ -73,7 +74,8 @@ function buildPartsWrite(
   ];
   // A project with both live loops and patterns or scenes can crash the firmware.
   const hasLiveLoops = target.hasLiveLoops && sceneResult.project === target;
-  const arranged = { ...sceneResult.project, hasLiveLoops };
+  const { tempo } = fillsEmptyProject(selection, input.unit) ? source : target;
+  const arranged = { ...sceneResult.project, hasLiveLoops, tempo };
   return {
     from,
     to,

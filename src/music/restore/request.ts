@@ -47,7 +47,7 @@ export interface PartsSelection extends FromProject {
    * Defaults to `own` if `to` equals `from`, otherwise `free`.
    */
   numbers?: Numbering;
-  /** Also restores the pads in the plan's `oldSounds`. See `includesOldSounds` for the default. */
+  /** Also restores the pads in the plan's `oldSounds`. Defaults to `fillsEmptyProject`. */
   includeOldSounds?: boolean;
 }
 
@@ -101,14 +101,18 @@ export function getNumbering({
   return numbers ?? (from === to ? 'own' : 'free');
 }
 
-/** Defaults to true only for scenes that go into an empty project, where they would be silent. */
-export function includesOldSounds(
-  { from, to = from, scenes = [], includeOldSounds }: PartsSelection,
+/** True if scenes go into an empty project, which then also takes the source's tempo. */
+export function fillsEmptyProject(
+  { from, to = from, scenes = [] }: PartsSelection,
   { projects }: Pick<Contents, 'projects'>,
 ): boolean {
   const target = projects[to];
-  return (
-    includeOldSounds ??
-    (scenes.length > 0 && target !== undefined && !hasMusic(target))
-  );
+  return scenes.length > 0 && target !== undefined && !hasMusic(target);
+}
+
+export function includesOldSounds(
+  selection: PartsSelection,
+  unit: Pick<Contents, 'projects'>,
+): boolean {
+  return selection.includeOldSounds ?? fillsEmptyProject(selection, unit);
 }

@@ -225,3 +225,9 @@ test('a pad that the source leaves empty is listed as emptied', () => {
   const { messages } = planParts({ 1: existing }, { groups: ['C'] });
   expect(messages.replaced).toEqual(['Pad C7 of project 1 is emptied.']);
 });
+
+test('a scene gives its tempo to an empty project', () => {
+  const backup = { ...BEAT_BACKUP, projects: { 1: { ...BEAT, tempo: 93.5 } } };
+  const { writes } = planParts({}, { scenes: [1], to: 2 }, backup);
+  expect(writes[0].result.tempo).toBe(93.5);
+});

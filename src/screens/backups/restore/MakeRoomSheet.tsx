@@ -7,7 +7,6 @@ import { ListCell } from '../../../components/ListCell';
 import { Notice } from '../../../components/Notice';
 import { Segmented } from '../../../components/Segmented';
 import { Sheet } from '../../../components/Sheet';
-import { useLayout } from '../../../hooks/useLayout';
 import type { BySlot } from '../../../music/backup';
 import type { KnownSound } from '../../../music/compare/isSameSound';
 import {
@@ -45,7 +44,6 @@ export function MakeRoomSheet({
   onConfirm,
   onClose,
 }: Props): ReactElement {
-  const { short } = useLayout();
   const library = useSampleLibrary();
   const playSound = useSampleAudition(library);
   const selection = useSelection(plan.removals);
@@ -92,7 +90,7 @@ export function MakeRoomSheet({
       hint={
         needsUsedSounds
           ? 'Unused sounds are not enough. Choose some that are on pads too.'
-          : 'Nothing is removed until everything is backed up.'
+          : 'Padloft backs them up first.'
       }
     >
       <ButtonRow>
@@ -140,7 +138,7 @@ export function MakeRoomSheet({
   return (
     <Sheet
       visible
-      wide={short}
+      wide
       title="Make room"
       subtitle="Choose sounds to take off the sampler."
       scrolls={false}

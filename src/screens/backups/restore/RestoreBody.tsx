@@ -81,7 +81,7 @@ export function RestoreBody({ restore, onMakeRoom }: Props): ReactElement {
       {restore.bytesToFree > 0 && plan.removals.length > 0 && (
         <RowGroup>
           <Row
-            title={`${count(plan.removals.length, 'sound makes', 'sounds make')} room`}
+            title={`Removes ${count(plan.removals.length, 'sound')} to make room`}
             detail="Choose others"
             disabled={isRunning}
             onPress={onMakeRoom}

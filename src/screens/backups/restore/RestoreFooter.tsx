@@ -23,6 +23,7 @@ interface CostProps {
 function PlanCost({ plan, children }: CostProps): ReactElement {
   const backupDuration = useBackupEstimate({ kind: 'system' });
   const duration = plan.duration + (plan.needsBackup ? backupDuration : 0);
+  const backupNote = plan.needsBackup ? ' with the backup' : '';
   const { needed, available, shortfall } = plan.memory;
   return (
     <MemoryFooter
@@ -33,7 +34,7 @@ function PlanCost({ plan, children }: CostProps): ReactElement {
       hint={
         shortfall > 0
           ? `This needs ${formatSize(shortfall)} more than the sampler has free.`
-          : `About ${formatEstimate(duration)}. Playback on the sampler stops.`
+          : `About ${formatEstimate(duration)}${backupNote}. Playback stops.`
       }
     >
       {children}
