@@ -12,7 +12,7 @@ function nameAndFocus(dialog: Element): void {
 
 /** react-native-web leaves `aria-modal` on a covered modal but removes its role, which is invalid ARIA. */
 function updateModality(dialog: Element): void {
-  dialog.role ??= 'group';
+  dialog.role ??= 'region';
   dialog.ariaModal = dialog.role === 'dialog' ? 'true' : null;
 }
 
