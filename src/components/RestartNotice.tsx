@@ -10,7 +10,7 @@ const CAUSE_TEXTS: Record<RestartCause, string> = {
   firmwareFault: 'It reported a fault, so Padloft has stopped talking to it.',
 };
 
-function getRestartCause(status: LinkStatus): RestartCause | null {
+export function getRestartCause(status: LinkStatus): RestartCause | null {
   // A unit whose firmware has already failed never completes the handshake.
   if (status.state === 'error' && status.failure.code === 'needsRestart') {
     return 'firmwareFault';

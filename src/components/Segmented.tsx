@@ -20,6 +20,9 @@ interface Props<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** In a narrow window, labels with more characters than this in all need their padding's width. */
+const MAX_PADDED_CHARACTER_COUNT = 12;
+
 export function Segmented<Value>({
   label,
   options,
@@ -32,6 +35,9 @@ export function Segmented<Value>({
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   const { narrow } = useLayout();
+  const isCrowded =
+    options.map(option => option.label).join('').length >
+    MAX_PADDED_CHARACTER_COUNT;
   const focusProps = useArrowFocus(options.length, index =>
     onChange(options[index].value),
   );
@@ -53,7 +59,8 @@ export function Segmented<Value>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              narrow && styles.narrowSegment,
+              narrow &&
+                (isCrowded ? styles.crowdedSegment : styles.narrowSegment),
               hasEqualWidths && styles.equalSegment,
             ]}
             {...focusProps(index)}
@@ -92,7 +99,8 @@ const useStyles = makeStyles(({ colours, radius }) => ({
     paddingHorizontal: 12,
     borderRadius: radius.button,
   },
-  narrowSegment: { paddingHorizontal: SPACE.xs },
+  narrowSegment: { paddingHorizontal: 10 },
+  crowdedSegment: { paddingHorizontal: SPACE.xs },
   equalSegment: { flexBasis: 0, paddingHorizontal: SPACE.xs },
   thumb: {
     position: 'absolute',

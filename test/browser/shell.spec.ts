@@ -6,6 +6,7 @@ import {
   waitUntilConnected,
 } from '../support/browser/actions';
 import { expect, test } from '../support/browser/fixtures';
+import { createProject } from '../support/browser/newProject';
 
 test('each tab opens with its own title and no accessibility violation', async ({
   page,
@@ -47,4 +48,21 @@ test('a connected unit reconnects after a reload', async ({ page, bridge }) => {
   await page.reload();
 
   await waitUntilConnected(page);
+});
+
+test('a keyboard can scroll the list of shortcuts', async ({
+  page,
+  isMobile,
+}) => {
+  test.skip(isMobile, 'Needs a keyboard');
+  await page.setViewportSize({ width: 1400, height: 520 });
+  await page.goto('/');
+  await createProject(page, 'Night bus');
+  await pressButton(page, /^Scene 1,/);
+  await pressButton(page, 'Keyboard shortcuts');
+  const list = page.getByRole('group', { name: 'Shortcuts' });
+
+  await list.press('End');
+
+  await expect(list.getByRole('heading').first()).not.toBeInViewport();
 });

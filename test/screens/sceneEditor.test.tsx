@@ -132,6 +132,20 @@ test('a take under a staged Double is named, and Keep both keeps it', async () =
   expect(ticks).toEqual([0, 200, 768, 968]);
 });
 
+test('a failed Commit offers Retry only after the restart that it needs', async () => {
+  const app = await openEditor(await appWithBeat());
+  await pressKey(app, 'Enter');
+  act(() => app.sampler.failFirmware());
+  await pressControls(app, 'Commit');
+  expect(screen.getByText(/not written/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Retry')).toBeNull();
+
+  await act(() => app.reconnect());
+  await pressControls(app, 'Retry');
+
+  expect(app.draft.edits).toEqual([]);
+});
+
 test('Earlier versions brings back what a commit replaced', async () => {
   const app = await openEditor(await appWithBeat());
   await pressKey(app, 'Enter');

@@ -58,8 +58,14 @@ export function ShortcutList(): ReactElement {
   const styles = useStyles();
   const shortcuts = getActiveShortcuts();
   const sections = [...new Set(shortcuts.map(({ section }) => section))];
+  // Focusable, so that a keyboard can scroll the sheet.
   return (
-    <View style={styles.sections}>
+    <View
+      role="group"
+      aria-label="Shortcuts"
+      tabIndex={0}
+      style={styles.sections}
+    >
       {sections.map(section => (
         <Section key={section} title={section} style={styles.section}>
           {shortcuts

@@ -37,7 +37,7 @@ export function PadsNotices({ record, draft }: Props): ReactElement {
       <View style={styles.row}>
         <StagedSummary
           editCount={draft.edits.length}
-          home={null}
+          record={record}
           onPress={() => setIsReviewOpen(true)}
         />
         {reviewSheet}

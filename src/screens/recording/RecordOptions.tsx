@@ -34,36 +34,32 @@ export function RecordOptions({ disabled, children }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const options = useAppSelector(state => state.recordingOptions);
   return (
-    <View>
-      <View style={styles.row}>
-        {TOGGLES.map(({ option, label }) => (
-          <Chip
-            key={option}
-            label={label}
-            icon={options[option] ? Check : undefined}
-            selected={options[option]}
-            disabled={disabled}
-            onPress={() =>
-              dispatch(recordingOptionsChanged({ [option]: !options[option] }))
-            }
-            style={styles.option}
-          />
-        ))}
-      </View>
-      <View style={styles.row}>
-        <Dropdown
-          label="Quantise"
-          prefix="Quantise"
-          options={QUANTISE_OPTIONS}
-          value={options.quantiseSnap}
+    <View style={styles.row}>
+      {TOGGLES.map(({ option, label }) => (
+        <Chip
+          key={option}
+          label={label}
+          icon={options[option] ? Check : undefined}
+          selected={options[option]}
           disabled={disabled}
-          onChange={quantiseSnap =>
-            dispatch(recordingOptionsChanged({ quantiseSnap }))
+          onPress={() =>
+            dispatch(recordingOptionsChanged({ [option]: !options[option] }))
           }
           style={styles.option}
         />
-        {children && <View style={styles.option}>{children}</View>}
-      </View>
+      ))}
+      <Dropdown
+        label="Quantise"
+        prefix="Quantise"
+        options={QUANTISE_OPTIONS}
+        value={options.quantiseSnap}
+        disabled={disabled}
+        onChange={quantiseSnap =>
+          dispatch(recordingOptionsChanged({ quantiseSnap }))
+        }
+        style={styles.option}
+      />
+      {children && <View style={styles.option}>{children}</View>}
     </View>
   );
 }

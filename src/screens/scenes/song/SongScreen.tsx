@@ -44,7 +44,7 @@ function SongEditor({
   projectTitle,
   initialIndex,
 }: EditorProps): ReactElement {
-  const { size } = useLayout();
+  const { size, narrow } = useLayout();
   const isPhone = size === 'phone';
   const project = draft.staged;
   const positionCount = getPositions(project).length;
@@ -109,7 +109,9 @@ function SongEditor({
     timeline.sections.slice(0, positionCount),
     project.tempo,
   );
-  const summary = `${songLength} · ${positionCount} of ${MAX_SONG_POSITIONS}`;
+  const summary = narrow
+    ? songLength
+    : `${songLength} · ${positionCount} of ${MAX_SONG_POSITIONS}`;
   const titles =
     size === 'desktop'
       ? { title: projectTitle, subtitle: 'Song' }

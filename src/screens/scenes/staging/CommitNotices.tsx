@@ -5,7 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
-import { RestartNotice } from '../../../components/RestartNotice';
+import {
+  getRestartCause,
+  RestartNotice,
+} from '../../../components/RestartNotice';
 import { usePlaybackGuard } from '../../../components/usePlaybackGuard';
 import { useConnection } from '../../../hooks/useConnection';
 import { useLayout } from '../../../hooks/useLayout';
@@ -62,17 +65,21 @@ export function CommitNotices({
   const retryGuard = usePlaybackGuard('commit', () =>
     dispatch(retryProjectWrite(home)),
   );
-  const ActionButton = useLayout().narrow ? IconButton : Button;
+  const { narrow } = useLayout();
+  const ActionButton = narrow ? IconButton : Button;
   const title = failure ? 'Edits not written' : undefined;
+  // Neither Retry nor a commit can work before the restart, and two notices would cover the editor.
+  if (getRestartCause(status)) {
+    return <RestartNotice />;
+  }
   return (
     <>
-      <RestartNotice />
       {conflictCount > 0 && (
         <View style={styles.row}>
           <Notice
             tone="warning"
             title={title}
-            message={`${count(conflictCount, 'edit clashes', 'edits clash')} with changes made on the unit.`}
+            message={`${count(conflictCount, 'edit clashes', 'edits clash')} with the unit’s changes.`}
             style={styles.notice}
           />
           <ActionButton

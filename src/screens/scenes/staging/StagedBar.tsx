@@ -106,7 +106,7 @@ export function StagedBar(previewTarget: PreviewTarget): ReactElement | null {
             >
               <StagedSummary
                 editCount={draft.edits.length}
-                home={record.home}
+                record={record}
                 onPress={openReview}
               />
               {isCompact && <PreviewControls isCompact />}

@@ -5,19 +5,19 @@ import { Touchable } from '../../../components/Touchable';
 import { useConnection } from '../../../hooks/useConnection';
 import { useLayout } from '../../../hooks/useLayout';
 import type { UnitInfo } from '../../../services/DeviceLink';
-import type { ProjectHome } from '../../../storage/ProjectStore';
+import type { ProjectRecord } from '../../../storage/ProjectStore';
 import { count } from '../../../text/quantities';
 import { makeStyles, SPACE } from '../../../theme';
 import { useActivePreview } from '../preview/useActivePreview';
 
 interface Props {
   editCount: number;
-  home: ProjectHome | null;
+  record: ProjectRecord;
   onPress: () => void;
 }
 
 function getCommitHint(
-  home: ProjectHome | null,
+  { home, notWritten }: ProjectRecord,
   unit: UnitInfo | null,
 ): string {
   if (!home) {
@@ -26,15 +26,21 @@ function getCommitHint(
   if (!unit) {
     return 'Connect a device to commit';
   }
-  return unit.serial === home.serial
-    ? 'Committing stops playback'
-    : 'These are for another unit';
+  if (unit.serial !== home.serial) {
+    return 'These are for another unit';
+  }
+  if (!unit.model) {
+    return 'This unit is read-only';
+  }
+  return notWritten
+    ? 'Kept in Padloft, not written'
+    : 'Committing stops playback';
 }
 
 /** The edit count, which opens the review list, and what Commit will do or needs. */
 export function StagedSummary({
   editCount,
-  home,
+  record,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -45,7 +51,7 @@ export function StagedSummary({
   const sharesRow = size === 'phone' && isPreviewing;
   const showsHint = !(sharesRow && narrow);
   const countText = count(editCount, 'staged edit');
-  const hint = getCommitHint(home, unit);
+  const hint = getCommitHint(record, unit);
   return (
     <View aria-live="polite" style={styles.summary}>
       {editCount === 0 ? (

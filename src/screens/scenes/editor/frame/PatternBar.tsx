@@ -33,8 +33,10 @@ export function PatternBar({ target, onOpenSheet }: Props): ReactElement {
   const needsHeight = tab === 'pitch' || (low && tab === 'fader');
   // The editor's menu has the same settings.
   const showsSettings = size !== 'phone' || (!sharingText && !needsHeight);
-  const tempoUnit = narrow ? '' : ' BPM';
-  const timingText = `${formatTempo(draft.staged.tempo)}${tempoUnit} · ${formatSignature(scene.signature)}`;
+  const tempoText = `${formatTempo(draft.staged.tempo)} BPM`;
+  const timingText = narrow
+    ? tempoText
+    : `${tempoText} · ${formatSignature(scene.signature)}`;
   return (
     <View style={styles.bar}>
       {showsSettings && (

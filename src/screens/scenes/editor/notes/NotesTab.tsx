@@ -84,7 +84,7 @@ function NotesView({ target }: Props): ReactElement {
           options={SCOPES}
           value={scope}
           onChange={setScope}
-          style={narrow ? styles.narrowScope : styles.scope}
+          style={!narrow && styles.scope}
         />
         <Text
           variant="mono"
@@ -119,6 +119,5 @@ export function NotesTab(): ReactElement | null {
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   scope: { width: 160 },
-  narrowScope: { minWidth: 112 },
   effect: { flex: 1, textAlign: 'right' },
 });

@@ -14,7 +14,10 @@ interface Props {
   maxSegmentCount: number;
 }
 
-export function PagePicker({ editor, maxSegmentCount }: Props): ReactElement {
+export function PagePicker({
+  editor,
+  maxSegmentCount,
+}: Props): ReactElement | null {
   const { pages, openPage } = editor;
   const pageIndex = pages.indexOf(editor.page);
   const options = pages.map((page, index) => ({
@@ -22,6 +25,9 @@ export function PagePicker({ editor, maxSegmentCount }: Props): ReactElement {
     label: formatPageName(page),
   }));
 
+  if (pages.length === 1) {
+    return null;
+  }
   if (pages.length <= maxSegmentCount && editor.page.part === null) {
     const segments = options.map(({ value, label }) => ({
       value,
