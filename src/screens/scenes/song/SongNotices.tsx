@@ -44,7 +44,7 @@ export function SongCommitNotice(): ReactElement | null {
   const record = useProjectRecord();
   const draft = useDraft();
   const { unit } = useConnection();
-  const { short } = useLayout();
+  const { low } = useLayout();
   const exportActions = useExportActions({ kind: 'song' });
   const writtenSongId = useAppSelector(state => state.projects.writtenSongId);
   if (
@@ -64,7 +64,7 @@ export function SongCommitNotice(): ReactElement | null {
       tone="good"
       title="The song is on the unit"
       message={`${openAdvice}Hold MAIN and press ENTER for the song list. Press SHIFT and PLAY to start it.`}
-      actions={short ? [] : exportActions}
+      actions={low ? [] : exportActions}
       onDismiss={() => dispatch(songNoticeDismissed())}
     />
   );
