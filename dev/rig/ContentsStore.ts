@@ -1,7 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 import type { FileStore } from '../../src/services/FileStore';
-import { Turns } from '../../src/storage/Turns';
 import type { Serial } from '../../src/types/ids';
+import { SerialQueue } from '../../src/types/SerialQueue';
 import type { UnitContents } from '../sampler/contents';
 
 const MANIFEST_NAME = 'contents.json';
@@ -25,7 +25,7 @@ function listBlobs({ projects, sounds, unsaved }: UnitContents): Uint8Array[] {
 
 /** Persists one fake unit as a JSON manifest, and one file per byte array, named by its digest. */
 export class ContentsStore {
-  private readonly queue = new Turns();
+  private readonly queue = new SerialQueue();
   private readonly blobNames = new WeakMap<Uint8Array, string>();
   private readonly directory: string;
 
@@ -55,11 +55,11 @@ export class ContentsStore {
   }
 
   save(contents: UnitContents): Promise<void> {
-    return this.queue.take(() => this.writeContents(contents));
+    return this.queue.enqueue(() => this.writeContents(contents));
   }
 
   waitUntilSaved(): Promise<void> {
-    return this.queue.finished();
+    return this.queue.waitUntilIdle();
   }
 
   /** The order of the steps leaves a complete unit on disk if the page is closed between them. */

@@ -1,8 +1,8 @@
 import type { DeviceLink } from '../../src/services/DeviceLink';
 import type { MidiAccess } from '../../src/services/MidiAccess';
 import type { Services } from '../../src/services/Services';
-import { Turns } from '../../src/storage/Turns';
 import { Listeners } from '../../src/types/Listeners';
+import { SerialQueue } from '../../src/types/SerialQueue';
 import { FakeCable } from '../sampler/FakeCable';
 import {
   getProfileOptions,
@@ -24,7 +24,7 @@ export class DevRig {
   /** The panel controls the first. Empty while real MIDI devices are in use. */
   units: DevUnit[] = [];
 
-  private readonly queue = new Turns();
+  private readonly queue = new SerialQueue();
   private readonly changes = new Listeners();
   private revision = 0;
   private link: DeviceLink | null = null;
@@ -48,7 +48,7 @@ export class DevRig {
 
   start(link: DeviceLink): Promise<void> {
     this.link = link;
-    return this.midi.setSource(this.queue.take(() => this.replaceUnits()));
+    return this.midi.setSource(this.queue.enqueue(() => this.replaceUnits()));
   }
 
   /** Disconnects the link during the change, so that no stream is cut. */
@@ -60,7 +60,7 @@ export class DevRig {
   }
 
   changeRuntime(changes: Partial<RuntimeConfig>): Promise<void> {
-    return this.queue.take(async () => {
+    return this.queue.enqueue(async () => {
       const config = await updateConfig(this.services.keyValues, changes);
       this.applyConfig(config);
     });
@@ -68,7 +68,7 @@ export class DevRig {
 
   /** Runs `work` while the link is disconnected. The app reads the unit again afterwards. */
   runDisconnected(work: () => Promise<void> | void): Promise<void> {
-    return this.queue.take(async () => {
+    return this.queue.enqueue(async () => {
       const wasActive = this.link?.status().state !== 'none';
       await this.link?.disconnect();
       try {

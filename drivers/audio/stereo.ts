@@ -1,3 +1,4 @@
+import { sliceSamples } from '../../src/formats/pcm/stereoPcm';
 import type { StereoAudio } from '../../src/services/AudioEngine';
 import type { Frames } from '../../src/types/units';
 
@@ -13,15 +14,6 @@ export function getChannels(audio: StereoAudio): Float32Array[] {
 export function createSilence(frames: Frames, channels = 2): StereoAudio {
   const left = new Float32Array(frames);
   return { left, right: channels === 1 ? left : new Float32Array(frames) };
-}
-
-export function sliceAudio(
-  audio: StereoAudio,
-  from: Frames,
-  to: Frames,
-): StereoAudio {
-  const left = audio.left.subarray(from, to);
-  return { left, right: isMono(audio) ? left : audio.right.subarray(from, to) };
 }
 
 export function copyInto(
@@ -51,6 +43,6 @@ export class ScratchBuffer {
     if (this.audio.left.length < frames) {
       this.audio = createSilence(frames);
     }
-    return sliceAudio(this.audio, 0, frames);
+    return sliceSamples(this.audio, 0, frames);
   }
 }

@@ -4,6 +4,7 @@ import type { MidiDevice } from '../../src/services/MidiAccess';
 import { hasCode, toFailure } from '../../src/types/errors';
 import type { Serial } from '../../src/types/ids';
 import { Listeners } from '../../src/types/Listeners';
+import { SerialQueue } from '../../src/types/SerialQueue';
 import type { Milliseconds } from '../../src/types/units';
 import type { Unsubscribe } from '../../src/types/work';
 import type { Connection } from './Connection';
@@ -11,7 +12,6 @@ import { openConnection } from './discovery';
 import { createDisconnectedError } from './failures';
 import type { LinkContext } from './LinkContext';
 import { findUnit, type Search } from './search';
-import { takeTurns } from './waiting';
 
 const SEARCH_TIMEOUT: Milliseconds = 2500;
 /** A unit that was just plugged in or switched on shows its port before it answers. */
@@ -23,7 +23,7 @@ export class Connector {
   status: LinkStatus = { state: 'none' };
   connection: Connection | null = null;
 
-  private readonly inTurn = takeTurns();
+  private readonly queue = new SerialQueue();
   private stopWatching: Unsubscribe | null = null;
   private deviceIds: string[] = [];
   private lastSerial: Serial | undefined;
@@ -35,7 +35,7 @@ export class Connector {
 
   connect(serial?: Serial): Promise<LinkStatus> {
     this.watchDevices();
-    return this.inTurn(async () => {
+    return this.queue.enqueue(async () => {
       if (serial !== undefined && serial !== this.connection?.unit.serial) {
         await this.connection?.close();
       }
@@ -46,7 +46,7 @@ export class Connector {
   disconnect(): Promise<void> {
     this.stopWatching?.();
     this.stopWatching = null;
-    return this.inTurn(async () => {
+    return this.queue.enqueue(async () => {
       await this.connection?.close();
       this.setStatus({ state: 'none' });
     });
@@ -57,18 +57,20 @@ export class Connector {
     const restarted = this.isRestartRequired ? this.lastSerial : undefined;
     const { restartRequestCount } = this;
     this.watchDevices();
-    return this.inTurn(async () => {
-      const serial = this.connection?.unit.serial ?? restarted;
-      await this.connection?.close();
-      if (
-        restarted !== undefined &&
-        restartRequestCount === this.restartRequestCount
-      ) {
-        await this.context.journal.setMarked(restarted, false);
-        this.isRestartRequired = false;
-      }
-      return this.search({ serial, timeout: STARTUP_SEARCH_TIMEOUT });
-    }).catch(error => this.fail(error));
+    return this.queue
+      .enqueue(async () => {
+        const serial = this.connection?.unit.serial ?? restarted;
+        await this.connection?.close();
+        if (
+          restarted !== undefined &&
+          restartRequestCount === this.restartRequestCount
+        ) {
+          await this.context.journal.setMarked(restarted, false);
+          this.isRestartRequired = false;
+        }
+        return this.search({ serial, timeout: STARTUP_SEARCH_TIMEOUT });
+      })
+      .catch(error => this.fail(error));
   }
 
   private async search(search: Search): Promise<LinkStatus> {
@@ -135,7 +137,7 @@ export class Connector {
     this.deviceIds = ids;
     if (newDevices.length > 0) {
       const preferred = this.lastSerial;
-      this.inTurn(() =>
+      this.queue.enqueue(() =>
         this.search({ preferred, newDevices, timeout: STARTUP_SEARCH_TIMEOUT }),
       );
     } else if (this.status.state === 'choosing') {

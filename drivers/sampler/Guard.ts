@@ -8,7 +8,7 @@ import { createReadOnlyError, createRestartError } from './failures';
 import type { LinkContext } from './LinkContext';
 import type { NoteSender } from './NoteSender';
 import type { StreamMark } from './StreamMark';
-import { waitUntil } from './waiting';
+import { waitUntil } from './waitUntil';
 import type { Request } from './wire/frames';
 
 /** A failing unit says so about once a second. */

@@ -17,7 +17,7 @@ import {
   type Message,
   type Voice,
 } from './noteVoices';
-import { waitUntil } from './waiting';
+import { waitUntil } from './waitUntil';
 import { NOTE_ON } from './wire/MidiReader';
 
 /** Sends notes and ends each one itself, because a unit ignores All Notes Off. */

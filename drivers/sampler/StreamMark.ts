@@ -1,17 +1,17 @@
 import type { TransferJournal } from '../../src/services/TransferJournal';
 import { AppError } from '../../src/types/errors';
 import type { Serial } from '../../src/types/ids';
+import { SerialQueue } from '../../src/types/SerialQueue';
 import type { Milliseconds } from '../../src/types/units';
 import type { Unsubscribe } from '../../src/types/work';
 import type { LinkContext } from './LinkContext';
-import { takeTurns } from './waiting';
 
 /** Files that follow each other this closely share one mark. */
 const BURST_GAP: Milliseconds = 500;
 
 /** The same journal, with its calls taking effect in order and failing in plain words. */
 export function orderedJournal(journal: TransferJournal): TransferJournal {
-  const inTurn = takeTurns();
+  const queue = new SerialQueue();
   const fail = (error: unknown): never => {
     throw new AppError(
       'storage',
@@ -20,9 +20,10 @@ export function orderedJournal(journal: TransferJournal): TransferJournal {
     );
   };
   return {
-    isMarked: serial => inTurn(() => journal.isMarked(serial)).catch(fail),
+    isMarked: serial =>
+      queue.enqueue(() => journal.isMarked(serial)).catch(fail),
     setMarked: (serial, marked) =>
-      inTurn(() => journal.setMarked(serial, marked)).catch(fail),
+      queue.enqueue(() => journal.setMarked(serial, marked)).catch(fail),
   };
 }
 

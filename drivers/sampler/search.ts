@@ -8,7 +8,7 @@ import { IDENTITY_TIMEOUT } from './Channel';
 import { probeDevices, type FoundUnit, type ProbeResult } from './discovery';
 import { createNoAnswerError } from './failures';
 import type { LinkContext } from './LinkContext';
-import { waitUntil } from './waiting';
+import { waitUntil } from './waitUntil';
 
 export interface Search {
   /** Only this unit will do. */

@@ -36,3 +36,7 @@ export function copyPieces(
 export function crcOf(bytes: Uint8Array, soFar: number = 0): number {
   return signedCrc(bytes, soFar) >>> 0;
 }
+
+export function sameBytes(a: Uint8Array, b: Uint8Array): boolean {
+  return a.length === b.length && a.every((byte, index) => byte === b[index]);
+}

@@ -1,5 +1,5 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { measureChannelPeak } from '../formats/wav/stereoPcm';
+import { measureChannelPeak } from '../formats/pcm/stereoPcm';
 import type { InputStatus } from '../workflows/recording/InputMonitor';
 import { useWorkflows } from './useWorkflows';
 

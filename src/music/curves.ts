@@ -40,7 +40,7 @@ export function createExponentialCurve(points: Points): Curve {
 /** Takes points in decibels, and gives a gain. */
 export function createGainCurve(points: Points): Curve {
   return createExponentialCurve(
-    points.map(([input, decibels]) => [input, 10 ** (decibels / 20)]),
+    points.map(([input, decibels]) => [input, convertDecibelsToGain(decibels)]),
   );
 }
 
@@ -51,4 +51,8 @@ export function zipPoints(inputs: number[], outputs: number[]): Points {
 /** Pairs `outputs` with evenly spaced inputs from 0 to 1. */
 export function spacePointsEvenly(...outputs: number[]): Points {
   return outputs.map((output, index) => [index / (outputs.length - 1), output]);
+}
+
+export function convertDecibelsToGain(decibels: number): number {
+  return 10 ** (decibels / 20);
 }

@@ -13,6 +13,12 @@ export const MODEL_SKUS: Record<Model, readonly string[]> = {
   ep1320: ['TE032AS005'],
 };
 
+export const NEWEST_FIRMWARE: Record<Model, string> = {
+  ep133: '2.5.1',
+  ep40: '2.5.1',
+  ep1320: '1.0.3',
+};
+
 /** What decides the form that a project must have for a unit. */
 export interface Target {
   model: Model;

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import { formatSeconds } from '../text/quantities';
 import type { ByteCount, Frames, Hertz } from '../types/units';
 import { MAX_PITCH } from './limits';
@@ -81,6 +82,15 @@ export const POSITION_KEYS = [
   'sound.loopend',
 ] as const;
 
+/** The keys of a sound's metadata that are not among its `settings`. */
+export const NON_SETTING_KEYS: readonly string[] = [
+  'name',
+  'channels',
+  'samplerate',
+  'format',
+  'crc',
+];
+
 const MEMORY_BLOCK: ByteCount = 4092;
 
 export function framesOf(sound: SoundInfo): Frames {
@@ -122,4 +132,10 @@ export function getFingerprintKey({ crc, size }: Fingerprint): string {
 /** Such as "0.36s". */
 export function formatSoundLength(info: SoundInfo): string {
   return formatSeconds(framesOf(info) / info.sampleRate);
+}
+
+/** A single full-range zone counts as none. */
+export function getZones(sound: SoundInfo | undefined): readonly SoundRegion[] {
+  const regions = sound?.settings.regions ?? [];
+  return sound && equal(regions, [createFullRangeRegion(sound)]) ? [] : regions;
 }

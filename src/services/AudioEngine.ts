@@ -1,7 +1,7 @@
+import type { PcmChunk, PcmFormat } from '../formats/pcm/stereoPcm';
 import type { FloatAudio } from '../music/floatAudio';
 import type { DetectedKey, Onset, Stems } from '../music/processing/analysis';
 import type { AudioOperation } from '../music/processing/operations';
-import type { PcmChunk, PcmFormat } from '../formats/wav/stereoPcm';
 import type { Project } from '../music/project';
 import type { Sound } from '../music/sound';
 import type { Passage } from '../music/timeline';

@@ -1,5 +1,5 @@
 import type { CompressedSound } from '../formats/backup/decodeSound';
-import type { WavParts } from '../formats/wav/readWav';
+import type { WavParts } from '../formats/wav/splitWav';
 import type { DeflatedEntry } from '../formats/zip/deflateEntry';
 import type { CompressedEntry } from '../formats/zip/inflateEntry';
 import type { Steps, WorkOptions } from '../types/work';

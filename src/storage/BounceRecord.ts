@@ -1,4 +1,4 @@
-import type { BitDepth } from '../formats/wav/sampleFormat';
+import type { BitDepth } from '../formats/pcm/stereoPcm';
 import type { ScorePassage } from '../music/score';
 import type { RenderOutput } from '../services/AudioEngine';
 import type { ContentId, Group, PadId } from '../types/ids';

@@ -2,9 +2,9 @@ import uuid from 'react-native-uuid';
 import type { FileStore } from '../services/FileStore';
 import { AppError } from '../types/errors';
 import { Listeners } from '../types/Listeners';
+import { SerialQueue } from '../types/SerialQueue';
 import type { BounceId, BounceRecord, Stem } from './BounceRecord';
 import type { Records, Table } from './Records';
-import { Turns } from './Turns';
 
 export const BOUNCE_DIRECTORY = 'bounces';
 
@@ -15,7 +15,7 @@ export function listStemPaths(stems: readonly Stem[]): string[] {
 /** Bounce records and their WAV files. A file is written before the record that names it, and removed after it. */
 export class BounceStore {
   private readonly table: Table<BounceRecord>;
-  private readonly updateQueue = new Turns();
+  private readonly updateQueue = new SerialQueue();
   private readonly createdPaths = new Set<string>();
   private readonly changes = new Listeners<[BounceId, BounceRecord | null]>();
 
@@ -61,7 +61,7 @@ export class BounceStore {
     id: BounceId,
     update: (record: BounceRecord) => BounceRecord,
   ): Promise<void> {
-    return this.updateQueue.take(async () => {
+    return this.updateQueue.enqueue(async () => {
       const previous = await this.getRecord(id);
       const updated = update(previous);
       await this.saveRecord(updated);
@@ -73,7 +73,7 @@ export class BounceStore {
   }
 
   removeRecord(id: BounceId): Promise<void> {
-    return this.updateQueue.take(async () => {
+    return this.updateQueue.enqueue(async () => {
       const record = await this.getRecord(id);
       await this.records.write([this.table.remove(id)]);
       this.changes.emit(id, null);

@@ -2,8 +2,8 @@ import { strFromU8, strToU8 } from 'fflate';
 import { CONTENT_DIRECTORY, type FileStore } from '../services/FileStore';
 import { storageError } from '../text/storageErrors';
 import type { ContentId } from '../types/ids';
+import { SerialQueue } from '../types/SerialQueue';
 import type { Unsubscribe } from '../types/work';
-import { Turns } from './Turns';
 
 /** For files that matter only until the app closes, such as an export on its way out. It has no subfolders. */
 export const SCRATCH_FOLDER = 'scratch';
@@ -21,7 +21,7 @@ export class ContentStore {
   private readonly spared = new Set<ContentId>();
   private readonly retainers = new Set<(id: ContentId) => boolean>();
   /** Sparing cannot stop a removal that has begun, so `put` and `has` wait for it. */
-  private readonly removals = new Turns();
+  private readonly removals = new SerialQueue();
   private readonly storing = new Map<ContentId, Promise<void>>();
   private sweepsUnderWay = 0;
   private maySweep = true;
@@ -61,11 +61,19 @@ export class ContentStore {
     return JSON.parse(strFromU8(await this.get(id)));
   }
 
-  /** Whether the file is there. Only `get` and `put` check what is in it. */
+  /** Whether the file is there. Its content is not checked. */
   async has(id: ContentId): Promise<boolean> {
     this.spared.add(id);
-    await this.removals.finished();
+    await this.removals.waitUntilIdle();
     return (await this.files.sizeOf(contentPath(id))) !== null;
+  }
+
+  /** Whether the file can be read and matches its digest. */
+  isIntact(id: ContentId): Promise<boolean> {
+    return this.get(id).then(
+      () => true,
+      () => false,
+    );
   }
 
   spare(ids: readonly ContentId[]): void {
@@ -85,7 +93,7 @@ export class ContentStore {
       const referred = await this.referred();
       for (const { name } of await this.files.list(CONTENT_DIRECTORY)) {
         if (!referred.has(name)) {
-          await this.removals.take(() => this.removeUnlessSpared(name));
+          await this.removals.enqueue(() => this.removeUnlessSpared(name));
         }
       }
     } finally {
@@ -105,7 +113,7 @@ export class ContentStore {
   /** For a window that hands over, whose records will no longer tell what is in use. */
   stopSweeping(): Promise<void> {
     this.maySweep = false;
-    return this.removals.finished();
+    return this.removals.waitUntilIdle();
   }
 
   async emptyScratch(): Promise<void> {

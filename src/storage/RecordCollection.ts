@@ -1,13 +1,13 @@
 import { Listeners } from '../types/Listeners';
+import { SerialQueue } from '../types/SerialQueue';
 import type { Records, Table, TableDefinition } from './Records';
-import { Turns } from './Turns';
 
 /** A small table that is mirrored in memory. The mirror changes only after a durable write. */
 export class RecordCollection<Value extends { id: string }> {
   private readonly changes = new Listeners<
     [id: string, record: Value | null]
   >();
-  private readonly writeQueue = new Turns();
+  private readonly writeQueue = new SerialQueue();
   private recordList: readonly Value[] | null = null;
   /** `record` is null after a removal. */
   readonly onChange = this.changes.add;
@@ -42,12 +42,12 @@ export class RecordCollection<Value extends { id: string }> {
   }
 
   saveRecord(record: Value): Promise<void> {
-    return this.writeQueue.take(() => this.writeRecord(record.id, record));
+    return this.writeQueue.enqueue(() => this.writeRecord(record.id, record));
   }
 
   /** `update` receives the result of every earlier write. Does nothing if the record has been removed. */
   updateRecord(id: string, update: (record: Value) => Value): Promise<void> {
-    return this.writeQueue.take(async () => {
+    return this.writeQueue.enqueue(async () => {
       const record = this.findRecord(id);
       if (record) {
         await this.writeRecord(id, update(record));
@@ -56,7 +56,7 @@ export class RecordCollection<Value extends { id: string }> {
   }
 
   removeRecord(id: string): Promise<void> {
-    return this.writeQueue.take(() => this.writeRecord(id, null));
+    return this.writeQueue.enqueue(() => this.writeRecord(id, null));
   }
 
   /** Writes `record`, or removes it if null, only if `predicate` accepts the result of every earlier write. */
@@ -65,7 +65,7 @@ export class RecordCollection<Value extends { id: string }> {
     predicate: (current: Value | null) => boolean,
     record: Value | null,
   ): Promise<boolean> {
-    return this.writeQueue.take(async () => {
+    return this.writeQueue.enqueue(async () => {
       const isAccepted = predicate(this.findRecord(id));
       if (isAccepted) {
         await this.writeRecord(id, record);

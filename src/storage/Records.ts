@@ -3,6 +3,7 @@ import type { DatabasePort, OpenDatabase } from '../services/DatabasePort';
 import type { FileStore } from '../services/FileStore';
 import { failingAs, storageError } from '../text/storageErrors';
 import type { ContentId } from '../types/ids';
+import { SerialQueue } from '../types/SerialQueue';
 import { ContentStore } from './ContentStore';
 import { migrations } from './migrations';
 import { openDatabase } from './openDatabase';
@@ -10,7 +11,6 @@ import { Rows, toKey } from './Rows';
 import type { Row, RowChange, RowFilter } from './Rows';
 import { schema, TABLE_NAMES } from './schema';
 import type { TableName } from './schema';
-import { Turns } from './Turns';
 
 /** Android cannot read a row over 2 MB, and a character takes up to 3 bytes. */
 const MOST_CHARACTERS_IN_ROW = 250_000;
@@ -50,7 +50,7 @@ export class Records {
   readonly contents: ContentStore;
   private readonly database: OpenDatabase;
   private readonly rows: Rows;
-  private readonly turns = new Turns();
+  private readonly queue = new SerialQueue();
   /** The save that waits last in line, which further writes can still join. */
   private nextSave: Save | null = null;
   private isClosed = false;
@@ -94,12 +94,12 @@ export class Records {
   async close(): Promise<void> {
     this.isClosed = true;
     await this.contents.stopSweeping();
-    await this.turns.take(async () => this.database.close());
+    await this.queue.enqueue(async () => this.database.close());
   }
 
   private queueSave(): Save {
     const writes: Operation[][] = [];
-    const done = this.turns.take(() => {
+    const done = this.queue.enqueue(() => {
       if (this.nextSave?.writes === writes) {
         this.nextSave = null;
       }
@@ -139,16 +139,16 @@ export class Records {
     return [listId, ...contentsOfRow({ ...row, contents })];
   }
 
-  private readInTurn<Result>(read: () => Promise<Result>): Promise<Result> {
+  private enqueueRead<Result>(read: () => Promise<Result>): Promise<Result> {
     this.nextSave = null;
-    return this.turns.take(() => failingAs('notRead', read));
+    return this.queue.enqueue(() => failingAs('notRead', read));
   }
 
   private values<Value>(
     table: TableName,
     filter?: RowFilter,
   ): Promise<Value[]> {
-    return this.readInTurn(async () => {
+    return this.enqueueRead(async () => {
       const rows = await this.rows.read(table, filter);
       for (const row of rows) {
         // A record whose list file is unreadable must still be readable, so that it can be deleted.
@@ -174,7 +174,7 @@ export class Records {
   async listReferencedContents(
     tableNames: readonly TableName[],
   ): Promise<Set<ContentId>> {
-    const tables = await this.readInTurn(() =>
+    const tables = await this.enqueueRead(() =>
       Promise.all(tableNames.map(name => this.rows.read(name))),
     );
     const referredIds = new Set<ContentId>();

@@ -10,8 +10,8 @@ import { failingAs } from '../text/storageErrors';
 import { MODELS } from '../types/ids';
 import type { Model } from '../types/ids';
 import { Listeners } from '../types/Listeners';
+import { SerialQueue } from '../types/SerialQueue';
 import type { IsoTime } from '../types/units';
-import { Turns } from './Turns';
 
 export interface Settings {
   /** Null follows the connected unit. */
@@ -81,7 +81,7 @@ function getTimeKey(key: string): string {
 
 export class SettingsStore {
   private readonly store: KeyValueStore;
-  private readonly turns = new Turns();
+  private readonly queue = new SerialQueue();
   private readonly updates = new Listeners<[Partial<Settings>]>();
   private readonly replacements = new Listeners<[Partial<Settings>]>();
 
@@ -95,14 +95,14 @@ export class SettingsStore {
   }
 
   load(): Promise<Settings> {
-    return this.turns.take(async () => withDefaults(await this.stored()));
+    return this.queue.enqueue(async () => withDefaults(await this.stored()));
   }
 
   /** `updatedAt` is the time of the last `update` of `key`, or null if none is stored. */
   loadSetting(
     key: keyof Settings,
   ): Promise<{ value: unknown; updatedAt: IsoTime | null }> {
-    return this.turns.take(async () => {
+    return this.queue.enqueue(async () => {
       const stored = await this.stored();
       const time = stored[getTimeKey(key)];
       return {
@@ -118,7 +118,7 @@ export class SettingsStore {
     const times = Object.fromEntries(
       Object.keys(changes).map(key => [getTimeKey(key), now]),
     );
-    return this.turns.take(async () => {
+    return this.queue.enqueue(async () => {
       const settings = await this.writeChanges({ ...changes, ...times });
       this.updates.emit(changes);
       return settings;
@@ -131,7 +131,7 @@ export class SettingsStore {
     expectedValue: unknown,
     value: unknown,
   ): Promise<boolean> {
-    return this.turns.take(async () => {
+    return this.queue.enqueue(async () => {
       if (!equal(withDefaults(await this.stored())[key], expectedValue)) {
         return false;
       }

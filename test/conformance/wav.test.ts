@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { unzipSync } from 'fflate';
-import { readWav } from '../../src/formats/wav/readWav';
 import { writeWav } from '../../src/formats/wav/writeWav';
+import { readWav } from '../support/audio/readWav';
 import { samplesOf } from '../support/backups/sounds';
 import { fixturePath, readFixture } from './fixtures';
 

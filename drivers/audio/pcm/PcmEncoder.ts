@@ -2,7 +2,7 @@ import {
   encodePcmChunk,
   type PcmChunk,
   type PcmFormat,
-} from '../../../src/formats/wav/stereoPcm';
+} from '../../../src/formats/pcm/stereoPcm';
 import type { ByteCount, Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { flattenLayers } from '../layers';

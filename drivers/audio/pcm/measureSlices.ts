@@ -1,4 +1,4 @@
-import { measurePeak } from '../../../src/formats/wav/stereoPcm';
+import { measurePeak } from '../../../src/formats/pcm/stereoPcm';
 import type { RenderMeasurement } from '../../../src/services/AudioEngine';
 import { BoundedCache } from '../../../src/types/BoundedCache';
 import { stepsBetween } from '../../../src/types/steps';

@@ -1,4 +1,4 @@
-import type { PcmFormat } from '../../../src/formats/wav/stereoPcm';
+import type { PcmFormat } from '../../../src/formats/pcm/stereoPcm';
 import type { RenderMeasurement } from '../../../src/services/AudioEngine';
 import type { Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';

@@ -1,7 +1,7 @@
 import {
   getFrameSize,
   type PcmChunk,
-} from '../../../src/formats/wav/stereoPcm';
+} from '../../../src/formats/pcm/stereoPcm';
 import type {
   PcmRequest,
   RenderMeasurement,

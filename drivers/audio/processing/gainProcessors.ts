@@ -1,5 +1,5 @@
+import { convertDecibelsToGain } from '../../../src/music/curves';
 import type { Milliseconds } from '../../../src/types/units';
-import { convertDecibelsToGain } from './levels';
 import type { ProcessorFactory } from './Processor';
 
 // For mono audio `right` aliases `left`, so each loop reads both samples before it writes either.

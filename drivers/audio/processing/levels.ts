@@ -1,4 +1,5 @@
 import { measureAudioPeak } from '../../../src/formats/pcm/encodeSound';
+import { convertDecibelsToGain } from '../../../src/music/curves';
 import {
   allocateChannels,
   getFrameCount,
@@ -12,10 +13,6 @@ import {
 import type { Steps } from '../../../src/types/work';
 import { mixInputs } from '../kernels/mix';
 import { forEachBlock } from './forEachBlock';
-
-export function convertDecibelsToGain(decibels: number): number {
-  return 10 ** (decibels / 20);
-}
 
 export function allocateAudio({
   sampleRate,

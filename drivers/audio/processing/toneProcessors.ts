@@ -1,3 +1,4 @@
+import { convertDecibelsToGain } from '../../../src/music/curves';
 import type { Hertz } from '../../../src/types/units';
 import { getOnePoleCoefficient } from '../effects/Effect';
 import { applyDistortion } from '../kernels/dynamics';
@@ -6,7 +7,7 @@ import {
   prewarpCutoff,
   type FilterBlend,
 } from '../kernels/filters';
-import { convertDecibelsToGain, mixSignals } from './levels';
+import { mixSignals } from './levels';
 import type { Processor, ProcessorFactory } from './Processor';
 
 const LOW_SHELF_FREQUENCY: Hertz = 200;

@@ -1,3 +1,4 @@
+import { sliceSamples } from '../../../src/formats/pcm/stereoPcm';
 import { DECLICK_FADE } from '../../../src/music/envelopeTimes';
 import type {
   RenderContent,
@@ -9,7 +10,7 @@ import type { Steps } from '../../../src/types/work';
 import { createCaches, trimCaches, type Caches } from '../caches';
 import { mergeContent } from '../content';
 import { createGainPoint, mixLayers, type Layer } from '../layers';
-import { copyInto, fillWithSilence, sliceAudio } from '../stereo';
+import { copyInto, fillWithSilence } from '../stereo';
 import type { RenderPlan } from './timing';
 import { Mixer } from './Mixer';
 import { NO_PROGRESS } from './progress';
@@ -76,7 +77,7 @@ export class Renderer {
         block ??= { ...target, tick };
       }
       if (audio) {
-        copyInto(target, filled, sliceAudio(audio, readCount, readEnd));
+        copyInto(target, filled, sliceSamples(audio, readCount, readEnd));
       } else {
         fillWithSilence(target, filled, filled + count);
       }

@@ -1,3 +1,4 @@
+import { sliceSamples } from '../../../src/formats/pcm/stereoPcm';
 import { DECLICK_FADE } from '../../../src/music/envelopeTimes';
 import type { FrameRange } from '../../../src/music/frameRange';
 import { MAX_PAN } from '../../../src/music/limits';
@@ -11,7 +12,7 @@ import {
   getVibratoSemitones,
   getVolumeGain,
 } from '../response';
-import { createSilence, sliceAudio } from '../stereo';
+import { createSilence } from '../stereo';
 import { buildEnvelope, getEnvelopeEnd } from './envelope';
 import { resampleCached, resampleInto } from './resampling';
 import type { Instrument, NoteOn } from './Instrument';
@@ -168,7 +169,7 @@ export class Voice {
     const audio = createSilence(ages.to - ages.from, source.channels);
     for (const { age, position, step, frames } of cursor.getRuns(ages)) {
       const offset = age - ages.from;
-      const run = sliceAudio(audio, offset, offset + frames);
+      const run = sliceSamples(audio, offset, offset + frames);
       resampleInto(run, source, position, step);
     }
     return audio;

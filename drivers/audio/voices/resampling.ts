@@ -1,10 +1,11 @@
+import { sliceSamples } from '../../../src/formats/pcm/stereoPcm';
 import type { FrameRange } from '../../../src/music/frameRange';
 import { clamp } from '../../../src/music/limits';
 import type { StereoAudio } from '../../../src/services/AudioEngine';
 import type { Frames } from '../../../src/types/units';
 import type { AudioCache } from '../AudioCache';
 import { FRAMES_AFTER, FRAMES_BEFORE, resample } from '../kernels/resample';
-import { getChannels, copyInto, sliceAudio, createSilence } from '../stereo';
+import { getChannels, copyInto, createSilence } from '../stereo';
 import { readPadded, type PcmSource } from './pcmSource';
 
 /** Longer notes repeat too rarely to justify the memory. */
@@ -56,9 +57,9 @@ export function resampleCached(
     prefix = larger;
   }
   if (to > filledCount) {
-    const extension = sliceAudio(prefix.audio, filledCount, to);
+    const extension = sliceSamples(prefix.audio, filledCount, to);
     resampleInto(extension, source, filledCount * step, step);
     prefix.filledCount = to;
   }
-  return sliceAudio(prefix.audio, from, to);
+  return sliceSamples(prefix.audio, from, to);
 }

@@ -4,7 +4,7 @@ import { AppError } from '../../../src/types/errors';
 import type { ByteCount, Milliseconds } from '../../../src/types/units';
 import { throwIfCancelled } from '../../../src/types/work';
 import type { Connection } from '../Connection';
-import { waitUntil } from '../waiting';
+import { waitUntil } from '../waitUntil';
 import { readMemory } from './metadata';
 
 // Space starts to come back about a second after a delete, then block by block.

@@ -6,7 +6,7 @@ import { GROUPS, type ProjectNumber } from '../../../src/types/ids';
 import type { Milliseconds } from '../../../src/types/units';
 import type { WorkOptions } from '../../../src/types/work';
 import type { Connection } from '../Connection';
-import { waitUntil } from '../waiting';
+import { waitUntil } from '../waitUntil';
 import {
   groupNode,
   groupsNode,

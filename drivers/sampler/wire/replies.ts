@@ -2,7 +2,7 @@ import { strFromU8 } from 'fflate';
 import { isJsonObject } from '../../../src/formats/jsonObject';
 import { isSetting } from '../../../src/formats/wav/settingsJson';
 import { modelOfSku } from '../../../src/music/models';
-import type { SoundInfo } from '../../../src/music/sound';
+import { NON_SETTING_KEYS, type SoundInfo } from '../../../src/music/sound';
 import type { UnitIdentity, UnitInfo } from '../../../src/services/DeviceLink';
 import type { ProjectNumber } from '../../../src/types/ids';
 import { isReservedKey } from '../../../src/types/isReservedKey';
@@ -128,8 +128,6 @@ export function parseOpenProject(metadata: Metadata): ProjectNumber {
   return project;
 }
 
-const NOT_SETTINGS = ['name', 'channels', 'samplerate', 'format', 'crc'];
-
 function isPrimitive(value: unknown): boolean {
   return value === null || typeof value !== 'object';
 }
@@ -170,7 +168,9 @@ export function parseSoundInfo(metadata: Metadata, size: ByteCount): SoundInfo {
     size,
     crc: numberAt(metadata, 'crc') >>> 0,
     settings: Object.fromEntries(
-      Object.entries(metadata).filter(([key]) => !NOT_SETTINGS.includes(key)),
+      Object.entries(metadata).filter(
+        ([key]) => !NON_SETTING_KEYS.includes(key),
+      ),
     ),
   };
 }

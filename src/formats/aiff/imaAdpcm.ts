@@ -1,4 +1,5 @@
 import { clamp } from '../../music/limits';
+import { PCM_FULL_SCALE } from '../../music/sound';
 import type { ByteCount, Frames } from '../../types/units';
 import { viewOf } from '../bytes';
 import type { FrameReader, SampleData } from '../pcm/interleavedFrames';
@@ -7,7 +8,6 @@ const PACKET_SIZE: ByteCount = 34;
 const PACKET_HEADER_SIZE: ByteCount = 2;
 const FRAMES_PER_PACKET: Frames = 64;
 const STEP_INDEX_MASK = 0x7f;
-const FULL_SCALE = 32768;
 
 // The two tables of the IMA ADPCM standard.
 const INDEX_CHANGES = [-1, -1, -1, -1, 2, 4, 6, 8];
@@ -34,7 +34,7 @@ function decodeNibble(nibble: number, state: DecoderState): void {
   difference += nibble & 1 ? step >> 2 : 0;
   const predictor = state.predictor + (nibble & 8 ? -difference : difference);
   const stepIndex = state.stepIndex + INDEX_CHANGES[nibble & 7];
-  state.predictor = clamp(predictor, -FULL_SCALE, FULL_SCALE - 1);
+  state.predictor = clamp(predictor, -PCM_FULL_SCALE, PCM_FULL_SCALE - 1);
   state.stepIndex = clamp(stepIndex, 0, STEP_SIZES.length - 1);
 }
 
@@ -57,7 +57,7 @@ function decodePacket(
   for (let frame = 0; frame < FRAMES_PER_PACKET; frame++) {
     const byte = packet[PACKET_HEADER_SIZE + (frame >> 1)];
     decodeNibble(frame % 2 === 0 ? byte & 0x0f : byte >> 4, state);
-    output[frame] = state.predictor / FULL_SCALE;
+    output[frame] = state.predictor / PCM_FULL_SCALE;
   }
 }
 

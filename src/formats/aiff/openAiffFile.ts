@@ -1,4 +1,4 @@
-import type { RangedBytes } from '../zip/rangedBytes';
+import { tagAt } from '../pcm/chunks';
 import { AppError } from '../../types/errors';
 import type { ByteCount } from '../../types/units';
 import { viewOf } from '../bytes';
@@ -20,7 +20,7 @@ import {
   UNSIGNED_8_BIT,
   type SampleEncoding,
 } from '../pcm/sampleEncodings';
-import { tagAt } from '../wav/chunks';
+import type { RangedBytes } from '../rangedBytes';
 import { createImaAdpcmReader } from './imaAdpcm';
 import { parseInstrumentSettings } from './instrumentChunk';
 

@@ -1,6 +1,6 @@
 import type { ByteCount } from '../../types/units';
+import type { RangedBytes } from '../rangedBytes';
 import { listZip } from '../zip/listZip';
-import type { RangedBytes } from '../zip/rangedBytes';
 import type { ZipEntry } from '../zip/records';
 import { parseEntryRole } from './entryNames';
 import { createLimitError, MAX_ENTRY_COUNT } from './importErrors';

@@ -2,7 +2,7 @@ import type { Sound } from '../../music/sound';
 import type { ProjectNumber, Slot } from '../../types/ids';
 import { joinBytes } from '../bytes';
 import type { CheckedArchive } from '../project/checkedArchive';
-import type { WavParts } from '../wav/readWav';
+import type { WavParts } from '../wav/splitWav';
 import { writeWav } from '../wav/writeWav';
 import { formatProjectPath, formatSoundPath, META_PATH } from './entryNames';
 import { encodeMeta } from './origin';

@@ -2,7 +2,7 @@ import { hasCode } from '../../types/errors';
 import { MAX_ARCHIVE_SIZE } from '../project/archive';
 import { openProject } from '../project/projectFile';
 import { BLOCK, readHeader } from '../project/tarHeader';
-import type { RangedBytes } from '../zip/rangedBytes';
+import type { RangedBytes } from '../rangedBytes';
 import { parseProjectNumber, getTitleFromPath } from './entryNames';
 import { inferOrigin } from './origin';
 import type { BackupOutline } from './outline';

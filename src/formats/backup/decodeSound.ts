@@ -1,6 +1,6 @@
 import { stepsBetween } from '../../types/steps';
 import type { Steps } from '../../types/work';
-import { splitWav, type WavParts } from '../wav/readWav';
+import { splitWav, type WavParts } from '../wav/splitWav';
 import { type CompressedEntry, inflateEntry } from '../zip/inflateEntry';
 import { isCorruptionError } from './importErrors';
 

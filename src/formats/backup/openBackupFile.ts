@@ -1,9 +1,9 @@
 import { hasCode } from '../../types/errors';
 import type { RunSteps } from '../../types/steps';
+import type { RangedBytes } from '../rangedBytes';
 import { hasZipSignature } from '../zip/findDirectory';
 import { getUnsupportedReason } from '../zip/inflateEntry';
 import { type NestedFile, NestedFiles } from '../zip/NestedFiles';
-import type { RangedBytes } from '../zip/rangedBytes';
 import { type ZipEntry, ZipError } from '../zip/records';
 import { hasTarHeader, outlineBareProject } from './bareProject';
 import { getTitleFromPath, isIgnoredPath } from './entryNames';

@@ -3,9 +3,10 @@ import {
   MODEL_NAMES,
   MODEL_SKUS,
   modelOfSku,
+  NEWEST_FIRMWARE,
   type Target,
 } from '../../music/models';
-import { type Model, MODELS } from '../../types/ids';
+import { MODELS } from '../../types/ids';
 import type { IsoTime } from '../../types/units';
 import { parseJsonObject } from '../jsonObject';
 import { readArchive } from '../project/archive';
@@ -23,14 +24,7 @@ import { createUnrecognisedError } from './importErrors';
 const INFO = 'teenage engineering - pak file';
 const MAX_VALUE_LENGTH = 40;
 
-/** `meta.json` requires a version, so an origin without one defaults to the newest known. */
-export const NEWEST_FIRMWARE: Record<Model, string> = {
-  ep133: '2.5.1',
-  ep40: '2.5.1',
-  ep1320: '1.0.3',
-};
-
-/** What a backup's projects are checked against on their way into an export. */
+/** What a backup's projects are checked against on their way into an export. `meta.json` requires a version, so it defaults to the newest. */
 export function getOriginTarget({ model, firmware }: BackupOrigin): Target {
   return { model, firmware: firmware ?? NEWEST_FIRMWARE[model] };
 }

@@ -2,8 +2,8 @@ import type { ProjectNumber } from '../../types/ids';
 import type { ByteCount } from '../../types/units';
 import { MAX_ARCHIVE_SIZE } from '../project/archive';
 import { openProject, type ProjectFile } from '../project/projectFile';
+import type { RangedBytes } from '../rangedBytes';
 import { type CompressedEntry, readCompressedData } from '../zip/inflateEntry';
-import type { RangedBytes } from '../zip/rangedBytes';
 import type { ZipEntry } from '../zip/records';
 import type { BackupDirectory } from './groupEntries';
 import {

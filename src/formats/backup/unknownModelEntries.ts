@@ -1,7 +1,7 @@
+import { NEWEST_FIRMWARE } from '../../music/models';
 import { MODELS, type ProjectNumber } from '../../types/ids';
 import { checkProject, isSafeProject } from '../project/checkProject';
 import { createProjectEntry, type BackupEntry } from './backupEntries';
-import { NEWEST_FIRMWARE } from './origin';
 
 const UNCHECKED_DIRECTORY = '/unchecked';
 

@@ -6,11 +6,11 @@ import {
   MAX_KIT_NAME_LENGTH,
   type Kit,
 } from '../../music/kit';
+import { NEWEST_FIRMWARE } from '../../music/models';
 import { sanitizeSoundName } from '../../music/soundLimits';
 import type { AppError } from '../../types/errors';
 import { MODELS, type Model, type Slot } from '../../types/ids';
 import { createUnrecognisedError } from '../backup/importErrors';
-import { NEWEST_FIRMWARE } from '../backup/origin';
 import { isJsonObject, parseJsonObject } from '../jsonObject';
 import { encodeProject, type WriteTarget } from '../project/encodeProject';
 import { blankProjectFile } from '../project/projectFile';

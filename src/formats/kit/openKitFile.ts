@@ -6,9 +6,9 @@ import type { ByteCount } from '../../types/units';
 import type { CompressedSound } from '../backup/decodeSound';
 import { MAX_ENTRY_COUNT } from '../backup/importErrors';
 import { openProject } from '../project/projectFile';
+import type { RangedBytes } from '../rangedBytes';
 import { inflateEntry, readCompressedData } from '../zip/inflateEntry';
 import { listZip } from '../zip/listZip';
-import type { RangedBytes } from '../zip/rangedBytes';
 import { ZipError, type ZipEntry } from '../zip/records';
 import {
   createDamagedKitError,

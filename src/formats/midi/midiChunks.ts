@@ -1,7 +1,7 @@
 import { AppError } from '../../types/errors';
 import type { ByteCount } from '../../types/units';
 import { viewOf } from '../bytes';
-import { chunksOf, tagAt } from '../wav/chunks';
+import { chunksOf, tagAt } from '../pcm/chunks';
 
 export const MICROSECONDS_PER_MINUTE = 60_000_000;
 export const MIDI_CHUNK_HEADER_SIZE: ByteCount = 8;

@@ -1,7 +1,7 @@
-import type { RangedBytes } from '../zip/rangedBytes';
 import type { ByteCount } from '../../types/units';
 import { viewOf } from '../bytes';
-import { beginsChunk, CHUNK_HEADER_SIZE, tagAt } from '../wav/chunks';
+import type { RangedBytes } from '../rangedBytes';
+import { beginsChunk, CHUNK_HEADER_SIZE, tagAt } from './chunks';
 
 export const FILE_HEADER_SIZE: ByteCount = 12;
 /** Bounds the reads for a corrupt file. Real files have about a dozen chunks. */

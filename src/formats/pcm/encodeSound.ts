@@ -3,8 +3,8 @@ import type { Sound, SoundInfo } from '../../music/sound';
 import type { Frames } from '../../types/units';
 import type { Steps } from '../../types/work';
 import { crcOf } from '../bytes';
-import { measureChannelPeak } from '../wav/stereoPcm';
 import { FULL_SCALE_16 } from './sampleEncodings';
+import { measureChannelPeak } from './stereoPcm';
 
 const FRAMES_PER_STEP: Frames = 8192;
 

@@ -1,7 +1,7 @@
-import type { RangedBytes } from '../zip/rangedBytes';
 import { AppError } from '../../types/errors';
 import type { ByteCount } from '../../types/units';
 import { viewOf } from '../bytes';
+import type { RangedBytes } from '../rangedBytes';
 import type { AudioFile } from './AudioFile';
 import type { SampleEncoding } from './sampleEncodings';
 

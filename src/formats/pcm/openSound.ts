@@ -1,5 +1,5 @@
 import type { Sound } from '../../music/sound';
-import type { RangedBytes } from '../zip/rangedBytes';
+import type { RangedBytes } from '../rangedBytes';
 import type { AudioFile } from './AudioFile';
 import { createInterleavedReader } from './interleavedFrames';
 import { createIntegerEncoding } from './sampleEncodings';

@@ -1,7 +1,6 @@
 import type { ByteCount } from '../../types/units';
-import { joinBytes } from '../bytes';
+import { joinBytes, sameBytes } from '../bytes';
 import { damaged } from './refusals';
-import { sameBytes } from './sameBytes';
 import {
   BLOCK,
   newHeader,

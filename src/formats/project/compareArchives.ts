@@ -1,8 +1,8 @@
 import equal from 'fast-deep-equal';
 import { BLANK_PROJECT, scenesOf } from '../../music/blankProject';
 import { hasCode } from '../../types/errors';
+import { sameBytes } from '../bytes';
 import { MAX_ARCHIVE_SIZE, readArchive } from './archive';
-import { sameBytes } from './sameBytes';
 import { decodeEffects } from './members/effects';
 import { bytesOf } from './members/fields';
 import {

@@ -2,6 +2,7 @@ import { ALL_PADS, padAt, padName } from '../../music/pads';
 import type { Pad, Pattern, Project } from '../../music/project';
 import { count, listed } from '../../text/quantities';
 import type { PadId, PatternId } from '../../types/ids';
+import { sameBytes } from '../bytes';
 import {
   readArchive,
   writeArchive,
@@ -24,7 +25,6 @@ import { PAD_FIELDS, PAD_LAYOUT, PAD_SIZES } from './members/padLayout';
 import { shortenScenes } from './members/patchScenes';
 import { blankHeader, encodePattern } from './members/pattern';
 import { openProject, type ProjectFile } from './projectFile';
-import { sameBytes } from './sameBytes';
 
 export interface ConvertedProject {
   file: ProjectFile;

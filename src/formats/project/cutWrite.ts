@@ -1,3 +1,4 @@
+import { sameBytes } from '../bytes';
 import {
   readArchive,
   writeArchive,
@@ -6,7 +7,6 @@ import {
 } from './archive';
 import { holdsNoMusic } from './compareArchives';
 import { PAD_OF_MEMBER, PATTERN_OF_MEMBER } from './members/names';
-import { sameBytes } from './sameBytes';
 
 /** Three archives of one project, around a write that was never verified. */
 export interface UnverifiedWrite {

@@ -5,13 +5,13 @@ import { ALL_PADS, padAt } from '../../music/pads';
 import type { Project } from '../../music/project';
 import type { PatternId } from '../../types/ids';
 import type { ByteCount } from '../../types/units';
+import { sameBytes } from '../bytes';
 import {
   readArchive,
   writeArchive,
   type FileChanges,
   type Files,
 } from './archive';
-import { sameBytes } from './sameBytes';
 import { completeScenes } from './completeScenes';
 import {
   LIVE,

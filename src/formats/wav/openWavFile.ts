@@ -1,4 +1,3 @@
-import type { RangedBytes } from '../zip/rangedBytes';
 import { finishSteps } from '../../types/steps';
 import type { ByteCount } from '../../types/units';
 import type { AudioFile } from '../pcm/AudioFile';
@@ -17,13 +16,14 @@ import {
   UNSIGNED_8_BIT,
   type SampleEncoding,
 } from '../pcm/sampleEncodings';
-import { findSettingsJson } from './readWav';
+import type { RangedBytes } from '../rangedBytes';
 import {
   damagedWav,
   parseFormatChunk,
   type MultichannelFormat,
 } from './sampleFormat';
 import { readSettings, type SettingsChunks } from './settingsChunks';
+import { findSettingsJson } from './splitWav';
 import { isLowAligned } from './toSixteenBit';
 
 const ALIGNMENT_PROBE_SIZE: ByteCount = 2 ** 20;

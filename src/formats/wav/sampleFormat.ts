@@ -2,7 +2,8 @@ import type { SoundInfo } from '../../music/sound';
 import { AppError } from '../../types/errors';
 import type { ByteCount } from '../../types/units';
 import { viewOf } from '../bytes';
-import { makeChunk } from './chunks';
+import { makeChunk } from '../pcm/chunks';
+import type { BitDepth } from '../pcm/stereoPcm';
 
 const INTEGER = 1;
 const FLOAT = 3;
@@ -10,8 +11,6 @@ const EXTENSIBLE = 0xfffe;
 const PLAIN_SIZE: ByteCount = 16;
 const SUBFORMAT_AT: ByteCount = 24;
 const HIGHEST_RATE = 768000;
-
-export type BitDepth = 16 | 24;
 
 export type AudioShape = Pick<SoundInfo, 'channels' | 'sampleRate'>;
 

@@ -3,7 +3,7 @@ import { MAX_PITCH } from '../../music/limits';
 import type { SoundSettings } from '../../music/sound';
 import type { Frames } from '../../types/units';
 import { joinBytes, viewOf } from '../bytes';
-import { makeChunk } from './chunks';
+import { makeChunk } from '../pcm/chunks';
 import { makeSettingsJson, readSettingsJson } from './settingsJson';
 
 const USUAL_ROOT = 60;

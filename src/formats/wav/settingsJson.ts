@@ -1,13 +1,15 @@
 import { strToU8 } from 'fflate';
-import type { SoundRegion, SoundSettings } from '../../music/sound';
+import {
+  NON_SETTING_KEYS,
+  type SoundRegion,
+  type SoundSettings,
+} from '../../music/sound';
 import type { ByteCount } from '../../types/units';
 import { isJsonObject, parseJsonObject } from '../jsonObject';
 
 /** Eight zones, the most that a sound has, take under 2 kB. */
 const LONGEST: ByteCount = 65536;
 
-/** The audio itself and the file's name say these. */
-const NOT_SETTINGS = ['channels', 'samplerate', 'format', 'crc', 'name'];
 const WORD_KEYS = ['sound.playmode', 'time.mode', 'sample.mode'];
 const REGION_KEYS: readonly (keyof SoundRegion)[] = [
   'sample.start',
@@ -53,7 +55,7 @@ export function isSetting([key, value]: [string, unknown]): boolean {
   if (WORD_KEYS.includes(key)) {
     return typeof value === 'string';
   }
-  return !NOT_SETTINGS.includes(key);
+  return !NON_SETTING_KEYS.includes(key);
 }
 
 /** Settings that cannot be read give none, since the audio is still worth having. */

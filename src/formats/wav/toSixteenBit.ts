@@ -1,11 +1,11 @@
 import { clamp } from '../../music/limits';
+import { PCM_FULL_SCALE } from '../../music/sound';
 import type { ByteCount } from '../../types/units';
 import type { Steps } from '../../types/work';
 import { viewOf } from '../bytes';
 import type { SampleFormat } from './sampleFormat';
 
 const SAMPLES_PER_STEP = 8192;
-const FULL_SCALE = 32768;
 
 /** Gives the sample at an offset, on the 16-bit scale but not yet rounded. */
 type SampleReader = (offset: ByteCount) => number;
@@ -36,8 +36,8 @@ function* readerFor(
   const view = viewOf(data);
   if (isFloat) {
     return width === 4
-      ? offset => view.getFloat32(offset, true) * FULL_SCALE
-      : offset => view.getFloat64(offset, true) * FULL_SCALE;
+      ? offset => view.getFloat32(offset, true) * PCM_FULL_SCALE
+      : offset => view.getFloat64(offset, true) * PCM_FULL_SCALE;
   }
   if (width === 1) {
     // Only 8-bit samples are unsigned.
@@ -66,7 +66,7 @@ export function* toSixteenBit(
       const sample = Math.round(read(index * format.width));
       view.setInt16(
         index * 2,
-        clamp(sample, -FULL_SCALE, FULL_SCALE - 1),
+        clamp(sample, -PCM_FULL_SCALE, PCM_FULL_SCALE - 1),
         true,
       );
     }

@@ -3,12 +3,9 @@ import type { Sound, SoundSettings } from '../../music/sound';
 import { AppError } from '../../types/errors';
 import type { ByteCount } from '../../types/units';
 import { joinBytes } from '../bytes';
-import { chunkHeader } from './chunks';
-import {
-  type AudioShape,
-  type BitDepth,
-  makeFormatChunk,
-} from './sampleFormat';
+import { chunkHeader } from '../pcm/chunks';
+import type { BitDepth } from '../pcm/stereoPcm';
+import { type AudioShape, makeFormatChunk } from './sampleFormat';
 import { makeSettingsChunks } from './settingsChunks';
 
 const LARGEST: ByteCount = 0xffffffff;

@@ -2,9 +2,9 @@ import type { RunSteps } from '../../types/steps';
 import type { ByteCount } from '../../types/units';
 import type { Steps } from '../../types/work';
 import { crcOf, joinBytes } from '../bytes';
+import type { RangedBytes } from '../rangedBytes';
 import { findDataOffset } from './inflateEntry';
 import { Inflater } from './Inflater';
-import type { RangedBytes } from './rangedBytes';
 import { METHOD, readCheckedRange, type ZipEntry, ZipError } from './records';
 
 const READ_SIZE: ByteCount = 256 * 1024;

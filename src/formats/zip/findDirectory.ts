@@ -1,6 +1,6 @@
 import type { ByteCount } from '../../types/units';
 import { viewOf } from '../bytes';
-import type { RangedBytes } from './rangedBytes';
+import type { RangedBytes } from '../rangedBytes';
 import {
   END_RECORD,
   getUint64,

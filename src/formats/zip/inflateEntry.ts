@@ -1,8 +1,8 @@
 import type { ByteCount } from '../../types/units';
 import type { Steps } from '../../types/work';
 import { crcOf, viewOf } from '../bytes';
+import type { RangedBytes } from '../rangedBytes';
 import { Inflater } from './Inflater';
-import type { RangedBytes } from './rangedBytes';
 import {
   decodeName,
   isRecordAt,

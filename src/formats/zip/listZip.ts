@@ -1,7 +1,7 @@
 import type { ByteCount } from '../../types/units';
 import { viewOf } from '../bytes';
+import type { RangedBytes } from '../rangedBytes';
 import { findDirectory } from './findDirectory';
-import type { RangedBytes } from './rangedBytes';
 import {
   decodeName,
   DIRECTORY_HEADER,

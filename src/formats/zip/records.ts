@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 import type { ByteCount } from '../../types/units';
 import { viewOf } from '../bytes';
-import type { RangedBytes } from './rangedBytes';
+import type { RangedBytes } from '../rangedBytes';
 
 interface RecordKind {
   signature: number;

@@ -1,9 +1,9 @@
 import equal from 'fast-deep-equal';
 import { UNNAMED_SOUND } from '../backup';
-import { getZones } from '../restore/multiSamples';
 import {
   DEFAULT_SOUND_SETTINGS,
   framesOf,
+  getZones,
   type SoundInfo,
   type SoundSettings,
 } from '../sound';

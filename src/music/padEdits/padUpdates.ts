@@ -6,8 +6,7 @@ import { MAX_PITCH } from '../limits';
 import { BLANK_PAD, padAt, padName, replacePads } from '../pads';
 import { isNote } from '../patterns';
 import type { Pad, Project } from '../project';
-import { getZones } from '../restore/multiSamples';
-import type { SoundInfo } from '../sound';
+import { getZones, type SoundInfo } from '../sound';
 import type { NoteTemplate } from './noteTemplates';
 import { mapGroupEvents } from './padEvents';
 

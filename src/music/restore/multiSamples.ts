@@ -1,13 +1,8 @@
-import equal from 'fast-deep-equal';
 import { type BackupContents, mapNumberedValues } from '../backup';
 import { clamp, MAX_SEMITONES } from '../limits';
 import { ALL_PADS, padAt, replacePads } from '../pads';
 import type { Pad, Project } from '../project';
-import {
-  createFullRangeRegion,
-  type SoundInfo,
-  type SoundRegion,
-} from '../sound';
+import { getZones, type SoundInfo, type SoundRegion } from '../sound';
 
 function removeZones(sound: SoundInfo): SoundInfo {
   const settings = { ...sound.settings };
@@ -47,10 +42,4 @@ export function flattenMultiSamples(backup: BackupContents): BackupContents {
     projects: mapNumberedValues(backup.projects, adaptProject),
     sounds: mapNumberedValues(backup.sounds, removeZones),
   };
-}
-
-/** A single full-range zone counts as none. */
-export function getZones(sound: SoundInfo | undefined): readonly SoundRegion[] {
-  const regions = sound?.settings.regions ?? [];
-  return sound && equal(regions, [createFullRangeRegion(sound)]) ? [] : regions;
 }

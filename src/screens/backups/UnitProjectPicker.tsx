@@ -7,7 +7,7 @@ import { numbersUpTo, PROJECT_COUNT } from '../../music/limits';
 import { idOfHome } from '../../storage/ProjectStore';
 import { count } from '../../text/quantities';
 import type { ProjectNumber, Serial } from '../../types/ids';
-import type { ProjectView } from '../../workflows/projects/Drafts';
+import type { ProjectView } from '../../workflows/drafts/Drafts';
 
 interface Props {
   serial: Serial;

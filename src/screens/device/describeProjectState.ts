@@ -3,7 +3,7 @@ import { slotsUsed } from '../../music/pads';
 import type { Project } from '../../music/project';
 import { count, formatTempo } from '../../text/quantities';
 import type { Tone } from '../../theme';
-import type { ProjectView } from '../../workflows/projects/Drafts';
+import type { ProjectView } from '../../workflows/drafts/Drafts';
 
 interface ProjectState {
   /** Most important first, since a narrow card shows only one. */

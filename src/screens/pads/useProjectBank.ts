@@ -18,8 +18,8 @@ import { showToast, toastingFailure } from '../../state/toast';
 import type { ProjectHome, ProjectRecord } from '../../storage/ProjectStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import { GROUPS, type PadId } from '../../types/ids';
+import { writeTargetOf } from '../../workflows/drafts/writeTarget';
 import { createPadSource } from '../../workflows/kits/kitSources';
-import { writeTargetOf } from '../../workflows/projects/writeTarget';
 import type { RestoreSource } from '../../workflows/restore/RestoreSource';
 import { MAX_AUTOMATIC_DOWNLOAD, type PadBank } from './PadBank';
 

@@ -16,7 +16,8 @@ import {
   type BackupRequest,
 } from '../../workflows/backups/createBackup';
 import type { BackupScope } from '../../workflows/backups/readInventory';
-import { requireUnit, visitUnit } from '../../workflows/unit/visitUnit';
+import { requireUnit } from '../../workflows/unit/connectedUnit';
+import { visitUnit } from '../../workflows/unit/visitUnit';
 import type { RootState, Thunk } from '../store';
 import { showFailure, showToast } from '../toast';
 import { selectBackup, selectBackups } from './slice';

@@ -6,7 +6,8 @@ import {
 } from '../../workflows/backups/readUnknownModel';
 import { shareArchive } from '../../workflows/backups/shareBackupFile';
 import { formatBackupFileName } from '../../workflows/backups/writeBackupFile';
-import { requireUnit, visitUnit } from '../../workflows/unit/visitUnit';
+import { requireUnit } from '../../workflows/unit/connectedUnit';
+import { visitUnit } from '../../workflows/unit/visitUnit';
 import type { Thunk } from '../store';
 import { showFailure, showToast, toastingFailure } from '../toast';
 import { BACKUP_JOB, getDefaultBackupName, TRANSFER_FRACTION } from './backUp';

@@ -4,7 +4,7 @@ import { count } from '../../text/quantities';
 import {
   importFiles,
   type FileImportResult,
-} from '../../workflows/backups/importFiles';
+} from '../../workflows/library/importFiles';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 import { copyMissingBackups } from './keepFolder';

@@ -2,12 +2,9 @@ import { planAssignSound } from '../../music/edits/padSoundEdits';
 import type { ProjectId, ProjectRecord } from '../../storage/ProjectStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { ContentId, Model, PadId } from '../../types/ids';
+import { loadedFrom, type LoadedProject } from '../../workflows/drafts/Drafts';
 import { addProjectSound } from '../../workflows/localProjects/addProjectSound';
 import { createBlankProject } from '../../workflows/localProjects/createBlankProject';
-import {
-  loadedFrom,
-  type LoadedProject,
-} from '../../workflows/projects/Drafts';
 import { newId, timeNow, withNewId } from '../../workflows/stamps';
 import { editorMoved } from '../editor';
 import { stagePlanned } from '../projects/planning';

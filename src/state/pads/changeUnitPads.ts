@@ -26,7 +26,7 @@ import {
   type PadWriteResult,
 } from '../../workflows/pads/writePadSettings';
 import { describePadSounds } from '../../workflows/sounds/describePadSounds';
-import { requireWritableUnit } from '../../workflows/unit/visitUnit';
+import { requireWritableUnit } from '../../workflows/unit/connectedUnit';
 import { offerFirstBackup } from '../backups/backupOffer';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';

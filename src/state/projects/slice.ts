@@ -5,7 +5,7 @@ import {
   type ProjectId,
 } from '../../storage/ProjectStore';
 import type { Failure } from '../../types/errors';
-import type { ProjectView } from '../../workflows/projects/Drafts';
+import type { ProjectView } from '../../workflows/drafts/Drafts';
 import type { RootState } from '../store';
 
 /** A project that can be chosen before it has been read. */

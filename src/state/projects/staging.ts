@@ -3,13 +3,13 @@ import type { TakeMerge } from '../../music/edits/mergeTakes';
 import { refitEdit } from '../../music/edits/refitEdit';
 import type { ProjectId } from '../../storage/ProjectStore';
 import { count } from '../../text/quantities';
-import type { Drafts } from '../../workflows/projects/Drafts';
+import type { Drafts } from '../../workflows/drafts/Drafts';
 import {
   dropEdit,
   replaceEdits,
   resolveConflict,
   stageEdit,
-} from '../../workflows/projects/staging';
+} from '../../workflows/drafts/staging';
 import type { RootState, Thunk } from '../store';
 import { showToast, toastDismissed, toastingFailure } from '../toast';
 import {

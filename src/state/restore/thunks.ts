@@ -22,12 +22,9 @@ import {
   type FinishedRestore,
   type StartOutcome,
 } from '../../workflows/restore/startRestore';
+import { requireWritableUnit } from '../../workflows/unit/connectedUnit';
 import type { UnitVisit } from '../../workflows/unit/UnitVisit';
-import {
-  requireWritableUnit,
-  visitUnit,
-  type VisitOutcome,
-} from '../../workflows/unit/visitUnit';
+import { visitUnit, type VisitOutcome } from '../../workflows/unit/visitUnit';
 import { offerFirstBackup } from '../backups/backupOffer';
 import { finishLocalCommit } from '../localProjects/committing';
 import type { Thunk } from '../store';

@@ -1,6 +1,5 @@
-import { NEWEST_FIRMWARE } from '../../formats/backup/origin';
 import { formatSlot } from '../../music/backup';
-import type { Target } from '../../music/models';
+import { NEWEST_FIRMWARE, type Target } from '../../music/models';
 import type { KitRecord } from '../../storage/KitStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import { AppError } from '../../types/errors';
@@ -14,7 +13,7 @@ import {
 import { replaceSound } from '../../workflows/sampleEditor/replaceSound';
 import { storeSounds } from '../../workflows/sampleEditor/storeSounds';
 import { shareSounds } from '../../workflows/samples/shareSounds';
-import { requireWritableUnit } from '../../workflows/unit/visitUnit';
+import { requireWritableUnit } from '../../workflows/unit/connectedUnit';
 import { offerFirstBackup } from '../backups/backupOffer';
 import { selectUnit } from '../connection/slice';
 import { editKit } from '../kits/thunks';

@@ -21,7 +21,7 @@ import { shareSounds } from '../../workflows/samples/shareSounds';
 import {
   requireUnit,
   requireWritableUnit,
-} from '../../workflows/unit/visitUnit';
+} from '../../workflows/unit/connectedUnit';
 import { offerFirstBackup } from '../backups/backupOffer';
 import { selectUnit } from '../connection/slice';
 import { selectChosenView } from '../projects/slice';

@@ -16,7 +16,8 @@ import {
   uploadSounds,
   type SoundUpload,
 } from '../../workflows/samples/uploadSounds';
-import { requireWritableUnit, visitUnit } from '../../workflows/unit/visitUnit';
+import { requireWritableUnit } from '../../workflows/unit/connectedUnit';
+import { visitUnit } from '../../workflows/unit/visitUnit';
 import { offerFirstBackup } from '../backups/backupOffer';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';

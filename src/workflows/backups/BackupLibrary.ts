@@ -10,10 +10,10 @@ import {
   type SoundName,
 } from '../../storage/BackupStore';
 import type { Operation, Records } from '../../storage/Records';
-import { Turns } from '../../storage/Turns';
 import { AppError } from '../../types/errors';
 import type { ContentId } from '../../types/ids';
 import { Listeners } from '../../types/Listeners';
+import { SerialQueue } from '../../types/SerialQueue';
 import { timeNow } from '../stamps';
 
 export type BackupDetails = Pick<BackupSummary, 'name' | 'notes'>;
@@ -32,10 +32,10 @@ export class BackupLibrary {
   private readonly changes = new Listeners<[BackupId, BackupSummary | null]>();
   private readonly unsavedRecords = new Map<BackupId, UnsavedBackup>();
   private readonly soundNameCache = new Map<BackupId, SoundName[]>();
-  private readonly writeQueue = new Turns();
+  private readonly writeQueue = new SerialQueue();
 
   /** Serializes copies to the keep folder, so that two jobs do not both copy one backup. */
-  readonly copyQueue = new Turns();
+  readonly copyQueue = new SerialQueue();
   /** The summary is null for a backup that was removed. */
   readonly onChange = this.changes.add;
 
@@ -105,7 +105,7 @@ export class BackupLibrary {
     record: BackupRecord,
     extraOperations: readonly Operation[] = [],
   ): Promise<void> {
-    return this.writeQueue.take(async () => {
+    return this.writeQueue.enqueue(async () => {
       const { name, notes } = this.summaries.get(record.id) ?? record;
       const merged = { ...record, name, notes };
       await this.store.writeRecord(merged, extraOperations);
@@ -125,7 +125,7 @@ export class BackupLibrary {
 
   /** The content files stay until a sweep. Resolves with the ids of the manifest's own files. */
   removeRecord(id: BackupId): Promise<ContentId[]> {
-    return this.writeQueue.take(async () => {
+    return this.writeQueue.enqueue(async () => {
       const isUnsaved = this.unsavedRecords.delete(id);
       const manifestIds = isUnsaved ? [] : await this.store.removeRecord(id);
       this.summaries.delete(id);
@@ -139,7 +139,7 @@ export class BackupLibrary {
     id: BackupId,
     changes: Partial<BackupSummary>,
   ): Promise<void> {
-    return this.writeQueue.take(async () => {
+    return this.writeQueue.enqueue(async () => {
       const summary = this.summaries.get(id);
       if (!summary) {
         throw createNotFoundError();

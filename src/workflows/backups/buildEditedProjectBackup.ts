@@ -11,8 +11,9 @@ import { AppError } from '../../types/errors';
 import type { Slot } from '../../types/ids';
 import type { WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
-import { writeTargetOf } from '../projects/writeTarget';
+import { writeTargetOf } from '../drafts/writeTarget';
 import { newId, timeNow } from '../stamps';
+import { isUnitConnected } from '../unit/connectedUnit';
 
 function getExportTarget(
   { units }: Context,
@@ -35,13 +36,10 @@ async function collectSounds(
   slots: Slot[],
   options: WorkOptions,
 ): Promise<Pick<BackupManifest, 'sounds' | 'absentSounds'>> {
-  const status = link.status();
-  const connectedSerial =
-    status.state === 'connected' ? status.unit.serial : null;
-  const loaded = await projectSounds.load(record, slots, options);
   // With its unit connected, a slot that is not loaded is empty. Otherwise it may hold a sound.
   const isUnitAbsent =
-    record.home !== null && record.home.serial !== connectedSerial;
+    record.home !== null && !isUnitConnected(link, record.home.serial);
+  const loaded = await projectSounds.load(record, slots, options);
   const absentSlots = isUnitAbsent
     ? slots.filter(slot => !loaded.has(slot))
     : [];

@@ -64,7 +64,7 @@ export async function copyToKeepFolder(
   job: Job,
 ): Promise<string | null> {
   try {
-    return await context.backups.copyQueue.take(() =>
+    return await context.backups.copyQueue.enqueue(() =>
       writeCopy(context, id, job),
     );
   } catch (error) {

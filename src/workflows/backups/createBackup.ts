@@ -8,6 +8,7 @@ import type {
 } from '../../storage/BackupStore';
 import { formatSize } from '../../text/quantities';
 import { AppError } from '../../types/errors';
+import { sumSizes } from '../../types/numbers';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { newId, timeNow } from '../stamps';
@@ -91,7 +92,7 @@ async function requireDiskSpace(
   { services }: Context,
   { downloads }: Inventory,
 ): Promise<void> {
-  const requiredBytes = downloads.reduce((total, { size }) => total + size, 0);
+  const requiredBytes = sumSizes(downloads);
   const shortfall = requiredBytes - (await services.files.freeSpace());
   if (shortfall > 0) {
     throw new AppError(

@@ -1,33 +1,15 @@
 import type { ListedSound } from '../../services/DeviceLink';
 import type { BackupRecord } from '../../storage/BackupStore';
-import type { StoredSound } from '../../storage/SoundStore';
-import { hasCode } from '../../types/errors';
 import type { Slot } from '../../types/ids';
+import { sumSizes } from '../../types/numbers';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
+import { downloadWithRetry } from '../sounds/downloadWithRetry';
 import type { SoundSource } from '../sounds/SoundCache';
 import { getAbsenceReason } from './readInventory';
 
 /** Each save rewrites the manifest, so the number of saves is bounded. */
 const MAX_INTERMEDIATE_SAVES = 8;
-
-/** Retries once after a CRC mismatch, which a transient cable error can cause. */
-export async function downloadWithRetry(
-  { soundCache }: Context,
-  source: SoundSource,
-  slot: Slot,
-  { onProgress }: Job,
-): Promise<StoredSound> {
-  // No signal: a cancelled transfer runs to its end anyway, and its result is worth keeping.
-  try {
-    return await soundCache.download(source, slot, { onProgress });
-  } catch (error) {
-    if (!hasCode(error, 'damagedSound')) {
-      throw error;
-    }
-    return soundCache.download(source, slot, { onProgress });
-  }
-}
 
 /** Returns `record` with the sound in `slot` either stored or marked as failed. */
 async function downloadSound(
@@ -61,8 +43,7 @@ export async function downloadSounds(
   downloads: readonly ListedSound[],
   job: Job,
 ): Promise<BackupRecord> {
-  const totalBytes =
-    downloads.reduce((total, { size }) => total + size, 0) || 1;
+  const totalBytes = sumSizes(downloads) || 1;
   let record = initialRecord;
   let doneBytes = 0;
   let nextSaveBytes = 0;

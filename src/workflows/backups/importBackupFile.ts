@@ -6,22 +6,19 @@ import type {
   OutlinedSound,
   SkippedFile,
 } from '../../formats/backup/outline';
-import type { WavParts } from '../../formats/wav/readWav';
+import type { WavParts } from '../../formats/wav/splitWav';
 import { getNumberedEntries } from '../../music/backup';
 import type { ReadableFile } from '../../services/FileStore';
 import type { BackupRecord, BackupSound } from '../../storage/BackupStore';
-import { Turns } from '../../storage/Turns';
 import type { ContentId, Slot } from '../../types/ids';
 import { mapConcurrently } from '../../types/mapConcurrently';
+import { sumSizes } from '../../types/numbers';
+import { SerialQueue } from '../../types/SerialQueue';
 import type { ByteCount } from '../../types/units';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { newId, timeNow } from '../stamps';
-import {
-  CONCURRENT_BATCH_COUNT,
-  splitIntoBatches,
-  sumSizes,
-} from './splitIntoBatches';
+import { CONCURRENT_BATCH_COUNT, splitIntoBatches } from './splitIntoBatches';
 
 /** An official WAV has under 2 kB around its PCM. Larger chunks, such as cover art, are dropped. */
 const MAX_WAV_METADATA_SIZE: ByteCount = 8192;
@@ -42,7 +39,7 @@ class BackupImport {
   private readonly listedRecords: BackupRecord[] = [];
   private readonly storedIds: ContentId[] = [];
   /** A nested archive is a forward-only stream, so reads must stay in file order. */
-  private readonly readQueue = new Turns();
+  private readonly readQueue = new SerialQueue();
   private readonly totalBytes: ByteCount;
   private processedBytes: ByteCount = 0;
 
@@ -149,7 +146,9 @@ class BackupImport {
 
   /** Omits damaged sounds. The others are stored at once, so that they can share a disk flush. */
   private async storeBatch(batch: OutlinedSound[]): Promise<BackupSound[]> {
-    const compressed = await this.readQueue.take(() => this.readBatch(batch));
+    const compressed = await this.readQueue.enqueue(() =>
+      this.readBatch(batch),
+    );
     const results = await this.context.services.backupCodec.decodeSounds(
       [...compressed.values()],
       { signal: this.job.signal },

@@ -5,7 +5,7 @@ import type { ListedSound } from '../../services/DeviceLink';
 import type { AbsenceReason, BackupManifest } from '../../storage/BackupStore';
 import { idOfHome } from '../../storage/ProjectStore';
 import { hasCode } from '../../types/errors';
-import type { ContentId, ProjectNumber, Slot } from '../../types/ids';
+import type { ProjectNumber, Slot } from '../../types/ids';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import type { UnitVisit } from '../unit/UnitVisit';
@@ -60,17 +60,6 @@ async function addProject(
   }
 }
 
-/** Verifies the digest, so that a backup never references a corrupt cached file. */
-export function isContentIntact(
-  { content }: Context,
-  id: ContentId,
-): Promise<boolean> {
-  return content.get(id).then(
-    () => true,
-    () => false,
-  );
-}
-
 async function addSound(
   context: Context,
   { unit, files }: UnitVisit,
@@ -81,7 +70,7 @@ async function addSound(
   try {
     const source = { serial: unit.serial, files };
     const { info, content } = await context.soundCache.describe(source, entry);
-    if (content && (await isContentIntact(context, content))) {
+    if (content && (await context.content.isIntact(content))) {
       manifest.sounds.push({ slot, info, content });
     } else {
       manifest.absentSounds.push({ slot, name: info.name, reason: 'pending' });

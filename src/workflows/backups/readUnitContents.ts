@@ -13,11 +13,11 @@ import { hasCode } from '../../types/errors';
 import type { ProjectNumber, Serial, Slot } from '../../types/ids';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
+import { writeTargetOf } from '../drafts/writeTarget';
 import type { Job } from '../jobs/Job';
 import { readSavedProject } from '../projects/reading';
-import { writeTargetOf } from '../projects/writeTarget';
+import { requireUnit } from '../unit/connectedUnit';
 import type { UnitVisit } from '../unit/UnitVisit';
-import { requireUnit } from '../unit/visitUnit';
 
 /** Fraction of the progress range that the project reads take. */
 const PROJECTS_FRACTION = 0.6;

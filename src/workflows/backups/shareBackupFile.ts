@@ -1,17 +1,14 @@
 import type { BackupRecord } from '../../storage/BackupStore';
-import { SCRATCH_FOLDER } from '../../storage/ContentStore';
 import type { WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
-import { newId } from '../stamps';
+import { createScratchPath } from '../files/createScratchPath';
+import { OPAQUE_MIME_TYPE } from '../files/mimeTypes';
 import {
   prepareBackupFile,
   writeArchive,
   type ArchiveContents,
   type BackupFileResult,
 } from './writeBackupFile';
-
-// With `application/zip`, some share targets append `.zip` to the name or unpack the file.
-const MIME_TYPE = 'application/octet-stream';
 
 /** Hands the archive to the share sheet, or downloads it. */
 export async function shareArchive(
@@ -21,9 +18,9 @@ export async function shareArchive(
   options: WorkOptions,
 ): Promise<void> {
   const { files, documents } = context.services;
-  const path = `${SCRATCH_FOLDER}/${newId()}`;
+  const path = createScratchPath('pak');
   await writeArchive(context, contents, await files.create(path), options);
-  await documents.share(path, fileName, MIME_TYPE);
+  await documents.share(path, fileName, OPAQUE_MIME_TYPE);
 }
 
 /** Shares `record` as a `.pak` or `.ppak`. */

@@ -6,10 +6,6 @@ const MAX_BATCH_SIZE: ByteCount = 1e6;
 /** Enough to overlap reading, compression, hashing and writing. This bounds the memory in use. */
 export const CONCURRENT_BATCH_COUNT = 6;
 
-export function sumSizes(files: readonly { size: ByteCount }[]): ByteCount {
-  return files.reduce((total, file) => total + file.size, 0);
-}
-
 /** Splits `files` into consecutive batches. A file over `MAX_BATCH_SIZE` is a batch by itself. */
 export function splitIntoBatches<File extends { size: ByteCount }>(
   files: readonly File[],

@@ -17,13 +17,10 @@ import type { FileWriter } from '../../services/FileStore';
 import type { BackupRecord, BackupSound } from '../../storage/BackupStore';
 import type { ProjectNumber } from '../../types/ids';
 import { mapConcurrently } from '../../types/mapConcurrently';
+import { sumSizes } from '../../types/numbers';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
-import {
-  CONCURRENT_BATCH_COUNT,
-  splitIntoBatches,
-  sumSizes,
-} from './splitIntoBatches';
+import { CONCURRENT_BATCH_COUNT, splitIntoBatches } from './splitIntoBatches';
 
 export const BACKUP_EXTENSIONS = { system: '.pak', project: '.ppak' };
 

@@ -1,4 +1,4 @@
-import { getFrameSize } from '../../formats/wav/stereoPcm';
+import { getFrameSize } from '../../formats/pcm/stereoPcm';
 import type { Score } from '../../music/score';
 import { ticksToSeconds } from '../../music/time';
 import { buildTimeline } from '../../music/timeline';

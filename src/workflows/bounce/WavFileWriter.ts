@@ -4,7 +4,7 @@ import {
   PEAK_WINDOW_FRAME_COUNT,
   type PcmChunk,
   type PcmFormat,
-} from '../../formats/wav/stereoPcm';
+} from '../../formats/pcm/stereoPcm';
 import { wavHeader } from '../../formats/wav/writeWav';
 import type { StereoAudio } from '../../services/AudioEngine';
 import type { FileStore, SeekableFileWriter } from '../../services/FileStore';

@@ -7,7 +7,7 @@ import type { Context } from '../Context';
 import { requireFreeSpace } from '../files/requireFreeSpace';
 import type { Job } from '../jobs/Job';
 import { describePadSounds } from '../sounds/describePadSounds';
-import { requireUnit } from '../unit/visitUnit';
+import { requireUnit } from '../unit/connectedUnit';
 import {
   estimateBounceSize,
   getPassageFrameCount,

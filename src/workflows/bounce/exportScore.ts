@@ -10,6 +10,7 @@ import { formatTempo } from '../../text/quantities';
 import { AppError } from '../../types/errors';
 import type { Context } from '../Context';
 import { createScratchPath } from '../files/createScratchPath';
+import { OPAQUE_MIME_TYPE } from '../files/mimeTypes';
 import { writeZipFile } from '../files/writeZipFile';
 import type { Job } from '../jobs/Job';
 import { loadBounceScore } from './BounceRequest';
@@ -79,9 +80,5 @@ export async function shareDawProject(
   );
   const path = createScratchPath('dawproject');
   await writeZipFile(files, path, [...xmlEntries, ...audioEntries], job);
-  await documents.share(
-    path,
-    `${record.name}.dawproject`,
-    'application/octet-stream',
-  );
+  await documents.share(path, `${record.name}.dawproject`, OPAQUE_MIME_TYPE);
 }

@@ -1,5 +1,8 @@
-import type { BitDepth } from '../../formats/wav/sampleFormat';
-import { decodeStereoPcm, getFrameSize } from '../../formats/wav/stereoPcm';
+import {
+  decodeStereoPcm,
+  getFrameSize,
+  type BitDepth,
+} from '../../formats/pcm/stereoPcm';
 import type { FileStore } from '../../services/FileStore';
 import type { WavFileInfo } from '../../storage/BounceRecord';
 import type { FrameSource } from '../playback/Playable';

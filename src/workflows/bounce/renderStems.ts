@@ -1,5 +1,7 @@
-import { getFrameSize } from '../../formats/wav/stereoPcm';
+import { getFrameSize } from '../../formats/pcm/stereoPcm';
+import { convertDecibelsToGain } from '../../music/curves';
 import { ALL_PADS } from '../../music/pads';
+import { NORMALIZED_PEAK_DECIBELS } from '../../music/processing/operations';
 import type { Score } from '../../music/score';
 import type {
   AudioEngine,
@@ -19,8 +21,7 @@ import { requireFreeSpace } from '../files/requireFreeSpace';
 import type { Job } from '../jobs/Job';
 import { BOUNCE_SAMPLE_RATE, WavFileWriter } from './WavFileWriter';
 
-/** −0.1 dBFS. */
-const PEAK_CEILING = 10 ** (-0.1 / 20);
+const PEAK_CEILING = convertDecibelsToGain(NORMALIZED_PEAK_DECIBELS);
 
 export interface StemRender {
   services: {

@@ -16,8 +16,7 @@ import { loadBackup } from '../backups/loadBackup';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { refreshProject } from '../projects/reading';
-import { isUnitConnected } from '../unit/connectedUnit';
-import { requireUnit } from '../unit/visitUnit';
+import { isUnitConnected, requireUnit } from '../unit/connectedUnit';
 import { buildKitRecord } from './kitRecords';
 
 export type KitOrigin =

@@ -16,12 +16,10 @@ import type { KitRecord } from '../../storage/KitStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { Context } from '../Context';
 import { createScratchPath } from '../files/createScratchPath';
+import { OPAQUE_MIME_TYPE } from '../files/mimeTypes';
 import { writeAndClose } from '../files/writeAndClose';
 import type { Job } from '../jobs/Job';
 import { buildKitRecord } from './kitRecords';
-
-// With `application/zip`, some share targets append `.zip` to the name or unpack the file.
-const MIME_TYPE = 'application/octet-stream';
 
 async function appendKit(
   { services, sounds }: Context,
@@ -68,7 +66,7 @@ export async function shareKitFile(
   const path = createScratchPath('padkit');
   const writer = await files.create(path);
   await writeAndClose(writer, () => appendKit(context, kit, writer, job));
-  await documents.share(path, kit.name + KIT_EXTENSION, MIME_TYPE);
+  await documents.share(path, kit.name + KIT_EXTENSION, OPAQUE_MIME_TYPE);
 }
 
 /** Imports all of a kit file or none of it. Resolves with null if `file` is something else. */

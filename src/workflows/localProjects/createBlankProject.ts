@@ -1,8 +1,7 @@
-import { NEWEST_FIRMWARE } from '../../formats/backup/origin';
 import { encodeProject } from '../../formats/project/encodeProject';
 import { blankProjectFile } from '../../formats/project/projectFile';
 import { BLANK_PROJECT, scenesOf } from '../../music/blankProject';
-import { isKnownToHaveSongs } from '../../music/models';
+import { isKnownToHaveSongs, NEWEST_FIRMWARE } from '../../music/models';
 import type { ProjectRecord } from '../../storage/ProjectStore';
 import type { Model } from '../../types/ids';
 import type { Context } from '../Context';

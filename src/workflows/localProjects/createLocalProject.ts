@@ -4,7 +4,7 @@ import type { Target } from '../../music/models';
 import type { ProjectRecord } from '../../storage/ProjectStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { Context } from '../Context';
-import { loadedFrom } from '../projects/Drafts';
+import { loadedFrom } from '../drafts/Drafts';
 import { newId, timeNow } from '../stamps';
 
 export interface LocalProjectSource extends Target {

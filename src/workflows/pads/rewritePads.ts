@@ -16,8 +16,9 @@ import type { ProjectNumber } from '../../types/ids';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { withNewId } from '../stamps';
+import { requireWritableUnit } from '../unit/connectedUnit';
 import { requireReadableFile } from '../unit/UnitVisit';
-import { requireWritableUnit, visitUnit } from '../unit/visitUnit';
+import { visitUnit } from '../unit/visitUnit';
 
 /** A finished project write, with what its undo needs. */
 export interface PadRewrite {

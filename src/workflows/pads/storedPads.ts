@@ -6,10 +6,10 @@ import type { UnitIdentity } from '../../services/DeviceLink';
 import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
 import type { PadId } from '../../types/ids';
 import type { Context } from '../Context';
-import { writeTargetOf } from '../projects/writeTarget';
+import { writeTargetOf } from '../drafts/writeTarget';
 import { describePadSounds } from '../sounds/describePadSounds';
 import { adoptReading } from '../unit/adoptReading';
-import { requireUnit } from '../unit/visitUnit';
+import { requireUnit } from '../unit/connectedUnit';
 import { decodeLiveFields } from './liveFields';
 
 /**

@@ -12,7 +12,7 @@ import { AppError, hasCode, toFailure, type Failure } from '../../types/errors';
 import type { PadId } from '../../types/ids';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
-import { requireWritableUnit } from '../unit/visitUnit';
+import { requireWritableUnit } from '../unit/connectedUnit';
 import { decodeLiveFields, encodeLiveChanges } from './liveFields';
 import { hasSameValues } from './padValues';
 import { storeLiveUpdates } from './storedPads';

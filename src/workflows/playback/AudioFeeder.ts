@@ -2,7 +2,7 @@ import type { StereoAudio } from '../../services/AudioEngine';
 import type { AudioSink } from '../../services/AudioOutput';
 import type { Clock } from '../../services/Clock';
 import type { Frames, Milliseconds, Seconds } from '../../types/units';
-import { sleep } from './sleep';
+import { sleep } from '../sleep';
 
 const BLOCK_FRAMES: Frames = 4096;
 /** Long enough to cover a busy JavaScript thread, short enough that an edit is heard soon. */

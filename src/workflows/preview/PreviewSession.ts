@@ -1,6 +1,6 @@
 import type { Milliseconds, Ticks } from '../../types/units';
 import { throwIfCancelled } from '../../types/work';
-import { sleep } from '../playback/sleep';
+import { sleep } from '../sleep';
 import { buildPreviewPlan, type PreviewPlan } from './previewPlan';
 import { PreviewSequencer } from './PreviewSequencer';
 import { PreviewSounds } from './PreviewSounds';

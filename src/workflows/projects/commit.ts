@@ -14,15 +14,16 @@ import { count } from '../../text/quantities';
 import { AppError, toFailure, type Failure } from '../../types/errors';
 import type { ProjectNumber } from '../../types/ids';
 import type { Context } from '../Context';
+import { loadedFrom, type LoadedProject } from '../drafts/Drafts';
+import { writeTargetOf } from '../drafts/writeTarget';
 import type { Job } from '../jobs/Job';
+import { requireWritableUnit } from '../unit/connectedUnit';
 import {
   requireReadableFile,
   UNFINISHED_WRITE,
   type ProjectWrite,
 } from '../unit/UnitVisit';
-import { requireWritableUnit, visitUnit } from '../unit/visitUnit';
-import { loadedFrom, type LoadedProject } from './Drafts';
-import { writeTargetOf } from './writeTarget';
+import { visitUnit } from '../unit/visitUnit';
 
 export type CommitOutcome =
   | { state: 'written'; leftShut: ProjectNumber | null }

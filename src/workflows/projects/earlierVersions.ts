@@ -11,11 +11,8 @@ import { idOfHome } from '../../storage/ProjectStore';
 import type { ContentId } from '../../types/ids';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
-import {
-  requireWritableUnit,
-  visitUnit,
-  type VisitOutcome,
-} from '../unit/visitUnit';
+import { requireWritableUnit } from '../unit/connectedUnit';
+import { visitUnit, type VisitOutcome } from '../unit/visitUnit';
 
 /** The versions of every unit, newest first. */
 export async function listEarlierVersions({

@@ -6,7 +6,8 @@ import type { WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { adoptReading } from '../unit/adoptReading';
-import { requireUnit, visitUnit } from '../unit/visitUnit';
+import { requireUnit } from '../unit/connectedUnit';
+import { visitUnit } from '../unit/visitUnit';
 
 /** Reads a project as the unit last saved it. Playback goes on. */
 export function readSavedProject(

@@ -6,16 +6,13 @@ import {
 } from '../../storage/ProjectStore';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
+import { requireWritableUnit } from '../unit/connectedUnit';
 import {
   requireReadableFile,
   type FreshProject,
   type ProjectWrite,
 } from '../unit/UnitVisit';
-import {
-  requireWritableUnit,
-  visitUnit,
-  type VisitOutcome,
-} from '../unit/visitUnit';
+import { visitUnit, type VisitOutcome } from '../unit/visitUnit';
 
 /**
  * Sends the interrupted write of the project at `home` again, and leaves staged edits staged. The

@@ -5,9 +5,9 @@ import type {
   InputStream,
 } from '../../services/AudioInput';
 import type { DeviceLink } from '../../services/DeviceLink';
-import { Turns } from '../../storage/Turns';
 import { AppError, toFailure, type Failure } from '../../types/errors';
 import { Listeners } from '../../types/Listeners';
+import { SerialQueue } from '../../types/SerialQueue';
 import type { Unsubscribe } from '../../types/work';
 
 export type InputStatus =
@@ -19,7 +19,7 @@ export type InputStatus =
 export class InputMonitor {
   private readonly statusChanges = new Listeners<[InputStatus]>();
   private readonly blocks = new Listeners<[InputBlock]>();
-  private readonly operationQueue = new Turns();
+  private readonly operationQueue = new SerialQueue();
   private status: InputStatus = { state: 'closed' };
   private stream: InputStream | null = null;
   private selectedDeviceId: string | null = null;
@@ -55,7 +55,7 @@ export class InputMonitor {
 
   /** Closes the stream, and opens it again if it is held. A failure goes to the status. */
   reopenStream(): Promise<void> {
-    return this.operationQueue.take(async () => {
+    return this.operationQueue.enqueue(async () => {
       const previousStream = this.stream;
       this.stream = null;
       this.setStatus({ state: this.holderCount > 0 ? 'opening' : 'closed' });
@@ -72,7 +72,7 @@ export class InputMonitor {
 
   /** Rejects if the held input could not be opened. */
   async waitUntilOpen(): Promise<InputDevice> {
-    await this.operationQueue.finished();
+    await this.operationQueue.waitUntilIdle();
     const { status } = this;
     if (status.state === 'open') {
       return status.device;

@@ -14,8 +14,8 @@ import {
   type UnitSnapshot,
 } from '../backups/readUnitContents';
 import type { Context } from '../Context';
-import { writeTargetOf } from '../projects/writeTarget';
-import { requireUnit } from '../unit/visitUnit';
+import { writeTargetOf } from '../drafts/writeTarget';
+import { requireUnit } from '../unit/connectedUnit';
 import {
   convertSource,
   type ConvertedSource,

@@ -12,7 +12,6 @@ import { estimateBackupDuration } from '../backups/estimateBackup';
 import { readSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
-import { buildCommitDetails } from '../localProjects/localCommit';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { buildJournal } from './buildJournal';
 import {
@@ -20,6 +19,7 @@ import {
   NO_SAFETY_BACKUP,
   pinBackedUpSounds,
 } from './createSafetyBackup';
+import { buildCommitDetails } from './localCommit';
 import { buildCheckedPlan, type RestorePreview } from './previewRestore';
 import type { FinishedRun } from './RestoreRun';
 import { getSourceJournalKind } from './RestoreSource';

@@ -1,10 +1,9 @@
 import { formatSlot } from '../../music/backup';
-import { getZones } from '../../music/restore/multiSamples';
 import {
   createIdentityMap,
   type FrameMap,
 } from '../../music/sampleEdit/frameMap';
-import { framesOf, type SoundInfo } from '../../music/sound';
+import { framesOf, getZones, type SoundInfo } from '../../music/sound';
 import { AppError } from '../../types/errors';
 import type { Serial, Slot } from '../../types/ids';
 

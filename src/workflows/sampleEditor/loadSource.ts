@@ -3,7 +3,6 @@ import type { EditableSound } from '../../music/sampleEdit/SampleEdit';
 import { applyDefaultPadSettings } from '../../music/samples/defaultPadSettings';
 import { sanitizeSoundName } from '../../music/soundLimits';
 import type { ReadableFile } from '../../services/FileStore';
-import type { ProjectRecord } from '../../storage/ProjectStore';
 import { SoundKeyStore } from '../../storage/SoundKeyStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import { formatDuration } from '../../text/quantities';
@@ -14,7 +13,8 @@ import type { WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
 import { openAudioFile } from '../samples/openAudioFile';
 import { readAudio } from '../samples/readAudio';
-import { requireUnit } from '../unit/visitUnit';
+import type { SoundOwner } from '../sounds/ProjectSounds';
+import { isUnitConnected, requireUnit } from '../unit/connectedUnit';
 import { ReplaceTarget } from './ReplaceTarget';
 
 /** Ten minutes at 48 kHz. The editor holds the whole sound in memory. */
@@ -36,7 +36,7 @@ export interface LoadedSource {
 
 /** The sound in `slot` of a project or kit. Null if a local one lacks it. */
 export function findSoundReference(
-  { home, sounds }: Pick<ProjectRecord, 'home' | 'sounds'>,
+  { home, sounds }: SoundOwner,
   slot: Slot,
 ): SoundReference | null {
   if (home) {
@@ -89,11 +89,8 @@ async function fetchUnitSound(
   slot: Slot,
   options: WorkOptions,
 ): Promise<StoredSound> {
-  const status = link.status();
-  const isConnected =
-    status.state === 'connected' && status.unit.serial === serial;
   const cached = soundCache.lastSeen(serial, slot);
-  if (!isConnected && cached?.content) {
+  if (!isUnitConnected(link, serial) && cached?.content) {
     return { slot, info: cached.info, content: cached.content };
   }
   requireUnit(link, serial);

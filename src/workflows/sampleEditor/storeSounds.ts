@@ -1,5 +1,4 @@
 import type { Target } from '../../music/models';
-import { getZones } from '../../music/restore/multiSamples';
 import type { EditableSound } from '../../music/sampleEdit/SampleEdit';
 import { describeUnitLimit } from '../../music/sampleEdit/unitLimits';
 import { fitSettingsToUnit } from '../../music/samples/fitSettingsToUnit';
@@ -7,6 +6,7 @@ import {
   getSoundFormat,
   type UploadFormat,
 } from '../../music/samples/uploadFormat';
+import { getZones } from '../../music/sound';
 import { SoundKeyStore } from '../../storage/SoundKeyStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import { AppError } from '../../types/errors';

@@ -3,7 +3,7 @@ import {
   getFrameSize,
   sliceSamples,
   type PcmFormat,
-} from '../../formats/wav/stereoPcm';
+} from '../../formats/pcm/stereoPcm';
 import { INPUT_SAMPLE_RATE } from '../../services/AudioInput';
 import type { RecordingRecord } from '../../storage/RecordingStore';
 import { Listeners } from '../../types/Listeners';

@@ -3,10 +3,10 @@ import {
   type UploadFormat,
 } from '../../music/samples/uploadFormat';
 import type { StoredSound } from '../../storage/SoundStore';
-import { Turns } from '../../storage/Turns';
 import type { Failure } from '../../types/errors';
 import type { ContentId, Slot } from '../../types/ids';
 import { Listeners } from '../../types/Listeners';
+import { SerialQueue } from '../../types/SerialQueue';
 import type { Frames } from '../../types/units';
 import { newId } from '../stamps';
 import type { AudioSource } from './openAudioFile';
@@ -57,7 +57,7 @@ function closeSource(status: ItemStatus): void {
 /** The files on their way to the unit. It holds open files, so it is not in the Redux store. */
 export class UploadQueue {
   /** Decodes one batch of files at a time, which bounds memory use. */
-  readonly decodeQueue = new Turns();
+  readonly decodeQueue = new SerialQueue();
   private readonly changes = new Listeners();
   private state = EMPTY_QUEUE;
 

@@ -3,10 +3,9 @@ import type { ListedSound } from '../../services/DeviceLink';
 import type { StoredSound } from '../../storage/SoundStore';
 import { AppError, hasCode } from '../../types/errors';
 import type { Slot } from '../../types/ids';
-import { downloadWithRetry } from '../backups/downloadSounds';
-import { isContentIntact } from '../backups/readInventory';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
+import { downloadWithRetry } from '../sounds/downloadWithRetry';
 import type { SoundSource } from '../sounds/SoundCache';
 
 export interface FetchedSounds {
@@ -25,7 +24,7 @@ async function fetchIntactSound(
     source,
     entry,
   );
-  return content && (await isContentIntact(context, content))
+  return content && (await context.content.isIntact(content))
     ? { slot, info, content }
     : downloadWithRetry(context, source, slot, job);
 }

@@ -2,7 +2,7 @@ import type { Sound } from '../../music/sound';
 import type { Serial, Slot } from '../../types/ids';
 import type { WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
-import { requireUnit } from '../unit/visitUnit';
+import { requireUnit } from '../unit/connectedUnit';
 
 /** The sound last seen in `slot`. The unit is needed only if the app does not hold its audio. */
 export async function loadUnitSound(

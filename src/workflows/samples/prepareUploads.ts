@@ -84,7 +84,7 @@ export function prepareUploads(
   }
 
   const title = `Reading ${count(inputs.length, 'file')}`;
-  return uploadQueue.decodeQueue.take(() =>
+  return uploadQueue.decodeQueue.enqueue(() =>
     jobs.run(PREPARE_UPLOADS_JOB, title, prepareItems),
   );
 }

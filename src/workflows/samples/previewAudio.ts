@@ -1,5 +1,5 @@
 import { readFrames, type AudioFile } from '../../formats/pcm/AudioFile';
-import { measureChannelPeak } from '../../formats/wav/stereoPcm';
+import { measureChannelPeak } from '../../formats/pcm/stereoPcm';
 import type { Frames } from '../../types/units';
 import { throwIfCancelled } from '../../types/work';
 import type { FrameSource } from '../playback/Playable';

@@ -1,9 +1,11 @@
 import type { AudioFile } from '../../formats/pcm/AudioFile';
 import { allocateChannels, type FloatAudio } from '../../music/floatAudio';
 import type { Clock } from '../../services/Clock';
+import { mapConcurrently } from '../../types/mapConcurrently';
 import type { Frames, Milliseconds } from '../../types/units';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { FrameRange } from '../playback/Playable';
+import { sleep } from '../sleep';
 
 /** Over all channels. Blocks are large because each read in a browser is a round trip to another process. */
 const BLOCK_SAMPLE_COUNT = 2 ** 19;
@@ -49,34 +51,28 @@ export async function readAudio(
   const frameCount = to - from;
   const channels = allocateChannels(Math.min(2, file.channelCount), frameCount);
   const blockLength = Math.ceil(BLOCK_SAMPLE_COUNT / file.channelCount);
-  let nextFrame = 0;
+  const blockStarts = Array.from(
+    { length: Math.ceil(frameCount / blockLength) },
+    (_, index) => index * blockLength,
+  );
   let decodedCount = 0;
   let lastYieldTime = clock.now();
 
-  async function readRemainingBlocks(): Promise<void> {
-    while (nextFrame < frameCount) {
-      throwIfCancelled(signal);
-      onProgress?.(decodedCount / frameCount);
-      const start = nextFrame;
-      nextFrame += blockLength;
-      const sides = channels.map(samples => samples.subarray(start, nextFrame));
-      await readBlock(file, from + start, sides);
-      decodedCount += sides[0].length;
-      // Reads from memory resolve as microtasks, which would starve the UI.
-      if (clock.now() - lastYieldTime > MAX_BLOCKING_TIME) {
-        await new Promise<void>(resolve => clock.after(0, resolve));
-        lastYieldTime = clock.now();
-      }
+  async function decodeBlock(start: Frames): Promise<void> {
+    throwIfCancelled(signal);
+    onProgress?.(decodedCount / frameCount);
+    const sides = channels.map(samples =>
+      samples.subarray(start, start + blockLength),
+    );
+    await readBlock(file, from + start, sides);
+    decodedCount += sides[0].length;
+    // Reads from memory resolve as microtasks, which would starve the UI.
+    if (clock.now() - lastYieldTime > MAX_BLOCKING_TIME) {
+      await sleep(clock, 0);
+      lastYieldTime = clock.now();
     }
   }
 
-  try {
-    await Promise.all(
-      Array.from({ length: CONCURRENT_READ_COUNT }, readRemainingBlocks),
-    );
-  } finally {
-    // Stops the other reader after a failure.
-    nextFrame = frameCount;
-  }
+  await mapConcurrently(blockStarts, CONCURRENT_READ_COUNT, decodeBlock);
   return { sampleRate: Math.round(file.sampleRate), channels };
 }

@@ -1,9 +1,9 @@
 import { crcOf, getInt16Samples, joinBytes } from '../../formats/bytes';
-import { getFrameSize } from '../../formats/wav/stereoPcm';
+import { getFrameSize } from '../../formats/pcm/stereoPcm';
 import type { Sound } from '../../music/sound';
 import { INPUT_SAMPLE_RATE } from '../../services/AudioInput';
 import type { FileStore } from '../../services/FileStore';
-import { Turns } from '../../storage/Turns';
+import { SerialQueue } from '../../types/SerialQueue';
 import type { ByteCount } from '../../types/units';
 import type { Steps } from '../../types/work';
 
@@ -15,7 +15,7 @@ const SEGMENT_SIZE: ByteCount = INPUT_SAMPLE_RATE * getFrameSize(16);
 /** Collects a take in memory, and copies each full segment to disk so that a crash cannot lose it. */
 export class SegmentWriter {
   private readonly segments: Uint8Array[] = [];
-  private readonly writeQueue = new Turns();
+  private readonly writeQueue = new SerialQueue();
   private pendingBlocks: Uint8Array[] = [];
   private pendingSize: ByteCount = 0;
 
@@ -37,7 +37,7 @@ export class SegmentWriter {
     if (this.pendingSize > 0) {
       this.flushSegment();
     }
-    await this.writeQueue.finished();
+    await this.writeQueue.waitUntilIdle();
     return this.segments;
   }
 
@@ -50,7 +50,9 @@ export class SegmentWriter {
     this.pendingBlocks = [];
     this.pendingSize = 0;
     // The take is still in memory, and saving it reports a storage failure.
-    this.writeQueue.take(() => this.files.write(path, segment)).catch(() => {});
+    this.writeQueue
+      .enqueue(() => this.files.write(path, segment))
+      .catch(() => {});
   }
 }
 

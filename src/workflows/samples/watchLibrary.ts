@@ -4,7 +4,7 @@ import type { Serial, Slot } from '../../types/ids';
 import type { Unsubscribe } from '../../types/work';
 import { getAbsenceReason } from '../backups/readInventory';
 import type { Context } from '../Context';
-import { requireUnit } from '../unit/visitUnit';
+import { requireUnit } from '../unit/connectedUnit';
 
 interface LibraryListener {
   onListing(listing: ListedSound[]): void;

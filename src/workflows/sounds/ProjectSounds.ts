@@ -3,15 +3,14 @@ import type { SoundsBySlot } from '../../services/AudioEngine';
 import type { DeviceLink, ListedSound } from '../../services/DeviceLink';
 import type { ProjectRecord } from '../../storage/ProjectStore';
 import type { SoundStore, StoredSound } from '../../storage/SoundStore';
-import { Turns } from '../../storage/Turns';
 import { BoundedCache } from '../../types/BoundedCache';
 import { hasCode } from '../../types/errors';
 import type { ContentId, Slot } from '../../types/ids';
 import { sumSizes } from '../../types/numbers';
+import { SerialQueue } from '../../types/SerialQueue';
 import type { ByteCount } from '../../types/units';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
-import { isUnitConnected } from '../unit/connectedUnit';
-import { requireUnit } from '../unit/visitUnit';
+import { isUnitConnected, requireUnit } from '../unit/connectedUnit';
 import type { SoundCache, SoundSource } from './SoundCache';
 
 const PCM_CACHE_SIZE: ByteCount = 32 * 1024 * 1024;
@@ -26,7 +25,7 @@ export class ProjectSounds {
     PCM_CACHE_SIZE,
   );
   /** Serialises fetches, so that concurrent callers download a sound once. */
-  private readonly fetchQueue = new Turns();
+  private readonly fetchQueue = new SerialQueue();
 
   constructor(
     private readonly link: DeviceLink,
@@ -49,7 +48,9 @@ export class ProjectSounds {
       return this.loadCached(record, slots);
     }
     const source = { serial: home.serial, files: this.link };
-    return this.fetchQueue.take(() => this.fetchSounds(source, slots, options));
+    return this.fetchQueue.enqueue(() =>
+      this.fetchSounds(source, slots, options),
+    );
   }
 
   /** Reads only local storage, so it never waits for the unit. */

@@ -3,13 +3,13 @@ import { getFingerprintKey, PCM_FULL_SCALE } from '../../music/sound';
 import type { Clock } from '../../services/Clock';
 import type { DeviceLink } from '../../services/DeviceLink';
 import type { Operation, Records, Table } from '../../storage/Records';
-import { Turns } from '../../storage/Turns';
 import type { UnitSound } from '../../storage/UnitSoundStore';
 import { BoundedCache } from '../../types/BoundedCache';
 import { AppError } from '../../types/errors';
+import { SerialQueue } from '../../types/SerialQueue';
 import type { ByteCount, Milliseconds } from '../../types/units';
 import { throwIfCancelled, type Unsubscribe } from '../../types/work';
-import { requireUnit } from '../unit/visitUnit';
+import { requireUnit } from '../unit/connectedUnit';
 
 const POINT_COUNT = 200;
 const MAX_LEVEL = 255;
@@ -43,7 +43,7 @@ function convertToLevels(
 export class UnitThumbnails {
   private readonly cache = new BoundedCache<string, Float32Array>(CACHE_SIZE);
   /** One read at a time, so that a request can still be cancelled while it waits. */
-  private readonly readQueue = new Turns();
+  private readonly readQueue = new SerialQueue();
   private readonly table: Table<ThumbnailRecord>;
   private readonly pendingWrites: Operation[] = [];
   private cancelSave: Unsubscribe | null = null;
@@ -73,7 +73,7 @@ export class UnitThumbnails {
     if (record) {
       return this.cacheLevels(key, toByteArray(record.levels));
     }
-    return this.readQueue.take(
+    return this.readQueue.enqueue(
       async () => this.getCachedPeaks(key) ?? this.downloadPeaks(sound, signal),
     );
   }

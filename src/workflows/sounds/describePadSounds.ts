@@ -2,7 +2,7 @@ import { slotsUsed } from '../../music/pads';
 import type { Project } from '../../music/project';
 import type { Serial } from '../../types/ids';
 import type { Context } from '../Context';
-import { requireUnit } from '../unit/visitUnit';
+import { requireUnit } from '../unit/connectedUnit';
 
 /** Brings the names of a project's sounds up to date. It opens no stream, so notes go on playing. */
 export async function describePadSounds(

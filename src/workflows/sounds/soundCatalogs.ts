@@ -6,7 +6,7 @@ import type { StoredSound } from '../../storage/SoundStore';
 import type { ContentId, Serial, Slot } from '../../types/ids';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
-import { requireUnit } from '../unit/visitUnit';
+import { requireUnit } from '../unit/connectedUnit';
 
 export interface CatalogSound {
   /** Unique across catalogs. */

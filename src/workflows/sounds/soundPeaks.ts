@@ -1,8 +1,8 @@
 import { computePeaks } from '../../music/peaks';
 import type { ContentStore } from '../../storage/ContentStore';
-import { Turns } from '../../storage/Turns';
 import { BoundedCache } from '../../types/BoundedCache';
 import type { ContentId } from '../../types/ids';
+import { SerialQueue } from '../../types/SerialQueue';
 import type { ByteCount } from '../../types/units';
 import { throwIfCancelled } from '../../types/work';
 
@@ -13,7 +13,7 @@ const CACHE_SIZE: ByteCount = 1024 * 1024;
 // A content id is a hash of the audio, so an entry never becomes stale.
 const cache = new BoundedCache<ContentId, Float32Array>(CACHE_SIZE);
 // One read at a time, so that rows that have scrolled out of view are cancelled before theirs.
-const readQueue = new Turns();
+const readQueue = new SerialQueue();
 
 export function getCachedPeaks(id: ContentId): Float32Array | null {
   return cache.get(id) ?? null;
@@ -25,7 +25,7 @@ export function loadPeaks(
   id: ContentId,
   signal?: AbortSignal,
 ): Promise<Float32Array> {
-  return readQueue.take(async () => {
+  return readQueue.enqueue(async () => {
     throwIfCancelled(signal);
     const peaks =
       cache.get(id) ?? computePeaks(await content.get(id), PEAK_COUNT);

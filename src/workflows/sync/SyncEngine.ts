@@ -1,8 +1,8 @@
 import type { SyncStore } from '../../services/SyncStore';
 import { SyncIndex } from '../../storage/SyncIndex';
-import { Turns } from '../../storage/Turns';
 import { toFailure, type Failure } from '../../types/errors';
 import { Listeners } from '../../types/Listeners';
+import { SerialQueue } from '../../types/SerialQueue';
 import type { IsoTime, Milliseconds } from '../../types/units';
 import type { Unsubscribe } from '../../types/work';
 import { timeNow } from '../stamps';
@@ -23,7 +23,7 @@ export type SyncStatus =
 /** Schedules sync cycles in the background, one at a time. */
 export class SyncEngine {
   private readonly statusChanges = new Listeners<[SyncStatus]>();
-  private readonly cycleQueue = new Turns();
+  private readonly cycleQueue = new SerialQueue();
   private readonly reconciler = new Reconciler();
   private readonly adapters: SyncCycle['adapters'];
   private status: SyncStatus = { state: 'off' };
@@ -80,7 +80,7 @@ export class SyncEngine {
 
   /** Call after a directory is picked. If it lacks the known history, every item is published again. */
   adoptDirectory(): Promise<void> {
-    return this.cycleQueue.take(async () => {
+    return this.cycleQueue.enqueue(async () => {
       const index = await this.loadIndex();
       // The content files of these versions may be in the previous directory only.
       const hasUnpushedVersions = index
@@ -97,7 +97,7 @@ export class SyncEngine {
 
   /** Requests made during a cycle share the next one. */
   private requestCycle(): Promise<void> {
-    this.queuedCycle ??= this.cycleQueue.take(async () => {
+    this.queuedCycle ??= this.cycleQueue.enqueue(async () => {
       this.queuedCycle = null;
       const signal = this.abortController?.signal;
       if (!signal) {

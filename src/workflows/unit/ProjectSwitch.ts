@@ -5,7 +5,7 @@ import { idOfHome } from '../../storage/ProjectStore';
 import { AppError } from '../../types/errors';
 import type { ProjectNumber } from '../../types/ids';
 import type { Context } from '../Context';
-import { writeTargetOf } from '../projects/writeTarget';
+import { writeTargetOf } from '../drafts/writeTarget';
 import { adoptReading } from './adoptReading';
 
 /**

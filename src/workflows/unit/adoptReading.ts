@@ -9,8 +9,8 @@ import {
 } from '../../storage/ProjectStore';
 import type { ProjectNumber } from '../../types/ids';
 import type { Context } from '../Context';
-import { loadedFrom, type LoadedProject } from '../projects/Drafts';
-import { rebaseProject } from '../projects/rebaseProject';
+import { loadedFrom, type LoadedProject } from '../drafts/Drafts';
+import { rebaseProject } from '../drafts/rebaseProject';
 import { timeNow } from '../stamps';
 import { settlePendingWrite, type Reading } from './settlePendingWrite';
 

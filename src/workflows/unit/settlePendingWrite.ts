@@ -18,7 +18,7 @@ import { withKept } from '../../music/keptByApp';
 import type { Project } from '../../music/project';
 import type { PendingWrite } from '../../storage/ProjectStore';
 import type { ContentId } from '../../types/ids';
-import { loadedFrom, type LoadedProject } from '../projects/Drafts';
+import { loadedFrom, type LoadedProject } from '../drafts/Drafts';
 import { withNewId } from '../stamps';
 
 /** A project's bytes as just read from a unit. They may be broken. */

@@ -4,7 +4,7 @@ import {
   encodePcmChunk,
   measurePeak,
   type PcmChunk,
-} from '../../../src/formats/wav/stereoPcm';
+} from '../../../src/formats/pcm/stereoPcm';
 import { FADER_PARAMETERS } from '../../../src/music/faders';
 import { byGroup } from '../../../src/music/groups';
 import { ALL_PADS } from '../../../src/music/pads';

@@ -15,7 +15,7 @@ import { chooseProject } from '../../../src/state/projects/reading';
 import { discard, stage } from '../../../src/state/projects/staging';
 import { undoFromToast } from '../../../src/state/toast';
 import { MODELS } from '../../../src/types/ids';
-import { buildCommitSource } from '../../../src/workflows/localProjects/localCommit';
+import { buildCommitSource } from '../../../src/workflows/restore/localCommit';
 import { importSoundFile } from '../../../src/workflows/samples/importSound';
 import { TestApp } from '../../support/app/TestApp';
 import { createContents } from '../../support/audio/previewProject';

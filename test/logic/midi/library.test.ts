@@ -1,4 +1,4 @@
-import { measurePeak } from '../../../src/formats/wav/stereoPcm';
+import { measurePeak } from '../../../src/formats/pcm/stereoPcm';
 import {
   buildAuditionProject,
   synthesizeAuditionSounds,

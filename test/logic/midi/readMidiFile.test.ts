@@ -3,7 +3,7 @@ import { strToU8 } from 'fflate';
 import { writeMidi } from 'midi-file';
 import { joinBytes } from '../../../src/formats/bytes';
 import { writeMidiFile } from '../../../src/formats/midi/writeMidiFile';
-import { chunkHeader, makeChunk } from '../../../src/formats/wav/chunks';
+import { chunkHeader, makeChunk } from '../../../src/formats/pcm/chunks';
 import { numbersUpTo } from '../../../src/music/limits';
 import { getSelectionTicks } from '../../../src/music/midi/midiSong';
 import { PROJECT } from '../../support/audio/previewProject';

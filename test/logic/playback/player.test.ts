@@ -4,7 +4,7 @@ import { createFloatSource } from '../../../src/workflows/playback/frameSources'
 import type { Playable } from '../../../src/workflows/playback/Playable';
 import { Player } from '../../../src/workflows/playback/Player';
 import { ResamplingReader } from '../../../src/workflows/playback/ResamplingReader';
-import { sleep } from '../../../src/workflows/playback/sleep';
+import { sleep } from '../../../src/workflows/sleep';
 import { TestHost } from '../../support/app/TestHost';
 import {
   expectNear,

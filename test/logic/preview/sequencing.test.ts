@@ -1,4 +1,4 @@
-import { sleep } from '../../../src/workflows/playback/sleep';
+import { sleep } from '../../../src/workflows/sleep';
 import { note } from '../../support/projects/builders';
 import { add, doubleBass, move } from '../commit/scenario';
 import { SNARE, SOUND } from '../../support/audio/previewProject';

@@ -1,5 +1,4 @@
 import { unzipSync } from 'fflate';
-import { readWav } from '../../../src/formats/wav/readWav';
 import {
   buildSampleEntries,
   buildSampleRows,
@@ -11,6 +10,7 @@ import {
 } from '../../../src/state/samples/library';
 import { undoFromToast } from '../../../src/state/toast';
 import { watchLibrary } from '../../../src/workflows/samples/watchLibrary';
+import { readWav } from '../../support/audio/readWav';
 import { connectApp, continueLatestRestore } from '../../support/backups/apps';
 import { BEAT, KICK, SNARE } from '../../support/backups/music';
 import { getSamplerState } from '../../support/backups/samplerState';

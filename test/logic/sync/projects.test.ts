@@ -12,7 +12,7 @@ import { chooseProject } from '../../../src/state/projects/reading';
 import { enableSync } from '../../../src/state/sync';
 import { storageError } from '../../../src/text/storageErrors';
 import { adoptReading } from '../../../src/workflows/unit/adoptReading';
-import { requireUnit } from '../../../src/workflows/unit/visitUnit';
+import { requireUnit } from '../../../src/workflows/unit/connectedUnit';
 import { TestApp } from '../../support/app/TestApp';
 import { archiveOf, projectWith } from '../../support/projects/builders';
 import {

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { joinBytes } from '../../../src/formats/bytes';
-import { readWav, splitWav } from '../../../src/formats/wav/readWav';
+import { splitWav } from '../../../src/formats/wav/splitWav';
 import { wavHeader, writeWav } from '../../../src/formats/wav/writeWav';
 import { finishSteps } from '../../../src/types/steps';
+import { readWav } from '../../support/audio/readWav';
 import { noiseSound, samplesOf, zonesAt } from '../../support/backups/sounds';
 
 const bytesOf = typed => new Uint8Array(typed.buffer);

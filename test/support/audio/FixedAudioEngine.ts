@@ -1,4 +1,4 @@
-import { encodePcmChunk } from '../../../src/formats/wav/stereoPcm';
+import { encodePcmChunk } from '../../../src/formats/pcm/stereoPcm';
 import { buildTimeline } from '../../../src/music/timeline';
 import { secondsToTicks, ticksToSeconds } from '../../../src/music/time';
 import type {

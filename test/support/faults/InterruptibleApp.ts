@@ -1,7 +1,7 @@
 import { restorePads } from '../../../src/state/bounce/thunks';
 import { connect } from '../../../src/state/connection/thunks';
 import type { Thunk } from '../../../src/state/store';
-import { sleep } from '../../../src/workflows/playback/sleep';
+import { sleep } from '../../../src/workflows/sleep';
 import { TestApp } from '../app/TestApp';
 import { testServices } from '../app/testServices';
 import { AppProcess } from './AppProcess';

@@ -1,8 +1,7 @@
-import { NEWEST_FIRMWARE } from '../../../src/formats/backup/origin';
 import { blankProjectFile } from '../../../src/formats/project/projectFile';
 import { changeEvents } from '../../../src/music/edits/changes';
 import { numbersUpTo, PROJECT_COUNT } from '../../../src/music/limits';
-import { MODEL_SKUS } from '../../../src/music/models';
+import { MODEL_SKUS, NEWEST_FIRMWARE } from '../../../src/music/models';
 import type { Project } from '../../../src/music/project';
 import { connect } from '../../../src/state/connection/thunks';
 import type { Model } from '../../../src/types/ids';

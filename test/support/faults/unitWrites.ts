@@ -41,12 +41,12 @@ import {
   createKitSource,
   createPadSource,
 } from '../../../src/workflows/kits/kitSources';
-import { buildCommitSource } from '../../../src/workflows/localProjects/localCommit';
 import {
   setPadEffect,
   type PadEffect,
 } from '../../../src/workflows/pads/padEffects';
 import { listEarlierVersions } from '../../../src/workflows/projects/earlierVersions';
+import { buildCommitSource } from '../../../src/workflows/restore/localCommit';
 import {
   createBackupSource,
   type RestoreSource,

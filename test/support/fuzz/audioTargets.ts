@@ -5,14 +5,10 @@ import { profileOf } from '../../../dev/sampler/profile';
 import { pickSupportedKeys } from '../../../drivers/sampler/files/soundRules';
 import { crcOf, joinBytes } from '../../../src/formats/bytes';
 import { readFrames, type AudioFile } from '../../../src/formats/pcm/AudioFile';
+import { makeChunk } from '../../../src/formats/pcm/chunks';
 import { encodeSound } from '../../../src/formats/pcm/encodeSound';
-import { makeChunk } from '../../../src/formats/wav/chunks';
-import {
-  readWav,
-  splitWav,
-  type WavParts,
-} from '../../../src/formats/wav/readWav';
 import { makeFormatChunk } from '../../../src/formats/wav/sampleFormat';
+import { splitWav, type WavParts } from '../../../src/formats/wav/splitWav';
 import { writeWav } from '../../../src/formats/wav/writeWav';
 import { readZones } from '../../../src/music/multiSample/regions';
 import { fitSettingsToUnit } from '../../../src/music/samples/fitSettingsToUnit';
@@ -20,6 +16,7 @@ import { framesOf, type Sound } from '../../../src/music/sound';
 import { finishSteps } from '../../../src/types/steps';
 import { openAudioFile } from '../../../src/workflows/samples/openAudioFile';
 import { downmixToStereo } from '../../../src/workflows/samples/readAudio';
+import { readWav } from '../audio/readWav';
 import { TestMediaConverter } from '../audio/TestMediaConverter';
 import { createReadableFile } from '../backups/files';
 import { noiseSound, zonesAt } from '../backups/sounds';

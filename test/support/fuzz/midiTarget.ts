@@ -1,8 +1,8 @@
 import assert from 'node:assert';
 import fc from 'fast-check';
 import { joinBytes } from '../../../src/formats/bytes';
+import { makeChunk } from '../../../src/formats/pcm/chunks';
 import { encodeProject } from '../../../src/formats/project/encodeProject';
-import { makeChunk } from '../../../src/formats/wav/chunks';
 import { applyEdit } from '../../../src/music/edits/applyEdit';
 import { PADS_PER_GROUP } from '../../../src/music/limits';
 import {

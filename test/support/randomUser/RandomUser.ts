@@ -5,7 +5,7 @@ import { selectChosenView } from '../../../src/state/projects/slice';
 import type { Thunk } from '../../../src/state/store';
 import { AppError } from '../../../src/types/errors';
 import type { PadId } from '../../../src/types/ids';
-import { sleep } from '../../../src/workflows/playback/sleep';
+import { sleep } from '../../../src/workflows/sleep';
 import { InterruptibleApp } from '../faults/InterruptibleApp';
 
 /** Starts something that a user can start. The caller does not wait for it to finish. */

@@ -52,12 +52,12 @@ import {
   undo,
 } from '../../../src/state/projects/staging';
 import { MODELS } from '../../../src/types/ids';
-import { buildCommitSource } from '../../../src/workflows/localProjects/localCommit';
 import {
   PAD_EFFECTS,
   setPadEffect,
 } from '../../../src/workflows/pads/padEffects';
 import { listEarlierVersions } from '../../../src/workflows/projects/earlierVersions';
+import { buildCommitSource } from '../../../src/workflows/restore/localCommit';
 import { KICK_PAD } from '../backups/music';
 import { CLAP } from '../faults/studio';
 import { confirmRestore } from './libraryActions';

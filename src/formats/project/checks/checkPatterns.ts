@@ -1,7 +1,6 @@
 import { MODEL_NAMES } from '../../../music/models';
 import type { Model, PatternId } from '../../../types/ids';
-import { viewOf } from '../../bytes';
-import { sameBytes } from '../sameBytes';
+import { sameBytes, viewOf } from '../../bytes';
 import {
   claimedEvent,
   FADER_PARAMETER,

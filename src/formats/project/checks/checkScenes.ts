@@ -1,6 +1,7 @@
 import { NO_PATTERN } from '../../../music/patterns';
 import { FOUR_FOUR } from '../../../music/time';
 import { GROUPS } from '../../../types/ids';
+import { sameBytes } from '../../bytes';
 import { newlyDangling } from '../completeScenes';
 import { checkField, storedValue, type Field } from '../members/fields';
 import { SCENES } from '../members/names';
@@ -14,7 +15,6 @@ import {
   SONG_LENGTH,
 } from '../members/scenes';
 import { unsafe } from '../refusals';
-import { sameBytes } from '../sameBytes';
 import type { Inspection } from './inspection';
 
 function checkSceneInUse(stored: Uint8Array, index: number): void {

@@ -1,5 +1,5 @@
 import { BLANK_PROJECT } from '../../../music/blankProject';
-import { sameBytes } from '../sameBytes';
+import { sameBytes } from '../../bytes';
 import {
   bytesOf,
   checkChangedFields,

@@ -1,6 +1,5 @@
 import type { ByteCount } from '../../../types/units';
-import { viewOf } from '../../bytes';
-import { sameBytes } from '../sameBytes';
+import { sameBytes, viewOf } from '../../bytes';
 import { unsafe } from '../refusals';
 
 const WIDTHS = { Uint8: 1, Int8: 1, Uint16: 2, Uint32: 4, Float32: 4 };

@@ -9,7 +9,7 @@ import { NO_PATTERN } from '../../../music/patterns';
 import type { Project, Scene } from '../../../music/project';
 import { FOUR_FOUR } from '../../../music/time';
 import { GROUPS, type SceneNumber } from '../../../types/ids';
-import { sameBytes } from '../sameBytes';
+import { sameBytes } from '../../bytes';
 import { damaged } from '../refusals';
 import { field, readField, whole } from './fields';
 

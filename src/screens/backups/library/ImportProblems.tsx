@@ -6,7 +6,7 @@ import {
   importProblemDismissed,
   importProblemsCleared,
 } from '../../../state/backups/importing';
-import type { FileImportResult } from '../../../workflows/backups/importFiles';
+import type { FileImportResult } from '../../../workflows/library/importFiles';
 
 const MAX_VISIBLE_PROBLEMS = 3;
 const MAX_VISIBLE_WARNINGS = 8;

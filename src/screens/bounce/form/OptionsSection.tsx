@@ -6,7 +6,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { Segmented } from '../../../components/Segmented';
 import { Switch } from '../../../components/Switch';
-import type { BitDepth } from '../../../formats/wav/sampleFormat';
+import type { BitDepth } from '../../../formats/pcm/stereoPcm';
 import { count } from '../../../text/quantities';
 import { getEffectName } from '../../../music/effects';
 import type { BounceFormState } from './useBounceForm';

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { PlayButton } from '../../../components/PlayButton';
 import { Text } from '../../../components/Text';
 import { Waveform } from '../../../components/Waveform';
-import type { BitDepth } from '../../../formats/wav/sampleFormat';
+import type { BitDepth } from '../../../formats/pcm/stereoPcm';
 import { usePlaybackPosition, usePlayer } from '../../../hooks/usePlayer';
 import { useSize } from '../../../hooks/useSize';
 import { useWorkflows } from '../../../hooks/useWorkflows';

@@ -7,8 +7,7 @@ import {
 } from '../../../music/envelopeTimes';
 import { clamp, numbersUpTo } from '../../../music/limits';
 import type { Pad } from '../../../music/project';
-import { getZones } from '../../../music/restore/multiSamples';
-import { framesOf, type SoundInfo } from '../../../music/sound';
+import { framesOf, getZones, type SoundInfo } from '../../../music/sound';
 import type { Frames, Seconds } from '../../../types/units';
 import { getTrimRange } from '../describePad';
 import { formatRelease } from '../fields/padFieldText';

@@ -3,7 +3,7 @@ import { useAppDispatch } from '../../../hooks/useStore';
 import { toastingFailure } from '../../../state/toast';
 import type { ProjectId } from '../../../storage/ProjectStore';
 import type { ProjectNumber } from '../../../types/ids';
-import { buildCommitSource } from '../../../workflows/localProjects/localCommit';
+import { buildCommitSource } from '../../../workflows/restore/localCommit';
 import type { RestoreSource } from '../../../workflows/restore/RestoreSource';
 import { RestoreSourceSheet } from '../../backups/restore/RestoreSourceSheet';
 import { CommitTrigger } from '../staging/CommitTrigger';

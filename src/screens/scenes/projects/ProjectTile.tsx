@@ -11,7 +11,7 @@ import type { ProjectChoice } from '../../../state/projects/slice';
 import { formatProjectTitle } from '../../../text/projectTitle';
 import { count } from '../../../text/quantities';
 import { makeStyles, SPACE, type Tone } from '../../../theme';
-import type { ProjectView } from '../../../workflows/projects/Drafts';
+import type { ProjectView } from '../../../workflows/drafts/Drafts';
 import { MAX_FONT_SCALE } from '../grid/SceneBadge';
 
 interface Props {

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { getPositions } from '../../../music/arrange/songEdits';
 import { songNoticeDismissed } from '../../../state/projects/slice';
-import { writeTargetOf } from '../../../workflows/projects/writeTarget';
+import { writeTargetOf } from '../../../workflows/drafts/writeTarget';
 import { useExportActions } from '../../bounce/useExportActions';
 
 /** Where a Commit stores the chosen project's song. Null for a project that cannot be committed. */

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { getFrameSize } from '../../../formats/pcm/stereoPcm';
 import type { InputDevice } from '../../../services/AudioInput';
 import type {
   BounceId,
@@ -8,7 +9,6 @@ import type {
 import { AppError } from '../../../types/errors';
 import { Listeners } from '../../../types/Listeners';
 import type { Milliseconds, Seconds } from '../../../types/units';
-import { getFrameSize } from '../../../formats/wav/stereoPcm';
 import type { Context } from '../../Context';
 import { requireFreeSpace } from '../../files/requireFreeSpace';
 import type { Job } from '../../jobs/Job';

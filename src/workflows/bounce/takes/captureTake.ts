@@ -1,4 +1,4 @@
-import { measurePeak, sliceSamples } from '../../../formats/wav/stereoPcm';
+import { measurePeak, sliceSamples } from '../../../formats/pcm/stereoPcm';
 import {
   INPUT_SAMPLE_RATE,
   type InputBlock,

@@ -1,7 +1,7 @@
 import type { DeviceLink } from '../../../services/DeviceLink';
 import type { ProjectHome } from '../../../storage/ProjectStore';
 import { AppError } from '../../../types/errors';
-import { requireUnit } from '../../unit/visitUnit';
+import { requireUnit } from '../../unit/connectedUnit';
 
 /** Rejects unless the unit would play the project at `home`. */
 export async function requireOpenProject(

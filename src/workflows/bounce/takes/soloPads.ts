@@ -4,7 +4,7 @@ import { AppError } from '../../../types/errors';
 import type { PadId } from '../../../types/ids';
 import type { Context } from '../../Context';
 import { MUTE, type PadOverride } from '../../pads/padValues';
-import { requireWritableUnit } from '../../unit/visitUnit';
+import { requireWritableUnit } from '../../unit/connectedUnit';
 
 type SoloContext = Pick<Context, 'link' | 'padOverrides'>;
 

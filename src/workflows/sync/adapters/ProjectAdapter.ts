@@ -15,9 +15,10 @@ import type { ProjectId, ProjectRecord } from '../../../storage/ProjectStore';
 import type { StoredSound } from '../../../storage/SoundStore';
 import type { ContentId, Serial } from '../../../types/ids';
 import type { Unsubscribe } from '../../../types/work';
-import { loadedFrom, type LoadedProject } from '../../projects/Drafts';
-import { rebaseProject } from '../../projects/rebaseProject';
+import { loadedFrom, type LoadedProject } from '../../drafts/Drafts';
+import { rebaseProject } from '../../drafts/rebaseProject';
 import { withNewId } from '../../stamps';
+import { isUnitConnected } from '../../unit/connectedUnit';
 import type { SyncContext } from '../SyncCycle';
 import { canDecode, hasMatchingAudio } from './contentChecks';
 import {
@@ -201,8 +202,7 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
     serial: Serial,
     sounds: readonly StoredSound[],
   ): Promise<void> {
-    const status = this.context.link.status();
-    if (status.state !== 'connected' || status.unit.serial !== serial) {
+    if (!isUnitConnected(this.context.link, serial)) {
       await this.context.soundCache.addMissingSounds(serial, sounds);
     }
   }

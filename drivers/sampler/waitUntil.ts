@@ -11,15 +11,3 @@ export async function waitUntil(
     await new Promise<void>(resolve => clock.after(delay, resolve));
   }
 }
-
-export type InTurn = <Result>(work: () => Promise<Result>) => Promise<Result>;
-
-/** Gives a function that starts each piece of work once the one before has settled. */
-export function takeTurns(): InTurn {
-  let last: Promise<unknown> = Promise.resolve();
-  return work => {
-    const result = last.then(work);
-    last = result.catch(() => undefined);
-    return result;
-  };
-}

@@ -1,4 +1,4 @@
-import type { ByteCount } from '../../types/units';
+import type { ByteCount } from '../types/units';
 
 /** Bytes that are read a range at a time, so that a large file is never held in memory. */
 export interface RangedBytes {

@@ -1,12 +1,13 @@
 import { clamp } from '../../music/limits';
 import type { ByteCount, Frames } from '../../types/units';
-import type { BitDepth } from './sampleFormat';
 
 /** Mono audio may use one array for both channels. */
 interface StereoSamples {
   left: Float32Array;
   right: Float32Array;
 }
+
+export type BitDepth = 16 | 24;
 
 export interface PcmFormat {
   bitDepth: BitDepth;

@@ -11,7 +11,7 @@ import {
   readMidiBytes,
   saveMidiPattern,
 } from '../midi/midiFiles';
-import { importBackupFile } from './importBackupFile';
+import { importBackupFile } from '../backups/importBackupFile';
 
 interface ImportedItems {
   /** The names of the items that were added to the library. */

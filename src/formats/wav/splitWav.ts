@@ -1,16 +1,16 @@
 import type { Sound } from '../../music/sound';
 import { AppError } from '../../types/errors';
-import { finishSteps, stepsBetween } from '../../types/steps';
+import { stepsBetween } from '../../types/steps';
 import type { ByteCount } from '../../types/units';
 import type { Steps } from '../../types/work';
 import { crcOf } from '../bytes';
-import { beginsChunk, type Chunk, chunksOf, tagAt } from './chunks';
+import { FILE_HEADER_SIZE } from '../pcm/chunkHeaders';
+import { beginsChunk, chunksOf, tagAt, type Chunk } from '../pcm/chunks';
 import { damagedWav, readFormatChunk } from './sampleFormat';
 import { readSettings, type SettingsChunks } from './settingsChunks';
 import { toSixteenBit } from './toSixteenBit';
 import { wavHeader } from './writeWav';
 
-const FIRST_CHUNK_AT: ByteCount = 12;
 const CRC_STEP: ByteCount = 65536;
 
 /**
@@ -47,7 +47,7 @@ export function findSettingsJson(list: Uint8Array): Uint8Array | undefined {
 /** Goes by the file's real length, since the size in its header is often wrong. */
 function findChunks(bytes: Uint8Array): KnownChunks {
   const found: KnownChunks = {};
-  for (const chunk of chunksOf(bytes, FIRST_CHUNK_AT)) {
+  for (const chunk of chunksOf(bytes, FILE_HEADER_SIZE)) {
     const { id, body } = chunk;
     if (id === 'fmt ') {
       found.fmt = found.fmt ?? body;
@@ -112,9 +112,4 @@ export function* splitWav(bytes: Uint8Array, name: string): Steps<WavParts> {
     sound,
     after: bytes.subarray(data.start + pcm.length),
   };
-}
-
-/** Reads in one go. A file that may be long goes through `splitWav`, in steps. */
-export function readWav(bytes: Uint8Array, name: string): Sound {
-  return finishSteps(splitWav(bytes, name)).sound;
 }

@@ -12,12 +12,9 @@ import type {
 } from '../../storage/RestoreStore';
 import { buildEditedProjectBackup } from '../backups/buildEditedProjectBackup';
 import type { Context } from '../Context';
-import { loadedFrom } from '../projects/Drafts';
-import type { RestorePreview } from '../restore/previewRestore';
-import {
-  createBackupSource,
-  type RestoreSource,
-} from '../restore/RestoreSource';
+import { loadedFrom } from '../drafts/Drafts';
+import type { RestorePreview } from './previewRestore';
+import { createBackupSource, type RestoreSource } from './RestoreSource';
 import { timeNow } from '../stamps';
 
 function listEditIds({ drafts }: Context, projectId: ProjectId): string[] {

@@ -9,8 +9,8 @@ import type { Edit, StagedEdit } from '../../music/edits/edit';
 import type { Project } from '../../music/project';
 import type { ProjectId } from '../../storage/ProjectStore';
 import { AppError } from '../../types/errors';
-import { timeNow, withNewId } from '../stamps';
 import type { Drafts } from './Drafts';
+import { timeNow, withNewId } from '../stamps';
 
 // Each of these changes the draft at once, and resolves when the change is stored.
 
