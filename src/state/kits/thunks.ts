@@ -1,10 +1,12 @@
 import type { KitRecord } from '../../storage/KitStore';
+import { formatReopenAdvice } from '../../text/reopenAdvice';
 import { findUniqueName } from '../../text/uniqueName';
 import type { ContentId } from '../../types/ids';
 import { createKit, type KitRequest } from '../../workflows/kits/createKit';
 import { shareKitFile } from '../../workflows/kits/kitFiles';
 import { buildKitRecord } from '../../workflows/kits/kitRecords';
 import { timeNow } from '../../workflows/stamps';
+import { selectUnit } from '../connection/slice';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 
@@ -16,13 +18,23 @@ function listKitFiles(kit: KitRecord): ContentId[] {
 
 /** Rejects with an `AppError`. */
 export function saveNewKit(request: KitRequest): Thunk<Promise<KitRecord>> {
-  return async (dispatch, _getState, context) => {
+  return async (dispatch, getState, context) => {
     const kit = await context.jobs.run(
       KIT_JOB,
       `Saving “${request.name}”`,
       job => createKit(context, request, job),
     );
-    dispatch(showToast(`Saved “${kit.name}” in Backups`));
+    const unit = selectUnit(getState());
+    // A capture switches the unit's project, and switching back can fail.
+    const leftShut =
+      unit && request.origin.kind === 'project'
+        ? context.units.get(unit.serial).switched?.from
+        : null;
+    dispatch(
+      showToast(
+        `Saved “${kit.name}” in Backups${formatReopenAdvice(leftShut)}`,
+      ),
+    );
     return kit;
   };
 }

@@ -1,5 +1,6 @@
 import type { UnitInfo } from '../../services/DeviceLink';
 import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
+import { formatReopenAdvice } from '../../text/reopenAdvice';
 import { toFailure, type Failure } from '../../types/errors';
 import {
   readOtherProjects,
@@ -95,20 +96,17 @@ export function refresh(home: ProjectHome): Thunk {
   return toastingFailure(async (dispatch, _getState, context) => {
     const id = idOfHome(home);
     const before = context.drafts.record(id)?.content;
-    await context.jobs.run(
+    const leftShut = await context.jobs.run(
       'refresh',
       `Refreshing Project ${home.number}`,
       job => refreshProject(context, home, job),
     );
     dispatch(readEnded({ id, failure: null }));
     const changed = context.drafts.record(id)?.content !== before;
-    dispatch(
-      showToast(
-        changed
-          ? 'Brought in what changed on the unit'
-          : 'Nothing has changed on the unit',
-      ),
-    );
+    const message = changed
+      ? 'Brought in what changed on the unit'
+      : 'Nothing has changed on the unit';
+    dispatch(showToast(message + formatReopenAdvice(leftShut)));
     await dispatch(readSoundNames(home));
   });
 }

@@ -30,13 +30,16 @@ export function readSavedProject(
   });
 }
 
-/** Reads a project with its latest take. If it is open on the unit, playback stops. */
+/**
+ * Reads a project with its latest take. If it is open on the unit, playback stops. Resolves with
+ * the project that the unit could not be switched back to, if any.
+ */
 export async function refreshProject(
   context: Context,
   home: ProjectHome,
   job: Job,
-): Promise<void> {
-  const { result } = await visitUnit(context, home.serial, visit =>
+): Promise<ProjectNumber | null> {
+  const { result, leftShut } = await visitUnit(context, home.serial, visit =>
     visit.readProject(
       home.number,
       job.part(0.2, 0.8, `Reading Project ${home.number}`),
@@ -48,6 +51,7 @@ export async function refreshProject(
       `Project ${home.number} on the unit cannot be read. Padloft keeps the version that it last read.`,
     );
   }
+  return leftShut;
 }
 
 async function readInBackground(

@@ -47,6 +47,8 @@ test.each([
   ['upload files', 'refusal', 'start', 0],
   ['upload files', 'dropped reply', 'setMetadata', 3],
   ['set up a pad for Play', 'dropped reply', 'setMetadata', 0],
+  ['delete sounds', 'refusal', 'readPage', 0],
+  ['save a snapshot', 'refusal', 'setMetadata', 3],
   ['stage an edit', 'full disk', 'databaseSave', 0],
   ['start a new project', 'full disk', 'databaseSave', 0],
   ['record a sample', 'full disk', 'fileChange', 0],

@@ -190,6 +190,9 @@ export class FaultSweep {
       !this.write.isTemporary
     ) {
       expectEqual(getUnitState(app.sampler), this.reference.finalState.unit);
+      if (app.sampler.openProject !== 1) {
+        expect(outcome.toast?.message).toContain('Open Project 1');
+      }
     }
     return { app, action, outcome };
   }
