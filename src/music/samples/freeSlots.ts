@@ -47,7 +47,13 @@ export function inheritsStaleSettings(
 
 export function formatDestinationSlots(slots: readonly Slot[]): string {
   const labels = slots.map(formatSlot);
-  return labels.length > MAX_LISTED_SLOTS
-    ? `the free slots from ${labels[0]} to ${labels[labels.length - 1]}`
-    : formatNames('slot', labels);
+  if (labels.length <= MAX_LISTED_SLOTS) {
+    return formatNames('slot', labels);
+  }
+  const wrapIndex = slots.findIndex(slot => slot < slots[0]);
+  if (wrapIndex > 0) {
+    const runs = [slots.slice(0, wrapIndex), slots.slice(wrapIndex)];
+    return runs.map(formatDestinationSlots).join(', then ');
+  }
+  return `the free slots from ${labels[0]} to ${labels[labels.length - 1]}`;
 }

@@ -42,6 +42,8 @@ export function SamplesToolbar({
   const { unit } = useConnection();
   const openEditor = useOpenSampleEditor();
   const microphone = useMicrophonePermission();
+  // An empty list and a recording have their own main action.
+  const isUploadPrimary = unit && tab === 'sounds' && soundCount > 0;
   return (
     <View style={styles.toolbar}>
       <RestartNotice />
@@ -51,7 +53,7 @@ export function SamplesToolbar({
         <Button
           label="Upload"
           icon={Upload}
-          variant={unit ? 'primary' : 'secondary'}
+          variant={isUploadPrimary ? 'primary' : 'secondary'}
           style={styles.button}
           onPress={() => dispatch(pickUploadFiles())}
         />
@@ -93,5 +95,5 @@ export function SamplesToolbar({
 const styles = StyleSheet.create({
   toolbar: { gap: 12 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACE.s },
 });

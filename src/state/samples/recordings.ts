@@ -1,8 +1,8 @@
-import { sanitizeSoundName } from '../../music/soundLimits';
 import type { RecordingRecord } from '../../storage/RecordingStore';
 import { toFailure, type Failure } from '../../types/errors';
 import { prepareUploads } from '../../workflows/samples/prepareUploads';
 import { openRecording } from '../../workflows/samples/recordings';
+import { renameStoredSound } from '../../workflows/samples/renameStoredSound';
 import { saveInterruptedRecordings } from '../../workflows/samples/saveRecording';
 import { shareSounds } from '../../workflows/samples/shareSounds';
 import type { Thunk } from '../store';
@@ -38,13 +38,10 @@ export function renameRecording(
 ): Thunk<Promise<Failure | null>> {
   return (_dispatch, _getState, { recordings }) =>
     recordings
-      .updateRecord(id, recording => {
-        const info = {
-          ...recording.sound.info,
-          name: sanitizeSoundName(name.trim()),
-        };
-        return { ...recording, sound: { ...recording.sound, info } };
-      })
+      .updateRecord(id, recording => ({
+        ...recording,
+        sound: renameStoredSound(recording.sound, name),
+      }))
       .then(() => null, toFailure);
 }
 

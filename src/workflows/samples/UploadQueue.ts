@@ -10,6 +10,7 @@ import { SerialQueue } from '../../types/SerialQueue';
 import type { Frames } from '../../types/units';
 import { newId } from '../stamps';
 import type { AudioSource } from './openAudioFile';
+import { renameStoredSound } from './renameStoredSound';
 import type { UploadStatus } from './uploadSounds';
 
 export interface OversizedStatus {
@@ -104,6 +105,17 @@ export class UploadQueue {
         item.id === id ? { ...item, status } : item,
       ),
     });
+  }
+
+  /** Sets the name that the item's sound gets on the unit. Does nothing unless the item is ready. */
+  renameSound(id: string, name: string): void {
+    const status = this.state.items.find(item => item.id === id)?.status;
+    if (status?.state === 'ready') {
+      this.setStatus(id, {
+        ...status,
+        sound: renameStoredSound(status.sound, name),
+      });
+    }
   }
 
   /** An emptied queue closes its sheet and forgets its options. */

@@ -98,14 +98,13 @@ export function LibraryHeader({
               label="Search sounds"
               value={query.text}
               onChange={text => onQueryChange({ ...query, text })}
-              style={styles.fill}
+              style={styles.search}
             />
             <Dropdown
               label="Sort"
               options={ORDER_OPTIONS}
               value={query.order}
               onChange={order => onQueryChange({ ...query, order })}
-              style={styles.order}
             />
           </View>
           <View style={styles.row}>
@@ -120,8 +119,8 @@ export function LibraryHeader({
               role="checkbox"
               selected={query.filter === 'duplicates'}
               onPress={() => toggleFilter('duplicates')}
+              style={styles.lastFilter}
             />
-            <View style={styles.fill} />
             {isConnected && (
               <SelectButton slots={slots} selection={selection} />
             )}
@@ -140,7 +139,12 @@ export function LibraryHeader({
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.s, paddingBottom: SPACE.s },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  fill: { flex: 1 },
-  order: { width: 124 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.s,
+  },
+  search: { flex: 1 },
+  lastFilter: { marginRight: 'auto' },
 });

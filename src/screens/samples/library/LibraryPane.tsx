@@ -132,7 +132,7 @@ export function LibraryPane({
       detail={detail}
       detailHint={
         entries.length > 0
-          ? 'Choose a sound to see its pads, or to rename, move or share it.'
+          ? 'Choose a sound to see its pads, or to edit, rename, move or share it.'
           : undefined
       }
       onCloseDetail={closeDetail}

@@ -37,7 +37,7 @@ function SampleRowContent({
   onPlay,
 }: Props): ReactElement {
   const { slot, info, pads } = entry;
-  const { size } = useLayout();
+  const { size, narrow } = useLayout();
   const peaks = useUnitSoundPeaks(serial, slot);
   const title = formatSampleTitle(entry);
   const figures = info ? formatLengthAndSize(info) : formatSize(entry.size);
@@ -45,13 +45,14 @@ function SampleRowContent({
   const usage = pads.length > 0 ? formatPadSummary(pads) : unusedText;
   const spokenUsage =
     pads.length > 0 ? `on ${count(pads.length, 'pad')}` : unusedText;
+  const separator = narrow ? '\n' : ' · ';
   // On a phone the checkbox takes the waveform's width.
   const hasWaveform = size !== 'phone' || isChecked === undefined;
   return (
     <Row
       label={spokenName(`Sound ${title}`, figures, spokenUsage)}
       title={title}
-      detail={usage ? `${figures} · ${usage}` : figures}
+      detail={usage ? `${figures}${separator}${usage}` : figures}
       detailVariant="mono"
       selected={isActive}
       checked={isChecked}

@@ -34,7 +34,8 @@ export function SelectionBar({
   onDone,
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const isPhone = useLayout().size === 'phone';
+  const layout = useLayout();
+  const isPhone = layout.size === 'phone';
   const sounds = useAppSelector(selectLibrarySounds);
   const [isMoveOpen, setIsMoveOpen] = useState(false);
   const size = getTotalMemoryCost(slots.map(slot => sounds[slot]?.size ?? 0));
@@ -57,19 +58,19 @@ export function SelectionBar({
       <ButtonRow>
         <Button
           label="Move"
-          icon={ArrowRightLeft}
+          icon={layout.narrow ? undefined : ArrowRightLeft}
           disabled={disabled}
           onPress={() => setIsMoveOpen(true)}
         />
         <Button
           label="Share"
-          icon={Share}
+          icon={layout.narrow ? undefined : Share}
           disabled={disabled}
           onPress={() => dispatch(shareSamples(serial, slots))}
         />
         <Button
           label="Delete"
-          icon={Trash}
+          icon={layout.narrow ? undefined : Trash}
           disabled={disabled}
           onPress={handleDelete}
         />

@@ -55,7 +55,7 @@ export function UploadFooter({
   return (
     <>
       {unit && soundCount > 0 && (
-        <Text variant="small" tone="soft">
+        <Text variant="small" tone={cost > unit.freeBytes ? 'bad' : 'soft'}>
           {`Needs ${formatSize(cost)}, with ${formatSize(unit.freeBytes)} free. Playback stops.`}
         </Text>
       )}

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
+import { spokenName } from '../../../components/spokenName';
 import { Waveform } from '../../../components/Waveform';
 import { useSoundPeaks } from '../../../hooks/useSoundPeaks';
 import { useWorkflows } from '../../../hooks/useWorkflows';
@@ -22,6 +24,7 @@ interface Props {
   /** True during a batch, whose items can no longer be removed. */
   isLocked: boolean;
   onCrop: () => void;
+  onRename: () => void;
 }
 
 const STATE_ICONS = {
@@ -37,17 +40,22 @@ export function UploadItemRow({
   format,
   isLocked,
   onCrop,
+  onRename,
 }: Props): ReactElement {
   const { id, title, status } = item;
   const { uploadQueue } = useWorkflows();
   const hasWaveform = status.state === 'ready' || status.state === 'uploading';
   const peaks = useSoundPeaks(hasWaveform ? status.sound : null);
   const { text, tone } = describeStatus(status, format);
+  const canRename = status.state === 'ready' && !isLocked;
   return (
     <Row
       title={title}
       detail={text}
       detailTone={tone}
+      label={spokenName(`Rename ${title}`, text)}
+      onPress={canRename ? onRename : undefined}
+      trailing={canRename && <Icon icon={Pencil} tone="soft" size={16} />}
       leading={
         <View style={styles.picture}>
           {hasWaveform ? (

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCell } from '../../../components/ListCell';
 import { Notice } from '../../../components/Notice';
@@ -12,8 +12,12 @@ import { useWorkflows } from '../../../hooks/useWorkflows';
 import { getUploadCost } from '../../../music/samples/uploadFormat';
 import { UPLOAD_JOB } from '../../../state/samples/uploading';
 import { SPACE } from '../../../theme';
-import { listPendingUploads } from '../../../workflows/samples/UploadQueue';
+import {
+  listPendingUploads,
+  type UploadItem,
+} from '../../../workflows/samples/UploadQueue';
 import { LIST_PROPS } from '../../backups/listProps';
+import { SoundNameSheet } from '../SoundNameSheet';
 import { CropSheet } from './CropSheet';
 import { ShortfallNotice } from './ShortfallNotice';
 import { UploadFooter } from './UploadFooter';
@@ -28,8 +32,17 @@ export function UploadSheet(): ReactElement | null {
   const { items, isSheetOpen, format, failure } = useUploadQueue();
   const { unit } = useConnection();
   const isUploading = useJob(UPLOAD_JOB) !== null;
-  const [cropId, setCropId] = useState<string | null>(null);
+  const [editedId, setEditedId] = useState<string | null>(null);
   const isFocused = useIsFocused();
+  const listRef = useRef<FlashListRef<UploadItem>>(null);
+
+  // The failure's notice is above the first row.
+  useEffect(() => {
+    if (failure) {
+      listRef.current?.scrollToTop();
+    }
+  }, [failure]);
+
   if (!isSheetOpen || !isFocused) {
     return null;
   }
@@ -37,7 +50,7 @@ export function UploadSheet(): ReactElement | null {
   const sounds = listPendingUploads(items).map(({ sound }) => sound.info);
   const cost = getUploadCost(sounds, format);
   const shortfall = unit && !isUploading ? cost - unit.freeBytes : 0;
-  const cropItem = items.find(({ id }) => id === cropId);
+  const editedItem = items.find(({ id }) => id === editedId);
 
   function handleClose(): void {
     uploadQueue.updateState({ isSheetOpen: false });
@@ -83,6 +96,7 @@ export function UploadSheet(): ReactElement | null {
     >
       <FlashList
         {...LIST_PROPS}
+        ref={listRef}
         contentContainerStyle={undefined}
         data={items}
         keyExtractor={item => item.id}
@@ -92,7 +106,8 @@ export function UploadSheet(): ReactElement | null {
               item={item}
               format={format}
               isLocked={isUploading}
-              onCrop={() => setCropId(item.id)}
+              onCrop={() => setEditedId(item.id)}
+              onRename={() => setEditedId(item.id)}
             />
           </ListCell>
         )}
@@ -103,12 +118,22 @@ export function UploadSheet(): ReactElement | null {
           ) : null
         }
       />
-      {cropItem?.status.state === 'tooLong' && (
+      {editedItem?.status.state === 'tooLong' && (
         <CropSheet
-          id={cropItem.id}
-          title={cropItem.title}
-          status={cropItem.status}
-          onClose={() => setCropId(null)}
+          id={editedItem.id}
+          title={editedItem.title}
+          status={editedItem.status}
+          onClose={() => setEditedId(null)}
+        />
+      )}
+      {editedItem?.status.state === 'ready' && (
+        <SoundNameSheet
+          initialName={editedItem.status.sound.info.name}
+          onSave={async name => {
+            uploadQueue.renameSound(editedItem.id, name);
+            return null;
+          }}
+          onClose={() => setEditedId(null)}
         />
       )}
     </Sheet>
