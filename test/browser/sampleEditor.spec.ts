@@ -12,7 +12,11 @@ import {
 import { expect, test } from '../support/browser/fixtures';
 import { dragPointer, getPoint } from '../support/browser/pointer';
 import { openFirstSound, selectTool } from '../support/browser/sampleEditor';
-import { connectAndOpenSamples, pickFiles } from '../support/browser/samples';
+import {
+  connectAndOpenSamples,
+  pickFiles,
+  recordTake,
+} from '../support/browser/samples';
 
 const A3 = createSine(220, 0.5, { sampleRate: 16000 });
 const contents = { projects: {}, sounds: { 1: A3 } };
@@ -49,10 +53,7 @@ test.describe('on a phone', () => {
   }) => {
     const sampler = bridge.plugSampler({});
     await connectAndOpenSamples(page);
-    await pressButton(page, 'Record');
-    await pressButton(page, 'Start recording');
-    await expect(page.getByRole('timer')).not.toHaveText(/^0:00/);
-    await pressButton(page, 'Stop recording');
+    await recordTake(page);
     await pressButton(page, 'Done');
     await pressButton(page, /^Recording take/);
     await pressButton(page, 'Open in Sample Editor');

@@ -13,7 +13,11 @@ import {
   writeInputFile,
 } from '../support/browser/fileInput';
 import { expect, test } from '../support/browser/fixtures';
-import { connectAndOpenSamples, pickUploads } from '../support/browser/samples';
+import {
+  connectAndOpenSamples,
+  pickUploads,
+  recordTake,
+} from '../support/browser/samples';
 
 test.use({ launchOptions: FILE_INPUT_LAUNCH, permissions: ['microphone'] });
 test.beforeAll(writeInputFile);
@@ -69,16 +73,32 @@ test.describe('on a phone', () => {
     expect(sampler.sound(1).pcm).toHaveLength(2 * 40 * 1000);
   });
 
+  test('a queued file is uploaded under the name that it was given', async ({
+    page,
+    bridge,
+  }) => {
+    const sampler = bridge.plugSampler({});
+    await connectAndOpenSamples(page);
+    await pickUploads(page, {
+      'Dusty Drums Volume 2 - Kick 14.wav': writeWav(createSine(55, 0.05)),
+    });
+    await pressButton(page, /^Rename Dusty Drums/);
+    await page.getByRole('textbox', { name: 'Name' }).fill('kick 14');
+    await expectNoAxeViolations(page);
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Upload 1 sound');
+
+    await expect(page.getByText('In slot 001, checked')).toBeVisible();
+    expect(sampler.sound(1).name).toBe('kick 14');
+  });
+
   test('a take recorded without a unit is uploaded after a reload', async ({
     page,
     bridge,
   }) => {
     await page.goto('/');
     await openTab(page, 'Samples');
-    await pressButton(page, 'Record');
-    await pressButton(page, 'Start recording');
-    await expect(page.getByRole('timer')).not.toHaveText(/^0:00/);
-    await pressButton(page, 'Stop recording');
+    await recordTake(page);
     await expect(page.getByText('Saved in Recordings')).toBeVisible();
 
     const sampler = bridge.plugSampler({});

@@ -19,7 +19,7 @@ async function connectAndOpenPlayTab() {
   );
 }
 
-async function pressControls(app: TestApp, labels: string[]) {
+async function pressControls(app: TestApp, labels: (string | RegExp)[]) {
   for (const label of labels) {
     fireEvent.press(screen.getByLabelText(label));
     await act(() => app.clock.advance(100));
@@ -84,4 +84,34 @@ test('the readiness follows a pad that is changed on the unit', async () => {
   );
   await act(() => app.clock.advance(1000));
   expect(screen.getByText('Needs set-up')).toBeOnTheScreen();
+});
+
+test('choosing a pad plays it on the unit', async () => {
+  const app = await connectAndOpenPlayTab();
+  await pressControls(app, [/^Pad to play/, /^Pad C7/]);
+  expect(listNoteOns(app.sampler)).toMatchObject([
+    { hits: [{ group: 'C', pad: 1 }] },
+  ]);
+});
+
+test('a project without sounds leads to Pads', async () => {
+  const app = await openPlayTab(
+    await TestApp.connected({ contents: { projects: {}, sounds: {} } }),
+  );
+  await pressControls(app, [/^Pad to play/, 'Open Pads']);
+  await flushApp(app);
+  expect(screen.getByRole('heading', { name: /^Pads/ })).toBeOnTheScreen();
+});
+
+test('choosing a pad while the unit settles downloads no sound', async () => {
+  const app = await connectAndOpenPlayTab();
+  await pressControls(app, [/^Pad to play/]);
+  app.context.link.exclusive(files => files.readProject(2));
+  await act(() => app.clock.advance(1000));
+  expect(screen.getByText('Keys wait a few seconds')).toBeOnTheScreen();
+
+  app.sampler.resetCounters();
+  await pressControls(app, [/^Pad C7/]);
+  await act(() => app.clock.advance(1000));
+  expect(app.sampler.counters.readPages).toBe(0);
 });

@@ -51,3 +51,35 @@ test('a sound is converted to a multi-sample on an EP-1320', async () => {
   await pressControls(app, 'Multi-sample', /^Convert this sound/);
   expect(screen.getByText('Zones · 1 of 8')).toBeOnTheScreen();
 });
+
+/** Resolves once the editor offers `nextLabel`. */
+async function saveChop(saveLabels: string[], nextLabel: string) {
+  const app = await openFromPadDetail();
+  await pressControls(app, 'Chop', 'Chop to pads', ...saveLabels);
+  await waitForControl(app, nextLabel);
+  return app;
+}
+
+function waitForControl(app: TestApp, label: string) {
+  return waitFor(
+    async () => {
+      await app.settle();
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    },
+    { timeout: RENDER_TIMEOUT_MS },
+  );
+}
+
+test('a chop that is saved as a kit leads to that kit', async () => {
+  const app = await saveChop(['New kit', 'Save kit'], 'Open kit');
+  await pressControls(app, 'Open kit');
+  const [{ name }] = app.context.kits.listRecords();
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+});
+
+test('an undone chop no longer offers Play chords', async () => {
+  const app = await saveChop(['Write 8 pads'], 'Play chords');
+  await pressControls(app, 'Undo');
+  await waitForControl(app, 'Chop to pads');
+  expect(screen.queryByLabelText('Play chords')).toBeNull();
+});

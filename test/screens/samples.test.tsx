@@ -10,10 +10,12 @@ async function renderSamples(app) {
 }
 
 test('a sound’s details name the pads that use it', async () => {
-  await renderSamples(await connectApp());
+  const app = await connectApp();
+  await renderSamples(app);
   fireEvent.press(
     screen.getByRole('button', { name: /^Sound 001 kick.*on 1 pad/ }),
   );
+  await flushApp(app);
   expect(screen.getByText('Pad A7')).toBeOnTheScreen();
 });
 
@@ -24,4 +26,13 @@ test('denied microphone access disables Record and links to the system settings'
   expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled();
   fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
   expect(app.services.audioInput.settingsOpenCount).toBe(1);
+});
+
+test('an empty list of recordings leads to the recorder', async () => {
+  const app = await startOfflineApp();
+  await renderSamples(app);
+  fireEvent.press(screen.getByRole('tab', { name: 'Recordings' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Make a recording' }));
+  await flushApp(app);
+  expect(screen.getByLabelText('Start recording')).toBeEnabled();
 });

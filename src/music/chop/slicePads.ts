@@ -41,6 +41,17 @@ export function findEmptyPadRun(
   return null;
 }
 
+/** Whether each pad of `assignment` has a sound that is trimmed to its slice. */
+export function hasAssignedSlices(
+  project: Project,
+  { slices, pads }: SliceAssignment,
+): boolean {
+  return slices.every(({ from, to }, index) => {
+    const { slot, trimStart, trimLength } = padAt(project, pads[index]);
+    return slot > 0 && trimStart === from && trimLength === to - from;
+  });
+}
+
 /** Gives every pad the sound in `slot`, trimmed to its slice. */
 export function assignSlices(
   project: Project,

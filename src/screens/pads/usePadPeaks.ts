@@ -1,6 +1,10 @@
+import { useMemo } from 'react';
 import { useSoundPeaks } from '../../hooks/useSoundPeaks';
 import { useUnitSoundPeaks } from '../../hooks/useUnitSoundPeaks';
+import type { Pad } from '../../music/project';
+import { framesOf, type SoundInfo } from '../../music/sound';
 import type { Slot } from '../../types/ids';
+import { getTrimRange } from './describePad';
 import type { PadBank } from './PadBank';
 
 /** The thumbnail of the sound in `slot`, on a unit or in the app. */
@@ -10,4 +14,24 @@ export function usePadPeaks(owner: PadBank['owner'], slot: Slot): Float32Array {
     owner.sounds.find(sound => sound.slot === slot),
   );
   return owner.home ? unitPeaks : storedPeaks;
+}
+
+/** The part of the thumbnail that `pad` plays. `info` describes the pad's sound. */
+export function useTrimmedPadPeaks(
+  owner: PadBank['owner'],
+  pad: Pad,
+  info: SoundInfo | undefined,
+): Float32Array {
+  const peaks = usePadPeaks(owner, pad.slot);
+  return useMemo(() => {
+    if (!info) {
+      return peaks;
+    }
+    const { from, to } = getTrimRange(pad, info);
+    const peaksPerFrame = peaks.length / framesOf(info);
+    return peaks.subarray(
+      Math.floor(from * peaksPerFrame),
+      Math.ceil(to * peaksPerFrame),
+    );
+  }, [info, pad, peaks]);
 }

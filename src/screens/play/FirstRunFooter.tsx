@@ -33,7 +33,12 @@ export function FirstRunFooter(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.s,
+  },
   message: { flex: 1 },
-  compactButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.s },
+  compactButton: { flexGrow: 1, paddingHorizontal: SPACE.s },
 });

@@ -17,6 +17,8 @@ import { PlayToolbar } from './PlayToolbar';
 
 /** Below this window height, a phone leaves the arpeggio modes to their sheet. */
 const MIN_HEIGHT_FOR_MODES = 800;
+/** Below this window height, a phone's controls are denser, so that all of them fit above the keys. */
+const MIN_HEIGHT_FOR_FULL_SPACING = 640;
 
 interface Props {
   target: PlayTarget | null;
@@ -31,7 +33,7 @@ export const PlayControls = memo(function PlayControlsView({
   onOpenSheet,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { size, short } = useLayout();
+  const { size, short, narrow } = useLayout();
   const { height } = useWindowDimensions();
   const { tempo, tonality } = useTempoAndTonality(target);
   const openArpeggioSheet = (): void => onOpenSheet('arpeggio');
@@ -58,12 +60,18 @@ export const PlayControls = memo(function PlayControlsView({
   }
 
   const isPhone = size === 'phone';
+  const isDense = isPhone && height < MIN_HEIGHT_FOR_FULL_SPACING;
+  const stackStyle = isDense ? styles.denseStack : styles.stack;
+  const hasModePicker = height >= MIN_HEIGHT_FOR_MODES && !hasFooter && !narrow;
   return (
     <>
-      <View style={isPhone ? styles.stack : styles.panels}>
-        <View style={[styles.stack, !isPhone && styles.chordPanel]}>
+      <View style={isPhone ? stackStyle : styles.panels}>
+        <View style={[stackStyle, !isPhone && styles.chordPanel]}>
           <Card variant="well" padding="none" style={styles.display}>
-            <ChordDisplay size={isPhone ? 'medium' : 'large'} />
+            <ChordDisplay
+              size={isPhone ? 'medium' : 'large'}
+              isDense={isDense}
+            />
             <PadStatusButton
               target={target}
               onPress={() => onOpenSheet('pad')}
@@ -74,7 +82,7 @@ export const PlayControls = memo(function PlayControlsView({
         </View>
         {isPhone ? (
           <ArpeggioPanel onOpenSheet={openArpeggioSheet}>
-            {height >= MIN_HEIGHT_FOR_MODES && !hasFooter && <ModePicker />}
+            {hasModePicker && <ModePicker />}
           </ArpeggioPanel>
         ) : (
           <ArpeggioPanel style={styles.arpeggioPanel}>
@@ -92,6 +100,7 @@ const useStyles = makeStyles(({ colours }) => ({
   fill: { flex: 1 },
   row: { flexDirection: 'row', gap: SPACE.s },
   stack: { gap: SPACE.s },
+  denseStack: { gap: SPACE.xs },
   panels: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
   chordPanel: { flexGrow: 3, flexBasis: 400 },
   arpeggioPanel: {

@@ -1,4 +1,5 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -17,6 +18,7 @@ import { selectCanRedo } from '../../state/projects/history';
 import { selectChosenView } from '../../state/projects/slice';
 import type { RootState } from '../../state/store';
 import { SPACE } from '../../theme';
+import { Overlay } from '../navigation/Overlay';
 import { Screen } from '../navigation/Screen';
 import { STAGED_BAR_JOB_KINDS } from '../scenes/staging/StagedBar';
 import { ChordDisplay } from './chords/ChordDisplay';
@@ -31,6 +33,7 @@ import { PlaySheets, type SheetName } from './PlaySheets';
 import { RecordButton } from './record/RecordButton';
 import { TakeFooter } from './record/TakeFooter';
 import { useKeyRecorder } from './record/useKeyRecorder';
+import type { PlayRoutes } from './routes';
 import { useTargetUnit } from './useTargetUnit';
 
 /** Below this window height the keys need the room, and only the pad sheet has the first-run actions. */
@@ -44,7 +47,10 @@ function selectIsFirstRun(state: RootState): boolean {
   );
 }
 
-export function PlayScreen(): ReactElement {
+export function PlayScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<PlayRoutes, 'Play'>): ReactElement {
   const { deviceClass } = useHost();
   const { size, short } = useLayout();
   const { height } = useWindowDimensions();
@@ -63,6 +69,13 @@ export function PlayScreen(): ReactElement {
   useInstrument(target);
   useTargetUnit(target?.readiness ? target.record.home : null);
   useMusicalTyping();
+
+  useEffect(() => {
+    if (route.params?.opensPadSheet) {
+      setSheetName('pad');
+      navigation.setParams({ opensPadSheet: false });
+    }
+  }, [navigation, route.params]);
 
   const hasStagedTake = recorder.lastTake !== null && (hasEdits || canRedo);
   const hasFooter =
@@ -91,20 +104,23 @@ export function PlayScreen(): ReactElement {
         </>
       }
       footer={hasFooter ? <TakeFooter recorder={recorder} /> : idleFooter}
-      inlineJobKinds={hasFooter ? STAGED_BAR_JOB_KINDS : []}
+      hasOverlay={false}
       contentStyle={{ gap: spacing, paddingBottom: spacing }}
     >
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.controls}
-        contentContainerStyle={{ gap: spacing }}
-      >
-        <PlayControls
-          target={target}
-          hasFooter={hasFooter || isFirstRun}
-          onOpenSheet={setSheetName}
-        />
-      </ScrollView>
+      <View style={styles.controls}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={{ gap: spacing, paddingHorizontal: SPACE.m }}
+        >
+          <PlayControls
+            target={target}
+            hasFooter={hasFooter || isFirstRun}
+            onOpenSheet={setSheetName}
+          />
+        </ScrollView>
+        {/* Over the keys, a finger that is playing would press a toast's Undo. */}
+        <Overlay inlineJobKinds={hasFooter ? STAGED_BAR_JOB_KINDS : []} />
+      </View>
       <View style={[styles.instrument, short && styles.shortInstrument]}>
         <ControlStrip control="pitchBend" />
         <ControlStrip control="modulation" />
@@ -119,7 +135,7 @@ export function PlayScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexGrow: 0 },
-  instrument: { flex: 1, minHeight: 160, flexDirection: 'row', gap: SPACE.xs },
+  controls: { flexShrink: 1, marginHorizontal: -SPACE.m },
+  instrument: { flex: 1, minHeight: 136, flexDirection: 'row', gap: SPACE.xs },
   shortInstrument: { minHeight: 104 },
 });

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Stepper } from '../../components/Stepper';
+import { useLayout } from '../../hooks/useLayout';
 import { usePlaySettings } from '../../hooks/usePlaySettings';
 import type { Tonality } from '../../music/scales';
 import { MAX_OCTAVE, MIN_OCTAVE } from '../../state/play/slice';
@@ -27,13 +28,15 @@ export function PlayToolbar({
   onOpenSheet,
 }: Props): ReactElement {
   const [{ octave, isHoldEnabled }, changeSettings] = usePlaySettings();
+  const { narrow } = useLayout();
+  const holdIcon = isHoldEnabled ? Lock : LockOpen;
   const chordsAction = {
     icon: Pencil,
     label: 'Custom chords',
     onPress: () => onOpenSheet('chords'),
   };
   return (
-    <View style={styles.toolbar}>
+    <View style={[styles.toolbar, narrow && styles.narrowToolbar]}>
       <Stepper
         label="Octave"
         value={octave}
@@ -44,7 +47,7 @@ export function PlayToolbar({
       />
       <Chip
         label="Hold"
-        icon={isHoldEnabled ? Lock : LockOpen}
+        icon={narrow ? undefined : holdIcon}
         selected={isHoldEnabled}
         onPress={() => changeSettings({ isHoldEnabled: !isHoldEnabled })}
         style={styles.hold}
@@ -71,6 +74,7 @@ export function PlayToolbar({
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  narrowToolbar: { gap: SPACE.xs },
   hold: { marginRight: 'auto' },
   icons: { flexDirection: 'row' },
 });

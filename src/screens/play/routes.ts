@@ -1,3 +1,4 @@
 export type PlayRoutes = {
-  Play: undefined;
+  /** `opensPadSheet` is cleared once the sheet is open. */
+  Play: { opensPadSheet: boolean } | undefined;
 };

@@ -18,6 +18,7 @@ export function SamplesScreen(): ReactElement {
   const deletion = useSampleDeletion();
   const [tab, setTab] = useState<SamplesTab>('sounds');
   const [isRecorderOpen, setIsRecorderOpen] = useState(false);
+  const openRecorder = (): void => setIsRecorderOpen(true);
 
   const toolbar = (
     <SamplesToolbar
@@ -25,7 +26,7 @@ export function SamplesScreen(): ReactElement {
       soundCount={library.entries.length}
       recordingCount={recordings.length}
       onTabChange={setTab}
-      onRecord={() => setIsRecorderOpen(true)}
+      onRecord={openRecorder}
     />
   );
   const footer = tab === 'sounds' && selection.slots && library.serial && (
@@ -46,7 +47,11 @@ export function SamplesScreen(): ReactElement {
           onDelete={deletion.deleteSlots}
         />
       ) : (
-        <RecordingsPane recordings={recordings} toolbar={toolbar} />
+        <RecordingsPane
+          recordings={recordings}
+          toolbar={toolbar}
+          onRecord={openRecorder}
+        />
       )}
       {isRecorderOpen && (
         <RecordSheet

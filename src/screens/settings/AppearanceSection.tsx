@@ -37,7 +37,9 @@ export function AppearanceSection(): ReactElement {
               <ThemePreview />
             </ThemeProvider>
             <View style={styles.caption}>
-              <Text variant="label">{MODEL_NAMES[model]}</Text>
+              <Text variant="label" maxFontSizeMultiplier={1.2}>
+                {MODEL_NAMES[model]}
+              </Text>
               {model === themeModel && (
                 <Icon icon={Check} tone="accent" size={16} />
               )}

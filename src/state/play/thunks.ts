@@ -6,7 +6,11 @@ import {
   readPlaySettings,
   writePlaySettings,
 } from '../../storage/PlaySettingsStore';
-import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
+import {
+  idOfHome,
+  type ProjectHome,
+  type ProjectId,
+} from '../../storage/ProjectStore';
 import type { PadId } from '../../types/ids';
 import { refreshPads } from '../../workflows/pads/storedPads';
 import {
@@ -34,6 +38,13 @@ export function changePlaySettings(changes: Partial<PlaySettings>): Thunk {
       await writePlaySettings(records, settings);
     }
   });
+}
+
+/** Downloads nothing, because the keys would have to wait for that transfer. */
+export function auditionPlayPad(projectId: ProjectId, pad: PadId): Thunk {
+  return toastingFailure((_dispatch, _getState, { noteAudition }) =>
+    noteAudition.play(projectId, { pad, isCacheOnly: true }, false),
+  );
 }
 
 function writePadFields(

@@ -23,6 +23,12 @@ export interface SaveRequest {
   destination: Destination;
 }
 
+export interface SaveResult {
+  destination: Destination;
+  /** The kit that was created or changed, if any. */
+  kitId: string | null;
+}
+
 /** How far a save got. Passing it again with the same request continues instead of writing twice. */
 export interface SaveProgress {
   restoreId: string | null;

@@ -20,7 +20,12 @@ import { editKit } from '../kits/thunks';
 import type { RootState, Thunk } from '../store';
 import { showToast } from '../toast';
 import { runJournaledSave, type JournaledSave } from './journaledSave';
-import type { Destination, SaveProgress, SaveRequest } from './SaveRequest';
+import type {
+  Destination,
+  SaveProgress,
+  SaveRequest,
+  SaveResult,
+} from './SaveRequest';
 import { SAVE_SOUNDS_JOB, saveToSlots } from './saveToSlots';
 
 /** The connected unit, or else the last model. With neither, the model that has every feature. */
@@ -62,22 +67,25 @@ function saveWithJournal(
   };
 }
 
+/** Resolves with the kit's id. */
 function saveToKit(
   kitId: string | null,
   [firstSound]: readonly StoredSound[],
   update: (kit: KitRecord) => KitRecord,
-): Thunk {
+): Thunk<Promise<string>> {
   return async (dispatch, getState, context) => {
     const existing = kitId ? context.kits.findRecord(kitId) : null;
     if (existing) {
-      return dispatch(
+      await dispatch(
         editKit(existing.id, `Added to “${existing.name}”`, update),
       );
+      return existing.id;
     }
     const { model } = selectEditorTarget(getState());
     const kit = update(createEmptyKit(context, firstSound.info.name, model));
     await context.kits.saveRecord(kit);
     dispatch(showToast(`Saved the kit “${kit.name}” in Backups`));
+    return kit.id;
   };
 }
 
@@ -85,7 +93,7 @@ function saveToKit(
 export function saveSounds(
   { sounds, format, destination }: SaveRequest,
   progress: SaveProgress,
-): Thunk {
+): Thunk<Promise<SaveResult>> {
   return async (dispatch, _getState, context) => {
     const stored = await context.jobs.run(
       SAVE_SOUNDS_JOB,
@@ -93,32 +101,39 @@ export function saveSounds(
       job => storeSounds(context, sounds, format, job),
     );
     const [sound] = stored;
+    let kitId: string | null = null;
     switch (destination.kind) {
       case 'replace':
       case 'pads':
-        return dispatch(saveWithJournal(sound, destination, progress));
+        await dispatch(saveWithJournal(sound, destination, progress));
+        break;
       case 'slots': {
         const serial = await dispatch(prepareWrite());
-        return dispatch(
+        await dispatch(
           saveToSlots(serial, stored, destination.firstSlot, progress),
         );
+        break;
       }
       case 'kit':
-        return dispatch(
+        kitId = await dispatch(
           saveToKit(destination.kitId, stored, kit =>
             addKitSounds(kit, stored),
           ),
         );
+        break;
       case 'slicedKit':
-        return dispatch(
+        kitId = await dispatch(
           saveToKit(null, stored, kit =>
             addKitSlices(kit, sound, destination.assignment),
           ),
         );
+        break;
       case 'files':
-        return context.jobs.run(SAVE_SOUNDS_JOB, 'Preparing to share', job =>
+        await context.jobs.run(SAVE_SOUNDS_JOB, 'Preparing to share', job =>
           shareSounds(context, stored, job),
         );
+        break;
     }
+    return { destination, kitId };
   };
 }

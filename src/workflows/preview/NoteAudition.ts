@@ -25,6 +25,8 @@ export interface AuditionedNote {
   pitch?: MidiPitch;
   /** Defaults to the maximum. */
   velocity?: number;
+  /** Skips the note rather than download its sound from the unit. */
+  isCacheOnly?: boolean;
 }
 
 /** Plays single notes of a draft, also on top of a running Preview. */
@@ -60,6 +62,9 @@ export class NoteAudition {
       ) {
         return;
       }
+    }
+    if (note.isCacheOnly && !(await this.isCached(record, slot))) {
+      return;
     }
     const length = secondsToTicks(NOTE_DURATION / 1000, project.tempo);
     await this.renderNote(
@@ -99,6 +104,11 @@ export class NoteAudition {
     const feeder = new AudioFeeder(clock, sink, audioEngine.render(request));
     controller.signal.addEventListener('abort', () => feeder.stop());
     await feeder.play();
+  }
+
+  private async isCached(record: ProjectRecord, slot: Slot): Promise<boolean> {
+    const cached = await this.context.projectSounds.loadCached(record, [slot]);
+    return cached.size > 0;
   }
 
   private async loadSound(

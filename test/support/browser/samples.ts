@@ -1,9 +1,17 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { openAppAndConnect, openTab, pressButton } from './actions';
 
 export async function connectAndOpenSamples(page: Page) {
   await openAppAndConnect(page);
   await openTab(page, 'Samples');
+}
+
+/** Records at least one second, and leaves the Record sheet open. */
+export async function recordTake(page: Page) {
+  await pressButton(page, 'Record');
+  await pressButton(page, 'Start recording');
+  await expect(page.getByRole('timer')).not.toHaveText(/^0:00/);
+  await pressButton(page, 'Stop recording');
 }
 
 export function pickUploads(page: Page, files: Record<string, Uint8Array>) {

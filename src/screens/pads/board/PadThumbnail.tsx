@@ -1,29 +1,32 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Waveform } from '../../../components/Waveform';
+import type { Pad } from '../../../music/project';
+import type { SoundInfo } from '../../../music/sound';
 import type { Tone } from '../../../theme';
-import type { Slot } from '../../../types/ids';
 import type { PadBank } from '../PadBank';
-import { usePadPeaks } from '../usePadPeaks';
+import { useTrimmedPadPeaks } from '../usePadPeaks';
 
 interface Props {
   owner: PadBank['owner'];
-  slot: Slot;
+  pad: Pad;
+  info: SoundInfo | undefined;
   height: number;
   tone: Tone;
   /** Shown while there are no peaks. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A component of its own, so that loading the peaks does not render the tile around it. */
 export function PadThumbnail({
   owner,
-  slot,
+  pad,
+  info,
   height,
   tone,
   children,
 }: Props): ReactElement {
-  const peaks = usePadPeaks(owner, slot);
+  const peaks = useTrimmedPadPeaks(owner, pad, info);
   return peaks.length > 0 ? (
     <Waveform peaks={peaks} height={height} tone={tone} />
   ) : (

@@ -101,7 +101,8 @@ function PadTileView({
       </View>
       <PadThumbnail
         owner={owner}
-        slot={pad.slot}
+        pad={pad}
+        info={info}
         height={height - TEXT_HEIGHT - 3 * padding}
         tone={effects.includes('mute') ? 'soft' : id.group}
       >

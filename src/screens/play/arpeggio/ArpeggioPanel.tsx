@@ -30,7 +30,8 @@ export function ArpeggioPanel({
     <Text
       variant="mono"
       tone="soft"
-      numberOfLines={1}
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.2}
       style={styles.summaryText}
     >
       {summary}
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
     paddingRight: 12,
     borderRadius: SPACE.s,
   },
-  summaryText: { flexShrink: 1 },
+  summaryText: { flexShrink: 1, textAlign: 'right' },
   controls: {
     gap: SPACE.s,
     paddingHorizontal: SPACE.s,

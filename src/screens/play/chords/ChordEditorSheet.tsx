@@ -6,10 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Notice } from '../../../components/Notice';
+import { PanelColumns } from '../../../components/PanelColumns';
 import { Section } from '../../../components/Section';
 import { Segmented } from '../../../components/Segmented';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useLayout } from '../../../hooks/useLayout';
 import {
   useButtonIntervals,
   usePlaySettings,
@@ -45,6 +47,7 @@ interface Props {
 export function ChordEditorSheet({ isPadReady, onClose }: Props): ReactElement {
   const { chordPresets } = useWorkflows();
   const [{ triad, octave }] = usePlaySettings();
+  const { short, narrow } = useLayout();
   const auditionChord = useChordAudition(isPadReady);
   const storedButtons = useButtonIntervals();
   const [buttons, setButtons] = useState(storedButtons);
@@ -78,7 +81,10 @@ export function ChordEditorSheet({ isPadReady, onClose }: Props): ReactElement {
     <Sheet
       visible
       title="Custom chords"
-      subtitle="Pick a button, then the notes that it plays."
+      subtitle={
+        short ? undefined : 'Pick a button, then the notes that it plays.'
+      }
+      wide={short}
       dismissible={!hasChanges}
       onClose={onClose}
       footer={
@@ -87,12 +93,12 @@ export function ChordEditorSheet({ isPadReady, onClose }: Props): ReactElement {
           <ButtonRow>
             <Button
               label="Audition"
-              icon={Play}
+              icon={narrow ? undefined : Play}
               onPress={() => auditionChord(pitches)}
             />
             <Button
               label="Reset"
-              icon={RotateCcw}
+              icon={narrow ? undefined : RotateCcw}
               disabled={equal(buttons[button], DEFAULT_INTERVALS[button])}
               onPress={() => setIntervals(DEFAULT_INTERVALS[button])}
             />
@@ -106,37 +112,44 @@ export function ChordEditorSheet({ isPadReady, onClose }: Props): ReactElement {
         </>
       }
     >
-      <View style={styles.buttons}>
-        <Segmented<ChordButton>
-          label="Chord buttons"
-          hasEqualWidths
-          options={TRIAD_OPTIONS}
-          value={button}
-          onChange={setButton}
-        />
-        <Segmented<ChordButton>
-          label="Extension buttons"
-          hasEqualWidths
-          options={EXTENSION_OPTIONS}
-          value={button}
-          onChange={setButton}
-        />
-      </View>
-      <View aria-live="polite" style={styles.example}>
-        <Text variant="title" tone="accent">
-          {formatChordName(root, exampleIntervals)}
-        </Text>
-        <Text variant="mono" tone="soft" numberOfLines={2} style={styles.notes}>
-          {formatChordNotes(root, pitches)}
-        </Text>
-      </View>
-      <Section title="Octave and semitones from the key">
-        <IntervalGrid
-          key={button}
-          intervals={buttons[button]}
-          onChange={setIntervals}
-        />
-      </Section>
+      <PanelColumns>
+        <View style={styles.buttons}>
+          <Segmented<ChordButton>
+            label="Chord buttons"
+            hasEqualWidths
+            options={TRIAD_OPTIONS}
+            value={button}
+            onChange={setButton}
+          />
+          <Segmented<ChordButton>
+            label="Extension buttons"
+            hasEqualWidths
+            options={EXTENSION_OPTIONS}
+            value={button}
+            onChange={setButton}
+          />
+          <View aria-live="polite" style={styles.example}>
+            <Text variant="title" tone="accent">
+              {formatChordName(root, exampleIntervals)}
+            </Text>
+            <Text
+              variant="mono"
+              tone="soft"
+              numberOfLines={2}
+              style={styles.notes}
+            >
+              {formatChordNotes(root, pitches)}
+            </Text>
+          </View>
+        </View>
+        <Section title="Octave and semitones from the key">
+          <IntervalGrid
+            key={button}
+            intervals={buttons[button]}
+            onChange={setIntervals}
+          />
+        </Section>
+      </PanelColumns>
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Piano from 'lucide-react-native/icons/piano';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
@@ -109,6 +110,15 @@ function OfflineActions({ onClose }: Pick<Props, 'onClose'>): ReactElement {
 
 export function PadSheet({ target, onClose }: Props): ReactElement {
   const { unit } = useConnection();
+  const navigation = useNavigation();
+
+  function openPadsScreen(): void {
+    navigation.navigate('Tabs', {
+      screen: 'DeviceTab',
+      params: { screen: 'Pads', initial: false, pop: true },
+    });
+  }
+
   return (
     <Sheet
       visible
@@ -130,6 +140,7 @@ export function PadSheet({ target, onClose }: Props): ReactElement {
           icon={Piano}
           title="No pad with a sound yet"
           message="Pads appear here once the project has been read. If it is empty, give a pad a sound in Pads."
+          actions={[{ label: 'Open Pads', onPress: openPadsScreen }]}
         />
       )}
     </Sheet>

@@ -51,7 +51,8 @@ export function PadStatusButton({
   style,
 }: Props): ReactElement {
   const status = useOutputStatus();
-  const needsSetup = status === 'ready' && !target?.readiness?.isReady;
+  const canSetUp = status === 'ready' || status === 'settling';
+  const needsSetup = canSetUp && !target?.readiness?.isReady;
   const { text, tone, icon } =
     STATUS_LABELS[needsSetup ? 'needsSetup' : status];
   const soundName = target

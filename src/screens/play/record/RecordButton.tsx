@@ -17,7 +17,7 @@ interface Props {
 
 export function RecordButton({ target, recorder }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const { short } = useLayout();
+  const { short, narrow } = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openSheet(): void {
@@ -41,7 +41,7 @@ export function RecordButton({ target, recorder }: Props): ReactElement {
   };
   return (
     <>
-      {short ? (
+      {short || narrow ? (
         <IconButton {...action} />
       ) : (
         <Button variant="quiet" {...action} />

@@ -7,6 +7,7 @@ import { Button, type Action } from '../../../components/Button';
 import { FooterBar } from '../../../components/FooterBar';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
+import { useLayout } from '../../../hooks/useLayout';
 import { useAppSelector } from '../../../hooks/useStore';
 import {
   getAudioFormat,
@@ -30,24 +31,29 @@ export function EditorFooter({
   mainAction,
 }: Props): ReactElement {
   const target = useAppSelector(selectEditorTarget, shallowEqual);
+  const { narrow } = useLayout();
   const size = formatAudioSize(format);
   const originalSize = formatAudioSize(getAudioFormat(editor.original.audio));
   const isTooLong = describeUnitLimit(format, false, target) !== null;
+  const details = [
+    formatFrames(format.frameCount, format.sampleRate),
+    isTooLong ? 'too long' : !narrow && formatChannels(format),
+  ];
   return (
     <FooterBar style={styles.bar}>
       <View role="status" aria-label="Resulting size" style={styles.summary}>
         <Text variant="strong" tone="accent" numberOfLines={1}>
           {size}
-          {size !== originalSize && (
+          {size !== originalSize && !narrow && (
             <Text variant="small" tone="soft">{` was ${originalSize}`}</Text>
           )}
         </Text>
         <Text
           variant="mono"
           tone={isTooLong ? 'warning' : 'soft'}
-          numberOfLines={1}
+          numberOfLines={narrow ? 2 : 1}
         >
-          {`${formatFrames(format.frameCount, format.sampleRate)} · ${isTooLong ? 'too long' : formatChannels(format)}`}
+          {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
       <IconButton
@@ -70,5 +76,5 @@ export function EditorFooter({
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 0 },
   summary: { flex: 1 },
-  mainButton: { minWidth: 120, marginLeft: SPACE.s },
+  mainButton: { minWidth: 96, marginLeft: SPACE.s },
 });

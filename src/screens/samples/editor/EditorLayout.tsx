@@ -5,12 +5,12 @@ import {
   View,
   type DimensionValue,
 } from 'react-native';
+import { PanelColumns } from '../../../components/PanelColumns';
 import { Section } from '../../../components/Section';
 import { useLayout, type LayoutSize } from '../../../hooks/useLayout';
 import { SPACE } from '../../../theme';
 import { EditorWaveform } from './EditorWaveform';
 import { KeySection } from './KeySection';
-import { PanelColumns } from './PanelColumns';
 import { ResultSection } from './ResultSection';
 import { ToolList, ToolTabs } from './ToolPicker';
 import type { Tool, Workspace } from './useWorkspace';

@@ -93,6 +93,7 @@ export function EditorWaveform({
           icon={Repeat}
           selected={playback.isLooping}
           onPress={() => playback.setIsLooping(!playback.isLooping)}
+          style={styles.loop}
         />
         <Segmented
           label="Version"
@@ -102,7 +103,6 @@ export function EditorWaveform({
           onChange={playback.setVersion}
           style={styles.versions}
         />
-        <View style={styles.fill} />
         <ZoomButtons viewportRef={viewportRef} />
       </View>
     </View>
@@ -119,6 +119,7 @@ const styles = StyleSheet.create({
     bottom: SPACE.s,
     pointerEvents: 'none',
   },
-  transport: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  versions: { width: 160, flexShrink: 1 },
+  transport: { flexDirection: 'row', alignItems: 'center' },
+  loop: { marginHorizontal: SPACE.xs },
+  versions: { width: 160, flexShrink: 1, marginRight: 'auto' },
 });

@@ -3,6 +3,7 @@ import type { Action } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { UnfinishedRestoreNotice } from '../../../components/UnfinishedRestoreNotice';
 import { formatSoundLabel, UNNAMED_SOUND } from '../../../music/backup';
+import type { SaveResult } from '../../../state/sampleEditor/SaveRequest';
 import { count } from '../../../text/quantities';
 import type { LoadedSource } from '../../../workflows/sampleEditor/loadSource';
 import { Screen } from '../../navigation/Screen';
@@ -25,13 +26,17 @@ export function LoadedEditor({
   replaceTarget,
 }: LoadedSource): ReactElement {
   const workspace = useWorkspace(sound);
-  const { editor, crop, chop, stems, tool } = workspace;
+  const { editor, crop, chop, savedChop, stems, tool } = workspace;
   const { result, rendered } = editor;
   const [subject, setSubject] = useState<SaveSubject | null>(null);
   const [hasSaved, setHasSaved] = useState(false);
   const name = sound.name || UNNAMED_SOUND;
   const hasUnsavedStems =
     stems.isBusy || (stems.extraction !== null && !hasSaved);
+
+  function openChopSheet(): void {
+    setSubject(result && createChopSubject(result, chop.slices));
+  }
 
   function getMainAction(): Action {
     if (crop.selection) {
@@ -56,12 +61,13 @@ export function LoadedEditor({
           };
     }
     if (tool === 'chop' && !editor.isMultiSample) {
-      return {
-        label: 'Chop to pads',
-        disabled: !result || chop.slices.length === 0,
-        onPress: () =>
-          setSubject(result && createChopSubject(result, chop.slices)),
-      };
+      return (
+        savedChop?.nextAction ?? {
+          label: 'Chop to pads',
+          disabled: !result || chop.slices.length === 0,
+          onPress: openChopSheet,
+        }
+      );
     }
     return {
       label: 'Save',
@@ -73,7 +79,8 @@ export function LoadedEditor({
     };
   }
 
-  function handleSaved(saved: SaveSubject): void {
+  function handleSaved(saved: SaveSubject, saveResult: SaveResult): void {
+    workspace.recordSave(saveResult);
     if (saved.includesEdits) {
       editor.markSaved();
     }
@@ -108,13 +115,14 @@ export function LoadedEditor({
         )}
         <ToolPanel
           workspace={workspace}
+          onChopAgain={openChopSheet}
           onSplit={() => setSubject(result && createSplitSubject(result))}
         />
       </EditorLayout>
       {subject && (
         <SaveSheet
           subject={subject}
-          onSaved={() => handleSaved(subject)}
+          onSaved={saveResult => handleSaved(subject, saveResult)}
           onClose={() => setSubject(null)}
         />
       )}

@@ -9,10 +9,15 @@ import { MultiSamplePanel } from './zones/MultiSamplePanel';
 
 interface Props {
   workspace: Workspace;
+  onChopAgain: () => void;
   onSplit: () => void;
 }
 
-export function ToolPanel({ workspace, onSplit }: Props): ReactElement {
+export function ToolPanel({
+  workspace,
+  onChopAgain,
+  onSplit,
+}: Props): ReactElement {
   const { editor, playback, crop, chop, stems, zones, tool } = workspace;
   if (editor.isMultiSample && (tool === 'chop' || tool === 'stems')) {
     return (
@@ -35,7 +40,15 @@ export function ToolPanel({ workspace, onSplit }: Props): ReactElement {
         />
       );
     case 'chop':
-      return <ChopPanel editor={editor} chop={chop} playback={playback} />;
+      return (
+        <ChopPanel
+          editor={editor}
+          chop={chop}
+          playback={playback}
+          savedChop={workspace.savedChop}
+          onChopAgain={onChopAgain}
+        />
+      );
     case 'stems':
       return <StemsPanel stems={stems} keptNames={editor.edit.stemNames} />;
     case 'multiSample':

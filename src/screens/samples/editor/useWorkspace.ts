@@ -7,6 +7,7 @@ import { hasMultiSamples } from '../../../music/soundLimits';
 import { selectUnit } from '../../../state/connection/slice';
 import { selectEditorTarget } from '../../../state/sampleEditor/saveSounds';
 import { useChop, type Chop } from './chop/useChop';
+import { useSavedChop, type SavedChopControls } from './chop/useSavedChop';
 import { useCrop, type Crop } from './edit/useCrop';
 import { useStems, type StemControls } from './stems/useStems';
 import { useEditorPlayback, type EditorPlayback } from './useEditorPlayback';
@@ -18,7 +19,7 @@ export type Tool = 'edit' | 'effects' | 'chop' | 'stems' | 'multiSample';
 const COMMON_TOOLS: Tool[] = ['edit', 'effects', 'chop', 'stems'];
 
 /** The state of every tool. It lives above the panels, so that it survives a change of tool or layout. */
-export interface Workspace {
+export interface Workspace extends SavedChopControls {
   editor: SampleEditor;
   playback: EditorPlayback;
   crop: Crop;
@@ -36,6 +37,7 @@ export function useWorkspace(sound: EditableSound): Workspace {
   const editor = useSampleEditor(sound);
   const crop = useCrop(editor);
   const chop = useChop(editor);
+  const { savedChop, recordSave } = useSavedChop(editor, chop);
   const stems = useStems(editor);
   const zones = useZones(editor);
   const canEditZones = useAppSelector(
@@ -90,11 +92,13 @@ export function useWorkspace(sound: EditableSound): Workspace {
     playback,
     crop,
     chop,
+    savedChop,
     stems,
     zones,
     tools,
     tool,
     handles: handlesByTool[tool],
     selectTool,
+    recordSave,
   };
 }

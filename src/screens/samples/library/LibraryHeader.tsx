@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button, type Action } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { Dropdown } from '../../../components/Dropdown';
 import { Notice } from '../../../components/Notice';
@@ -36,21 +36,16 @@ const ORDER_OPTIONS: readonly Option<SampleOrder>[] = [
   { value: 'size', label: 'Largest' },
 ];
 
-function SelectButton({
-  slots,
-  selection,
-}: Pick<Props, 'slots' | 'selection'>): ReactElement {
-  const { slots: selectedSlots, setSlots } = selection;
+function getSelectAction(
+  slots: readonly Slot[],
+  { slots: selectedSlots, setSlots }: SampleSelection,
+): Action {
   if (!selectedSlots) {
-    return (
-      <Button variant="link" label="Select" onPress={() => setSlots([])} />
-    );
+    return { label: 'Select', onPress: () => setSlots([]) };
   }
-  return slots.every(slot => selectedSlots.includes(slot)) ? (
-    <Button variant="link" label="Select None" onPress={() => setSlots([])} />
-  ) : (
-    <Button variant="link" label="Select All" onPress={() => setSlots(slots)} />
-  );
+  return slots.every(slot => selectedSlots.includes(slot))
+    ? { label: 'Select None', onPress: () => setSlots([]) }
+    : { label: 'Select All', onPress: () => setSlots(slots) };
 }
 
 export function LibraryHeader({
@@ -119,10 +114,13 @@ export function LibraryHeader({
               role="checkbox"
               selected={query.filter === 'duplicates'}
               onPress={() => toggleFilter('duplicates')}
-              style={styles.lastFilter}
             />
             {isConnected && (
-              <SelectButton slots={slots} selection={selection} />
+              <Button
+                variant="link"
+                {...getSelectAction(slots, selection)}
+                style={styles.select}
+              />
             )}
           </View>
         </>
@@ -146,5 +144,6 @@ const styles = StyleSheet.create({
     columnGap: SPACE.s,
   },
   search: { flex: 1 },
-  lastFilter: { marginRight: 'auto' },
+  // A link's negative margin would make the list scroll sideways when the link gets the focus.
+  select: { marginLeft: 'auto', marginRight: 0 },
 });

@@ -6,21 +6,22 @@ import {
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
-import { Button } from '../../../components/Button';
+import { Button, type Action } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { InputPanel } from '../../../components/InputPanel';
 import { Notice } from '../../../components/Notice';
-import { RowGroup } from '../../../components/RowGroup';
-import { Section } from '../../../components/Section';
+import { PanelColumns } from '../../../components/PanelColumns';
 import { Sheet } from '../../../components/Sheet';
 import { useAudioInput } from '../../../hooks/useAudioInput';
+import { useLayout } from '../../../hooks/useLayout';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { showFailure } from '../../../state/toast';
 import type { RecordingRecord } from '../../../storage/RecordingStore';
 import { toFailure, type Failure } from '../../../types/errors';
+import { useOpenSampleEditor } from '../editor/routes';
 import { LiveWaveform } from './LiveWaveform';
-import { RecordingRow } from './RecordingRow';
+import { RecordingPlayer } from './RecordingPlayer';
 
 interface Props {
   onSaved: () => void;
@@ -31,6 +32,8 @@ interface Props {
 export function RecordSheet({ onSaved, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { player, sampleRecorder } = useWorkflows();
+  const { short } = useLayout();
+  const openEditor = useOpenSampleEditor();
   const input = useAudioInput(true);
   const state = useSyncExternalStore(
     sampleRecorder.onChange,
@@ -39,11 +42,16 @@ export function RecordSheet({ onSaved, onClose }: Props): ReactElement {
   const [lastTake, setLastTake] = useState<RecordingRecord | null>(null);
   const [failure, setFailure] = useState<Failure | null>(null);
   const isIdle = state === 'idle';
+  const recordAction = {
+    disabled: input.state !== 'open',
+    onPress: handleRecord,
+  };
   useEffect(() => () => sampleRecorder.stopRecording(), [sampleRecorder]);
 
   async function handleRecord(): Promise<void> {
     player.stop();
     setFailure(null);
+    setLastTake(null);
     try {
       const recording = await sampleRecorder.recordTake();
       if (recording) {
@@ -57,39 +65,52 @@ export function RecordSheet({ onSaved, onClose }: Props): ReactElement {
     }
   }
 
+  function getMainAction(): Action {
+    if (!isIdle) {
+      return {
+        label: 'Stop recording',
+        icon: Square,
+        busy: state === 'saving',
+        onPress: () => sampleRecorder.stopRecording(),
+      };
+    }
+    if (!lastTake) {
+      return { ...recordAction, label: 'Start recording', icon: Mic };
+    }
+    return {
+      label: 'Edit take',
+      onPress() {
+        onClose();
+        openEditor({ kind: 'stored', sound: lastTake.sound });
+      },
+    };
+  }
+
   return (
     <Sheet
       visible
       title="Record"
-      subtitle="Takes stay in Padloft until you upload them."
+      subtitle={
+        lastTake
+          ? `Saved in Recordings as “${lastTake.sound.info.name}”.`
+          : 'Takes stay in Padloft until you upload them.'
+      }
       dismissible={isIdle}
+      wide={short}
       onClose={onClose}
       footer={
         <ButtonRow>
           <Button label="Done" disabled={!isIdle} onPress={onClose} />
-          <Button
-            label={isIdle ? 'Start recording' : 'Stop recording'}
-            icon={isIdle ? Mic : Square}
-            variant="primary"
-            busy={state === 'saving'}
-            disabled={isIdle && input.state !== 'open'}
-            onPress={
-              isIdle ? handleRecord : () => sampleRecorder.stopRecording()
-            }
-          />
+          {lastTake && <Button {...recordAction} label="New take" />}
+          <Button {...getMainAction()} variant="primary" />
         </ButtonRow>
       }
     >
       {failure && <Notice tone="bad" message={failure.message} />}
-      <LiveWaveform />
-      <InputPanel input={input} isLocked={!isIdle} expectsUnitAudio={false} />
-      {lastTake && (
-        <Section title="Saved in Recordings">
-          <RowGroup>
-            <RecordingRow recording={lastTake} />
-          </RowGroup>
-        </Section>
-      )}
+      <PanelColumns>
+        {lastTake ? <RecordingPlayer recording={lastTake} /> : <LiveWaveform />}
+        <InputPanel input={input} isLocked={!isIdle} expectsUnitAudio={false} />
+      </PanelColumns>
     </Sheet>
   );
 }

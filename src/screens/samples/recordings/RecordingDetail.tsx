@@ -4,9 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { useSoundPeaks } from '../../../hooks/useSoundPeaks';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { useWorkflows } from '../../../hooks/useWorkflows';
 import {
   deleteRecording,
   queueRecording,
@@ -17,8 +15,8 @@ import type { Thunk } from '../../../state/store';
 import type { RecordingRecord } from '../../../storage/RecordingStore';
 import { ActionGrid } from '../ActionGrid';
 import { EditSoundButton } from '../editor/EditSoundButton';
-import { SamplePlayer } from '../SamplePlayer';
 import { SoundNameSheet } from '../SoundNameSheet';
+import { RecordingPlayer } from './RecordingPlayer';
 
 interface Props {
   recording: RecordingRecord;
@@ -28,8 +26,6 @@ interface Props {
 export function RecordingDetail({ recording, onClose }: Props): ReactElement {
   const { id, sound } = recording;
   const dispatch = useAppDispatch();
-  const { sounds } = useWorkflows();
-  const peaks = useSoundPeaks(sound);
   const [isRenaming, setIsRenaming] = useState(false);
 
   function closeAndDispatch(thunk: Thunk): void {
@@ -39,13 +35,7 @@ export function RecordingDetail({ recording, onClose }: Props): ReactElement {
 
   return (
     <>
-      <SamplePlayer
-        id={id}
-        name="this recording"
-        info={sound.info}
-        peaks={peaks}
-        load={async () => ({ kind: 'sound', sound: await sounds.get(sound) })}
-      />
+      <RecordingPlayer recording={recording} />
       <Button
         label="Upload to sampler"
         icon={Upload}

@@ -10,13 +10,20 @@ import { LIST_PROPS } from '../../backups/listProps';
 import { SamplesLayout } from '../SamplesLayout';
 import { RecordingDetail } from './RecordingDetail';
 import { RecordingRow } from './RecordingRow';
+import { useMicrophonePermission } from './useMicrophonePermission';
 
 interface Props {
   recordings: readonly RecordingRecord[];
   toolbar: ReactElement;
+  onRecord: () => void;
 }
 
-export function RecordingsPane({ recordings, toolbar }: Props): ReactElement {
+export function RecordingsPane({
+  recordings,
+  toolbar,
+  onRecord,
+}: Props): ReactElement {
+  const microphone = useMicrophonePermission();
   const [activeId, setActiveId] = useState<string | null>(null);
   const activeRecording = recordings.find(({ id }) => id === activeId);
   const closeDetail = (): void => setActiveId(null);
@@ -36,7 +43,7 @@ export function RecordingsPane({ recordings, toolbar }: Props): ReactElement {
       detail={detail}
       detailHint={
         recordings.length > 0
-          ? 'Choose a recording to upload, rename or share it.'
+          ? 'Choose a recording to edit, upload or share it.'
           : undefined
       }
       onCloseDetail={closeDetail}
@@ -60,7 +67,14 @@ export function RecordingsPane({ recordings, toolbar }: Props): ReactElement {
             <EmptyState
               icon={Mic}
               title="No recordings yet"
-              message="Press Record to sample anything around you, with or without your sampler."
+              message="Sample anything around you, with or without your sampler."
+              actions={[
+                {
+                  label: 'Make a recording',
+                  disabled: microphone.isDenied,
+                  onPress: onRecord,
+                },
+              ]}
             />
           }
         />

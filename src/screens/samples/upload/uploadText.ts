@@ -44,7 +44,7 @@ export function describeStatus(
       const { info } = status.sound;
       const size = formatSize(getConvertedSize(info, format));
       return {
-        text: `“${info.name}” · ${formatSoundLength(info)} · ${size}`,
+        text: `“${info.name}”\n${formatSoundLength(info)} · ${size}`,
         tone: 'soft',
       };
     }

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../../../components/Button';
 import { ButtonRow } from '../../../../components/ButtonRow';
 import type { Option } from '../../../../components/Option';
+import { PanelColumns } from '../../../../components/PanelColumns';
 import { Section } from '../../../../components/Section';
 import { Segmented } from '../../../../components/Segmented';
 import { Slider } from '../../../../components/Slider';
@@ -11,17 +12,19 @@ import { MAX_SLICES } from '../../../../music/chop/markers';
 import type { ChopMode } from '../../../../music/chop/slices';
 import { count } from '../../../../text/quantities';
 import { FieldStepper } from '../../../pads/fields/FieldStepper';
-import { PanelColumns } from '../PanelColumns';
 import type { EditorPlayback } from '../useEditorPlayback';
 import type { SampleEditor } from '../useSampleEditor';
 import { LazyChopButton } from './LazyChopButton';
 import { SliceGrid } from './SliceGrid';
 import type { Chop } from './useChop';
+import type { SavedChop } from './useSavedChop';
 
 interface Props {
   editor: SampleEditor;
   chop: Chop;
   playback: EditorPlayback;
+  savedChop: SavedChop | null;
+  onChopAgain: () => void;
 }
 
 const MODE_OPTIONS: Option<ChopMode>[] = [
@@ -44,16 +47,19 @@ function getHint({ failure, isDetecting, slices }: Chop): string {
     : 'All 12 pads are used. Drag a marker to move it.';
 }
 
-export function ChopPanel({ editor, chop, playback }: Props): ReactElement {
+export function ChopPanel({
+  editor,
+  chop,
+  playback,
+  savedChop,
+  onChopAgain,
+}: Props): ReactElement {
   const host = useHost();
-  const { settings, slices, changeSettings } = chop;
-  const [pressedIndex, setPressedIndex] = useState<number | null>(null);
-  const selectedIndex =
-    pressedIndex !== null && pressedIndex < slices.length ? pressedIndex : null;
+  const { settings, slices, selectedIndex, changeSettings } = chop;
 
   function handleSlicePress(index: number): void {
     host.haptic();
-    setPressedIndex(index);
+    chop.selectSlice(index);
     playback.playRange(slices[index]);
   }
 
@@ -91,8 +97,8 @@ export function ChopPanel({ editor, chop, playback }: Props): ReactElement {
         {settings.mode === 'lazy' && (
           <LazyChopButton chop={chop} playback={playback} />
         )}
-        <Text variant="small" tone="soft">
-          {getHint(chop)}
+        <Text variant="small" tone={savedChop ? 'good' : 'soft'}>
+          {savedChop?.message ?? getHint(chop)}
         </Text>
       </Section>
       <Section title={count(slices.length, 'slice')}>
@@ -111,6 +117,9 @@ export function ChopPanel({ editor, chop, playback }: Props): ReactElement {
           )}
           {settings.manualSlices && (
             <Button label="Reset markers" onPress={() => changeSettings({})} />
+          )}
+          {savedChop?.nextAction && (
+            <Button label="Chop again" onPress={onChopAgain} />
           )}
         </ButtonRow>
       </Section>

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { WaveformHandle } from '../../../../components/waveform/WaveformHandle';
 import { useAsyncValue } from '../../../../hooks/useAsyncValue';
 import { useWorkflows } from '../../../../hooks/useWorkflows';
@@ -24,11 +24,14 @@ export interface Chop {
   settings: ChopSettings;
   /** In frames of the result. */
   slices: FrameRange[];
+  /** The index in `slices` of the slice that was last pressed. */
+  selectedIndex: number | null;
   handles: WaveformHandle[];
   isDetecting: boolean;
   failure: Failure | null;
   /** Discards the markers that were placed by hand. */
   changeSettings(changes: Partial<ChopSettings>): void;
+  selectSlice(index: number): void;
   addMarker(frame: Frames): void;
   removeMarker(index: number): void;
 }
@@ -59,6 +62,7 @@ export function useChop({
     ),
   );
   const slices = listSlices(settings, frameMap, onsets.current ?? []);
+  const [pressedIndex, selectSlice] = useState<number | null>(null);
   const markers = slices.map(slice => slice.from);
   const minLength = getMinSliceLength(sampleRate);
 
@@ -76,6 +80,10 @@ export function useChop({
   return {
     settings,
     slices,
+    selectedIndex:
+      pressedIndex !== null && pressedIndex < slices.length
+        ? pressedIndex
+        : null,
     handles: markers.map((value, index) => ({
       ...getHandleDefaults(sampleRate),
       ...getMarkerLimits(markers, index, frameMap.bodyLength, minLength),
@@ -91,6 +99,7 @@ export function useChop({
     failure: onsets.failure,
     changeSettings: changes =>
       applyChanges({ chop: { ...settings, ...changes, manualSlices: null } }),
+    selectSlice,
     addMarker: frame =>
       setMarkers(insertMarker(markers, frame, frameMap.bodyLength, minLength)),
     removeMarker: index =>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Dropdown } from '../../../../components/Dropdown';
+import { PanelColumns } from '../../../../components/PanelColumns';
 import { Row } from '../../../../components/Row';
 import { RowGroup } from '../../../../components/RowGroup';
 import { Section } from '../../../../components/Section';
@@ -11,7 +12,6 @@ import {
 } from '../../../../music/sampleEdit/sampleRates';
 import { listClips } from '../../../../music/sampleEdit/renderPlan';
 import { formatSampleRate } from '../../sampleText';
-import { PanelColumns } from '../PanelColumns';
 import type { SampleEditor } from '../useSampleEditor';
 import { CropRow } from './CropRow';
 import type { Crop } from './useCrop';

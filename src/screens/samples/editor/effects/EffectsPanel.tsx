@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../../components/Card';
 import { Chip } from '../../../../components/Chip';
+import { PanelColumns } from '../../../../components/PanelColumns';
 import { Section } from '../../../../components/Section';
 import { Text } from '../../../../components/Text';
 import { EFFECT_DEFINITIONS } from '../../../../music/processing/effectDefinitions';
@@ -19,7 +20,6 @@ import {
 } from '../../../../music/sampleEdit/chain';
 import type { ChainEntry } from '../../../../music/sampleEdit/SampleEdit';
 import { SPACE } from '../../../../theme';
-import { PanelColumns } from '../PanelColumns';
 import { EffectCard } from './EffectCard';
 
 interface Props {

@@ -17,6 +17,7 @@ import { useJobs } from '../../../../hooks/useJobs';
 import { MAX_SOUND_NAME } from '../../../../music/limits';
 import { getPcmSize } from '../../../../music/processing/operations';
 import { sanitizeSoundName } from '../../../../music/soundLimits';
+import type { SaveResult } from '../../../../state/sampleEditor/SaveRequest';
 import { count, formatSize, listed } from '../../../../text/quantities';
 import { DestinationOptions } from './DestinationOptions';
 import { getDestinationText } from './destinationText';
@@ -31,7 +32,7 @@ import { useSaveForm } from './useSaveForm';
 
 interface Props {
   subject: SaveSubject;
-  onSaved: () => void;
+  onSaved: (result: SaveResult) => void;
   onClose: () => void;
 }
 

@@ -10,6 +10,7 @@ import { describeUnitLimit } from '../../../../music/sampleEdit/unitLimits';
 import {
   createSaveProgress,
   type Destination,
+  type SaveResult,
 } from '../../../../state/sampleEditor/SaveRequest';
 import {
   saveSounds,
@@ -41,7 +42,7 @@ interface SaveFormControls {
 
 export function useSaveForm(
   subject: SaveSubject,
-  onSaved: () => void,
+  onSaved: (result: SaveResult) => void,
 ): SaveFormControls {
   const dispatch = useAppDispatch();
   const { unit } = useConnection();
@@ -98,7 +99,7 @@ export function useSaveForm(
     save(chosen) {
       setSubmittedForm(form);
       submit(async () => {
-        await dispatch(
+        const result = await dispatch(
           saveSounds(
             {
               sounds: listNamedSounds(),
@@ -108,7 +109,7 @@ export function useSaveForm(
             progress,
           ),
         );
-        onSaved();
+        onSaved(result);
       });
     },
   };

@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Checkbox } from '../../../../components/Checkbox';
 import { PlayButton } from '../../../../components/PlayButton';
 import { Waveform } from '../../../../components/Waveform';
@@ -13,11 +13,15 @@ interface Props {
   onToggle: () => void;
 }
 
+/** Fits every stem's name, so that the waveforms are aligned. */
+const NAME_WIDTH = 96;
+
 export function StemRow({ stem, isSelected, onToggle }: Props): ReactElement {
   const playerId = useId();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <View style={styles.name}>
+      <View style={{ minWidth: NAME_WIDTH * fontScale }}>
         <Checkbox
           label={formatStemNames([stem.name])}
           checked={isSelected}
@@ -48,6 +52,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.s,
     paddingVertical: SPACE.xs,
   },
-  name: { minWidth: 104 },
   waveform: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../../theme';
+import { SPACE } from '../theme';
 
 interface Props {
   children: ReactNode;
