@@ -10,7 +10,7 @@ import type { Project } from '../music/project';
 import { CHROMATIC, type Tonality } from '../music/scales';
 import { selectUnit } from '../state/connection/slice';
 import { selectChosenView } from '../state/projects/slice';
-import type { SoundInfos } from '../state/sounds';
+import { selectUnitSounds, type SoundInfos } from '../state/sounds';
 import type { RootState } from '../state/store';
 import { showFailure } from '../state/toast';
 import {
@@ -58,7 +58,7 @@ export function usePlayTarget(): PlayTarget | null {
     (previous, next) => !isFocused || previous === next,
   );
   const serial = view?.record.home?.serial;
-  const unitSounds = useAppSelector(state => serial && state.sounds[serial]);
+  const unitSounds = useAppSelector(state => selectUnitSounds(state, serial));
   const chosenProjectSounds = useProjectSounds();
   const unloadedId = view && !view.draft ? view.record.id : null;
 
@@ -79,7 +79,7 @@ export function usePlayTarget(): PlayTarget | null {
       pad && {
         record: view.record,
         project,
-        sounds: serial ? unitSounds || {} : chosenProjectSounds,
+        sounds: serial ? unitSounds : chosenProjectSounds,
         pad,
         readiness: openProjectId
           ? getPadReadiness(project, pad, usesKeys)

@@ -5,8 +5,9 @@ import type {
 } from '../storage/MidiPatternStore';
 import { safeFileName } from '../text/fileNames';
 import { timeNow } from '../workflows/stamps';
+import { offerUndo } from './offerUndo';
 import type { Thunk } from './store';
-import { showToast, toastingFailure } from './toast';
+import { toastingFailure } from './toast';
 
 export function renameMidiPattern(id: MidiPatternId, name: string): Thunk {
   return toastingFailure((_dispatch, _getState, { midiPatterns }) =>
@@ -18,19 +19,14 @@ export function renameMidiPattern(id: MidiPatternId, name: string): Thunk {
   );
 }
 
-function undoDeletion(pattern: MidiPatternRecord): Thunk {
-  return toastingFailure((_dispatch, _getState, { content, midiPatterns }) => {
-    // Pressing Undo closes the toast, which starts the sweep of this file.
-    content.spare([pattern.content]);
-    return midiPatterns.saveRecord({ ...pattern, updatedAt: timeNow() });
-  });
-}
-
 export function deleteMidiPattern(pattern: MidiPatternRecord): Thunk {
   return toastingFailure(async (dispatch, _getState, context) => {
     await context.midiPatterns.removeRecord(pattern.id);
-    dispatch(showToast(`Deleted “${pattern.name}”`, undoDeletion(pattern)));
-    context.fileReclaimer.releaseFiles([pattern.content]);
+    dispatch(
+      offerUndo(`Deleted “${pattern.name}”`, [pattern.content], () =>
+        context.midiPatterns.saveRecord({ ...pattern, updatedAt: timeNow() }),
+      ),
+    );
   });
 }
 

@@ -1,5 +1,6 @@
 import type { AuditionedNote } from '../workflows/preview/NoteAudition';
 import type { PreviewTarget } from '../workflows/preview/PreviewState';
+import { selectIsJobRunning } from './jobs';
 import { COMMIT_JOB } from './projects/committing';
 import { selectChosenView } from './projects/slice';
 import { changeSettings } from './settings';
@@ -11,7 +12,7 @@ export function playPreview(target: PreviewTarget): Thunk {
   return toastingFailure(async (_dispatch, getState, context) => {
     const view = selectChosenView(getState());
     // A commit's progress replaces the Stop button.
-    const isCommitting = getState().jobs.some(job => job.kind === COMMIT_JOB);
+    const isCommitting = selectIsJobRunning(getState(), COMMIT_JOB);
     if (view?.draft && !isCommitting) {
       const { playFromApp } = getState().settings;
       context.noteAudition.stop();

@@ -6,6 +6,7 @@ import {
 import type { SoundInfo } from '../music/sound';
 import type { Serial, Slot } from '../types/ids';
 import { isReservedKey } from '../types/isReservedKey';
+import type { RootState } from './store';
 
 export type SoundInfos = Partial<Record<Slot, SoundInfo>>;
 
@@ -42,3 +43,12 @@ export const soundsSlice = createSlice({
 });
 
 export const { soundsSeen } = soundsSlice.actions;
+
+const NO_SOUNDS: SoundInfos = {};
+
+export function selectUnitSounds(
+  state: RootState,
+  serial: Serial | undefined,
+): SoundInfos {
+  return serial === undefined ? NO_SOUNDS : (state.sounds[serial] ?? NO_SOUNDS);
+}

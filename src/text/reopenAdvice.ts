@@ -6,3 +6,10 @@ export function formatReopenAdvice(
 ): string {
   return leftShut ? `. Open Project ${leftShut} on the unit again.` : '';
 }
+
+/** The same advice as a sentence of its own, or null if `leftShut` is null. */
+export function formatReopenSentence(
+  leftShut: ProjectNumber | null,
+): string | null {
+  return leftShut ? `Open Project ${leftShut} on the sampler again.` : null;
+}

@@ -5,6 +5,7 @@ import {
   type BackupSummary,
 } from '../../storage/BackupStore';
 import { count, formatSize } from '../../text/quantities';
+import { formatReopenSentence } from '../../text/reopenAdvice';
 import { AppError } from '../../types/errors';
 import type { ProjectNumber, Serial } from '../../types/ids';
 import {
@@ -18,6 +19,7 @@ import {
 import type { BackupScope } from '../../workflows/backups/readInventory';
 import { requireUnit } from '../../workflows/unit/connectedUnit';
 import { visitUnit } from '../../workflows/unit/visitUnit';
+import { selectIsJobRunning } from '../jobs';
 import type { RootState, Thunk } from '../store';
 import { showFailure, showToast } from '../toast';
 import { selectBackup, selectBackups } from './slice';
@@ -74,7 +76,7 @@ function reportResult(
       failedCount > 0
         ? `The backup is incomplete: ${count(failedCount, 'item')} could not be read. Open it in Backups to see which.`
         : `Backup complete: ${count(soundCount, 'sound')}, ${formatSize(sizeBytes)}.`;
-    const advice = leftShut && `Open Project ${leftShut} on the sampler again.`;
+    const advice = formatReopenSentence(leftShut);
     const message = [result, copyWarning, advice].filter(Boolean).join(' ');
     if (failedCount > 0 || copyWarning) {
       dispatch(showFailure(new AppError('storage', message)));
@@ -91,7 +93,7 @@ export function backUpUnit(
   serial?: Serial,
 ): Thunk<Promise<boolean>> {
   return async (dispatch, getState, context) => {
-    if (getState().jobs.some(job => job.kind === BACKUP_JOB)) {
+    if (selectIsJobRunning(getState(), BACKUP_JOB)) {
       return false;
     }
     const { scope } = request;

@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { createCancelledError } from '../../types/work';
 import type { Context } from '../../workflows/Context';
+import { selectIsJobRunning } from '../jobs';
 import type { Thunk } from '../store';
 import {
   backUpUnit,
@@ -49,7 +51,7 @@ export function offerFirstBackup(): Thunk<Promise<boolean>> {
     }
     const { serial, product } = connection.unit;
     // A write queues behind a running backup.
-    const isBackingUp = state.jobs.some(job => job.kind === BACKUP_JOB);
+    const isBackingUp = selectIsJobRunning(state, BACKUP_JOB);
     if (
       context.units.get(serial).backupOffered ||
       selectLastFullBackup(state, serial) ||
@@ -78,5 +80,14 @@ export function offerFirstBackup(): Thunk<Promise<boolean>> {
         .catch(() => {});
     }
     return mayProceed;
+  };
+}
+
+/** Like `offerFirstBackup`, but rejects with `cancelled` if the write may not proceed. */
+export function confirmFirstBackup(): Thunk {
+  return async dispatch => {
+    if (!(await dispatch(offerFirstBackup()))) {
+      throw createCancelledError();
+    }
   };
 }

@@ -1,15 +1,12 @@
 import { getOriginTarget } from '../../formats/backup/origin';
-import {
-  listContentIds,
-  type BackupId,
-  type BackupRecord,
-} from '../../storage/BackupStore';
+import { listContentIds, type BackupId } from '../../storage/BackupStore';
 import { toFailure, type Failure } from '../../types/errors';
-import type { ContentId, ProjectNumber } from '../../types/ids';
+import type { ProjectNumber } from '../../types/ids';
 import type { BackupDetails } from '../../workflows/backups/BackupLibrary';
 import { extractProjectBackup } from '../../workflows/backups/extractProjectBackup';
 import { loadBackup } from '../../workflows/backups/loadBackup';
 import { createLocalProject } from '../../workflows/localProjects/createLocalProject';
+import { offerUndo } from '../offerUndo';
 import { chooseProject } from '../projects/reading';
 import type { Thunk } from '../store';
 import { showFailure, showToast, toastingFailure } from '../toast';
@@ -30,14 +27,6 @@ export function saveBackupDetails(
   };
 }
 
-function undoDeletion(record: BackupRecord, contentIds: ContentId[]): Thunk {
-  return toastingFailure(async (_dispatch, _getState, { backups, content }) => {
-    // Pressing Undo closes the toast, which starts the sweep of these files.
-    content.spare(contentIds);
-    await backups.saveRecord(record);
-  });
-}
-
 export function deleteBackup(id: BackupId): Thunk {
   return toastingFailure(async (dispatch, _getState, context) => {
     const { backups, fileReclaimer } = context;
@@ -48,13 +37,16 @@ export function deleteBackup(id: BackupId): Thunk {
     // A backup whose manifest is unreadable can still be deleted, but not restored by Undo.
     const record = await backups.loadRecord(id).catch(() => null);
     const manifestIds = await backups.removeRecord(id);
-    const contentIds = [
-      ...manifestIds,
-      ...(record ? listContentIds(record) : []),
-    ];
-    const undo = record ? undoDeletion(record, contentIds) : undefined;
-    dispatch(showToast(`Deleted “${summary.name}”`, undo));
-    fileReclaimer.releaseFiles(contentIds);
+    const message = `Deleted “${summary.name}”`;
+    if (record) {
+      const contentIds = [...manifestIds, ...listContentIds(record)];
+      dispatch(
+        offerUndo(message, contentIds, () => backups.saveRecord(record)),
+      );
+    } else {
+      dispatch(showToast(message));
+      fileReclaimer.releaseFiles(manifestIds);
+    }
   });
 }
 

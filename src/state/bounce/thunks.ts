@@ -1,6 +1,5 @@
 import type { Score } from '../../music/score';
 import type { BounceId, BounceRecord, Stem } from '../../storage/BounceRecord';
-import { AppError } from '../../types/errors';
 import {
   loadBounceScore,
   type BounceRequest,
@@ -19,7 +18,7 @@ import {
 } from '../../workflows/bounce/shareStems';
 import { getStemTitle } from '../../workflows/bounce/stemNames';
 import { needsSolo } from '../../workflows/bounce/takes/soloPads';
-import { offerFirstBackup } from '../backups/backupOffer';
+import { confirmFirstBackup } from '../backups/backupOffer';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 import {
@@ -73,8 +72,8 @@ export function recordTake(
   return async (dispatch, _getState, context) => {
     const { jobs, player, preview, takeRecorder } = context;
     // A solo writes the other pads' volumes.
-    if (needsSolo(stem.pads) && !(await dispatch(offerFirstBackup()))) {
-      throw new AppError('cancelled', 'Cancelled.');
+    if (needsSolo(stem.pads)) {
+      await dispatch(confirmFirstBackup());
     }
     // The app's own audio and notes can reach the unit, and would be recorded.
     player.stop();

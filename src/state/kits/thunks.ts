@@ -7,6 +7,7 @@ import { shareKitFile } from '../../workflows/kits/kitFiles';
 import { buildKitRecord } from '../../workflows/kits/kitRecords';
 import { timeNow } from '../../workflows/stamps';
 import { selectUnit } from '../connection/slice';
+import { offerUndo } from '../offerUndo';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 
@@ -40,16 +41,13 @@ export function saveNewKit(request: KitRequest): Thunk<Promise<KitRecord>> {
 }
 
 /** Shows `message` with an Undo that brings back `previous`. Its unused sounds are freed afterwards. */
-function offerUndo(message: string, previous: KitRecord): Thunk<void> {
-  return (dispatch, _getState, { content, fileReclaimer, kits }) => {
-    const undoChange = toastingFailure(() => {
-      // Pressing Undo closes the toast, which starts the sweep of these files.
-      content.spare(listKitFiles(previous));
-      return kits.saveRecord({ ...previous, updatedAt: timeNow() });
-    });
-    dispatch(showToast(message, undoChange));
-    fileReclaimer.releaseFiles(listKitFiles(previous));
-  };
+function offerKitUndo(message: string, previous: KitRecord): Thunk<void> {
+  return offerUndo(
+    message,
+    listKitFiles(previous),
+    (_dispatch, _getState, { kits }) =>
+      kits.saveRecord({ ...previous, updatedAt: timeNow() }),
+  );
 }
 
 /** Stores the result of `update` and, given a `message`, offers Undo. Rejects with an `AppError`. */
@@ -65,7 +63,7 @@ export function editKit(
       updatedAt: timeNow(),
     }));
     if (previous && message !== null) {
-      dispatch(offerUndo(message, previous));
+      dispatch(offerKitUndo(message, previous));
     }
   };
 }
@@ -90,7 +88,7 @@ export function duplicateKit(kit: KitRecord): Thunk {
 export function deleteKit(kit: KitRecord): Thunk {
   return toastingFailure(async (dispatch, _getState, { kits }) => {
     await kits.removeRecord(kit.id);
-    dispatch(offerUndo(`Deleted “${kit.name}”`, kit));
+    dispatch(offerKitUndo(`Deleted “${kit.name}”`, kit));
   });
 }
 

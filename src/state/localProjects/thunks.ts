@@ -7,6 +7,7 @@ import { addProjectSound } from '../../workflows/localProjects/addProjectSound';
 import { createBlankProject } from '../../workflows/localProjects/createBlankProject';
 import { newId, timeNow, withNewId } from '../../workflows/stamps';
 import { editorMoved } from '../editor';
+import { offerUndo } from '../offerUndo';
 import { stagePlanned } from '../projects/planning';
 import { chooseProject } from '../projects/reading';
 import type { Thunk } from '../store';
@@ -41,14 +42,12 @@ function listProjectFiles({ content, sounds }: ProjectRecord): ContentId[] {
   return [content, ...sounds.map(sound => sound.content)];
 }
 
-function undoDeletion(project: LoadedProject): Thunk {
-  return toastingFailure(async (dispatch, _getState, { content, drafts }) => {
-    // Pressing Undo closes the toast, which starts the sweep of these files.
-    content.spare(listProjectFiles(project.record));
+function restoreProject(project: LoadedProject): Thunk {
+  return async (dispatch, _getState, { drafts }) => {
     const record = { ...project.record, updatedAt: timeNow() };
     await drafts.save({ ...project, record });
     await dispatch(chooseProject(record));
-  });
+  };
 }
 
 /** Deletes app-only project `id`, and offers Undo. */
@@ -64,8 +63,13 @@ export function deleteProject(id: ProjectId): Thunk {
       throw error;
     }
     const message = name ? `Deleted “${name}”` : 'Deleted the project';
-    dispatch(showToast(message, undoDeletion(project)));
-    context.fileReclaimer.releaseFiles(listProjectFiles(project.record));
+    dispatch(
+      offerUndo(
+        message,
+        listProjectFiles(project.record),
+        restoreProject(project),
+      ),
+    );
   });
 }
 

@@ -27,7 +27,8 @@ import {
 } from '../../workflows/pads/writePadSettings';
 import { describePadSounds } from '../../workflows/sounds/describePadSounds';
 import { requireWritableUnit } from '../../workflows/unit/connectedUnit';
-import { offerFirstBackup } from '../backups/backupOffer';
+import { confirmFirstBackup } from '../backups/backupOffer';
+import { selectUnitSounds } from '../sounds';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 import { confirmStop } from './stopPrompt';
@@ -67,7 +68,7 @@ function writeOperation(
           context,
           home,
           operation,
-          getState().sounds[home.serial] ?? {},
+          selectUnitSounds(getState(), home.serial),
           job,
         );
       }),
@@ -169,9 +170,7 @@ export function changeUnitPads(
 ): Thunk {
   return async (dispatch, _getState, { link, padOverrides }) => {
     requireWritableUnit(link, home.serial);
-    if (!(await dispatch(offerFirstBackup()))) {
-      throw new AppError('cancelled', 'Cancelled.');
-    }
+    await dispatch(confirmFirstBackup());
     if (
       operation.kind === 'settings' &&
       !operation.updates.some(({ changes }) => needsProjectWrite(changes))

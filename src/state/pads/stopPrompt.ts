@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { AppError } from '../../types/errors';
+import { createCancelledError } from '../../types/work';
 import type { Context } from '../../workflows/Context';
 import type { Thunk } from '../store';
 
@@ -38,7 +38,7 @@ export function confirmStop(reason: StopReason): Thunk {
       dispatch(stopPromptChanged(reason));
     });
     if (!isConfirmed) {
-      throw new AppError('cancelled', 'Cancelled.');
+      throw createCancelledError();
     }
   };
 }

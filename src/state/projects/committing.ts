@@ -4,6 +4,7 @@ import { formatReopenAdvice } from '../../text/reopenAdvice';
 import { commit, hasUnitChanges } from '../../workflows/projects/commit';
 import { repeatPendingWrite } from '../../workflows/projects/repeatPendingWrite';
 import { offerFirstBackup } from '../backups/backupOffer';
+import { selectIsJobRunning } from '../jobs';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 import { songWritten } from './slice';
@@ -19,7 +20,7 @@ export function commitProject(home: ProjectHome): Thunk {
     ) {
       return;
     }
-    if (getState().jobs.some(job => job.kind === COMMIT_JOB)) {
+    if (selectIsJobRunning(getState(), COMMIT_JOB)) {
       return;
     }
     const id = idOfHome(home);
@@ -50,7 +51,7 @@ export function retryProjectWrite(home: ProjectHome): Thunk {
     if (!pending?.operation) {
       return dispatch(commitProject(home));
     }
-    if (getState().jobs.some(job => job.kind === COMMIT_JOB)) {
+    if (selectIsJobRunning(getState(), COMMIT_JOB)) {
       return;
     }
     const projectName = `Project ${home.number}`;

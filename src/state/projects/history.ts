@@ -9,7 +9,7 @@ type Edits = readonly StagedEdit[];
 /** A linked stack, so that a step costs the same however long the history is. */
 interface Stack {
   edits: Edits;
-  below: Stack | null;
+  next: Stack | null;
 }
 
 /** The lists of edits that Undo and Redo lead to from `present`. */
@@ -35,7 +35,7 @@ export const historySlice = createSlice({
 export const { historyChanged } = historySlice.actions;
 
 /** A list that something else has changed, such as a commit, starts afresh: written edits must not come back. */
-export function historyAt(
+export function getHistory(
   state: RootState,
   id: ProjectId,
   edits: Edits,
@@ -46,32 +46,36 @@ export function historyAt(
     : { past: null, present: edits, future: null };
 }
 
-export function movedOn({ past, present }: History, edits: Edits): History {
+export function pushEdits({ past, present }: History, edits: Edits): History {
   return {
-    past: { edits: present, below: past },
+    past: { edits: present, next: past },
     present: edits,
     future: null,
   };
 }
 
 /** After a restart there is no past, and Undo takes back the last edit. */
-export function undone({ past, present, future }: History): History | null {
+export function stepBack({ past, present, future }: History): History | null {
   if (!past && present.length === 0) {
     return null;
   }
   return {
-    past: past?.below ?? null,
+    past: past?.next ?? null,
     present: past?.edits ?? present.slice(0, -1),
-    future: { edits: present, below: future },
+    future: { edits: present, next: future },
   };
 }
 
-export function redone({ past, present, future }: History): History | null {
+export function stepForward({
+  past,
+  present,
+  future,
+}: History): History | null {
   return (
     future && {
-      past: { edits: present, below: past },
+      past: { edits: present, next: past },
       present: future.edits,
-      future: future.below,
+      future: future.next,
     }
   );
 }
@@ -79,7 +83,7 @@ export function redone({ past, present, future }: History): History | null {
 function selectHistory(state: RootState): History | null {
   const view = selectChosenView(state);
   return view?.draft
-    ? historyAt(state, view.record.id, view.draft.edits)
+    ? getHistory(state, view.record.id, view.draft.edits)
     : null;
 }
 

@@ -13,21 +13,21 @@ import {
 import type { RootState, Thunk } from '../store';
 import { showToast, toastDismissed, toastingFailure } from '../toast';
 import {
-  historyAt,
+  getHistory,
   historyChanged,
-  movedOn,
-  redone,
-  undone,
+  pushEdits,
+  stepBack,
+  stepForward,
   type History,
 } from './history';
 import { selectChosenView } from './slice';
 
-function editCountOf(state: RootState): number {
+function selectEditCount(state: RootState): number {
   return selectChosenView(state)?.editCount ?? 0;
 }
 
 /** Changes the chosen project's edits as one step that can be undone. */
-function undoableStep(
+function runUndoableStep(
   change: (drafts: Drafts, id: ProjectId) => Promise<void>,
 ): Thunk {
   return toastingFailure(async (dispatch, getState, { drafts }) => {
@@ -36,19 +36,19 @@ function undoableStep(
       return;
     }
     const { id } = view.record;
-    const history = historyAt(getState(), id, view.draft.edits);
+    const history = getHistory(getState(), id, view.draft.edits);
     const stored = change(drafts, id);
     const { edits } = drafts.current(id).draft;
     if (edits !== history.present) {
-      dispatch(historyChanged({ id, history: movedOn(history, edits) }));
-      dispatch(withdrawUndoOffer());
+      dispatch(historyChanged({ id, history: pushEdits(history, edits) }));
+      dispatch(dismissUndoToast());
     }
     await stored;
   });
 }
 
-/** A toast's Undo is for the step that it tells of, and that is no longer the last. */
-function withdrawUndoOffer(): Thunk<void> {
+/** A toast's Undo reverts the latest step, which is no longer the one that the toast names. */
+function dismissUndoToast(): Thunk<void> {
   return (dispatch, getState) => {
     if (getState().toast.shown?.canUndo) {
       dispatch(toastDismissed());
@@ -56,7 +56,7 @@ function withdrawUndoOffer(): Thunk<void> {
   };
 }
 
-function travel(
+function navigateHistory(
   move: (history: History) => History | null,
   project?: ProjectId,
 ): Thunk {
@@ -66,49 +66,49 @@ function travel(
       id === undefined ? null : getState().projects.views[id]?.draft;
     const history =
       id !== undefined && draft
-        ? move(historyAt(getState(), id, draft.edits))
+        ? move(getHistory(getState(), id, draft.edits))
         : null;
     if (id !== undefined && history) {
       dispatch(historyChanged({ id, history }));
-      dispatch(withdrawUndoOffer());
+      dispatch(dismissUndoToast());
       await replaceEdits(drafts, id, history.present);
     }
   });
 }
 
 export function undo(project?: ProjectId): Thunk {
-  return travel(undone, project);
+  return navigateHistory(stepBack, project);
 }
 
 export function redo(): Thunk {
-  return travel(redone);
+  return navigateHistory(stepForward);
 }
 
 export function stage(edit: Edit): Thunk {
-  return undoableStep((drafts, id) => stageEdit(drafts, id, edit));
+  return runUndoableStep((drafts, id) => stageEdit(drafts, id, edit));
 }
 
 export function keepMine(editId: string): Thunk {
-  return undoableStep((drafts, id) =>
+  return runUndoableStep((drafts, id) =>
     resolveConflict(drafts, id, editId, refitEdit),
   );
 }
 
 export function keepBoth(editId: string, merge: TakeMerge): Thunk {
-  return undoableStep((drafts, id) =>
+  return runUndoableStep((drafts, id) =>
     resolveConflict(drafts, id, editId, () => merge.edit),
   );
 }
 
 /** Runs a step that removes edits, and offers Undo under words that say how many went. */
-function removingEdits(
+function removeEditsWithUndo(
   step: Thunk,
   describe: (removed: number) => string,
 ): Thunk {
   return async (dispatch, getState) => {
-    const before = editCountOf(getState());
+    const before = selectEditCount(getState());
     const stored = dispatch(step);
-    const removed = before - editCountOf(getState());
+    const removed = before - selectEditCount(getState());
     if (removed > 0) {
       dispatch(
         showToast(describe(removed), undo(getState().projects.chosen?.id)),
@@ -119,15 +119,15 @@ function removingEdits(
 }
 
 export function discard(): Thunk {
-  return removingEdits(
-    undoableStep((drafts, id) => replaceEdits(drafts, id, [])),
+  return removeEditsWithUndo(
+    runUndoableStep((drafts, id) => replaceEdits(drafts, id, [])),
     removed => `Discarded ${count(removed, 'edit')}`,
   );
 }
 
 export function drop(editId: string): Thunk {
-  return removingEdits(
-    undoableStep((drafts, id) => dropEdit(drafts, id, editId)),
+  return removeEditsWithUndo(
+    runUndoableStep((drafts, id) => dropEdit(drafts, id, editId)),
     removed =>
       removed === 1
         ? 'Dropped 1 edit'

@@ -7,6 +7,7 @@ import {
 import type { ProjectNumber } from '../../types/ids';
 import type { RestoreConflict } from '../../workflows/restore/continueRestore';
 import { selectUnit } from '../connection/slice';
+import { selectIsJobRunning } from '../jobs';
 import type { RootState, Thunk } from '../store';
 
 export const RESTORE_JOB = 'restore';
@@ -51,7 +52,7 @@ export function loadRestores(): Thunk {
 }
 
 export function selectIsRestoring(state: RootState): boolean {
-  return state.jobs.some(job => job.kind === RESTORE_JOB);
+  return selectIsJobRunning(state, RESTORE_JOB);
 }
 
 /** Returns the interrupted restore of the connected unit, or of any unit if none is connected. */

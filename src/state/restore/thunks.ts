@@ -3,6 +3,7 @@ import { describeSelection } from '../../music/restore/describeSelection';
 import { getJournalWording } from '../../music/restore/journalWording';
 import type { RestoreRequest } from '../../music/restore/request';
 import { RestoreStore } from '../../storage/RestoreStore';
+import { formatReopenSentence } from '../../text/reopenAdvice';
 import { capitalize, formatNames } from '../../text/sentences';
 import { toFailure, type Failure } from '../../types/errors';
 import type { ProjectNumber, Serial } from '../../types/ids';
@@ -71,7 +72,7 @@ export function reportFinished(
     skippedProjects.length > 0 &&
       `The damaged version of ${formatNames('project', skippedProjects)} was not put back.`,
     result.copyWarning,
-    leftShut && `Open Project ${leftShut} on the sampler again.`,
+    formatReopenSentence(leftShut),
   ];
   const undo =
     direction === 'apply'

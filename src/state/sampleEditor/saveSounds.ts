@@ -2,7 +2,6 @@ import { formatSlot } from '../../music/backup';
 import { NEWEST_FIRMWARE, type Target } from '../../music/models';
 import type { KitRecord } from '../../storage/KitStore';
 import type { StoredSound } from '../../storage/SoundStore';
-import { AppError } from '../../types/errors';
 import type { Serial } from '../../types/ids';
 import { chopToPads } from '../../workflows/sampleEditor/chopToPads';
 import {
@@ -14,7 +13,7 @@ import { replaceSound } from '../../workflows/sampleEditor/replaceSound';
 import { storeSounds } from '../../workflows/sampleEditor/storeSounds';
 import { shareSounds } from '../../workflows/samples/shareSounds';
 import { requireWritableUnit } from '../../workflows/unit/connectedUnit';
-import { offerFirstBackup } from '../backups/backupOffer';
+import { confirmFirstBackup } from '../backups/backupOffer';
 import { selectUnit } from '../connection/slice';
 import { editKit } from '../kits/thunks';
 import type { RootState, Thunk } from '../store';
@@ -39,9 +38,7 @@ export function selectEditorTarget(state: RootState): Target {
 function prepareWrite(expectedSerial?: Serial): Thunk<Promise<Serial>> {
   return async (dispatch, _getState, { link }) => {
     const { serial } = requireWritableUnit(link, expectedSerial);
-    if (!(await dispatch(offerFirstBackup()))) {
-      throw new AppError('cancelled', 'Cancelled.');
-    }
+    await dispatch(confirmFirstBackup());
     return serial;
   };
 }

@@ -2,6 +2,7 @@ import { formatSlot } from '../../music/backup';
 import { FULL_QUALITY } from '../../music/samples/uploadFormat';
 import type { StoredSound } from '../../storage/SoundStore';
 import { count } from '../../text/quantities';
+import { formatReopenSentence } from '../../text/reopenAdvice';
 import { formatNames } from '../../text/sentences';
 import { AppError } from '../../types/errors';
 import type { Serial, Slot } from '../../types/ids';
@@ -71,7 +72,7 @@ export function saveToSlots(
       `Saved to ${formatNames('slot', slotNames)}.`,
       uploaded.some(status => !status.hasAllSettings) &&
         'The sampler did not take all of the settings.',
-      leftShut && `Open Project ${leftShut} on the sampler again.`,
+      formatReopenSentence(leftShut),
     ];
     dispatch(showToast(sentences.filter(Boolean).join(' ')));
   };

@@ -30,13 +30,11 @@ import {
   resumeRestore,
   runRestoreJob,
 } from '../restore/thunks';
-import type { SoundInfos } from '../sounds';
+import { selectUnitSounds, type SoundInfos } from '../sounds';
 import type { RootState, Thunk } from '../store';
 import { showFailure, showToast, toastingFailure } from '../toast';
 
 export const SHARE_SOUNDS_JOB = 'shareSounds';
-
-const NO_SOUNDS: SoundInfos = {};
 
 /** The connected unit, or else one whose sounds were seen earlier. */
 export function selectLibrarySerial(state: RootState): Serial | undefined {
@@ -65,7 +63,7 @@ export const selectLibraryProjects = createSelector(
 );
 
 export function selectLibrarySounds(state: RootState): SoundInfos {
-  return state.sounds[selectLibrarySerial(state) ?? ''] ?? NO_SOUNDS;
+  return selectUnitSounds(state, selectLibrarySerial(state));
 }
 
 export const selectLibraryFreeSlots = createSelector(

@@ -5,6 +5,7 @@ import { openRecording } from '../../workflows/samples/recordings';
 import { renameStoredSound } from '../../workflows/samples/renameStoredSound';
 import { saveInterruptedRecordings } from '../../workflows/samples/saveRecording';
 import { shareSounds } from '../../workflows/samples/shareSounds';
+import { offerUndo } from '../offerUndo';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 import { SHARE_SOUNDS_JOB } from './library';
@@ -54,13 +55,13 @@ export function shareRecording({ sound }: RecordingRecord): Thunk {
 }
 
 export function deleteRecording(recording: RecordingRecord): Thunk {
-  return toastingFailure(
-    async (dispatch, _getState, { fileReclaimer, recordings }) => {
-      const { info, content } = recording.sound;
-      await recordings.removeRecord(recording.id);
-      const undo = toastingFailure(() => recordings.saveRecord(recording));
-      dispatch(showToast(`Deleted “${info.name}”.`, undo));
-      fileReclaimer.releaseFiles([content]);
-    },
-  );
+  return toastingFailure(async (dispatch, _getState, { recordings }) => {
+    const { info, content } = recording.sound;
+    await recordings.removeRecord(recording.id);
+    dispatch(
+      offerUndo(`Deleted “${info.name}”.`, [content], () =>
+        recordings.saveRecord(recording),
+      ),
+    );
+  });
 }

@@ -1,5 +1,6 @@
 import type { ReadableFile } from '../../services/FileStore';
 import { count } from '../../text/quantities';
+import { formatReopenSentence } from '../../text/reopenAdvice';
 import { toFailure } from '../../types/errors';
 import type { ProjectNumber, Slot } from '../../types/ids';
 import { openAudioFile } from '../../workflows/samples/openAudioFile';
@@ -19,6 +20,7 @@ import {
 import { requireWritableUnit } from '../../workflows/unit/connectedUnit';
 import { visitUnit } from '../../workflows/unit/visitUnit';
 import { offerFirstBackup } from '../backups/backupOffer';
+import { selectIsJobRunning } from '../jobs';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 
@@ -74,7 +76,7 @@ function formatBatchResult(
   const sentences = [
     `Uploaded ${count(batch.length - failedCount, 'sound')}.`,
     failedCount > 0 && `${failedCount} could not be uploaded.`,
-    closedProject && `Open Project ${closedProject} on the sampler again.`,
+    formatReopenSentence(closedProject),
   ];
   return sentences.filter(Boolean).join(' ');
 }
@@ -86,7 +88,7 @@ export function startUpload(): Thunk {
     const mayWrite = await dispatch(offerFirstBackup());
     const { items, firstSlot, format } = uploadQueue.getState();
     const batch = listPendingUploads(items);
-    const isUploading = getState().jobs.some(job => job.kind === UPLOAD_JOB);
+    const isUploading = selectIsJobRunning(getState(), UPLOAD_JOB);
     if (!mayWrite || isUploading || batch.length === 0) {
       return;
     }

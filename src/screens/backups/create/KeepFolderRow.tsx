@@ -14,6 +14,7 @@ import {
   pickKeepFolder,
   selectUncopiedBackups,
 } from '../../../state/backups/keepFolder';
+import { selectIsJobRunning } from '../../../state/jobs';
 import { count } from '../../../text/quantities';
 
 interface Props {
@@ -29,7 +30,7 @@ export function KeepFolderRow({ style }: Props): ReactElement | null {
     state => selectUncopiedBackups(state).length,
   );
   const isCopying = useAppSelector(state =>
-    state.jobs.some(job => job.kind === COPY_JOB),
+    selectIsJobRunning(state, COPY_JOB),
   );
 
   useEffect(() => {

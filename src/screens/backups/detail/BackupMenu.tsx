@@ -12,6 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { BACKUP_JOB } from '../../../state/backups/backUp';
 import { exportBackup } from '../../../state/backups/exporting';
 import { deleteBackup } from '../../../state/backups/library';
+import { selectIsJobRunning } from '../../../state/jobs';
 import type { BackupSummary } from '../../../storage/BackupStore';
 import { BACKUP_EXTENSIONS } from '../../../workflows/backups/writeBackupFile';
 import { CompareSheet } from '../compare/CompareSheet';
@@ -30,7 +31,7 @@ export function BackupMenu({ summary, isExpanded }: Props): ReactElement {
     'menu' | 'rename' | 'compare' | null
   >(null);
   const isBackupRunning = useAppSelector(state =>
-    state.jobs.some(job => job.kind === BACKUP_JOB),
+    selectIsJobRunning(state, BACKUP_JOB),
   );
   const isBeingWritten =
     isImporting(summary) || (isBackupRunning && summary.pendingCount > 0);

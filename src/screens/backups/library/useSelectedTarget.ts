@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useAppSelector } from '../../../hooks/useStore';
 import { IMPORT_JOB } from '../../../state/backups/importing';
+import { selectIsJobRunning } from '../../../state/jobs';
 import type { BackupsRoutes, LibraryTarget } from '../routes';
 import { useLibraryNavigation } from '../useLibraryNavigation';
 import type { LibraryItem } from './LibraryItem';
@@ -25,7 +26,7 @@ export function useSelectedTarget(
   const hasNewItem = newest?.id !== previous.newestId;
   // Only an import moves the selection. A backup that a job adds must not close an open sheet.
   const hasImportedItem = useAppSelector(
-    state => hasNewItem && state.jobs.some(job => job.kind === IMPORT_JOB),
+    state => hasNewItem && selectIsJobRunning(state, IMPORT_JOB),
   );
 
   let target = hasNewParams ? (params?.target ?? null) : previous.target;
