@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
 import { formatSoundLabel } from '../music/backup';
 import type { BackupManifest, BackupSummary } from '../storage/BackupStore';
 import { count } from '../text/quantities';
 import { formatNames } from '../text/sentences';
+import { useAsyncValue } from './useAsyncValue';
 import { useWorkflows } from './useWorkflows';
 
 function formatFailedItems({
@@ -27,16 +28,14 @@ export function useAbsentItems({
   failedCount,
 }: BackupSummary): string | null {
   const { backups } = useWorkflows();
-  const [names, setNames] = useState('');
-
-  useEffect(() => {
-    if (failedCount > 0) {
-      backups
-        .loadRecord(id)
-        .then(formatFailedItems)
-        .then(setNames, () => setNames(''));
-    }
-  }, [backups, id, failedCount]);
+  const loadNames = useMemo(
+    () =>
+      failedCount > 0
+        ? () => backups.loadRecord(id).then(formatFailedItems)
+        : null,
+    [backups, id, failedCount],
+  );
+  const names = useAsyncValue(loadNames).current;
 
   return failedCount > 0 ? names || count(failedCount, 'item') : null;
 }

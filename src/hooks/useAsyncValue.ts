@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { toFailure, type Failure } from '../types/errors';
 import type { WorkOptions } from '../types/work';
 
-type Compute<Value> = (options: WorkOptions) => Promise<Value>;
+type Compute<Value> = (options: Required<WorkOptions>) => Promise<Value>;
 
 interface Outcome<Value> {
   /** The latest result, which may be that of an earlier `compute`. */

@@ -1,12 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import type {
   BackupId,
   BackupSummary,
   SoundName,
 } from '../storage/BackupStore';
+import { useAsyncValue } from './useAsyncValue';
 import { useWorkflows } from './useWorkflows';
 
 type NamesByBackup = ReadonlyMap<BackupId, readonly SoundName[]>;
+
+const NO_NAMES: NamesByBackup = new Map();
 
 /** The sound names of `summaries`. Nothing is read until `isEnabled` is true. */
 export function useBackupSoundNames(
@@ -14,23 +17,14 @@ export function useBackupSoundNames(
   isEnabled: boolean,
 ): NamesByBackup {
   const { backups } = useWorkflows();
-  const [names, setNames] = useState<NamesByBackup>(new Map());
-
-  useEffect(() => {
-    if (!isEnabled) {
-      return;
-    }
-    let isCurrent = true;
+  const loadNames = useCallback(async () => {
     const entries = summaries.map(async ({ id }) => {
       // An unreadable backup matches no sound. Opening it reports the error.
       const sounds = await backups.loadSoundNames(id).catch(() => []);
       return [id, sounds] as const;
     });
-    Promise.all(entries).then(loaded => isCurrent && setNames(new Map(loaded)));
-    return () => {
-      isCurrent = false;
-    };
-  }, [backups, summaries, isEnabled]);
+    return new Map(await Promise.all(entries));
+  }, [backups, summaries]);
 
-  return names;
+  return useAsyncValue(isEnabled ? loadNames : null).latest ?? NO_NAMES;
 }

@@ -1,28 +1,19 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import type { BackupId } from '../storage/BackupStore';
-import { toFailure, type Failure } from '../types/errors';
 import {
   createBackupSource,
   type RestoreSource,
 } from '../workflows/restore/RestoreSource';
+import { useAsyncValue, type AsyncValue } from './useAsyncValue';
 import { useWorkflows } from './useWorkflows';
 
-interface SourceResult {
-  source?: RestoreSource;
-  failure?: Failure;
-}
-
-/** Loads backup `id` as a restore source. The result is empty while it loads. */
-export function useBackupSource(id: BackupId): SourceResult {
+/** Loads backup `id` as a restore source. */
+export function useBackupSource(id: BackupId): AsyncValue<RestoreSource> {
   const { backups } = useWorkflows();
-  const [result, setResult] = useState<SourceResult>({});
-
-  useEffect(() => {
-    backups.loadRecord(id).then(
-      record => setResult({ source: createBackupSource(record) }),
-      error => setResult({ failure: toFailure(error) }),
-    );
-  }, [backups, id]);
-
-  return result;
+  return useAsyncValue(
+    useCallback(
+      () => backups.loadRecord(id).then(createBackupSource),
+      [backups, id],
+    ),
+  );
 }

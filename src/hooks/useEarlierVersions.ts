@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { Project } from '../music/project';
 import type { EarlierVersion } from '../storage/EarlierVersionStore';
 import { idOfHome } from '../storage/ProjectStore';
@@ -7,6 +7,7 @@ import {
   listEarlierVersions,
   loadEarlierVersion,
 } from '../workflows/projects/earlierVersions';
+import { useAsyncValue } from './useAsyncValue';
 import { useAppSelector } from './useStore';
 import { useWorkflows } from './useWorkflows';
 
@@ -17,11 +18,11 @@ interface VersionList {
 }
 
 export interface VersionComparison {
-  /** Absent while loading and after a failure. */
-  earlier?: Project;
+  /** Null until it has loaded. */
+  earlier: Project | null;
   /** The project in the same slot as last read, without staged edits. */
   current?: Project;
-  failure?: Failure;
+  failure: Failure | null;
 }
 
 export function useEarlierVersions(): VersionList {
@@ -46,26 +47,17 @@ export function useVersionComparison(
   const current = useAppSelector(
     state => state.projects.views[projectId]?.draft?.stored,
   );
-  const [result, setResult] = useState<
-    VersionComparison & { versionId?: string }
-  >({});
-  useEffect(() => {
-    let isStale = false;
-    Promise.all([
-      loadEarlierVersion(context, version),
-      context.drafts.load(projectId),
-    ])
-      .then(
-        ([earlier]) => ({ earlier }),
-        error => ({ failure: toFailure(error) }),
-      )
-      .then(
-        loaded => !isStale && setResult({ ...loaded, versionId: version.id }),
-      );
-    return () => {
-      isStale = true;
-    };
-  }, [context, projectId, version]);
+  const { latest, failure } = useAsyncValue(
+    useCallback(async () => {
+      const [earlier] = await Promise.all([
+        loadEarlierVersion(context, version),
+        context.drafts.load(projectId),
+      ]);
+      return { versionId: version.id, earlier };
+    }, [context, projectId, version]),
+  );
+
   // A recycled list row still holds the result for its previous version.
-  return result.versionId === version.id ? { ...result, current } : { current };
+  const earlier = latest?.versionId === version.id ? latest.earlier : null;
+  return { earlier, current, failure };
 }

@@ -1,33 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
 import {
   buildPeakLevels,
   type PeakLevels,
   type PeakSource,
 } from '../music/peakLevels';
+import type { WorkOptions } from '../types/work';
+import { useAsyncValue } from './useAsyncValue';
 import { useWorkflows } from './useWorkflows';
 
 /** Builds peaks for `ZoomableWaveform` in time slices. Null until they are ready. `source` must be memoised. */
 export function usePeakLevels(source: PeakSource | null): PeakLevels | null {
   const { backupCodec } = useWorkflows().services;
-  const [result, setResult] = useState<{
-    source: PeakSource;
-    levels: PeakLevels;
-  } | null>(null);
-
-  useEffect(() => {
-    if (!source) {
-      return;
-    }
-    const controller = new AbortController();
-    backupCodec
-      .runSteps(buildPeakLevels(source), { signal: controller.signal })
-      .then(
-        levels => setResult({ source, levels }),
-        // Only cancellation rejects.
-        () => {},
-      );
-    return () => controller.abort();
-  }, [backupCodec, source]);
-
-  return result?.source === source ? result.levels : null;
+  const buildLevels = useMemo(
+    () =>
+      source &&
+      (({ signal }: WorkOptions) =>
+        backupCodec.runSteps(buildPeakLevels(source), { signal })),
+    [backupCodec, source],
+  );
+  return useAsyncValue(buildLevels).current;
 }

@@ -1,9 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import type { MidiSong } from '../../music/midi/midiSong';
 import type { ReadableFile } from '../../services/FileStore';
-import { toFailure, type Failure } from '../../types/errors';
+import type { Failure } from '../../types/errors';
 import type { ContentId } from '../../types/ids';
+import type { WorkOptions } from '../../types/work';
 import { decodeMidiSong, readMidiBytes } from '../../workflows/midi/midiFiles';
 
 /** A MIDI file that was just picked, or a stored pattern. */
@@ -19,28 +21,17 @@ interface MidiSongState {
 export function useMidiSong(source: MidiSource): MidiSongState {
   const context = useWorkflows();
   const [initialSource] = useState(source);
-  const [state, setState] = useState<MidiSongState>({
-    song: null,
-    failure: null,
-  });
+  const loadSong = useCallback(
+    async ({ signal }: WorkOptions) => {
+      const bytes =
+        'file' in initialSource
+          ? await readMidiBytes(initialSource.file)
+          : await context.content.get(initialSource.content);
+      return decodeMidiSong(context, bytes, { signal });
+    },
+    [context, initialSource],
+  );
 
-  useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    const bytesRead =
-      'file' in initialSource
-        ? readMidiBytes(initialSource.file)
-        : context.content.get(initialSource.content);
-    bytesRead
-      .then(bytes => decodeMidiSong(context, bytes, { signal }))
-      .then(
-        song => setState({ song, failure: null }),
-        error =>
-          !signal.aborted &&
-          setState({ song: null, failure: toFailure(error) }),
-      );
-    return () => controller.abort();
-  }, [context, initialSource]);
-
-  return state;
+  const { current: song, failure } = useAsyncValue(loadSong);
+  return { song, failure };
 }

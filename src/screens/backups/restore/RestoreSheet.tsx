@@ -18,7 +18,7 @@ function OpenRestoreSheet({
   selection,
   onClose,
 }: Props & { selection: Selection }): ReactElement | null {
-  const { source, failure } = useBackupSource(backupId);
+  const { current: source, failure } = useBackupSource(backupId);
   if (failure) {
     return (
       <Sheet visible title="Restore" onClose={onClose}>

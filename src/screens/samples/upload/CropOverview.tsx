@@ -1,9 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Waveform } from '../../../components/Waveform';
 import type { AudioFile } from '../../../formats/pcm/AudioFile';
+import { useAsyncValue } from '../../../hooks/useAsyncValue';
 import { makeStyles, withAlpha } from '../../../theme';
+import type { WorkOptions } from '../../../types/work';
 import type { FrameRange } from '../../../workflows/playback/Playable';
 import { readOverviewPeaks } from '../../../workflows/samples/previewAudio';
 
@@ -15,14 +17,12 @@ interface Props {
 /** The whole file's waveform, dimmed outside `range`. */
 export function CropOverview({ file, range }: Props): ReactElement {
   const styles = useStyles();
-  const [peaks, setPeaks] = useState<number[]>([]);
-
-  useEffect(() => {
-    const controller = new AbortController();
-    // An unreadable file is drawn flat. Playing or cropping it reports the error.
-    readOverviewPeaks(file, controller.signal).then(setPeaks, () => {});
-    return () => controller.abort();
-  }, [file]);
+  const loadPeaks = useCallback(
+    ({ signal }: Required<WorkOptions>) => readOverviewPeaks(file, signal),
+    [file],
+  );
+  // An unreadable file is drawn flat. Playing or cropping it reports the error.
+  const peaks = useAsyncValue(loadPeaks).current ?? [];
 
   return (
     <Card variant="well" padding="s">
