@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { connectApp } from '../support/backups/apps';
 import { startOfflineApp } from '../support/backups/library';
 import { flushApp, renderApp } from '../support/screens/renderApp';
@@ -35,4 +35,29 @@ test('an empty list of recordings leads to the recorder', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Make a recording' }));
   await flushApp(app);
   expect(screen.getByLabelText('Start recording')).toBeEnabled();
+});
+
+describe('a rename that the unit cannot take', () => {
+  async function startFailingRename() {
+    const app = await connectApp();
+    await renderSamples(app);
+    fireEvent.press(screen.getByRole('button', { name: /^Sound 001 kick/ }));
+    fireEvent.press(screen.getByRole('button', { name: 'Rename' }));
+    fireEvent.changeText(screen.getByLabelText('Name'), 'boom');
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    act(() => app.cable.unplug(app.sampler));
+    return app;
+  }
+
+  test('keeps the typed name', async () => {
+    await flushApp(await startFailingRename());
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('boom');
+  });
+
+  test('is reported in a toast if its sheet has been closed', async () => {
+    const app = await startFailingRename();
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    await flushApp(app);
+    expect(app.state.toast.shown?.tone).toBe('bad');
+  });
 });

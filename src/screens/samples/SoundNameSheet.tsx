@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { FormSheet } from '../../components/FormSheet';
 import { TextField } from '../../components/TextField';
+import { useSubmission } from '../../hooks/useSubmission';
 import { MAX_SOUND_NAME } from '../../music/limits';
 import { sanitizeSoundName } from '../../music/soundLimits';
-import type { Failure } from '../../types/errors';
 
 interface Props {
   initialName: string;
-  /** Resolves with null on success. */
-  onSave: (name: string) => Promise<Failure | null>;
+  /** If it rejects, the sheet stays open and shows the error. */
+  onSave: (name: string) => Promise<void>;
   onClose: () => void;
 }
 
@@ -18,8 +18,7 @@ export function SoundNameSheet({
   onClose,
 }: Props): ReactElement {
   const [name, setName] = useState(initialName);
-  const [isSaving, setIsSaving] = useState(false);
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const { isBusy, failure, submit } = useSubmission();
   const savedName = sanitizeSoundName(name.trim());
   const canSave = savedName.trim() !== '';
   const hint =
@@ -27,14 +26,11 @@ export function SoundNameSheet({
       ? `It will be saved as “${savedName}”.`
       : `Up to ${MAX_SOUND_NAME} plain letters, digits and signs.`;
 
-  async function handleSave(): Promise<void> {
-    setIsSaving(true);
-    const saveFailure = await onSave(name);
-    setIsSaving(false);
-    setFailure(saveFailure);
-    if (!saveFailure) {
+  function handleSave(): void {
+    submit(async () => {
+      await onSave(name);
       onClose();
-    }
+    });
   }
 
   return (
@@ -44,7 +40,7 @@ export function SoundNameSheet({
       onClose={onClose}
       confirmAction={{
         label: 'Save',
-        busy: isSaving,
+        busy: isBusy,
         disabled: !canSave,
         onPress: handleSave,
       }}
@@ -60,7 +56,7 @@ export function SoundNameSheet({
         selectTextOnFocus
         autoCapitalize="none"
         autoCorrect={false}
-        onSubmitEditing={canSave ? handleSave : undefined}
+        onSubmitEditing={canSave && !isBusy ? handleSave : undefined}
       />
     </FormSheet>
   );

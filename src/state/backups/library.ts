@@ -1,6 +1,5 @@
 import { getOriginTarget } from '../../formats/backup/origin';
 import { listContentIds, type BackupId } from '../../storage/BackupStore';
-import { toFailure, type Failure } from '../../types/errors';
 import type { ProjectNumber } from '../../types/ids';
 import type { BackupDetails } from '../../workflows/backups/BackupLibrary';
 import { extractProjectBackup } from '../../workflows/backups/extractProjectBackup';
@@ -12,18 +11,10 @@ import type { Thunk } from '../store';
 import { showFailure, showToast, toastingFailure } from '../toast';
 import { copyMissingBackups } from './keepFolder';
 
-/** Resolves with null once the details are saved. */
-export function saveBackupDetails(
-  id: BackupId,
-  details: BackupDetails,
-): Thunk<Promise<Failure | null>> {
+/** Rejects with an `AppError`. */
+export function saveBackupDetails(id: BackupId, details: BackupDetails): Thunk {
   return async (_dispatch, _getState, { backups }) => {
-    try {
-      await backups.updateDetails(id, details);
-      return null;
-    } catch (error) {
-      return toFailure(error);
-    }
+    await backups.updateDetails(id, details);
   };
 }
 

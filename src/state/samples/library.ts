@@ -5,7 +5,6 @@ import { listFreeSlots } from '../../music/samples/freeSlots';
 import { sanitizeSoundName } from '../../music/soundLimits';
 import type { ListedSound } from '../../services/DeviceLink';
 import { count } from '../../text/quantities';
-import { toFailure, type Failure } from '../../types/errors';
 import type { ProjectNumber, Serial, Slot } from '../../types/ids';
 import { readOtherProjects } from '../../workflows/projects/reading';
 import { deleteSounds } from '../../workflows/samples/deleteSounds';
@@ -22,7 +21,7 @@ import {
   requireUnit,
   requireWritableUnit,
 } from '../../workflows/unit/connectedUnit';
-import { offerFirstBackup } from '../backups/backupOffer';
+import { confirmFirstBackup, offerFirstBackup } from '../backups/backupOffer';
 import { selectUnit } from '../connection/slice';
 import { selectChosenView } from '../projects/slice';
 import {
@@ -81,28 +80,21 @@ export function refreshPadUsage(): Thunk {
   });
 }
 
-/** Resolves with null once the name is saved. */
+/** Rejects with an `AppError`. */
 export function renameSample(
   serial: Serial,
   sound: ListedSound,
   name: string,
-): Thunk<Promise<Failure | null>> {
+): Thunk {
   return async (dispatch, _getState, { link, soundCache }) => {
-    if (!(await dispatch(offerFirstBackup()))) {
-      return { code: 'cancelled', message: 'The name was not saved.' };
-    }
-    try {
-      await link.exclusive(async files => {
-        requireWritableUnit(link, serial);
-        await files.changeSample(sound.slot, {
-          name: sanitizeSoundName(name.trim()),
-        });
-        await soundCache.describe({ serial, files }, sound);
+    await dispatch(confirmFirstBackup());
+    await link.exclusive(async files => {
+      requireWritableUnit(link, serial);
+      await files.changeSample(sound.slot, {
+        name: sanitizeSoundName(name.trim()),
       });
-      return null;
-    } catch (error) {
-      return toFailure(error);
-    }
+      await soundCache.describe({ serial, files }, sound);
+    });
   };
 }
 

@@ -1,5 +1,4 @@
 import type { RecordingRecord } from '../../storage/RecordingStore';
-import { toFailure, type Failure } from '../../types/errors';
 import { prepareUploads } from '../../workflows/samples/prepareUploads';
 import { openRecording } from '../../workflows/samples/recordings';
 import { renameStoredSound } from '../../workflows/samples/renameStoredSound';
@@ -32,18 +31,13 @@ export function queueRecording(recording: RecordingRecord): Thunk {
     ]);
 }
 
-/** Resolves with null once the name is saved. */
-export function renameRecording(
-  id: string,
-  name: string,
-): Thunk<Promise<Failure | null>> {
+/** Rejects with an `AppError`. */
+export function renameRecording(id: string, name: string): Thunk {
   return (_dispatch, _getState, { recordings }) =>
-    recordings
-      .updateRecord(id, recording => ({
-        ...recording,
-        sound: renameStoredSound(recording.sound, name),
-      }))
-      .then(() => null, toFailure);
+    recordings.updateRecord(id, recording => ({
+      ...recording,
+      sound: renameStoredSound(recording.sound, name),
+    }));
 }
 
 export function shareRecording({ sound }: RecordingRecord): Thunk {

@@ -378,14 +378,8 @@ const SOUND_WRITES: WriteKind[] = [
   {
     name: 'rename a sound',
     retry: 'button',
-    prepareAction: app => async dispatch => {
-      const failure = await dispatch(
-        renameSample(getSerial(app), { slot: 7, size: VOICE.size }, 'choir'),
-      );
-      if (failure) {
-        throw new AppError(failure.code, failure.message);
-      }
-    },
+    prepareAction: app =>
+      renameSample(getSerial(app), { slot: 7, size: VOICE.size }, 'choir'),
   },
   {
     name: 'delete a sound permanently',

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { FormSheet } from '../../../components/FormSheet';
 import { TextField } from '../../../components/TextField';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { saveBackupDetails } from '../../../state/backups/library';
 import type { BackupSummary } from '../../../storage/BackupStore';
-import type { Failure } from '../../../types/errors';
 
 const MAX_NAME_LENGTH = 120;
 const MAX_NOTES_LENGTH = 2000;
@@ -18,17 +18,16 @@ export function RenameSheet({ summary, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const [name, setName] = useState(summary.name);
   const [notes, setNotes] = useState(summary.notes);
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const { failure, submit } = useSubmission();
   const isNameEmpty = name.trim() === '';
   const isEdited = name !== summary.name || notes !== summary.notes;
 
-  async function handleSave(): Promise<void> {
+  function handleSave(): void {
     const details = { name: name.trim(), notes: notes.trim() };
-    const saveFailure = await dispatch(saveBackupDetails(summary.id, details));
-    setFailure(saveFailure);
-    if (!saveFailure) {
+    submit(async () => {
+      await dispatch(saveBackupDetails(summary.id, details));
       onClose();
-    }
+    });
   }
 
   return (

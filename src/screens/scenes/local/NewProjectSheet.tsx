@@ -13,6 +13,7 @@ import {
   useAppSelector,
   useAppStore,
 } from '../../../hooks/useStore';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { MODEL_NAMES } from '../../../music/models';
 import {
   newProjectClosed,
@@ -20,7 +21,6 @@ import {
 } from '../../../state/localProjects/slice';
 import { startNewProject } from '../../../state/localProjects/thunks';
 import { SPACE } from '../../../theme';
-import { toFailure, type Failure } from '../../../types/errors';
 import { MODELS, type Model } from '../../../types/ids';
 
 function NewProjectForm(): ReactElement {
@@ -33,26 +33,19 @@ function NewProjectForm(): ReactElement {
   );
   const [name, setName] = useState(defaultName);
   const [model, setModel] = useState<Model>(lastModel ?? 'ep133');
-  const [failure, setFailure] = useState<Failure | null>(null);
-  const [isCreating, setIsCreating] = useState(false);
+  const { isBusy, failure, submit } = useSubmission();
 
   function closeSheet(): void {
     dispatch(newProjectClosed());
   }
 
   async function createProject(): Promise<void> {
-    setIsCreating(true);
-    try {
-      await dispatch(startNewProject(name.trim() || defaultName, model));
-      closeSheet();
-      navigation.navigate('Tabs', {
-        screen: 'ScenesTab',
-        params: { screen: 'Scenes', pop: true },
-      });
-    } catch (error) {
-      setFailure(toFailure(error));
-      setIsCreating(false);
-    }
+    await dispatch(startNewProject(name.trim() || defaultName, model));
+    closeSheet();
+    navigation.navigate('Tabs', {
+      screen: 'ScenesTab',
+      params: { screen: 'Scenes', pop: true },
+    });
   }
 
   return (
@@ -63,8 +56,8 @@ function NewProjectForm(): ReactElement {
       onClose={closeSheet}
       confirmAction={{
         label: 'Create',
-        busy: isCreating,
-        onPress: createProject,
+        busy: isBusy,
+        onPress: () => submit(createProject),
       }}
       failure={failure}
     >
@@ -74,9 +67,9 @@ function NewProjectForm(): ReactElement {
         value={name}
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
-        disabled={isCreating}
+        disabled={isBusy}
         onChange={setName}
-        onSubmitEditing={createProject}
+        onSubmitEditing={() => submit(createProject)}
       />
       <Section title="Made for">
         <View role="radiogroup" aria-label="Model" style={styles.models}>
