@@ -11,8 +11,6 @@ interface Props {
   label: string;
   checked: boolean | 'mixed';
   onChange: (checked: boolean) => void;
-  /** Leaves the label to screen readers. */
-  boxOnly?: boolean;
   disabled?: boolean;
 }
 
@@ -32,7 +30,6 @@ export function Checkbox({
   label,
   checked,
   onChange,
-  boxOnly,
   disabled,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -43,10 +40,10 @@ export function Checkbox({
       selected={checked}
       disabled={disabled}
       onPress={() => onChange(checked !== true)}
-      style={[styles.checkbox, boxOnly && styles.centred]}
+      style={styles.checkbox}
     >
       <CheckMark checked={checked} />
-      {!boxOnly && <Text style={styles.label}>{label}</Text>}
+      <Text style={styles.label}>{label}</Text>
     </Touchable>
   );
 }
@@ -58,6 +55,5 @@ const useStyles = makeStyles(({ radius }) => ({
     gap: SPACE.s,
     borderRadius: radius.inner,
   },
-  centred: { justifyContent: 'center' },
   label: { flexShrink: 1 },
 }));

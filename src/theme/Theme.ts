@@ -1,6 +1,6 @@
 import type { Group } from '../types/ids';
 
-export type Surface = 'page' | 'bar' | 'card' | 'well';
+type Surface = 'page' | 'bar' | 'card' | 'well';
 
 /** A colour for text and icons. All but `onAccent` can be read on every surface. */
 export type Tone =

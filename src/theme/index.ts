@@ -7,7 +7,7 @@ export {
   TYPE,
   type TextVariant,
 } from './scales';
-export type { Surface, Theme, Tone } from './Theme';
+export type { Theme, Tone } from './Theme';
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export { LABEL_COLOUR_NAMES, THEMES } from './themes';
 export { withAlpha } from './withAlpha';

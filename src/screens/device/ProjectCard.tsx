@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -12,6 +11,7 @@ import { findBusiestScene } from '../../music/findBusiestScene';
 import { chooseProject } from '../../state/projects/reading';
 import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
 import { SPACE } from '../../theme';
+import { useOpenScreen } from '../navigation/useOpenScreen';
 import { describeProjectState } from './describeProjectState';
 
 const THUMBNAIL_HEIGHTS = { phone: 48, tablet: 88, desktop: 136 };
@@ -24,7 +24,7 @@ interface Props {
 /** One of the unit's projects. Pressing it opens the project in the Scenes tab. */
 export function ProjectCard({ home, isOpenOnUnit }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openScreen = useOpenScreen();
   const { size } = useLayout();
   const id = idOfHome(home);
   const view = useAppSelector(state => state.projects.views[id]);
@@ -37,10 +37,7 @@ export function ProjectCard({ home, isOpenOnUnit }: Props): ReactElement {
 
   function openInScenes(): void {
     dispatch(chooseProject({ id, home }));
-    navigation.navigate('Tabs', {
-      screen: 'ScenesTab',
-      params: { screen: 'Scenes', pop: true },
-    });
+    openScreen('Scenes');
   }
 
   return (

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { CardGrid } from '../../components/CardGrid';
 import { Section } from '../../components/Section';
 import { numbersUpTo, PROJECT_COUNT } from '../../music/limits';
 import type { UnitInfo } from '../../services/DeviceLink';
-import { SPACE } from '../../theme';
 import { useFirstRunActions } from '../navigation/useFirstRunActions';
 import { ProjectCard } from './ProjectCard';
 
@@ -15,21 +14,15 @@ export function ProjectGrid({ unit }: Props): ReactElement {
   const { newProject } = useFirstRunActions();
   return (
     <Section title="Projects on the unit" action={newProject}>
-      <View style={styles.grid}>
+      <CardGrid>
         {numbersUpTo(PROJECT_COUNT).map(number => (
-          <View key={number} style={styles.cell}>
-            <ProjectCard
-              home={{ serial: unit.serial, number }}
-              isOpenOnUnit={number === unit.openProject}
-            />
-          </View>
+          <ProjectCard
+            key={number}
+            home={{ serial: unit.serial, number }}
+            isOpenOnUnit={number === unit.openProject}
+          />
         ))}
-      </View>
+      </CardGrid>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
-  cell: { width: '33.33%', padding: SPACE.xs },
-});

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
@@ -29,6 +28,7 @@ import { formatProjectTitle } from '../../text/projectTitle';
 import { SPACE } from '../../theme';
 import { DetailPage } from '../backups/detail/DetailPage';
 import { useFirstRunActions } from '../navigation/useFirstRunActions';
+import { useOpenScreen } from '../navigation/useOpenScreen';
 import { MidiImportSheet } from './MidiImportSheet';
 import { MidiSongView } from './MidiSongView';
 import { useMidiSong } from './useMidiSong';
@@ -39,7 +39,7 @@ function PatternPage({
   pattern: MidiPatternRecord;
 }): ReactElement {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openScreen = useOpenScreen();
   const draft = useDraft();
   const record = useProjectRecord();
   const { newProject } = useFirstRunActions();
@@ -48,13 +48,6 @@ function PatternPage({
     null,
   );
   const closeSheet = (): void => setOpenSheet(null);
-
-  function openSceneEditor(): void {
-    navigation.navigate('Tabs', {
-      screen: 'ScenesTab',
-      params: { screen: 'Scene', initial: false, pop: true },
-    });
-  }
 
   const menuActions: MenuAction[] = [
     { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('name') },
@@ -138,7 +131,7 @@ function PatternPage({
           name={pattern.name}
           song={song}
           project={draft.staged}
-          onStaged={openSceneEditor}
+          onStaged={() => openScreen('Scene')}
           onClose={closeSheet}
         />
       )}

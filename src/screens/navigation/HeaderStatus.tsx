@@ -15,6 +15,7 @@ import { useConnection } from '../../hooks/useConnection';
 import { useAppSelector } from '../../hooks/useStore';
 import type { LinkStatus } from '../../services/DeviceLink';
 import { SPACE, TOUCH_TARGET } from '../../theme';
+import { useOpenScreen } from './useOpenScreen';
 
 function describeConnection(
   status: LinkStatus,
@@ -44,18 +45,11 @@ interface Props {
 /** The end of every header: the connection, and the way to Settings. */
 export function HeaderStatus({ isCompact }: Props): ReactElement {
   const navigation = useNavigation();
+  const openScreen = useOpenScreen();
   const { status } = useConnection();
   const isSyncPaused = useAppSelector(({ sync }) => sync.state === 'paused');
   const routeName = useRoute().name;
   const { icon, ...connection } = describeConnection(status);
-
-  function openDeviceScreen(): void {
-    navigation.navigate(
-      'Tabs',
-      { screen: 'DeviceTab', params: { screen: 'Device', pop: true } },
-      { pop: true },
-    );
-  }
 
   return (
     <View style={styles.status}>
@@ -65,7 +59,7 @@ export function HeaderStatus({ isCompact }: Props): ReactElement {
           // A sibling of the pill, because a status nested in a button is not announced.
           <Touchable
             label="Show device"
-            onPress={openDeviceScreen}
+            onPress={() => openScreen('Device')}
             style={StyleSheet.absoluteFill}
             highlightStyle={styles.pillHighlight}
           />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Import from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
 import Usb from 'lucide-react-native/icons/usb';
@@ -10,6 +9,7 @@ import { connect } from '../../state/connection/thunks';
 import { newProjectRequested } from '../../state/localProjects/slice';
 import type { Thunk } from '../../state/store';
 import { toastingFailure } from '../../state/toast';
+import { useOpenScreen } from './useOpenScreen';
 
 interface FirstRunActions {
   connect: Action;
@@ -20,7 +20,7 @@ interface FirstRunActions {
 /** What can be done with no unit and nothing stored, for `EmptyState` or `Button`. */
 export function useFirstRunActions(): FirstRunActions {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openScreen = useOpenScreen();
   const isConnecting = useAppSelector(
     state => state.connection.state === 'connecting',
   );
@@ -28,10 +28,7 @@ export function useFirstRunActions(): FirstRunActions {
   const connectOrShowAdvice: Thunk = async (_dispatch, getState) => {
     await dispatch(connect());
     if (!selectUnit(getState())) {
-      navigation.navigate('Tabs', {
-        screen: 'DeviceTab',
-        params: { screen: 'Device', pop: true },
-      });
+      openScreen('Device');
     }
   };
 
@@ -42,10 +39,7 @@ export function useFirstRunActions(): FirstRunActions {
   ) => {
     const files = await services.documents.pick();
     if (files.length > 0) {
-      navigation.navigate('Tabs', {
-        screen: 'BackupsTab',
-        params: { screen: 'Backups', pop: true },
-      });
+      openScreen('Backups');
       await dispatch(startImport(files));
     }
   };

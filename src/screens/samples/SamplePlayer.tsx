@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { PlayButton } from '../../components/PlayButton';
+import { PositionLine } from '../../components/PositionLine';
 import { Text } from '../../components/Text';
 import { Waveform } from '../../components/Waveform';
 import { usePlaybackPosition } from '../../hooks/usePlayer';
-import { useSize } from '../../hooks/useSize';
 import { framesOf, type SoundInfo } from '../../music/sound';
-import { makeStyles, SPACE } from '../../theme';
+import { SPACE } from '../../theme';
 import type { LoadPlayable } from '../../workflows/playback/Playable';
 import { formatAudioFormat, formatLengthAndSize } from './sampleText';
 
@@ -26,22 +25,17 @@ export function SamplePlayer({
   peaks,
   ...playback
 }: Props): ReactElement {
-  const styles = useStyles();
   const position = usePlaybackPosition(playback.id);
-  const { width, onLayout } = useSize();
-  const pointsPerSecond =
-    (width * info.sampleRate) / Math.max(1, framesOf(info));
-  const playheadStyle = useAnimatedStyle(() => ({
-    opacity: position.get() < 0 ? 0 : 1,
-    transform: [{ translateX: Math.max(0, position.get()) * pointsPerSecond }],
-  }));
+
+  const duration = Math.max(1, framesOf(info)) / info.sampleRate;
+
   return (
     <Card style={styles.card}>
       <View style={styles.player}>
         <PlayButton {...playback} variant="primary" />
-        <View style={styles.track} onLayout={onLayout}>
+        <View style={styles.track}>
           <Waveform peaks={peaks} height={64} />
-          <Animated.View style={[styles.playhead, playheadStyle]} />
+          <PositionLine position={position} length={duration} wraps={false} />
         </View>
       </View>
       <View style={styles.figures}>
@@ -54,21 +48,14 @@ export function SamplePlayer({
   );
 }
 
-const useStyles = makeStyles(({ colours }) => ({
+const styles = StyleSheet.create({
   card: { gap: SPACE.s },
   player: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   track: { flex: 1 },
-  playhead: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: 2,
-    backgroundColor: colours.text,
-  },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACE.s,
   },
-}));
+});

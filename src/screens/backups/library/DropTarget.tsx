@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Import from 'lucide-react-native/icons/import';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,30 +10,23 @@ import { startImport } from '../../../state/backups/importing';
 import { queueFiles } from '../../../state/samples/uploading';
 import { makeStyles, SPACE, withAlpha } from '../../../theme';
 import { isMediaFileName } from '../../../workflows/samples/openAudioFile';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 
 /** Imports files that are dropped on the window or opened from another app, and shows their tab. */
 export function DropTarget(): ReactElement | null {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openScreen = useOpenScreen();
 
   function handleFiles(files: ReadableFile[]): void {
     const mediaFiles = files.filter(({ name }) => isMediaFileName(name));
     const otherFiles = files.filter(({ name }) => !isMediaFileName(name));
     if (otherFiles.length > 0) {
-      navigation.navigate(
-        'Tabs',
-        { screen: 'BackupsTab', params: { screen: 'Backups', pop: true } },
-        { pop: true },
-      );
+      openScreen('Backups');
       dispatch(startImport(otherFiles));
     }
     if (mediaFiles.length > 0) {
-      navigation.navigate(
-        'Tabs',
-        { screen: 'SamplesTab', params: { screen: 'Samples', pop: true } },
-        { pop: true },
-      );
+      openScreen('Samples');
       dispatch(queueFiles(mediaFiles));
     }
   }

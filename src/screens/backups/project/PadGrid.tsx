@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { CardGrid } from '../../../components/CardGrid';
 import { Checkbox } from '../../../components/Checkbox';
 import { spokenName } from '../../../components/spokenName';
 import { Text } from '../../../components/Text';
@@ -126,20 +127,17 @@ export function PadGrid({
         checked={selection.items.includes(group)}
         onChange={() => selection.toggleItem(group)}
       />
-      <View style={styles.grid}>
+      <CardGrid style={styles.grid}>
         {PAD_NUMBERS.map(pad => (
-          <View key={pad} style={styles.cell}>
-            <PadTile padId={{ group, pad }} {...tileProps} />
-          </View>
+          <PadTile key={pad} padId={{ group, pad }} {...tileProps} />
         ))}
-      </View>
+      </CardGrid>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.xs },
-  cell: { width: '33.33%', padding: SPACE.xs },
+  grid: { marginVertical: 0 },
   silentTile: { alignItems: 'stretch' },
   tileHeader: {
     flexDirection: 'row',

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -12,6 +11,7 @@ import {
 } from '../../../state/backups/library';
 import { SPACE } from '../../../theme';
 import { BackupMidiButton } from '../../bounce/BackupMidiButton';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { isImporting } from '../describeBackup';
 import { useHasInspector } from '../detail/DetailPage';
 import { useLibraryNavigation } from '../useLibraryNavigation';
@@ -24,7 +24,7 @@ interface Props {
 export function ProjectActions({ source }: Props): ReactElement {
   const { summary, number } = source;
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openScreen = useOpenScreen();
   const { openDetail } = useLibraryNavigation();
   const [isExtracting, startExtracting] = useTransition();
   const [isCopying, startCopying] = useTransition();
@@ -43,10 +43,7 @@ export function ProjectActions({ source }: Props): ReactElement {
 
   async function openCopy(): Promise<void> {
     if (await dispatch(openProjectCopy(summary.id, number))) {
-      navigation.navigate('Tabs', {
-        screen: 'ScenesTab',
-        params: { screen: 'Scene', initial: false, pop: true },
-      });
+      openScreen('Scene');
     }
   }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
+import { CardGrid } from '../../../components/CardGrid';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
 import { Section } from '../../../components/Section';
 import { spokenName } from '../../../components/spokenName';
@@ -70,17 +71,16 @@ export function ProjectGrid({ projects, onOpen }: Props): ReactElement | null {
   }
   return (
     <Section title="Projects">
-      <View style={styles.grid}>
+      <CardGrid>
         {usedEntries.map(([number, project]) => (
-          <View key={number} style={styles.cell}>
-            <ProjectCard
-              number={number}
-              project={project}
-              onPress={() => onOpen(number)}
-            />
-          </View>
+          <ProjectCard
+            key={number}
+            number={number}
+            project={project}
+            onPress={() => onOpen(number)}
+          />
         ))}
-      </View>
+      </CardGrid>
       {emptyNumbers.length > 0 && (
         <Text variant="small" tone="soft">
           {describeEmptyProjects(emptyNumbers)}
@@ -91,7 +91,5 @@ export function ProjectGrid({ projects, onOpen }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
-  cell: { width: '33.33%', padding: SPACE.xs },
   thumbnail: { marginBottom: SPACE.xs },
 });

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { PlayButton } from '../../../components/PlayButton';
+import { PositionLine } from '../../../components/PositionLine';
 import { Text } from '../../../components/Text';
 import { Waveform } from '../../../components/Waveform';
 import type { BitDepth } from '../../../formats/pcm/stereoPcm';
@@ -9,7 +9,7 @@ import { usePlaybackPosition, usePlayer } from '../../../hooks/usePlayer';
 import { useSize } from '../../../hooks/useSize';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import type { Stem, WavFileInfo } from '../../../storage/BounceRecord';
-import { makeStyles, SPACE } from '../../../theme';
+import { SPACE } from '../../../theme';
 import { openStemAudio } from '../../../workflows/bounce/openStemAudio';
 import { getStemTitle } from '../../../workflows/bounce/stemNames';
 import { BOUNCE_SAMPLE_RATE } from '../../../workflows/bounce/WavFileWriter';
@@ -27,19 +27,14 @@ const MIX_WAVEFORM_HEIGHT = 64;
 
 /** A stem's play button, name and waveform. Pressing the waveform plays from that point. */
 export function StemPlayer({ stem, file, bitDepth }: Props): ReactElement {
-  const styles = useStyles();
   const { files } = useWorkflows().services;
   const player = usePlayer();
   const position = usePlaybackPosition(file.path);
   const { width, onLayout } = useSize();
   const pressX = useRef(0);
-  const pointsPerSecond =
-    (width * BOUNCE_SAMPLE_RATE) / Math.max(1, file.frameCount);
+  const duration = Math.max(1, file.frameCount) / BOUNCE_SAMPLE_RATE;
   const tone = stem.group ?? 'accent';
-  const playheadStyle = useAnimatedStyle(() => ({
-    opacity: position.get() < 0 ? 0 : 1,
-    transform: [{ translateX: Math.max(0, position.get()) * pointsPerSecond }],
-  }));
+
   const loadAudio: LoadPlayable = async () => ({
     kind: 'frames',
     source: await openStemAudio(files, file, bitDepth),
@@ -59,7 +54,7 @@ export function StemPlayer({ stem, file, bitDepth }: Props): ReactElement {
         }}
         onPress={() =>
           player.play(file.path, loadAudio, {
-            position: pressX.current / pointsPerSecond,
+            position: (pressX.current / width) * duration,
           })
         }
       >
@@ -82,7 +77,7 @@ export function StemPlayer({ stem, file, bitDepth }: Props): ReactElement {
               stem.pads.length === 1 ? PAD_WAVEFORM_HEIGHT : MIX_WAVEFORM_HEIGHT
             }
           />
-          <Animated.View style={[styles.playhead, playheadStyle]} />
+          <PositionLine position={position} length={duration} wraps={false} />
         </View>
         {stem.warnings.length > 0 && (
           <Text variant="small" tone="warning">
@@ -96,7 +91,7 @@ export function StemPlayer({ stem, file, bitDepth }: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colours }) => ({
+const styles = StyleSheet.create({
   player: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   track: {
     flex: 1,
@@ -106,11 +101,4 @@ const useStyles = makeStyles(({ colours }) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   title: { flex: 1 },
-  playhead: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: 2,
-    backgroundColor: colours.text,
-  },
-}));
+});

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
+import { CardGrid } from '../../../components/CardGrid';
 import { Text } from '../../../components/Text';
 import { PAD_NUMBERS, padKey } from '../../../music/pads';
-import { SPACE, type Tone } from '../../../theme';
+import type { Tone } from '../../../theme';
 import type { PadNumber } from '../../../types/ids';
 
 interface KeyContent {
@@ -40,6 +41,7 @@ export function Keypad({
     );
     return onPress ? (
       <Card
+        key={pad}
         padding="s"
         style={styles.key}
         label={label}
@@ -49,26 +51,16 @@ export function Keypad({
         {content}
       </Card>
     ) : (
-      <Card padding="s" variant="well" style={styles.key}>
+      <Card key={pad} padding="s" variant="well" style={styles.key}>
         {content}
       </Card>
     );
   }
 
-  return (
-    <View style={styles.grid}>
-      {PAD_NUMBERS.map(pad => (
-        <View key={pad} style={styles.cell}>
-          {renderKey(pad)}
-        </View>
-      ))}
-    </View>
-  );
+  return <CardGrid>{PAD_NUMBERS.map(renderKey)}</CardGrid>;
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
-  cell: { width: '33.33%', padding: SPACE.xs },
   key: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flex: 1, textAlign: 'right' },
 });

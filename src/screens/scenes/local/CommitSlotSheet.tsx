@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { CardGrid } from '../../../components/CardGrid';
 import { ConnectPrompt } from '../../../components/ConnectPrompt';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
@@ -10,7 +10,6 @@ import { numbersUpTo, PROJECT_COUNT } from '../../../music/limits';
 import { loadStoredProjects } from '../../../state/projects/catalog';
 import { choiceOfHome } from '../../../state/projects/slice';
 import { idOfHome, type ProjectHome } from '../../../storage/ProjectStore';
-import { SPACE } from '../../../theme';
 import { ProjectTile } from '../projects/ProjectTile';
 
 interface Props {
@@ -55,23 +54,17 @@ export function CommitSlotSheet({ onChoose, onClose }: Props): ReactElement {
       )}
       {sections.map(section => (
         <Section key={section.title} title={section.title}>
-          <View style={styles.grid}>
+          <CardGrid>
             {section.homes.map(home => (
-              <View key={home.number} style={styles.cell}>
-                <ProjectTile
-                  choice={choiceOfHome(home)}
-                  onPress={() => onChoose(home)}
-                />
-              </View>
+              <ProjectTile
+                key={home.number}
+                choice={choiceOfHome(home)}
+                onPress={() => onChoose(home)}
+              />
             ))}
-          </View>
+          </CardGrid>
         </Section>
       ))}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
-  cell: { width: '33.3%', padding: SPACE.xs },
-});

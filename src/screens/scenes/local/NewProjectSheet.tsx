@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -22,10 +21,11 @@ import {
 import { startNewProject } from '../../../state/localProjects/thunks';
 import { SPACE } from '../../../theme';
 import { MODELS, type Model } from '../../../types/ids';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 
 function NewProjectForm(): ReactElement {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openScreen = useOpenScreen();
   const store = useAppStore();
   const lastModel = useAppSelector(state => state.settings.lastModel);
   const [defaultName] = useState(() =>
@@ -42,10 +42,7 @@ function NewProjectForm(): ReactElement {
   async function createProject(): Promise<void> {
     await dispatch(startNewProject(name.trim() || defaultName, model));
     closeSheet();
-    navigation.navigate('Tabs', {
-      screen: 'ScenesTab',
-      params: { screen: 'Scenes', pop: true },
-    });
+    openScreen('Scenes');
   }
 
   return (

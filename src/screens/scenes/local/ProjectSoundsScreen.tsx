@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
+import { CardGrid } from '../../../components/CardGrid';
 import { EmptyState } from '../../../components/EmptyState';
 import { GroupPicker } from '../../../components/GroupPicker';
 import { Icon } from '../../../components/Icon';
@@ -134,17 +135,16 @@ export function ProjectSoundsScreen(): ReactElement {
                   size === 'desktop' ? styles.quarterWidth : styles.halfWidth
                 }
               >
-                <View style={styles.grid}>
+                <CardGrid>
                   {PAD_NUMBERS.map(pad => (
-                    <View key={pad} style={styles.cell}>
-                      <PadSoundTile
-                        id={{ group, pad }}
-                        project={draft.staged}
-                        onPress={() => setPickerPad({ group, pad })}
-                      />
-                    </View>
+                    <PadSoundTile
+                      key={pad}
+                      id={{ group, pad }}
+                      project={draft.staged}
+                      onPress={() => setPickerPad({ group, pad })}
+                    />
                   ))}
-                </View>
+                </CardGrid>
               </Section>
             ))}
           </View>
@@ -187,8 +187,6 @@ const styles = StyleSheet.create({
   groups: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
   halfWidth: { flexGrow: 1, flexBasis: '40%' },
   quarterWidth: { flex: 1 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
-  cell: { width: '33.33%', padding: SPACE.xs },
   tile: { minHeight: 98, alignItems: 'stretch', justifyContent: 'flex-start' },
   tileHeader: {
     flexDirection: 'row',

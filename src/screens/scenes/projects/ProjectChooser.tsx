@@ -1,7 +1,6 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
@@ -20,11 +19,10 @@ import { ProjectList } from './ProjectList';
 interface Props {
   /** Controls rendered at the end of the row. */
   actions?: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Shows the app's chosen project, and opens a sheet that changes it. */
-export function ProjectChooser({ actions, style }: Props): ReactElement {
+export function ProjectChooser({ actions }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const chosen = useAppSelector(state => state.projects.chosen);
   const record = useProjectRecord();
@@ -46,7 +44,7 @@ export function ProjectChooser({ actions, style }: Props): ReactElement {
 
   return (
     <>
-      <RowGroup style={style}>
+      <RowGroup>
         <Row
           label={spokenName('Choose project', title)}
           title={title ?? 'Choose project'}

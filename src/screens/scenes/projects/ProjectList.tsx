@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { CardGrid } from '../../../components/CardGrid';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { useAllProjects } from '../../../hooks/useAllProjects';
 import { useConnection } from '../../../hooks/useConnection';
 import type { ProjectChoice } from '../../../state/projects/slice';
-import { SPACE } from '../../../theme';
 import { buildProjectSections } from './projectSections';
 import { ProjectTile } from './ProjectTile';
 
@@ -28,20 +27,17 @@ export function ProjectList({ onChoose }: Props): ReactElement {
       )}
       {buildProjectSections(records, unit).map(({ title, choices }) => (
         <Section key={title} title={title}>
-          <View style={styles.grid}>
+          <CardGrid>
             {choices.map(choice => (
-              <View key={choice.id} style={styles.cell}>
-                <ProjectTile choice={choice} onPress={() => onChoose(choice)} />
-              </View>
+              <ProjectTile
+                key={choice.id}
+                choice={choice}
+                onPress={() => onChoose(choice)}
+              />
             ))}
-          </View>
+          </CardGrid>
         </Section>
       ))}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
-  cell: { width: '33.3%', padding: SPACE.xs },
-});

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Cable from 'lucide-react-native/icons/cable';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -13,6 +12,7 @@ import { chooseProject } from '../../../state/projects/reading';
 import { formatProjectTitle } from '../../../text/projectTitle';
 import { useTheme } from '../../../theme';
 import { useFirstRunActions } from '../../navigation/useFirstRunActions';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 
 interface Props {
   /** One sentence that says what the screen is for. */
@@ -22,7 +22,7 @@ interface Props {
 function NoDeviceState({
   purpose = 'Write patterns, edit scenes and arrange a song here.',
 }: Props): ReactElement {
-  const navigation = useNavigation();
+  const openScreen = useOpenScreen();
   const { status, connect } = useConnection();
   const { importBackup, newProject } = useFirstRunActions();
   const connectAction = {
@@ -33,11 +33,7 @@ function NoDeviceState({
   };
   const deviceAction = {
     label: status.state === 'choosing' ? 'Choose a unit' : 'Cabling advice',
-    onPress: () =>
-      navigation.navigate('Tabs', {
-        screen: 'DeviceTab',
-        params: { screen: 'Device', pop: true },
-      }),
+    onPress: () => openScreen('Device'),
   };
   const needsDeviceScreen =
     status.state === 'error' || status.state === 'choosing';
