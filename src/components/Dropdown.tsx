@@ -41,7 +41,7 @@ const LIST_WIDTH = 220;
 // Half a row shows that there is more below.
 const LIST_HEIGHT = 7.5 * TOUCH_TARGET;
 
-function placeList(x: number, y: number, pillWidth: number): Placement {
+function getPlacement(x: number, y: number, pillWidth: number): Placement {
   const screen = Dimensions.get('window');
   const width = Math.max(pillWidth, LIST_WIDTH);
   const below = screen.height - y - TOUCH_TARGET;
@@ -53,7 +53,7 @@ function placeList(x: number, y: number, pillWidth: number): Placement {
 }
 
 /** Scrolls a long list so that the choice is in its middle. */
-function offsetOf<Item>(chosen: Item, all: readonly Item[]): number {
+function getScrollOffset<Item>(chosen: Item, all: readonly Item[]): number {
   const middle = (all.indexOf(chosen) + 0.5) * TOUCH_TARGET - LIST_HEIGHT / 2;
   return clamp(middle, 0, Math.max(all.length * TOUCH_TARGET - LIST_HEIGHT, 0));
 }
@@ -125,7 +125,7 @@ export function Dropdown<Value>({
             accessibilityLabel: label,
             CellRendererComponent: DropdownItem,
             initialNumToRender: options.length,
-            contentOffset: { x: 0, y: offsetOf(chosen, options) },
+            contentOffset: { x: 0, y: getScrollOffset(chosen, options) },
           }}
         />
       )}
@@ -139,7 +139,7 @@ export function Dropdown<Value>({
         disabled={disabled || options.length === 0}
         onPress={() =>
           pill.current?.measureInWindow((x, y, width) =>
-            setPlacement(placeList(x, y, width)),
+            setPlacement(getPlacement(x, y, width)),
           )
         }
       />

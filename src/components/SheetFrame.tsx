@@ -74,7 +74,7 @@ function SlidingModal({ onDismiss, ...panel }: Props): ReactElement {
   const [slidAway, setSlidAway] = useState(false);
   const dismiss = useEffectEvent(() => onDismiss?.());
 
-  // The owner has the last word: a sheet that slid away and is still wanted comes back.
+  // If the parent keeps the sheet mounted after `onDismiss`, it is shown again.
   useEffect(() => {
     if (slidAway) {
       dismiss();

@@ -38,9 +38,9 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-const THUMB = 16;
+const THUMB_SIZE = 16;
 // A drag must go sideways first, so that a list of sliders still scrolls.
-const SIDEWAYS: [number, number] = [-4, 4];
+const ACTIVE_OFFSETS: [number, number] = [-4, 4];
 
 export function Slider({
   label,
@@ -64,10 +64,13 @@ export function Slider({
     onChange,
   );
   const range = { min, max, step };
-  const partOf = (amount: number): number =>
+  const getFraction = (amount: number): number =>
     clamp((amount - min) / (max - min || 1), 0, 1);
-  const valueAt = (x: number): number =>
-    snapToRange(min + ((x - THUMB / 2) / (width - THUMB)) * (max - min), range);
+  const getValueAt = (x: number): number =>
+    snapToRange(
+      min + ((x - THUMB_SIZE / 2) / (width - THUMB_SIZE)) * (max - min),
+      range,
+    );
 
   function jumpTo(next: number): void {
     if (!disabled) {
@@ -80,16 +83,16 @@ export function Slider({
     disableReanimated: true,
     enabled: !disabled,
     testID: label,
-    activeOffsetX: SIDEWAYS,
-    onActivate: ({ x }) => move(valueAt(x)),
-    onUpdate: ({ x }) => move(valueAt(x)),
+    activeOffsetX: ACTIVE_OFFSETS,
+    onActivate: ({ x }) => move(getValueAt(x)),
+    onUpdate: ({ x }) => move(getValueAt(x)),
     onDeactivate: ({ canceled }) => (canceled ? cancel() : commit()),
   });
   const tap = useTapGesture({
     disableReanimated: true,
     enabled: !disabled,
     maxDistance: SPACE.s,
-    onActivate: ({ x }) => jumpTo(valueAt(x)),
+    onActivate: ({ x }) => jumpTo(getValueAt(x)),
   });
 
   return (
@@ -123,11 +126,15 @@ export function Slider({
             <Text variant="mono">{format(shown)}</Text>
           </View>
           <View style={styles.bar}>
-            <Track from={partOf(origin)} to={partOf(shown)} tone={tone} />
+            <Track
+              from={getFraction(origin)}
+              to={getFraction(shown)}
+              tone={tone}
+            />
             <View
               style={[
                 styles.thumb,
-                { left: partOf(shown) * Math.max(width - THUMB, 0) },
+                { left: getFraction(shown) * Math.max(width - THUMB_SIZE, 0) },
               ]}
             />
           </View>
@@ -150,10 +157,10 @@ const useStyles = makeStyles(({ colours }) => ({
   bar: { marginBottom: SPACE.s },
   thumb: {
     position: 'absolute',
-    top: (METER_HEIGHT - THUMB) / 2,
-    width: THUMB,
-    height: THUMB,
-    borderRadius: THUMB / 2,
+    top: (METER_HEIGHT - THUMB_SIZE) / 2,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: THUMB_SIZE / 2,
     backgroundColor: colours.text,
   },
 }));

@@ -34,8 +34,8 @@ export function Stepper({
   const styles = useStyles();
   const range = { min, max, step };
 
-  function change(wanted: number): void {
-    const next = snapToRange(wanted, range);
+  function changeValue(requestedValue: number): void {
+    const next = snapToRange(requestedValue, range);
     if (next !== value && !disabled) {
       onChange(next);
     }
@@ -48,19 +48,19 @@ export function Stepper({
         tone="text"
         label={`Decrease ${label}`}
         disabled={disabled || value <= min}
-        onPress={() => change(value - step)}
+        onPress={() => changeValue(value - step)}
       />
       <View
         role="spinbutton"
         aria-label={label}
         aria-disabled={disabled}
         tabIndex={disabled ? -1 : 0}
-        {...adjustableProps(value, format(value), range, change)}
+        {...adjustableProps(value, format(value), range, changeValue)}
         onKeyDown={event => {
           const next = valueAfterKey(event, value, range);
           if (next !== null) {
             event.preventDefault();
-            change(next);
+            changeValue(next);
           }
         }}
         style={styles.value}
@@ -78,7 +78,7 @@ export function Stepper({
         tone="text"
         label={`Increase ${label}`}
         disabled={disabled || value >= max}
-        onPress={() => change(value + step)}
+        onPress={() => changeValue(value + step)}
       />
     </View>
   );

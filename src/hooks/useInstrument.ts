@@ -57,11 +57,3 @@ export function useOutputStatus(): OutputStatus {
   const { monitor } = useWorkflows().instrument;
   return useSyncExternalStore(monitor.onChange, monitor.getStatus);
 }
-
-export function useIsPreviewActive(): boolean {
-  const { preview } = useWorkflows();
-  return useSyncExternalStore(
-    preview.onChange,
-    () => preview.getState().status !== 'idle',
-  );
-}

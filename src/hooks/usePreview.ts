@@ -37,3 +37,11 @@ export function usePreview(): PreviewActions & { state: PreviewState } {
   );
   return useMemo(() => ({ ...actions, state }), [actions, state]);
 }
+
+export function useIsPreviewActive(): boolean {
+  const { preview } = useWorkflows();
+  return useSyncExternalStore(
+    preview.onChange,
+    () => preview.getState().status !== 'idle',
+  );
+}

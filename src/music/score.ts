@@ -2,7 +2,9 @@ import isEqual from 'fast-deep-equal';
 import type { PadId } from '../types/ids';
 import type { Ticks } from '../types/units';
 import type { BySlot } from './backup';
+import { scenesOf } from './blankProject';
 import { byGroup } from './groups';
+import { clamp } from './limits';
 import { listGroupEvents } from './playedParts';
 import { ALL_PADS, getPadSoundName, PAD_NUMBERS, padAt, padName } from './pads';
 import { isNote } from './patterns';
@@ -88,4 +90,17 @@ export function listSceneMarkers(
   return sections.flatMap(({ start, scene }) =>
     scene === null ? [] : [{ tick: start, name: getSceneName(project, scene) }],
   );
+}
+
+/** Falls back to a scene that exists, since the song or a scene may be only a staged edit. */
+export function resolvePassage(
+  project: Project,
+  passage: ScorePassage | undefined,
+): ScorePassage {
+  if (passage?.kind === 'song' && project.song) {
+    return passage;
+  }
+  const scene =
+    passage?.kind === 'scene' ? passage.scene : project.selectedScene;
+  return { kind: 'scene', scene: clamp(scene, 1, scenesOf(project).length) };
 }

@@ -85,3 +85,7 @@ export function buildChord(
   }
   return pitches.filter(pitch => pitch >= 0 && pitch <= MAX_PITCH);
 }
+
+export function getOctaveRoot(octave: number): MidiPitch {
+  return (octave + 1) * OCTAVE;
+}

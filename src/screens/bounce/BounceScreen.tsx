@@ -5,10 +5,10 @@ import { ProjectChooser } from '../scenes/projects/ProjectChooser';
 import { ProjectPlaceholder } from '../scenes/projects/ProjectPlaceholder';
 import { BackupBounce } from './BackupBounce';
 import { BounceLayout } from './BounceLayout';
-import { useChosenSource } from './BounceSource';
 import { BounceForm } from './form/BounceForm';
 import { RefreshButton } from './form/RefreshButton';
 import type { BounceParams, BounceRoutes } from './routes';
+import { useChosenSource } from './useChosenSource';
 
 function ProjectBounce({ params }: { params: BounceParams }): ReactElement {
   const source = useChosenSource();

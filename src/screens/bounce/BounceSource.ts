@@ -1,9 +1,3 @@
-import { useMemo } from 'react';
-import {
-  useDraft,
-  useProjectRecord,
-  useProjectSounds,
-} from '../../hooks/useProject';
 import type { Project } from '../../music/project';
 import {
   getPassageName,
@@ -11,7 +5,6 @@ import {
   type ScorePassage,
 } from '../../music/score';
 import { slotsUsed } from '../../music/pads';
-import { formatProjectTitle } from '../../text/projectTitle';
 import type { ProjectNumber } from '../../types/ids';
 import type { LoadedBackup } from '../../workflows/backups/loadBackup';
 import type { SoundOwner } from '../../workflows/sounds/ProjectSounds';
@@ -56,24 +49,4 @@ export function getBackupSource(
     sounds: contents.sounds,
     soundOwner: { home: null, sounds: record.sounds },
   };
-}
-
-/** The app's chosen project, or null until it has been read. */
-export function useChosenSource(): BounceSource | null {
-  const record = useProjectRecord();
-  const draft = useDraft();
-  const sounds = useProjectSounds();
-  return useMemo(
-    () =>
-      record &&
-      draft && {
-        name: record.name || formatProjectTitle(record.home),
-        stored: draft.stored,
-        staged: draft.staged,
-        stagedEditCount: draft.edits.length - draft.conflicts.length,
-        sounds,
-        soundOwner: record,
-      },
-    [record, draft, sounds],
-  );
 }

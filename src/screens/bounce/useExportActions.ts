@@ -4,8 +4,9 @@ import type { Action } from '../../components/Button';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScorePassage } from '../../music/score';
 import { exportMidi } from '../../state/bounce/thunks';
-import { buildScore, useChosenSource } from './BounceSource';
+import { buildScore } from './BounceSource';
 import { useBounceNavigation } from './routes';
+import { useChosenSource } from './useChosenSource';
 
 /** The Bounce and Export MIDI actions for a passage of the chosen project, with its staged edits. */
 export function useExportActions(passage: ScorePassage): Action[] {

@@ -1,3 +1,4 @@
+import { hasRecordedEvents } from '../../music/backup';
 import { scenesOf } from '../../music/blankProject';
 import { slotsUsed } from '../../music/pads';
 import type { Project } from '../../music/project';
@@ -13,10 +14,7 @@ interface ProjectState {
 
 function describeContents(project: Project): string[] {
   const soundCount = slotsUsed(project).length;
-  const hasEvents = Object.values(project.patterns).some(
-    pattern => pattern?.events.length,
-  );
-  if (soundCount === 0 && !hasEvents) {
+  if (soundCount === 0 && !hasRecordedEvents(project)) {
     return ['Empty'];
   }
   return [

@@ -2,18 +2,13 @@ import { useMemo, useState } from 'react';
 import { useProjectSounds } from '../../hooks/useProject';
 import { useAppSelector } from '../../hooks/useStore';
 import { scenesOf } from '../../music/blankProject';
-import {
-  getLastBar,
-  getPlayedBars,
-  type BarSelection,
-  type MidiSong,
-  type MidiTrack,
-} from '../../music/midi/midiSong';
+import type { MidiSong, MidiTrack } from '../../music/midi/midiSong';
 import {
   planMidiImport,
   type MidiImport,
   type MidiImportPlan,
 } from '../../music/midi/planMidiImport';
+import { suggestBars } from '../../music/midi/suggestBars';
 import {
   suggestMapping,
   suggestTracks,
@@ -25,11 +20,7 @@ import { listRecordedPatterns } from '../../music/patterns';
 import type { Project } from '../../music/project';
 import { toFailure, type Failure } from '../../types/errors';
 import { GROUPS } from '../../types/ids';
-import type { Bars } from '../../types/units';
-
-/** A file of up to this many bars is selected whole. */
-const MAX_LOOP_BARS: Bars = 16;
-const DEFAULT_EXCERPT_BARS: Bars = 8;
+import { toggleItem } from '../../types/toggleItem';
 
 type ImportOptions = Omit<MidiImport, 'name' | 'song' | 'tracks'>;
 
@@ -42,18 +33,6 @@ export interface MidiImportForm {
   changeOptions(changes: Partial<ImportOptions>): void;
   toggleTrack(track: MidiTrack): void;
   changeMapping(track: MidiTrack, mapping: TrackMapping): void;
-}
-
-function suggestBars(
-  song: MidiSong,
-  tracks: readonly MidiTrack[],
-): BarSelection {
-  const lastBar = getLastBar(song);
-  if (lastBar <= MAX_LOOP_BARS) {
-    return { firstBar: 1, barCount: lastBar };
-  }
-  const { firstBar, barCount } = getPlayedBars(song, tracks);
-  return { firstBar, barCount: Math.min(barCount, DEFAULT_EXCERPT_BARS) };
 }
 
 /** The choices for importing `song` into `project`, starting at the editor's scene and group. */
@@ -106,12 +85,7 @@ export function useMidiImport(
     ...result,
     soundNames,
     changeOptions: changes => setOptions({ ...options, ...changes }),
-    toggleTrack: track =>
-      setSelectedTracks(
-        selectedTracks.includes(track)
-          ? selectedTracks.filter(other => other !== track)
-          : [...selectedTracks, track],
-      ),
+    toggleTrack: track => setSelectedTracks(toggleItem(selectedTracks, track)),
     changeMapping: (track, mapping) =>
       setCustomMappings(new Map(customMappings).set(track, mapping)),
   };

@@ -7,7 +7,7 @@ import { ThemeProvider, THEMES, type Theme } from '../../theme';
 import type { Model } from '../../types/ids';
 
 interface Props {
-  /** Whose theme to wear. */
+  /** Selects the theme. */
   model: Model;
   onTheme?: (theme: Theme) => void;
   children: ReactNode;

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { ALL_PADS, getPadIndex } from '../../music/pads';
 import type { Group, PadId } from '../../types/ids';
+import { toggleItem } from '../../types/toggleItem';
 
 interface SelectionState {
   /** Elements of `ALL_PADS`, in the order they were selected. */
@@ -27,12 +28,6 @@ function getCanonicalId(pad: PadId): PadId {
   return ALL_PADS[getPadIndex(pad)];
 }
 
-function togglePad(pads: readonly PadId[], pad: PadId): PadId[] {
-  return pads.includes(pad)
-    ? pads.filter(other => other !== pad)
-    : [...pads, pad];
-}
-
 /** The actions keep their identity. */
 export function usePadSelection(): PadSelection {
   const [state, setState] = useState<SelectionState>({
@@ -48,7 +43,7 @@ export function usePadSelection(): PadSelection {
     return {
       pressPad: (pad, isAdditive) =>
         updateState(({ pads, isMultiSelect }) => ({
-          pads: togglePad(
+          pads: toggleItem(
             isMultiSelect || isAdditive ? pads : [],
             getCanonicalId(pad),
           ),

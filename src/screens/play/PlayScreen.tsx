@@ -6,10 +6,11 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { useInstrument, useIsPreviewActive } from '../../hooks/useInstrument';
+import { useInstrument } from '../../hooks/useInstrument';
 import { useLayout } from '../../hooks/useLayout';
 import { useOnLeave } from '../../hooks/useOnLeave';
 import { usePlayTarget, useTempoAndTonality } from '../../hooks/usePlayTarget';
+import { useIsPreviewActive } from '../../hooks/usePreview';
 import { useAppSelector } from '../../hooks/useStore';
 import { useHost } from '../../hooks/useWorkflows';
 import { selectBackups } from '../../state/backups/slice';

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { toggleItem } from '../../../types/toggleItem';
 
 export interface ItemSelection<Item> {
   items: readonly Item[];
@@ -10,13 +11,12 @@ export function useSelection<Item>(
   initialItems: readonly Item[] = [],
 ): ItemSelection<Item> {
   const [items, setItems] = useState(initialItems);
-  return useMemo(() => {
-    const toggleItem = (item: Item): void =>
-      setItems(current =>
-        current.includes(item)
-          ? current.filter(other => other !== item)
-          : [...current, item],
-      );
-    return { items, toggleItem, setItems };
-  }, [items]);
+  return useMemo(
+    () => ({
+      items,
+      toggleItem: item => setItems(current => toggleItem(current, item)),
+      setItems,
+    }),
+    [items],
+  );
 }

@@ -2,11 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { useConnection } from '../../../hooks/useConnection';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { getEffectName } from '../../../music/effects';
-import { scenesOf } from '../../../music/blankProject';
-import { clamp } from '../../../music/limits';
 import { slotsUsed } from '../../../music/pads';
-import type { Project } from '../../../music/project';
-import type { ScorePassage } from '../../../music/score';
+import { resolvePassage, type ScorePassage } from '../../../music/score';
 import type { BounceOptions, Stem } from '../../../storage/BounceRecord';
 import type { Slot } from '../../../types/ids';
 import {
@@ -54,19 +51,6 @@ function useAvailableSlots(
     };
   }, [context, owner, hasUnit]);
   return slots;
-}
-
-/** Falls back to a scene that exists, since the song or a scene may be only a staged edit. */
-function resolvePassage(
-  project: Project,
-  passage: ScorePassage | undefined,
-): ScorePassage {
-  if (passage?.kind === 'song' && project.song) {
-    return passage;
-  }
-  const scene =
-    passage?.kind === 'scene' ? passage.scene : project.selectedScene;
-  return { kind: 'scene', scene: clamp(scene, 1, scenesOf(project).length) };
 }
 
 function buildRequest(

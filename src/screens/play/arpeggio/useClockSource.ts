@@ -1,4 +1,4 @@
-import { useIsPreviewActive } from '../../../hooks/useInstrument';
+import { useIsPreviewActive } from '../../../hooks/usePreview';
 import { useUnitClock } from '../../../hooks/useUnitClock';
 import { formatTempo } from '../../../text/quantities';
 

@@ -10,10 +10,9 @@ import {
   formatChordName,
   formatChordNotes,
 } from '../../../music/chords/chordNames';
-import { buildChord } from '../../../music/chords/chords';
+import { buildChord, getOctaveRoot } from '../../../music/chords/chords';
 import { SPACE } from '../../../theme';
 import type { PressedKey } from '../../../workflows/play/Instrument';
-import { getOctaveRoot } from '../keyboard/keyZones';
 
 interface Props {
   /** `small` fits the header. */

@@ -26,6 +26,7 @@ import {
   DEFAULT_INTERVALS,
   EXTENSIONS,
   getChordIntervals,
+  getOctaveRoot,
   TRIADS,
   type ChordButton,
   type Intervals,
@@ -33,7 +34,6 @@ import {
 import { SPACE } from '../../../theme';
 import { toFailure } from '../../../types/errors';
 import { saveButtonIntervals } from '../../../workflows/play/chordPresets';
-import { getOctaveRoot } from '../keyboard/keyZones';
 import { EXTENSION_OPTIONS, TRIAD_OPTIONS } from './chordOptions';
 import { IntervalGrid } from './IntervalGrid';
 import { useChordAudition } from './useChordAudition';

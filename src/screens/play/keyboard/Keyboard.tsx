@@ -8,12 +8,16 @@ import {
 } from '../../../hooks/usePlaySettings';
 import { useSize } from '../../../hooks/useSize';
 import { useWorkflows } from '../../../hooks/useWorkflows';
-import { buildChord, OCTAVE } from '../../../music/chords/chords';
+import {
+  buildChord,
+  getOctaveRoot,
+  OCTAVE,
+} from '../../../music/chords/chords';
 import { CHROMATIC, isInScale, type Tonality } from '../../../music/scales';
 import type { MidiPitch, Milliseconds } from '../../../types/units';
 import type { PressedKey } from '../../../workflows/play/Instrument';
 import { useTouchGesture, type TouchPoint } from '../useTouchGesture';
-import { getKeyAtTouch, getOctaveRoot, layOutKeyboard } from './keyZones';
+import { getKeyAtTouch, layOutKeyboard } from './keyZones';
 import { PianoKey, type ScaleMark } from './PianoKey';
 import { NOTE_KEY_LABELS } from './typingKeys';
 

@@ -4,20 +4,15 @@ import {
   layOutKeys,
   type KeyRect,
 } from '../../../components/piano/keyGeometry';
-import { OCTAVE } from '../../../music/chords/chords';
+import { getOctaveRoot } from '../../../music/chords/chords';
 import { clamp } from '../../../music/limits';
 import { getTouchVelocity } from '../../../music/recording/padVelocity';
 import { CHROMATIC, isWhiteKey, listScalePitches } from '../../../music/scales';
-import type { MidiPitch } from '../../../types/units';
 import type { PressedKey } from '../../../workflows/play/Instrument';
 
 const MIN_WHITE_WIDTH = 44;
 const MIN_WHITE_COUNT = 7;
 const MAX_WHITE_COUNT = 22;
-
-export function getOctaveRoot(octave: number): MidiPitch {
-  return (octave + 1) * OCTAVE;
-}
 
 /** As many keys as fit, from the C of `octave`. The widest keyboard starts one octave lower. */
 export function layOutKeyboard(

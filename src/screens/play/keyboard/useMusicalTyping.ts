@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useAppStore } from '../../../hooks/useStore';
 import { useWorkflows } from '../../../hooks/useWorkflows';
+import { getOctaveRoot } from '../../../music/chords/chords';
 import { changePlaySettings } from '../../../state/play/thunks';
-import { getOctaveRoot } from './keyZones';
 import { getTypingChanges, NOTE_KEY_CODES } from './typingKeys';
 
 /** Plays the instrument from a hardware keyboard while the screen is focused. */

@@ -2,7 +2,7 @@ import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import type { ReactElement } from 'react';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
-import { ALL_PADS, padAt } from '../../../music/pads';
+import { ALL_PADS, listAssignedPads } from '../../../music/pads';
 import type { Project } from '../../../music/project';
 import { useOpenSounds } from './useOpenSounds';
 
@@ -13,7 +13,7 @@ interface Props {
 /** Opens the pads of the chosen project. */
 export function ProjectSoundsRow({ project }: Props): ReactElement {
   const openSounds = useOpenSounds();
-  const filledCount = ALL_PADS.filter(id => padAt(project, id).slot > 0).length;
+  const filledCount = listAssignedPads(project).length;
   return (
     <RowGroup>
       <Row

@@ -12,6 +12,7 @@ import type { TouchableProps } from '../../../components/Touchable';
 import { usePreview } from '../../../hooks/usePreview';
 import { makeStyles, SPACE } from '../../../theme';
 import { GROUPS, type Group } from '../../../types/ids';
+import { toggleItem } from '../../../types/toggleItem';
 import { isGroupAudible } from '../../../workflows/preview/previewPlan';
 import type { PreviewState } from '../../../workflows/preview/PreviewState';
 
@@ -26,15 +27,11 @@ function useToggleProps(): GetToggleProps {
   const { state, updateMix } = usePreview();
   return (key, group) => {
     const groups = state.mix[key];
-    const selected = groups.includes(group);
-    const toggledGroups = selected
-      ? groups.filter(other => other !== group)
-      : [...groups, group];
     return {
       label: TOGGLE_LABELS[key],
       'aria-label': `${TOGGLE_LABELS[key]} ${group}`,
-      selected,
-      onPress: () => updateMix({ [key]: toggledGroups }),
+      selected: groups.includes(group),
+      onPress: () => updateMix({ [key]: toggleItem(groups, group) }),
     };
   };
 }

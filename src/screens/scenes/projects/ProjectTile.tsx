@@ -5,6 +5,7 @@ import { NoteThumbnail } from '../../../components/NoteThumbnail';
 import { spokenName } from '../../../components/spokenName';
 import { Text } from '../../../components/Text';
 import { useAppSelector } from '../../../hooks/useStore';
+import { hasRecordedEvents } from '../../../music/backup';
 import { scenesOf } from '../../../music/blankProject';
 import { findBusiestScene } from '../../../music/findBusiestScene';
 import type { ProjectChoice } from '../../../state/projects/slice';
@@ -38,11 +39,10 @@ function getStatus(
     return { text: 'Reading…', tone: 'soft' };
   }
   const project = view.draft.staged;
-  const hasEvents = Object.values(project.patterns).some(
-    pattern => pattern?.events.length,
-  );
   return {
-    text: hasEvents ? count(scenesOf(project).length, 'scene') : 'No notes',
+    text: hasRecordedEvents(project)
+      ? count(scenesOf(project).length, 'scene')
+      : 'No notes',
     tone: 'soft',
   };
 }

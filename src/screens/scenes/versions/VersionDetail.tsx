@@ -1,4 +1,3 @@
-import equal from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
@@ -6,28 +5,13 @@ import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import type { VersionComparison } from '../../../hooks/useEarlierVersions';
-import { patternAt } from '../../../music/patterns';
-import type { Project } from '../../../music/project';
+import { findChangedPatterns } from '../../../music/compare/findChangedPatterns';
 import type { Passage } from '../../../music/timeline';
 import { SPACE } from '../../../theme';
-import type { PatternId } from '../../../types/ids';
 import { DifferenceList } from '../staging/DifferenceList';
 
 const MAX_PATTERN_COUNT = 4;
 const THUMBNAIL_HEIGHT = 72;
-
-function findChangedPatterns(earlier: Project, current: Project): PatternId[] {
-  const ids = Object.keys({
-    ...earlier.patterns,
-    ...current.patterns,
-  }) as PatternId[];
-  return ids
-    .sort()
-    .filter(
-      id =>
-        !equal(patternAt(earlier, id).events, patternAt(current, id).events),
-    );
-}
 
 /** An earlier version beside the current one: the song, the first changed patterns, and every difference. */
 export function VersionDetail({

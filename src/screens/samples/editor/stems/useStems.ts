@@ -8,6 +8,7 @@ import {
 import { createClip } from '../../../../music/sampleEdit/clip';
 import type { ReadableFile } from '../../../../services/FileStore';
 import type { Failure } from '../../../../types/errors';
+import { toggleItem } from '../../../../types/toggleItem';
 import {
   extractStems,
   mixStems,
@@ -75,12 +76,7 @@ export function useStems({
     extractWithModel: context.services.stemModelRunner
       ? () => submit(pickModelAndExtract)
       : null,
-    toggleStem: name =>
-      setSelectedNames(
-        selectedNames.includes(name)
-          ? selectedNames.filter(other => other !== name)
-          : [...selectedNames, name],
-      ),
+    toggleStem: name => setSelectedNames(toggleItem(selectedNames, name)),
     keepSelected: () =>
       submit(async () => {
         const audio = await context.services.backupCodec.runSteps(

@@ -8,6 +8,7 @@ import { Segmented } from '../../../../components/Segmented';
 import { Text } from '../../../../components/Text';
 import { usePlayer } from '../../../../hooks/usePlayer';
 import { useHost } from '../../../../hooks/useWorkflows';
+import { OCTAVE } from '../../../../music/chords/chords';
 import { clamp, MAX_PITCH } from '../../../../music/limits';
 import {
   findZoneIndex,
@@ -41,7 +42,6 @@ const HINTS: Record<KeyAction, string> = {
   lowKey: 'Tap the lowest key of this zone.',
   highKey: 'Tap the highest key of this zone.',
 };
-const SEMITONES_PER_OCTAVE = 12;
 /** A key far below the root would otherwise play for minutes. */
 const MAX_AUDITION_DURATION: Seconds = 5;
 
@@ -65,7 +65,7 @@ export function ZoneKeyEditor({
     const rendered = editor.rendered.current;
     controls.selectZone(index);
     if (rendered) {
-      const speed = 2 ** ((pitch - zones[index].root) / SEMITONES_PER_OCTAVE);
+      const speed = 2 ** ((pitch - zones[index].root) / OCTAVE);
       const audio = {
         ...rendered.audio,
         sampleRate: Math.round(rendered.audio.sampleRate * speed),
@@ -97,7 +97,7 @@ export function ZoneKeyEditor({
   }
 
   const scrollOctaves = (octaves: number): void =>
-    onScroll(clamp(centerPitch + octaves * SEMITONES_PER_OCTAVE, 0, MAX_PITCH));
+    onScroll(clamp(centerPitch + octaves * OCTAVE, 0, MAX_PITCH));
 
   return (
     <View style={styles.container}>

@@ -1,3 +1,4 @@
+import { OCTAVE } from '../../../../music/chords/chords';
 import { getCellDistance } from '../../../../music/notes/grid';
 import { getNoteKey, type NoteEdit } from '../../../../music/notes/noteEdit';
 import { getPitchRange } from '../../../../music/notes/patternIndex';
@@ -17,7 +18,6 @@ import type { RollEditor } from './RollEditor';
 // Edits of the selected notes, shared by the keyboard and the inspector.
 
 export const VELOCITY_VERB = 'Set the velocity of';
-const SEMITONES_PER_OCTAVE = 12;
 
 export function buildNudgeEdit(
   { selection, endTick }: RollEditor,
@@ -107,7 +107,7 @@ export function buildOctaveEdit(
   return buildSkippingEdit(editor, 'Transposed', notes => {
     const transposed = notes.map(note => ({
       ...note,
-      pitch: note.pitch + direction * SEMITONES_PER_OCTAVE,
+      pitch: note.pitch + direction * OCTAVE,
     }));
     const { lowest, highest } = getPitchRange(transposed);
     return lowest >= 0 && highest <= MAX_PITCH ? transposed : notes;

@@ -1,4 +1,7 @@
-import { clamp } from '../../../../music/limits';
+import {
+  getCellIndex,
+  type Point,
+} from '../../../../components/drag/gridGeometry';
 import type { StepPage } from '../../../../music/steps/stepGrid';
 import type { StepAddress } from '../../../../music/steps/StepMatrix';
 import type { PadNumber } from '../../../../types/ids';
@@ -54,12 +57,7 @@ export function buildCellLayout(
 }
 
 /** The cell at a position, or the nearest one if the position is outside the layout. */
-export function findAddressAt(
-  layout: CellLayout,
-  { x, y }: { x: number; y: number },
-): StepAddress {
-  const { boxes, columnCount, rowCount, cellWidth, cellHeight } = layout;
-  const column = clamp(Math.floor(x / cellWidth), 0, columnCount - 1);
-  const row = clamp(Math.floor(y / cellHeight), 0, rowCount - 1);
-  return boxes[Math.min(row * columnCount + column, boxes.length - 1)].address;
+export function findAddressAt(layout: CellLayout, point: Point): StepAddress {
+  const itemCount = layout.boxes.length;
+  return layout.boxes[getCellIndex({ ...layout, itemCount }, point)].address;
 }

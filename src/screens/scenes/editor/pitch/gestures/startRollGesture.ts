@@ -6,6 +6,7 @@ import { buildGrid } from '../../../../../music/notes/grid';
 import type { Note } from '../../../../../music/project';
 import type { Host } from '../../../../../services/Host';
 import type { PitchTool } from '../../../../../state/editorTools';
+import { toggleItem } from '../../../../../types/toggleItem';
 import { addNote } from '../cursorCommands';
 import type { RollEditor } from '../RollEditor';
 import { findNoteHit, type NoteHit } from '../rollGeometry';
@@ -19,11 +20,7 @@ import { startResize } from './resize';
 type GestureHost = Pick<Host, 'modifiers' | 'haptic'>;
 
 function toggleNote({ selection, selectNotes }: RollEditor, note: Note): void {
-  selectNotes(
-    selection.includes(note)
-      ? selection.filter(other => other !== note)
-      : [...selection, note],
-  );
+  selectNotes(toggleItem(selection, note));
 }
 
 function startNoteDrag(
