@@ -8,6 +8,7 @@ export interface Submission {
   /** Of the latest attempt. A cancellation is no failure. */
   failure: Failure | null;
   submit(work: () => Promise<void>): Promise<void>;
+  dismissFailure(): void;
 }
 
 /** Runs a form's save. A failure is kept for the form to show, or becomes a toast if the form has closed. */
@@ -40,5 +41,5 @@ export function useSubmission(): Submission {
     }
   }
 
-  return { isBusy, failure, submit };
+  return { isBusy, failure, submit, dismissFailure: () => setFailure(null) };
 }

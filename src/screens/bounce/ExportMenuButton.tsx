@@ -1,7 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
-import { ActionMenu } from '../../components/ActionMenu';
-import { IconButton } from '../../components/IconButton';
+import type { ReactElement } from 'react';
+import { MenuButton } from '../../components/MenuButton';
 import type { ScorePassage } from '../../music/score';
 import { useExportActions } from './useExportActions';
 
@@ -13,16 +12,7 @@ export function ExportMenuButton({
   passage: ScorePassage;
 }): ReactElement {
   const actions = useExportActions(passage);
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <IconButton icon={Share} label={TITLE} onPress={() => setIsOpen(true)} />
-      <ActionMenu
-        title={TITLE}
-        visible={isOpen}
-        actions={actions}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <MenuButton icon={Share} label={TITLE} title={TITLE} actions={actions} />
   );
 }

@@ -1,11 +1,10 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
-import { IconButton } from '../../components/IconButton';
+import type { MenuAction } from '../../components/ActionMenu';
+import { MenuButton } from '../../components/MenuButton';
 import { NameSheet } from '../../components/NameSheet';
 import { KIT_EXTENSION } from '../../formats/kit/kitFile';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -20,10 +19,9 @@ import { describeKit } from './useKitItems';
 
 export function KitMenu({ kit }: { kit: KitRecord }): ReactElement {
   const dispatch = useAppDispatch();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'name' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isRenaming, setIsRenaming] = useState(false);
   const actions: MenuAction[] = [
-    { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('name') },
+    { label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true) },
     {
       label: 'Duplicate',
       icon: Copy,
@@ -44,25 +42,19 @@ export function KitMenu({ kit }: { kit: KitRecord }): ReactElement {
   ];
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
+      <MenuButton
         label={`More for this ${kit.kind}`}
-        onPress={() => setOpenSheet('menu')}
-      />
-      <ActionMenu
-        visible={openSheet === 'menu'}
         title={kit.name}
         subtitle={describeKit(kit)}
         actions={actions}
-        onClose={closeSheet}
       />
-      {openSheet === 'name' && (
+      {isRenaming && (
         <NameSheet
           title={`Name this ${kit.kind}`}
           hint="It also names the shared file."
           initialName={kit.name}
           onSave={name => dispatch(renameKit(kit.id, name))}
-          onClose={closeSheet}
+          onClose={() => setIsRenaming(false)}
         />
       )}
     </>

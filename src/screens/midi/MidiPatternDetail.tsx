@@ -1,13 +1,12 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
+import type { MenuAction } from '../../components/ActionMenu';
 import { Button } from '../../components/Button';
 import { FooterBar } from '../../components/FooterBar';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { NameSheet } from '../../components/NameSheet';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -44,9 +43,7 @@ function PatternPage({
   const record = useProjectRecord();
   const { newProject } = useFirstRunActions();
   const { song, failure } = useMidiSong(pattern);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'name' | 'import' | null>(
-    null,
-  );
+  const [openSheet, setOpenSheet] = useState<'name' | 'import' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   const menuActions: MenuAction[] = [
@@ -92,10 +89,10 @@ function PatternPage({
       title={pattern.name}
       subtitle="MIDI pattern"
       actions={
-        <IconButton
-          icon={Ellipsis}
+        <MenuButton
           label="Pattern actions"
-          onPress={() => setOpenSheet('menu')}
+          title={pattern.name}
+          actions={menuActions}
         />
       }
       footer={footer}
@@ -111,12 +108,6 @@ function PatternPage({
         <ProgressBar label="Reading the pattern" value={null} />
       )}
       {song && <MidiSongView pattern={pattern} song={song} />}
-      <ActionMenu
-        title={pattern.name}
-        actions={menuActions}
-        visible={openSheet === 'menu'}
-        onClose={closeSheet}
-      />
       {openSheet === 'name' && (
         <NameSheet
           title="Name this pattern"

@@ -1,11 +1,10 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { ActionMenu, type MenuAction } from '../../../components/ActionMenu';
-import { IconButton } from '../../../components/IconButton';
+import type { MenuAction } from '../../../components/ActionMenu';
+import { MenuButton } from '../../../components/MenuButton';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -27,9 +26,7 @@ interface Props {
 
 export function BackupMenu({ summary, isExpanded }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const [openSheet, setOpenSheet] = useState<
-    'menu' | 'rename' | 'compare' | null
-  >(null);
+  const [openSheet, setOpenSheet] = useState<'rename' | 'compare' | null>(null);
   const isBackupRunning = useAppSelector(state =>
     selectIsJobRunning(state, BACKUP_JOB),
   );
@@ -80,18 +77,12 @@ export function BackupMenu({ summary, isExpanded }: Props): ReactElement {
           ))}
         </RowGroup>
       ) : (
-        <IconButton
-          icon={Ellipsis}
+        <MenuButton
           label="Backup actions"
-          onPress={() => setOpenSheet('menu')}
+          title={summary.name}
+          actions={actions}
         />
       )}
-      <ActionMenu
-        title={summary.name}
-        actions={actions}
-        visible={openSheet === 'menu'}
-        onClose={closeSheet}
-      />
       {openSheet === 'rename' && (
         <RenameSheet summary={summary} onClose={closeSheet} />
       )}

@@ -1,10 +1,10 @@
-import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { recordTake } from '../../../state/bounce/thunks';
-import { showFailure } from '../../../state/toast';
 import type { BounceRecord, Stem } from '../../../storage/BounceRecord';
-import { hasCode, toFailure, type Failure } from '../../../types/errors';
+import type { Failure } from '../../../types/errors';
 import { listPendingTakes } from '../../../workflows/bounce/takes/saveTake';
 import type { TakeStatus } from '../../../workflows/bounce/takes/TakeRecorder';
 
@@ -28,14 +28,7 @@ export function useRecorder(record: BounceRecord, initialStem: Stem): Recorder {
     takeRecorder.getStatus,
   );
   const [selectedLabel, setSelectedLabel] = useState(initialStem.label);
-  const [failure, setFailure] = useState<Failure | null>(null);
-  const isMounted = useRef(false);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const { failure, submit, dismissFailure } = useSubmission();
 
   const { stems } = record;
   const status = activeTake?.bounceId === record.id ? activeTake : null;
@@ -48,21 +41,15 @@ export function useRecorder(record: BounceRecord, initialStem: Stem): Recorder {
   ]);
 
   function selectStem({ label }: Stem): void {
-    setFailure(null);
+    dismissFailure();
     setSelectedLabel(label);
   }
 
   async function armTake(stem: Stem): Promise<void> {
     selectStem(stem);
-    try {
+    await submit(async () => {
       await dispatch(recordTake(record, stem));
-    } catch (error) {
-      if (isMounted.current && !hasCode(error, 'cancelled')) {
-        setFailure(toFailure(error));
-      } else {
-        dispatch(showFailure(error));
-      }
-    }
+    });
   }
 
   return {

@@ -1,10 +1,8 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { ActionMenu } from '../../../components/ActionMenu';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { IconButton } from '../../../components/IconButton';
+import { MenuButton } from '../../../components/MenuButton';
 import { NameSheet } from '../../../components/NameSheet';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { deleteBounce, renameBounce } from '../../../state/bounce/thunks';
@@ -27,9 +25,7 @@ function describeDeletion({ stems }: BounceRecord): string {
 export function BounceMenu({ record }: { record: BounceRecord }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useBounceNavigation();
-  const [openSheet, setOpenSheet] = useState<
-    'menu' | 'rename' | 'delete' | null
-  >(null);
+  const [openSheet, setOpenSheet] = useState<'rename' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   function handleDelete(): void {
@@ -40,15 +36,9 @@ export function BounceMenu({ record }: { record: BounceRecord }): ReactElement {
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
+      <MenuButton
         label="More for this bounce"
-        onPress={() => setOpenSheet('menu')}
-      />
-      <ActionMenu
         title={record.name}
-        visible={openSheet === 'menu'}
-        onClose={closeSheet}
         actions={[
           {
             label: 'Rename',

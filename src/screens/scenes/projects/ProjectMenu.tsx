@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { ActionMenu, type MenuAction } from '../../../components/ActionMenu';
-import { IconButton } from '../../../components/IconButton';
+import type { MenuAction } from '../../../components/ActionMenu';
+import { MenuButton } from '../../../components/MenuButton';
 import { NameSheet } from '../../../components/NameSheet';
 import { usePlaybackGuard } from '../../../components/usePlaybackGuard';
 import { useConnection } from '../../../hooks/useConnection';
@@ -31,7 +30,7 @@ export function ProjectMenu(): ReactElement | null {
   const navigation = useNavigation();
   const record = useProjectRecord();
   const { unit } = useConnection();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'name' | null>(null);
+  const [isRenaming, setIsRenaming] = useState(false);
   const refreshGuard = usePlaybackGuard(
     'refresh',
     () => record?.home && dispatch(refresh(record.home)),
@@ -40,9 +39,8 @@ export function ProjectMenu(): ReactElement | null {
     return null;
   }
   const { id, home, name } = record;
-  const closeSheet = (): void => setOpenSheet(null);
   const actions: MenuAction[] = [
-    { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('name') },
+    { label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true) },
     {
       label: 'Export project',
       detail: 'A .ppak with its sounds and staged edits',
@@ -94,24 +92,18 @@ export function ProjectMenu(): ReactElement | null {
   }
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
+      <MenuButton
         label="More for this project"
-        onPress={() => setOpenSheet('menu')}
-      />
-      <ActionMenu
         title={formatProjectTitle(home, name)}
-        visible={openSheet === 'menu'}
         actions={actions}
-        onClose={closeSheet}
       />
       {refreshGuard.dialog}
-      {openSheet === 'name' && (
+      {isRenaming && (
         <NameSheet
           title="Name this project"
           initialName={name}
           onSave={newName => dispatch(renameProject(id, newName))}
-          onClose={closeSheet}
+          onClose={() => setIsRenaming(false)}
         />
       )}
     </>
