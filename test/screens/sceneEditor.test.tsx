@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { statusChanged } from '../../src/state/connection/slice';
 import {
   appWithBeat,
   BEAT,
@@ -46,6 +47,16 @@ test('Make unique gives the scene its own pattern', async () => {
   await pressControls(app, 'Make unique');
 
   expect(screen.getByLabelText('Group A, 02')).toBeOnTheScreen();
+});
+
+test('Refresh is disabled while another unit is connected', async () => {
+  const app = await openEditor(await appWithBeat());
+  const { connection } = app.state;
+  const unit = { ...connection.unit, serial: 'OTHER' };
+  await act(() => app.run(statusChanged({ ...connection, unit })));
+  await pressControls(app, 'More actions');
+
+  expect(screen.getByLabelText(/^Refresh,/)).toBeDisabled();
 });
 
 test('one edit can be dropped from the review list', async () => {

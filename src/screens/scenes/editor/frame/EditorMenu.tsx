@@ -141,14 +141,15 @@ export function EditorMenu({
     });
   }
   if (home) {
+    const isConnected = home.serial === unit?.serial;
     actions.push(
       {
         label: 'Refresh',
-        detail: unit
+        detail: isConnected
           ? 'Reads the unit again. Playback stops.'
           : 'Connect a device',
         icon: RefreshCw,
-        disabled: !unit,
+        disabled: !isConnected,
         onPress: refreshGuard.requestAction,
       },
       {
