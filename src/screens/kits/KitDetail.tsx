@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FooterBar } from '../../components/FooterBar';
 import { Notice } from '../../components/Notice';
+import { useKits } from '../../hooks/useKits';
 import { useLayout } from '../../hooks/useLayout';
 import { hasMusic } from '../../music/backup';
 import type { KitRecord } from '../../storage/KitStore';
@@ -13,7 +14,6 @@ import { KitMenu } from './KitMenu';
 import { LoadKitButton } from './LoadKitButton';
 import { useKitBank } from './useKitBank';
 import { describeKit } from './useKitItems';
-import { useKits } from './useKits';
 
 function KitPage({ kit }: { kit: KitRecord }): ReactElement {
   // A snapshot needs the width for its four groups.

@@ -12,6 +12,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useJob } from '../../hooks/useJobs';
+import { useKits } from '../../hooks/useKits';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useSubmission } from '../../hooks/useSubmission';
 import { MAX_KIT_NAME_LENGTH, type KitKind } from '../../music/kit';
@@ -21,7 +22,6 @@ import type { ProjectId } from '../../storage/ProjectStore';
 import { findUniqueName } from '../../text/uniqueName';
 import type { Group } from '../../types/ids';
 import { useKitOrigins } from './useKitOrigins';
-import { useKits } from './useKits';
 
 interface Props {
   initialProjectId?: ProjectId;

@@ -1,12 +1,12 @@
 import Drum from 'lucide-react-native/icons/drum';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useMemo } from 'react';
+import { useKits } from '../../hooks/useKits';
 import type { KitRecord } from '../../storage/KitStore';
 import { count, formatSize } from '../../text/quantities';
 import { matchesQuery } from '../../text/search';
 import { capitalize } from '../../text/sentences';
 import type { LibraryItem } from '../backups/library/LibraryItem';
-import { useKits } from './useKits';
 
 /** Such as "Kit · 9 sounds · 1.2 MB". */
 export function describeKit({ kind, sounds }: KitRecord): string {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ListCell } from '../../components/ListCell';
+import { LIST_PROPS } from '../../components/listProps';
 import { PlayButton } from '../../components/PlayButton';
 import { PositionLine } from '../../components/PositionLine';
 import { Section } from '../../components/Section';
@@ -25,7 +26,6 @@ import type { MidiPatternRecord } from '../../storage/MidiPatternStore';
 import { count, formatTempo } from '../../text/quantities';
 import { SPACE } from '../../theme';
 import type { Playable } from '../../workflows/playback/Playable';
-import { LIST_PROPS } from '../backups/listProps';
 import { NoteStrip } from './NoteStrip';
 import { TrackRow } from './TrackRow';
 

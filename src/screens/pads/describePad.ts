@@ -1,21 +1,11 @@
 import { formatSlot } from '../../music/backup';
+import { getTrimRange } from '../../music/padEdits/trimRange';
 import { getPadSoundName, padAt } from '../../music/pads';
 import type { Pad } from '../../music/project';
-import { framesOf, type SoundInfo } from '../../music/sound';
+import type { SoundInfo } from '../../music/sound';
 import { formatSeconds } from '../../text/quantities';
 import type { PadId } from '../../types/ids';
-import type { FrameRange } from '../../workflows/playback/Playable';
 import type { PadBank } from './PadBank';
-
-/** The frames that the pad plays. A trim length of 0 plays to the sound's end. */
-export function getTrimRange(pad: Pad, info: SoundInfo): FrameRange {
-  const frameCount = framesOf(info);
-  const from = Math.min(pad.trimStart, frameCount);
-  return {
-    from,
-    to: Math.min(frameCount, from + (pad.trimLength || frameCount)),
-  };
-}
 
 /** Such as "0.36s". Undefined for a pad without a known sound. */
 export function formatPadLength(

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useSoundPeaks } from '../../hooks/useSoundPeaks';
 import { useUnitSoundPeaks } from '../../hooks/useUnitSoundPeaks';
+import { getTrimRange } from '../../music/padEdits/trimRange';
 import type { Pad } from '../../music/project';
 import { framesOf, type SoundInfo } from '../../music/sound';
 import type { Slot } from '../../types/ids';
-import { getTrimRange } from './describePad';
 import type { PadBank } from './PadBank';
 
 /** The thumbnail of the sound in `slot`, on a unit or in the app. */

@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCell } from '../../components/ListCell';
+import { LIST_PROPS } from '../../components/listProps';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { matchesQuery } from '../../text/search';
@@ -11,7 +12,6 @@ import type {
   CatalogSound,
   SoundCatalog,
 } from '../../workflows/sounds/soundCatalogs';
-import { LIST_PROPS } from '../backups/listProps';
 import { CatalogSoundRow } from './CatalogSoundRow';
 
 interface Props {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { ListCell } from '../../../components/ListCell';
+import { LIST_PROPS } from '../../../components/listProps';
 import { Notice } from '../../../components/Notice';
 import { Segmented } from '../../../components/Segmented';
 import { Sheet } from '../../../components/Sheet';
@@ -22,7 +23,6 @@ import { SampleRow } from '../../samples/library/SampleRow';
 import { useSampleAudition } from '../../samples/library/useSampleAudition';
 import { useSampleLibrary } from '../../samples/library/useSampleLibrary';
 import { useSelection } from '../detail/useSelection';
-import { LIST_PROPS } from '../listProps';
 import { MemoryFooter } from './MemoryFooter';
 
 interface Props {

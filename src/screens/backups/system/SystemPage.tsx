@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCell } from '../../../components/ListCell';
+import { LIST_PROPS } from '../../../components/listProps';
 import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
 import { formatSoundLabel } from '../../../music/backup';
@@ -21,7 +22,6 @@ import { SelectionHeader } from '../detail/SelectionHeader';
 import { listSoundEntries } from '../detail/soundEntries';
 import { SoundRow } from '../detail/SoundRow';
 import { useSelection } from '../detail/useSelection';
-import { LIST_PROPS } from '../listProps';
 import { useLibraryNavigation } from '../useLibraryNavigation';
 import { ProjectGrid } from './ProjectGrid';
 

@@ -12,12 +12,12 @@ import { ZoomableWaveform } from '../../../components/waveform/ZoomableWaveform'
 import { useLayout } from '../../../hooks/useLayout';
 import { usePeakLevels } from '../../../hooks/usePeakLevels';
 import { usePlaybackPosition } from '../../../hooks/usePlayer';
+import { getTrimRange } from '../../../music/padEdits/trimRange';
 import { convertThumbnailToLevels } from '../../../music/peakLevels';
 import type { Pad } from '../../../music/project';
 import { framesOf, type SoundInfo } from '../../../music/sound';
 import { formatSeconds } from '../../../text/quantities';
 import type { Tone } from '../../../theme';
-import { getTrimRange } from '../describePad';
 import type { PadBank } from '../PadBank';
 import { usePadPeaks } from '../usePadPeaks';
 import { buildPadHandles } from './padHandles';

@@ -6,10 +6,10 @@ import {
   MAX_ENVELOPE_VALUE,
 } from '../../../music/envelopeTimes';
 import { clamp, numbersUpTo } from '../../../music/limits';
+import { getTrimRange } from '../../../music/padEdits/trimRange';
 import type { Pad } from '../../../music/project';
 import { framesOf, getZones, type SoundInfo } from '../../../music/sound';
 import type { Frames, Seconds } from '../../../types/units';
-import { getTrimRange } from '../describePad';
 import { formatRelease } from '../fields/padFieldText';
 
 type HandleMapping = NonNullable<WaveformHandle['mapping']>;

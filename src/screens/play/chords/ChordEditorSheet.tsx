@@ -16,6 +16,7 @@ import {
   useButtonIntervals,
   usePlaySettings,
 } from '../../../hooks/usePlaySettings';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import {
   formatChordName,
@@ -32,7 +33,6 @@ import {
   type Intervals,
 } from '../../../music/chords/chords';
 import { SPACE } from '../../../theme';
-import { toFailure } from '../../../types/errors';
 import { saveButtonIntervals } from '../../../workflows/play/chordPresets';
 import { EXTENSION_OPTIONS, TRIAD_OPTIONS } from './chordOptions';
 import { IntervalGrid } from './IntervalGrid';
@@ -52,7 +52,7 @@ export function ChordEditorSheet({ isPadReady, onClose }: Props): ReactElement {
   const storedButtons = useButtonIntervals();
   const [buttons, setButtons] = useState(storedButtons);
   const [button, setButton] = useState<ChordButton>(triad ?? 'major');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { failure, submit } = useSubmission();
   const hasChanges = !equal(buttons, storedButtons);
   const root = getOctaveRoot(octave);
   const exampleIntervals = getChordIntervals(
@@ -69,12 +69,8 @@ export function ChordEditorSheet({ isPadReady, onClose }: Props): ReactElement {
   }
 
   async function saveChords(): Promise<void> {
-    try {
-      await saveButtonIntervals(chordPresets, buttons);
-      onClose();
-    } catch (error) {
-      setErrorMessage(toFailure(error).message);
-    }
+    await saveButtonIntervals(chordPresets, buttons);
+    onClose();
   }
 
   return (
@@ -89,7 +85,7 @@ export function ChordEditorSheet({ isPadReady, onClose }: Props): ReactElement {
       onClose={onClose}
       footer={
         <>
-          {errorMessage && <Notice tone="bad" message={errorMessage} />}
+          {failure && <Notice tone="bad" message={failure.message} />}
           <ButtonRow>
             <Button
               label="Audition"
@@ -106,7 +102,7 @@ export function ChordEditorSheet({ isPadReady, onClose }: Props): ReactElement {
               label="Save"
               variant="primary"
               disabled={!hasChanges}
-              onPress={saveChords}
+              onPress={() => submit(saveChords)}
             />
           </ButtonRow>
         </>

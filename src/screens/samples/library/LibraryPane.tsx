@@ -7,6 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { ListCell } from '../../../components/ListCell';
+import { LIST_PROPS } from '../../../components/listProps';
 import { useLayout } from '../../../hooks/useLayout';
 import {
   buildSampleRows,
@@ -15,7 +16,6 @@ import {
   type SampleQuery,
 } from '../../../music/samples/sampleList';
 import type { Slot } from '../../../types/ids';
-import { LIST_PROPS } from '../../backups/listProps';
 import { SamplesLayout } from '../SamplesLayout';
 import { EmptySlotsRow } from './EmptySlotsRow';
 import { LibraryHeader } from './LibraryHeader';

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCell } from '../../../components/ListCell';
+import { LIST_PROPS } from '../../../components/listProps';
 import { Notice } from '../../../components/Notice';
 import { RestartNotice } from '../../../components/RestartNotice';
 import { Sheet } from '../../../components/Sheet';
@@ -16,7 +17,6 @@ import {
   listPendingUploads,
   type UploadItem,
 } from '../../../workflows/samples/UploadQueue';
-import { LIST_PROPS } from '../../backups/listProps';
 import { SoundNameSheet } from '../SoundNameSheet';
 import { CropSheet } from './CropSheet';
 import { ShortfallNotice } from './ShortfallNotice';
@@ -129,10 +129,7 @@ export function UploadSheet(): ReactElement | null {
       {editedItem?.status.state === 'ready' && (
         <SoundNameSheet
           initialName={editedItem.status.sound.info.name}
-          onSave={async name => {
-            uploadQueue.renameSound(editedItem.id, name);
-            return null;
-          }}
+          onSave={async name => uploadQueue.renameSound(editedItem.id, name)}
           onClose={() => setEditedId(null)}
         />
       )}

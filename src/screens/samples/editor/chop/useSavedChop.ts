@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Action } from '../../../../components/Button';
 import { useConnection } from '../../../../hooks/useConnection';
+import { useKits } from '../../../../hooks/useKits';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { hasAssignedSlices } from '../../../../music/chop/slicePads';
 import { changePlaySettings } from '../../../../state/play/thunks';
@@ -9,7 +10,6 @@ import type { SaveResult } from '../../../../state/sampleEditor/SaveRequest';
 import { selectLibraryProjects } from '../../../../state/samples/library';
 import type { PadId } from '../../../../types/ids';
 import type { ChopRequest } from '../../../../workflows/sampleEditor/chopToPads';
-import { useKits } from '../../../kits/useKits';
 import type { SampleEditor } from '../useSampleEditor';
 import type { Chop } from './useChop';
 

@@ -1,6 +1,6 @@
-import { SPACE } from '../../theme';
+import { SPACE } from '../theme';
 
-/** Shared by the FlashLists of this area. */
+/** Spread these on a FlashList that fills a screen or a sheet. */
 export const LIST_PROPS = {
   keyboardShouldPersistTaps: 'handled',
   // By default FlashList scrolls to keep the old first row in place, which hides a row added above it.

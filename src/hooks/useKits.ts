@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { useWorkflows } from '../../hooks/useWorkflows';
-import type { KitRecord } from '../../storage/KitStore';
+import type { KitRecord } from '../storage/KitStore';
+import { useWorkflows } from './useWorkflows';
 
 export function useKits(): readonly KitRecord[] {
   const { kits } = useWorkflows();
