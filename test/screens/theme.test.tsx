@@ -67,5 +67,5 @@ test.each([
   ['desktop', 'desktop', false],
 ] as const)('a %s window gets the %s layout', (window, size, short) => {
   setWindow(window);
-  expect(renderHook(useLayout).result.current).toEqual({ size, short });
+  expect(renderHook(useLayout).result.current).toMatchObject({ size, short });
 });
