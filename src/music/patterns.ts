@@ -1,3 +1,4 @@
+import { AppError } from '../types/errors';
 import {
   GROUPS,
   type Group,
@@ -7,6 +8,7 @@ import {
 } from '../types/ids';
 import type { Bars, Ticks } from '../types/units';
 import { scenesOf } from './blankProject';
+import { MAX_PATTERNS, numbersUpTo } from './limits';
 import type {
   FaderPoint,
   Note,
@@ -114,4 +116,28 @@ export function eventsBetween<Event extends { tick: Ticks }>(
   to: Ticks,
 ): Event[] {
   return events.slice(indexAtTick(events, from), indexAtTick(events, to));
+}
+
+/** The lowest pattern number in `group` that has no events and no scene. Throws `limit` if there is none. */
+export function findFreePatternNumber(
+  project: Project,
+  group: Group,
+  reservedIds?: ReadonlySet<PatternId>,
+): PatternNumber {
+  const referencedNumbers = new Set(
+    scenesOf(project).map(scene => scene.patterns[group]),
+  );
+  const freeNumber = numbersUpTo(MAX_PATTERNS).find(
+    number =>
+      !referencedNumbers.has(number) &&
+      !reservedIds?.has(patternId(group, number)) &&
+      !project.patterns[patternId(group, number)]?.events.length,
+  );
+  if (freeNumber === undefined) {
+    throw new AppError(
+      'limit',
+      `All ${MAX_PATTERNS} patterns of group ${group} are in use. Clear one that no scene plays.`,
+    );
+  }
+  return freeNumber;
 }

@@ -1,7 +1,9 @@
 import { AppError } from '../types/errors';
-import type { SceneNumber } from '../types/ids';
+import type { Group, SceneNumber } from '../types/ids';
 import { scenesOf } from './blankProject';
-import type { Project, Scene } from './project';
+import { patternId } from './patterns';
+import type { Pattern, Project, Scene } from './project';
+import { sceneBars } from './timeline';
 
 /** Throws an `AppError` if `sceneNumber` is out of range, as it can be after an undo. */
 export function getScene(project: Project, sceneNumber: SceneNumber): Scene {
@@ -21,4 +23,18 @@ export function getSceneName(
   sceneNumber: SceneNumber,
 ): string {
   return project.sceneLabels[sceneNumber]?.name || `Scene ${sceneNumber}`;
+}
+
+/** The pattern that `scene` plays in `group`. An absent pattern gets a length that preserves the scene's. */
+export function getScenePattern(
+  project: Project,
+  scene: Scene,
+  group: Group,
+): Pattern {
+  return (
+    project.patterns[patternId(group, scene.patterns[group])] ?? {
+      bars: Math.min(project.newPatternBars, sceneBars(project, scene)),
+      events: [],
+    }
+  );
 }

@@ -1,59 +1,22 @@
-import { AppError } from '../../types/errors';
 import {
   GROUPS,
   type Group,
-  type PatternId,
   type PatternNumber,
   type SceneNumber,
 } from '../../types/ids';
 import { scenesOf } from '../blankProject';
 import { changeArrangement, changePattern } from '../edits/changes';
 import type { Change, Edit } from '../edits/edit';
-import { MAX_PATTERNS, numbersUpTo } from '../limits';
-import { NO_PATTERN, patternId, scenesUsing } from '../patterns';
-import type { Pattern, Project, Scene } from '../project';
-import { getScene } from '../scenes';
-import { sceneBars } from '../timeline';
+import {
+  findFreePatternNumber,
+  NO_PATTERN,
+  patternId,
+  scenesUsing,
+} from '../patterns';
+import type { Pattern, Project } from '../project';
+import { getScene, getScenePattern } from '../scenes';
 
 export type PatternsByGroup = Partial<Record<Group, Pattern>>;
-
-/** The pattern that `scene` plays in `group`. An absent pattern gets a length that preserves the scene's. */
-export function getScenePattern(
-  project: Project,
-  scene: Scene,
-  group: Group,
-): Pattern {
-  return (
-    project.patterns[patternId(group, scene.patterns[group])] ?? {
-      bars: Math.min(project.newPatternBars, sceneBars(project, scene)),
-      events: [],
-    }
-  );
-}
-
-/** The lowest pattern number in `group` that has no events and no scene. Throws `limit` if there is none. */
-export function findFreePatternNumber(
-  project: Project,
-  group: Group,
-  reservedIds?: ReadonlySet<PatternId>,
-): PatternNumber {
-  const referencedNumbers = new Set(
-    scenesOf(project).map(scene => scene.patterns[group]),
-  );
-  const freeNumber = numbersUpTo(MAX_PATTERNS).find(
-    number =>
-      !referencedNumbers.has(number) &&
-      !reservedIds?.has(patternId(group, number)) &&
-      !project.patterns[patternId(group, number)]?.events.length,
-  );
-  if (freeNumber === undefined) {
-    throw new AppError(
-      'limit',
-      `All ${MAX_PATTERNS} patterns of group ${group} are in use. Clear one that no scene plays.`,
-    );
-  }
-  return freeNumber;
-}
 
 /** The groups in which another scene plays the same pattern as `sceneNumber`. */
 export function findSharedGroups(

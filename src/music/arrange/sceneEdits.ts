@@ -6,7 +6,7 @@ import { changeArrangement, changePattern } from '../edits/changes';
 import type { ArrangementChange, Edit, PatternChange } from '../edits/edit';
 import { byGroup } from '../groups';
 import { MAX_SCENES } from '../limits';
-import { patternId } from '../patterns';
+import { findFreePatternNumber, patternId } from '../patterns';
 import type {
   Pattern,
   Project,
@@ -14,14 +14,9 @@ import type {
   SceneLabel,
   TimeSignature,
 } from '../project';
-import { getScene, getSceneName } from '../scenes';
+import { getScene, getSceneName, getScenePattern } from '../scenes';
 import { createRange, moveRange, replaceRange } from './indexRange';
-import {
-  findFreePatternNumber,
-  getScenePattern,
-  replaceScenePatterns,
-  type PatternsByGroup,
-} from './makeUnique';
+import { replaceScenePatterns, type PatternsByGroup } from './makeUnique';
 
 /** Whether a duplicate plays the original's patterns or copies of them. */
 export type DuplicateMode = 'shared' | 'independent';

@@ -3,14 +3,13 @@ import { AppError } from '../../types/errors';
 import { GROUPS, type Group, type SceneNumber } from '../../types/ids';
 import type { Bars, Ticks } from '../../types/units';
 import {
-  getScenePattern,
   replaceScenePatterns,
   type PatternsByGroup,
 } from '../arrange/makeUnique';
 import type { Edit } from '../edits/edit';
 import { eventsBetween, indexAtTick, isNote } from '../patterns';
 import type { Pattern, Project } from '../project';
-import { getScene } from '../scenes';
+import { getScene, getScenePattern } from '../scenes';
 import { ticksPerBar } from '../time';
 import { sceneBars } from '../timeline';
 import { assertPatternFits } from './barLimits';

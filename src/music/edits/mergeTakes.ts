@@ -1,10 +1,10 @@
 import { hasCode } from '../../types/errors';
 import type { PatternId } from '../../types/ids';
-import { findFreePatternNumber } from '../arrange/makeUnique';
 import { findBarsRequest, type BarsRequest } from '../bars/findBarsRequest';
 import { planBars } from '../bars/planBars';
 import {
   eventsBetween,
+  findFreePatternNumber,
   groupOfPattern,
   patternAt,
   patternId,

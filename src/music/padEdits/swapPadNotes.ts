@@ -1,15 +1,21 @@
 import equal from 'fast-deep-equal';
 import type { PadId, PatternId } from '../../types/ids';
 import type { Bars } from '../../types/units';
-import { findFreePatternNumber, getScenePattern } from '../arrange/makeUnique';
 import { assertPatternFits } from '../bars/barLimits';
 import { repeatPattern } from '../bars/patternBars';
 import { scenesOf } from '../blankProject';
 import { withPattern } from '../edits/applyEdit';
 import { insertEvents } from '../edits/eventLists';
 import { MAX_PATTERNS, numbersUpTo } from '../limits';
-import { longestBars, NO_PATTERN, patternId, scenesUsing } from '../patterns';
+import {
+  findFreePatternNumber,
+  longestBars,
+  NO_PATTERN,
+  patternId,
+  scenesUsing,
+} from '../patterns';
 import type { Pattern, Project, Scene, TimeSignature } from '../project';
+import { getScenePattern } from '../scenes';
 import { FOUR_FOUR, ticksPerBar } from '../time';
 import { sceneBars } from '../timeline';
 import { getEventPad, mapGroupEvents, reassignEvent } from './padEvents';

@@ -1,5 +1,4 @@
 import { writeMidiFile } from '../../formats/midi/writeMidiFile';
-import { getScenePattern } from '../../music/arrange/makeUnique';
 import { assertPatternFits } from '../../music/bars/barLimits';
 import type { Change } from '../../music/edits/edit';
 import { ALL_PADS, mapNote } from '../../music/pads';
@@ -11,7 +10,7 @@ import {
   type NoteTake,
   type TakeRequest,
 } from '../../music/recording/take';
-import { getScene } from '../../music/scenes';
+import { getScene, getScenePattern } from '../../music/scenes';
 import type { ProjectHome } from '../../storage/ProjectStore';
 import type { Unsubscribe } from '../../types/work';
 import { saveMidiPattern } from '../../workflows/midi/midiFiles';

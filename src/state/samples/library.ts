@@ -9,14 +9,14 @@ import type { ProjectNumber, Serial, Slot } from '../../types/ids';
 import { readOtherProjects } from '../../workflows/projects/reading';
 import { deleteSounds } from '../../workflows/samples/deleteSounds';
 import {
-  fetchSounds,
-  requireAllSounds,
-} from '../../workflows/samples/fetchSounds';
-import {
   moveSounds,
   type MoveRequest,
 } from '../../workflows/samples/moveSounds';
 import { shareSounds } from '../../workflows/samples/shareSounds';
+import {
+  fetchSounds,
+  requireAllSounds,
+} from '../../workflows/sounds/fetchSounds';
 import {
   requireUnit,
   requireWritableUnit,

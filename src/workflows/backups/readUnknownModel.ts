@@ -8,7 +8,7 @@ import {
 import { numbersUpTo, PROJECT_COUNT } from '../../music/limits';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
-import { fetchSounds } from '../samples/fetchSounds';
+import { fetchSounds } from '../sounds/fetchSounds';
 import { timeNow } from '../stamps';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { getAbsenceReason } from './readInventory';

@@ -20,6 +20,7 @@ import { mapConcurrently } from '../../types/mapConcurrently';
 import { sumSizes } from '../../types/numbers';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
+import { writeAndClose } from '../files/writeAndClose';
 import { CONCURRENT_BATCH_COUNT, splitIntoBatches } from './splitIntoBatches';
 
 export const BACKUP_EXTENSIONS = { system: '.pak', project: '.ppak' };
@@ -158,13 +159,9 @@ export async function writeArchive(
   writer: FileWriter,
   options: WorkOptions,
 ): Promise<void> {
-  try {
-    await writeEntries(context, contents, writer, options);
-    await writer.close();
-  } catch (error) {
-    await writer.abort();
-    throw error;
-  }
+  await writeAndClose(writer, () =>
+    writeEntries(context, contents, writer, options),
+  );
 }
 
 /** Reads and checks the projects of `record`. Its sounds are read while they are written. */

@@ -6,8 +6,8 @@ import { readSnapshot, type UnitSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import type { FinishedRestore } from '../restore/startRestore';
+import { fetchSounds } from '../sounds/fetchSounds';
 import type { UnitVisit } from '../unit/UnitVisit';
-import { fetchSounds } from './fetchSounds';
 import { runJournal } from './runJournal';
 
 export interface DeleteOutcome {

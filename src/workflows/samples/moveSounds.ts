@@ -10,9 +10,9 @@ import type { UnitSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import type { FinishedRestore } from '../restore/startRestore';
+import { fetchSounds, requireAllSounds } from '../sounds/fetchSounds';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { buildPadChanges } from './buildPadChanges';
-import { fetchSounds, requireAllSounds } from './fetchSounds';
 import { formatSubject, runJournal } from './runJournal';
 import { allocateSlots, scanSlots } from './scanSlots';
 

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { writeMidiFile } from '../../../src/formats/midi/writeMidiFile';
-import { getScenePattern } from '../../../src/music/arrange/makeUnique';
 import { applyEdit } from '../../../src/music/edits/applyEdit';
 import { inTickOrder } from '../../../src/music/edits/eventLists';
 import { getLastBar } from '../../../src/music/midi/midiSong';
@@ -10,6 +9,7 @@ import {
   suggestMapping,
   suggestTracks,
 } from '../../../src/music/midi/trackMapping';
+import { getScenePattern } from '../../../src/music/scenes';
 import { KICK, PROJECT, SNARE } from '../../support/audio/previewProject';
 import { buildGrooveFile, decodeMidi } from '../../support/midiFiles';
 import { faderPoint, note, scene } from '../../support/projects/builders';

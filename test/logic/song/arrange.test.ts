@@ -4,7 +4,6 @@ import {
   getMoveIndex,
 } from '../../../src/music/arrange/indexRange';
 import {
-  findFreePatternNumber,
   findSharedGroups,
   planMakeUnique,
 } from '../../../src/music/arrange/makeUnique';
@@ -29,6 +28,7 @@ import { isPositionStaged } from '../../../src/music/arrange/stagedParts';
 import { applyEdit } from '../../../src/music/edits/applyEdit';
 import { draftOf } from '../../../src/music/edits/draft';
 import { numbersUpTo } from '../../../src/music/limits';
+import { findFreePatternNumber } from '../../../src/music/patterns';
 import { anyProject } from '../../support/projects/arbitraries';
 import { note, projectWith, scene } from '../../support/projects/builders';
 import { anyIndex, applyPlanned, expandScenes } from './support';

@@ -5,8 +5,8 @@ import { AppError, hasCode } from '../../types/errors';
 import type { Slot } from '../../types/ids';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
-import { downloadWithRetry } from '../sounds/downloadWithRetry';
-import type { SoundSource } from '../sounds/SoundCache';
+import { downloadWithRetry } from './downloadWithRetry';
+import type { SoundSource } from './SoundCache';
 
 export interface FetchedSounds {
   /** In slot order. */
