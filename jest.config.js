@@ -69,7 +69,10 @@ module.exports = {
         'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',
       ],
-      setupFilesAfterEnv: ['<rootDir>/test/support/screens/setUp.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/support/screens/setUp.ts',
+        '<rootDir>/test/support/screens/failOnConsoleOutput.ts',
+      ],
     },
   ],
 };
