@@ -121,10 +121,13 @@ function dropEp40Features({
     losses.push('Loops will not start by themselves, which needs an EP-40.');
   }
   const stored = files.get(EFFECTS);
-  if (stored && project.effects?.effect === PHASER) {
+  // An effect that is out of range is decoded as none, but must not be sent either.
+  if (stored && stored[EFFECT.offset] >= PHASER) {
     const effects = new Uint8Array(stored);
     effects[EFFECT.offset] = 0;
     changes.set(EFFECTS, effects);
+  }
+  if (project.effects?.effect === PHASER) {
     losses.push('The phaser needs an EP-40, so the effect will be off.');
   }
 }

@@ -95,3 +95,9 @@ test('any project keeps its music and passes the checks on any other model', () 
     { numRuns: 50 },
   );
 });
+
+test('an unknown effect of an EP-40 is turned off for another model', () => {
+  const source = openProject(rawArchive({ fx_settings: rawEffects(200) }));
+  const { file } = convertProject(source, TARGETS.ep133);
+  expect(membersOf(file.bytes).fx_settings).toEqual(rawEffects(0));
+});
