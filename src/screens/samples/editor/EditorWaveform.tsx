@@ -13,6 +13,7 @@ import type { Viewport } from '../../../components/timeline/useAxis';
 import { ZoomButtons } from '../../../components/timeline/ZoomButtons';
 import type { WaveformHandle } from '../../../components/waveform/WaveformHandle';
 import { ZoomableWaveform } from '../../../components/waveform/ZoomableWaveform';
+import { useLayout } from '../../../hooks/useLayout';
 import { usePeakLevels } from '../../../hooks/usePeakLevels';
 import { usePlaybackPosition } from '../../../hooks/usePlayer';
 import { SPACE } from '../../../theme';
@@ -41,6 +42,7 @@ export function EditorWaveform({
   onTap,
 }: Props): ReactElement {
   const { original, plan, rendered } = editor;
+  const { narrow } = useLayout();
   const viewportRef = useRef<Viewport>(null);
   const isResult = playback.version === 'after';
   const originalLevels = usePeakLevels(isResult ? null : original.audio);
@@ -93,11 +95,12 @@ export function EditorWaveform({
           icon={Repeat}
           selected={playback.isLooping}
           onPress={() => playback.setIsLooping(!playback.isLooping)}
-          style={styles.loop}
+          style={!narrow && styles.loop}
         />
         <Segmented
           label="Version"
           role="radio"
+          hasEqualWidths
           options={VERSION_OPTIONS}
           value={playback.version}
           onChange={playback.setVersion}
