@@ -13,7 +13,7 @@ import { requireUnit } from '../unit/connectedUnit';
 
 const POINT_COUNT = 200;
 const MAX_LEVEL = 255;
-const SAVE_DELAY: Milliseconds = 1000;
+const SAVE_DELAY: Milliseconds = 250;
 /** Holds the thumbnails of two full units. */
 const CACHE_SIZE: ByteCount = 2 * 1024 * 1024;
 
