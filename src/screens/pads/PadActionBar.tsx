@@ -1,12 +1,11 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { useLayout } from '../../hooks/useLayout';
 import type { PadEditor } from './usePadEditor';
-
-const MIN_WIDTH_WITH_ICONS = 360;
 
 /** The buttons for the selected pads. */
 export function PadActionBar({
@@ -19,8 +18,7 @@ export function PadActionBar({
   const { selection, assignedPads, hasInspector, setSheet } = editor;
   const [pad] = assignedPads;
   const isBulk = assignedPads.length > 1;
-  const { width, fontScale } = useWindowDimensions();
-  const showsIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
+  const showsIcons = !useLayout().narrow;
   return (
     <View style={styles.bar}>
       <ButtonRow>

@@ -51,7 +51,7 @@ export function CompareSheet({ summary, onClose }: Props): ReactElement {
       subtitle={
         chosen
           ? `“${summary.name}” with ${otherName}`
-          : `Choose what to compare “${summary.name}” with`
+          : `“${summary.name}” with…`
       }
       onClose={onClose}
       footer={

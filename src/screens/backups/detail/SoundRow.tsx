@@ -8,6 +8,7 @@ import { PlayButton } from '../../../components/PlayButton';
 import { Row } from '../../../components/Row';
 import { spokenName } from '../../../components/spokenName';
 import { Waveform } from '../../../components/Waveform';
+import { useLayout } from '../../../hooks/useLayout';
 import { useSoundPeaks } from '../../../hooks/useSoundPeaks';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { formatSlot } from '../../../music/backup';
@@ -30,6 +31,7 @@ export const SoundRow = memo(function SoundRowContent({
   entry,
   selection,
 }: Props): ReactElement {
+  const { narrow } = useLayout();
   const { sounds } = useWorkflows();
   const openEditor = useOpenSampleEditor();
   const peaks = useSoundPeaks(entry.stored);
@@ -55,7 +57,11 @@ export const SoundRow = memo(function SoundRowContent({
       detailVariant="mono"
       checked={selection.items.includes(slot)}
       onPress={() => selection.toggleItem(slot)}
-      trailing={<Waveform peaks={peaks} height={32} style={styles.waveform} />}
+      trailing={
+        !narrow && (
+          <Waveform peaks={peaks} height={32} style={styles.waveform} />
+        )
+      }
       actions={
         <>
           <IconButton

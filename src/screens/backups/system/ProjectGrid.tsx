@@ -1,11 +1,14 @@
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { CardGrid } from '../../../components/CardGrid';
+import { Icon } from '../../../components/Icon';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
 import { Section } from '../../../components/Section';
 import { spokenName } from '../../../components/spokenName';
 import { Text } from '../../../components/Text';
+import { useLayout } from '../../../hooks/useLayout';
 import {
   getNumberedEntries,
   hasMusic,
@@ -15,10 +18,11 @@ import {
 import { scenesOf } from '../../../music/blankProject';
 import { findBusiestScene } from '../../../music/findBusiestScene';
 import type { Project } from '../../../music/project';
-import { count, formatTempo } from '../../../text/quantities';
-import { formatNames, formatSentence } from '../../../text/sentences';
-import { SPACE } from '../../../theme';
+import { count, formatTempo, listed } from '../../../text/quantities';
+import { makeStyles, SPACE } from '../../../theme';
 import type { ProjectNumber } from '../../../types/ids';
+
+const THUMBNAIL_HEIGHT = 48;
 
 interface Props {
   projects: ByProject<Project>;
@@ -32,9 +36,11 @@ interface CardProps {
 }
 
 function ProjectCard({ number, project, onPress }: CardProps): ReactElement {
+  const styles = useStyles();
   const title = `Project ${number}`;
   const tempo = `${formatTempo(project.tempo)} BPM`;
-  const contents = hasRecordedEvents(project)
+  const hasEvents = hasRecordedEvents(project);
+  const contents = hasEvents
     ? count(scenesOf(project).length, 'scene')
     : 'Pads only';
   return (
@@ -43,12 +49,18 @@ function ProjectCard({ number, project, onPress }: CardProps): ReactElement {
       label={spokenName(title, tempo, contents)}
       onPress={onPress}
     >
-      <NoteThumbnail
-        project={project}
-        passage={{ kind: 'scene', scene: findBusiestScene(project) }}
-        height={48}
-        style={styles.thumbnail}
-      />
+      {hasEvents ? (
+        <NoteThumbnail
+          project={project}
+          passage={{ kind: 'scene', scene: findBusiestScene(project) }}
+          height={THUMBNAIL_HEIGHT}
+          style={styles.thumbnail}
+        />
+      ) : (
+        <View style={[styles.thumbnail, styles.iconWell]}>
+          <Icon icon={Grid3x3} tone="soft" />
+        </View>
+      )}
       <Text variant="strong">{title}</Text>
       <Text variant="mono" tone="soft">{`${tempo}\n${contents}`}</Text>
     </Card>
@@ -56,11 +68,14 @@ function ProjectCard({ number, project, onPress }: CardProps): ReactElement {
 }
 
 function describeEmptyProjects(numbers: ProjectNumber[]): string {
-  const verb = numbers.length === 1 ? 'is' : 'are';
-  return formatSentence(`${formatNames('project', numbers)} ${verb} empty`);
+  return numbers.length === 1
+    ? `Project ${numbers[0]} is empty.`
+    : `Projects ${listed(numbers)} are empty.`;
 }
 
 export function ProjectGrid({ projects, onOpen }: Props): ReactElement | null {
+  const styles = useStyles();
+  const { narrow } = useLayout();
   const entries = getNumberedEntries(projects);
   const usedEntries = entries.filter(([, project]) => hasMusic(project));
   const emptyNumbers = entries
@@ -71,7 +86,7 @@ export function ProjectGrid({ projects, onOpen }: Props): ReactElement | null {
   }
   return (
     <Section title="Projects">
-      <CardGrid>
+      <CardGrid columnCount={narrow ? 2 : 3}>
         {usedEntries.map(([number, project]) => (
           <ProjectCard
             key={number}
@@ -90,6 +105,13 @@ export function ProjectGrid({ projects, onOpen }: Props): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colours, radius }) => ({
+  iconWell: {
+    height: THUMBNAIL_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.inner,
+    backgroundColor: colours.well,
+  },
   thumbnail: { marginBottom: SPACE.xs },
-});
+}));

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
+import { useLayout } from '../../../hooks/useLayout';
 import { useShortcuts } from '../../../hooks/useShortcuts';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { listAssignedPads } from '../../../music/pads';
@@ -11,6 +12,7 @@ import type { PadEditor } from '../usePadEditor';
 
 export function SelectionBar({ editor }: { editor: PadEditor }): ReactElement {
   const dispatch = useAppDispatch();
+  const { narrow } = useLayout();
   const { bank, selection } = editor;
   const selectedCount = selection.pads.length;
   const selectAll = (): void =>
@@ -33,7 +35,7 @@ export function SelectionBar({ editor }: { editor: PadEditor }): ReactElement {
     <View style={styles.row}>
       <Chip
         role="switch"
-        icon={CheckCheck}
+        icon={narrow ? undefined : CheckCheck}
         label={
           selectedCount > 1 || selection.isMultiSelect
             ? `${selectedCount} selected`

@@ -9,7 +9,7 @@ interface Props extends ComponentProps<typeof Stepper> {
   isMixed?: boolean;
 }
 
-/** A stepper beside its visible label. */
+/** A stepper with its visible label. */
 export function FieldStepper({
   isMixed,
   format = String,
@@ -17,13 +17,13 @@ export function FieldStepper({
 }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <Text tone="soft" style={styles.label}>
+      <Text tone="soft" style={isMixed ? styles.labelAbove : styles.fill}>
         {stepper.label}
       </Text>
       <Stepper
         {...stepper}
         format={isMixed ? () => 'Mixed' : format}
-        style={!isMixed && styles.stepper}
+        style={isMixed ? styles.mixedStepper : styles.stepper}
       />
       {isMixed && (
         <SetAllChip
@@ -38,7 +38,15 @@ export function FieldStepper({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  label: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.m,
+    rowGap: SPACE.s,
+  },
+  fill: { flex: 1 },
+  labelAbove: { width: '100%' },
+  mixedStepper: { flexGrow: 1 },
   stepper: { minWidth: 176 },
 });

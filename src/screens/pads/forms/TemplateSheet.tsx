@@ -11,6 +11,7 @@ import { useWorkflows } from '../../../hooks/useWorkflows';
 import { MAX_PITCH } from '../../../music/limits';
 import type { NoteTemplate } from '../../../music/padEdits/noteTemplates';
 import { padKey } from '../../../music/pads';
+import { findUniqueName } from '../../../text/uniqueName';
 import type { PadNumber } from '../../../types/ids';
 import { timeNow } from '../../../workflows/stamps';
 import { FieldStepper } from '../fields/FieldStepper';
@@ -39,11 +40,17 @@ export function TemplateSheet({
   const [activePad, setActivePad] = useState<PadNumber>(1);
   const [isDeleting, setIsDeleting] = useState(false);
   const isStored = noteTemplates.findRecord(template.id) !== null;
+  const defaultName =
+    template.name ||
+    findUniqueName(
+      'My template',
+      noteTemplates.listRecords().map(record => record.name),
+    );
 
   async function saveTemplate(): Promise<void> {
     const record = {
       id: template.id,
-      name: name.trim(),
+      name: name.trim() || defaultName,
       notes,
       updatedAt: timeNow(),
     };
@@ -78,7 +85,6 @@ export function TemplateSheet({
             label="Save template"
             variant="primary"
             busy={isBusy}
-            disabled={name.trim() === ''}
             onPress={() => submit(saveTemplate)}
           />
         </ButtonRow>
@@ -87,6 +93,7 @@ export function TemplateSheet({
       {failure && <Notice tone="bad" message={failure.message} />}
       <TextField
         label="Name"
+        placeholder={defaultName}
         value={name}
         maxLength={MAX_NAME_LENGTH}
         onChange={setName}

@@ -37,9 +37,10 @@ export function DestinationPicker({
             label: spokenName(`Pad ${padName(id)}`, name),
             text: padAt(bank.project, id).slot > 0 ? name : '—',
             isSelected: hasPad(destinations, id),
+            isDisabled: equal(id, from),
           };
         }}
-        onPress={pad => !equal({ group, pad }, from) && onPress({ group, pad })}
+        onPress={pad => onPress({ group, pad })}
       />
     </>
   );

@@ -12,6 +12,7 @@ interface KeyContent {
   label: string;
   text: string;
   isSelected?: boolean;
+  isDisabled?: boolean;
 }
 
 interface Props {
@@ -28,7 +29,7 @@ export function Keypad({
   onPress,
 }: Props): ReactElement {
   function renderKey(pad: PadNumber): ReactElement {
-    const { label, text, isSelected } = getKey(pad);
+    const { label, text, isSelected, isDisabled } = getKey(pad);
     const content = (
       <>
         <Text variant="strong" tone={tone}>
@@ -46,6 +47,7 @@ export function Keypad({
         style={styles.key}
         label={label}
         selected={isSelected}
+        disabled={isDisabled}
         onPress={() => onPress(pad)}
       >
         {content}
