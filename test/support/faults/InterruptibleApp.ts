@@ -18,6 +18,7 @@ export class InterruptibleApp extends TestApp {
       model: this.sampler.profile.model,
       readPageSize: this.sampler.unit.readPageSize,
       contents: this.sampler.snapshot(),
+      freeBytes: this.sampler.freeBytes,
     });
     copy.storage.copyFrom(this.storage);
     await copy.start();

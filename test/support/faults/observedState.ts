@@ -12,7 +12,7 @@ import { getSamplerState } from '../backups/samplerState';
 import { computeContentId } from '../sync/records';
 
 /** A restore that is started twice makes two of these. */
-const SAFETY_BACKUP_PREFIX = 'Before restoring';
+const SAFETY_BACKUP_PATTERN = /^Before (restoring|making room)/;
 
 function sortByJson<Item>(items: Item[]) {
   return items.sort((a, b) => (JSON.stringify(a) < JSON.stringify(b) ? -1 : 1));
@@ -49,7 +49,7 @@ function describeProjects({ drafts }: Context) {
 function describeBackups({ backups }: Context) {
   const summaries = backups
     .getSummaries()
-    .filter(({ name }) => !name.startsWith(SAFETY_BACKUP_PREFIX));
+    .filter(({ name }) => !SAFETY_BACKUP_PATTERN.test(name));
   return Promise.all(
     summaries.map(async ({ id, name }) => {
       const { projects, sounds, absentProjects, absentSounds } =

@@ -230,6 +230,15 @@ const RESTORES: WriteKind[] = [
     kind: 'everything',
     replace: true,
   }),
+  {
+    ...defineRestore('sounds by making room', {
+      kind: 'sounds',
+      sounds: [100, 500],
+      removableSounds: { 7: { size: VOICE.size } },
+    }),
+    // One of the two sounds fits.
+    setUp: async app => app.sampler.setFreeBytes(5000),
+  },
   defineKitLoad('a kit', 'A'),
   defineKitLoad('a snapshot', null),
 ].flatMap(addJournalUndo);
