@@ -15,12 +15,17 @@ import { Notice } from './Notice';
 interface Props {
   /** Called when the user starts a resume or an undo. */
   onRun?: () => void;
+  /** For a screen that has no Connect button of its own. */
+  offersConnect?: boolean;
 }
 
 /** Offers to resume or undo an interrupted restore. Renders nothing if there is none. */
-export function UnfinishedRestoreNotice({ onRun }: Props): ReactElement | null {
+export function UnfinishedRestoreNotice({
+  onRun,
+  offersConnect,
+}: Props): ReactElement | null {
   const dispatch = useAppDispatch();
-  const { status } = useConnection();
+  const { status, connect } = useConnection();
   const restore = useAppSelector(selectUnfinishedRestore);
   const unverifiedProject = useAppSelector(selectUnverifiedProject);
   const isRunning = useAppSelector(selectIsRestoring);
@@ -46,6 +51,7 @@ export function UnfinishedRestoreNotice({ onRun }: Props): ReactElement | null {
     unverifiedProject &&
       `Do not open Project ${unverifiedProject} on the sampler until this is finished.`,
     status.state !== 'connected' && 'Connect the sampler to go on.',
+    offersConnect && status.state === 'error' && status.failure.message,
   ];
   const resumeAction = {
     label: 'Resume',
@@ -57,12 +63,22 @@ export function UnfinishedRestoreNotice({ onRun }: Props): ReactElement | null {
     disabled,
     onPress: () => runRestore('revert'),
   };
+  const connectAction = {
+    label: 'Connect',
+    busy: status.state === 'connecting',
+    onPress: connect,
+  };
+  const runActions = isUndo ? [resumeAction] : [resumeAction, undoAction];
   return (
     <Notice
       tone="warning"
       title={isUndo ? 'Undo not finished' : `${capitalize(noun)} not finished`}
       message={sentences.filter(Boolean).join(' ')}
-      actions={isUndo ? [resumeAction] : [resumeAction, undoAction]}
+      actions={
+        offersConnect && status.state !== 'connected'
+          ? [connectAction]
+          : runActions
+      }
       onDismiss={
         unverifiedProject ? undefined : () => dispatch(dismissRestore(id))
       }

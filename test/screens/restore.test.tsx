@@ -2,13 +2,17 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { UNKNOWN_SKU } from '../../dev/sampler/profile';
 import { RestoreSourceSheet } from '../../src/screens/backups/restore/RestoreSourceSheet';
 import { AppRoot } from '../../src/screens/navigation/AppRoot';
+import { disconnect } from '../../src/state/connection/thunks';
 import { TestApp } from '../support/app/TestApp';
 import {
   connectApp,
+  interruptAtStep,
   OTHER_UNIT,
   runRestore,
   storeSource,
 } from '../support/backups/apps';
+import { BEAT_PAK } from '../support/backups/beatPak';
+import { importBytes } from '../support/backups/library';
 import { flushApp, renderApp } from '../support/screens/renderApp';
 
 const PROJECT = { kind: 'project', from: 1 } as const;
@@ -69,4 +73,17 @@ test('Recent restores undoes a restore', async () => {
   await pressButton(app, /^Recent restores/);
   await pressButton(app, 'Undo');
   expect(app.sampler.soundSlots()).toEqual([100, 200]);
+});
+
+test('Backups offers to connect the unit of an unfinished restore', async () => {
+  const app = await connectApp(OTHER_UNIT);
+  await importBytes(app, BEAT_PAK);
+  interruptAtStep(app, 'Sound 2 of 3', job => app.context.jobs.cancel(job.id));
+  await runRestore(app, await storeSource(app), PROJECT);
+  await app.run(disconnect());
+  await renderApp(app);
+  fireEvent.press(screen.getByRole('tab', { name: 'Backups' }));
+  await flushApp(app);
+  await pressButton(app, 'Connect');
+  expect(screen.getByRole('button', { name: 'Resume' })).toBeEnabled();
 });

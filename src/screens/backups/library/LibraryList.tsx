@@ -76,7 +76,7 @@ export function LibraryList({ selectedId }: Props): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <RestartNotice />
-            <UnfinishedRestoreNotice />
+            <UnfinishedRestoreNotice offersConnect />
             <ImportProblems />
             {categories.length > 1 && (
               <View style={styles.chips}>

@@ -74,7 +74,6 @@ function describeEmptyProjects(numbers: ProjectNumber[]): string {
 }
 
 export function ProjectGrid({ projects, onOpen }: Props): ReactElement | null {
-  const styles = useStyles();
   const { narrow } = useLayout();
   const entries = getNumberedEntries(projects);
   const usedEntries = entries.filter(([, project]) => hasMusic(project));
