@@ -6,16 +6,10 @@ import {
 import type { SoundInfo } from '../music/sound';
 import type { Serial, Slot } from '../types/ids';
 import { isReservedKey } from '../types/isReservedKey';
+import type { SlotChange } from '../workflows/sounds/SoundCache';
 import type { RootState } from './store';
 
 export type SoundInfos = Partial<Record<Slot, SoundInfo>>;
-
-interface SeenSound {
-  serial: Serial;
-  slot: Slot;
-  /** Null for a sound that has gone. */
-  info: SoundInfo | null;
-}
 
 /** Each unit's sounds as last seen, without their audio. */
 export const soundsSlice = createSlice({
@@ -24,8 +18,8 @@ export const soundsSlice = createSlice({
   reducers: {
     soundsSeen: {
       // Names arrive by the hundred, a few milliseconds apart.
-      prepare: prepareAutoBatched<SeenSound[]>(),
-      reducer(state, { payload }: PayloadAction<SeenSound[]>) {
+      prepare: prepareAutoBatched<SlotChange[]>(),
+      reducer(state, { payload }: PayloadAction<SlotChange[]>) {
         const validSounds = payload.filter(
           ({ serial }) => !isReservedKey(serial),
         );

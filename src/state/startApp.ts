@@ -35,9 +35,7 @@ function mirror(context: Context, dispatch: AppDispatch): Unsubscribe[] {
     drafts.onChange((id, view) =>
       dispatch(view ? projectChanged(view) : projectRemoved(id)),
     ),
-    soundCache.onChange((serial, slot, sound) =>
-      dispatch(soundsSeen([{ serial, slot, info: sound?.info ?? null }])),
-    ),
+    soundCache.onChange(changes => dispatch(soundsSeen(changes))),
     context.bounces.onChange((id, record) =>
       dispatch(record ? bounceSaved(record) : bounceRemoved(id)),
     ),

@@ -125,7 +125,9 @@ export function PadsScreen(): ReactElement {
   const record = useProjectRecord();
   const draft = useFocusedDraft();
   useFocusEffect(useWorkflows().prefetchGate.pauseReads);
-  if (record && draft) {
+  // A project that has just been read mounts in time slices, while the link requests its names.
+  const hasDraft = useDeferredValue(draft !== null);
+  if (record && draft && hasDraft) {
     return <ProjectPads key={record.id} record={record} draft={draft} />;
   }
   return (

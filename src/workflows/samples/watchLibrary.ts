@@ -89,8 +89,11 @@ export function watchLibrary(
       }
     }),
     // The app's own writes must show even if the unit sends no event for them.
-    soundCache.onChange((_serial, slot, sound) => {
-      if (listedSlots.has(slot) !== (sound !== null)) {
+    soundCache.onChange(changes => {
+      const isListingStale = changes.some(
+        ({ slot, info }) => listedSlots.has(slot) !== (info !== null),
+      );
+      if (isListingStale) {
         invalidateListing();
       }
     }),

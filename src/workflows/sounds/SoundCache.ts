@@ -18,9 +18,16 @@ export interface SoundSource {
   files: Pick<UnitFiles, 'listSamples' | 'describeSample' | 'readSample'>;
 }
 
+export interface SlotChange {
+  serial: Serial;
+  slot: Slot;
+  /** Null for a sound that has gone. */
+  info: SoundInfo | null;
+}
+
 /** What each unit's slots hold, with the audio that has been fetched from them. */
 export class SoundCache {
-  private readonly changes = new Listeners<[Serial, Slot, UnitSound | null]>();
+  private readonly changes = new Listeners<[SlotChange[]]>();
 
   readonly onChange = this.changes.add;
 
@@ -55,11 +62,9 @@ export class SoundCache {
     const gone = this.all().filter(
       sound => sound.serial === serial && !slots.has(sound.slot),
     );
-    for (const sound of gone) {
-      this.known.delete(idOfUnitSound(sound));
-      this.changes.emit(serial, sound.slot, null);
-    }
     if (gone.length > 0) {
+      gone.forEach(sound => this.known.delete(idOfUnitSound(sound)));
+      this.changes.emit(gone.map(({ slot }) => ({ serial, slot, info: null })));
       await this.records.write(
         gone.map(sound => this.table.remove(idOfUnitSound(sound))),
       );
@@ -73,12 +78,10 @@ export class SoundCache {
     listed: ListedSound,
   ): Promise<UnitSound> {
     const info = await files.describeSample(listed);
-    return this.remember({
-      serial,
-      slot: listed.slot,
-      info,
-      content: await this.store.find(info),
-    });
+    const content = await this.store.find(info);
+    const sound = { serial, slot: listed.slot, info, content };
+    this.storeSounds([sound]);
+    return sound;
   }
 
   /**
@@ -96,13 +99,13 @@ export class SoundCache {
     const contents = await Promise.all(
       infos.map(info => this.store.find(info)),
     );
-    listing.forEach(({ slot }, index) =>
-      this.remember({
+    this.storeSounds(
+      listing.map(({ slot }, index) => ({
         serial,
         slot,
         info: infos[index],
         content: contents[index],
-      }),
+      })),
     );
   }
 
@@ -128,7 +131,7 @@ export class SoundCache {
       slot,
       await files.readSample(slot, options),
     );
-    this.remember({ serial, ...stored });
+    this.storeSounds([{ serial, ...stored }]);
     return stored;
   }
 
@@ -141,7 +144,7 @@ export class SoundCache {
       const seen = this.lastSeen(serial, slot);
       return !seen || (!seen.content && seen.info.crc === info.crc);
     });
-    missingSounds.forEach(sound => this.remember({ ...sound, serial }));
+    this.storeSounds(missingSounds.map(sound => ({ ...sound, serial })));
     if (missingSounds.length > 0) {
       await this.records.write(
         missingSounds.map(sound => this.store.createIndexUpdate(sound)),
@@ -158,20 +161,24 @@ export class SoundCache {
     }));
     for (const sound of evictedSounds) {
       this.known.set(idOfUnitSound(sound), sound);
-      this.changes.emit(sound.serial, sound.slot, sound);
     }
+    this.changes.emit(evictedSounds);
     await this.records.write(evictedSounds.map(sound => this.table.put(sound)));
     return cachedSounds.flatMap(sound => sound.content ?? []);
   }
 
-  private remember(sound: UnitSound): UnitSound {
-    const id = idOfUnitSound(sound);
-    if (!equal(this.known.get(id), sound)) {
-      this.known.set(id, sound);
-      this.changes.emit(sound.serial, sound.slot, sound);
-      // The cable does not wait for the disk: a lost row only means asking the unit again.
-      this.records.write([this.table.put(sound)]).catch(() => {});
+  private storeSounds(sounds: readonly UnitSound[]): void {
+    const changedSounds = sounds.filter(
+      sound => !equal(this.known.get(idOfUnitSound(sound)), sound),
+    );
+    if (changedSounds.length === 0) {
+      return;
     }
-    return sound;
+    changedSounds.forEach(sound => this.known.set(idOfUnitSound(sound), sound));
+    this.changes.emit(changedSounds);
+    // The cable does not wait for the disk: a lost row only means asking the unit again.
+    this.records
+      .write(changedSounds.map(sound => this.table.put(sound)))
+      .catch(() => {});
   }
 }
