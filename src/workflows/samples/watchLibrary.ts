@@ -90,10 +90,10 @@ export function watchLibrary(
     }),
     // The app's own writes must show even if the unit sends no event for them.
     soundCache.onChange(changes => {
-      const isListingStale = changes.some(
+      const changesListing = changes.some(
         ({ slot, info }) => listedSlots.has(slot) !== (info !== null),
       );
-      if (isListingStale) {
+      if (changesListing) {
         invalidateListing();
       }
     }),
