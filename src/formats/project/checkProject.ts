@@ -23,7 +23,6 @@ export interface CheckOptions {
    * Without it, everything counts as set by the app.
    */
   original?: Uint8Array;
-  
 }
 
 const NO_CONTENTS: Contents = {
@@ -89,7 +88,6 @@ function checkLiveLoops({ project, original }: Inspection): void {
     );
   }
 }
-
 
 /**
  * The gate for every project on its way to a unit or into an exported backup: a bad one reads
