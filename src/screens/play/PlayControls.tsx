@@ -19,6 +19,12 @@ import { PlayToolbar } from './PlayToolbar';
 const MIN_HEIGHT_FOR_MODES = 800;
 /** Below this window height, a phone's controls are denser, so that all of them fit above the keys. */
 const MIN_HEIGHT_FOR_FULL_SPACING = 640;
+/** Below this window height, the two full panels do not fit above the keys if they are stacked. */
+const MIN_HEIGHT_FOR_STACKED_PANELS = 1050;
+const CHORD_PANEL_WIDTH = 400;
+const ARPEGGIO_PANEL_WIDTH = 490;
+const MIN_WIDTH_FOR_TWO_PANELS =
+  CHORD_PANEL_WIDTH + ARPEGGIO_PANEL_WIDTH + 3 * SPACE.m;
 
 interface Props {
   target: PlayTarget | null;
@@ -34,7 +40,7 @@ export const PlayControls = memo(function PlayControlsView({
 }: Props): ReactElement {
   const styles = useStyles();
   const { size, short, narrow } = useLayout();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { tempo, tonality } = useTempoAndTonality(target);
   const openArpeggioSheet = (): void => onOpenSheet('arpeggio');
   const toolbar = (
@@ -59,17 +65,20 @@ export const PlayControls = memo(function PlayControlsView({
     );
   }
 
-  const isPhone = size === 'phone';
-  const isDense = isPhone && height < MIN_HEIGHT_FOR_FULL_SPACING;
+  const fitsFullPanels =
+    width >= MIN_WIDTH_FOR_TWO_PANELS ||
+    height >= MIN_HEIGHT_FOR_STACKED_PANELS;
+  const isCompact = size === 'phone' || !fitsFullPanels;
+  const isDense = isCompact && height < MIN_HEIGHT_FOR_FULL_SPACING;
   const stackStyle = isDense ? styles.denseStack : styles.stack;
   const hasModePicker = height >= MIN_HEIGHT_FOR_MODES && !hasFooter && !narrow;
   return (
     <>
-      <View style={isPhone ? stackStyle : styles.panels}>
-        <View style={[stackStyle, !isPhone && styles.chordPanel]}>
+      <View style={isCompact ? stackStyle : styles.panels}>
+        <View style={[stackStyle, !isCompact && styles.chordPanel]}>
           <Card variant="well" padding="none" style={styles.display}>
             <ChordDisplay
-              size={isPhone ? 'medium' : 'large'}
+              size={isCompact ? 'medium' : 'large'}
               isDense={isDense}
             />
             <PadStatusButton
@@ -80,7 +89,7 @@ export const PlayControls = memo(function PlayControlsView({
           </Card>
           <ChordButtons />
         </View>
-        {isPhone ? (
+        {isCompact ? (
           <ArpeggioPanel onOpenSheet={openArpeggioSheet}>
             {hasModePicker && <ModePicker />}
           </ArpeggioPanel>
@@ -102,10 +111,10 @@ const useStyles = makeStyles(({ colours }) => ({
   stack: { gap: SPACE.s },
   denseStack: { gap: SPACE.xs },
   panels: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
-  chordPanel: { flexGrow: 3, flexBasis: 400 },
+  chordPanel: { flexGrow: 3, flexBasis: CHORD_PANEL_WIDTH },
   arpeggioPanel: {
     flexGrow: 2,
-    flexBasis: 490,
+    flexBasis: ARPEGGIO_PANEL_WIDTH,
     justifyContent: 'space-evenly',
   },
   display: { flexGrow: 1 },
