@@ -2,9 +2,14 @@ import type { AudioEngine } from '../../src/services/AudioEngine';
 import type { WorkRunner } from '../work/WorkRunner';
 import { renderPcm, runMeasurement } from './pcm/renderPcm';
 import { runOperations } from './processing/runOperations';
+import { canSplitChannels, runPerChannel } from './processing/runPerChannel';
 import { RunnerStream } from './RunnerStream';
 
-export function createAudioEngine(runner: WorkRunner): AudioEngine {
+/** With `secondRunner`, which has a thread of its own, stereo audio is resampled on two threads. */
+export function createAudioEngine(
+  runner: WorkRunner,
+  secondRunner?: WorkRunner,
+): AudioEngine {
   return {
     render: (request, options = {}) =>
       new RunnerStream(runner, request, options),
@@ -12,7 +17,9 @@ export function createAudioEngine(runner: WorkRunner): AudioEngine {
     measureRender: (request, options) =>
       runMeasurement(runner, request, options),
     applyEffect: (audio, operations, options) =>
-      runOperations(runner, audio, operations, options),
+      secondRunner && canSplitChannels(audio, operations)
+        ? runPerChannel([runner, secondRunner], audio, operations, options)
+        : runOperations(runner, audio, operations, options),
     detectKey: (audio, options) => runner.run('detectKey', audio, options),
     detectOnsets: (audio, options) =>
       runner.run('detectOnsets', audio, options),

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { MidiAccess } from '../../src/services/MidiAccess';
 import type { Services } from '../../src/services/Services';
-import { createAudioEngine } from '../audio/createAudioEngine';
 import { createDeviceLink } from '../sampler/createDeviceLink';
 import { DirectorySyncStore } from '../sync/DirectorySyncStore';
 import { systemClock } from '../systemClock';
+import { createWebAudioEngine } from './audioEngine';
 import { createWebAudioInput } from './audioInput';
 import { createWebAudioOutput } from './audioOutput';
 import { createWebBackupCodec } from './backupCodec';
@@ -17,17 +17,14 @@ import { createWebMediaConverter } from './mediaConverter';
 import { createStemModelRunner } from './stemModel/createStemModelRunner';
 import { createWebSyncDirectory } from './syncDirectory';
 import { createWindowLock } from './windowLock';
-import { createWorkerRunner } from './workerRunner';
-import { startWorker } from './workerStart';
 
 export function createWebServices(midi: MidiAccess): Services {
   const clock = systemClock;
   const files = createWebFiles();
   keepFilesAlive();
-  const workRunner = createWorkerRunner(startWorker);
   const directory = createWebSyncDirectory();
   return {
-    audioEngine: createAudioEngine(workRunner),
+    audioEngine: createWebAudioEngine(),
     backupCodec: createWebBackupCodec(clock),
     audioInput: createWebAudioInput(clock),
     audioOutput: createWebAudioOutput(clock),

@@ -57,8 +57,8 @@ function writeBlock(
 }
 
 /**
- * Fills `output` by overlap-save. The filter is real, so two signals share each transform as its
- * real and imaginary parts: the channels of stereo audio, or the halves of mono audio.
+ * Fills `output` by overlap-save. The filter is real, so the two halves of a channel share each
+ * transform as its real and imaginary parts. A channel's result does not depend on the other's samples.
  */
 export function resampleByFft(
   input: FloatAudio,
@@ -77,28 +77,23 @@ export function resampleByFft(
   const firstBlock = resampler.output.real.subarray(margin, -margin);
   const secondBlock = resampler.output.imaginary.subarray(margin, -margin);
 
-  const [firstInput, secondInput = firstInput] = input.channels;
-  const [firstOutput, secondOutput = firstOutput] = output.channels;
-  const isMono = input.channels.length === 1;
-  const frameCount = getFrameCount(output);
   // Whole periods, so that both halves have the same fractional offset.
-  const secondPeriod = isMono ? Math.ceil(frameCount / outputPeriod / 2) : 0;
+  const secondPeriod = Math.ceil(getFrameCount(output) / outputPeriod / 2);
   const secondInputStart = secondPeriod * inputPeriod;
   const secondOutputStart = secondPeriod * outputPeriod;
 
   function resampleBlock(from: Frames): void {
     const position = ((from - margin) * inputPeriod) / outputPeriod;
     const start = Math.floor(position);
-    readBlock(resampler.input.real, firstInput, start);
-    readBlock(resampler.input.imaginary, secondInput, secondInputStart + start);
-    resampler.resampleBlock(position - start);
-    writeBlock(firstBlock, firstOutput, from);
-    writeBlock(secondBlock, secondOutput, secondOutputStart + from);
+    input.channels.forEach((source, channelIndex) => {
+      const target = output.channels[channelIndex];
+      readBlock(resampler.input.real, source, start);
+      readBlock(resampler.input.imaginary, source, secondInputStart + start);
+      resampler.resampleBlock(position - start);
+      writeBlock(firstBlock, target, from);
+      writeBlock(secondBlock, target, secondOutputStart + from);
+    });
   }
 
-  return forEachBlock(
-    isMono ? secondOutputStart : frameCount,
-    resampleBlock,
-    firstBlock.length,
-  );
+  return forEachBlock(secondOutputStart, resampleBlock, firstBlock.length);
 }
