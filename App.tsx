@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useStartup } from './src/hooks/useStartup';
-import { AppFrame } from './src/screens/navigation/AppFrame';
-import { AppRoot } from './src/screens/navigation/AppRoot';
+import { AppFrame } from './src/screens/app/AppFrame';
+import { AppRoot } from './src/screens/app/AppRoot';
 import { StartupScreen } from './src/screens/startup/StartupScreen';
 import type { Services } from './src/services/Services';
 import type { Theme } from './src/theme';

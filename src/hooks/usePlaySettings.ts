@@ -4,7 +4,7 @@ import {
   type ButtonIntervals,
   type Intervals,
 } from '../music/chords/chords';
-import type { PlaySettings } from '../music/chords/playSettings';
+import type { PlaySettings } from '../music/playSettings';
 import { changePlaySettings } from '../state/play/thunks';
 import { getButtonIntervals } from '../workflows/play/chordPresets';
 import { useAppDispatch, useAppSelector } from './useStore';

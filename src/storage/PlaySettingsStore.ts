@@ -1,4 +1,4 @@
-import type { PlaySettings } from '../music/chords/playSettings';
+import type { PlaySettings } from '../music/playSettings';
 import type { Records, Table } from './Records';
 
 /** The table has one row. */

@@ -52,7 +52,7 @@ import { UploadQueue } from './samples/UploadQueue';
 import { ProjectSounds } from './sounds/ProjectSounds';
 import { SoundCache } from './sounds/SoundCache';
 import { UnitThumbnails } from './sounds/UnitThumbnails';
-import type { SyncContext } from './sync/SyncCycle';
+import type { SyncContext } from './sync/SyncContext';
 import { SyncEngine } from './sync/SyncEngine';
 import { FreshReadings } from './unit/FreshReadings';
 import { TransferGuard } from './unit/TransferGuard';

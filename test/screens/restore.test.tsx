@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { UNKNOWN_SKU } from '../../dev/sampler/profile';
-import { RestoreSourceSheet } from '../../src/screens/backups/restore/RestoreSourceSheet';
-import { AppRoot } from '../../src/screens/navigation/AppRoot';
+import { RestoreSourceSheet } from '../../src/screens/restore/RestoreSourceSheet';
+import { AppRoot } from '../../src/screens/app/AppRoot';
 import { disconnect } from '../../src/state/connection/thunks';
 import { TestApp } from '../support/app/TestApp';
 import {

@@ -1,11 +1,11 @@
-import type { FrameRange } from '../frameRange';
-import type { Onset } from '../processing/analysis';
 import {
   includeTail,
   mapToOutput,
   mapToSource,
   type FrameMap,
-} from '../sampleEdit/frameMap';
+} from '../frameMap';
+import type { FrameRange } from '../frameRange';
+import type { Onset } from '../processing/analysis';
 import {
   createEqualMarkers,
   createTransientMarkers,

@@ -1,14 +1,12 @@
 import type { Hertz, MidiPitch } from '../../types/units';
-import { DEFAULT_CHOP, type ChopSettings } from '../chop/slices';
+import type { ChopSettings } from '../chop/slices';
 import type { FloatAudio } from '../floatAudio';
-import { readZones } from '../multiSample/regions';
-import type { Zone } from '../multiSample/zones';
 import type { StemName } from '../processing/analysis';
 import type { EffectOperation } from '../processing/effects';
 import type { SoundSettings } from '../sound';
-import { UNIT_SAMPLE_RATE } from '../samples/uploadFormat';
-import { createClip, type Clip } from './clip';
+import type { Clip } from './clip';
 import type { SoundKey } from './soundKey';
+import type { Zone } from './zones';
 
 /** A sound as float audio, of any length and sample rate. */
 export interface EditableSound {
@@ -44,21 +42,4 @@ export interface SampleEdit {
   /** Null uses the detected value. */
   key: SoundKey | null;
   rootNote: MidiPitch | null;
-}
-
-export function createSampleEdit(sound: EditableSound): SampleEdit {
-  return {
-    clip: createClip(sound.audio),
-    stemNames: [],
-    zones: readZones(sound),
-    isNormalized: false,
-    isReversed: false,
-    isMono: false,
-    sampleRate: Math.min(sound.audio.sampleRate, UNIT_SAMPLE_RATE),
-    repitchOctaves: 0,
-    chain: [],
-    chop: DEFAULT_CHOP,
-    key: sound.key?.confidence === null ? sound.key : null,
-    rootNote: null,
-  };
 }

@@ -1,10 +1,10 @@
 import type { MidiPitch } from '../../types/units';
 import { KEY_MODE_RELEASE } from '../envelopeTimes';
+import { includeTail, mapToOutput, type FrameMap } from '../frameMap';
 import { clamp, MAX_PITCH } from '../limits';
-import { buildRegions, readLoop, writeLoop } from '../multiSample/regions';
 import { BLANK_PAD } from '../pads';
 import { POSITION_KEYS, type SoundSettings } from '../sound';
-import { includeTail, mapToOutput, type FrameMap } from './frameMap';
+import { buildRegions, readLoop, writeLoop } from './regions';
 import type { RenderPlan } from './renderPlan';
 import type { SampleEdit } from './SampleEdit';
 

@@ -1,14 +1,14 @@
 import type { Slot } from '../../types/ids';
 import type { Frames } from '../../types/units';
-import type { FrameRange } from '../frameRange';
-import { ALL_PADS, padAt, replacePads } from '../pads';
-import type { Pad, Project } from '../project';
 import {
   includeTail,
   mapToOutput,
   mapToSource,
   type FrameMap,
-} from './frameMap';
+} from '../frameMap';
+import type { FrameRange } from '../frameRange';
+import { ALL_PADS, padAt, replacePads } from '../pads';
+import type { Pad, Project } from '../project';
 
 /**
  * Converts `pad`'s trim between two renderings of one source. Returns null if `next` has none of

@@ -1,4 +1,5 @@
 import equal from 'fast-deep-equal';
+import type { FrameMap } from '../frameMap';
 import type { FrameRange } from '../frameRange';
 import {
   getAudioFormat,
@@ -8,7 +9,6 @@ import {
   type AudioOperation,
 } from '../processing/operations';
 import type { Clip } from './clip';
-import type { FrameMap } from './frameMap';
 import type { SampleEdit } from './SampleEdit';
 
 /** Zones are processed separately, so that one zone's decay does not run into the next. */

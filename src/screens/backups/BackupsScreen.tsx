@@ -9,22 +9,22 @@ import { Button, type Action } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { FooterBar } from '../../components/FooterBar';
-import { useLayout } from '../../hooks/useLayout';
 import { useConnection } from '../../hooks/useConnection';
+import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import { pickAndImportFiles } from '../../state/backups/importing';
 import { makeStyles, SPACE } from '../../theme';
-import { NewKitSheet } from '../kits/NewKitSheet';
+import type { BackupsRoutes, LibraryTarget } from '../navigation/routes';
 import { Screen } from '../navigation/Screen';
 import { useFirstRunActions } from '../navigation/useFirstRunActions';
+import { NewKitSheet } from '../pads/sheets/NewKitSheet';
 import { BackUpSheet } from './create/BackUpSheet';
 import { ImportProblems } from './library/ImportProblems';
 import { LibraryList } from './library/LibraryList';
 import { useLibraryItems } from './library/useLibraryItems';
 import { useSelectedTarget } from './library/useSelectedTarget';
 import { LibraryDetail } from './LibraryDetail';
-import type { BackupsRoutes, LibraryTarget } from './routes';
 import { useLibraryNavigation } from './useLibraryNavigation';
 
 interface LayoutProps {

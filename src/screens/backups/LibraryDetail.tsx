@@ -1,10 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
-import { KitDetail } from '../kits/KitDetail';
-import { MidiPatternDetail } from '../midi/MidiPatternDetail';
-import { BackupDetail } from './detail/BackupDetail';
+import type { BackupsRoutes, LibraryTarget } from '../navigation/routes';
+import { BackupDetail } from './BackupDetail';
+import { KitDetail } from './kit/KitDetail';
 import { useLibraryItems } from './library/useLibraryItems';
-import type { BackupsRoutes, LibraryTarget } from './routes';
+import { MidiPatternDetail } from './MidiPatternDetail';
 
 interface Props {
   target: LibraryTarget;

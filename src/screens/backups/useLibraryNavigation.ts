@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useLayout } from '../../hooks/useLayout';
-import type { BackupsRoutes, LibraryTarget } from './routes';
+import type { BackupsRoutes, LibraryTarget } from '../navigation/routes';
 
 interface LibraryNavigation {
   /** Whether details are shown in a pane beside the list, instead of on their own screen. */

@@ -9,10 +9,10 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectBackup } from '../../state/backups/slice';
 import type { BackupId, BackupSummary } from '../../storage/BackupStore';
 import type { ProjectNumber } from '../../types/ids';
-import { BounceLayout } from './BounceLayout';
+import type { BounceParams } from '../navigation/routes';
 import { getBackupSource } from './BounceSource';
 import { BounceForm } from './form/BounceForm';
-import type { BounceParams } from './routes';
+import { BounceLayout } from './form/BounceLayout';
 
 interface Props {
   projectNumber: ProjectNumber;

@@ -1,13 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../hooks/useStore';
-import { ProjectChooser } from '../scenes/projects/ProjectChooser';
-import { ProjectPlaceholder } from '../scenes/projects/ProjectPlaceholder';
+import type { BounceParams, BounceRoutes } from '../navigation/routes';
+import { ProjectChooser } from '../projects/ProjectChooser';
+import { ProjectPlaceholder } from '../projects/ProjectPlaceholder';
 import { BackupBounce } from './BackupBounce';
-import { BounceLayout } from './BounceLayout';
 import { BounceForm } from './form/BounceForm';
+import { BounceLayout } from './form/BounceLayout';
 import { RefreshButton } from './form/RefreshButton';
-import type { BounceParams, BounceRoutes } from './routes';
 import { useChosenSource } from './useChosenSource';
 
 function ProjectBounce({ params }: { params: BounceParams }): ReactElement {

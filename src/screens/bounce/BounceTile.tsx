@@ -2,7 +2,7 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Tile } from '../../components/Tile';
-import { useBounceNavigation } from './routes';
+import { useBounceNavigation } from './useBounceNavigation';
 
 export function BounceTile({
   style,

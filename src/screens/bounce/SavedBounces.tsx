@@ -8,8 +8,8 @@ import type { BounceRecord } from '../../storage/BounceRecord';
 import { count } from '../../text/quantities';
 import { listPendingTakes } from '../../workflows/bounce/takes/saveTake';
 import { describeBounce, TARGET_NAMES } from './bounceText';
-import { useBounceNavigation } from './routes';
 import { TARGET_ICONS } from './targetIcons';
+import { useBounceNavigation } from './useBounceNavigation';
 
 function BounceRow({ record }: { record: BounceRecord }): ReactElement {
   const navigation = useBounceNavigation();

@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import type { ScorePassage } from '../../music/score';
 import { exportMidi } from '../../state/bounce/thunks';
 import { buildScore } from './BounceSource';
-import { useBounceNavigation } from './routes';
+import { useBounceNavigation } from './useBounceNavigation';
 import { useChosenSource } from './useChosenSource';
 
 /** The Bounce and Export MIDI actions for a passage of the chosen project, with its staged edits. */

@@ -6,8 +6,8 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { useConnection } from '../../hooks/useConnection';
 import { MODEL_NAMES } from '../../music/models';
+import { describeConnectionFailure } from '../../text/connectionErrors';
 import { SPACE } from '../../theme';
-import { describeFailure } from './connectionText';
 import { UnitChooser } from './UnitChooser';
 import { UnitSummary } from './UnitSummary';
 
@@ -43,7 +43,7 @@ export function ConnectCard(): ReactElement | null {
         details={[SUPPORTED_MODELS]}
       />
       {failure && !needsRestart && (
-        <Notice tone="bad" {...describeFailure(failure)} />
+        <Notice tone="bad" {...describeConnectionFailure(failure)} />
       )}
       {!needsRestart && (
         <Button

@@ -3,7 +3,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useConnection } from '../../hooks/useConnection';
-import { getConnectionAdvice } from './connectionText';
+import { getConnectionAdvice } from './getConnectionAdvice';
 
 /** How to connect, or to recover from the last failure. */
 export function ConnectionAdvice(): ReactElement | null {

@@ -13,8 +13,8 @@ import { useWorkflows } from '../../hooks/useWorkflows';
 import type { Project } from '../../music/project';
 import { toFailure, type Failure } from '../../types/errors';
 import { getMidiTitle } from '../../workflows/midi/midiFiles';
+import { formatPatternSize } from './formatPatternSize';
 import { MidiImportSheet } from './MidiImportSheet';
-import { formatPatternSize } from './useMidiPatternItems';
 import { useMidiSong, type MidiSource } from './useMidiSong';
 
 interface Props {

@@ -11,9 +11,9 @@ import { PADS_JOB } from '../../state/pads/changeUnitPads';
 import { selectIsRestoring } from '../../state/restore/slice';
 import type { ProjectRecord } from '../../storage/ProjectStore';
 import { SPACE } from '../../theme';
-import { CommitNotices } from '../scenes/staging/CommitNotices';
-import { ReviewSheet } from '../scenes/staging/ReviewSheet';
-import { StagedSummary } from '../scenes/staging/StagedSummary';
+import { CommitNotices } from '../staging/CommitNotices';
+import { ReviewSheet } from '../staging/ReviewSheet';
+import { StagedSummary } from '../staging/StagedSummary';
 
 interface Props {
   record: ProjectRecord;

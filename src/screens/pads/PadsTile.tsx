@@ -7,7 +7,7 @@ import { Tile } from '../../components/Tile';
 import { useAppSelector } from '../../hooks/useStore';
 import { ALL_PADS, listAssignedPads } from '../../music/pads';
 import { selectChosenView } from '../../state/projects/slice';
-import type { DeviceRoutes } from '../device/routes';
+import type { DeviceRoutes } from '../navigation/routes';
 
 export function PadsTile({
   style,

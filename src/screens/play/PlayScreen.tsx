@@ -20,8 +20,9 @@ import { selectChosenView } from '../../state/projects/slice';
 import type { RootState } from '../../state/store';
 import { SPACE } from '../../theme';
 import { Overlay } from '../navigation/Overlay';
+import type { PlayRoutes } from '../navigation/routes';
 import { Screen } from '../navigation/Screen';
-import { STAGED_BAR_JOB_KINDS } from '../scenes/staging/StagedBar';
+import { STAGED_BAR_JOB_KINDS } from '../staging/StagedBar';
 import { ChordDisplay } from './chords/ChordDisplay';
 import { FirstRunFooter } from './FirstRunFooter';
 import { ControlStrip } from './keyboard/ControlStrip';
@@ -34,7 +35,6 @@ import { PlaySheets, type SheetName } from './PlaySheets';
 import { RecordButton } from './record/RecordButton';
 import { TakeFooter } from './record/TakeFooter';
 import { useKeyRecorder } from './record/useKeyRecorder';
-import type { PlayRoutes } from './routes';
 import { useTargetUnit } from './useTargetUnit';
 
 /** Below this window height the keys need the room, and only the pad sheet has the first-run actions. */

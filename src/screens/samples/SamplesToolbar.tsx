@@ -13,7 +13,7 @@ import { useConnection } from '../../hooks/useConnection';
 import { useAppDispatch } from '../../hooks/useStore';
 import { pickUploadFiles } from '../../state/samples/uploading';
 import { SPACE } from '../../theme';
-import { useOpenSampleEditor } from './editor/routes';
+import { useOpenSampleEditor } from './editor/useOpenSampleEditor';
 import { useMicrophonePermission } from './recordings/useMicrophonePermission';
 import { UploadQueueRow } from './upload/UploadQueueRow';
 

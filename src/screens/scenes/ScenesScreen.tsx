@@ -9,19 +9,19 @@ import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { slotsUsed } from '../../music/pads';
 import { SPACE } from '../../theme';
+import type { ScenesRoutes } from '../navigation/routes';
 import { Screen } from '../navigation/Screen';
+import { ProjectChooser } from '../projects/ProjectChooser';
+import { ProjectMenu } from '../projects/ProjectMenu';
+import { ProjectPlaceholder } from '../projects/ProjectPlaceholder';
+import { ReadFailureNotice } from '../projects/ReadFailureNotice';
+import { STAGED_BAR_JOB_KINDS, StagedBar } from '../staging/StagedBar';
 import { SceneGrid } from './grid/SceneGrid';
 import { OfflineSoundsNotice } from './local/OfflineSoundsNotice';
 import { ProjectSoundsRow } from './local/ProjectSoundsRow';
-import { ProjectChooser } from './projects/ProjectChooser';
-import { ProjectMenu } from './projects/ProjectMenu';
-import { ProjectPlaceholder } from './projects/ProjectPlaceholder';
-import { ReadFailureNotice } from './projects/ReadFailureNotice';
-import type { ScenesRoutes } from './routes';
 import { SONG_PASSAGE } from './song/describeSong';
 import { SongCommitNotice } from './song/SongNotices';
 import { SongSummary } from './song/SongSummary';
-import { STAGED_BAR_JOB_KINDS, StagedBar } from './staging/StagedBar';
 
 /** With more scenes than this, a phone's grid pushes the song summary off the screen. */
 const MAX_SCENES_ABOVE_SONG = 8;

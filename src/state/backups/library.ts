@@ -1,12 +1,9 @@
-import { getOriginTarget } from '../../formats/backup/origin';
 import { listContentIds, type BackupId } from '../../storage/BackupStore';
 import type { ProjectNumber } from '../../types/ids';
 import type { BackupDetails } from '../../workflows/backups/BackupLibrary';
 import { extractProjectBackup } from '../../workflows/backups/extractProjectBackup';
 import { loadBackup } from '../../workflows/backups/loadBackup';
-import { createLocalProject } from '../../workflows/localProjects/createLocalProject';
 import { offerUndo } from '../offerUndo';
-import { chooseProject } from '../projects/reading';
 import type { Thunk } from '../store';
 import { showFailure, showToast, toastingFailure } from '../toast';
 import { copyMissingBackups } from './keepFolder';
@@ -59,34 +56,6 @@ export function saveExtractedProject(
     } catch (error) {
       dispatch(showFailure(error));
       return null;
-    }
-  };
-}
-
-/** Copies a backup's project into the app and chooses it. Resolves with whether it succeeded. */
-export function openProjectCopy(
-  id: BackupId,
-  number: ProjectNumber,
-): Thunk<Promise<boolean>> {
-  return async (dispatch, _getState, context) => {
-    try {
-      const source = extractProjectBackup(
-        await loadBackup(context, id),
-        number,
-      );
-      const [project] = source.projects;
-      const record = await createLocalProject(context, {
-        ...getOriginTarget(source),
-        name: `${source.name} (copy)`,
-        bytes: await context.content.get(project.content),
-        kept: project.kept,
-        sounds: source.sounds,
-      });
-      await dispatch(chooseProject(record));
-      return true;
-    } catch (error) {
-      dispatch(showFailure(error));
-      return false;
     }
   };
 }

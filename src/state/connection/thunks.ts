@@ -1,9 +1,6 @@
-import type { LinkStatus } from '../../services/DeviceLink';
 import type { Serial } from '../../types/ids';
-import { readConnectedUnit } from '../projects/reading';
 import { changeSettings } from '../settings';
 import type { Thunk } from '../store';
-import { selectUnit, statusChanged } from './slice';
 
 export function connect(serial?: Serial): Thunk {
   return async (_dispatch, _getState, { link }) => {
@@ -27,24 +24,5 @@ export function disconnect(): Thunk {
 export function confirmRestart(): Thunk {
   return async (_dispatch, _getState, { link }) => {
     await link.confirmRestart();
-  };
-}
-
-/** Mirrors the link, and reads a unit that has just arrived, by Connect or by being plugged in. */
-export function followStatus(status: LinkStatus): Thunk {
-  return async (dispatch, getState) => {
-    const previous = selectUnit(getState());
-    dispatch(statusChanged(status));
-    if (
-      status.state !== 'connected' ||
-      status.unit.serial === previous?.serial
-    ) {
-      return;
-    }
-    const lastModel = status.unit.model ?? getState().settings.lastModel;
-    await Promise.all([
-      dispatch(changeSettings({ connectAtStart: true, lastModel })),
-      dispatch(readConnectedUnit(status.unit)),
-    ]);
   };
 }

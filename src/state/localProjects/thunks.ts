@@ -1,17 +1,22 @@
+import { getOriginTarget } from '../../formats/backup/origin';
 import { planAssignSound } from '../../music/edits/padSoundEdits';
+import type { BackupId } from '../../storage/BackupStore';
 import type { ProjectId, ProjectRecord } from '../../storage/ProjectStore';
 import type { StoredSound } from '../../storage/SoundStore';
-import type { ContentId, Model, PadId } from '../../types/ids';
+import type { ContentId, Model, PadId, ProjectNumber } from '../../types/ids';
+import { extractProjectBackup } from '../../workflows/backups/extractProjectBackup';
+import { loadBackup } from '../../workflows/backups/loadBackup';
 import { loadedFrom, type LoadedProject } from '../../workflows/drafts/Drafts';
 import { addProjectSound } from '../../workflows/localProjects/addProjectSound';
 import { createBlankProject } from '../../workflows/localProjects/createBlankProject';
+import { createLocalProject } from '../../workflows/localProjects/createLocalProject';
 import { newId, timeNow, withNewId } from '../../workflows/stamps';
 import { editorMoved } from '../editor';
 import { offerUndo } from '../offerUndo';
 import { stagePlanned } from '../projects/planning';
 import { chooseProject } from '../projects/reading';
 import type { Thunk } from '../store';
-import { showToast, toastingFailure } from '../toast';
+import { showFailure, showToast, toastingFailure } from '../toast';
 import { selectUniqueProjectName } from './slice';
 
 /** Creates a blank app-only project and chooses it. Rejects if it cannot be stored. */
@@ -20,6 +25,34 @@ export function startNewProject(name: string, model: Model): Thunk {
     const record = await createBlankProject(context, name, model);
     await dispatch(chooseProject(record));
     dispatch(editorMoved({ tab: 'steps' }));
+  };
+}
+
+/** Copies a backup's project into the app and chooses it. Resolves with whether it succeeded. */
+export function openProjectCopy(
+  id: BackupId,
+  number: ProjectNumber,
+): Thunk<Promise<boolean>> {
+  return async (dispatch, _getState, context) => {
+    try {
+      const source = extractProjectBackup(
+        await loadBackup(context, id),
+        number,
+      );
+      const [project] = source.projects;
+      const record = await createLocalProject(context, {
+        ...getOriginTarget(source),
+        name: `${source.name} (copy)`,
+        bytes: await context.content.get(project.content),
+        kept: project.kept,
+        sounds: source.sounds,
+      });
+      await dispatch(chooseProject(record));
+      return true;
+    } catch (error) {
+      dispatch(showFailure(error));
+      return false;
+    }
   };
 }
 

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   DEFAULT_PLAY_SETTINGS,
   type PlaySettings,
-} from '../../music/chords/playSettings';
+} from '../../music/playSettings';
 import { statusChanged } from '../connection/slice';
 
 export const MIN_OCTAVE = 1;

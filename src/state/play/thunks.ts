@@ -1,5 +1,5 @@
-import type { PlaySettings } from '../../music/chords/playSettings';
 import { padAt } from '../../music/pads';
+import type { PlaySettings } from '../../music/playSettings';
 import type { Pad } from '../../music/project';
 import type { PadSetupRecord } from '../../storage/PadSetupStore';
 import {

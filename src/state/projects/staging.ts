@@ -1,6 +1,6 @@
 import type { Edit } from '../../music/edits/edit';
-import type { TakeMerge } from '../../music/edits/mergeTakes';
 import { refitEdit } from '../../music/edits/refitEdit';
+import type { TakeMerge } from '../../music/recording/mergeTakes';
 import type { ProjectId } from '../../storage/ProjectStore';
 import { count } from '../../text/quantities';
 import type { Drafts } from '../../workflows/drafts/Drafts';

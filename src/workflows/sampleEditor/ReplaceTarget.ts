@@ -1,8 +1,5 @@
 import { formatSlot } from '../../music/backup';
-import {
-  createIdentityMap,
-  type FrameMap,
-} from '../../music/sampleEdit/frameMap';
+import { createIdentityMap, type FrameMap } from '../../music/frameMap';
 import { framesOf, getZones, type SoundInfo } from '../../music/sound';
 import { AppError } from '../../types/errors';
 import type { Serial, Slot } from '../../types/ids';

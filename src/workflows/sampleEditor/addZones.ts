@@ -1,10 +1,10 @@
-import { readLoop, readZones } from '../../music/multiSample/regions';
+import { readLoop, readZones } from '../../music/sampleEdit/regions';
 import {
   distributeZones,
   requireZoneCount,
   type Zone,
   type ZoneSource,
-} from '../../music/multiSample/zones';
+} from '../../music/sampleEdit/zones';
 import { BLANK_PAD } from '../../music/pads';
 import { createClip, getClipAudio } from '../../music/sampleEdit/clip';
 import { getExplicitRoot } from '../../music/sampleEdit/outputSettings';

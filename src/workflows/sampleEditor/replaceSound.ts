@@ -1,5 +1,5 @@
 import { getNumberedKeys } from '../../music/backup';
-import type { FrameMap } from '../../music/sampleEdit/frameMap';
+import type { FrameMap } from '../../music/frameMap';
 import { remapPadTrims } from '../../music/sampleEdit/padTrims';
 import { framesOf } from '../../music/sound';
 import type { StoredSound } from '../../storage/SoundStore';

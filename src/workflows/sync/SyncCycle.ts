@@ -1,9 +1,7 @@
 import type { SyncStore } from '../../services/SyncStore';
 import type { SyncIndex } from '../../storage/SyncIndex';
-import type { Context } from '../Context';
 import type { SyncAdapter } from './adapters/SyncAdapter';
-
-export type SyncContext = Omit<Context, 'sync'>;
+import type { SyncContext } from './SyncContext';
 
 /** The dependencies of one pull, publish, push and apply cycle. */
 export interface SyncCycle {

@@ -8,7 +8,8 @@ import type { Unsubscribe } from '../../types/work';
 import { timeNow } from '../stamps';
 import { createAdapters } from './adapters/createAdapters';
 import { Reconciler, type CycleReport } from './Reconciler';
-import type { SyncContext, SyncCycle } from './SyncCycle';
+import type { SyncCycle } from './SyncCycle';
+import type { SyncContext } from './SyncContext';
 
 /** Edits within this time share one version. */
 const CHANGE_DELAY_MS: Milliseconds = 10_000;

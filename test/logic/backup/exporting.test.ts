@@ -5,7 +5,7 @@ import {
   exportBackup,
   exportProject,
 } from '../../../src/state/backups/exporting';
-import { openProjectCopy } from '../../../src/state/backups/library';
+import { openProjectCopy } from '../../../src/state/localProjects/thunks';
 import { disconnect } from '../../../src/state/connection/thunks';
 import { chooseProject } from '../../../src/state/projects/reading';
 import { choiceOfHome } from '../../../src/state/projects/slice';

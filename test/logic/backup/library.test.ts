@@ -1,9 +1,9 @@
 import {
   deleteBackup,
-  openProjectCopy,
   saveBackupDetails,
   saveExtractedProject,
 } from '../../../src/state/backups/library';
+import { openProjectCopy } from '../../../src/state/localProjects/thunks';
 import { selectBackups } from '../../../src/state/backups/slice';
 import { toastDismissed, undoFromToast } from '../../../src/state/toast';
 import { loadBackup } from '../../../src/workflows/backups/loadBackup';

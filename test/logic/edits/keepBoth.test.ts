@@ -3,7 +3,7 @@ import { planNewScene } from '../../../src/music/arrange/sceneEdits';
 import { findBarsRequest } from '../../../src/music/bars/findBarsRequest';
 import { planBars, type BarsOperation } from '../../../src/music/bars/planBars';
 import { draftOf } from '../../../src/music/edits/draft';
-import { mergeTakes } from '../../../src/music/edits/mergeTakes';
+import { mergeTakes } from '../../../src/music/recording/mergeTakes';
 import { planCopyPattern } from '../../../src/music/edits/patternEdits';
 import { MAX_PATTERNS, numbersUpTo } from '../../../src/music/limits';
 import { patternId } from '../../../src/music/patterns';

@@ -10,7 +10,7 @@ import {
   DEFAULT_CHOP,
   listSlices,
 } from '../../../src/music/chop/slices';
-import { createIdentityMap } from '../../../src/music/sampleEdit/frameMap';
+import { createIdentityMap } from '../../../src/music/frameMap';
 import { padsWith, projectWith } from '../../support/projects/builders';
 
 const ONSETS = Array.from({ length: 20 }, (_, index) => ({

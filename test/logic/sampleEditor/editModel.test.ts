@@ -7,7 +7,7 @@ import {
   createIdentityMap,
   mapToOutput,
   mapToSource,
-} from '../../../src/music/sampleEdit/frameMap';
+} from '../../../src/music/frameMap';
 import {
   createHistory,
   pushChanges,
@@ -16,7 +16,7 @@ import {
 } from '../../../src/music/sampleEdit/history';
 import { mapPadTrim } from '../../../src/music/sampleEdit/padTrims';
 import { planRender } from '../../../src/music/sampleEdit/renderPlan';
-import { createSampleEdit } from '../../../src/music/sampleEdit/SampleEdit';
+import { createSampleEdit } from '../../../src/music/sampleEdit/createSampleEdit';
 import { TestApp } from '../../support/app/TestApp';
 import { createCrop, renderSound } from './scenario';
 

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { readZones } from '../../../src/music/multiSample/regions';
-import { splitMultiSample } from '../../../src/music/multiSample/splitMultiSample';
+import { readZones } from '../../../src/music/sampleEdit/regions';
+import { splitMultiSample } from '../../../src/music/sampleEdit/splitMultiSample';
 import {
   distributeZones,
   moveSplit,
-} from '../../../src/music/multiSample/zones';
+} from '../../../src/music/sampleEdit/zones';
 import { createEffect } from '../../../src/music/processing/effects';
 import { createChain } from '../../../src/music/sampleEdit/chain';
 import {

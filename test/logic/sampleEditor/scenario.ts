@@ -1,10 +1,10 @@
 import { buildOutputSettings } from '../../../src/music/sampleEdit/outputSettings';
 import { planRender } from '../../../src/music/sampleEdit/renderPlan';
-import {
-  createSampleEdit,
-  type EditableSound,
-  type SampleEdit,
+import type {
+  EditableSound,
+  SampleEdit,
 } from '../../../src/music/sampleEdit/SampleEdit';
+import { createSampleEdit } from '../../../src/music/sampleEdit/createSampleEdit';
 import { createSaveProgress } from '../../../src/state/sampleEditor/SaveRequest';
 import { saveSounds } from '../../../src/state/sampleEditor/saveSounds';
 import { loadSource } from '../../../src/workflows/sampleEditor/loadSource';

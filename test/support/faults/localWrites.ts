@@ -3,13 +3,15 @@ import { backUpUnit, resumeBackup } from '../../../src/state/backups/backUp';
 import { startImport } from '../../../src/state/backups/importing';
 import {
   deleteBackup,
-  openProjectCopy,
   saveExtractedProject,
 } from '../../../src/state/backups/library';
+import {
+  openProjectCopy,
+  startNewProject,
+} from '../../../src/state/localProjects/thunks';
 import { selectBackups } from '../../../src/state/backups/slice';
 import { runBounce } from '../../../src/state/bounce/thunks';
 import { editKit, saveNewKit, shareKit } from '../../../src/state/kits/thunks';
-import { startNewProject } from '../../../src/state/localProjects/thunks';
 import { stage } from '../../../src/state/projects/staging';
 import type { BackupScope } from '../../../src/workflows/backups/readInventory';
 import { applyKitOperation } from '../../../src/workflows/kits/kitRecords';

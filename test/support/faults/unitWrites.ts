@@ -5,7 +5,7 @@ import type { PadOperation } from '../../../src/music/padEdits/padOperation';
 import type { Pad } from '../../../src/music/project';
 import type { RestoreRequest } from '../../../src/music/restore/request';
 import { sliceAudio } from '../../../src/music/sampleEdit/clip';
-import { createIdentityMap } from '../../../src/music/sampleEdit/frameMap';
+import { createIdentityMap } from '../../../src/music/frameMap';
 import type { EditableSound } from '../../../src/music/sampleEdit/SampleEdit';
 import { selectBackups } from '../../../src/state/backups/slice';
 import { recordTake } from '../../../src/state/bounce/thunks';

@@ -10,7 +10,7 @@ import { encodeSound } from '../../../src/formats/pcm/encodeSound';
 import { makeFormatChunk } from '../../../src/formats/wav/sampleFormat';
 import { splitWav, type WavParts } from '../../../src/formats/wav/splitWav';
 import { writeWav } from '../../../src/formats/wav/writeWav';
-import { readZones } from '../../../src/music/multiSample/regions';
+import { readZones } from '../../../src/music/sampleEdit/regions';
 import { fitSettingsToUnit } from '../../../src/music/samples/fitSettingsToUnit';
 import { framesOf, type Sound } from '../../../src/music/sound';
 import { finishSteps } from '../../../src/types/steps';

@@ -3,15 +3,15 @@ import { getFrameCount } from '../../../src/music/floatAudio';
 import { listKitGroups } from '../../../src/music/kit';
 import { PROJECT_COUNT } from '../../../src/music/limits';
 import type { RestoreRequest } from '../../../src/music/restore/request';
-import { createIdentityMap } from '../../../src/music/sampleEdit/frameMap';
+import { createIdentityMap } from '../../../src/music/frameMap';
 import { backUpUnit } from '../../../src/state/backups/backUp';
 import { exportBackup } from '../../../src/state/backups/exporting';
 import { startImport } from '../../../src/state/backups/importing';
 import {
   deleteBackup,
-  openProjectCopy,
   saveExtractedProject,
 } from '../../../src/state/backups/library';
+import { openProjectCopy } from '../../../src/state/localProjects/thunks';
 import {
   deleteKit,
   duplicateKit,

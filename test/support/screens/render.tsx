@@ -1,6 +1,6 @@
 import { fireEvent, render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { AppFrame } from '../../../src/screens/navigation/AppFrame';
+import { AppFrame } from '../../../src/screens/app/AppFrame';
 
 type Element = Parameters<typeof fireEvent>[0];
 

@@ -1,5 +1,5 @@
 import { act, render } from '@testing-library/react-native';
-import { AppRoot } from '../../../src/screens/navigation/AppRoot';
+import { AppRoot } from '../../../src/screens/app/AppRoot';
 import type { TestApp } from '../app/TestApp';
 
 const NAVIGATION_DELAY_MS = 50;

@@ -18,7 +18,7 @@ import {
 } from '../../../state/backups/backUp';
 import { formatEstimate } from '../../../text/estimates';
 import type { BackupScope } from '../../../workflows/backups/readInventory';
-import { UnitProjectPicker } from '../UnitProjectPicker';
+import { UnitProjectPicker } from '../../projects/UnitProjectPicker';
 import { BackUpFooter } from './BackUpFooter';
 import { IncompleteBackupNotice } from './IncompleteBackupNotice';
 import { KeepFolderRow } from './KeepFolderRow';

@@ -12,8 +12,8 @@ import { COMPARE_JOB } from '../../../hooks/useBackupComparison';
 import { useLayout } from '../../../hooks/useLayout';
 import { SPACE, TOUCH_TARGET } from '../../../theme';
 import { Overlay } from '../../navigation/Overlay';
+import type { LibraryTarget } from '../../navigation/routes';
 import { Screen } from '../../navigation/Screen';
-import type { LibraryTarget } from '../routes';
 import { useLibraryNavigation } from '../useLibraryNavigation';
 
 const MIN_WIDTH_WITH_INSPECTOR = 1240;

@@ -5,8 +5,8 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { FooterBar } from '../../../components/FooterBar';
 import type { Selection } from '../../../music/restore/request';
 import type { BackupSummary } from '../../../storage/BackupStore';
+import { RestoreSheet } from '../../restore/RestoreSheet';
 import { isImporting } from '../describeBackup';
-import { RestoreSheet } from '../restore/RestoreSheet';
 
 interface Props {
   summary: BackupSummary;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Section } from '../../../components/Section';
-import type { ItemSelection } from './useSelection';
+import type { ItemSelection } from '../../../hooks/useSelection';
 
 interface Props<Item> {
   title: string;

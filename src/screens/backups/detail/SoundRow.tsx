@@ -9,6 +9,7 @@ import { Row } from '../../../components/Row';
 import { spokenName } from '../../../components/spokenName';
 import { Waveform } from '../../../components/Waveform';
 import { useLayout } from '../../../hooks/useLayout';
+import type { ItemSelection } from '../../../hooks/useSelection';
 import { useSoundPeaks } from '../../../hooks/useSoundPeaks';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { formatSlot } from '../../../music/backup';
@@ -16,9 +17,8 @@ import { formatSoundLength } from '../../../music/sound';
 import type { BackupId } from '../../../storage/BackupStore';
 import { formatSize } from '../../../text/quantities';
 import type { Slot } from '../../../types/ids';
-import { useOpenSampleEditor } from '../../samples/editor/routes';
+import { useOpenSampleEditor } from '../../samples/editor/useOpenSampleEditor';
 import { ABSENCE_LABELS, type SoundEntry } from './soundEntries';
-import type { ItemSelection } from './useSelection';
 
 interface Props {
   backupId: BackupId;

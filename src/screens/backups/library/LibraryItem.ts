@@ -1,7 +1,7 @@
 import type { IconShape } from '../../../components/Icon';
 import type { IsoTime } from '../../../types/units';
+import type { LibraryTarget } from '../../navigation/routes';
 import type { StatusLabel } from '../describeBackup';
-import type { LibraryTarget } from '../routes';
 
 /** One row of the Backups list, of any kind. */
 export interface LibraryItem {

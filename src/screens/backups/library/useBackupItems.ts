@@ -9,8 +9,8 @@ import { selectBackups } from '../../../state/backups/slice';
 import type { BackupSummary, SoundName } from '../../../storage/BackupStore';
 import { formatSize } from '../../../text/quantities';
 import { matchesQuery } from '../../../text/search';
+import type { BackupTarget } from '../../navigation/routes';
 import { formatBackupDate, getBackupStatus } from '../describeBackup';
-import type { BackupTarget } from '../routes';
 import type { LibraryItem } from './LibraryItem';
 
 interface BackupItem extends LibraryItem {

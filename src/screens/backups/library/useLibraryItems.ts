@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useKitItems } from '../../kits/useKitItems';
-import { useMidiPatternItems } from '../../midi/useMidiPatternItems';
 import type { LibraryItem } from './LibraryItem';
 import { useBackupItems } from './useBackupItems';
+import { useKitItems } from './useKitItems';
+import { useMidiPatternItems } from './useMidiPatternItems';
 
 /** The items of every kind that match `query`, newest first. Each kind contributes one hook. */
 export function useLibraryItems(query: string = ''): LibraryItem[] {

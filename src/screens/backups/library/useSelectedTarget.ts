@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAppSelector } from '../../../hooks/useStore';
 import { IMPORT_JOB } from '../../../state/backups/importing';
 import { selectIsJobRunning } from '../../../state/jobs';
-import type { BackupsRoutes, LibraryTarget } from '../routes';
+import type { BackupsRoutes, LibraryTarget } from '../../navigation/routes';
 import { useLibraryNavigation } from '../useLibraryNavigation';
 import type { LibraryItem } from './LibraryItem';
 

@@ -10,7 +10,7 @@ import { ticksToSeconds } from '../../../music/time';
 import { buildTimeline, type Passage } from '../../../music/timeline';
 import { count, formatDuration, formatTempo } from '../../../text/quantities';
 import { SPACE } from '../../../theme';
-import { useBounceNavigation } from '../../bounce/routes';
+import { useBounceNavigation } from '../../bounce/useBounceNavigation';
 import { formatBackupDate, isImporting } from '../describeBackup';
 import { MixScrubber } from './MixScrubber';
 import { PassagePlayButton } from './PassagePlayButton';

@@ -7,6 +7,7 @@ import { spokenName } from '../../../components/spokenName';
 import { Text } from '../../../components/Text';
 import { Waveform } from '../../../components/Waveform';
 import { usePlaybackState, usePlayer } from '../../../hooks/usePlayer';
+import type { ItemSelection } from '../../../hooks/useSelection';
 import { useSoundPeaks } from '../../../hooks/useSoundPeaks';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { formatSlot } from '../../../music/backup';
@@ -27,7 +28,6 @@ import {
   findSoundEntry,
   type SoundEntry,
 } from '../detail/soundEntries';
-import type { ItemSelection } from '../detail/useSelection';
 import { getPlaybackId, type ProjectSource } from './ProjectSource';
 
 const WAVEFORM_HEIGHT = 32;

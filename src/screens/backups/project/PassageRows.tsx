@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
 import { Row } from '../../../components/Row';
 import { spokenName } from '../../../components/spokenName';
+import type { ItemSelection } from '../../../hooks/useSelection';
 import { scenesOf } from '../../../music/blankProject';
 import {
   isNote,
@@ -16,7 +17,6 @@ import { count } from '../../../text/quantities';
 import { formatNames } from '../../../text/sentences';
 import type { PatternId, SceneNumber } from '../../../types/ids';
 import type { StatusLabel } from '../describeBackup';
-import type { ItemSelection } from '../detail/useSelection';
 import { PassagePlayButton } from './PassagePlayButton';
 import type { ProjectSource } from './ProjectSource';
 

@@ -5,16 +5,14 @@ import { useTransition, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useAppDispatch } from '../../../hooks/useStore';
-import {
-  openProjectCopy,
-  saveExtractedProject,
-} from '../../../state/backups/library';
+import { saveExtractedProject } from '../../../state/backups/library';
+import { openProjectCopy } from '../../../state/localProjects/thunks';
 import { SPACE } from '../../../theme';
-import { BackupMidiButton } from '../../bounce/BackupMidiButton';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { isImporting } from '../describeBackup';
 import { useHasInspector } from '../detail/DetailPage';
 import { useLibraryNavigation } from '../useLibraryNavigation';
+import { BackupMidiButton } from './BackupMidiButton';
 import type { ProjectSource } from './ProjectSource';
 
 interface Props {

@@ -1,3 +1,4 @@
+import { useSelection, type ItemSelection } from '../../../hooks/useSelection';
 import type { Selection } from '../../../music/restore/request';
 import { count } from '../../../text/quantities';
 import type {
@@ -7,7 +8,6 @@ import type {
   SceneNumber,
   Slot,
 } from '../../../types/ids';
-import { useSelection, type ItemSelection } from '../detail/useSelection';
 
 export interface PartSelection {
   patterns: ItemSelection<PatternId>;

@@ -5,6 +5,7 @@ import { ListCell } from '../../../components/ListCell';
 import { LIST_PROPS } from '../../../components/listProps';
 import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
+import { useSelection } from '../../../hooks/useSelection';
 import { formatSoundLabel } from '../../../music/backup';
 import type { BackupSummary } from '../../../storage/BackupStore';
 import { count } from '../../../text/quantities';
@@ -21,7 +22,6 @@ import { RestoreBar } from '../detail/RestoreBar';
 import { SelectionHeader } from '../detail/SelectionHeader';
 import { listSoundEntries } from '../detail/soundEntries';
 import { SoundRow } from '../detail/SoundRow';
-import { useSelection } from '../detail/useSelection';
 import { useLibraryNavigation } from '../useLibraryNavigation';
 import { ProjectGrid } from './ProjectGrid';
 

@@ -4,13 +4,13 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useConnection } from '../../../hooks/useConnection';
+import { describeConnectionFailure } from '../../../text/connectionErrors';
 import { count, formatSize } from '../../../text/quantities';
 import { SPACE } from '../../../theme';
 import {
   estimateBounceSize,
   getPassageFrameCount,
 } from '../../../workflows/bounce/BounceRequest';
-import { describeFailure } from '../../device/connectionText';
 import { formatPassTime } from '../bounceText';
 import type { BounceFormState } from './useBounceForm';
 import type { BounceRunner } from './useBounceRunner';
@@ -82,7 +82,7 @@ export function BounceFooter({
         />
       )}
       {isRealTime && status.state === 'error' && (
-        <Notice tone="bad" {...describeFailure(status.failure)} />
+        <Notice tone="bad" {...describeConnectionFailure(status.failure)} />
       )}
       <View style={styles.row}>
         <View style={styles.summary}>

@@ -16,8 +16,8 @@ import {
   type PadUsage,
 } from '../../../workflows/bounce/planStems';
 import type { SoundOwner } from '../../../workflows/sounds/ProjectSounds';
+import type { BounceParams } from '../../navigation/routes';
 import { buildScore, type BounceSource } from '../BounceSource';
-import type { BounceParams } from '../routes';
 
 /** What the user has selected. An absent field takes its default. */
 interface Selection extends Partial<BounceOptions> {

@@ -4,7 +4,7 @@ import { runBounce } from '../../../state/bounce/thunks';
 import { showFailure, showToast } from '../../../state/toast';
 import { hasCode, toFailure, type Failure } from '../../../types/errors';
 import type { BounceRequest } from '../../../workflows/bounce/BounceRequest';
-import { useBounceNavigation } from '../routes';
+import { useBounceNavigation } from '../useBounceNavigation';
 
 export interface BounceRunner {
   failure: Failure | null;

@@ -7,7 +7,7 @@ import type { Stem } from '../../../storage/BounceRecord';
 import { SPACE } from '../../../theme';
 import { getStemTitle } from '../../../workflows/bounce/stemNames';
 import { WARNING_TEXT } from '../bounceText';
-import { StemPlayer } from '../result/StemPlayer';
+import { StemPlayer } from '../StemPlayer';
 
 interface Props extends ComponentProps<typeof StemPlayer> {
   nextStem: Stem | undefined;

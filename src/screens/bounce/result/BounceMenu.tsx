@@ -9,7 +9,7 @@ import { deleteBounce, renameBounce } from '../../../state/bounce/thunks';
 import type { BounceRecord } from '../../../storage/BounceRecord';
 import { count, formatSize } from '../../../text/quantities';
 import { getTotalStemSize } from '../../../workflows/bounce/shareStems';
-import { useBounceNavigation } from '../routes';
+import { useBounceNavigation } from '../useBounceNavigation';
 
 function describeDeletion({ stems }: BounceRecord): string {
   const takeCount = stems.filter(

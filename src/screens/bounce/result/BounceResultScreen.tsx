@@ -7,19 +7,19 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { FooterBar } from '../../../components/FooterBar';
 import { MutedPadsNotice } from '../../../components/MutedPadsNotice';
+import { SHARE_JOB, TAKE_JOB } from '../../../state/bounce/thunks';
 import type { BounceRecord, Stem } from '../../../storage/BounceRecord';
 import { listPendingTakes } from '../../../workflows/bounce/takes/saveTake';
+import type { BounceRoutes } from '../../navigation/routes';
 import { Screen } from '../../navigation/Screen';
 import { TARGET_NAMES } from '../bounceText';
 import { RecorderSheet } from '../recorder/RecorderSheet';
-import type { BounceRoutes } from '../routes';
 import { useBounces } from '../useBounces';
 import { BounceMenu } from './BounceMenu';
 import { BounceSummary } from './BounceSummary';
 import { PendingTakesNotice } from './PendingTakesNotice';
 import { ShareSheet } from './ShareSheet';
 import { StemList } from './StemList';
-import { SHARE_JOB, TAKE_JOB } from '../../../state/bounce/thunks';
 
 interface Props {
   record: BounceRecord;

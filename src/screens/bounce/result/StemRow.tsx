@@ -12,7 +12,7 @@ import {
   getStemTitle,
 } from '../../../workflows/bounce/stemNames';
 import { EMPTY_STEM_TEXT } from '../bounceText';
-import { StemPlayer } from './StemPlayer';
+import { StemPlayer } from '../StemPlayer';
 
 export interface StemRowProps {
   record: BounceRecord;

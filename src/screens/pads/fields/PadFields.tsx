@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { FieldSlider } from '../../../components/FieldSlider';
+import { FieldStepper } from '../../../components/FieldStepper';
 import { Section } from '../../../components/Section';
 import { MAX_ENVELOPE_VALUE } from '../../../music/envelopeTimes';
 import { clamp, MAX_PITCH, MAX_SEMITONES } from '../../../music/limits';
 import type { Pad } from '../../../music/project';
-import { FieldSlider } from './FieldSlider';
-import { FieldStepper } from './FieldStepper';
 import {
   formatMidiChannel,
   formatMidiNote,

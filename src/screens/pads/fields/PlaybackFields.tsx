@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FieldStepper } from '../../../components/FieldStepper';
 import type { Option } from '../../../components/Option';
 import { Section } from '../../../components/Section';
 import { Segmented } from '../../../components/Segmented';
@@ -14,7 +15,6 @@ import type { Target } from '../../../music/models';
 import { BLANK_PAD } from '../../../music/pads';
 import type { Pad } from '../../../music/project';
 import { formatTempo } from '../../../text/quantities';
-import { FieldStepper } from './FieldStepper';
 import type { PadFieldsProps } from './PadFields';
 import {
   formatStretchBars,

@@ -13,8 +13,8 @@ import {
 import { padKey } from '../../../music/pads';
 import type { MidiPitch } from '../../../types/units';
 import { newId } from '../../../workflows/stamps';
+import { Keypad } from '../fields/Keypad';
 import { formatMidiNote } from '../fields/padFieldText';
-import { Keypad } from '../sheets/Keypad';
 import { TemplateSheet } from './TemplateSheet';
 
 interface Props {

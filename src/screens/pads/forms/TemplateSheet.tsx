@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { FieldStepper } from '../../../components/FieldStepper';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { spokenName } from '../../../components/spokenName';
@@ -14,9 +15,8 @@ import { padKey } from '../../../music/pads';
 import { findUniqueName } from '../../../text/uniqueName';
 import type { PadNumber } from '../../../types/ids';
 import { timeNow } from '../../../workflows/stamps';
-import { FieldStepper } from '../fields/FieldStepper';
+import { Keypad } from '../fields/Keypad';
 import { formatMidiNote } from '../fields/padFieldText';
-import { Keypad } from '../sheets/Keypad';
 
 interface Props {
   template: NoteTemplate;

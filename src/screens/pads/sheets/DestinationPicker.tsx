@@ -5,8 +5,8 @@ import { spokenName } from '../../../components/spokenName';
 import { hasPad, padAt, padName } from '../../../music/pads';
 import type { PadId } from '../../../types/ids';
 import { getBankSoundName } from '../describePad';
+import { Keypad } from '../fields/Keypad';
 import type { PadBank } from '../PadBank';
-import { Keypad } from './Keypad';
 
 interface Props {
   bank: PadBank;

@@ -1,5 +1,5 @@
-import type { PlaySettings } from '../../../music/chords/playSettings';
 import { clamp, MAX_VELOCITY } from '../../../music/limits';
+import type { PlaySettings } from '../../../music/playSettings';
 import {
   MAX_OCTAVE,
   MAX_ZONE_COUNT,

@@ -7,7 +7,7 @@ import { useEditorTarget } from '../../../hooks/useEditorTarget';
 import { useLayout } from '../../../hooks/useLayout';
 import { TakeMonitor } from '../../recording/TakeMonitor';
 import type { RecorderController } from '../../recording/useNoteRecorder';
-import { StagedBar } from '../../scenes/staging/StagedBar';
+import { StagedBar } from '../../staging/StagedBar';
 
 /** The take in progress, and afterwards the staged edits. */
 export function TakeFooter({

@@ -2,7 +2,7 @@ import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import type { SoundReference } from '../../../workflows/sampleEditor/loadSource';
-import { useOpenSampleEditor } from './routes';
+import { useOpenSampleEditor } from './useOpenSampleEditor';
 
 interface Props {
   source: SoundReference;

@@ -14,10 +14,10 @@ import {
   loadSource,
   type EditorSource,
 } from '../../../workflows/sampleEditor/loadSource';
+import type { SampleEditorRoutes } from '../../navigation/routes';
 import { Screen } from '../../navigation/Screen';
 import { SoundPicker } from '../../sounds/SoundPicker';
 import { LoadedEditor } from './LoadedEditor';
-import type { SampleEditorRoutes } from './routes';
 
 export function SampleEditorScreen(): ReactElement {
   const context = useWorkflows();

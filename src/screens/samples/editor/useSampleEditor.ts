@@ -4,6 +4,7 @@ import { useWorkflows } from '../../../hooks/useWorkflows';
 import { BLANK_PAD } from '../../../music/pads';
 import type { DetectedKey } from '../../../music/processing/analysis';
 import { getClipAudio } from '../../../music/sampleEdit/clip';
+import { createSampleEdit } from '../../../music/sampleEdit/createSampleEdit';
 import {
   createHistory,
   pushChanges,
@@ -15,10 +16,9 @@ import {
   getExplicitRoot,
 } from '../../../music/sampleEdit/outputSettings';
 import type { RenderPlan } from '../../../music/sampleEdit/renderPlan';
-import {
-  createSampleEdit,
-  type EditableSound,
-  type SampleEdit,
+import type {
+  EditableSound,
+  SampleEdit,
 } from '../../../music/sampleEdit/SampleEdit';
 import {
   getReliableKey,

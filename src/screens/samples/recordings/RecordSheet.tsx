@@ -19,7 +19,7 @@ import { useWorkflows } from '../../../hooks/useWorkflows';
 import { showFailure } from '../../../state/toast';
 import type { RecordingRecord } from '../../../storage/RecordingStore';
 import { toFailure, type Failure } from '../../../types/errors';
-import { useOpenSampleEditor } from '../editor/routes';
+import { useOpenSampleEditor } from '../editor/useOpenSampleEditor';
 import { LiveWaveform } from './LiveWaveform';
 import { RecordingPlayer } from './RecordingPlayer';
 

@@ -19,7 +19,7 @@ import { getScene } from '../../../music/scenes';
 import type { EditPlan } from '../../../state/projects/planning';
 import { count } from '../../../text/quantities';
 import { SPACE } from '../../../theme';
-import { getAvailability } from '../grid/getAvailability';
+import { getAvailability } from '../getAvailability';
 
 interface Props {
   project: Project;

@@ -14,7 +14,7 @@ import {
 import type { Project } from '../../../music/project';
 import type { EditPlan } from '../../../state/projects/planning';
 import { SPACE } from '../../../theme';
-import { getAvailability } from '../grid/getAvailability';
+import { getAvailability } from '../getAvailability';
 import { BarPicker } from './BarPicker';
 
 interface Props {

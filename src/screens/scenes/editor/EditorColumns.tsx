@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../../hooks/useLayout';
 import { SPACE } from '../../../theme';
-import { RecentEdits } from '../staging/RecentEdits';
+import { RecentEdits } from '../../staging/RecentEdits';
 
 interface Props {
   /** Rendered on desktop only, above the staged edits. */

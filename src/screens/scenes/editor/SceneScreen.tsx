@@ -6,8 +6,8 @@ import { useEditorTarget } from '../../../hooks/useEditorTarget';
 import { useDraft } from '../../../hooks/useProject';
 import { useAppSelector } from '../../../hooks/useStore';
 import { Screen } from '../../navigation/Screen';
-import { ProjectPlaceholder } from '../projects/ProjectPlaceholder';
-import { STAGED_BAR_JOB_KINDS, StagedBar } from '../staging/StagedBar';
+import { ProjectPlaceholder } from '../../projects/ProjectPlaceholder';
+import { STAGED_BAR_JOB_KINDS, StagedBar } from '../../staging/StagedBar';
 import { SceneEditor } from './SceneEditor';
 
 export function SceneScreen(): ReactElement {

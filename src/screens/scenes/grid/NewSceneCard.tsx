@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { useStage } from '../../../hooks/useStage';
 import { planNewScene } from '../../../music/arrange/sceneEdits';
 import type { Project } from '../../../music/project';
-import { getAvailability } from './getAvailability';
+import { getAvailability } from '../getAvailability';
 
 interface Props {
   project: Project;

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
+import { SceneBadge, MAX_FONT_SCALE } from '../../../components/SceneBadge';
 import { spokenName } from '../../../components/spokenName';
 import { Text } from '../../../components/Text';
 import type { TouchableProps } from '../../../components/Touchable';
@@ -12,7 +13,6 @@ import { sceneBars } from '../../../music/timeline';
 import { count } from '../../../text/quantities';
 import { makeStyles, SPACE, TYPE } from '../../../theme';
 import type { SceneNumber } from '../../../types/ids';
-import { SceneBadge, MAX_FONT_SCALE } from './SceneBadge';
 
 interface Props extends Partial<Omit<TouchableProps, 'children'>> {
   project: Project;

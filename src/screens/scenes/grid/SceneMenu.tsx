@@ -24,7 +24,7 @@ import { getSceneName } from '../../../music/scenes';
 import { count } from '../../../text/quantities';
 import type { SceneNumber } from '../../../types/ids';
 import { useExportActions } from '../../bounce/useExportActions';
-import { getAvailability } from './getAvailability';
+import { getAvailability } from '../getAvailability';
 import type { SceneActions } from './useSceneActions';
 
 interface Props {

@@ -2,7 +2,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { editorMoved, type EditorPlace } from '../../../state/editor';
-import type { ScenesRoutes } from '../routes';
+import type { ScenesRoutes } from '../../navigation/routes';
 
 export function useOpenScene(): (location: Partial<EditorPlace>) => void {
   const dispatch = useAppDispatch();

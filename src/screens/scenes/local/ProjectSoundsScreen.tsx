@@ -38,9 +38,9 @@ import { formatSoundLength } from '../../../music/sound';
 import { editorMoved } from '../../../state/editor';
 import { SPACE } from '../../../theme';
 import { GROUPS, type PadId } from '../../../types/ids';
+import type { ScenesRoutes } from '../../navigation/routes';
 import { Screen } from '../../navigation/Screen';
-import type { ScenesRoutes } from '../routes';
-import { STAGED_BAR_JOB_KINDS, StagedBar } from '../staging/StagedBar';
+import { STAGED_BAR_JOB_KINDS, StagedBar } from '../../staging/StagedBar';
 import { PadSoundPicker } from './PadSoundPicker';
 
 const WAVEFORM_HEIGHT = 32;

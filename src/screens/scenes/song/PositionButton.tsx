@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
+import { MAX_FONT_SCALE } from '../../../components/SceneBadge';
 import { spokenName } from '../../../components/spokenName';
 import { Text } from '../../../components/Text';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
@@ -12,7 +13,6 @@ import { formatSignature } from '../../../music/time';
 import type { Section } from '../../../music/timeline';
 import { count } from '../../../text/quantities';
 import { makeStyles, SPACE, useTheme } from '../../../theme';
-import { MAX_FONT_SCALE } from '../grid/SceneBadge';
 import { formatTickTime } from './describeSong';
 
 interface Props extends Omit<TouchableProps, 'label' | 'children'> {

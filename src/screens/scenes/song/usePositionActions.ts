@@ -26,7 +26,7 @@ import {
 } from '../../../music/arrange/songEdits';
 import type { Project } from '../../../music/project';
 import type { EditPlan } from '../../../state/projects/planning';
-import { getAvailability, type Availability } from '../grid/getAvailability';
+import { getAvailability, type Availability } from '../getAvailability';
 import { useOpenScene } from '../grid/useOpenScene';
 import type { PositionSheetKind } from './PositionSheet';
 import type { SongPlayback } from './useSongPlayback';

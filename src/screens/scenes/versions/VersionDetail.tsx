@@ -8,7 +8,7 @@ import type { VersionComparison } from '../../../hooks/useEarlierVersions';
 import { findChangedPatterns } from '../../../music/compare/findChangedPatterns';
 import type { Passage } from '../../../music/timeline';
 import { SPACE } from '../../../theme';
-import { DifferenceList } from '../staging/DifferenceList';
+import { DifferenceList } from '../../staging/DifferenceList';
 
 const MAX_PATTERN_COUNT = 4;
 const THUMBNAIL_HEIGHT = 72;

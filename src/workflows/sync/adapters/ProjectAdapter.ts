@@ -19,7 +19,7 @@ import { loadedFrom, type LoadedProject } from '../../drafts/Drafts';
 import { rebaseProject } from '../../drafts/rebaseProject';
 import { withNewId } from '../../stamps';
 import { isUnitConnected } from '../../unit/connectedUnit';
-import type { SyncContext } from '../SyncCycle';
+import type { SyncContext } from '../SyncContext';
 import { canDecode, hasMatchingAudio } from './contentChecks';
 import {
   buildProjectRecord,

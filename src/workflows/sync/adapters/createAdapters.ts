@@ -10,7 +10,7 @@ import {
 import { isChordButton } from '../../../music/chords/chords';
 import type { KitRecord } from '../../../storage/KitStore';
 import type { MidiPatternRecord } from '../../../storage/MidiPatternStore';
-import type { SyncContext } from '../SyncCycle';
+import type { SyncContext } from '../SyncContext';
 import { createCollectionAdapter } from './collectionAdapter';
 import { canDecode, hasMatchingAudio } from './contentChecks';
 import { ProjectAdapter } from './ProjectAdapter';

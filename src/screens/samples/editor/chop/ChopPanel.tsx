@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../../components/Button';
 import { ButtonRow } from '../../../../components/ButtonRow';
+import { FieldStepper } from '../../../../components/FieldStepper';
 import type { Option } from '../../../../components/Option';
 import { PanelColumns } from '../../../../components/PanelColumns';
 import { Section } from '../../../../components/Section';
@@ -11,7 +12,6 @@ import { useHost } from '../../../../hooks/useWorkflows';
 import { MAX_SLICES } from '../../../../music/chop/markers';
 import type { ChopMode } from '../../../../music/chop/slices';
 import { count } from '../../../../text/quantities';
-import { FieldStepper } from '../../../pads/fields/FieldStepper';
 import type { EditorPlayback } from '../useEditorPlayback';
 import type { SampleEditor } from '../useSampleEditor';
 import { LazyChopButton } from './LazyChopButton';

@@ -1,12 +1,9 @@
 import { useState } from 'react';
 import type { WaveformHandle } from '../../../../components/waveform/WaveformHandle';
+import { getCropRange, mapToOutput } from '../../../../music/frameMap';
 import type { FrameRange } from '../../../../music/frameRange';
-import {
-  getCropRange,
-  mapToOutput,
-} from '../../../../music/sampleEdit/frameMap';
-import type { Clip } from '../../../../music/sampleEdit/clip';
 import type { AudioFormat } from '../../../../music/processing/operations';
+import type { Clip } from '../../../../music/sampleEdit/clip';
 import { planRender } from '../../../../music/sampleEdit/renderPlan';
 import { createRangeHandles } from '../rangeHandles';
 import type { SampleEditor } from '../useSampleEditor';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { FieldStepper } from '../../../../components/FieldStepper';
 import { GroupPicker } from '../../../../components/GroupPicker';
 import { Notice } from '../../../../components/Notice';
 import { useAppSelector } from '../../../../hooks/useStore';
@@ -8,7 +9,6 @@ import { padAt, padName } from '../../../../music/pads';
 import { selectLibraryProjects } from '../../../../state/samples/library';
 import { listed } from '../../../../text/quantities';
 import type { PadId } from '../../../../types/ids';
-import { FieldStepper } from '../../../pads/fields/FieldStepper';
 import type { SaveForm } from './saveForm';
 
 interface Props {

@@ -1,9 +1,9 @@
 import type { FrameRange } from '../../../../music/frameRange';
-import { splitMultiSample } from '../../../../music/multiSample/splitMultiSample';
 import { createClip, getClipAudio } from '../../../../music/sampleEdit/clip';
 import { omitPositions } from '../../../../music/sampleEdit/outputSettings';
 import type { EditableSound } from '../../../../music/sampleEdit/SampleEdit';
 import { appendNameSuffix } from '../../../../music/sampleEdit/soundNames';
+import { splitMultiSample } from '../../../../music/sampleEdit/splitMultiSample';
 import type { ReplaceTarget } from '../../../../workflows/sampleEditor/ReplaceTarget';
 import type { StemControls } from '../stems/useStems';
 import type { SampleEditor } from '../useSampleEditor';

@@ -8,7 +8,7 @@ import { RowGroup } from '../../../../components/RowGroup';
 import { Section } from '../../../../components/Section';
 import { Text } from '../../../../components/Text';
 import type { FrameRange } from '../../../../music/frameRange';
-import { MAX_ZONES } from '../../../../music/multiSample/zones';
+import { MAX_ZONES } from '../../../../music/sampleEdit/zones';
 import { count } from '../../../../text/quantities';
 import type { SampleEditor } from '../useSampleEditor';
 import type { ZoneControls } from './useZones';

@@ -6,10 +6,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { Row } from '../../../../components/Row';
 import { RowGroup } from '../../../../components/RowGroup';
 import { Section } from '../../../../components/Section';
-import {
-  distributeZones,
-  MAX_ZONES,
-} from '../../../../music/multiSample/zones';
+import { distributeZones, MAX_ZONES } from '../../../../music/sampleEdit/zones';
 import { pitchName } from '../../../../music/scales';
 import { SoundPicker } from '../../../sounds/SoundPicker';
 import type { SampleEditor } from '../useSampleEditor';

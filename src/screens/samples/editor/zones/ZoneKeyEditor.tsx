@@ -14,7 +14,7 @@ import {
   findZoneIndex,
   moveSplit,
   setZoneRoot,
-} from '../../../../music/multiSample/zones';
+} from '../../../../music/sampleEdit/zones';
 import { SPACE } from '../../../../theme';
 import type { MidiPitch, Seconds } from '../../../../types/units';
 import type { SampleEditor } from '../useSampleEditor';

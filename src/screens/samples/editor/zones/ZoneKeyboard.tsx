@@ -8,7 +8,7 @@ import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { useSize } from '../../../../hooks/useSize';
 import { clamp } from '../../../../music/limits';
-import { findZoneIndex, type Zone } from '../../../../music/multiSample/zones';
+import { findZoneIndex, type Zone } from '../../../../music/sampleEdit/zones';
 import {
   CHROMATIC,
   isWhiteKey,

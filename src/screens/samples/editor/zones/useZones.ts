@@ -2,14 +2,14 @@ import { useState } from 'react';
 import type { WaveformHandle } from '../../../../components/waveform/WaveformHandle';
 import { useSubmission } from '../../../../hooks/useSubmission';
 import { useWorkflows } from '../../../../hooks/useWorkflows';
+import { getCropRange } from '../../../../music/frameMap';
 import { shiftRange, type FrameRange } from '../../../../music/frameRange';
-import { readLoop } from '../../../../music/multiSample/regions';
+import { readLoop } from '../../../../music/sampleEdit/regions';
 import {
   distributeZones,
   requireZoneCount,
   type Zone,
-} from '../../../../music/multiSample/zones';
-import { getCropRange } from '../../../../music/sampleEdit/frameMap';
+} from '../../../../music/sampleEdit/zones';
 import type { StoredSound } from '../../../../storage/SoundStore';
 import type { Failure } from '../../../../types/errors';
 import type { Job } from '../../../../workflows/jobs/Job';

@@ -1,4 +1,4 @@
-import type { Zone } from '../../../../music/multiSample/zones';
+import type { Zone } from '../../../../music/sampleEdit/zones';
 import { pitchName } from '../../../../music/scales';
 
 /** Such as "G3 to F4". */

@@ -24,10 +24,10 @@ import { useAppDispatch } from '../../../../hooks/useStore';
 import { editorMoved } from '../../../../state/editor';
 import { refresh } from '../../../../state/projects/reading';
 import { useExportActions } from '../../../bounce/useExportActions';
-import { useOpenRecorder } from '../../../recording/useOpenRecorder';
 import { useSceneActions } from '../../grid/useSceneActions';
 import { describeSharing } from './describeSharing';
-import type { EditorSheet } from './EditorSheets';
+import type { EditorSheet } from './EditorSheet';
+import { useOpenRecorder } from './useOpenRecorder';
 import { useSceneCommands } from './useSceneCommands';
 
 interface Props {

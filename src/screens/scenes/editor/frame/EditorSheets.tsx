@@ -5,10 +5,8 @@ import { BarsSheet } from '../../bars/BarsSheet';
 import { ChoosePatternSheet } from './ChoosePatternSheet';
 import { CopyPatternSheet } from './CopyPatternSheet';
 import { EditorMenu } from './EditorMenu';
+import type { EditorSheet } from './EditorSheet';
 import { TimingSheet } from './TimingSheet';
-
-export type EditorSheet =
-  'menu' | 'choosePattern' | 'copyPattern' | 'bars' | 'timing' | 'importMidi';
 
 interface Props {
   target: EditorTarget;

@@ -12,9 +12,9 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import { formatSignature } from '../../../../music/time';
 import { count, formatTempo } from '../../../../text/quantities';
 import { SPACE } from '../../../../theme';
-import { useOpenRecorder } from '../../../recording/useOpenRecorder';
 import { describeSharing } from './describeSharing';
-import type { EditorSheet } from './EditorSheets';
+import type { EditorSheet } from './EditorSheet';
+import { useOpenRecorder } from './useOpenRecorder';
 import { useSceneCommands } from './useSceneCommands';
 
 interface Props {

@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../../../hooks/useStore';
 import { editorMoved } from '../../../../state/editor';
 import { GROUPS } from '../../../../types/ids';
 import { EDITOR_TABS } from '../editorTabs';
-import type { EditorSheet } from './EditorSheets';
+import type { EditorSheet } from './EditorSheet';
 import { useSceneCommands } from './useSceneCommands';
 
 const TAB_KEYS = EDITOR_TABS.map((_, index) => String(index + 1));

@@ -1,0 +1,135 @@
+import { hasCode } from '../../types/errors';
+import type { PatternId } from '../../types/ids';
+import { findBarsRequest, type BarsRequest } from '../bars/findBarsRequest';
+import { planBars } from '../bars/planBars';
+import { changePattern } from '../edits/changes';
+import { projectBefore, type Draft } from '../edits/draft';
+import type { Change, Edit, StagedEdit } from '../edits/edit';
+import { subtractEvents } from '../edits/eventLists';
+import { refitEdit } from '../edits/refitEdit';
+import {
+  eventsBetween,
+  findFreePatternNumber,
+  groupOfPattern,
+  patternAt,
+  patternId,
+  patternsOfScene,
+} from '../patterns';
+import type { PatternEvent, Project } from '../project';
+import { getScene } from '../scenes';
+import { ticksPerBar } from '../time';
+
+/** Events that the unit added to a pattern after an edit that replaces the pattern was staged. */
+export interface OverwrittenTake {
+  pattern: PatternId;
+  events: PatternEvent[];
+}
+
+export interface TakeMerge {
+  /** Replaces the conflicting edit. */
+  edit: Edit;
+  /** Where the unit's patterns are copied. Empty if the takes stay in their own patterns. */
+  copies: { from: PatternId; to: PatternId }[];
+}
+
+/** The takes that `refitEdit(project, edit)` would remove. */
+export function listOverwrittenTakes(
+  project: Project,
+  edit: Edit,
+): OverwrittenTake[] {
+  return edit.changes.flatMap(change => {
+    if (change.target !== 'pattern') {
+      return [];
+    }
+    const { pattern, before, after } = change;
+    const recorded = subtractEvents(
+      patternAt(project, pattern).events,
+      before?.events ?? [],
+    ).rest;
+    const events = subtractEvents(recorded, after?.events ?? []).rest;
+    return events.length > 0 ? [{ pattern, events }] : [];
+  });
+}
+
+function removesTakeEvents(
+  project: Project,
+  { target, operation }: BarsRequest,
+  takes: readonly OverwrittenTake[],
+): boolean {
+  if (operation.kind !== 'remove') {
+    return false;
+  }
+  const barTicks = ticksPerBar(getScene(project, target.scene).signature);
+  const from = operation.barIndex * barTicks;
+  return takes.some(
+    ({ events }) => eventsBetween(events, from, from + barTicks).length > 0,
+  );
+}
+
+function listReferencedPatterns(change: Change): PatternId[] {
+  if (change.target === 'arrangement') {
+    return change.after.scenes.flatMap(patternsOfScene);
+  }
+  return 'pattern' in change ? [change.pattern] : [];
+}
+
+/** Forces `edit`, and copies each overwritten pattern to a number that no edit of `draft` uses. */
+function copyTakes(
+  draft: Draft,
+  project: Project,
+  edit: Edit,
+  takes: readonly OverwrittenTake[],
+): TakeMerge {
+  const reservedIds = new Set(
+    draft.edits.flatMap(({ changes }) =>
+      changes.flatMap(listReferencedPatterns),
+    ),
+  );
+  const copies = takes.map(({ pattern: from }) => {
+    const group = groupOfPattern(from);
+    const to = patternId(
+      group,
+      findFreePatternNumber(project, group, reservedIds),
+    );
+    reservedIds.add(to);
+    return { from, to };
+  });
+  const copyChanges = copies.map(({ from, to }) =>
+    changePattern(project, to, patternAt(project, from)),
+  );
+  return {
+    copies,
+    edit: {
+      title: edit.title,
+      detail: `${edit.detail} · take kept in ${copies.map(({ to }) => to).join(', ')}`,
+      changes: [...refitEdit(project, edit).changes, ...copyChanges],
+    },
+  };
+}
+
+/**
+ * Resolves a conflict so that both `edit` and the unit's takes stay in the project.
+ * Null if it overwrites no take, or if a limit leaves no room for both.
+ */
+export function mergeTakes(draft: Draft, edit: StagedEdit): TakeMerge | null {
+  const project = projectBefore(draft, edit.id);
+  const takes = listOverwrittenTakes(project, edit);
+  if (takes.length === 0) {
+    return null;
+  }
+  const request = findBarsRequest(project, edit);
+  try {
+    const replanned =
+      request &&
+      !removesTakeEvents(project, request, takes) &&
+      planBars(project, request.target, request.operation);
+    return replanned
+      ? { edit: refitEdit(project, replanned), copies: [] }
+      : copyTakes(draft, project, edit, takes);
+  } catch (error) {
+    if (hasCode(error, 'limit')) {
+      return null;
+    }
+    throw error;
+  }
+}

@@ -1,4 +1,0 @@
-export type PlayRoutes = {
-  /** `opensPadSheet` is cleared once the sheet is open. */
-  Play: { opensPadSheet: boolean } | undefined;
-};

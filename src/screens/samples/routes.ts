@@ -1,5 +1,0 @@
-import type { SampleEditorRoutes } from './editor/routes';
-
-export type SamplesRoutes = SampleEditorRoutes & {
-  Samples: undefined;
-};

@@ -1,0 +1,2 @@
+export type EditorSheet =
+  'menu' | 'choosePattern' | 'copyPattern' | 'bars' | 'timing' | 'importMidi';

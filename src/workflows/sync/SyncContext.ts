@@ -1,0 +1,3 @@
+import type { Context } from '../Context';
+
+export type SyncContext = Omit<Context, 'sync'>;
