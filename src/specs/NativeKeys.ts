@@ -13,7 +13,7 @@ export type NativeKey = {
   alt: boolean;
 };
 
-/** Reports a hardware keyboard. It takes no key away from the system. */
+/** Reports a hardware keyboard. The system sees each key too, except those that `KeyRouter.kt` consumes. */
 export interface Spec extends TurboModule {
   /** No event comes before this call. */
   startListening(): void;
