@@ -10,7 +10,10 @@ import {
 import { checkKotlinModules, checkObjCModules, runCodegen } from './codegen';
 import {
   checkAndroidProject,
+  checkConfigurationChanges,
+  checkDebugManifests,
   checkModalControllerName,
+  checkPredictiveBackDisabled,
   checkXcodeProject,
 } from './projects';
 import { checkSameBytes } from './sameBytes';
@@ -29,6 +32,9 @@ const CHECKS: Check[] = [
   { name: 'Kotlin methods match codegen', run: checkKotlinModules },
   { name: 'iOS methods match codegen and Swift', run: checkObjCModules },
   { name: 'Android project', run: checkAndroidProject },
+  { name: 'Android configuration changes', run: checkConfigurationChanges },
+  { name: 'Android predictive back is off', run: checkPredictiveBackDisabled },
+  { name: 'Android debug builds can reach Metro', run: checkDebugManifests },
   { name: 'Xcode project', run: checkXcodeProject },
   { name: 'modal controller’s class name', run: checkModalControllerName },
   ...['ios', 'android'].flatMap(platform => [

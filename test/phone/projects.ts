@@ -7,13 +7,64 @@ import { ROOT } from '../../bench/harness/paths';
 import { captured, filesIn, IOS_FOLDER, KOTLIN_FOLDER, textOf } from './tools';
 
 const FONTS = path.join(ROOT, 'assets/fonts');
+const MAIN_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+
+/** Android recreates the activity for each of these that `android:configChanges` lacks. */
+const CONFIGURATION_CHANGES = [
+  'assetsPaths',
+  'colorMode',
+  'density',
+  'fontScale',
+  'fontWeightAdjustment',
+  'grammaticalGender',
+  'keyboard',
+  'keyboardHidden',
+  'layoutDirection',
+  'locale',
+  'mcc',
+  'mnc',
+  'navigation',
+  'orientation',
+  'screenLayout',
+  'screenSize',
+  'smallestScreenSize',
+  'touchscreen',
+  'uiMode',
+];
 
 export function checkAndroidProject() {
-  const manifest = textOf('android/app/src/main/AndroidManifest.xml');
+  const manifest = textOf(MAIN_MANIFEST);
   assert.ok(!manifest.includes('INTERNET'), 'The release asks for the network');
   for (const name of captured(manifest, /android:name="\.([\w.]+)"/g)) {
     const file = `${path.join(ROOT, KOTLIN_FOLDER, ...name.split('.'))}.kt`;
     assert.ok(existsSync(file), `The manifest names ${name}, which is missing`);
+  }
+}
+
+export function checkConfigurationChanges() {
+  const [attribute] = captured(
+    textOf(MAIN_MANIFEST),
+    /android:configChanges="(.*?)"/g,
+  );
+  assert.deepEqual(attribute.split('|').sort(), CONFIGURATION_CHANGES);
+}
+
+export function checkPredictiveBackDisabled() {
+  assert.ok(
+    textOf(MAIN_MANIFEST).includes(
+      'android:enableOnBackInvokedCallback="false"',
+    ),
+    'React Navigation requires android:enableOnBackInvokedCallback="false"',
+  );
+}
+
+export function checkDebugManifests() {
+  for (const buildType of ['debug', 'debugOptimized']) {
+    const manifestPath = `android/app/src/${buildType}/AndroidManifest.xml`;
+    assert.ok(
+      textOf(manifestPath).includes('android.permission.INTERNET'),
+      `${manifestPath} lacks the INTERNET permission, which Metro needs`,
+    );
   }
 }
 
