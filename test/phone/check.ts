@@ -8,6 +8,7 @@ import {
   checkReleaseBundle,
 } from './bundles';
 import { checkKotlinModules, checkObjCModules, runCodegen } from './codegen';
+import { checkStatusBarAppearance } from './infoPlist';
 import {
   checkAndroidProject,
   checkConfigurationChanges,
@@ -37,6 +38,7 @@ const CHECKS: Check[] = [
   { name: 'Android debug builds can reach Metro', run: checkDebugManifests },
   { name: 'Xcode project', run: checkXcodeProject },
   { name: 'modal controller’s class name', run: checkModalControllerName },
+  { name: 'iOS status bar appearance', run: checkStatusBarAppearance },
   ...['ios', 'android'].flatMap(platform => [
     {
       name: `${platform} release bundle holds only phone code`,

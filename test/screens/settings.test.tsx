@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
+import { StatusBar } from 'react-native';
 import { TestApp } from '../support/app/TestApp';
 import { startOfflineApp } from '../support/backups/library';
 import { flushApp, renderApp } from '../support/screens/renderApp';
@@ -60,4 +61,22 @@ test('restoring the backup copy of a setting applies it', async () => {
   await openSettings(app);
   await pressControl(app, 'button', 'Restore Theme');
   expect(screen.getByRole('radio', { name: 'EP-40 theme' })).toBeChecked();
+});
+
+test.each([
+  ['EP-40 theme', 'dark'],
+  ['EP-1320 theme', 'light'],
+])('the %s sets statusBarStyle to %s', async (themeName, expectedStyle) => {
+  const app = await openSettings(await startOfflineApp());
+  await pressControl(app, 'radio', themeName);
+  const styles = screen.UNSAFE_root.findAll(
+    node => node.props.statusBarStyle !== undefined,
+  ).map(node => node.props.statusBarStyle);
+  expect(new Set(styles)).toEqual(new Set([expectedStyle]));
+});
+
+// Its native module logs an error if UIViewControllerBasedStatusBarAppearance is true.
+test('StatusBar is not mounted on iOS', async () => {
+  await renderApp(await startOfflineApp());
+  expect(screen.UNSAFE_queryByType(StatusBar)).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
+import { Platform, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
@@ -25,7 +25,10 @@ export function AppFrame({ model, onTheme, children }: Props): ReactElement {
     <GestureHandlerRootView
       style={[styles.root, { backgroundColor: theme.colours.page }]}
     >
-      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      {/* `StatusBar` is a no-op with the iOS 27 SDK, so iOS uses `RootNavigator`'s `statusBarStyle`. */}
+      {Platform.OS === 'android' && (
+        <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      )}
       <SafeAreaProvider>
         <ThemeProvider model={model}>
           <ErrorBoundary>{children}</ErrorBoundary>

@@ -42,7 +42,13 @@ export function RootNavigator(): ReactElement {
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator {...STACK_PROPS}>
+      <Stack.Navigator
+        {...STACK_PROPS}
+        screenOptions={{
+          ...STACK_PROPS.screenOptions,
+          statusBarStyle: theme.dark ? 'light' : 'dark',
+        }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen
