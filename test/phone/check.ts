@@ -8,7 +8,7 @@ import {
   checkReleaseBundle,
 } from './bundles';
 import { checkKotlinModules, checkObjCModules, runCodegen } from './codegen';
-import { checkStatusBarAppearance } from './infoPlist';
+import { checkDocumentTypes, checkStatusBarAppearance } from './infoPlist';
 import {
   checkAndroidProject,
   checkConfigurationChanges,
@@ -39,6 +39,7 @@ const CHECKS: Check[] = [
   { name: 'Xcode project', run: checkXcodeProject },
   { name: 'modal controller’s class name', run: checkModalControllerName },
   { name: 'iOS status bar appearance', run: checkStatusBarAppearance },
+  { name: 'iOS document types', run: checkDocumentTypes },
   ...['ios', 'android'].flatMap(platform => [
     {
       name: `${platform} release bundle holds only phone code`,
