@@ -45,8 +45,8 @@ export function chooseProject(choice: ProjectChoice): Thunk {
       if (home && home.serial === selectUnit(getState())?.serial) {
         // The read replaces a lost file, or fails with the same error.
         await context.drafts.load(id).catch(() => {});
-        await readSavedProject(context, home);
-        await dispatch(readSoundNames(home));
+        const { saved } = await readSavedProject(context, home);
+        await Promise.all([saved, dispatch(readSoundNames(home))]);
       } else {
         await context.drafts.load(id);
       }

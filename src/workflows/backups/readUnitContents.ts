@@ -128,7 +128,8 @@ export async function readUnitContents(
   const { serial } = requireUnit(context.link);
   const updateProject = async (number: ProjectNumber): Promise<boolean> => {
     try {
-      await readSavedProject(context, { serial, number });
+      const { saved } = await readSavedProject(context, { serial, number });
+      await saved;
       return true;
     } catch (error) {
       if (hasCode(error, 'damagedProject')) {

@@ -5,23 +5,27 @@ import type { ProjectNumber, Serial } from '../../types/ids';
 import type { WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
-import { adoptReading } from '../unit/adoptReading';
+import {
+  adoptReading,
+  beginAdoption,
+  type Adoption,
+} from '../unit/adoptReading';
 import { requireUnit } from '../unit/connectedUnit';
 import { visitUnit } from '../unit/visitUnit';
 
-/** Reads a project as the unit last saved it. Playback goes on. */
+/** Reads a project as the unit last saved it. Playback goes on. The link is free while the project is being stored. */
 export function readSavedProject(
   context: Context,
   home: ProjectHome,
   options?: WorkOptions,
-): Promise<void> {
+): Promise<Adoption> {
   return context.link.exclusive(async files => {
     const unit = requireUnit(context.link, home.serial);
     // Temporary pad values must not become the stored version of the project.
     if (context.padOverrides.hasOverrides(home)) {
-      return;
+      return { saved: Promise.resolve() };
     }
-    await adoptReading(
+    return beginAdoption(
       context,
       unit,
       home.number,

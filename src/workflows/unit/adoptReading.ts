@@ -55,17 +55,35 @@ async function recoverMissingFile(
   );
 }
 
-/**
- * Makes bytes just read from a unit the stored version of their project, with its staged edits
- * on top. Every read goes through here, so an unproved write is settled by whichever comes first.
- * Call it while holding the link, so that no write comes between the read and this.
- */
-export async function adoptReading(
+export interface Adoption {
+  /** Resolves when the adopted project is stored. */
+  saved: Promise<void>;
+}
+
+async function saveReading(
+  { drafts, units }: Context,
+  unit: UnitIdentity,
+  project: LoadedProject,
+): Promise<void> {
+  const known = drafts.record(project.record.id);
+  if (project.record !== known || known.firmware !== unit.firmware) {
+    await drafts.save({
+      ...project,
+      record: { ...project.record, firmware: unit.firmware },
+    });
+  }
+  if (holdsSong(project.file) && !units.get(unit.serial).holdsSongs) {
+    await units.update(unit.serial, { holdsSongs: true });
+  }
+}
+
+/** Like `adoptReading`, but resolves as soon as `drafts` holds the project in memory. */
+export async function beginAdoption(
   context: Context,
   unit: UnitIdentity,
   number: ProjectNumber,
   bytes: Uint8Array,
-): Promise<void> {
+): Promise<Adoption> {
   const { content, drafts, freshReadings, units } = context;
   const id = idOfHome({ serial: unit.serial, number });
   const found = { bytes, content: await content.put(bytes) };
@@ -83,7 +101,7 @@ export async function adoptReading(
     const settledContent = await content.put(project.file.bytes);
     if (drafts.current(id) !== unsettled) {
       // Saving `project` would drop the change that was made during the await.
-      return adoptReading(context, unit, number, bytes);
+      return beginAdoption(context, unit, number, bytes);
     }
     project = {
       ...project,
@@ -96,13 +114,20 @@ export async function adoptReading(
     project = rebaseProject(units, drafts.current(id), file, found.content);
   }
   freshReadings.addProject(id);
-  if (project.record !== known || known.firmware !== unit.firmware) {
-    await drafts.save({
-      ...project,
-      record: { ...project.record, firmware: unit.firmware },
-    });
-  }
-  if (holdsSong(project.file) && !units.get(unit.serial).holdsSongs) {
-    await units.update(unit.serial, { holdsSongs: true });
-  }
+  return { saved: saveReading(context, unit, project) };
+}
+
+/**
+ * Makes bytes just read from a unit the stored version of their project, with its staged edits
+ * on top. Every read goes through here, so an unproved write is settled by whichever comes first.
+ * Call it while holding the link, so that no write comes between the read and this.
+ */
+export async function adoptReading(
+  context: Context,
+  unit: UnitIdentity,
+  number: ProjectNumber,
+  bytes: Uint8Array,
+): Promise<void> {
+  const { saved } = await beginAdoption(context, unit, number, bytes);
+  await saved;
 }
