@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import { makeStyles, SPACE, withAlpha } from '../theme';
 import { Button, type Action } from './Button';
 import { Icon, type IconShape } from './Icon';
@@ -24,10 +25,12 @@ export function EmptyState({
   actions = [],
 }: Props): ReactElement {
   const styles = useStyles();
+  // A short window needs the room for the first action.
+  const { short } = useLayout();
   return (
     <View style={styles.empty}>
       {picture}
-      {icon && (
+      {icon && !short && (
         <View style={styles.badge}>
           <Icon icon={icon} tone="accent" size={30} />
         </View>

@@ -47,7 +47,7 @@ export function waveformPath(
   return path;
 }
 
-/** Fills the width that it is given. */
+/** Fills the width that it is given, and any height that `style` lets it grow to. */
 export const Waveform = memo(function WaveformBars({
   peaks,
   height,
@@ -55,14 +55,18 @@ export const Waveform = memo(function WaveformBars({
   style,
 }: Props): ReactElement {
   const { colours } = useTheme();
-  const { width, onLayout } = useSize();
+  const size = useSize();
   const path = useMemo(
-    () => waveformPath(peaks, width, height),
-    [peaks, width, height],
+    () => waveformPath(peaks, size.width, size.height),
+    [peaks, size.width, size.height],
   );
   return (
-    <View aria-hidden onLayout={onLayout} style={[{ height }, style]}>
-      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+    <View aria-hidden onLayout={size.onLayout} style={[{ height }, style]}>
+      <Svg
+        width={size.width}
+        height={size.height}
+        style={StyleSheet.absoluteFill}
+      >
         <Path
           d={path}
           stroke={colours[tone]}

@@ -4,6 +4,8 @@ import {
   assignLocalPadSound,
   startNewProject,
 } from '../../src/state/localProjects/thunks';
+import { chooseProject } from '../../src/state/projects/reading';
+import { choiceOfHome } from '../../src/state/projects/slice';
 import { timeNow } from '../../src/workflows/stamps';
 import { connectPadsApp, KICK_ID } from '../logic/pads/scenario';
 import { TestApp } from '../support/app/TestApp';
@@ -27,6 +29,18 @@ async function openPads(app: TestApp) {
   await pressControl(app, /^Pads/);
   return app;
 }
+
+async function chooseUnitProject(app: TestApp, number: number) {
+  const choice = choiceOfHome({ ...app.record.home!, number });
+  await act(() => app.run(chooseProject(choice)));
+  await flushApp(app);
+}
+
+test('without a project, the pads are hidden from screen readers', async () => {
+  await openPads(await startOfflineApp());
+  expect(screen.getByText('Connect a device')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Pad A7/)).toBeNull();
+});
 
 test('Pad Detail shows the knobs of a Supertone pad', async () => {
   const app = await openPads(await connectPadsApp());
@@ -117,6 +131,19 @@ describe('after Connect on Pads', () => {
 
   test('only the shown project is read', () => {
     expect(app.context.drafts.views()).toHaveLength(1);
+  });
+
+  test('choosing another project closes the open sheet', async () => {
+    await pressControl(app, /^Pad A7/);
+    await pressControl(app, 'Copy');
+    await chooseUnitProject(app, 2);
+    expect(screen.queryByLabelText('Copy here')).toBeNull();
+  });
+
+  test('choosing another project clears the selection', async () => {
+    await pressControl(app, /^Pad A7/);
+    await chooseUnitProject(app, 2);
+    expect(screen.getByLabelText(/^Pad A7/)).not.toBeSelected();
   });
 
   test('opening the chooser reads the other projects', async () => {

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { NoteThumbnail } from '../../components/NoteThumbnail';
 import { spokenName } from '../../components/spokenName';
 import { Text } from '../../components/Text';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { BLANK_PROJECT } from '../../music/blankProject';
@@ -27,7 +28,7 @@ export function ProjectCard({ home, isOpenOnUnit }: Props): ReactElement {
   const openScreen = useOpenScreen();
   const { size } = useLayout();
   const id = idOfHome(home);
-  const view = useAppSelector(state => state.projects.views[id]);
+  const view = useFocusedSelector(state => state.projects.views[id]);
   const failure = useAppSelector(state => state.projects.failures[id]);
   const project = view?.draft?.staged ?? BLANK_PROJECT;
   const { details, tone } = describeProjectState(view, Boolean(failure));

@@ -1,11 +1,12 @@
 import type { BySlot } from '../../music/backup';
+import { BLANK_PROJECT } from '../../music/blankProject';
 import type { Target } from '../../music/models';
 import type { PadOperation } from '../../music/padEdits/padOperation';
 import type { Project } from '../../music/project';
 import type { SoundInfo } from '../../music/sound';
 import type { ProjectRecord } from '../../storage/ProjectStore';
 import type { StoredSound } from '../../storage/SoundStore';
-import type { Group, PadId } from '../../types/ids';
+import { GROUPS, type Group, type PadId } from '../../types/ids';
 import type { ByteCount } from '../../types/units';
 
 /** About two seconds of cable time. A download cannot be interrupted, so Save and Mute would wait for it. */
@@ -29,3 +30,18 @@ export interface PadBank {
   assignSound(pad: PadId, sound: StoredSound): void;
   playPad(pad: PadId): void;
 }
+
+/** Shown while no project is loaded. Its pads are disabled, so its methods are never called. */
+export const EMPTY_BANK: PadBank = {
+  id: '',
+  project: BLANK_PROJECT,
+  storedProject: BLANK_PROJECT,
+  groups: GROUPS,
+  target: null,
+  owner: { home: null, sounds: [] },
+  soundInfos: {},
+  blockedReason: 'Choose a project',
+  applyOperation: async () => {},
+  assignSound: () => {},
+  playPad: () => {},
+};

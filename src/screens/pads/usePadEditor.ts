@@ -38,6 +38,14 @@ export function usePadEditor(bank: PadBank, hasInspector: boolean): PadEditor {
   const [draftsByName, setDraftsByName] = useState<
     Partial<Record<string, PadDraft>>
   >({});
+  const [bankId, setBankId] = useState(bank.id);
+  // The board stays mounted from one bank to the next, and none of this state applies to both.
+  if (bankId !== bank.id) {
+    setBankId(bank.id);
+    selection.selectPads([]);
+    setSheet(null);
+    setDraftsByName({});
+  }
 
   return {
     bank,

@@ -21,12 +21,18 @@ import { GROUPS, type PadId } from '../../types/ids';
 import { writeTargetOf } from '../../workflows/drafts/writeTarget';
 import { createPadSource } from '../../workflows/kits/kitSources';
 import type { RestoreSource } from '../../workflows/restore/RestoreSource';
-import { MAX_AUTOMATIC_DOWNLOAD, type PadBank } from './PadBank';
+import { EMPTY_BANK, MAX_AUTOMATIC_DOWNLOAD, type PadBank } from './PadBank';
 
 /** A sound that must be uploaded before `pad` can play it. */
 export interface PadUpload {
+  home: ProjectHome;
   pad: PadId;
   source: RestoreSource;
+}
+
+export interface BankProject {
+  record: ProjectRecord;
+  draft: Draft;
 }
 
 const NO_DEVICE = 'Connect a device';
@@ -49,21 +55,26 @@ function getBlockedReason(
 
 /** The chosen project as a bank. Changes are written to its unit, or staged if it is app-only. */
 export function useProjectBank(
-  record: ProjectRecord,
-  draft: Draft,
+  project: BankProject | null,
   soundInfos: PadBank['soundInfos'],
   onUploadNeeded: (upload: PadUpload) => void,
 ): PadBank {
   const dispatch = useAppDispatch();
   const context = useWorkflows();
   const auditionNote = useAuditionNote();
-  const { id, home, sounds, model, firmware } = record;
+  const { home, sounds } = project?.record ?? EMPTY_BANK.owner;
   const blockedReason = useAppSelector(state =>
     getBlockedReason(state.connection, home),
   );
   const owner = useMemo(() => ({ home, sounds }), [home, sounds]);
 
   return useMemo((): PadBank => {
+    if (!project) {
+      return EMPTY_BANK;
+    }
+    const { record, draft } = project;
+    const { id, model, firmware } = record;
+
     async function applyOperation(operation: PadOperation): Promise<void> {
       if (home) {
         return dispatch(changeUnitPads(home, operation));
@@ -96,6 +107,7 @@ export function useProjectBank(
         firmware,
       });
       onUploadNeeded({
+        home,
         pad,
         source: await createPadSource(
           context,
@@ -149,11 +161,8 @@ export function useProjectBank(
     blockedReason,
     context,
     dispatch,
-    draft,
-    firmware,
+    project,
     home,
-    id,
-    model,
     onUploadNeeded,
     owner,
     auditionNote,

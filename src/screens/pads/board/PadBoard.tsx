@@ -5,16 +5,17 @@ import { DragPreview } from '../../../components/drag/DragPreview';
 import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSize } from '../../../hooks/useSize';
-import { clamp } from '../../../music/limits';
+import { numbersUpTo } from '../../../music/limits';
 import { listFields } from '../../../music/padEdits/padUpdates';
 import { padAt, padName } from '../../../music/pads';
 import { SPACE } from '../../../theme';
-import type { PadId } from '../../../types/ids';
+import type { Group, PadId } from '../../../types/ids';
 import { supportsEffects } from '../../../workflows/pads/padEffects';
 import { getBankSoundName } from '../describePad';
+import { EMPTY_BANK } from '../PadBank';
 import type { PadEditor } from '../usePadEditor';
 import { GroupOverview } from './GroupOverview';
-import { PAD_ROW_COUNT, PadGrid } from './PadGrid';
+import { PadGrid } from './PadGrid';
 import { PadTile } from './PadTile';
 import { SelectionBar } from './SelectionBar';
 import { usePadDrag } from './usePadDrag';
@@ -27,8 +28,7 @@ interface Props {
 }
 
 const MIN_GROUP_WIDTH = 290;
-const MIN_TILE_HEIGHT = 66;
-const MAX_TILE_HEIGHT = 128;
+const MAX_GROUP_HEIGHT = 560;
 const CAPTION_HEIGHT = 24;
 
 /** How many groups fit side by side: 1, 2 or 4. With 1, only one group is shown. */
@@ -44,11 +44,10 @@ function getColumnCount(width: number, groupCount: number): number {
 export function PadBoard({ editor, header }: Props): ReactElement {
   const { bank, selection } = editor;
   const handlePress = usePadPress(editor);
-  // The width arranges the header, which sets the scroller's height. They are measured in that order, so the tiles render once.
-  const { width, onLayout: onBoardLayout } = useSize();
-  const scroller = useSize();
+  const size = useSize();
   // The tiles mount in time slices, between which the link can request the names of their sounds.
-  const height = useDeferredValue(scroller.height);
+  const width = useDeferredValue(size.width);
+  const isDisabled = bank === EMPTY_BANK;
   const drag = usePadDrag(editor);
 
   const columnCount = getColumnCount(width + 2 * SPACE.xs, bank.groups.length);
@@ -56,14 +55,6 @@ export function PadBoard({ editor, header }: Props): ReactElement {
   // A short window has room for one more row of pads without it.
   const scrollsHeader = useLayout().short && isWide;
   const groups = isWide ? bank.groups : [selection.group];
-  const groupHeight =
-    (height - SPACE.xs) / (groups.length / columnCount) -
-    (isWide ? CAPTION_HEIGHT : 0);
-  const tileHeight = clamp(
-    Math.floor(groupHeight / PAD_ROW_COUNT) - SPACE.s,
-    MIN_TILE_HEIGHT,
-    MAX_TILE_HEIGHT,
-  );
 
   function renderTile(id: PadId): ReactElement {
     const pad = padAt(bank.project, id);
@@ -76,7 +67,7 @@ export function PadBoard({ editor, header }: Props): ReactElement {
         id={id}
         pad={pad}
         owner={bank.owner}
-        height={tileHeight}
+        isDisabled={isDisabled}
         isSelected={selection.pads.includes(id)}
         isEdited={hasUnsavedChanges || !equal(pad, storedPad)}
         canHaveEffects={supportsEffects(storedPad)}
@@ -86,7 +77,28 @@ export function PadBoard({ editor, header }: Props): ReactElement {
     );
   }
 
-  const controls = (
+  // Keyed by column, so that a tile being dragged stays mounted when another group is shown.
+  function renderGroup(group: Group, columnIndex: number): ReactElement {
+    return (
+      <View
+        key={columnIndex}
+        role="group"
+        aria-label={`Group ${group} pads`}
+        style={[styles.fill, isWide && styles.wideGroup]}
+      >
+        {isWide && (
+          <Text
+            variant="caption"
+            tone={group}
+            style={styles.caption}
+          >{`Group ${group}`}</Text>
+        )}
+        <PadGrid group={group} session={drag.session} renderTile={renderTile} />
+      </View>
+    );
+  }
+
+  const controls = !isDisabled && (
     <View style={isWide ? styles.headerRow : styles.headerColumn}>
       {header && <View style={isWide && styles.fill}>{header}</View>}
       {width > 0 && groups.length < bank.groups.length && (
@@ -97,44 +109,28 @@ export function PadBoard({ editor, header }: Props): ReactElement {
   );
 
   return (
-    <View onLayout={onBoardLayout} style={styles.board}>
+    <View onLayout={size.onLayout} style={styles.fill}>
       {!scrollsHeader && controls}
       {width > 0 && (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          onLayout={scroller.onLayout}
+          scrollEnabled={!isDisabled}
           style={isWide ? styles.wideScroller : styles.scroller}
-          contentContainerStyle={styles.wrap}
+          contentContainerStyle={styles.content}
         >
           {scrollsHeader && (
             <View style={styles.scrolledHeader}>{controls}</View>
           )}
-          {height > 0 &&
-            groups.map((group, index) => (
-              // Keyed by index, so that a tile being dragged stays mounted when another group is shown.
-              <View
-                key={index}
-                role="group"
-                aria-label={`Group ${group} pads`}
-                style={[
-                  { width: `${100 / columnCount}%` },
-                  isWide && styles.wideGroup,
-                ]}
-              >
-                {isWide && (
-                  <Text
-                    variant="caption"
-                    tone={group}
-                    style={styles.caption}
-                  >{`Group ${group}`}</Text>
-                )}
-                <PadGrid
-                  group={group}
-                  session={drag.session}
-                  renderTile={renderTile}
-                />
-              </View>
-            ))}
+          {numbersUpTo(groups.length / columnCount).map(row => (
+            <View
+              key={row}
+              style={[styles.groupRow, !isDisabled && styles.heightLimit]}
+            >
+              {groups
+                .slice((row - 1) * columnCount, row * columnCount)
+                .map(renderGroup)}
+            </View>
+          ))}
         </ScrollView>
       )}
       <DragPreview
@@ -152,15 +148,16 @@ export function PadBoard({ editor, header }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  board: { flex: 1 },
   fill: { flex: 1 },
   headerRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   headerColumn: { gap: SPACE.s },
-  scrolledHeader: { width: '100%', paddingHorizontal: SPACE.xs + SPACE.s },
+  scrolledHeader: { paddingHorizontal: SPACE.xs + SPACE.s },
   scroller: { flex: 1, marginHorizontal: -SPACE.xs },
   wideScroller: { flex: 1, marginHorizontal: -SPACE.xs - SPACE.s },
   wideGroup: { paddingHorizontal: SPACE.s },
-  wrap: { flexDirection: 'row', flexWrap: 'wrap' },
+  content: { flexGrow: 1 },
+  groupRow: { flexGrow: 1, flexDirection: 'row' },
+  heightLimit: { maxHeight: MAX_GROUP_HEIGHT },
   caption: {
     minHeight: CAPTION_HEIGHT,
     paddingTop: SPACE.s,

@@ -18,7 +18,7 @@ interface Props {
 }
 
 const COLUMN_COUNT = 3;
-export const PAD_ROW_COUNT = 4;
+const ROW_COUNT = 4;
 
 /** A group's twelve tiles. They share one drag gesture, because a gesture costs about as much to mount as a tile. */
 export function PadGrid({ group, session, renderTile }: Props): ReactElement {
@@ -31,19 +31,25 @@ export function PadGrid({ group, session, renderTile }: Props): ReactElement {
       itemCount: pads.length,
       columnCount: COLUMN_COUNT,
       cellWidth: width / COLUMN_COUNT,
-      cellHeight: height / PAD_ROW_COUNT,
+      cellHeight: height / ROW_COUNT,
     };
     return pads[getCellIndex(geometry, point)];
   }
 
   return (
-    <DragSource session={session} getItem={getPadAt} activation="longPress">
+    <DragSource
+      session={session}
+      getItem={getPadAt}
+      activation="longPress"
+      style={styles.grow}
+    >
       <View
+        style={styles.grow}
         onLayout={({ nativeEvent }) => {
           sizeRef.current = nativeEvent.layout;
         }}
       >
-        {numbersUpTo(PAD_ROW_COUNT).map(row => (
+        {numbersUpTo(ROW_COUNT).map(row => (
           <View key={row} style={styles.row}>
             {pads
               .slice((row - 1) * COLUMN_COUNT, row * COLUMN_COUNT)
@@ -56,5 +62,6 @@ export function PadGrid({ group, session, renderTile }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  grow: { flexGrow: 1 },
+  row: { flexGrow: 1, flexDirection: 'row' },
 });

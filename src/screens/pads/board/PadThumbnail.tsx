@@ -11,7 +11,8 @@ interface Props {
   owner: PadBank['owner'];
   pad: Pad;
   info: SoundInfo | undefined;
-  height: number;
+  /** The thumbnail grows beyond it to fill its parent. */
+  minHeight: number;
   tone: Tone;
   /** Shown while there are no peaks. */
   children?: ReactNode;
@@ -22,18 +23,26 @@ export function PadThumbnail({
   owner,
   pad,
   info,
-  height,
+  minHeight,
   tone,
   children,
 }: Props): ReactElement {
   const peaks = useTrimmedPadPeaks(owner, pad, info);
   return peaks.length > 0 ? (
-    <Waveform peaks={peaks} height={height} tone={tone} />
+    <Waveform
+      peaks={peaks}
+      height={minHeight}
+      tone={tone}
+      style={styles.thumbnail}
+    />
   ) : (
-    <View style={[styles.placeholder, { height }]}>{children}</View>
+    <View style={[styles.thumbnail, styles.placeholder, { height: minHeight }]}>
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  thumbnail: { flexGrow: 1 },
   placeholder: { alignItems: 'center', justifyContent: 'center' },
 });

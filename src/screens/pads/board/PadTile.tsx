@@ -23,7 +23,7 @@ interface Props {
   id: PadId;
   pad: Pad;
   owner: PadBank['owner'];
-  height: number;
+  isDisabled: boolean;
   isSelected: boolean;
   /** Has staged or unsaved changes. */
   isEdited: boolean;
@@ -32,16 +32,14 @@ interface Props {
   onPress: (id: PadId) => void;
 }
 
-/** From this height, a tile has room for its full padding. */
-const TALL_TILE_HEIGHT = 96;
-/** The two rows of text and the border. */
-const TEXT_HEIGHT = 40;
+/** Keeps the line's height, so that all tiles have the same size. */
+const NO_BREAK_SPACE = '\u00a0';
 
 function PadTileView({
   id,
   pad,
   owner,
-  height,
+  isDisabled,
   isSelected,
   isEdited,
   canHaveEffects,
@@ -60,7 +58,6 @@ function PadTileView({
   const isEmpty = pad.slot === 0;
   const name = formatSoundName(pad, info);
   const length = formatPadLength(pad, info);
-  const padding = height >= TALL_TILE_HEIGHT ? SPACE.s : SPACE.xs;
   const label = spokenName(
     `Pad ${padName(id)}`,
     name,
@@ -74,12 +71,12 @@ function PadTileView({
       ref={dropZone.createTargetRef(dropIndex)}
       label={label}
       padding="none"
-      variant={isEmpty ? 'dashed' : 'card'}
+      variant={isEmpty && !isDisabled ? 'dashed' : 'card'}
       selected={isSelected}
+      disabled={isDisabled}
       onPress={() => !session.shouldIgnorePress() && onPress(id)}
       style={[
         styles.tile,
-        { minHeight: height, paddingVertical: padding },
         isEmpty && !isSelected && styles.empty,
         isEdited && styles.edited,
         isDropTarget && styles.dropTarget,
@@ -103,11 +100,11 @@ function PadTileView({
         owner={owner}
         pad={pad}
         info={info}
-        height={height - TEXT_HEIGHT - 3 * padding}
+        minHeight={12}
         tone={effects.includes('mute') ? 'soft' : id.group}
       >
         {info && <View style={styles.baseline} />}
-        {isEmpty && <Icon icon={Plus} tone="soft" size={18} />}
+        {isEmpty && !isDisabled && <Icon icon={Plus} tone="soft" size={18} />}
         {isSupertone(pad) && (
           <Icon icon={AudioWaveform} tone={id.group} size={18} />
         )}
@@ -119,7 +116,7 @@ function PadTileView({
           numberOfLines={1}
           style={styles.name}
         >
-          {isEmpty ? ' ' : name}
+          {isEmpty ? NO_BREAK_SPACE : name}
         </Text>
         {effects.map(effect => (
           <Icon
@@ -143,6 +140,8 @@ const useStyles = makeStyles(({ colours }) => ({
     alignItems: 'stretch',
     justifyContent: 'space-between',
     paddingHorizontal: 10,
+    paddingVertical: 5,
+    gap: 2,
     // The children can unmount during a drag, so none may be the touch's target.
     pointerEvents: 'box-only',
   },

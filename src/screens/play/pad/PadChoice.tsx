@@ -49,7 +49,7 @@ export function PadChoice({ id, target, onPress }: Props): ReactElement {
             owner={record}
             pad={pad}
             info={info}
-            height={18}
+            minHeight={18}
             tone={id.group}
           />
         </View>

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { SPACE } from '../../theme';
+import { ProjectChooser } from '../projects/ProjectChooser';
+import { ProjectPlaceholder } from '../projects/ProjectPlaceholder';
+
+/** Covers the disabled pads while no project is loaded. */
+export function PadsPlaceholder(): ReactElement {
+  return (
+    <ScrollView
+      style={StyleSheet.absoluteFill}
+      contentContainerStyle={styles.content}
+    >
+      <Card padding="s" style={styles.card}>
+        <ProjectChooser />
+        <ProjectPlaceholder purpose="Hear, mute, trim and arrange all 48 pads here." />
+      </Card>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.m,
+  },
+  card: { width: '100%', maxWidth: 480 },
+});
