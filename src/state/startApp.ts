@@ -1,7 +1,8 @@
 import type { Services } from '../services/Services';
 import { failingAs } from '../text/storageErrors';
 import type { Unsubscribe } from '../types/work';
-import { closeContext, openContext, type Context } from '../workflows/Context';
+import type { Context } from '../workflows/Context';
+import { closeContext, openContext } from '../workflows/openContext';
 import { backupRemoved, backupsChanged } from './backups/slice';
 import { bounceRemoved, bounceSaved } from './bounce/slice';
 import { connect } from './connection/thunks';

@@ -1,61 +1,41 @@
 import type { DeviceLink } from '../services/DeviceLink';
 import type { Services } from '../services/Services';
-import { BounceStore } from '../storage/BounceStore';
-import {
-  openChordPresetStore,
-  type ChordPresetRecord,
-} from '../storage/ChordPresetStore';
+import type { BounceStore } from '../storage/BounceStore';
+import type { ChordPresetRecord } from '../storage/ChordPresetStore';
 import type { ContentStore } from '../storage/ContentStore';
-import { openKitStore, type KitRecord } from '../storage/KitStore';
-import {
-  openMidiPatternStore,
-  type MidiPatternRecord,
-} from '../storage/MidiPatternStore';
-import {
-  openNoteTemplateStore,
-  type NoteTemplateRecord,
-} from '../storage/NoteTemplateStore';
-import { PadOverrideStore } from '../storage/PadOverrideStore';
-import {
-  openPadSetupStore,
-  type PadSetupRecord,
-} from '../storage/PadSetupStore';
-import {
-  openPreferenceCopyStore,
-  type PreferenceCopyRecord,
-} from '../storage/PreferenceCopyStore';
+import type { KitRecord } from '../storage/KitStore';
+import type { MidiPatternRecord } from '../storage/MidiPatternStore';
+import type { NoteTemplateRecord } from '../storage/NoteTemplateStore';
+import type { PadSetupRecord } from '../storage/PadSetupStore';
+import type { PreferenceCopyRecord } from '../storage/PreferenceCopyStore';
 import type { RecordCollection } from '../storage/RecordCollection';
-import {
-  openRecordingStore,
-  type RecordingRecord,
-} from '../storage/RecordingStore';
-import { openRecords, type Records } from '../storage/Records';
-import { SaveRetrier } from '../storage/SaveRetrier';
-import { SettingsStore } from '../storage/SettingsStore';
-import { SoundStore } from '../storage/SoundStore';
-import { UnitStore } from '../storage/UnitStore';
-import { BackupLibrary } from './backups/BackupLibrary';
-import { TakeRecorder } from './bounce/takes/TakeRecorder';
-import { ClockFollower } from './clock/ClockFollower';
-import { Drafts } from './drafts/Drafts';
-import { FileReclaimer } from './FileReclaimer';
-import { JobRunner } from './jobs/JobRunner';
-import { PadOverrides } from './pads/PadOverrides';
-import { Instrument } from './play/Instrument';
-import { Player } from './playback/Player';
-import { NoteAudition } from './preview/NoteAudition';
-import { Preview } from './preview/Preview';
-import { PrefetchGate } from './projects/PrefetchGate';
-import { InputMonitor } from './recording/InputMonitor';
-import { SampleRecorder } from './samples/SampleRecorder';
-import { UploadQueue } from './samples/UploadQueue';
-import { ProjectSounds } from './sounds/ProjectSounds';
-import { SoundCache } from './sounds/SoundCache';
-import { UnitThumbnails } from './sounds/UnitThumbnails';
-import type { SyncContext } from './sync/SyncContext';
-import { SyncEngine } from './sync/SyncEngine';
-import { FreshReadings } from './unit/FreshReadings';
-import { TransferGuard } from './unit/TransferGuard';
+import type { RecordingRecord } from '../storage/RecordingStore';
+import type { Records } from '../storage/Records';
+import type { SaveRetrier } from '../storage/SaveRetrier';
+import type { SettingsStore } from '../storage/SettingsStore';
+import type { SoundStore } from '../storage/SoundStore';
+import type { UnitStore } from '../storage/UnitStore';
+import type { BackupLibrary } from './backups/BackupLibrary';
+import type { TakeRecorder } from './bounce/takes/TakeRecorder';
+import type { ClockFollower } from './clock/ClockFollower';
+import type { Drafts } from './drafts/Drafts';
+import type { FileReclaimer } from './FileReclaimer';
+import type { JobRunner } from './jobs/JobRunner';
+import type { PadOverrides } from './pads/PadOverrides';
+import type { Instrument } from './play/Instrument';
+import type { Player } from './playback/Player';
+import type { NoteAudition } from './preview/NoteAudition';
+import type { Preview } from './preview/Preview';
+import type { PrefetchGate } from './projects/PrefetchGate';
+import type { InputMonitor } from './recording/InputMonitor';
+import type { SampleRecorder } from './samples/SampleRecorder';
+import type { UploadQueue } from './samples/UploadQueue';
+import type { ProjectSounds } from './sounds/ProjectSounds';
+import type { SoundCache } from './sounds/SoundCache';
+import type { UnitThumbnails } from './sounds/UnitThumbnails';
+import type { SyncEngine } from './sync/SyncEngine';
+import type { FreshReadings } from './unit/FreshReadings';
+import type { TransferGuard } from './unit/TransferGuard';
 
 /** What every workflow works with: the services, and the storage opened on them. */
 export interface Context {
@@ -97,105 +77,4 @@ export interface Context {
   preferenceCopies: RecordCollection<PreferenceCopyRecord>;
   /** Null where `services.sync` is. */
   sync: SyncEngine | null;
-}
-
-export async function openContext(services: Services): Promise<Context> {
-  const records = await openRecords(services);
-  const units = await UnitStore.open(records);
-  const link = services.createLink(units);
-  const jobs = new JobRunner(services.clock, services.host);
-  const sounds = new SoundStore(records);
-  const soundCache = await SoundCache.open(records, sounds);
-  const saveRetrier = new SaveRetrier(services.clock);
-  const drafts = await Drafts.open(records, records.contents, saveRetrier);
-  const projectSounds = new ProjectSounds(link, soundCache, sounds);
-  const overrideStore = await PadOverrideStore.open(records);
-  const padOverrides = new PadOverrides(link, overrideStore, services.clock);
-  const bounces = new BounceStore(records, services.files);
-  const inputMonitor = new InputMonitor(services.audioInput, link);
-  const recordings = await openRecordingStore(records);
-  const player = new Player(services);
-  const previewContext = { services, link, drafts, projectSounds, player };
-  const preview = new Preview(previewContext);
-  const clockFollower = new ClockFollower(link, services.clock);
-  const uploadQueue = new UploadQueue();
-  records.contents.retainFiles(id => uploadQueue.hasContent(id));
-  const context: SyncContext = {
-    services,
-    link,
-    clockFollower,
-    transferGuard: new TransferGuard(link, services.host),
-    jobs,
-    records,
-    content: records.contents,
-    fileReclaimer: new FileReclaimer(records.contents, jobs),
-    saveRetrier,
-    settings: new SettingsStore(services.keyValues),
-    units,
-    backups: await BackupLibrary.open(records),
-    drafts,
-    freshReadings: new FreshReadings(link),
-    prefetchGate: new PrefetchGate(),
-    padOverrides,
-    padSetups: await openPadSetupStore(records),
-    bounces,
-    inputMonitor,
-    takeRecorder: new TakeRecorder({
-      bounces,
-      inputMonitor,
-      link,
-      padOverrides,
-      services,
-    }),
-    recordings,
-    sampleRecorder: new SampleRecorder({
-      inputMonitor,
-      recordings,
-      saveRetrier,
-      services,
-      sounds,
-    }),
-    uploadQueue,
-    sounds,
-    soundCache,
-    projectSounds,
-    unitThumbnails: new UnitThumbnails(link, records, services.clock),
-    kits: await openKitStore(records),
-    midiPatterns: await openMidiPatternStore(records),
-    noteTemplates: await openNoteTemplateStore(records),
-    player,
-    preview,
-    noteAudition: new NoteAudition(previewContext),
-    chordPresets: await openChordPresetStore(records),
-    instrument: new Instrument({
-      services,
-      link,
-      clockFollower,
-      preview,
-      drafts,
-    }),
-    preferenceCopies: await openPreferenceCopyStore(records),
-  };
-  const sync = services.sync && new SyncEngine(context, services.sync.store);
-  return { ...context, sync };
-}
-
-export async function closeContext({
-  instrument,
-  link,
-  noteAudition,
-  player,
-  preview,
-  records,
-  saveRetrier,
-  sync,
-}: Context): Promise<void> {
-  sync?.stopSync();
-  instrument.deactivate();
-  noteAudition.stop();
-  player.stop();
-  preview.stop();
-  await link.disconnect();
-  saveRetrier.stopRetries();
-  await records.close();
 }

@@ -6,7 +6,7 @@ import {
   formatDestinationSlots,
   selectFreeSlots,
 } from '../../music/samples/freeSlots';
-import { selectLibraryFreeSlots } from '../../state/samples/library';
+import { selectLibraryFreeSlots } from '../../state/samples/selectors';
 import type { Slot } from '../../types/ids';
 
 interface Props {

@@ -12,7 +12,7 @@ import { fetchSounds } from '../sounds/fetchSounds';
 import { timeNow } from '../stamps';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { getAbsenceReason } from './readInventory';
-import type { ArchiveContents } from './writeBackupFile';
+import type { ArchiveContents } from './writeArchive';
 
 /** Fraction of the progress range that the project reads take. */
 const PROJECTS_FRACTION = 0.1;

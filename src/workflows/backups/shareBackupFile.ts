@@ -3,12 +3,8 @@ import type { WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
 import { createScratchPath } from '../files/createScratchPath';
 import { OPAQUE_MIME_TYPE } from '../files/mimeTypes';
-import {
-  prepareBackupFile,
-  writeArchive,
-  type ArchiveContents,
-  type BackupFileResult,
-} from './writeBackupFile';
+import { prepareBackupFile, type BackupFileResult } from './writeBackupFile';
+import { writeArchive, type ArchiveContents } from './writeArchive';
 
 /** Hands the archive to the share sheet, or downloads it. */
 export async function shareArchive(

@@ -16,7 +16,7 @@ import {
 import type { ProjectFile } from '../../../src/formats/project/projectFile';
 import { writeWav } from '../../../src/formats/wav/writeWav';
 import type { Sound } from '../../../src/music/sound';
-import { openContext } from '../../../src/workflows/Context';
+import { openContext } from '../../../src/workflows/openContext';
 import { importKitFile } from '../../../src/workflows/kits/kitFiles';
 import { testServices } from '../app/testServices';
 import {

@@ -10,10 +10,8 @@ import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { getTotalMemoryCost } from '../../../music/memory';
-import {
-  selectLibrarySounds,
-  shareSamples,
-} from '../../../state/samples/library';
+import { shareSamples } from '../../../state/samples/library';
+import { selectLibrarySounds } from '../../../state/samples/selectors';
 import { formatSize } from '../../../text/quantities';
 import { SPACE } from '../../../theme';
 import type { Serial, Slot } from '../../../types/ids';

@@ -15,7 +15,7 @@ import {
   selectLibraryProjects,
   selectLibrarySerial,
   selectLibrarySounds,
-} from '../../../state/samples/library';
+} from '../../../state/samples/selectors';
 import type { Failure } from '../../../types/errors';
 import type { Serial } from '../../../types/ids';
 import { watchLibrary } from '../../../workflows/samples/watchLibrary';

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { hasAssignedSlices } from '../../../../music/chop/slicePads';
 import { changePlaySettings } from '../../../../state/play/thunks';
 import type { SaveResult } from '../../../../state/sampleEditor/SaveRequest';
-import { selectLibraryProjects } from '../../../../state/samples/library';
+import { selectLibraryProjects } from '../../../../state/samples/selectors';
 import type { PadId } from '../../../../types/ids';
 import type { ChopRequest } from '../../../../workflows/sampleEditor/chopToPads';
 import type { SampleEditor } from '../useSampleEditor';

@@ -7,7 +7,7 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import { formatSlot } from '../../../../music/backup';
 import { getRetainedReferences } from '../../../../music/restore/slotReferences';
 import type { Destination } from '../../../../state/sampleEditor/SaveRequest';
-import { selectLibraryProjects } from '../../../../state/samples/library';
+import { selectLibraryProjects } from '../../../../state/samples/selectors';
 import { count } from '../../../../text/quantities';
 import { formatNames } from '../../../../text/sentences';
 import type { Slot } from '../../../../types/ids';

@@ -6,7 +6,7 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import { listPadsInNoteOrder } from '../../../../music/chop/slicePads';
 import { PADS_PER_GROUP, PROJECT_COUNT } from '../../../../music/limits';
 import { padAt, padName } from '../../../../music/pads';
-import { selectLibraryProjects } from '../../../../state/samples/library';
+import { selectLibraryProjects } from '../../../../state/samples/selectors';
 import { listed } from '../../../../text/quantities';
 import type { PadId } from '../../../../types/ids';
 import type { SaveForm } from './saveForm';

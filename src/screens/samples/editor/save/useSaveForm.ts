@@ -16,7 +16,7 @@ import {
   saveSounds,
   selectEditorTarget,
 } from '../../../../state/sampleEditor/saveSounds';
-import { selectLibraryProjects } from '../../../../state/samples/library';
+import { selectLibraryProjects } from '../../../../state/samples/selectors';
 import { formatSize } from '../../../../text/quantities';
 import type { Failure } from '../../../../types/errors';
 import {
