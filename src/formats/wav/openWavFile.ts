@@ -17,27 +17,26 @@ import {
   type SampleEncoding,
 } from '../pcm/sampleEncodings';
 import type { RangedBytes } from '../rangedBytes';
+import { parseFormatChunk, type MultichannelFormat } from './sampleFormat';
 import {
-  damagedWav,
-  parseFormatChunk,
-  type MultichannelFormat,
-} from './sampleFormat';
-import { readSettings, type SettingsChunks } from './settingsChunks';
-import { findSettingsJson } from './splitWav';
+  readSettings,
+  SETTINGS_CHUNK_IDS,
+  type ChunkContent,
+} from './settingsChunks';
 import { isLowAligned } from './toSixteenBit';
+import { findWavLayout } from './wavLayout';
 
 const ALIGNMENT_PROBE_SIZE: ByteCount = 2 ** 20;
 
 async function readSettingsChunks(
   file: RangedBytes,
   headers: readonly ChunkHeader[],
-): Promise<SettingsChunks> {
-  const chunks: SettingsChunks = {};
+): Promise<ChunkContent[]> {
+  const chunks: ChunkContent[] = [];
   for (const header of headers) {
-    if (header.id === 'smpl' || header.id === 'acid') {
-      chunks[header.id] = await readMetadataChunk(file, header);
-    } else if (header.id === 'LIST') {
-      chunks.TNGE ??= findSettingsJson(await readMetadataChunk(file, header));
+    if (SETTINGS_CHUNK_IDS.includes(header.id)) {
+      const body = await readMetadataChunk(file, header);
+      chunks.push({ id: header.id, body });
     }
   }
   return chunks;
@@ -62,19 +61,12 @@ async function selectEncoding(
 /** Opens a WAV file of any length for ranged reads at its full resolution. */
 export async function openWavFile(file: RangedBytes): Promise<AudioFile> {
   const headers = await readChunkHeaders(file, 'little');
-  const formatChunk = headers.find(({ id }) => id === 'fmt ');
-  const dataChunk = headers.find(({ id }) => id === 'data');
-  if (!formatChunk || !dataChunk) {
-    throw damagedWav();
-  }
+  const { formatChunk, dataChunk } = findWavLayout(headers, file.size);
   const format = parseFormatChunk(await readMetadataChunk(file, formatChunk));
-  // An interrupted recorder leaves a size of 0 before its samples.
-  const isUnfinished =
-    dataChunk.size === 0 && dataChunk === headers[headers.length - 1];
   const data: SampleData = {
     file,
     offset: dataChunk.offset,
-    size: isUnfinished ? file.size - dataChunk.offset : dataChunk.size,
+    size: dataChunk.size,
     channelCount: format.channels,
   };
   const reader = createInterleavedReader(

@@ -3,7 +3,7 @@ import { MAX_PITCH } from '../../music/limits';
 import type { SoundSettings } from '../../music/sound';
 import type { Frames } from '../../types/units';
 import { joinBytes, viewOf } from '../bytes';
-import { makeChunk } from '../pcm/chunks';
+import { chunksOf, makeChunk, type Chunk } from '../pcm/chunks';
 import { makeSettingsJson, readSettingsJson } from './settingsJson';
 
 const USUAL_ROOT = 60;
@@ -17,11 +17,37 @@ const SMPL = {
 };
 const ACID = { oneShotFlag: 1, tempo: 20, size: 24 };
 
+export const SETTINGS_CHUNK_IDS = ['smpl', 'acid', 'LIST'];
+
+export type ChunkContent = Pick<Chunk, 'id' | 'body'>;
+
 /** The bodies of the chunks that carry a sound's settings. */
-export interface SettingsChunks {
+interface SettingsChunks {
   smpl?: Uint8Array;
   acid?: Uint8Array;
   TNGE?: Uint8Array;
+}
+
+/** Returns the `TNGE` chunk in the body of a `LIST` chunk. */
+function findSettingsJson(list: Uint8Array): Uint8Array | undefined {
+  for (const { id, body } of chunksOf(list, 'INFO'.length)) {
+    if (id === 'TNGE') {
+      return body;
+    }
+  }
+  return undefined;
+}
+
+function findSettingsChunks(chunks: Iterable<ChunkContent>): SettingsChunks {
+  const found: SettingsChunks = {};
+  for (const { id, body } of chunks) {
+    if (id === 'smpl' || id === 'acid') {
+      found[id] = body;
+    } else if (id === 'LIST') {
+      found.TNGE ??= findSettingsJson(body);
+    }
+  }
+  return found;
 }
 
 function rootIn(smpl: Uint8Array | undefined): SoundSettings {
@@ -55,9 +81,10 @@ function tempoIn(acid: Uint8Array | undefined): SoundSettings {
 
 /** The sampler's own chunk wins. The two that other programs write fill what it leaves out. */
 export function readSettings(
-  { smpl, acid, TNGE }: SettingsChunks,
+  chunks: Iterable<ChunkContent>,
   frames: Frames,
 ): SoundSettings {
+  const { smpl, acid, TNGE } = findSettingsChunks(chunks);
   const own = TNGE ? readSettingsJson(TNGE) : {};
   const common = { ...rootIn(smpl), ...loopIn(smpl, frames), ...tempoIn(acid) };
   const added = Object.entries(common).filter(([key]) => !(key in own));

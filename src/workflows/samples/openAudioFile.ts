@@ -2,7 +2,7 @@ import { isAiff, openAiffFile } from '../../formats/aiff/openAiffFile';
 import type { AudioFile } from '../../formats/pcm/AudioFile';
 import { FILE_HEADER_SIZE } from '../../formats/pcm/chunkHeaders';
 import { openWavFile } from '../../formats/wav/openWavFile';
-import { isWav } from '../../formats/wav/splitWav';
+import { isWav } from '../../formats/wav/wavLayout';
 import { hasPadSettings } from '../../music/samples/defaultPadSettings';
 import type { ReadableFile } from '../../services/FileStore';
 import type { Services } from '../../services/Services';
