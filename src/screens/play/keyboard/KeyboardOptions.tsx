@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Dropdown } from '../../../components/Dropdown';
 import { Segmented } from '../../../components/Segmented';
-import {
-  KEY_OPTIONS,
-  SCALE_OPTIONS,
-} from '../../../components/tonalityOptions';
+import { TonalityDropdowns } from '../../../components/TonalityDropdowns';
 import { usePlaySettings } from '../../../hooks/usePlaySettings';
 import { numbersUpTo } from '../../../music/limits';
 import type { Tonality } from '../../../music/scales';
@@ -39,18 +35,11 @@ export function TonalityPicker({
   const [, changeSettings] = usePlaySettings();
   return (
     <View style={styles.pickers}>
-      <Dropdown
-        label="Scale root"
-        prefix="Scale"
-        options={KEY_OPTIONS}
-        value={tonality.key}
-        onChange={key => changeSettings({ tonality: { ...tonality, key } })}
-      />
-      <Dropdown
-        label="Scale"
-        options={SCALE_OPTIONS}
-        value={tonality.scale}
-        onChange={scale => changeSettings({ tonality: { ...tonality, scale } })}
+      <TonalityDropdowns
+        keyLabel="Scale root"
+        keyPrefix="Scale"
+        value={tonality}
+        onChange={value => changeSettings({ tonality: value })}
       />
     </View>
   );

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/Button';
-import { Dropdown } from '../../../../components/Dropdown';
 import { RowGroup } from '../../../../components/RowGroup';
 import { Sheet } from '../../../../components/Sheet';
 import { Switch } from '../../../../components/Switch';
-import {
-  KEY_OPTIONS,
-  SCALE_OPTIONS,
-} from '../../../../components/tonalityOptions';
+import { TonalityDropdowns } from '../../../../components/TonalityDropdowns';
 import { useEditorTools } from '../../../../hooks/useEditorTools';
 import { useShortcuts } from '../../../../hooks/useShortcuts';
 import type { Tonality } from '../../../../music/scales';
@@ -65,18 +61,11 @@ export function ScaleSheet({
       {...sheet}
     >
       <View style={styles.pickers}>
-        <Dropdown
-          label="Key"
-          prefix="Key"
-          options={KEY_OPTIONS}
-          value={tonality.key}
-          onChange={key => setTools({ tonality: { ...tonality, key } })}
-        />
-        <Dropdown
-          label="Scale"
-          options={SCALE_OPTIONS}
-          value={tonality.scale}
-          onChange={scale => setTools({ tonality: { ...tonality, scale } })}
+        <TonalityDropdowns
+          keyLabel="Key"
+          keyPrefix="Key"
+          value={tonality}
+          onChange={value => setTools({ tonality: value })}
         />
         {tools.tonality && (
           <Button
