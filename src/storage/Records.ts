@@ -8,7 +8,7 @@ import { ContentStore } from './ContentStore';
 import { migrations } from './migrations';
 import { openDatabase } from './openDatabase';
 import { Rows, toKey } from './Rows';
-import type { Row, RowChange, RowFilter } from './Rows';
+import type { Row, RowChange } from './Rows';
 import { schema, TABLE_NAMES } from './schema';
 import type { TableName } from './schema';
 
@@ -35,7 +35,6 @@ export interface TableDefinition<Value> {
 export interface Table<Value> {
   get(id: string): Promise<Value | null>;
   all(): Promise<Value[]>;
-  ownedBy(owner: string): Promise<Value[]>;
   put(value: Value): Operation;
   remove(id: string): Operation;
 }
@@ -65,12 +64,9 @@ export class Records {
 
   table<Value>(definition: TableDefinition<Value>): Table<Value> {
     const { name } = definition;
-    const where = (column: 'id' | 'owner', text: string): Promise<Value[]> =>
-      this.values(name, { column, key: toKey(text) });
     return {
-      get: async id => (await where('id', id))[0] ?? null,
+      get: async id => (await this.values<Value>(name, toKey(id)))[0] ?? null,
       all: () => this.values(name),
-      ownedBy: owner => where('owner', owner),
       put: value => {
         const row = toRow(definition, value);
         return { table: name, id: row.id, row };
@@ -144,12 +140,9 @@ export class Records {
     return this.queue.enqueue(() => failingAs('notRead', read));
   }
 
-  private values<Value>(
-    table: TableName,
-    filter?: RowFilter,
-  ): Promise<Value[]> {
+  private values<Value>(table: TableName, rowId?: string): Promise<Value[]> {
     return this.enqueueRead(async () => {
-      const rows = await this.rows.read(table, filter);
+      const rows = await this.rows.read(table, rowId);
       for (const row of rows) {
         // A record whose list file is unreadable must still be readable, so that it can be deleted.
         const ids = await this.readContentIds(row).catch(() => []);

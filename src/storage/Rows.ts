@@ -21,11 +21,6 @@ export interface RowChange {
   row: Row | null;
 }
 
-export interface RowFilter {
-  column: 'id' | 'owner';
-  key: string;
-}
-
 type BatchOperation = Parameters<DatabaseAdapter['batch']>[0][number];
 
 /**
@@ -58,8 +53,8 @@ export class Rows {
     this.database = new Database({ adapter, modelClasses });
   }
 
-  read(table: TableName, filter?: RowFilter): Promise<Row[]> {
-    const clauses = filter ? [Q.where(filter.column, filter.key)] : [];
+  read(table: TableName, rowId?: string): Promise<Row[]> {
+    const clauses = rowId ? [Q.where('id', rowId)] : [];
     return this.database.get(table).query(clauses).unsafeFetchRaw();
   }
 

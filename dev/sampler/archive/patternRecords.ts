@@ -29,7 +29,7 @@ export function tickOf(record: Uint8Array): Ticks {
   return record[0] | (record[1] << 8);
 }
 
-export function isNote(record: Uint8Array): boolean {
+function isNote(record: Uint8Array): boolean {
   return (record[2] & 7) === 0;
 }
 

@@ -20,7 +20,7 @@ import {
 
 export const KICK = note({ tick: 0 });
 export const SNARE = note({ tick: 96, pad: 7 });
-export const BASS = note({ tick: 48, pitch: 45 });
+const BASS = note({ tick: 48, pitch: 45 });
 
 export const BEAT = projectWith({
   tempo: 93.5,

@@ -53,9 +53,7 @@ export function faderPointAt(
   }).map(faderPoint);
 }
 
-export function keptEventAt(
-  tick: fc.Arbitrary<number>,
-): fc.Arbitrary<KeptEvent> {
+function keptEventAt(tick: fc.Arbitrary<number>): fc.Arbitrary<KeptEvent> {
   const data = fc.tuple(
     between(0, 11).map(pad => pad * 8 + 2),
     fc.constantFrom(0xb0, 0xc0, 0xe0),

@@ -23,7 +23,7 @@ export interface ProjectValue extends Pick<
 }
 
 /** The inverse of `idOfHome`. Null for an app-only project, which includes every conflict copy. */
-export function parseProjectHome(id: ProjectId): ProjectHome | null {
+function parseProjectHome(id: ProjectId): ProjectHome | null {
   const match = /^unit\/(.*)\/([1-9])$/.exec(id);
   return match && { serial: match[1], number: Number(match[2]) };
 }
