@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { usePlaybackState, usePlayer } from '../hooks/usePlayer';
+import { formatPercent } from '../text/quantities';
 import { useTheme } from '../theme';
 import type { LoadPlayable } from '../workflows/playback/Playable';
 import type { PlaybackState, PlayOptions } from '../workflows/playback/Player';
@@ -31,7 +32,7 @@ interface Props extends PlayOptions {
 
 function formatActiveLabel({ status, progress }: PlaybackState): string {
   return status === 'loading' && progress !== null
-    ? `Loading ${Math.round(progress * 100)}%`
+    ? `Loading ${formatPercent(progress)}`
     : 'Stop';
 }
 

@@ -11,6 +11,8 @@ export const LAST_TICK: Ticks = 65535;
 export const MIN_TEMPO: Bpm = 40;
 export const MAX_TEMPO: Bpm = 399;
 export const MAX_VELOCITY = 127;
+/** For a note that is added in an editor. */
+export const DEFAULT_VELOCITY = 100;
 export const MAX_PITCH = 127;
 export const MAX_FADER_VALUE = 32767;
 export const MAX_VOLUME = 200;

@@ -43,3 +43,7 @@ export function formatTempo(tempo: Bpm): string {
 export function formatSeconds(duration: Seconds): string {
   return `${duration.toFixed(2)}s`;
 }
+
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}

@@ -2,7 +2,7 @@ import { count } from '../../text/quantities';
 import type { MidiPitch } from '../../types/units';
 import { changeEvents } from '../edits/changes';
 import type { Edit } from '../edits/edit';
-import { clamp, MAX_PITCH } from '../limits';
+import { clamp, DEFAULT_VELOCITY, MAX_PITCH } from '../limits';
 import type { EditScope } from '../notes/editScope';
 import { indexPattern } from '../notes/patternIndex';
 import { padAt, padName } from '../pads';
@@ -16,8 +16,6 @@ import {
   setStepField,
   type StepField,
 } from './stepValues';
-
-const DEFAULT_VELOCITY = 100;
 
 const FIELD_TITLES: Record<StepField, string> = {
   velocity: 'Changed velocity',

@@ -54,7 +54,10 @@ async function appendEntries(
   await flushChunks();
 }
 
-/** Streams `entries` into an uncompressed ZIP file at `path`, each under its `name`. */
+/**
+ * Streams `entries` into an uncompressed ZIP file at `path`, each under its `name`.
+ * `ZipWriter` is unsuitable here, because it deflates each entry and holds it in memory.
+ */
 export async function writeZipFile(
   files: FileStore,
   path: string,

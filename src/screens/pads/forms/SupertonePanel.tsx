@@ -6,6 +6,7 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { LAST_SLOT } from '../../../music/limits';
 import type { Pad } from '../../../music/project';
+import { formatPercent } from '../../../text/quantities';
 import { SPACE } from '../../../theme';
 
 const MAX_KNOB_VALUE = 254;
@@ -32,7 +33,7 @@ export function SupertonePanel({ pad }: { pad: Pad }): ReactElement {
       <Card style={styles.card}>
         {KNOB_NAMES[engine].map((name, index) => {
           const fraction = (pad.knobs?.[index] ?? 0) / MAX_KNOB_VALUE;
-          const valueText = `${Math.round(fraction * 100)}%`;
+          const valueText = formatPercent(fraction);
           return (
             <Fragment key={name}>
               <View style={styles.row}>

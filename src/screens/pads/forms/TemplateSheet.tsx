@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { FieldStepper } from '../../../components/FieldStepper';
+import { MAX_NAME_LENGTH } from '../../../components/NameSheet';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { spokenName } from '../../../components/spokenName';
@@ -24,8 +25,6 @@ interface Props {
   onChange: (template: NoteTemplate | null) => void;
   onClose: () => void;
 }
-
-const MAX_NAME_LENGTH = 40;
 
 /** Creates, edits or deletes one of the user's note templates. */
 export function TemplateSheet({

@@ -12,15 +12,12 @@ import {
 } from '../../../../music/faders';
 import { MAX_FADER_VALUE } from '../../../../music/limits';
 import type { Project } from '../../../../music/project';
+import { formatPercent } from '../../../../text/quantities';
 import { SPACE, type Tone } from '../../../../theme';
 import { GROUPS } from '../../../../types/ids';
 
 interface Props {
   project: Project;
-}
-
-function formatPercent(fraction: number): string {
-  return `${Math.round(fraction * 100)}%`;
 }
 
 interface LabelledMeterProps {

@@ -5,6 +5,7 @@ import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useEditorTools } from '../../../../hooks/useEditorTools';
 import { useStage } from '../../../../hooks/useStage';
 import { useAppDispatch } from '../../../../hooks/useStore';
+import { DEFAULT_VELOCITY } from '../../../../music/limits';
 import { getEndTick } from '../../../../music/notes/editScope';
 import {
   buildCellGrid,
@@ -25,8 +26,6 @@ import { editorMoved } from '../../../../state/editor';
 import { Listeners } from '../../../../types/Listeners';
 import { useActivePad } from '../useActivePad';
 import type { Cell, RollEditor, RollOverlay } from './RollEditor';
-
-const DEFAULT_VELOCITY = 100;
 
 export function useRollEditor(target: EditorTarget): RollEditor {
   const { group, patternId, pattern } = target;
