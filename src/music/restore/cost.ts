@@ -71,6 +71,22 @@ export function getMemoryRequirement(
   return { needed, available, shortfall: Math.max(0, needed - available) };
 }
 
+/**
+ * Returns the memory that an undo of `work` would lack. An undo can write the previous projects before
+ * it uploads the removed sounds, so it lacks some only if one of those projects is larger than the new ones.
+ */
+export function getUndoShortfall(
+  { writes, removals }: RestoreWork,
+  unit: UnitContents,
+): ByteCount {
+  const previousProjects = writes.flatMap(({ to }) => unit.projects[to] ?? []);
+  const undoWrites = previousProjects.map(result => ({ result }));
+  return getMemoryRequirement(
+    { uploads: [], writes: undoWrites, removals },
+    unit,
+  ).shortfall;
+}
+
 export function estimateRestoreDuration(
   work: RestoreWork,
   unit: UnitContents,

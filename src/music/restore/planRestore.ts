@@ -1,4 +1,5 @@
 import equal from 'fast-deep-equal';
+import { formatSize } from '../../text/quantities';
 import { AppError, type Failure, toFailure } from '../../types/errors';
 import type { Slot } from '../../types/ids';
 import type { BackupContents } from '../backup';
@@ -7,6 +8,7 @@ import { findChangedScenes, findProjectsLosingLiveLoops } from './sideEffects';
 import {
   describeShortfall,
   getMemoryRequirement,
+  getUndoShortfall,
   estimateRestoreDuration,
 } from './cost';
 import { describeProjects } from './describeProjects';
@@ -14,7 +16,7 @@ import { describeSounds } from './describeSounds';
 import { buildDraftWrites } from './draftWrites';
 import { planRequestedRemovals } from './makeRoom';
 import { findOldSounds } from './oldSounds';
-import { buildLines } from './messages';
+import { buildLines, type Line } from './messages';
 import type {
   ChangedScenes,
   MemoryRequirement,
@@ -111,6 +113,19 @@ function getMemoryRefusal(
   };
 }
 
+/** Returns a warning if the restore fits the unit and its undo would not. */
+function describeUndoShortfall(
+  analysis: RestoreAnalysis,
+  unit: UnitContents,
+): Line[] {
+  const shortfall = getUndoShortfall(analysis, unit);
+  if (shortfall === 0 || getMemoryRequirement(analysis, unit).shortfall > 0) {
+    return [];
+  }
+  const warning = `To undo this, you would first have to delete ${formatSize(shortfall)} of other sounds.`;
+  return [['warnings', warning]];
+}
+
 function buildMessages(
   analysis: RestoreAnalysis,
   changed: readonly ChangedScenes[],
@@ -125,6 +140,7 @@ function buildMessages(
   const lines = [
     ...describeProjects(analysis, input),
     ...describeSounds(analysis, input),
+    ...describeUndoShortfall(analysis, input.unit),
     ...changed.flatMap(({ project, scenes }) =>
       buildLines(
         'changes',

@@ -101,7 +101,7 @@ export class RestoreRun {
 
   private buildOperations(): Operation[] {
     const { context, visit, steps } = this;
-    const { removals, writes } = buildSoundOperations(
+    const { removals, writes, deferredUploads } = buildSoundOperations(
       context,
       visit.files,
       steps,
@@ -110,11 +110,12 @@ export class RestoreRun {
     const projectWrites = steps.projects.writes.map(step =>
       this.buildProjectOperation(step),
     );
-    // Sounds precede projects, so that no written project references a sound that is still missing.
+    // Where memory allows, sounds precede projects, so that no written project references a missing sound.
+    const transfers = [...writes, ...projectWrites, ...deferredUploads];
     // A move deletes its originals last. A restore deletes first, because it may need the memory.
     return this.record.summary.kind === 'move'
-      ? [...writes, ...projectWrites, ...removals]
-      : [...removals, ...writes, ...projectWrites];
+      ? [...transfers, ...removals]
+      : [...removals, ...transfers];
   }
 
   private handleRejectedSettings(slot: Slot): void {

@@ -15,12 +15,14 @@ interface SoundOperations {
   /** Empty the slots that get no new sound. */
   removals: Operation[];
   writes: Operation[];
+  /** Must follow the project writes. */
+  deferredUploads: Operation[];
 }
 
 export function buildSoundOperations(
   context: Context,
   files: UnitFiles,
-  { unit, sounds }: RestoreSteps,
+  { unit, sounds, deferredSlots }: RestoreSteps,
   onSettingsRejected: (slot: Slot) => void,
 ): SoundOperations {
   const finishWrite = async (
@@ -58,7 +60,14 @@ export function buildSoundOperations(
       );
     },
   }));
-  const uploads = sounds.uploads.map((stored, index): Operation => ({
+  const earlySounds = sounds.uploads.filter(
+    ({ slot }) => !deferredSlots.includes(slot),
+  );
+  const deferredSounds = sounds.uploads.filter(({ slot }) =>
+    deferredSlots.includes(slot),
+  );
+  const orderedSounds = [...earlySounds, ...deferredSounds];
+  const uploads = orderedSounds.map((stored, index): Operation => ({
     label: `Sound ${index + 1} of ${sounds.uploads.length}`,
     estimatedTime: estimateWriteTime(stored.info.size),
     run: async ({ onProgress }) => {
@@ -74,6 +83,11 @@ export function buildSoundOperations(
   }));
   return {
     removals: emptiedSlots.map(buildRemoval),
-    writes: [...replacedSlots.map(buildRemoval), ...updates, ...uploads],
+    writes: [
+      ...replacedSlots.map(buildRemoval),
+      ...updates,
+      ...uploads.slice(0, earlySounds.length),
+    ],
+    deferredUploads: uploads.slice(earlySounds.length),
   };
 }

@@ -91,7 +91,13 @@ export async function continueRestore(
     journal,
     job.part(0, 0.1, 'Checking the sampler'),
   );
-  const steps = await planSteps(context, visit, journal, unit, job);
+  const summary = { ...stored.summary, direction };
+  const steps = await planSteps(
+    context,
+    visit,
+    { summary, journal, unit },
+    job,
+  );
 
   const projects = steps.projects.conflicts;
   const slots = steps.sounds.conflicts;
@@ -100,7 +106,7 @@ export async function continueRestore(
     return { state: 'conflict', projects, slots };
   }
   const backupEnd = hasConflicts ? 0.5 : 0.1;
-  const backupName = formatBackupName({ ...stored.summary, direction });
+  const backupName = formatBackupName(summary);
   const { sounds, copyWarning } = hasConflicts
     ? await createSafetyBackup(
         context,
@@ -114,7 +120,7 @@ export async function continueRestore(
     unit: pinBackedUpSounds(unit, slots, sounds),
   };
 
-  const record = { ...stored, summary: { ...stored.summary, direction } };
+  const record = { ...stored, summary };
   const run = await new RestoreRun(
     context,
     visit,

@@ -1,29 +1,34 @@
-import {
-  describeShortfall,
-  getMemoryRequirement,
-} from '../../music/restore/cost';
-import type { RestoreJournal } from '../../storage/RestoreStore';
-import { AppError } from '../../types/errors';
+import type {
+  RestoreJournal,
+  RestoreSummary,
+} from '../../storage/RestoreStore';
+import type { Slot } from '../../types/ids';
 import type { UnitSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import type { UnitVisit } from '../unit/UnitVisit';
-import { planProjectSteps, type ProjectSteps } from './planProjectSteps';
-import { planSoundSteps, type SoundSteps } from './planSoundSteps';
+import { planMemory, type UnorderedSteps } from './planMemory';
+import { planProjectSteps } from './planProjectSteps';
+import { planSoundSteps } from './planSoundSteps';
 
-export interface RestoreSteps {
-  /** The state that the steps were planned from. */
+export interface JournalRequest {
+  summary: RestoreSummary;
+  /** Already inverted if `summary.direction` is `revert`. */
+  journal: RestoreJournal;
+  /** The unit's current state. */
   unit: UnitSnapshot;
-  sounds: SoundSteps;
-  projects: ProjectSteps;
+}
+
+export interface RestoreSteps extends UnorderedSteps {
+  /** The slots of `sounds.uploads` that are written after the projects. */
+  deferredSlots: Slot[];
 }
 
 /** Plans what remains of `journal`. Throws if memory is short or a stored sound is corrupt. */
 export async function planSteps(
   context: Context,
   { files }: UnitVisit,
-  journal: RestoreJournal,
-  unit: UnitSnapshot,
+  { summary, journal, unit }: JournalRequest,
   { signal }: Job,
 ): Promise<RestoreSteps> {
   const projects = await planProjectSteps(context, journal.projects, unit);
@@ -32,27 +37,11 @@ export async function planSteps(
     retainedProjects[number] = isMerged ? file.project : undefined;
   }
   const sounds = planSoundSteps(journal, unit.sounds, retainedProjects);
-  const { shortfall } = getMemoryRequirement(
-    {
-      removals: sounds.removals,
-      uploads: sounds.uploads.map(({ info }) => ({ sound: info })),
-      writes: projects.writes.map(({ file }) => ({ result: file.project })),
-    },
-    unit,
-  );
-  if (shortfall > 0) {
-    const requiredBytes = unit.freeBytes + shortfall;
-    const freeBytes = await files.waitForMemory(requiredBytes, signal);
-    if (freeBytes < requiredBytes) {
-      throw new AppError(
-        'notEnoughMemory',
-        `${describeShortfall(requiredBytes - freeBytes)} Delete some sounds and try again.`,
-      );
-    }
-  }
+  const steps = { unit, sounds, projects };
+  const deferredSlots = await planMemory(files, steps, summary, signal);
   // `get` verifies the digest, so a corrupt file is found before anything is deleted.
   for (const { content } of sounds.uploads) {
     await context.content.get(content);
   }
-  return { unit, sounds, projects };
+  return { ...steps, deferredSlots };
 }

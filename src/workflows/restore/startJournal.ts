@@ -1,22 +1,10 @@
-import {
-  RestoreStore,
-  type RestoreJournal,
-  type RestoreSummary,
-} from '../../storage/RestoreStore';
-import type { UnitSnapshot } from '../backups/readUnitContents';
+import { RestoreStore, type RestoreSummary } from '../../storage/RestoreStore';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { newId, timeNow } from '../stamps';
 import type { UnitVisit } from '../unit/UnitVisit';
-import { planSteps } from './planSteps';
+import { planSteps, type JournalRequest } from './planSteps';
 import { RestoreRun, type FinishedRun } from './RestoreRun';
-
-interface NewJournal {
-  summary: RestoreSummary;
-  journal: RestoreJournal;
-  /** The state that `journal` was built from. */
-  unit: UnitSnapshot;
-}
 
 export function createSummary(
   details: Pick<
@@ -35,15 +23,15 @@ export function createSummary(
   };
 }
 
-/** Stores `journal` and executes it. `continueRestore` can then resume or undo it. */
+/** Stores `request.journal` and executes it. `continueRestore` can then resume or undo it. */
 export async function startJournal(
   context: Context,
   visit: UnitVisit,
-  { summary, journal, unit }: NewJournal,
+  request: JournalRequest,
   job: Job,
 ): Promise<FinishedRun> {
-  const steps = await planSteps(context, visit, journal, unit, job);
+  const steps = await planSteps(context, visit, request, job);
   const store = new RestoreStore(context.records);
-  const record = await store.buildRecord(summary, journal);
+  const record = await store.buildRecord(request.summary, request.journal);
   return new RestoreRun(context, visit, record, steps).execute(job);
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { BLANK_PROJECT } from '../../../src/music/blankProject';
+import { numbersUpTo } from '../../../src/music/limits';
 import { suggestRemovals } from '../../../src/music/restore/makeRoom';
 import { planRestore } from '../../../src/music/restore/planRestore';
 import { getTotalMemoryCost } from '../../../src/music/memory';
@@ -55,6 +56,23 @@ describe('a plan with removable sounds', () => {
     expect(planRestore(BEAT_BACKUP, unit, REQUEST).removals).toEqual([]);
   });
 
+  test('has no warning if its undo fits', () => {
+    const { messages } = planRestore(BEAT_BACKUP, createFullUnit(), REQUEST);
+    expect(messages.warnings).toEqual([]);
+  });
+
+  test('warns if the replaced project is too large to write back', () => {
+    const patterns = Object.fromEntries(
+      numbersUpTo(60).map(number => [`A${number + 10}`, BEAT.patterns.A01]),
+    );
+    const unit = createFullUnit({
+      projects: { 1: { ...BLANK_PROJECT, patterns } },
+    });
+    expect(planRestore(BEAT_BACKUP, unit, REQUEST).messages.warnings).toEqual([
+      'To undo this, you would first have to delete 29 kB of other sounds.',
+    ]);
+  });
+
   test('names the pads that go silent', () => {
     const unit = createFullUnit({
       projects: { 2: createProjectUsingSlot(900) },
@@ -107,12 +125,15 @@ describe('suggestRemovals', () => {
 });
 
 describe('a restore that makes room', () => {
-  async function connectFullUnit() {
+  async function connectFullUnit({
+    freeBytes = 80_000,
+    project = BLANK_PROJECT,
+  } = {}) {
     const app = await connectApp({
-      projects: { 1: BLANK_PROJECT, 2: BLANK_PROJECT },
+      projects: { 1: project, 2: BLANK_PROJECT },
       sounds: { 900: DRONE },
     });
-    app.sampler.setFreeBytes(80_000);
+    app.sampler.setFreeBytes(freeBytes);
     const source = await storeSource(app, {
       projects: { 1: BEAT },
       sounds: { 1: KICK, 100: SNARE, 400: noiseSound(3, { size: 60_000 }) },
@@ -135,11 +156,28 @@ describe('a restore that makes room', () => {
     expect((await app.context.sounds.get(sounds[0])).pcm).toEqual(DRONE.pcm);
   });
 
-  test('is undone in one step', async () => {
-    const { app, source } = await connectFullUnit();
+  test.each([
+    ['room for a project write', {}],
+    ['no room for a project write', { freeBytes: 52_000 }],
+    [
+      'no room, and the sound on a pad',
+      { freeBytes: 52_000, project: createProjectUsingSlot(900) },
+    ],
+  ])('is undone on a unit that had %s', async (_case, options) => {
+    const { app, source } = await connectFullUnit(options);
     const before = getSamplerState(app.sampler);
     await runRestore(app, source, REQUEST);
     await continueLatestRestore(app, 'revert');
+    expect(getSamplerState(app.sampler)).toEqual(before);
+  });
+
+  test('refuses an undo before any write if the unit has filled up since', async () => {
+    const { app, source } = await connectFullUnit();
+    await runRestore(app, source, REQUEST);
+    app.sampler.setFreeBytes(0);
+    const before = getSamplerState(app.sampler);
+    await continueLatestRestore(app, 'revert');
+    expect(app.state.toast.shown?.message).toMatch(/more memory/);
     expect(getSamplerState(app.sampler)).toEqual(before);
   });
 

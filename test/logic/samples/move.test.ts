@@ -1,5 +1,7 @@
 import { crcOf } from '../../../src/formats/bytes';
 import { openProject } from '../../../src/formats/project/projectFile';
+import { estimateArchiveSize } from '../../../src/music/archiveSize';
+import { memoryCost } from '../../../src/music/sound';
 import { selectUnverifiedProject } from '../../../src/state/restore/slice';
 import { moveSamples } from '../../../src/state/samples/library';
 import { undoFromToast } from '../../../src/state/toast';
@@ -119,6 +121,14 @@ test('a move without memory for the copies writes nothing', async () => {
   app.sampler.setFreeBytes(5000);
   await runMove(app);
   expect(app.state.toast.shown.message).toMatch(/4 kB more.*move fewer/);
+  expect(app.sampler.counters.writePages).toBe(0);
+});
+
+test('a move without memory for a project beside the copies writes nothing', async () => {
+  const app = await connectApp(UNIT);
+  app.sampler.setFreeBytes(memoryCost(estimateArchiveSize(BEAT)));
+  await runMove(app);
+  expect(app.state.toast.shown.message).toMatch(/more memory/);
   expect(app.sampler.counters.writePages).toBe(0);
 });
 
