@@ -114,6 +114,8 @@ export interface UnitFiles {
   readSample(slot: Slot, options?: WorkOptions): Promise<Sound>;
   /** Refused before any transfer if memory is short, and proved by its CRC afterwards. */
   writeSample(slot: Slot, data: Sound, options?: WorkOptions): Promise<void>;
+  /** Completes a `writeSample` of `sound` that was interrupted after its audio. It never deletes the sound. */
+  finishSample(slot: Slot, sound: SoundInfo): Promise<void>;
   /** Writes the name or settings that differ from the unit's. */
   changeSample(
     slot: Slot,

@@ -1,6 +1,7 @@
 import type { LinkStatus } from '../services/DeviceLink';
 import { selectUnit, statusChanged } from './connection/slice';
 import { readConnectedUnit } from './projects/reading';
+import { recoverUploads } from './samples/unfinishedUploads';
 import { changeSettings } from './settings';
 import type { Thunk } from './store';
 
@@ -18,6 +19,8 @@ export function followStatus(status: LinkStatus): Thunk {
     const lastModel = status.unit.model ?? getState().settings.lastModel;
     await Promise.all([
       dispatch(changeSettings({ connectAtStart: true, lastModel })),
+      // Confirming a restart makes a new connection.
+      !status.restart && dispatch(recoverUploads(status.unit.serial)),
       dispatch(readConnectedUnit(status.unit)),
     ]);
   };

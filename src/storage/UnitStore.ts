@@ -1,6 +1,17 @@
+import type { SoundInfo, SoundSettings } from '../music/sound';
 import type { TransferJournal } from '../services/TransferJournal';
-import type { ProjectNumber, Serial } from '../types/ids';
+import type { ProjectNumber, Serial, Slot } from '../types/ids';
 import type { Records, Table } from './Records';
+
+/** Stored from before a sound's audio is sent until its settings have been read back. */
+export interface UnfinishedUpload {
+  slot: Slot;
+  info: SoundInfo;
+  /** What a deleted sound had left in `slot`, which the new audio may inherit. */
+  staleSettings: SoundSettings;
+  /** How many later connections have tried to finish it. */
+  attemptCount: number;
+}
 
 /** What the app remembers of one unit. */
 export interface UnitRecord {
@@ -14,7 +25,19 @@ export interface UnitRecord {
   holdsSongs: boolean;
   /** The user has answered the offer of a full backup before the first write. */
   backupOffered: boolean;
+  /** At most one per slot. */
+  unfinishedUploads: readonly UnfinishedUpload[];
 }
+
+/** For an unknown unit, and for the fields that an older record lacks. */
+const DEFAULT_FIELDS: Omit<UnitRecord, 'serial'> = {
+  streamOpen: false,
+  switched: null,
+  spareProject: null,
+  holdsSongs: false,
+  backupOffered: false,
+  unfinishedUploads: [],
+};
 
 /** Units are few, so all are held in memory. */
 export class UnitStore implements TransferJournal {
@@ -38,16 +61,7 @@ export class UnitStore implements TransferJournal {
   }
 
   get(serial: Serial): UnitRecord {
-    return (
-      this.units.get(serial) ?? {
-        serial,
-        streamOpen: false,
-        switched: null,
-        spareProject: null,
-        holdsSongs: false,
-        backupOffered: false,
-      }
-    );
+    return { serial, ...DEFAULT_FIELDS, ...this.units.get(serial) };
   }
 
   async update(serial: Serial, changed: Partial<UnitRecord>): Promise<void> {
@@ -62,5 +76,23 @@ export class UnitStore implements TransferJournal {
 
   setMarked(serial: Serial, streamOpen: boolean): Promise<void> {
     return this.update(serial, { streamOpen });
+  }
+
+  saveUpload(serial: Serial, upload: UnfinishedUpload): Promise<void> {
+    const otherUploads = this.listOtherUploads(serial, upload.slot);
+    return this.update(serial, {
+      unfinishedUploads: [...otherUploads, upload],
+    });
+  }
+
+  /** Never rejects: if the removal is lost, the next connection only checks `slot` again. */
+  removeUpload(serial: Serial, slot: Slot): Promise<void> {
+    const unfinishedUploads = this.listOtherUploads(serial, slot);
+    return this.update(serial, { unfinishedUploads }).catch(() => {});
+  }
+
+  private listOtherUploads(serial: Serial, slot: Slot): UnfinishedUpload[] {
+    const { unfinishedUploads } = this.get(serial);
+    return unfinishedUploads.filter(upload => upload.slot !== slot);
   }
 }

@@ -10,6 +10,7 @@ import {
   hasRegions,
   hasTempo,
   type Sound,
+  type SoundInfo,
 } from '../../../src/music/sound';
 import {
   getMaxSoundDuration,
@@ -116,7 +117,7 @@ export function buildChanges(expected: Metadata, actual: Metadata): Metadata {
  * Metadata can outlive a deleted sound. Returns the values that keep `sound` from inheriting any in
  * `actual`. No known request removes a tempo or zones, so those are overwritten with neutral values.
  */
-export function buildResets(sound: Sound, actual: Metadata): Metadata {
+export function buildResets(sound: SoundInfo, actual: Metadata): Metadata {
   const untrimmed = { 'sample.start': 0, 'sample.end': framesOf(sound) };
   return {
     ...filterEntries(DEFAULT_SOUND_SETTINGS, key => key in actual),
@@ -127,7 +128,7 @@ export function buildResets(sound: Sound, actual: Metadata): Metadata {
 }
 
 /** True if the plain `sound` would play through a deleted multi-sample's zones in `actual`. */
-export function hasStaleZones(sound: Sound, actual: Metadata): boolean {
+export function hasStaleZones(sound: SoundInfo, actual: Metadata): boolean {
   return (
     sound.settings.regions === undefined &&
     Array.isArray(actual.regions) &&

@@ -11,7 +11,12 @@ import {
   readStaleSettings,
   readWaveform,
 } from './readSounds';
-import { changeSound, deleteSound, writeSound } from './writeSounds';
+import {
+  changeSound,
+  deleteSound,
+  finishSound,
+  writeSound,
+} from './writeSounds';
 
 /** Each call is one job of the queue behind `run`. */
 export function unitFiles(run: Runner): UnitFiles {
@@ -42,6 +47,8 @@ export function unitFiles(run: Runner): UnitFiles {
     openProject: project => runWrite(link => openProject(link, project)),
     writeSample: (slot, sound, options = {}) =>
       runWrite(link => writeSound(link, slot, sound, options), options.signal),
+    finishSample: (slot, sound) =>
+      runWrite(link => finishSound(link, slot, sound)),
     changeSample: (slot, changes) =>
       runWrite(link => changeSound(link, slot, changes)),
     deleteSample: slot => runWrite(link => deleteSound(link, slot)),

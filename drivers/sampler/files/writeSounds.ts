@@ -1,5 +1,5 @@
 import { strToU8 } from 'fflate';
-import type { Sound } from '../../../src/music/sound';
+import type { Sound, SoundInfo } from '../../../src/music/sound';
 import { AppError, hasCode } from '../../../src/types/errors';
 import type { Slot } from '../../../src/types/ids';
 import type { WorkOptions } from '../../../src/types/work';
@@ -20,27 +20,24 @@ import {
 } from './soundRules';
 import { upload } from './streams';
 
+interface ReadBack {
+  actual: Metadata;
+  rejectedKeys: string[];
+}
+
 export async function writeSound(
   link: Connection,
   slot: Slot,
   sound: Sound,
   options: WorkOptions,
 ): Promise<void> {
-  const { channel } = link;
   checkSound(sound, link.unit);
   const open = requests.openSoundToWrite(slot, sound);
   await requireFreeMemory(link, sound.size, options.signal);
   const file = { open, page: requests.writePage, bytes: sound.pcm };
   await upload(link, file, options);
 
-  const expected = pickSupportedKeys(link.unit, {
-    ...sound.settings,
-    name: sound.name,
-  });
-  await writeInitialMetadata(link, slot, sound, expected);
-  await channel.start();
-  const actual = await readMetadata(channel, slot);
-  const rejectedKeys = Object.keys(diffMetadata(expected, actual));
+  const { actual, rejectedKeys } = await initializeSound(link, slot, sound);
   const fatalError = findFatalError(sound, actual, rejectedKeys);
   if (fatalError) {
     await deleteSound(link, slot);
@@ -48,6 +45,21 @@ export async function writeSound(
   }
   await refreshMemory(link);
   requireNoRejectedKeys(slot, rejectedKeys);
+}
+
+export async function finishSound(
+  link: Connection,
+  slot: Slot,
+  sound: SoundInfo,
+): Promise<void> {
+  checkName(sound.name);
+  const { actual, rejectedKeys } = await initializeSound(
+    link,
+    soundNode(slot),
+    sound,
+  );
+  const staleKeys = hasStaleZones(sound, actual) ? ['regions'] : [];
+  requireNoRejectedKeys(slot, [...rejectedKeys, ...staleKeys]);
 }
 
 export async function changeSound(
@@ -73,10 +85,26 @@ export async function deleteSound(link: Connection, slot: Slot): Promise<void> {
   await refreshMemory(link);
 }
 
+/** Writes the name and settings of `sound` over those that the unit gave its audio. */
+async function initializeSound(
+  link: Connection,
+  slot: Slot,
+  sound: SoundInfo,
+): Promise<ReadBack> {
+  const expected = pickSupportedKeys(link.unit, {
+    ...sound.settings,
+    name: sound.name,
+  });
+  await writeInitialMetadata(link, slot, sound, expected);
+  await link.channel.start();
+  const actual = await readMetadata(link.channel, slot);
+  return { actual, rejectedKeys: Object.keys(diffMetadata(expected, actual)) };
+}
+
 async function writeInitialMetadata(
   link: Connection,
   slot: Slot,
-  sound: Sound,
+  sound: SoundInfo,
   expected: Metadata,
 ): Promise<void> {
   const actual = await readMetadata(link.channel, slot);

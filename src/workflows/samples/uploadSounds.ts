@@ -59,7 +59,6 @@ class UploadBatch {
   constructor(
     private readonly context: Context,
     private readonly visit: UnitVisit,
-
     private readonly format: UploadFormat,
   ) {}
 
@@ -95,10 +94,10 @@ class UploadBatch {
       const sound = await this.loadSound(upload.sound, job);
       await (hasAudio
         ? requireSameAudio(files, slot, sound)
-        : requireEmptySlot(files, slot));
+        : this.reserveSlot(slot, sound));
       upload.onStatus({ state: 'uploading', slot });
       const write = hasAudio
-        ? files.changeSample(slot, sound.settings)
+        ? files.finishSample(slot, sound)
         : files.writeSample(slot, sound, { onProgress: job.onProgress });
       const hasAllSettings = await awaitSoundWrite(
         files,
@@ -106,6 +105,8 @@ class UploadBatch {
         sound.settings,
         write,
       );
+      // Not awaited, so that the cable does not wait for the disk.
+      this.context.units.removeUpload(unit.serial, slot);
       await this.context.soundCache.describe(
         { serial: unit.serial, files },
         { slot, size: sound.size },
@@ -121,6 +122,20 @@ class UploadBatch {
         attemptedSlot: slot,
       });
     }
+  }
+
+  /** Journals the upload, so that `finishUploads` can write the settings if only the audio arrives. */
+  private async reserveSlot(slot: Slot, sound: Sound): Promise<void> {
+    const { files, unit } = this.visit;
+    const { name, channels, sampleRate, size, crc, settings } = sound;
+    const staleSettings = await files.readStaleSettings(slot);
+    await requireEmptySlot(files, slot);
+    await this.context.units.saveUpload(unit.serial, {
+      slot,
+      info: { name, channels, sampleRate, size, crc, settings },
+      staleSettings,
+      attemptCount: 0,
+    });
   }
 
   private async loadSound(

@@ -113,3 +113,17 @@ export function interruptAtStep(app: TestApp, step: string, interrupt) {
     }
   });
 }
+
+/** Calls `interrupt` when the unit has stored the audio for `slot`, and none of its settings. */
+export function interruptAfterAudio(
+  { sampler }: TestApp,
+  slot: number,
+  interrupt: () => void,
+) {
+  const unsubscribe = sampler.onChange(() => {
+    if (sampler.sound(slot)) {
+      unsubscribe();
+      interrupt();
+    }
+  });
+}

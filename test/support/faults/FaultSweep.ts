@@ -207,6 +207,9 @@ export class FaultSweep {
     }
     await app.clearFaults();
     await this.expectNothingLost(app);
+    if (recovery.reloads && !selectUnfinishedRestore(app.state)) {
+      this.expectNoPartialSound(app);
+    }
 
     if (failedAction) {
       await this.retryWrite(app, recovery, failedAction);
@@ -259,6 +262,16 @@ export class FaultSweep {
       expectEqual(omitEditBoundary(state), omitEditBoundary(initialState));
     } else {
       expectEqual(state, finalState);
+    }
+  }
+
+  /** Each sound on the unit has its initial or its final audio and settings, before the user does anything. */
+  private expectNoPartialSound({ sampler }: TestApp) {
+    const { initialState, finalState } = this.reference;
+    for (const [slot, sound] of Object.entries(getUnitState(sampler).sounds)) {
+      if (!equal(sound, initialState.unit.sounds[slot])) {
+        expectEqual(sound, finalState.unit.sounds[slot]);
+      }
     }
   }
 

@@ -7,6 +7,7 @@ import type { RestoreRequest } from '../../../src/music/restore/request';
 import { sliceAudio } from '../../../src/music/sampleEdit/clip';
 import { createIdentityMap } from '../../../src/music/frameMap';
 import type { EditableSound } from '../../../src/music/sampleEdit/SampleEdit';
+import type { Sound } from '../../../src/music/sound';
 import { selectBackups } from '../../../src/state/backups/slice';
 import { recordTake } from '../../../src/state/bounce/thunks';
 import { saveNewKit } from '../../../src/state/kits/thunks';
@@ -33,6 +34,7 @@ import {
   moveSamples,
   renameSample,
 } from '../../../src/state/samples/library';
+import { recoverUploads } from '../../../src/state/samples/unfinishedUploads';
 import { queueFiles, startUpload } from '../../../src/state/samples/uploading';
 import { AppError } from '../../../src/types/errors';
 import type { Group, Model, PadId } from '../../../src/types/ids';
@@ -53,16 +55,18 @@ import {
 } from '../../../src/workflows/restore/RestoreSource';
 import { loadSource } from '../../../src/workflows/sampleEditor/loadSource';
 import { TestApp } from '../app/TestApp';
-import { loadPreview } from '../backups/apps';
+import { interruptAfterAudio, loadPreview } from '../backups/apps';
 import { createReadableFile } from '../backups/files';
 import { KICK_PAD, SNARE_PAD, VOICE } from '../backups/music';
-import { zonesAt } from '../backups/sounds';
+import { noiseSound, zonesAt } from '../backups/sounds';
 import { bounceScene, getStem } from '../bounce/bounceApp';
 import { BELL, buildNoteEdit, CLAP } from './studio';
 import type { WriteKind } from './WriteKind';
 
 const EMPTY_PAD = { group: 'C', pad: 5 } as const;
 const FREE_SLOT = 600;
+/** Takes as much memory as a project write and two small sounds need. */
+const DRONE = noiseSound(32, { name: 'drone', size: 72_000 });
 
 const getSerial = (app: TestApp) => app.sampler.profile.serial;
 const getHome = (app: TestApp) => ({ serial: getSerial(app), number: 1 });
@@ -165,13 +169,18 @@ function prepareSave(sound: EditableSound, destination: Destination) {
   return saveSounds({ sounds: [sound], destination }, createSaveProgress());
 }
 
-/** An upload has no journal, so after a reload the user deletes what has arrived and starts again. */
-function deleteUploadedSounds({ sampler }: TestApp) {
-  const contents = sampler.snapshot();
-  const sounds = Object.entries(contents.sounds).filter(
-    ([slot]) => Number(slot) < FREE_SLOT,
-  );
-  sampler.restore({ ...contents, sounds: Object.fromEntries(sounds) });
+function hasSoundNamed({ sampler }: TestApp, name: string) {
+  return sampler.soundSlots().some(slot => sampler.sound(slot)!.name === name);
+}
+
+/** The queue is not stored, so after a reload the user chooses the files that have not arrived. */
+async function prepareUpload(app: TestApp, sounds: Sound[]) {
+  const files = sounds
+    .filter(({ name }) => !hasSoundNamed(app, name))
+    .map(sound => createReadableFile(writeWav(sound), `${sound.name}.wav`));
+  await app.run(queueFiles(files));
+  app.context.uploadQueue.updateState({ firstSlot: FREE_SLOT });
+  return startUpload();
 }
 
 const SWAP_WITH_NOTES: PadOperation = {
@@ -238,6 +247,17 @@ const RESTORES: WriteKind[] = [
     }),
     // One of the two sounds fits.
     setUp: async app => app.sampler.setFreeBytes(5000),
+  },
+  {
+    ...defineRestore('a project on a full unit', {
+      kind: 'project',
+      from: 1,
+      removableSounds: { 900: { size: DRONE.size } },
+    }),
+    async setUp({ sampler }: TestApp) {
+      sampler.setSound(900, DRONE);
+      sampler.setFreeBytes(0);
+    },
   },
   defineKitLoad('a kit', 'A'),
   defineKitLoad('a snapshot', null),
@@ -360,14 +380,17 @@ const SOUND_WRITES: WriteKind[] = [
   {
     name: 'upload files',
     retry: 'button',
+    prepareAction: app => prepareUpload(app, [CLAP, BELL]),
+  },
+  {
+    name: 'finish an interrupted upload',
+    retry: 'button',
     async prepareAction(app) {
-      deleteUploadedSounds(app);
-      const files = [CLAP, BELL].map(sound =>
-        createReadableFile(writeWav(sound), `${sound.name}.wav`),
-      );
-      await app.run(queueFiles(files));
-      app.context.uploadQueue.updateState({ firstSlot: FREE_SLOT });
-      return startUpload();
+      if (!hasSoundNamed(app, CLAP.name)) {
+        interruptAfterAudio(app, FREE_SLOT, () => app.sampler.faults.refuse());
+        await app.run(await prepareUpload(app, [CLAP]));
+      }
+      return recoverUploads(getSerial(app));
     },
   },
   {
@@ -375,7 +398,6 @@ const SOUND_WRITES: WriteKind[] = [
     model: 'ep40',
     retry: 'button',
     async prepareAction(app) {
-      deleteUploadedSounds(app);
       const { sound } = await openInEditor(app, 7);
       const settings = zonesAt(36, 49, 62, 75);
       return prepareSave(
