@@ -19,15 +19,18 @@ import {
 
 const ENVELOPES = ['plucked', 'sustained'] as const;
 
-interface Arrangement {
+export interface Arrangement<Chord = number[]> {
   random: Random;
-  chords: number[][];
+  chords: Chord[];
   chordSeconds: number;
   /** The offset from concert pitch, in semitones. */
   tuning: number;
 }
 
-function drawArrangement(random: Random, chords: number[][]): Arrangement {
+export function drawArrangement<Chord>(
+  random: Random,
+  chords: Chord[],
+): Arrangement<Chord> {
   return {
     random,
     chords,
@@ -37,10 +40,10 @@ function drawArrangement(random: Random, chords: number[][]): Arrangement {
 }
 
 /** Divides each chord into `notesPerChord` equal notes. */
-function synthesizeTrack(
-  { chords, chordSeconds }: Arrangement,
+export function synthesizeTrack<Chord>(
+  { chords, chordSeconds }: Arrangement<Chord>,
   notesPerChord: number,
-  synthesize: (chord: number[], seconds: number) => Float32Array,
+  synthesize: (chord: Chord, seconds: number) => Float32Array,
 ) {
   const samples = new Float32Array(
     convertToFrames(chords.length * chordSeconds),
@@ -112,7 +115,11 @@ function synthesizeVocals(arrangement: Arrangement) {
   );
 }
 
-function synthesizeDrums({ random, chords, chordSeconds }: Arrangement) {
+export function synthesizeDrums({
+  random,
+  chords,
+  chordSeconds,
+}: Arrangement<unknown>) {
   return synthesizeDrumTrack(
     random,
     chords.length * chordSeconds,

@@ -5,6 +5,8 @@ import { getRms, subtractSignals, sumSignals, toDecibels } from '../measure';
 import { engine } from '../renders';
 import { synthesizeProgression, synthesizeStems } from './arrangements';
 import { synthesizeDrumTrack } from './drums';
+import { synthesizeGenreLoop } from './genreLoops';
+import { drawGenreProgression } from './genreProgressions';
 import { drawProgression, type Anchoring, type Partition } from './harmony';
 import {
   addSignal,
@@ -14,49 +16,76 @@ import {
   SYNTHESIS_RATE,
 } from './signals';
 
-// Choose constants on the `tuning` partition only. The tests and the benchmark use `heldOut`.
-const FIRST_SEEDS: Record<Partition, number> = {
+export type KeyMaterial = Partition | 'genreLoops';
+
+// Choose no constant on `heldOut` or `genreLoops`, which the tests and the benchmark use.
+const FIRST_SEEDS: Record<KeyMaterial, number> = {
   tuning: 1000,
   heldOut: 900000,
+  genreLoops: 700000,
 };
 const KEY_MODES = ['major', 'minor'] as const;
 const ONSET_TOLERANCE = convertToFrames(0.005);
 
-function createRandom(partition: Partition, index: number) {
-  return seededRandom(FIRST_SEEDS[partition] + index);
+function createRandom(material: KeyMaterial, index: number) {
+  return seededRandom(FIRST_SEEDS[material] + index);
 }
 
 function createAudio(channels: Float32Array[]) {
   return { sampleRate: SYNTHESIS_RATE, channels };
 }
 
-/** The fractions with the correct key and with its relative key. Every 24 progressions cover all keys. */
+/** Every 24 consecutive indices cover all keys. */
+export function createKeyExample(
+  material: KeyMaterial,
+  anchoring: Anchoring,
+  index: number,
+) {
+  const random = createRandom(material, index);
+  const key = index % 12;
+  const mode = KEY_MODES[Math.floor(index / 12) % 2];
+  const samples =
+    material === 'genreLoops'
+      ? synthesizeGenreLoop(
+          random,
+          drawGenreProgression(random, key, mode, anchoring),
+        )
+      : synthesizeProgression(
+          random,
+          drawProgression(random, material, key, mode, anchoring),
+        );
+  return { key, mode, samples };
+}
+
+/** The fractions with the correct key and with its relative key, and the mean confidence of correct and wrong results. */
 export async function evaluateKeyDetection(
-  partition: Partition,
+  material: KeyMaterial,
   progressionCount: number,
   anchoring: Anchoring,
 ) {
   let correctCount = 0;
   let relativeCount = 0;
+  let correctConfidenceSum = 0;
+  let wrongConfidenceSum = 0;
   for (let index = 0; index < progressionCount; index++) {
-    const random = createRandom(partition, index);
-    const key = index % 12;
-    const mode = KEY_MODES[Math.floor(index / 12) % 2];
-    const samples = synthesizeProgression(
-      random,
-      drawProgression(random, partition, key, mode, anchoring),
-    );
+    const { key, mode, samples } = createKeyExample(material, anchoring, index);
     const detected = await engine.detectKey(createAudio([samples]));
     const relativeKey = (key + (mode === 'major' ? 9 : 3)) % 12;
     if (detected.key === key && detected.mode === mode) {
       correctCount++;
-    } else if (detected.key === relativeKey && detected.mode !== mode) {
+      correctConfidenceSum += detected.confidence;
+    } else {
+      wrongConfidenceSum += detected.confidence;
+    }
+    if (detected.key === relativeKey && detected.mode !== mode) {
       relativeCount++;
     }
   }
   return {
     correct: correctCount / progressionCount,
     relative: relativeCount / progressionCount,
+    correctConfidence: correctConfidenceSum / correctCount,
+    wrongConfidence: wrongConfidenceSum / (progressionCount - correctCount),
   };
 }
 

@@ -81,16 +81,18 @@ function isAnchored(symbols: string[]) {
   return [symbols[0], symbols.at(-1)!].some(symbol => CHORDS[symbol][0] === 0);
 }
 
+export function listRotations<Item>(items: Item[]) {
+  return items.map((_, start) => [
+    ...items.slice(start),
+    ...items.slice(0, start),
+  ]);
+}
+
 /** Every unanchored rotation of `progressions`, as when a loop is cut at another chord. */
 function listUnanchoredRotations(progressions: string[]) {
   return progressions
     .map(progression => progression.split(' '))
-    .flatMap(symbols =>
-      symbols.map((_, start) => [
-        ...symbols.slice(start),
-        ...symbols.slice(0, start),
-      ]),
-    )
+    .flatMap(listRotations)
     .filter(symbols => !isAnchored(symbols))
     .map(symbols => symbols.join(' '));
 }
