@@ -19,16 +19,18 @@ const MIN_PROMINENCE = 8;
 const MAIN_LOBE_RADIUS = 3;
 const BINS_PER_SEMITONE = 10;
 const BIN_COUNT = 12 * BINS_PER_SEMITONE;
-/** Higher partials are mostly overtones, so their weight halves with each octave above this pitch. */
-const ROLL_OFF_PITCH: MidiPitch = 64;
-/** The time constant of the opening's and the ending's weights, as a fraction of the sound's duration. */
-const BOUNDARY_FRACTION = 0.08;
+// A partial's weight halves with each octave outside this range: kick drums dominate below, and overtones above.
+const LOW_ROLL_OFF_PITCH: MidiPitch = 48;
+const HIGH_ROLL_OFF_PITCH: MidiPitch = 72;
+// Typical amplitudes relative to the fundamental. These harmonics would count as a fifth and a major third.
+const THIRD_HARMONIC_GAIN = 0.25;
+const FIFTH_HARMONIC_GAIN = 0.12;
+/** Compresses amplitudes, so that a loud bass or melody does not mask the chord. */
+const AMPLITUDE_EXPONENT = 0.7;
 
 /** Each array holds the weight of each pitch class, from C. */
 export interface Chroma {
   overall: number[];
-  opening: number[];
-  ending: number[];
   /** One per analysis window. */
   windows: number[][];
   /** The fraction of the energy that is in sinusoidal partials. */
@@ -60,6 +62,23 @@ function sumBySemitone(
   return weights;
 }
 
+function getPartialWeight(
+  powers: Float64Array,
+  bin: number,
+  pitch: number,
+): number {
+  const harmonicAmplitude =
+    THIRD_HARMONIC_GAIN * Math.sqrt(powers[Math.round(bin / 3)]) +
+    FIFTH_HARMONIC_GAIN * Math.sqrt(powers[Math.round(bin / 5)]);
+  const amplitude = Math.max(0, Math.sqrt(powers[bin]) - harmonicAmplitude);
+  const rollOffSemitones = Math.max(
+    0,
+    LOW_ROLL_OFF_PITCH - pitch,
+    pitch - HIGH_ROLL_OFF_PITCH,
+  );
+  return amplitude ** AMPLITUDE_EXPONENT * 2 ** (-rollOffSemitones / 12);
+}
+
 /** Accumulates the spectral peaks of mono audio by pitch class. */
 export function* computeChroma({
   sampleRate,
@@ -74,17 +93,12 @@ export function* computeChroma({
   );
   const readSpectrum = createSpectrumReader(samples, windowLength);
   const overall = new Float64Array(BIN_COUNT);
-  const opening = new Float64Array(BIN_COUNT);
-  const ending = new Float64Array(BIN_COUNT);
   const histograms: Float64Array[] = [];
   let totalEnergy = 0;
   let tonalEnergy = 0;
 
   function accumulateWindow(centre: number): void {
     const powers = readSpectrum(centre - windowLength / 2);
-    const position = centre / samples.length;
-    const openingWeight = Math.exp(-position / BOUNDARY_FRACTION);
-    const endingWeight = Math.exp((position - 1) / BOUNDARY_FRACTION);
     const histogram = new Float64Array(BIN_COUNT);
     histograms.push(histogram);
     totalEnergy += sumValues(powers, firstBin);
@@ -95,19 +109,12 @@ export function* computeChroma({
         powers[bin] > MIN_PROMINENCE * noiseFloor &&
         isLocalMaximum(powers, bin)
       ) {
-        const pitch = convertHertzToPitch(
-          interpolatePeakBin(powers, bin) * binWidth,
-        );
-        const registerWeight = Math.min(
-          1,
-          2 ** ((ROLL_OFF_PITCH - pitch) / 12),
-        );
-        const weight = Math.sqrt(powers[bin]) * registerWeight;
+        const peakBin = interpolatePeakBin(powers, bin);
+        const pitch = convertHertzToPitch(peakBin * binWidth);
+        const weight = getPartialWeight(powers, bin, pitch);
         const index = Math.round(pitch * BINS_PER_SEMITONE) % BIN_COUNT;
         histogram[index] += weight;
         overall[index] += weight;
-        opening[index] += weight * openingWeight;
-        ending[index] += weight * endingWeight;
         tonalEnergy += sumValues(powers, bin - 1, bin + 2);
       }
     }
@@ -122,8 +129,6 @@ export function* computeChroma({
   }
   return {
     overall: sumBySemitone(overall, tuningOffset),
-    opening: sumBySemitone(opening, tuningOffset),
-    ending: sumBySemitone(ending, tuningOffset),
     windows,
     tonalFraction: totalEnergy > 0 ? tonalEnergy / totalEnergy : 0,
   };

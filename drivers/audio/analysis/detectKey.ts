@@ -7,13 +7,14 @@ import { mixToMono } from '../processing/levels';
 import { computeChroma } from './chroma';
 import { detectPitch } from './detectPitch';
 import { rankKeys } from './rankKeys';
+import { recognizeChords } from './recognizeChords';
 import { decimateAudio } from './spectrum';
 
 const MIN_PITCH_RATE: Hertz = 11000;
 const MIN_CHROMA_RATE: Hertz = 5000;
 
-// The confidence is reduced in proportion below each of these values.
-const CONFIDENT_MARGIN = 0.5;
+// The confidence is reduced in proportion below each of these values, where the sound may have no key.
+const CONFIDENT_PROFILE_FIT = 0.8;
 const CONFIDENT_TONAL_FRACTION = 0.5;
 
 export function* detectKey(audio: FloatAudio): Steps<DetectedKey> {
@@ -29,19 +30,29 @@ export function* detectKey(audio: FloatAudio): Steps<DetectedKey> {
     0.8,
     decimateAudio(pitchInput, MIN_CHROMA_RATE),
   );
-  const chroma = yield* stepsBetween(0.8, 0.95, computeChroma(chromaInput));
-  const candidates = yield* stepsBetween(0.95, 1, rankKeys(chroma));
+  const chroma = yield* stepsBetween(0.8, 0.93, computeChroma(chromaInput));
+  const chords = yield* stepsBetween(
+    0.93,
+    0.99,
+    recognizeChords(chroma.windows),
+  );
+  const candidates = yield* stepsBetween(
+    0.99,
+    1,
+    rankKeys(chroma.overall, chords),
+  );
 
-  const [best, second] = candidates.filter(
+  const [best] = candidates.filter(
     ({ key }) => !pitch || key === pitch.rootNote % 12,
   );
-  // Two keys that fit equally are each right half of the time.
-  const marginFactor =
-    0.5 + 0.5 * Math.min(1, (best.score - second.score) / CONFIDENT_MARGIN);
+  const profileFactor = Math.min(
+    1,
+    Math.max(0, best.profileFit) / CONFIDENT_PROFILE_FIT,
+  );
   const tonalFactor = Math.min(
     1,
     chroma.tonalFraction / CONFIDENT_TONAL_FRACTION,
   );
-  const confidence = Math.max(0, best.profileFit) * marginFactor * tonalFactor;
+  const confidence = best.probability * profileFactor * tonalFactor;
   return { key: best.key, mode: best.mode, confidence, pitch };
 }

@@ -1,13 +1,11 @@
 import type { KeyMode } from '../../../src/music/processing/analysis';
 import type { Steps } from '../../../src/types/work';
-import type { Chroma } from './chroma';
+import { getTransitionLikelihood } from './chordTransitions';
+import type { ChordSegment } from './recognizeChords';
+import { computeSoftmax } from './softmax';
 import { sumValues } from './spectrum';
 import { correlateTemplate } from './templates';
-import {
-  estimateTriads,
-  type TriadProbabilities,
-  type TriadQuality,
-} from './triads';
+import { getTriadIndex } from './triads';
 
 const KEY_MODES: KeyMode[] = ['major', 'minor'];
 
@@ -20,87 +18,74 @@ const KEY_PROFILES: Record<KeyMode, number[]> = {
   minor: [5, 0, 2, 3, 0, 2, 0, 4, 2, 0, 2, 0.5],
 };
 
-interface KeyChord {
-  /** In semitones above the tonic. */
-  root: number;
-  quality: TriadQuality;
-  /** The expected fraction of the time. */
-  share: number;
-}
-
-const KEY_CHORDS: Record<KeyMode, KeyChord[]> = {
-  major: [
-    { root: 0, quality: 'major', share: 0.35 },
-    { root: 2, quality: 'minor', share: 0.08 },
-    { root: 4, quality: 'minor', share: 0.04 },
-    { root: 5, quality: 'major', share: 0.2 },
-    { root: 7, quality: 'major', share: 0.2 },
-    { root: 9, quality: 'minor', share: 0.1 },
-    { root: 10, quality: 'major', share: 0.02 },
-    { root: 11, quality: 'diminished', share: 0.01 },
-  ],
-  minor: [
-    { root: 0, quality: 'minor', share: 0.35 },
-    { root: 2, quality: 'diminished', share: 0.03 },
-    { root: 3, quality: 'major', share: 0.07 },
-    { root: 5, quality: 'minor', share: 0.15 },
-    { root: 7, quality: 'major', share: 0.12 },
-    { root: 7, quality: 'minor', share: 0.06 },
-    { root: 8, quality: 'major', share: 0.12 },
-    { root: 10, quality: 'major', share: 0.1 },
-  ],
-};
-/** Bounds the penalty for a chord from outside the key. */
-const MIN_CHORD_LIKELIHOOD = 0.001;
-// The rewards for opening and for ending on the tonic triad, which separate keys that share their chords.
-const OPENING_WEIGHT = 0.7;
-const ENDING_WEIGHT = 0.4;
+// The weights of a key's log-likelihood, from logistic regression on tuning material.
+const PROFILE_WEIGHT = 6;
+const TRANSITION_WEIGHT = 2;
+const OPENING_WEIGHT = 1;
 
 interface KeyCandidate {
   key: number;
   mode: KeyMode;
   /** The correlation of the whole sound with the key's profile. */
   profileFit: number;
-  /** Only differences between scores are meaningful. */
-  score: number;
+  /** Sums to 1 over all keys, even for a sound that has no key. */
+  probability: number;
 }
 
-function getChordLikelihood(
-  triads: TriadProbabilities,
-  { key, mode }: KeyCandidate,
-): number {
-  let likelihood = MIN_CHORD_LIKELIHOOD;
-  for (const { root, quality, share } of KEY_CHORDS[mode]) {
-    likelihood += share * triads[quality][(key + root) % 12];
-  }
-  return likelihood;
+interface ChordChange {
+  from: ChordSegment;
+  to: ChordSegment;
+  /** That of the weaker chord, so that a drum intro or a noisy tail hardly counts. */
+  weight: number;
 }
 
-/** All 24 keys, best first, by their profile, their tonic and the mean log-likelihood of their chords. */
-export function* rankKeys(chroma: Chroma): Steps<KeyCandidate[]> {
-  const opening = estimateTriads(chroma.opening);
-  const ending = estimateTriads(chroma.ending);
+/** Most samples with several chords are loops, so the last chord leads to the first. */
+function listChordChanges(chords: ChordSegment[]): ChordChange[] {
+  return chords
+    .map((from, index) => {
+      const to = chords[(index + 1) % chords.length];
+      return { from, to, weight: Math.min(from.weight, to.weight) };
+    })
+    .filter(({ from, to }) => from.triad !== to.triad);
+}
+
+/** All 24 keys, most probable first, by the sound's pitch class `weights`, its first chord and its chord changes. */
+export function* rankKeys(
+  weights: number[],
+  chords: ChordSegment[],
+): Steps<KeyCandidate[]> {
   const candidates = KEY_MODES.flatMap(mode =>
-    correlateTemplate(chroma.overall, KEY_PROFILES[mode]).map(
-      (profileFit, key) => {
-        const tonicFit =
-          OPENING_WEIGHT * opening[mode][key] +
-          ENDING_WEIGHT * ending[mode][key];
-        return { key, mode, profileFit, score: profileFit + tonicFit };
-      },
-    ),
+    correlateTemplate(weights, KEY_PROFILES[mode]).map((profileFit, key) => {
+      const openingFit = chords[0].probabilities[getTriadIndex(key, mode)];
+      const score = PROFILE_WEIGHT * profileFit + OPENING_WEIGHT * openingFit;
+      return { key, mode, profileFit, score };
+    }),
   );
 
-  const totalWeight = sumValues(chroma.overall);
-  const tonalWindows = chroma.windows.filter(weights => sumValues(weights) > 0);
-  for (const [index, weights] of tonalWindows.entries()) {
-    const triads = estimateTriads(weights);
-    const windowShare = sumValues(weights) / totalWeight;
+  // A mean, not a sum, because the repeats of a loop are not independent evidence.
+  const changes = listChordChanges(chords);
+  const totalWeight = sumValues(changes.map(({ weight }) => weight));
+  for (const [index, { from, to, weight }] of changes.entries()) {
     for (const candidate of candidates) {
+      const likelihood = getTransitionLikelihood(
+        from.probabilities,
+        to.probabilities,
+        candidate.key,
+        candidate.mode,
+      );
       candidate.score +=
-        windowShare * Math.log(getChordLikelihood(triads, candidate));
+        TRANSITION_WEIGHT * (weight / totalWeight) * Math.log(likelihood);
     }
-    yield index / tonalWindows.length;
+    yield index / changes.length;
   }
-  return candidates.sort((a, b) => b.score - a.score);
+
+  const probabilities = computeSoftmax(candidates.map(({ score }) => score));
+  return candidates
+    .map(({ key, mode, profileFit }, index) => ({
+      key,
+      mode,
+      profileFit,
+      probability: probabilities[index],
+    }))
+    .sort((a, b) => b.probability - a.probability);
 }

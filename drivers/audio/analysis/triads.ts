@@ -1,33 +1,44 @@
-import { sumValues } from './spectrum';
 import { correlateTemplate } from './templates';
 
-export type TriadQuality = 'major' | 'minor' | 'diminished';
+const TRIAD_QUALITIES = ['major', 'minor', 'diminished'] as const;
+export type TriadQuality = (typeof TRIAD_QUALITIES)[number];
 
-/** By quality, then by root from C. They sum to 1. */
-export type TriadProbabilities = Record<TriadQuality, number[]>;
+export const TRIAD_COUNT = 12 * TRIAD_QUALITIES.length;
 
-const TRIAD_TEMPLATES: Record<TriadQuality, number[]> = {
-  major: [3, 0, 0, 0, 2, 0, 0, 2, 0, 0, 0, 0],
-  minor: [3, 0, 0, 2, 0, 0, 0, 2, 0, 0, 0, 0],
-  diminished: [3, 0, 0, 2, 0, 0, 2, 0, 0, 0, 0, 0],
+/** Each triad, then its common seventh chords, by semitones above the root. */
+const CHORD_TEMPLATES: Record<TriadQuality, number[][]> = {
+  major: [
+    [5, 0, 0, 0, 4, 0, 0, 4, 0, 0, 0, 0],
+    [5, 0, 0, 0, 4, 0, 0, 4, 0, 0, 3, 0],
+    [5, 0, 0, 0, 4, 0, 0, 4, 0, 0, 0, 3],
+  ],
+  minor: [
+    [5, 0, 0, 4, 0, 0, 0, 4, 0, 0, 0, 0],
+    [5, 0, 0, 4, 0, 0, 0, 4, 0, 0, 3, 0],
+  ],
+  diminished: [
+    [5, 0, 0, 4, 0, 0, 4, 0, 0, 0, 0, 0],
+    [5, 0, 0, 4, 0, 0, 4, 0, 0, 0, 3, 0],
+  ],
 };
-/** The log-likelihood per unit of correlation with a template. */
-const SHARPNESS = 10;
 
-/** How likely each triad is to have produced the pitch class `weights`. */
-export function estimateTriads(weights: number[]): TriadProbabilities {
-  const getLikelihoods = (quality: TriadQuality): number[] =>
-    correlateTemplate(weights, TRIAD_TEMPLATES[quality]).map(correlation =>
-      Math.exp(SHARPNESS * correlation),
-    );
-  const major = getLikelihoods('major');
-  const minor = getLikelihoods('minor');
-  const diminished = getLikelihoods('diminished');
-  const total = sumValues(major) + sumValues(minor) + sumValues(diminished);
-  const divideByTotal = (likelihood: number): number => likelihood / total;
-  return {
-    major: major.map(divideByTotal),
-    minor: minor.map(divideByTotal),
-    diminished: diminished.map(divideByTotal),
-  };
+/** Triads are indexed by quality, then by `root` in semitones above C. */
+export function getTriadIndex(root: number, quality: TriadQuality): number {
+  return 12 * TRIAD_QUALITIES.indexOf(quality) + (root % 12);
+}
+
+export function transposeTriad(triad: number, semitones: number): number {
+  const root = triad % 12;
+  return triad - root + ((root + semitones) % 12);
+}
+
+/** The correlation of pitch class `weights` with each triad's best template, by triad index. */
+export function correlateTriads(weights: number[]): number[] {
+  return TRIAD_QUALITIES.flatMap(quality =>
+    CHORD_TEMPLATES[quality]
+      .map(template => correlateTemplate(weights, template))
+      .reduce((maxima, correlations) =>
+        maxima.map((maximum, root) => Math.max(maximum, correlations[root])),
+      ),
+  );
 }

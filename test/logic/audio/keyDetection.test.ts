@@ -35,7 +35,16 @@ describe('key', () => {
 
   test('is correct for most progressions that do neither', async () => {
     const { correct } = await evaluateKeyDetection('heldOut', 24, 'unanchored');
-    expect(correct).toBeGreaterThan(0.5);
+    expect(correct).toBeGreaterThanOrEqual(0.75);
+  });
+
+  test('is correct for most loops with sevenths, inversions and drums', async () => {
+    const { correct } = await evaluateKeyDetection(
+      'genreLoops',
+      24,
+      'anchored',
+    );
+    expect(correct).toBeGreaterThanOrEqual(0.75);
   });
 
   test('has high confidence for a cadence', async () => {
@@ -50,6 +59,14 @@ describe('key', () => {
     );
     expect(detected).toMatchObject({ key: 9, mode: 'minor', pitch: null });
     expect(detected.confidence).toBeGreaterThan(0.75);
+  });
+
+  test('has low confidence for a chromatic scale', async () => {
+    const notes = Array.from({ length: 12 }, (_, index) => [
+      ...createPluck(60 + index, 0.25),
+    ]);
+    const { confidence } = await detectKey(Float32Array.from(notes.flat()));
+    expect(confidence).toBeLessThan(0.3);
   });
 
   test.each([1, 2, 3])('has low confidence for drum loop %d', async seed => {
