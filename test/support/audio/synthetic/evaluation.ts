@@ -36,7 +36,7 @@ function createAudio(channels: Float32Array[]) {
 }
 
 /** Every 24 consecutive indices cover all keys. */
-export function createKeyExample(
+function createKeyExample(
   material: KeyMaterial,
   anchoring: Anchoring,
   index: number,
