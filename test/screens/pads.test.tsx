@@ -118,6 +118,14 @@ test('a tap does not download a long sound while the unit refuses notes', async 
   expect(app.context.projectSounds.findStoredSound(app.record, 1)).toBeNull();
 });
 
+test('a pad whose sound is missing from the unit shows its slot', async () => {
+  const projects = {
+    1: projectWith({ pads: padsWith({ A: { 1: { slot: 7 } } }) }),
+  };
+  await openPads(await connectApp({ projects, sounds: {} }));
+  expect(screen.getByLabelText('Pad A7, sound 7')).toBeEnabled();
+});
+
 describe('after Connect on Pads', () => {
   let app: TestApp;
 

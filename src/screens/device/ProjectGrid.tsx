@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import { CardGrid } from '../../components/CardGrid';
 import { Section } from '../../components/Section';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { numbersUpTo, PROJECT_COUNT } from '../../music/limits';
-import type { UnitInfo } from '../../services/DeviceLink';
+import { selectUnit } from '../../state/connection/slice';
 import { useFirstRunActions } from '../navigation/useFirstRunActions';
 import { ProjectCard } from './ProjectCard';
 
-interface Props {
-  unit: UnitInfo;
-}
-
-export function ProjectGrid({ unit }: Props): ReactElement {
+export function ProjectGrid(): ReactElement | null {
+  // Mounting the cards under another screen would delay the first read of that screen's project.
+  const unit = useFocusedSelector(state => selectUnit(state));
   const { newProject } = useFirstRunActions();
+  if (!unit) {
+    return null;
+  }
   return (
     <Section title="Projects on the unit" action={newProject}>
       <CardGrid>

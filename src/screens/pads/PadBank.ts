@@ -15,6 +15,8 @@ export const MAX_AUTOMATIC_DOWNLOAD: ByteCount = 280_000;
 /** A set of pads that the pad editor shows and changes: a project's, a kit's or a snapshot's. */
 export interface PadBank {
   id: string;
+  /** `project` is blank in the first two. */
+  status: 'notChosen' | 'notLoaded' | 'readingNames' | 'loaded';
   project: Project;
   /** `project` without its staged edits. */
   storedProject: Project;
@@ -31,16 +33,17 @@ export interface PadBank {
   playPad(pad: PadId): void;
 }
 
-/** Shown while no project is loaded. Its pads are disabled, so its methods are never called. */
+/** Its pads are disabled, so its methods are never called. */
 export const EMPTY_BANK: PadBank = {
   id: '',
+  status: 'notChosen',
   project: BLANK_PROJECT,
   storedProject: BLANK_PROJECT,
   groups: GROUPS,
   target: null,
   owner: { home: null, sounds: [] },
   soundInfos: {},
-  blockedReason: 'Choose a project',
+  blockedReason: null,
   applyOperation: async () => {},
   assignSound: () => {},
   playPad: () => {},

@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Text } from '../../components/Text';
 import { padName } from '../../music/pads';
-import { DISABLED_OPACITY, makeStyles, SPACE } from '../../theme';
+import { makeStyles, SPACE } from '../../theme';
 import { SoundPicker } from '../sounds/SoundPicker';
 import { PadBoard } from './board/PadBoard';
 import { BulkSettings } from './forms/BulkSettings';
 import { PLAYBACK_STOP_HINT } from './forms/describeChanges';
 import { PadDetail } from './forms/PadDetail';
-import { EMPTY_BANK } from './PadBank';
 import { CopySheet } from './sheets/CopySheet';
 import { MoveSheet } from './sheets/MoveSheet';
 import { PadMenu } from './sheets/PadMenu';
@@ -81,18 +80,22 @@ function OpenSheet({ editor }: Props): ReactElement | null {
 
 interface WorkspaceProps extends Props {
   header?: ReactNode;
+  overlay?: ReactNode;
 }
 
 /** The pads with their inspector and sheets, for a project or a kit. */
-export function PadWorkspace({ editor, header }: WorkspaceProps): ReactElement {
+export function PadWorkspace({
+  editor,
+  header,
+  overlay,
+}: WorkspaceProps): ReactElement {
   const styles = useStyles();
-  const isEmpty = editor.bank === EMPTY_BANK;
   return (
-    <View aria-hidden={isEmpty} style={styles.columns}>
-      <PadBoard editor={editor} header={header} />
+    <View style={styles.columns}>
+      <PadBoard editor={editor} header={header} overlay={overlay} />
       {editor.hasInspector && (
-        <View style={[styles.inspector, isEmpty && styles.disabled]}>
-          {!isEmpty && <PadInspector editor={editor} />}
+        <View style={styles.inspector}>
+          <PadInspector editor={editor} />
         </View>
       )}
       <OpenSheet editor={editor} />
@@ -102,7 +105,6 @@ export function PadWorkspace({ editor, header }: WorkspaceProps): ReactElement {
 
 const useStyles = makeStyles(({ colours, radius }) => ({
   columns: { flex: 1, flexDirection: 'row' },
-  disabled: { opacity: DISABLED_OPACITY },
   inspector: {
     width: 380,
     justifyContent: 'center',

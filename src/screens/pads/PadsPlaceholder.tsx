@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { SPACE } from '../../theme';
-import { ProjectChooser } from '../projects/ProjectChooser';
 import { ProjectPlaceholder } from '../projects/ProjectPlaceholder';
 
 /** Covers the disabled pads while no project is loaded. */
@@ -12,8 +11,7 @@ export function PadsPlaceholder(): ReactElement {
       style={StyleSheet.absoluteFill}
       contentContainerStyle={styles.content}
     >
-      <Card padding="s" style={styles.card}>
-        <ProjectChooser />
+      <Card padding="none" style={styles.card}>
         <ProjectPlaceholder purpose="Hear, mute, trim and arrange all 48 pads here." />
       </Card>
     </ScrollView>
@@ -27,5 +25,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: SPACE.m,
   },
-  card: { width: '100%', maxWidth: 480 },
+  card: { width: '100%', maxWidth: 420 },
 });

@@ -13,6 +13,7 @@ import { IconButton } from '../../components/IconButton';
 import { useFocusedDraft } from '../../hooks/useFocusedDraft';
 import { useLayout } from '../../hooks/useLayout';
 import { useProjectRecord, useProjectSounds } from '../../hooks/useProject';
+import { useAppSelector } from '../../hooks/useStore';
 import { useUnitPadEvents } from '../../hooks/useUnitPadEvents';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import { padName } from '../../music/pads';
@@ -48,13 +49,13 @@ function PadsFooter({
   project,
   editor,
 }: {
-  project: BankProject;
+  project: BankProject | null;
   editor: PadEditor;
 }): ReactElement {
-  const { home } = project.record;
+  const { home } = editor.bank.owner;
   return (
     <FooterBar>
-      <PadsNotices {...project} />
+      {project && <PadsNotices record={project.record} draft={project.draft} />}
       <View style={styles.footerRow}>
         {home && !editor.bank.blockedReason && (
           <EffectBar editor={editor} home={home} />
@@ -71,7 +72,7 @@ function PadsView({ project, soundInfos }: ViewProps): ReactElement {
   const [isCapturing, setIsCapturing] = useState(false);
   const bank = useProjectBank(project, soundInfos, setUpload);
   const editor = usePadEditor(bank, useLayout().size === 'desktop');
-  useUnitPadEvents(bank.owner.home, editor.selection.followPad);
+  useUnitPadEvents(project && bank.owner.home, editor.selection.followPad);
   if (upload && idOfHome(upload.home) !== bank.id) {
     setUpload(null);
   }
@@ -90,7 +91,7 @@ function PadsView({ project, soundInfos }: ViewProps): ReactElement {
       }
       scrolls={false}
       footer={
-        project && (
+        bank.status !== 'notChosen' && (
           <PadsFooter key={bank.id} project={project} editor={editor} />
         )
       }
@@ -104,8 +105,8 @@ function PadsView({ project, soundInfos }: ViewProps): ReactElement {
             <ReadFailureNotice />
           </>
         }
+        overlay={!project && <PadsPlaceholder />}
       />
-      {!project && <PadsPlaceholder />}
       {upload && (
         <RestoreSourceSheet
           source={upload.source}
@@ -149,9 +150,14 @@ export function PadsScreen(): ReactElement {
   useFocusEffect(useWorkflows().prefetchGate.pauseReads);
   // A project that has just been read renders in time slices, while the link requests its names.
   const hasDraft = useDeferredValue(draft !== null);
+  const isReading = useDeferredValue(
+    useAppSelector(
+      ({ projects }) => projects.readingId === projects.chosen?.id,
+    ),
+  );
   const project = useMemo(
-    () => (record && draft && hasDraft ? { record, draft } : null),
-    [record, draft, hasDraft],
+    () => (record && draft && hasDraft ? { record, draft, isReading } : null),
+    [record, draft, hasDraft, isReading],
   );
   const soundInfos = useDeferredSounds(record?.id);
   return <MemoizedPadsView project={project} soundInfos={soundInfos} />;

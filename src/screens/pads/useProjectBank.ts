@@ -33,6 +33,7 @@ export interface PadUpload {
 export interface BankProject {
   record: ProjectRecord;
   draft: Draft;
+  isReading: boolean;
 }
 
 const NO_DEVICE = 'Connect a device';
@@ -62,17 +63,23 @@ export function useProjectBank(
   const dispatch = useAppDispatch();
   const context = useWorkflows();
   const auditionNote = useAuditionNote();
-  const { home, sounds } = project?.record ?? EMPTY_BANK.owner;
+  const chosen = useAppSelector(state => state.projects.chosen);
+  const home = chosen?.home ?? null;
+  const { sounds } = project?.record ?? EMPTY_BANK.owner;
   const blockedReason = useAppSelector(state =>
     getBlockedReason(state.connection, home),
   );
   const owner = useMemo(() => ({ home, sounds }), [home, sounds]);
 
   return useMemo((): PadBank => {
-    if (!project) {
+    if (!chosen) {
       return EMPTY_BANK;
     }
-    const { record, draft } = project;
+    if (!project) {
+      const { id } = chosen;
+      return { ...EMPTY_BANK, id, status: 'notLoaded', owner, blockedReason };
+    }
+    const { record, draft, isReading } = project;
     const { id, model, firmware } = record;
 
     async function applyOperation(operation: PadOperation): Promise<void> {
@@ -145,6 +152,7 @@ export function useProjectBank(
 
     return {
       id,
+      status: isReading ? 'readingNames' : 'loaded',
       project: draft.staged,
       storedProject: draft.stored,
       groups: GROUPS,
@@ -159,6 +167,7 @@ export function useProjectBank(
     };
   }, [
     blockedReason,
+    chosen,
     context,
     dispatch,
     project,

@@ -31,6 +31,7 @@ export function ProjectChooser({ actions }: Props): ReactElement {
   const title = chosen
     ? formatProjectTitle(chosen.home, record?.name)
     : undefined;
+  const unreadDetail = chosen ? 'Not read yet' : undefined;
 
   function handleChoose(choice: ProjectChoice): void {
     setIsOpen(false);
@@ -48,7 +49,7 @@ export function ProjectChooser({ actions }: Props): ReactElement {
         <Row
           label={spokenName('Choose project', title)}
           title={title ?? 'Choose project'}
-          detail={draft ? formatTempoAndKey(draft.staged) : undefined}
+          detail={draft ? formatTempoAndKey(draft.staged) : unreadDetail}
           detailVariant="mono"
           trailing={<Icon icon={ChevronsUpDown} size={18} />}
           actions={actions}

@@ -16,6 +16,7 @@ import {
   choiceOfHome,
   projectChosen,
   readEnded,
+  readStarted,
   type ProjectChoice,
 } from './slice';
 
@@ -40,7 +41,7 @@ export function chooseProject(choice: ProjectChoice): Thunk {
       dispatch(projectChosen(choice));
       dispatch(changeSettings({ lastProjectId: id }));
     }
-    dispatch(readEnded({ id, failure: null }));
+    dispatch(readStarted(id));
     try {
       if (home && home.serial === selectUnit(getState())?.serial) {
         // The read replaces a lost file, or fails with the same error.
@@ -50,6 +51,7 @@ export function chooseProject(choice: ProjectChoice): Thunk {
       } else {
         await context.drafts.load(id);
       }
+      dispatch(readEnded({ id, failure: null }));
     } catch (error) {
       dispatch(readEnded({ id, failure: toFailure(error) }));
     }

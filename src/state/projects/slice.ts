@@ -17,6 +17,8 @@ export interface ProjectChoice {
 interface ProjectsState {
   chosen: ProjectChoice | null;
   views: Partial<Record<ProjectId, ProjectView>>;
+  /** The project that is being read, with the names of its sounds, because it was chosen. */
+  readingId: ProjectId | null;
   /** Why a project could not be read, until it has been. */
   failures: Partial<Record<ProjectId, Failure | null>>;
   /** The project whose song a Commit has just changed, until its next edit. */
@@ -26,6 +28,7 @@ interface ProjectsState {
 const initialState: ProjectsState = {
   chosen: null,
   views: {},
+  readingId: null,
   failures: {},
   writtenSongId: null,
 };
@@ -59,11 +62,18 @@ export const projectsSlice = createSlice({
         state.chosen = null;
       }
     },
+    readStarted(state, { payload }: PayloadAction<ProjectId>) {
+      state.readingId = payload;
+      state.failures[payload] = null;
+    },
     readEnded(
       state,
       { payload }: PayloadAction<{ id: ProjectId; failure: Failure | null }>,
     ) {
       state.failures[payload.id] = payload.failure;
+      if (state.readingId === payload.id) {
+        state.readingId = null;
+      }
     },
   },
 });
@@ -72,6 +82,7 @@ export const {
   projectChosen,
   projectChanged,
   projectRemoved,
+  readStarted,
   readEnded,
   songWritten,
   songNoticeDismissed,

@@ -28,6 +28,7 @@ export function useKitBank(kit: KitRecord): PadBank {
     return {
       id: kit.id,
       project,
+      status: 'loaded',
       storedProject: project,
       groups: listKitGroups(kit.kind),
       target: getKitTarget(kit.model),

@@ -12,11 +12,10 @@ import { SPACE } from '../../../theme';
 import type { Group, PadId } from '../../../types/ids';
 import { supportsEffects } from '../../../workflows/pads/padEffects';
 import { getBankSoundName } from '../describePad';
-import { EMPTY_BANK } from '../PadBank';
 import type { PadEditor } from '../usePadEditor';
+import { BankTile } from './BankTile';
 import { GroupOverview } from './GroupOverview';
 import { PadGrid } from './PadGrid';
-import { PadTile } from './PadTile';
 import { SelectionBar } from './SelectionBar';
 import { usePadDrag } from './usePadDrag';
 import { usePadPress } from './usePadPress';
@@ -25,6 +24,8 @@ interface Props {
   editor: PadEditor;
   /** Shown above the pads, beside the selection controls where there is room. */
   header?: ReactNode;
+  /** Covers the pads. */
+  overlay?: ReactNode;
 }
 
 const MIN_GROUP_WIDTH = 290;
@@ -41,19 +42,19 @@ function getColumnCount(width: number, groupCount: number): number {
 }
 
 /** The pads of a bank, laid out like the keypad. */
-export function PadBoard({ editor, header }: Props): ReactElement {
+export function PadBoard({ editor, header, overlay }: Props): ReactElement {
   const { bank, selection } = editor;
   const handlePress = usePadPress(editor);
   const size = useSize();
   // The tiles mount in time slices, between which the link can request the names of their sounds.
   const width = useDeferredValue(size.width);
-  const isDisabled = bank === EMPTY_BANK;
+  const isChosen = bank.status !== 'notChosen';
   const drag = usePadDrag(editor);
 
   const columnCount = getColumnCount(width + 2 * SPACE.xs, bank.groups.length);
   const isWide = columnCount > 1;
   // A short window has room for one more row of pads without it.
-  const scrollsHeader = useLayout().short && isWide;
+  const scrollsHeader = useLayout().short && isWide && !overlay;
   const groups = isWide ? bank.groups : [selection.group];
 
   function renderTile(id: PadId): ReactElement {
@@ -62,12 +63,12 @@ export function PadBoard({ editor, header }: Props): ReactElement {
     const hasUnsavedChanges =
       listFields(editor.getUnsavedChanges(id)).length > 0;
     return (
-      <PadTile
+      <BankTile
         key={id.pad}
         id={id}
         pad={pad}
         owner={bank.owner}
-        isDisabled={isDisabled}
+        bankStatus={bank.status}
         isSelected={selection.pads.includes(id)}
         isEdited={hasUnsavedChanges || !equal(pad, storedPad)}
         canHaveEffects={supportsEffects(storedPad)}
@@ -98,41 +99,45 @@ export function PadBoard({ editor, header }: Props): ReactElement {
     );
   }
 
-  const controls = !isDisabled && (
+  const controls = (
     <View style={isWide ? styles.headerRow : styles.headerColumn}>
       {header && <View style={isWide && styles.fill}>{header}</View>}
-      {width > 0 && groups.length < bank.groups.length && (
+      {isChosen && width > 0 && groups.length < bank.groups.length && (
         <GroupOverview editor={editor} dropZone={drag.dropZone} />
       )}
-      <SelectionBar editor={editor} />
+      {isChosen && <SelectionBar editor={editor} />}
     </View>
   );
 
   return (
     <View onLayout={size.onLayout} style={styles.fill}>
       {!scrollsHeader && controls}
-      {width > 0 && (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          scrollEnabled={!isDisabled}
-          style={isWide ? styles.wideScroller : styles.scroller}
-          contentContainerStyle={styles.content}
-        >
-          {scrollsHeader && (
-            <View style={styles.scrolledHeader}>{controls}</View>
-          )}
-          {numbersUpTo(groups.length / columnCount).map(row => (
-            <View
-              key={row}
-              style={[styles.groupRow, !isDisabled && styles.heightLimit]}
-            >
-              {groups
-                .slice((row - 1) * columnCount, row * columnCount)
-                .map(renderGroup)}
-            </View>
-          ))}
-        </ScrollView>
-      )}
+      <View style={styles.fill}>
+        {width > 0 && (
+          <ScrollView
+            aria-hidden={Boolean(overlay)}
+            keyboardShouldPersistTaps="handled"
+            scrollEnabled={!overlay}
+            style={isWide ? styles.wideScroller : styles.scroller}
+            contentContainerStyle={styles.content}
+          >
+            {scrollsHeader && (
+              <View style={styles.scrolledHeader}>{controls}</View>
+            )}
+            {numbersUpTo(groups.length / columnCount).map(row => (
+              <View
+                key={row}
+                style={[styles.groupRow, isChosen && styles.heightLimit]}
+              >
+                {groups
+                  .slice((row - 1) * columnCount, row * columnCount)
+                  .map(renderGroup)}
+              </View>
+            ))}
+          </ScrollView>
+        )}
+        {overlay}
+      </View>
       <DragPreview
         session={drag.session}
         renderItem={id => (

@@ -9,21 +9,22 @@ import { spokenName } from '../../../components/spokenName';
 import { Text } from '../../../components/Text';
 import { getPadIndex, isSupertone, padKey, padName } from '../../../music/pads';
 import type { Pad } from '../../../music/project';
+import type { SoundInfo } from '../../../music/sound';
 import { makeStyles, SPACE, withAlpha } from '../../../theme';
 import type { PadId } from '../../../types/ids';
 import { formatPadLength, formatSoundName } from '../describePad';
 import { EFFECT_LABELS } from '../effects/effectLabels';
 import { useActiveEffects } from '../effects/useActiveEffects';
 import type { PadBank } from '../PadBank';
-import { usePadSoundInfo } from '../usePadSoundInfo';
 import { PadThumbnail } from './PadThumbnail';
 import type { PadDrag } from './usePadDrag';
 
-interface Props {
+export interface PadTileProps {
   id: PadId;
   pad: Pad;
+  info: SoundInfo | undefined;
   owner: PadBank['owner'];
-  isDisabled: boolean;
+  isPlaceholder: boolean;
   isSelected: boolean;
   /** Has staged or unsaved changes. */
   isEdited: boolean;
@@ -38,14 +39,15 @@ const NO_BREAK_SPACE = '\u00a0';
 function PadTileView({
   id,
   pad,
+  info,
   owner,
-  isDisabled,
+  isPlaceholder,
   isSelected,
   isEdited,
   canHaveEffects,
   drag,
   onPress,
-}: Props): ReactElement {
+}: PadTileProps): ReactElement {
   const styles = useStyles();
   const { session, dropZone } = drag;
   const dropIndex = getPadIndex(id);
@@ -53,14 +55,13 @@ function PadTileView({
     session.subscribe,
     () => session.getState()?.dropIndex === dropIndex,
   );
-  const info = usePadSoundInfo(owner, pad.slot);
   const effects = useActiveEffects(owner.home, canHaveEffects ? [id] : []);
   const isEmpty = pad.slot === 0;
   const name = formatSoundName(pad, info);
   const length = formatPadLength(pad, info);
   const label = spokenName(
     `Pad ${padName(id)}`,
-    name,
+    isPlaceholder ? 'loading' : name,
     length,
     ...effects.map(effect => EFFECT_LABELS[effect].state),
     isEdited ? 'not saved' : undefined,
@@ -71,9 +72,9 @@ function PadTileView({
       ref={dropZone.createTargetRef(dropIndex)}
       label={label}
       padding="none"
-      variant={isEmpty && !isDisabled ? 'dashed' : 'card'}
+      variant={isEmpty && !isPlaceholder ? 'dashed' : 'card'}
       selected={isSelected}
-      disabled={isDisabled}
+      disabled={isPlaceholder}
       onPress={() => !session.shouldIgnorePress() && onPress(id)}
       style={[
         styles.tile,
@@ -104,7 +105,9 @@ function PadTileView({
         tone={effects.includes('mute') ? 'soft' : id.group}
       >
         {info && <View style={styles.baseline} />}
-        {isEmpty && !isDisabled && <Icon icon={Plus} tone="soft" size={18} />}
+        {isEmpty && !isPlaceholder && (
+          <Icon icon={Plus} tone="soft" size={18} />
+        )}
         {isSupertone(pad) && (
           <Icon icon={AudioWaveform} tone={id.group} size={18} />
         )}

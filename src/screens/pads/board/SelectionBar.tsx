@@ -15,8 +15,8 @@ export function SelectionBar({ editor }: { editor: PadEditor }): ReactElement {
   const { narrow } = useLayout();
   const { bank, selection } = editor;
   const selectedCount = selection.pads.length;
-  const selectAll = (): void =>
-    selection.selectPads(listAssignedPads(bank.project));
+  const assignedPads = listAssignedPads(bank.project);
+  const selectAll = (): void => selection.selectPads(assignedPads);
   const selectNone = (): void => selection.selectPads([]);
 
   const section = 'Pads';
@@ -45,7 +45,12 @@ export function SelectionBar({ editor }: { editor: PadEditor }): ReactElement {
         onPress={selection.toggleMultiSelect}
         style={styles.mode}
       />
-      <Button variant="link" label="Select All" onPress={selectAll} />
+      <Button
+        variant="link"
+        label="Select All"
+        disabled={assignedPads.length === 0}
+        onPress={selectAll}
+      />
       <Button
         variant="link"
         label="None"
