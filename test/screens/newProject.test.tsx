@@ -62,6 +62,28 @@ test('the Sounds screen fills a pad from a backup', async () => {
   expect(screen.getByLabelText('Pad A7, snare')).toBeOnTheScreen();
 });
 
+describe('Add a sound in a project on the unit', () => {
+  async function pressAddSound() {
+    const app = await TestApp.connected({ contents: createContents() });
+    await openEditor(app);
+    await pressControls(app, /^Pad A3,/, 'Add a sound to pad A3');
+    return app;
+  }
+
+  test('opens the sound picker for that pad', async () => {
+    await pressAddSound();
+
+    expect(screen.getByText('Sound for pad A3')).toBeOnTheScreen();
+  });
+
+  test('returns to the editor on Back', async () => {
+    const app = await pressAddSound();
+    await pressControls(app, 'Close', 'Back');
+
+    expect(screen.getByRole('heading', { name: /^Scene 1/ })).toBeOnTheScreen();
+  });
+});
+
 test('a MIDI file is staged from the scene editor as one edit', async () => {
   const app = await openNewProject();
   app.services.documents.toPick = [

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { BounceScreen } from '../bounce/BounceScreen';
 import { BounceResultScreen } from '../bounce/result/BounceResultScreen';
 import type { ScenesRoutes } from '../navigation/routes';
+import { PadsScreen } from '../pads/PadsScreen';
+import { SampleEditorScreen } from '../samples/editor/SampleEditorScreen';
 import { SceneScreen } from '../scenes/editor/SceneScreen';
 import { ProjectSoundsScreen } from '../scenes/local/ProjectSoundsScreen';
 import { RecordScreen } from '../scenes/record/RecordScreen';
@@ -22,6 +24,8 @@ export function ScenesStack(): ReactElement {
       <Stack.Screen name="Song" component={SongScreen} />
       <Stack.Screen name="Bounce" component={BounceScreen} />
       <Stack.Screen name="BounceResult" component={BounceResultScreen} />
+      <Stack.Screen name="Pads" component={PadsScreen} />
+      <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
     </Stack.Navigator>
   );
 }

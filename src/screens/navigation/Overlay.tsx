@@ -6,19 +6,25 @@ import { useJobs } from '../../hooks/useJobs';
 import { SPACE } from '../../theme';
 import { CurrentToast } from './CurrentToast';
 
+export type OverlayEdge = 'top' | 'bottom';
+
 interface Props {
   /** Kinds of job to omit, because the screen renders their progress itself. */
   inlineJobKinds?: readonly string[];
+  edge?: OverlayEdge;
 }
 
 /** Renders the current toast and the running jobs over the focused screen's content. */
-export function Overlay({ inlineJobKinds = [] }: Props): ReactElement | null {
+export function Overlay({
+  inlineJobKinds = [],
+  edge = 'bottom',
+}: Props): ReactElement | null {
   const jobs = useJobs().filter(job => !inlineJobKinds.includes(job.kind));
   if (!useIsFocused()) {
     return null;
   }
   return (
-    <View style={styles.overlay}>
+    <View style={[styles.overlay, styles[edge]]}>
       <CurrentToast />
       {jobs.map(job => (
         <JobProgress key={job.id} job={job} floating />
@@ -30,7 +36,6 @@ export function Overlay({ inlineJobKinds = [] }: Props): ReactElement | null {
 const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
-    bottom: SPACE.s,
     alignSelf: 'center',
     width: '100%',
     maxWidth: 520,
@@ -38,4 +43,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.m,
     pointerEvents: 'box-none',
   },
+  top: { top: 0 },
+  bottom: { bottom: SPACE.s },
 });

@@ -18,7 +18,7 @@ import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE } from '../../theme';
 import { Header, type HeaderProps } from './Header';
-import { Overlay } from './Overlay';
+import { Overlay, type OverlayEdge } from './Overlay';
 
 interface Props extends HeaderProps {
   /** False for an editor or a FlashList, which then fills the screen. */
@@ -31,6 +31,8 @@ interface Props extends HeaderProps {
   inlineJobKinds?: readonly string[];
   /** False for a split view whose pane renders the `Overlay` above its own footer. */
   hasOverlay?: boolean;
+  /** Use 'top' where pads or steps fill the bottom of the screen, so that a toast does not block them. */
+  overlayEdge?: OverlayEdge;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -52,6 +54,7 @@ export function Screen({
   footer,
   inlineJobKinds,
   hasOverlay = true,
+  overlayEdge,
   contentStyle,
   children,
   ...header
@@ -77,7 +80,9 @@ export function Screen({
           ) : (
             <View style={[styles.fixed, content]}>{children}</View>
           )}
-          {hasOverlay && <Overlay inlineJobKinds={inlineJobKinds} />}
+          {hasOverlay && (
+            <Overlay inlineJobKinds={inlineJobKinds} edge={overlayEdge} />
+          )}
         </View>
         {footer}
       </SafeAreaView>

@@ -4,7 +4,7 @@ import type { BackupId } from '../../storage/BackupStore';
 import type { BounceId, BounceTarget } from '../../storage/BounceRecord';
 import type { MidiPatternId } from '../../storage/MidiPatternStore';
 import type { ProjectHome } from '../../storage/ProjectStore';
-import type { ProjectNumber } from '../../types/ids';
+import type { PadId, ProjectNumber } from '../../types/ids';
 import type { SoundReference } from '../../workflows/sampleEditor/loadSource';
 
 export interface BounceParams {
@@ -21,30 +21,36 @@ export type BounceRoutes = {
   BounceResult: { bounceId: BounceId; opensRecorder?: boolean };
 };
 
-/** Registered in the Device, Samples and Backups stacks, so that Back returns to the caller. */
+/** Registered in every tab's stack, so that Back returns to the caller. */
 export type SampleEditorRoutes = {
   /** Without `source`, the screen asks for a file or a sound. */
   SampleEditor: { source?: SoundReference };
 };
 
-export type DeviceRoutes = BounceRoutes &
-  SampleEditorRoutes & {
-    Device: undefined;
-    Pads: undefined;
-  };
-
-export type ScenesRoutes = BounceRoutes & {
-  Scenes: undefined;
-  /** Shows the editor slice's scene: dispatch `editorMoved` before navigating. */
-  Scene: undefined;
-  /** Records into the editor slice's scene. */
-  Record: undefined;
-  ProjectSounds: undefined;
-  /** `positionIndex` is selected initially. */
-  Song: { positionIndex?: number };
+/** Registered in the Device, Scenes and Play stacks, so that Back returns to the caller. */
+export type PadsRoutes = SampleEditorRoutes & {
+  /** `padToFill` is cleared once its sound picker is open. */
+  Pads: { padToFill?: PadId } | undefined;
 };
 
-export type PlayRoutes = {
+export type DeviceRoutes = BounceRoutes &
+  PadsRoutes & {
+    Device: undefined;
+  };
+
+export type ScenesRoutes = BounceRoutes &
+  PadsRoutes & {
+    Scenes: undefined;
+    /** Shows the editor slice's scene: dispatch `editorMoved` before navigating. */
+    Scene: undefined;
+    /** Records into the editor slice's scene. */
+    Record: undefined;
+    ProjectSounds: undefined;
+    /** `positionIndex` is selected initially. */
+    Song: { positionIndex?: number };
+  };
+
+export type PlayRoutes = PadsRoutes & {
   /** `opensPadSheet` is cleared once the sheet is open. */
   Play: { opensPadSheet: boolean } | undefined;
 };

@@ -39,6 +39,7 @@ import {
   type BankProject,
   type PadUpload,
 } from './useProjectBank';
+import { useRequestedPad } from './useRequestedPad';
 
 interface ViewProps {
   project: BankProject | null;
@@ -76,6 +77,7 @@ function PadsView({ project, soundInfos }: ViewProps): ReactElement {
   if (upload && idOfHome(upload.home) !== bank.id) {
     setUpload(null);
   }
+  useRequestedPad(editor, project !== null);
 
   return (
     <Screen
@@ -96,6 +98,7 @@ function PadsView({ project, soundInfos }: ViewProps): ReactElement {
         )
       }
       inlineJobKinds={editor.sheet ? [PADS_JOB] : undefined}
+      overlayEdge="top"
     >
       <PadWorkspace
         editor={editor}

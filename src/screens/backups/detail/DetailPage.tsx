@@ -11,7 +11,7 @@ import { Text } from '../../../components/Text';
 import { COMPARE_JOB } from '../../../hooks/useBackupComparison';
 import { useLayout } from '../../../hooks/useLayout';
 import { SPACE, TOUCH_TARGET } from '../../../theme';
-import { Overlay } from '../../navigation/Overlay';
+import { Overlay, type OverlayEdge } from '../../navigation/Overlay';
 import type { LibraryTarget } from '../../navigation/routes';
 import { Screen } from '../../navigation/Screen';
 import { useLibraryNavigation } from '../useLibraryNavigation';
@@ -29,6 +29,7 @@ interface Props {
   /** A side column. Pass it only if `useHasInspector` is true. */
   inspector?: ReactNode;
   footer?: ReactNode;
+  overlayEdge?: OverlayEdge;
   /** Must scroll by itself. */
   children?: ReactNode;
 }
@@ -45,6 +46,7 @@ export function DetailPage({
   actions,
   inspector,
   footer,
+  overlayEdge,
   children,
 }: Props): ReactElement {
   const { isSplitView, openDetail } = useLibraryNavigation();
@@ -72,6 +74,7 @@ export function DetailPage({
         footer={footer}
         scrolls={false}
         inlineJobKinds={INLINE_JOB_KINDS}
+        overlayEdge={overlayEdge}
       >
         {columns}
       </Screen>
@@ -102,7 +105,7 @@ export function DetailPage({
       </View>
       <View style={styles.body}>
         {columns}
-        <Overlay inlineJobKinds={INLINE_JOB_KINDS} />
+        <Overlay inlineJobKinds={INLINE_JOB_KINDS} edge={overlayEdge} />
       </View>
       {footer}
     </View>

@@ -32,6 +32,7 @@ function KitPage({ kit }: { kit: KitRecord }): ReactElement {
           <KitMenu kit={kit} />
         </>
       }
+      overlayEdge="top"
       footer={
         <FooterBar style={size === 'desktop' && styles.footerRow}>
           <PadActionBar editor={editor} isPrimary={false} />

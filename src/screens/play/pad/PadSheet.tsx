@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import Piano from 'lucide-react-native/icons/piano';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
@@ -17,6 +18,7 @@ import { padAt, padName } from '../../../music/pads';
 import { setUpPad, undoPadSetup } from '../../../state/play/thunks';
 import type { Thunk } from '../../../state/store';
 import { findActiveSetup } from '../../../workflows/play/padSetups';
+import type { PlayRoutes } from '../../navigation/routes';
 import { useFirstRunActions } from '../../navigation/useFirstRunActions';
 import { PadChoiceGrid } from './PadChoiceGrid';
 import { ReadinessList } from './ReadinessList';
@@ -110,14 +112,7 @@ function OfflineActions({ onClose }: Pick<Props, 'onClose'>): ReactElement {
 
 export function PadSheet({ target, onClose }: Props): ReactElement {
   const { unit } = useConnection();
-  const navigation = useNavigation();
-
-  function openPadsScreen(): void {
-    navigation.navigate('Tabs', {
-      screen: 'DeviceTab',
-      params: { screen: 'Pads', initial: false, pop: true },
-    });
-  }
+  const navigation = useNavigation<NativeStackNavigationProp<PlayRoutes>>();
 
   return (
     <Sheet
@@ -140,7 +135,9 @@ export function PadSheet({ target, onClose }: Props): ReactElement {
           icon={Piano}
           title="No pad with a sound yet"
           message="Pads appear here once the project has been read. If it is empty, give a pad a sound in Pads."
-          actions={[{ label: 'Open Pads', onPress: openPadsScreen }]}
+          actions={[
+            { label: 'Open Pads', onPress: () => navigation.navigate('Pads') },
+          ]}
         />
       )}
     </Sheet>

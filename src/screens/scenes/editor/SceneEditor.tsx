@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { EditorTarget } from '../../../hooks/useEditorTarget';
 import { useLayout } from '../../../hooks/useLayout';
 import { useProjectRecord } from '../../../hooks/useProject';
+import { useAppSelector } from '../../../hooks/useStore';
 import { scenesOf } from '../../../music/blankProject';
 import { formatProjectTitle } from '../../../text/projectTitle';
 import { SPACE } from '../../../theme';
@@ -26,6 +27,7 @@ export function SceneEditor({ target }: Props): ReactElement {
   const { draft, sceneNumber } = target;
   const { size, short } = useLayout();
   const record = useProjectRecord();
+  const showsSteps = useAppSelector(state => state.editor.tab === 'steps');
   const [sheet, setSheet] = useState<EditorSheet | null>(null);
   useEditorShortcuts(target, setSheet);
 
@@ -49,6 +51,7 @@ export function SceneEditor({ target }: Props): ReactElement {
         <HeaderActions target={target} onOpenMenu={() => setSheet('menu')} />
       }
       inlineJobKinds={STAGED_BAR_JOB_KINDS}
+      overlayEdge={showsSteps ? 'top' : 'bottom'}
       footer={<StagedBar passage={{ kind: 'scene', scene: sceneNumber }} />}
     >
       <View style={[styles.columns, short && styles.belowSlimHeader]}>

@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useDraft, useProjectRecord } from '../../../hooks/useProject';
 import { padAt, padName } from '../../../music/pads';
 import type { PadId } from '../../../types/ids';
+import type { ScenesRoutes } from '../../navigation/routes';
 import { PadSoundPicker } from './PadSoundPicker';
-import { useOpenSounds } from './useOpenSounds';
 
 interface Props {
   pad: PadId;
@@ -18,7 +20,16 @@ export function EmptyPadOffer({ pad, children }: Props): ReactNode {
   const draft = useDraft();
   const isAppOnly = useProjectRecord()?.home === null;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const openSounds = useOpenSounds();
+  const navigation = useNavigation<NativeStackNavigationProp<ScenesRoutes>>();
+
+  function openSoundPicker(): void {
+    if (isAppOnly) {
+      setIsPickerOpen(true);
+    } else {
+      navigation.navigate('Pads', { padToFill: pad });
+    }
+  }
+
   if (!draft || padAt(draft.staged, pad).slot > 0) {
     return children;
   }
@@ -28,7 +39,7 @@ export function EmptyPadOffer({ pad, children }: Props): ReactNode {
         variant="link"
         label="Add a sound"
         aria-label={`Add a sound to pad ${padName(pad)}`}
-        onPress={isAppOnly ? () => setIsPickerOpen(true) : openSounds}
+        onPress={openSoundPicker}
       />
       {isPickerOpen && (
         <PadSoundPicker pad={pad} onClose={() => setIsPickerOpen(false)} />

@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import type { ReactElement } from 'react';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
+import { useProjectRecord } from '../../../hooks/useProject';
 import { ALL_PADS, listAssignedPads } from '../../../music/pads';
 import type { Project } from '../../../music/project';
-import { useOpenSounds } from './useOpenSounds';
+import type { ScenesRoutes } from '../../navigation/routes';
 
 interface Props {
   project: Project;
@@ -12,7 +15,8 @@ interface Props {
 
 /** Opens the pads of the chosen project. */
 export function ProjectSoundsRow({ project }: Props): ReactElement {
-  const openSounds = useOpenSounds();
+  const navigation = useNavigation<NativeStackNavigationProp<ScenesRoutes>>();
+  const isOnUnit = Boolean(useProjectRecord()?.home);
   const filledCount = listAssignedPads(project).length;
   return (
     <RowGroup>
@@ -24,7 +28,7 @@ export function ProjectSoundsRow({ project }: Props): ReactElement {
             ? 'Start here: fill some pads'
             : `${filledCount} of ${ALL_PADS.length} pads filled`
         }
-        onPress={openSounds}
+        onPress={() => navigation.navigate(isOnUnit ? 'Pads' : 'ProjectSounds')}
       />
     </RowGroup>
   );
