@@ -1,5 +1,6 @@
 import { GROUPS, type Group, type PadId, type Slot } from '../../types/ids';
-import { buildSoundPad } from '../edits/padSoundEdits';
+import type { MidiPitch } from '../../types/units';
+import { buildSoundPad, preserveRecordedRoot } from '../edits/padSoundEdits';
 import type { FrameRange } from '../frameRange';
 import { padAt, PADS_IN_NOTE_ORDER, replacePads } from '../pads';
 import type { Project } from '../project';
@@ -9,6 +10,8 @@ export interface SliceAssignment {
   slices: readonly FrameRange[];
   /** One per slice. */
   pads: readonly PadId[];
+  /** One per slice. Without them, every slice has the root of the sound. */
+  roots?: readonly MidiPitch[];
   /** Makes each slice stop the previous one. */
   inMuteGroup: boolean;
 }
@@ -57,19 +60,19 @@ export function assignSlices(
   project: Project,
   slot: Slot,
   sound: SoundInfo,
-  { slices, pads, inMuteGroup }: SliceAssignment,
+  { slices, pads, roots, inMuteGroup }: SliceAssignment,
 ): Project {
+  const soundPad = buildSoundPad(slot, sound);
   return replacePads(project, pads, id => {
-    const { from, to } = slices[pads.indexOf(id)];
-    // Another root would transpose the notes already recorded on the pad.
-    const { root, midiChannel } = padAt(project, id);
-    return {
-      ...buildSoundPad(slot, sound),
+    const sliceIndex = pads.indexOf(id);
+    const { from, to } = slices[sliceIndex];
+    return preserveRecordedRoot(project, id, {
+      ...soundPad,
       trimStart: from,
       trimLength: to - from,
       inMuteGroup,
-      root,
-      midiChannel,
-    };
+      root: roots?.[sliceIndex] ?? soundPad.root,
+      midiChannel: padAt(project, id).midiChannel,
+    });
   });
 }

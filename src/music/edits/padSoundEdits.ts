@@ -63,6 +63,17 @@ function hasNotes(project: Project, { group, pad }: PadId): boolean {
   );
 }
 
+/** `pad` with the current root of `id` if that has notes, which another root would transpose. */
+export function preserveRecordedRoot(
+  project: Project,
+  id: PadId,
+  pad: Pad,
+): Pad {
+  return hasNotes(project, id)
+    ? { ...pad, root: padAt(project, id).root }
+    : pad;
+}
+
 export function planAssignSound(
   project: Project,
   id: PadId,
@@ -73,9 +84,7 @@ export function planAssignSound(
   if (before.slot === slot) {
     return null;
   }
-  const pad = buildSoundPad(slot, sound);
-  // Another root would transpose the notes that are already written.
-  const after = hasNotes(project, id) ? { ...pad, root: before.root } : pad;
+  const after = preserveRecordedRoot(project, id, buildSoundPad(slot, sound));
   return {
     title: 'Chose a sound',
     detail: `${padName(id)} · ${sound.name || formatSlot(slot)}`,

@@ -1,9 +1,12 @@
 import { formatSlot } from '../../music/backup';
+import type { SliceAssignment } from '../../music/chop/slicePads';
 import { NEWEST_FIRMWARE, type Target } from '../../music/models';
+import type { EditableSound } from '../../music/sampleEdit/SampleEdit';
 import type { KitRecord } from '../../storage/KitStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { Serial } from '../../types/ids';
 import { chopToPads } from '../../workflows/sampleEditor/chopToPads';
+import { detectSliceRoots } from '../../workflows/sampleEditor/detectSliceRoots';
 import {
   addKitSlices,
   addKitSounds,
@@ -86,6 +89,24 @@ function saveToKit(
   };
 }
 
+/** Detects the roots of the slices, unless `assignment` has roots already. */
+function addSliceRoots(
+  sound: EditableSound,
+  assignment: SliceAssignment,
+): Thunk<Promise<SliceAssignment>> {
+  return async (_dispatch, _getState, context) => {
+    if (assignment.roots) {
+      return assignment;
+    }
+    const roots = await context.jobs.run(
+      SAVE_SOUNDS_JOB,
+      'Finding root notes',
+      job => detectSliceRoots(context, sound, assignment.slices, job),
+    );
+    return { ...assignment, roots };
+  };
+}
+
 /** Rejects with an `AppError`, which is `cancelled` if the user backs out. */
 export function saveSounds(
   { sounds, format, destination }: SaveRequest,
@@ -101,9 +122,17 @@ export function saveSounds(
     let kitId: string | null = null;
     switch (destination.kind) {
       case 'replace':
-      case 'pads':
         await dispatch(saveWithJournal(sound, destination, progress));
         break;
+      case 'pads': {
+        const assignment = await dispatch(
+          addSliceRoots(sounds[0], destination.assignment),
+        );
+        await dispatch(
+          saveWithJournal(sound, { ...destination, assignment }, progress),
+        );
+        break;
+      }
       case 'slots': {
         const serial = await dispatch(prepareWrite());
         await dispatch(
@@ -118,13 +147,15 @@ export function saveSounds(
           ),
         );
         break;
-      case 'slicedKit':
+      case 'slicedKit': {
+        const assignment = await dispatch(
+          addSliceRoots(sounds[0], destination.assignment),
+        );
         kitId = await dispatch(
-          saveToKit(null, stored, kit =>
-            addKitSlices(kit, sound, destination.assignment),
-          ),
+          saveToKit(null, stored, kit => addKitSlices(kit, sound, assignment)),
         );
         break;
+      }
       case 'files':
         await context.jobs.run(SAVE_SOUNDS_JOB, 'Preparing to share', job =>
           shareSounds(context, stored, job),

@@ -44,8 +44,60 @@ test('a chop uploads one sound, and its pads differ by trim', async () => {
   ]);
 });
 
-test('a chopped pad keeps its root, so that its notes are not transposed', async () => {
+describe('the root of a slice', () => {
+  const [A3, E4] = [57, 64];
+  const NOTE_SLICES = [
+    { from: 0, to: 2000 },
+    { from: 2000, to: 4000 },
+  ];
+
+  /** Chops a sound that plays A3 and then E4. */
+  async function chopMelody(kind: 'pads' | 'slicedKit', roots?: number[]) {
+    const app = await connectEditorApp();
+    const sampleRate = 8000;
+    const samples = Float32Array.from({ length: 4000 }, (_, frame) =>
+      getSineSample(frame < 2000 ? 220 : 329.63, frame / sampleRate),
+    );
+    const sound = {
+      name: 'melody',
+      audio: { sampleRate, channels: [samples] },
+      settings: {},
+    };
+    await prepareSave(app, [sound], {
+      ...createChopDestination(),
+      kind,
+      assignment: { slices: NOTE_SLICES, pads: PADS, roots, inMuteGroup: true },
+    })();
+    return app;
+  }
+
+  test('is its detected note on the unit', async () => {
+    const { sampler } = await chopMelody('pads');
+    expect(PADS.map(id => sampler.pad(1, id).root)).toEqual([A3, E4]);
+  });
+
+  test('is its detected note in a kit', async () => {
+    const app = await chopMelody('slicedKit');
+    const [kit] = app.context.kits.listRecords();
+    expect(PADS.map(({ pad }) => kit.pads.A[pad - 1].root)).toEqual([A3, E4]);
+  });
+
+  test('is not detected if the user has set it', async () => {
+    const { sampler } = await chopMelody('pads', [45, 45]);
+    expect(PADS.map(id => sampler.pad(1, id).root)).toEqual([45, 45]);
+  });
+
+  test('is that of the sound if the slice has no pitch', async () => {
+    const { app, sound } = await openRamp();
+    const settings = { 'sound.rootnote': 36 };
+    await prepareSave(app, [{ ...sound, settings }], createChopDestination())();
+    expect(PADS.map(id => app.sampler.pad(1, id).root)).toEqual([36, 36]);
+  });
+});
+
+test('a chopped pad with notes keeps its root, so that they are not transposed', async () => {
   const { app, sound } = await openRamp();
+  app.sampler.record('A', 1, [{ pad: WHOLE_PAD.pad, tick: 0 }]);
   await prepareSave(
     app,
     [sound],

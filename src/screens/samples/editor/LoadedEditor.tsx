@@ -35,7 +35,7 @@ export function LoadedEditor({
     stems.isBusy || (stems.extraction !== null && !hasSaved);
 
   function openChopSheet(): void {
-    setSubject(result && createChopSubject(result, chop.slices));
+    setSubject(result && createChopSubject(result, editor, chop.slices));
   }
 
   function getMainAction(): Action {

@@ -10,8 +10,8 @@ import type { Destination } from '../../../../state/sampleEditor/SaveRequest';
 import { selectLibraryProjects } from '../../../../state/samples/selectors';
 import { count } from '../../../../text/quantities';
 import { formatNames } from '../../../../text/sentences';
-import type { Slot } from '../../../../types/ids';
 import { listEmptyKitPads } from '../../../../workflows/sampleEditor/kitSounds';
+import type { ReplaceRequest } from '../../../../workflows/sampleEditor/replaceSound';
 import { FirstSlotField } from '../../FirstSlotField';
 import { PadOptions } from './PadOptions';
 import type { SaveForm } from './saveForm';
@@ -21,13 +21,19 @@ interface FormProps {
   onChange: (changes: Partial<SaveForm>) => void;
 }
 
-function ReplaceSummary({ slot }: { slot: Slot }): ReactElement {
+function ReplaceSummary({
+  target: { slot },
+  frameMap,
+}: ReplaceRequest): ReactElement {
   const projects = useAppSelector(selectLibraryProjects);
   const references = getRetainedReferences(projects, []).get(slot) ?? [];
   const projectNumbers = [...new Set(references.map(({ project }) => project))];
+  const padEffect = frameMap
+    ? 'Trims follow the edit, and a pad whose part was cropped away gets the whole sound.'
+    : 'Trims are reset, and recorded notes take their pitch from the zones.';
   const sentences = [
     references.length > 0 &&
-      `It is on ${count(references.length, 'pad')} in ${formatNames('Project', projectNumbers)}. Trims follow the edit, and a pad whose part was cropped away gets the whole sound.`,
+      `It is on ${count(references.length, 'pad')} in ${formatNames('Project', projectNumbers)}. ${padEffect}`,
     'Padloft keeps the old sound, so you can undo this. Playback stops.',
   ];
   return (
@@ -67,7 +73,7 @@ export function DestinationOptions({
 }: FormProps & { destination: Destination; soundCount: number }): ReactElement {
   switch (destination.kind) {
     case 'replace':
-      return <ReplaceSummary slot={destination.target.slot} />;
+      return <ReplaceSummary {...destination} />;
     case 'slots':
       return (
         <FirstSlotField

@@ -21,6 +21,7 @@ import {
 import type { UnitInfo } from '../../../../services/DeviceLink';
 import type { Destination } from '../../../../state/sampleEditor/SaveRequest';
 import type { Group, ProjectNumber, Slot } from '../../../../types/ids';
+import type { MidiPitch } from '../../../../types/units';
 import type { ReplaceRequest } from '../../../../workflows/sampleEditor/replaceSound';
 
 /** What the save sheet was opened for. */
@@ -35,6 +36,8 @@ export interface SaveSubject {
   replace?: ReplaceRequest;
   /** Puts the sound across pads. */
   slices?: readonly FrameRange[];
+  /** One per slice, if the user has set the root. Otherwise the save detects them. */
+  sliceRoots?: readonly MidiPitch[];
 }
 
 export interface SaveForm extends PadRunStart {
@@ -65,7 +68,7 @@ export function needsUnit(kind: Destination['kind']): boolean {
 }
 
 export function listDestinations(
-  { replace, slices }: SaveSubject,
+  { replace, slices, sliceRoots }: SaveSubject,
   form: SaveForm,
 ): Destination[] {
   const { firstSlot, kitId, firstPadIndex, inMuteGroup } = form;
@@ -79,6 +82,7 @@ export function listDestinations(
   }
   const assignPads = (group: Group, startIndex: number): SliceAssignment => ({
     slices,
+    roots: sliceRoots,
     inMuteGroup,
     pads: listPadsInNoteOrder(group).slice(
       startIndex,

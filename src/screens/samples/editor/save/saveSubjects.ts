@@ -26,6 +26,7 @@ export function createResultSubject(
 
 export function createChopSubject(
   result: EditableSound,
+  { edit: { rootNote } }: SampleEditor,
   slices: readonly FrameRange[],
 ): SaveSubject {
   // A loop or a default trim of the whole sound would apply to every slice.
@@ -35,6 +36,7 @@ export function createChopSubject(
     sounds: [sound],
     includesEdits: true,
     slices,
+    sliceRoots: rootNote === null ? undefined : slices.map(() => rootNote),
   };
 }
 
