@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   title: { flex: 1 },
   // The target reaches into the gaps above and below, so that the caption stays near its content.
-  action: { marginVertical: -SPACE.s },
+  // A link's negative right margin would overflow a list, which then scrolls sideways on focus.
+  action: { marginVertical: -SPACE.s, marginRight: 0 },
 });
