@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createFullRangeRegion } from '../../src/music/sound';
 import { connectApp } from '../support/backups/apps';
 import { startOfflineApp } from '../support/backups/library';
+import { noiseSound } from '../support/backups/sounds';
 import { flushApp, renderApp } from '../support/screens/renderApp';
 
 async function renderSamples(app) {
@@ -17,6 +19,26 @@ test('a sound’s details name the pads that use it', async () => {
   );
   await flushApp(app);
   expect(screen.getByText('Pad A7')).toBeOnTheScreen();
+});
+
+describe('the key mapping in a sound’s details', () => {
+  const region = createFullRangeRegion(noiseSound(1));
+  const regions = [
+    { ...region, 'sample.hikey': 60 },
+    { ...region, 'sample.lokey': 61 },
+  ];
+
+  test.each([
+    ['Root note A3', { 'sound.rootnote': 57 }],
+    ['Multi-sample · 2 zones', { 'sample.mode': 'multi', regions }],
+  ])('reads "%s"', async (expected, settings) => {
+    const sounds = { 1: noiseSound(1, { settings }) };
+    const app = await connectApp({ projects: {}, sounds }, 'ep1320');
+    await renderSamples(app);
+    fireEvent.press(screen.getByRole('button', { name: /^Sound 001/ }));
+    await flushApp(app);
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
 });
 
 test('denied microphone access disables Record and links to the system settings', async () => {

@@ -9,7 +9,12 @@ import { usePlaybackPosition } from '../../hooks/usePlayer';
 import { framesOf, type SoundInfo } from '../../music/sound';
 import { SPACE } from '../../theme';
 import type { LoadPlayable } from '../../workflows/playback/Playable';
-import { formatAudioFormat, formatLengthAndSize } from './sampleText';
+import { StoredKeyText } from './StoredKeyText';
+import {
+  formatAudioFormat,
+  formatKeyMapping,
+  formatLengthAndSize,
+} from './sampleText';
 
 interface Props {
   id: string;
@@ -28,6 +33,7 @@ export function SamplePlayer({
   const position = usePlaybackPosition(playback.id);
 
   const duration = Math.max(1, framesOf(info)) / info.sampleRate;
+  const keyMapping = formatKeyMapping(info);
 
   return (
     <Card style={styles.card}>
@@ -44,6 +50,12 @@ export function SamplePlayer({
           {formatAudioFormat(info)}
         </Text>
       </View>
+      {keyMapping && (
+        <Text variant="mono" tone="soft">
+          {keyMapping}
+        </Text>
+      )}
+      <StoredKeyText info={info} />
     </Card>
   );
 }

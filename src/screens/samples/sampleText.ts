@@ -1,8 +1,10 @@
 import { formatSlot } from '../../music/backup';
 import { padName } from '../../music/pads';
 import type { ProjectPad } from '../../music/restore/plan';
-import { formatSoundLength, type SoundInfo } from '../../music/sound';
-import { formatSize } from '../../text/quantities';
+import { getExplicitRoot } from '../../music/sampleEdit/outputSettings';
+import { pitchName } from '../../music/scales';
+import { formatSoundLength, getZones, type SoundInfo } from '../../music/sound';
+import { count, formatSize } from '../../text/quantities';
 import type { Slot } from '../../types/ids';
 import type { Hertz } from '../../types/units';
 
@@ -16,6 +18,16 @@ export function formatSampleRate(sampleRate: Hertz): string {
 
 export function formatAudioFormat({ channels, sampleRate }: SoundInfo): string {
   return `${channels === 1 ? 'Mono' : 'Stereo'} · ${formatSampleRate(sampleRate)}`;
+}
+
+/** Example: "Multi-sample · 3 zones" or "Root note A3". Null for the default root. */
+export function formatKeyMapping(info: SoundInfo): string | null {
+  const zones = getZones(info);
+  if (zones.length > 0) {
+    return `Multi-sample · ${count(zones.length, 'zone')}`;
+  }
+  const root = getExplicitRoot(info.settings);
+  return root === null ? null : `Root note ${pitchName(root)}`;
 }
 
 /** Example: "P1 A7 +2". */

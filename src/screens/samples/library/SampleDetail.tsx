@@ -13,7 +13,6 @@ import type { Serial } from '../../../types/ids';
 import { loadUnitSound } from '../../../workflows/samples/loadUnitSound';
 import { ActionGrid } from '../ActionGrid';
 import { EditSoundButton } from '../editor/EditSoundButton';
-import { StoredKeyText } from '../editor/StoredKeyText';
 import { SamplePlayer } from '../SamplePlayer';
 import { SoundNameSheet } from '../SoundNameSheet';
 import { MoveSheet } from './MoveSheet';
@@ -70,7 +69,6 @@ export function SampleDetail({
           })}
         />
       )}
-      {info && <StoredKeyText info={info} />}
       <EditSoundButton
         source={{ kind: 'unit', serial, slot }}
         onOpen={onClose}

@@ -1,10 +1,10 @@
 import { useCallback, type ReactElement } from 'react';
-import { Text } from '../../../components/Text';
-import { useAsyncValue } from '../../../hooks/useAsyncValue';
-import { useWorkflows } from '../../../hooks/useWorkflows';
-import { formatSoundKey } from '../../../music/sampleEdit/soundKey';
-import type { SoundInfo } from '../../../music/sound';
-import { SoundKeyStore } from '../../../storage/SoundKeyStore';
+import { Text } from '../../components/Text';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useWorkflows } from '../../hooks/useWorkflows';
+import { formatSoundKey } from '../../music/sampleEdit/soundKey';
+import type { SoundInfo } from '../../music/sound';
+import { SoundKeyStore } from '../../storage/SoundKeyStore';
 
 interface Props {
   info: SoundInfo;
