@@ -28,6 +28,8 @@ export interface BackupContents extends Contents {
   /** Numbers excluded from `projects` because they are unreadable. */
   damagedProjects?: readonly ProjectNumber[];
   losses?: ByProject<ConversionLosses>;
+  /** The projects that are not restored. They tell which pads used a selected sound. */
+  unselectedProjects?: ByProject<Project>;
 }
 
 export interface MissingSound {

@@ -94,10 +94,11 @@ function findAbsentSounds(
 
 function getRequiredSounds(state: PlanState): RequiredSound[] {
   const { backup, selected, restored, retained } = state;
+  const backupProjects = { ...backup.unselectedProjects, ...backup.projects };
   const isExpectedByPads = (slot: Slot): boolean =>
     retained
       .get(slot)
-      ?.every(user => referencesSlot(backup.projects, user, slot)) ?? false;
+      ?.every(user => referencesSlot(backupProjects, user, slot)) ?? false;
   return getNumberedEntries(backup.sounds)
     .filter(([slot]) => selected.has(slot) || restored.has(slot))
     .map(([slot, sound]) => ({

@@ -89,7 +89,10 @@ export async function convertSource(
   target: WriteTarget,
 ): Promise<ConvertedSource> {
   const isEverything = selection.kind === 'everything';
+  const hasSelectedSounds =
+    'sounds' in selection && Boolean(selection.sounds?.length);
   const originals: Record<ProjectNumber, ProjectFile> = {};
+  const unselectedProjects: Record<ProjectNumber, Project> = {};
   for (const project of source.projects) {
     if (
       isEverything ||
@@ -98,6 +101,9 @@ export async function convertSource(
       originals[project.number] = openProject(
         await content.get(project.content),
       );
+    } else if (hasSelectedSounds) {
+      const file = openProject(await content.get(project.content));
+      unselectedProjects[project.number] = file.project;
     }
   }
 
@@ -124,6 +130,7 @@ export async function convertSource(
       model: source.model,
       projectName: source.commitOrigin ? source.title : undefined,
       projects,
+      unselectedProjects,
       sounds: Object.fromEntries(sounds.map(({ slot, info }) => [slot, info])),
       damagedProjects,
       damagedSounds: source.damagedSounds,

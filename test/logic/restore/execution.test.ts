@@ -353,3 +353,17 @@ describe('undo', () => {
     expect(app.sampler.pad(1, KICK_PAD).slot).toBe(100);
   });
 });
+
+test.each([
+  { kind: 'sounds', sounds: [100] },
+  { ...PATTERN, sounds: [100] },
+])(
+  'a deleted sound that two projects use returns to its slot in a $kind restore',
+  async request => {
+    const projects = { 1: BEAT, 2: createProjectUsingSlot(100) };
+    const app = await connectApp({ projects, sounds: {} });
+    const source = await storeSource(app, { projects, sounds: { 100: SNARE } });
+    await runRestore(app, source, request);
+    expect(app.sampler.soundSlots()).toEqual([100]);
+  },
+);
