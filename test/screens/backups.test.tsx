@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { connectApp } from '../support/backups/apps';
 import { BEAT_PAK } from '../support/backups/beatPak';
-import { createReadableFile } from '../support/backups/files';
+import { buildPak, createReadableFile } from '../support/backups/files';
 import { importBytes, startOfflineApp } from '../support/backups/library';
 import { noiseSound } from '../support/backups/sounds';
+import { archiveOf, padsWith, projectWith } from '../support/projects/builders';
 import { flushApp, renderApp } from '../support/screens/renderApp';
 
 async function pressControl(app, role, name) {
@@ -11,8 +12,8 @@ async function pressControl(app, role, name) {
   await flushApp(app);
 }
 
-async function openImportedBackup(app) {
-  await importBytes(app, BEAT_PAK);
+async function openImportedBackup(app, pak = BEAT_PAK) {
+  await importBytes(app, pak);
   await renderApp(app);
   await pressControl(app, 'tab', 'Backups');
   await pressControl(app, 'button', /^Gig,/);
@@ -36,6 +37,40 @@ test('selecting a pattern of a project changes what Restore offers', async () =>
   expect(
     screen.getByRole('button', { name: 'Restore 1 pattern' }),
   ).toBeEnabled();
+});
+
+test('a restore of only sounds asks for no destination project', async () => {
+  const app = await connectApp({ projects: {}, sounds: {} });
+  await openImportedBackup(app);
+  await pressControl(app, 'button', /^Project 2,/);
+  await pressControl(app, 'tab', 'Sounds');
+  await pressControl(app, 'checkbox', /^Sound 100/);
+  await pressControl(app, 'button', 'Restore 1 sound');
+  expect(screen.getByRole('button', { name: 'Restore' })).toBeEnabled();
+  expect(screen.queryByText('Goes to')).toBeNull();
+});
+
+describe('a project without notes', () => {
+  async function openPadsOnlyProject() {
+    const app = await startOfflineApp();
+    const project = projectWith({ pads: padsWith({ C: { 1: { slot: 1 } } }) });
+    await openImportedBackup(
+      app,
+      buildPak({ 2: archiveOf(project) }, { 1: noiseSound(1) }),
+    );
+    await pressControl(app, 'button', /^Project 2,/);
+  }
+
+  test('opens on the pads of its first used group', async () => {
+    await openPadsOnlyProject();
+    expect(screen.getByRole('button', { name: /^Pad C7/ })).toBeOnTheScreen();
+  });
+
+  test('offers no mix', async () => {
+    await openPadsOnlyProject();
+    expect(screen.getByText(/there is no mix/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Play stereo mix')).toBeNull();
+  });
 });
 
 test('Compare lists a sound that only the unit has', async () => {

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useBackup } from '../../hooks/useBackup';
 import { useAppSelector } from '../../hooks/useStore';
+import { hasRecordedEvents } from '../../music/backup';
 import { selectBackup } from '../../state/backups/slice';
 import type { BackupSummary } from '../../storage/BackupStore';
 import type { BackupTarget } from '../navigation/routes';
@@ -47,11 +48,12 @@ function ListedBackupDetail({
   const number = isSingleProject ? projectNumbers[0] : target.projectNumber;
   const project = number && backup.contents.projects[number];
   if (project) {
+    const defaultTab = hasRecordedEvents(project) ? 'patterns' : 'pads';
     return (
       <ProjectPage
         key={target.soundQuery ?? number}
         source={{ summary, backup, number, project }}
-        initialTab={target.soundQuery ? 'sounds' : 'patterns'}
+        initialTab={target.soundQuery ? 'sounds' : defaultTab}
       />
     );
   }

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { usePlaybackState } from '../../../hooks/usePlayer';
+import { hasRecordedEvents } from '../../../music/backup';
 import { scenesOf } from '../../../music/blankProject';
 import { slotsUsed } from '../../../music/pads';
 import { ticksToSeconds } from '../../../music/time';
@@ -42,6 +43,7 @@ export function MixCard({ source }: Props): ReactElement {
     count(soundCount, 'sound'),
     formatDuration(duration),
   ];
+  const origin = `From “${summary.name}” · ${formatBackupDate(summary)}`;
 
   function openBounce(): void {
     navigation.navigate('Bounce', {
@@ -51,11 +53,22 @@ export function MixCard({ source }: Props): ReactElement {
     });
   }
 
+  if (!hasRecordedEvents(project)) {
+    return (
+      <Card style={styles.card}>
+        <Text variant="small" tone="soft">
+          {origin}
+        </Text>
+        <Text>Pads only. Nothing is recorded, so there is no mix.</Text>
+      </Card>
+    );
+  }
+
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <Text variant="small" tone="soft" numberOfLines={2} style={styles.fill}>
-          {`From “${summary.name}” · ${formatBackupDate(summary)}`}
+          {origin}
         </Text>
         <Button
           label="Bounce mix"

@@ -5,6 +5,7 @@ import { useTransition, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { hasRecordedEvents } from '../../../music/backup';
 import { saveExtractedProject } from '../../../state/backups/library';
 import { openProjectCopy } from '../../../state/localProjects/thunks';
 import { SPACE } from '../../../theme';
@@ -67,6 +68,7 @@ export function ProjectActions({ source }: Props): ReactElement {
         source={source}
         icon={showsIcons ? FileMusic : undefined}
         {...buttonProps}
+        disabled={isImporting(summary) || !hasRecordedEvents(source.project)}
       />
     </View>
   );

@@ -7,8 +7,10 @@ import { LIST_PROPS } from '../../../components/listProps';
 import type { Option } from '../../../components/Option';
 import { Segmented } from '../../../components/Segmented';
 import { slotsUsed } from '../../../music/pads';
+import { listRecordedPatterns } from '../../../music/patterns';
+import type { Project } from '../../../music/project';
 import { SPACE } from '../../../theme';
-import type { Group } from '../../../types/ids';
+import { GROUPS, type Group } from '../../../types/ids';
 import { BACKUP_KIND_NAMES } from '../describeBackup';
 import { BackupInfoCard } from '../detail/BackupInfoCard';
 import { BackupMenu } from '../detail/BackupMenu';
@@ -36,11 +38,20 @@ interface Props {
   initialTab: PartTab;
 }
 
+/** The first group with a recorded pattern, or else the first with a sound. */
+function findInitialGroup(project: Project): Group {
+  return (
+    GROUPS.find(group => listRecordedPatterns(project, group).length > 0) ??
+    GROUPS.find(group => project.pads[group].some(pad => pad.slot > 0)) ??
+    'A'
+  );
+}
+
 /** One project of a backup, whose parts can be auditioned and selected for a restore. */
 export function ProjectPage({ source, initialTab }: Props): ReactElement {
   const { summary, backup, project, number } = source;
   const hasInspector = useHasInspector();
-  const [group, setGroup] = useState<Group>('A');
+  const [group, setGroup] = useState(() => findInitialGroup(project));
   const [chosenTab, setChosenTab] = useState(initialTab);
   // The inspector always shows the pads, so they need no tab beside it.
   const tabs = TABS.filter(({ value }) => value !== 'pads' || !hasInspector);

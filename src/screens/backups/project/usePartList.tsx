@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../../components/Notice';
+import { hasRecordedEvents } from '../../../music/backup';
 import { scenesOf } from '../../../music/blankProject';
 import { numbersUpTo } from '../../../music/limits';
 import { listRecordedPatterns } from '../../../music/patterns';
@@ -40,7 +41,9 @@ function buildPatternList(
   const ids = listRecordedPatterns(source.project, group);
   if (ids.length === 0) {
     return buildEmptyList(
-      `Nothing is recorded in group ${group}. Try another group.`,
+      hasRecordedEvents(source.project)
+        ? `Nothing is recorded in group ${group}. Try another group.`
+        : 'This project has no patterns.',
     );
   }
   return {

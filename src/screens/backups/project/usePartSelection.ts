@@ -45,16 +45,19 @@ export function usePartSelection(from: ProjectNumber): PartSelection {
     (sum, kind) => sum + kind.itemCount,
     0,
   );
+  const hasOnlySounds = totalCount === sounds.items.length;
   return {
     ...parts,
-    restoreSelection: {
-      kind: 'parts',
-      from,
-      patterns: patterns.items,
-      scenes: scenes.items,
-      groups: groups.items,
-      sounds: sounds.items,
-    },
+    restoreSelection: hasOnlySounds
+      ? { kind: 'sounds', sounds: sounds.items }
+      : {
+          kind: 'parts',
+          from,
+          patterns: patterns.items,
+          scenes: scenes.items,
+          groups: groups.items,
+          sounds: sounds.items,
+        },
     subject: count(
       totalCount,
       selectedKinds.length === 1 ? selectedKinds[0].noun : 'item',
