@@ -53,7 +53,8 @@ class WriteAheadAdapter extends LokiJSAdapter {
     const batch: Batch = rows.map(([table, raw]) => [
       'create',
       table,
-      sanitizedRaw(raw, this.schema.tables[table]),
+      // A null entry becomes an empty row, which `Records` reports as damaged.
+      sanitizedRaw(raw ?? {}, this.schema.tables[table]),
     ]);
     return new Promise((resolve, reject) => {
       super.batch(batch, result =>

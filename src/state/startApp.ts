@@ -8,6 +8,7 @@ import { bounceRemoved, bounceSaved } from './bounce/slice';
 import { connect } from './connection/thunks';
 import { followStatus } from './followStatus';
 import { jobsChanged } from './jobs';
+import { reportNewDamage } from './maintenance';
 import { loadPlaySettings } from './play/thunks';
 import { chooseProject } from './projects/reading';
 import { projectChanged, projectRemoved } from './projects/slice';
@@ -73,6 +74,7 @@ async function openApp(services: Services): Promise<RunningApp> {
     store.dispatch(connect());
   }
   store.dispatch(recoverRecordings());
+  store.dispatch(reportNewDamage());
   if (context.sync) {
     subscriptions.push(
       context.sync.onStatus(status =>
@@ -94,7 +96,7 @@ async function openApp(services: Services): Promise<RunningApp> {
   return { store, context, stop };
 }
 
-/** Opens storage, and picks up where the user left off. Rejects with `storage` if a record is malformed. */
+/** Opens storage, and picks up where the user left off. Rejects with `storage` if the database is unreadable. */
 export function startApp(services: Services): Promise<RunningApp> {
   return failingAs('notRead', () => openApp(services));
 }

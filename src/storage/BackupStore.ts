@@ -4,6 +4,7 @@ import type { ContentId, ProjectNumber, Serial, Slot } from '../types/ids';
 import { sumValues } from '../types/numbers';
 import type { ByteCount, IsoTime } from '../types/units';
 import type { Operation, Records, Table } from './Records';
+import { isBackupSummary, isManifestRow } from './recordValidators';
 import type { StoredSound } from './SoundStore';
 
 export type BackupId = string;
@@ -129,6 +130,7 @@ export class BackupStore {
   constructor(private readonly records: Records) {
     this.summaries = records.table<BackupSummary>({
       name: 'backups',
+      isValid: isBackupSummary,
       idOf: summary => summary.id,
     });
   }
@@ -189,6 +191,7 @@ export class BackupStore {
   ): Table<ManifestRow> {
     return this.records.table<ManifestRow>({
       name: 'backup_manifests',
+      isValid: isManifestRow,
       idOf: row => row.id,
       contentsOf: () => referencedIds,
     });

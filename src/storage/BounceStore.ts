@@ -5,6 +5,7 @@ import { Listeners } from '../types/Listeners';
 import { SerialQueue } from '../types/SerialQueue';
 import type { BounceId, BounceRecord, Stem } from './BounceRecord';
 import type { Records, Table } from './Records';
+import { isBounceRecord } from './recordValidators';
 
 export const BOUNCE_DIRECTORY = 'bounces';
 
@@ -28,6 +29,7 @@ export class BounceStore {
   ) {
     this.table = records.table<BounceRecord>({
       name: 'bounces',
+      isValid: isBounceRecord,
       idOf: record => record.id,
       contentsOf: record => [record.score],
     });
@@ -92,6 +94,10 @@ export class BounceStore {
     const usedPaths = new Set(
       (await this.listRecords()).flatMap(record => listStemPaths(record.stems)),
     );
+    // Any file may belong to a damaged record.
+    if (this.records.damagedRows.hasTable('bounces')) {
+      return;
+    }
     await this.removeFiles(
       entries
         .map(({ name }) => `${BOUNCE_DIRECTORY}/${name}`)

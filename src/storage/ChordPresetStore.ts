@@ -2,6 +2,7 @@ import type { ChordButton, Intervals } from '../music/chords/chords';
 import type { IsoTime } from '../types/units';
 import { RecordCollection } from './RecordCollection';
 import type { Records } from './Records';
+import { isChordPresetRecord } from './recordValidators';
 
 /** A reset stores the default intervals instead of removing the record, so that it has an `updatedAt` too. */
 export interface ChordPresetRecord {
@@ -13,5 +14,8 @@ export interface ChordPresetRecord {
 export function openChordPresetStore(
   records: Records,
 ): Promise<RecordCollection<ChordPresetRecord>> {
-  return RecordCollection.open(records, { name: 'chord_presets' });
+  return RecordCollection.open(records, {
+    name: 'chord_presets',
+    isValid: isChordPresetRecord,
+  });
 }

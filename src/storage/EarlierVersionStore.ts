@@ -3,6 +3,7 @@ import type { ContentId, Model } from '../types/ids';
 import type { IsoTime } from '../types/units';
 import type { ProjectHome, ProjectId } from './ProjectStore';
 import type { Records, Table } from './Records';
+import { isEarlierVersion } from './recordValidators';
 
 /** A project exactly as the unit held it just before the app wrote over it. */
 export interface EarlierVersion {
@@ -27,6 +28,7 @@ export function getEarlierVersionId(
 export function earlierVersionStore(records: Records): Table<EarlierVersion> {
   return records.table<EarlierVersion>({
     name: 'earlier_versions',
+    isValid: isEarlierVersion,
     idOf: version => version.id,
     ownerOf: version => version.home.serial,
     contentsOf: version => [version.content],

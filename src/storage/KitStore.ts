@@ -2,6 +2,7 @@ import type { Kit } from '../music/kit';
 import type { IsoTime } from '../types/units';
 import { RecordCollection } from './RecordCollection';
 import type { Records } from './Records';
+import { isKitRecord } from './recordValidators';
 import type { StoredSound } from './SoundStore';
 
 export interface KitRecord extends Kit {
@@ -17,6 +18,7 @@ export function openKitStore(
 ): Promise<RecordCollection<KitRecord>> {
   return RecordCollection.open<KitRecord>(records, {
     name: 'kits',
+    isValid: isKitRecord,
     contentsOf: kit => kit.sounds.map(sound => sound.content),
   });
 }

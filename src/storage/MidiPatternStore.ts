@@ -2,6 +2,7 @@ import type { ContentId } from '../types/ids';
 import type { Bars, IsoTime } from '../types/units';
 import { RecordCollection } from './RecordCollection';
 import { Records } from './Records';
+import { isMidiPatternRecord } from './recordValidators';
 
 export type MidiPatternId = string;
 
@@ -21,6 +22,7 @@ export function openMidiPatternStore(
 ): Promise<RecordCollection<MidiPatternRecord>> {
   return RecordCollection.open<MidiPatternRecord>(records, {
     name: 'midi_patterns',
+    isValid: isMidiPatternRecord,
     contentsOf: pattern => [pattern.content],
   });
 }

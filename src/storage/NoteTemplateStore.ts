@@ -2,6 +2,7 @@ import type { NoteTemplate } from '../music/padEdits/noteTemplates';
 import type { IsoTime } from '../types/units';
 import { RecordCollection } from './RecordCollection';
 import type { Records } from './Records';
+import { isNoteTemplateRecord } from './recordValidators';
 
 export interface NoteTemplateRecord extends NoteTemplate {
   updatedAt: IsoTime;
@@ -10,5 +11,8 @@ export interface NoteTemplateRecord extends NoteTemplate {
 export function openNoteTemplateStore(
   records: Records,
 ): Promise<RecordCollection<NoteTemplateRecord>> {
-  return RecordCollection.open(records, { name: 'note_templates' });
+  return RecordCollection.open(records, {
+    name: 'note_templates',
+    isValid: isNoteTemplateRecord,
+  });
 }

@@ -2,6 +2,7 @@ import type { PadValues } from '../services/DeviceLink';
 import type { PadId } from '../types/ids';
 import { idOfHome, type ProjectHome } from './ProjectStore';
 import type { Records, Table } from './Records';
+import { isPadOverrideRecord } from './recordValidators';
 
 /** One pad of one project on one unit. */
 export interface PadAddress {
@@ -31,6 +32,7 @@ export class PadOverrideStore {
   static async open(records: Records): Promise<PadOverrideStore> {
     const table = records.table<PadOverrideRecord>({
       name: 'pad_overrides',
+      isValid: isPadOverrideRecord,
       idOf: getPadKey,
     });
     const rows = await table.all();

@@ -2,6 +2,7 @@ import type { Pad } from '../music/project';
 import type { PadAddress } from './PadOverrideStore';
 import { RecordCollection } from './RecordCollection';
 import type { Records } from './Records';
+import { isPadSetupRecord } from './recordValidators';
 
 /** What Play's set-up changed on one pad. */
 export interface PadSetupRecord extends PadAddress {
@@ -15,5 +16,8 @@ export interface PadSetupRecord extends PadAddress {
 export function openPadSetupStore(
   records: Records,
 ): Promise<RecordCollection<PadSetupRecord>> {
-  return RecordCollection.open(records, { name: 'pad_setups' });
+  return RecordCollection.open(records, {
+    name: 'pad_setups',
+    isValid: isPadSetupRecord,
+  });
 }

@@ -1,11 +1,16 @@
 import type { PlaySettings } from '../music/playSettings';
 import type { Records, Table } from './Records';
+import { isPlaySettings } from './recordValidators';
 
 /** The table has one row. */
 const ROW_ID = 'current';
 
 function getTable(records: Records): Table<PlaySettings> {
-  return records.table({ name: 'play_settings', idOf: () => ROW_ID });
+  return records.table({
+    name: 'play_settings',
+    isValid: isPlaySettings,
+    idOf: () => ROW_ID,
+  });
 }
 
 export function readPlaySettings(

@@ -2,6 +2,7 @@ import type { Intervals } from '../music/chords/chords';
 import type { IsoTime } from '../types/units';
 import { RecordCollection } from './RecordCollection';
 import type { Records } from './Records';
+import { isPreferenceCopyRecord } from './recordValidators';
 
 /** The version of a chord button or a setting that lost a sync conflict. */
 export interface PreferenceCopyRecord {
@@ -17,5 +18,8 @@ export interface PreferenceCopyRecord {
 export function openPreferenceCopyStore(
   records: Records,
 ): Promise<RecordCollection<PreferenceCopyRecord>> {
-  return RecordCollection.open(records, { name: 'preference_copies' });
+  return RecordCollection.open(records, {
+    name: 'preference_copies',
+    isValid: isPreferenceCopyRecord,
+  });
 }

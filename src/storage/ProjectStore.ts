@@ -4,6 +4,7 @@ import type { Failure } from '../types/errors';
 import type { ContentId, Model, ProjectNumber, Serial } from '../types/ids';
 import type { IsoTime } from '../types/units';
 import type { Records, Table } from './Records';
+import { isProjectRecord } from './recordValidators';
 import type { StoredSound } from './SoundStore';
 
 export type ProjectId = string;
@@ -62,6 +63,7 @@ export function idOfHome({ serial, number }: ProjectHome): ProjectId {
 export function projectStore(records: Records): Table<ProjectRecord> {
   return records.table<ProjectRecord>({
     name: 'projects',
+    isValid: isProjectRecord,
     idOf: project => project.id,
     contentsOf: ({ content, sounds, pending }) => [
       content,

@@ -1,6 +1,7 @@
 import { Listeners } from '../types/Listeners';
 import { SerialQueue } from '../types/SerialQueue';
 import type { Records, Table, TableDefinition } from './Records';
+import type { TableName } from './schema';
 
 /** A small table that is mirrored in memory. The mirror changes only after a durable write. */
 export class RecordCollection<Value extends { id: string }> {
@@ -14,6 +15,7 @@ export class RecordCollection<Value extends { id: string }> {
 
   private constructor(
     private readonly records: Records,
+    private readonly tableName: TableName,
     private readonly table: Table<Value>,
     private readonly recordsById: Map<string, Value>,
   ) {}
@@ -28,7 +30,7 @@ export class RecordCollection<Value extends { id: string }> {
     });
     const values = await table.all();
     const recordsById = new Map(values.map(value => [value.id, value]));
-    return new RecordCollection(records, table, recordsById);
+    return new RecordCollection(records, definition.name, table, recordsById);
   }
 
   /** Returns the same array until the next change. */
@@ -39,6 +41,10 @@ export class RecordCollection<Value extends { id: string }> {
 
   findRecord(id: string): Value | null {
     return this.recordsById.get(id) ?? null;
+  }
+
+  wasDamaged(id: string): boolean {
+    return this.records.damagedRows.hasId(this.tableName, id);
   }
 
   saveRecord(record: Value): Promise<void> {

@@ -1,6 +1,7 @@
 import type { IsoTime } from '../types/units';
 import { RecordCollection } from './RecordCollection';
 import type { Records } from './Records';
+import { isRecordingRecord } from './recordValidators';
 import type { StoredSound } from './SoundStore';
 
 export interface RecordingRecord {
@@ -15,6 +16,7 @@ export function openRecordingStore(
 ): Promise<RecordCollection<RecordingRecord>> {
   return RecordCollection.open<RecordingRecord>(records, {
     name: 'recordings',
+    isValid: isRecordingRecord,
     contentsOf: recording => [recording.sound.content],
   });
 }

@@ -1,10 +1,12 @@
 import { strFromU8, strToU8 } from 'fflate';
+import { isContentId, type Validator } from '../formats/sync/validators';
 import type { DatabasePort, OpenDatabase } from '../services/DatabasePort';
 import type { FileStore } from '../services/FileStore';
 import { failingAs, storageError } from '../text/storageErrors';
 import type { ContentId } from '../types/ids';
 import { SerialQueue } from '../types/SerialQueue';
 import { ContentStore } from './ContentStore';
+import { DamagedRows } from './DamagedRows';
 import { migrations } from './migrations';
 import { openDatabase } from './openDatabase';
 import { Rows, toKey } from './Rows';
@@ -20,11 +22,23 @@ const MAX_CONTENTS_LENGTH = 16_000;
 /** Starts a `contents` column that holds the id of such a file. */
 const LIST_FILE_PREFIX = 'list:';
 
+const CONTENT_ID_PATTERN = /[0-9a-f]{64}/g;
+/** Their values name content files without keeping them from a sweep. */
+const INDEX_TABLES: readonly TableName[] = [
+  'sounds',
+  'sync_entries',
+  'sync_cursor',
+];
+
 /** A change that does nothing until it is given to `Records.write`. */
 export type Operation = RowChange;
 
 export interface TableDefinition<Value> {
   name: TableName;
+  /** A row whose value fails is damaged, and is not returned by any read. */
+  isValid: Validator;
+  /** Its values can be fetched again, so a damaged row is neither kept nor reported. */
+  isCache?: boolean;
   idOf(value: Value): string;
   ownerOf?(value: Value): string;
   /** The content files that must stay for as long as this record does. */
@@ -47,6 +61,7 @@ interface Save {
 /** The app's database. Reads and writes take effect in call order, and reads see only what is durable. */
 export class Records {
   readonly contents: ContentStore;
+  readonly damagedRows = new DamagedRows();
   private readonly database: OpenDatabase;
   private readonly rows: Rows;
   private readonly queue = new SerialQueue();
@@ -65,8 +80,9 @@ export class Records {
   table<Value>(definition: TableDefinition<Value>): Table<Value> {
     const { name } = definition;
     return {
-      get: async id => (await this.values<Value>(name, toKey(id)))[0] ?? null,
-      all: () => this.values(name),
+      get: async id =>
+        (await this.readValues(definition, toKey(id)))[0] ?? null,
+      all: () => this.readValues(definition),
       put: value => {
         const row = toRow(definition, value);
         return { table: name, id: row.id, row };
@@ -100,10 +116,11 @@ export class Records {
         this.nextSave = null;
       }
       return failingAs('notSaved', async () => {
-        const changes = writes
-          .flat()
-          .map(change => this.moveLargeColumns(change));
-        await this.rows.save(await Promise.all(changes));
+        const changes = await Promise.all(
+          writes.flat().map(change => this.moveLargeColumns(change)),
+        );
+        const copies = this.damagedRows.buildCopies(changes);
+        await this.rows.save([...copies, ...changes]);
       });
     });
     return { writes, done };
@@ -125,7 +142,7 @@ export class Records {
     return { ...change, row };
   }
 
-  /** Every content file that a stored row refers to. */
+  /** The content files that the columns of a stored row list. */
   private async readContentIds(row: Row): Promise<ContentId[]> {
     if (!row.contents.startsWith(LIST_FILE_PREFIX)) {
       return contentsOfRow(row);
@@ -140,9 +157,12 @@ export class Records {
     return this.queue.enqueue(() => failingAs('notRead', read));
   }
 
-  private values<Value>(table: TableName, rowId?: string): Promise<Value[]> {
+  private readValues<Value>(
+    definition: TableDefinition<Value>,
+    rowId?: string,
+  ): Promise<Value[]> {
     return this.enqueueRead(async () => {
-      const rows = await this.rows.read(table, rowId);
+      const rows = await this.rows.read(definition.name, rowId);
       for (const row of rows) {
         // A record whose list file is unreadable must still be readable, so that it can be deleted.
         const ids = await this.readContentIds(row).catch(() => []);
@@ -150,19 +170,62 @@ export class Records {
       }
       // SQLite and LokiJS would each give an order of their own.
       const sorted = [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
-      return Promise.all(sorted.map(row => this.parse<Value>(row)));
+      const values = await Promise.all(
+        sorted.map(row => this.parseRow(definition, row)),
+      );
+      return values.filter(value => value !== null);
     });
   }
 
-  private async parse<Value>(row: Row): Promise<Value> {
+  /** Resolves with null if `row` is damaged. */
+  private async parseRow<Value>(
+    { name, isValid, isCache, idOf }: TableDefinition<Value>,
+    row: Row,
+  ): Promise<Value | null> {
+    try {
+      const value: Value = JSON.parse(await this.readJson(row));
+      if (isValid(value) && toKey(idOf(value)) === row.id) {
+        return value;
+      }
+    } catch {
+      // The JSON is malformed or unreadable, or its id is not a string.
+    }
+    if (!isCache) {
+      this.damagedRows.addRow(name, row);
+    }
+    return null;
+  }
+
+  private async readJson(row: Row): Promise<string> {
     return row.json_file
-      ? this.contents.getJson(row.json_file)
-      : JSON.parse(row.json);
+      ? strFromU8(await this.contents.get(row.json_file))
+      : row.json;
+  }
+
+  /** The files that the `contents` column or the value of `row` names, since either one may be damaged. */
+  private async readReferences(
+    table: TableName,
+    row: Row,
+  ): Promise<ContentId[]> {
+    const listedIds = await this.readContentIds(row);
+    if (INDEX_TABLES.includes(table)) {
+      return listedIds;
+    }
+    const json = await this.readJson(row).catch(() => '');
+    const namedIds: ContentId[] = json.match(CONTENT_ID_PATTERN) ?? [];
+    // A manifest row's value does not name the backup's sounds, so only an intact column protects them.
+    if (table === 'backup_manifests' && !isIntactList(listedIds, namedIds)) {
+      throw storageError(
+        'damaged',
+        `The contents column of ${table} row ${row.id} is incomplete.`,
+      );
+    }
+    return [...listedIds, ...namedIds];
   }
 
   /**
-   * The content files that the records in `tableNames` refer to. Rejects if a list file is
-   * unreadable, which stops a sweep before it removes anything.
+   * The content files that the rows in `tableNames` refer to, damaged rows included. Rejects if
+   * those of a row cannot be determined, which stops a sweep before it removes anything.
    */
   async listReferencedContents(
     tableNames: readonly TableName[],
@@ -171,9 +234,11 @@ export class Records {
       Promise.all(tableNames.map(name => this.rows.read(name))),
     );
     const referredIds = new Set<ContentId>();
-    for (const row of tables.flat()) {
-      const ids = await this.readContentIds(row);
-      ids.forEach(id => referredIds.add(id));
+    for (const [index, table] of tableNames.entries()) {
+      for (const row of tables[index]) {
+        const ids = await this.readReferences(table, row);
+        ids.forEach(id => referredIds.add(id));
+      }
     }
     return referredIds;
   }
@@ -192,6 +257,16 @@ function toRow<Value>(definition: TableDefinition<Value>, value: Value): Row {
 function contentsOfRow(row: Row | null): ContentId[] {
   const ids = row?.contents ? row.contents.split(' ') : [];
   return row?.json_file ? [...ids, row.json_file] : ids;
+}
+
+function isIntactList(
+  listedIds: readonly ContentId[],
+  expectedIds: readonly ContentId[],
+): boolean {
+  return (
+    listedIds.every(isContentId) &&
+    expectedIds.every(id => listedIds.includes(id))
+  );
 }
 
 /** Opens the database and empties `scratch/`, or refuses with a `storage` error and changes nothing. */

@@ -7,6 +7,7 @@ import type { ContentId, ProjectNumber, Serial, Slot } from '../types/ids';
 import type { IsoTime } from '../types/units';
 import type { ProjectId } from './ProjectStore';
 import type { Records, Table } from './Records';
+import { isRestoreRecord } from './recordValidators';
 import type { StoredSound } from './SoundStore';
 
 /** Per unit. Each record keeps its audio from being swept. */
@@ -88,6 +89,7 @@ export class RestoreStore {
   constructor(private readonly records: Records) {
     this.table = records.table<RestoreRecord>({
       name: 'restores',
+      isValid: isRestoreRecord,
       idOf: ({ summary }) => summary.id,
       contentsOf: record => [record.journal, ...record.referencedContents],
     });

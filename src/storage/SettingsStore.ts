@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import { isIsoTime } from '../formats/sync/validators';
+import { isCount, isIsoTime } from '../formats/sync/validators';
 import {
   FACTORY_PAD_SETTINGS,
   isDefaultPadSettings,
@@ -27,6 +27,8 @@ export interface Settings {
   soundCheckDone: boolean;
   connectAtStart: boolean;
   storageNoticeDismissed: boolean;
+  /** The most damaged rows that a start has reported. */
+  reportedDamageCount: number;
   lastProjectId: string | null;
   isSyncEnabled: boolean;
   /** Null until a sync directory is picked. */
@@ -44,6 +46,7 @@ export const DEFAULT_SETTINGS: Settings = {
   soundCheckDone: false,
   connectAtStart: false,
   storageNoticeDismissed: false,
+  reportedDamageCount: 0,
   lastProjectId: null,
   isSyncEnabled: false,
   syncDirectoryName: null,
@@ -67,6 +70,7 @@ const CHECKS: Record<keyof Settings, Check> = {
   soundCheckDone: isBoolean,
   connectAtStart: isBoolean,
   storageNoticeDismissed: isBoolean,
+  reportedDamageCount: isCount,
   lastProjectId: isText,
   isSyncEnabled: isBoolean,
   syncDirectoryName: isText,

@@ -1,6 +1,7 @@
 import type { SoundKey } from '../music/sampleEdit/soundKey';
 import { getFingerprintKey, type Fingerprint } from '../music/sound';
 import type { Records, Table } from './Records';
+import { isSoundKeyRecord } from './recordValidators';
 
 interface SoundKeyRecord extends Fingerprint {
   key: SoundKey;
@@ -13,6 +14,7 @@ export class SoundKeyStore {
   constructor(private readonly records: Records) {
     this.table = records.table<SoundKeyRecord>({
       name: 'sound_keys',
+      isValid: isSoundKeyRecord,
       idOf: getFingerprintKey,
     });
   }

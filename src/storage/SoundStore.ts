@@ -6,6 +6,7 @@ import {
 } from '../music/sound';
 import type { ContentId, Slot } from '../types/ids';
 import type { Operation, Records, Table } from './Records';
+import { isSoundIndexEntry } from './recordValidators';
 
 /** A sound whose audio the app holds. The record that it is part of keeps the file alive. */
 export interface StoredSound {
@@ -27,6 +28,8 @@ export class SoundStore {
     // The index names no contents, so it keeps no file that nothing else wants.
     this.index = records.table<IndexEntry>({
       name: 'sounds',
+      isValid: isSoundIndexEntry,
+      isCache: true,
       idOf: getFingerprintKey,
     });
   }

@@ -7,6 +7,7 @@ import {
 import type { SyncCursor } from '../services/SyncStore';
 import type { ContentId } from '../types/ids';
 import type { Records, Table } from './Records';
+import { isCursorPage, isSyncEntry } from './recordValidators';
 
 export type ItemAddress = Pick<SyncRecord, 'kind' | 'id'>;
 
@@ -71,10 +72,13 @@ export class SyncIndex {
   private constructor(private readonly records: Records) {
     this.entryTable = records.table<SyncEntry>({
       name: 'sync_entries',
+      isValid: isSyncEntry,
       idOf: getItemKey,
     });
     this.cursorTable = records.table<CursorPage>({
       name: 'sync_cursor',
+      isValid: isCursorPage,
+      isCache: true,
       idOf: page => page.id,
     });
   }

@@ -1,6 +1,7 @@
 import type { SoundInfo } from '../music/sound';
 import type { ContentId, Serial, Slot } from '../types/ids';
 import type { Records, Table } from './Records';
+import { isUnitSound } from './recordValidators';
 
 /** What a unit's slot held when the app last looked. */
 export interface UnitSound {
@@ -21,6 +22,8 @@ export function idOfUnitSound({
 export function unitSoundStore(records: Records): Table<UnitSound> {
   return records.table<UnitSound>({
     name: 'unit_sounds',
+    isValid: isUnitSound,
+    isCache: true,
     idOf: idOfUnitSound,
     ownerOf: sound => sound.serial,
     contentsOf: ({ content }) => (content ? [content] : []),

@@ -2,6 +2,7 @@ import type { SoundInfo, SoundSettings } from '../music/sound';
 import type { TransferJournal } from '../services/TransferJournal';
 import type { ProjectNumber, Serial, Slot } from '../types/ids';
 import type { Records, Table } from './Records';
+import { isUnitRecord } from './recordValidators';
 
 /** Stored from before a sound's audio is sent until its settings have been read back. */
 export interface UnfinishedUpload {
@@ -30,8 +31,7 @@ export interface UnitRecord {
 }
 
 /** For an unknown unit, and for the fields that an older record lacks. */
-const DEFAULT_FIELDS: Omit<UnitRecord, 'serial'> = {
-  streamOpen: false,
+const DEFAULT_FIELDS: Omit<UnitRecord, 'serial' | 'streamOpen'> = {
   switched: null,
   spareProject: null,
   holdsSongs: false,
@@ -50,6 +50,7 @@ export class UnitStore implements TransferJournal {
   static async open(records: Records): Promise<UnitStore> {
     const table = records.table<UnitRecord>({
       name: 'units',
+      isValid: isUnitRecord,
       idOf: unit => unit.serial,
     });
     const units = await table.all();
@@ -61,7 +62,9 @@ export class UnitStore implements TransferJournal {
   }
 
   get(serial: Serial): UnitRecord {
-    return { serial, ...DEFAULT_FIELDS, ...this.units.get(serial) };
+    // A damaged record may have marked a cut stream.
+    const streamOpen = this.records.damagedRows.hasId('units', serial);
+    return { serial, streamOpen, ...DEFAULT_FIELDS, ...this.units.get(serial) };
   }
 
   async update(serial: Serial, changed: Partial<UnitRecord>): Promise<void> {

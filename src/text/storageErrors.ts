@@ -1,4 +1,5 @@
 import { AppError } from '../types/errors';
+import { count } from './quantities';
 
 const MESSAGES = {
   full: 'There is no room left to save this. Everything saved before is safe. Free some space and try again.',
@@ -48,4 +49,8 @@ export async function failingAs<Result>(
   } catch (error) {
     throw storageError(problem, error);
   }
+}
+
+export function formatDamageNotice(rowCount: number): string {
+  return `Padloft has set aside ${count(rowCount, 'damaged item')} from its saved data. Check your staged edits, kits and backups.`;
 }

@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 import { StatusBar } from 'react-native';
+import { toastDismissed } from '../../src/state/toast';
 import { TestApp } from '../support/app/TestApp';
 import { startOfflineApp } from '../support/backups/library';
 import { flushApp, renderApp } from '../support/screens/renderApp';
+import { damageRow } from '../support/storage/damagedRows';
 
 async function pressControl(app: TestApp, role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -20,6 +22,15 @@ test('About says that Padloft collects no data and is independent', async () => 
   await openSettings(await startOfflineApp());
   expect(screen.getByText('Padloft collects no data')).toBeOnTheScreen();
   expect(screen.getByText(/is an independent app/)).toBeOnTheScreen();
+});
+
+test('Storage counts the damaged items', async () => {
+  const app = await TestApp.connected();
+  damageRow(app.storage, 'projects');
+  await app.reload();
+  await app.run(dispatch => dispatch(toastDismissed()));
+  await openSettings(app);
+  expect(screen.getByText(/set aside 1 damaged item/)).toBeOnTheScreen();
 });
 
 test('cancelling the directory picker leaves sync off', async () => {

@@ -17,17 +17,16 @@ import {
 const FORMAT_VERSION = 1;
 
 const isBranchId = matchPattern(/^[0-9a-f]{16}$/);
-const isRecordList = matchArray(
-  matchObject({
-    kind: matchPattern(/^\w{1,40}$/),
-    id: matchPattern(/^.{1,1000}$/),
-    branch: isBranchId,
-    vector: matchDictionary(isBranchId, isCount),
-    updatedAt: isIsoTime,
-    valueId: allowNull(isContentId),
-    isConflictCopy: isBoolean,
-  }),
-);
+export const isSyncRecord = matchObject({
+  kind: matchPattern(/^\w{1,40}$/),
+  id: matchPattern(/^.{1,1000}$/),
+  branch: isBranchId,
+  vector: matchDictionary(isBranchId, isCount),
+  updatedAt: isIsoTime,
+  valueId: allowNull(isContentId),
+  isConflictCopy: isBoolean,
+});
+const isRecordList = matchArray(isSyncRecord);
 
 export function encodeChangeFile(records: readonly SyncRecord[]): Uint8Array {
   return strToU8(JSON.stringify({ version: FORMAT_VERSION, records }));

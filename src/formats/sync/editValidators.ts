@@ -96,7 +96,7 @@ const isArrangement = matchObject({
   song: isSong,
 });
 const isPattern = matchObject({ bars: isPositiveByte, events: isEventList });
-const isPadId = matchObject({
+export const isPadId = matchObject({
   group: matchOneOf(GROUPS),
   pad: matchInteger(1, PADS_PER_GROUP),
 });

@@ -26,6 +26,14 @@ export function allowNull(isValid: Validator): Validator {
   return value => value === null || isValid(value);
 }
 
+export function allowUndefined(isValid: Validator): Validator {
+  return value => value === undefined || isValid(value);
+}
+
+export function matchAll(...validators: Validator[]): Validator {
+  return value => validators.every(isValid => isValid(value));
+}
+
 export function matchArray(
   isElement: Validator,
   minLength: number = 0,

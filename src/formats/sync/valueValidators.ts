@@ -47,12 +47,17 @@ const isSoundList = matchArray(
   LAST_SLOT,
 );
 
+export const isKept = matchObject({ sceneLabels: isSceneLabels, song: isSong });
+export const isKitPads = matchGroups(
+  matchArray(isPad, PADS_PER_GROUP, PADS_PER_GROUP),
+);
+
 export const isProjectValue = matchObject({
   name: isString,
   model: allowNull(matchOneOf(MODELS)),
   firmware: isString,
   content: isContentId,
-  kept: matchObject({ sceneLabels: isSceneLabels, song: isSong }),
+  kept: isKept,
   sounds: isSoundList,
   edits: matchArray(isEdit),
 });
@@ -61,7 +66,7 @@ export const isKitValue = matchObject({
   kind: matchOneOf(KIT_KINDS),
   name: isString,
   model: matchOneOf(MODELS),
-  pads: matchGroups(matchArray(isPad, PADS_PER_GROUP, PADS_PER_GROUP)),
+  pads: isKitPads,
   sounds: isSoundList,
   createdAt: isIsoTime,
 });

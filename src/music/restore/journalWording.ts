@@ -1,6 +1,14 @@
 /** The operations that share the restore journal, and so its Resume and Undo. */
-export type JournalKind =
-  'restore' | 'commit' | 'load' | 'move' | 'delete' | 'replace' | 'chop';
+export const JOURNAL_KINDS = [
+  'restore',
+  'commit',
+  'load',
+  'move',
+  'delete',
+  'replace',
+  'chop',
+] as const;
+export type JournalKind = (typeof JOURNAL_KINDS)[number];
 
 interface JournalWording {
   /** Also the imperative. */

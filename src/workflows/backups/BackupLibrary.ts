@@ -10,6 +10,7 @@ import {
   type SoundName,
 } from '../../storage/BackupStore';
 import type { Operation, Records } from '../../storage/Records';
+import { storageError } from '../../text/storageErrors';
 import { AppError } from '../../types/errors';
 import type { ContentId } from '../../types/ids';
 import { Listeners } from '../../types/Listeners';
@@ -66,8 +67,11 @@ export class BackupLibrary {
       this.unsavedRecords.get(id)?.record ??
       (await this.store.readManifest(id));
     const summary = this.summaries.get(id);
-    if (!manifest || !summary) {
+    if (!summary) {
       throw createNotFoundError();
+    }
+    if (!manifest) {
+      throw storageError('damaged', `Backup ${id} has no valid manifest row.`);
     }
     return { ...manifest, ...summary };
   }

@@ -3,6 +3,7 @@ import { getFingerprintKey, PCM_FULL_SCALE } from '../../music/sound';
 import type { Clock } from '../../services/Clock';
 import type { DeviceLink } from '../../services/DeviceLink';
 import type { Operation, Records, Table } from '../../storage/Records';
+import { isThumbnailRecord } from '../../storage/recordValidators';
 import type { UnitSound } from '../../storage/UnitSoundStore';
 import { BoundedCache } from '../../types/BoundedCache';
 import { AppError } from '../../types/errors';
@@ -55,6 +56,8 @@ export class UnitThumbnails {
   ) {
     this.table = records.table<ThumbnailRecord>({
       name: 'thumbnails',
+      isValid: isThumbnailRecord,
+      isCache: true,
       idOf: record => record.key,
     });
   }

@@ -9,6 +9,7 @@ import type { IsoTime } from '../../types/units';
 import { throwIfCancelled } from '../../types/work';
 import { timeNow } from '../stamps';
 import { applyWinner } from './applyWinner';
+import { detachDamagedItems } from './detachDamagedItems';
 import { mergeVersions } from './mergeVersions';
 import { publishItem } from './publishItem';
 import type { SyncCycle } from './SyncCycle';
@@ -78,6 +79,7 @@ export class Reconciler {
     throwIfCancelled(signal);
     await index.saveEntries(await mergeVersions(cycle, records), cursor);
     if (this.needsFullScan) {
+      await detachDamagedItems(cycle);
       this.needsFullScan = false;
       this.markAllDirty(cycle);
     }

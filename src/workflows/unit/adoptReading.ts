@@ -14,7 +14,9 @@ import { rebaseProject } from '../drafts/rebaseProject';
 import { timeNow } from '../stamps';
 import { settlePendingWrite, type Reading } from './settlePendingWrite';
 
+/** Edits exist only if the project's previous record is damaged. */
 function createUnitProject(
+  { drafts }: Context,
   unit: UnitIdentity,
   number: ProjectNumber,
   found: Reading,
@@ -33,7 +35,11 @@ function createUnitProject(
     notWritten: null,
     updatedAt: timeNow(),
   };
-  return loadedFrom(record, openProject(found.bytes), []);
+  return loadedFrom(
+    record,
+    openProject(found.bytes),
+    drafts.getEdits(record.id),
+  );
 }
 
 /** If storage has lost every copy of the project, puts its staged edits on top of `found`. */
@@ -92,7 +98,7 @@ export async function beginAdoption(
   const known = drafts.record(id);
   let project: LoadedProject;
   if (!known) {
-    project = createUnitProject(unit, number, found);
+    project = createUnitProject(context, unit, number, found);
   } else if (known.pending) {
     const intended = await content.get(known.pending.intended);
     const unsettled = drafts.current(id);

@@ -75,6 +75,7 @@ test.each(SESSIONS)(
       await app.clock.advance(user.pickItem(DELAYS_MS));
       if (user.pickNumber(ACTIONS_PER_RELOAD) === 1) {
         await app.reload();
+        expect(app.context.records.damagedRows.countRows()).toBe(0);
       }
       await answerPrompts(user);
       expect({ index, crashes: app.sampler.crashes }).toEqual({

@@ -108,6 +108,11 @@ test('a schema 1 database opens with every item', async () => {
   expect(await readLibrary(app)).toMatchObject(LOCAL_LIBRARY);
 });
 
+test('every row of a schema 1 database passes validation', async () => {
+  const { context } = await startUpdatedInstall();
+  expect(context.records.damagedRows.countRows()).toBe(0);
+});
+
 test('an updated install pushes only its waiting changes', async () => {
   const store = createDirectoryStore(directory);
   const { cursor } = await store.pull({});

@@ -222,6 +222,7 @@ export class FaultSweep {
     await app.reload();
     await this.expectRecovered(app, recovery);
     await this.expectNothingLost(app);
+    expect(app.context.records.damagedRows.countRows()).toBe(0);
     expect(app.sampler.crashes).toEqual([]);
   }
 

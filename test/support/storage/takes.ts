@@ -12,6 +12,7 @@ export interface Take {
 export const takesIn = (records: Records, name: TableName = 'projects') =>
   records.table<Take>({
     name,
+    isValid: () => true,
     idOf: take => take.id,
     ownerOf: take => take.owner ?? '',
     contentsOf: take => take.sounds ?? [],

@@ -61,6 +61,14 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
     return Boolean(drafts.record(id)?.pending) || drafts.hasFailedSave(id);
   }
 
+  wasDamaged(id: ProjectId): boolean {
+    const { damagedRows } = this.context.records;
+    return (
+      damagedRows.hasId('projects', id) ||
+      damagedRows.hasOwner('staged_edits', id)
+    );
+  }
+
   async readItem(id: ProjectId): Promise<LocalItem<ProjectValue> | null> {
     const record = this.context.drafts.record(id);
     if (!record) {

@@ -26,6 +26,8 @@ export interface SyncAdapter<Value = unknown> {
   onChange(listener: (id: string) => void): Unsubscribe;
   /** A locked item is not published. */
   isLocked?(id: string): boolean;
+  /** Whether a damaged row may have removed all or part of the item. */
+  wasDamaged?(id: string): boolean;
   readItem(id: string): Promise<LocalItem<Value> | null>;
   /** The part of `value` whose change makes a new version. By default, all of it. */
   selectTrackedFields?(id: string, value: Value): unknown;

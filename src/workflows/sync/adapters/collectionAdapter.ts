@@ -26,6 +26,7 @@ export function createCollectionAdapter<Item extends Metadata>(
   return {
     listIds: () => collection.listRecords().map(item => item.id),
     onChange: collection.onChange,
+    wasDamaged: id => collection.wasDamaged(id),
     async readItem(id) {
       const item = collection.findRecord(id);
       return (
