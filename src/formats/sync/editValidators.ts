@@ -7,6 +7,7 @@ import { GROUPS } from '../../types/ids';
 import { PLAY_MODES, TIME_MODES } from '../project/members/padLayout';
 import {
   allowNull,
+  allowUndefined,
   isBoolean,
   isCount,
   isNumber,
@@ -127,10 +128,24 @@ const CHANGE_VALIDATORS = [
   matchChange('liveLoops', isBoolean),
 ];
 
+const isDouble = matchObject({ kind: matchOneOf(['double']) });
+const isInsertOrRemove = matchObject({
+  kind: matchOneOf(['insert', 'remove']),
+  barIndex: isByte,
+});
+const isBarsRequest = matchObject({
+  target: matchObject({
+    scene: isPositiveByte,
+    group: allowUndefined(matchOneOf(GROUPS)),
+  }),
+  operation: value => isDouble(value) || isInsertOrRemove(value),
+});
+
 export const isEdit = matchObject({
   title: isString,
   detail: isString,
   changes: matchArray(change =>
     CHANGE_VALIDATORS.some(isValid => isValid(change)),
   ),
+  barsRequest: allowUndefined(isBarsRequest),
 });

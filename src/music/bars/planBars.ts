@@ -1,6 +1,6 @@
 import { count } from '../../text/quantities';
 import { AppError } from '../../types/errors';
-import { GROUPS, type Group, type SceneNumber } from '../../types/ids';
+import { GROUPS, type Group } from '../../types/ids';
 import type { Bars, Ticks } from '../../types/units';
 import {
   replaceScenePatterns,
@@ -13,19 +13,8 @@ import { getScene, getScenePattern } from '../scenes';
 import { ticksPerBar } from '../time';
 import { sceneBars } from '../timeline';
 import { assertPatternFits } from './barLimits';
+import type { BarsOperation, BarsTarget } from './BarsRequest';
 import { insertBar, removeBar, repeatPattern } from './patternBars';
-
-/** A whole scene, or the pattern that it plays in `group`. */
-export interface BarsTarget {
-  scene: SceneNumber;
-  group?: Group;
-}
-
-export type BarsOperation =
-  | { kind: 'extend'; addedBars: Bars }
-  | { kind: 'double' }
-  | { kind: 'insert'; barIndex: number }
-  | { kind: 'remove'; barIndex: number };
 
 export function getTargetBars(project: Project, target: BarsTarget): Bars {
   const scene = getScene(project, target.scene);
@@ -86,11 +75,11 @@ function applyOperation(
   }
 }
 
-export function formatBarsTarget({ scene, group }: BarsTarget): string {
+function formatBarsTarget({ scene, group }: BarsTarget): string {
   return group ? `Scene ${scene} · group ${group}` : `Scene ${scene}`;
 }
 
-export function formatBarsOperation(operation: BarsOperation): string {
+function formatBarsOperation(operation: BarsOperation): string {
   switch (operation.kind) {
     case 'extend':
       return `Extended by ${count(operation.addedBars, 'bar')}`;
@@ -134,6 +123,7 @@ export function planBars(
     title: formatBarsOperation(operation),
     detail: formatBarsTarget(target),
     changes: replaceScenePatterns(project, target.scene, replacements),
+    ...(operation.kind !== 'extend' && { barsRequest: { target, operation } }),
   };
 }
 

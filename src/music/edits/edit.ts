@@ -1,5 +1,6 @@
 import type { PadId, PatternId, SceneNumber } from '../../types/ids';
 import type { Bars, Bpm } from '../../types/units';
+import type { BarsRequest } from '../bars/BarsRequest';
 import type {
   Pad,
   Pattern,
@@ -81,6 +82,8 @@ export interface Edit {
   /** Such as "B02 · C4 to D4". */
   detail: string;
   changes: readonly Change[];
+  /** Present for a Double, Insert or Remove, which Keep both repeats on the unit's newer patterns. */
+  barsRequest?: BarsRequest;
 }
 
 export interface StagedEdit extends Edit {

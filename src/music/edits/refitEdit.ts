@@ -68,5 +68,6 @@ export function refitEdit(project: Project, edit: Edit): Edit {
   if (putsPatternsBesideLiveLoops(project, current)) {
     changes.push(END_LIVE_LOOPS);
   }
-  return { title: edit.title, detail: edit.detail, changes };
+  const { title, detail, barsRequest } = edit;
+  return { title, detail, changes, ...(barsRequest && { barsRequest }) };
 }

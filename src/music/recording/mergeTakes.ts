@@ -1,7 +1,8 @@
 import { hasCode } from '../../types/errors';
 import type { PatternId } from '../../types/ids';
-import { findBarsRequest, type BarsRequest } from '../bars/findBarsRequest';
+import type { BarsRequest } from '../bars/BarsRequest';
 import { planBars } from '../bars/planBars';
+import { scenesOf } from '../blankProject';
 import { changePattern } from '../edits/changes';
 import { projectBefore, type Draft } from '../edits/draft';
 import type { Change, Edit, StagedEdit } from '../edits/edit';
@@ -117,10 +118,11 @@ export function mergeTakes(draft: Draft, edit: StagedEdit): TakeMerge | null {
   if (takes.length === 0) {
     return null;
   }
-  const request = findBarsRequest(project, edit);
+  const request = edit.barsRequest;
   try {
     const replanned =
       request &&
+      request.target.scene <= scenesOf(project).length &&
       !removesTakeEvents(project, request, takes) &&
       planBars(project, request.target, request.operation);
     return replanned

@@ -1,3 +1,4 @@
+import { migrateBarsEdit } from '../../music/bars/migrateBarsEdit';
 import type { StagedEdit } from '../../music/edits/edit';
 import type { ProjectId } from '../../storage/ProjectStore';
 import type { Operation, Records, Table } from '../../storage/Records';
@@ -25,7 +26,9 @@ export class EditRows {
     const stored = (await table.all()).sort((a, b) => a.position - b.position);
     for (const project of new Set(stored.map(row => row.project))) {
       const own = stored.filter(row => row.project === project);
-      editRows.rowsOf(project).edits = own.map(row => row.edit);
+      editRows.rowsOf(project).edits = own.map(row =>
+        migrateBarsEdit(row.edit),
+      );
     }
     return editRows;
   }

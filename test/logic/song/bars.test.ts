@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { getMaxBars } from '../../../src/music/bars/barLimits';
+import type { BarsOperation } from '../../../src/music/bars/BarsRequest';
 import {
   countUncoveredNotes,
   getTargetBars,
   planBars,
-  type BarsOperation,
 } from '../../../src/music/bars/planBars';
 import { numbersUpTo } from '../../../src/music/limits';
 import type { PatternEvent, Project } from '../../../src/music/project';

@@ -8,11 +8,11 @@ import { Section } from '../../../components/Section';
 import { Stepper } from '../../../components/Stepper';
 import { useStage } from '../../../hooks/useStage';
 import { getMaxBars } from '../../../music/bars/barLimits';
+import type { BarsTarget } from '../../../music/bars/BarsRequest';
 import {
   countUncoveredNotes,
   getTargetBars,
   planBars,
-  type BarsTarget,
 } from '../../../music/bars/planBars';
 import type { Project } from '../../../music/project';
 import { getScene } from '../../../music/scenes';

@@ -6,11 +6,8 @@ import { Button } from '../../../components/Button';
 import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
 import { useStage } from '../../../hooks/useStage';
-import {
-  getTargetBars,
-  planBars,
-  type BarsTarget,
-} from '../../../music/bars/planBars';
+import type { BarsTarget } from '../../../music/bars/BarsRequest';
+import { getTargetBars, planBars } from '../../../music/bars/planBars';
 import type { Project } from '../../../music/project';
 import type { EditPlan } from '../../../state/projects/planning';
 import { SPACE } from '../../../theme';

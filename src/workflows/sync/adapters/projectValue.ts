@@ -5,6 +5,7 @@ import {
   type SyncRecord,
 } from '../../../formats/sync/SyncRecord';
 import { isProjectValue } from '../../../formats/sync/valueValidators';
+import { migrateBarsEdit } from '../../../music/bars/migrateBarsEdit';
 import type { Edit } from '../../../music/edits/edit';
 import type {
   ProjectHome,
@@ -28,13 +29,16 @@ function parseProjectHome(id: ProjectId): ProjectHome | null {
   return match && { serial: match[1], number: Number(match[2]) };
 }
 
+function selectRequiredFields({ title, detail, changes }: Edit): Edit {
+  return { title, detail, changes };
+}
+
 /** Copies only the fields of a `ProjectValue`. */
 export function buildProjectValue(source: ProjectValue): ProjectValue {
   const { name, model, firmware, content, kept, sounds } = source;
-  const edits = source.edits.map(({ title, detail, changes }) => ({
-    title,
-    detail,
-    changes,
+  const edits = source.edits.map(edit => ({
+    ...selectRequiredFields(edit),
+    ...(edit.barsRequest && { barsRequest: edit.barsRequest }),
   }));
   return { name, model, firmware, content, kept, sounds, edits };
 }
@@ -65,8 +69,10 @@ export function selectTrackedFields(
   id: ProjectId,
   value: ProjectValue,
 ): Partial<ProjectValue> {
-  const { name, kept, edits } = value;
-  return parseProjectHome(id) ? { name, kept, edits } : value;
+  const { name, kept } = value;
+  // An older install drops an edit's optional fields, which must not count as a change.
+  const edits = value.edits.map(selectRequiredFields);
+  return parseProjectHome(id) ? { name, kept, edits } : { ...value, edits };
 }
 
 /** True if `value` only adds staged edits to `other`. A unit's project has none after a commit. */
@@ -89,7 +95,11 @@ export function parseProjectValue(
   if (!isProjectValue(json)) {
     return null;
   }
-  const value = buildProjectValue(json as unknown as ProjectValue);
+  const stored = json as unknown as ProjectValue;
+  const value = buildProjectValue({
+    ...stored,
+    edits: stored.edits.map(migrateBarsEdit),
+  });
   if (isConflictCopy) {
     const originalHome = parseProjectHome(getOriginalId(id));
     const defaultName = originalHome
