@@ -148,4 +148,5 @@ export const isEdit = matchObject({
     CHANGE_VALIDATORS.some(isValid => isValid(change)),
   ),
   barsRequest: allowUndefined(isBarsRequest),
+  mayBeCommitted: allowUndefined(isBoolean),
 });

@@ -123,6 +123,9 @@ export function putsPatternsBesideLiveLoops(
 
 /** The project after the edit, or null if the edit no longer fits it. */
 export function applyEdit(project: Project, edit: Edit): Project | null {
+  if (edit.mayBeCommitted) {
+    return null;
+  }
   const result = applyChanges(project, edit.changes);
   return result && putsPatternsBesideLiveLoops(project, result) ? null : result;
 }

@@ -84,6 +84,8 @@ export interface Edit {
   changes: readonly Change[];
   /** Present for a Double, Insert or Remove, which Keep both repeats on the unit's newer patterns. */
   barsRequest?: BarsRequest;
+  /** Another install seems to have committed it, so it is a conflict even where its changes fit. */
+  mayBeCommitted?: boolean;
 }
 
 export interface StagedEdit extends Edit {

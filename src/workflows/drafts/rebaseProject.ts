@@ -1,6 +1,8 @@
+import equal from 'fast-deep-equal';
 import type { ProjectFile } from '../../formats/project/projectFile';
 import { draftOf } from '../../music/edits/draft';
 import { findWrittenEdits } from '../../music/edits/findWrittenEdits';
+import { markAmbiguousEdits } from '../../music/edits/markAmbiguousEdits';
 import type { ProjectRecord } from '../../storage/ProjectStore';
 import type { UnitStore } from '../../storage/UnitStore';
 import type { ContentId } from '../../types/ids';
@@ -18,8 +20,8 @@ function isSongOnUnit(
 }
 
 /**
- * Moves the staged edits onto `file`, a later reading of the unit, and clears those that it
- * already holds. `updatedAt` stays, because a reading must not win a sync conflict.
+ * Moves the staged edits onto `file`, a later reading of the unit. It clears those that `file` holds,
+ * and marks those that it partly holds. `updatedAt` stays, because a reading must not win a sync conflict.
  */
 export function rebaseProject(
   units: UnitStore,
@@ -29,14 +31,16 @@ export function rebaseProject(
 ): LoadedProject {
   const hasSongs = isSongOnUnit(units, record, file);
   const writtenEdits = findWrittenEdits(draft, file.project, hasSongs);
-  if (writtenEdits.size === 0) {
-    return loadedFrom({ ...record, content }, file, draft.edits);
-  }
-
   const { staged: committed } = draftOf(
     draft.stored,
     draft.edits.filter(edit => writtenEdits.has(edit)),
   );
+  const readings = { expected: committed, found: file.project };
+  const edits = markAmbiguousEdits(draft, writtenEdits, readings, hasSongs);
+  if (equal(edits, draft.edits)) {
+    return loadedFrom({ ...record, content }, file, draft.edits);
+  }
+
   const kept = {
     sceneLabels: committed.sceneLabels,
     song: hasSongs ? record.kept.song : committed.song,
@@ -45,7 +49,6 @@ export function rebaseProject(
     ...(record.statesBeforeClearing ?? []),
     { kept: record.kept, edits: draft.edits },
   ];
-  const edits = draft.edits.filter(edit => !writtenEdits.has(edit));
   const notWritten = edits.length > 0 ? record.notWritten : null;
   return loadedFrom(
     { ...record, content, kept, notWritten, statesBeforeClearing },

@@ -6,11 +6,18 @@ import {
 } from '../../../src/music/arrange/sceneEdits';
 import { planAddAllScenes } from '../../../src/music/arrange/songEdits';
 import { applyEdit } from '../../../src/music/edits/applyEdit';
+import { inTickOrder } from '../../../src/music/edits/eventLists';
+import type { Note, Project } from '../../../src/music/project';
 import { connect } from '../../../src/state/connection/thunks';
 import type { EditPlan } from '../../../src/state/projects/planning';
 import { chooseProject, refresh } from '../../../src/state/projects/reading';
 import { choiceOfHome } from '../../../src/state/projects/slice';
-import { discard, redo, undo } from '../../../src/state/projects/staging';
+import {
+  discard,
+  keepMine,
+  redo,
+  undo,
+} from '../../../src/state/projects/staging';
 import { disableSync, enableSync } from '../../../src/state/sync';
 import type { PatternId } from '../../../src/types/ids';
 import type { TestApp } from '../../support/app/TestApp';
@@ -148,6 +155,96 @@ describe('an install that has not synced', () => {
     });
     expect(phone.draft.edits).toHaveLength(1);
     expect(phone.draft.staged.song).toEqual([1, 2]);
+  });
+});
+
+describe('a committed edit whose result has changed since', () => {
+  const QUIET_HAT = { ...HAT, velocity: 30 };
+
+  function addNotes(...notes: Note[]): Partial<Project> {
+    const pattern = BEAT.patterns.A01!;
+    const events = inTickOrder([...pattern.events, ...notes]);
+    return { patterns: { ...BEAT.patterns, A01: { ...pattern, events } } };
+  }
+
+  /** `phone` still has `plans` staged, and has read a unit that differs from `BEAT` by `changes`. */
+  async function startAfterChange(
+    plans: EditPlan[],
+    changes: Partial<Project>,
+  ) {
+    const installs = await startWithSharedEdits(plans);
+    await installs.desktop.commit();
+    installs.sampler.setProject(1, archiveOf({ ...BEAT, ...changes }));
+    await installs.moveUnitTo(installs.phone);
+    return installs;
+  }
+
+  test.each<[string, EditPlan[], Partial<Project>]>([
+    ['a tempo that was changed', [setTempo(140)], { tempo: 90 }],
+    ['a note that was made quieter', [add(HAT)], addNotes(QUIET_HAT)],
+    [
+      'an erased note before a written edit',
+      [add(HAT), setTempo(140)],
+      { tempo: 140 },
+    ],
+    [
+      'an erased note before a written note',
+      [add(HAT), add(CLAP)],
+      addNotes(CLAP),
+    ],
+    [
+      'a moved note after a written edit',
+      [setTempo(140), add(HAT)],
+      { tempo: 140, ...addNotes({ ...HAT, tick: 48 }) },
+    ],
+    [
+      'a song position with a new one before it',
+      [addToSong(2)],
+      { song: [2, 1, 2] },
+    ],
+  ])('is a conflict at Commit for %s', async (_name, plans, changes) => {
+    const { phone, sampler } = await startAfterChange(plans, changes);
+    const expectedFiles = sampler.projectFiles(1);
+    await phone.commit();
+    expect(phone.record.notWritten).toMatchObject({ code: 'conflict' });
+    expect(sampler.projectFiles(1)).toEqual(expectedFiles);
+  });
+
+  test('is still a conflict after a reload', async () => {
+    const { phone } = await startAfterChange([add(HAT)], addNotes(QUIET_HAT));
+    await phone.reload();
+    expect(phone.draft.conflicts).toHaveLength(1);
+  });
+
+  test('is written again if the user keeps it', async () => {
+    const { desktop, phone } = await startAfterChange(
+      [add(HAT), setTempo(140)],
+      { tempo: 140 },
+    );
+    await phone.run(keepMine(phone.draft.conflicts[0].id));
+    await phone.commit();
+    expect(projectOnUnit(desktop).patterns.A01!.events).toContainEqual(HAT);
+  });
+
+  test('is removed by the next sync, without a conflict copy', async () => {
+    const { desktop, phone } = await startAfterChange(
+      [add(HAT)],
+      addNotes(QUIET_HAT),
+    );
+    await syncOnce(phone, desktop, phone);
+    expect(phone.draft.edits).toEqual([]);
+    expect(listAppOnlyProjects(phone)).toEqual([]);
+  });
+
+  test('is a conflict on an install that gets it back by sync', async () => {
+    const { desktop, phone } = await startAfterChange(
+      [add(HAT)],
+      addNotes(QUIET_HAT),
+    );
+    await phone.stage(setTempo(140));
+    await syncOnce(phone);
+    const { drafts } = (await startInstall(desktop.syncStore)).context;
+    expect(drafts.current(phone.record.id).draft.conflicts).toHaveLength(1);
   });
 });
 
