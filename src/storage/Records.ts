@@ -1,5 +1,5 @@
-import { strFromU8, strToU8 } from 'fflate';
-import { isContentId, type Validator } from '../formats/sync/validators';
+import { strToU8 } from 'fflate';
+import type { Validator } from '../formats/sync/validators';
 import type { DatabasePort, OpenDatabase } from '../services/DatabasePort';
 import type { FileStore } from '../services/FileStore';
 import { failingAs, storageError } from '../text/storageErrors';
@@ -9,6 +9,13 @@ import { ContentStore } from './ContentStore';
 import { DamagedRows } from './DamagedRows';
 import { migrations } from './migrations';
 import { openDatabase } from './openDatabase';
+import {
+  contentsOfRow,
+  LIST_FILE_PREFIX,
+  readListedIds,
+  readReferencedIds,
+  readRowJson,
+} from './rowContents';
 import { Rows, toKey } from './Rows';
 import type { Row, RowChange } from './Rows';
 import { schema, TABLE_NAMES } from './schema';
@@ -19,16 +26,6 @@ const MOST_CHARACTERS_IN_ROW = 250_000;
 
 /** About 250 ids. A browser loads every row at start-up, so a longer list goes to a content file. */
 const MAX_CONTENTS_LENGTH = 16_000;
-/** Starts a `contents` column that holds the id of such a file. */
-const LIST_FILE_PREFIX = 'list:';
-
-const CONTENT_ID_PATTERN = /[0-9a-f]{64}/g;
-/** Their values name content files without keeping them from a sweep. */
-const INDEX_TABLES: readonly TableName[] = [
-  'sounds',
-  'sync_entries',
-  'sync_cursor',
-];
 
 /** A change that does nothing until it is given to `Records.write`. */
 export type Operation = RowChange;
@@ -142,16 +139,6 @@ export class Records {
     return { ...change, row };
   }
 
-  /** The content files that the columns of a stored row list. */
-  private async readContentIds(row: Row): Promise<ContentId[]> {
-    if (!row.contents.startsWith(LIST_FILE_PREFIX)) {
-      return contentsOfRow(row);
-    }
-    const listId = row.contents.slice(LIST_FILE_PREFIX.length);
-    const contents = strFromU8(await this.contents.get(listId));
-    return [listId, ...contentsOfRow({ ...row, contents })];
-  }
-
   private enqueueRead<Result>(read: () => Promise<Result>): Promise<Result> {
     this.nextSave = null;
     return this.queue.enqueue(() => failingAs('notRead', read));
@@ -165,7 +152,7 @@ export class Records {
       const rows = await this.rows.read(definition.name, rowId);
       for (const row of rows) {
         // A record whose list file is unreadable must still be readable, so that it can be deleted.
-        const ids = await this.readContentIds(row).catch(() => []);
+        const ids = await readListedIds(this.contents, row).catch(() => []);
         this.contents.spare(ids);
       }
       // SQLite and LokiJS would each give an order of their own.
@@ -183,7 +170,7 @@ export class Records {
     row: Row,
   ): Promise<Value | null> {
     try {
-      const value: Value = JSON.parse(await this.readJson(row));
+      const value: Value = JSON.parse(await readRowJson(this.contents, row));
       if (isValid(value) && toKey(idOf(value)) === row.id) {
         return value;
       }
@@ -194,33 +181,6 @@ export class Records {
       this.damagedRows.addRow(name, row);
     }
     return null;
-  }
-
-  private async readJson(row: Row): Promise<string> {
-    return row.json_file
-      ? strFromU8(await this.contents.get(row.json_file))
-      : row.json;
-  }
-
-  /** The files that the `contents` column or the value of `row` names, since either one may be damaged. */
-  private async readReferences(
-    table: TableName,
-    row: Row,
-  ): Promise<ContentId[]> {
-    const listedIds = await this.readContentIds(row);
-    if (INDEX_TABLES.includes(table)) {
-      return listedIds;
-    }
-    const json = await this.readJson(row).catch(() => '');
-    const namedIds: ContentId[] = json.match(CONTENT_ID_PATTERN) ?? [];
-    // A manifest row's value does not name the backup's sounds, so only an intact column protects them.
-    if (table === 'backup_manifests' && !isIntactList(listedIds, namedIds)) {
-      throw storageError(
-        'damaged',
-        `The contents column of ${table} row ${row.id} is incomplete.`,
-      );
-    }
-    return [...listedIds, ...namedIds];
   }
 
   /**
@@ -236,7 +196,7 @@ export class Records {
     const referredIds = new Set<ContentId>();
     for (const [index, table] of tableNames.entries()) {
       for (const row of tables[index]) {
-        const ids = await this.readReferences(table, row);
+        const ids = await readReferencedIds(this.contents, table, row);
         ids.forEach(id => referredIds.add(id));
       }
     }
@@ -252,21 +212,6 @@ function toRow<Value>(definition: TableDefinition<Value>, value: Value): Row {
     json_file: null,
     contents: [...new Set(definition.contentsOf?.(value))].join(' '),
   };
-}
-
-function contentsOfRow(row: Row | null): ContentId[] {
-  const ids = row?.contents ? row.contents.split(' ') : [];
-  return row?.json_file ? [...ids, row.json_file] : ids;
-}
-
-function isIntactList(
-  listedIds: readonly ContentId[],
-  expectedIds: readonly ContentId[],
-): boolean {
-  return (
-    listedIds.every(isContentId) &&
-    expectedIds.every(id => listedIds.includes(id))
-  );
 }
 
 /** Opens the database and empties `scratch/`, or refuses with a `storage` error and changes nothing. */
