@@ -1,6 +1,6 @@
 import type { Group } from '../../types/ids';
 import type { Edit } from '../edits/edit';
-import type { BarsOperation, BarsTarget } from './BarsRequest';
+import type { BarsOperation, BarsTarget } from '../edits/BarsRequest';
 
 // These are the texts that versions up to 0.2.0 stored. They must not follow a change of wording.
 

@@ -13,7 +13,7 @@ import { getScene, getScenePattern } from '../scenes';
 import { ticksPerBar } from '../time';
 import { sceneBars } from '../timeline';
 import { assertPatternFits } from './barLimits';
-import type { BarsOperation, BarsTarget } from './BarsRequest';
+import type { BarsOperation, BarsTarget } from '../edits/BarsRequest';
 import { insertBar, removeBar, repeatPattern } from './patternBars';
 
 export function getTargetBars(project: Project, target: BarsTarget): Bars {

@@ -1,6 +1,6 @@
 import type { PadId, PatternId, SceneNumber } from '../../types/ids';
 import type { Bars, Bpm } from '../../types/units';
-import type { BarsRequest } from '../bars/BarsRequest';
+import type { BarsRequest } from './BarsRequest';
 import type {
   Pad,
   Pattern,

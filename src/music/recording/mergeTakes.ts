@@ -1,6 +1,6 @@
 import { hasCode } from '../../types/errors';
 import type { PatternId } from '../../types/ids';
-import type { BarsRequest } from '../bars/BarsRequest';
+import type { BarsRequest } from '../edits/BarsRequest';
 import { planBars } from '../bars/planBars';
 import { scenesOf } from '../blankProject';
 import { changePattern } from '../edits/changes';

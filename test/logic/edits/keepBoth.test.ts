@@ -1,6 +1,6 @@
 import { planNewScene } from '../../../src/music/arrange/sceneEdits';
 import { migrateBarsEdit } from '../../../src/music/bars/migrateBarsEdit';
-import type { BarsOperation } from '../../../src/music/bars/BarsRequest';
+import type { BarsOperation } from '../../../src/music/edits/BarsRequest';
 import { planBars } from '../../../src/music/bars/planBars';
 import { draftOf } from '../../../src/music/edits/draft';
 import { mergeTakes } from '../../../src/music/recording/mergeTakes';

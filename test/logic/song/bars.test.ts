@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { getMaxBars } from '../../../src/music/bars/barLimits';
-import type { BarsOperation } from '../../../src/music/bars/BarsRequest';
+import type { BarsOperation } from '../../../src/music/edits/BarsRequest';
 import {
   countUncoveredNotes,
   getTargetBars,

@@ -3,7 +3,7 @@ import { createRange } from '../../../src/music/arrange/indexRange';
 import { planMakeUnique } from '../../../src/music/arrange/makeUnique';
 import * as sceneEdits from '../../../src/music/arrange/sceneEdits';
 import * as songEdits from '../../../src/music/arrange/songEdits';
-import type { BarsOperation } from '../../../src/music/bars/BarsRequest';
+import type { BarsOperation } from '../../../src/music/edits/BarsRequest';
 import { planBars } from '../../../src/music/bars/planBars';
 import { scenesOf } from '../../../src/music/blankProject';
 import { applyEdit } from '../../../src/music/edits/applyEdit';

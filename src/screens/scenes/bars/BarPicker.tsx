@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { NoteThumbnail } from '../../../components/NoteThumbnail';
 import { THUMBNAIL_MARGIN } from '../../../components/thumbnailPaths';
-import type { BarsTarget } from '../../../music/bars/BarsRequest';
+import type { BarsTarget } from '../../../music/edits/BarsRequest';
 import { getTargetBars } from '../../../music/bars/planBars';
 import { numbersUpTo } from '../../../music/limits';
 import { patternId } from '../../../music/patterns';

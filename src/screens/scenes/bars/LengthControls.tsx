@@ -8,7 +8,7 @@ import { Section } from '../../../components/Section';
 import { Stepper } from '../../../components/Stepper';
 import { useStage } from '../../../hooks/useStage';
 import { getMaxBars } from '../../../music/bars/barLimits';
-import type { BarsTarget } from '../../../music/bars/BarsRequest';
+import type { BarsTarget } from '../../../music/edits/BarsRequest';
 import {
   countUncoveredNotes,
   getTargetBars,

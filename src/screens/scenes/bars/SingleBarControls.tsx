@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
 import { useStage } from '../../../hooks/useStage';
-import type { BarsTarget } from '../../../music/bars/BarsRequest';
+import type { BarsTarget } from '../../../music/edits/BarsRequest';
 import { getTargetBars, planBars } from '../../../music/bars/planBars';
 import type { Project } from '../../../music/project';
 import type { EditPlan } from '../../../state/projects/planning';
