@@ -36,8 +36,7 @@ function PadInspector({ editor }: Props): ReactElement {
 }
 
 function OpenSheet({ editor }: Props): ReactElement | null {
-  const { bank, sheet, setSheet } = editor;
-  const closeSheet = (): void => setSheet(null);
+  const { bank, sheet, closeSheet } = editor;
   const props = { editor, onClose: closeSheet };
   switch (sheet?.kind) {
     case undefined:

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
+import type { PadOperation } from '../../music/padEdits/padOperation';
 import { diffPadFields } from '../../music/padEdits/padUpdates';
 import { padAt, padName } from '../../music/pads';
 import type { Pad } from '../../music/project';
@@ -27,7 +28,11 @@ export interface PadEditor {
   /** Whether the forms are shown beside the pads instead of in sheets. */
   hasInspector: boolean;
   sheet: PadSheet | null;
-  setSheet(sheet: PadSheet | null): void;
+  setSheet(sheet: PadSheet): void;
+  /** Closes `sheet`, but not a sheet that was opened after this render. */
+  closeSheet(): void;
+  /** Rejects as `PadBank.applyOperation` does. `onApplied` is skipped if another bank is shown by then. */
+  applyOperation(operation: PadOperation, onApplied: () => void): Promise<void>;
   getUnsavedChanges(pad: PadId): Partial<Pad>;
   setUnsavedChanges(pad: PadId, changes: Partial<Pad>): void;
 }
@@ -46,6 +51,10 @@ export function usePadEditor(bank: PadBank, hasInspector: boolean): PadEditor {
     setSheet(null);
     setDraftsByName({});
   }
+  const bankIdRef = useRef(bank.id);
+  useLayoutEffect(() => {
+    bankIdRef.current = bank.id;
+  }, [bank.id]);
 
   return {
     bank,
@@ -54,6 +63,13 @@ export function usePadEditor(bank: PadBank, hasInspector: boolean): PadEditor {
     hasInspector,
     sheet,
     setSheet,
+    closeSheet: () => setSheet(current => (current === sheet ? null : current)),
+    async applyOperation(operation, onApplied) {
+      await bank.applyOperation(operation);
+      if (bankIdRef.current === bank.id) {
+        onApplied();
+      }
+    },
     getUnsavedChanges(id) {
       const pad = padAt(bank.project, id);
       const draft = draftsByName[padName(id)];

@@ -70,13 +70,12 @@ export function PadDetail({ editor, id, onClose }: Props): ReactElement {
     };
   }
 
-  async function savePad(): Promise<void> {
-    await bank.applyOperation({
-      kind: 'settings',
-      updates: [{ pad: id, changes }],
+  function savePad(): Promise<void> {
+    const updates = [{ pad: id, changes }];
+    return editor.applyOperation({ kind: 'settings', updates }, () => {
+      editor.setUnsavedChanges(id, {});
+      onClose?.();
     });
-    editor.setUnsavedChanges(id, {});
-    onClose?.();
   }
 
   return (

@@ -36,7 +36,7 @@ function describeMove(
 }
 
 export function MoveSheet({
-  editor: { bank, selection },
+  editor: { bank, selection, applyOperation },
   from,
   initialDestination,
   onClose,
@@ -58,9 +58,10 @@ export function MoveSheet({
 
   async function movePad(): Promise<void> {
     if (to) {
-      await bank.applyOperation({ kind: 'move', from, to, includesNotes });
-      selection.followPad(to);
-      onClose();
+      await applyOperation({ kind: 'move', from, to, includesNotes }, () => {
+        selection.followPad(to);
+        onClose();
+      });
     }
   }
 
