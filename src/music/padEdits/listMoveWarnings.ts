@@ -39,5 +39,13 @@ export function listMoveWarnings(
   if (affectsSidechain) {
     warnings.push('The sidechain stays where it is. Set it again on the unit.');
   }
+  if (
+    project.hasLiveLoops &&
+    ids.some(id => padAt(project, id).playMode === 'loop')
+  ) {
+    warnings.push(
+      'Whether a loop starts by itself does not move with it. Set that again on the unit.',
+    );
+  }
   return warnings;
 }

@@ -203,6 +203,16 @@ test('a move to a group with other fader values has a warning', () => {
   ).toEqual([expect.stringContaining('fader')]);
 });
 
+test('a move of a loop pad in a live project has a warning', () => {
+  const project = projectWith({
+    hasLiveLoops: true,
+    pads: padsWith({ A: { [KICK_ID.pad]: { slot: 1, playMode: 'loop' } } }),
+  });
+  expect(listMoveWarnings(project, KICK_ID, { group: 'A', pad: 1 })).toEqual([
+    expect.stringContaining('starts by itself'),
+  ]);
+});
+
 describe('a change of MIDI note', () => {
   test.each(BUILT_IN_TEMPLATES)(
     'renders the same audio with template $name',
