@@ -9,7 +9,7 @@ import { choiceOfHome } from '../../src/state/projects/slice';
 import { timeNow } from '../../src/workflows/stamps';
 import { connectPadsApp, KICK_ID } from '../logic/pads/scenario';
 import { TestApp } from '../support/app/TestApp';
-import { connectApp } from '../support/backups/apps';
+import { connectApp, createProjectUsingSlot } from '../support/backups/apps';
 import { startOfflineApp } from '../support/backups/library';
 import { noiseSound } from '../support/backups/sounds';
 import { createPlayContents, listNoteOns } from '../support/play/playProject';
@@ -48,6 +48,18 @@ test('Pad Detail shows the knobs of a Supertone pad', async () => {
   await pressControl(app, /^Pad B7/);
   await pressControl(app, 'Pad Detail');
   expect(screen.getByText('Unison')).toBeOnTheScreen();
+});
+
+test('Pad Detail says why a multi-sample has no trim handles', async () => {
+  const regions = [{ 'sound.rootnote': 48 }, { 'sound.rootnote': 60 }];
+  const sounds = {
+    1: noiseSound(1, { settings: { 'sample.mode': 'multi', regions } }),
+  };
+  const projects = { 1: createProjectUsingSlot(1) };
+  const app = await openPads(await connectApp({ projects, sounds }, 'ep40'));
+  await pressControl(app, /^Pad A7/);
+  await pressControl(app, 'Pad Detail');
+  expect(screen.getByText(/^A multi-sample with 2 zones/)).toBeOnTheScreen();
 });
 
 test('Copy writes the pad with its settings to another pad', async () => {

@@ -10,7 +10,7 @@ import { PadActionBar } from '../../pads/PadActionBar';
 import { PadWorkspace } from '../../pads/PadWorkspace';
 import { usePadEditor } from '../../pads/usePadEditor';
 import { DetailPage, useHasInspector } from '../detail/DetailPage';
-import { describeKit } from '../library/useKitItems';
+import { describeKit, describeKitContents } from '../library/useKitItems';
 import { KitMenu } from './KitMenu';
 import { LoadKitButton } from './LoadKitButton';
 import { useKitBank } from './useKitBank';
@@ -21,11 +21,13 @@ function KitPage({ kit }: { kit: KitRecord }): ReactElement {
   const { size, short } = useLayout();
   const editor = usePadEditor(useKitBank(kit), hasInspector);
   const isEmpty = !hasMusic(editor.bank.project);
+  const subtitle =
+    size === 'phone' ? describeKitContents(kit) : describeKit(kit);
 
   return (
     <DetailPage
       title={kit.name}
-      subtitle={short ? undefined : describeKit(kit)}
+      subtitle={short ? undefined : subtitle}
       actions={
         <>
           {short && <LoadKitButton kit={kit} variant="quiet" />}

@@ -8,17 +8,18 @@ import { matchesQuery } from '../../../text/search';
 import { capitalize } from '../../../text/sentences';
 import type { LibraryItem } from './LibraryItem';
 
+/** Such as "Kit · 9 sounds". */
+export function describeKitContents({ kind, sounds }: KitRecord): string {
+  const soundText =
+    sounds.length > 0 ? count(sounds.length, 'sound') : 'no sounds';
+  return `${capitalize(kind)} · ${soundText}`;
+}
+
 /** Such as "Kit · 9 sounds · 1.2 MB". */
-export function describeKit({ kind, sounds }: KitRecord): string {
-  if (sounds.length === 0) {
-    return `${capitalize(kind)} · no sounds`;
-  }
-  const size = sounds.reduce((total, sound) => total + sound.info.size, 0);
-  return [
-    capitalize(kind),
-    count(sounds.length, 'sound'),
-    formatSize(size),
-  ].join(' · ');
+export function describeKit(kit: KitRecord): string {
+  const size = kit.sounds.reduce((total, sound) => total + sound.info.size, 0);
+  const contents = describeKitContents(kit);
+  return size > 0 ? `${contents} · ${formatSize(size)}` : contents;
 }
 
 function createItem(kit: KitRecord): LibraryItem {

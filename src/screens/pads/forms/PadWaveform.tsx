@@ -15,8 +15,8 @@ import { usePlaybackPosition } from '../../../hooks/usePlayer';
 import { getTrimRange } from '../../../music/padEdits/trimRange';
 import { convertThumbnailToLevels } from '../../../music/peakLevels';
 import type { Pad } from '../../../music/project';
-import { framesOf, type SoundInfo } from '../../../music/sound';
-import { formatSeconds } from '../../../text/quantities';
+import { framesOf, getZones, type SoundInfo } from '../../../music/sound';
+import { count, formatSeconds } from '../../../text/quantities';
 import type { Tone } from '../../../theme';
 import type { PadBank } from '../PadBank';
 import { usePadPeaks } from '../usePadPeaks';
@@ -80,6 +80,7 @@ export function PadWaveform({
   const levels = usePeakLevels(sound) ?? thumbnailLevels;
   const playhead = usePadPlayhead(playbackId, pad, info);
   const { from, to } = getTrimRange(pad, info);
+  const zoneCount = getZones(info).length;
 
   return (
     <View>
@@ -105,12 +106,17 @@ export function PadWaveform({
           !bank.blockedReason && (
             <Button
               variant="quiet"
-              label="Full detail"
+              label={thumbnail.length > 0 ? 'Full detail' : 'Show waveform'}
               onPress={() => setRequestCount(requestCount + 1)}
             />
           )}
         <ZoomButtons viewportRef={viewportRef} />
       </View>
+      {zoneCount > 0 && (
+        <Text variant="small" tone="soft">
+          {`A multi-sample with ${count(zoneCount, 'zone')}. Trim each zone in the Sample Editor.`}
+        </Text>
+      )}
       {progress !== null && (
         <ProgressBar label="Fetching the sound" value={progress} />
       )}
