@@ -1,5 +1,6 @@
+import { formatNames } from '../text/sentences';
 import type { Model, PadId, ProjectNumber, Slot } from '../types/ids';
-import { ALL_PADS, padAt, slotsUsed } from './pads';
+import { ALL_PADS, padAt, padName, slotsUsed } from './pads';
 import type { Project } from './project';
 import type { SoundInfo } from './sound';
 
@@ -13,10 +14,21 @@ export interface Contents<Sound = SoundInfo> {
   sounds: BySlot<Sound>;
 }
 
+/** The pads that use a feature which the target lacks. The texts are those of its `PadFeature`. */
+export interface PadLoss {
+  feature: { name: string; needs: string; outcome: string };
+  pads: readonly PadId[];
+}
+
+export function describePadLoss({ feature, pads }: PadLoss): string {
+  const padNames = formatNames('pad', pads.map(padName));
+  return `${feature.name} needs ${feature.needs}, so ${padNames} will ${feature.outcome}.`;
+}
+
 /** User-facing messages for the data dropped by conversion to another model or older firmware. */
 export interface ConversionLosses {
   whole: readonly string[];
-  pads: readonly { pad: PadId; words: string }[];
+  pads: readonly PadLoss[];
 }
 
 export interface BackupContents extends Contents {

@@ -3,7 +3,7 @@ import {
   type ConversionLosses,
   mapNumberedValues,
 } from '../../music/backup';
-import { ALL_PADS, padAt, padName } from '../../music/pads';
+import { ALL_PADS, padAt } from '../../music/pads';
 import type { Project } from '../../music/project';
 import type { ProjectWrite } from '../../music/restore/plan';
 import { AppError } from '../../types/errors';
@@ -25,12 +25,11 @@ function padLosses(
   project: Project,
   target: WriteTarget,
 ): ConversionLosses['pads'] {
-  return padFeaturesMissingFrom(target).flatMap(
-    ({ name, needs, outcome, isUsedBy }) =>
-      ALL_PADS.filter(pad => isUsedBy(padAt(project, pad))).map(pad => ({
-        pad,
-        words: `${name} needs ${needs}, so pad ${padName(pad)} will ${outcome}.`,
-      })),
+  return padFeaturesMissingFrom(target).map(
+    ({ name, needs, outcome, isUsedBy }) => ({
+      feature: { name, needs, outcome },
+      pads: ALL_PADS.filter(pad => isUsedBy(padAt(project, pad))),
+    }),
   );
 }
 

@@ -1,6 +1,7 @@
+import { describePadLoss } from '../../music/backup';
 import { ALL_PADS, padAt, padName } from '../../music/pads';
 import type { Pad, Pattern, Project } from '../../music/project';
-import { count, listed } from '../../text/quantities';
+import { count } from '../../text/quantities';
 import type { PadId, PatternId } from '../../types/ids';
 import { sameBytes } from '../bytes';
 import {
@@ -78,10 +79,8 @@ function playablePads({
       each.pad = feature.remove(each.pad);
     }
     if (affected.length > 0) {
-      const noun = affected.length === 1 ? 'pad' : 'pads';
-      const names = listed(affected.map(({ id }) => padName(id)));
       losses.push(
-        `${feature.name} needs ${feature.needs}, so ${noun} ${names} will ${feature.outcome}.`,
+        describePadLoss({ feature, pads: affected.map(({ id }) => id) }),
       );
     }
   }

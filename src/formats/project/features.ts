@@ -28,7 +28,12 @@ const PAD_FEATURES: readonly PadFeature[] = [
     needs: 'an EP-40',
     isOn: ({ model }) => model === 'ep40',
     isUsedBy: pad => pad.playMode === 'loop',
-    remove: pad => ({ ...pad, playMode: 'oneshot' }),
+    // A one-shot fades from its start, so a loop's short release would cut it to a click.
+    remove: pad => ({
+      ...pad,
+      playMode: 'oneshot',
+      release: BLANK_PAD.release,
+    }),
     outcome: 'play once',
   },
   {

@@ -1,6 +1,6 @@
 import { formatTempo } from '../../text/quantities';
 import type { PadId, ProjectNumber } from '../../types/ids';
-import { hasMusic, getNumberedKeys } from '../backup';
+import { describePadLoss, hasMusic, getNumberedKeys } from '../backup';
 import { hasPad, padAt, padName } from '../pads';
 import { findChangedPads, findProjectsLosingLiveLoops } from './sideEffects';
 import { buildLines, type Line } from './messages';
@@ -118,8 +118,12 @@ function describeParts(write: ProjectWrite, input: PlanInput): Line[] {
     ),
     ...describeTempoChange(write, input),
     ...losses
-      .filter(({ pad }) => hasPad(pads, pad))
-      .map(({ words }): Line => ['warnings', words]),
+      .map(loss => ({
+        ...loss,
+        pads: loss.pads.filter(id => hasPad(pads, id)),
+      }))
+      .filter(loss => loss.pads.length > 0)
+      .map((loss): Line => ['warnings', describePadLoss(loss)]),
   ];
 }
 

@@ -22,6 +22,7 @@ import {
   projectWith,
   TARGETS,
 } from '../../support/projects/builders';
+import { rawArchive, rawPad } from '../../support/projects/rawArchives';
 
 const PROJECT = { kind: 'project', from: 1 };
 const EVERYTHING = { kind: 'everything' };
@@ -200,6 +201,23 @@ describe('another model or firmware', () => {
     expect(
       planRestore(backup, createUnit(), PROJECT).uploads[1].sound.name,
     ).toBe('Cafe live at the');
+  });
+
+  test('pads that lose the same feature share one warning', () => {
+    const loopPad = rawPad(29, { 1: 7, 23: 3 });
+    const archive = rawArchive({
+      'pads/a/p01': loopPad,
+      'pads/a/p02': loopPad,
+    });
+    const converted = convertProjects(
+      { 1: openProject(archive) },
+      TARGETS.ep133,
+    );
+    const backup = { ...converted, model: 'ep40', sounds: { 7: VOICE } };
+    const request = { kind: 'parts', from: 1, groups: ['A'] };
+    expect(
+      planRestore(backup, createUnit(), request).messages.warnings,
+    ).toEqual(['Loop mode needs an EP-40, so pads A7 and A8 will play once.']);
   });
 
   test('only the losses of what is restored are listed', () => {

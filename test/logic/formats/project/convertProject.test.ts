@@ -41,6 +41,16 @@ test('with nothing to convert, the file is the same', () => {
   expect(losses).toEqual([]);
 });
 
+test('a loop pad becomes a one-shot that plays to its end', () => {
+  const loopPad = rawPad(29, { 1: 1, 20: 15, 23: 3 });
+  const original = openProject(rawArchive({ 'pads/a/p01': loopPad }));
+  const { project } = convertProject(original, TARGETS.ep133).file;
+  expect(project.pads.A[0]).toMatchObject({
+    playMode: 'oneshot',
+    release: 255,
+  });
+});
+
 test('what an older unit cannot take is removed and named', () => {
   const { file, losses } = convertProject(withEverything, TARGETS.ep1320);
   expect(losses).toEqual([
