@@ -1,4 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { encodeScore } from '../../dev/demo/score/encodeScore';
+import { LIVE_DUB } from '../../dev/demo/projects/ep40Only';
+import { LO_FI } from '../../dev/demo/projects/loFi';
+import { planAddAllScenes } from '../../src/music/arrange/songEdits';
 import { disconnect } from '../../src/state/connection/thunks';
 import { add } from '../logic/commit/scenario';
 import { TestApp } from '../support/app/TestApp';
@@ -60,13 +64,94 @@ test('Share warns about a pass that is not recorded yet', async () => {
   expect(screen.getByText('1 pass is not recorded yet')).toBeOnTheScreen();
 });
 
-test('Connect a device says when no unit is found', async () => {
-  const app = await TestApp.connected(createUnitOptions(BEAT));
-  await app.run(disconnect());
-  app.cable.unplug(app.sampler);
+describe('without the unit or its sounds', () => {
+  async function openOfflineBounceScreen() {
+    const app = await TestApp.connected(createUnitOptions(BEAT));
+    await app.run(disconnect());
+    app.cable.unplug(app.sampler);
+    await openBounceScreen(app);
+    return app;
+  }
+
+  test('Connect a device says when no unit is found', async () => {
+    const app = await openOfflineBounceScreen();
+
+    await pressControls(app, 'Real-time', 'Connect a device');
+
+    expect(screen.getByText('No sampler found')).toBeOnTheScreen();
+  });
+
+  test('a rendered bounce offers Connect a device', async () => {
+    await openOfflineBounceScreen();
+
+    expect(screen.getByLabelText('Connect a device')).toBeEnabled();
+  });
+
+  test('a real-time bounce counts a pass for each playing pad', async () => {
+    await pressControls(await openOfflineBounceScreen(), 'Real-time');
+
+    expect(screen.getByText('3 passes · 0:06 in all')).toBeOnTheScreen();
+  });
+});
+
+test('a rendered bounce names the live loops that it cannot produce', async () => {
+  const contents = {
+    projects: { 1: encodeScore(LIVE_DUB, 'ep40') },
+    sounds: {},
+  };
+
+  await openBounceScreen(await TestApp.connected({ model: 'ep40', contents }));
+
+  expect(screen.getByText('Loops on A., A0, B. and C.')).toBeOnTheScreen();
+});
+
+test('the Supertone notice asks for a Commit while edits are staged', async () => {
+  const app = await TestApp.connected(createUnitOptions(SUPERTONE_BEAT));
+  await app.stage(add(note({ tick: 192, pad: 1 })));
+
   await openBounceScreen(app);
 
-  await pressControls(app, 'Real-time', 'Connect a device');
+  expect(screen.getByText(/Commit your staged edits/)).toBeOnTheScreen();
+});
 
-  expect(screen.getByText('No sampler found')).toBeOnTheScreen();
+test('Real-time does not mention Supertone on an EP-133', async () => {
+  const app = await TestApp.connected(
+    createUnitOptions(BEAT, BEAT_SOUNDS, 'ep133'),
+  );
+  await openBounceScreen(app);
+
+  await pressControls(app, 'Real-time');
+
+  expect(screen.getByText(/^Records the unit/)).not.toHaveTextContent(
+    /Supertone/,
+  );
+});
+
+describe('the recorder of a song', () => {
+  async function commitSongAndOpenRecorder(app: TestApp) {
+    await app.stage(planAddAllScenes);
+    await renderApp(app);
+    await pressControls(app, 'Scenes', 'Commit', 'Bounce');
+    await pressControls(app, 'Real-time', 'Record');
+  }
+
+  test('cues the scene changes on a unit without song mode', async () => {
+    const contents = {
+      projects: { 1: encodeScore(LO_FI, 'ep1320') },
+      sounds: BEAT_SOUNDS,
+    };
+    const app = await TestApp.connected({ model: 'ep1320', contents });
+
+    await commitSongAndOpenRecorder(app);
+
+    expect(screen.getByText('Change to Scene 2 in 4 bars.')).toBeOnTheScreen();
+  });
+
+  test('asks for the song itself on a unit with song mode', async () => {
+    await commitSongAndOpenRecorder(
+      await TestApp.connected(createUnitOptions(BEAT)),
+    );
+
+    expect(screen.getByText(/choose the song of Project 1/)).toBeOnTheScreen();
+  });
 });

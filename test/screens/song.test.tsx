@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { planAddAllScenes } from '../../src/music/arrange/songEdits';
 import { appWithBeat } from '../logic/commit/scenario';
 import { TestApp } from '../support/app/TestApp';
 import { oldFormArchive } from '../support/projects/builders';
@@ -62,6 +63,17 @@ describe('the notice of a committed song', () => {
     await pressControls(await commitLongerSong(), 'Bounce');
 
     expect(screen.getByLabelText('Scene or song, Song')).toBeOnTheScreen();
+  });
+
+  test('says that the song is in the app if the unit has no song mode', async () => {
+    const contents = { projects: { 1: oldFormArchive() }, sounds: {} };
+    const app = await TestApp.connected({ model: 'ep1320', contents });
+    await app.stage(planAddAllScenes);
+    await openScenesTab(app);
+
+    await pressControls(app, /^Position 1,/, 'Duplicate', 'Commit');
+
+    expect(screen.getByText('The song is saved in Padloft')).toBeOnTheScreen();
   });
 
   test('goes with the next edit', async () => {

@@ -37,9 +37,11 @@ export function commitProject(home: ProjectHome): Thunk {
     } else if (outcome.state === 'written') {
       const advice = formatReopenAdvice(outcome.leftShut);
       dispatch(showToast(`Committed to Project ${home.number}${advice}`));
-      if (!equal(draft?.staged.song, draft?.stored.song)) {
-        dispatch(songWritten(id));
-      }
+    } else {
+      return;
+    }
+    if (!equal(draft?.staged.song, draft?.stored.song)) {
+      dispatch(songWritten(id));
     }
   };
 }

@@ -17,6 +17,8 @@ export interface PadUsage {
   renderablePads: PadId[];
   supertonePads: PadId[];
   missingSoundPads: PadId[];
+  /** EP-40 loops that start without notes. */
+  liveLoopPads: PadId[];
 }
 
 type StemOutline = Pick<Stem, 'label' | 'pads'> & Partial<Stem>;
@@ -37,6 +39,9 @@ export function classifyPads(
     renderablePads: samplePads.filter(hasSound),
     supertonePads: assignedPads.filter(id => isSupertone(padAt(project, id))),
     missingSoundPads: samplePads.filter(id => !hasSound(id)),
+    liveLoopPads: ALL_PADS.filter(
+      id => project.hasLiveLoops && padAt(project, id).playMode === 'loop',
+    ),
   };
 }
 
@@ -95,15 +100,10 @@ function planRealTimeStems(
   options: BounceOptions,
   usage: PadUsage,
 ): Stem[] {
-  const { project } = score;
-  // Live loops start without notes.
-  const loopPads = ALL_PADS.filter(
-    id => project.hasLiveLoops && padAt(project, id).playMode === 'loop',
-  );
   const audiblePads = [
     ...usage.renderablePads,
     ...usage.supertonePads,
-    ...loopPads,
+    ...usage.liveLoopPads,
   ];
   return listTargetStems(score, options).map(stem => {
     // A stereo take may be a performance, so it needs no notes.

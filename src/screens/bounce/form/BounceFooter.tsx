@@ -52,14 +52,22 @@ export function BounceFooter({
   stagedEditCount,
 }: Props): ReactElement {
   const { status, connect } = useConnection();
-  const { request, stems, hasUnit } = form;
+  const { request, usage, stems, hasUnit } = form;
   const { isRealTime } = request.options;
   const audibleCount = stems.filter(
     ({ origin }) => origin === 'render' || origin === 'take',
   ).length;
   const isEmpty = audibleCount === 0;
+  const needsUnitSounds =
+    isEmpty &&
+    !hasUnit &&
+    request.soundOwner.home !== null &&
+    usage.missingSoundPads.length > 0;
+  const emptyReason = needsUnitSounds
+    ? 'The sounds are on the unit'
+    : `No pad sounds in this ${request.score.passage.kind}`;
   const action =
-    isRealTime && !hasUnit
+    (isRealTime && !hasUnit) || needsUnitSounds
       ? {
           label: 'Connect a device',
           busy: status.state === 'connecting',
@@ -90,9 +98,7 @@ export function BounceFooter({
             {isEmpty ? 'Nothing to bounce' : describeWork(form, audibleCount)}
           </Text>
           <Text variant="small" tone="soft">
-            {isEmpty
-              ? `No pad sounds in this ${request.score.passage.kind}`
-              : describeCost(form, stagedEditCount)}
+            {isEmpty ? emptyReason : describeCost(form, stagedEditCount)}
           </Text>
         </View>
         <Button variant="primary" style={styles.button} {...action} />

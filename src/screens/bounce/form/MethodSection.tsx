@@ -5,7 +5,7 @@ import { Text } from '../../../components/Text';
 import { useConnection } from '../../../hooks/useConnection';
 import { hasUsbAudio } from '../../../music/models';
 import type { UnitInfo } from '../../../services/DeviceLink';
-import type { BounceRequest } from '../../../workflows/bounce/BounceRequest';
+import { useNeedsManualSceneChanges } from '../useNeedsManualSceneChanges';
 import type { BounceFormState } from './useBounceForm';
 
 const METHODS = [
@@ -14,8 +14,9 @@ const METHODS = [
 ];
 
 function describeMethod(
-  { options, soundOwner }: BounceRequest,
+  { request: { options, soundOwner }, usage }: BounceFormState,
   unit: UnitInfo | null,
+  needsManualSceneChanges: boolean,
 ): string {
   if (!soundOwner.home) {
     return 'Made by Padloft from the notes and sounds. Real-time needs a project that is on a unit.';
@@ -26,7 +27,11 @@ function describeMethod(
   const lacksUsbAudio =
     unit?.model && !hasUsbAudio({ model: unit.model, firmware: unit.firmware });
   return [
-    'Records the unit as it plays, with Supertone, effects and your performance.',
+    usage.supertonePads.length > 0
+      ? 'Records the unit as it plays, with Supertone, effects and your performance.'
+      : 'Records the unit as it plays, with its effects and your performance.',
+    needsManualSceneChanges &&
+      'It has no song mode, so you change its scenes by hand while Padloft counts you in.',
     options.target !== 'stereo' &&
       'Each pass turns the other pads down, then puts them back.',
     lacksUsbAudio &&
@@ -37,11 +42,15 @@ function describeMethod(
 }
 
 export function MethodSection({
-  form: { request, select },
+  form,
 }: {
   form: BounceFormState;
 }): ReactElement {
+  const { request, select } = form;
   const { unit } = useConnection();
+  const needsManualSceneChanges = useNeedsManualSceneChanges(
+    request.score.passage,
+  );
   return (
     <Section title="Method">
       {request.soundOwner.home && (
@@ -54,7 +63,7 @@ export function MethodSection({
         />
       )}
       <Text variant="small" tone="soft">
-        {describeMethod(request, unit)}
+        {describeMethod(form, unit, needsManualSceneChanges)}
       </Text>
     </Section>
   );

@@ -2,8 +2,21 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../../components/Notice';
 import { padName } from '../../../music/pads';
 import { count, listed } from '../../../text/quantities';
+import type { BounceRequest } from '../../../workflows/bounce/BounceRequest';
 import { formatPadSounds } from '../bounceText';
 import type { BounceFormState } from './useBounceForm';
+
+function getSupertoneAdvice({
+  soundOwner,
+  stagedEditCount,
+}: BounceRequest): string {
+  if (!soundOwner.home) {
+    return 'It will be silent here.';
+  }
+  return stagedEditCount > 0
+    ? 'Bounce the rest now. Commit your staged edits before you record it, so that the take matches.'
+    : 'Bounce the rest now, then record just that into the same bounce.';
+}
 
 /** Names the pads that play but that a render cannot produce. */
 export function PadNotices({
@@ -12,13 +25,13 @@ export function PadNotices({
   form: BounceFormState;
 }): ReactElement | null {
   const { score, options, soundOwner } = request;
-  const { supertonePads, missingSoundPads } = usage;
+  const { supertonePads, missingSoundPads, liveLoopPads } = usage;
   if (options.isRealTime) {
     return null;
   }
-  const supertoneAdvice = soundOwner.home
-    ? 'Bounce the rest now, then record just that into the same bounce.'
-    : 'It will be silent here.';
+  const liveLoopAdvice = soundOwner.home
+    ? 'Choose Real-time to record them.'
+    : 'They will be silent here.';
   const canFetchSounds = soundOwner.home !== null && !hasUnit;
   const missingAdvice = canFetchSounds
     ? ' Connect the unit, and Padloft fetches the sounds.'
@@ -28,7 +41,13 @@ export function PadNotices({
       {supertonePads.length > 0 && (
         <Notice
           title={`Supertone on ${listed(supertonePads.map(padName))}`}
-          message={`Supertone sounds only inside the unit. ${supertoneAdvice}`}
+          message={`Supertone sounds only inside the unit. ${getSupertoneAdvice(request)}`}
+        />
+      )}
+      {liveLoopPads.length > 0 && (
+        <Notice
+          title={`Loops on ${listed(liveLoopPads.map(padName))}`}
+          message={`The unit starts them by itself, without notes. ${liveLoopAdvice}`}
         />
       )}
       {missingSoundPads.length > 0 && (

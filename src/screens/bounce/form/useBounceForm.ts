@@ -99,9 +99,12 @@ export function useBounceForm(
   return useMemo(() => {
     const request = buildRequest(source, selection);
     const { score } = request;
+    // A take plays the unit's sounds, so the cache of a disconnected unit does not apply.
+    const knownSlots =
+      request.options.isRealTime && !hasUnit ? null : availableSlots;
     const usage = classifyPads(
       score,
-      availableSlots ?? new Set(slotsUsed(score.project)),
+      knownSlots ?? new Set(slotsUsed(score.project)),
     );
     return {
       request,

@@ -9,7 +9,9 @@ import type { BounceRecord, Stem } from '../../../storage/BounceRecord';
 import { getStemTitle } from '../../../workflows/bounce/stemNames';
 import { listPendingTakes } from '../../../workflows/bounce/takes/saveTake';
 import { formatFrameDuration } from '../bounceText';
+import { useNeedsManualSceneChanges } from '../useNeedsManualSceneChanges';
 import { RecorderButtons } from './RecorderButtons';
+import { SceneCue } from './SceneCue';
 import { TakePrompt } from './TakePrompt';
 import { TakeReview } from './TakeReview';
 import { useRecorder } from './useRecorder';
@@ -39,6 +41,7 @@ export function RecorderSheet({
   const { unit } = useConnection();
   const recorder = useRecorder(record, initialStem);
   const input = useAudioInput(unit !== null);
+  const needsManualSceneChanges = useNeedsManualSceneChanges(record.passage);
   const { stem, status, failure } = recorder;
   return (
     <Sheet
@@ -68,7 +71,14 @@ export function RecorderSheet({
               bitDepth={record.bitDepth}
             />
           ) : (
-            <TakePrompt record={record} status={status} />
+            <TakePrompt
+              record={record}
+              status={status}
+              needsManualSceneChanges={needsManualSceneChanges}
+            />
+          )}
+          {needsManualSceneChanges && (
+            <SceneCue record={record} elapsed={status?.elapsed ?? 0} />
           )}
           <InputPanel input={input} isLocked={status !== null} />
         </>

@@ -17,6 +17,7 @@ interface Props {
   record: BounceRecord;
   /** Null before the take is armed. */
   status: TakeStatus | null;
+  needsManualSceneChanges: boolean;
 }
 
 interface Prompt {
@@ -25,10 +26,21 @@ interface Prompt {
   tone: Tone;
 }
 
-function getPrompt({ record, status }: Props, isPastEnd: boolean): Prompt {
-  const { passage, home } = record;
-  const passageName =
-    passage.kind === 'song' ? 'the song' : `Scene ${passage.scene}`;
+/** What the user selects on the unit before starting it. */
+function getStartPassageName({
+  record: { passage },
+  needsManualSceneChanges,
+}: Props): string {
+  if (passage.kind === 'scene') {
+    return `Scene ${passage.scene}`;
+  }
+  return needsManualSceneChanges ? 'the opening scene' : 'the song';
+}
+
+function getPrompt(props: Props, isPastEnd: boolean): Prompt {
+  const { status } = props;
+  const { home } = props.record;
+  const passageName = getStartPassageName(props);
   switch (status?.phase) {
     case undefined:
       return {
@@ -68,13 +80,11 @@ function getPrompt({ record, status }: Props, isPastEnd: boolean): Prompt {
   }
 }
 
-export function TakePrompt({ record, status }: Props): ReactElement {
+export function TakePrompt(props: Props): ReactElement {
+  const { record, status } = props;
   const duration = record.frameCount / BOUNCE_SAMPLE_RATE;
   const elapsed = status?.elapsed ?? 0;
-  const { title, instruction, tone } = getPrompt(
-    { record, status },
-    elapsed >= duration,
-  );
+  const { title, instruction, tone } = getPrompt(props, elapsed >= duration);
   useAnnouncement(`${title}. ${instruction}`);
   return (
     <>

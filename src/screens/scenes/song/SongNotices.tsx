@@ -51,7 +51,7 @@ export function SongCommitNotice(): ReactElement | null {
     !draft ||
     !record?.home ||
     record.id !== writtenSongId ||
-    storage !== 'unit' ||
+    storage === null ||
     getPositions(draft.stored).length < 2
   ) {
     return null;
@@ -59,11 +59,21 @@ export function SongCommitNotice(): ReactElement | null {
   const { number } = record.home;
   const openAdvice =
     unit?.openProject === number ? '' : `Open Project ${number} on it. `;
+  const text =
+    storage === 'unit'
+      ? {
+          title: 'The song is on the unit',
+          message: `${openAdvice}Hold MAIN and press ENTER for the song list. Press SHIFT and PLAY to start it.`,
+        }
+      : {
+          title: 'The song is saved in Padloft',
+          message:
+            'This unit has no song mode, so it holds only the scenes. Preview and Bounce play the song.',
+        };
   return (
     <Notice
       tone="good"
-      title="The song is on the unit"
-      message={`${openAdvice}Hold MAIN and press ENTER for the song list. Press SHIFT and PLAY to start it.`}
+      {...text}
       actions={low ? [] : exportActions}
       onDismiss={() => dispatch(songNoticeDismissed())}
     />
