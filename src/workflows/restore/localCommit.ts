@@ -1,8 +1,6 @@
 import equal from 'fast-deep-equal';
-import { getOriginTarget } from '../../formats/backup/origin';
 import { openProject } from '../../formats/project/projectFile';
-import { keptOf, NOTHING_KEPT } from '../../music/keptByApp';
-import { isKnownToHaveSongs } from '../../music/models';
+import { NOTHING_KEPT } from '../../music/keptByApp';
 import { getTargetProject, type Selection } from '../../music/restore/request';
 import { idOfHome, type ProjectId } from '../../storage/ProjectStore';
 import type {
@@ -29,7 +27,8 @@ export async function buildCommitSource(
   const { staged } = context.drafts.current(projectId).draft;
   const editIds = listEditIds(context, projectId);
   const backup = await buildEditedProjectBackup(context, projectId, {});
-  const kept = keptOf(staged, isKnownToHaveSongs(getOriginTarget(backup)));
+  // The song is also in `kept`, because conversion for a unit without song mode drops it from the archive.
+  const kept = { sceneLabels: staged.sceneLabels, song: staged.song };
   return {
     ...createBackupSource(backup),
     commitOrigin: { projectId, editIds },

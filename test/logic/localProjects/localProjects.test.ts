@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { writeWav } from '../../../src/formats/wav/writeWav';
+import { planInsertPosition } from '../../../src/music/arrange/songEdits';
 import { BLANK_PROJECT } from '../../../src/music/blankProject';
 import { changeEvents } from '../../../src/music/edits/changes';
 import { buildSoundPad } from '../../../src/music/edits/padSoundEdits';
@@ -60,7 +61,28 @@ async function commitToSlot(app, number) {
   return runRestore(app, source, { kind: 'project', from: 1, to: number });
 }
 
-test.each(MODELS.flatMap(made => MODELS.map(connected => [made, connected])))(
+const MODEL_PAIRS = MODELS.flatMap(projectModel =>
+  MODELS.map(unitModel => [projectModel, unitModel]),
+);
+
+test.each(MODEL_PAIRS)(
+  'the song of a project made for the %s survives a commit to an %s',
+  async (projectModel, model) => {
+    const app = await createBeat(
+      await TestApp.connected({ model }),
+      projectModel,
+    );
+    await app.stage(project => planInsertPosition(project, 0, 1));
+    await app.stage(project => planInsertPosition(project, 1, 1));
+
+    await commitToSlot(app, 6);
+
+    expect(app.record.home).toMatchObject({ number: 6 });
+    expect(app.draft.stored.song).toEqual([1, 1]);
+  },
+);
+
+test.each(MODEL_PAIRS)(
   'a project made for the %s commits to an %s',
   async (projectModel, model) => {
     const app = await createBeat(
