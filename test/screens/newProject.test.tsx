@@ -53,6 +53,13 @@ test('New Project creates a named project for the chosen model', async () => {
   expect(app.record).toMatchObject({ name: 'Dub', model: 'ep40', home: null });
 });
 
+test('the Notes tab of an empty scene says where to write notes', async () => {
+  await pressControls(await openNewProject(), 'Notes');
+  layOutAllViews(360, 400);
+
+  expect(screen.getByText(/^No notes yet/)).toBeOnTheScreen();
+});
+
 test('the Sounds screen fills a pad from a backup', async () => {
   const app = await openNewProject();
   await pressControls(app, 'Back', /^Sounds,/, /^Pad A7,/);

@@ -88,6 +88,16 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: SPACE.m },
   scenes: { flex: 1, gap: SPACE.s },
   placeholder: { flexGrow: 1 },
-  song: { width: 344, flexGrow: 0, flexShrink: 0 },
-  songContent: { paddingTop: SPACE.s, paddingBottom: SPACE.m },
+  // The section's link extends `SPACE.s` past the column, and must not overflow the scroll view.
+  song: {
+    width: 344 + SPACE.s,
+    marginRight: -SPACE.s,
+    flexGrow: 0,
+    flexShrink: 0,
+  },
+  songContent: {
+    paddingTop: SPACE.s,
+    paddingRight: SPACE.s,
+    paddingBottom: SPACE.m,
+  },
 });

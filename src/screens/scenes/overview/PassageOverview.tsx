@@ -3,6 +3,7 @@ import {
   useImperativeHandle,
   useMemo,
   type ReactElement,
+  type ReactNode,
   type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -61,6 +62,8 @@ interface Props {
   onLocationPress?: (location: OverviewLocation) => void;
   /** Exposes the viewport, for `ZoomButtons` or `scrollIntoView`. */
   viewportRef?: Ref<Viewport>;
+  /** Drawn over the grid while the passage has neither notes nor automation. */
+  emptyHint?: ReactNode;
 }
 
 interface BodyProps extends Props, FrameSize {
@@ -80,6 +83,7 @@ function OverviewBody({
   onRulerPress,
   onLocationPress,
   viewportRef,
+  emptyHint,
   content,
   width,
   height,
@@ -168,6 +172,7 @@ function OverviewBody({
         >
           <TileLayer viewport={viewport} paint={paintContent} />
           <TileLayer viewport={viewport} paint={paintHighlight} />
+          {rows.every(row => row.kind === 'group') && emptyHint}
           {playhead && <Playhead axis={x} value={playhead} />}
         </Surface>
       </View>

@@ -19,6 +19,7 @@ import { SPACE } from '../../../../theme';
 import type { OverviewLocation } from '../../overview/overviewRows';
 import { PassageOverview } from '../../overview/PassageOverview';
 import { EditorColumns } from '../EditorColumns';
+import { EmptyHint } from '../tools/EmptyHint';
 import { usePlayFromTick } from '../tools/usePlayFromTick';
 import { getEffectName } from '../../../../music/effects';
 import { MixSummary } from './MixSummary';
@@ -105,6 +106,9 @@ function NotesView({ target }: Props): ReactElement {
         playhead={playhead}
         onRulerPress={playFromTick}
         onLocationPress={openLocation}
+        emptyHint={
+          <EmptyHint text="No notes yet. Write some in Steps or Pitch." />
+        }
         viewportRef={viewportRef}
       />
     </EditorColumns>
