@@ -19,7 +19,9 @@ function describeContents(project: Project): string[] {
   }
   return [
     `${formatTempo(project.tempo)} BPM`,
-    count(scenesOf(project).length, 'scene'),
+    project.hasLiveLoops
+      ? 'live loops'
+      : count(scenesOf(project).length, 'scene'),
     count(soundCount, 'sound'),
   ];
 }
