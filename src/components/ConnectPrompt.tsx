@@ -1,6 +1,7 @@
 import Usb from 'lucide-react-native/icons/usb';
 import type { ReactElement } from 'react';
 import { useConnection } from '../hooks/useConnection';
+import { formatConnectionFailure } from '../text/connectionErrors';
 import type { Action } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -34,7 +35,11 @@ export function ConnectPrompt({
     <EmptyState
       icon={Usb}
       title="Connect a device"
-      message={status.state === 'error' ? status.failure.message : message}
+      message={
+        status.state === 'error'
+          ? formatConnectionFailure(status.failure)
+          : message
+      }
       actions={[...actions, ...extraActions]}
     />
   );

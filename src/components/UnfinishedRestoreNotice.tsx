@@ -9,6 +9,7 @@ import {
 } from '../state/restore/slice';
 import { dismissRestore, resumeRestore } from '../state/restore/thunks';
 import type { RestoreDirection } from '../storage/RestoreStore';
+import { formatConnectionFailure } from '../text/connectionErrors';
 import { capitalize } from '../text/sentences';
 import { Notice } from './Notice';
 
@@ -51,7 +52,9 @@ export function UnfinishedRestoreNotice({
     unverifiedProject &&
       `Do not open Project ${unverifiedProject} on the sampler until this is finished.`,
     status.state !== 'connected' && 'Connect the sampler to go on.',
-    offersConnect && status.state === 'error' && status.failure.message,
+    offersConnect &&
+      status.state === 'error' &&
+      formatConnectionFailure(status.failure),
   ];
   const resumeAction = {
     label: 'Resume',

@@ -20,3 +20,9 @@ export function describeConnectionFailure({ code, message }: Failure): {
   }
   return { title: FAILURE_TITLES[code], message };
 }
+
+/** For a view without a title of its own. Only the `noDevice` message depends on its title. */
+export function formatConnectionFailure(failure: Failure): string {
+  const { title, message } = describeConnectionFailure(failure);
+  return failure.code === 'noDevice' ? `${title}. ${message}` : message;
+}

@@ -32,6 +32,15 @@ test('gives cabling advice when no unit is plugged in', async () => {
   expect(screen.getByText(/certified USB camera adapter/)).toBeOnTheScreen();
 });
 
+test('Pads says that Connect found no unit', async () => {
+  const app = new TestApp();
+  app.cable.unplug(app.sampler);
+  await renderAndConnect(app);
+  await pressButton(app, /^Pads/);
+
+  expect(screen.getByText(/^No sampler found\. Padloft/)).toBeOnTheScreen();
+});
+
 test('explains a refused MIDI permission', async () => {
   const app = new TestApp();
   app.cable.list = () => Promise.reject(new AppError('midiDenied', 'Denied'));

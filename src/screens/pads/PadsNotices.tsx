@@ -10,6 +10,7 @@ import type { Draft } from '../../music/edits/draft';
 import { PADS_JOB } from '../../state/pads/changeUnitPads';
 import { selectIsRestoring } from '../../state/restore/slice';
 import type { ProjectRecord } from '../../storage/ProjectStore';
+import { formatConnectionFailure } from '../../text/connectionErrors';
 import { SPACE } from '../../theme';
 import { CommitNotices } from '../staging/CommitNotices';
 import { ReviewSheet } from '../staging/ReviewSheet';
@@ -49,7 +50,7 @@ export function PadsNotices({ record, draft }: Props): ReactElement {
       <View style={styles.row}>
         <Text variant="small" tone="soft" style={styles.message}>
           {status.state === 'error'
-            ? status.failure.message
+            ? formatConnectionFailure(status.failure)
             : 'Connect a device to change these pads. They are shown as last read.'}
         </Text>
         {!unit && (

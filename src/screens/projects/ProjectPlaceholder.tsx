@@ -9,6 +9,7 @@ import { useConnection } from '../../hooks/useConnection';
 import { useProjectRecord } from '../../hooks/useProject';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { chooseProject } from '../../state/projects/reading';
+import { formatConnectionFailure } from '../../text/connectionErrors';
 import { formatProjectTitle } from '../../text/projectTitle';
 import { useTheme } from '../../theme';
 import { useFirstRunActions } from '../navigation/useFirstRunActions';
@@ -43,7 +44,7 @@ function NoDeviceState({
       title="Connect a device"
       message={
         status.state === 'error'
-          ? status.failure.message
+          ? formatConnectionFailure(status.failure)
           : `${purpose} Open your sampler’s projects, or start without it.`
       }
       actions={[
