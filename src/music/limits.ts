@@ -24,6 +24,7 @@ export const MIDI_CHANNELS: readonly number[] = numbersUpTo(MIDI_CHANNEL_COUNT);
 
 export const LAST_SLOT = 999;
 export const MAX_SOUND_NAME = 16;
+export const MAX_BACKUP_NAME_LENGTH = 120;
 
 export function clamp(value: number, lowest: number, highest: number): number {
   return Math.min(highest, Math.max(lowest, value));

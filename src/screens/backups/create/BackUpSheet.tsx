@@ -9,6 +9,7 @@ import { useBackupEstimate } from '../../../hooks/useBackupEstimate';
 import { useConnection } from '../../../hooks/useConnection';
 import { useJob } from '../../../hooks/useJobs';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { MAX_BACKUP_NAME_LENGTH } from '../../../music/limits';
 import type { UnitInfo } from '../../../services/DeviceLink';
 import {
   BACKUP_JOB,
@@ -23,8 +24,6 @@ import { BackUpFooter } from './BackUpFooter';
 import { IncompleteBackupNotice } from './IncompleteBackupNotice';
 import { KeepFolderRow } from './KeepFolderRow';
 import { UnknownModelSheet } from './UnknownModelSheet';
-
-const MAX_NAME_LENGTH = 80;
 
 const KIND_OPTIONS = [
   { value: 'system', label: 'Everything' },
@@ -93,7 +92,7 @@ function BackUpForm({ unit, onClose }: FormProps): ReactElement {
       <TextField
         label="Name"
         placeholder={defaultName}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_BACKUP_NAME_LENGTH}
         value={name}
         onChange={setName}
       />

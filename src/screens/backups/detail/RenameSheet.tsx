@@ -3,10 +3,10 @@ import { FormSheet } from '../../../components/FormSheet';
 import { TextField } from '../../../components/TextField';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useSubmission } from '../../../hooks/useSubmission';
+import { MAX_BACKUP_NAME_LENGTH } from '../../../music/limits';
 import { saveBackupDetails } from '../../../state/backups/library';
 import type { BackupSummary } from '../../../storage/BackupStore';
 
-const MAX_NAME_LENGTH = 120;
 const MAX_NOTES_LENGTH = 2000;
 
 interface Props {
@@ -46,7 +46,7 @@ export function RenameSheet({ summary, onClose }: Props): ReactElement {
         label="Name"
         value={name}
         onChange={setName}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_BACKUP_NAME_LENGTH}
         error={isNameEmpty ? 'Give the backup a name.' : undefined}
         onSubmitEditing={isNameEmpty ? undefined : handleSave}
       />
