@@ -3,6 +3,8 @@ import {
   hasSameName,
   isSameSound,
 } from '../../music/compare/isSameSound';
+import { numbersUpTo, PROJECT_COUNT } from '../../music/limits';
+import { ALL_PADS } from '../../music/pads';
 import type { SoundInfo } from '../../music/sound';
 import type { UnitFiles } from '../../services/DeviceLink';
 import type { UnfinishedUpload } from '../../storage/UnitStore';
@@ -35,6 +37,19 @@ function isAwaitingSettings(
   });
 }
 
+/** Queries each pad, because the open project's archive can be stale and saving it would stop playback. */
+async function isSlotOnPad(files: UnitFiles, slot: Slot): Promise<boolean> {
+  for (const project of numbersUpTo(PROJECT_COUNT)) {
+    for (const pad of ALL_PADS) {
+      const { sym } = await files.readPad(project, pad);
+      if (Number(sym) === slot) {
+        return true;
+      }
+    }
+  }
+  return false;
+}
+
 async function finishUpload(
   { soundCache, units }: Context,
   files: UnitFiles,
@@ -50,8 +65,13 @@ async function finishUpload(
     return 'failed';
   }
   await units.saveUpload(serial, { ...upload, attemptCount: attemptCount + 1 });
-  if (!isAwaitingSettings(await files.describeSample(entry), upload)) {
+  const actual = await files.describeSample(entry);
+  if (!isAwaitingSettings(actual, upload)) {
     return 'skipped';
+  }
+  // A loop or zones would change the music that has been made with the sound since.
+  if (!isSameSound(info, actual) && (await isSlotOnPad(files, slot))) {
+    return 'failed';
   }
   const hasAllSettings = await awaitSoundWrite(
     files,

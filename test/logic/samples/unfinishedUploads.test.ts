@@ -7,6 +7,11 @@ import { connectApp, interruptAfterAudio } from '../../support/backups/apps';
 import { createReadableFile } from '../../support/backups/files';
 import { getSamplerState } from '../../support/backups/samplerState';
 import { noiseSound, zonesAt } from '../../support/backups/sounds';
+import {
+  archiveOf,
+  padsWith,
+  projectWith,
+} from '../../support/projects/builders';
 
 const SLOT = 1;
 const SETTINGS = {
@@ -32,6 +37,11 @@ async function uploadAudioOnly(app: TestApp, settings?: object) {
 
 function changeSoundOnUnit({ sampler }: TestApp, changes: object) {
   sampler.setSound(SLOT, { ...sampler.sound(SLOT)!, ...changes });
+}
+
+function assignSoundOnUnit({ sampler }: TestApp, projectNumber: number) {
+  const pads = padsWith({ D: { 12: { slot: SLOT } } });
+  sampler.setProject(projectNumber, archiveOf(projectWith({ pads }), 'ep40'));
 }
 
 let app: TestApp;
@@ -82,6 +92,29 @@ test.each([
     expect(getSamplerState(app.sampler)).toEqual(expected);
   },
 );
+
+test.each([
+  ['a loop', 1, SETTINGS],
+  ['zones', 9, ZONES],
+])(
+  '%s cannot change a sound that project %i has started to use',
+  async (_case, projectNumber, settings) => {
+    await uploadAudioOnly(app, settings);
+    assignSoundOnUnit(app, projectNumber);
+    const expected = getSamplerState(app.sampler);
+    await app.reconnect();
+    expect(getSamplerState(app.sampler)).toEqual(expected);
+    expect(app.state.toast.shown?.message).toMatch(/sound 001 may lack/);
+  },
+);
+
+test('a sound on a pad still gets the settings that no pad plays', async () => {
+  const settings = { 'sound.rootnote': 45 };
+  await uploadAudioOnly(app, settings);
+  assignSoundOnUnit(app, 1);
+  await app.reconnect();
+  expect(app.sampler.soundMetadata(SLOT)).toMatchObject(settings);
+});
 
 test('a sound that was deleted on the unit is forgotten', async () => {
   await uploadAudioOnly(app);
