@@ -10,11 +10,13 @@ import type { TableName } from './schema';
 export const LIST_FILE_PREFIX = 'list:';
 
 const CONTENT_ID_PATTERN = /[0-9a-f]{64}/g;
-/** Their values name content files without keeping them from a sweep. */
-const INDEX_TABLES: readonly TableName[] = [
+/** Their values keep no content file from a sweep, so they are neither read nor searched. */
+const UNSEARCHED_TABLES: readonly TableName[] = [
   'sounds',
+  'staged_edits',
   'sync_entries',
   'sync_cursor',
+  'thumbnails',
 ];
 
 export function contentsOfRow(row: Row | null): ContentId[] {
@@ -49,7 +51,7 @@ export async function readReferencedIds(
   row: Row,
 ): Promise<ContentId[]> {
   const listedIds = await readListedIds(store, row);
-  if (INDEX_TABLES.includes(table)) {
+  if (UNSEARCHED_TABLES.includes(table)) {
     return listedIds;
   }
   const json = await readRowJson(store, row).catch(() => '');
