@@ -60,6 +60,22 @@ export function isBaseMissing({ base, heads }: SyncEntry): boolean {
   return base !== null && !heads.some(head => includesVersion(head, base));
 }
 
+function getEntryTable(records: Records): Table<SyncEntry> {
+  return records.table<SyncEntry>({
+    name: 'sync_entries',
+    isValid: isSyncEntry,
+    idOf: getItemKey,
+  });
+}
+
+/** Whether any version of the item has been published or received, even if sync is off now. */
+export async function hasSyncHistory(
+  records: Records,
+  address: ItemAddress,
+): Promise<boolean> {
+  return (await getEntryTable(records).get(getItemKey(address))) !== null;
+}
+
 /** The durable sync state, mirrored in memory. The mirror changes only after a durable write. */
 export class SyncIndex {
   private readonly entryTable: Table<SyncEntry>;
@@ -70,11 +86,7 @@ export class SyncIndex {
   private cursor: SyncCursor = {};
 
   private constructor(private readonly records: Records) {
-    this.entryTable = records.table<SyncEntry>({
-      name: 'sync_entries',
-      isValid: isSyncEntry,
-      idOf: getItemKey,
-    });
+    this.entryTable = getEntryTable(records);
     this.cursorTable = records.table<CursorPage>({
       name: 'sync_cursor',
       isValid: isCursorPage,

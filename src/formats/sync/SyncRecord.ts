@@ -30,6 +30,8 @@ export interface Resolution {
 /** The `updatedAt` of a first version whose time is unknown. It loses to every dated change. */
 export const UNKNOWN_TIME: IsoTime = new Date(0).toISOString();
 
+export const PROJECT_KIND = 'project';
+
 const COPY_ID_SEPARATOR = '~';
 
 /** Whether `record` is `ancestor` or descends from it. */

@@ -20,14 +20,16 @@ function isSongOnUnit(
 }
 
 /**
- * Moves the staged edits onto `file`, a later reading of the unit. It clears those that `file` holds,
- * and marks those that it partly holds. `updatedAt` stays, because a reading must not win a sync conflict.
+ * Moves the staged edits onto `file`, a later reading of the unit, and clears those that `file` holds.
+ * With `isShared`, another install may have committed them, so it marks those that `file` partly holds.
+ * `updatedAt` stays, because a reading must not win a sync conflict.
  */
 export function rebaseProject(
   units: UnitStore,
   { record, draft }: LoadedProject,
   file: ProjectFile,
   content: ContentId,
+  { isShared }: { isShared: boolean },
 ): LoadedProject {
   const hasSongs = isSongOnUnit(units, record, file);
   const writtenEdits = findWrittenEdits(draft, file.project, hasSongs);
@@ -36,7 +38,9 @@ export function rebaseProject(
     draft.edits.filter(edit => writtenEdits.has(edit)),
   );
   const readings = { expected: committed, found: file.project };
-  const edits = markAmbiguousEdits(draft, writtenEdits, readings, hasSongs);
+  const edits = isShared
+    ? markAmbiguousEdits(draft, writtenEdits, readings, hasSongs)
+    : draft.edits.filter(edit => !writtenEdits.has(edit));
   if (equal(edits, draft.edits)) {
     return loadedFrom({ ...record, content }, file, draft.edits);
   }

@@ -1,5 +1,6 @@
 import { holdsSong } from '../../formats/project/compareArchives';
 import { openProject } from '../../formats/project/projectFile';
+import { PROJECT_KIND } from '../../formats/sync/SyncRecord';
 import { NOTHING_KEPT } from '../../music/keptByApp';
 import type { UnitIdentity } from '../../services/DeviceLink';
 import {
@@ -7,6 +8,7 @@ import {
   type ProjectRecord,
   type ProjectId,
 } from '../../storage/ProjectStore';
+import { hasSyncHistory } from '../../storage/SyncIndex';
 import type { ProjectNumber } from '../../types/ids';
 import type { Context } from '../Context';
 import { loadedFrom, type LoadedProject } from '../drafts/Drafts';
@@ -61,6 +63,17 @@ async function recoverMissingFile(
   );
 }
 
+/** Whether another install may have the staged edits of project `id`. */
+async function hasSharedEdits(
+  { drafts, records }: Context,
+  id: ProjectId,
+): Promise<boolean> {
+  return (
+    drafts.getEdits(id).length > 0 &&
+    hasSyncHistory(records, { kind: PROJECT_KIND, id })
+  );
+}
+
 export interface Adoption {
   /** Resolves when the adopted project is stored. */
   saved: Promise<void>;
@@ -93,6 +106,7 @@ export async function beginAdoption(
   const { content, drafts, freshReadings, units } = context;
   const id = idOfHome({ serial: unit.serial, number });
   const found = { bytes, content: await content.put(bytes) };
+  const isShared = await hasSharedEdits(context, id);
   await recoverMissingFile(context, id, found);
   await drafts.load(id);
   const known = drafts.record(id);
@@ -117,7 +131,9 @@ export async function beginAdoption(
     project = drafts.current(id);
   } else {
     const file = openProject(bytes);
-    project = rebaseProject(units, drafts.current(id), file, found.content);
+    project = rebaseProject(units, drafts.current(id), file, found.content, {
+      isShared,
+    });
   }
   freshReadings.addProject(id);
   return { saved: saveReading(context, unit, project) };

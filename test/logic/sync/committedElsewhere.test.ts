@@ -39,6 +39,13 @@ import {
 
 const HAT = note({ tick: 24, pad: 4 });
 const CLAP = note({ tick: 288, pad: 5 });
+const QUIET_HAT = { ...HAT, velocity: 30 };
+
+function addNotes(...notes: Note[]): Partial<Project> {
+  const pattern = BEAT.patterns.A01!;
+  const events = inTickOrder([...pattern.events, ...notes]);
+  return { patterns: { ...BEAT.patterns, A01: { ...pattern, events } } };
+}
 
 /** Runs one cycle on each of `apps`, and leaves sync off, so that no timer runs another. */
 async function syncOnce(...apps: TestApp[]) {
@@ -159,14 +166,6 @@ describe('an install that has not synced', () => {
 });
 
 describe('a committed edit whose result has changed since', () => {
-  const QUIET_HAT = { ...HAT, velocity: 30 };
-
-  function addNotes(...notes: Note[]): Partial<Project> {
-    const pattern = BEAT.patterns.A01!;
-    const events = inTickOrder([...pattern.events, ...notes]);
-    return { patterns: { ...BEAT.patterns, A01: { ...pattern, events } } };
-  }
-
   /** `phone` still has `plans` staged, and has read a unit that differs from `BEAT` by `changes`. */
   async function startAfterChange(
     plans: EditPlan[],
@@ -249,6 +248,24 @@ describe('a committed edit whose result has changed since', () => {
 });
 
 describe('an edit that the unit matches by chance', () => {
+  test.each<[string, EditPlan[], Partial<Project>]>([
+    ['the same tempo', [add(HAT), setTempo(140)], { tempo: 140 }],
+    ['a take on the same step', [add(HAT)], addNotes(QUIET_HAT)],
+    ['the same note', [add(HAT), add(CLAP)], addNotes(CLAP)],
+  ])(
+    'blocks no Commit of a never-synced project after %s',
+    async (_name, plans, changes) => {
+      const app = await appWithBeat();
+      for (const plan of plans) {
+        await app.stage(plan);
+      }
+      app.sampler.setProject(1, archiveOf({ ...BEAT, ...changes }));
+      await app.commit();
+      expect(app.record.notWritten).toBeNull();
+      expect(projectOnUnit(app).patterns.A01!.events).toContainEqual(HAT);
+    },
+  );
+
   test.each<[string, EditPlan, PatternId]>([
     ['a new scene', planNewScene, 'A02'],
     [

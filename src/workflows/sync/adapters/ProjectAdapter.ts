@@ -199,6 +199,7 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
       { ...incoming, record },
       file,
       content,
+      { isShared: true },
     );
     const hasAllEdits =
       rebased.draft.edits.length === incoming.draft.edits.length;

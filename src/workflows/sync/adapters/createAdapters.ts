@@ -1,6 +1,6 @@
 import type { JsonObject } from '../../../formats/jsonObject';
 import { readMidiFile } from '../../../formats/midi/readMidiFile';
-import { getOriginalId } from '../../../formats/sync/SyncRecord';
+import { getOriginalId, PROJECT_KIND } from '../../../formats/sync/SyncRecord';
 import {
   isChordValue,
   isKitValue,
@@ -60,7 +60,7 @@ export function createAdapters(
   const { chordPresets, noteTemplates, preferenceCopies, settings } = context;
   const copyKind = PREFERENCE_COPY_KIND;
   const adapters: Record<string, SyncAdapter> = {
-    project: new ProjectAdapter(context),
+    [PROJECT_KIND]: new ProjectAdapter(context),
     kit: createKitAdapter(context),
     midiPattern: createMidiPatternAdapter(context),
     noteTemplate: createCollectionAdapter(noteTemplates, isNoteTemplateValue),
