@@ -388,7 +388,9 @@ const SOUND_WRITES: WriteKind[] = [
     async prepareAction(app) {
       if (!hasSoundNamed(app, CLAP.name)) {
         interruptAfterAudio(app, FREE_SLOT, () => app.sampler.faults.refuse());
-        await app.run(await prepareUpload(app, [CLAP]));
+        // A loop would add a query of every pad, each a step with the same outcome.
+        const settings = { 'sound.rootnote': 45 };
+        await app.run(await prepareUpload(app, [{ ...CLAP, settings }]));
       }
       return recoverUploads(getSerial(app));
     },
