@@ -15,7 +15,7 @@ export function orderedJournal(journal: TransferJournal): TransferJournal {
   const fail = (error: unknown): never => {
     throw new AppError(
       'storage',
-      'Padloft cannot use its storage, so it has left the sampler alone. Free some space and try again.',
+      'Padloft cannot use its storage, so it has left the sampler alone. Free some space on this phone or computer and try again.',
       `Transfer journal: ${String(error)}`,
     );
   };

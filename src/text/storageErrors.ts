@@ -2,9 +2,9 @@ import { AppError } from '../types/errors';
 import { count } from './quantities';
 
 const MESSAGES = {
-  full: 'There is no room left to save this. Everything saved before is safe. Free some space and try again.',
+  full: 'This phone or computer has no room left. Earlier work is safe. Free some space and try again.',
   notSaved:
-    'Padloft could not save this. Everything saved before is safe. Check that there is free space, then try again.',
+    'Padloft could not save this. Everything saved before is safe. Check that this phone or computer has free space, then try again.',
   notRead:
     'Padloft could not read its saved data, and has left it as it is. Close Padloft and open it again.',
   missing: 'A file that Padloft saved is missing.',

@@ -45,6 +45,10 @@ function describeFailure(
   if (isUnitReady && PRECONDITION_CODES.includes(failure.code)) {
     return 'The unit is ready for them now.';
   }
+  // The edits may exist only in memory, so this message promises nothing more.
+  if (failure.code === 'storage') {
+    return failure.message;
+  }
   const cause =
     failure.code === 'noDevice' ? 'No unit is connected.' : failure.message;
   return `${cause} Nothing is lost.`;

@@ -4,7 +4,9 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useConnection } from '../../hooks/useConnection';
 import { useLayout } from '../../hooks/useLayout';
+import { useAppSelector } from '../../hooks/useStore';
 import type { UnitInfo } from '../../services/DeviceLink';
+import { selectChosenView } from '../../state/projects/slice';
 import type { ProjectRecord } from '../../storage/ProjectStore';
 import { count } from '../../text/quantities';
 import { makeStyles, SPACE } from '../../theme';
@@ -51,7 +53,10 @@ export function StagedSummary({
   const sharesRow = size === 'phone' && isPreviewing;
   const showsHint = !(sharesRow && narrow);
   const countText = count(editCount, 'staged edit');
-  const hint = getCommitHint(record, unit);
+  const isUnsaved = useAppSelector(state => selectChosenView(state)?.isUnsaved);
+  const hint = isUnsaved
+    ? 'Not saved. Keep Padloft open'
+    : getCommitHint(record, unit);
   return (
     <View aria-live="polite" style={styles.summary}>
       {editCount === 0 ? (
@@ -72,7 +77,11 @@ export function StagedSummary({
             {!sharesRow && <Text tone="soft"> · review</Text>}
           </Text>
           {showsHint && (
-            <Text variant="tiny" tone="soft" numberOfLines={1}>
+            <Text
+              variant="tiny"
+              tone={isUnsaved ? 'bad' : 'soft'}
+              numberOfLines={1}
+            >
               {hint}
             </Text>
           )}

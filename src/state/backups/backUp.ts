@@ -65,10 +65,13 @@ export function selectInterruptedBackup(
   return newest && newest.pendingCount > 0 ? newest : null;
 }
 
+type ReportFailure = (error: unknown) => Thunk<void>;
+
 function reportResult(
   record: BackupRecord,
   copyWarning: string | null,
   leftShut: ProjectNumber | null,
+  reportFailure: ReportFailure,
 ): Thunk<boolean> {
   return dispatch => {
     const { failedCount, soundCount, sizeBytes } = summarizeBackup(record);
@@ -78,7 +81,9 @@ function reportResult(
         : `Backup complete: ${count(soundCount, 'sound')}, ${formatSize(sizeBytes)}.`;
     const advice = formatReopenSentence(leftShut);
     const message = [result, copyWarning, advice].filter(Boolean).join(' ');
-    if (failedCount > 0 || copyWarning) {
+    if (failedCount > 0) {
+      dispatch(reportFailure(new AppError('storage', message)));
+    } else if (copyWarning) {
       dispatch(showFailure(new AppError('storage', message)));
     } else {
       dispatch(showToast(message));
@@ -91,6 +96,7 @@ function reportResult(
 export function backUpUnit(
   request: BackupRequest,
   serial?: Serial,
+  reportFailure: ReportFailure = showFailure,
 ): Thunk<Promise<boolean>> {
   return async (dispatch, getState, context) => {
     if (selectIsJobRunning(getState(), BACKUP_JOB)) {
@@ -122,11 +128,13 @@ export function backUpUnit(
             record.id,
             job.part(TRANSFER_FRACTION, 1),
           );
-          return dispatch(reportResult(record, copyWarning, leftShut));
+          return dispatch(
+            reportResult(record, copyWarning, leftShut, reportFailure),
+          );
         },
       );
     } catch (error) {
-      dispatch(showFailure(error));
+      dispatch(reportFailure(error));
       return false;
     }
   };

@@ -1,4 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { toFailure } from '../../types/errors';
 import { createCancelledError } from '../../types/work';
 import type { Context } from '../../workflows/Context';
 import { selectIsJobRunning } from '../jobs';
@@ -12,16 +13,39 @@ import {
 
 export type BackupOfferAnswer = 'backUp' | 'skip' | 'cancel';
 
+interface BackupOfferState {
+  isOpen: boolean;
+  /** Why the accepted backup did not complete, until the user dismisses it. */
+  failureMessage: string | null;
+}
+
+const initialState: BackupOfferState = { isOpen: false, failureMessage: null };
+
 export const backupOfferSlice = createSlice({
   name: 'backupOffer',
-  initialState: { isOpen: false },
+  initialState,
   reducers: {
-    offerOpened: () => ({ isOpen: true }),
-    offerClosed: () => ({ isOpen: false }),
+    offerOpened: () => ({ ...initialState, isOpen: true }),
+    offerClosed: () => initialState,
+    backupFailed: (_state, { payload }: PayloadAction<string>) => ({
+      ...initialState,
+      failureMessage: payload,
+    }),
   },
 });
 
-const { offerOpened, offerClosed } = backupOfferSlice.actions;
+export const { offerClosed } = backupOfferSlice.actions;
+const { offerOpened, backupFailed } = backupOfferSlice.actions;
+
+/** Uses a dialog, because the sheet that started the write would cover a toast. */
+function showBackupFailure(error: unknown): Thunk<void> {
+  return dispatch => {
+    const { code, message } = toFailure(error);
+    if (code !== 'cancelled') {
+      dispatch(backupFailed(message));
+    }
+  };
+}
 
 // Functions stay out of the store.
 const resolvers = new WeakMap<Context, (answer: BackupOfferAnswer) => void>();
@@ -71,7 +95,7 @@ export function offerFirstBackup(): Thunk<Promise<boolean>> {
     const request = { scope, name: getDefaultBackupName(product, scope) };
     const mayProceed =
       answer === 'backUp'
-        ? await dispatch(backUpUnit(request, serial))
+        ? await dispatch(backUpUnit(request, serial, showBackupFailure))
         : answer === 'skip';
     if (mayProceed) {
       // If the flag cannot be stored, the only effect is a second offer after a reload.

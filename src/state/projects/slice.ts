@@ -95,3 +95,10 @@ export function choiceOfHome(home: ProjectHome): ProjectChoice {
 export function selectChosenView({ projects }: RootState): ProjectView | null {
   return (projects.chosen && projects.views[projects.chosen.id]) ?? null;
 }
+
+/** Whether closing the app now could lose a staged edit of any project. */
+export function selectHasUnsavedEdits({ projects }: RootState): boolean {
+  return Object.values(projects.views).some(
+    view => view?.isUnsaved && view.editCount > 0,
+  );
+}

@@ -97,7 +97,7 @@ async function requireDiskSpace(
   if (shortfall > 0) {
     throw new AppError(
       'storage',
-      `Padloft needs ${formatSize(shortfall)} more storage for this backup. Free some space and try again.`,
+      `Padloft needs ${formatSize(shortfall)} more storage for this backup. Free some space on this phone or computer and try again.`,
     );
   }
 }

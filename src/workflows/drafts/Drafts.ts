@@ -31,6 +31,8 @@ export interface ProjectView {
   record: ProjectRecord;
   editCount: number;
   draft: Draft | null;
+  /** True from a failed save until a successful one, including during retries. */
+  isUnsaved: boolean;
 }
 
 export function loadedFrom(
@@ -51,6 +53,7 @@ export function loadedFrom(
  */
 export class Drafts {
   private readonly loaded = new Map<ProjectId, LoadedProject>();
+  private readonly unsavedIds = new Set<ProjectId>();
   private readonly changes = new Listeners<[ProjectId, ProjectView | null]>();
 
   /** The view is null for a project that was removed. */
@@ -199,6 +202,24 @@ export class Drafts {
       this.editRows.markSaveFailed(id);
       this.saveRetrier.scheduleRetry(id, () => this.repeatFailedSave(id));
       throw error;
+    } finally {
+      this.updateUnsavedState(id);
+    }
+  }
+
+  private updateUnsavedState(id: ProjectId): void {
+    const isUnsaved = this.hasFailedSave(id);
+    if (isUnsaved === this.unsavedIds.has(id)) {
+      return;
+    }
+    if (isUnsaved) {
+      this.unsavedIds.add(id);
+    } else {
+      this.unsavedIds.delete(id);
+    }
+    const record = this.known.get(id);
+    if (record) {
+      this.changes.emit(id, this.viewOf(record));
     }
   }
 
@@ -215,6 +236,7 @@ export class Drafts {
       record,
       draft,
       editCount: this.editRows.editsOf(record.id).length,
+      isUnsaved: this.unsavedIds.has(record.id),
     };
   }
 }

@@ -14,7 +14,7 @@ export async function requireFreeSpace(
   if (shortfall > 0) {
     throw new AppError(
       'storage',
-      `This needs about ${formatSize(requiredSize)} of storage. Free ${formatSize(shortfall)} more, perhaps by deleting old bounces, and try again.`,
+      `This needs about ${formatSize(requiredSize)} of storage on this phone or computer. Free ${formatSize(shortfall)} more, perhaps by deleting old bounces, and try again.`,
     );
   }
 }

@@ -237,7 +237,7 @@ describe('a bounce that does not finish', () => {
     const fileCount = app.storage.files.stored.size;
     app.storage.files.free = 21_000_000;
     await expect(bounceScene(app)).rejects.toThrow(
-      'This needs about 3.5 MB of storage. Free 2.5 MB more',
+      'This needs about 3.5 MB of storage on this phone or computer. Free 2.5 MB more',
     );
     expect(app.storage.files.stored.size).toBe(fileCount);
   });
