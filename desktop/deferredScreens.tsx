@@ -28,10 +28,16 @@ export function createDeferredScreen(
 ): ComponentType {
   let loadedScreen: ComponentType | null = null;
   const loadScreen = async (): Promise<{ default: ComponentType }> => {
-    loadedScreen = await importScreen();
-    return { default: loadedScreen };
+    try {
+      loadedScreen = await importScreen();
+      return { default: loadedScreen };
+    } catch (error) {
+      // `lazy` caches a rejection, so the next mount needs a new component to import again.
+      lazyScreen = lazy(loadScreen);
+      throw error;
+    }
   };
-  const lazyScreen = lazy(loadScreen);
+  let lazyScreen = lazy(loadScreen);
   screenLoaders.push(loadScreen);
 
   return function DeferredScreen(props) {

@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Action } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -32,12 +33,16 @@ export class ErrorBoundary extends Component<Props, State> {
       actions.push({ label: 'Go back', onPress: onBack });
     }
     return (
-      <EmptyState
-        icon={TriangleAlert}
-        title="This screen could not be shown"
-        message="Your staged edits and backups are still stored."
-        actions={actions}
-      />
+      <View role="main" style={styles.page}>
+        <EmptyState
+          icon={TriangleAlert}
+          title="This screen could not be shown"
+          message="Your staged edits and backups are still stored."
+          actions={actions}
+        />
+      </View>
     );
   }
 }
+
+const styles = StyleSheet.create({ page: { flex: 1 } });
