@@ -13,8 +13,9 @@ interface Props {
   title: string;
   /** What to do next. */
   message: string;
-  /** The first is the main one. */
   actions?: readonly Action[];
+  /** False if the first action is not the main one, such as Cancel. */
+  hasMainAction?: boolean;
 }
 
 export function EmptyState({
@@ -23,6 +24,7 @@ export function EmptyState({
   title,
   message,
   actions = [],
+  hasMainAction = true,
 }: Props): ReactElement {
   const styles = useStyles();
   // A short window needs the room for the first action.
@@ -53,7 +55,7 @@ export function EmptyState({
           {actions.map((action, index) => (
             <Button
               key={action.label}
-              variant={index === 0 ? 'primary' : 'secondary'}
+              variant={hasMainAction && index === 0 ? 'primary' : 'secondary'}
               {...action}
             />
           ))}

@@ -103,6 +103,21 @@ test('a drag from the edge of a pad moves that pad, not its neighbour', async ({
   await expect(page.getByText('Moved pad A2 to A1')).toBeVisible();
 });
 
+test('a toast covers no pad', async ({ page }) => {
+  await dragPointer(
+    page,
+    await getPoint(getPad(page, 'A2')),
+    await getPoint(getPad(page, 'A1')),
+  );
+  await pressButton(page, 'Swap');
+  const toast = page.getByRole('status').filter({ hasText: 'Moved pad' });
+  await expect(toast).toBeVisible({ timeout: 60_000 });
+
+  const toastBox = await toast.boundingBox();
+  const topPadBox = await getPad(page, 'A7').boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThanOrEqual(topPadBox.y);
+});
+
 test('a group captured as a kit loads onto another group', async ({
   page,
   isMobile,

@@ -44,7 +44,7 @@ function describePads({ writes, revived }: RestoreAnalysis): Line[] {
   );
   const lines: Line[] = [];
   if (following.length > 0) {
-    const pads = count(following.length, 'restored pad');
+    const pads = count(following.length, 'pad');
     lines.push([
       'changes',
       following.length === 1

@@ -33,7 +33,8 @@ function NoDeviceState({
     busy: status.state === 'connecting',
   };
   const deviceAction = {
-    label: status.state === 'choosing' ? 'Choose a unit' : 'Cabling advice',
+    label:
+      status.state === 'choosing' ? 'Choose a unit' : 'Help with connecting',
     onPress: () => openScreen('Device'),
   };
   const needsDeviceScreen =

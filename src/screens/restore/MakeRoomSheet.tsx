@@ -82,7 +82,7 @@ export function MakeRoomSheet({
     <MemoryFooter
       label="Room made"
       value={selectedBytes / bytesToFree}
-      valueText={`${formatSize(selectedBytes)} of ${formatSize(bytesToFree)}`}
+      valueText={`${formatSize(selectedBytes)} · ${formatSize(bytesToFree)} needed`}
       isShort={isShort}
       hint={
         needsUsedSounds

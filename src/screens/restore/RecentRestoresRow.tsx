@@ -88,7 +88,7 @@ export function RecentRestoresRow(): ReactElement {
       <Sheet
         visible={isSheetOpen}
         title="Recent restores"
-        subtitle={`The last ${MAX_RESTORE_RECORDS} can be undone. Playback on the sampler stops.`}
+        subtitle={`The last ${MAX_RESTORE_RECORDS} can be undone, which stops the sampler’s playback.`}
         onClose={() => setIsSheetOpen(false)}
       >
         {restores.length === 0 ? (

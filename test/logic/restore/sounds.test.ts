@@ -60,7 +60,7 @@ describe('where sounds go', () => {
       changes: [
         'Project 1 goes onto the sampler as project 4.',
         'Sounds 001 “kick” and 400 “bass” go onto the sampler.',
-        '1 restored pad follows its sound to another slot.',
+        '1 pad follows its sound to another slot.',
       ],
       alreadyThere: [
         'Sound 100 “snare” is already on the sampler, in slot 055.',

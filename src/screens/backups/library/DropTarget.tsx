@@ -8,7 +8,7 @@ import { useAppDispatch } from '../../../hooks/useStore';
 import type { ReadableFile } from '../../../services/FileStore';
 import { startImport } from '../../../state/backups/importing';
 import { queueFiles } from '../../../state/samples/uploading';
-import { makeStyles, SPACE, withAlpha } from '../../../theme';
+import { makeStyles, SPACE } from '../../../theme';
 import { isMediaFileName } from '../../../workflows/samples/openAudioFile';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 
@@ -37,7 +37,7 @@ export function DropTarget(): ReactElement | null {
     return null;
   }
   return (
-    <View style={styles.backdrop}>
+    <View role="status" style={styles.backdrop}>
       <View style={styles.frame}>
         <EmptyState
           icon={Import}
@@ -55,7 +55,7 @@ const useStyles = makeStyles(({ colours, radius }) => ({
     inset: 0,
     padding: SPACE.l,
     pointerEvents: 'none',
-    backgroundColor: withAlpha(colours.page, 0.95),
+    backgroundColor: colours.page,
   },
   frame: {
     flex: 1,

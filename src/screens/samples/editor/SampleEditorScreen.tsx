@@ -1,4 +1,8 @@
-import { useRoute, type RouteProp } from '@react-navigation/native';
+import {
+  useNavigation,
+  useRoute,
+  type RouteProp,
+} from '@react-navigation/native';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +26,7 @@ import { LoadedEditor } from './LoadedEditor';
 export function SampleEditorScreen(): ReactElement {
   const context = useWorkflows();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const { params } = useRoute<RouteProp<SampleEditorRoutes>>();
   const [source, setSource] = useState<EditorSource | null>(
     params.source ?? null,
@@ -46,6 +51,14 @@ export function SampleEditorScreen(): ReactElement {
     }
   }
 
+  function cancelLoading(): void {
+    if (source === params.source) {
+      navigation.goBack();
+    } else {
+      setSource(null);
+    }
+  }
+
   return (
     <Screen title="Sample Editor" width="column">
       {loaded.failure && source && (
@@ -67,7 +80,8 @@ export function SampleEditorScreen(): ReactElement {
           }
           title="Opening the sound"
           message="The original stays as it is until you save."
-          actions={[{ label: 'Cancel', onPress: () => setSource(null) }]}
+          actions={[{ label: 'Cancel', onPress: cancelLoading }]}
+          hasMainAction={false}
         />
       ) : (
         <EmptyState

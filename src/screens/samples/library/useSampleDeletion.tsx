@@ -37,7 +37,7 @@ export function useSampleDeletion(): SampleDeletion {
       visible
       danger
       title="Delete without Undo?"
-      message={`Padloft could not copy ${formatNames('sound', unreadable.slots.map(formatSlot))} from the sampler, so this cannot be undone.`}
+      message={`Padloft could not copy ${formatNames('sound', unreadable.slots.map(formatSlot))} from the sampler, so this cannot be undone. A pad goes silent if you delete its sound.`}
       confirmLabel="Delete for good"
       onConfirm={() => {
         setUnreadable(null);
