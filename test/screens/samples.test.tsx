@@ -4,6 +4,7 @@ import { connectApp } from '../support/backups/apps';
 import { startOfflineApp } from '../support/backups/library';
 import { noiseSound } from '../support/backups/sounds';
 import { flushApp, renderApp } from '../support/screens/renderApp';
+import { setWindow } from '../support/screens/window';
 
 async function renderSamples(app) {
   await renderApp(app);
@@ -39,6 +40,18 @@ describe('the key mapping in a sound’s details', () => {
     await flushApp(app);
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
+});
+
+test('a selection replaces the actions of the sound beside the list', async () => {
+  setWindow('tablet');
+  const app = await connectApp();
+  await renderSamples(app);
+  fireEvent.press(screen.getByRole('button', { name: /^Sound 001/ }));
+  fireEvent.press(screen.getByRole('button', { name: 'Select' }));
+  fireEvent.press(screen.getByRole('checkbox', { name: /^Sound 100/ }));
+  await flushApp(app);
+  expect(screen.getByText('Pad A8')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: 'Delete' })).toHaveLength(1);
 });
 
 test('denied microphone access disables Record and links to the system settings', async () => {

@@ -10,11 +10,16 @@ import { useLayout } from '../../hooks/useLayout';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import { SPACE } from '../../theme';
 
+export interface Detail {
+  title: string;
+  content: ReactNode;
+}
+
 interface Props {
   toolbar: ReactElement;
   /** Receives the toolbar where it scrolls with the list, and null where it has its own column. */
   renderList: (header: ReactElement | null) => ReactElement;
-  detail: { title: string; content: ReactNode } | undefined;
+  detail: Detail | undefined;
   /** Shown while there is no `detail`. Without it the list takes that column too. */
   detailHint: string | undefined;
   onCloseDetail: () => void;

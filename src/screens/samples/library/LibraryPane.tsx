@@ -15,13 +15,15 @@ import {
   type SampleListRow,
   type SampleQuery,
 } from '../../../music/samples/sampleList';
+import { count } from '../../../text/quantities';
 import type { Slot } from '../../../types/ids';
-import { SamplesLayout } from '../SamplesLayout';
+import { SamplesLayout, type Detail } from '../SamplesLayout';
 import { EmptySlotsRow } from './EmptySlotsRow';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryPlaceholder } from './LibraryPlaceholder';
 import { SampleDetail } from './SampleDetail';
 import { SampleRow } from './SampleRow';
+import { SampleUsage } from './SampleUsage';
 import { useLibraryShortcuts } from './useLibraryShortcuts';
 import { useSampleAudition } from './useSampleAudition';
 import type { DeleteSlots } from './useSampleDeletion';
@@ -108,28 +110,45 @@ export function LibraryPane({
   }
 
   const closeDetail = (): void => setIsSheetOpen(false);
-  const entry = entries.find(({ slot }) => slot === activeSlot);
-  const detail =
-    entry && serial && (isSheetOpen || !isPhone)
-      ? {
-          title: formatSampleTitle(entry),
-          content: (
-            <SampleDetail
-              key={`${serial}/${entry.slot}`}
-              serial={serial}
-              entry={entry}
-              library={library}
-              onDelete={onDelete}
-              onClose={closeDetail}
-            />
-          ),
-        }
-      : undefined;
+
+  function buildSoundDetail(): Detail | undefined {
+    const entry = entries.find(({ slot }) => slot === activeSlot);
+    if (!entry || !serial || (isPhone && !isSheetOpen)) {
+      return undefined;
+    }
+    return {
+      title: formatSampleTitle(entry),
+      content: (
+        <SampleDetail
+          key={`${serial}/${entry.slot}`}
+          serial={serial}
+          entry={entry}
+          library={library}
+          onDelete={onDelete}
+          onClose={closeDetail}
+        />
+      ),
+    };
+  }
+
+  function buildSelectionDetail(): Detail | undefined {
+    const selectedEntries = entries.filter(({ slot }) =>
+      selectedSlots?.includes(slot),
+    );
+    if (isPhone || selectedEntries.length === 0) {
+      return undefined;
+    }
+    const pads = selectedEntries.flatMap(entry => entry.pads);
+    return {
+      title: count(selectedEntries.length, 'sound'),
+      content: <SampleUsage pads={pads} isUsageKnown={hasAllProjects} />,
+    };
+  }
 
   return (
     <SamplesLayout
       toolbar={toolbar}
-      detail={detail}
+      detail={selectedSlots ? buildSelectionDetail() : buildSoundDetail()}
       detailHint={
         entries.length > 0
           ? 'Choose a sound to see its pads, or to edit, rename, move or share it.'

@@ -96,7 +96,11 @@ export function SampleDetail({
           Connect a device to change this sound.
         </Text>
       )}
-      <SampleUsage entry={entry} isUsageKnown={library.hasAllProjects} />
+      <SampleUsage
+        pads={entry.pads}
+        copySlots={entry.copySlots.filter(other => other !== slot)}
+        isUsageKnown={library.hasAllProjects}
+      />
       {openSheet === 'rename' && (
         <SoundNameSheet
           initialName={info?.name ?? ''}

@@ -5,22 +5,27 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { formatSlot } from '../../../music/backup';
 import { padName } from '../../../music/pads';
-import type { SampleEntry } from '../../../music/samples/sampleList';
+import type { ProjectPad } from '../../../music/restore/plan';
 import { capitalize, formatNames } from '../../../text/sentences';
-import type { ProjectNumber } from '../../../types/ids';
+import type { ProjectNumber, Slot } from '../../../types/ids';
+import { sortDistinct } from '../../../types/numbers';
 
 interface Props {
-  entry: SampleEntry;
+  pads: readonly ProjectPad[];
+  copySlots?: readonly Slot[];
   isUsageKnown: boolean;
 }
 
-/** The pads that play a sound, and the other slots that hold the same audio. */
-export function SampleUsage({ entry, isUsageKnown }: Props): ReactElement {
-  const projects = [...new Set(entry.pads.map(({ project }) => project))];
-  const copySlots = entry.copySlots.filter(slot => slot !== entry.slot);
+/** The pads that play one sound or several, and the other slots that hold the same audio. */
+export function SampleUsage({
+  pads,
+  copySlots = [],
+  isUsageKnown,
+}: Props): ReactElement {
+  const projects = sortDistinct(pads.map(({ project }) => project));
 
   function formatPads(number: ProjectNumber): string {
-    const names = entry.pads
+    const names = pads
       .filter(({ project }) => project === number)
       .map(({ pad }) => padName(pad));
     return capitalize(formatNames('pad', names));
