@@ -3,6 +3,7 @@ import { connectApp } from '../support/backups/apps';
 import { BEAT_PAK } from '../support/backups/beatPak';
 import { buildPak, createReadableFile } from '../support/backups/files';
 import { importBytes, startOfflineApp } from '../support/backups/library';
+import { BEAT } from '../support/backups/music';
 import { noiseSound } from '../support/backups/sounds';
 import { archiveOf, padsWith, projectWith } from '../support/projects/builders';
 import { flushApp, renderApp } from '../support/screens/renderApp';
@@ -48,6 +49,16 @@ test('a restore of only sounds asks for no destination project', async () => {
   await pressControl(app, 'button', 'Restore 1 sound');
   expect(screen.getByRole('button', { name: 'Restore' })).toBeEnabled();
   expect(screen.queryByText('Goes to')).toBeNull();
+});
+
+test('the mix of a project without a song is as long as all of its scenes', async () => {
+  const app = await startOfflineApp();
+  const scenes = Array(3).fill(BEAT.scenes[0]);
+  const archive = archiveOf({ ...BEAT, scenes, song: null });
+  await openImportedBackup(app, buildPak({ 2: archive }, {}));
+  await pressControl(app, 'button', /^Project 2,/);
+  // Each scene is one bar at 120 BPM.
+  expect(screen.getByText(/3 scenes .* 0:06$/)).toBeOnTheScreen();
 });
 
 describe('a project without notes', () => {

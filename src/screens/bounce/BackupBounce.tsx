@@ -6,6 +6,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { useBackup } from '../../hooks/useBackup';
 import { useAppSelector } from '../../hooks/useStore';
+import { addDefaultSong } from '../../music/addDefaultSong';
 import { selectBackup } from '../../state/backups/slice';
 import type { BackupId, BackupSummary } from '../../storage/BackupStore';
 import type { ProjectNumber } from '../../types/ids';
@@ -28,7 +29,7 @@ function BackupForm({
   const source = useMemo(() => {
     const project = backup?.contents.projects[projectNumber];
     return backup && project
-      ? getBackupSource(backup, projectNumber, project)
+      ? getBackupSource(backup, projectNumber, addDefaultSong(project))
       : null;
   }, [backup, projectNumber]);
   if (!source) {

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { usePlaybackState } from '../../../hooks/usePlayer';
+import { addDefaultSong } from '../../../music/addDefaultSong';
 import { hasRecordedEvents } from '../../../music/backup';
 import { scenesOf } from '../../../music/blankProject';
 import { slotsUsed } from '../../../music/pads';
@@ -27,7 +28,12 @@ interface Props {
 /** Plays the project's song as a stereo mix, over a drawing of its notes. */
 export function MixCard({ source }: Props): ReactElement {
   const navigation = useBounceNavigation();
-  const { summary, backup, project } = source;
+  const { summary, backup } = source;
+  const project = useMemo(
+    () => addDefaultSong(source.project),
+    [source.project],
+  );
+  const mixSource = { ...source, project };
   const playbackId = getPlaybackId(source, MIX_NAME);
   const { unrendered } = usePlaybackState(playbackId);
   const duration = ticksToSeconds(
@@ -80,13 +86,13 @@ export function MixCard({ source }: Props): ReactElement {
       </View>
       <View style={styles.player}>
         <PassagePlayButton
-          source={source}
+          source={mixSource}
           passage={SONG}
           name={MIX_NAME}
           variant="primary"
         />
         <MixScrubber
-          source={source}
+          source={mixSource}
           passage={SONG}
           playbackId={playbackId}
           duration={duration}
@@ -95,6 +101,11 @@ export function MixCard({ source }: Props): ReactElement {
       <Text variant="mono" tone="soft">
         {facts.join(' · ')}
       </Text>
+      {project.song && !source.project.song && (
+        <Text variant="small" tone="soft">
+          It has no song, so each scene plays once.
+        </Text>
+      )}
       {unrendered.some(pad => pad.cause === 'supertone') && (
         <Text variant="small" tone="soft">
           Supertone pads play as a plain tone here.
