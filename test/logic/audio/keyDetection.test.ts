@@ -29,18 +29,29 @@ function createPluck(pitch, seconds = 0.6) {
 
 describe('key', () => {
   test('is correct for 90 % of progressions that start or end on the tonic', async () => {
-    const { correct } = await evaluateKeyDetection('heldOut', 24, 'anchored');
+    const { correct } = await evaluateKeyDetection(
+      'heldOut',
+      'progressions',
+      24,
+      'anchored',
+    );
     expect(correct).toBeGreaterThanOrEqual(0.9);
   });
 
   test('is correct for most progressions that do neither', async () => {
-    const { correct } = await evaluateKeyDetection('heldOut', 24, 'unanchored');
+    const { correct } = await evaluateKeyDetection(
+      'heldOut',
+      'progressions',
+      24,
+      'unanchored',
+    );
     expect(correct).toBeGreaterThanOrEqual(0.75);
   });
 
   test('is correct for most loops with sevenths, inversions and drums', async () => {
     const { correct } = await evaluateKeyDetection(
-      'genreLoops',
+      'heldOut',
+      'genre loops',
       24,
       'anchored',
     );

@@ -16,19 +16,18 @@ import {
   SYNTHESIS_RATE,
 } from './signals';
 
-export type KeyMaterial = Partition | 'genreLoops';
+export type KeyMaterial = 'progressions' | 'genre loops';
 
-// Choose no constant on `heldOut` or `genreLoops`, which the tests and the benchmark use.
-const FIRST_SEEDS: Record<KeyMaterial, number> = {
+// Choose no constant on `heldOut`, which the tests and the benchmark use.
+const FIRST_SEEDS: Record<Partition, number> = {
   tuning: 1000,
   heldOut: 900000,
-  genreLoops: 700000,
 };
 const KEY_MODES = ['major', 'minor'] as const;
 const ONSET_TOLERANCE = convertToFrames(0.005);
 
-function createRandom(material: KeyMaterial, index: number) {
-  return seededRandom(FIRST_SEEDS[material] + index);
+function createRandom(partition: Partition, index: number) {
+  return seededRandom(FIRST_SEEDS[partition] + index);
 }
 
 function createAudio(channels: Float32Array[]) {
@@ -37,28 +36,30 @@ function createAudio(channels: Float32Array[]) {
 
 /** Every 24 consecutive indices cover all keys. */
 function createKeyExample(
+  partition: Partition,
   material: KeyMaterial,
   anchoring: Anchoring,
   index: number,
 ) {
-  const random = createRandom(material, index);
+  const random = createRandom(partition, index);
   const key = index % 12;
   const mode = KEY_MODES[Math.floor(index / 12) % 2];
   const samples =
-    material === 'genreLoops'
+    material === 'genre loops'
       ? synthesizeGenreLoop(
           random,
-          drawGenreProgression(random, key, mode, anchoring),
+          drawGenreProgression(random, partition, key, mode, anchoring),
         )
       : synthesizeProgression(
           random,
-          drawProgression(random, material, key, mode, anchoring),
+          drawProgression(random, partition, key, mode, anchoring),
         );
   return { key, mode, samples };
 }
 
 /** The fractions with the correct key and with its relative key, and the mean confidence of correct and wrong results. */
 export async function evaluateKeyDetection(
+  partition: Partition,
   material: KeyMaterial,
   progressionCount: number,
   anchoring: Anchoring,
@@ -68,7 +69,12 @@ export async function evaluateKeyDetection(
   let correctConfidenceSum = 0;
   let wrongConfidenceSum = 0;
   for (let index = 0; index < progressionCount; index++) {
-    const { key, mode, samples } = createKeyExample(material, anchoring, index);
+    const { key, mode, samples } = createKeyExample(
+      partition,
+      material,
+      anchoring,
+      index,
+    );
     const detected = await engine.detectKey(createAudio([samples]));
     const relativeKey = (key + (mode === 'major' ? 9 : 3)) % 12;
     if (detected.key === key && detected.mode === mode) {

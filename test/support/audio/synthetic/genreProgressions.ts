@@ -1,6 +1,6 @@
 import type { Random } from '../../../../bench/harness/random';
 import type { KeyMode } from '../../../../src/music/processing/analysis';
-import { listRotations, type Anchoring } from './harmony';
+import { listRotations, type Anchoring, type Partition } from './harmony';
 
 const NOTE_NAMES = 'C Db D Eb E F Gb G Ab A Bb B'.split(' ');
 
@@ -24,8 +24,8 @@ const INTERVALS: Record<string, number[]> = {
   dim7: [0, 3, 6, 9],
 };
 
-/** In C major and C minor. Held out: choose no constant on these. */
-const PROGRESSIONS: Record<KeyMode, string[]> = {
+/** In C major and C minor. */
+const TUNING_PROGRESSIONS: Record<KeyMode, string[]> = {
   major: [
     // Pop
     'C G/B Am F',
@@ -80,6 +80,75 @@ const PROGRESSIONS: Record<KeyMode, string[]> = {
   ],
 };
 
+/** In C major and C minor. Choose no constant on these. */
+const HELD_OUT_PROGRESSIONS: Record<KeyMode, string[]> = {
+  major: [
+    // Pop
+    'C Am7 Em7 Fadd9',
+    'Cadd9 G Dm7 F',
+    'C D/C F/C C',
+    'F Am7 G C/E',
+    'C Ab Bb C',
+    'C G/B F/A Fm/Ab',
+    // Soul
+    'Cmaj7 Cmaj7 Gm7 C7 Fmaj7 Fmaj7 Dm7 G7',
+    'Cmaj9 Bbmaj9 Cmaj9 Bbmaj9',
+    'C7 F9 C7 F9',
+    'C6 Dm7 C/E F6',
+    'Dm7 Em7 Fmaj7 F/G Cadd9 Cadd9',
+    'C E7 Fmaj7 Fm',
+    // Jazz
+    'C6 Ebdim7 Dm7 G13',
+    'Cmaj7 Cmaj7 D9 D9 Dm7 G7',
+    'Cmaj7 Eb7 Abmaj7 Db7',
+    'Fmaj7 Gbdim7 C/G A7 D7 G7 C6 C6',
+    'Dm7 Db7 Cmaj9 Cmaj9',
+    'Cmaj7 Bm7b5 E7 Am7 D7 G7',
+    // Hip-hop
+    'Cmaj7 Em7 Cmaj7 Em7',
+    'Cmaj9 Am9 Fmaj9 Fm9',
+    'Fmaj9 Em7 Ebmaj7 Cmaj7',
+    'Cmaj7 Fmaj7 Em7 Am9',
+    'C C Gm7 F',
+    'Am7 G6 Fmaj7 Cmaj7',
+  ],
+  minor: [
+    // Pop
+    'Cm Bb Fm Ab',
+    'Cm Eb Bb F',
+    'Cm Gm/Bb Ab Eb/G',
+    'Abadd9 Fm7 Bb Cm',
+    'Cm Fm/Ab Bb G/B',
+    'Cm Eb F Ab',
+    // Soul
+    'Cm7 Dm7 Ebmaj7 Dm7',
+    'Cm9 Fm9 Cm9 Fm9',
+    'Cm7 Cm7 Bbm7 Eb9 Abmaj7 G7',
+    'Cm7 Gm7 F7 Cm7',
+    'Fm9 Bb13 Cm9 Cm9',
+    'Cm9 F13 Abmaj7 G7',
+    // Jazz
+    'Cm6 Eb7 D7 G7b9',
+    'Fm7 Bb7 Ebmaj7 G7b9 Cm6 Cm6',
+    'Dm7b5 Db7 Cm9 Cm9',
+    'Cm7 C7b9 Fm7 G7',
+    'Cm6 Ddim7 Cm/Eb G7',
+    'Cm7 Ebmaj7 Abmaj7 Dbmaj7',
+    // Hip-hop
+    'Cm Cm Abmaj7 Abmaj7',
+    'Cm9 Bbm9 Cm9 Bbm9',
+    'Cm G7/B Cm G7/D',
+    'Cm7 Abmaj9 Fm9 Gm7',
+    'Cm Ab Db G',
+    'Fm9 Ebmaj7 Cm9 Cm9',
+  ],
+};
+
+const PROGRESSIONS = {
+  tuning: TUNING_PROGRESSIONS,
+  heldOut: HELD_OUT_PROGRESSIONS,
+};
+
 /** Pitch classes. `tones` starts with the root. */
 export interface Chord {
   tones: number[];
@@ -100,13 +169,14 @@ function parseChord(symbol: string, key: number): Chord {
 /** An anchored progression is played as listed, and an unanchored one is any rotation that is not anchored. */
 export function drawGenreProgression(
   random: Random,
+  partition: Partition,
   key: number,
   mode: KeyMode,
   anchoring: Anchoring,
 ) {
   const isAnchored = (chords: Chord[]) =>
     [chords[0], chords.at(-1)!].some(({ tones }) => tones[0] === key);
-  const progressions = PROGRESSIONS[mode].map(progression =>
+  const progressions = PROGRESSIONS[partition][mode].map(progression =>
     progression.split(' ').map(symbol => parseChord(symbol, key)),
   );
   return random.pick(
