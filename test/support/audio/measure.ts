@@ -24,7 +24,10 @@ export function getPeak(samples: Float32Array) {
 }
 
 export function getRms(samples: Float32Array) {
-  const energy = samples.reduce((sum, sample) => sum + sample * sample, 0);
+  let energy = 0;
+  for (let i = 0; i < samples.length; i++) {
+    energy += samples[i] * samples[i];
+  }
   return Math.sqrt(energy / samples.length);
 }
 

@@ -6,6 +6,8 @@ const { sin, cos, exp, min, PI } = Math;
 
 const MAX_PARTIAL_COUNT = 16;
 const MAX_PARTIAL_FREQUENCY = 9000;
+/** -70 dB from the fundamental, which is far below every mix's noise. */
+const MIN_PARTIAL_AMPLITUDE = 0.0003;
 const RELEASE_LENGTH = convertToFrames(0.02);
 
 export interface Timbre {
@@ -35,12 +37,15 @@ function getFrequency(pitch: number) {
   return 440 * 2 ** ((pitch - 69) / 12);
 }
 
+/** Modifies `samples` in place. */
 function applyEnvelope(samples: Float32Array, attackSeconds: number) {
   const attackLength = convertToFrames(attackSeconds);
-  return samples.map(
-    (sample, i) =>
-      sample * min(1, i / attackLength, (samples.length - i) / RELEASE_LENGTH),
-  );
+  const releaseStart = samples.length - RELEASE_LENGTH;
+  for (let i = 0; i < samples.length; i++) {
+    if (i < attackLength || i > releaseStart) {
+      samples[i] *= min(i / attackLength, (samples.length - i) / RELEASE_LENGTH);
+    }
+  }
 }
 
 /** Additive synthesis. Higher partials decay faster. */
@@ -63,6 +68,9 @@ export function synthesizeNote(
     const amplitude =
       n ** -timbre.rollOff * (n % 2 ? 1 : timbre.evenPartialGain);
     const phase = 2 * PI * random.next();
+    if (amplitude < MIN_PARTIAL_AMPLITUDE) {
+      continue;
+    }
     // A two-pole resonator generates the decaying sine.
     const feedback = 2 * decay * cos(angle);
     let previous = (amplitude * sin(phase - angle)) / decay;
@@ -74,7 +82,8 @@ export function synthesizeNote(
       current = next;
     }
   }
-  return applyEnvelope(samples, timbre.attackSeconds);
+  applyEnvelope(samples, timbre.attackSeconds);
+  return samples;
 }
 
 /** Uses the Chebyshev recurrence for sin(n * phase). */
@@ -127,5 +136,6 @@ export function synthesizeVowel(
     phase += (2 * PI * frequency * (1 + deviation)) / SYNTHESIS_RATE;
     return sumHarmonics(amplitudes, phase) + 0.03 * (random.next() - 0.5);
   });
-  return applyEnvelope(samples, 0.04);
+  applyEnvelope(samples, 0.04);
+  return samples;
 }

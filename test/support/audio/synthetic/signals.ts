@@ -27,9 +27,15 @@ export function addSignal(
 /** Scales `samples` to an RMS of -26 dBFS plus `decibels`. */
 export function scaleToLevel(samples: Float32Array, decibels: number) {
   const gain = 10 ** ((decibels - 26) / 20) / getRms(samples);
-  return samples.map(sample => sample * gain);
+  const scaled = new Float32Array(samples.length);
+  addSignal(scaled, samples, 0, gain);
+  return scaled;
 }
 
 export function createNoise(random: Random, frameCount: number) {
-  return new Float32Array(frameCount).map(() => 2 * random.next() - 1);
+  const samples = new Float32Array(frameCount);
+  for (let i = 0; i < frameCount; i++) {
+    samples[i] = 2 * random.next() - 1;
+  }
+  return samples;
 }
