@@ -88,10 +88,12 @@ function synthesizeDrum(random: Random, model: DrumModel) {
   const attack = drawUniform(random, 0.0001, 0.002);
   let phase = 0;
   let lowPassed = 0;
-  return createNoise(
+  const samples = createNoise(
     random,
     convertToFrames(8 * Math.max(decay, noiseDecay)),
-  ).map((noise, i) => {
+  );
+  for (let i = 0; i < samples.length; i++) {
+    const noise = samples[i];
     const time = i / SYNTHESIS_RATE;
     phase +=
       (2 * PI * frequency * (1 + (sweep - 1) * exp(-time / 0.025))) /
@@ -99,8 +101,9 @@ function synthesizeDrum(random: Random, model: DrumModel) {
     lowPassed += (noise - lowPassed) * noiseCoefficient;
     const tonePart = model.toneGain * sin(phase) * exp(-time / decay);
     const noisePart = noiseGain * (noise - lowPassed) * exp(-time / noiseDecay);
-    return (tonePart + noisePart) * min(1, time / attack);
-  });
+    samples[i] = (tonePart + noisePart) * min(1, time / attack);
+  }
+  return samples;
 }
 
 /** A pattern of sixteenth notes on a random kit, with timing jitter and velocities over 10 dB. */

@@ -43,7 +43,10 @@ function applyEnvelope(samples: Float32Array, attackSeconds: number) {
   const releaseStart = samples.length - RELEASE_LENGTH;
   for (let i = 0; i < samples.length; i++) {
     if (i < attackLength || i > releaseStart) {
-      samples[i] *= min(i / attackLength, (samples.length - i) / RELEASE_LENGTH);
+      samples[i] *= min(
+        i / attackLength,
+        (samples.length - i) / RELEASE_LENGTH,
+      );
     }
   }
 }
@@ -128,14 +131,15 @@ export function synthesizeVowel(
   const vibratoRate = drawUniform(random, 4.5, 6.5);
   const vibratoDepth = drawUniform(random, 0.004, 0.025);
   let phase = 0;
-  const samples = new Float32Array(convertToFrames(seconds)).map((_, i) => {
+  const samples = new Float32Array(convertToFrames(seconds));
+  for (let i = 0; i < samples.length; i++) {
     const time = i / SYNTHESIS_RATE;
     const deviation =
       vibratoDepth * sin(2 * PI * vibratoRate * time) -
       0.04 * exp(-time / 0.03);
     phase += (2 * PI * frequency * (1 + deviation)) / SYNTHESIS_RATE;
-    return sumHarmonics(amplitudes, phase) + 0.03 * (random.next() - 0.5);
-  });
+    samples[i] = sumHarmonics(amplitudes, phase) + 0.03 * (random.next() - 0.5);
+  }
   applyEnvelope(samples, 0.04);
   return samples;
 }
