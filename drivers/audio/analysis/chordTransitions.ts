@@ -3,7 +3,7 @@ import { TRANSITION_RATES } from './transitionRates';
 import { getTriadIndex, transposeTriad } from './triads';
 
 const NUMERALS = 'I bII II bIII III IV bV V bVI VI bVII VII'.split(' ');
-/** The weight of the two chords' independent probabilities, which covers transitions that the corpus lacks. */
+/** The weight of the next chord's unconditional probability, which covers transitions that the corpus lacks. */
 const BACKOFF_WEIGHT = 0.15;
 /** Bounds the penalty for a chord from outside the key. */
 const MIN_CHORD_LIKELIHOOD = 0.01;
@@ -39,7 +39,7 @@ const TRANSITIONS: Record<KeyMode, Transition[]> = {
   minor: listTransitions('minor'),
 };
 
-/** The likelihood in `key` and `mode` of a change between two chords, each given as probabilities by triad index. */
+/** The likelihood in `key` and `mode` that `toChord` follows, given `fromChord`. Both are probabilities by triad index. */
 export function getTransitionLikelihood(
   fromChord: number[],
   toChord: number[],
@@ -57,7 +57,7 @@ export function getTransitionLikelihood(
     toLikelihood += probability * toProbability;
   }
   return (
-    (1 - BACKOFF_WEIGHT) * jointLikelihood +
-    BACKOFF_WEIGHT * fromLikelihood * toLikelihood
+    (1 - BACKOFF_WEIGHT) * (jointLikelihood / fromLikelihood) +
+    BACKOFF_WEIGHT * toLikelihood
   );
 }

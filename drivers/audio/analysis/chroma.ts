@@ -17,49 +17,52 @@ const MAX_FREQUENCY: Hertz = 2000;
 /** A partial has `MIN_PROMINENCE` times the mean power of the two bins just outside its main lobe. */
 const MIN_PROMINENCE = 8;
 const MAIN_LOBE_RADIUS = 3;
-const BINS_PER_SEMITONE = 10;
-const BIN_COUNT = 12 * BINS_PER_SEMITONE;
 // A partial's weight halves with each octave outside this range: kick drums dominate below, and overtones above.
 const LOW_ROLL_OFF_PITCH: MidiPitch = 48;
 const HIGH_ROLL_OFF_PITCH: MidiPitch = 72;
+const MAX_BASS_PITCH: MidiPitch = 49.5;
 // Typical amplitudes relative to the fundamental. These harmonics would count as a fifth and a major third.
 const THIRD_HARMONIC_GAIN = 0.25;
 const FIFTH_HARMONIC_GAIN = 0.12;
 /** Compresses amplitudes, so that a loud bass or melody does not mask the chord. */
 const AMPLITUDE_EXPONENT = 0.7;
 
-/** Each array holds the weight of each pitch class, from C. */
+/** One analysis window. Each array holds the weight of each pitch class, from C. */
+export interface ChromaWindow {
+  weights: number[];
+  /** The part of `weights` that is below `MAX_BASS_PITCH`. */
+  bassWeights: number[];
+}
+
 export interface Chroma {
+  /** The sum of all windows' weights. */
   overall: number[];
-  /** One per analysis window. */
-  windows: number[][];
+  windows: ChromaWindow[];
   /** The fraction of the energy that is in sinusoidal partials. */
   tonalFraction: number;
 }
 
-/** The circular mean of the offsets from concert pitch, in semitones. */
-function estimateTuning(histogram: Float64Array): number {
-  const getAngle = (bin: number): number =>
-    (2 * Math.PI * bin) / BINS_PER_SEMITONE;
-  const sine = sumValues(
-    histogram.map((weight, bin) => weight * Math.sin(getAngle(bin))),
-  );
-  const cosine = sumValues(
-    histogram.map((weight, bin) => weight * Math.cos(getAngle(bin))),
-  );
-  return Math.atan2(sine, cosine) / (2 * Math.PI);
+interface SpectralPeak {
+  pitch: MidiPitch;
+  weight: number;
 }
 
-function sumBySemitone(
-  histogram: Float64Array,
+function sumByPitchClass(
+  peaks: SpectralPeak[],
   tuningOffset: number,
 ): number[] {
   const weights = new Array<number>(12).fill(0);
-  histogram.forEach((weight, bin) => {
-    weights[Math.round(bin / BINS_PER_SEMITONE - tuningOffset + 12) % 12] +=
-      weight;
-  });
+  for (const { pitch, weight } of peaks) {
+    weights[Math.round(pitch - tuningOffset) % 12] += weight;
+  }
   return weights;
+}
+
+/** The element-wise sum of arrays of pitch class weights. */
+export function sumWeights(weightArrays: number[][]): number[] {
+  return Array.from({ length: 12 }, (_, pitchClass) =>
+    sumValues(weightArrays.map(weights => weights[pitchClass])),
+  );
 }
 
 function getPartialWeight(
@@ -92,15 +95,16 @@ export function* computeChroma({
     windowLength / 2 - MAIN_LOBE_RADIUS,
   );
   const readSpectrum = createSpectrumReader(samples, windowLength);
-  const overall = new Float64Array(BIN_COUNT);
-  const histograms: Float64Array[] = [];
+  const peaksByWindow: SpectralPeak[][] = [];
+  let tuningSine = 0;
+  let tuningCosine = 0;
   let totalEnergy = 0;
   let tonalEnergy = 0;
 
   function accumulateWindow(centre: number): void {
     const powers = readSpectrum(centre - windowLength / 2);
-    const histogram = new Float64Array(BIN_COUNT);
-    histograms.push(histogram);
+    const peaks: SpectralPeak[] = [];
+    peaksByWindow.push(peaks);
     totalEnergy += sumValues(powers, firstBin);
     for (let bin = firstBin; bin < endBin; bin++) {
       const noiseFloor =
@@ -112,23 +116,28 @@ export function* computeChroma({
         const peakBin = interpolatePeakBin(powers, bin);
         const pitch = convertHertzToPitch(peakBin * binWidth);
         const weight = getPartialWeight(powers, bin, pitch);
-        const index = Math.round(pitch * BINS_PER_SEMITONE) % BIN_COUNT;
-        histogram[index] += weight;
-        overall[index] += weight;
+        peaks.push({ pitch, weight });
+        tuningSine += weight * Math.sin(2 * Math.PI * pitch);
+        tuningCosine += weight * Math.cos(2 * Math.PI * pitch);
         tonalEnergy += sumValues(powers, bin - 1, bin + 2);
       }
     }
   }
 
   yield* forEachBlock(samples.length, accumulateWindow, windowLength / 4);
-  const tuningOffset = estimateTuning(overall);
-  const windows: number[][] = [];
-  for (const histogram of histograms) {
-    windows.push(sumBySemitone(histogram, tuningOffset));
+  // The circular mean of the offsets from concert pitch, in semitones.
+  const tuningOffset = Math.atan2(tuningSine, tuningCosine) / (2 * Math.PI);
+  const windows: ChromaWindow[] = [];
+  for (const peaks of peaksByWindow) {
+    const bassPeaks = peaks.filter(({ pitch }) => pitch < MAX_BASS_PITCH);
+    windows.push({
+      weights: sumByPitchClass(peaks, tuningOffset),
+      bassWeights: sumByPitchClass(bassPeaks, tuningOffset),
+    });
     yield 1;
   }
   return {
-    overall: sumBySemitone(overall, tuningOffset),
+    overall: sumWeights(windows.map(({ weights }) => weights)),
     windows,
     tonalFraction: totalEnergy > 0 ? tonalEnergy / totalEnergy : 0,
   };

@@ -6,16 +6,13 @@ import type { Steps } from '../../../src/types/work';
 import { mixToMono } from '../processing/levels';
 import { computeChroma } from './chroma';
 import { detectPitch } from './detectPitch';
+import { getKeyConfidence } from './keyConfidence';
 import { rankKeys } from './rankKeys';
 import { recognizeChords } from './recognizeChords';
 import { decimateAudio } from './spectrum';
 
 const MIN_PITCH_RATE: Hertz = 11000;
 const MIN_CHROMA_RATE: Hertz = 5000;
-
-// The confidence is reduced in proportion below each of these values, where the sound may have no key.
-const CONFIDENT_PROFILE_FIT = 0.8;
-const CONFIDENT_TONAL_FRACTION = 0.5;
 
 export function* detectKey(audio: FloatAudio): Steps<DetectedKey> {
   const mono = yield* stepsBetween(0, 0.1, mixToMono(audio));
@@ -45,14 +42,6 @@ export function* detectKey(audio: FloatAudio): Steps<DetectedKey> {
   const [best] = candidates.filter(
     ({ key }) => !pitch || key === pitch.rootNote % 12,
   );
-  const profileFactor = Math.min(
-    1,
-    Math.max(0, best.profileFit) / CONFIDENT_PROFILE_FIT,
-  );
-  const tonalFactor = Math.min(
-    1,
-    chroma.tonalFraction / CONFIDENT_TONAL_FRACTION,
-  );
-  const confidence = best.probability * profileFactor * tonalFactor;
+  const confidence = getKeyConfidence(best, chroma);
   return { key: best.key, mode: best.mode, confidence, pitch };
 }

@@ -1,4 +1,5 @@
 import type { Steps } from '../../../src/types/work';
+import { sumWeights, type ChromaWindow } from './chroma';
 import { computeSoftmax } from './softmax';
 import { sumValues } from './spectrum';
 import { correlateTriads, TRIAD_COUNT } from './triads';
@@ -13,7 +14,9 @@ export interface ChordSegment {
   triad: number;
   /** By triad index. They sum to 1. */
   probabilities: number[];
-  /** The sum of the segment's pitch class weights. */
+  /** By pitch class, relative to the strongest. */
+  levels: number[];
+  /** The segment's fraction of all pitch class weights, or 0 for silence. */
   weight: number;
 }
 
@@ -22,14 +25,14 @@ function findMaximumIndex(values: number[]): number {
 }
 
 /** The index of each segment's first window, from Viterbi decoding with one penalty for every change. */
-function* findSegmentStarts(windows: number[][]): Steps<number[]> {
+function* findSegmentStarts(windows: ChromaWindow[]): Steps<number[]> {
   // The best path that ends on each triad.
   const paths = Array.from({ length: TRIAD_COUNT }, () => ({
     score: 0,
     starts: [0],
   }));
   let bestPath = paths[0];
-  for (const [index, weights] of windows.entries()) {
+  for (const [index, { weights }] of windows.entries()) {
     const changeScore = bestPath.score - CHANGE_PENALTY;
     const changeStarts = [...bestPath.starts, index];
     const correlations = correlateTriads(weights);
@@ -46,22 +49,27 @@ function* findSegmentStarts(windows: number[][]): Steps<number[]> {
   return bestPath.starts;
 }
 
-function classifySegment(windows: number[][]): ChordSegment {
-  const weights = Array.from({ length: 12 }, (_, pitchClass) =>
-    sumValues(windows.map(window => window[pitchClass])),
+/** A triad gains its root's share of the weight in the bass, which distinguishes C6 from Am7. */
+function classifySegment(windows: ChromaWindow[]): ChordSegment {
+  const weights = sumWeights(windows.map(window => window.weights));
+  const bassWeights = sumWeights(windows.map(window => window.bassWeights));
+  const weight = sumValues(weights);
+  const maxWeight = Math.max(...weights);
+  const scores = correlateTriads(weights).map((correlation, triad) =>
+    weight > 0 ? correlation + bassWeights[triad % 12] / weight : 0,
   );
-  const correlations = correlateTriads(weights);
   return {
-    triad: findMaximumIndex(correlations),
-    probabilities: computeSoftmax(
-      correlations.map(correlation => SHARPNESS * correlation),
-    ),
-    weight: sumValues(weights),
+    triad: findMaximumIndex(scores),
+    probabilities: computeSoftmax(scores.map(score => SHARPNESS * score)),
+    levels: weights.map(value => (weight > 0 ? value / maxWeight : 0)),
+    weight,
   };
 }
 
 /** Divides chroma `windows` into one or more segments of one chord each. */
-export function* recognizeChords(windows: number[][]): Steps<ChordSegment[]> {
+export function* recognizeChords(
+  windows: ChromaWindow[],
+): Steps<ChordSegment[]> {
   const starts = yield* findSegmentStarts(windows);
   const segments: ChordSegment[] = [];
   for (const [index, start] of starts.entries()) {
@@ -69,5 +77,9 @@ export function* recognizeChords(windows: number[][]): Steps<ChordSegment[]> {
     segments.push(classifySegment(windows.slice(start, end)));
     yield 1;
   }
-  return segments;
+  const totalWeight = sumValues(segments.map(({ weight }) => weight));
+  return segments.map(segment => ({
+    ...segment,
+    weight: totalWeight > 0 ? segment.weight / totalWeight : 0,
+  }));
 }

@@ -1,25 +1,27 @@
-import { correlateTemplate } from './templates';
+import { correlateTemplate, standardizeValues } from './templates';
 
 const TRIAD_QUALITIES = ['major', 'minor', 'diminished'] as const;
 export type TriadQuality = (typeof TRIAD_QUALITIES)[number];
 
 export const TRIAD_COUNT = 12 * TRIAD_QUALITIES.length;
 
-/** Each triad, then its common seventh chords, by semitones above the root. */
+/** Each triad, then its common seventh and sixth chords, by semitones above the root. */
 const CHORD_TEMPLATES: Record<TriadQuality, number[][]> = {
   major: [
     [5, 0, 0, 0, 4, 0, 0, 4, 0, 0, 0, 0],
     [5, 0, 0, 0, 4, 0, 0, 4, 0, 0, 3, 0],
     [5, 0, 0, 0, 4, 0, 0, 4, 0, 0, 0, 3],
-  ],
+    [5, 0, 0, 0, 4, 0, 0, 4, 0, 3, 0, 0],
+  ].map(standardizeValues),
   minor: [
     [5, 0, 0, 4, 0, 0, 0, 4, 0, 0, 0, 0],
     [5, 0, 0, 4, 0, 0, 0, 4, 0, 0, 3, 0],
-  ],
+    [5, 0, 0, 4, 0, 0, 0, 4, 0, 3, 0, 0],
+  ].map(standardizeValues),
   diminished: [
     [5, 0, 0, 4, 0, 0, 4, 0, 0, 0, 0, 0],
     [5, 0, 0, 4, 0, 0, 4, 0, 0, 0, 3, 0],
-  ],
+  ].map(standardizeValues),
 };
 
 /** Triads are indexed by quality, then by `root` in semitones above C. */
@@ -34,9 +36,10 @@ export function transposeTriad(triad: number, semitones: number): number {
 
 /** The correlation of pitch class `weights` with each triad's best template, by triad index. */
 export function correlateTriads(weights: number[]): number[] {
+  const chroma = standardizeValues(weights);
   return TRIAD_QUALITIES.flatMap(quality =>
     CHORD_TEMPLATES[quality]
-      .map(template => correlateTemplate(weights, template))
+      .map(template => correlateTemplate(chroma, template))
       .reduce((maxima, correlations) =>
         maxima.map((maximum, root) => Math.max(maximum, correlations[root])),
       ),

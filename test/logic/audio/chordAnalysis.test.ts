@@ -1,5 +1,8 @@
 import { seededRandom } from '../../../bench/harness/random';
-import { computeChroma } from '../../../drivers/audio/analysis/chroma';
+import {
+  computeChroma,
+  type ChromaWindow,
+} from '../../../drivers/audio/analysis/chroma';
 import { rankKeys } from '../../../drivers/audio/analysis/rankKeys';
 import { recognizeChords } from '../../../drivers/audio/analysis/recognizeChords';
 import { getTriadIndex } from '../../../drivers/audio/analysis/triads';
@@ -21,11 +24,18 @@ function countPitchClasses(tones: number[]) {
   );
 }
 
-function createWindows(chord: number[], windowCount = 10) {
-  return new Array(windowCount).fill(countPitchClasses(chord));
+function createWindow(chord: number[], bassTones: number[] = []): ChromaWindow {
+  return {
+    weights: countPitchClasses(chord),
+    bassWeights: countPitchClasses(bassTones),
+  };
 }
 
-function recognizeTriads(windows: number[][]) {
+function createWindows(chord: number[], windowCount = 10) {
+  return new Array<ChromaWindow>(windowCount).fill(createWindow(chord));
+}
+
+function recognizeTriads(windows: ChromaWindow[]) {
   return finishSteps(recognizeChords(windows)).map(({ triad }) => triad);
 }
 
@@ -53,6 +63,16 @@ describe('computeChroma', () => {
       expect(overall[pitchClass]).toBeLessThan(0.01 * overall[9]);
     },
   );
+
+  test('counts an A2 as bass, but not an E4', () => {
+    const audio = createFloatAudio(
+      2,
+      time =>
+        Math.sin(2 * Math.PI * 110 * time) + Math.sin(2 * Math.PI * 330 * time),
+    );
+    const { bassWeights } = finishSteps(computeChroma(audio)).windows[10];
+    expect(bassWeights[4]).toBeLessThan(0.01 * bassWeights[9]);
+  });
 });
 
 describe('recognizeChords', () => {
@@ -81,9 +101,21 @@ describe('recognizeChords', () => {
     ['Cmaj7', [0, 4, 7, 11], 'major'],
     ['Cm7', [0, 3, 7, 10], 'minor'],
     ['Cm7b5', [0, 3, 6, 10], 'diminished'],
-  ] as const)('reduces %s to its triad', (_, chord, quality) => {
-    expect(recognizeTriads(createWindows([...chord]))).toEqual([
-      getTriadIndex(0, quality),
+  ] as const)(
+    'reduces %s in root position to its triad',
+    (_, chord, quality) => {
+      expect(recognizeTriads([createWindow([...chord], [0])])).toEqual([
+        getTriadIndex(0, quality),
+      ]);
+    },
+  );
+
+  test.each([
+    ['C6', 0, 'major'],
+    ['Am7', 9, 'minor'],
+  ] as const)('recognizes %s by its bass note', (_, root, quality) => {
+    expect(recognizeTriads([createWindow([0, 4, 7, 9], [root])])).toEqual([
+      getTriadIndex(root, quality),
     ]);
   });
 });
@@ -93,8 +125,37 @@ describe('rankKeys', () => {
     expect(findBestKey([D_MINOR])).toMatchObject({ key: 2, mode: 'minor' });
   });
 
+  test('gives a single dominant seventh chord its own key', () => {
+    expect(findBestKey([[...G_MAJOR, 5]])).toMatchObject({
+      key: 7,
+      mode: 'major',
+    });
+  });
+
   test('finds a tonic that neither starts nor ends the loop', () => {
     expect(findBestKey([F_MAJOR, G_MAJOR, C_MAJOR, F_MAJOR])).toMatchObject({
+      key: 0,
+      mode: 'major',
+    });
+  });
+
+  test('gives a Dorian vamp the key of its opening chord', () => {
+    expect(findBestKey([D_MINOR, G_MAJOR])).toMatchObject({
+      key: 2,
+      mode: 'minor',
+    });
+  });
+
+  test('prefers the relative key whose tonic chord lasts longer', () => {
+    expect(
+      findBestKey([F_MAJOR, C_MAJOR, G_MAJOR, A_MINOR, A_MINOR, A_MINOR]),
+    ).toMatchObject({ key: 9, mode: 'minor' });
+  });
+
+  test('takes a major seventh chord as the tonic of a vamp', () => {
+    const dMinor7 = [...D_MINOR, 0];
+    const cMajor7 = [...C_MAJOR, 11];
+    expect(findBestKey([dMinor7, cMajor7])).toMatchObject({
       key: 0,
       mode: 'major',
     });

@@ -1,4 +1,5 @@
 import { seededRandom } from '../../../bench/harness/random';
+import { getReliableKey } from '../../../src/music/sampleEdit/soundKey';
 import {
   createFloatAudio,
   createFloatSine,
@@ -72,12 +73,22 @@ describe('key', () => {
     expect(detected.confidence).toBeGreaterThan(0.75);
   });
 
-  test('has confidence below 0.5 for a chromatic scale', async () => {
-    const notes = Array.from({ length: 12 }, (_, index) => [
-      ...createPluck(60 + index, 0.25),
+  test.each([
+    ['a chromatic scale', [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11]],
+    ['a whole-tone scale', [0, 2, 4, 6, 8, 10, 12]],
+    ['a twelve-tone row of triads', [0, 4, 7, 2, 5, 9, 6, 10, 1, 8, 11, 3]],
+  ])('is not stored for %s', async (_, semitones) => {
+    const samples = semitones.flatMap(semitone => [
+      ...createPluck(60 + semitone, 0.25),
     ]);
-    const { confidence } = await detectKey(Float32Array.from(notes.flat()));
-    expect(confidence).toBeLessThan(0.5);
+    expect(
+      getReliableKey(await detectKey(Float32Array.from(samples))),
+    ).toBeNull();
+  });
+
+  test('is not stored for noise', async () => {
+    const detected = await detectKey(createNoise(seededRandom(1), 40000));
+    expect(getReliableKey(detected)).toBeNull();
   });
 
   test.each([1, 2, 3])('has low confidence for drum loop %d', async seed => {
