@@ -5,6 +5,7 @@ import {
   View,
   type DimensionValue,
 } from 'react-native';
+import { LIST_PROPS } from '../../../components/listProps';
 import { PanelColumns } from '../../../components/PanelColumns';
 import { Section } from '../../../components/Section';
 import { useLayout, type LayoutSize } from '../../../hooks/useLayout';
@@ -105,7 +106,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: SPACE.m,
     paddingTop: SPACE.s,
-    paddingBottom: SPACE.m,
+    ...LIST_PROPS.contentContainerStyle,
   },
   toolList: { width: 188 },
   inspector: { width: 300, gap: SPACE.m },
