@@ -1,6 +1,8 @@
+import equal from 'fast-deep-equal';
 import type { KitRecord } from '../../storage/KitStore';
 import { formatReopenAdvice } from '../../text/reopenAdvice';
 import { findUniqueName } from '../../text/uniqueName';
+import { AppError } from '../../types/errors';
 import type { ContentId } from '../../types/ids';
 import { createKit, type KitRequest } from '../../workflows/kits/createKit';
 import { shareKitFile } from '../../workflows/kits/kitFiles';
@@ -40,14 +42,29 @@ export function saveNewKit(request: KitRequest): Thunk<Promise<KitRecord>> {
   };
 }
 
-/** Shows `message` with an Undo that brings back `previous`. Its unused sounds are freed afterwards. */
-function offerKitUndo(message: string, previous: KitRecord): Thunk<void> {
-  return offerUndo(
-    message,
-    listKitFiles(previous),
-    (_dispatch, _getState, { kits }) =>
-      kits.saveRecord({ ...previous, updatedAt: timeNow() }),
-  );
+/**
+ * Shows `message` with an Undo that replaces `expected` (null after a deletion) with `previous`.
+ * The Undo fails if the stored kit differs from `expected`, since it would discard a later edit or sync.
+ */
+function offerKitUndo(
+  message: string,
+  previous: KitRecord,
+  expected: KitRecord | null,
+): Thunk<void> {
+  const restoreKit: Thunk = async (_dispatch, _getState, { kits }) => {
+    const isRestored = await kits.replaceRecordIf(
+      previous.id,
+      current => equal(current, expected),
+      { ...previous, updatedAt: timeNow() },
+    );
+    if (!isRestored) {
+      throw new AppError(
+        'conflict',
+        `This ${previous.kind} has changed since then, so nothing was undone.`,
+      );
+    }
+  };
+  return offerUndo(message, listKitFiles(previous), restoreKit);
 }
 
 /** Stores the result of `update` and, given a `message`, offers Undo. Rejects with an `AppError`. */
@@ -63,7 +80,7 @@ export function editKit(
       updatedAt: timeNow(),
     }));
     if (previous && message !== null) {
-      dispatch(offerKitUndo(message, previous));
+      dispatch(offerKitUndo(message, previous, kits.findRecord(id)));
     }
   };
 }
@@ -88,7 +105,7 @@ export function duplicateKit(kit: KitRecord): Thunk {
 export function deleteKit(kit: KitRecord): Thunk {
   return toastingFailure(async (dispatch, _getState, { kits }) => {
     await kits.removeRecord(kit.id);
-    dispatch(offerKitUndo(`Deleted “${kit.name}”`, kit));
+    dispatch(offerKitUndo(`Deleted “${kit.name}”`, kit, null));
   });
 }
 

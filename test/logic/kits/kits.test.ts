@@ -6,6 +6,7 @@ import { startImport } from '../../../src/state/backups/importing';
 import {
   deleteKit,
   editKit,
+  renameKit,
   saveNewKit,
   shareKit,
 } from '../../../src/state/kits/thunks';
@@ -78,6 +79,28 @@ describe('editing', () => {
     expect(await app.clock.run(app.context.sounds.get(sounds[0]))).toEqual(
       CLAP,
     );
+  });
+
+  test('Undo reverts a rename', async () => {
+    const app = await startOfflineApp();
+    const { id, name } = await buildKit(app);
+    await app.run(renameKit(id, 'Snaps'));
+    await app.run(undoFromToast());
+    expect(app.context.kits.findRecord(id)!.name).toBe(name);
+  });
+
+  test('Undo does not discard a sound that was assigned after its toast appeared', async () => {
+    const app = await startOfflineApp();
+    const { id, sounds } = await buildKit(app);
+    await app.run(renameKit(id, 'Snaps'));
+    await app.run(
+      editKit(id, null, kit =>
+        assignKitSound(kit, { group: 'A', pad: 4 }, sounds[0]),
+      ),
+    );
+    const expectedKit = app.context.kits.findRecord(id);
+    await app.run(undoFromToast());
+    expect(app.context.kits.findRecord(id)).toEqual(expectedKit);
   });
 
   test('clearing a pad drops its sound from the kit', async () => {
