@@ -7,6 +7,7 @@ import type { Channel } from './Channel';
 import { createReadOnlyError, createRestartError } from './failures';
 import type { LinkContext } from './LinkContext';
 import type { NoteSender } from './NoteSender';
+import { MAX_QUEUE_TIME } from './noteVoices';
 import type { StreamMark } from './StreamMark';
 import { waitUntil } from './waitUntil';
 import type { Request } from './wire/frames';
@@ -77,9 +78,12 @@ export class Guard {
 
   /** Runs `work` once the last note has ended, and lets no other begin meanwhile. */
   async withoutNotes<Result>(work: () => Promise<Result>): Promise<Result> {
+    const { clock, createdAt } = this.context;
     this.areNotesBlocked = true;
     try {
       await this.notes.finish();
+      // After a reload, the system may still deliver notes that the previous run sent ahead.
+      await waitUntil(clock, createdAt + MAX_QUEUE_TIME);
       this.channel.throwIfStopped();
       return await work();
     } finally {

@@ -16,6 +16,9 @@ const END_LEAD: Milliseconds = 25;
 export const MIN_NOTE_DURATION: Milliseconds = 1;
 /** How long after its time a message is taken to have left the port. */
 export const DELIVERY_LATENCY: Milliseconds = 20;
+/** The longest that a message stays in the port's queue. */
+export const MAX_QUEUE_TIME: Milliseconds =
+  START_LEAD + MIN_NOTE_DURATION + DELIVERY_LATENCY;
 
 export interface Voice {
   note: TimedNote;

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createDeviceLink } from '../../../drivers/sampler/createDeviceLink';
 import { NoteSender } from '../../../drivers/sampler/NoteSender';
 import { noiseSound } from '../../support/backups/sounds';
 import { liveArchive } from '../../support/projects/builders';
@@ -181,4 +182,20 @@ it("hears the unit's pads, clock, start and stop", async () => {
     ['start', 6000],
     ['stop', 7000],
   ]);
+});
+
+test('a new link opens no stream while notes from the previous run are queued', async () => {
+  const { cable, clock, journal, run, sampler } = await connectedRig({
+    timing: 'measured',
+    contents: { projects: {}, sounds: { 1: noiseSound(1, { size: 100_000 }) } },
+  });
+  const [device] = await cable.list();
+  const port = await cable.open(device.id);
+  port.send(Uint8Array.of(0x90, 45, 100), clock.now() + 250);
+  port.close();
+
+  const newLink = createDeviceLink({ midi: cable, clock, journal });
+  await run(newLink.connect());
+  await run(newLink.readSample(1));
+  expect(sampler.crashes).toEqual([]);
 });

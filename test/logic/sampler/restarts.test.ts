@@ -1,3 +1,4 @@
+import { MAX_QUEUE_TIME } from '../../../drivers/sampler/noteVoices';
 import { createDeviceLink } from '../../../drivers/sampler/createDeviceLink';
 import type { DeviceLink } from '../../../src/services/DeviceLink';
 import { noiseSound, zonesAt } from '../../support/backups/sounds';
@@ -235,7 +236,7 @@ describe('failed firmware', () => {
     await run(link.connect());
     await run(link.readProject(2));
     await run(link.write(staged(2)));
-    expect(tap.requests('0300')[0].at).toBe(0);
+    expect(tap.requests('0300')[0].at).toBe(MAX_QUEUE_TIME);
     expect(tap.requests('0200')[0].at).toBe(1200);
   });
 });
