@@ -78,6 +78,9 @@ export async function importKitFile(
   const sounds: StoredSound[] = [];
   try {
     const outline = await openKitFile(file);
+    if (!outline && file.name.toLowerCase().endsWith(KIT_EXTENSION)) {
+      throw createDamagedKitError();
+    }
     if (!outline) {
       return null;
     }

@@ -279,6 +279,14 @@ describe('the kit file', () => {
     );
   });
 
+  test('is reported as a damaged kit when it is truncated', async () => {
+    const file = createReadableFile(fileBytes.subarray(0, -30));
+    await app.run(startImport([{ ...file, name: 'Claps.padkit' }]));
+    expect(app.state.importProblems[0].failure!.message).toContain(
+      'This kit file is damaged',
+    );
+  });
+
   test('is imported intact or not at all after any corruption', async () => {
     await fc.assert(
       fc.asyncProperty(mutateBytes(fileBytes), async bytes => {
