@@ -139,12 +139,18 @@ function PadsView({ project, soundInfos }: ViewProps): ReactElement {
 
 const MemoizedPadsView = memo(PadsView);
 
-/** Each tile subscribes to its own sound, so new names need not wait for a render of the screen. */
-function useDeferredSounds(projectId: string | undefined): SoundInfos {
+/** Frozen while the project is being read. Each tile subscribes to its own sound, so a new name need not render the screen. */
+function useSettledSounds(
+  projectId: string | undefined,
+  isReading: boolean,
+): SoundInfos {
   const soundInfos = useProjectSounds();
-  const deferredInfos = useDeferredValue(soundInfos);
-  const deferredProjectId = useDeferredValue(projectId);
-  return deferredProjectId === projectId ? deferredInfos : soundInfos;
+  const [settled, setSettled] = useState({ projectId, soundInfos });
+  const isOutdated = !isReading && settled.soundInfos !== soundInfos;
+  if (isOutdated || settled.projectId !== projectId) {
+    setSettled({ projectId, soundInfos });
+  }
+  return settled.soundInfos;
 }
 
 export function PadsScreen(): ReactElement {
@@ -162,7 +168,7 @@ export function PadsScreen(): ReactElement {
     () => (record && draft && hasDraft ? { record, draft, isReading } : null),
     [record, draft, hasDraft, isReading],
   );
-  const soundInfos = useDeferredSounds(record?.id);
+  const soundInfos = useSettledSounds(record?.id, isReading);
   return <MemoizedPadsView project={project} soundInfos={soundInfos} />;
 }
 

@@ -25,11 +25,6 @@ export interface SlotChange {
   info: SoundInfo | null;
 }
 
-type SoundDescription = Omit<UnitSound, 'content'>;
-
-/** About as many pad tiles as render during one request. */
-const CHUNK_LENGTH = 8;
-
 /** What each unit's slots hold, with the audio that has been fetched from them. */
 export class SoundCache {
   private readonly changes = new Listeners<[SlotChange[]]>();
@@ -90,26 +85,28 @@ export class SoundCache {
   }
 
   /**
-   * `describe` for several sounds. Each chunk is stored and rendered while the next request is on
-   * the cable. The caller holds the link, so that no sound can change meanwhile.
+   * `describe` for several sounds. They are announced together, so that no render delays the next
+   * request. The caller holds the link, so that none of them can change meanwhile.
    */
   async describeBatch(
     { serial, files }: SoundSource,
     listing: readonly ListedSound[],
   ): Promise<void> {
-    const updates: Promise<void>[] = [];
-    for (let start = 0; start < listing.length; start += CHUNK_LENGTH) {
-      const descriptions: SoundDescription[] = [];
-      for (const sound of listing.slice(start, start + CHUNK_LENGTH)) {
-        const info = await files.describeSample(sound);
-        descriptions.push({ serial, slot: sound.slot, info });
-      }
-      const update = this.storeDescriptions(descriptions);
-      // A failure is rethrown below, when no request is in flight.
-      update.catch(() => {});
-      updates.push(update);
+    const infos: SoundInfo[] = [];
+    for (const sound of listing) {
+      infos.push(await files.describeSample(sound));
     }
-    await Promise.all(updates);
+    const contents = await Promise.all(
+      infos.map(info => this.store.find(info)),
+    );
+    this.storeSounds(
+      listing.map(({ slot }, index) => ({
+        serial,
+        slot,
+        info: infos[index],
+        content: contents[index],
+      })),
+    );
   }
 
   /** Makes sure that the app holds the sound as the unit has it now, downloading it only if it must. */
@@ -168,16 +165,6 @@ export class SoundCache {
     this.changes.emit(evictedSounds);
     await this.records.write(evictedSounds.map(sound => this.table.put(sound)));
     return cachedSounds.flatMap(sound => sound.content ?? []);
-  }
-
-  private async storeDescriptions(
-    descriptions: readonly SoundDescription[],
-  ): Promise<void> {
-    const sounds = descriptions.map(async description => ({
-      ...description,
-      content: await this.store.find(description.info),
-    }));
-    this.storeSounds(await Promise.all(sounds));
   }
 
   private storeSounds(sounds: readonly UnitSound[]): void {

@@ -117,7 +117,6 @@ export function PadBoard({ editor, header, overlay }: Props): ReactElement {
           <ScrollView
             aria-hidden={Boolean(overlay)}
             keyboardShouldPersistTaps="handled"
-            scrollEnabled={!overlay}
             style={isWide ? styles.wideScroller : styles.scroller}
             contentContainerStyle={styles.content}
           >
