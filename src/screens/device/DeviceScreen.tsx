@@ -53,7 +53,7 @@ export function DeviceScreen(): ReactElement {
           </View>
         </View>
         <View style={[styles.stack, hasSidebar && styles.fill]}>
-          {unit && <ProjectGrid />}
+          <ProjectGrid />
           <StorageNotice />
           {unit && size === 'phone' && <DisconnectButton />}
         </View>
