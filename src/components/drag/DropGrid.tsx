@@ -19,7 +19,11 @@ import { useSize } from '../../hooks/useSize';
 import { clamp } from '../../music/limits';
 import type { DragSession } from './DragSession';
 import { DropIndicator } from './DropIndicator';
-import { getCellOrigin } from './gridGeometry';
+import {
+  countScrolledCells,
+  getCellOrigin,
+  isCellNearViewport,
+} from './gridGeometry';
 import { useGridDropZone } from './useGridDropZone';
 import type { RevealRequest } from './useRevealFocus';
 
@@ -28,14 +32,12 @@ interface Props<Item> {
   itemCount: number;
   columnCount?: number;
   cellHeight: number;
-  renderCell: (index: number) => ReactNode;
+  renderCell: (index: number, cellWidth: number) => ReactNode;
   revealRequest: RevealRequest | null;
   /** A cell after the items, which takes no part in reordering. */
   trailingCell?: ReactNode;
   footer?: ReactNode;
 }
-
-const OVERSCAN_ROWS = 5;
 
 /**
  * A virtualised, scrolling grid of equal cells that is the session's drop zone. Unlike FlashList,
@@ -54,7 +56,7 @@ export function DropGrid<Item>({
   const { width, height, onLayout } = useSize();
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
-  const [scrolledRow, setScrolledRow] = useState(0);
+  const [scrolledCellCount, setScrolledCellCount] = useState(0);
   const sourceIndex = useSyncExternalStore(
     session.subscribe,
     () => session.getState()?.sourceIndex,
@@ -63,12 +65,15 @@ export function DropGrid<Item>({
   const cellWidth = width / columnCount;
   const gridHeight = Math.ceil(cellCount / columnCount) * cellHeight;
   const hasLayout = height > 0;
-  // The grid can shrink without a scroll event.
-  const firstRow = Math.min(
-    scrolledRow,
-    Math.max(0, gridHeight - height) / cellHeight,
-  );
   const geometry = { itemCount, columnCount, cellWidth, cellHeight };
+  const viewport = {
+    // The grid can shrink without a scroll event.
+    scrolledCellCount: Math.min(
+      scrolledCellCount,
+      countScrolledCells(geometry, Math.max(0, gridHeight - height)),
+    ),
+    height,
+  };
   const viewportRef = useGridDropZone(session, geometry, {
     offsetRef,
     scrollTo,
@@ -87,7 +92,7 @@ export function DropGrid<Item>({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
     offsetRef.current = nativeEvent.contentOffset.y;
-    setScrolledRow(Math.floor(offsetRef.current / cellHeight));
+    setScrolledCellCount(countScrolledCells(geometry, offsetRef.current));
   }
 
   function handleLayout(event: LayoutChangeEvent): void {
@@ -96,13 +101,9 @@ export function DropGrid<Item>({
   }
 
   function isMounted(index: number): boolean {
-    const rowOffset = Math.floor(index / columnCount) - firstRow;
-    const isNearViewport =
-      rowOffset >= -OVERSCAN_ROWS &&
-      rowOffset <= height / cellHeight + OVERSCAN_ROWS;
     return (
       hasLayout &&
-      (isNearViewport ||
+      (isCellNearViewport(geometry, viewport, index) ||
         index === sourceIndex ||
         index === revealRequest?.index)
     );
@@ -151,7 +152,9 @@ export function DropGrid<Item>({
                   index === sourceIndex && styles.source,
                 ]}
               >
-                {index < itemCount ? renderCell(index) : trailingCell}
+                {index < itemCount
+                  ? renderCell(index, cellWidth)
+                  : trailingCell}
               </View>
             );
           })}

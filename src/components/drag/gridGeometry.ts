@@ -16,6 +16,8 @@ export interface GridGeometry {
 const EDGE_SIZE = 48;
 /** Points per millisecond. */
 const MAX_SCROLL_SPEED = 1;
+/** How far outside the viewport a cell stays mounted, in points. */
+const OVERSCAN_DISTANCE = 250;
 
 export function getCellOrigin(
   { columnCount, cellWidth, cellHeight }: GridGeometry,
@@ -36,6 +38,33 @@ export function getCellIndex(
   const row = clamp(Math.floor(point.y / cellHeight), 0, lastRow);
   const column = clamp(Math.floor(point.x / cellWidth), 0, columnCount - 1);
   return Math.min(row * columnCount + column, itemCount - 1);
+}
+
+/**
+ * How many cells a scroll `offset` has passed. It counts fractions of a row, so that scrolling
+ * mounts a row's cells over several frames instead of in one.
+ */
+export function countScrolledCells(
+  { columnCount, cellHeight }: GridGeometry,
+  offset: number,
+): number {
+  return Math.floor((offset / cellHeight) * columnCount);
+}
+
+/** Whether the cell at `index` is in the viewport or within the overscan distance of it. */
+export function isCellNearViewport(
+  geometry: GridGeometry,
+  viewport: { scrolledCellCount: number; height: number },
+  index: number,
+): boolean {
+  const overscanCount =
+    countScrolledCells(geometry, OVERSCAN_DISTANCE) + geometry.columnCount;
+  const visibleCount = countScrolledCells(geometry, viewport.height);
+  const relativeIndex = index - viewport.scrolledCellCount;
+  return (
+    relativeIndex >= -overscanCount &&
+    relativeIndex <= visibleCount + overscanCount
+  );
 }
 
 /** The gap nearest to `point`, in content coordinates: from 0, before the first item, to `itemCount`. */

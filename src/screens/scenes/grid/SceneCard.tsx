@@ -17,6 +17,8 @@ import type { SceneNumber } from '../../../types/ids';
 interface Props extends Partial<Omit<TouchableProps, 'children'>> {
   project: Project;
   sceneNumber: SceneNumber;
+  /** The width that the parent lays the card out at. If known, the thumbnail need not measure itself. */
+  width?: number;
   thumbnailHeight: number;
   isStaged?: boolean;
   /** Width at the end of the title row that the parent covers with a control. */
@@ -26,6 +28,8 @@ interface Props extends Partial<Omit<TouchableProps, 'children'>> {
 const TEXT_HEIGHT = TYPE.strong.lineHeight + TYPE.mono.lineHeight;
 /** The border, the padding and the gap below the thumbnail. */
 const SPACING_HEIGHT = 24;
+/** The border and the padding on both sides. */
+const SPACING_WIDTH = 2 * (1 + SPACE.s);
 
 export function useSceneCardHeight(thumbnailHeight: number): number {
   const { fontScale } = useWindowDimensions();
@@ -40,6 +44,7 @@ export function useSceneCardHeight(thumbnailHeight: number): number {
 export const SceneCard = memo(function SceneCardView({
   project,
   sceneNumber,
+  width,
   thumbnailHeight,
   isStaged = false,
   titleInset = 0,
@@ -67,6 +72,7 @@ export const SceneCard = memo(function SceneCardView({
       <NoteThumbnail
         project={project}
         passage={{ kind: 'scene', scene: sceneNumber }}
+        width={width === undefined ? undefined : width - SPACING_WIDTH}
         height={thumbnailHeight}
       />
       <View style={[styles.title, { marginRight: titleInset }]}>

@@ -20,6 +20,7 @@ import { useOpenScene } from './useOpenScene';
 interface Props {
   draft: Draft;
   sceneNumber: SceneNumber;
+  width: number;
   thumbnailHeight: number;
   isSelected: boolean;
   revealRequest: RevealRequest | null;
@@ -27,12 +28,14 @@ interface Props {
   onOpenMenu: () => void;
 }
 
+const CELL_MARGIN = SPACE.xs;
 const MENU_ICON_SIZE = 18;
 
 /** A draggable scene card with its menu button. */
 export const SceneCell = memo(function DraggableSceneCard({
   draft,
   sceneNumber,
+  width,
   thumbnailHeight,
   isSelected,
   revealRequest,
@@ -73,6 +76,7 @@ export const SceneCell = memo(function DraggableSceneCard({
         ref={cardRef}
         project={draft.staged}
         sceneNumber={sceneNumber}
+        width={width - 2 * CELL_MARGIN}
         thumbnailHeight={thumbnailHeight}
         isStaged={isSceneStaged(draft, sceneNumber)}
         selected={isSelected}
@@ -93,7 +97,7 @@ export const SceneCell = memo(function DraggableSceneCard({
 });
 
 const useStyles = makeStyles(({ radius }) => ({
-  cell: { flex: 1, margin: SPACE.xs },
+  cell: { flex: 1, margin: CELL_MARGIN },
   card: { flex: 1 },
   menuButton: {
     position: 'absolute',

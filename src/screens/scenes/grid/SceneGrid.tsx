@@ -109,10 +109,11 @@ export function SceneGrid({ draft, footer }: Props): ReactElement {
           columnCount={columnCount}
           cellHeight={cardHeight + SPACE.s}
           revealRequest={revealRequest}
-          renderCell={index => (
+          renderCell={(index, cellWidth) => (
             <SceneCell
               draft={draft}
               sceneNumber={index + 1}
+              width={cellWidth}
               thumbnailHeight={thumbnailHeight}
               isSelected={index + 1 === selectedScene}
               revealRequest={
