@@ -33,7 +33,7 @@ const getPaletteScene = (page: Page, number: number) =>
 
 async function getHandlePoint(page: Page, positionNumber: number) {
   const { x, y } = await getPoint(getPosition(page, positionNumber), 1);
-  return { x: x + 22, y };
+  return { x: x - 22, y };
 }
 
 async function getMountedSceneNumbers(page: Page) {
@@ -192,6 +192,25 @@ test('dragging a scene renumbers the song and does not open the scene', async ({
 
   await expectSong(page, [3, 1, 2]);
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Scenes');
+});
+
+test('a drag in a scrolled song moves the position under the pointer', async ({
+  page,
+  bridge,
+}) => {
+  await openThreeScenes(page, bridge, [...Array(38).fill(1), 2, 3]);
+  await pressButton(page, 'Edit song');
+  await expect(getPaletteScene(page, 1)).toBeVisible();
+  await page.keyboard.press('End');
+
+  await dragPointer(
+    page,
+    await getHandlePoint(page, 40),
+    await getPoint(getPosition(page, 39), 0.9, 0.1),
+  );
+
+  await expect(getPosition(page, 39)).toHaveAccessibleName(/scene 3/);
+  await expect(getPosition(page, 40)).toHaveAccessibleName(/scene 2/);
 });
 
 test('a looped range previews only its own positions', async ({

@@ -3,10 +3,13 @@ import { Listeners } from '../../types/Listeners';
 import type { Milliseconds } from '../../types/units';
 import type { Point } from './gridGeometry';
 
-interface DragState<Item> {
+export interface DragPayload<Item> {
   item: Item;
   /** The dragged cell's index in the drop zone. Null for an item from outside it. */
   sourceIndex: number | null;
+}
+
+interface DragState<Item> extends DragPayload<Item> {
   /** Null while the pointer is outside the drop zone. */
   dropIndex: number | null;
 }
@@ -43,10 +46,10 @@ export class DragSession<Item> {
     return this.state !== null || this.hasJustEnded;
   }
 
-  start(item: Item, sourceIndex: number | null): void {
+  start(payload: DragPayload<Item>): void {
     cancelAnimationFrame(this.frameRequest);
     this.dropZone?.measure();
-    this.setState({ item, sourceIndex, dropIndex: null });
+    this.setState({ ...payload, dropIndex: null });
     this.frameRequest = requestAnimationFrame(time =>
       this.handleFrame(time, time),
     );

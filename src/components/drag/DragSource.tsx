@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useHost } from '../../hooks/useWorkflows';
-import type { DragSession } from './DragSession';
+import type { DragPayload, DragSession } from './DragSession';
 import type { Point } from './gridGeometry';
 
 /** How a finger starts the drag without blocking the scroll view around it. A mouse starts it by moving. */
@@ -11,13 +11,11 @@ type Activation = 'immediate' | 'longPress' | 'horizontal' | 'vertical';
 
 interface Props<Item> {
   session: DragSession<Item>;
-  /** Called when a drag starts, with the point in this view at which the press began. */
-  getItem: (origin: Point) => Item;
-  /** The item's index, if it is a cell of the drop zone. */
-  sourceIndex?: number;
+  /** Receives the point in this view at which the press began. Null starts no drag. */
+  getPayload: (origin: Point) => DragPayload<Item> | null;
   activation: Activation;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 const ACTIVATION_DISTANCE = 6;
@@ -36,8 +34,7 @@ const TOUCH_ACTIONS = {
 
 export function DragSource<Item>({
   session,
-  getItem,
-  sourceIndex,
+  getPayload,
   activation,
   style,
   children,
@@ -52,8 +49,11 @@ export function DragSource<Item>({
   }
 
   function handleStart(): void {
-    host.haptic();
-    session.start(getItem(originRef.current), sourceIndex ?? null);
+    const payload = getPayload(originRef.current);
+    if (payload) {
+      host.haptic();
+      session.start(payload);
+    }
   }
 
   function handleEnd(x: number, y: number, isCancelled: boolean): void {

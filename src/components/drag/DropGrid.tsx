@@ -19,6 +19,8 @@ import { useSize } from '../../hooks/useSize';
 import { clamp } from '../../music/limits';
 import type { DragSession } from './DragSession';
 import { DropIndicator } from './DropIndicator';
+import { GridCell, type CellRenderer } from './GridCell';
+import { GridDragSource } from './GridDragSource';
 import {
   countScrolledCells,
   getCellOrigin,
@@ -32,16 +34,18 @@ interface Props<Item> {
   itemCount: number;
   columnCount?: number;
   cellHeight: number;
-  renderCell: (index: number, cellWidth: number) => ReactNode;
+  renderCell: CellRenderer;
+  getItem: (index: number) => Item;
+  hasHandles?: boolean;
   revealRequest: RevealRequest | null;
   /** A cell after the items, which takes no part in reordering. */
-  trailingCell?: ReactNode;
+  renderTrailingCell?: CellRenderer;
   footer?: ReactNode;
 }
 
 /**
  * A virtualised, scrolling grid of equal cells that is the session's drop zone. Unlike FlashList,
- * it keeps the dragged cell mounted while it scrolls, because unmounting it would end the gesture.
+ * it keeps the dragged cell mounted while it scrolls, because a browser sends the pointer's events to it.
  */
 export function DropGrid<Item>({
   session,
@@ -49,8 +53,10 @@ export function DropGrid<Item>({
   columnCount = 1,
   cellHeight,
   renderCell,
+  getItem,
+  hasHandles,
   revealRequest,
-  trailingCell,
+  renderTrailingCell,
   footer,
 }: Props<Item>): ReactElement {
   const { width, height, onLayout } = useSize();
@@ -61,7 +67,7 @@ export function DropGrid<Item>({
     session.subscribe,
     () => session.getState()?.sourceIndex,
   );
-  const cellCount = trailingCell ? itemCount + 1 : itemCount;
+  const cellCount = renderTrailingCell ? itemCount + 1 : itemCount;
   const cellWidth = width / columnCount;
   const gridHeight = Math.ceil(cellCount / columnCount) * cellHeight;
   const hasLayout = height > 0;
@@ -109,6 +115,20 @@ export function DropGrid<Item>({
     );
   }
 
+  function renderGridCell(index: number, render: CellRenderer): ReactElement {
+    return (
+      <GridCell
+        key={index}
+        index={index}
+        {...getCellOrigin(geometry, index)}
+        width={cellWidth}
+        height={cellHeight}
+        isDragged={index === sourceIndex}
+        renderCell={render}
+      />
+    );
+  }
+
   const revealCell = useEffectEvent((index: number) => {
     const { y } = getCellOrigin(geometry, index);
     scrollTo(clamp(offsetRef.current, y + cellHeight - height, y));
@@ -120,7 +140,7 @@ export function DropGrid<Item>({
     }
   }, [revealRequest, hasLayout]);
 
-  const mountedIndices = [...Array(cellCount).keys()].filter(isMounted);
+  const mountedIndices = [...Array(itemCount).keys()].filter(isMounted);
   return (
     <View
       ref={viewportRef}
@@ -134,32 +154,19 @@ export function DropGrid<Item>({
         scrollEventThrottle={16}
         contentContainerStyle={styles.content}
       >
-        <View style={{ height: gridHeight }}>
-          {mountedIndices.map(index => {
-            const { x, y } = getCellOrigin(geometry, index);
-            const frame = {
-              left: x,
-              top: y,
-              width: cellWidth,
-              height: cellHeight,
-            };
-            return (
-              <View
-                key={index}
-                style={[
-                  styles.cell,
-                  frame,
-                  index === sourceIndex && styles.source,
-                ]}
-              >
-                {index < itemCount
-                  ? renderCell(index, cellWidth)
-                  : trailingCell}
-              </View>
-            );
-          })}
+        <GridDragSource
+          session={session}
+          geometry={geometry}
+          getItem={getItem}
+          hasHandles={hasHandles}
+          style={{ height: gridHeight }}
+        >
+          {mountedIndices.map(index => renderGridCell(index, renderCell))}
+          {renderTrailingCell &&
+            isMounted(itemCount) &&
+            renderGridCell(itemCount, renderTrailingCell)}
           <DropIndicator session={session} geometry={geometry} />
-        </View>
+        </GridDragSource>
         {footer}
       </ScrollView>
     </View>

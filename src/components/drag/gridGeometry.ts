@@ -40,6 +40,15 @@ export function getCellIndex(
   return Math.min(row * columnCount + column, itemCount - 1);
 }
 
+/** Like `getCellIndex`, but null if `point` is after the last item. */
+export function findCellIndex(
+  geometry: GridGeometry,
+  point: Point,
+): number | null {
+  const index = getCellIndex({ ...geometry, itemCount: Infinity }, point);
+  return index < geometry.itemCount ? index : null;
+}
+
 /**
  * How many cells a scroll `offset` has passed. It counts fractions of a row, so that scrolling
  * mounts a row's cells over several frames instead of in one.

@@ -39,7 +39,7 @@ export function PadGrid({ group, session, renderTile }: Props): ReactElement {
   return (
     <DragSource
       session={session}
-      getItem={getPadAt}
+      getPayload={origin => ({ item: getPadAt(origin), sourceIndex: null })}
       activation="longPress"
       style={styles.grow}
     >

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { DragSession } from '../../../components/drag/DragSession';
-import { DragSource } from '../../../components/drag/DragSource';
 import {
   useRevealFocus,
   type RevealRequest,
@@ -31,8 +31,8 @@ interface Props {
 const CELL_MARGIN = SPACE.xs;
 const MENU_ICON_SIZE = 18;
 
-/** A draggable scene card with its menu button. */
-export const SceneCell = memo(function DraggableSceneCard({
+/** A scene card with its menu button. */
+export const SceneCell = memo(function SceneCardWithMenu({
   draft,
   sceneNumber,
   width,
@@ -65,13 +65,7 @@ export const SceneCell = memo(function DraggableSceneCard({
   }
 
   return (
-    <DragSource
-      session={session}
-      getItem={() => sceneNumber}
-      sourceIndex={sceneNumber - 1}
-      activation="longPress"
-      style={styles.cell}
-    >
+    <View style={styles.cell}>
       <SceneCard
         ref={cardRef}
         project={draft.staged}
@@ -92,7 +86,7 @@ export const SceneCell = memo(function DraggableSceneCard({
       >
         <Icon icon={Ellipsis} tone="soft" size={MENU_ICON_SIZE} />
       </Touchable>
-    </DragSource>
+    </View>
   );
 });
 

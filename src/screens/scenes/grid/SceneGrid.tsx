@@ -106,6 +106,7 @@ export function SceneGrid({ draft, footer }: Props): ReactElement {
         <DropGrid
           session={session}
           itemCount={sceneCount}
+          getItem={index => index + 1}
           columnCount={columnCount}
           cellHeight={cardHeight + SPACE.s}
           revealRequest={revealRequest}
@@ -123,9 +124,9 @@ export function SceneGrid({ draft, footer }: Props): ReactElement {
               onOpenMenu={openMenu}
             />
           )}
-          trailingCell={
+          renderTrailingCell={() => (
             <NewSceneCard project={project} style={styles.newScene} />
-          }
+          )}
           footer={footer && <View style={styles.footer}>{footer}</View>}
         />
         <DragPreview

@@ -1,16 +1,16 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactElement } from 'react';
-import { DragSource } from '../../../components/drag/DragSource';
+import { View } from 'react-native';
+import { DRAG_HANDLE_WIDTH } from '../../../components/drag/GridDragSource';
 import {
   useRevealFocus,
   type RevealRequest,
 } from '../../../components/drag/useRevealFocus';
 import { Icon } from '../../../components/Icon';
 import { useHost } from '../../../hooks/useWorkflows';
-import { getPositions } from '../../../music/arrange/songEdits';
 import type { Draft } from '../../../music/edits/draft';
 import type { Section } from '../../../music/timeline';
-import { makeStyles, TOUCH_TARGET, withAlpha } from '../../../theme';
+import { makeStyles, withAlpha } from '../../../theme';
 import { PositionButton } from './PositionButton';
 import type { SongDragSession } from './useSongDrag';
 
@@ -25,8 +25,8 @@ interface Props {
   onPress: (index: number, isShiftHeld: boolean) => void;
 }
 
-/** A position in the Song editor. It is dragged by its handle, or anywhere after a long press. */
-export const PositionRow = memo(function DraggablePosition({
+/** A position in the Song editor, with its drag handle. The list around it has the gestures. */
+export const PositionRow = memo(function PositionWithHandle({
   isSelected,
   revealRequest,
   session,
@@ -36,25 +36,15 @@ export const PositionRow = memo(function DraggablePosition({
   const styles = useStyles();
   const host = useHost();
   const buttonRef = useRevealFocus(revealRequest);
-  const { draft, index } = position;
-  const item = {
-    sceneNumber: getPositions(draft.staged)[index],
-    positionIndex: index,
-  };
-  const source = { session, getItem: () => item, sourceIndex: index };
 
   function handlePress(): void {
     if (!session.shouldIgnorePress()) {
-      onPress(index, host.modifiers().shift);
+      onPress(position.index, host.modifiers().shift);
     }
   }
 
   return (
-    <DragSource
-      {...source}
-      activation="longPress"
-      style={[styles.row, isSelected && styles.selected]}
-    >
+    <View style={[styles.row, isSelected && styles.selected]}>
       <PositionButton
         {...position}
         ref={buttonRef}
@@ -62,17 +52,16 @@ export const PositionRow = memo(function DraggablePosition({
         onPress={handlePress}
         style={styles.button}
       />
-      <DragSource {...source} activation="immediate" style={styles.handle}>
+      <View style={styles.handle}>
         <Icon icon={GripVertical} tone="soft" size={18} />
-      </DragSource>
-    </DragSource>
+      </View>
+    </View>
   );
 });
 
 const useStyles = makeStyles(({ colours }) => ({
   row: {
     flex: 1,
-    flexDirection: 'row',
     borderBottomWidth: 1,
     borderColor: colours.line,
   },
@@ -80,11 +69,14 @@ const useStyles = makeStyles(({ colours }) => ({
     backgroundColor: withAlpha(colours.accent, 0.1),
     boxShadow: `inset -3px 0 0 ${colours.accent}`,
   },
-  button: { flex: 1, paddingRight: 0 },
+  button: { paddingRight: DRAG_HANDLE_WIDTH },
   handle: {
-    width: TOUCH_TARGET,
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: DRAG_HANDLE_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
-    cursor: 'pointer',
   },
 }));

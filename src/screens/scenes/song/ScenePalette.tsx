@@ -62,7 +62,10 @@ export const ScenePalette = memo(function SceneList({
     return (
       <DragSource
         session={session}
-        getItem={() => ({ sceneNumber, positionIndex: null })}
+        getPayload={() => ({
+          item: { sceneNumber, positionIndex: null },
+          sourceIndex: null,
+        })}
         activation={horizontal ? 'vertical' : 'horizontal'}
         style={cellStyle}
       >

@@ -16,7 +16,7 @@ import type { Timeline } from '../../../music/timeline';
 import { ListPlayhead } from './ListPlayhead';
 import { POSITION_HEIGHT } from './PositionButton';
 import { PositionRow } from './PositionRow';
-import type { SongDragSession } from './useSongDrag';
+import { getPositionDragItem, type SongDragSession } from './useSongDrag';
 import type { SongSelection } from './useSongSelection';
 
 interface Props {
@@ -61,6 +61,8 @@ export function SongList({
       <DropGrid
         session={session}
         itemCount={positionCount}
+        getItem={index => getPositionDragItem(draft.staged, index)}
+        hasHandles
         cellHeight={POSITION_HEIGHT}
         revealRequest={revealRequest}
         renderCell={index => (

@@ -9,9 +9,11 @@ import {
   type IndexRange,
 } from '../../../music/arrange/indexRange';
 import {
+  getPositions,
   planInsertPosition,
   planMovePositions,
 } from '../../../music/arrange/songEdits';
+import type { Project } from '../../../music/project';
 import type { SceneNumber } from '../../../types/ids';
 import type { SongSelection } from './useSongSelection';
 
@@ -22,6 +24,13 @@ export interface SongDragItem {
 }
 
 export type SongDragSession = DragSession<SongDragItem>;
+
+export function getPositionDragItem(
+  project: Project,
+  positionIndex: number,
+): SongDragItem {
+  return { sceneNumber: getPositions(project)[positionIndex], positionIndex };
+}
 
 /** Dragging a selected position drags the whole selection. */
 export function getDraggedRange(
