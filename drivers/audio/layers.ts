@@ -17,6 +17,10 @@ export interface Layer {
   gains: readonly GainPoint[];
 }
 
+export interface SliceLayers extends FrameRange {
+  layers: Layer[];
+}
+
 /** One channel of a layer between two consecutive gain points. */
 interface MixSegment extends FrameRange {
   input: MixInput;

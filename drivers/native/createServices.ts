@@ -20,7 +20,7 @@ import midiModule from '../../src/specs/NativeMidi';
 import openedFiles from '../../src/specs/NativeOpenedFiles';
 import safeguards from '../../src/specs/NativeSafeguards';
 import syncDirectoryModule from '../../src/specs/NativeSyncDirectory';
-import { createAudioEngine } from '../audio/createAudioEngine';
+import { createAudioEngine } from '../audioEngine/createAudioEngine';
 import { createDeviceLink } from '../sampler/createDeviceLink';
 import { DirectorySyncStore } from '../sync/DirectorySyncStore';
 import { systemClock } from '../systemClock';

@@ -1,5 +1,5 @@
 import type { AudioEngine } from '../../src/services/AudioEngine';
-import { createAudioEngine } from '../audio/createAudioEngine';
+import { createAudioEngine } from '../audioEngine/createAudioEngine';
 import { createWorkerRunner } from './workerRunner';
 import { startWorker } from './workerStart';
 

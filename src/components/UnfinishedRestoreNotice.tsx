@@ -6,7 +6,7 @@ import {
   selectIsRestoring,
   selectUnfinishedRestore,
   selectUnverifiedProject,
-} from '../state/restore/slice';
+} from '../state/restore/selectors';
 import { dismissRestore, resumeRestore } from '../state/restore/thunks';
 import type { RestoreDirection } from '../storage/RestoreStore';
 import { formatConnectionFailure } from '../text/connectionErrors';

@@ -1,21 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { DEFAULT_SETTINGS, type Settings } from '../storage/SettingsStore';
+import type { Settings } from '../storage/SettingsStore';
 import type { Model } from '../types/ids';
+import { settingsChanged } from './settingsSlice';
 import type { RootState, Thunk } from './store';
 import { toastingFailure } from './toast';
-
-export const settingsSlice = createSlice({
-  name: 'settings',
-  initialState: DEFAULT_SETTINGS,
-  reducers: {
-    settingsChanged: (
-      state,
-      { payload }: PayloadAction<Partial<Settings>>,
-    ) => ({ ...state, ...payload }),
-  },
-});
-
-export const { settingsChanged } = settingsSlice.actions;
 
 export function changeSettings(changes: Partial<Settings>): Thunk {
   return toastingFailure(async (dispatch, _getState, { settings }) => {

@@ -7,9 +7,10 @@ import type { SoundInfo } from '../music/sound';
 import type { Serial, Slot } from '../types/ids';
 import { isReservedKey } from '../types/isReservedKey';
 import type { SlotChange } from '../workflows/sounds/SoundCache';
-import type { RootState } from './store';
 
 export type SoundInfos = Partial<Record<Slot, SoundInfo>>;
+
+const NO_SOUNDS: SoundInfos = {};
 
 /** Each unit's sounds as last seen, without their audio. */
 export const soundsSlice = createSlice({
@@ -34,15 +35,12 @@ export const soundsSlice = createSlice({
       },
     },
   },
+  selectors: {
+    selectUnitSounds: (state, serial: Serial | undefined): SoundInfos =>
+      serial === undefined ? NO_SOUNDS : (state[serial] ?? NO_SOUNDS),
+  },
 });
 
 export const { soundsSeen } = soundsSlice.actions;
 
-const NO_SOUNDS: SoundInfos = {};
-
-export function selectUnitSounds(
-  state: RootState,
-  serial: Serial | undefined,
-): SoundInfos {
-  return serial === undefined ? NO_SOUNDS : (state.sounds[serial] ?? NO_SOUNDS);
-}
+export const { selectUnitSounds } = soundsSlice.selectors;

@@ -7,17 +7,17 @@ import { backupRemoved, backupsChanged } from './backups/slice';
 import { bounceRemoved, bounceSaved } from './bounce/slice';
 import { connect } from './connection/thunks';
 import { followStatus } from './followStatus';
-import { jobsChanged } from './jobs';
+import { jobsChanged } from './jobsSlice';
 import { reportNewDamage } from './maintenance';
 import { loadPlaySettings } from './play/thunks';
 import { chooseProject } from './projects/reading';
 import { projectChanged, projectRemoved } from './projects/slice';
-import { loadRestores } from './restore/slice';
+import { loadRestores } from './restore/loadRestores';
 import { recoverRecordings } from './samples/recordings';
-import { settingsChanged } from './settings';
+import { settingsChanged } from './settingsSlice';
 import { soundsSeen } from './sounds';
 import { createStore, type AppDispatch, type AppStore } from './store';
-import { syncStatusChanged } from './sync';
+import { syncStatusChanged } from './syncSlice';
 
 export interface RunningApp {
   store: AppStore;

@@ -7,27 +7,27 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Context } from '../workflows/Context';
-import { backupOfferSlice } from './backups/backupOffer';
-import { importProblemsSlice } from './backups/importing';
-import { keepFolderSlice } from './backups/keepFolder';
+import { backupOfferSlice } from './backups/backupOfferSlice';
+import { importProblemsSlice } from './backups/importProblemsSlice';
+import { keepFolderSlice } from './backups/keepFolderSlice';
 import { backupsSlice } from './backups/slice';
 import { bounceSlice } from './bounce/slice';
 import { connectionSlice } from './connection/slice';
 import { editorSlice } from './editor';
 import { editorToolsSlice } from './editorTools';
-import { jobsSlice } from './jobs';
+import { jobsSlice } from './jobsSlice';
 import { newProjectSlice } from './localProjects/slice';
-import { stopPromptSlice } from './pads/stopPrompt';
+import { stopPromptSlice } from './pads/stopPromptSlice';
 import { playSlice } from './play/slice';
-import { historySlice } from './projects/history';
-import { heldEditSlice } from './projects/planning';
+import { historySlice } from './projects/historySlice';
+import { heldEditSlice } from './projects/heldEditSlice';
 import { projectsSlice } from './projects/slice';
 import { recordingOptionsSlice } from './recording/slice';
 import { restoresSlice } from './restore/slice';
-import { settingsSlice } from './settings';
+import { settingsSlice } from './settingsSlice';
 import { soundsSlice } from './sounds';
-import { syncSlice } from './sync';
-import { toastSlice } from './toast';
+import { syncSlice } from './syncSlice';
+import { toastSlice } from './toastSlice';
 
 const reducer = combineSlices(
   backupOfferSlice,

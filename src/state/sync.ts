@@ -1,23 +1,11 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getOriginalId } from '../formats/sync/SyncRecord';
 import { isChordButton } from '../music/chords/chords';
 import type { PreferenceCopyRecord } from '../storage/PreferenceCopyStore';
 import { timeNow } from '../workflows/stamps';
-import type { SyncStatus } from '../workflows/sync/SyncEngine';
-import { changeSettings, settingsChanged } from './settings';
+import { changeSettings } from './settings';
+import { settingsChanged } from './settingsSlice';
 import type { Thunk } from './store';
 import { showToast, toastingFailure } from './toast';
-
-export const syncSlice = createSlice({
-  name: 'sync',
-  initialState: { state: 'off' } as SyncStatus,
-  reducers: {
-    syncStatusChanged: (_state, { payload }: PayloadAction<SyncStatus>) =>
-      payload,
-  },
-});
-
-export const { syncStatusChanged } = syncSlice.actions;
 
 /** Shows the directory picker, and enables sync unless the user cancels. */
 export function pickSyncDirectory(): Thunk {

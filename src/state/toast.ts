@@ -1,43 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { toFailure } from '../types/errors';
-import type { Milliseconds } from '../types/units';
 import type { Thunk } from './store';
-
-export interface ToastMessage {
-  message: string;
-  tone: 'info' | 'bad';
-  canUndo: boolean;
-}
-
-interface ToastState {
-  /** Counts up, so that the same words shown twice are two toasts. */
-  id: number;
-  shown: ToastMessage | null;
-  /** Since the epoch. Each screen mounts its own toast, which must not restart the timeout. */
-  shownTime: Milliseconds;
-}
-
-const initialState: ToastState = { id: 0, shown: null, shownTime: 0 };
-
-export const toastSlice = createSlice({
-  name: 'toast',
-  initialState,
-  reducers: {
-    toastShown: {
-      prepare: (shown: ToastMessage) => ({
-        payload: { shown, shownTime: Date.now() },
-      }),
-      reducer: (state, { payload }: PayloadAction<Omit<ToastState, 'id'>>) => ({
-        id: state.id + 1,
-        ...payload,
-      }),
-    },
-    toastDismissed: state => ({ ...state, shown: null }),
-  },
-});
-
-export const { toastDismissed } = toastSlice.actions;
-const { toastShown } = toastSlice.actions;
+import { toastDismissed, toastShown, type ToastMessage } from './toastSlice';
 
 // Functions stay out of the store.
 const undoOf = new WeakMap<ToastMessage, Thunk>();

@@ -1,80 +1,18 @@
-import type { DeviceLink } from '../services/DeviceLink';
-import type { Services } from '../services/Services';
-import type { BounceStore } from '../storage/BounceStore';
-import type { ChordPresetRecord } from '../storage/ChordPresetStore';
-import type { ContentStore } from '../storage/ContentStore';
-import type { KitRecord } from '../storage/KitStore';
-import type { MidiPatternRecord } from '../storage/MidiPatternStore';
-import type { NoteTemplateRecord } from '../storage/NoteTemplateStore';
-import type { PadSetupRecord } from '../storage/PadSetupStore';
-import type { PreferenceCopyRecord } from '../storage/PreferenceCopyStore';
-import type { RecordCollection } from '../storage/RecordCollection';
-import type { RecordingRecord } from '../storage/RecordingStore';
-import type { Records } from '../storage/Records';
-import type { SaveRetrier } from '../storage/SaveRetrier';
-import type { SettingsStore } from '../storage/SettingsStore';
-import type { SoundStore } from '../storage/SoundStore';
-import type { UnitStore } from '../storage/UnitStore';
-import type { BackupLibrary } from './backups/BackupLibrary';
 import type { TakeRecorder } from './bounce/takes/TakeRecorder';
-import type { ClockFollower } from './clock/ClockFollower';
-import type { Drafts } from './drafts/Drafts';
-import type { FileReclaimer } from './FileReclaimer';
-import type { JobRunner } from './jobs/JobRunner';
-import type { PadOverrides } from './pads/PadOverrides';
+import type { CoreContext } from './CoreContext';
 import type { Instrument } from './play/Instrument';
-import type { Player } from './playback/Player';
 import type { NoteAudition } from './preview/NoteAudition';
 import type { Preview } from './preview/Preview';
-import type { PrefetchGate } from './projects/PrefetchGate';
-import type { InputMonitor } from './recording/InputMonitor';
 import type { SampleRecorder } from './samples/SampleRecorder';
-import type { UploadQueue } from './samples/UploadQueue';
-import type { ProjectSounds } from './sounds/ProjectSounds';
-import type { SoundCache } from './sounds/SoundCache';
-import type { UnitThumbnails } from './sounds/UnitThumbnails';
 import type { SyncEngine } from './sync/SyncEngine';
-import type { FreshReadings } from './unit/FreshReadings';
-import type { TransferGuard } from './unit/TransferGuard';
 
-/** What every workflow works with: the services, and the storage opened on them. */
-export interface Context {
-  services: Services;
-  link: DeviceLink;
-  clockFollower: ClockFollower;
-  transferGuard: TransferGuard;
-  jobs: JobRunner;
-  records: Records;
-  content: ContentStore;
-  fileReclaimer: FileReclaimer;
-  saveRetrier: SaveRetrier;
-  settings: SettingsStore;
-  units: UnitStore;
-  backups: BackupLibrary;
-  drafts: Drafts;
-  freshReadings: FreshReadings;
-  prefetchGate: PrefetchGate;
-  padOverrides: PadOverrides;
-  padSetups: RecordCollection<PadSetupRecord>;
-  bounces: BounceStore;
-  inputMonitor: InputMonitor;
+/** The argument of every workflow: `CoreContext` and the objects that are constructed from it. */
+export interface Context extends CoreContext {
   takeRecorder: TakeRecorder;
-  recordings: RecordCollection<RecordingRecord>;
   sampleRecorder: SampleRecorder;
-  uploadQueue: UploadQueue;
-  sounds: SoundStore;
-  soundCache: SoundCache;
-  projectSounds: ProjectSounds;
-  unitThumbnails: UnitThumbnails;
-  kits: RecordCollection<KitRecord>;
-  midiPatterns: RecordCollection<MidiPatternRecord>;
-  noteTemplates: RecordCollection<NoteTemplateRecord>;
-  player: Player;
   preview: Preview;
   noteAudition: NoteAudition;
-  chordPresets: RecordCollection<ChordPresetRecord>;
   instrument: Instrument;
-  preferenceCopies: RecordCollection<PreferenceCopyRecord>;
   /** Null where `services.sync` is. */
   sync: SyncEngine | null;
 }

@@ -17,6 +17,7 @@ import { BackupLibrary } from './backups/BackupLibrary';
 import { TakeRecorder } from './bounce/takes/TakeRecorder';
 import { ClockFollower } from './clock/ClockFollower';
 import type { Context } from './Context';
+import type { CoreContext } from './CoreContext';
 import { Drafts } from './drafts/Drafts';
 import { FileReclaimer } from './FileReclaimer';
 import { JobRunner } from './jobs/JobRunner';
@@ -32,12 +33,11 @@ import { UploadQueue } from './samples/UploadQueue';
 import { ProjectSounds } from './sounds/ProjectSounds';
 import { SoundCache } from './sounds/SoundCache';
 import { UnitThumbnails } from './sounds/UnitThumbnails';
-import type { SyncContext } from './sync/SyncContext';
 import { SyncEngine } from './sync/SyncEngine';
 import { FreshReadings } from './unit/FreshReadings';
 import { TransferGuard } from './unit/TransferGuard';
 
-export async function openContext(services: Services): Promise<Context> {
+async function openCoreContext(services: Services): Promise<CoreContext> {
   const records = await openRecords(services);
   const units = await UnitStore.open(records);
   const link = services.createLink(units);
@@ -46,22 +46,13 @@ export async function openContext(services: Services): Promise<Context> {
   const soundCache = await SoundCache.open(records, sounds);
   const saveRetrier = new SaveRetrier(services.clock);
   const drafts = await Drafts.open(records, records.contents, saveRetrier);
-  const projectSounds = new ProjectSounds(link, soundCache, sounds);
   const overrideStore = await PadOverrideStore.open(records);
-  const padOverrides = new PadOverrides(link, overrideStore, services.clock);
-  const bounces = new BounceStore(records, services.files);
-  const inputMonitor = new InputMonitor(services.audioInput, link);
-  const recordings = await openRecordingStore(records);
-  const player = new Player(services);
-  const previewContext = { services, link, drafts, projectSounds, player };
-  const preview = new Preview(previewContext);
-  const clockFollower = new ClockFollower(link, services.clock);
   const uploadQueue = new UploadQueue();
   records.contents.retainFiles(id => uploadQueue.hasContent(id));
-  const context: SyncContext = {
+  return {
     services,
     link,
-    clockFollower,
+    clockFollower: new ClockFollower(link, services.clock),
     transferGuard: new TransferGuard(link, services.host),
     jobs,
     records,
@@ -74,48 +65,37 @@ export async function openContext(services: Services): Promise<Context> {
     drafts,
     freshReadings: new FreshReadings(link),
     prefetchGate: new PrefetchGate(),
-    padOverrides,
+    padOverrides: new PadOverrides(link, overrideStore, services.clock),
     padSetups: await openPadSetupStore(records),
-    bounces,
-    inputMonitor,
-    takeRecorder: new TakeRecorder({
-      bounces,
-      inputMonitor,
-      link,
-      padOverrides,
-      services,
-    }),
-    recordings,
-    sampleRecorder: new SampleRecorder({
-      inputMonitor,
-      recordings,
-      saveRetrier,
-      services,
-      sounds,
-    }),
+    bounces: new BounceStore(records, services.files),
+    inputMonitor: new InputMonitor(services.audioInput, link),
+    recordings: await openRecordingStore(records),
     uploadQueue,
     sounds,
     soundCache,
-    projectSounds,
+    projectSounds: new ProjectSounds(link, soundCache, sounds),
     unitThumbnails: new UnitThumbnails(link, records, services.clock),
     kits: await openKitStore(records),
     midiPatterns: await openMidiPatternStore(records),
     noteTemplates: await openNoteTemplateStore(records),
-    player,
-    preview,
-    noteAudition: new NoteAudition(previewContext),
+    player: new Player(services),
     chordPresets: await openChordPresetStore(records),
-    instrument: new Instrument({
-      services,
-      link,
-      clockFollower,
-      preview,
-      drafts,
-    }),
     preferenceCopies: await openPreferenceCopyStore(records),
   };
-  const sync = services.sync && new SyncEngine(context, services.sync.store);
-  return { ...context, sync };
+}
+
+export async function openContext(services: Services): Promise<Context> {
+  const core = await openCoreContext(services);
+  const preview = new Preview(core);
+  return {
+    ...core,
+    takeRecorder: new TakeRecorder(core),
+    sampleRecorder: new SampleRecorder(core),
+    preview,
+    noteAudition: new NoteAudition(core),
+    instrument: new Instrument({ ...core, preview }),
+    sync: services.sync && new SyncEngine(core, services.sync.store),
+  };
 }
 
 export async function closeContext({

@@ -1,16 +1,16 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const ROOT = path.join(__dirname, '../..');
 
-// Each is assembled from the directories that receive it as an argument and import only its types.
-const EXEMPT_MODULES = [
-  'drivers/work/WorkRunner',
+// Each imports from several directories whose other modules import its types.
+const AGGREGATE_MODULES = [
   'src/state/store',
   'src/workflows/Context',
+  'src/workflows/CoreContext',
 ];
 
-/** Maps each module or directory to the siblings that it imports. A directory's path ends in `/`. */
+/** Maps each module or directory to those that it imports. A directory's path ends in `/`. */
 type ImportGraph = Map<string, Set<string>>;
 
 function listSourceFiles(directory: string): string[] {
@@ -20,11 +20,25 @@ function listSourceFiles(directory: string): string[] {
     .map(file => path.posix.join(directory, ...file.split(path.sep)));
 }
 
+/** Includes type-only imports, dynamic imports and re-exports. */
 function listImportedModules(file: string): string[] {
   const source = readFileSync(path.join(ROOT, file), 'utf8');
-  return [...source.matchAll(/(?:from |import\()'(\.[^']*)'/g)]
+  return [...source.matchAll(/(?:from |import |import\()'(\.[^']*)'/g)]
     .map(([, specifier]) => path.posix.join(file, '..', specifier))
-    .filter(modulePath => !EXEMPT_MODULES.includes(modulePath));
+    .map(modulePath =>
+      existsSync(path.join(ROOT, modulePath, 'index.ts'))
+        ? `${modulePath}/index`
+        : modulePath,
+    );
+}
+
+function buildModuleGraph(directory: string): ImportGraph {
+  return new Map(
+    listSourceFiles(directory).map(file => [
+      file.replace(/\.tsx?$/, ''),
+      new Set(listImportedModules(file)),
+    ]),
+  );
 }
 
 /** Truncates both paths after their first differing segment. */
@@ -34,13 +48,14 @@ function findSiblings(importer: string, imported: string): string[] {
   return [from, to].map(segments => segments.slice(0, depth).join(''));
 }
 
-function buildImportGraph(directory: string): ImportGraph {
+function buildSiblingGraph(moduleGraph: ImportGraph): ImportGraph {
   const graph: ImportGraph = new Map();
-  for (const file of listSourceFiles(directory)) {
-    const importer = file.replace(/\.tsx?$/, '');
-    for (const imported of listImportedModules(file)) {
-      const [from, to] = findSiblings(importer, imported);
-      graph.set(from, (graph.get(from) ?? new Set<string>()).add(to));
+  for (const [importer, importedModules] of moduleGraph) {
+    for (const imported of importedModules) {
+      if (!AGGREGATE_MODULES.includes(imported)) {
+        const [from, to] = findSiblings(importer, imported);
+        graph.set(from, (graph.get(from) ?? new Set<string>()).add(to));
+      }
     }
   }
   return graph;
@@ -54,6 +69,12 @@ function findReachableNodes(graph: ImportGraph, start: string): Set<string> {
   return reachable;
 }
 
+function findCyclicModules(graph: ImportGraph): string[] {
+  return [...graph.keys()].filter(node =>
+    findReachableNodes(graph, node).has(node),
+  );
+}
+
 function findDirectoryCycles(graph: ImportGraph): string[] {
   const directories = [...graph.keys()].filter(node => node.endsWith('/'));
   return directories.flatMap((first, index) =>
@@ -65,10 +86,20 @@ function findDirectoryCycles(graph: ImportGraph): string[] {
   );
 }
 
+test.each(['src', 'drivers', 'dev', 'bench', 'test'])(
+  'no module in %s is part of an import cycle',
+  directory => {
+    const graph = buildModuleGraph(directory);
+
+    expect(graph.size).toBeGreaterThan(0);
+    expect(findCyclicModules(graph)).toEqual([]);
+  },
+);
+
 test.each(['src', 'drivers'])(
   'no two directories in %s import each other',
   directory => {
-    const graph = buildImportGraph(directory);
+    const graph = buildSiblingGraph(buildModuleGraph(directory));
 
     expect(graph.size).toBeGreaterThan(0);
     expect(findDirectoryCycles(graph)).toEqual([]);

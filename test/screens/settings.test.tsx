@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 import { StatusBar } from 'react-native';
-import { toastDismissed } from '../../src/state/toast';
+import { toastDismissed } from '../../src/state/toastSlice';
 import { TestApp } from '../support/app/TestApp';
 import { startOfflineApp } from '../support/backups/library';
 import { flushApp, renderApp } from '../support/screens/renderApp';

@@ -5,10 +5,10 @@ import {
 } from '../../../src/formats/pcm/stereoPcm';
 import type { ByteCount, Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
-import { flattenLayers } from '../layers';
+import { flattenLayers, type SliceLayers } from '../layers';
 import { getSliceKey } from '../render/layerKeys';
 import { NO_PROGRESS } from '../render/progress';
-import type { Renderer, SliceLayers } from '../render/Renderer';
+import type { Renderer } from '../render/Renderer';
 import { ScratchBuffer } from '../stereo';
 
 const BATCH_FRAME_COUNT: Frames = 2 ** 20;

@@ -9,7 +9,7 @@ import type { Frames, Seconds } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { createCaches, trimCaches, type Caches } from '../caches';
 import { mergeContent } from '../content';
-import { createGainPoint, mixLayers, type Layer } from '../layers';
+import { createGainPoint, mixLayers, type SliceLayers } from '../layers';
 import { copyInto, fillWithSilence } from '../stereo';
 import type { RenderPlan } from './timing';
 import { Mixer } from './Mixer';
@@ -24,10 +24,6 @@ interface PendingSlice {
   slice: Slice;
   audio: StereoAudio | null;
   readCount: Frames;
-}
-
-export interface SliceLayers extends Pick<Slice, 'from' | 'to'> {
-  layers: Layer[];
 }
 
 /** Renders fixed slices and returns blocks of any size, so the output is independent of the block size. */

@@ -1,7 +1,6 @@
 import type { FrameRange } from '../../../src/music/frameRange';
 import type { StereoAudio } from '../../../src/services/AudioEngine';
-import type { Layer } from '../layers';
-import type { SliceLayers } from './Renderer';
+import type { Layer, SliceLayers } from '../layers';
 
 const audioIds = new WeakMap<StereoAudio, number>();
 let lastAudioId = 0;

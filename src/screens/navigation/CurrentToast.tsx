@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Toast } from '../../components/Toast';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { toastDismissed, undoFromToast } from '../../state/toast';
+import { undoFromToast } from '../../state/toast';
+import { toastDismissed } from '../../state/toastSlice';
 
 export function CurrentToast(): ReactElement | null {
   const dispatch = useAppDispatch();

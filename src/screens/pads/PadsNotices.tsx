@@ -8,7 +8,7 @@ import { useJob } from '../../hooks/useJobs';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Draft } from '../../music/edits/draft';
 import { PADS_JOB } from '../../state/pads/changeUnitPads';
-import { selectIsRestoring } from '../../state/restore/slice';
+import { selectIsRestoring } from '../../state/restore/selectors';
 import type { ProjectRecord } from '../../storage/ProjectStore';
 import { formatConnectionFailure } from '../../text/connectionErrors';
 import { SPACE } from '../../theme';

@@ -9,7 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { useConnection } from '../../hooks/useConnection';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { getJournalWording } from '../../music/restore/journalWording';
-import { selectIsRestoring } from '../../state/restore/slice';
+import { selectIsRestoring } from '../../state/restore/selectors';
 import { resumeRestore } from '../../state/restore/thunks';
 import {
   MAX_RESTORE_RECORDS,

@@ -7,7 +7,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import type { RestoreController } from '../../hooks/useRestore';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsRestoring } from '../../state/restore/slice';
+import { selectIsRestoring } from '../../state/restore/selectors';
 import { count } from '../../text/quantities';
 import { SPACE } from '../../theme';
 import { ChangeThumbnails } from './ChangeThumbnails';

@@ -19,7 +19,7 @@ import type { Selection } from '../../music/restore/request';
 import {
   selectIsRestoring,
   selectUnfinishedRestore,
-} from '../../state/restore/slice';
+} from '../../state/restore/selectors';
 import type { RestoreSource } from '../../workflows/restore/RestoreSource';
 import type { OptionsProps } from './DestinationOptions';
 import { MakeRoomSheet } from './MakeRoomSheet';

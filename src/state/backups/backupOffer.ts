@@ -1,4 +1,3 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { toFailure } from '../../types/errors';
 import { createCancelledError } from '../../types/work';
 import type { Context } from '../../workflows/Context';
@@ -10,32 +9,9 @@ import {
   selectLastFullBackup,
   BACKUP_JOB,
 } from './backUp';
+import { backupFailed, offerClosed, offerOpened } from './backupOfferSlice';
 
 export type BackupOfferAnswer = 'backUp' | 'skip' | 'cancel';
-
-interface BackupOfferState {
-  isOpen: boolean;
-  /** Why the accepted backup did not complete, until the user dismisses it. */
-  failureMessage: string | null;
-}
-
-const initialState: BackupOfferState = { isOpen: false, failureMessage: null };
-
-export const backupOfferSlice = createSlice({
-  name: 'backupOffer',
-  initialState,
-  reducers: {
-    offerOpened: () => ({ ...initialState, isOpen: true }),
-    offerClosed: () => initialState,
-    backupFailed: (_state, { payload }: PayloadAction<string>) => ({
-      ...initialState,
-      failureMessage: payload,
-    }),
-  },
-});
-
-export const { offerClosed } = backupOfferSlice.actions;
-const { offerOpened, backupFailed } = backupOfferSlice.actions;
 
 /** Uses a dialog, because the sheet that started the write would cover a toast. */
 function showBackupFailure(error: unknown): Thunk<void> {

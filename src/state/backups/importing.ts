@@ -1,34 +1,15 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReadableFile } from '../../services/FileStore';
 import { count } from '../../text/quantities';
-import {
-  importFiles,
-  type FileImportResult,
-} from '../../workflows/library/importFiles';
+import { importFiles } from '../../workflows/library/importFiles';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
+import {
+  importProblemsCleared,
+  importProblemsFound,
+} from './importProblemsSlice';
 import { copyMissingBackups } from './keepFolder';
 
 export const IMPORT_JOB = 'import';
-
-/** The files that failed or were imported only in part, until the user dismisses them or imports again. */
-export const importProblemsSlice = createSlice({
-  name: 'importProblems',
-  initialState: [] as FileImportResult[],
-  reducers: {
-    importProblemsFound(state, { payload }: PayloadAction<FileImportResult[]>) {
-      state.push(...payload);
-    },
-    importProblemDismissed(state, { payload: index }: PayloadAction<number>) {
-      state.splice(index, 1);
-    },
-    importProblemsCleared: () => [],
-  },
-});
-
-export const { importProblemDismissed, importProblemsCleared } =
-  importProblemsSlice.actions;
-const { importProblemsFound } = importProblemsSlice.actions;
 
 export function startImport(files: readonly ReadableFile[]): Thunk {
   return async (dispatch, _getState, context) => {

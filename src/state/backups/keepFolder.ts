@@ -1,5 +1,3 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { KeepFolderStatus } from '../../services/Documents';
 import type { BackupSummary } from '../../storage/BackupStore';
 import { count } from '../../text/quantities';
 import { storageError } from '../../text/storageErrors';
@@ -10,21 +8,10 @@ import {
 } from '../../workflows/backups/copyToKeepFolder';
 import type { RootState, Thunk } from '../store';
 import { showFailure, toastingFailure } from '../toast';
+import { keepFolderLoaded } from './keepFolderSlice';
 import { selectBackups } from './slice';
 
 export const COPY_JOB = 'copyBackups';
-
-/** Null until a directory is picked. */
-export const keepFolderSlice = createSlice({
-  name: 'keepFolder',
-  initialState: null as KeepFolderStatus | null,
-  reducers: {
-    statusLoaded: (
-      _state,
-      { payload }: PayloadAction<KeepFolderStatus | null>,
-    ) => payload,
-  },
-});
 
 export function selectUncopiedBackups(state: RootState): BackupSummary[] {
   const directory = state.keepFolder;
@@ -36,7 +23,7 @@ export function selectUncopiedBackups(state: RootState): BackupSummary[] {
 export function loadKeepFolder(): Thunk {
   return toastingFailure(async (dispatch, _getState, { services }) => {
     const status = await services.documents.keepFolder?.current();
-    dispatch(keepFolderSlice.actions.statusLoaded(status ?? null));
+    dispatch(keepFolderLoaded(status ?? null));
   });
 }
 

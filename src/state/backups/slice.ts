@@ -1,10 +1,10 @@
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 import type { BackupId, BackupSummary } from '../../storage/BackupStore';
-import type { RootState } from '../store';
 
 const adapter = createEntityAdapter<BackupSummary>({
   sortComparer: (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
 });
+const { selectAll, selectById } = adapter.getSelectors();
 
 /** Mirrors the summaries of the `BackupLibrary`. */
 export const backupsSlice = createSlice({
@@ -14,20 +14,14 @@ export const backupsSlice = createSlice({
     backupsChanged: adapter.setMany,
     backupRemoved: adapter.removeOne,
   },
+  selectors: {
+    /** Newest first. */
+    selectBackups: selectAll,
+    selectBackup: (state, id: BackupId): BackupSummary | null =>
+      selectById(state, id) ?? null,
+  },
 });
 
 export const { backupsChanged, backupRemoved } = backupsSlice.actions;
 
-const selectors = adapter.getSelectors();
-
-/** Newest first. */
-export function selectBackups(state: RootState): BackupSummary[] {
-  return selectors.selectAll(state.backups);
-}
-
-export function selectBackup(
-  state: RootState,
-  id: BackupId,
-): BackupSummary | null {
-  return selectors.selectById(state.backups, id) ?? null;
-}
+export const { selectBackups, selectBackup } = backupsSlice.selectors;

@@ -4,7 +4,6 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { BounceId, BounceRecord, Stem } from '../../storage/BounceRecord';
-import type { RootState } from '../store';
 
 /** Stems before `stemIndex` are complete, and those after it have not started. */
 export interface RenderProgress {
@@ -59,6 +58,16 @@ export const bounceSlice = createSlice({
       state.progress = null;
     },
   },
+  selectors: {
+    /** Newest first. */
+    selectBounces: createSelector(
+      (state: BounceState) => state.recordsById,
+      (recordsById): BounceRecord[] =>
+        Object.values(recordsById).sort(
+          (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
+        ),
+    ),
+  },
 });
 
 export const {
@@ -70,11 +79,4 @@ export const {
   renderEnded,
 } = bounceSlice.actions;
 
-/** Newest first. */
-export const selectBounces = createSelector(
-  (state: RootState) => state.bounce.recordsById,
-  (recordsById): BounceRecord[] =>
-    Object.values(recordsById).sort(
-      (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
-    ),
-);
+export const { selectBounces } = bounceSlice.selectors;

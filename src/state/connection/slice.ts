@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LinkStatus, UnitInfo } from '../../services/DeviceLink';
-import type { RootState } from '../store';
 
 export const connectionSlice = createSlice({
   name: 'connection',
@@ -8,10 +7,12 @@ export const connectionSlice = createSlice({
   reducers: {
     statusChanged: (_state, { payload }: PayloadAction<LinkStatus>) => payload,
   },
+  selectors: {
+    selectUnit: (status): UnitInfo | null =>
+      status.state === 'connected' ? status.unit : null,
+  },
 });
 
 export const { statusChanged } = connectionSlice.actions;
 
-export function selectUnit({ connection }: RootState): UnitInfo | null {
-  return connection.state === 'connected' ? connection.unit : null;
-}
+export const { selectUnit } = connectionSlice.selectors;

@@ -1,6 +1,4 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { findUniqueName } from '../../text/uniqueName';
-import type { RootState } from '../store';
 
 export const newProjectSlice = createSlice({
   name: 'newProject',
@@ -13,14 +11,3 @@ export const newProjectSlice = createSlice({
 
 export const { newProjectRequested, newProjectClosed } =
   newProjectSlice.actions;
-
-/** A variant of `baseName` that no project has. */
-export function selectUniqueProjectName(
-  state: RootState,
-  baseName: string,
-): string {
-  const usedNames = Object.values(state.projects.views).flatMap(
-    view => view?.record.name ?? [],
-  );
-  return findUniqueName(baseName, usedNames);
-}

@@ -17,7 +17,7 @@ import { stagePlanned } from '../projects/planning';
 import { chooseProject } from '../projects/reading';
 import type { Thunk } from '../store';
 import { showFailure, showToast, toastingFailure } from '../toast';
-import { selectUniqueProjectName } from './slice';
+import { selectUniqueProjectName } from './selectors';
 
 /** Creates a blank app-only project and chooses it. Rejects if it cannot be stored. */
 export function startNewProject(name: string, model: Model): Thunk {

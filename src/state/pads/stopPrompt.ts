@@ -1,23 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { createCancelledError } from '../../types/work';
 import type { Context } from '../../workflows/Context';
 import type { Thunk } from '../store';
-
-/** `playback`: a project write will stop the unit. `supertone`: the user must stop it. */
-type StopReason = 'playback' | 'supertone';
-
-export const stopPromptSlice = createSlice({
-  name: 'stopPrompt',
-  initialState: { reason: null } as { reason: StopReason | null },
-  reducers: {
-    stopPromptChanged: (
-      _state,
-      { payload }: PayloadAction<StopReason | null>,
-    ) => ({ reason: payload }),
-  },
-});
-
-const { stopPromptChanged } = stopPromptSlice.actions;
+import { stopPromptChanged, type StopReason } from './stopPromptSlice';
 
 // Functions stay out of the store.
 const resolvers = new WeakMap<Context, (isConfirmed: boolean) => void>();

@@ -1,38 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { StagedEdit } from '../../music/edits/edit';
 import type { ProjectId } from '../../storage/ProjectStore';
 import type { RootState } from '../store';
+import type { Edits, History } from './historySlice';
 import { selectChosenView } from './slice';
-
-type Edits = readonly StagedEdit[];
-
-/** A linked stack, so that a step costs the same however long the history is. */
-interface Stack {
-  edits: Edits;
-  next: Stack | null;
-}
-
-/** The lists of edits that Undo and Redo lead to from `present`. */
-export interface History {
-  past: Stack | null;
-  present: Edits;
-  future: Stack | null;
-}
-
-export const historySlice = createSlice({
-  name: 'history',
-  initialState: {} as Partial<Record<ProjectId, History>>,
-  reducers: {
-    historyChanged(
-      state,
-      { payload }: PayloadAction<{ id: ProjectId; history: History }>,
-    ) {
-      Object.assign(state, { [payload.id]: Object.freeze(payload.history) });
-    },
-  },
-});
-
-export const { historyChanged } = historySlice.actions;
 
 /** A list that something else has changed, such as a commit, starts afresh: written edits must not come back. */
 export function getHistory(

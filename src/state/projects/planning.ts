@@ -1,4 +1,3 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { assertEditFits } from '../../formats/project/assertEditFits';
 import type { Edit } from '../../music/edits/edit';
 import {
@@ -8,24 +7,12 @@ import {
 import type { Project } from '../../music/project';
 import type { Thunk } from '../store';
 import { showFailure } from '../toast';
+import { editHeld } from './heldEditSlice';
 import { selectChosenView } from './slice';
 import { stage } from './staging';
 
 /** Gives null when there is nothing to change, and throws an `AppError` to say why it cannot be done. */
 export type EditPlan = (project: Project) => Edit | null;
-
-/** An edit that waits for the user to agree that the project's loops will no longer start by themselves. */
-export const heldEditSlice = createSlice({
-  name: 'heldEdit',
-  initialState: { edit: null } as { edit: Edit | null },
-  reducers: {
-    editHeld: (_state, { payload }: PayloadAction<Edit | null>) => ({
-      edit: payload,
-    }),
-  },
-});
-
-const { editHeld } = heldEditSlice.actions;
 
 export function stagePlanned(plan: EditPlan): Thunk<boolean> {
   return (dispatch, getState) => {

@@ -6,7 +6,6 @@ import {
 } from '../../storage/ProjectStore';
 import type { Failure } from '../../types/errors';
 import type { ProjectView } from '../../workflows/drafts/Drafts';
-import type { RootState } from '../store';
 
 /** A project that can be chosen before it has been read. */
 export interface ProjectChoice {
@@ -76,6 +75,13 @@ export const projectsSlice = createSlice({
       }
     },
   },
+  selectors: {
+    selectChosenView: ({ chosen, views }): ProjectView | null =>
+      (chosen && views[chosen.id]) ?? null,
+    /** Whether closing the app now could lose a staged edit of any project. */
+    selectHasUnsavedEdits: ({ views }): boolean =>
+      Object.values(views).some(view => view?.isUnsaved && view.editCount > 0),
+  },
 });
 
 export const {
@@ -92,13 +98,5 @@ export function choiceOfHome(home: ProjectHome): ProjectChoice {
   return { id: idOfHome(home), home };
 }
 
-export function selectChosenView({ projects }: RootState): ProjectView | null {
-  return (projects.chosen && projects.views[projects.chosen.id]) ?? null;
-}
-
-/** Whether closing the app now could lose a staged edit of any project. */
-export function selectHasUnsavedEdits({ projects }: RootState): boolean {
-  return Object.values(projects.views).some(
-    view => view?.isUnsaved && view.editCount > 0,
-  );
-}
+export const { selectChosenView, selectHasUnsavedEdits } =
+  projectsSlice.selectors;

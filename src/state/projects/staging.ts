@@ -11,15 +11,10 @@ import {
   stageEdit,
 } from '../../workflows/drafts/staging';
 import type { RootState, Thunk } from '../store';
-import { showToast, toastDismissed, toastingFailure } from '../toast';
-import {
-  getHistory,
-  historyChanged,
-  pushEdits,
-  stepBack,
-  stepForward,
-  type History,
-} from './history';
+import { showToast, toastingFailure } from '../toast';
+import { toastDismissed } from '../toastSlice';
+import { getHistory, pushEdits, stepBack, stepForward } from './history';
+import { historyChanged, type History } from './historySlice';
 import { selectChosenView } from './slice';
 
 function selectEditCount(state: RootState): number {

@@ -22,12 +22,8 @@ import { stagePlanned } from '../projects/planning';
 import { projectChosen, selectChosenView } from '../projects/slice';
 import type { SoundInfos } from '../sounds';
 import type { Thunk } from '../store';
-import {
-  showFailure,
-  showToast,
-  toastDismissed,
-  toastingFailure,
-} from '../toast';
+import { showFailure, showToast, toastingFailure } from '../toast';
+import { toastDismissed } from '../toastSlice';
 
 /** Feeds the unit's pads to `recorder`. The unit sends each pad's map note. */
 function recordUnitPads(

@@ -30,12 +30,9 @@ import { offerFirstBackup } from '../backups/backupOffer';
 import { finishLocalCommit } from '../localProjects/committing';
 import type { Thunk } from '../store';
 import { showFailure, showToast, toastingFailure } from '../toast';
-import {
-  loadRestores,
-  RESTORE_JOB,
-  restoreConflictChanged,
-  selectIsRestoring,
-} from './slice';
+import { loadRestores } from './loadRestores';
+import { selectIsRestoring } from './selectors';
+import { RESTORE_JOB, restoreConflictChanged } from './slice';
 
 export type RestoreOutcome =
   StartOutcome | { state: 'cancelled' } | { state: 'failed'; failure: Failure };

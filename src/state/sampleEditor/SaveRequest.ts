@@ -4,7 +4,7 @@ import type { UploadFormat } from '../../music/samples/uploadFormat';
 import type { Slot } from '../../types/ids';
 import type { ChopRequest } from '../../workflows/sampleEditor/chopToPads';
 import type { ReplaceRequest } from '../../workflows/sampleEditor/replaceSound';
-import type { UploadStatus } from '../../workflows/samples/uploadSounds';
+import type { UploadStatus } from '../../workflows/samples/UploadStatus';
 
 /** `replace`, `pads` and `slicedKit` take exactly one sound. */
 export type Destination =

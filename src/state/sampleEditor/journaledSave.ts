@@ -9,10 +9,10 @@ import {
 import type { FinishedRestore } from '../../workflows/restore/startRestore';
 import type { UnitVisit } from '../../workflows/unit/UnitVisit';
 import {
-  restoreConflictChanged,
   selectIsRestoring,
   selectUnfinishedRestore,
-} from '../restore/slice';
+} from '../restore/selectors';
+import { restoreConflictChanged } from '../restore/slice';
 import {
   reportFinished,
   resumeRestore,

@@ -7,7 +7,8 @@ import { DEFAULT_CHANNEL } from '../../music/chords/padReadiness';
 import { Listeners } from '../../types/Listeners';
 import type { Bpm, MidiPitch } from '../../types/units';
 import type { Unsubscribe } from '../../types/work';
-import type { Context } from '../Context';
+import type { CoreContext } from '../CoreContext';
+import type { Preview } from '../preview/Preview';
 import { Arpeggiator } from './Arpeggiator';
 import { getPreviewGrid, getUnitGrid } from './beatGrid';
 import { NoteOutput } from './NoteOutput';
@@ -31,10 +32,12 @@ export interface InstrumentSettings {
   channel: number;
 }
 
-type InstrumentContext = Pick<
-  Context,
-  'services' | 'link' | 'clockFollower' | 'preview' | 'drafts'
->;
+interface InstrumentContext extends Pick<
+  CoreContext,
+  'services' | 'link' | 'clockFollower' | 'drafts'
+> {
+  preview: Preview;
+}
 
 /** Turns key presses into chords and arpeggios. Notes are sent before any listener runs. */
 export class Instrument {

@@ -2,7 +2,8 @@ import { MAX_TEMPO } from '../../music/limits';
 import { getTickDuration } from '../../music/time';
 import type { Milliseconds, Ticks } from '../../types/units';
 import type { ClockFollower } from '../clock/ClockFollower';
-import type { Context } from '../Context';
+import type { Drafts } from '../drafts/Drafts';
+import type { Preview } from '../preview/Preview';
 
 /** A linear map between ticks and `Clock` time: `tick` falls at `time`. */
 export interface BeatGrid {
@@ -34,7 +35,10 @@ export function getUnitGrid(
 export function getPreviewGrid({
   preview,
   drafts,
-}: Pick<Context, 'preview' | 'drafts'>): BeatGrid | null {
+}: {
+  preview: Preview;
+  drafts: Drafts;
+}): BeatGrid | null {
   const cursor = preview.getCursor();
   const { request, mix } = preview.getState();
   if (!cursor || !request) {

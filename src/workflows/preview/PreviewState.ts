@@ -7,10 +7,10 @@ import type { OutputDevice } from '../../services/AudioOutput';
 import type { ProjectId } from '../../storage/ProjectStore';
 import type { Group } from '../../types/ids';
 import type { Ticks } from '../../types/units';
-import type { Context } from '../Context';
+import type { CoreContext } from '../CoreContext';
 
 export type PreviewContext = Pick<
-  Context,
+  CoreContext,
   'services' | 'link' | 'drafts' | 'projectSounds' | 'player'
 >;
 

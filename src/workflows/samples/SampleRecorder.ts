@@ -8,7 +8,7 @@ import { INPUT_SAMPLE_RATE } from '../../services/AudioInput';
 import type { RecordingRecord } from '../../storage/RecordingStore';
 import { Listeners } from '../../types/Listeners';
 import type { ByteCount, Frames, Seconds } from '../../types/units';
-import type { Context } from '../Context';
+import type { CoreContext } from '../CoreContext';
 import { requireFreeSpace } from '../files/requireFreeSpace';
 import { BlockQueue } from '../recording/BlockQueue';
 import { newId } from '../stamps';
@@ -31,7 +31,7 @@ export interface RecorderStatus {
 const IDLE_STATUS: RecorderStatus = { state: 'idle', duration: 0, peaks: [] };
 
 type RecorderContext = Pick<
-  Context,
+  CoreContext,
   'inputMonitor' | 'recordings' | 'saveRetrier' | 'services' | 'sounds'
 >;
 

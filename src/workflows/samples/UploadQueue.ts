@@ -11,7 +11,7 @@ import type { Frames } from '../../types/units';
 import { newId } from '../stamps';
 import type { AudioSource } from './openAudioFile';
 import { renameStoredSound } from './renameStoredSound';
-import type { UploadStatus } from './uploadSounds';
+import type { UploadStatus } from './UploadStatus';
 
 export interface OversizedStatus {
   state: 'tooLong';

@@ -2,12 +2,12 @@ import type { FileStore } from '../../services/FileStore';
 import type { RecordingRecord } from '../../storage/RecordingStore';
 import { findUniqueName } from '../../text/uniqueName';
 import { AppError, hasCode } from '../../types/errors';
-import type { Context } from '../Context';
+import type { CoreContext } from '../CoreContext';
 import { timeNow } from '../stamps';
 import { joinSegments, listSegmentPaths } from './recordingSegments';
 
 type RecordingContext = Pick<
-  Context,
+  CoreContext,
   'recordings' | 'saveRetrier' | 'services' | 'sounds'
 >;
 

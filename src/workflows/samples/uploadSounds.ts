@@ -13,7 +13,6 @@ import {
   hasCode,
   toFailure,
   type ErrorCode,
-  type Failure,
 } from '../../types/errors';
 import type { Slot } from '../../types/ids';
 import type { Milliseconds } from '../../types/units';
@@ -26,6 +25,7 @@ import type { UnitVisit } from '../unit/UnitVisit';
 import { createUnitSound } from './createUnitSound';
 import { readAudio } from './readAudio';
 import { allocateSlots, scanSlots } from './scanSlots';
+import type { UploadStatus } from './UploadStatus';
 
 const SCAN_TIME: Milliseconds = 5000;
 /** These concern one sound, so the batch continues. */
@@ -36,11 +36,6 @@ const SOUND_ERROR_CODES: readonly ErrorCode[] = [
   'damagedSound',
   'storage',
 ];
-
-export type UploadStatus =
-  | { state: 'uploading'; slot: Slot }
-  | { state: 'uploaded'; slot: Slot; hasAllSettings: boolean }
-  | { state: 'refused'; failure: Failure; attemptedSlot?: Slot };
 
 export interface SoundUpload {
   sound: StoredSound;

@@ -1,11 +1,11 @@
 import type { SyncStore } from '../../services/SyncStore';
 import type { SyncIndex } from '../../storage/SyncIndex';
+import type { CoreContext } from '../CoreContext';
 import type { SyncAdapter } from './adapters/SyncAdapter';
-import type { SyncContext } from './SyncContext';
 
 /** The dependencies of one pull, publish, push and apply cycle. */
 export interface SyncCycle {
-  context: SyncContext;
+  context: CoreContext;
   store: SyncStore;
   index: SyncIndex;
   adapters: ReadonlyMap<string, SyncAdapter>;

@@ -5,11 +5,11 @@ import { Listeners } from '../../types/Listeners';
 import { SerialQueue } from '../../types/SerialQueue';
 import type { IsoTime, Milliseconds } from '../../types/units';
 import type { Unsubscribe } from '../../types/work';
+import type { CoreContext } from '../CoreContext';
 import { timeNow } from '../stamps';
 import { createAdapters } from './adapters/createAdapters';
 import { Reconciler, type CycleReport } from './Reconciler';
 import type { SyncCycle } from './SyncCycle';
-import type { SyncContext } from './SyncContext';
 
 /** Edits within this time share one version. */
 const CHANGE_DELAY_MS: Milliseconds = 10_000;
@@ -39,7 +39,7 @@ export class SyncEngine {
   readonly getStatus = (): SyncStatus => this.status;
 
   constructor(
-    private readonly context: SyncContext,
+    private readonly context: CoreContext,
     private readonly store: SyncStore,
   ) {
     this.adapters = createAdapters(context);

@@ -1,6 +1,6 @@
 import { createFadeLayer } from '../../../drivers/audio/layers';
 import { AudioCache } from '../../../drivers/audio/AudioCache';
-import { createAudioEngine } from '../../../drivers/audio/createAudioEngine';
+import { createAudioEngine } from '../../../drivers/audioEngine/createAudioEngine';
 import {
   clearSlabPool,
   hasFreeSlabs,

@@ -1,4 +1,4 @@
-import { createAudioEngine } from '../../../drivers/audio/createAudioEngine';
+import { createAudioEngine } from '../../../drivers/audioEngine/createAudioEngine';
 import { systemClock } from '../../../drivers/systemClock';
 import { createSlicedRunner } from '../../../drivers/work/slicedRunner';
 import { createEffect } from '../../../src/music/processing/effects';

@@ -1,4 +1,4 @@
-import { createAudioEngine } from '../../../drivers/audio/createAudioEngine';
+import { createAudioEngine } from '../../../drivers/audioEngine/createAudioEngine';
 import { WorkerHost } from '../../../drivers/web/workerHost';
 import type { FromWorker, ToWorker } from '../../../drivers/web/workerMessages';
 import { createWorkerRunner } from '../../../drivers/web/workerRunner';

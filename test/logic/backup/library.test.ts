@@ -5,7 +5,8 @@ import {
 } from '../../../src/state/backups/library';
 import { openProjectCopy } from '../../../src/state/localProjects/thunks';
 import { selectBackups } from '../../../src/state/backups/slice';
-import { toastDismissed, undoFromToast } from '../../../src/state/toast';
+import { undoFromToast } from '../../../src/state/toast';
+import { toastDismissed } from '../../../src/state/toastSlice';
 import { loadBackup } from '../../../src/workflows/backups/loadBackup';
 import { BEAT_PAK } from '../../support/backups/beatPak';
 import {

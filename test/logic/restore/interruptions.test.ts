@@ -1,4 +1,4 @@
-import { selectUnfinishedRestore } from '../../../src/state/restore/slice';
+import { selectUnfinishedRestore } from '../../../src/state/restore/selectors';
 import { dismissRestore } from '../../../src/state/restore/thunks';
 import {
   connectApp,

@@ -2,7 +2,7 @@ import { crcOf } from '../../../src/formats/bytes';
 import { openProject } from '../../../src/formats/project/projectFile';
 import { estimateArchiveSize } from '../../../src/music/archiveSize';
 import { memoryCost } from '../../../src/music/sound';
-import { selectUnverifiedProject } from '../../../src/state/restore/slice';
+import { selectUnverifiedProject } from '../../../src/state/restore/selectors';
 import { moveSamples } from '../../../src/state/samples/library';
 import { undoFromToast } from '../../../src/state/toast';
 import { getPeak } from '../../support/audio/measure';

@@ -1,4 +1,4 @@
-import { createAudioEngine } from '../../../drivers/audio/createAudioEngine';
+import { createAudioEngine } from '../../../drivers/audioEngine/createAudioEngine';
 import { copyInto, createSilence } from '../../../drivers/audio/stereo';
 import { createSlicedRunner } from '../../../drivers/work/slicedRunner';
 import { BLANK_PROJECT } from '../../../src/music/blankProject';

@@ -1,6 +1,6 @@
 import equal from 'fast-deep-equal';
 import { retryProjectWrite } from '../../../src/state/projects/committing';
-import { selectUnfinishedRestore } from '../../../src/state/restore/slice';
+import { selectUnfinishedRestore } from '../../../src/state/restore/selectors';
 import { resumeRestore } from '../../../src/state/restore/thunks';
 import { TestApp } from '../app/TestApp';
 import type { StepKind } from './AppProcess';

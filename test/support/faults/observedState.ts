@@ -2,7 +2,7 @@ import { blankPad } from '../../../dev/sampler/archive/padRecord';
 import { FakeSampler } from '../../../dev/sampler/FakeSampler';
 import { padAt } from '../../../src/music/pads';
 import { loadStoredProjects } from '../../../src/state/projects/catalog';
-import { selectUnfinishedRestore } from '../../../src/state/restore/slice';
+import { selectUnfinishedRestore } from '../../../src/state/restore/selectors';
 import { idOfHome } from '../../../src/storage/ProjectStore';
 import { TABLE_NAMES } from '../../../src/storage/schema';
 import type { Context } from '../../../src/workflows/Context';

@@ -1,4 +1,4 @@
-import type { ToastMessage } from '../../../src/state/toast';
+import type { ToastMessage } from '../../../src/state/toastSlice';
 import { AppError } from '../../../src/types/errors';
 import { InterruptibleApp } from './InterruptibleApp';
 import type { WriteAction } from './WriteKind';

@@ -19,7 +19,7 @@ import {
   shareKit,
 } from '../../../src/state/kits/thunks';
 import { clearCache } from '../../../src/state/maintenance';
-import { selectUnfinishedRestore } from '../../../src/state/restore/slice';
+import { selectUnfinishedRestore } from '../../../src/state/restore/selectors';
 import {
   restoreToUnit,
   resumeRestore,

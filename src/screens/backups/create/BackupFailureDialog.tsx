@@ -4,7 +4,7 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { offerClosed } from '../../../state/backups/backupOffer';
+import { offerClosed } from '../../../state/backups/backupOfferSlice';
 
 /** Reports a failure of the backup that `offerFirstBackup` started. Mounted once, at the app's root. */
 export function BackupFailureDialog(): ReactElement | null {

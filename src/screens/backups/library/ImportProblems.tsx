@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import {
   importProblemDismissed,
   importProblemsCleared,
-} from '../../../state/backups/importing';
+} from '../../../state/backups/importProblemsSlice';
 import type { FileImportResult } from '../../../workflows/library/importFiles';
 
 const MAX_VISIBLE_PROBLEMS = 3;

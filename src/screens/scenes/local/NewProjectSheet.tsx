@@ -14,10 +14,8 @@ import {
 } from '../../../hooks/useStore';
 import { useSubmission } from '../../../hooks/useSubmission';
 import { MODEL_NAMES } from '../../../music/models';
-import {
-  newProjectClosed,
-  selectUniqueProjectName,
-} from '../../../state/localProjects/slice';
+import { selectUniqueProjectName } from '../../../state/localProjects/selectors';
+import { newProjectClosed } from '../../../state/localProjects/slice';
 import { startNewProject } from '../../../state/localProjects/thunks';
 import { SPACE } from '../../../theme';
 import { MODELS, type Model } from '../../../types/ids';

@@ -9,7 +9,7 @@ import type {
 import { AppError } from '../../../types/errors';
 import { Listeners } from '../../../types/Listeners';
 import type { Milliseconds, Seconds } from '../../../types/units';
-import type { Context } from '../../Context';
+import type { CoreContext } from '../../CoreContext';
 import { requireFreeSpace } from '../../files/requireFreeSpace';
 import type { Job } from '../../jobs/Job';
 import { BlockQueue } from '../../recording/BlockQueue';
@@ -35,7 +35,7 @@ export interface TakeStatus {
 }
 
 type TakeContext = Pick<
-  Context,
+  CoreContext,
   'bounces' | 'inputMonitor' | 'link' | 'padOverrides' | 'services'
 >;
 

@@ -2,11 +2,11 @@ import { ALL_PADS, hasPad } from '../../../music/pads';
 import type { ProjectHome } from '../../../storage/ProjectStore';
 import { AppError } from '../../../types/errors';
 import type { PadId } from '../../../types/ids';
-import type { Context } from '../../Context';
+import type { CoreContext } from '../../CoreContext';
 import { MUTE, type PadOverride } from '../../pads/padValues';
 import { requireWritableUnit } from '../../unit/connectedUnit';
 
-type SoloContext = Pick<Context, 'link' | 'padOverrides'>;
+type SoloContext = Pick<CoreContext, 'link' | 'padOverrides'>;
 
 const SOLO_LAYER = 'solo';
 

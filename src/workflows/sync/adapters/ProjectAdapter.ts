@@ -15,11 +15,11 @@ import type { ProjectId, ProjectRecord } from '../../../storage/ProjectStore';
 import type { StoredSound } from '../../../storage/SoundStore';
 import type { ContentId, Serial } from '../../../types/ids';
 import type { Unsubscribe } from '../../../types/work';
+import type { CoreContext } from '../../CoreContext';
 import { loadedFrom, type LoadedProject } from '../../drafts/Drafts';
 import { rebaseProject } from '../../drafts/rebaseProject';
 import { withNewId } from '../../stamps';
 import { isUnitConnected } from '../../unit/connectedUnit';
-import type { SyncContext } from '../SyncContext';
 import { canDecode, hasMatchingAudio } from './contentChecks';
 import {
   buildProjectRecord,
@@ -42,7 +42,7 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
   readonly parseValue = parseProjectValue;
   readonly selectTrackedFields = selectTrackedFields;
 
-  constructor(private readonly context: SyncContext) {}
+  constructor(private readonly context: CoreContext) {}
 
   listIds(): ProjectId[] {
     return this.context.drafts.views().map(view => view.record.id);

@@ -10,7 +10,7 @@ import {
 import { isChordButton } from '../../../music/chords/chords';
 import type { KitRecord } from '../../../storage/KitStore';
 import type { MidiPatternRecord } from '../../../storage/MidiPatternStore';
-import type { SyncContext } from '../SyncContext';
+import type { CoreContext } from '../../CoreContext';
 import { createCollectionAdapter } from './collectionAdapter';
 import { canDecode, hasMatchingAudio } from './contentChecks';
 import { ProjectAdapter } from './ProjectAdapter';
@@ -28,7 +28,7 @@ function isPreferenceCopy(json: JsonObject, id: string): boolean {
   return isChordPreset(json, originalId) || isSettingValue(json, originalId);
 }
 
-function createKitAdapter({ kits, content }: SyncContext): SyncAdapter {
+function createKitAdapter({ kits, content }: CoreContext): SyncAdapter {
   return {
     ...createCollectionAdapter(kits, isKitValue),
     listContentIds: (kit: KitRecord) => kit.sounds.map(sound => sound.content),
@@ -40,7 +40,7 @@ function createMidiPatternAdapter({
   midiPatterns,
   content,
   services,
-}: SyncContext): SyncAdapter {
+}: CoreContext): SyncAdapter {
   return {
     ...createCollectionAdapter(midiPatterns, isMidiPatternValue),
     listContentIds: (pattern: MidiPatternRecord) => [pattern.content],
@@ -55,7 +55,7 @@ function createMidiPatternAdapter({
 
 /** All that is synced, by `SyncRecord.kind`. */
 export function createAdapters(
-  context: SyncContext,
+  context: CoreContext,
 ): ReadonlyMap<string, SyncAdapter> {
   const { chordPresets, noteTemplates, preferenceCopies, settings } = context;
   const copyKind = PREFERENCE_COPY_KIND;

@@ -4,7 +4,7 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import {
   selectUnfinishedRestore,
   selectUnverifiedProject,
-} from '../../../../state/restore/slice';
+} from '../../../../state/restore/selectors';
 import type { Failure } from '../../../../types/errors';
 
 interface Props {

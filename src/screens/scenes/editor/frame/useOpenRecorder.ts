@@ -1,6 +1,6 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useAppDispatch } from '../../../../hooks/useStore';
-import { toastDismissed } from '../../../../state/toast';
+import { toastDismissed } from '../../../../state/toastSlice';
 import type { ScenesRoutes } from '../../../navigation/routes';
 
 /** Opens the Record screen from a screen of the Scenes stack. */

@@ -1,7 +1,7 @@
-import { copyAudio, type FloatAudio } from '../../../src/music/floatAudio';
-import type { AudioOperation } from '../../../src/music/processing/operations';
-import type { WorkOptions } from '../../../src/types/work';
-import type { WorkRunner } from '../../work/WorkRunner';
+import { copyAudio, type FloatAudio } from '../../src/music/floatAudio';
+import type { AudioOperation } from '../../src/music/processing/operations';
+import type { WorkOptions } from '../../src/types/work';
+import type { WorkRunner } from '../work/WorkRunner';
 
 /** Runs the `applyOperations` task, and leaves `audio` unchanged. */
 export async function runOperations(

@@ -1,8 +1,8 @@
 import type { AudioEngine } from '../../src/services/AudioEngine';
 import type { WorkRunner } from '../work/WorkRunner';
-import { renderPcm, runMeasurement } from './pcm/renderPcm';
-import { runOperations } from './processing/runOperations';
-import { canSplitChannels, runPerChannel } from './processing/runPerChannel';
+import { renderPcm, runMeasurement } from './renderPcm';
+import { runOperations } from './runOperations';
+import { canSplitChannels, runPerChannel } from './runPerChannel';
 import { RunnerStream } from './RunnerStream';
 
 /** With `secondRunner`, which has a thread of its own, stereo audio is resampled on two threads. */

@@ -1,20 +1,17 @@
-import {
-  getFrameSize,
-  type PcmChunk,
-} from '../../../src/formats/pcm/stereoPcm';
+import { getFrameSize, type PcmChunk } from '../../src/formats/pcm/stereoPcm';
 import type {
   PcmRequest,
   RenderMeasurement,
   RenderRequest,
-} from '../../../src/services/AudioEngine';
-import { GROUPS } from '../../../src/types/ids';
-import { throwIfCancelled, type WorkOptions } from '../../../src/types/work';
-import type { WorkRunner } from '../../work/WorkRunner';
-import { packContent } from '../content';
-import { buildRenderTiming, countRenderFrames } from '../render/timing';
-import { isolatePads } from './isolatePads';
-import type { ChunkMessage } from './PcmEncoder';
-import type { RenderSetup } from './pcmTasks';
+} from '../../src/services/AudioEngine';
+import { GROUPS } from '../../src/types/ids';
+import { throwIfCancelled, type WorkOptions } from '../../src/types/work';
+import type { WorkRunner } from '../work/WorkRunner';
+import { packContent } from '../audio/content';
+import { buildRenderTiming, countRenderFrames } from '../audio/render/timing';
+import { isolatePads } from '../audio/pcm/isolatePads';
+import type { ChunkMessage } from '../audio/pcm/PcmEncoder';
+import type { RenderSetup } from '../audio/pcm/pcmTasks';
 
 let lastRenderId = 0;
 

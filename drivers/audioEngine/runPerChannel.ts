@@ -1,8 +1,8 @@
-import { getFrameCount, type FloatAudio } from '../../../src/music/floatAudio';
-import type { AudioOperation } from '../../../src/music/processing/operations';
-import type { Frames } from '../../../src/types/units';
-import type { WorkOptions } from '../../../src/types/work';
-import type { WorkRunner } from '../../work/WorkRunner';
+import { getFrameCount, type FloatAudio } from '../../src/music/floatAudio';
+import type { AudioOperation } from '../../src/music/processing/operations';
+import type { Frames } from '../../src/types/units';
+import type { WorkOptions } from '../../src/types/work';
+import type { WorkRunner } from '../work/WorkRunner';
 import { runOperations } from './runOperations';
 
 /** Below this, starting a second worker costs more than it saves. */

@@ -11,14 +11,14 @@ import { AppError } from '../../src/types/errors';
 import type { Frames, Hertz } from '../../src/types/units';
 import { throwIfCancelled, type WorkOptions } from '../../src/types/work';
 import type { WorkRunner } from '../work/WorkRunner';
-import { packContent, mergeContent } from './content';
+import { packContent, mergeContent } from '../audio/content';
 import {
   buildRenderTiming,
   countRenderFrames,
   type RenderPlan,
-} from './render/timing';
-import { createSilence } from './stereo';
-import { listUnrenderedPads } from './unrenderedPads';
+} from '../audio/render/timing';
+import { createSilence } from '../audio/stereo';
+import { listUnrenderedPads } from '../audio/unrenderedPads';
 
 const DEFAULT_BLOCK_SIZE: Frames = 2 ** 14;
 const MAX_BLOCK_SIZE: Frames = 2 ** 18;

@@ -1,3 +1,0 @@
-import type { Context } from '../Context';
-
-export type SyncContext = Omit<Context, 'sync'>;
