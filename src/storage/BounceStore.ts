@@ -88,20 +88,22 @@ export class BounceStore {
     await Promise.allSettled(paths.map(path => this.files.remove(path)));
   }
 
-  /** Removes the files that an earlier run left without a record. */
-  async removeOrphanFiles(): Promise<void> {
+  /** The files of earlier runs that no valid record names. */
+  async listOrphanPaths(): Promise<string[]> {
     const entries = await this.files.list(BOUNCE_DIRECTORY);
     const usedPaths = new Set(
       (await this.listRecords()).flatMap(record => listStemPaths(record.stems)),
     );
+    return entries
+      .map(({ name }) => `${BOUNCE_DIRECTORY}/${name}`)
+      .filter(path => !usedPaths.has(path) && !this.createdPaths.has(path));
+  }
+
+  async removeOrphanFiles(): Promise<void> {
+    const paths = await this.listOrphanPaths();
     // Any file may belong to a damaged record.
-    if (this.records.damagedRows.hasTable('bounces')) {
-      return;
+    if (!this.records.damagedRows.hasTable('bounces')) {
+      await this.removeFiles(paths);
     }
-    await this.removeFiles(
-      entries
-        .map(({ name }) => `${BOUNCE_DIRECTORY}/${name}`)
-        .filter(path => !usedPaths.has(path) && !this.createdPaths.has(path)),
-    );
   }
 }

@@ -1,32 +1,49 @@
 import uuid from 'react-native-uuid';
-import { toKey, type Row, type RowChange } from './Rows';
+import {
+  decodeKey,
+  toKey,
+  type Row,
+  type RowChange,
+  type TableRow,
+} from './Rows';
 import type { TableName } from './schema';
 
 /** Follows the original id in the id of a copy. `toKey` never produces it. */
 const COPY_SEPARATOR = '_copy';
 
-interface DamagedRow {
-  table: TableName;
-  row: Row;
+/** `row.id` becomes `copyId` once a write has replaced or removed the original. */
+export interface DamagedRow extends TableRow {
   copyId: string;
+  /** Its `json_file` could not be read, which may have been a transient failure. */
+  wasUnreadable: boolean;
 }
 
 /** The rows that failed validation since the database was opened, including any that have been replaced since. */
 export class DamagedRows {
-  private readonly entries: DamagedRow[] = [];
+  private entries: DamagedRow[] = [];
 
   /** Keeps only the columns, because a raw row also has its adapter's own fields. */
   addRow(
     table: TableName,
     { id, owner, json, json_file, contents }: Row,
+    { wasUnreadable }: Pick<DamagedRow, 'wasUnreadable'>,
   ): void {
     if (!this.listRows(table).some(row => row.id === id)) {
       this.entries.push({
         table,
         row: { id, owner, json, json_file, contents },
         copyId: `${id}${COPY_SEPARATOR}${uuid.v4()}`,
+        wasUnreadable,
       });
     }
+  }
+
+  listEntries(): DamagedRow[] {
+    return [...this.entries];
+  }
+
+  removeEntries(entries: readonly DamagedRow[]): void {
+    this.entries = this.entries.filter(entry => !entries.includes(entry));
   }
 
   countRows(): number {
@@ -37,11 +54,15 @@ export class DamagedRows {
     return this.listRows(table).length > 0;
   }
 
-  /** Also true if only a copy of the damaged record `id` remains. */
-  hasId(table: TableName, id: string): boolean {
-    return this.listRows(table).some(
-      row => row.id.split(COPY_SEPARATOR)[0] === toKey(id),
+  /** The ids of the damaged records, including those of which only a copy remains. */
+  listIds(table: TableName): string[] {
+    return this.listRows(table).map(row =>
+      decodeKey(row.id.split(COPY_SEPARATOR)[0]),
     );
+  }
+
+  hasId(table: TableName, id: string): boolean {
+    return this.listIds(table).includes(id);
   }
 
   hasOwner(table: TableName, owner: string): boolean {
@@ -59,6 +80,15 @@ export class DamagedRows {
         id,
         row: { ...row, id },
       }));
+  }
+
+  /** Call once `copies`, a result of `buildCopies`, are durable. */
+  markCopied(copies: readonly RowChange[]): void {
+    for (const entry of this.entries) {
+      if (copies.some(copy => copy.id === entry.copyId)) {
+        entry.row = { ...entry.row, id: entry.copyId };
+      }
+    }
   }
 
   private listRows(table: TableName): Row[] {

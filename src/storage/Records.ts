@@ -6,7 +6,7 @@ import { failingAs, storageError } from '../text/storageErrors';
 import type { ContentId } from '../types/ids';
 import { SerialQueue } from '../types/SerialQueue';
 import { ContentStore } from './ContentStore';
-import { DamagedRows } from './DamagedRows';
+import { DamagedRows, type DamagedRow } from './DamagedRows';
 import { migrations } from './migrations';
 import { openDatabase } from './openDatabase';
 import {
@@ -17,7 +17,7 @@ import {
   readRowJson,
 } from './rowContents';
 import { Rows, toKey } from './Rows';
-import type { Row, RowChange } from './Rows';
+import type { Row, RowChange, TableRow } from './Rows';
 import { schema, TABLE_NAMES } from './schema';
 import type { TableName } from './schema';
 
@@ -99,6 +99,28 @@ export class Records {
     return this.nextSave.done;
   }
 
+  /** The stored rows of `table`, without validation. */
+  readRawRows(table: TableName): Promise<Row[]> {
+    return this.enqueueRead(() => this.rows.read(table));
+  }
+
+  /** Removes `entries` and leaves no copy. A backup's manifest row is removed with its summary row. */
+  removeDamagedRows(entries: readonly DamagedRow[]): Promise<void> {
+    if (this.isClosed) {
+      return Promise.reject(storageError('closed'));
+    }
+    this.nextSave = null;
+    return this.queue.enqueue(async () => {
+      // Resolved in the queue, because an earlier write may store a valid record under an entry's original id.
+      const removals = this.damagedRows
+        .listEntries()
+        .filter(entry => entries.includes(entry))
+        .flatMap(buildRemovals);
+      await failingAs('notSaved', () => this.rows.save(removals));
+      this.damagedRows.removeEntries(entries);
+    });
+  }
+
   /** Finishes the writes already asked for, and refuses any more. */
   async close(): Promise<void> {
     this.isClosed = true;
@@ -118,6 +140,7 @@ export class Records {
         );
         const copies = this.damagedRows.buildCopies(changes);
         await this.rows.save([...copies, ...changes]);
+        this.damagedRows.markCopied(copies);
       });
     });
     return { writes, done };
@@ -169,8 +192,10 @@ export class Records {
     { name, isValid, isCache, idOf }: TableDefinition<Value>,
     row: Row,
   ): Promise<Value | null> {
+    let json: string | null = null;
     try {
-      const value: Value = JSON.parse(await readRowJson(this.contents, row));
+      json = await readRowJson(this.contents, row);
+      const value: Value = JSON.parse(json);
       if (isValid(value) && toKey(idOf(value)) === row.id) {
         return value;
       }
@@ -178,7 +203,7 @@ export class Records {
       // The JSON is malformed or unreadable, or its id is not a string.
     }
     if (!isCache) {
-      this.damagedRows.addRow(name, row);
+      this.damagedRows.addRow(name, row, { wasUnreadable: json === null });
     }
     return null;
   }
@@ -189,19 +214,31 @@ export class Records {
    */
   async listReferencedContents(
     tableNames: readonly TableName[],
+    excludedRows: readonly TableRow[] = [],
   ): Promise<Set<ContentId>> {
     const tables = await this.enqueueRead(() =>
       Promise.all(tableNames.map(name => this.rows.read(name))),
     );
     const referredIds = new Set<ContentId>();
     for (const [index, table] of tableNames.entries()) {
-      for (const row of tables[index]) {
+      const excludedIds = excludedRows
+        .filter(excluded => excluded.table === table)
+        .map(({ row }) => row.id);
+      const rows = tables[index].filter(row => !excludedIds.includes(row.id));
+      for (const row of rows) {
         const ids = await readReferencedIds(this.contents, table, row);
         ids.forEach(id => referredIds.add(id));
       }
     }
     return referredIds;
   }
+}
+
+function buildRemovals({ table, row: { id } }: TableRow): RowChange[] {
+  const removal = { table, id, row: null };
+  return table === 'backups'
+    ? [removal, { ...removal, table: 'backup_manifests' }]
+    : [removal];
 }
 
 function toRow<Value>(definition: TableDefinition<Value>, value: Value): Row {

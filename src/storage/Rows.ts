@@ -14,6 +14,11 @@ export interface Row {
   contents: string;
 }
 
+export interface TableRow {
+  table: TableName;
+  row: Row;
+}
+
 export interface RowChange {
   table: TableName;
   id: string;
@@ -33,6 +38,15 @@ export function toKey(text: string): string {
     character => `_${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
   return `k${escaped}`;
+}
+
+/** The inverse of `toKey`. */
+export function decodeKey(key: string): string {
+  return key
+    .slice(1)
+    .replace(/_([0-9a-f]{4})/g, (_escape, hexCode: string) =>
+      String.fromCharCode(parseInt(hexCode, 16)),
+    );
 }
 
 /**

@@ -73,6 +73,13 @@ export class UnitStore implements TransferJournal {
     await this.records.write([this.table.put(unit)]);
   }
 
+  /** Stores a valid record for each unit with a damaged row, so that its `streamOpen` outlasts that row. */
+  async replaceDamagedRecords(): Promise<void> {
+    for (const serial of this.records.damagedRows.listIds('units')) {
+      await this.update(serial, {});
+    }
+  }
+
   async isMarked(serial: Serial): Promise<boolean> {
     return this.get(serial).streamOpen;
   }

@@ -14,10 +14,10 @@ export class FileReclaimer {
     jobs.onChange(() => this.sweepIfIdle());
   }
 
-  /** Files that another record refers to are kept. Offer an Undo before calling this. */
-  releaseFiles(ids: readonly ContentId[]): void {
+  /** Files that another record refers to are kept. Offer an Undo before calling this. Never rejects. */
+  releaseFiles(ids: readonly ContentId[]): Promise<void> {
     ids.forEach(id => this.releasedIds.add(id));
-    this.sweepIfIdle();
+    return this.sweepIfIdle();
   }
 
   setUndoOffered(isUndoOffered: boolean): void {
@@ -25,7 +25,7 @@ export class FileReclaimer {
     this.sweepIfIdle();
   }
 
-  private sweepIfIdle(): void {
+  private async sweepIfIdle(): Promise<void> {
     if (
       this.releasedIds.size === 0 ||
       this.isUndoOffered ||
@@ -36,6 +36,6 @@ export class FileReclaimer {
     const ids = [...this.releasedIds];
     this.releasedIds.clear();
     // The sweep at the next start retries any file that cannot be removed now.
-    this.content.sweepWhileIdle(ids).catch(() => {});
+    await this.content.sweepWhileIdle(ids).catch(() => {});
   }
 }

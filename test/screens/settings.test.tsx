@@ -24,13 +24,34 @@ test('About says that Padloft collects no data and is independent', async () => 
   expect(screen.getByText(/is an independent app/)).toBeOnTheScreen();
 });
 
-test('Storage counts the damaged items', async () => {
-  const app = await TestApp.connected();
-  damageRow(app.storage, 'projects');
-  await app.reload();
-  await app.run(dispatch => dispatch(toastDismissed()));
-  await openSettings(app);
-  expect(screen.getByText(/set aside 1 damaged item/)).toBeOnTheScreen();
+describe('damaged items', () => {
+  async function openSettingsWithDamage() {
+    const app = await TestApp.connected();
+    damageRow(app.storage, 'projects');
+    await app.reload();
+    await app.run(dispatch => dispatch(toastDismissed()));
+    return openSettings(app);
+  }
+
+  test('are counted in Storage', async () => {
+    await openSettingsWithDamage();
+    expect(screen.getByText(/set aside 1 damaged item/)).toBeOnTheScreen();
+  });
+
+  test('cannot be removed after a failed export', async () => {
+    const app = await openSettingsWithDamage();
+    app.storage.setDiskFull(true);
+    await pressControl(app, 'button', 'Export');
+    expect(screen.getByRole('button', { name: 'Remove' })).toBeDisabled();
+  });
+
+  test('are removed after an export and a confirmation', async () => {
+    const app = await openSettingsWithDamage();
+    await pressControl(app, 'button', 'Export');
+    await pressControl(app, 'button', 'Remove');
+    await pressControl(app, 'button', 'Remove for good');
+    expect(screen.queryByText(/set aside/)).not.toBeOnTheScreen();
+  });
 });
 
 test('cancelling the directory picker leaves sync off', async () => {

@@ -9,17 +9,15 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useJobs } from '../../hooks/useJobs';
 import { useAppDispatch } from '../../hooks/useStore';
-import { useWorkflows } from '../../hooks/useWorkflows';
 import { clearCache } from '../../state/maintenance';
 import { formatSize } from '../../text/quantities';
-import { formatDamageNotice } from '../../text/storageErrors';
+import { DamageNotice } from './DamageNotice';
 import { useStorageUsage } from './useStorageUsage';
 
 export function StorageSection(): ReactElement {
   const dispatch = useAppDispatch();
   const isBusy = useJobs().length > 0;
   const { usage, failure, refreshUsage } = useStorageUsage();
-  const damagedRowCount = useWorkflows().records.damagedRows.countRows();
   const [isConfirming, setConfirming] = useState(false);
 
   async function handleConfirm(): Promise<void> {
@@ -38,12 +36,7 @@ export function StorageSection(): ReactElement {
             actions={[{ label: 'Retry', onPress: refreshUsage }]}
           />
         )}
-        {damagedRowCount > 0 && (
-          <Notice
-            tone="warning"
-            message={formatDamageNotice(damagedRowCount)}
-          />
-        )}
+        <DamageNotice onRemoved={refreshUsage} />
         <RowGroup>
           <Row
             icon={HardDrive}

@@ -1,9 +1,7 @@
-import { strToU8 } from 'fflate';
 import { buildDawProject } from '../../formats/dawproject/buildDawProject';
 import { writeMidiFile } from '../../formats/midi/writeMidiFile';
 import { listPlayingPads, type Score } from '../../music/score';
 import { buildTimeline } from '../../music/timeline';
-import type { ReadableFile } from '../../services/FileStore';
 import type { Services } from '../../services/Services';
 import type { BounceRecord } from '../../storage/BounceRecord';
 import { formatTempo } from '../../text/quantities';
@@ -11,7 +9,7 @@ import { AppError } from '../../types/errors';
 import type { Context } from '../Context';
 import { createScratchPath } from '../files/createScratchPath';
 import { OPAQUE_MIME_TYPE } from '../files/mimeTypes';
-import { writeZipFile } from '../files/writeZipFile';
+import { createTextEntry, writeZipFile } from '../files/writeZipFile';
 import type { Job } from '../jobs/Job';
 import { loadBounceScore } from './BounceRequest';
 import { getStemFileName, getStemTitle } from './stemNames';
@@ -36,15 +34,6 @@ export async function shareMidiFile(
     `${score.title} ${formatTempo(score.project.tempo)}bpm.mid`,
     'audio/midi',
   );
-}
-
-function createTextEntry(name: string, text: string): ReadableFile {
-  const bytes = strToU8(text);
-  return {
-    name,
-    size: bytes.length,
-    read: async (offset, length) => bytes.subarray(offset, offset + length),
-  };
 }
 
 /** Shares one archive with a track for each stem that has audio, and one for each pad that has notes. */

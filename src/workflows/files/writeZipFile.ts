@@ -1,4 +1,4 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import type {
   FileStore,
   FileWriter,
@@ -15,6 +15,15 @@ import { writeAndClose } from './writeAndClose';
 const CHUNK_SIZE: ByteCount = 2 ** 19;
 /** fflate writes no ZIP64 records. The margin below 4 GiB is for headers. */
 const MAX_ARCHIVE_SIZE: ByteCount = 4_200_000_000;
+
+export function createTextEntry(name: string, text: string): ReadableFile {
+  const bytes = strToU8(text);
+  return {
+    name,
+    size: bytes.length,
+    read: async (offset, length) => bytes.subarray(offset, offset + length),
+  };
+}
 
 async function appendEntries(
   writer: FileWriter,

@@ -8,6 +8,7 @@ import type { Unsubscribe } from '../../types/work';
 import type { CoreContext } from '../CoreContext';
 import { timeNow } from '../stamps';
 import { createAdapters } from './adapters/createAdapters';
+import { detachDamagedItems } from './detachDamagedItems';
 import { Reconciler, type CycleReport } from './Reconciler';
 import type { SyncCycle } from './SyncCycle';
 
@@ -96,6 +97,14 @@ export class SyncEngine {
     });
   }
 
+  /** Call before removing damaged rows, even while sync is off. Otherwise their loss is published as a deletion. */
+  prepareDamageRemoval(): Promise<void> {
+    return this.cycleQueue.enqueue(async () => {
+      const { signal } = new AbortController();
+      await detachDamagedItems(await this.createCycle(signal));
+    });
+  }
+
   /** Requests made during a cycle share the next one. */
   private requestCycle(): Promise<void> {
     this.queuedCycle ??= this.cycleQueue.enqueue(async () => {
@@ -115,15 +124,18 @@ export class SyncEngine {
   }
 
   private async runCycle(signal: AbortSignal): Promise<SyncStatus> {
-    const { context, store, adapters } = this;
     try {
-      const index = await this.loadIndex();
-      const cycle = { context, store, index, adapters, signal };
+      const cycle = await this.createCycle(signal);
       const report = await this.reconciler.runCycle(cycle);
       return { state: 'synced', syncedAt: timeNow(), ...report };
     } catch (error) {
       return { state: 'paused', failure: toFailure(error) };
     }
+  }
+
+  private async createCycle(signal: AbortSignal): Promise<SyncCycle> {
+    const { context, store, adapters } = this;
+    return { context, store, index: await this.loadIndex(), adapters, signal };
   }
 
   private async loadIndex(): Promise<SyncIndex> {

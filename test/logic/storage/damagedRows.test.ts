@@ -1,10 +1,12 @@
 import { enableSync } from '../../../src/state/sync';
 import { TABLE_NAMES, type TableName } from '../../../src/storage/schema';
 import { listEarlierVersions } from '../../../src/workflows/projects/earlierVersions';
-import { TestApp } from '../../support/app/TestApp';
 import { note } from '../../support/projects/builders';
 import { damageRow, listRows } from '../../support/storage/damagedRows';
-import { startFullApp } from '../../support/storage/startFullApp';
+import {
+  startDamagedCopy,
+  startFullApp,
+} from '../../support/storage/startFullApp';
 import {
   listKitNames,
   startInstall,
@@ -22,20 +24,6 @@ beforeAll(async () => {
   template = await startFullApp();
 });
 
-/** Starts a copy of `template` in which one row of `table` is damaged. Its unit is not plugged in. */
-async function startDamagedApp(
-  table: TableName,
-  damage?: Parameters<typeof damageRow>[2],
-) {
-  const app = new TestApp({ contents: template.sampler.snapshot() });
-  app.cable.unplug(app.sampler);
-  app.storage.copyFrom(template.storage);
-  const row = damageRow(app.storage, table, damage);
-  await app.start();
-  await app.settle();
-  return { app, row };
-}
-
 describe.each([
   ['truncated JSON', undefined],
   ['a value without fields', { json: '{}' }],
@@ -44,7 +32,7 @@ describe.each([
   test.each(FILLED_TABLES)(
     'in %s blocks neither start-up nor a list',
     async table => {
-      const { context } = (await startDamagedApp(table, damage)).app;
+      const { context } = (await startDamagedCopy(template, table, damage)).app;
       const lists = Promise.all([
         listEarlierVersions(context),
         context.bounces.listRecords(),
@@ -55,7 +43,7 @@ describe.each([
 
   test.each(FILLED_TABLES)('in %s loses no file to a sweep', async table => {
     await template.context.content.sweepWhileIdle();
-    const { app } = await startDamagedApp(table, damage);
+    const { app } = await startDamagedCopy(template, table, damage);
     await app.context.content.sweepWhileIdle().catch(() => {});
     expect([...app.storage.files.stored.keys()]).toEqual(
       expect.arrayContaining([...template.storage.files.stored.keys()]),
@@ -66,24 +54,24 @@ describe.each([
 test('a record with one field of the wrong type is left out of its list', async () => {
   const [kit] = template.context.kits.listRecords();
   const json = JSON.stringify({ ...kit, sounds: 'text' });
-  const { app } = await startDamagedApp('kits', { json });
+  const { app } = await startDamagedCopy(template, 'kits', { json });
   expect(app.context.kits.listRecords()).toEqual([]);
 });
 
 test('damage is reported at the first start only', async () => {
-  const { app } = await startDamagedApp('recordings');
+  const { app } = await startDamagedCopy(template, 'recordings');
   expect(app.state.toast.shown?.message).toMatch(/1 damaged item/);
   await app.reload();
   expect(app.state.toast.shown).toBeNull();
 });
 
 test('a damaged cache row is not reported', async () => {
-  const { app } = await startDamagedApp('unit_sounds');
+  const { app } = await startDamagedCopy(template, 'unit_sounds');
   expect(app.state.toast.shown).toBeNull();
 });
 
 test('a unit whose record is damaged must be restarted before a write', async () => {
-  const { app } = await startDamagedApp('units');
+  const { app } = await startDamagedCopy(template, 'units');
   app.cable.plug(app.sampler);
   await app.settle();
   expect(app.state.connection).toMatchObject({ restart: 'cutTransfer' });
@@ -93,13 +81,13 @@ describe('a damaged project that is read from its unit again', () => {
   const DAMAGE = { text: '"number":1' };
 
   test('keeps its staged edits', async () => {
-    const { app } = await startDamagedApp('projects', DAMAGE);
+    const { app } = await startDamagedCopy(template, 'projects', DAMAGE);
     await app.reconnect();
     expect(app.draft.edits).toEqual(template.draft.edits);
   });
 
   test('leaves one copy of the damaged row', async () => {
-    const { app, row } = await startDamagedApp('projects', DAMAGE);
+    const { app, row } = await startDamagedCopy(template, 'projects', DAMAGE);
     await app.reconnect();
     const copies = listRows(app.storage, 'projects').filter(
       ({ json }) => json === row.json,

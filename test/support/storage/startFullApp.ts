@@ -5,8 +5,10 @@ import { saveNewKit } from '../../../src/state/kits/thunks';
 import { changePlaySettings, setUpPad } from '../../../src/state/play/thunks';
 import { deleteSamples } from '../../../src/state/samples/library';
 import { enableSync } from '../../../src/state/sync';
+import type { TableName } from '../../../src/storage/schema';
 import { setPadEffect } from '../../../src/workflows/pads/padEffects';
 import { timeNow } from '../../../src/workflows/stamps';
+import { TestApp } from '../app/TestApp';
 import { createReadableFile } from '../backups/files';
 import { KICK_PAD, SNARE_PAD } from '../backups/music';
 import { noiseSound } from '../backups/sounds';
@@ -14,6 +16,7 @@ import { bounceScene } from '../bounce/bounceApp';
 import { buildNoteEdit, startStudio } from '../faults/studio';
 import { buildGrooveFile } from '../midiFiles';
 import { syncInstalls } from '../sync/installs';
+import { damageRow } from './damagedRows';
 
 /** An app with a row in every table that is read at start-up or listed. */
 export async function startFullApp() {
@@ -62,4 +65,19 @@ export async function startFullApp() {
     setPadEffect(context.padOverrides, home!, 'mute', [KICK_PAD], true),
   );
   return app;
+}
+
+/** Starts a copy of `template` in which one row of `table` is damaged. Its unit is not plugged in. */
+export async function startDamagedCopy(
+  template: TestApp,
+  table: TableName,
+  damage?: Parameters<typeof damageRow>[2],
+) {
+  const app = new TestApp({ contents: template.sampler.snapshot() });
+  app.cable.unplug(app.sampler);
+  app.storage.copyFrom(template.storage);
+  const row = damageRow(app.storage, table, damage);
+  await app.start();
+  await app.settle();
+  return { app, row };
 }
