@@ -136,34 +136,35 @@ export class DirectorySyncStore implements SyncStore {
 
   async hasHistory(cursor: SyncCursor): Promise<boolean> {
     this.directory = await resolveRootParent(this.pickedDirectory);
-    const expectedCount = Object.values(cursor).flat().length;
-    return (
-      expectedCount > 0 &&
-      (await this.countListedFiles(cursor)) === expectedCount
-    );
+    return Object.values(cursor).flat().length > 0 && this.hasAllFiles(cursor);
   }
 
-  /** Pushing to an emptied directory would publish records without their content files. */
+  /**
+   * An emptied directory lacks this install's versions and content files, even if another install has
+   * refilled it. Only the oldest known file of each page is required, since a stale listing can lack the latest.
+   */
   private async assertNotEmptied(cursor: SyncCursor): Promise<void> {
-    if (
-      Object.keys(cursor).length > 0 &&
-      (await this.countListedFiles(cursor)) === 0
-    ) {
+    const oldestFiles = Object.entries(cursor).map(([pagePath, checksums]) => [
+      pagePath,
+      checksums.slice(0, 1),
+    ]);
+    if (!(await this.hasAllFiles(Object.fromEntries(oldestFiles)))) {
       throw new AppError(
         'sync',
-        'Padloft’s files are no longer in the sync folder. Choose the folder again to refill it.',
+        'Some of Padloft’s files are no longer in the sync folder. Choose the folder again to refill it.',
       );
     }
   }
 
-  private async countListedFiles(cursor: SyncCursor): Promise<number> {
-    let fileCount = 0;
+  private async hasAllFiles(cursor: SyncCursor): Promise<boolean> {
     for (const [pagePath, checksums] of Object.entries(cursor)) {
       const files = await listChangeFiles(this.directory, pagePath);
       const listedChecksums = new Set(files.map(file => file.checksum));
-      fileCount += checksums.filter(id => listedChecksums.has(id)).length;
+      if (!checksums.every(checksum => listedChecksums.has(checksum))) {
+        return false;
+      }
     }
-    return fileCount;
+    return true;
   }
 
   /** The intact files of a page that are not in `pulledChecksums`, by checksum. */

@@ -209,6 +209,21 @@ describe('a committed edit whose result has changed since', () => {
     expect(sampler.projectFiles(1)).toEqual(expectedFiles);
   });
 
+  test('stays staged if the unit is back in its state before the commit', async () => {
+    const { phone } = await startAfterChange([add(HAT)], {});
+    expect(phone.draft).toMatchObject({
+      edits: [expect.anything()],
+      conflicts: [],
+    });
+  });
+
+  test('is removed by the next sync even if the unit shows no trace of it', async () => {
+    const { desktop, phone } = await startAfterChange([add(HAT)], {});
+    await syncOnce(desktop, phone);
+    expect(phone.draft.edits).toEqual([]);
+    expect(phone.draft.staged.patterns.A01!.events).not.toContainEqual(HAT);
+  });
+
   test('is still a conflict after a reload', async () => {
     const { phone } = await startAfterChange([add(HAT)], addNotes(QUIET_HAT));
     await phone.reload();

@@ -69,11 +69,27 @@ function listKits(app: TestApp) {
   );
 }
 
-/** Returns the versions that no user overwrote or deleted. */
-async function runSteps(installs: Install[], steps: Step[]) {
-  const liveVersions = new Set<string>();
+function syncWithoutFaults(installs: Install[]) {
+  const apps = installs.map(install => install.app);
+  installs.forEach(install => install.view.faults.splice(0));
+  return syncInstalls(...apps, ...apps, ...apps);
+}
+
+/** Returns the versions that no user overwrote or deleted. A `pick` step picks `pickedDirectory`. */
+async function runSteps(
+  installs: Install[],
+  steps: Step[],
+  pickedDirectory: NodeSyncDirectory,
+  initialVersions = new Set<string>(),
+) {
+  const liveVersions = new Set(initialVersions);
   for (const [stepIndex, step] of steps.entries()) {
     const { app, view, skewMinutes } = installs[step.installIndex];
+    if (step.action === 'pick' && view.directory !== pickedDirectory) {
+      // As in the guide, an install finishes a cycle before it leaves a directory.
+      await syncWithoutFaults([installs[step.installIndex]]);
+      view.directory = pickedDirectory;
+    }
     view.faults = [...step.faults];
     if (step.action === 'sync') {
       await syncInstalls(app);
@@ -119,7 +135,52 @@ async function runSteps(installs: Install[], steps: Step[]) {
 }
 
 const directory = new NodeSyncDirectory();
-afterAll(() => directory.removeAll());
+const newDirectory = new NodeSyncDirectory();
+
+function removeDirectories() {
+  directory.removeAll();
+  newDirectory.removeAll();
+}
+
+afterAll(removeDirectories);
+
+async function startInstalls(clockSkews: number[]) {
+  removeDirectories();
+  const installs: Install[] = [];
+  for (const skewMinutes of clockSkews) {
+    const view = new FaultyDirectory(directory);
+    const app = await startInstall(createDirectoryStore(view));
+    installs.push({ app, view, skewMinutes });
+  }
+  return installs;
+}
+
+/** Every install must equal a new one that has only `syncDirectory` to read. */
+async function expectConvergence(
+  installs: Install[],
+  syncDirectory: NodeSyncDirectory,
+  liveVersions: Set<string>,
+) {
+  const newApp = await startInstall(createDirectoryStore(syncDirectory));
+  const expectedKits = listKits(newApp);
+  expect(expectedKits.map(kit => getVersionName(kit.name))).toEqual(
+    expect.arrayContaining([...liveVersions]),
+  );
+  for (const { app } of installs) {
+    expect(listKits(app)).toEqual(expectedKits);
+    expect(app.state.sync).toMatchObject({
+      state: 'synced',
+      deferredCount: 0,
+      invalidCount: 0,
+      itemFailure: null,
+    });
+    for (const sound of expectedKits.flatMap(kit => kit.sounds)) {
+      expect(await app.context.content.get(sound.content)).toHaveLength(
+        sound.info.size,
+      );
+    }
+  }
+}
 
 test(
   'three installs on a faulty directory converge without losing a version',
@@ -127,45 +188,51 @@ test(
     const property = fc.asyncProperty(
       anyClockSkews,
       anySteps,
-      async (skews, steps) => {
-        directory.removeAll();
-        const installs: Install[] = [];
-        for (const skewMinutes of skews) {
-          const view = new FaultyDirectory(directory);
-          installs.push({
-            app: await startInstall(createDirectoryStore(view)),
-            view,
-            skewMinutes,
-          });
-        }
-        const liveVersions = await runSteps(installs, steps);
-
-        const apps = installs.map(install => install.app);
-        installs.forEach(install => install.view.faults.splice(0));
-        await syncInstalls(...apps, ...apps, ...apps);
-        const newApp = await startInstall(createDirectoryStore(directory));
-
-        const expectedKits = listKits(newApp);
-        expect(expectedKits.map(kit => getVersionName(kit.name))).toEqual(
-          expect.arrayContaining([...liveVersions]),
-        );
-        for (const app of apps) {
-          expect(listKits(app)).toEqual(expectedKits);
-          expect(app.state.sync).toMatchObject({
-            state: 'synced',
-            deferredCount: 0,
-            invalidCount: 0,
-            itemFailure: null,
-          });
-          for (const sound of expectedKits.flatMap(kit => kit.sounds)) {
-            expect(await app.context.content.get(sound.content)).toHaveLength(
-              sound.info.size,
-            );
-          }
-        }
+      async (clockSkews, steps) => {
+        const installs = await startInstalls(clockSkews);
+        const liveVersions = await runSteps(installs, steps, directory);
+        await syncWithoutFaults(installs);
+        await expectConvergence(installs, directory, liveVersions);
       },
     );
     await fc.assert(property, { numRuns: 25 });
+  },
+  TIMEOUT_MS,
+);
+
+test(
+  'synced installs that move to an empty directory at different times lose no version',
+  async () => {
+    const property = fc.asyncProperty(
+      anyClockSkews,
+      anySteps,
+      anySteps,
+      async (clockSkews, earlierSteps, laterSteps) => {
+        const installs = await startInstalls(clockSkews);
+        const earlierVersions = await runSteps(
+          installs,
+          earlierSteps,
+          directory,
+        );
+        await syncWithoutFaults(installs);
+
+        const finalPicks = installs.map((_, installIndex): Step => ({
+          action: 'pick',
+          installIndex,
+          kitIndex: 0,
+          faults: [],
+        }));
+        const liveVersions = await runSteps(
+          installs,
+          [...laterSteps, ...finalPicks],
+          newDirectory,
+          earlierVersions,
+        );
+        await syncWithoutFaults(installs);
+        await expectConvergence(installs, newDirectory, liveVersions);
+      },
+    );
+    await fc.assert(property, { numRuns: 10 });
   },
   TIMEOUT_MS,
 );

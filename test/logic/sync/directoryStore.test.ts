@@ -13,6 +13,7 @@ import {
 import { buildRecord, encodeContent } from '../../support/sync/records';
 import { VirtualClock } from '../../support/VirtualClock';
 
+const FULL_SCAN_INTERVAL_MS = 15 * 60_000;
 const PAGE_PATH = `Padloft Sync/${newId()}/changes/0`;
 const RECORD = buildRecord();
 const CHANGE_FILE = encodeContent({ version: 1, records: [RECORD] });
@@ -103,5 +104,47 @@ describe('after the directory is emptied', () => {
     await syncInstalls(app);
     const newApp = await startInstall(createDirectoryStore(directory));
     expect(listKitNames(newApp)).toEqual(['Drums']);
+  });
+});
+
+describe('after another install has emptied and refilled the directory', () => {
+  /** The returned install never saw the directory empty, and its kit is no longer there. */
+  async function startAfterRefill() {
+    const phone = await startInstall(createDirectoryStore(directory));
+    await saveKit(phone, { id: 'drums', name: 'Drums' });
+    await syncInstalls(phone);
+    const clock = new VirtualClock();
+    const tablet = await startInstall(createDirectoryStore(directory, clock));
+    await saveKit(tablet, { id: 'keys', name: 'Keys' });
+    await syncInstalls(tablet);
+
+    directory.removeAll();
+    await phone.run(pickSyncDirectory());
+    await syncInstalls(phone, tablet);
+    await clock.advance(FULL_SCAN_INTERVAL_MS);
+    await syncInstalls(tablet);
+    return tablet;
+  }
+
+  test('sync pauses at the next full scan', async () => {
+    const tablet = await startAfterRefill();
+    expect(tablet.state.sync.state).toBe('paused');
+  });
+
+  test('picking it again publishes the missing item', async () => {
+    const tablet = await startAfterRefill();
+    await tablet.run(pickSyncDirectory());
+    await syncInstalls(tablet);
+    const newApp = await startInstall(createDirectoryStore(directory));
+    expect(listKitNames(newApp)).toEqual(['Drums', 'Keys']);
+  });
+});
+
+test('a stale listing that lacks only the latest file is no failure', async () => {
+  await directory.writeFile(CHANGE_PATH, CHANGE_FILE.bytes);
+  const cursor = { [PAGE_PATH]: [CHANGE_FILE.id, '0'.repeat(64)] };
+  expect(await createDirectoryStore(directory).pull(cursor)).toMatchObject({
+    records: [],
+    cursor,
   });
 });

@@ -17,7 +17,7 @@ function truncateBytes(bytes: Uint8Array, fault: Fault) {
 export class FaultyDirectory implements SyncDirectory {
   faults: Fault[] = [];
 
-  constructor(private readonly directory: SyncDirectory) {}
+  constructor(public directory: SyncDirectory) {}
 
   async listEntries(path: string) {
     const names = await this.directory.listEntries(path);
