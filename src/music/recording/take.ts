@@ -3,7 +3,6 @@ import {
   GROUPS,
   type Group,
   type PadId,
-  type PatternId,
   type SceneNumber,
 } from '../../types/ids';
 import type { MidiPitch, Ticks } from '../../types/units';
@@ -130,15 +129,20 @@ export function planTake(project: Project, take: NoteTake): Edit | null {
   };
 }
 
-/** `project` with the notes of `take` as its only events. Pattern lengths are unchanged. */
+/**
+ * `project` with the notes of `take` as its only events. Only the patterns that were played into
+ * remain, so a longer pattern in another group does not make the take repeat.
+ */
 export function isolateTake(project: Project, take: NoteTake): Project {
-  const ids = Object.keys(project.patterns) as PatternId[];
+  const scene = getScene(project, take.sceneNumber);
+  const groups = listPlayedGroups(take);
+  const ids = groups.map(group => patternId(group, scene.patterns[group]));
   const patterns = Object.fromEntries(
     ids.map(id => [id, { bars: patternAt(project, id).bars, events: [] }]),
   );
   const emptyProject = { ...project, patterns };
   return (
-    applyChanges(emptyProject, buildMonitorChanges(emptyProject, take)) ??
+    applyChanges(emptyProject, buildChanges(emptyProject, take, groups)) ??
     emptyProject
   );
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { getLastBar } from '../../../src/music/midi/midiSong';
 import {
   keepTakeAsPattern,
   recordNotes,
@@ -186,15 +187,34 @@ test('unplugging the unit stages the take', async () => {
   expect(listRecordedTicks(app)).toEqual([200]);
 });
 
-test('a kept take holds only the notes that were played', async () => {
-  const { app, hitUnitPad, stopRecording } = await startRecording();
-  await hitUnitPad(200);
-  await app.run(
-    keepTakeAsPattern(await stopRecording(), 'Take', { 1: { name: 'kick' } }),
-  );
-  const [{ content }] = app.context.midiPatterns.listRecords();
-  const song = decodeMidi(await app.context.content.get(content));
-  expect(song.tracks).toMatchObject([
-    { name: 'A-dot kick', notes: [{ tick: 200, velocity: 90 }] },
-  ]);
+describe('a kept take', () => {
+  async function recordAndKeepHit(project = PROJECT) {
+    const { app, hitUnitPad, stopRecording } = await startRecording(
+      {},
+      project,
+    );
+    await hitUnitPad(200);
+    await app.run(
+      keepTakeAsPattern(await stopRecording(), 'Take', { 1: { name: 'kick' } }),
+    );
+    const [{ content }] = app.context.midiPatterns.listRecords();
+    return decodeMidi(await app.context.content.get(content));
+  }
+
+  test('holds only the notes that were played', async () => {
+    expect((await recordAndKeepHit()).tracks).toMatchObject([
+      { name: 'A-dot kick', notes: [{ tick: 200, velocity: 90 }] },
+    ]);
+  });
+
+  test('has the length of its pattern in a longer scene', async () => {
+    const patterns = {
+      ...PROJECT.patterns,
+      A01: { bars: 2, events: [KICK] },
+      B01: { bars: 8, events: [] },
+    };
+    expect(getLastBar(await recordAndKeepHit({ ...PROJECT, patterns }))).toBe(
+      2,
+    );
+  });
 });
