@@ -157,6 +157,17 @@ test('a failed Commit offers Retry only after the restart that it needs', async 
   expect(app.draft.edits).toEqual([]);
 });
 
+test('a Commit that the cable cut stops asking for the unit once it is back', async () => {
+  const app = await openEditor(await appWithBeat());
+  await pressKey(app, 'Enter');
+  app.sampler.faults.cutAtRequest('writePage', 2);
+  await pressControls(app, 'Commit');
+
+  await act(() => app.reconnect());
+
+  expect(screen.getByText('The unit is ready for them now.')).toBeOnTheScreen();
+});
+
 test('Earlier versions brings back what a commit replaced', async () => {
   const app = await openEditor(await appWithBeat());
   await pressKey(app, 'Enter');

@@ -28,6 +28,7 @@ interface Props {
 /** Failures whose message is out of date once the unit is ready and no conflict remains. */
 const PRECONDITION_CODES: readonly ErrorCode[] = [
   'noDevice',
+  'disconnected',
   'otherUnit',
   'needsRestart',
   'conflict',
