@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { encodeScore } from '../../dev/demo/score/encodeScore';
 import { LIVE_DUB } from '../../dev/demo/projects/ep40Only';
 import { LO_FI } from '../../dev/demo/projects/loFi';
@@ -19,6 +19,17 @@ import { renderApp } from '../support/screens/renderApp';
 async function openBounceScreen(app: TestApp) {
   await renderApp(app);
   await pressControls(app, /^Bounce, /);
+}
+
+/** Plays audio into an armed take, and waits until the take is saved. */
+function playUnit(app: TestApp, durationMs: number) {
+  app.services.audioInput.getSample = () => (app.sampler.isPlaying ? 0.25 : 0);
+  return act(async () => {
+    app.sampler.play();
+    await app.clock.advance(durationMs);
+    app.sampler.stop();
+    await app.settle();
+  });
 }
 
 test('names Supertone pads and missing sounds before the bounce starts', async () => {
@@ -52,6 +63,16 @@ test('a denied microphone disables Arm and offers the system settings', async ()
 
   expect(screen.getByLabelText('Arm')).toBeDisabled();
   expect(app.services.audioInput.settingsOpenCount).toBe(1);
+});
+
+test('a pass that was stopped early asks for a retake', async () => {
+  const app = await TestApp.connected(createUnitOptions(BEAT));
+  await openBounceScreen(app);
+  await pressControls(app, /^Groups/, 'Real-time', 'Record', 'Arm');
+
+  await playUnit(app, 1000);
+
+  expect(screen.getByText(/then press Retake/)).toBeOnTheScreen();
 });
 
 test('Share warns about a pass that is not recorded yet', async () => {
@@ -132,19 +153,31 @@ describe('the recorder of a song', () => {
     await app.stage(planAddAllScenes);
     await renderApp(app);
     await pressControls(app, 'Scenes', 'Commit', 'Bounce');
-    await pressControls(app, 'Real-time', 'Record');
+    await pressControls(app, /^Stereo/, 'Real-time', 'Record');
   }
 
-  test('cues the scene changes on a unit without song mode', async () => {
+  function connectUnitWithoutSongMode() {
     const contents = {
       projects: { 1: encodeScore(LO_FI, 'ep1320') },
       sounds: BEAT_SOUNDS,
     };
-    const app = await TestApp.connected({ model: 'ep1320', contents });
+    return TestApp.connected({ model: 'ep1320', contents });
+  }
 
-    await commitSongAndOpenRecorder(app);
+  test('cues the scene changes on a unit without song mode', async () => {
+    await commitSongAndOpenRecorder(await connectUnitWithoutSongMode());
 
     expect(screen.getByText('Change to Scene 2 in 4 bars.')).toBeOnTheScreen();
+  });
+
+  test('shows no scene cue after the last pass', async () => {
+    const app = await connectUnitWithoutSongMode();
+    await commitSongAndOpenRecorder(app);
+
+    await pressControls(app, 'Arm');
+    await playUnit(app, 1000);
+
+    expect(screen.queryByText(/^Change to Scene/)).toBeNull();
   });
 
   test('asks for the song itself on a unit with song mode', async () => {

@@ -4,6 +4,7 @@ import { recordTake } from '../../../src/state/bounce/thunks';
 import type { BounceOptions } from '../../../src/storage/BounceRecord';
 import { listPendingTakes } from '../../../src/workflows/bounce/takes/saveTake';
 import type { TestApp } from '../../support/app/TestApp';
+import { getPeak } from '../../support/audio/measure';
 import { MICROPHONE, USB_INPUT } from '../../support/audio/TestAudioInput';
 import {
   BAR_FRAME_COUNT,
@@ -220,6 +221,67 @@ describe('solo', () => {
     app.sampler.stop();
     await app.settle();
     expect(app.sampler.projectBytes(1)).toEqual(originalBytes);
+  });
+});
+
+describe('a job of several passes', () => {
+  /** Distinct powers of two, so that a take's peak identifies the pads that were audible. */
+  const PAD_LEVELS = [
+    { id: { group: 'A', pad: 1 }, level: 1 / 64 },
+    { id: { group: 'A', pad: 2 }, level: 2 / 64 },
+    { id: { group: 'B', pad: 1 }, level: 4 / 64 },
+    { id: { group: 'B', pad: 2 }, level: 8 / 64 },
+  ] as const;
+  const SUPERTONE_RELEASE_MS = 3000;
+
+  function getUnitOutputLevel() {
+    const unmutedPads = PAD_LEVELS.filter(
+      ({ id }) => app.sampler.pad(1, id).volume > 0,
+    );
+    return unmutedPads.reduce((sum, { level }) => sum + level, 0);
+  }
+
+  /** Arms each pass while the Supertone pad is still muted from the previous one. */
+  async function recordAllPasses() {
+    for (const { label } of listPendingTakes((await getSavedBounce()).stems)) {
+      await armTake(label);
+      await app.clock.advance(SUPERTONE_RELEASE_MS);
+      const level = getUnitOutputLevel();
+      app.services.audioInput.getSample = () => level;
+      await playUnit();
+      await app.clock.advance(500);
+    }
+    await app.settle();
+  }
+
+  async function getPeaksByLabel() {
+    const record = await getSavedBounce();
+    const recordedStems = record.stems.filter(stem => stem.file);
+    return Object.fromEntries(
+      recordedStems.map(({ label }) => [
+        label,
+        getPeak(readStemAudio(app, record, label).left),
+      ]),
+    );
+  }
+
+  test.each([
+    ['pads', { A7: 1 / 64, A8: 2 / 64, B7: 4 / 64, B8: 8 / 64 }],
+    ['groups', { 'Group A': (1 + 2) / 64, 'Group B': (4 + 8) / 64 }],
+  ] as const)(
+    'gives each file of the %s target only its own pads',
+    async (target, expectedPeaks) => {
+      await createRealTimeBounce({ target }, SUPERTONE_BEAT);
+      await recordAllPasses();
+      expect(await getPeaksByLabel()).toEqual(expectedPeaks);
+    },
+  );
+
+  test('leaves the open project unchanged', async () => {
+    await createRealTimeBounce({}, SUPERTONE_BEAT);
+    const originalBytes = app.sampler.openProjectBytes();
+    await recordAllPasses();
+    expect(app.sampler.openProjectBytes()).toEqual(originalBytes);
   });
 });
 

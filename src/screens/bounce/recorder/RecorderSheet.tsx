@@ -43,6 +43,7 @@ export function RecorderSheet({
   const input = useAudioInput(unit !== null);
   const needsManualSceneChanges = useNeedsManualSceneChanges(record.passage);
   const { stem, status, failure } = recorder;
+  const isFinished = !status && listPendingTakes(record.stems).length === 0;
   return (
     <Sheet
       visible
@@ -77,7 +78,7 @@ export function RecorderSheet({
               needsManualSceneChanges={needsManualSceneChanges}
             />
           )}
-          {needsManualSceneChanges && (
+          {needsManualSceneChanges && !isFinished && (
             <SceneCue record={record} elapsed={status?.elapsed ?? 0} />
           )}
           <InputPanel input={input} isLocked={status !== null} />
