@@ -26,7 +26,7 @@ export function RestoreConflictDialog(): ReactElement | null {
       visible
       danger
       title="Replace your newer changes?"
-      message={`${cause} Going on replaces those changes too. Padloft backs up everything first.`}
+      message={`${cause} Going on replaces some or all of those changes. Padloft backs up everything first.`}
       confirmLabel={
         direction === 'revert' ? 'Back up and undo' : 'Back up and restore'
       }

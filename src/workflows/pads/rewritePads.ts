@@ -52,14 +52,14 @@ function planOperation(
 }
 
 function planUndo(draft: Draft, { before, after }: PadRewrite): DraftPlan {
-  const stored = mergeParts(after.stored, before.stored, draft.stored);
-  if (!stored || !equal(draft.edits, after.edits)) {
+  const merged = mergeParts(after.stored, before.stored, draft.stored);
+  if (!merged || merged.hasConflict || !equal(draft.edits, after.edits)) {
     throw new AppError(
       'conflict',
       'The project has changed since, so nothing was undone. Earlier versions has it as it was.',
     );
   }
-  return { stored, edits: before.edits };
+  return { stored: merged.project, edits: before.edits };
 }
 
 async function rewriteDraft(

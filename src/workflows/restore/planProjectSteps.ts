@@ -52,21 +52,26 @@ export function hasSameMusic(
   );
 }
 
-/** Returns null if the changes overlap or the result fails the checks. */
+interface MergedFile {
+  file: ProjectFile;
+  hasConflict: boolean;
+}
+
+/** Returns null if the projects cannot be merged or the result fails the checks. */
 function mergeFiles(
   base: ProjectFile,
   target: ProjectFile,
   current: ProjectFile,
   unit: WriteTarget,
-): ProjectFile | null {
+): MergedFile | null {
   const merged = mergeParts(base.project, target.project, current.project);
   if (!merged) {
     return null;
   }
   try {
-    const bytes = encodeProject(merged, current, unit);
+    const bytes = encodeProject(merged.project, current, unit);
     checkProject(bytes, { target: unit, original: current.bytes });
-    return openProject(bytes);
+    return { file: openProject(bytes), hasConflict: merged.hasConflict };
   } catch (error) {
     if (hasCode(error, 'unsafeProject')) {
       return null;
@@ -90,7 +95,7 @@ export async function planProjectSteps(
       continue;
     }
     const current = unit.files[number];
-    let merged: ProjectFile | null = null;
+    let merged: MergedFile | null = null;
     if (
       current &&
       !hasSameMusic(current, base) &&
@@ -98,14 +103,14 @@ export async function planProjectSteps(
     ) {
       merged =
         isPartial && base ? mergeFiles(base, target, current, unit) : null;
-      if (!merged) {
+      if (!merged || merged.hasConflict) {
         steps.conflicts.push(number);
       }
     }
     const kept = equal(before?.kept, after.kept) ? undefined : after.kept;
     steps.writes.push({
       number,
-      file: merged ?? target,
+      file: merged?.file ?? target,
       kept,
       isMerged: merged !== null,
     });

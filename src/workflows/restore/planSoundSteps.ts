@@ -1,6 +1,11 @@
 import equal from 'fast-deep-equal';
 import type { ByProject, BySlot } from '../../music/backup';
-import { isSameSound, type KnownSound } from '../../music/compare/isSameSound';
+import {
+  hasSameName,
+  isDescribed,
+  isSameSound,
+  type KnownSound,
+} from '../../music/compare/isSameSound';
 import type { Project } from '../../music/project';
 import type { SoundUpdate } from '../../music/restore/plan';
 import { buildSoundUpdate } from '../../music/restore/planSounds';
@@ -27,6 +32,15 @@ function hasSameAudio(
     stored !== null &&
     current.crc === stored.info.crc &&
     current.size === stored.info.size
+  );
+}
+
+/** A name is written with the audio, so another name can only come from the user. */
+function isRenamed(current: KnownSound, stored: StoredSound | null): boolean {
+  return (
+    stored !== null &&
+    isDescribed(current) &&
+    !hasSameName(current, stored.info)
   );
 }
 
@@ -67,7 +81,11 @@ export function planSoundSteps(
       current !== undefined &&
       (hasSameAudio(current, before) || hasSameAudio(current, after));
     if (!after) {
-      if (isJournaled && !adoptedSlots.has(slot)) {
+      if (
+        isJournaled &&
+        !adoptedSlots.has(slot) &&
+        !isRenamed(current, before)
+      ) {
         steps.removals.push(slot);
       }
     } else if (!current) {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { KIT_MANIFEST_PATH } from '../../../src/formats/kit/kitFile';
+import { planDuplicateScene } from '../../../src/music/arrange/sceneEdits';
 import { padAt } from '../../../src/music/pads';
 import { startImport } from '../../../src/state/backups/importing';
 import {
@@ -24,7 +25,7 @@ import {
 } from '../../../src/workflows/kits/kitSources';
 import { setPadEffect } from '../../../src/workflows/pads/padEffects';
 import type { TestApp } from '../../support/app/TestApp';
-import { runRestore } from '../../support/backups/apps';
+import { continueLatestRestore, runRestore } from '../../support/backups/apps';
 import { BEAT_PAK } from '../../support/backups/beatPak';
 import { createReadableFile } from '../../support/backups/files';
 import { importBytes, startOfflineApp } from '../../support/backups/library';
@@ -32,7 +33,7 @@ import { getSamplerState } from '../../support/backups/samplerState';
 import { noiseSound } from '../../support/backups/sounds';
 import { mutateBytes } from '../../support/fuzz/mutations';
 import { listChangedMembers } from '../../support/projects/listChangedMembers';
-import { connectPadsApp, KICK_ID } from '../pads/scenario';
+import { connectPadsApp, KICK_ID, saveSettings } from '../pads/scenario';
 
 const PAD_ID = { group: 'A', pad: 3 } as const;
 const CLAP = noiseSound(8, { name: 'clap', size: 9000 });
@@ -213,6 +214,54 @@ describe('loading', () => {
     await loadKit('A');
     await app.run(undoFromToast());
     expect(getSamplerState(app.sampler)).toEqual(expected);
+  });
+
+  describe('Undo after later work', () => {
+    const TAKE = [{ tick: 48, pad: 3 }];
+
+    test('keeps a take that the unit has not saved yet', async () => {
+      await loadKit('A');
+      app.sampler.record('A', 2, TAKE);
+      await continueLatestRestore(app, 'revert');
+      expect(app.sampler.pad(1, PAD_ID).slot).toBe(0);
+      expect(app.sampler.storedNotes(1, 'A', 2)).toMatchObject(TAKE);
+    });
+
+    test('keeps a new scene without asking', async () => {
+      await loadKit('A');
+      await app.stage(project => planDuplicateScene(project, 1, 'shared'));
+      await app.commit();
+      await continueLatestRestore(app, 'revert');
+      expect(app.sampler.pad(1, PAD_ID).slot).toBe(0);
+      expect(app.draft.stored.scenes).toHaveLength(2);
+    });
+
+    test('asks before it replaces a loaded pad that was edited', async () => {
+      await loadKit('A');
+      await saveSettings(app, [PAD_ID], { volume: 55 });
+      await continueLatestRestore(app, 'revert');
+      expect(app.state.restores.conflict).toMatchObject({ projects: [1] });
+      expect(app.sampler.pad(1, PAD_ID).volume).toBe(55);
+    });
+
+    test('keeps a take when the user agrees to replace an edited pad', async () => {
+      await loadKit('A');
+      await saveSettings(app, [PAD_ID], { volume: 55 });
+      app.sampler.record('A', 2, TAKE);
+      await continueLatestRestore(app, 'revert', true);
+      expect(app.sampler.pad(1, PAD_ID).slot).toBe(0);
+      expect(app.sampler.storedNotes(1, 'A', 2)).toMatchObject(TAKE);
+    });
+
+    test('keeps a loaded sound that was renamed', async () => {
+      await loadKit('A');
+      const { slot } = app.sampler.pad(1, PAD_ID);
+      await app.clock.run(
+        app.context.link.changeSample(slot, { name: 'snap' }),
+      );
+      await continueLatestRestore(app, 'revert');
+      expect(app.sampler.soundSlots()).toContain(slot);
+    });
   });
 
   test('a file assigned to one pad changes only that pad', async () => {

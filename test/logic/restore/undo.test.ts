@@ -82,7 +82,20 @@ test('merging the undo of a partial restore keeps an unrelated later change', ()
         const original = unit.projects[write.to];
         expect(
           mergeParts(write.result, original, addLaterChange(write.result)),
-        ).toEqual(addLaterChange(original));
+        ).toEqual({ project: addLaterChange(original), hasConflict: false });
       },
     ),
+  ));
+
+test('merging a change of pads keeps all but the pads of any later version', () =>
+  fc.assert(
+    fc.property(anyContents, anyContents, anyContents, (unit, kit, later) => {
+      const original = unit.projects[1];
+      const loaded = { ...original, pads: kit.projects[1].pads };
+      const current = later.projects[1];
+      expect(mergeParts(loaded, original, current).project).toEqual({
+        ...current,
+        pads: expect.anything(),
+      });
+    }),
   ));
