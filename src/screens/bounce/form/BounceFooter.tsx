@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button, type Action } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useConnection } from '../../../hooks/useConnection';
@@ -46,39 +46,72 @@ function describeCost(
   return `${sizeText} · ${request.stagedEditCount > 0 ? 'with' : 'without'} staged edits`;
 }
 
+/** Whether nothing can be rendered because the sounds are only on the disconnected unit. */
+function needsUnitSounds({
+  request,
+  usage,
+  hasUnit,
+}: BounceFormState): boolean {
+  return (
+    !hasUnit &&
+    request.soundOwner.home !== null &&
+    usage.renderablePads.length === 0 &&
+    usage.missingSoundPads.length > 0
+  );
+}
+
+function describeEmptyBounce(form: BounceFormState): string {
+  if (needsUnitSounds(form)) {
+    return 'The sounds are on the unit';
+  }
+  return form.usage.liveLoopPads.length > 0
+    ? 'Only the unit plays its loops'
+    : `No pad sounds in this ${form.request.score.passage.kind}`;
+}
+
 export function BounceFooter({
   form,
   runner,
   stagedEditCount,
 }: Props): ReactElement {
   const { status, connect } = useConnection();
-  const { request, usage, stems, hasUnit } = form;
+  // Unplugging also sets the `error` state, which is not a failure of this form.
+  const [hasPressedConnect, setHasPressedConnect] = useState(false);
+  const { request, usage, stems, hasUnit, select } = form;
   const { isRealTime } = request.options;
   const audibleCount = stems.filter(
     ({ origin }) => origin === 'render' || origin === 'take',
   ).length;
-  const isEmpty = audibleCount === 0;
-  const needsUnitSounds =
-    isEmpty &&
-    !hasUnit &&
-    request.soundOwner.home !== null &&
-    usage.missingSoundPads.length > 0;
-  const emptyReason = needsUnitSounds
-    ? 'The sounds are on the unit'
-    : `No pad sounds in this ${request.score.passage.kind}`;
-  const action =
-    (isRealTime && !hasUnit) || needsUnitSounds
-      ? {
-          label: 'Connect a device',
-          busy: status.state === 'connecting',
-          disabled: status.state === 'connected',
-          onPress: connect,
-        }
-      : {
-          label: isRealTime ? 'Record' : 'Bounce',
-          disabled: isEmpty,
-          onPress: () => runner.start(request),
-        };
+  const isEmpty = audibleCount === 0 || needsUnitSounds(form);
+  const needsUnit = (isRealTime && !hasUnit) || needsUnitSounds(form);
+
+  function handleConnect(): void {
+    setHasPressedConnect(true);
+    connect();
+  }
+
+  function getMainAction(): Action {
+    if (needsUnit) {
+      return {
+        label: 'Connect a device',
+        busy: status.state === 'connecting',
+        disabled: status.state === 'connected',
+        onPress: handleConnect,
+      };
+    }
+    if (isEmpty && usage.liveLoopPads.length > 0 && request.soundOwner.home) {
+      return {
+        label: 'Use Real-time',
+        onPress: () => select({ isRealTime: true }),
+      };
+    }
+    return {
+      label: isRealTime ? 'Record' : 'Bounce',
+      disabled: isEmpty,
+      onPress: () => runner.start(request),
+    };
+  }
+
   return (
     <>
       {runner.failure && (
@@ -89,7 +122,7 @@ export function BounceFooter({
           onDismiss={runner.dismissFailure}
         />
       )}
-      {isRealTime && status.state === 'error' && (
+      {needsUnit && hasPressedConnect && status.state === 'error' && (
         <Notice tone="bad" {...describeConnectionFailure(status.failure)} />
       )}
       <View style={styles.row}>
@@ -98,10 +131,12 @@ export function BounceFooter({
             {isEmpty ? 'Nothing to bounce' : describeWork(form, audibleCount)}
           </Text>
           <Text variant="small" tone="soft">
-            {isEmpty ? emptyReason : describeCost(form, stagedEditCount)}
+            {isEmpty
+              ? describeEmptyBounce(form)
+              : describeCost(form, stagedEditCount)}
           </Text>
         </View>
-        <Button variant="primary" style={styles.button} {...action} />
+        <Button variant="primary" style={styles.button} {...getMainAction()} />
       </View>
     </>
   );

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { useAppDispatch } from '../../../hooks/useStore';
+import { hasRecordedEvents } from '../../../music/backup';
 import { exportMidi } from '../../../state/bounce/thunks';
 import type { Stem } from '../../../storage/BounceRecord';
 import type { BounceParams } from '../../navigation/routes';
@@ -66,6 +67,7 @@ export function BounceForm({ source, params, sourceRow }: Props): ReactElement {
           icon={FileMusic}
           title="Export MIDI"
           detail="Just the notes and automation"
+          disabled={!hasRecordedEvents(score.project)}
           onPress={() => dispatch(exportMidi(score))}
         />
       </RowGroup>

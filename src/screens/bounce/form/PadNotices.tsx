@@ -14,8 +14,8 @@ function getSupertoneAdvice({
     return 'It will be silent here.';
   }
   return stagedEditCount > 0
-    ? 'Bounce the rest now. Commit your staged edits before you record it, so that the take matches.'
-    : 'Bounce the rest now, then record just that into the same bounce.';
+    ? 'Bounce the rest now, then commit your staged edits and record it.'
+    : 'Bounce the rest now, then record it into the same bounce.';
 }
 
 /** Names the pads that play but that a render cannot produce. */
@@ -30,8 +30,8 @@ export function PadNotices({
     return null;
   }
   const liveLoopAdvice = soundOwner.home
-    ? 'Choose Real-time to record them.'
-    : 'They will be silent here.';
+    ? 'Use Real-time to record what it plays.'
+    : 'Put the project on an EP-40 to record it in real time.';
   const canFetchSounds = soundOwner.home !== null && !hasUnit;
   const missingAdvice = canFetchSounds
     ? ' Connect the unit, and Padloft fetches the sounds.'
@@ -41,13 +41,13 @@ export function PadNotices({
       {supertonePads.length > 0 && (
         <Notice
           title={`Supertone on ${listed(supertonePads.map(padName))}`}
-          message={`Supertone sounds only inside the unit. ${getSupertoneAdvice(request)}`}
+          message={`Only the unit can play it. ${getSupertoneAdvice(request)}`}
         />
       )}
       {liveLoopPads.length > 0 && (
         <Notice
-          title={`Loops on ${listed(liveLoopPads.map(padName))}`}
-          message={`The unit starts them by itself, without notes. ${liveLoopAdvice}`}
+          title="This project plays loops, not notes"
+          message={`The unit starts ${count(liveLoopPads.length, 'loop')} by itself. ${liveLoopAdvice}`}
         />
       )}
       {missingSoundPads.length > 0 && (

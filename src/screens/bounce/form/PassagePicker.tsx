@@ -38,13 +38,18 @@ export function PassagePicker({ score, onChange }: Props): ReactElement {
           {`${count(barCount, 'bar')} · ${formatFrameDuration(getPassageFrameCount(score))}`}
         </Text>
       </View>
-      <NoteThumbnail project={project} passage={passage} height={64} />
+      {!project.hasLiveLoops && (
+        <View style={styles.thumbnail}>
+          <NoteThumbnail project={project} passage={passage} height={64} />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.xs, paddingTop: SPACE.xs },
+  card: { paddingVertical: SPACE.xs },
+  thumbnail: { paddingVertical: SPACE.xs },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
