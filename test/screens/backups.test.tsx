@@ -4,7 +4,7 @@ import { BEAT_PAK } from '../support/backups/beatPak';
 import { buildPak, createReadableFile } from '../support/backups/files';
 import { importBytes, startOfflineApp } from '../support/backups/library';
 import { BEAT } from '../support/backups/music';
-import { noiseSound } from '../support/backups/sounds';
+import { noiseSound, zonesAt } from '../support/backups/sounds';
 import { archiveOf, padsWith, projectWith } from '../support/projects/builders';
 import { flushApp, renderApp } from '../support/screens/renderApp';
 
@@ -49,6 +49,18 @@ test('a restore of only sounds asks for no destination project', async () => {
   await pressControl(app, 'button', 'Restore 1 sound');
   expect(screen.getByRole('button', { name: 'Restore' })).toBeEnabled();
   expect(screen.queryByText('Goes to')).toBeNull();
+});
+
+test.each([
+  ['Root note A3', { 'sound.rootnote': 57 }],
+  ['Multi-sample · 2 zones', zonesAt(48, 61)],
+])('a sound of a backup shows "%s"', async (expectedText, settings) => {
+  const app = await startOfflineApp();
+  const sounds = { 1: noiseSound(1, { settings }) };
+  await openImportedBackup(app, buildPak({ 2: archiveOf(BEAT) }, sounds));
+  await pressControl(app, 'button', /^Project 2,/);
+  await pressControl(app, 'tab', 'Sounds');
+  expect(screen.getByText(expectedText, { exact: false })).toBeVisible();
 });
 
 test('the mix of a project without a song is as long as all of its scenes', async () => {

@@ -24,7 +24,9 @@ export function formatAudioFormat({ channels, sampleRate }: SoundInfo): string {
 export function formatKeyMapping(info: SoundInfo): string | null {
   const zones = getZones(info);
   if (zones.length > 0) {
-    return `Multi-sample · ${count(zones.length, 'zone')}`;
+    // The no-break space keeps the count beside its noun in a narrow row.
+    const zoneText = count(zones.length, 'zone').replace(' ', '\u00a0');
+    return `Multi-sample · ${zoneText}`;
   }
   const root = getExplicitRoot(info.settings);
   return root === null ? null : `Root note ${pitchName(root)}`;

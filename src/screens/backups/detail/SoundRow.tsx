@@ -13,11 +13,13 @@ import type { ItemSelection } from '../../../hooks/useSelection';
 import { useSoundPeaks } from '../../../hooks/useSoundPeaks';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { formatSlot } from '../../../music/backup';
-import { formatSoundLength } from '../../../music/sound';
 import type { BackupId } from '../../../storage/BackupStore';
-import { formatSize } from '../../../text/quantities';
 import type { Slot } from '../../../types/ids';
 import { useOpenSampleEditor } from '../../samples/editor/useOpenSampleEditor';
+import {
+  formatKeyMapping,
+  formatLengthAndSize,
+} from '../../samples/sampleText';
 import { ABSENCE_LABELS, type SoundEntry } from './soundEntries';
 
 interface Props {
@@ -48,12 +50,13 @@ export const SoundRow = memo(function SoundRowContent({
     );
   }
   const { slot, stored } = entry;
-  const detail = `${formatSoundLength(stored.info)} · ${formatSize(stored.info.size)}`;
+  const figures = formatLengthAndSize(stored.info);
+  const keyMapping = formatKeyMapping(stored.info) ?? undefined;
   return (
     <Row
-      label={spokenName(`Sound ${title}`, detail)}
+      label={spokenName(`Sound ${title}`, figures, keyMapping)}
       title={title}
-      detail={detail}
+      detail={keyMapping ? `${figures}\n${keyMapping}` : figures}
       detailVariant="mono"
       checked={selection.items.includes(slot)}
       onPress={() => selection.toggleItem(slot)}
