@@ -82,7 +82,9 @@ function describeParts(write: ProjectWrite, input: PlanInput): Line[] {
   const { backup, unit } = input;
   const { from, to, pads } = write;
   const changed = findChangedPads(write, unit);
-  const same = pads.filter(id => !hasPad(changed, id));
+  const same = pads.filter(
+    id => !hasPad(changed, id) && padAt(write.result, id).slot > 0,
+  );
   const inUse = changed.filter(
     ({ group, pad }) => unit.projects[to]?.pads[group][pad - 1].slot,
   );

@@ -231,3 +231,11 @@ test('a scene gives its tempo to an empty project', () => {
   const { writes } = planParts({}, { scenes: [1], to: 2 }, backup);
   expect(writes[0].result.tempo).toBe(93.5);
 });
+
+test('empty pads are not listed as already there', () => {
+  const { messages } = planParts({}, { groups: ['A'] });
+  expect(messages.changes).toContain('Pads A7 and A8 go into project 1.');
+  expect(messages.alreadyThere).not.toContainEqual(
+    expect.stringMatching(/^Pad/),
+  );
+});
