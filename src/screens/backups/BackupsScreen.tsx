@@ -43,7 +43,7 @@ function EmptyLayout({ actions }: LayoutProps): ReactElement {
       <EmptyState
         icon={Archive}
         title="No backups yet"
-        message={`Keep your sampler’s music safe, hear it, and restore as little as one pattern. Import takes .pak, .ppak and MIDI files.${dropHint}`}
+        message={`Keep your sampler’s music safe, hear it, and restore as little as one pattern. Import takes .pak, .ppak, .padkit and MIDI files.${dropHint}`}
         actions={unit ? actions : [...actions, connect, newProject]}
       />
     </Screen>

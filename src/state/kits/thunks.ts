@@ -1,12 +1,14 @@
 import equal from 'fast-deep-equal';
 import type { KitRecord } from '../../storage/KitStore';
 import { formatReopenAdvice } from '../../text/reopenAdvice';
-import { findUniqueName } from '../../text/uniqueName';
 import { AppError } from '../../types/errors';
 import type { ContentId } from '../../types/ids';
 import { createKit, type KitRequest } from '../../workflows/kits/createKit';
 import { shareKitFile } from '../../workflows/kits/kitFiles';
-import { buildKitRecord } from '../../workflows/kits/kitRecords';
+import {
+  buildKitRecord,
+  findUniqueKitName,
+} from '../../workflows/kits/kitRecords';
 import { timeNow } from '../../workflows/stamps';
 import { selectUnit } from '../connection/slice';
 import { offerUndo } from '../offerUndo';
@@ -92,12 +94,9 @@ export function renameKit(id: string, name: string): Thunk {
 }
 
 export function duplicateKit(kit: KitRecord): Thunk {
-  return toastingFailure(async (dispatch, _getState, { kits }) => {
-    const name = findUniqueName(
-      `${kit.name} copy`,
-      kits.listRecords().map(other => other.name),
-    );
-    await kits.saveRecord(buildKitRecord({ ...kit, name }));
+  return toastingFailure(async (dispatch, _getState, context) => {
+    const name = findUniqueKitName(context, `${kit.name} copy`);
+    await context.kits.saveRecord(buildKitRecord({ ...kit, name }));
     dispatch(showToast(`Saved “${name}” in Backups`));
   });
 }

@@ -19,7 +19,7 @@ import { createScratchPath } from '../files/createScratchPath';
 import { OPAQUE_MIME_TYPE } from '../files/mimeTypes';
 import { writeAndClose } from '../files/writeAndClose';
 import type { Job } from '../jobs/Job';
-import { buildKitRecord } from './kitRecords';
+import { buildKitRecord, findUniqueKitName } from './kitRecords';
 
 async function appendKit(
   { services, sounds }: Context,
@@ -96,7 +96,8 @@ export async function importKitFile(
       sounds.push(await context.sounds.put(slot, parts.sound));
       job.onProgress(sounds.length / outline.sounds.length);
     }
-    const kit = buildKitRecord({ ...outline, sounds });
+    const name = findUniqueKitName(context, outline.name);
+    const kit = buildKitRecord({ ...outline, name, sounds });
     await context.kits.saveRecord(kit);
     return kit;
   } catch (error) {

@@ -10,7 +10,9 @@ import { slotsUsed } from '../../music/pads';
 import type { SoundInfo } from '../../music/sound';
 import type { KitRecord } from '../../storage/KitStore';
 import type { StoredSound } from '../../storage/SoundStore';
+import { findUniqueName } from '../../text/uniqueName';
 import type { PadId } from '../../types/ids';
+import type { Context } from '../Context';
 import { newId, timeNow } from '../stamps';
 
 type KitContents = Pick<KitRecord, 'pads' | 'sounds'>;
@@ -22,6 +24,14 @@ function pruneSounds({ pads, sounds }: KitContents): KitContents {
     .filter(({ slot }) => slots.includes(slot))
     .map(({ slot, info, content }) => ({ slot, info, content }));
   return { pads, sounds: usedSounds };
+}
+
+/** A variant of `baseName` that no kit or snapshot has. */
+export function findUniqueKitName({ kits }: Context, baseName: string): string {
+  return findUniqueName(
+    baseName,
+    kits.listRecords().map(kit => kit.name),
+  );
 }
 
 export function buildKitRecord(kit: Kit & KitContents): KitRecord {

@@ -9,11 +9,14 @@ import { padAt } from '../../music/pads';
 import type { KitRecord } from '../../storage/KitStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import { count } from '../../text/quantities';
-import { findUniqueName } from '../../text/uniqueName';
 import { AppError } from '../../types/errors';
 import type { Model, PadId, Slot } from '../../types/ids';
 import type { Context } from '../Context';
-import { assignKitSound, buildKitRecord } from '../kits/kitRecords';
+import {
+  assignKitSound,
+  buildKitRecord,
+  findUniqueKitName,
+} from '../kits/kitRecords';
 
 const SLICED_SOUND_SLOT: Slot = 1;
 
@@ -26,14 +29,13 @@ export function listEmptyKitPads(kit: Kit): PadId[] {
 
 /** The kit is not stored yet. */
 export function createEmptyKit(
-  { kits }: Context,
+  context: Context,
   name: string,
   model: Model,
 ): KitRecord {
-  const usedNames = kits.listRecords().map(kit => kit.name);
   return buildKitRecord({
     kind: 'kit',
-    name: findUniqueName(name, usedNames),
+    name: findUniqueKitName(context, name),
     model,
     pads: BLANK_PROJECT.pads,
     sounds: [],

@@ -310,6 +310,13 @@ describe('the kit file', () => {
     expectOriginalKit(app.context.kits.listRecords()[0]);
   });
 
+  test('gets a numbered name if its name is in use', async () => {
+    await importBytes(app, fileBytes);
+    await importBytes(app, fileBytes);
+    const names = app.context.kits.listRecords().map(kit => kit.name);
+    expect(names.sort()).toEqual(['Claps', 'Claps 2']);
+  });
+
   test('imports after being unpacked into a directory and zipped again', async () => {
     await importBytes(app, zipSync({ Claps: unzipSync(fileBytes) }));
     expectOriginalKit(app.context.kits.listRecords()[0]);
@@ -343,7 +350,10 @@ describe('the kit file', () => {
         expect(app.state.importProblems[0]?.failure?.code).not.toBe(
           'unexpected',
         );
-        app.context.kits.listRecords().forEach(expectOriginalKit);
+        for (const kit of app.context.kits.listRecords()) {
+          expectOriginalKit(kit);
+          await app.run(deleteKit(kit));
+        }
       }),
       { numRuns: 60 },
     );
