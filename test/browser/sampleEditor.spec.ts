@@ -137,6 +137,22 @@ test.describe('on a phone', () => {
       page.getByRole('heading', { name: 'Samples', exact: true }),
     ).toBeVisible();
   });
+
+  test('the refusal of a model is scrolled into view', async ({
+    page,
+    bridge,
+  }) => {
+    bridge.plugSampler({ contents });
+    await openFirstSound(page);
+    await selectTool(page, 'Stems');
+    await pressButton(page, 'Extract stems');
+    await pickFiles(page, /^Use your own model/, {
+      'two-stems.onnx': buildStemModel({ gains: [0.5, 0.5] }),
+    });
+    await expect(page.getByText(/^This is a different model/)).toBeInViewport({
+      ratio: 1,
+    });
+  });
 });
 
 test.describe('on a desktop', () => {
@@ -185,6 +201,22 @@ test.describe('on a desktop', () => {
     await expect(page.getByText('Saved to slot 002.')).toBeVisible();
     const peak = getPeak(decodeSamples(sampler.sound(2)).subarray(2000, 6000));
     expect(peak).toBeCloseTo(AMPLITUDE * (1 - MODEL_GAINS.drums), 2);
+  });
+
+  test('Back asks about stems that were extracted after a save', async ({
+    page,
+    bridge,
+  }) => {
+    bridge.plugSampler({ contents });
+    await openFirstSound(page);
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Upload');
+    await expect(page.getByText('Saved to slot 002.')).toBeVisible();
+    await selectTool(page, 'Stems');
+    await pressButton(page, 'Extract stems');
+    await expect(page.getByRole('checkbox', { name: 'Drums' })).toBeVisible();
+    await pressButton(page, 'Back');
+    await expect(page.getByText('Discard your edits?')).toBeVisible();
   });
 
   test('a tap during playback adds a lazy marker', async ({ page, bridge }) => {

@@ -11,8 +11,8 @@ export type Destination =
   | ({ kind: 'replace' } & ReplaceRequest)
   | ({ kind: 'pads' } & ChopRequest)
   | { kind: 'slots'; firstSlot: Slot }
-  /** A `kitId` of null creates a kit. */
-  | { kind: 'kit'; kitId: string | null }
+  /** A `kitId` of null creates a kit, whose name defaults to that of the first sound. */
+  | { kind: 'kit'; kitId: string | null; newKitName?: string }
   | { kind: 'slicedKit'; assignment: SliceAssignment }
   | { kind: 'files' };
 

@@ -70,7 +70,7 @@ function saveWithJournal(
 /** Resolves with the kit's id. */
 function saveToKit(
   kitId: string | null,
-  [firstSound]: readonly StoredSound[],
+  newKitName: string,
   update: (kit: KitRecord) => KitRecord,
 ): Thunk<Promise<string>> {
   return async (dispatch, getState, context) => {
@@ -82,7 +82,7 @@ function saveToKit(
       return existing.id;
     }
     const { model } = selectEditorTarget(getState());
-    const kit = update(createEmptyKit(context, firstSound.info.name, model));
+    const kit = update(createEmptyKit(context, newKitName, model));
     await context.kits.saveRecord(kit);
     dispatch(showToast(`Saved the kit “${kit.name}” in Backups`));
     return kit.id;
@@ -142,8 +142,10 @@ export function saveSounds(
       }
       case 'kit':
         kitId = await dispatch(
-          saveToKit(destination.kitId, stored, kit =>
-            addKitSounds(kit, stored),
+          saveToKit(
+            destination.kitId,
+            destination.newKitName ?? sound.info.name,
+            kit => addKitSounds(kit, stored),
           ),
         );
         break;
@@ -152,7 +154,9 @@ export function saveSounds(
           addSliceRoots(sounds[0], destination.assignment),
         );
         kitId = await dispatch(
-          saveToKit(null, stored, kit => addKitSlices(kit, sound, assignment)),
+          saveToKit(null, sound.info.name, kit =>
+            addKitSlices(kit, sound, assignment),
+          ),
         );
         break;
       }

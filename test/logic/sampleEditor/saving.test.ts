@@ -209,6 +209,18 @@ describe('without a unit', () => {
     expect(sounds.map(({ info }) => info.name)).toEqual(['ramp', 'second']);
   });
 
+  test('a new kit takes the requested name', async () => {
+    const { app, sound } = await openOffline();
+    await prepareSave(app, [sound], {
+      kind: 'kit',
+      kitId: null,
+      newKitName: 'ramp stems',
+    })();
+    expect(app.context.kits.listRecords()).toMatchObject([
+      { name: 'ramp stems' },
+    ]);
+  });
+
   test('a sound is shared as a WAV file', async () => {
     const { app, sound } = await openOffline();
     await prepareSave(app, [sound], { kind: 'files' })();

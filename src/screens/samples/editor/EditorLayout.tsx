@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -6,6 +6,7 @@ import {
   type DimensionValue,
 } from 'react-native';
 import { LIST_PROPS } from '../../../components/listProps';
+import { Notice } from '../../../components/Notice';
 import { PanelColumns } from '../../../components/PanelColumns';
 import { Section } from '../../../components/Section';
 import { useLayout, type LayoutSize } from '../../../hooks/useLayout';
@@ -36,7 +37,7 @@ function getWaveformHeight(size: LayoutSize, tool: Tool): DimensionValue {
 
 /** Keeps the waveform in view while the panel scrolls. */
 export function EditorLayout({ workspace, children }: Props): ReactElement {
-  const { editor, playback, chop, tool, handles } = workspace;
+  const { editor, playback, chop, tool, handles, toolFailure } = workspace;
   const { size, short } = useLayout();
   const hasSidebars = size === 'desktop' && !short;
   const keySection = !editor.isMultiSample && <KeySection editor={editor} />;
@@ -47,6 +48,15 @@ export function EditorLayout({ workspace, children }: Props): ReactElement {
     />
   );
   const addsMarkers = tool === 'chop' && !editor.isMultiSample;
+  const panelRef = useRef<ScrollView>(null);
+  const renderFailure = editor.rendered.failure;
+
+  // Failures appear at the top of the panel, which can be far above the control that caused them.
+  useEffect(() => {
+    if (toolFailure || renderFailure) {
+      panelRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [toolFailure, renderFailure]);
 
   return (
     <View style={styles.row}>
@@ -73,10 +83,20 @@ export function EditorLayout({ workspace, children }: Props): ReactElement {
         <View style={styles.column}>
           {!hasSidebars && <ToolTabs workspace={workspace} />}
           <ScrollView
+            ref={panelRef}
             keyboardShouldPersistTaps="handled"
             key={tool}
             contentContainerStyle={styles.panel}
           >
+            {renderFailure && (
+              <Notice
+                tone="bad"
+                title="That edit could not be applied"
+                message={renderFailure.message}
+                actions={[{ label: 'Undo', onPress: editor.undo }]}
+              />
+            )}
+            {toolFailure && <Notice tone="bad" message={toolFailure.message} />}
             {children}
             {!hasSidebars && tool === 'edit' && (
               <PanelColumns>

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import type { Action } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
 import { UnfinishedRestoreNotice } from '../../../components/UnfinishedRestoreNotice';
 import { formatSoundLabel, UNNAMED_SOUND } from '../../../music/backup';
 import type { SaveResult } from '../../../state/sampleEditor/SaveRequest';
@@ -27,12 +26,10 @@ export function LoadedEditor({
 }: LoadedSource): ReactElement {
   const workspace = useWorkspace(sound);
   const { editor, crop, chop, savedChop, stems, tool } = workspace;
-  const { result, rendered } = editor;
+  const { result } = editor;
   const [subject, setSubject] = useState<SaveSubject | null>(null);
-  const [hasSaved, setHasSaved] = useState(false);
   const name = sound.name || UNNAMED_SOUND;
-  const hasUnsavedStems =
-    stems.isBusy || (stems.extraction !== null && !hasSaved);
+  const isStemMix = editor.edit.stemNames.length > 0;
 
   function openChopSheet(): void {
     setSubject(result && createChopSubject(result, editor, chop.slices));
@@ -42,11 +39,7 @@ export function LoadedEditor({
     if (crop.selection) {
       return { label: 'Apply crop', onPress: crop.applyCrop };
     }
-    if (
-      tool === 'stems' &&
-      !editor.isMultiSample &&
-      editor.edit.stemNames.length === 0
-    ) {
+    if (tool === 'stems' && !editor.isMultiSample && !isStemMix) {
       const stemCount = stems.selectedStems.length;
       return stems.extraction
         ? {
@@ -84,7 +77,9 @@ export function LoadedEditor({
     if (saved.includesEdits) {
       editor.markSaved();
     }
-    setHasSaved(true);
+    if (tool === 'stems' || isStemMix) {
+      stems.markSaved();
+    }
     setSubject(current => (current === saved ? null : current));
   }
 
@@ -105,14 +100,6 @@ export function LoadedEditor({
     >
       <EditorLayout workspace={workspace}>
         {!subject && <UnfinishedRestoreNotice />}
-        {rendered.failure && (
-          <Notice
-            tone="bad"
-            title="That edit could not be applied"
-            message={rendered.failure.message}
-            actions={[{ label: 'Undo', onPress: editor.undo }]}
-          />
-        )}
         <ToolPanel
           workspace={workspace}
           onChopAgain={openChopSheet}
@@ -128,7 +115,7 @@ export function LoadedEditor({
       )}
       <UnsavedWorkGuard
         isUnsaved={
-          editor.isUnsaved || crop.selection !== null || hasUnsavedStems
+          editor.isUnsaved || crop.selection !== null || stems.isUnsaved
         }
         soundName={name}
       />

@@ -6,6 +6,7 @@ import type { EditableSound } from '../../../music/sampleEdit/SampleEdit';
 import { hasMultiSamples } from '../../../music/soundLimits';
 import { selectUnit } from '../../../state/connection/slice';
 import { selectEditorTarget } from '../../../state/sampleEditor/saveSounds';
+import type { Failure } from '../../../types/errors';
 import { useChop, type Chop } from './chop/useChop';
 import { useSavedChop, type SavedChopControls } from './chop/useSavedChop';
 import { useCrop, type Crop } from './edit/useCrop';
@@ -30,6 +31,8 @@ export interface Workspace extends SavedChopControls {
   tool: Tool;
   /** Those of the current tool. */
   handles: WaveformHandle[];
+  /** The failure of the current tool's latest action. */
+  toolFailure: Failure | null;
   selectTool(tool: Tool): void;
 }
 
@@ -59,6 +62,10 @@ export function useWorkspace(sound: EditableSound): Workspace {
     chop: editor.isMultiSample ? [] : chop.handles,
     stems: [],
     multiSample: zones.handles,
+  };
+  const failuresByTool: Partial<Record<Tool, Failure | null>> = {
+    stems: stems.failure,
+    multiSample: zones.failure,
   };
 
   const section = 'Sample Editor';
@@ -98,6 +105,7 @@ export function useWorkspace(sound: EditableSound): Workspace {
     tools,
     tool,
     handles: handlesByTool[tool],
+    toolFailure: failuresByTool[tool] ?? null,
     selectTool,
     recordSave,
   };

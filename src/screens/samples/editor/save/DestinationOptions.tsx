@@ -95,7 +95,9 @@ export function DestinationOptions({
     case 'files':
       return (
         <Text variant="small" tone="soft">
-          A 16-bit WAV that carries the sound’s settings.
+          {soundCount === 1
+            ? 'A 16-bit WAV that carries the sound’s settings.'
+            : 'A 16-bit WAV for each sound, with its settings.'}
         </Text>
       );
   }

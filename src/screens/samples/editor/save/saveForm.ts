@@ -32,6 +32,8 @@ export interface SaveSubject {
   includesEdits: boolean;
   /** Converts `sounds` as they are saved. */
   format?: UploadFormat;
+  /** Defaults to the name of the first sound. */
+  newKitName?: string;
   /** Offers Replace in place. */
   replace?: ReplaceRequest;
   /** Puts the sound across pads. */
@@ -68,14 +70,14 @@ export function needsUnit(kind: Destination['kind']): boolean {
 }
 
 export function listDestinations(
-  { replace, slices, sliceRoots }: SaveSubject,
+  { replace, slices, sliceRoots, newKitName }: SaveSubject,
   form: SaveForm,
 ): Destination[] {
   const { firstSlot, kitId, firstPadIndex, inMuteGroup } = form;
   if (!slices) {
     const others: Destination[] = [
       { kind: 'slots', firstSlot },
-      { kind: 'kit', kitId },
+      { kind: 'kit', kitId, newKitName },
       { kind: 'files' },
     ];
     return replace ? [{ kind: 'replace', ...replace }, ...others] : others;

@@ -2,7 +2,7 @@ import type { FrameRange } from '../../../../music/frameRange';
 import { createClip, getClipAudio } from '../../../../music/sampleEdit/clip';
 import { omitPositions } from '../../../../music/sampleEdit/outputSettings';
 import type { EditableSound } from '../../../../music/sampleEdit/SampleEdit';
-import { appendNameSuffix } from '../../../../music/sampleEdit/soundNames';
+import { appendStemName } from '../../../../music/sampleEdit/soundNames';
 import { splitMultiSample } from '../../../../music/sampleEdit/splitMultiSample';
 import type { ReplaceTarget } from '../../../../workflows/sampleEditor/ReplaceTarget';
 import type { StemControls } from '../stems/useStems';
@@ -44,6 +44,7 @@ export function createSplitSubject(result: EditableSound): SaveSubject {
   return {
     title: 'Split into sounds',
     sounds: splitMultiSample(result),
+    newKitName: `${result.name} notes`.trim(),
     includesEdits: true,
   };
 }
@@ -56,13 +57,14 @@ export function createStemsSubject(
   return {
     title: 'Save stems',
     sounds: selectedStems.map(({ name, audio }) => ({
-      name: appendNameSuffix(original.name, name),
+      name: appendStemName(original.name, name),
       audio: getClipAudio({
         ...createClip(audio, extraction?.range.from),
         range: edit.clip.range,
       }),
       settings: omitPositions(original.settings),
     })),
+    newKitName: `${original.name} stems`.trim(),
     includesEdits: false,
     format: { isMono: edit.isMono, maxSampleRate: plan.format.sampleRate },
   };

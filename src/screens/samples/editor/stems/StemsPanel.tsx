@@ -21,13 +21,12 @@ interface Props {
 }
 
 export function StemsPanel({ stems, keptNames }: Props): ReactElement {
-  const { extraction, selectedStems, isBusy, failure } = stems;
+  const { extraction, selectedStems, isBusy } = stems;
   const isPartial =
     selectedStems.length > 0 &&
     selectedStems.length !== extraction?.stems.length;
   return (
     <>
-      {failure && <Notice tone="bad" message={failure.message} />}
       {keptNames.length > 0 && (
         <Notice
           message={`You are editing only the ${listed(keptNames)}.`}

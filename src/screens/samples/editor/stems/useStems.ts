@@ -24,6 +24,8 @@ export interface StemControls {
   extraction: Extraction | null;
   selectedStems: Stem[];
   isBusy: boolean;
+  /** True during an extraction, and until its result is saved. */
+  isUnsaved: boolean;
   failure: Failure | null;
   extract(): void;
   /** Asks for an ONNX file first. Null where no model can run. */
@@ -32,6 +34,7 @@ export interface StemControls {
   /** Makes the mix of `selectedStems` the sound that is edited. */
   keepSelected(): void;
   restoreFullMix(): void;
+  markSaved(): void;
 }
 
 export function useStems({
@@ -42,6 +45,9 @@ export function useStems({
   const context = useWorkflows();
   const { isBusy, failure, submit } = useSubmission();
   const [latest, setLatest] = useState<Extraction | null>(null);
+  const [savedExtraction, setSavedExtraction] = useState<Extraction | null>(
+    null,
+  );
   const [selectedNames, setSelectedNames] =
     useState<readonly StemName[]>(STEM_NAMES);
   const { range } = edit.clip;
@@ -58,6 +64,8 @@ export function useStems({
         extractStems(context, original.audio, range, model, job),
       ),
     );
+    // Releases the audio of the previous stems.
+    setSavedExtraction(null);
   }
 
   async function pickModelAndExtract(): Promise<void> {
@@ -71,6 +79,8 @@ export function useStems({
     extraction,
     selectedStems,
     isBusy,
+    isUnsaved:
+      isBusy || (extraction !== null && extraction !== savedExtraction),
     failure,
     extract: () => submit(() => runExtraction(null)),
     extractWithModel: context.services.stemModelRunner
@@ -93,5 +103,6 @@ export function useStems({
         clip: { ...createClip(original.audio), range },
         stemNames: [],
       }),
+    markSaved: () => setSavedExtraction(latest),
   };
 }

@@ -2,7 +2,6 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Piano from 'lucide-react-native/icons/piano';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
-import { Notice } from '../../../../components/Notice';
 import { Row } from '../../../../components/Row';
 import { RowGroup } from '../../../../components/RowGroup';
 import { Section } from '../../../../components/Section';
@@ -27,48 +26,44 @@ export function MultiSamplePanel({
   slices,
   onSplit,
 }: Props): ReactElement {
-  const { isBusy, failure } = controls;
+  if (editor.isMultiSample) {
+    return <ZoneEditor editor={editor} controls={controls} onSplit={onSplit} />;
+  }
+  const { isBusy } = controls;
   const canUseSlices = slices.length > 0 && slices.length <= MAX_ZONES;
   return (
-    <>
-      {failure && <Notice tone="bad" message={failure.message} />}
-      {editor.isMultiSample ? (
-        <ZoneEditor editor={editor} controls={controls} onSplit={onSplit} />
-      ) : (
-        <Section title="Build a multi-sample">
-          <RowGroup>
-            <Row
-              icon={Piano}
-              title="Convert this sound"
-              detail="It becomes the first zone"
-              disabled={isBusy || !editor.result}
-              onPress={controls.convertSound}
-            />
-            <Row
-              icon={Scissors}
-              title="From slices"
-              detail={
-                canUseSlices
-                  ? `The ${count(slices.length, 'slice')} set under Chop`
-                  : `Set 1 to ${MAX_ZONES} slices under Chop first`
-              }
-              disabled={isBusy || !canUseSlices}
-              onPress={() => controls.addSlices(slices)}
-            />
-            <Row
-              icon={FolderOpen}
-              title="From files"
-              detail="One note in each file"
-              disabled={isBusy}
-              onPress={controls.addFiles}
-            />
-          </RowGroup>
-          <Text
-            variant="small"
-            tone="soft"
-          >{`Up to ${MAX_ZONES} notes in one slot, each on its own range of keys. Padloft finds their root notes.`}</Text>
-        </Section>
-      )}
-    </>
+    <Section title="Build a multi-sample">
+      <RowGroup>
+        <Row
+          icon={Piano}
+          title="Convert this sound"
+          detail="It becomes the first zone"
+          disabled={isBusy || !editor.result}
+          onPress={controls.convertSound}
+        />
+        <Row
+          icon={Scissors}
+          title="From slices"
+          detail={
+            canUseSlices
+              ? `The ${count(slices.length, 'slice')} set under Chop`
+              : `Set 1 to ${MAX_ZONES} slices under Chop first`
+          }
+          disabled={isBusy || !canUseSlices}
+          onPress={() => controls.addSlices(slices)}
+        />
+        <Row
+          icon={FolderOpen}
+          title="From files"
+          detail="One note in each file"
+          disabled={isBusy}
+          onPress={controls.addFiles}
+        />
+      </RowGroup>
+      <Text
+        variant="small"
+        tone="soft"
+      >{`Up to ${MAX_ZONES} notes in one slot, each on its own range of keys. Padloft finds their root notes.`}</Text>
+    </Section>
   );
 }
