@@ -209,11 +209,6 @@ export class FakeSampler {
     });
   }
 
-  /** Lights KEYS for a pad, or with null puts it out. */
-  setKeys(pad: PadId | null): void {
-    this.unit.notes.keysPad = pad;
-  }
-
   play(): void {
     this.firmware.run(() => this.unit.transport.play());
   }

@@ -6,7 +6,7 @@ export type Direction = 'toUnit' | 'fromUnit';
 /** `partial` keeps the members that had arrived whole. */
 export type CutWriteResult = 'broken' | 'emptied' | 'partial';
 
-export type Mishap =
+type Mishap =
   | { type: 'cut' }
   | { type: 'drop' }
   | { type: 'refuse' }

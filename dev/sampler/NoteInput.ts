@@ -32,8 +32,6 @@ export function mapNoteOf({ group, pad }: PadId): MidiPitch {
 export class NoteInput {
   readonly received: ReceivedNote[] = [];
   readonly heard = new Listeners<[ReceivedNote]>();
-  /** The pad that takes every note while KEYS is lit. */
-  keysPad: PadId | null = null;
 
   private readonly held = new Map<string, ReceivedNote>();
 
@@ -75,9 +73,6 @@ export class NoteInput {
     const onChannel = pads.filter(pad => pad.fields.channel === channel);
     if (onChannel.length > 0) {
       return onChannel.map(({ id }) => ({ ...id, pitch: note }));
-    }
-    if (this.keysPad) {
-      return [{ ...this.keysPad, pitch: note }];
     }
     return pads
       .filter(({ id, fields }) => mapNoteOf(id) === note && !hasChannel(fields))

@@ -12,7 +12,7 @@ import { SpeakerVoice, type SpeakerServices } from './SpeakerVoice';
 const NOTE_OFF = 0x80;
 const NOTE_ON = 0x90;
 
-export type Selection = SceneNumber | 'song';
+type Selection = SceneNumber | 'song';
 
 /** Makes a fake sampler audible: received notes, auditions and its own sequencer. */
 export class Speaker {

@@ -8,7 +8,7 @@ import {
   SLAB_SAMPLE_COUNT,
 } from './slabPool';
 
-export interface CacheEntry {
+interface CacheEntry {
   key: string;
   audio: StereoAudio;
   /** The frames of `audio` that have been written. The others are undefined. */

@@ -2,7 +2,7 @@ import type { AccessibilityActionEvent, ViewProps } from 'react-native';
 import { clamp } from '../music/limits';
 import type { ViewKeyEvent } from './keyboard';
 
-export interface ValueRange {
+interface ValueRange {
   min: number;
   max: number;
   step: number;

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 export type LayoutSize = 'phone' | 'tablet' | 'desktop';
 
-export interface Layout {
+interface Layout {
   size: LayoutSize;
   /** Too low for stacked bars, as a phone on its side is. */
   short: boolean;

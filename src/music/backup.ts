@@ -44,7 +44,7 @@ export interface BackupContents extends Contents {
   unselectedProjects?: ByProject<Project>;
 }
 
-export interface MissingSound {
+interface MissingSound {
   slot: Slot;
   pads: PadId[];
 }

@@ -1,4 +1,4 @@
-export type Curve = (input: number) => number;
+type Curve = (input: number) => number;
 type Points = readonly (readonly [input: number, output: number])[];
 type Interpolator = (from: number, to: number, fraction: number) => number;
 

@@ -21,7 +21,7 @@ const MESSAGES = {
     'Padloft is now open in another window, so this one can no longer save. Carry on there.',
 };
 
-export type StorageProblem = keyof typeof MESSAGES;
+type StorageProblem = keyof typeof MESSAGES;
 
 /** How browsers, Android, iOS and SQLite each say that the disk is full. */
 const DISK_FULL =

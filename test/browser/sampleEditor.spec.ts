@@ -4,6 +4,7 @@ import { listPadsInNoteOrder } from '../../src/music/chop/slicePads';
 import { buildStemModel, MODEL_GAINS } from '../support/audio/buildStemModel';
 import { getPeak } from '../support/audio/measure';
 import { AMPLITUDE, createSine } from '../support/audio/tones';
+import { samplesOf } from '../support/backups/sounds';
 import { expectNoAxeViolations, pressButton } from '../support/browser/actions';
 import {
   FILE_INPUT_LAUNCH,
@@ -24,11 +25,8 @@ const contents = { projects: {}, sounds: { 1: A3 } };
 test.use({ launchOptions: FILE_INPUT_LAUNCH, permissions: ['microphone'] });
 test.beforeAll(writeInputFile);
 
-function decodeSamples({ pcm }: { pcm: Uint8Array }) {
-  return Float32Array.from(
-    new Int16Array(new Uint8Array(pcm).buffer),
-    sample => sample / 32768,
-  );
+function decodeSamples(sound: { pcm: Uint8Array }) {
+  return Float32Array.from(samplesOf(sound), sample => sample / 32768);
 }
 
 async function dragHandle(page: Page, name: string, deltaX: number) {

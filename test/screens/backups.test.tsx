@@ -6,26 +6,22 @@ import { importBytes, startOfflineApp } from '../support/backups/library';
 import { BEAT } from '../support/backups/music';
 import { noiseSound, zonesAt } from '../support/backups/sounds';
 import { archiveOf, padsWith, projectWith } from '../support/projects/builders';
+import { pressByRole } from '../support/screens/editorActions';
 import { flushApp, renderApp } from '../support/screens/renderApp';
-
-async function pressControl(app, role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushApp(app);
-}
 
 async function openImportedBackup(app, pak = BEAT_PAK) {
   await importBytes(app, pak);
   await renderApp(app);
-  await pressControl(app, 'tab', 'Backups');
-  await pressControl(app, 'button', /^Gig,/);
+  await pressByRole(app, 'tab', 'Backups');
+  await pressByRole(app, 'button', /^Gig,/);
 }
 
 test('a truncated file is reported as an unrecognised backup', async () => {
   const app = await startOfflineApp();
   app.services.documents.toPick = [createReadableFile(BEAT_PAK.slice(0, 900))];
   await renderApp(app);
-  await pressControl(app, 'tab', 'Backups');
-  await pressControl(app, 'button', 'Import');
+  await pressByRole(app, 'tab', 'Backups');
+  await pressByRole(app, 'button', 'Import');
   expect(screen.getByText('Unrecognised backup')).toBeVisible();
   expect(screen.getByText(/is incomplete/)).toBeVisible();
 });
@@ -33,8 +29,8 @@ test('a truncated file is reported as an unrecognised backup', async () => {
 test('selecting a pattern of a project changes what Restore offers', async () => {
   const app = await startOfflineApp();
   await openImportedBackup(app);
-  await pressControl(app, 'button', /^Project 2,/);
-  await pressControl(app, 'checkbox', /^Pattern A02/);
+  await pressByRole(app, 'button', /^Project 2,/);
+  await pressByRole(app, 'checkbox', /^Pattern A02/);
   expect(
     screen.getByRole('button', { name: 'Restore 1 pattern' }),
   ).toBeEnabled();
@@ -43,10 +39,10 @@ test('selecting a pattern of a project changes what Restore offers', async () =>
 test('a restore of only sounds asks for no destination project', async () => {
   const app = await connectApp({ projects: {}, sounds: {} });
   await openImportedBackup(app);
-  await pressControl(app, 'button', /^Project 2,/);
-  await pressControl(app, 'tab', 'Sounds');
-  await pressControl(app, 'checkbox', /^Sound 100/);
-  await pressControl(app, 'button', 'Restore 1 sound');
+  await pressByRole(app, 'button', /^Project 2,/);
+  await pressByRole(app, 'tab', 'Sounds');
+  await pressByRole(app, 'checkbox', /^Sound 100/);
+  await pressByRole(app, 'button', 'Restore 1 sound');
   expect(screen.getByRole('button', { name: 'Restore' })).toBeEnabled();
   expect(screen.queryByText('Goes to')).toBeNull();
 });
@@ -68,7 +64,7 @@ test('the mix of a project without a song is as long as all of its scenes', asyn
   const scenes = Array(3).fill(BEAT.scenes[0]);
   const archive = archiveOf({ ...BEAT, scenes, song: null });
   await openImportedBackup(app, buildPak({ 2: archive }, {}));
-  await pressControl(app, 'button', /^Project 2,/);
+  await pressByRole(app, 'button', /^Project 2,/);
   // Each scene is one bar at 120 BPM.
   expect(screen.getByText(/3 scenes .* 0:06$/)).toBeOnTheScreen();
 });
@@ -81,7 +77,7 @@ describe('a project without notes', () => {
       app,
       buildPak({ 2: archiveOf(project) }, { 1: noiseSound(1) }),
     );
-    await pressControl(app, 'button', /^Project 2,/);
+    await pressByRole(app, 'button', /^Project 2,/);
   }
 
   test('opens on the pads of its first used group', async () => {
@@ -102,17 +98,17 @@ test('Compare lists a sound that only the unit has', async () => {
     sounds: { 900: noiseSound(9, { name: 'drone' }) },
   });
   await openImportedBackup(app);
-  await pressControl(app, 'button', 'Backup actions');
-  await pressControl(app, 'menuitem', /^Compare/);
-  await pressControl(app, 'button', /^The unit/);
+  await pressByRole(app, 'button', 'Backup actions');
+  await pressByRole(app, 'menuitem', /^Compare/);
+  await pressByRole(app, 'button', /^The unit/);
   expect(screen.getByText(/900 “drone”/)).toBeOnTheScreen();
 });
 
 test('a backup cannot be saved without a name', async () => {
   const app = await startOfflineApp();
   await openImportedBackup(app);
-  await pressControl(app, 'button', 'Backup actions');
-  await pressControl(app, 'menuitem', /^Rename/);
+  await pressByRole(app, 'button', 'Backup actions');
+  await pressByRole(app, 'menuitem', /^Rename/);
   fireEvent.changeText(screen.getByLabelText('Name'), ' ');
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
@@ -125,15 +121,15 @@ describe('the plan for a full unit', () => {
     });
     app.sampler.setFreeBytes(0);
     await openImportedBackup(app);
-    await pressControl(app, 'button', 'Restore everything');
+    await pressByRole(app, 'button', 'Restore everything');
     return app;
   }
 
   test('can be confirmed after Make room', async () => {
     const app = await openPlan();
-    await pressControl(app, 'button', 'Make room');
-    await pressControl(app, 'checkbox', /^Sound 900/);
-    await pressControl(app, 'button', 'Back to the plan');
+    await pressByRole(app, 'button', 'Make room');
+    await pressByRole(app, 'checkbox', /^Sound 900/);
+    await pressByRole(app, 'button', 'Back to the plan');
     expect(
       screen.getByRole('button', { name: 'Back up and restore' }),
     ).toBeEnabled();

@@ -13,14 +13,10 @@ import {
 } from '../support/backups/apps';
 import { BEAT_PAK } from '../support/backups/beatPak';
 import { importBytes } from '../support/backups/library';
+import { pressButton } from '../support/screens/editorActions';
 import { flushApp, renderApp } from '../support/screens/renderApp';
 
 const PROJECT = { kind: 'project', from: 1 } as const;
-
-async function pressButton(app, name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushApp(app);
-}
 
 test('the Device screen starts a backup and then shows its age', async () => {
   const app = await connectApp();

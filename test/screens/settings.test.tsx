@@ -1,20 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 import { StatusBar } from 'react-native';
 import { toastDismissed } from '../../src/state/toastSlice';
 import { TestApp } from '../support/app/TestApp';
 import { startOfflineApp } from '../support/backups/library';
-import { flushApp, renderApp } from '../support/screens/renderApp';
+import { pressByRole } from '../support/screens/editorActions';
+import { renderApp } from '../support/screens/renderApp';
 import { damageRow } from '../support/storage/damagedRows';
-
-async function pressControl(app: TestApp, role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushApp(app);
-}
 
 async function openSettings(app: TestApp) {
   await renderApp(app);
-  await pressControl(app, 'button', 'Settings');
+  await pressByRole(app, 'button', 'Settings');
   return app;
 }
 
@@ -59,7 +55,7 @@ test('cancelling the directory picker leaves sync off', async () => {
   const pickDirectory = jest
     .spyOn(app.services.sync.picker, 'pickDirectory')
     .mockResolvedValue(null);
-  await pressControl(app, 'switch', /^Sync across/);
+  await pressByRole(app, 'switch', /^Sync across/);
   expect(pickDirectory).toHaveBeenCalled();
   expect(
     screen.getByRole('switch', { name: /^Sync across/ }),
@@ -68,17 +64,17 @@ test('cancelling the directory picker leaves sync off', async () => {
 
 test('the connection log is shared as a text file', async () => {
   const app = await openSettings(await TestApp.connected());
-  await pressControl(app, 'button', /^Connection log/);
+  await pressByRole(app, 'button', /^Connection log/);
   const lastLine = app.context.link.log().at(-1)!;
-  await pressControl(app, 'button', 'Share log');
+  await pressByRole(app, 'button', 'Share log');
   const [file] = app.services.documents.shared;
   expect(strFromU8(file.bytes)).toContain(`${lastLine.time} ${lastLine.text}`);
 });
 
 test('the selected audio input is stored', async () => {
   const app = await openSettings(await startOfflineApp());
-  await pressControl(app, 'button', /^Audio input/);
-  await pressControl(app, 'switch', /^Choose automatically/);
+  await pressByRole(app, 'button', /^Audio input/);
+  await pressByRole(app, 'switch', /^Choose automatically/);
   const { id } = await app.context.inputMonitor.waitUntilOpen();
   expect(await app.context.settings.load()).toMatchObject({ audioInputId: id });
 });
@@ -91,7 +87,7 @@ test('restoring the backup copy of a setting applies it', async () => {
     updatedAt: '2026-01-01T00:00:00.000Z',
   });
   await openSettings(app);
-  await pressControl(app, 'button', 'Restore Theme');
+  await pressByRole(app, 'button', 'Restore Theme');
   expect(screen.getByRole('radio', { name: 'EP-40 theme' })).toBeChecked();
 });
 
@@ -100,7 +96,7 @@ test.each([
   ['EP-1320 theme', 'light'],
 ])('the %s sets statusBarStyle to %s', async (themeName, expectedStyle) => {
   const app = await openSettings(await startOfflineApp());
-  await pressControl(app, 'radio', themeName);
+  await pressByRole(app, 'radio', themeName);
   const styles = screen.UNSAFE_root.findAll(
     node => node.props.statusBarStyle !== undefined,
   ).map(node => node.props.statusBarStyle);

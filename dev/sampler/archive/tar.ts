@@ -7,7 +7,7 @@ export interface Archive {
   hasModes: boolean;
 }
 
-export interface ReadArchive extends Archive {
+interface ReadArchive extends Archive {
   /** Why reading stopped early. The members before the damage are kept. */
   damage: string | null;
 }

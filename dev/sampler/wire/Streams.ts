@@ -8,7 +8,7 @@ interface OpenStream {
   nextPage: number;
 }
 
-export interface Download extends OpenStream {
+interface Download extends OpenStream {
   kind: 'read';
   bytes: Uint8Array;
   pageTime: Milliseconds;

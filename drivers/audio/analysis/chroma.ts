@@ -3,12 +3,13 @@ import type { Hertz, MidiPitch, Seconds } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { getWindowLength } from '../fft/windows';
 import { forEachBlock } from '../processing/forEachBlock';
+import { sumValues } from '../../../src/types/numbers';
 import {
   convertHertzToPitch,
   createSpectrumReader,
   interpolatePeakBin,
   isLocalMaximum,
-  sumValues,
+  sumPowers,
 } from './spectrum';
 
 const WINDOW_DURATION: Seconds = 0.35;
@@ -105,7 +106,7 @@ export function* computeChroma({
     const powers = readSpectrum(centre - windowLength / 2);
     const peaks: SpectralPeak[] = [];
     peaksByWindow.push(peaks);
-    totalEnergy += sumValues(powers, firstBin);
+    totalEnergy += sumPowers(powers, firstBin);
     for (let bin = firstBin; bin < endBin; bin++) {
       const noiseFloor =
         (powers[bin - MAIN_LOBE_RADIUS] + powers[bin + MAIN_LOBE_RADIUS]) / 2;
@@ -119,7 +120,7 @@ export function* computeChroma({
         peaks.push({ pitch, weight });
         tuningSine += weight * Math.sin(2 * Math.PI * pitch);
         tuningCosine += weight * Math.cos(2 * Math.PI * pitch);
-        tonalEnergy += sumValues(powers, bin - 1, bin + 2);
+        tonalEnergy += sumPowers(powers, bin - 1, bin + 2);
       }
     }
   }

@@ -4,12 +4,13 @@ import type { Frames, Hertz, Seconds } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { Fft } from '../fft/Fft';
 import { getWindowLength } from '../fft/windows';
+import { sumValues } from '../../../src/types/numbers';
 import {
   convertHertzToPitch,
   createSpectrumReader,
   interpolatePeakBin,
   isLocalMaximum,
-  sumValues,
+  sumPowers,
 } from './spectrum';
 
 const WINDOW_DURATION: Seconds = 0.17;
@@ -152,7 +153,7 @@ export function* detectPitch({
     start += hopLength
   ) {
     const powers = readSpectrum(start);
-    const energy = sumValues(powers);
+    const energy = sumPowers(powers);
     totalEnergy += energy;
     const autocorrelation = computeAutocorrelation(
       fft,

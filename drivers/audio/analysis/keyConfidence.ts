@@ -2,7 +2,7 @@ import { clamp } from '../../../src/music/limits';
 import { isWhiteKey } from '../../../src/music/scales';
 import type { Chroma } from './chroma';
 import type { KeyCandidate } from './rankKeys';
-import { sumValues } from './spectrum';
+import { sumValues } from '../../../src/types/numbers';
 
 type Range = [min: number, max: number];
 

@@ -3,7 +3,7 @@ import type { Steps } from '../../../src/types/work';
 import { getTransitionLikelihood } from './chordTransitions';
 import type { ChordSegment } from './recognizeChords';
 import { computeSoftmax } from './softmax';
-import { sumValues } from './spectrum';
+import { sumValues } from '../../../src/types/numbers';
 import { correlateTemplate, standardizeValues } from './templates';
 import { getTriadIndex } from './triads';
 

@@ -1,7 +1,7 @@
 import type { Steps } from '../../../src/types/work';
 import { sumWeights, type ChromaWindow } from './chroma';
 import { computeSoftmax } from './softmax';
-import { sumValues } from './spectrum';
+import { sumValues } from '../../../src/types/numbers';
 import { correlateTriads, TRIAD_COUNT } from './triads';
 
 /** The correlation, summed over windows, that a change of chord must gain. */

@@ -1,4 +1,4 @@
-import { sumValues } from './spectrum';
+import { sumValues } from '../../../src/types/numbers';
 
 /** Converts log-likelihoods to probabilities that sum to 1. */
 export function computeSoftmax(logLikelihoods: number[]): number[] {

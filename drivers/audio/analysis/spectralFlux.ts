@@ -1,7 +1,7 @@
 import type { Frames } from '../../../src/types/units';
 import type { Steps } from '../../../src/types/work';
 import { forEachBlock } from '../processing/forEachBlock';
-import { createSpectrumReader, sumValues } from './spectrum';
+import { createSpectrumReader, sumPowers } from './spectrum';
 
 export const HOPS_PER_WINDOW = 4;
 const BAND_RATIO = 2 ** (1 / 3);
@@ -48,7 +48,7 @@ export function* computeSpectralFlux(
     const levels = new Float64Array(bandCount);
     for (let band = 0; band < bandCount; band++) {
       const magnitude = Math.sqrt(
-        sumValues(powers, edges[band], edges[band + 1]),
+        sumPowers(powers, edges[band], edges[band + 1]),
       );
       levels[band] = Math.log1p(magnitude / kneeMagnitude);
       let reference = 0;

@@ -62,15 +62,16 @@ export function decimateAudio(
   return resampleAudio(audio, { kind: 'repitch', octaves });
 }
 
-export function sumValues(
-  values: ArrayLike<number>,
+/** Sums the bins from `from` up to `to`, which are clamped to the spectrum. */
+export function sumPowers(
+  powers: ArrayLike<number>,
   from = 0,
-  to = values.length,
+  to = powers.length,
 ): number {
-  const end = Math.min(to, values.length);
+  const end = Math.min(to, powers.length);
   let sum = 0;
   for (let i = Math.max(0, from); i < end; i++) {
-    sum += values[i];
+    sum += powers[i];
   }
   return sum;
 }

@@ -1,4 +1,4 @@
-import { sumValues } from './spectrum';
+import { sumValues } from '../../../src/types/numbers';
 
 /** Gives `values` zero mean and unit length, so that a dot product is Pearson's correlation. */
 export function standardizeValues(values: number[]): number[] {

@@ -1,7 +1,7 @@
 import { correlateTemplate, standardizeValues } from './templates';
 
 const TRIAD_QUALITIES = ['major', 'minor', 'diminished'] as const;
-export type TriadQuality = (typeof TRIAD_QUALITIES)[number];
+type TriadQuality = (typeof TRIAD_QUALITIES)[number];
 
 export const TRIAD_COUNT = 12 * TRIAD_QUALITIES.length;
 

@@ -32,7 +32,7 @@ export function applyLimiter(
   return peak;
 }
 
-export interface CompressorSettings {
+interface CompressorSettings {
   threshold: number;
   makeUp: number;
   /** The envelope follower's coefficients, for rising and falling levels. */

@@ -21,10 +21,10 @@ const MONO_CERTAINTY = 0.6;
 /** Prevents division by zero in silence. */
 const EPSILON = 1e-30;
 
-export type StemMasks = Record<Exclude<StemName, 'other'>, Float64Array>;
+type StemMasks = Record<Exclude<StemName, 'other'>, Float64Array>;
 
 /** The fraction of each bin that lies in an instrument's frequency range. */
-export type Registers = Omit<StemMasks, 'drums'>;
+type Registers = Omit<StemMasks, 'drums'>;
 
 export function createRegisters(binCount: number, binWidth: Hertz): Registers {
   function sampleCurve(frequencies: Hertz[], weights: number[]): Float64Array {

@@ -27,7 +27,7 @@ export function resampleInto(
 }
 
 /** A voice whose speed has not changed since its start. */
-export interface ConstantSpeedVoice {
+interface ConstantSpeedVoice {
   cacheKey: string;
   source: PcmSource;
   step: number;

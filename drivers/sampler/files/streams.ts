@@ -16,7 +16,7 @@ const NOTHING = new Uint8Array(0);
 
 type TransferOptions = WorkOptions & StreamOptions;
 
-export interface Upload {
+interface Upload {
   open: Request;
   page(number: number, content: Uint8Array): Request;
   bytes: Uint8Array;

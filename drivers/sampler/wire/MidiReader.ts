@@ -9,7 +9,7 @@ const NONE = -1;
 // Far more than any reply. A longer message is some other device's, and is dropped.
 const LONGEST_SYSEX = 65536;
 
-export interface MidiHandlers {
+interface MidiHandlers {
   sysex(message: Uint8Array): void;
   realTime(byte: number, at: Milliseconds): void;
   note(note: Extract<UnitEvent, { kind: 'note' }>): void;

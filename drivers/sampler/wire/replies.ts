@@ -13,7 +13,7 @@ import { projectOfNode, type NodeId } from './nodes';
 export type Metadata = Record<string, unknown>;
 export type Memory = Pick<UnitInfo, 'freeBytes' | 'capacityBytes'>;
 
-export interface Child {
+interface Child {
   node: NodeId;
   size: ByteCount;
 }

@@ -14,7 +14,7 @@ import { encodeProject, type WriteTarget } from '../project/encodeProject';
 import { padFeaturesMissingFrom } from '../project/features';
 import { blankProjectFile, type ProjectFile } from '../project/projectFile';
 
-export interface ConvertedProjects {
+interface ConvertedProjects {
   files: ByProject<ProjectFile>;
   /** These two go into the `BackupContents` that a restore is planned from. */
   projects: ByProject<Project>;

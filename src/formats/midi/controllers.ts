@@ -32,7 +32,7 @@ const FADER_CONTROLLERS: Record<FaderName, number> = {
   MOD: 1,
 };
 
-export interface ControllerChange {
+interface ControllerChange {
   tick: Ticks;
   controller: number;
   /** 0 to 127. */

@@ -16,7 +16,7 @@ import { decodeOutline } from './members/pattern';
 import { decodeProject } from './projectFile';
 import { unsafe } from './refusals';
 
-export interface CheckOptions {
+interface CheckOptions {
   target: Target;
   /**
    * The archive that this one was encoded from, or the same bytes if the app changed nothing.

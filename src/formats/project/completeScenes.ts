@@ -6,7 +6,7 @@ import { AppError } from '../../types/errors';
 import { GROUPS, type Group, type PatternId } from '../../types/ids';
 import type { Bars } from '../../types/units';
 
-export interface Reference {
+interface Reference {
   /** The scene's number less one. */
   index: number;
   group: Group;

@@ -27,7 +27,7 @@ import { shortenScenes } from './members/patchScenes';
 import { blankHeader, encodePattern } from './members/pattern';
 import { openProject, type ProjectFile } from './projectFile';
 
-export interface ConvertedProject {
+interface ConvertedProject {
   file: ProjectFile;
   /** A sentence for each thing that could not come along. */
   losses: string[];

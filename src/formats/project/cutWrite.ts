@@ -9,14 +9,14 @@ import { holdsNoMusic } from './compareArchives';
 import { PAD_OF_MEMBER, PATTERN_OF_MEMBER } from './members/names';
 
 /** Three archives of one project, around a write that was never verified. */
-export interface UnverifiedWrite {
+interface UnverifiedWrite {
   stored: Uint8Array;
   intended: Uint8Array;
   /** Read from the unit afterwards, possibly after the user has worked on it. */
   found: Uint8Array;
 }
 
-export interface CutWrite {
+interface CutWrite {
   /** At least one pad with a sound arrived before the cut. */
   hasIntactPad: boolean;
   /** `stored`, plus the members that were changed on the unit. It keeps its own patterns. */

@@ -3,7 +3,7 @@ import { BLANK_PAD, isSupertone } from '../../music/pads';
 import type { Pad } from '../../music/project';
 
 /** Something that a pad can do on some units only. */
-export interface PadFeature {
+interface PadFeature {
   name: string;
   /** Completes "needs …". */
   needs: string;

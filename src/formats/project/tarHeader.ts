@@ -6,7 +6,7 @@ export const BLOCK: ByteCount = 512;
 
 export type MemberKind = 'file' | 'folder' | 'other';
 
-export interface Header {
+interface Header {
   name: string;
   kind: MemberKind;
   size: ByteCount;

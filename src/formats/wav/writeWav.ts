@@ -10,7 +10,7 @@ import { makeSettingsChunks } from './settingsChunks';
 
 const LARGEST: ByteCount = 0xffffffff;
 
-export interface WavDescription extends AudioShape {
+interface WavDescription extends AudioShape {
   /** The size of the PCM data. */
   size: ByteCount;
   /** Defaults to 16. */

@@ -18,7 +18,7 @@ const MAX_TAIL_SIZE: ByteCount =
   END_RECORD.size +
   MAX_COMMENT_SIZE;
 
-export interface DirectoryLocation {
+interface DirectoryLocation {
   offset: ByteCount;
   size: ByteCount;
   entryCount: number;

@@ -9,7 +9,7 @@ import type { BySlot, Contents } from '../backup';
 import type { Pad, Project } from '../project';
 import type { KnownSound } from './isSameSound';
 
-export interface SideLabel {
+interface SideLabel {
   /** Ends a sentence, such as "in the backup" or "on the sampler". */
   where: string;
 }

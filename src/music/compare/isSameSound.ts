@@ -27,7 +27,7 @@ export const PAD_DEFAULT_NAMES = {
   'sample.end': 'trim end',
 } as const;
 
-export type PadDefault = keyof typeof PAD_DEFAULT_NAMES;
+type PadDefault = keyof typeof PAD_DEFAULT_NAMES;
 
 /** A backup file omits default settings that a unit reports explicitly. */
 function applyDefaultSettings(sound: SoundInfo): SoundSettings {

@@ -13,7 +13,7 @@ import type {
 import { subtractEvents } from './eventLists';
 
 /** One value of a project that a unit stores. */
-export interface ProjectField {
+interface ProjectField {
   key: string;
   readValue(project: Project): unknown;
 }

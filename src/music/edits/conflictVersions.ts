@@ -7,7 +7,7 @@ import type { Edit, StagedEdit } from './edit';
 import { refitEdit } from './refitEdit';
 
 /** The two results between which the user chooses. */
-export interface ConflictVersions {
+interface ConflictVersions {
   /** The project without the conflicting edit. */
   theirs: Project;
   /** The project with the edit forced onto it. */

@@ -5,7 +5,7 @@ import type { PatternEvent } from '../project';
 type Events = readonly PatternEvent[];
 type Likeness = (a: PatternEvent, b: PatternEvent) => boolean;
 
-export interface Subtraction {
+interface Subtraction {
   /** What is left of the list, in its order. */
   rest: PatternEvent[];
   /** The list's own events that were taken out. */

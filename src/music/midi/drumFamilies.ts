@@ -3,7 +3,7 @@ import type { MidiPitch } from '../../types/units';
 /** The built-in sounds on which drums are auditioned without a project. */
 export type DrumVoice = 'kick' | 'snare' | 'tom' | 'hat' | 'cymbal';
 
-export interface DrumFamily {
+interface DrumFamily {
   name: string;
   /** General MIDI percussion key numbers. */
   pitches: readonly MidiPitch[];

@@ -41,7 +41,7 @@ export interface MidiImport {
   adoptsTiming: boolean;
 }
 
-export interface Timing {
+interface Timing {
   tempo: Bpm;
   signature: TimeSignature;
 }

@@ -6,7 +6,7 @@ export const MIN_SWING_PERCENT = 50;
 export const MAX_SWING_PERCENT = 75;
 const MAX_PROJECT_SWING = 12;
 
-export interface QuantiseOptions {
+interface QuantiseOptions {
   grid: Grid;
   /** 0 to 100: how far each note moves towards its target. */
   strengthPercent: number;

@@ -13,7 +13,7 @@ export type EffectOperation<Kind extends EffectKind = EffectKind> = {
 }[Kind];
 
 /** A parameter with its current value, for a generated form. */
-export interface EffectField extends EffectParameter {
+interface EffectField extends EffectParameter {
   name: string;
   value: number;
 }

@@ -1,6 +1,6 @@
 import { createEffect, type EffectOperation } from './effects';
 
-export interface ChainPreset {
+interface ChainPreset {
   name: string;
   effects: readonly EffectOperation[];
 }

@@ -15,7 +15,7 @@ export interface RequiredSound {
   expectedByPads: boolean;
 }
 
-export interface SlotRules {
+interface SlotRules {
   /** False if a selected sound must get its own slot even when another slot holds a copy. */
   reusesCopies: boolean;
   /** True if a pad references `slot` after the restore. */

@@ -3,7 +3,7 @@ import type { SampleEdit } from './SampleEdit';
 
 const MAX_UNDO_STEPS = 100;
 
-export interface EditHistory {
+interface EditHistory {
   past: readonly SampleEdit[];
   present: SampleEdit;
   future: readonly SampleEdit[];

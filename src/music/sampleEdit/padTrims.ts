@@ -33,7 +33,7 @@ export function mapPadTrim(
   return mapped && !hasFixedLength ? includeTail(next, mapped) : mapped;
 }
 
-export interface TrimMapping {
+interface TrimMapping {
   /** Null for a multi-sample, whose positions correspond to no single source. */
   previous: FrameMap | null;
   next: FrameMap | null;

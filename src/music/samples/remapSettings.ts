@@ -3,7 +3,7 @@ import { clamp } from '../limits';
 import { POSITION_KEYS, type SoundRegion, type SoundSettings } from '../sound';
 
 /** A crop from `startFrame`, then resampling by `rateRatio`, which leaves `frameCount` frames. */
-export interface FrameMapping {
+interface FrameMapping {
   startFrame: Frames;
   rateRatio: number;
   frameCount: Frames;

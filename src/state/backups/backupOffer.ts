@@ -11,7 +11,7 @@ import {
 } from './backUp';
 import { backupFailed, offerClosed, offerOpened } from './backupOfferSlice';
 
-export type BackupOfferAnswer = 'backUp' | 'skip' | 'cancel';
+type BackupOfferAnswer = 'backUp' | 'skip' | 'cancel';
 
 /** Uses a dialog, because the sheet that started the write would cover a toast. */
 function showBackupFailure(error: unknown): Thunk<void> {

@@ -8,7 +8,7 @@ import type { RestoreConflict } from '../../workflows/restore/continueRestore';
 export const RESTORE_JOB = 'restore';
 
 /** A resume or undo that waits for the user's confirmation. */
-export interface PendingConflict extends RestoreConflict {
+interface PendingConflict extends RestoreConflict {
   restoreId: string;
   direction: RestoreDirection;
 }

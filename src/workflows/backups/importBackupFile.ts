@@ -23,7 +23,7 @@ import { CONCURRENT_BATCH_COUNT, splitIntoBatches } from './splitIntoBatches';
 /** An official WAV has under 2 kB around its PCM. Larger chunks, such as cover art, are dropped. */
 const MAX_WAV_METADATA_SIZE: ByteCount = 8192;
 
-export interface ImportedBackups {
+interface ImportedBackups {
   records: BackupRecord[];
   skippedFiles: SkippedFile[];
 }

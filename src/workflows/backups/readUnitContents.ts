@@ -31,12 +31,12 @@ export interface UnitSnapshot extends UnitContents {
   corruptedProjects: ProjectNumber[];
 }
 
-export interface SnapshotOptions extends WorkOptions {
+interface SnapshotOptions extends WorkOptions {
   /** Limits metadata reads to the sounds that could equal one of these. Defaults to every sound. */
   candidates?: Pick<Contents, 'sounds'>;
 }
 
-export interface SnapshotReader {
+interface SnapshotReader {
   serial: Serial;
   files: UnitFiles;
   /** Brings the stored copy of project `number` up to date. Resolves false if it is damaged. */

@@ -7,7 +7,7 @@ import type { Context } from '../Context';
 import { loadedFrom } from '../drafts/Drafts';
 import { newId, timeNow } from '../stamps';
 
-export interface LocalProjectSource extends Target {
+interface LocalProjectSource extends Target {
   name: string;
   /** The project archive. */
   bytes: Uint8Array;

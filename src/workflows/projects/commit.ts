@@ -25,7 +25,7 @@ import {
 } from '../unit/UnitVisit';
 import { visitUnit } from '../unit/visitUnit';
 
-export type CommitOutcome =
+type CommitOutcome =
   | { state: 'written'; leftShut: ProjectNumber | null }
   /** The edits changed only what the app keeps, such as scene names. */
   | { state: 'keptInApp' }

@@ -8,7 +8,7 @@ import type { Job } from '../jobs/Job';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { requireStoredSound } from './buildJournal';
 
-export interface SafetyBackup {
+interface SafetyBackup {
   sounds: StoredSound[];
   /** Set if the copy to the keep folder failed. */
   copyWarning: string | null;

@@ -21,7 +21,7 @@ const PCM_FORMAT: PcmFormat = { bitDepth: 16, gain: 1 };
 /** While it is saved, a take is on disk both whole and as segments. */
 const REQUIRED_SPACE: ByteCount = 2 * MAX_FRAME_COUNT * getFrameSize(16);
 
-export interface RecorderStatus {
+interface RecorderStatus {
   state: 'idle' | 'starting' | 'recording' | 'saving';
   duration: Seconds;
   /** The peak level of each block so far. */

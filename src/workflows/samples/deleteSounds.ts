@@ -10,7 +10,7 @@ import { fetchSounds } from '../sounds/fetchSounds';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { runJournal } from './runJournal';
 
-export interface DeleteOutcome {
+interface DeleteOutcome {
   /** Null if no sound could be copied. */
   run: FinishedRestore | null;
   silencedPadCount: number;

@@ -16,7 +16,7 @@ import { awaitSoundWrite } from '../restore/awaitSoundWrite';
 /** Settings that cut a stream or crash the unit would otherwise do so again after every restart. */
 export const MAX_ATTEMPT_COUNT = 2;
 
-export interface FinishOutcome {
+interface FinishOutcome {
   finishedSlots: Slot[];
   /** Their sounds stay on the unit, because the user may have put them on pads since. */
   failedSlots: Slot[];

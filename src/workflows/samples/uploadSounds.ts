@@ -44,7 +44,7 @@ export interface SoundUpload {
   onStatus(status: UploadStatus): void;
 }
 
-export interface UploadRequest {
+interface UploadRequest {
   uploads: readonly SoundUpload[];
   firstSlot: Slot;
   format: UploadFormat;

@@ -8,7 +8,7 @@ import type { Job } from '../jobs/Job';
 import { downloadWithRetry } from './downloadWithRetry';
 import type { SoundSource } from './SoundCache';
 
-export interface FetchedSounds {
+interface FetchedSounds {
   /** In slot order. */
   sounds: StoredSound[];
   unreadableSlots: Slot[];

@@ -16,7 +16,7 @@ export const A7 = { group: 'A', pad: 1 } as const;
 
 export const hex = (bytes: Uint8Array) => Buffer.from(bytes).toString('hex');
 
-export class MemoryJournal implements TransferJournal {
+class MemoryJournal implements TransferJournal {
   marks = new Set<string>();
   writes: boolean[] = [];
   beforeWrite = async () => {};

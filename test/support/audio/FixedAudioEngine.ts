@@ -15,7 +15,7 @@ import { engine } from './renders';
 const LEVEL = 0.25;
 
 /** A steady level for as long as the passage lasts. `request` shows every update. */
-export class FixedStream implements RenderStream {
+class FixedStream implements RenderStream {
   closed = false;
   private frame = 0;
 

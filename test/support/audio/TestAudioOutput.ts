@@ -9,7 +9,7 @@ import type { Clock } from '../../../src/services/Clock';
 const SCHEDULING_MARGIN_MS = 10;
 
 /** Records the scheduled blocks. Frame 0 is at clock time 0. */
-export class TestSink implements AudioSink {
+class TestSink implements AudioSink {
   readonly blocks: (StereoAudio & { frame: number })[] = [];
   closeFrame: number | null = null;
 

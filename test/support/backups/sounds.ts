@@ -20,7 +20,7 @@ export function noiseSound(seed: number, changes: Partial<Sound> = {}): Sound {
   };
 }
 
-export function samplesOf({ pcm }: Sound) {
+export function samplesOf({ pcm }: Pick<Sound, 'pcm'>) {
   return Array.from(new Int16Array(Uint8Array.from(pcm).buffer));
 }
 

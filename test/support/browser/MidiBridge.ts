@@ -15,7 +15,7 @@ import { installWebMidi } from './installWebMidi';
 
 const IDLE_INTERVAL_MS = 750;
 
-export type SamplerOptions = Omit<FakeSamplerOptions, 'clock'>;
+type SamplerOptions = Omit<FakeSamplerOptions, 'clock'>;
 
 /**
  * Connects a page's Web MIDI to fake samplers in this process, over a loopback WebSocket. The

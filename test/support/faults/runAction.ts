@@ -6,7 +6,7 @@ import type { WriteAction } from './WriteKind';
 /** Far longer than any chain of timeouts. */
 const HANG_TIMEOUT_MS = 600_000;
 
-export interface Outcome {
+interface Outcome {
   ending: 'resolved' | 'rejected' | 'killed';
   /** The last toast that the action showed. */
   toast: ToastMessage | null;

@@ -14,6 +14,19 @@ export async function pressControls(
   }
 }
 
+export async function pressByRole(
+  app: TestApp,
+  role: string,
+  name: string | RegExp,
+) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushApp(app);
+}
+
+export function pressButton(app: TestApp, name: string | RegExp) {
+  return pressByRole(app, 'button', name);
+}
+
 export async function pressKey(
   app: TestApp,
   key: string,

@@ -15,7 +15,7 @@ const HEADERS: readonly Uint8Array[] = [
   Uint8Array.of(1, 0, 0xff, 0xff, 0, 0),
 ];
 
-export interface PatternParts {
+interface PatternParts {
   header: Uint8Array;
   records: Uint8Array;
   /** Whatever follows the records that the header counts. */

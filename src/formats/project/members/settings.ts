@@ -41,7 +41,7 @@ const FIELDS = {
 };
 
 type Setting = keyof typeof FIELDS;
-export type Settings = Pick<Project, Setting | 'faders'>;
+type Settings = Pick<Project, Setting | 'faders'>;
 
 const RESTING: Range = {
   label: 'fader position',
