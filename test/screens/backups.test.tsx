@@ -54,8 +54,8 @@ test.each([
   const app = await startOfflineApp();
   const sounds = { 1: noiseSound(1, { settings }) };
   await openImportedBackup(app, buildPak({ 2: archiveOf(BEAT) }, sounds));
-  await pressControl(app, 'button', /^Project 2,/);
-  await pressControl(app, 'tab', 'Sounds');
+  await pressByRole(app, 'button', /^Project 2,/);
+  await pressByRole(app, 'tab', 'Sounds');
   expect(screen.getByText(expectedText, { exact: false })).toBeVisible();
 });
 

@@ -37,15 +37,15 @@ describe('damaged items', () => {
   test('cannot be removed after a failed export', async () => {
     const app = await openSettingsWithDamage();
     app.storage.setDiskFull(true);
-    await pressControl(app, 'button', 'Export');
+    await pressByRole(app, 'button', 'Export');
     expect(screen.getByRole('button', { name: 'Remove' })).toBeDisabled();
   });
 
   test('are removed after an export and a confirmation', async () => {
     const app = await openSettingsWithDamage();
-    await pressControl(app, 'button', 'Export');
-    await pressControl(app, 'button', 'Remove');
-    await pressControl(app, 'button', 'Remove for good');
+    await pressByRole(app, 'button', 'Export');
+    await pressByRole(app, 'button', 'Remove');
+    await pressByRole(app, 'button', 'Remove for good');
     expect(screen.queryByText(/set aside/)).not.toBeOnTheScreen();
   });
 });
