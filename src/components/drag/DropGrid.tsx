@@ -176,6 +176,4 @@ export function DropGrid<Item>({
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
   content: { flexGrow: 1 },
-  cell: { position: 'absolute' },
-  source: { opacity: 0.35 },
 });
