@@ -11,6 +11,8 @@ interface Props {
   /** A drawing, in place of the icon. */
   picture?: ReactNode;
   title: string;
+  /** 1 where this is the whole screen, with no header above it. */
+  headingLevel?: 1 | 2;
   /** What to do next. */
   message: string;
   actions?: readonly Action[];
@@ -22,6 +24,7 @@ export function EmptyState({
   icon,
   picture,
   title,
+  headingLevel = 2,
   message,
   actions = [],
   hasMainAction = true,
@@ -41,7 +44,7 @@ export function EmptyState({
         <Text
           variant="heading"
           role="heading"
-          aria-level={2}
+          aria-level={headingLevel}
           style={styles.centred}
         >
           {title}

@@ -37,6 +37,7 @@ export class ErrorBoundary extends Component<Props, State> {
         <EmptyState
           icon={TriangleAlert}
           title="This screen could not be shown"
+          headingLevel={1}
           message="Your staged edits and backups are still stored."
           actions={actions}
         />

@@ -36,6 +36,7 @@ export function StartupScreen({
         <EmptyState
           icon={AppWindow}
           title="Padloft is open in another window"
+          headingLevel={1}
           message={phase.busy ? OTHER_WINDOW_BUSY : OTHER_WINDOW_IDLE}
           actions={[{ label: 'Use Padloft here', onPress: onTakeOver }]}
         />
@@ -44,6 +45,7 @@ export function StartupScreen({
         <EmptyState
           icon={TriangleAlert}
           title="Padloft could not open"
+          headingLevel={1}
           message={phase.failure.message}
           actions={[{ label: 'Retry', onPress: onRetry }]}
         />
