@@ -84,3 +84,15 @@ test('draws, ramps and erases automation, and commits it', async ({
   ]);
   expect(ramp.filter(({ tick }) => tick > 156 && tick < 228)).toEqual([]);
 });
+
+test('the resting level is labelled outside the automation lane', async ({
+  page,
+  bridge,
+}) => {
+  await openEditorTab(page, bridge, { tab: 'Fader', events: [note()] });
+
+  const labelBox = await page.getByLabel('Rests at 127').boundingBox();
+  const laneBox = await getSurface(page, 'LVL automation').boundingBox();
+
+  expect(labelBox.x + labelBox.width).toBeLessThanOrEqual(laneBox.x);
+});

@@ -6,7 +6,6 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../../components/Text';
 import { Playhead } from '../../../../components/timeline/Playhead';
 import { Ruler, useRulerHeight } from '../../../../components/timeline/Ruler';
 import type { Painter } from '../../../../components/timeline/shapes';
@@ -26,11 +25,10 @@ import { useEditorTools } from '../../../../hooks/useEditorTools';
 import {
   convertToFaderLevel,
   FADER_PARAMETERS,
-  MAX_FADER_LEVEL,
 } from '../../../../music/faders';
 import { indexAtTick } from '../../../../music/patterns';
 import { count } from '../../../../text/quantities';
-import { SPACE, TYPE, useTheme } from '../../../../theme';
+import { useTheme } from '../../../../theme';
 import { EmptyHint } from '../tools/EmptyHint';
 import { usePatternRuler } from '../tools/usePatternRuler';
 import { CurveLayer } from './CurveLayer';
@@ -38,8 +36,9 @@ import { startDraw } from './gestures/draw';
 import { startErase } from './gestures/erase';
 import { startLine } from './gestures/line';
 import { formatSample, getPointerSample } from './gestures/pointerSample';
-import { convertLevelToY, LEVEL_AXIS_LENGTH } from './laneGeometry';
-import { getLaneBand, LABELLED_LEVELS, paintBackdrop } from './paintLane';
+import { LEVEL_AXIS_LENGTH } from './laneGeometry';
+import { GUTTER_WIDTH, LevelGutter } from './LevelGutter';
+import { getLaneBand, paintBackdrop } from './paintLane';
 import type { LaneEditor } from './useLaneEditor';
 
 interface Props extends FrameSize {
@@ -48,7 +47,6 @@ interface Props extends FrameSize {
   viewportRef: Ref<Viewport>;
 }
 
-const GUTTER_WIDTH = 36;
 /** Points per tick. A phone opens on about eight bars. */
 const INITIAL_TICK_SCALE = 0.1;
 const GESTURES = { draw: startDraw, line: startLine, erase: startErase };
@@ -100,30 +98,15 @@ export function FaderCanvas({
 
   const name = FADER_PARAMETERS[lane.parameter];
   const pointCount = indexAtTick(lane.points, endTick);
-  const restingLevel = convertToFaderLevel(lane.restingValue);
-  const getLevelTop = (level: number): number =>
-    (convertLevelToY(level) / LEVEL_AXIS_LENGTH) * laneHeight;
-  const isRestingHigh = restingLevel > MAX_FADER_LEVEL / 2;
-  const restingLabelTop =
-    getLevelTop(restingLevel) - (isRestingHigh ? 0 : TYPE.mono.lineHeight);
 
   return (
     <>
       <Ruler {...ruler} />
       <View style={styles.lane}>
-        <View aria-hidden style={styles.gutter}>
-          {LABELLED_LEVELS.map(level => (
-            <Text
-              key={level}
-              variant="mono"
-              tone="soft"
-              allowFontScaling={false}
-              style={[styles.level, { top: getLevelTop(level) }]}
-            >
-              {level}
-            </Text>
-          ))}
-        </View>
+        <LevelGutter
+          height={laneHeight}
+          restingLevel={convertToFaderLevel(lane.restingValue)}
+        />
         <Surface
           label={`${name} automation, ${count(pointCount, 'point')}`}
           viewport={viewport}
@@ -142,14 +125,6 @@ export function FaderCanvas({
           }
         >
           <TileLayer viewport={viewport} paint={paint} />
-          <Text
-            variant="mono"
-            tone="soft"
-            allowFontScaling={false}
-            style={[styles.resting, { top: restingLabelTop }]}
-          >
-            Rests at {restingLevel}
-          </Text>
           {pointCount === 0 && (
             <EmptyHint
               text={`No ${name} moves yet. Drag across the grid to draw one.`}
@@ -165,12 +140,4 @@ export function FaderCanvas({
 
 const styles = StyleSheet.create({
   lane: { flexDirection: 'row' },
-  gutter: { width: GUTTER_WIDTH },
-  level: {
-    position: 'absolute',
-    right: 6,
-    marginTop: -TYPE.mono.lineHeight / 2,
-    fontSize: 11,
-  },
-  resting: { position: 'absolute', left: SPACE.s, fontSize: 11 },
 });
