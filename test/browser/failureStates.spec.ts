@@ -68,13 +68,17 @@ test.describe('with an edit staged on a full disk', () => {
     await expect.poll(() => isUnloadPrevented(page)).toBe(false);
   });
 
-  test('a dialog reports the failure of the first backup', async ({ page }) => {
+  test('only a dialog reports the failure of the first backup', async ({
+    page,
+  }) => {
     await pressButton(page, 'Commit');
     await pressButton(page, 'Back up first');
 
     await expect(
       page.getByRole('dialog', { name: 'The backup did not finish' }),
     ).toContainText('phone or computer');
+    // Does not retry, because a toast would time out by itself.
+    expect(await page.getByText(/phone or computer/).count()).toBe(1);
   });
 });
 
@@ -85,7 +89,7 @@ test('a screen that failed to download opens on Try again', async ({
   await page.route(/SettingsScreen.*\.js$/, route => route.abort());
   await page.goto('/');
   await pressButton(page, 'Settings');
-  await expect(page.getByText(ERROR_TITLE)).toBeVisible();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(ERROR_TITLE);
   await expectNoAxeViolations(page);
   // The failed download and React's report of it are expected.
   consoleErrors.length = 0;
@@ -96,4 +100,35 @@ test('a screen that failed to download opens on Try again', async ({
   await expect(
     page.getByRole('heading', { name: 'Settings', level: 1 }),
   ).toBeVisible();
+});
+
+test('the startup failure screen has no accessibility violation', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new DOMException('', 'UnknownError');
+    };
+  });
+  await page.goto('/');
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(
+    'Padloft could not open',
+  );
+  await expectNoAxeViolations(page);
+});
+
+test('the screen of a second window has no accessibility violation', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Device');
+  const secondPage = await context.newPage();
+  await secondPage.goto('/');
+
+  await expect(secondPage.getByRole('heading', { level: 1 })).toHaveText(
+    'Padloft is open in another window',
+  );
+  await expectNoAxeViolations(secondPage);
 });

@@ -10,6 +10,7 @@ import { RestartNotice } from '../../components/RestartNotice';
 import { Sheet } from '../../components/Sheet';
 import { UnfinishedRestoreNotice } from '../../components/UnfinishedRestoreNotice';
 import { useConnection } from '../../hooks/useConnection';
+import { useDismissDuplicateToast } from '../../hooks/useDismissDuplicateToast';
 import { useLayout } from '../../hooks/useLayout';
 import { useRestore } from '../../hooks/useRestore';
 import { useAppSelector } from '../../hooks/useStore';
@@ -61,7 +62,12 @@ export function RestoreSourceSheet({
       ? ` · converted from an ${MODEL_NAMES[source.model]}`
       : '';
 
-  const isFinished = restore.outcome?.state === 'finished';
+  const { outcome } = restore;
+  useDismissDuplicateToast(
+    outcome?.state === 'failed' ? outcome.failure.message : null,
+  );
+
+  const isFinished = outcome?.state === 'finished';
   const handleFinished = useEffectEvent(onClose);
   useEffect(() => {
     if (isFinished) {

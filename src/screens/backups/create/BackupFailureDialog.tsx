@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
+import { useDismissDuplicateToast } from '../../../hooks/useDismissDuplicateToast';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { offerClosed } from '../../../state/backups/backupOfferSlice';
 
@@ -10,6 +11,7 @@ import { offerClosed } from '../../../state/backups/backupOfferSlice';
 export function BackupFailureDialog(): ReactElement | null {
   const dispatch = useAppDispatch();
   const message = useAppSelector(state => state.backupOffer.failureMessage);
+  useDismissDuplicateToast(message);
   if (message === null) {
     return null;
   }

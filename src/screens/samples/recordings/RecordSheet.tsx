@@ -13,6 +13,7 @@ import { Notice } from '../../../components/Notice';
 import { PanelColumns } from '../../../components/PanelColumns';
 import { Sheet } from '../../../components/Sheet';
 import { useAudioInput } from '../../../hooks/useAudioInput';
+import { useDismissDuplicateToast } from '../../../hooks/useDismissDuplicateToast';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useWorkflows } from '../../../hooks/useWorkflows';
@@ -47,6 +48,7 @@ export function RecordSheet({ onSaved, onClose }: Props): ReactElement {
     onPress: handleRecord,
   };
   useEffect(() => () => sampleRecorder.stopRecording(), [sampleRecorder]);
+  useDismissDuplicateToast(failure?.message);
 
   async function handleRecord(): Promise<void> {
     player.stop();

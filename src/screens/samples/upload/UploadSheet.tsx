@@ -8,6 +8,7 @@ import { Notice } from '../../../components/Notice';
 import { RestartNotice } from '../../../components/RestartNotice';
 import { Sheet } from '../../../components/Sheet';
 import { useConnection } from '../../../hooks/useConnection';
+import { useDismissDuplicateToast } from '../../../hooks/useDismissDuplicateToast';
 import { useJob } from '../../../hooks/useJobs';
 import { useWorkflows } from '../../../hooks/useWorkflows';
 import { getUploadCost } from '../../../music/samples/uploadFormat';
@@ -35,6 +36,8 @@ export function UploadSheet(): ReactElement | null {
   const [editedId, setEditedId] = useState<string | null>(null);
   const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<UploadItem>>(null);
+  const isVisible = isSheetOpen && isFocused;
+  useDismissDuplicateToast(isVisible ? failure?.message : null);
 
   // The failure's notice is above the first row.
   useEffect(() => {
@@ -43,7 +46,7 @@ export function UploadSheet(): ReactElement | null {
     }
   }, [failure]);
 
-  if (!isSheetOpen || !isFocused) {
+  if (!isVisible) {
     return null;
   }
 
