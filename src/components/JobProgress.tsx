@@ -10,8 +10,8 @@ import { Text } from './Text';
 
 interface Props {
   job: JobStatus;
-  /** Adds a card background and a shadow, for use over other content. */
-  floating?: boolean;
+  /** Adds a card's border and background, for use outside a sheet or footer. */
+  hasCard?: boolean;
 }
 
 function describeProgress({ step, timeLeft, cancelling }: JobStatus): string {
@@ -23,12 +23,12 @@ function describeProgress({ step, timeLeft, cancelling }: JobStatus): string {
 }
 
 /** A running job's title, step, remaining time, progress bar and Cancel button. */
-export function JobProgress({ job, floating = false }: Props): ReactElement {
+export function JobProgress({ job, hasCard = false }: Props): ReactElement {
   const styles = useStyles();
   const cancelJob = useCancelJob();
   const detail = describeProgress(job);
   return (
-    <View style={[styles.container, floating && styles.floating]}>
+    <View style={[styles.container, hasCard && styles.card]}>
       <View style={styles.header}>
         <View style={styles.labels}>
           <Text variant="strong" numberOfLines={1}>
@@ -52,18 +52,17 @@ export function JobProgress({ job, floating = false }: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colours, radius, shadow }) => ({
+const useStyles = makeStyles(({ colours, radius }) => ({
   container: { gap: SPACE.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   labels: { flex: 1 },
-  floating: {
-    paddingTop: SPACE.s,
-    paddingBottom: SPACE.m,
+  card: {
+    paddingTop: SPACE.xs,
+    paddingBottom: 12,
     paddingHorizontal: SPACE.m,
     borderWidth: 1,
     borderColor: colours.outline,
     borderRadius: radius.card,
     backgroundColor: colours.card,
-    boxShadow: shadow,
   },
 }));

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, SPACE } from '../theme';
 import type { Milliseconds } from '../types/units';
 import { Button, type Action } from './Button';
@@ -18,6 +18,7 @@ interface Props {
   /** Such as Undo. Its handler must dismiss the toast; `onDismiss` is not called. */
   action?: Action;
   onDismiss: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 const TIME_TO_READ: Milliseconds = 5000;
@@ -31,6 +32,7 @@ export function Toast({
   isError = false,
   action,
   onDismiss,
+  style,
 }: Props): ReactElement {
   const styles = useStyles();
   const [held, setHeld] = useState(false);
@@ -57,7 +59,7 @@ export function Toast({
       onPointerLeave={() => setHeld(false)}
       onFocus={() => setHeld(true)}
       onBlur={() => setHeld(false)}
-      style={styles.toast}
+      style={[styles.toast, style]}
     >
       {isError && <Icon icon={CircleAlert} tone="bad" />}
       <Text variant="label" style={styles.message}>
@@ -69,18 +71,16 @@ export function Toast({
   );
 }
 
-const useStyles = makeStyles(({ colours, radius, shadow }) => ({
+const useStyles = makeStyles(({ colours, radius }) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.s,
-    padding: SPACE.xs,
     paddingLeft: SPACE.m,
     borderWidth: 1,
     borderColor: colours.outline,
     borderRadius: radius.card,
     backgroundColor: colours.card,
-    boxShadow: shadow,
   },
-  message: { flex: 1, paddingVertical: SPACE.s },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.xs },
 }));

@@ -55,13 +55,15 @@ function ListLayout({
   target,
 }: LayoutProps & { target: LibraryTarget | null }): ReactElement {
   const styles = useStyles();
-  const defaultVariant = useLayout().short ? 'quiet' : 'secondary';
+  const { short, narrow } = useLayout();
+  const defaultVariant = short ? 'quiet' : 'secondary';
   const buttons = actions
     .map((action, index) => (
       <Button
         key={action.label}
         variant={index === 0 && !target ? 'primary' : defaultVariant}
         {...action}
+        icon={narrow ? undefined : action.icon}
       />
     ))
     .reverse();
@@ -69,7 +71,7 @@ function ListLayout({
     <Screen
       title="Backups"
       scrolls={false}
-      hasOverlay={!target}
+      hasStatusArea={!target}
       actions={target && buttons}
       footer={
         !target && (

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Toast } from '../../components/Toast';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { undoFromToast } from '../../state/toast';
 import { toastDismissed } from '../../state/toastSlice';
 
-export function CurrentToast(): ReactElement | null {
+interface Props {
+  style?: StyleProp<ViewStyle>;
+}
+
+export function CurrentToast({ style }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
   const {
     id: toastId,
@@ -24,6 +29,7 @@ export function CurrentToast(): ReactElement | null {
         isError={toast.tone === 'bad'}
         action={toast.canUndo ? undoAction : undefined}
         onDismiss={() => dispatch(toastDismissed())}
+        style={style}
       />
     )
   );

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE, TOUCH_TARGET } from '../../theme';
 import { HeaderStatus } from './HeaderStatus';
+import { HeaderToast } from './HeaderToast';
 import { ShortcutsHelp } from './ShortcutsHelp';
 import { useGoBack } from './useGoBack';
 
@@ -23,12 +24,12 @@ export function Header({
   actions,
 }: HeaderProps): ReactElement {
   const goBack = useGoBack();
-  const { size, short, narrow } = useLayout();
+  const { size, short, low, narrow } = useLayout();
   const stacked = size === 'phone' && Boolean(subtitle);
   const isCrowded = narrow && Boolean(goBack || actions);
   const titleSize = (stacked || short || isCrowded) && styles.smallTitle;
   return (
-    <View style={[styles.header, short && styles.slim]}>
+    <View style={[styles.header, low && styles.low, short && styles.slim]}>
       {goBack && (
         <IconButton
           icon={ChevronLeft}
@@ -68,6 +69,7 @@ export function Header({
           </Text>
         )}
       </View>
+      <HeaderToast />
       {actions ? (
         <View style={[styles.actions, size !== 'phone' && styles.spaced]}>
           {actions}
@@ -87,7 +89,8 @@ const styles = StyleSheet.create({
     minHeight: 64,
     paddingHorizontal: SPACE.m,
   },
-  slim: { minHeight: TOUCH_TARGET },
+  low: { minHeight: 52 },
+  slim: { minHeight: TOUCH_TARGET, paddingTop: SPACE.xs },
   back: { marginLeft: -12, marginRight: -SPACE.s },
   words: { flex: 1 },
   smallTitle: { fontSize: 20, lineHeight: 26 },

@@ -18,7 +18,7 @@ import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE } from '../../theme';
 import { Header, type HeaderProps } from './Header';
-import { Overlay, type OverlayEdge } from './Overlay';
+import { StatusArea, type StatusEdge } from './StatusArea';
 
 interface Props extends HeaderProps {
   /** False for an editor or a FlashList, which then fills the screen. */
@@ -27,12 +27,12 @@ interface Props extends HeaderProps {
   width?: 'column' | 'wide' | 'full';
   /** Stays in view below the content, from edge to edge. Usually a `FooterBar`. */
   footer?: ReactNode;
-  /** Kinds of job whose progress this screen renders itself. The overlay omits them. */
+  /** Kinds of job whose progress this screen renders itself. `StatusArea` omits them. */
   inlineJobKinds?: readonly string[];
-  /** False for a split view whose pane renders the `Overlay` above its own footer. */
-  hasOverlay?: boolean;
-  /** Use 'top' where pads or steps fill the bottom of the screen, so that a toast does not block them. */
-  overlayEdge?: OverlayEdge;
+  /** False for a split view whose pane renders the `StatusArea` above its own footer. */
+  hasStatusArea?: boolean;
+  /** Use 'top' where pads, keys or steps fill the bottom of the screen, so that no Undo appears under a finger. */
+  statusEdge?: StatusEdge;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -53,8 +53,8 @@ export function Screen({
   width = scrolls ? 'wide' : 'full',
   footer,
   inlineJobKinds,
-  hasOverlay = true,
-  overlayEdge,
+  hasStatusArea = true,
+  statusEdge = 'bottom',
   contentStyle,
   children,
   ...header
@@ -62,6 +62,9 @@ export function Screen({
   const navigation = useNavigation();
   const title = [header.title, header.subtitle].filter(Boolean).join(' / ');
   const content = [styles.content, styles[width], contentStyle];
+  const statusArea = hasStatusArea && (
+    <StatusArea inlineJobKinds={inlineJobKinds} />
+  );
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -69,6 +72,7 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <SafeAreaView role="main" edges={useOpenEdges()} style={styles.fill}>
         <Header {...header} />
+        {statusEdge === 'top' && statusArea}
         <View style={styles.fill}>
           {scrolls ? (
             <ScrollView
@@ -80,10 +84,8 @@ export function Screen({
           ) : (
             <View style={[styles.fixed, content]}>{children}</View>
           )}
-          {hasOverlay && (
-            <Overlay inlineJobKinds={inlineJobKinds} edge={overlayEdge} />
-          )}
         </View>
+        {statusEdge === 'bottom' && statusArea}
         {footer}
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -98,7 +98,7 @@ function PadsView({ project, soundInfos }: ViewProps): ReactElement {
         )
       }
       inlineJobKinds={editor.sheet ? [PADS_JOB] : undefined}
-      overlayEdge="top"
+      statusEdge="top"
     >
       <PadWorkspace
         editor={editor}

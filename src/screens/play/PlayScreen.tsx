@@ -19,7 +19,6 @@ import { selectCanRedo } from '../../state/projects/history';
 import { selectChosenView } from '../../state/projects/slice';
 import type { RootState } from '../../state/store';
 import { SPACE } from '../../theme';
-import { Overlay } from '../navigation/Overlay';
 import type { PlayRoutes } from '../navigation/routes';
 import { Screen } from '../navigation/Screen';
 import { STAGED_BAR_JOB_KINDS } from '../staging/StagedBar';
@@ -105,7 +104,8 @@ export function PlayScreen({
         </>
       }
       footer={hasFooter ? <TakeFooter recorder={recorder} /> : idleFooter}
-      hasOverlay={false}
+      inlineJobKinds={hasFooter ? STAGED_BAR_JOB_KINDS : []}
+      statusEdge="top"
       contentStyle={{ gap: spacing, paddingBottom: spacing }}
     >
       <View style={styles.controls}>
@@ -119,8 +119,6 @@ export function PlayScreen({
             onOpenSheet={setSheetName}
           />
         </ScrollView>
-        {/* Over the keys, a finger that is playing would press a toast's Undo. */}
-        <Overlay inlineJobKinds={hasFooter ? STAGED_BAR_JOB_KINDS : []} />
       </View>
       <View style={[styles.instrument, short && styles.shortInstrument]}>
         <ControlStrip control="pitchBend" />

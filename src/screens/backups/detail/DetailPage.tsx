@@ -11,7 +11,7 @@ import { Text } from '../../../components/Text';
 import { COMPARE_JOB } from '../../../hooks/useBackupComparison';
 import { useLayout } from '../../../hooks/useLayout';
 import { SPACE, TOUCH_TARGET } from '../../../theme';
-import { Overlay, type OverlayEdge } from '../../navigation/Overlay';
+import { StatusArea, type StatusEdge } from '../../navigation/StatusArea';
 import type { LibraryTarget } from '../../navigation/routes';
 import { Screen } from '../../navigation/Screen';
 import { useLibraryNavigation } from '../useLibraryNavigation';
@@ -29,7 +29,7 @@ interface Props {
   /** A side column. Pass it only if `useHasInspector` is true. */
   inspector?: ReactNode;
   footer?: ReactNode;
-  overlayEdge?: OverlayEdge;
+  statusEdge?: StatusEdge;
   /** Must scroll by itself. */
   children?: ReactNode;
 }
@@ -46,7 +46,7 @@ export function DetailPage({
   actions,
   inspector,
   footer,
-  overlayEdge,
+  statusEdge = 'bottom',
   children,
 }: Props): ReactElement {
   const { isSplitView, openDetail } = useLibraryNavigation();
@@ -74,12 +74,13 @@ export function DetailPage({
         footer={footer}
         scrolls={false}
         inlineJobKinds={INLINE_JOB_KINDS}
-        overlayEdge={overlayEdge}
+        statusEdge={statusEdge}
       >
         {columns}
       </Screen>
     );
   }
+  const statusArea = <StatusArea inlineJobKinds={INLINE_JOB_KINDS} />;
   return (
     <View style={styles.pane}>
       <View style={[styles.header, short && styles.shortHeader]}>
@@ -103,10 +104,9 @@ export function DetailPage({
         </Text>
         {actions}
       </View>
-      <View style={styles.body}>
-        {columns}
-        <Overlay inlineJobKinds={INLINE_JOB_KINDS} edge={overlayEdge} />
-      </View>
+      {statusEdge === 'top' && statusArea}
+      <View style={styles.body}>{columns}</View>
+      {statusEdge === 'bottom' && statusArea}
       {footer}
     </View>
   );

@@ -34,7 +34,7 @@ function KitPage({ kit }: { kit: KitRecord }): ReactElement {
           <KitMenu kit={kit} />
         </>
       }
-      overlayEdge="top"
+      statusEdge="top"
       footer={
         <FooterBar style={size === 'desktop' && styles.footerRow}>
           <PadActionBar editor={editor} isPrimary={false} />

@@ -51,7 +51,7 @@ export function SceneEditor({ target }: Props): ReactElement {
         <HeaderActions target={target} onOpenMenu={() => setSheet('menu')} />
       }
       inlineJobKinds={STAGED_BAR_JOB_KINDS}
-      overlayEdge={size === 'phone' && showsSteps ? 'top' : 'bottom'}
+      statusEdge={size === 'phone' && showsSteps ? 'top' : 'bottom'}
       footer={<StagedBar passage={{ kind: 'scene', scene: sceneNumber }} />}
     >
       <View style={[styles.columns, short && styles.belowSlimHeader]}>
