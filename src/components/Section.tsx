@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   // The target reaches into the gaps above and below, so that the caption stays near its content.
   // A link's negative right margin would overflow a list, which then scrolls sideways on focus.
-  action: { marginVertical: -SPACE.s, marginRight: 0 },
+  action: { marginVertical: -SPACE.s, marginRight: 0, paddingHorizontal: 0 },
 });

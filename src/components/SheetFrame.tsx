@@ -160,5 +160,5 @@ const useStyles = makeStyles(({ colours, radius, shadow }) => ({
     backgroundColor: colours.page,
     boxShadow: shadow,
   },
-  wide: { maxWidth: 760 },
+  wide: { maxWidth: 760, maxHeight: 960 },
 }));

@@ -25,7 +25,7 @@ const TABS: Record<keyof TabRoutes, { label: string; icon: IconShape }> = {
 };
 
 /** In a low window these take the bar's height. Their Back button leads to the tabs. */
-const EDITOR_ROUTE_NAMES = ['Scene', 'Song', 'Record'];
+const EDITOR_ROUTE_NAMES = ['Scene', 'Song', 'Record', 'Pads', 'SampleEditor'];
 
 const BAR_EDGES: Edge[] = ['left', 'right', 'bottom'];
 const RAIL_EDGES: Edge[] = ['left', 'top', 'bottom'];

@@ -36,7 +36,7 @@ export function ClockSection(): ReactElement {
             icon={TimerOff}
             iconTone="soft"
             title="No clock from the unit"
-            detail="For Padloft to keep time with it, press SHIFT + ERASE on the unit, type 102 and press ENTER."
+            detail="To follow it, press SHIFT + ERASE on the unit, type 102 and press ENTER."
           />
         )}
       </RowGroup>

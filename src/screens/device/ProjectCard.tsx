@@ -31,7 +31,10 @@ export function ProjectCard({ home, isOpenOnUnit }: Props): ReactElement {
   const view = useFocusedSelector(state => state.projects.views[id]);
   const failure = useAppSelector(state => state.projects.failures[id]);
   const project = view?.draft?.staged ?? BLANK_PROJECT;
-  const { details, tone } = describeProjectState(view, Boolean(failure));
+  const { details, tone, isEmpty } = describeProjectState(
+    view,
+    Boolean(failure),
+  );
   const name = view?.record.name;
   const isWide = size !== 'phone';
   const title = `Project ${home.number}`;
@@ -51,12 +54,13 @@ export function ProjectCard({ home, isOpenOnUnit }: Props): ReactElement {
         isOpenOnUnit ? 'open on the unit' : undefined,
       )}
       onPress={openInScenes}
-      style={styles.card}
+      style={[styles.card, isEmpty && styles.emptyCard]}
     >
       <NoteThumbnail
         project={project}
         passage={{ kind: 'scene', scene: findBusiestScene(project) }}
         height={THUMBNAIL_HEIGHTS[size]}
+        style={isEmpty && styles.emptyThumbnail}
       />
       <View>
         <View style={styles.titleRow}>
@@ -80,6 +84,8 @@ export function ProjectCard({ home, isOpenOnUnit }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.s },
+  emptyCard: { borderStyle: 'dashed', backgroundColor: 'transparent' },
+  emptyThumbnail: { backgroundColor: 'transparent' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   title: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { UnitPicture } from '../../components/UnitPicture';
+import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectThemeModel } from '../../state/settings';
 import { SPACE, useTheme, type Tone } from '../../theme';
@@ -16,6 +17,8 @@ interface Props {
   details: readonly string[];
 }
 
+const NARROW_PICTURE_WIDTH = 84;
+
 /** The unit's picture beside its name and connection state. */
 export function UnitSummary({
   model,
@@ -25,10 +28,15 @@ export function UnitSummary({
   details,
 }: Props): ReactElement {
   const { colours } = useTheme();
+  const { narrow } = useLayout();
   const themeModel = useAppSelector(selectThemeModel);
   return (
     <View style={styles.summary}>
-      <UnitPicture model={model ?? themeModel} display={displayText} />
+      <UnitPicture
+        model={model ?? themeModel}
+        display={displayText}
+        width={narrow ? NARROW_PICTURE_WIDTH : undefined}
+      />
       <View style={styles.text}>
         <Text
           variant="display"

@@ -1,4 +1,4 @@
-import { hasRecordedEvents } from '../../music/backup';
+import { hasMusic } from '../../music/backup';
 import { scenesOf } from '../../music/blankProject';
 import { slotsUsed } from '../../music/pads';
 import type { Project } from '../../music/project';
@@ -10,11 +10,12 @@ interface ProjectState {
   /** Most important first, since a narrow card shows only one. */
   details: string[];
   tone: Tone;
+  /** True only for a project that was read, is empty and has no staged edit. */
+  isEmpty?: boolean;
 }
 
 function describeContents(project: Project): string[] {
-  const soundCount = slotsUsed(project).length;
-  if (soundCount === 0 && !hasRecordedEvents(project)) {
+  if (!hasMusic(project)) {
     return ['Empty'];
   }
   return [
@@ -22,7 +23,7 @@ function describeContents(project: Project): string[] {
     project.hasLiveLoops
       ? 'live loops'
       : count(scenesOf(project).length, 'scene'),
-    count(soundCount, 'sound'),
+    count(slotsUsed(project).length, 'sound'),
   ];
 }
 
@@ -42,5 +43,9 @@ export function describeProjectState(
   const contents = describeContents(view.draft.staged);
   return view.editCount > 0
     ? { details: [`${view.editCount} to commit`, ...contents], tone: 'accent' }
-    : { details: contents, tone: 'soft' };
+    : {
+        details: contents,
+        tone: 'soft',
+        isEmpty: !hasMusic(view.draft.staged),
+      };
 }

@@ -48,7 +48,7 @@ export function SamplesLayout({
               <EmptyState
                 icon={FileMusic}
                 title="Drop files here"
-                message="WAV, AIFF, MP3, M4A and FLAC, or the sound of an MP4 or MOV video."
+                message="WAV, AIFF, MP3, M4A, FLAC, or an MP4 or MOV video."
               />
             </Card>
           )}

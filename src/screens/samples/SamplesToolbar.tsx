@@ -10,6 +10,7 @@ import { RestartNotice } from '../../components/RestartNotice';
 import { Segmented } from '../../components/Segmented';
 import { UnfinishedRestoreNotice } from '../../components/UnfinishedRestoreNotice';
 import { useConnection } from '../../hooks/useConnection';
+import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch } from '../../hooks/useStore';
 import { pickUploadFiles } from '../../state/samples/uploading';
 import { SPACE } from '../../theme';
@@ -40,6 +41,7 @@ export function SamplesToolbar({
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { unit } = useConnection();
+  const { short } = useLayout();
   const openEditor = useOpenSampleEditor();
   const microphone = useMicrophonePermission();
   // An empty list and a recording have their own main action.
@@ -49,51 +51,56 @@ export function SamplesToolbar({
       <RestartNotice />
       <UnfinishedRestoreNotice />
       {unit && <MemoryMeter unit={unit} />}
-      <View style={styles.buttons}>
-        <Button
-          label="Upload"
-          icon={Upload}
-          variant={isUploadPrimary ? 'primary' : 'secondary'}
-          style={styles.button}
-          onPress={() => dispatch(pickUploadFiles())}
-        />
-        <Button
-          label="Record"
-          icon={Mic}
-          disabled={microphone.isDenied}
-          style={styles.button}
-          onPress={onRecord}
-        />
-        <Button
-          label="Edit file"
-          icon={Scissors}
-          style={styles.button}
-          onPress={() => openEditor()}
+      <View style={[styles.toolbar, short && styles.singleRow]}>
+        <View style={[styles.buttons, short && styles.grow]}>
+          <Button
+            label="Upload"
+            icon={Upload}
+            variant={isUploadPrimary ? 'primary' : 'secondary'}
+            style={styles.button}
+            onPress={() => dispatch(pickUploadFiles())}
+          />
+          <Button
+            label="Record"
+            icon={Mic}
+            disabled={microphone.isDenied}
+            style={styles.button}
+            onPress={onRecord}
+          />
+          <Button
+            label="Edit file"
+            icon={Scissors}
+            style={styles.button}
+            onPress={() => openEditor()}
+          />
+        </View>
+        <Segmented<SamplesTab>
+          label="Show"
+          role="tab"
+          options={[
+            { value: 'sounds', label: formatTabLabel('Sampler', soundCount) },
+            {
+              value: 'recordings',
+              label: formatTabLabel('Recordings', recordingCount),
+            },
+          ]}
+          value={tab}
+          onChange={onTabChange}
+          style={short && styles.grow}
         />
       </View>
       {microphone.isDenied && (
         <MicrophoneNotice onRetry={microphone.checkPermission} />
       )}
       <UploadQueueRow />
-      <Segmented<SamplesTab>
-        label="Show"
-        role="tab"
-        options={[
-          { value: 'sounds', label: formatTabLabel('Sampler', soundCount) },
-          {
-            value: 'recordings',
-            label: formatTabLabel('Recordings', recordingCount),
-          },
-        ]}
-        value={tab}
-        onChange={onTabChange}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   toolbar: { gap: 12 },
+  singleRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  grow: { flexGrow: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   button: { flexGrow: 1, paddingHorizontal: SPACE.s },
 });

@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function BackupInfoCard({ summary }: Props): ReactElement {
-  const { model, kind, firmware, serial, madeAt, createdAt, notes } = summary;
+  const { model, firmware, serial, madeAt, createdAt, notes } = summary;
   const time = format(madeAt ?? createdAt, 'd MMM yyyy, HH:mm');
   const facts = [firmware && `OS ${firmware}`, formatSize(summary.sizeBytes)];
   return (
@@ -26,13 +26,9 @@ export function BackupInfoCard({ summary }: Props): ReactElement {
           <Text
             variant="small"
             tone="soft"
-          >{`${MODEL_NAMES[model]} ${kind} backup`}</Text>
-          <Text
-            variant="small"
-            tone="soft"
           >{`${madeAt ? 'Made' : 'Added'} ${time}`}</Text>
           <Text variant="small" tone="soft">
-            {serial ? `From unit ${serial}` : 'Imported from a file'}
+            {MODEL_NAMES[model]} · {serial ? `unit ${serial}` : 'imported file'}
           </Text>
           <Text variant="mono" tone="soft">
             {facts.filter(Boolean).join(' · ')}

@@ -59,7 +59,7 @@ export const StemCell = memo(function StemCellContent({
           <Text
             variant={isCompact ? 'tiny' : 'small'}
             tone={detail.tone}
-            numberOfLines={isCompact ? 1 : 3}
+            numberOfLines={isCompact ? 2 : 3}
           >
             {detail.text}
           </Text>
@@ -88,7 +88,7 @@ const useStyles = makeStyles(({ colours, radius }) => ({
     backgroundColor: colours.card,
   },
   compact: {
-    minHeight: 58,
+    minHeight: 70,
     gap: SPACE.xs,
     padding: 6,
     borderRadius: radius.inner,

@@ -159,7 +159,7 @@ const styles = StyleSheet.create({
   scroller: { flex: 1, marginHorizontal: -SPACE.xs },
   wideScroller: { flex: 1, marginHorizontal: -SPACE.xs - SPACE.s },
   wideGroup: { paddingHorizontal: SPACE.s },
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingBottom: SPACE.xs },
   groupRow: { flexGrow: 1, flexDirection: 'row' },
   heightLimit: { maxHeight: MAX_GROUP_HEIGHT },
   caption: {

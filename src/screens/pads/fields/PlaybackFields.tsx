@@ -15,6 +15,7 @@ import type { Target } from '../../../music/models';
 import { BLANK_PAD } from '../../../music/pads';
 import type { Pad } from '../../../music/project';
 import { formatTempo } from '../../../text/quantities';
+import { SPACE } from '../../../theme';
 import type { PadFieldsProps } from './PadFields';
 import {
   formatStretchBars,
@@ -146,5 +147,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    // Nearer to its own control than to the previous one.
+    marginTop: SPACE.xs,
+    marginBottom: -SPACE.xs,
   },
 });

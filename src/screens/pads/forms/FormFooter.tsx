@@ -5,6 +5,7 @@ import { JobProgress } from '../../../components/JobProgress';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useJob } from '../../../hooks/useJobs';
+import { useLayout } from '../../../hooks/useLayout';
 import type { Submission } from '../../../hooks/useSubmission';
 import { PADS_JOB } from '../../../state/pads/changeUnitPads';
 import { SPACE } from '../../../theme';
@@ -38,6 +39,8 @@ export function FormFooter({
 }: Props): ReactElement {
   const { isBusy, failure, submit } = submission;
   const job = useJob(PADS_JOB);
+  // Only a tablet shows the forms in a dialog that is wide enough for one row.
+  const isSingleRow = useLayout().size === 'tablet';
   const stopsPlayback = canConfirm && writesProject && bank.owner.home !== null;
   const hint =
     bank.blockedReason ??
@@ -48,27 +51,42 @@ export function FormFooter({
   return (
     <>
       {failure && <Notice tone="bad" message={failure.message} />}
-      {hint ? (
-        <Text variant="small" tone="soft">
-          {hint}
-        </Text>
-      ) : null}
-      <View style={styles.buttons}>
-        {children}
-        <Button
-          label={failure ? 'Retry' : confirmLabel}
-          variant="primary"
-          busy={isBusy}
-          disabled={!canConfirm || bank.blockedReason !== null || job !== null}
-          onPress={() => submit(onConfirm)}
-          style={styles.confirm}
-        />
+      <View style={[styles.footer, isSingleRow && styles.singleRow]}>
+        {hint ? (
+          <Text
+            variant="small"
+            tone="soft"
+            style={isSingleRow && styles.inlineHint}
+          >
+            {hint}
+          </Text>
+        ) : null}
+        <View style={styles.buttons}>
+          {children}
+          <Button
+            label={failure ? 'Retry' : confirmLabel}
+            variant="primary"
+            busy={isBusy}
+            disabled={
+              !canConfirm || bank.blockedReason !== null || job !== null
+            }
+            onPress={() => submit(onConfirm)}
+            style={isSingleRow ? styles.fittedConfirm : styles.confirm}
+          />
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: { gap: SPACE.s },
+  singleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  inlineHint: { flex: 1 },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -76,4 +94,5 @@ const styles = StyleSheet.create({
     gap: SPACE.s,
   },
   confirm: { flexGrow: 1, maxWidth: 360 },
+  fittedConfirm: { minWidth: 120 },
 });

@@ -7,6 +7,7 @@ import { spokenName } from '../../../components/spokenName';
 import { SwitchMark } from '../../../components/Switch';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useLayout } from '../../../hooks/useLayout';
 import { usePlaySettings } from '../../../hooks/usePlaySettings';
 import { SPACE } from '../../../theme';
 import { useClockSource } from './useClockSource';
@@ -25,7 +26,9 @@ export function ArpeggioPanel({
 }: Props): ReactElement {
   const [{ arpeggio, isArpeggioEnabled }, changeSettings] = usePlaySettings();
   const source = useClockSource();
-  const summary = `${arpeggio.rate} · ${arpeggio.octaveCount} oct · ${source.name}`;
+  const { narrow } = useLayout();
+  const rateAndRange = `${arpeggio.rate} · ${arpeggio.octaveCount} oct`;
+  const summary = `${rateAndRange} · ${source.name}`;
   const summaryText = (
     <Text
       variant="mono"
@@ -34,7 +37,7 @@ export function ArpeggioPanel({
       maxFontSizeMultiplier={1.2}
       style={styles.summaryText}
     >
-      {summary}
+      {narrow ? `${rateAndRange}\n${source.name}` : summary}
     </Text>
   );
 

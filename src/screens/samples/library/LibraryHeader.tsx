@@ -145,5 +145,5 @@ const styles = StyleSheet.create({
   },
   search: { flex: 1 },
   // A link's negative margin would make the list scroll sideways when the link gets the focus.
-  select: { marginLeft: 'auto', marginRight: 0 },
+  select: { marginLeft: 'auto', marginRight: 0, paddingHorizontal: 0 },
 });

@@ -151,7 +151,7 @@ export function LibraryPane({
       detail={selectedSlots ? buildSelectionDetail() : buildSoundDetail()}
       detailHint={
         entries.length > 0
-          ? 'Choose a sound to see its pads, or to edit, rename, move or share it.'
+          ? 'Choose a sound to edit it or see which pads use it.'
           : undefined
       }
       onCloseDetail={closeDetail}

@@ -25,9 +25,10 @@ const TOOLS: readonly ToolOption<StepTool>[] = [
   { tool: 'select', label: 'Select tool', icon: MousePointer2, keys: 'S' },
 ];
 
+/** The no-break spaces make a hint wrap at its comma. */
 const TOOL_HINTS: Record<StepTool, string> = {
-  draw: 'Tap to add, hold to edit',
-  select: 'Tap to edit, drag to move',
+  draw: 'Tap to add, hold\u00A0to\u00A0edit',
+  select: 'Tap to edit, drag\u00A0to\u00A0move',
 };
 
 export function StepTools({
