@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles, SPACE } from '../theme';
+import { makeStyles, SPACE, withAlpha } from '../theme';
 import type { Milliseconds } from '../types/units';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
@@ -59,7 +59,7 @@ export function Toast({
       onPointerLeave={() => setHeld(false)}
       onFocus={() => setHeld(true)}
       onBlur={() => setHeld(false)}
-      style={[styles.toast, style]}
+      style={[styles.toast, isError && styles.error, style]}
     >
       {isError && <Icon icon={CircleAlert} tone="bad" />}
       <Text variant="label" style={styles.message}>
@@ -78,9 +78,13 @@ const useStyles = makeStyles(({ colours, radius }) => ({
     gap: SPACE.s,
     paddingLeft: SPACE.m,
     borderWidth: 1,
-    borderColor: colours.outline,
+    borderColor: colours.accent,
     borderRadius: radius.card,
-    backgroundColor: colours.card,
+    backgroundColor: withAlpha(colours.accent, 0.1),
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.xs },
+  error: {
+    borderColor: colours.bad,
+    backgroundColor: withAlpha(colours.bad, 0.1),
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.s },
 }));

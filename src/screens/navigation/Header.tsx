@@ -29,7 +29,13 @@ export function Header({
   const isCrowded = narrow && Boolean(goBack || actions);
   const titleSize = (stacked || short || isCrowded) && styles.smallTitle;
   return (
-    <View style={[styles.header, low && styles.low, short && styles.slim]}>
+    <View
+      style={[
+        styles.header,
+        low && !stacked && styles.low,
+        short && styles.slim,
+      ]}
+    >
       {goBack && (
         <IconButton
           icon={ChevronLeft}

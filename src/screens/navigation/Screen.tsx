@@ -63,7 +63,7 @@ export function Screen({
   const title = [header.title, header.subtitle].filter(Boolean).join(' / ');
   const content = [styles.content, styles[width], contentStyle];
   const statusArea = hasStatusArea && (
-    <StatusArea inlineJobKinds={inlineJobKinds} />
+    <StatusArea inlineJobKinds={inlineJobKinds} edge={statusEdge} />
   );
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { JobProgress } from '../../components/JobProgress';
 import { useJobs } from '../../hooks/useJobs';
 import { useAppSelector } from '../../hooks/useStore';
-import { SPACE } from '../../theme';
+import { makeStyles, SPACE } from '../../theme';
 import type { Milliseconds } from '../../types/units';
 import { CurrentToast } from './CurrentToast';
 import { useHasHeaderToast } from './HeaderToast';
@@ -14,6 +14,8 @@ export type StatusEdge = 'top' | 'bottom';
 interface Props {
   /** Kinds of job to omit, because the screen renders their progress itself. */
   inlineJobKinds?: readonly string[];
+  /** The edge of the content that this is placed at. */
+  edge: StatusEdge;
 }
 
 /** A job that ends sooner is not shown, so that it does not resize the screen twice. */
@@ -37,7 +39,9 @@ function useIsLongRunning(isRunning: boolean): boolean {
 /** The current toast and the running jobs. They take their own space in the layout, so they cover no control. */
 export function StatusArea({
   inlineJobKinds = [],
+  edge,
 }: Props): ReactElement | null {
+  const styles = useStyles();
   const jobs = useJobs().filter(job => !inlineJobKinds.includes(job.kind));
   const showsJobs = useIsLongRunning(jobs.length > 0);
   const hasToast = useAppSelector(state => state.toast.shown !== null);
@@ -47,22 +51,29 @@ export function StatusArea({
     return null;
   }
   return (
-    <View style={styles.area}>
-      {showsToast && <CurrentToast />}
-      {showsJobs &&
-        jobs.map(job => <JobProgress key={job.id} job={job} hasCard />)}
+    <View style={edge === 'bottom' && styles.bottomBar}>
+      <View style={styles.content}>
+        {showsToast && <CurrentToast />}
+        {showsJobs &&
+          jobs.map(job => <JobProgress key={job.id} job={job} hasCard />)}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  area: {
+const useStyles = makeStyles(({ colours }) => ({
+  bottomBar: {
+    paddingTop: SPACE.s,
+    borderTopWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.bar,
+  },
+  content: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: 720,
     gap: SPACE.s,
     paddingHorizontal: SPACE.m,
-    paddingTop: SPACE.xs,
     paddingBottom: SPACE.s,
   },
-});
+}));

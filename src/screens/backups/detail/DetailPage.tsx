@@ -80,7 +80,9 @@ export function DetailPage({
       </Screen>
     );
   }
-  const statusArea = <StatusArea inlineJobKinds={INLINE_JOB_KINDS} />;
+  const statusArea = (
+    <StatusArea inlineJobKinds={INLINE_JOB_KINDS} edge={statusEdge} />
+  );
   return (
     <View style={styles.pane}>
       <View style={[styles.header, short && styles.shortHeader]}>
