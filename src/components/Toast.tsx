@@ -86,5 +86,10 @@ const useStyles = makeStyles(({ colours, radius }) => ({
     borderColor: colours.bad,
     backgroundColor: withAlpha(colours.bad, 0.1),
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.s },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingVertical: SPACE.s,
+    paddingRight: SPACE.xs,
+  },
 }));

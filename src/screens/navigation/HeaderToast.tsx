@@ -21,5 +21,5 @@ export function HeaderToast(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  toast: { flexShrink: 1, maxWidth: '50%' },
+  toast: { flexShrink: 1, minWidth: 320, maxWidth: '50%' },
 });

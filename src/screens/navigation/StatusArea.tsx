@@ -71,7 +71,7 @@ const useStyles = makeStyles(({ colours }) => ({
   content: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 720,
+    maxWidth: 1360,
     gap: SPACE.s,
     paddingHorizontal: SPACE.m,
     paddingBottom: SPACE.s,

@@ -17,6 +17,7 @@ import { HeaderActions } from './frame/HeaderActions';
 import { PatternBar } from './frame/PatternBar';
 import { SceneList } from './frame/SceneList';
 import { useEditorShortcuts } from './frame/useEditorShortcuts';
+import { useIsStripFirst } from './steps/CompactSteps';
 
 interface Props {
   target: EditorTarget;
@@ -28,6 +29,8 @@ export function SceneEditor({ target }: Props): ReactElement {
   const { size, short } = useLayout();
   const record = useProjectRecord();
   const showsSteps = useAppSelector(state => state.editor.tab === 'steps');
+  const isStripFirst = useIsStripFirst();
+  const hasStepsAtBottom = size === 'phone' && showsSteps && !isStripFirst;
   const [sheet, setSheet] = useState<EditorSheet | null>(null);
   useEditorShortcuts(target, setSheet);
 
@@ -51,7 +54,7 @@ export function SceneEditor({ target }: Props): ReactElement {
         <HeaderActions target={target} onOpenMenu={() => setSheet('menu')} />
       }
       inlineJobKinds={STAGED_BAR_JOB_KINDS}
-      statusEdge={size === 'phone' && showsSteps ? 'top' : 'bottom'}
+      statusEdge={hasStepsAtBottom ? 'top' : 'bottom'}
       footer={<StagedBar passage={{ kind: 'scene', scene: sceneNumber }} />}
     >
       <View style={[styles.columns, short && styles.belowSlimHeader]}>
