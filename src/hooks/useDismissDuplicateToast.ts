@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import { toastDismissed } from '../state/toast';
+import { toastDismissed } from '../state/toastSlice';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 /**
