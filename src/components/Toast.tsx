@@ -78,9 +78,9 @@ const useStyles = makeStyles(({ colours, radius }) => ({
     gap: SPACE.s,
     paddingLeft: SPACE.m,
     borderWidth: 1,
-    borderColor: colours.accent,
+    borderColor: colours.soft,
     borderRadius: radius.card,
-    backgroundColor: withAlpha(colours.accent, 0.1),
+    backgroundColor: withAlpha(colours.text, 0.08),
   },
   error: {
     borderColor: colours.bad,
