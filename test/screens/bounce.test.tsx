@@ -75,6 +75,19 @@ test('a pass that was stopped early asks for a retake', async () => {
   expect(screen.getByText(/then press Retake/)).toBeOnTheScreen();
 });
 
+test('the recorder claims no saved take when the unit leaves before the first', async () => {
+  const app = await TestApp.connected(createUnitOptions(BEAT));
+  await openBounceScreen(app);
+  await pressControls(app, /^Groups/, 'Real-time', 'Record');
+
+  await act(async () => {
+    app.cable.unplug(app.sampler);
+    await app.settle();
+  });
+
+  expect(screen.getByText(/^Plug the unit in to record\./)).toBeOnTheScreen();
+});
+
 test('Share warns about a pass that is not recorded yet', async () => {
   const app = await TestApp.connected(createUnitOptions(SUPERTONE_BEAT));
   await openBounceScreen(app);

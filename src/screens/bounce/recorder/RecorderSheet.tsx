@@ -32,6 +32,14 @@ function describePass({ stems, frameCount }: BounceRecord, stem: Stem): string {
   return `Pass ${passes.indexOf(stem) + 1} of ${passes.length} · ${remainingText}`;
 }
 
+function describeMissingUnit({ stems }: BounceRecord): string {
+  const hasTakes = stems.some(({ origin, file }) => origin === 'take' && file);
+  const nextStep = hasTakes
+    ? 'The takes so far are saved. Plug the unit in to carry on.'
+    : 'Plug the unit in to record.';
+  return `${nextStep} If a pass left pads turned down, their volumes go back.`;
+}
+
 /** Steps through the real-time passes of a bounce. A take keeps running if the sheet is closed. */
 export function RecorderSheet({
   record,
@@ -84,7 +92,7 @@ export function RecorderSheet({
           <InputPanel input={input} isLocked={status !== null} />
         </>
       ) : (
-        <ConnectPrompt message="The takes so far are saved. Plug the unit in to carry on, and to put its volumes back." />
+        <ConnectPrompt message={describeMissingUnit(record)} />
       )}
     </Sheet>
   );
