@@ -100,9 +100,13 @@ function OverviewBody({
       ? (width - labelWidth) / ticksPerBar(FOUR_FOUR)
       : MAX_TICK_SCALE,
   });
+  const gridHeight =
+    height - useRulerHeight() - (isSong ? SECTION_LABELS_HEIGHT : 0);
+  const rowsLength = rows.reduce((total, row) => total + row.height, 0);
   const y = useAxis({
-    size: height - useRulerHeight() - (isSong ? SECTION_LABELS_HEIGHT : 0),
-    length: rows.reduce((total, row) => total + row.height, 0),
+    size: gridHeight,
+    // Tiles end with the axis, and the grid lines must reach the bottom below a few rows too.
+    length: Math.max(rowsLength, gridHeight / MAX_ROW_HEIGHT),
     minScale: MIN_ROW_HEIGHT,
     maxScale: MAX_ROW_HEIGHT,
   });
