@@ -81,6 +81,8 @@ export interface RestoreRecord {
   /** The `RestoreJournal` as JSON. It is not read at start-up. */
   journal: ContentId;
   referencedContents: ContentId[];
+  /** By slot, a checksum of the name and settings that a finished run left on the unit. */
+  metadataChecksums?: BySlot<number>;
 }
 
 export class RestoreStore {

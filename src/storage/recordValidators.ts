@@ -189,6 +189,7 @@ export const isRestoreRecord = matchObject({
   }),
   journal: isContentId,
   referencedContents: matchArray(isContentId),
+  metadataChecksums: allowUndefined(isJsonObject),
 });
 
 export const isPadOverrideRecord = matchObject({

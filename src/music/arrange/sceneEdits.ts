@@ -21,7 +21,7 @@ import { replaceScenePatterns, type PatternsByGroup } from './makeUnique';
 /** Whether a duplicate plays the original's patterns or copies of them. */
 export type DuplicateMode = 'shared' | 'independent';
 
-interface SceneEntry {
+export interface SceneEntry {
   scene: Scene;
   label?: SceneLabel;
   /** The scene's number before the edit. Undefined for a new scene. */
@@ -42,7 +42,7 @@ function listSceneEntries(project: Project): SceneEntry[] {
 }
 
 /** Makes `entries` the project's scenes, and renumbers the song, the labels and the selection to match. */
-function changeSceneList(
+export function changeSceneList(
   project: Project,
   entries: readonly SceneEntry[],
 ): ArrangementChange {

@@ -59,7 +59,7 @@ export function buildBulkUpdates(
 }
 
 /** Throws `limit` if a note would leave the MIDI range. */
-function transposePadNotes(
+export function transposePadNotes(
   project: Project,
   id: PadId,
   semitones: number,

@@ -20,6 +20,7 @@ import type { UnitVisit } from '../unit/UnitVisit';
 import { buildSoundOperations } from './buildSoundOperations';
 import { storeCommitResult } from './localCommit';
 import { hasSameMusic, type ProjectStep } from './planProjectSteps';
+import { getMetadataChecksum } from './planSoundSteps';
 import type { RestoreSteps } from './planSteps';
 import { runOperations, type Operation } from './runOperations';
 
@@ -69,6 +70,7 @@ export class RestoreRun {
     await job.checkpoint();
     // A read that preceded this run may have cut a stream.
     requireWritableUnit(context.link);
+    this.clearMetadataChecksums();
     await this.saveSummary({ status: 'unfinished', failure: null });
     try {
       await runOperations(operations, job);
@@ -84,6 +86,7 @@ export class RestoreRun {
       }
       throw error;
     }
+    this.setMetadataChecksums();
     await this.saveSummary({ status: 'finished' });
     job.part(1, 1, 'Finishing');
 
@@ -168,6 +171,29 @@ export class RestoreRun {
         await this.saveSummary({ startedProjects });
       }
     }
+  }
+
+  /** An interrupted write leaves partial metadata, which must not count as the user's edit. */
+  private clearMetadataChecksums(): void {
+    const { uploads, updates } = this.steps.sounds;
+    const metadataChecksums = { ...this.record.metadataChecksums };
+    for (const { slot } of [...uploads, ...updates]) {
+      delete metadataChecksums[slot];
+    }
+    this.record = { ...this.record, metadataChecksums };
+  }
+
+  /** Uses the metadata as read back, because a unit rounds, adds and rejects settings. */
+  private setMetadataChecksums(): void {
+    const { unit, sounds } = this.steps;
+    const metadataChecksums = { ...this.record.metadataChecksums };
+    for (const slot of sounds.filledSlots) {
+      const sound = this.context.soundCache.lastSeen(unit.serial, slot);
+      if (sound) {
+        metadataChecksums[slot] = getMetadataChecksum(sound.info);
+      }
+    }
+    this.record = { ...this.record, metadataChecksums };
   }
 
   private saveSummary(changes: Partial<RestoreSummary>): Promise<void> {

@@ -22,6 +22,7 @@ import {
   pinBackedUpSounds,
 } from './createSafetyBackup';
 import { planSteps } from './planSteps';
+import { readLaterMoves } from './readLaterMoves';
 import { RestoreRun } from './RestoreRun';
 import type { FinishedRestore } from './startRestore';
 
@@ -92,10 +93,12 @@ export async function continueRestore(
     job.part(0, 0.1, 'Checking the sampler'),
   );
   const summary = { ...stored.summary, direction };
+  const slotMoves = await readLaterMoves(store, restoreId, journal, unit);
+  const { metadataChecksums } = stored;
   const steps = await planSteps(
     context,
     visit,
-    { summary, journal, unit },
+    { summary, journal, unit, slotMoves, metadataChecksums },
     job,
   );
 

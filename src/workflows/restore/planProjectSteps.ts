@@ -4,21 +4,21 @@ import {
   isSafeProject,
 } from '../../formats/project/checkProject';
 import { isEmptyProject } from '../../formats/project/compareArchives';
-import {
-  encodeProject,
-  type WriteTarget,
-} from '../../formats/project/encodeProject';
+import { encodeProject } from '../../formats/project/encodeProject';
 import {
   openProject,
   type ProjectFile,
 } from '../../formats/project/projectFile';
-import type { KeptByApp } from '../../music/keptByApp';
+import { keptOf, withKept, type KeptByApp } from '../../music/keptByApp';
+import { repointPads, slotsUsed } from '../../music/pads';
+import type { Project } from '../../music/project';
 import { mergeParts } from '../../music/restore/mergeParts';
-import type { ProjectChange } from '../../storage/RestoreStore';
+import type { ProjectChange, ProjectVersion } from '../../storage/RestoreStore';
 import { hasCode } from '../../types/errors';
 import type { ProjectNumber } from '../../types/ids';
 import type { UnitSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
+import type { SlotMoves } from './readLaterMoves';
 
 export interface ProjectStep {
   number: ProjectNumber;
@@ -52,26 +52,78 @@ export function hasSameMusic(
   );
 }
 
-interface MergedFile {
+/** One version of a project: its archive, and the parts that only the app stores. */
+interface OpenedVersion {
   file: ProjectFile;
+  kept: KeptByApp;
+}
+
+interface MergedVersion extends OpenedVersion {
   hasConflict: boolean;
 }
 
+function buildProject({ file, kept }: OpenedVersion): Project {
+  return withKept(file.project, kept);
+}
+
+/** The inverse of `buildProject`. The app keeps the song only if `file` has none. */
+function buildVersion(file: ProjectFile, project: Project): OpenedVersion {
+  return { file, kept: keptOf(project, file.project.song !== null) };
+}
+
+/** Opens `version` with its pads repointed through `slotMoves`. */
+async function openVersion(
+  { content }: Context,
+  version: ProjectVersion,
+  unit: UnitSnapshot,
+  slotMoves: SlotMoves,
+): Promise<OpenedVersion> {
+  const stored = openProject(await content.get(version.content));
+  const project = repointPads(stored.project, slotMoves);
+  const file =
+    project === stored.project
+      ? stored
+      : openProject(encodeProject(project, stored, unit));
+  return buildVersion(file, withKept(project, version.kept));
+}
+
+function getCurrentVersion(
+  unit: UnitSnapshot,
+  number: ProjectNumber,
+): OpenedVersion | null {
+  const file = unit.files[number];
+  const project = unit.projects[number];
+  return file && project ? buildVersion(file, project) : null;
+}
+
 /** Returns null if the projects cannot be merged or the result fails the checks. */
-function mergeFiles(
-  base: ProjectFile,
-  target: ProjectFile,
-  current: ProjectFile,
-  unit: WriteTarget,
-): MergedFile | null {
-  const merged = mergeParts(base.project, target.project, current.project);
+function mergeVersions(
+  { soundCache }: Context,
+  base: OpenedVersion,
+  target: OpenedVersion,
+  current: OpenedVersion,
+  unit: UnitSnapshot,
+): MergedVersion | null {
+  const sounds = slotsUsed(current.file.project).map(slot => [
+    slot,
+    soundCache.lastSeen(unit.serial, slot)?.info,
+  ]);
+  const merged = mergeParts(
+    buildProject(base),
+    buildProject(target),
+    buildProject(current),
+    Object.fromEntries(sounds),
+  );
   if (!merged) {
     return null;
   }
   try {
-    const bytes = encodeProject(merged.project, current, unit);
-    checkProject(bytes, { target: unit, original: current.bytes });
-    return { file: openProject(bytes), hasConflict: merged.hasConflict };
+    const bytes = encodeProject(merged.project, current.file, unit);
+    checkProject(bytes, { target: unit, original: current.file.bytes });
+    return {
+      ...buildVersion(openProject(bytes), merged.project),
+      hasConflict: merged.hasConflict,
+    };
   } catch (error) {
     if (hasCode(error, 'unsafeProject')) {
       return null;
@@ -80,38 +132,67 @@ function mergeFiles(
   }
 }
 
+/** Labels and song positions name scenes by number, so adding or removing a scene affects them too. */
+function affectsKeptParts(
+  base: OpenedVersion | null,
+  target: OpenedVersion,
+): boolean {
+  return (
+    !equal(base?.kept, target.kept) ||
+    base?.file.project.scenes.length !== target.file.project.scenes.length
+  );
+}
+
+function isSameVersion(
+  first: OpenedVersion,
+  second: OpenedVersion | null,
+  comparesKeptParts: boolean,
+): boolean {
+  if (!second || !hasSameMusic(first.file, second.file)) {
+    return false;
+  }
+  return !comparesKeptParts || equal(first.kept, second.kept);
+}
+
 /** A project that already has its target version stays in `writes`; `rewriteProject` skips the transfer. */
 export async function planProjectSteps(
-  { content }: Context,
+  context: Context,
   changes: readonly ProjectChange[],
   unit: UnitSnapshot,
+  slotMoves: SlotMoves,
 ): Promise<ProjectSteps> {
   const steps: ProjectSteps = { writes: [], conflicts: [], skipped: [] };
   for (const { number, before, after, isPartial } of changes) {
-    const base = before && openProject(await content.get(before.content));
-    const target = after && openProject(await content.get(after.content));
-    if (!target || !isSafeProject(target.bytes, unit)) {
+    const base =
+      before && (await openVersion(context, before, unit, slotMoves));
+    const target =
+      after && (await openVersion(context, after, unit, slotMoves));
+    if (!target || !isSafeProject(target.file.bytes, unit)) {
       steps.skipped.push(number);
       continue;
     }
-    const current = unit.files[number];
-    let merged: MergedFile | null = null;
+    const current = getCurrentVersion(unit, number);
+    const writesKeptParts = affectsKeptParts(base, target);
+    let merged: MergedVersion | null = null;
     if (
       current &&
-      !hasSameMusic(current, base) &&
-      !hasSameMusic(current, target)
+      !isSameVersion(current, base, writesKeptParts) &&
+      !isSameVersion(current, target, writesKeptParts)
     ) {
-      merged =
-        isPartial && base ? mergeFiles(base, target, current, unit) : null;
-      if (!merged || merged.hasConflict) {
+      if (isPartial && base) {
+        merged = mergeVersions(context, base, target, current, unit);
+      }
+      // A retry can find the merged version on the unit already.
+      const isWritten = isSameVersion(current, merged, writesKeptParts);
+      if (!merged || (merged.hasConflict && !isWritten)) {
         steps.conflicts.push(number);
       }
     }
-    const kept = equal(before?.kept, after.kept) ? undefined : after.kept;
+    const { file, kept } = merged ?? target;
     steps.writes.push({
       number,
-      file: merged?.file ?? target,
-      kept,
+      file,
+      kept: writesKeptParts ? kept : undefined,
       isMerged: merged !== null,
     });
   }

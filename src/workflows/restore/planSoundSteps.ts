@@ -1,4 +1,6 @@
 import equal from 'fast-deep-equal';
+import { strToU8 } from 'fflate';
+import { crcOf } from '../../formats/bytes';
 import type { ByProject, BySlot } from '../../music/backup';
 import {
   hasSameName,
@@ -10,6 +12,7 @@ import type { Project } from '../../music/project';
 import type { SoundUpdate } from '../../music/restore/plan';
 import { buildSoundUpdate } from '../../music/restore/planSounds';
 import { getRetainedReferences } from '../../music/restore/slotReferences';
+import type { SoundInfo } from '../../music/sound';
 import type { RestoreJournal } from '../../storage/RestoreStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { Slot } from '../../types/ids';
@@ -19,8 +22,27 @@ export interface SoundSteps {
   removals: Slot[];
   updates: SoundUpdate[];
   uploads: StoredSound[];
-  /** Slots in `removals` that hold a sound of which the journal has no copy. */
+  /** Slots in `removals` or `updates` with audio or edits of which the journal has no copy. */
   conflicts: Slot[];
+  /** The slots that hold a sound of the journal once all steps have run. */
+  filledSlots: Slot[];
+}
+
+/** Tells which sounds the user has edited or started to use since the journal last ran. */
+export interface SoundUsage {
+  /** The projects that will not be overwritten with a version from the journal. */
+  retainedProjects: ByProject<Project>;
+  /** The slots that staged edits assign to a pad. */
+  stagedSlots: readonly Slot[];
+  /** As in `RestoreRecord`. */
+  metadataChecksums: BySlot<number>;
+}
+
+export function getMetadataChecksum({ name, settings }: SoundInfo): number {
+  const entries = Object.keys(settings)
+    .sort()
+    .map(key => [key, settings[key]]);
+  return crcOf(strToU8(JSON.stringify([name, entries])));
 }
 
 /** An interrupted upload leaves the audio without its settings, so only the audio is compared. */
@@ -44,6 +66,18 @@ function isRenamed(current: KnownSound, stored: StoredSound | null): boolean {
   );
 }
 
+/** `checksum` is undefined until a run that writes the sound has finished. */
+function hasEditedMetadata(
+  current: KnownSound | undefined,
+  checksum: number | undefined,
+): boolean {
+  return (
+    checksum !== undefined &&
+    isDescribed(current) &&
+    getMetadataChecksum(current) !== checksum
+  );
+}
+
 /** Returns the slots that pads of `projects` have started to use since the restore. */
 function findAdoptedSlots(
   { priorReferences }: RestoreJournal,
@@ -59,20 +93,20 @@ function findAdoptedSlots(
   return slots;
 }
 
-/**
- * Returns the operations that bring each slot of `journal` from `unitSounds` to `after`.
- * `retainedProjects` are the projects that will not be overwritten with a version from the journal.
- */
+/** Returns the operations that bring each slot of `journal` from `unitSounds` to `after`. */
 export function planSoundSteps(
   journal: RestoreJournal,
   unitSounds: BySlot<KnownSound>,
-  retainedProjects: ByProject<Project>,
+  { retainedProjects, stagedSlots, metadataChecksums }: SoundUsage,
 ): SoundSteps {
   const steps: SoundSteps = {
     removals: [],
     updates: [],
     uploads: [],
     conflicts: [],
+    filledSlots: journal.sounds
+      .filter(({ after }) => after !== null)
+      .map(({ slot }) => slot),
   };
   const adoptedSlots = findAdoptedSlots(journal, retainedProjects);
   for (const { slot, before, after } of journal.sounds) {
@@ -80,24 +114,27 @@ export function planSoundSteps(
     const isJournaled =
       current !== undefined &&
       (hasSameAudio(current, before) || hasSameAudio(current, after));
+    const isEdited = hasEditedMetadata(current, metadataChecksums[slot]);
     if (!after) {
-      if (
-        isJournaled &&
-        !adoptedSlots.has(slot) &&
-        !isRenamed(current, before)
-      ) {
+      const isInUse = adoptedSlots.has(slot) || stagedSlots.includes(slot);
+      if (isJournaled && !isInUse && !isEdited && !isRenamed(current, before)) {
         steps.removals.push(slot);
       }
     } else if (!current) {
       steps.uploads.push(after);
     } else if (isSameSound(current, after.info)) {
-      steps.updates.push(
-        ...buildSoundUpdate({ to: slot, sound: after.info }, current),
+      const updates = buildSoundUpdate(
+        { to: slot, sound: after.info },
+        current,
       );
+      steps.updates.push(...updates);
+      if (isEdited && updates.length > 0) {
+        steps.conflicts.push(slot);
+      }
     } else {
       steps.removals.push(slot);
       steps.uploads.push(after);
-      if (!isJournaled) {
+      if (!isJournaled || isEdited) {
         steps.conflicts.push(slot);
       }
     }

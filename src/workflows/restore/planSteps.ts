@@ -1,8 +1,10 @@
+import type { BySlot } from '../../music/backup';
+import { ALL_PADS, padAt } from '../../music/pads';
 import type {
   RestoreJournal,
   RestoreSummary,
 } from '../../storage/RestoreStore';
-import type { Slot } from '../../types/ids';
+import type { Serial, Slot } from '../../types/ids';
 import type { UnitSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
@@ -10,6 +12,7 @@ import type { UnitVisit } from '../unit/UnitVisit';
 import { planMemory, type UnorderedSteps } from './planMemory';
 import { planProjectSteps } from './planProjectSteps';
 import { planSoundSteps } from './planSoundSteps';
+import type { SlotMoves } from './readLaterMoves';
 
 export interface JournalRequest {
   summary: RestoreSummary;
@@ -17,6 +20,10 @@ export interface JournalRequest {
   journal: RestoreJournal;
   /** The unit's current state. */
   unit: UnitSnapshot;
+  /** The sounds that were moved since the journal was stored. */
+  slotMoves?: SlotMoves;
+  /** As in `RestoreRecord`. */
+  metadataChecksums?: BySlot<number>;
 }
 
 export interface RestoreSteps extends UnorderedSteps {
@@ -24,19 +31,49 @@ export interface RestoreSteps extends UnorderedSteps {
   deferredSlots: Slot[];
 }
 
+/** The slots that the staged edits of unit `serial` assign to a pad. */
+function listStagedSlots({ drafts }: Context, serial: Serial): Slot[] {
+  return drafts.views().flatMap(({ record, draft }) => {
+    if (!draft || record.home?.serial !== serial) {
+      return [];
+    }
+    return ALL_PADS.filter(
+      id => padAt(draft.staged, id).slot !== padAt(draft.stored, id).slot,
+    ).map(id => padAt(draft.staged, id).slot);
+  });
+}
+
 /** Plans what remains of `journal`. Throws if memory is short or a stored sound is corrupt. */
 export async function planSteps(
   context: Context,
   { files }: UnitVisit,
-  { summary, journal, unit }: JournalRequest,
+  {
+    summary,
+    journal,
+    unit,
+    slotMoves = new Map(),
+    metadataChecksums = {},
+  }: JournalRequest,
   { signal }: Job,
 ): Promise<RestoreSteps> {
-  const projects = await planProjectSteps(context, journal.projects, unit);
+  const projects = await planProjectSteps(
+    context,
+    journal.projects,
+    unit,
+    slotMoves,
+  );
   const retainedProjects = { ...unit.projects };
   for (const { number, file, isMerged } of projects.writes) {
     retainedProjects[number] = isMerged ? file.project : undefined;
   }
-  const sounds = planSoundSteps(journal, unit.sounds, retainedProjects);
+  // In the other direction, the user chose the sounds to remove.
+  const stagedSlots =
+    summary.direction === 'revert' ? listStagedSlots(context, unit.serial) : [];
+  const sounds = planSoundSteps(journal, unit.sounds, {
+    retainedProjects,
+    stagedSlots,
+    metadataChecksums,
+  });
   const steps = { unit, sounds, projects };
   const deferredSlots = await planMemory(files, steps, summary, signal);
   // `get` verifies the digest, so a corrupt file is found before anything is deleted.
