@@ -21,7 +21,9 @@ import type { ContentId } from '../../src/types/ids';
 import type { Milliseconds } from '../../src/types/units';
 import {
   findOpenPagePath,
+  getChangeFilePath,
   getContentPath,
+  getPageInstallId,
   listChangeFiles,
   listInstallIds,
   listPagePaths,
@@ -71,7 +73,10 @@ export class DirectorySyncStore implements SyncStore {
       );
       const checksum = await this.dependencies.files.digest(bytes);
       const pagePath = await findOpenPagePath(this.directory, installId);
-      await this.directory.writeFile(`${pagePath}/${checksum}.json`, bytes);
+      await this.directory.writeFile(
+        getChangeFilePath(pagePath, checksum),
+        bytes,
+      );
       // A repeated push can write a file that has already been pulled.
       cursor[pagePath] = [...new Set(cursor[pagePath]).add(checksum)];
     }
@@ -140,20 +145,39 @@ export class DirectorySyncStore implements SyncStore {
   }
 
   /**
-   * An emptied directory lacks this install's versions and content files, even if another install has
-   * refilled it. Only the oldest known file of each page is required, since a stale listing can lack the latest.
+   * An emptied directory lacks an install's versions and content files, even if another install has
+   * refilled it. One known file of each install is enough, since a stale listing can lack any other.
    */
   private async assertNotEmptied(cursor: SyncCursor): Promise<void> {
-    const oldestFiles = Object.entries(cursor).map(([pagePath, checksums]) => [
-      pagePath,
-      checksums.slice(0, 1),
-    ]);
-    if (!(await this.hasAllFiles(Object.fromEntries(oldestFiles)))) {
-      throw new AppError(
-        'sync',
-        'Some of Padloft’s files are no longer in the sync folder. Choose the folder again to refill it.',
+    const pages = Object.entries(cursor);
+    const installIds = new Set(pages.map(([path]) => getPageInstallId(path)));
+    for (const installId of installIds) {
+      const installPages = pages.filter(
+        ([path]) => getPageInstallId(path) === installId,
       );
+      if (!(await this.hasAnyFile(Object.fromEntries(installPages)))) {
+        throw new AppError(
+          'sync',
+          'Some of Padloft’s files are no longer in the sync folder. Choose the folder again to refill it.',
+        );
+      }
     }
+  }
+
+  private async hasAnyFile(cursor: SyncCursor): Promise<boolean> {
+    for (const [pagePath, checksums] of Object.entries(cursor)) {
+      const files = await listChangeFiles(this.directory, pagePath);
+      if (files.some(file => checksums.includes(file.checksum))) {
+        return true;
+      }
+      // A drive can serve a new file before it lists it.
+      const [checksum] = checksums;
+      const path = getChangeFilePath(pagePath, checksum);
+      if (await this.readIntactFile(path, checksum)) {
+        return true;
+      }
+    }
+    return false;
   }
 
   private async hasAllFiles(cursor: SyncCursor): Promise<boolean> {

@@ -23,6 +23,17 @@ function getChangesPath(installId: string): string {
   return `${ROOT_DIRECTORY}/${installId}/changes`;
 }
 
+export function getChangeFilePath(
+  pagePath: string,
+  checksum: ContentId,
+): string {
+  return `${pagePath}/${checksum}.json`;
+}
+
+export function getPageInstallId(pagePath: string): string {
+  return pagePath.split('/')[1];
+}
+
 export async function listInstallIds(
   directory: SyncDirectory,
 ): Promise<string[]> {

@@ -18,6 +18,7 @@ const PAGE_PATH = `Padloft Sync/${newId()}/changes/0`;
 const RECORD = buildRecord();
 const CHANGE_FILE = encodeContent({ version: 1, records: [RECORD] });
 const CHANGE_PATH = `${PAGE_PATH}/${CHANGE_FILE.id}.json`;
+const UNLISTED_CHECKSUM = '0'.repeat(64);
 
 const directory = new NodeSyncDirectory();
 afterEach(() => {
@@ -140,11 +141,30 @@ describe('after another install has emptied and refilled the directory', () => {
   });
 });
 
-test('a stale listing that lacks only the latest file is no failure', async () => {
+test.each([
+  ['the latest file', { [PAGE_PATH]: [CHANGE_FILE.id, UNLISTED_CHECKSUM] }],
+  [
+    'the only file of a new page',
+    {
+      [PAGE_PATH]: [CHANGE_FILE.id],
+      [PAGE_PATH.replace(/0$/, '1')]: [UNLISTED_CHECKSUM],
+    },
+  ],
+  [
+    'the first file that was pulled',
+    { [PAGE_PATH]: [UNLISTED_CHECKSUM, CHANGE_FILE.id] },
+  ],
+])('a stale listing that lacks %s is no failure', async (_name, cursor) => {
   await directory.writeFile(CHANGE_PATH, CHANGE_FILE.bytes);
-  const cursor = { [PAGE_PATH]: [CHANGE_FILE.id, '0'.repeat(64)] };
   expect(await createDirectoryStore(directory).pull(cursor)).toMatchObject({
     records: [],
     cursor,
   });
+});
+
+test('a first file that can be read before it is listed is no failure', async () => {
+  const store = createDirectoryStore(directory);
+  const cursor = await store.push([RECORD]);
+  jest.spyOn(directory, 'listEntries').mockResolvedValue([]);
+  expect(await store.pull(cursor)).toMatchObject({ cursor });
 });
