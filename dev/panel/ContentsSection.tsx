@@ -8,6 +8,7 @@ import { Row } from '../../src/components/Row';
 import { RowGroup } from '../../src/components/RowGroup';
 import { useWorkflows } from '../../src/hooks/useWorkflows';
 import { count } from '../../src/text/quantities';
+import { hasCode } from '../../src/types/errors';
 import { demoContents } from '../demo/demoContents';
 import type { SectionProps } from './SectionProps';
 
@@ -50,7 +51,11 @@ export function ContentsSection({
 
   function runAction(action: () => Promise<void>): void {
     setErrorMessage(null);
-    action().catch(error => setErrorMessage(String(error)));
+    action().catch(error => {
+      if (!hasCode(error, 'cancelled')) {
+        setErrorMessage(String(error));
+      }
+    });
   }
 
   const rows = [

@@ -1,10 +1,12 @@
 import type * as Picker from '@react-native-documents/picker';
 import type Share from 'react-native-share';
+import type { ShareOptions } from 'react-native-share';
 import type { Documents, SharedFile } from '../../src/services/Documents';
 import type { ReadableFile } from '../../src/services/FileStore';
 import type { Spec as OpenedFiles } from '../../src/specs/NativeOpenedFiles';
 import { safeFileName, splitFileName } from '../../src/text/fileNames';
 import { failingAs } from '../../src/text/storageErrors';
+import { createCancelledError } from '../../src/types/work';
 import {
   folderOf,
   removeIfThere,
@@ -72,6 +74,16 @@ export function createNativeDocuments({
     return `file://${encodeURI(directory)}/${encodeURIComponent(fileName)}`;
   }
 
+  async function openShareSheet(options: ShareOptions): Promise<void> {
+    const { success } = await shareSheet.open({
+      ...options,
+      failOnCancel: false,
+    });
+    if (!success) {
+      throw createCancelledError('The share sheet was dismissed.');
+    }
+  }
+
   return {
     pick: () =>
       failingAs('document', async () =>
@@ -80,12 +92,12 @@ export function createNativeDocuments({
     share: (path, name, mimeType) =>
       failingAs('notSaved', async () => {
         const url = await copyForSharing({ path, name });
-        await shareSheet.open({ url, type: mimeType, failOnCancel: false });
+        await openShareSheet({ url, type: mimeType });
       }),
     shareAll: (files, mimeType) =>
       failingAs('notSaved', async () => {
         const urls = await Promise.all(files.map(copyForSharing));
-        await shareSheet.open({ urls, type: mimeType, failOnCancel: false });
+        await openShareSheet({ urls, type: mimeType });
       }),
     drops: null,
     onOpened: watchOpenedFiles(fs, openedFiles, copyPath),

@@ -38,9 +38,12 @@ export interface Documents {
   } | null;
   /** Files that the system or another app opens in this one. They are queued until there is a listener. */
   onOpened(listener: (files: ReadableFile[]) => void): Unsubscribe;
-  /** Hands over a file of the `FileStore` under a name: the share sheet, or a download. A download outlasts this call, so leave the file in place. */
+  /**
+   * Hands over a file of the `FileStore` under a name: the share sheet, or a download. A download outlasts
+   * this call, so leave the file in place. Rejects with `cancelled` if the user dismisses the sheet.
+   */
   share(path: string, name: string, mimeType: string): Promise<void>;
-  /** Shares several files in one share sheet. Null where the caller must archive them as one download. */
+  /** Like `share`, for several files in one share sheet. Null where the caller must archive them as one download. */
   shareAll:
     ((files: readonly SharedFile[], mimeType: string) => Promise<void>) | null;
   /** Null where the app's own storage is safe. */

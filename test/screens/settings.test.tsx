@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 import { StatusBar } from 'react-native';
 import { toastDismissed } from '../../src/state/toastSlice';
+import { createCancelledError } from '../../src/types/work';
 import { TestApp } from '../support/app/TestApp';
 import { startOfflineApp } from '../support/backups/library';
 import { pressByRole } from '../support/screens/editorActions';
@@ -37,6 +38,15 @@ describe('damaged items', () => {
   test('cannot be removed after a failed export', async () => {
     const app = await openSettingsWithDamage();
     app.storage.setDiskFull(true);
+    await pressByRole(app, 'button', 'Export');
+    expect(screen.getByRole('button', { name: 'Remove' })).toBeDisabled();
+  });
+
+  test('cannot be removed after a dismissed share sheet', async () => {
+    const app = await openSettingsWithDamage();
+    jest
+      .spyOn(app.services.documents, 'share')
+      .mockRejectedValue(createCancelledError());
     await pressByRole(app, 'button', 'Export');
     expect(screen.getByRole('button', { name: 'Remove' })).toBeDisabled();
   });

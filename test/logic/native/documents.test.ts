@@ -29,6 +29,7 @@ const startApp = () => createNativeDocuments({ fs, picker, shareSheet });
 
 beforeEach(() => {
   fs = new PhoneDisk();
+  shareSheet.open.mockResolvedValue({ success: true, message: 'OK' });
 });
 afterEach(() => fs.erase());
 
@@ -66,6 +67,14 @@ test('shares a file under a safe form of its name', async () => {
   expect(options).toEqual({ type: 'audio/wav', failOnCancel: false });
   expect(path.basename(fileURLToPath(url))).toBe('AC_DC #1 100% é.wav');
   expect(readFileSync(fileURLToPath(url), 'utf8')).toBe('music');
+});
+
+test('a dismissed share sheet is a cancellation', async () => {
+  await new NativeFiles(fs, fs.safeguards).write('out/1', strToU8('music'));
+  shareSheet.open.mockResolvedValue({ success: false, dismissedAction: true });
+  await expect(
+    startApp().share('out/1', 'mix.wav', 'audio/wav'),
+  ).rejects.toMatchObject({ code: 'cancelled' });
 });
 
 test('shares several files in one sheet', async () => {
