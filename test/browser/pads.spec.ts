@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { demoContents } from '../../dev/demo/demoContents';
 import type { FakeSampler } from '../../dev/sampler/FakeSampler';
 import {
@@ -103,7 +104,7 @@ test('a drag from the edge of a pad moves that pad, not its neighbour', async ({
   await expect(page.getByText('Moved pad A2 to A1')).toBeVisible();
 });
 
-test('a toast covers no control', async ({ page }) => {
+async function showSwapToast(page: Page) {
   await dragPointer(
     page,
     await getPoint(getPad(page, 'A2')),
@@ -112,18 +113,26 @@ test('a toast covers no control', async ({ page }) => {
   await pressButton(page, 'Swap');
   const toast = page.getByRole('status').filter({ hasText: 'Moved pad' });
   await expect(toast).toBeVisible({ timeout: 60_000 });
+  return toast;
+}
 
-  const coveredLabels = await toast.evaluate(toastElement =>
-    [...document.querySelectorAll('[role=button], [role=tab]')]
-      .filter(control => !toastElement.contains(control))
-      .filter(control => {
-        const { x, y, width, height } = control.getBoundingClientRect();
-        const stack = document.elementsFromPoint(x + width / 2, y + height / 2);
-        return stack.includes(control) && stack.includes(toastElement);
-      })
-      .map(control => control.ariaLabel),
-  );
-  expect(coveredLabels).toEqual([]);
+test('a toast ends above the project row', async ({ page }) => {
+  const toast = await showSwapToast(page);
+
+  const toastBox = (await toast.boundingBox())!;
+  const projectRow = page.getByRole('button', { name: /^Choose project/ });
+  const rowBox = (await projectRow.boundingBox())!;
+  expect(toastBox.y + toastBox.height).toBeLessThanOrEqual(rowBox.y);
+});
+
+test('pads stay where they are when a toast closes', async ({ page }) => {
+  const toast = await showSwapToast(page);
+  const boxWithToast = await getPad(page, 'A7').boundingBox();
+
+  await pressButton(page, 'Dismiss');
+
+  await expect(toast).toBeHidden();
+  expect(await getPad(page, 'A7').boundingBox()).toEqual(boxWithToast);
 });
 
 test('a group captured as a kit loads onto another group', async ({

@@ -6,7 +6,6 @@ import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE, TOUCH_TARGET } from '../../theme';
 import { HeaderStatus } from './HeaderStatus';
-import { HeaderToast } from './HeaderToast';
 import { ShortcutsHelp } from './ShortcutsHelp';
 import { useGoBack } from './useGoBack';
 
@@ -22,7 +21,8 @@ export function Header({
   title,
   subtitle,
   actions,
-}: HeaderProps): ReactElement {
+  toast,
+}: HeaderProps & { toast?: ReactNode }): ReactElement {
   const goBack = useGoBack();
   const { size, short, low, narrow } = useLayout();
   const stacked = size === 'phone' && Boolean(subtitle);
@@ -75,7 +75,7 @@ export function Header({
           </Text>
         )}
       </View>
-      <HeaderToast />
+      {toast}
       {actions ? (
         <View style={[styles.actions, size !== 'phone' && styles.spaced]}>
           {actions}

@@ -18,7 +18,9 @@ import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE } from '../../theme';
 import { Header, type HeaderProps } from './Header';
-import { StatusArea, type StatusEdge } from './StatusArea';
+import { InlineHeaderToast, OverlaidHeaderToast } from './HeaderToast';
+import { StatusArea } from './StatusArea';
+import { useToastPlacement } from './useToastPlacement';
 
 interface Props extends HeaderProps {
   /** False for an editor or a FlashList, which then fills the screen. */
@@ -31,8 +33,8 @@ interface Props extends HeaderProps {
   inlineJobKinds?: readonly string[];
   /** False for a split view whose pane renders the `StatusArea` above its own footer. */
   hasStatusArea?: boolean;
-  /** Use 'top' where pads, keys or steps fill the bottom of the screen, so that no Undo appears under a finger. */
-  statusEdge?: StatusEdge;
+  /** True where pads, keys or an editor fill the screen. A toast then takes none of their space, and jobs show above them. */
+  hasFixedControls?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -54,7 +56,7 @@ export function Screen({
   footer,
   inlineJobKinds,
   hasStatusArea = true,
-  statusEdge = 'bottom',
+  hasFixedControls = false,
   contentStyle,
   children,
   ...header
@@ -62,8 +64,12 @@ export function Screen({
   const navigation = useNavigation();
   const title = [header.title, header.subtitle].filter(Boolean).join(' / ');
   const content = [styles.content, styles[width], contentStyle];
+  const toastPlacement = useToastPlacement(hasFixedControls);
   const statusArea = hasStatusArea && (
-    <StatusArea inlineJobKinds={inlineJobKinds} edge={statusEdge} />
+    <StatusArea
+      inlineJobKinds={inlineJobKinds}
+      hasFixedControls={hasFixedControls}
+    />
   );
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -71,22 +77,28 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <SafeAreaView role="main" edges={useOpenEdges()} style={styles.fill}>
-        <Header {...header} />
-        {statusEdge === 'top' && statusArea}
         <View style={styles.fill}>
-          {scrolls ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.scrolled, content]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.fixed, content]}>{children}</View>
-          )}
+          <Header
+            {...header}
+            toast={toastPlacement === 'inHeader' && <InlineHeaderToast />}
+          />
+          {hasFixedControls && statusArea}
+          <View style={styles.fill}>
+            {scrolls ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.scrolled, content]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.fixed, content]}>{children}</View>
+            )}
+          </View>
+          {!hasFixedControls && statusArea}
+          {footer}
+          {toastPlacement === 'overHeader' && <OverlaidHeaderToast />}
         </View>
-        {statusEdge === 'bottom' && statusArea}
-        {footer}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

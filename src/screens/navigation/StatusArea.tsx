@@ -7,15 +7,13 @@ import { useAppSelector } from '../../hooks/useStore';
 import { makeStyles, SPACE } from '../../theme';
 import type { Milliseconds } from '../../types/units';
 import { CurrentToast } from './CurrentToast';
-import { useHasHeaderToast } from './HeaderToast';
-
-export type StatusEdge = 'top' | 'bottom';
+import { useToastPlacement } from './useToastPlacement';
 
 interface Props {
   /** Kinds of job to omit, because the screen renders their progress itself. */
   inlineJobKinds?: readonly string[];
-  /** The edge of the content that this is placed at. */
-  edge: StatusEdge;
+  /** As for `Screen`, which then places this above the content. */
+  hasFixedControls?: boolean;
 }
 
 /** A job that ends sooner is not shown, so that it does not resize the screen twice. */
@@ -39,19 +37,20 @@ function useIsLongRunning(isRunning: boolean): boolean {
 /** The current toast and the running jobs. They take their own space in the layout, so they cover no control. */
 export function StatusArea({
   inlineJobKinds = [],
-  edge,
+  hasFixedControls = false,
 }: Props): ReactElement | null {
   const styles = useStyles();
   const jobs = useJobs().filter(job => !inlineJobKinds.includes(job.kind));
   const showsJobs = useIsLongRunning(jobs.length > 0);
   const hasToast = useAppSelector(state => state.toast.shown !== null);
-  const showsToast = !useHasHeaderToast() && hasToast;
+  const showsToast =
+    useToastPlacement(hasFixedControls) === 'statusArea' && hasToast;
   const isFocused = useIsFocused();
   if (!isFocused || !(showsToast || showsJobs)) {
     return null;
   }
   return (
-    <View style={edge === 'bottom' && styles.bottomBar}>
+    <View style={!hasFixedControls && styles.bottomBar}>
       <View style={styles.content}>
         {showsToast && <CurrentToast />}
         {showsJobs &&

@@ -98,7 +98,7 @@ function PadsView({ project, soundInfos }: ViewProps): ReactElement {
         )
       }
       inlineJobKinds={editor.sheet ? [PADS_JOB] : undefined}
-      statusEdge="top"
+      hasFixedControls
     >
       <PadWorkspace
         editor={editor}

@@ -105,7 +105,7 @@ export function PlayScreen({
       }
       footer={hasFooter ? <TakeFooter recorder={recorder} /> : idleFooter}
       inlineJobKinds={hasFooter ? STAGED_BAR_JOB_KINDS : []}
-      statusEdge="top"
+      hasFixedControls
       contentStyle={{ gap: spacing, paddingBottom: spacing }}
     >
       <View style={styles.controls}>

@@ -11,7 +11,7 @@ import { Text } from '../../../components/Text';
 import { COMPARE_JOB } from '../../../hooks/useBackupComparison';
 import { useLayout } from '../../../hooks/useLayout';
 import { SPACE, TOUCH_TARGET } from '../../../theme';
-import { StatusArea, type StatusEdge } from '../../navigation/StatusArea';
+import { StatusArea } from '../../navigation/StatusArea';
 import type { LibraryTarget } from '../../navigation/routes';
 import { Screen } from '../../navigation/Screen';
 import { useLibraryNavigation } from '../useLibraryNavigation';
@@ -29,7 +29,7 @@ interface Props {
   /** A side column. Pass it only if `useHasInspector` is true. */
   inspector?: ReactNode;
   footer?: ReactNode;
-  statusEdge?: StatusEdge;
+  hasFixedControls?: boolean;
   /** Must scroll by itself. */
   children?: ReactNode;
 }
@@ -46,7 +46,7 @@ export function DetailPage({
   actions,
   inspector,
   footer,
-  statusEdge = 'bottom',
+  hasFixedControls,
   children,
 }: Props): ReactElement {
   const { isSplitView, openDetail } = useLibraryNavigation();
@@ -74,15 +74,12 @@ export function DetailPage({
         footer={footer}
         scrolls={false}
         inlineJobKinds={INLINE_JOB_KINDS}
-        statusEdge={statusEdge}
+        hasFixedControls={hasFixedControls}
       >
         {columns}
       </Screen>
     );
   }
-  const statusArea = (
-    <StatusArea inlineJobKinds={INLINE_JOB_KINDS} edge={statusEdge} />
-  );
   return (
     <View style={styles.pane}>
       <View style={[styles.header, short && styles.shortHeader]}>
@@ -106,9 +103,8 @@ export function DetailPage({
         </Text>
         {actions}
       </View>
-      {statusEdge === 'top' && statusArea}
       <View style={styles.body}>{columns}</View>
-      {statusEdge === 'bottom' && statusArea}
+      <StatusArea inlineJobKinds={INLINE_JOB_KINDS} />
       {footer}
     </View>
   );

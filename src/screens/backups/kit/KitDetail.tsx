@@ -34,7 +34,7 @@ function KitPage({ kit }: { kit: KitRecord }): ReactElement {
           <KitMenu kit={kit} />
         </>
       }
-      statusEdge="top"
+      hasFixedControls
       footer={
         <FooterBar style={size === 'desktop' && styles.footerRow}>
           <PadActionBar editor={editor} isPrimary={false} />

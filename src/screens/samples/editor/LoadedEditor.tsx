@@ -90,6 +90,7 @@ export function LoadedEditor({
         replaceTarget ? formatSoundLabel(replaceTarget.slot, sound.name) : name
       }
       scrolls={false}
+      hasFixedControls
       footer={
         <EditorFooter
           editor={editor}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { EditorTarget } from '../../../hooks/useEditorTarget';
 import { useLayout } from '../../../hooks/useLayout';
 import { useProjectRecord } from '../../../hooks/useProject';
-import { useAppSelector } from '../../../hooks/useStore';
 import { scenesOf } from '../../../music/blankProject';
 import { formatProjectTitle } from '../../../text/projectTitle';
 import { SPACE } from '../../../theme';
@@ -17,7 +16,6 @@ import { HeaderActions } from './frame/HeaderActions';
 import { PatternBar } from './frame/PatternBar';
 import { SceneList } from './frame/SceneList';
 import { useEditorShortcuts } from './frame/useEditorShortcuts';
-import { useIsStripFirst } from './steps/CompactSteps';
 
 interface Props {
   target: EditorTarget;
@@ -28,9 +26,6 @@ export function SceneEditor({ target }: Props): ReactElement {
   const { draft, sceneNumber } = target;
   const { size, short } = useLayout();
   const record = useProjectRecord();
-  const showsSteps = useAppSelector(state => state.editor.tab === 'steps');
-  const isStripFirst = useIsStripFirst();
-  const hasStepsAtBottom = size === 'phone' && showsSteps && !isStripFirst;
   const [sheet, setSheet] = useState<EditorSheet | null>(null);
   useEditorShortcuts(target, setSheet);
 
@@ -54,7 +49,7 @@ export function SceneEditor({ target }: Props): ReactElement {
         <HeaderActions target={target} onOpenMenu={() => setSheet('menu')} />
       }
       inlineJobKinds={STAGED_BAR_JOB_KINDS}
-      statusEdge={hasStepsAtBottom ? 'top' : 'bottom'}
+      hasFixedControls
       footer={<StagedBar passage={{ kind: 'scene', scene: sceneNumber }} />}
     >
       <View style={[styles.columns, short && styles.belowSlimHeader]}>

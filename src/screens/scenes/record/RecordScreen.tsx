@@ -77,7 +77,7 @@ function Recorder({ target }: { target: EditorTarget }): ReactElement {
       footer={
         <RecordFooter recorder={recorder} editCount={draft.edits.length} />
       }
-      statusEdge="top"
+      hasFixedControls
       contentStyle={[styles.content, isSideBySide && styles.columns]}
     >
       <ScrollView

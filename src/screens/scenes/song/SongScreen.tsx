@@ -126,6 +126,7 @@ function SongEditor({
         </>
       }
       scrolls={false}
+      hasFixedControls
       footer={<StagedBar {...playback.target} />}
       inlineJobKinds={STAGED_BAR_JOB_KINDS}
     >

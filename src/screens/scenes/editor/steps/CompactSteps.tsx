@@ -24,16 +24,11 @@ const STRIP_ROW_HEIGHT = 56;
 /** In a lower portrait window only one of the two fits, so the strip comes before the overview. */
 const FULL_WINDOW_HEIGHT = 760;
 
-/** Whether the step buttons are above the overview. */
-export function useIsStripFirst(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < FULL_WINDOW_HEIGHT;
-}
-
 /** The phone layout: an overview of all pads, and the active pad's steps as a large strip. */
 export function CompactSteps({ editor, onInspect }: Props): ReactElement {
   const { short } = useLayout();
-  const isStripFirst = useIsStripFirst();
+  const { height, fontScale } = useWindowDimensions();
+  const isStripFirst = height / fontScale < FULL_WINDOW_HEIGHT;
   const { page, cursor, target } = editor;
   const rowCount = Math.ceil(page.stepCount / MAX_STRIP_COLUMN_COUNT);
   return (
