@@ -87,6 +87,7 @@ function alignPitches(
   sounds: BySlot<SoundInfo>,
 ): MergeVersions {
   const changedPads = listChangedPads(versions);
+  const changesPatterns = listChangedPatterns(versions).length > 0;
   let { base, target, current } = versions;
   for (const id of ALL_PADS) {
     const semitones = findTransposition(versions, id, sounds);
@@ -95,7 +96,7 @@ function alignPitches(
     }
     if (hasPad(changedPads, id)) {
       current = transposePadNotes(current, id, -semitones);
-    } else {
+    } else if (changesPatterns) {
       base = transposePadNotes(base, id, semitones);
       target = transposePadNotes(target, id, semitones);
     }
@@ -119,7 +120,8 @@ function mergePatterns(versions: MergeVersions): Project['patterns'] {
 /**
  * Three-way merge: applies the patterns, pads and scenes that differ between `base` and `target`
  * to `current`. `sounds` identifies the multi-samples, whose notes do not follow a root. Returns null
- * if `target` changes the live loops, or if its changes cannot be located in `current`.
+ * if `target` changes the live loops, or if its changes cannot be located in `current`. Throws
+ * `limit` if the notes that it has to move or transpose do not fit.
  */
 export function mergeParts(
   base: Project,

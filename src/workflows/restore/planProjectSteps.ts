@@ -108,16 +108,16 @@ function mergeVersions(
     slot,
     soundCache.lastSeen(unit.serial, slot)?.info,
   ]);
-  const merged = mergeParts(
-    buildProject(base),
-    buildProject(target),
-    buildProject(current),
-    Object.fromEntries(sounds),
-  );
-  if (!merged) {
-    return null;
-  }
   try {
+    const merged = mergeParts(
+      buildProject(base),
+      buildProject(target),
+      buildProject(current),
+      Object.fromEntries(sounds),
+    );
+    if (!merged) {
+      return null;
+    }
     const bytes = encodeProject(merged.project, current.file, unit);
     checkProject(bytes, { target: unit, original: current.file.bytes });
     return {
@@ -125,7 +125,7 @@ function mergeVersions(
       hasConflict: merged.hasConflict,
     };
   } catch (error) {
-    if (hasCode(error, 'unsafeProject')) {
+    if (hasCode(error, 'unsafeProject') || hasCode(error, 'limit')) {
       return null;
     }
     throw error;

@@ -13,7 +13,10 @@ import type { SoundUpdate } from '../../music/restore/plan';
 import { buildSoundUpdate } from '../../music/restore/planSounds';
 import { getRetainedReferences } from '../../music/restore/slotReferences';
 import type { SoundInfo } from '../../music/sound';
-import type { RestoreJournal } from '../../storage/RestoreStore';
+import type {
+  RestoreDirection,
+  RestoreJournal,
+} from '../../storage/RestoreStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { Slot } from '../../types/ids';
 
@@ -96,6 +99,7 @@ function findAdoptedSlots(
 /** Returns the operations that bring each slot of `journal` from `unitSounds` to `after`. */
 export function planSoundSteps(
   journal: RestoreJournal,
+  direction: RestoreDirection,
   unitSounds: BySlot<KnownSound>,
   { retainedProjects, stagedSlots, metadataChecksums }: SoundUsage,
 ): SoundSteps {
@@ -117,8 +121,15 @@ export function planSoundSteps(
     const isEdited = hasEditedMetadata(current, metadataChecksums[slot]);
     if (!after) {
       const isInUse = adoptedSlots.has(slot) || stagedSlots.includes(slot);
-      if (isJournaled && !isInUse && !isEdited && !isRenamed(current, before)) {
+      if (!isJournaled || isInUse) {
+        continue;
+      }
+      if (!isEdited && !isRenamed(current, before)) {
         steps.removals.push(slot);
+      } else if (isEdited && direction === 'apply') {
+        // A redo reports the removal as done, so it must not skip it silently.
+        steps.removals.push(slot);
+        steps.conflicts.push(slot);
       }
     } else if (!current) {
       steps.uploads.push(after);

@@ -8,7 +8,7 @@ import { changeArrangement } from '../../../src/music/edits/changes';
 import { planAssignSound } from '../../../src/music/edits/padSoundEdits';
 import type { Note } from '../../../src/music/project';
 import { resumeRestore } from '../../../src/state/restore/thunks';
-import { moveSamples } from '../../../src/state/samples/library';
+import { deleteSamples, moveSamples } from '../../../src/state/samples/library';
 import type { PadId, PatternId } from '../../../src/types/ids';
 import type { TestApp } from '../../support/app/TestApp';
 import {
@@ -140,12 +140,30 @@ describe('a restored sound', () => {
   });
 });
 
+test('the Redo of a delete asks before it removes a sound that was edited', async () => {
+  await restoreSelection(PADS);
+  await app.run(deleteSamples(app.sampler.profile.serial, [CLAP_SLOT]));
+  await continueLatestRestore(app, 'revert');
+  await changeClap({ 'sound.pan': 0 });
+  await continueLatestRestore(app, 'apply');
+  expect(app.state.restores.conflict).toMatchObject({ slots: [CLAP_SLOT] });
+});
+
 describe('after a change of root', () => {
   test('the notes of a restored pad return to their pitch', async () => {
     await restoreSelection(PADS);
     await saveSettings(app, [KICK_PAD], { root: 67 });
     await undoRestore({ overwrite: true });
     expect(listNotes('A01')).toEqual(BEAT.patterns.A01!.events);
+  });
+
+  test('Undo asks if a later note cannot be transposed back', async () => {
+    await restoreSelection(PADS);
+    await saveSettings(app, [KICK_PAD], { root: 67 });
+    app.sampler.record('A', 2, [{ pad: KICK_PAD.pad, tick: 24, pitch: 0 }]);
+    await undoRestore();
+    expect(listNotes('A02')[0].pitch).toBe(0);
+    expect(app.state.restores.conflict).toMatchObject({ projects: [1] });
   });
 
   test('a retried Undo finishes without transposing them again', async () => {
