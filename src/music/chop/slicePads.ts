@@ -2,6 +2,7 @@ import { GROUPS, type Group, type PadId, type Slot } from '../../types/ids';
 import type { MidiPitch } from '../../types/units';
 import { buildSoundPad, preserveRecordedRoot } from '../edits/padSoundEdits';
 import type { FrameRange } from '../frameRange';
+import { PADS_PER_GROUP } from '../limits';
 import { padAt, PADS_IN_NOTE_ORDER, replacePads } from '../pads';
 import type { Project } from '../project';
 import type { SoundInfo } from '../sound';
@@ -27,21 +28,24 @@ export interface PadRunStart {
   firstPadIndex: number;
 }
 
-/** The first run of `padCount` consecutive empty pads, or null if `project` has none. */
-export function findEmptyPadRun(
+/** The first run of `padCount` consecutive pads that has the fewest sounds. */
+export function findEmptiestPadRun(
   project: Project,
   padCount: number,
-): PadRunStart | null {
-  for (const group of GROUPS) {
-    let runLength = 0;
-    for (const [index, id] of listPadsInNoteOrder(group).entries()) {
-      runLength = padAt(project, id).slot === 0 ? runLength + 1 : 0;
-      if (runLength === padCount) {
-        return { group, firstPadIndex: index + 1 - padCount };
-      }
-    }
-  }
-  return null;
+): PadRunStart {
+  const starts = GROUPS.flatMap(group =>
+    Array.from({ length: PADS_PER_GROUP - padCount + 1 }, (_, index) => ({
+      group,
+      firstPadIndex: index,
+    })),
+  );
+  const soundCounts = starts.map(
+    ({ group, firstPadIndex }) =>
+      listPadsInNoteOrder(group)
+        .slice(firstPadIndex, firstPadIndex + padCount)
+        .filter(id => padAt(project, id).slot > 0).length,
+  );
+  return starts[soundCounts.indexOf(Math.min(...soundCounts))];
 }
 
 /** Whether each pad of `assignment` has a sound that is trimmed to its slice. */

@@ -128,10 +128,9 @@ export function saveSounds(
         const assignment = await dispatch(
           addSliceRoots(sounds[0], destination.assignment),
         );
-        await dispatch(
-          saveWithJournal(sound, { ...destination, assignment }, progress),
-        );
-        break;
+        const withRoots = { ...destination, assignment };
+        await dispatch(saveWithJournal(sound, withRoots, progress));
+        return { destination: withRoots, kitId };
       }
       case 'slots': {
         const serial = await dispatch(prepareWrite());

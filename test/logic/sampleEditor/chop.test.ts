@@ -4,7 +4,7 @@ import {
   getMarkerLimits,
   insertMarker,
 } from '../../../src/music/chop/markers';
-import { findEmptyPadRun } from '../../../src/music/chop/slicePads';
+import { findEmptiestPadRun } from '../../../src/music/chop/slicePads';
 import {
   convertToSourceSlices,
   DEFAULT_CHOP,
@@ -123,8 +123,18 @@ describe('the default pads of a chop', () => {
     [3, { group: 'A', firstPadIndex: 0 }],
     [8, { group: 'A', firstPadIndex: 4 }],
     [9, { group: 'B', firstPadIndex: 1 }],
-    [12, null],
   ])('for %i slices start at %j', (sliceCount, expected) => {
-    expect(findEmptyPadRun(project, sliceCount)).toEqual(expected);
+    expect(findEmptiestPadRun(project, sliceCount)).toEqual(expected);
+  });
+
+  test('replace the fewest sounds if no run is empty', () => {
+    const twoSounds = { 1: usedPad, 2: usedPad };
+    const pads = padsWith({
+      A: twoSounds,
+      B: twoSounds,
+      C: { 1: usedPad },
+      D: twoSounds,
+    });
+    expect(findEmptiestPadRun(projectWith({ pads }), 12).group).toBe('C');
   });
 });

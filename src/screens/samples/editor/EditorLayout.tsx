@@ -23,6 +23,11 @@ interface Props {
   children: ReactNode;
 }
 
+const DESKTOP_WAVEFORM_HEIGHTS: Partial<Record<Tool, DimensionValue>> = {
+  edit: '64%',
+  chop: '56%',
+};
+
 /** Takes the height that the panel of `tool` does not need. Fixed per tool, so that an edit never moves the handles. */
 function getWaveformHeight(size: LayoutSize, tool: Tool): DimensionValue {
   switch (size) {
@@ -31,7 +36,7 @@ function getWaveformHeight(size: LayoutSize, tool: Tool): DimensionValue {
     case 'tablet':
       return tool === 'chop' ? '60%' : '44%';
     case 'desktop':
-      return tool === 'edit' || tool === 'chop' ? '64%' : '48%';
+      return DESKTOP_WAVEFORM_HEIGHTS[tool] ?? '48%';
   }
 }
 

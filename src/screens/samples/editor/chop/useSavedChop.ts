@@ -5,7 +5,9 @@ import { useConnection } from '../../../../hooks/useConnection';
 import { useKits } from '../../../../hooks/useKits';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { hasAssignedSlices } from '../../../../music/chop/slicePads';
-import { changePlaySettings } from '../../../../state/play/thunks';
+import { padAt, padName } from '../../../../music/pads';
+import { pitchName } from '../../../../music/scales';
+import { changePlaySettings, setPadRoot } from '../../../../state/play/thunks';
 import type { SaveResult } from '../../../../state/sampleEditor/SaveRequest';
 import { selectLibraryProjects } from '../../../../state/samples/selectors';
 import type { PadId } from '../../../../types/ids';
@@ -85,6 +87,18 @@ export function useSavedChop(
       return {
         message: `${location} Open it on the sampler to play them.`,
         nextAction: null,
+      };
+    }
+    // A chop keeps the root of a pad that has notes, which would put its chords in the wrong key.
+    const sliceRoot = assignment.roots?.[sliceIndex];
+    if (sliceRoot !== undefined && sliceRoot !== padAt(project, pad).root) {
+      const home = { serial: unit.serial, number: projectNumber };
+      return {
+        message: `${location} For chords with slice ${sliceIndex + 1}, tune its pad to ${pitchName(sliceRoot)}. Its recorded notes will sound the same.`,
+        nextAction: {
+          label: `Tune pad ${padName(pad)}`,
+          onPress: () => dispatch(setPadRoot(home, pad, sliceRoot)),
+        },
       };
     }
     return {

@@ -1,6 +1,6 @@
 import type { ByProject } from '../../../../music/backup';
 import {
-  findEmptyPadRun,
+  findEmptiestPadRun,
   listPadsInNoteOrder,
   type PadRunStart,
   type SliceAssignment,
@@ -102,7 +102,7 @@ export function listDestinations(
   ];
 }
 
-/** The default destination overwrites no sound, and no pad if the open project has enough empty ones. */
+/** The default destination overwrites no sound, and as few pads of the open project as possible. */
 export function createSaveForm(
   { sounds, slices, replace }: SaveSubject,
   unit: UnitInfo | null,
@@ -110,7 +110,8 @@ export function createSaveForm(
 ): SaveForm {
   const projectNumber = unit?.openProject ?? 1;
   const project = projects[projectNumber];
-  const emptyRun = project && slices && findEmptyPadRun(project, slices.length);
+  const padRun =
+    project && slices && findEmptiestPadRun(project, slices.length);
   const onlineKind = slices ? 'pads' : 'slots';
   const offlineKind = slices ? 'slicedKit' : 'files';
   return {
@@ -119,8 +120,8 @@ export function createSaveForm(
     firstSlot: replace?.target.slot ?? 1,
     kitId: null,
     projectNumber,
-    group: emptyRun?.group ?? 'A',
-    firstPadIndex: emptyRun?.firstPadIndex ?? 0,
+    group: padRun?.group ?? 'A',
+    firstPadIndex: padRun?.firstPadIndex ?? 0,
     inMuteGroup: true,
   };
 }
