@@ -1,3 +1,4 @@
+import type { FrameRange } from './frameRange';
 import { PCM_FULL_SCALE } from './sound';
 
 /** Bounds the work for a long sound, which a phone would otherwise scan for several frames. */
@@ -24,4 +25,18 @@ export function computePeaks(pcm: Uint8Array, peakCount: number): Float32Array {
     peaks[peakIndex] = peak / PCM_FULL_SCALE;
   }
   return peaks;
+}
+
+/**
+ * The peaks of a range of a sound with `frameCount` frames. It omits a last peak that extends past
+ * the range, because that can hold the attack of the next slice.
+ */
+export function cropPeaks(
+  peaks: Float32Array,
+  { from, to }: FrameRange,
+  frameCount: number,
+): Float32Array {
+  const start = Math.floor((from * peaks.length) / frameCount);
+  const end = Math.floor((to * peaks.length) / frameCount);
+  return peaks.subarray(start, Math.max(end, start + 1));
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useSoundPeaks } from '../../hooks/useSoundPeaks';
 import { useUnitSoundPeaks } from '../../hooks/useUnitSoundPeaks';
 import { getTrimRange } from '../../music/padEdits/trimRange';
+import { cropPeaks } from '../../music/peaks';
 import type { Pad } from '../../music/project';
 import { framesOf, type SoundInfo } from '../../music/sound';
 import type { Slot } from '../../types/ids';
@@ -23,15 +24,9 @@ export function useTrimmedPadPeaks(
   info: SoundInfo | undefined,
 ): Float32Array {
   const peaks = usePadPeaks(owner, pad.slot);
-  return useMemo(() => {
-    if (!info) {
-      return peaks;
-    }
-    const { from, to } = getTrimRange(pad, info);
-    const peaksPerFrame = peaks.length / framesOf(info);
-    return peaks.subarray(
-      Math.floor(from * peaksPerFrame),
-      Math.ceil(to * peaksPerFrame),
-    );
-  }, [info, pad, peaks]);
+  return useMemo(
+    () =>
+      info ? cropPeaks(peaks, getTrimRange(pad, info), framesOf(info)) : peaks,
+    [info, pad, peaks],
+  );
 }

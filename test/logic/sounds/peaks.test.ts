@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { computePeaks } from '../../../src/music/peaks';
+import { computePeaks, cropPeaks } from '../../../src/music/peaks';
 
 const toPcm = (samples: Int16Array) => new Uint8Array(samples.buffer);
 
@@ -20,4 +20,14 @@ test('the highest peak of a short sound is its loudest sample', () => {
 test('a long stereo sound with a silent left channel is not drawn flat', () => {
   const samples = new Int16Array(200000).map((_, index) => (index % 2) * 16384);
   expect([...computePeaks(toPcm(samples), 2)]).toEqual([0.5, 0.5]);
+});
+
+test.each([
+  ['the whole sound', { from: 0, to: 49 }, [1, 0.5, 0.25, 0.75]],
+  ['a slice that ends at the next hit', { from: 0, to: 40 }, [1, 0.5, 0.25]],
+  ['a slice that starts at a hit', { from: 40, to: 49 }, [0.75]],
+  ['a slice within one peak', { from: 13, to: 20 }, [0.5]],
+])('%s is drawn with its own peaks only', (_name, range, expected) => {
+  const peaks = Float32Array.of(1, 0.5, 0.25, 0.75);
+  expect([...cropPeaks(peaks, range, 49)]).toEqual(expected);
 });
