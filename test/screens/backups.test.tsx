@@ -36,6 +36,18 @@ test('selecting a pattern of a project changes what Restore offers', async () =>
   ).toBeEnabled();
 });
 
+test('a finished restore clears the selection', async () => {
+  const app = await connectApp({ projects: {}, sounds: {} });
+  await openImportedBackup(app);
+  await pressByRole(app, 'button', /^Project 2,/);
+  await pressByRole(app, 'checkbox', /^Pattern A02/);
+  await pressByRole(app, 'button', 'Restore 1 pattern');
+  await pressByRole(app, 'button', 'Restore');
+  expect(
+    screen.getByRole('checkbox', { name: /^Pattern A02/ }),
+  ).not.toBeChecked();
+});
+
 test('a restore of only sounds asks for no destination project', async () => {
   const app = await connectApp({ projects: {}, sounds: {} });
   await openImportedBackup(app);
@@ -114,9 +126,9 @@ test('a backup cannot be saved without a name', async () => {
 });
 
 describe('the plan for a full unit', () => {
-  async function openPlan() {
+  async function openPlan(projects = {}) {
     const app = await connectApp({
-      projects: {},
+      projects,
       sounds: { 900: noiseSound(9, { size: 120_000 }) },
     });
     app.sampler.setFreeBytes(0);
@@ -133,6 +145,15 @@ describe('the plan for a full unit', () => {
     expect(
       screen.getByRole('button', { name: 'Back up and restore' }),
     ).toBeEnabled();
+  });
+
+  test('opens Make room on the used sounds if none is unused', async () => {
+    const pads = padsWith({ A: { 1: { slot: 900 } } });
+    const app = await openPlan({ 1: projectWith({ pads }) });
+    await pressByRole(app, 'button', 'Make room');
+    expect(
+      screen.getByRole('checkbox', { name: /^Sound 900/ }),
+    ).toBeOnTheScreen();
   });
 
   test('can be confirmed once the unit has freed enough memory', async () => {

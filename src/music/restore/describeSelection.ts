@@ -2,6 +2,7 @@ import { count, listed } from '../../text/quantities';
 import { formatNames } from '../../text/sentences';
 import { sortDistinct } from '../../types/numbers';
 import { padName } from '../pads';
+import type { ProjectWrite } from './plan';
 import type { Selection } from './request';
 
 /** Names `selection` in lower case: "pattern A02 and 3 sounds", "project 4", "everything". */
@@ -32,4 +33,30 @@ export function describeSelection(selection: Selection): string {
       return listed(parts.filter(part => part !== false));
     }
   }
+}
+
+/** Also names a project or numbers that differ from the backup's: "scene 3 to project 4 as scene 1". */
+export function describeRestoredSelection(
+  selection: Selection,
+  [write]: readonly ProjectWrite[],
+): string {
+  const name = describeSelection(selection);
+  if (selection.kind !== 'parts' || !write) {
+    return name;
+  }
+  const isRenumbered = [...write.patterns, ...write.scenes].some(
+    ({ from, to }) => from !== to,
+  );
+  const newName = describeSelection({
+    kind: 'parts',
+    from: write.to,
+    patterns: write.patterns.map(({ to }) => to),
+    scenes: write.scenes.map(({ to }) => to),
+  });
+  const phrases = [
+    name,
+    write.to !== write.from && `to project ${write.to}`,
+    isRenumbered && `as ${newName}`,
+  ];
+  return phrases.filter(Boolean).join(' ');
 }

@@ -4,7 +4,11 @@ import { AppError, type Failure, toFailure } from '../../types/errors';
 import type { Slot } from '../../types/ids';
 import type { BackupContents } from '../backup';
 import { padAt, repointPads } from '../pads';
-import { findChangedScenes, findProjectsLosingLiveLoops } from './sideEffects';
+import {
+  findChangedScenes,
+  findProjectsLosingLiveLoops,
+  omitRestoredScenes,
+} from './sideEffects';
 import {
   describeShortfall,
   getMemoryRequirement,
@@ -141,12 +145,12 @@ function buildMessages(
     ...describeProjects(analysis, input),
     ...describeSounds(analysis, input),
     ...describeUndoShortfall(analysis, input.unit),
-    ...changed.flatMap(({ project, scenes }) =>
+    ...changed.flatMap(changedScenes =>
       buildLines(
         'changes',
         'scene',
-        scenes,
-        `of project ${project} will sound different`,
+        omitRestoredScenes(changedScenes, analysis.writes),
+        `of project ${changedScenes.project} will sound different`,
       ),
     ),
   ];

@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import type { PadId, ProjectNumber } from '../../types/ids';
+import type { PadId, ProjectNumber, SceneNumber } from '../../types/ids';
 import { type BySlot, getNumberedEntries } from '../backup';
 import { scenesOf } from '../blankProject';
 import { type KnownSound, isSameSound } from '../compare/isSameSound';
@@ -75,6 +75,15 @@ export function findChangedScenes(
     });
     return scenes.length > 0 ? [{ project, scenes }] : [];
   });
+}
+
+/** Returns those of `scenes` that change as a side effect of `writes`. */
+export function omitRestoredScenes(
+  { project, scenes }: ChangedScenes,
+  writes: readonly ProjectWrite[],
+): SceneNumber[] {
+  const restored = writes.find(({ to }) => to === project)?.scenes ?? [];
+  return scenes.filter(scene => !restored.some(({ to }) => to === scene));
 }
 
 export function findProjectsLosingLiveLoops(

@@ -44,13 +44,15 @@ export function MakeRoomSheet({
   const library = useSampleLibrary();
   const playSound = useSampleAudition(library);
   const selection = useSelection(plan.removals);
-  const [showsUsed, setShowsUsed] = useState(false);
+  const [isUsedTabChosen, setIsUsedTabChosen] = useState(false);
 
   const reusedSlots = getReusedSlots(plan);
   const entries = library.entries
     .filter(({ slot }) => !reusedSlots.has(slot))
     .sort((a, b) => b.size - a.size);
   const unusedEntries = entries.filter(({ pads }) => pads.length === 0);
+  const areAllUsed = unusedEntries.length === 0 && !library.isListing;
+  const showsUsed = isUsedTabChosen || areAllUsed;
   const listedEntries = showsUsed
     ? entries.filter(({ pads }) => pads.length > 0)
     : unusedEntries;
@@ -67,7 +69,7 @@ export function MakeRoomSheet({
   );
   const isShort = remainingBytes > 0;
   const needsUsedSounds =
-    isShort && suggestedSlots.length === 0 && !library.isListing;
+    isShort && suggestedSlots.length === 0 && !library.isListing && !areAllUsed;
 
   function confirmSelection(): void {
     const sounds = selectedEntries.map(({ slot, size, info }) => [
@@ -91,14 +93,16 @@ export function MakeRoomSheet({
       }
     >
       <ButtonRow>
-        <Button
-          label="Choose for me"
-          disabled={library.isListing || suggestedSlots.length === 0}
-          onPress={() => {
-            selection.setItems([...selection.items, ...suggestedSlots]);
-            setShowsUsed(false);
-          }}
-        />
+        {!areAllUsed && (
+          <Button
+            label="Choose for me"
+            disabled={library.isListing || suggestedSlots.length === 0}
+            onPress={() => {
+              selection.setItems([...selection.items, ...suggestedSlots]);
+              setIsUsedTabChosen(false);
+            }}
+          />
+        )}
         <Button
           label="Back to the plan"
           variant="primary"
@@ -110,12 +114,14 @@ export function MakeRoomSheet({
   );
   const header = (
     <View style={styles.header}>
-      <Segmented
-        label="Sounds on the sampler"
-        options={USAGE_OPTIONS}
-        value={showsUsed}
-        onChange={setShowsUsed}
-      />
+      {!areAllUsed && (
+        <Segmented
+          label="Sounds on the sampler"
+          options={USAGE_OPTIONS}
+          value={showsUsed}
+          onChange={setIsUsedTabChosen}
+        />
+      )}
       {library.failure && (
         <Notice
           tone="bad"
@@ -137,7 +143,11 @@ export function MakeRoomSheet({
       visible
       wide
       title="Make room"
-      subtitle="Choose sounds to take off the sampler."
+      subtitle={
+        areAllUsed
+          ? 'No sound is unused. Choose some to take off the sampler.'
+          : 'Choose sounds to take off the sampler.'
+      }
       scrolls={false}
       footer={footer}
       onClose={onClose}
@@ -165,7 +175,7 @@ export function MakeRoomSheet({
             message={
               library.isListing
                 ? 'Listing the sounds…'
-                : 'There is no such sound to remove.'
+                : 'No sound on a pad can be removed.'
             }
           />
         }

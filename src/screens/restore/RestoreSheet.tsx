@@ -10,12 +10,14 @@ interface Props {
   backupId: BackupId;
   /** Null hides the sheet. */
   selection: Selection | null;
+  onRestored?: () => void;
   onClose: () => void;
 }
 
 function OpenRestoreSheet({
   backupId,
   selection,
+  onRestored,
   onClose,
 }: Props & { selection: Selection }): ReactElement | null {
   const { current: source, failure } = useBackupSource(backupId);
@@ -33,6 +35,7 @@ function OpenRestoreSheet({
     <RestoreSourceSheet
       source={source}
       selection={selection}
+      onRestored={onRestored}
       onClose={onClose}
     />
   );

@@ -36,6 +36,8 @@ interface Props {
   confirmLabel?: string;
   /** Further options, shown above the plan. */
   ExtraOptions?: ComponentType<OptionsProps>;
+  /** Called before `onClose`, if the restore succeeded. */
+  onRestored?: () => void;
   onClose: () => void;
 }
 
@@ -46,6 +48,7 @@ export function RestoreSourceSheet({
   title = `Restore ${describeSelection(selection)}`,
   confirmLabel = 'Restore',
   ExtraOptions,
+  onRestored,
   onClose,
 }: Props): ReactElement {
   const { short } = useLayout();
@@ -68,7 +71,10 @@ export function RestoreSourceSheet({
   );
 
   const isFinished = outcome?.state === 'finished';
-  const handleFinished = useEffectEvent(onClose);
+  const handleFinished = useEffectEvent(() => {
+    onRestored?.();
+    onClose();
+  });
   useEffect(() => {
     if (isFinished) {
       handleFinished();

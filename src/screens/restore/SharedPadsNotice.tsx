@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { getNumberedEntries, hasMusic } from '../../music/backup';
+import { omitRestoredScenes } from '../../music/restore/sideEffects';
 import { formatNames } from '../../text/sentences';
 import type { PlanOptionsProps } from './SoundOptions';
 
@@ -18,8 +19,7 @@ export function SharedPadsNotice({
   }
   const otherScenes = plan.changedScenes
     .filter(({ project }) => project === write.to)
-    .flatMap(({ scenes }) => scenes)
-    .filter(scene => !write.scenes.some(({ to }) => to === scene));
+    .flatMap(changedScenes => omitRestoredScenes(changedScenes, plan.writes));
   if (otherScenes.length === 0) {
     return null;
   }

@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import { describeSelection } from '../../music/restore/describeSelection';
+import { describeRestoredSelection } from '../../music/restore/describeSelection';
 import type { RestorePlan } from '../../music/restore/plan';
 import {
   getTargetProject,
@@ -120,7 +120,7 @@ export async function startRestore(
     serial: preview.unit.serial,
     kind: getSourceJournalKind(preview.source.original),
     commit,
-    subject: describeSelection(request),
+    subject: describeRestoredSelection(request, plan.writes),
     sourceTitle: preview.source.original.title,
   });
   const backupName = replacesContents(request)

@@ -73,7 +73,9 @@ test('one scene of an old backup and its sounds go onto a nearly full unit', asy
   ).toBeVisible();
   expect(sampler.soundSlots()).toContain(900);
   await pressButton(page, 'Back up and restore');
-  await expect(page.getByText('Restored scene 2.')).toBeVisible();
+  await expect(
+    page.getByText('Restored scene 2 to project 2 as scene 1.'),
+  ).toBeVisible();
 
   const getPadAudio = pad => sampler.sound(sampler.pad(2, pad).slot)?.pcm;
   expect(getPadAudio(SNARE_PAD)).toEqual(OLD_SNARE.pcm);

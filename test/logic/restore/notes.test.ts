@@ -1,6 +1,7 @@
 import { withPattern } from '../../../src/music/edits/applyEdit';
 import { BLANK_PAD, withPad } from '../../../src/music/pads';
 import { getPatternIds } from '../../../src/music/restore/assignPatterns';
+import { describeRestoredSelection } from '../../../src/music/restore/describeSelection';
 import { planRestore } from '../../../src/music/restore/planRestore';
 import {
   BEAT,
@@ -112,6 +113,12 @@ describe('a scene', () => {
       scenes: [BEAT.scenes[0], scene([3, 1, 1, 1]), BEAT.scenes[2]],
     });
     expect(changedScenes).toEqual([{ project: 1, scenes: [2] }]);
+  });
+
+  test('is not also listed as a scene that will sound different', () => {
+    expect(planParts({ 1: EDITED }, { scenes: [2] }).messages.changes).toEqual([
+      'Scene 2 goes into project 1.',
+    ]);
   });
 
   test('restored with all that share its pattern gives the project as it was', () => {
@@ -238,4 +245,16 @@ test('empty pads are not listed as already there', () => {
   expect(messages.alreadyThere).not.toContainEqual(
     expect.stringMatching(/^Pad/),
   );
+});
+
+test.each([
+  [{ scenes: [2] }, 'scene 2'],
+  [{ scenes: [2], numbers: 'free' }, 'scene 2 as scene 4'],
+  [{ scenes: [2], to: 4 }, 'scene 2 to project 4 as scene 1'],
+  [{ patterns: ['A02'], numbers: 'free' }, 'pattern A02 as pattern A03'],
+  [{ patterns: ['A02'], to: 4, numbers: 'own' }, 'pattern A02 to project 4'],
+])('a restore of %j is reported as "%s"', (parts, expected) => {
+  const { writes } = planParts({ 1: EDITED, 4: projectWith({}) }, parts);
+  const selection = { kind: 'parts', from: 1, ...parts };
+  expect(describeRestoredSelection(selection, writes)).toBe(expected);
 });

@@ -42,6 +42,7 @@ export function RestoreBar({
         <RestoreSheet
           backupId={summary.id}
           selection={openSelection}
+          onRestored={onClear}
           onClose={() => setOpenSelection(null)}
         />
       )}
