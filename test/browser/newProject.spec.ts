@@ -62,7 +62,7 @@ test('a beat made without a unit is heard, then committed to an empty slot', asy
   ).toBeVisible();
   const sampler = bridge.plugSampler({ contents: createContents() });
   await pressButton(page, 'Connect');
-  await pressButton(page, 'Project 2, No notes');
+  await pressButton(page, 'Project 2, Empty');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: 'Commit' })

@@ -3,9 +3,11 @@ import { startNewProject } from '../../src/state/localProjects/thunks';
 import { TestApp } from '../support/app/TestApp';
 import { createContents } from '../support/audio/previewProject';
 import { createSine } from '../support/audio/tones';
+import { connectApp } from '../support/backups/apps';
 import { buildPak, createReadableFile } from '../support/backups/files';
 import { importBytes, startOfflineApp } from '../support/backups/library';
 import { buildGrooveFile } from '../support/midiFiles';
+import { padsWith, projectWith } from '../support/projects/builders';
 import {
   openEditor,
   pressControls,
@@ -67,6 +69,28 @@ test('the Sounds screen fills a pad from a backup', async () => {
   await pressControls(app, /^Use 006 snare/);
 
   expect(screen.getByLabelText('Pad A7, snare')).toBeOnTheScreen();
+});
+
+test('the project chooser tells an empty project from one with only pads', async () => {
+  const pads = padsWith({ A: { 1: { slot: 1 } } });
+  const projects = { 1: projectWith({ pads }), 2: projectWith({}) };
+  const app = await connectApp({ projects, sounds: {} });
+  await renderApp(app);
+  await pressControls(app, 'Scenes', /Choose project/i);
+
+  expect(screen.getByLabelText('Project 1, Pads only')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Project 2, Empty')).toBeOnTheScreen();
+});
+
+test('the pad menu lists the pads with a sound first', async () => {
+  const app = await TestApp.connected({ contents: createContents() });
+  await openEditor(app);
+  await pressControls(app, /^Active pad/);
+
+  const [first, second, third] = screen.getAllByRole('menuitem');
+  expect(first).toHaveAccessibleName(/^Pad A1,/);
+  expect(second).toHaveAccessibleName(/^Pad A\./);
+  expect(third).toHaveAccessibleName('Pad A7, no sound');
 });
 
 describe('Add a sound in a project on the unit', () => {

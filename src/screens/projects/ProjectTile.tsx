@@ -6,12 +6,11 @@ import { MAX_FONT_SCALE } from '../../components/SceneBadge';
 import { spokenName } from '../../components/spokenName';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
-import { hasRecordedEvents } from '../../music/backup';
-import { scenesOf } from '../../music/blankProject';
+import { describeProjectContents } from '../../music/describeProjectContents';
 import { findBusiestScene } from '../../music/findBusiestScene';
 import type { ProjectChoice } from '../../state/projects/slice';
 import { formatProjectTitle } from '../../text/projectTitle';
-import { count } from '../../text/quantities';
+import { capitalize } from '../../text/sentences';
 import { makeStyles, SPACE, type Tone } from '../../theme';
 import type { ProjectView } from '../../workflows/drafts/Drafts';
 
@@ -38,11 +37,8 @@ function getStatus(
   if (!view?.draft) {
     return { text: 'Reading…', tone: 'soft' };
   }
-  const project = view.draft.staged;
   return {
-    text: hasRecordedEvents(project)
-      ? count(scenesOf(project).length, 'scene')
-      : 'No notes',
+    text: capitalize(describeProjectContents(view.draft.staged)),
     tone: 'soft',
   };
 }

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { Dropdown } from '../../components/Dropdown';
 import { useAppSelector } from '../../hooks/useStore';
-import { hasMusic } from '../../music/backup';
-import { scenesOf } from '../../music/blankProject';
+import { describeProjectContents } from '../../music/describeProjectContents';
 import { numbersUpTo, PROJECT_COUNT } from '../../music/limits';
 import { idOfHome } from '../../storage/ProjectStore';
-import { count } from '../../text/quantities';
 import type { ProjectNumber, Serial } from '../../types/ids';
 import type { ProjectView } from '../../workflows/drafts/Drafts';
 
@@ -20,11 +18,8 @@ function formatOptionLabel(number: ProjectNumber, view?: ProjectView): string {
   if (!view?.draft) {
     return `Project ${number}`;
   }
-  const project = view.draft.stored;
-  const size = hasMusic(project)
-    ? count(scenesOf(project).length, 'scene')
-    : 'empty';
-  return `Project ${number} · ${view.record.name || size}`;
+  const contents = describeProjectContents(view.draft.stored);
+  return `Project ${number} · ${view.record.name || contents}`;
 }
 
 /** Selects one of a unit's nine projects, showing which are empty. */

@@ -46,7 +46,7 @@ async function arrangeSong(page: Page) {
 
 async function commitToEmptyProject(page: Page) {
   await pressButton(page, 'Commit');
-  await pressButton(page, 'Project 2, No notes');
+  await pressButton(page, 'Project 2, Empty');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: 'Commit' })

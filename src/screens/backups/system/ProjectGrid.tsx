@@ -15,10 +15,11 @@ import {
   hasRecordedEvents,
   type ByProject,
 } from '../../../music/backup';
-import { scenesOf } from '../../../music/blankProject';
+import { describeProjectContents } from '../../../music/describeProjectContents';
 import { findBusiestScene } from '../../../music/findBusiestScene';
 import type { Project } from '../../../music/project';
-import { count, formatTempo, listed } from '../../../text/quantities';
+import { formatTempo, listed } from '../../../text/quantities';
+import { capitalize } from '../../../text/sentences';
 import { makeStyles, SPACE } from '../../../theme';
 import type { ProjectNumber } from '../../../types/ids';
 
@@ -40,9 +41,7 @@ function ProjectCard({ number, project, onPress }: CardProps): ReactElement {
   const title = `Project ${number}`;
   const tempo = `${formatTempo(project.tempo)} BPM`;
   const hasEvents = hasRecordedEvents(project);
-  const contents = hasEvents
-    ? count(scenesOf(project).length, 'scene')
-    : 'Pads only';
+  const contents = capitalize(describeProjectContents(project));
   return (
     <Card
       padding="s"

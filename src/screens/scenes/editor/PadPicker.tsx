@@ -24,7 +24,14 @@ export function PadPicker({
   ...dropdown
 }: Props): ReactElement {
   const sounds = useProjectSounds();
-  const options = PAD_NUMBERS.map(pad => {
+  const hasSound = (pad: PadNumber): boolean =>
+    padAt(draft.staged, { group, pad }).slot > 0;
+  // A kit starts at the last row of pads, which the list would show only after a scroll.
+  const pads = [
+    ...PAD_NUMBERS.filter(hasSound),
+    ...PAD_NUMBERS.filter(pad => !hasSound(pad)),
+  ];
+  const options = pads.map(pad => {
     const name = padName({ group, pad });
     const soundName = getPadSoundName(
       padAt(draft.staged, { group, pad }),
