@@ -156,6 +156,25 @@ test.describe('on a phone', () => {
 test.describe('on a desktop', () => {
   test.skip(({ isMobile }) => isMobile);
 
+  test('twelve slices and their buttons show without a scroll', async ({
+    page,
+    bridge,
+  }) => {
+    bridge.plugSampler({ contents });
+    await openFirstSound(page);
+    await selectTool(page, 'Chop');
+    for (let sliceCount = 8; sliceCount < 12; sliceCount++) {
+      await pressButton(page, 'Increase Slices');
+    }
+    await pressButton(page, /^Slice 12,/);
+
+    for (const name of [/^Slice 1,/, 'Remove marker 12']) {
+      await expect(page.getByRole('button', { name })).toBeInViewport({
+        ratio: 1,
+      });
+    }
+  });
+
   test('a multi-sample is built on an EP-40, with a boundary set on the keyboard', async ({
     page,
     bridge,

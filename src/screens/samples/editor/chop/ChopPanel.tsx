@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { ButtonRow } from '../../../../components/ButtonRow';
 import { FieldStepper } from '../../../../components/FieldStepper';
 import type { Option } from '../../../../components/Option';
-import { PanelColumns } from '../../../../components/PanelColumns';
+import {
+  PanelColumns,
+  TWO_COLUMN_WIDTH,
+} from '../../../../components/PanelColumns';
 import { Section } from '../../../../components/Section';
 import { Segmented } from '../../../../components/Segmented';
 import { Slider } from '../../../../components/Slider';
 import { Text } from '../../../../components/Text';
+import { useSize } from '../../../../hooks/useSize';
 import { useHost } from '../../../../hooks/useWorkflows';
 import { MAX_SLICES } from '../../../../music/chop/markers';
 import type { ChopMode } from '../../../../music/chop/slices';
@@ -55,6 +60,8 @@ export function ChopPanel({
   onChopAgain,
 }: Props): ReactElement {
   const host = useHost();
+  const { width, onLayout } = useSize();
+  const isSideBySide = width >= TWO_COLUMN_WIDTH;
   const { settings, slices, selectedIndex, changeSettings } = chop;
 
   function handleSlicePress(index: number): void {
@@ -63,66 +70,74 @@ export function ChopPanel({
     playback.playRange(slices[index]);
   }
 
+  // Never above the grid, which would move when a press on a slice adds a button.
+  const buttons = (
+    <ButtonRow>
+      {selectedIndex !== null && (
+        <Button
+          label={`Remove marker ${selectedIndex + 1}`}
+          onPress={() => chop.removeMarker(selectedIndex)}
+        />
+      )}
+      {settings.manualSlices && (
+        <Button label="Reset markers" onPress={() => changeSettings({})} />
+      )}
+      {savedChop?.nextAction && (
+        <Button label="Chop again" onPress={onChopAgain} />
+      )}
+    </ButtonRow>
+  );
+
   return (
-    <PanelColumns>
-      <Section title="Markers">
-        <Segmented
-          label="Chop mode"
-          role="radio"
-          options={MODE_OPTIONS}
-          value={settings.mode}
-          onChange={mode => changeSettings({ mode })}
-        />
-        {settings.mode === 'equal' && (
-          <FieldStepper
-            label="Slices"
-            value={slices.length}
-            min={1}
-            max={MAX_SLICES}
-            onChange={sliceCount => changeSettings({ sliceCount })}
+    <View onLayout={onLayout}>
+      <PanelColumns>
+        <Section title="Markers">
+          <Segmented
+            label="Chop mode"
+            role="radio"
+            options={MODE_OPTIONS}
+            value={settings.mode}
+            onChange={mode => changeSettings({ mode })}
           />
-        )}
-        {settings.mode === 'transient' && (
-          <Slider
-            label="Sensitivity"
-            value={Math.round(settings.sensitivity * 100)}
-            min={0}
-            max={100}
-            format={percentage => `${percentage}%`}
-            onCommit={percentage =>
-              changeSettings({ sensitivity: percentage / 100 })
-            }
-          />
-        )}
-        {settings.mode === 'lazy' && (
-          <LazyChopButton chop={chop} playback={playback} />
-        )}
-        <Text variant="small" tone={savedChop ? 'good' : 'soft'}>
-          {savedChop?.message ?? getHint(chop)}
-        </Text>
-      </Section>
-      <Section title={count(slices.length, 'slice')}>
-        <SliceGrid
-          editor={editor}
-          slices={slices}
-          selectedIndex={selectedIndex}
-          onPress={handleSlicePress}
-        />
-        <ButtonRow>
-          {selectedIndex !== null && (
-            <Button
-              label={`Remove marker ${selectedIndex + 1}`}
-              onPress={() => chop.removeMarker(selectedIndex)}
+          {settings.mode === 'equal' && (
+            <FieldStepper
+              label="Slices"
+              value={slices.length}
+              min={1}
+              max={MAX_SLICES}
+              onChange={sliceCount => changeSettings({ sliceCount })}
             />
           )}
-          {settings.manualSlices && (
-            <Button label="Reset markers" onPress={() => changeSettings({})} />
+          {settings.mode === 'transient' && (
+            <Slider
+              label="Sensitivity"
+              value={Math.round(settings.sensitivity * 100)}
+              min={0}
+              max={100}
+              format={percentage => `${percentage}%`}
+              onCommit={percentage =>
+                changeSettings({ sensitivity: percentage / 100 })
+              }
+            />
           )}
-          {savedChop?.nextAction && (
-            <Button label="Chop again" onPress={onChopAgain} />
+          {settings.mode === 'lazy' && (
+            <LazyChopButton chop={chop} playback={playback} />
           )}
-        </ButtonRow>
-      </Section>
-    </PanelColumns>
+          <Text variant="small" tone={savedChop ? 'good' : 'soft'}>
+            {savedChop?.message ?? getHint(chop)}
+          </Text>
+          {isSideBySide && buttons}
+        </Section>
+        <Section title={count(slices.length, 'slice')}>
+          <SliceGrid
+            editor={editor}
+            slices={slices}
+            selectedIndex={selectedIndex}
+            onPress={handleSlicePress}
+          />
+          {!isSideBySide && buttons}
+        </Section>
+      </PanelColumns>
+    </View>
   );
 }

@@ -6,7 +6,6 @@ import { useKits } from '../../../../hooks/useKits';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { hasAssignedSlices } from '../../../../music/chop/slicePads';
 import { padAt, padName } from '../../../../music/pads';
-import { pitchName } from '../../../../music/scales';
 import { changePlaySettings, setPadRoot } from '../../../../state/play/thunks';
 import type { SaveResult } from '../../../../state/sampleEditor/SaveRequest';
 import { selectLibraryProjects } from '../../../../state/samples/selectors';
@@ -94,7 +93,7 @@ export function useSavedChop(
     if (sliceRoot !== undefined && sliceRoot !== padAt(project, pad).root) {
       const home = { serial: unit.serial, number: projectNumber };
       return {
-        message: `${location} For chords with slice ${sliceIndex + 1}, tune its pad to ${pitchName(sliceRoot)}. Its recorded notes will sound the same.`,
+        message: `${location} For chords, tune the pad of slice ${sliceIndex + 1}, or pick another. Its recorded notes will sound the same.`,
         nextAction: {
           label: `Tune pad ${padName(pad)}`,
           onPress: () => dispatch(setPadRoot(home, pad, sliceRoot)),
