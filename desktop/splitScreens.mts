@@ -1,28 +1,40 @@
 import path from 'node:path';
 import type { Plugin } from 'vite';
 
-const SCREEN_IMPORT = /\/\w+(Screen|Stack)$/;
-/** The navigators that are mounted on the first screen. */
-const INITIAL_NAVIGATOR = /\/(RootNavigator|TabNavigator|DeviceStack)\.tsx$/;
+const DEFERRED_IMPORTS = [
+  // The routes of the navigators that are mounted on the first screen.
+  {
+    importer: /\/(RootNavigator|TabNavigator|DeviceStack)\.tsx$/,
+    source: /\/\w+(Screen|Stack)$/,
+  },
+  // The first screen's only path to the dropdown library, which imports all of Lodash.
+  { importer: /\/BackUpSheet\.tsx$/, source: /\/UnitProjectPicker$/ },
+];
 const INITIAL_ROUTES = ['DeviceStack', 'DeviceScreen'];
 const WRAPPER_PREFIX = '\0deferred-screen:';
 
+function isDeferredImport(source: string, importer: string): boolean {
+  const hasRule = DEFERRED_IMPORTS.some(
+    rule => rule.importer.test(importer) && rule.source.test(source),
+  );
+  return hasRule && !INITIAL_ROUTES.includes(path.basename(source));
+}
+
 /**
- * Keeps every route but the first out of the first download, by resolving a navigator's import of
- * it to a `createDeferredScreen` wrapper. The source keeps the static imports that a phone needs.
+ * Keeps the components of `DEFERRED_IMPORTS` out of the first download, by resolving each import
+ * to a `createDeferredScreen` wrapper. The source keeps the static imports that a phone needs.
  */
 export function splitScreens(): Plugin {
   return {
     name: 'split-screens',
     enforce: 'pre',
     resolveId: {
-      filter: { id: SCREEN_IMPORT },
+      filter: { id: DEFERRED_IMPORTS.map(rule => rule.source) },
       handler(source, importer = '') {
-        const isDeferred =
-          INITIAL_NAVIGATOR.test(importer) &&
-          !INITIAL_ROUTES.includes(path.basename(source));
-        const modulePath = path.resolve(path.dirname(importer), source);
-        return isDeferred ? WRAPPER_PREFIX + modulePath : null;
+        if (!isDeferredImport(source, importer)) {
+          return null;
+        }
+        return WRAPPER_PREFIX + path.resolve(path.dirname(importer), source);
       },
     },
     load: {

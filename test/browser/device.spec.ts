@@ -42,3 +42,20 @@ test('a read cut by the cable requests a restart', async ({
   await pressButton(page, 'Restarted');
   await waitUntilConnected(page);
 });
+
+test('the backup sheet loads its deferred project picker', async ({
+  page,
+  bridge,
+}) => {
+  bridge.plugSampler({ contents: demoContents('ep133') });
+  await openAppAndConnect(page);
+
+  await pressButton(page, /^Back up everything/);
+  await page.getByRole('radio', { name: 'One project' }).click();
+  await pressButton(page, /^Choose project/);
+  await page.getByRole('menuitem', { name: /^Project 2/ }).click();
+
+  await expect(
+    page.getByRole('button', { name: 'Back up Project 2' }),
+  ).toBeVisible();
+});
