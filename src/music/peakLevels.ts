@@ -23,23 +23,25 @@ export interface PeakLevels {
 export type PeakSource =
   Pick<Sound, 'pcm' | 'channels'> | { channels: readonly Float32Array[] };
 
+/** For the level made from the samples. A longer run finds new extremes less often, so fewer branches are mispredicted. */
+const FIRST_REDUCTION_FACTOR = 64;
 const REDUCTION_FACTOR = 8;
-const PEAKS_PER_STEP = 2048;
+const PEAKS_PER_STEP = 256;
 
-function* reduceLevel(level: PeakLevel): Steps<PeakLevel> {
-  const peakCount = Math.ceil(level.lows.length / REDUCTION_FACTOR);
+function* reduceLevel(level: PeakLevel, factor: number): Steps<PeakLevel> {
+  const peakCount = Math.ceil(level.lows.length / factor);
   const lows = new Float32Array(peakCount);
   const highs = new Float32Array(peakCount);
   for (let index = 0; index < peakCount; index++) {
-    const start = index * REDUCTION_FACTOR;
-    const { low, high } = scanLevel(level, start, start + REDUCTION_FACTOR);
+    const start = index * factor;
+    const { low, high } = scanLevel(level, start, start + factor);
     lows[index] = low;
     highs[index] = high;
     if (index % PEAKS_PER_STEP === 0) {
       yield index / peakCount;
     }
   }
-  return { framesPerPeak: level.framesPerPeak * REDUCTION_FACTOR, lows, highs };
+  return { framesPerPeak: level.framesPerPeak * factor, lows, highs };
 }
 
 /** The result always includes zero. `end` is exclusive. */
@@ -70,9 +72,11 @@ function* buildTracks(
       highs: samples,
     };
     const levels = [level];
-    while (level.lows.length > REDUCTION_FACTOR) {
-      level = yield* reduceLevel(level);
+    let factor = FIRST_REDUCTION_FACTOR;
+    while (level.lows.length > factor) {
+      level = yield* reduceLevel(level, factor);
       levels.push(level);
+      factor = REDUCTION_FACTOR;
     }
     tracks.push(levels);
   }
