@@ -2,6 +2,7 @@ import type { ReadableFile } from '../../src/services/FileStore';
 import { failingAs } from '../../src/text/storageErrors';
 import type { ByteCount } from '../../src/types/units';
 import { releaseArrays } from './releaseArrays';
+import { streamBlobRange } from './streamBlobRange';
 
 const MIN_READ_AHEAD: ByteCount = 64 * 1024;
 const MAX_READ_AHEAD: ByteCount = 1024 * 1024;
@@ -53,5 +54,7 @@ export function toReadableFile(file: File): ReadableFile {
     size: file.size,
     read: (offset, length) =>
       failingAs('document', () => readRange(offset, length)),
+    streamRange: (range, onChunk) =>
+      failingAs('document', () => streamBlobRange(file, range, onChunk)),
   };
 }

@@ -1,3 +1,4 @@
+import type { RangedBytes } from '../formats/rangedBytes';
 import type { ContentId } from '../types/ids';
 import type { ByteCount } from '../types/units';
 
@@ -5,12 +6,10 @@ import type { ByteCount } from '../types/units';
 export const CONTENT_DIRECTORY = 'content';
 
 /** A file that is read in ranges, so that a large one never sits in memory. */
-export interface ReadableFile {
+export interface ReadableFile extends RangedBytes {
   name: string;
-  size: ByteCount;
   /** Set on a phone for a picked file, so that the system's codecs can open it. */
   absolutePath?: string;
-  read(offset: ByteCount, length: ByteCount): Promise<Uint8Array>;
 }
 
 /** A file written piece by piece. It appears whole at `close`, or not at all. */

@@ -1,5 +1,6 @@
-import { expect, test } from '@playwright/test';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { expect, test, type BrowserContext } from '@playwright/test';
+import { mkdirSync, readFileSync, utimesSync, writeFileSync } from 'node:fs';
+import type { ReadableFile } from '../../src/services/FileStore';
 import { openPortsPage } from '../support/storage/openPortsPage';
 
 test('picked files are read in ranges', async ({ context }) => {
@@ -16,6 +17,70 @@ test('picked files are read in ranges', async ({ context }) => {
   };
   await (await chooser).setFiles(backup);
   expect(await picked).toEqual(['a.pak', 7, '234']);
+});
+
+test.describe('streaming a picked file', () => {
+  async function pickFile(context: BrowserContext, filePath: string) {
+    const page = await openPortsPage(context);
+    const chooser = page.waitForEvent('filechooser');
+    const picked = page.evaluateHandle(() => ports.documents.pick());
+    await (await chooser).setFiles(filePath);
+    return picked;
+  }
+
+  async function readChunks([file]: ReadableFile[]) {
+    const chunks: string[] = [];
+    await file.streamRange!({ offset: 1, length: 5, chunkSize: 2 }, chunk =>
+      chunks.push(ports.text(chunk)),
+    );
+    return chunks;
+  }
+
+  test('gives the range in chunks', async ({ context }, testInfo) => {
+    const filePath = testInfo.outputPath('a.wav');
+    writeFileSync(filePath, '0123456');
+    const picked = await pickFile(context, filePath);
+
+    expect(await picked.evaluate(readChunks)).toEqual(['12', '34', '5']);
+  });
+
+  test('finishes despite garbage collections', async ({
+    context,
+  }, testInfo) => {
+    const filePath = testInfo.outputPath('a.wav');
+    writeFileSync(filePath, new Uint8Array(4e6));
+    const picked = await pickFile(context, filePath);
+    const [page] = context.pages();
+
+    const state = await picked.evaluateHandle(([file]) => {
+      const progress = { completedCount: 0 };
+      const range = { offset: 0, length: file.size, chunkSize: 2 ** 18 };
+      for (let index = 0; index < 50; index++) {
+        file.streamRange!(range, () => {}).then(
+          () => progress.completedCount++,
+        );
+      }
+      return progress;
+    });
+
+    const getCompletedCount = async () => {
+      await page.requestGC();
+      return state.evaluate(({ completedCount }) => completedCount);
+    };
+    await expect.poll(getCompletedCount, { intervals: [0] }).toBe(50);
+  });
+
+  test('fails if the file has changed', async ({ context }, testInfo) => {
+    const filePath = testInfo.outputPath('a.wav');
+    writeFileSync(filePath, '0123456');
+    utimesSync(filePath, 1e9, 1e9);
+    const picked = await pickFile(context, filePath);
+    writeFileSync(filePath, 'changed');
+
+    await expect(picked.evaluate(readChunks)).rejects.toThrow(
+      /choose it again/,
+    );
+  });
 });
 
 test('backing out of the picker gives no files', async ({ context }) => {

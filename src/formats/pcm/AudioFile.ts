@@ -10,6 +10,8 @@ export interface AudioFile {
   frameCount: Frames;
   /** The sampler settings that the file carries. */
   settings: SoundSettings;
+  /** True if `decodeFrames` streams a long range, which then needs no extra memory and does not block the UI. */
+  isStreamed?: boolean;
   /** Fills one array per channel, all of one length, with full scale at 1. The range must lie within the file. */
   decodeFrames(
     startFrame: Frames,

@@ -5,6 +5,11 @@ import type { RangedBytes } from '../rangedBytes';
 import type { AudioFile } from './AudioFile';
 import type { SampleEncoding } from './sampleEncodings';
 
+/** Fits a processor's cache. */
+const STREAM_CHUNK_SIZE: ByteCount = 256 * 1024;
+/** Shorter ranges, such as a preview's, gain more from the cache behind `read`. */
+const MIN_STREAM_LENGTH: ByteCount = 512 * 1024;
+
 /** The byte range of `file` that holds its samples. */
 export interface SampleData {
   file: RangedBytes;
@@ -15,7 +20,7 @@ export interface SampleData {
 
 export type FrameReader = Pick<
   AudioFile,
-  'channelCount' | 'frameCount' | 'decodeFrames'
+  'channelCount' | 'frameCount' | 'isStreamed' | 'decodeFrames'
 >;
 
 function decodeBySample(
@@ -34,28 +39,60 @@ function decodeBySample(
   }
 }
 
+function decodeBytes(
+  bytes: Uint8Array,
+  channels: readonly Float32Array[],
+  encoding: SampleEncoding,
+): void {
+  if (encoding.decodeFrames) {
+    encoding.decodeFrames(bytes, channels, encoding.width);
+  } else {
+    decodeBySample(bytes, channels, encoding);
+  }
+}
+
+async function readExactRange(
+  file: RangedBytes,
+  offset: ByteCount,
+  length: ByteCount,
+): Promise<Uint8Array> {
+  const bytes = await file.read(offset, length);
+  if (bytes.length < length) {
+    throw new AppError(
+      'damagedSound',
+      'This file changed while Padloft was reading it. Choose it again.',
+      `Expected ${length} bytes at offset ${offset}, read ${bytes.length}`,
+    );
+  }
+  return bytes;
+}
+
 export function createInterleavedReader(
-  { file, offset, size, channelCount }: SampleData,
+  { file, offset: dataOffset, size, channelCount }: SampleData,
   encoding: SampleEncoding,
 ): FrameReader {
   const frameSize = encoding.width * channelCount;
+  const chunkSize = Math.ceil(STREAM_CHUNK_SIZE / frameSize) * frameSize;
   return {
     channelCount,
     frameCount: Math.floor(size / frameSize),
+    isStreamed: file.streamRange !== undefined,
     async decodeFrames(startFrame, channels) {
-      const byteCount = channels[0].length * frameSize;
-      const bytes = await file.read(offset + startFrame * frameSize, byteCount);
-      if (bytes.length < byteCount) {
-        throw new AppError(
-          'damagedSound',
-          'This file changed while Padloft was reading it. Choose it again.',
-          `Expected ${byteCount} bytes at frame ${startFrame}, read ${bytes.length}`,
+      const offset = dataOffset + startFrame * frameSize;
+      const length = channels[0].length * frameSize;
+      if (file.streamRange && length >= MIN_STREAM_LENGTH) {
+        await file.streamRange(
+          { offset, length, chunkSize },
+          (chunk, chunkOffset) => {
+            const from = chunkOffset / frameSize;
+            const to = from + chunk.length / frameSize;
+            const targets = channels.map(samples => samples.subarray(from, to));
+            decodeBytes(chunk, targets, encoding);
+          },
         );
-      }
-      if (encoding.decodeFrames) {
-        encoding.decodeFrames(bytes, channels, encoding.width);
       } else {
-        decodeBySample(bytes, channels, encoding);
+        const bytes = await readExactRange(file, offset, length);
+        decodeBytes(bytes, channels, encoding);
       }
     },
   };

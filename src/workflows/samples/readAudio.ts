@@ -7,8 +7,10 @@ import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { FrameRange } from '../playback/Playable';
 import { sleep } from '../sleep';
 
-/** Over all channels. Blocks are large because each read in a browser is a round trip to another process. */
+/** Over all channels. */
 const BLOCK_SAMPLE_COUNT = 2 ** 19;
+/** Opening a stream takes milliseconds, so only progress and cancellation limit a streamed block. */
+const STREAMED_BLOCK_SAMPLE_COUNT = 2 ** 23;
 /** One block is decoded while the next is read. */
 const CONCURRENT_READ_COUNT = 2;
 const MAX_BLOCKING_TIME: Milliseconds = 30;
@@ -50,7 +52,10 @@ export async function readAudio(
   const { from, to } = range ?? { from: 0, to: file.frameCount };
   const frameCount = to - from;
   const channels = allocateChannels(Math.min(2, file.channelCount), frameCount);
-  const blockLength = Math.ceil(BLOCK_SAMPLE_COUNT / file.channelCount);
+  const blockSampleCount = file.isStreamed
+    ? STREAMED_BLOCK_SAMPLE_COUNT
+    : BLOCK_SAMPLE_COUNT;
+  const blockLength = Math.ceil(blockSampleCount / file.channelCount);
   const blockStarts = Array.from(
     { length: Math.ceil(frameCount / blockLength) },
     (_, index) => index * blockLength,
