@@ -53,6 +53,10 @@ export function listAssignedPads(project: Project): PadId[] {
   return ALL_PADS.filter(id => padAt(project, id).slot > 0);
 }
 
+export function listChangedPads(before: Project, after: Project): PadId[] {
+  return ALL_PADS.filter(id => !equal(padAt(before, id), padAt(after, id)));
+}
+
 /** What is printed on the pad. */
 export function padKey(pad: PadNumber): string {
   return KEYS[pad - 1];

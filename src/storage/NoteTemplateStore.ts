@@ -1,4 +1,4 @@
-import type { NoteTemplate } from '../music/padEdits/noteTemplates';
+import type { NoteTemplate } from '../music/tuning/noteTemplates';
 import type { IsoTime } from '../types/units';
 import { RecordCollection } from './RecordCollection';
 import type { Records } from './Records';

@@ -88,25 +88,23 @@ describe('a chop over a pad that has notes at another root', () => {
   const FIRST_PAD = { group: 'A', pad: 10 } as const;
   const SLICE_ROOT = 61;
 
-  async function chopAndTunePad() {
+  async function chopOverRecordedHit() {
     const app = await openFromPadDetail();
     app.sampler.record('A', 1, [{ pad: FIRST_PAD.pad, tick: 0 }]);
     await pressControls(app, 'Increase Root note');
     await waitUntilRendered();
     await pressControls(app, 'Chop', 'Chop to pads', 'Write 8 pads');
-    await waitForControl(app, 'Tune pad A.');
-    await pressControls(app, 'Tune pad A.');
     await waitForControl(app, 'Play chords');
     return app.sampler;
   }
 
-  test('tunes the pad to its slice before it offers chords', async () => {
-    const sampler = await chopAndTunePad();
+  test('gives the pad the root of its slice', async () => {
+    const sampler = await chopOverRecordedHit();
     expect(sampler.pad(1, FIRST_PAD).root).toBe(SLICE_ROOT);
   });
 
-  test('keeps a recorded hit at the root of the tuned pad', async () => {
-    const sampler = await chopAndTunePad();
+  test('keeps a recorded hit at the new root', async () => {
+    const sampler = await chopOverRecordedHit();
     expect(sampler.storedNotes(1, 'A', 1)).toMatchObject([
       { pitch: SLICE_ROOT },
     ]);

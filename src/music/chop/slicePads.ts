@@ -1,11 +1,17 @@
 import { GROUPS, type Group, type PadId, type Slot } from '../../types/ids';
 import type { MidiPitch } from '../../types/units';
-import { buildSoundPad, preserveRecordedRoot } from '../edits/padSoundEdits';
 import type { FrameRange } from '../frameRange';
 import { PADS_PER_GROUP } from '../limits';
 import { padAt, PADS_IN_NOTE_ORDER, replacePads } from '../pads';
 import type { Project } from '../project';
 import type { SoundInfo } from '../sound';
+import { buildSoundPad } from '../soundPad';
+import {
+  addTuningSound,
+  getPadTrack,
+  type TuningData,
+} from '../tuning/padTrack';
+import { replacePadSounds } from '../tuning/shiftNotes';
 
 export interface SliceAssignment {
   slices: readonly FrameRange[];
@@ -59,24 +65,32 @@ export function hasAssignedSlices(
   });
 }
 
-/** Gives every pad the sound in `slot`, trimmed to its slice. */
+/** Gives every pad the sound in `slot`, trimmed to its slice, and shifts its notes to suit the slice's root. */
 export function assignSlices(
   project: Project,
   slot: Slot,
   sound: SoundInfo,
   { slices, pads, roots, inMuteGroup }: SliceAssignment,
+  tuning: TuningData,
 ): Project {
   const soundPad = buildSoundPad(slot, sound);
-  return replacePads(project, pads, id => {
+  const sliced = replacePads(project, pads, id => {
     const sliceIndex = pads.indexOf(id);
     const { from, to } = slices[sliceIndex];
-    return preserveRecordedRoot(project, id, {
+    return {
       ...soundPad,
       trimStart: from,
       trimLength: to - from,
       inMuteGroup,
       root: roots?.[sliceIndex] ?? soundPad.root,
       midiChannel: padAt(project, id).midiChannel,
-    });
+    };
   });
+  const slicedTuning = addTuningSound(tuning, slot, sound);
+  return replacePadSounds(
+    project,
+    pads,
+    id => getPadTrack(sliced, id, slicedTuning),
+    tuning,
+  );
 }

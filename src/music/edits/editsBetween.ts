@@ -1,7 +1,7 @@
 import equal from 'fast-deep-equal';
 import { formatTempo } from '../../text/quantities';
 import type { PatternId } from '../../types/ids';
-import { ALL_PADS, padAt, padName } from '../pads';
+import { listChangedPads, padAt, padName } from '../pads';
 import { patternAt } from '../patterns';
 import type { Project } from '../project';
 import { applyEdit } from './applyEdit';
@@ -58,15 +58,13 @@ function patternEdits(from: Project, to: Project): Edit[] {
 }
 
 function padEdits(from: Project, to: Project): Edit[] {
-  return ALL_PADS.filter(pad => !equal(padAt(from, pad), padAt(to, pad))).map(
-    pad => ({
-      title: 'Changed a pad',
-      detail: padName(pad),
-      changes: [
-        { target: 'pad', pad, before: padAt(from, pad), after: padAt(to, pad) },
-      ],
-    }),
-  );
+  return listChangedPads(from, to).map(pad => ({
+    title: 'Changed a pad',
+    detail: padName(pad),
+    changes: [
+      { target: 'pad', pad, before: padAt(from, pad), after: padAt(to, pad) },
+    ],
+  }));
 }
 
 /**

@@ -1,9 +1,9 @@
 import equal from 'fast-deep-equal';
 import type { Group, PadId } from '../../types/ids';
+import { listRecordedEvents } from '../edits/padEvents';
 import { padAt } from '../pads';
 import { isFaderPoint } from '../patterns';
 import type { Project } from '../project';
-import { listRecordedEvents } from './padEvents';
 
 function hasAutomation(project: Project, group: Group): boolean {
   return listRecordedEvents(project, group).some(isFaderPoint);

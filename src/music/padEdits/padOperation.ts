@@ -1,70 +1,110 @@
 import { formatNames } from '../../text/sentences';
 import type { PadId, Slot } from '../../types/ids';
-import type { BySlot } from '../backup';
-import { applyEdit } from '../edits/applyEdit';
+import { BLANK_PROJECT } from '../blankProject';
 import type { Edit } from '../edits/edit';
 import { editsBetween } from '../edits/editsBetween';
-import { planAssignSound } from '../edits/padSoundEdits';
-import { BLANK_PAD, padAt, padName, replacePads } from '../pads';
+import { padAt, padName, replacePads, withPad } from '../pads';
 import type { Pad, Project } from '../project';
 import type { SoundInfo } from '../sound';
+import { buildSoundPad, getExplicitRoot } from '../soundPad';
+import {
+  addTuningSound,
+  getPadTrack,
+  hasTemplateRoot,
+  type TuningData,
+} from '../tuning/padTrack';
+import { replacePadSounds } from '../tuning/shiftNotes';
 import { applyPadUpdates, type PadUpdate } from './padUpdates';
 import { swapPadNotes } from './swapPadNotes';
+
+interface SoundAssignment {
+  pad: PadId;
+  slot: Slot;
+  sound: SoundInfo;
+}
 
 /** A change to pads. It names no notes, so it also applies to a project that was recorded into since. */
 export type PadOperation =
   | { kind: 'settings'; updates: readonly PadUpdate[] }
-  | { kind: 'assign'; pad: PadId; slot: Slot; sound: SoundInfo }
+  | ({ kind: 'assign' } & SoundAssignment)
   | { kind: 'clear'; pads: readonly PadId[] }
   | { kind: 'copy'; from: PadId; to: readonly PadId[] }
   /** Swaps the two pads. */
   | { kind: 'move'; from: PadId; to: PadId; includesNotes: boolean };
 
+/** The pad that `id` becomes. It keeps a template's MIDI note, unless `sound` has a root of its own. */
+export function buildAssignedPad(
+  project: Project,
+  { pad: id, slot, sound }: SoundAssignment,
+  templates: TuningData['templates'],
+): Pad {
+  const pad = buildSoundPad(slot, sound);
+  const keepsRoot =
+    getExplicitRoot(sound.settings) === null &&
+    hasTemplateRoot(project, id, templates);
+  return keepsRoot ? { ...pad, root: padAt(project, id).root } : pad;
+}
+
+function assignSound(
+  project: Project,
+  assignment: SoundAssignment,
+  tuning: TuningData,
+): Project {
+  const { pad: id, slot, sound } = assignment;
+  if (padAt(project, id).slot === slot) {
+    return project;
+  }
+  const replacement = getPadTrack(
+    withPad(
+      project,
+      id,
+      buildAssignedPad(project, assignment, tuning.templates),
+    ),
+    id,
+    addTuningSound(tuning, slot, sound),
+  );
+  return replacePadSounds(project, [id], () => replacement, tuning);
+}
+
 /** Throws `limit` if the project cannot hold the result. */
 export function applyPadOperation(
   project: Project,
   operation: PadOperation,
-  sounds: BySlot<SoundInfo>,
+  tuning: TuningData,
 ): Project {
-  const fillPads = (pads: readonly PadId[], changes: Pad): Project =>
-    applyPadUpdates(
-      project,
-      pads.map(pad => ({ pad, changes })),
-      sounds,
-    );
-
   switch (operation.kind) {
     case 'settings':
-      return applyPadUpdates(project, operation.updates, sounds);
-    case 'assign': {
-      const edit = planAssignSound(
-        project,
-        operation.pad,
-        operation.slot,
-        operation.sound,
-      );
-      return (edit && applyEdit(project, edit)) ?? project;
-    }
+      return applyPadUpdates(project, operation.updates, tuning.sounds);
+    case 'assign':
+      return assignSound(project, operation, tuning);
     case 'clear':
-      return fillPads(operation.pads, BLANK_PAD);
+      return replacePadSounds(
+        project,
+        operation.pads,
+        id => getPadTrack(BLANK_PROJECT, id, tuning),
+        tuning,
+      );
     case 'copy':
-      return fillPads(operation.to, padAt(project, operation.from));
+      return replacePadSounds(
+        project,
+        operation.to,
+        () => getPadTrack(project, operation.from, tuning),
+        tuning,
+      );
     case 'move': {
       const { from, to } = operation;
-      const getOtherPad = (id: PadId): Pad =>
-        padAt(project, id === from ? to : from);
+      const getOtherId = (id: PadId): PadId => (id === from ? to : from);
       if (operation.includesNotes) {
-        return replacePads(
-          swapPadNotes(project, from, to),
-          [from, to],
-          getOtherPad,
+        return replacePads(swapPadNotes(project, from, to), [from, to], id =>
+          padAt(project, getOtherId(id)),
         );
       }
-      const updates = [from, to].map(pad => ({
-        pad,
-        changes: getOtherPad(pad),
-      }));
-      return applyPadUpdates(project, updates, sounds);
+      return replacePadSounds(
+        project,
+        [from, to],
+        id => getPadTrack(project, getOtherId(id), tuning),
+        tuning,
+      );
     }
   }
 }
@@ -110,9 +150,9 @@ export function describePadOperation(operation: PadOperation): string {
 export function planPadOperation(
   project: Project,
   operation: PadOperation,
-  sounds: BySlot<SoundInfo>,
+  tuning: TuningData,
 ): Edit | null {
-  const result = applyPadOperation(project, operation, sounds);
+  const result = applyPadOperation(project, operation, tuning);
   const changes = editsBetween(project, result).flatMap(edit => edit.changes);
   return changes.length > 0
     ? {

@@ -1,14 +1,12 @@
 import equal from 'fast-deep-equal';
-import { AppError } from '../../types/errors';
 import type { PadId } from '../../types/ids';
 import type { BySlot } from '../backup';
-import { MAX_PITCH } from '../limits';
-import { BLANK_PAD, padAt, padName, replacePads } from '../pads';
-import { isNote } from '../patterns';
+import { BLANK_PAD, padAt, replacePads } from '../pads';
 import type { Pad, Project } from '../project';
-import { getZones, type SoundInfo } from '../sound';
-import type { NoteTemplate } from './noteTemplates';
-import { mapGroupEvents } from './padEvents';
+import type { SoundInfo } from '../sound';
+import type { NoteTemplate } from '../tuning/noteTemplates';
+import { isMultiSample } from '../tuning/padTrack';
+import { shiftPadNotes } from '../tuning/shiftNotes';
 
 export interface PadUpdate {
   pad: PadId;
@@ -58,28 +56,7 @@ export function buildBulkUpdates(
     .filter(update => listFields(update.changes).length > 0);
 }
 
-/** Throws `limit` if a note would leave the MIDI range. */
-export function transposePadNotes(
-  project: Project,
-  id: PadId,
-  semitones: number,
-): Project {
-  return mapGroupEvents(project, id.group, event => {
-    if (!isNote(event) || event.pad !== id.pad) {
-      return event;
-    }
-    const pitch = event.pitch + semitones;
-    if (pitch < 0 || pitch > MAX_PITCH) {
-      throw new AppError(
-        'limit',
-        `Pad ${padName(id)} has recorded notes too ${semitones < 0 ? 'low' : 'high'} to follow that MIDI note. Nothing was changed.`,
-      );
-    }
-    return { ...event, pitch };
-  });
-}
-
-/** A change of root also transposes the pad's notes, so that they sound the same. */
+/** A change of root also shifts the pad's notes, so that they sound the same. */
 export function applyPadUpdates(
   project: Project,
   updates: readonly PadUpdate[],
@@ -89,11 +66,9 @@ export function applyPadUpdates(
   for (const { pad: id, changes } of updates) {
     const before = padAt(result, id);
     const after = { ...before, ...changes };
-    // A multi-sample's zones have their own roots, so its notes are absolute.
-    const isMultiSample = getZones(sounds[after.slot]).length > 0;
     result = replacePads(result, [id], () => after);
-    if (after.root !== before.root && !isMultiSample) {
-      result = transposePadNotes(result, id, after.root - before.root);
+    if (after.root !== before.root && !isMultiSample(sounds[after.slot])) {
+      result = shiftPadNotes(result, id, after.root - before.root);
     }
   }
   return result;

@@ -6,6 +6,7 @@ import { repeatPattern } from '../bars/patternBars';
 import { scenesOf } from '../blankProject';
 import { withPattern } from '../edits/applyEdit';
 import { insertEvents } from '../edits/eventLists';
+import { getEventPad, mapGroupEvents, reassignEvent } from '../edits/padEvents';
 import { MAX_PATTERNS, numbersUpTo } from '../limits';
 import {
   findFreePatternNumber,
@@ -18,7 +19,6 @@ import type { Pattern, Project, Scene, TimeSignature } from '../project';
 import { getScenePattern } from '../scenes';
 import { FOUR_FOUR, ticksPerBar } from '../time';
 import { sceneBars } from '../timeline';
-import { getEventPad, mapGroupEvents, reassignEvent } from './padEvents';
 
 // Patterns belong to one group. Across groups, a pad's notes therefore move into whichever pattern
 // each scene plays beside theirs, and a pattern that scenes share is split where they now differ.

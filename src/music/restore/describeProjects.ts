@@ -2,10 +2,10 @@ import { formatTempo } from '../../text/quantities';
 import type { PadId, ProjectNumber } from '../../types/ids';
 import { describePadLoss, hasMusic, getNumberedKeys } from '../backup';
 import { hasPad, padAt, padName } from '../pads';
-import { findChangedPads, findProjectsLosingLiveLoops } from './sideEffects';
 import { buildLines, type Line } from './messages';
 import type { Placement, ProjectWrite, RestoreAnalysis } from './plan';
 import type { PlanInput, UnitContents } from './request';
+import { findChangedPads, findProjectsLosingLiveLoops } from './sideEffects';
 
 function hasMusicIn(
   { projects }: UnitContents,
@@ -99,6 +99,12 @@ function describeParts(write: ProjectWrite, input: PlanInput): Line[] {
       'pad',
       changed.filter(isFilled).map(padName),
       `{goes|go} into project ${to}`,
+    ),
+    ...buildLines(
+      'changes',
+      'pad',
+      write.shiftedPads.map(padName),
+      '{has|have} another root note, so {its|their} notes shift to stay in tune',
     ),
     ...buildLines(
       'replaced',

@@ -5,6 +5,7 @@ import { BLANK_PROJECT, scenesOf } from '../blankProject';
 import { numbersUpTo, PROJECT_COUNT } from '../limits';
 import { ALL_PADS, padAt, replacePads } from '../pads';
 import type { Project } from '../project';
+import { alignNotes } from './alignNotes';
 import { assignPatterns } from './assignPatterns';
 import { assignScenes } from './assignScenes';
 import type { Move, ProjectWrite } from './plan';
@@ -16,6 +17,7 @@ import {
   replacesContents,
   type PlanInput,
 } from './request';
+import { getSelectionPads } from './sceneContent';
 
 function createMissingItemError(item: string): AppError {
   return new AppError('conflict', `This backup has no ${item}.`);
@@ -37,7 +39,7 @@ function buildWholeProjectWrite(
   result: Project,
 ): ProjectWrite {
   const parts = { patterns: [], scenes: [], pads: ALL_PADS, repointed: [] };
-  return { ...move, ...parts, base: 'backup', result };
+  return { ...move, ...parts, shiftedPads: [], base: 'backup', result };
 }
 
 function buildPartsWrite(
@@ -53,25 +55,31 @@ function buildPartsWrite(
     groups = [],
   } = selection;
   const numbers = getNumbering(selection);
-  const source = getSourceProject(input, from);
-  const target = input.unit.projects[to];
-  if (!target) {
+  const backupProject = getSourceProject(input, from);
+  const unitProject = input.unit.projects[to];
+  if (!unitProject) {
     throw new AppError(
       'damagedProject',
       `Project ${to} on the sampler cannot be read. Restore a whole project over it, or choose another.`,
     );
   }
-  const unknown = scenes.find(number => !scenesOf(source)[number - 1]);
+  const unknown = scenes.find(number => !scenesOf(backupProject)[number - 1]);
   if (unknown !== undefined) {
     throw createMissingItemError(`scene ${unknown} in project ${from}`);
   }
-  const patternResult = assignPatterns(source, target, patterns, numbers);
-  const sceneResult = assignScenes(source, patternResult, scenes, numbers);
   const pads = [
     ...ALL_PADS.filter(({ group }) => groups.includes(group)),
     ...(selection.pads ?? []),
     ...(includesOldSounds(selection, input.unit) ? oldSoundPads : []),
   ];
+  const { source, target, shiftedPads } = alignNotes(
+    input,
+    { source: backupProject, target: unitProject },
+    pads,
+    getSelectionPads(backupProject, selection),
+  );
+  const patternResult = assignPatterns(source, target, patterns, numbers);
+  const sceneResult = assignScenes(source, patternResult, scenes, numbers);
   // A project with both live loops and patterns or scenes can crash the firmware.
   const hasLiveLoops = target.hasLiveLoops && sceneResult.project === target;
   const { tempo } = fillsEmptyProject(selection, input.unit) ? source : target;
@@ -85,6 +93,7 @@ function buildPartsWrite(
     scenes: sceneResult.placements,
     pads,
     repointed: [],
+    shiftedPads,
   };
 }
 

@@ -1,16 +1,25 @@
 import equal from 'fast-deep-equal';
 import type { PadId, PatternId } from '../../types/ids';
-import type { BySlot } from '../backup';
+import { withPattern } from '../edits/applyEdit';
 import { applyPadOperation, type PadOperation } from '../padEdits/padOperation';
-import { transposePadNotes } from '../padEdits/padUpdates';
-import { ALL_PADS, hasPad, padAt, replacePads } from '../pads';
-import type { Project } from '../project';
-import type { SoundInfo } from '../sound';
 import {
-  findPadSwap,
-  findTransposition,
-  type MergeVersions,
-} from './detectPadEdits';
+  ALL_PADS,
+  getPadIndex,
+  hasPad,
+  listChangedPads,
+  padAt,
+  replacePads,
+} from '../pads';
+import type { Project } from '../project';
+import {
+  chooseNoteShift,
+  findNoteShift,
+  getNoteShift,
+  hasSameTuning,
+} from '../tuning/noteShift';
+import { getPadTrack, type TuningData } from '../tuning/padTrack';
+import { shiftPadNotes } from '../tuning/shiftNotes';
+import { findPadSwap, type MergeVersions, type PadSwap } from './findPadSwap';
 import { mergeScenes } from './mergeScenes';
 
 export interface MergeResult {
@@ -19,135 +28,147 @@ export interface MergeResult {
   hasConflict: boolean;
 }
 
+interface Merge extends MergeVersions {
+  tuning: TuningData;
+  /** By pad index, the `findNoteShift` from `base` to `target`. */
+  noteShifts: readonly (number | null)[];
+  /** The patterns that differ between `base` and `target` by more than `noteShifts`. */
+  changedPatterns: readonly PatternId[];
+}
+
 /** Enough for any permutation of the pads. */
 const MAX_SWAP_COUNT = ALL_PADS.length;
 
-function listChangedPatterns({ base, target }: MergeVersions): PatternId[] {
-  const ids = Object.keys({
-    ...base.patterns,
-    ...target.patterns,
-  }) as PatternId[];
-  return ids.filter(id => !equal(base.patterns[id], target.patterns[id]));
-}
-
-function listChangedPads({ base, target }: MergeVersions): PadId[] {
-  return ALL_PADS.filter(id => !equal(padAt(base, id), padAt(target, id)));
-}
-
-function changesArrangement(versions: MergeVersions): boolean {
-  return (
-    listChangedPatterns(versions).length > 0 ||
-    !equal(versions.base.scenes, versions.target.scenes)
+function createMerge(versions: MergeVersions, tuning: TuningData): Merge {
+  const { base, target } = versions;
+  const noteShifts = ALL_PADS.map(id =>
+    findNoteShift(
+      getPadTrack(base, id, tuning),
+      getPadTrack(target, id, tuning),
+    ),
   );
+  const { patterns } = ALL_PADS.reduce(
+    (project, id, index) => shiftPadNotes(project, id, noteShifts[index] ?? 0),
+    base,
+  );
+  const ids = Object.keys({ ...patterns, ...target.patterns }) as PatternId[];
+  const changedPatterns = ids.filter(
+    id => !equal(patterns[id], target.patterns[id]),
+  );
+  return { ...versions, tuning, noteShifts, changedPatterns };
 }
 
-function hasOverlappingChanges(versions: MergeVersions): boolean {
-  const { base, target, current } = versions;
+function changesArrangement({ base, target, changedPatterns }: Merge): boolean {
+  return changedPatterns.length > 0 || !equal(base.scenes, target.scenes);
+}
+
+function hasOverlappingChanges(merge: Merge): boolean {
+  const { base, target, current, changedPatterns } = merge;
   const hasDiverged = (getPart: (project: Project) => unknown): boolean =>
     !equal(getPart(current), getPart(base)) &&
     !equal(getPart(current), getPart(target));
   return (
-    (changesArrangement(versions) && hasDiverged(project => project.scenes)) ||
-    listChangedPatterns(versions).some(id =>
-      hasDiverged(project => project.patterns[id]),
-    ) ||
-    listChangedPads(versions).some(id =>
+    (changesArrangement(merge) && hasDiverged(project => project.scenes)) ||
+    changedPatterns.some(id => hasDiverged(project => project.patterns[id])) ||
+    listChangedPads(base, target).some(id =>
       hasDiverged(project => padAt(project, id)),
     )
   );
+}
+
+function applySwap(merge: Merge, swap: PadSwap): Merge {
+  const move: PadOperation = { kind: 'move', ...swap, includesNotes: true };
+  const noteShifts = [...merge.noteShifts];
+  noteShifts[getPadIndex(swap.from)] = merge.noteShifts[getPadIndex(swap.to)];
+  noteShifts[getPadIndex(swap.to)] = merge.noteShifts[getPadIndex(swap.from)];
+  return {
+    ...merge,
+    base: applyPadOperation(merge.base, move, merge.tuning),
+    target: applyPadOperation(merge.target, move, merge.tuning),
+    noteShifts,
+  };
 }
 
 /**
  * Repeats in `base` and `target` the swaps of pads with their notes that `current` has. Returns null
  * if a swap between groups may have moved the notes of a changed pattern into other patterns.
  */
-function alignPadPositions(versions: MergeVersions): MergeVersions | null {
-  let aligned = versions;
+function alignPadPositions(merge: Merge): Merge | null {
+  let aligned = merge;
   for (let swapCount = 0; swapCount < MAX_SWAP_COUNT; swapCount++) {
     const swap = findPadSwap(aligned);
     if (!swap) {
       break;
     }
-    if (swap.from.group !== swap.to.group && changesArrangement(versions)) {
+    if (swap.from.group !== swap.to.group && changesArrangement(merge)) {
       return null;
     }
-    const move: PadOperation = { kind: 'move', ...swap, includesNotes: true };
-    aligned = {
-      ...aligned,
-      base: applyPadOperation(aligned.base, move, {}),
-      target: applyPadOperation(aligned.target, move, {}),
-    };
+    aligned = applySwap(aligned, swap);
   }
   return aligned;
 }
 
-/** A transposition is reverted if the merge replaces the root that caused it, and otherwise applied to `base` and `target`. */
-function alignPitches(
-  versions: MergeVersions,
-  sounds: BySlot<SoundInfo>,
-): MergeVersions {
-  const changedPads = listChangedPads(versions);
-  const changesPatterns = listChangedPatterns(versions).length > 0;
-  let { base, target, current } = versions;
-  for (const id of ALL_PADS) {
-    const semitones = findTransposition(versions, id, sounds);
-    if (semitones === 0) {
-      continue;
-    }
-    if (hasPad(changedPads, id)) {
-      current = transposePadNotes(current, id, -semitones);
-    } else if (changesPatterns) {
-      base = transposePadNotes(base, id, semitones);
-      target = transposePadNotes(target, id, semitones);
-    }
+/** The note shift from `current` to `target`. Going through `base` gives its notes their exact pitches. */
+function getShiftToTarget(merge: Merge, id: PadId): number {
+  const [base, target, current] = [merge.base, merge.target, merge.current].map(
+    project => getPadTrack(project, id, merge.tuning),
+  );
+  if (hasSameTuning(current, target)) {
+    return 0;
   }
-  return { base, target, current };
+  const shiftToBase = findNoteShift(current, base);
+  const shiftFromBase = merge.noteShifts[getPadIndex(id)];
+  return shiftToBase !== null && shiftFromBase !== null
+    ? shiftToBase + shiftFromBase
+    : chooseNoteShift(current, target);
 }
 
-function mergePatterns(versions: MergeVersions): Project['patterns'] {
-  const { target, current } = versions;
-  const patterns = { ...current.patterns };
-  for (const id of listChangedPatterns(versions)) {
-    if (target.patterns[id]) {
-      patterns[id] = target.patterns[id];
-    } else {
-      delete patterns[id];
+/** The note shift from `target` to `current`, for a pad that is the same in `base` and `target`. */
+function getShiftToCurrent(merge: Merge, id: PadId): number {
+  const [base, target, current] = [merge.base, merge.target, merge.current].map(
+    project => getPadTrack(project, id, merge.tuning),
+  );
+  return findNoteShift(base, current) ?? getNoteShift(target, current);
+}
+
+/** Each pad comes from either `current` or `target`, and the notes from the other are shifted to suit it. */
+function mergePadsAndPatterns(merge: Merge): Project {
+  const changedPads = listChangedPads(merge.base, merge.target);
+  let { current, target } = merge;
+  for (const id of listChangedPads(current, target)) {
+    if (hasPad(changedPads, id)) {
+      current = shiftPadNotes(current, id, getShiftToTarget(merge, id));
+    } else if (merge.changedPatterns.length > 0) {
+      target = shiftPadNotes(target, id, getShiftToCurrent(merge, id));
     }
   }
-  return patterns;
+  return merge.changedPatterns.reduce(
+    (project, id) => withPattern(project, id, target.patterns[id] ?? null),
+    replacePads(current, changedPads, id => padAt(target, id)),
+  );
 }
 
 /**
  * Three-way merge: applies the patterns, pads and scenes that differ between `base` and `target`
- * to `current`. `sounds` identifies the multi-samples, whose notes do not follow a root. Returns null
- * if `target` changes the live loops, or if its changes cannot be located in `current`. Throws
- * `limit` if the notes that it has to move or transpose do not fit.
+ * to `current`. Returns null if `target` changes the live loops, or if its changes cannot be located
+ * in `current`. Throws `limit` if the notes that it has to move or shift do not fit.
  */
 export function mergeParts(
   base: Project,
   target: Project,
   current: Project,
-  sounds: BySlot<SoundInfo> = {},
+  tuning: TuningData,
 ): MergeResult | null {
-  const versions = { base, target, current };
-  const positioned = alignPadPositions(versions);
-  const arrangement = mergeScenes(versions);
-  if (
-    base.hasLiveLoops !== target.hasLiveLoops ||
-    !positioned ||
-    !arrangement
-  ) {
+  const merge = createMerge({ base, target, current }, tuning);
+  const aligned = alignPadPositions(merge);
+  const arrangement = mergeScenes(merge);
+  if (base.hasLiveLoops !== target.hasLiveLoops || !aligned || !arrangement) {
     return null;
   }
-  const aligned = alignPitches(positioned, sounds);
-  const project = replacePads(
-    { ...current, ...arrangement, patterns: mergePatterns(aligned) },
-    listChangedPads(aligned),
-    id => padAt(aligned.target, id),
-  );
+  const project = { ...mergePadsAndPatterns(aligned), ...arrangement };
   const changesEditedSong =
     !equal(current.song, base.song) && !equal(current.song, project.song);
   const hasConflict =
-    changesEditedSong || [versions, aligned].some(hasOverlappingChanges);
+    changesEditedSong || [merge, aligned].some(hasOverlappingChanges);
   return { project, hasConflict };
 }

@@ -1,14 +1,12 @@
-import { scenesOf } from '../blankProject';
 import {
   describePadDifference,
   findDifferingPadFields,
 } from '../compare/comparePads';
 import type { PadField, ProjectSide } from '../compare/comparison';
 import { isSupertone, padAt } from '../pads';
-import { patternsOfScene } from '../patterns';
 import type { RestoreAnalysis } from './plan';
 import type { PlanInput } from './request';
-import { getPlayedPads } from './sceneContent';
+import { getSelectionPads } from './sceneContent';
 
 /** Returns the restorable pads that the selected notes play and that differ on the unit. */
 export function findOldSounds({
@@ -19,7 +17,7 @@ export function findOldSounds({
   if (request.kind !== 'parts') {
     return [];
   }
-  const { from, to = from, patterns = [], scenes = [], groups = [] } = request;
+  const { from, to = from, groups = [] } = request;
   const [source, target] = [backup.projects[from], unit.projects[to]];
   if (!source || !target) {
     return [];
@@ -28,11 +26,8 @@ export function findOldSounds({
     { project: source, sounds: backup.sounds, where: 'in the backup' },
     { project: target, sounds: unit.sounds, where: 'on the sampler' },
   ];
-  const inScenes = scenesOf(source)
-    .filter((_, index) => scenes.includes(index + 1))
-    .flatMap(patternsOfScene);
 
-  return getPlayedPads(source, [...patterns, ...inScenes])
+  return getSelectionPads(source, request)
     .filter(({ group }) => !groups.includes(group))
     .flatMap(pad => {
       const old = padAt(source, pad);

@@ -34,6 +34,8 @@ export interface ProjectWrite extends Move<ProjectNumber> {
   pads: readonly PadId[];
   /** The subset of `pads` whose slot differs from the backup. */
   repointed: PadId[];
+  /** The pads whose notes were shifted to suit their root. */
+  shiftedPads: PadId[];
 }
 
 export interface ProjectPad {

@@ -16,6 +16,7 @@ import {
 } from '../backup';
 import type { KnownSound } from '../compare/isSameSound';
 import type { Target } from '../models';
+import type { TuningData } from '../tuning/padTrack';
 
 /**
  * Every readable project and every listed sound. Only the sounds returned by
@@ -24,6 +25,7 @@ import type { Target } from '../models';
 export interface UnitContents extends Contents<KnownSound>, Target {
   freeBytes: ByteCount;
   capacityBytes: ByteCount;
+  tuning: TuningData;
 }
 
 interface FromProject {

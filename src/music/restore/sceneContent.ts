@@ -1,5 +1,6 @@
 import equal from 'fast-deep-equal';
 import { type PadId, type PatternId } from '../../types/ids';
+import { scenesOf } from '../blankProject';
 import { ALL_PADS } from '../pads';
 import {
   groupOfPattern,
@@ -9,6 +10,7 @@ import {
 } from '../patterns';
 import type { Pattern, Project, Scene } from '../project';
 import { sceneBars } from '../timeline';
+import type { PartsSelection } from './request';
 
 /** Returns one pattern per group, or null for a group with no events. */
 export function getAudiblePatterns(
@@ -43,4 +45,15 @@ export function getPlayedPads(
     }
   }
   return ALL_PADS.filter(({ group, pad }) => played.has(group + pad));
+}
+
+/** The pads that the selected patterns and scenes of `source` play. */
+export function getSelectionPads(
+  source: Project,
+  { patterns = [], scenes = [] }: PartsSelection,
+): PadId[] {
+  const scenePatterns = scenesOf(source)
+    .filter((_, index) => scenes.includes(index + 1))
+    .flatMap(patternsOfScene);
+  return getPlayedPads(source, [...patterns, ...scenePatterns]);
 }

@@ -1,8 +1,5 @@
-import type { MidiPitch } from '../../types/units';
 import { KEY_MODE_RELEASE } from '../envelopeTimes';
 import { includeTail, mapToOutput, type FrameMap } from '../frameMap';
-import { clamp, MAX_PITCH } from '../limits';
-import { BLANK_PAD } from '../pads';
 import { POSITION_KEYS, type SoundSettings } from '../sound';
 import { buildRegions, readLoop, writeLoop } from './regions';
 import type { RenderPlan } from './renderPlan';
@@ -22,12 +19,6 @@ export function omitPositions(settings: SoundSettings): SoundSettings {
       ([key]) => !POSITION_AND_ZONE_KEYS.includes(key),
     ),
   );
-}
-
-/** Null for the default root, which every sound has until one is set. */
-export function getExplicitRoot(settings: SoundSettings): MidiPitch | null {
-  const root = settings['sound.rootnote'] ?? BLANK_PAD.root;
-  return root === BLANK_PAD.root ? null : clamp(Math.round(root), 0, MAX_PITCH);
 }
 
 function mapDefaultTrim(

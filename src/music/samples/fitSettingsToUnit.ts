@@ -1,6 +1,6 @@
-import { buildSoundPad } from '../edits/padSoundEdits';
 import { firmwareAtLeast, type Target } from '../models';
 import { framesOf, type SoundInfo, type SoundSettings } from '../sound';
+import { buildSoundPad } from '../soundPad';
 import { convertToSoundSettings } from './defaultPadSettings';
 import { remapSettings } from './remapSettings';
 

@@ -18,6 +18,7 @@ import { showToast, toastingFailure } from '../../state/toast';
 import type { ProjectHome, ProjectRecord } from '../../storage/ProjectStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import { GROUPS, type PadId } from '../../types/ids';
+import { getTuningData } from '../../workflows/drafts/getTuningData';
 import { writeTargetOf } from '../../workflows/drafts/writeTarget';
 import { createPadSource } from '../../workflows/kits/kitSources';
 import type { RestoreSource } from '../../workflows/restore/RestoreSource';
@@ -86,7 +87,8 @@ export function useProjectBank(
       if (home) {
         return dispatch(changeUnitPads(home, operation));
       }
-      const edit = planPadOperation(draft.staged, operation, soundInfos);
+      const tuning = getTuningData(context, owner);
+      const edit = planPadOperation(draft.staged, operation, tuning);
       if (dispatch(stagePlanned(() => edit))) {
         dispatch(showToast(describePadOperation(operation), undo(id)));
       }

@@ -1,9 +1,9 @@
 import { formatSlot } from '../../music/backup';
 import { padName } from '../../music/pads';
 import type { ProjectPad } from '../../music/restore/plan';
-import { getExplicitRoot } from '../../music/sampleEdit/outputSettings';
 import { pitchName } from '../../music/scales';
 import { formatSoundLength, getZones, type SoundInfo } from '../../music/sound';
+import { getExplicitRoot } from '../../music/soundPad';
 import { count, formatSize } from '../../text/quantities';
 import type { Slot } from '../../types/ids';
 import type { Hertz } from '../../types/units';

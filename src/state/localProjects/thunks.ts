@@ -1,5 +1,5 @@
 import { getOriginTarget } from '../../formats/backup/origin';
-import { planAssignSound } from '../../music/edits/padSoundEdits';
+import { planAssignSound } from '../../music/padEdits/padSoundEdits';
 import type { BackupId } from '../../storage/BackupStore';
 import type { ProjectId, ProjectRecord } from '../../storage/ProjectStore';
 import type { StoredSound } from '../../storage/SoundStore';
@@ -7,6 +7,7 @@ import type { ContentId, Model, PadId, ProjectNumber } from '../../types/ids';
 import { extractProjectBackup } from '../../workflows/backups/extractProjectBackup';
 import { loadBackup } from '../../workflows/backups/loadBackup';
 import { loadedFrom, type LoadedProject } from '../../workflows/drafts/Drafts';
+import { getTuningData } from '../../workflows/drafts/getTuningData';
 import { addProjectSound } from '../../workflows/localProjects/addProjectSound';
 import { createBlankProject } from '../../workflows/localProjects/createBlankProject';
 import { createLocalProject } from '../../workflows/localProjects/createLocalProject';
@@ -115,9 +116,11 @@ export function assignLocalPadSound(pad: PadId, sound: StoredSound): Thunk {
     }
     const slot = await addProjectSound(context, chosen.id, sound);
     if (getState().projects.chosen?.id === chosen.id) {
+      const { record } = context.drafts.current(chosen.id);
+      const tuning = getTuningData(context, record);
       dispatch(
         stagePlanned(project =>
-          planAssignSound(project, pad, slot, sound.info),
+          planAssignSound(project, pad, slot, sound.info, tuning),
         ),
       );
     }

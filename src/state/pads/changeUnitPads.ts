@@ -28,7 +28,6 @@ import {
 import { describePadSounds } from '../../workflows/sounds/describePadSounds';
 import { requireWritableUnit } from '../../workflows/unit/connectedUnit';
 import { confirmFirstBackup } from '../backups/backupOffer';
-import { selectUnitSounds } from '../sounds';
 import type { Thunk } from '../store';
 import { showToast, toastingFailure } from '../toast';
 import { confirmStop } from './stopPrompt';
@@ -55,22 +54,16 @@ function writeOperation(
   home: ProjectHome,
   operation: PadOperation,
 ): Thunk<Promise<PadRewrite>> {
-  return (dispatch, getState, context) =>
+  return (dispatch, _getState, context) =>
     dispatch(
       runRewrite(home, async job => {
-        // Whether a pad's notes follow its root depends on its sound, so the sounds must be current.
+        // How a pad's notes follow its root depends on its sound, so the sounds must be current.
         await describePadSounds(
           context,
           home.serial,
           context.drafts.current(idOfHome(home)).draft.stored,
         );
-        return rewritePads(
-          context,
-          home,
-          operation,
-          selectUnitSounds(getState(), home.serial),
-          job,
-        );
+        return rewritePads(context, home, operation, job);
       }),
     );
 }

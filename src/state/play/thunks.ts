@@ -12,7 +12,6 @@ import {
   type ProjectId,
 } from '../../storage/ProjectStore';
 import type { PadId } from '../../types/ids';
-import type { MidiPitch } from '../../types/units';
 import { refreshPads } from '../../workflows/pads/storedPads';
 import {
   buildSetupRecord,
@@ -60,15 +59,6 @@ function writePadFields(
       changeUnitPads(home, { kind: 'settings', updates: [{ pad, changes }] }),
     );
   };
-}
-
-/** Also transposes the pad's recorded notes, so that they sound the same. */
-export function setPadRoot(
-  home: ProjectHome,
-  pad: PadId,
-  root: MidiPitch,
-): Thunk {
-  return toastingFailure(writePadFields(home, pad, { root }));
 }
 
 /** Writes `changes` from `planPadSetup`, and keeps the previous values for `undoPadSetup`. */

@@ -2,6 +2,7 @@ import type { ProjectFile } from '../../formats/project/projectFile';
 import type { ByProject, Contents } from '../../music/backup';
 import type { KnownSound } from '../../music/compare/isSameSound';
 import { numbersUpTo, PROJECT_COUNT } from '../../music/limits';
+import { slotsUsed } from '../../music/pads';
 import type { Project } from '../../music/project';
 import {
   filterBySourceSizes,
@@ -13,6 +14,7 @@ import { hasCode } from '../../types/errors';
 import type { ProjectNumber, Serial, Slot } from '../../types/ids';
 import { throwIfCancelled, type WorkOptions } from '../../types/work';
 import type { Context } from '../Context';
+import { getUnitTuningData } from '../drafts/getTuningData';
 import { writeTargetOf } from '../drafts/writeTarget';
 import type { Job } from '../jobs/Job';
 import { readSavedProject } from '../projects/reading';
@@ -31,9 +33,11 @@ export interface UnitSnapshot extends UnitContents {
   corruptedProjects: ProjectNumber[];
 }
 
-interface SnapshotOptions extends WorkOptions {
+export interface SnapshotOptions extends WorkOptions {
   /** Limits metadata reads to the sounds that could equal one of these. Defaults to every sound. */
   candidates?: Pick<Contents, 'sounds'>;
+  /** The projects whose sounds `tuning` must have. */
+  tunedProjects?: readonly ProjectNumber[];
 }
 
 interface SnapshotReader {
@@ -58,17 +62,24 @@ export function createVisitReader(visit: UnitVisit, job: Job): SnapshotReader {
 async function readSounds(
   { soundCache }: Context,
   reader: SnapshotReader,
+  tunedSlots: readonly Slot[],
   { candidates, signal, onProgress }: SnapshotOptions,
 ): Promise<Record<Slot, KnownSound>> {
   const listing = await soundCache.list(reader);
   const sounds: Record<Slot, KnownSound> = {};
-  for (const { slot, size } of listing) {
+  const required = new Set(
+    candidates ? filterBySourceSizes(listing, candidates) : listing,
+  );
+  for (const entry of listing) {
+    const { slot, size } = entry;
     const cached = soundCache.lastSeen(reader.serial, slot)?.info;
-    sounds[slot] = { size, name: cached?.size === size ? cached.name : '' };
+    const isCached = cached?.size === size;
+    sounds[slot] = { size, name: isCached ? cached.name : '' };
+    if (!isCached && tunedSlots.includes(slot)) {
+      required.add(entry);
+    }
   }
-  const toDescribe = candidates
-    ? filterBySourceSizes(listing, candidates)
-    : listing;
+  const toDescribe = [...required];
   for (const [index, entry] of toDescribe.entries()) {
     throwIfCancelled(signal);
     sounds[entry.slot] = (await soundCache.describe(reader, entry)).info;
@@ -103,7 +114,10 @@ export async function readSnapshot(
     }
     options.onProgress?.((PROJECTS_FRACTION * number) / PROJECT_COUNT);
   }
-  const sounds = await readSounds(context, reader, options);
+  const tunedSlots = (options.tunedProjects ?? []).flatMap(number =>
+    projects[number] ? slotsUsed(projects[number]) : [],
+  );
+  const sounds = await readSounds(context, reader, tunedSlots, options);
   const { freeBytes, capacityBytes } = await reader.files.info();
   return {
     ...target,
@@ -114,6 +128,7 @@ export async function readSnapshot(
     sounds,
     freeBytes,
     capacityBytes,
+    tuning: getUnitTuningData(context, serial),
   };
 }
 

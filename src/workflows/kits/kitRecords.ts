@@ -8,6 +8,7 @@ import {
 } from '../../music/padEdits/padOperation';
 import { slotsUsed } from '../../music/pads';
 import type { SoundInfo } from '../../music/sound';
+import { NO_TUNING_DATA } from '../../music/tuning/padTrack';
 import type { KitRecord } from '../../storage/KitStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import { findUniqueName } from '../../text/uniqueName';
@@ -61,7 +62,7 @@ export function applyKitOperation(
   const { pads } = applyPadOperation(
     buildKitProject(kit),
     operation,
-    getKitSoundInfos(kit),
+    NO_TUNING_DATA,
   );
   return { ...kit, ...pruneSounds({ pads, sounds: kit.sounds }) };
 }

@@ -2,8 +2,14 @@ import { encodeKitPads } from '../../formats/kit/kitFile';
 import { BLANK_PROJECT } from '../../music/blankProject';
 import { byGroup } from '../../music/groups';
 import { LAST_SLOT, numbersUpTo } from '../../music/limits';
-import { applyPadOperation } from '../../music/padEdits/padOperation';
-import { padAt, withPad } from '../../music/pads';
+import { buildAssignedPad } from '../../music/padEdits/padOperation';
+import {
+  ALL_PADS,
+  BLANK_PAD,
+  padAt,
+  replacePads,
+  withPad,
+} from '../../music/pads';
 import type { Project } from '../../music/project';
 import type { KitRecord } from '../../storage/KitStore';
 import type { StoredSound } from '../../storage/SoundStore';
@@ -59,13 +65,17 @@ export async function createPadSource(
 ): Promise<RestoreSource> {
   // A sound from a file has no slot. The restore moves it if this one is taken.
   const slot = sound.slot || (await findUnlistedSlot(context));
-  const unassigned = withPad(project, id, { ...padAt(project, id), slot: 0 });
-  const assigned = applyPadOperation(
-    unassigned,
-    { kind: 'assign', pad: id, slot, sound: sound.info },
-    {},
+  const pad = buildAssignedPad(
+    project,
+    { pad: id, slot, sound: sound.info },
+    context.noteTemplates.listRecords(),
   );
-  const { pads } = withPad(BLANK_PROJECT, id, padAt(assigned, id));
+  // The other roots show whether that of `pad` is from a note template.
+  const rootsOnly = replacePads(BLANK_PROJECT, ALL_PADS, other => ({
+    ...BLANK_PAD,
+    root: padAt(project, other).root,
+  }));
+  const { pads } = withPad(rootsOnly, id, pad);
   return createSource(context, {
     name: sound.info.name,
     model,

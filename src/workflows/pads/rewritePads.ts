@@ -1,6 +1,5 @@
 import equal from 'fast-deep-equal';
 import { encodeProject } from '../../formats/project/encodeProject';
-import type { BySlot } from '../../music/backup';
 import { draftOf, type Draft } from '../../music/edits/draft';
 import { editsBetween } from '../../music/edits/editsBetween';
 import {
@@ -9,14 +8,16 @@ import {
   type PadOperation,
 } from '../../music/padEdits/padOperation';
 import { mergeParts } from '../../music/restore/mergeParts';
-import type { SoundInfo } from '../../music/sound';
+import type { TuningData } from '../../music/tuning/padTrack';
 import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
 import { AppError } from '../../types/errors';
 import type { ProjectNumber } from '../../types/ids';
 import type { Context } from '../Context';
+import { getUnitTuningData } from '../drafts/getTuningData';
 import type { Job } from '../jobs/Job';
 import { withNewId } from '../stamps';
 import { requireWritableUnit } from '../unit/connectedUnit';
+import { buildEditReplacement, restageEdits } from '../unit/editReplacement';
 import { requireReadableFile } from '../unit/UnitVisit';
 import { visitUnit } from '../unit/visitUnit';
 
@@ -30,11 +31,11 @@ export interface PadRewrite {
 
 type DraftPlan = Pick<Draft, 'stored' | 'edits'>;
 
-/** Staged edits stay as they are if they still give the right result. Otherwise their net effect is staged. */
+/** Staged edits stay separate if they still give the right result. Otherwise their net effect is staged. */
 function planOperation(
   draft: Draft,
   operation: PadOperation,
-  sounds: BySlot<SoundInfo>,
+  tuning: TuningData,
 ): DraftPlan {
   if (draft.conflicts.length > 0) {
     throw new AppError(
@@ -42,17 +43,22 @@ function planOperation(
       'Some staged edits clash with changes made on the unit. Settle them in Scenes first. Nothing was changed.',
     );
   }
-  const stored = applyPadOperation(draft.stored, operation, sounds);
-  const expected = applyPadOperation(draft.staged, operation, sounds);
-  const replayed = draftOf(stored, draft.edits);
+  const stored = applyPadOperation(draft.stored, operation, tuning);
+  const expected = applyPadOperation(draft.staged, operation, tuning);
+  const edits = restageEdits(draft, stored, tuning);
+  const replayed = draftOf(stored, edits);
   if (replayed.conflicts.length === 0 && equal(replayed.staged, expected)) {
-    return { stored, edits: draft.edits };
+    return { stored, edits };
   }
   return { stored, edits: editsBetween(stored, expected).map(withNewId) };
 }
 
-function planUndo(draft: Draft, { before, after }: PadRewrite): DraftPlan {
-  const merged = mergeParts(after.stored, before.stored, draft.stored);
+function planUndo(
+  draft: Draft,
+  { before, after }: PadRewrite,
+  tuning: TuningData,
+): DraftPlan {
+  const merged = mergeParts(after.stored, before.stored, draft.stored, tuning);
   if (!merged || merged.hasConflict || !equal(draft.edits, after.edits)) {
     throw new AppError(
       'conflict',
@@ -67,7 +73,7 @@ async function rewriteDraft(
   home: ProjectHome,
   reason: string,
   job: Job,
-  buildPlan: (draft: Draft) => DraftPlan,
+  buildPlan: (draft: Draft, tuning: TuningData) => DraftPlan,
 ): Promise<PadRewrite> {
   const { drafts, link, preview } = context;
   const id = idOfHome(home);
@@ -85,19 +91,14 @@ async function rewriteDraft(
         fresh => {
           const file = requireReadableFile(fresh);
           before = drafts.current(id).draft;
-          const { stored, edits } = buildPlan(before);
-          const write = {
+          const tuning = getUnitTuningData(context, home.serial);
+          const { stored, edits } = buildPlan(before, tuning);
+          return {
             bytes: encodeProject(stored, file, visit.target),
             original: file.bytes,
             reason,
+            ...buildEditReplacement(before, edits),
           };
-          return edits === before.edits
-            ? write
-            : {
-                ...write,
-                editIds: before.edits.map(edit => edit.id),
-                replacementEdits: edits,
-              };
         },
       );
       job.part(0.75, 1, 'Finishing');
@@ -112,7 +113,6 @@ export function rewritePads(
   context: Context,
   home: ProjectHome,
   operation: PadOperation,
-  sounds: BySlot<SoundInfo>,
   job: Job,
 ): Promise<PadRewrite> {
   return rewriteDraft(
@@ -120,7 +120,7 @@ export function rewritePads(
     home,
     describePadOperation(operation),
     job,
-    draft => planOperation(draft, operation, sounds),
+    (draft, tuning) => planOperation(draft, operation, tuning),
   );
 }
 
@@ -131,7 +131,11 @@ export function undoPadRewrite(
   rewrite: PadRewrite,
   job: Job,
 ): Promise<PadRewrite> {
-  return rewriteDraft(context, home, 'A pad change undone', job, draft =>
-    planUndo(draft, rewrite),
+  return rewriteDraft(
+    context,
+    home,
+    'A pad change undone',
+    job,
+    (draft, tuning) => planUndo(draft, rewrite, tuning),
   );
 }

@@ -52,7 +52,13 @@ function readUnit(
     after?.info,
   ]);
   const reader = createVisitReader(visit, job);
-  return readSnapshot(context, reader, { ...job, candidates: { sounds } });
+  return readSnapshot(context, reader, {
+    ...job,
+    candidates: { sounds },
+    tunedProjects: journal.projects
+      .filter(({ isPartial }) => isPartial)
+      .map(({ number }) => number),
+  });
 }
 
 function formatBackupName({

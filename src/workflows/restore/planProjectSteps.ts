@@ -10,10 +10,14 @@ import {
   type ProjectFile,
 } from '../../formats/project/projectFile';
 import { keptOf, withKept, type KeptByApp } from '../../music/keptByApp';
-import { repointPads, slotsUsed } from '../../music/pads';
+import { repointPads } from '../../music/pads';
 import type { Project } from '../../music/project';
 import { mergeParts } from '../../music/restore/mergeParts';
-import type { ProjectChange, ProjectVersion } from '../../storage/RestoreStore';
+import type { TuningData } from '../../music/tuning/padTrack';
+import type {
+  ProjectVersion,
+  RestoreJournal,
+} from '../../storage/RestoreStore';
 import { hasCode } from '../../types/errors';
 import type { ProjectNumber } from '../../types/ids';
 import type { UnitSnapshot } from '../backups/readUnitContents';
@@ -96,24 +100,31 @@ function getCurrentVersion(
   return file && project ? buildVersion(file, project) : null;
 }
 
+/** Adds the sounds that `journal` has yet to upload to empty slots. */
+function addJournalSounds(
+  tuning: TuningData,
+  { sounds }: RestoreJournal,
+): TuningData {
+  const uploads = Object.fromEntries(
+    sounds.map(({ slot, after }) => [slot, after?.info]),
+  );
+  return { ...tuning, sounds: { ...uploads, ...tuning.sounds } };
+}
+
 /** Returns null if the projects cannot be merged or the result fails the checks. */
 function mergeVersions(
-  { soundCache }: Context,
   base: OpenedVersion,
   target: OpenedVersion,
   current: OpenedVersion,
   unit: UnitSnapshot,
+  tuning: TuningData,
 ): MergedVersion | null {
-  const sounds = slotsUsed(current.file.project).map(slot => [
-    slot,
-    soundCache.lastSeen(unit.serial, slot)?.info,
-  ]);
   try {
     const merged = mergeParts(
       buildProject(base),
       buildProject(target),
       buildProject(current),
-      Object.fromEntries(sounds),
+      tuning,
     );
     if (!merged) {
       return null;
@@ -157,12 +168,13 @@ function isSameVersion(
 /** A project that already has its target version stays in `writes`; `rewriteProject` skips the transfer. */
 export async function planProjectSteps(
   context: Context,
-  changes: readonly ProjectChange[],
+  journal: RestoreJournal,
   unit: UnitSnapshot,
   slotMoves: SlotMoves,
 ): Promise<ProjectSteps> {
   const steps: ProjectSteps = { writes: [], conflicts: [], skipped: [] };
-  for (const { number, before, after, isPartial } of changes) {
+  const tuning = addJournalSounds(unit.tuning, journal);
+  for (const { number, before, after, isPartial } of journal.projects) {
     const base =
       before && (await openVersion(context, before, unit, slotMoves));
     const target =
@@ -180,7 +192,7 @@ export async function planProjectSteps(
       !isSameVersion(current, target, writesKeptParts)
     ) {
       if (isPartial && base) {
-        merged = mergeVersions(context, base, target, current, unit);
+        merged = mergeVersions(base, target, current, unit, tuning);
       }
       // A retry can find the merged version on the unit already.
       const isWritten = isSameVersion(current, merged, writesKeptParts);

@@ -56,12 +56,7 @@ export async function planSteps(
   }: JournalRequest,
   { signal }: Job,
 ): Promise<RestoreSteps> {
-  const projects = await planProjectSteps(
-    context,
-    journal.projects,
-    unit,
-    slotMoves,
-  );
+  const projects = await planProjectSteps(context, journal, unit, slotMoves);
   const retainedProjects = { ...unit.projects };
   for (const { number, file, isMerged } of projects.writes) {
     retainedProjects[number] = isMerged ? file.project : undefined;

@@ -11,6 +11,7 @@ import { toFailure } from '../../types/errors';
 import type { WorkOptions } from '../../types/work';
 import {
   readUnitContents,
+  type SnapshotOptions,
   type UnitSnapshot,
 } from '../backups/readUnitContents';
 import type { Context } from '../Context';
@@ -28,6 +29,19 @@ export interface RestorePreview {
   unit: UnitSnapshot;
 }
 
+/** Selects the sounds whose metadata a plan for `selection` needs. */
+export function getSnapshotScope(
+  source: ConvertedSource,
+  selection: Selection,
+): SnapshotOptions {
+  if (selection.kind === 'everything') {
+    return {};
+  }
+  const tunedProjects =
+    selection.kind === 'parts' ? [selection.to ?? selection.from] : [];
+  return { candidates: source.contents, tunedProjects };
+}
+
 /** Reads the connected unit without stopping its playback. */
 export async function previewRestore(
   context: Context,
@@ -37,11 +51,10 @@ export async function previewRestore(
 ): Promise<RestorePreview> {
   const target = writeTargetOf(context.units, requireUnit(context.link));
   const source = await convertSource(context, original, selection, target);
-  const candidates =
-    selection.kind === 'everything' ? undefined : source.contents;
+  const scope = getSnapshotScope(source, selection);
   return {
     source,
-    unit: await readUnitContents(context, { ...options, candidates }),
+    unit: await readUnitContents(context, { ...options, ...scope }),
   };
 }
 

@@ -20,7 +20,11 @@ import {
   pinBackedUpSounds,
 } from './createSafetyBackup';
 import { buildCommitDetails } from './localCommit';
-import { buildCheckedPlan, type RestorePreview } from './previewRestore';
+import {
+  buildCheckedPlan,
+  getSnapshotScope,
+  type RestorePreview,
+} from './previewRestore';
 import type { FinishedRun } from './RestoreRun';
 import { getSourceJournalKind } from './RestoreSource';
 import { createSummary, startJournal } from './startJournal';
@@ -68,11 +72,10 @@ async function refreshPreview(
     return file !== null;
   };
   const reader = { serial: unit.serial, files: visit.files, updateProject };
-  const candidates =
-    request.kind === 'everything' ? undefined : source.contents;
+  const scope = getSnapshotScope(source, request);
   return {
     source,
-    unit: await readSnapshot(context, reader, { ...job, candidates }),
+    unit: await readSnapshot(context, reader, { ...job, ...scope }),
   };
 }
 

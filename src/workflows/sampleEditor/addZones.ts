@@ -1,14 +1,14 @@
+import { BLANK_PAD } from '../../music/pads';
+import { createClip, getClipAudio } from '../../music/sampleEdit/clip';
 import { readLoop, readZones } from '../../music/sampleEdit/regions';
+import type { EditableSound } from '../../music/sampleEdit/SampleEdit';
 import {
   distributeZones,
   requireZoneCount,
   type Zone,
   type ZoneSource,
 } from '../../music/sampleEdit/zones';
-import { BLANK_PAD } from '../../music/pads';
-import { createClip, getClipAudio } from '../../music/sampleEdit/clip';
-import { getExplicitRoot } from '../../music/sampleEdit/outputSettings';
-import type { EditableSound } from '../../music/sampleEdit/SampleEdit';
+import { getExplicitRoot } from '../../music/soundPad';
 import type { MidiPitch } from '../../types/units';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';

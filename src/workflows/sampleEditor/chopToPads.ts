@@ -27,11 +27,13 @@ export async function chopToPads(
   job: Job,
 ): Promise<FinishedRestore> {
   const { info, content } = fitSoundToUnit(sound, visit.target);
-  const unit = await scanSlots(context, visit, job.part(0, 0.3));
+  const unit = await scanSlots(context, visit, job.part(0, 0.3), [
+    projectNumber,
+  ]);
   const [slot] = await allocateSlots(visit, unit, firstSlot, [info]);
   const journal = {
     projects: await buildPadChanges(context, unit, [projectNumber], project =>
-      assignSlices(project, slot, info, assignment),
+      assignSlices(project, slot, info, assignment, unit.tuning),
     ),
     sounds: [{ slot, before: null, after: { slot, info, content } }],
     priorReferences: {},

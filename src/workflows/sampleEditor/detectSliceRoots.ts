@@ -1,8 +1,8 @@
 import type { FrameRange } from '../../music/frameRange';
 import { BLANK_PAD } from '../../music/pads';
 import { sliceAudio } from '../../music/sampleEdit/clip';
-import { getExplicitRoot } from '../../music/sampleEdit/outputSettings';
 import type { EditableSound } from '../../music/sampleEdit/SampleEdit';
+import { getExplicitRoot } from '../../music/soundPad';
 import type { MidiPitch } from '../../types/units';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';

@@ -6,6 +6,7 @@ import {
 } from '../../music/chop/slicePads';
 import { buildKitProject, listKitGroups, type Kit } from '../../music/kit';
 import { padAt } from '../../music/pads';
+import { NO_TUNING_DATA } from '../../music/tuning/padTrack';
 import type { KitRecord } from '../../storage/KitStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import { count } from '../../text/quantities';
@@ -71,6 +72,7 @@ export function addKitSlices(
     SLICED_SOUND_SLOT,
     sound.info,
     assignment,
+    NO_TUNING_DATA,
   );
   return { ...emptyKit, pads, sounds: [{ ...sound, slot: SLICED_SOUND_SLOT }] };
 }

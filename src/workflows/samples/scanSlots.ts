@@ -6,7 +6,7 @@ import {
 import type { SoundInfo } from '../../music/sound';
 import { count } from '../../text/quantities';
 import { AppError } from '../../types/errors';
-import type { Slot } from '../../types/ids';
+import type { ProjectNumber, Slot } from '../../types/ids';
 import {
   createVisitReader,
   readSnapshot,
@@ -16,15 +16,17 @@ import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import type { UnitVisit } from '../unit/UnitVisit';
 
-/** Reads all nine projects and the list of sounds, but no sound's metadata. Playback stops. */
+/** Reads all nine projects and the list of sounds, and metadata only for `tunedProjects`. Playback stops. */
 export function scanSlots(
   context: Context,
   visit: UnitVisit,
   job: Job,
+  tunedProjects: readonly ProjectNumber[] = [],
 ): Promise<UnitSnapshot> {
   return readSnapshot(context, createVisitReader(visit, job), {
     ...job.part(0, 1, 'Looking for free slots'),
     candidates: { sounds: {} },
+    tunedProjects,
   });
 }
 

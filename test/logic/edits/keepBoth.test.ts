@@ -1,13 +1,14 @@
 import { planNewScene } from '../../../src/music/arrange/sceneEdits';
 import { migrateBarsEdit } from '../../../src/music/bars/migrateBarsEdit';
-import type { BarsOperation } from '../../../src/music/edits/BarsRequest';
 import { planBars } from '../../../src/music/bars/planBars';
+import type { BarsOperation } from '../../../src/music/edits/BarsRequest';
 import { draftOf } from '../../../src/music/edits/draft';
-import { mergeTakes } from '../../../src/music/recording/mergeTakes';
 import type { Edit } from '../../../src/music/edits/edit';
-import { planCopyPattern } from '../../../src/music/edits/patternEdits';
 import { MAX_PATTERNS, numbersUpTo } from '../../../src/music/limits';
+import { planCopyPattern } from '../../../src/music/notes/patternEdits';
 import { patternId } from '../../../src/music/patterns';
+import { mergeTakes } from '../../../src/music/recording/mergeTakes';
+import { NO_TUNING_DATA } from '../../../src/music/tuning/padTrack';
 import type { EditPlan } from '../../../src/state/projects/planning';
 import { keepBoth } from '../../../src/state/projects/staging';
 import { enableSync } from '../../../src/state/sync';
@@ -80,7 +81,7 @@ test('a take inside a removed bar is copied to a free pattern', async () => {
 test('the copy avoids a pattern that a later edit uses', async () => {
   const app = await commitBoth(
     100,
-    project => planCopyPattern(project, 'A09', 'A01'),
+    project => planCopyPattern(project, 'A09', 'A01', NO_TUNING_DATA),
     planNewScene,
   );
 
@@ -89,7 +90,10 @@ test('the copy avoids a pattern that a later edit uses', async () => {
 });
 
 test('there is no merge when the group has no free pattern', () => {
-  const edit = { id: '1', ...planCopyPattern(ORIGINAL, 'A09', 'A01')! };
+  const edit = {
+    id: '1',
+    ...planCopyPattern(ORIGINAL, 'A09', 'A01', NO_TUNING_DATA)!,
+  };
   const take = { bars: 2, events: [note({ pad: TAKE_PAD })] };
   const patterns = Object.fromEntries(
     numbersUpTo(MAX_PATTERNS).map(number => [patternId('A', number), take]),

@@ -8,7 +8,8 @@ import { buildConflictVersions } from '../../../src/music/edits/conflictVersions
 import {
   planClearPattern,
   planCopyPattern,
-} from '../../../src/music/edits/patternEdits';
+} from '../../../src/music/notes/patternEdits';
+import { NO_TUNING_DATA } from '../../../src/music/tuning/padTrack';
 import { TestApp } from '../../support/app/TestApp';
 import { rawArchive, rawScenes } from '../../support/projects/rawArchives';
 import { appWithBeat, BEAT, projectOnUnit } from '../commit/scenario';
@@ -65,7 +66,9 @@ test('a note recorded after Clear pattern survives Commit', async () => {
 
 test('copying over a pattern that was recorded into since offers both versions', async () => {
   const app = await appWithBeat();
-  await app.stage(project => planCopyPattern(project, 'A01', 'B01'));
+  await app.stage(project =>
+    planCopyPattern(project, 'A01', 'B01', NO_TUNING_DATA),
+  );
   app.sampler.record('B', 1, [{ tick: 200, pad: 3 }]);
   await app.commit();
   const { theirs, ours } = buildConflictVersions(

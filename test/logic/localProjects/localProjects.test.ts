@@ -3,8 +3,9 @@ import { writeWav } from '../../../src/formats/wav/writeWav';
 import { planInsertPosition } from '../../../src/music/arrange/songEdits';
 import { BLANK_PROJECT } from '../../../src/music/blankProject';
 import { changeEvents } from '../../../src/music/edits/changes';
-import { buildSoundPad } from '../../../src/music/edits/padSoundEdits';
+import { listPadNotes } from '../../../src/music/edits/padEvents';
 import { padAt, slotsUsed, withPad } from '../../../src/music/pads';
+import { buildSoundPad } from '../../../src/music/soundPad';
 import {
   assignLocalPadSound,
   deleteProject,
@@ -184,10 +185,11 @@ test('different sounds from the same slot get different slots', async () => {
   expect(slotsUsed(app.draft.staged)).toEqual([1, 2]);
 });
 
-test('a new sound does not transpose the pad’s notes', async () => {
+test('the hits of a pad follow the root of its new sound', async () => {
   const app = await createBeat(await startOfflineApp());
   await assignSound(app, { ...TONE, settings: { 'sound.rootnote': 36 } });
-  expect(padAt(app.draft.staged, PAD_ID).root).toBe(60);
+  expect(padAt(app.draft.staged, PAD_ID).root).toBe(36);
+  expect(listPadNotes(app.draft.staged, PAD_ID)).toMatchObject([{ pitch: 36 }]);
 });
 
 test('any sound settings give a pad that can be stored', () => {

@@ -1,7 +1,7 @@
 import { seededRandom } from '../../../bench/harness/random';
 import { openProject } from '../../../src/formats/project/projectFile';
 import { changeEvents } from '../../../src/music/edits/changes';
-import { countPadNotes } from '../../../src/music/padEdits/padEvents';
+import { countPadNotes } from '../../../src/music/edits/padEvents';
 import { ALL_PADS, padAt } from '../../../src/music/pads';
 import type { Pad } from '../../../src/music/project';
 import { disconnect } from '../../../src/state/connection/thunks';

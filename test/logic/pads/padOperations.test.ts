@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { scenesOf } from '../../../src/music/blankProject';
 import { applyEdit } from '../../../src/music/edits/applyEdit';
 import { listMoveWarnings } from '../../../src/music/padEdits/listMoveWarnings';
-import { BUILT_IN_TEMPLATES } from '../../../src/music/padEdits/noteTemplates';
 import {
   applyPadOperation,
   planPadOperation,
@@ -12,6 +11,8 @@ import { ALL_PADS, listAssignedPads, padAt } from '../../../src/music/pads';
 import { isNote } from '../../../src/music/patterns';
 import type { Project } from '../../../src/music/project';
 import { buildTimeline, placeEvents } from '../../../src/music/timeline';
+import { BUILT_IN_TEMPLATES } from '../../../src/music/tuning/noteTemplates';
+import { NO_TUNING_DATA } from '../../../src/music/tuning/padTrack';
 import type { PadId } from '../../../src/types/ids';
 import { createRequest, renderAudio } from '../../support/audio/renders';
 import { createSine } from '../../support/audio/tones';
@@ -96,7 +97,7 @@ function movePad(
   return applyPadOperation(
     project,
     { kind: 'move', from, to, includesNotes },
-    {},
+    NO_TUNING_DATA,
   );
 }
 
@@ -149,7 +150,7 @@ describe('moving a pad with its notes', () => {
     const edit = planPadOperation(
       SONG,
       { kind: 'move', from: KICK_ID, to, includesNotes: true },
-      {},
+      NO_TUNING_DATA,
     );
     expect(applyEdit(SONG, edit!)).toEqual(movePad(SONG, KICK_ID, to));
   });

@@ -15,6 +15,8 @@ import {
 import { padAt, replacePads } from '../../../src/music/pads';
 import type { Project } from '../../../src/music/project';
 import { mergeParts } from '../../../src/music/restore/mergeParts';
+import { BUILT_IN_TEMPLATES } from '../../../src/music/tuning/noteTemplates';
+import { NO_TUNING_DATA } from '../../../src/music/tuning/padTrack';
 import type { PadId } from '../../../src/types/ids';
 import { hits } from '../../support/backups/music';
 import { noiseSound, zonesAt } from '../../support/backups/sounds';
@@ -30,6 +32,7 @@ type Step = (project: Project) => Project;
 const A_PADS = [1, 2, 3].map((pad): PadId => ({ group: 'A', pad }));
 const B_PADS = [1, 2].map((pad): PadId => ({ group: 'B', pad }));
 const [FIRST_PAD] = A_PADS;
+const DRUM_TEMPLATE = BUILT_IN_TEMPLATES.find(({ id }) => id === 'drums')!;
 
 /** Gives each of `pads` one note, on a tick of its own. */
 function buildPattern(pads: PadId[], firstTick: number) {
@@ -66,7 +69,8 @@ function createEditStep(planEdit: (project: Project) => Edit | null): Step {
 }
 
 function createPadStep(operation: PadOperation, sounds = {}): Step {
-  return project => applyPadOperation(project, operation, sounds);
+  return project =>
+    applyPadOperation(project, operation, { sounds, templates: [] });
 }
 
 /** Changes the root in the app, which transposes the pad's notes. */
@@ -80,6 +84,12 @@ function setRootOnUnit(project: Project, pad: PadId, root: number) {
   return replacePads(project, [pad], id => ({ ...padAt(project, id), root }));
 }
 
+function createAssignStep(pad: PadId, root: number) {
+  const sound = noiseSound(1, { settings: { 'sound.rootnote': root } });
+  return createPadStep({ kind: 'assign', pad, slot: 100 + pad.pad, sound });
+}
+
+/** Changes no notes, like a stored journal that predates note shifts. */
 function loadPads(project: Project, pads: PadId[], root: number) {
   return replacePads(project, pads, id => ({
     ...padAt(project, id),
@@ -143,6 +153,25 @@ describe.each([
     ),
   },
   {
+    name: 'pads that shifted their notes',
+    anyRestored: fc
+      .tuple(
+        fc.subarray(A_PADS, { minLength: 1 }),
+        fc.integer({ min: 24, max: 96 }),
+      )
+      .map(([pads, root]) =>
+        applySteps(
+          ORIGINAL,
+          pads.map(pad => createAssignStep(pad, root)),
+        ),
+      ),
+    anySteps: createStepsArbitrary(
+      createSwapArbitrary([...A_PADS, ...B_PADS]),
+      anyRenumbering,
+      anyMakeUnique,
+    ),
+  },
+  {
     name: 'a pattern',
     anyRestored: fc
       .subarray(A_PADS)
@@ -171,9 +200,9 @@ describe.each([
     fc.assert(
       fc.property(anyRestored, anySteps, (restored, steps) => {
         const current = applySteps(restored, steps);
-        expect(mergeParts(restored, ORIGINAL, current)?.project).toEqual(
-          applySteps(ORIGINAL, steps),
-        );
+        expect(
+          mergeParts(restored, ORIGINAL, current, NO_TUNING_DATA)?.project,
+        ).toEqual(applySteps(ORIGINAL, steps));
       }),
     ));
 
@@ -185,10 +214,15 @@ describe.each([
         anyRootChange,
         (restored, steps, rootChange) => {
           const current = applySteps(restored, [...steps, rootChange]);
-          const { project } = mergeParts(restored, ORIGINAL, current)!;
-          expect(mergeParts(restored, ORIGINAL, project)?.project).toEqual(
-            project,
-          );
+          const { project } = mergeParts(
+            restored,
+            ORIGINAL,
+            current,
+            NO_TUNING_DATA,
+          )!;
+          expect(
+            mergeParts(restored, ORIGINAL, project, NO_TUNING_DATA)?.project,
+          ).toEqual(project);
         },
       ),
     ));
@@ -197,10 +231,15 @@ describe.each([
     fc.assert(
       fc.property(anyRestored, anySteps, (restored, steps) => {
         const current = applySteps(restored, steps);
-        const { project } = mergeParts(restored, ORIGINAL, current)!;
-        expect(mergeParts(ORIGINAL, restored, project)?.project).toEqual(
+        const { project } = mergeParts(
+          restored,
+          ORIGINAL,
           current,
-        );
+          NO_TUNING_DATA,
+        )!;
+        expect(
+          mergeParts(ORIGINAL, restored, project, NO_TUNING_DATA)?.project,
+        ).toEqual(current);
       }),
     ));
 });
@@ -214,9 +253,9 @@ describe('the undo of a loaded pad whose root has changed', () => {
       fc.property(anyRoot, anyRoot, (loadedRoot, laterRoot) => {
         const loaded = loadPads(ORIGINAL, A_PADS, loadedRoot);
         const current = setRoot(loaded, laterRoot);
-        expect(mergeParts(loaded, ORIGINAL, current)?.project).toEqual(
-          ORIGINAL,
-        );
+        expect(
+          mergeParts(loaded, ORIGINAL, current, NO_TUNING_DATA)?.project,
+        ).toEqual(ORIGINAL);
       }),
     ),
   );
@@ -230,9 +269,9 @@ describe('the undo of a loaded pad whose root has changed', () => {
           const loaded = loadPads(ORIGINAL, A_PADS, 60);
           const steps = [createRootStep(FIRST_PAD, root), ...swaps];
           const current = applySteps(loaded, steps);
-          expect(mergeParts(loaded, ORIGINAL, current)?.project).toEqual(
-            applySteps(ORIGINAL, swaps),
-          );
+          expect(
+            mergeParts(loaded, ORIGINAL, current, NO_TUNING_DATA)?.project,
+          ).toEqual(applySteps(ORIGINAL, swaps));
         },
       ),
     ));
@@ -249,13 +288,22 @@ describe('the undo of a loaded pad whose root has changed', () => {
     };
 
     function getMergedTake(current: Project, sounds = {}) {
-      return mergeParts(loaded, original, current, sounds)?.project.patterns
-        .A01;
+      return mergeParts(loaded, original, current, { sounds, templates: [] })
+        ?.project.patterns.A01;
     }
 
-    test('reverts the transposition of a melody', () => {
+    test('reverts the shift of a melody by a note template', () => {
       const recorded = withPattern(loaded, 'A01', melody);
-      const current = createRootStep(FIRST_PAD, 67)(recorded);
+      const current = applySteps(
+        recorded,
+        A_PADS.map(id => createRootStep(id, DRUM_TEMPLATE.notes[id.pad - 1])),
+      );
+      expect(getMergedTake(current)).toEqual(melody);
+    });
+
+    test('keeps a melody whose pad was tuned on the unit', () => {
+      const recorded = withPattern(loaded, 'A01', melody);
+      const current = setRootOnUnit(recorded, FIRST_PAD, 67);
       expect(getMergedTake(current)).toEqual(melody);
     });
 
@@ -280,7 +328,9 @@ test('a replaced scene is reverted at its new number', () => {
     scenes: [scene([1, 2, 1, 1]), ...ORIGINAL.scenes.slice(1)],
   };
   const moveScene = createEditStep(project => planMoveScene(project, 1, 3));
-  expect(mergeParts(restored, ORIGINAL, moveScene(restored))).toEqual({
+  expect(
+    mergeParts(restored, ORIGINAL, moveScene(restored), NO_TUNING_DATA),
+  ).toEqual({
     project: moveScene(ORIGINAL),
     hasConflict: true,
   });
@@ -292,7 +342,9 @@ test('a restored scene that equals another is not merged after a renumbering', (
     scenes: [ORIGINAL.scenes[1], ...ORIGINAL.scenes.slice(1)],
   };
   const moveScene = createEditStep(project => planMoveScene(project, 1, 3));
-  expect(mergeParts(restored, ORIGINAL, moveScene(restored))).toBeNull();
+  expect(
+    mergeParts(restored, ORIGINAL, moveScene(restored), NO_TUNING_DATA),
+  ).toBeNull();
 });
 
 test('a restored pattern is not merged after its notes moved to another group', () => {
@@ -300,7 +352,7 @@ test('a restored pattern is not merged after its notes moved to another group', 
   const current = applyPadOperation(
     restored,
     { kind: 'move', from: FIRST_PAD, to: B_PADS[0], includesNotes: true },
-    {},
+    NO_TUNING_DATA,
   );
-  expect(mergeParts(restored, ORIGINAL, current)).toBeNull();
+  expect(mergeParts(restored, ORIGINAL, current, NO_TUNING_DATA)).toBeNull();
 });

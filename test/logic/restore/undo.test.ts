@@ -3,6 +3,7 @@ import { BLANK_PROJECT, scenesOf } from '../../../src/music/blankProject';
 import { withPattern } from '../../../src/music/edits/applyEdit';
 import { mergeParts } from '../../../src/music/restore/mergeParts';
 import { planRestore } from '../../../src/music/restore/planRestore';
+import { NO_TUNING_DATA } from '../../../src/music/tuning/padTrack';
 import {
   connectApp,
   continueLatestRestore,
@@ -81,7 +82,12 @@ test('merging the undo of a partial restore keeps an unrelated later change', ()
         });
         const original = unit.projects[write.to];
         expect(
-          mergeParts(write.result, original, addLaterChange(write.result)),
+          mergeParts(
+            write.result,
+            original,
+            addLaterChange(write.result),
+            NO_TUNING_DATA,
+          ),
         ).toEqual({ project: addLaterChange(original), hasConflict: false });
       },
     ),
@@ -93,7 +99,9 @@ test('merging a change of pads keeps all but the pads of any later version', () 
       const original = unit.projects[1];
       const loaded = { ...original, pads: kit.projects[1].pads };
       const current = later.projects[1];
-      expect(mergeParts(loaded, original, current).project).toEqual({
+      expect(
+        mergeParts(loaded, original, current, NO_TUNING_DATA).project,
+      ).toEqual({
         ...current,
         pads: expect.anything(),
       });

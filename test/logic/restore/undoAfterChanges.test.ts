@@ -5,8 +5,9 @@ import {
   planMoveScene,
 } from '../../../src/music/arrange/sceneEdits';
 import { changeArrangement } from '../../../src/music/edits/changes';
-import { planAssignSound } from '../../../src/music/edits/padSoundEdits';
+import { planAssignSound } from '../../../src/music/padEdits/padSoundEdits';
 import type { Note } from '../../../src/music/project';
+import { NO_TUNING_DATA } from '../../../src/music/tuning/padTrack';
 import { resumeRestore } from '../../../src/state/restore/thunks';
 import { deleteSamples, moveSamples } from '../../../src/state/samples/library';
 import type { PadId, PatternId } from '../../../src/types/ids';
@@ -133,7 +134,7 @@ describe('a restored sound', () => {
   test('stays if a staged edit puts it on another pad', async () => {
     await restoreSelection(PADS);
     await app.stage(project =>
-      planAssignSound(project, BASS_PAD, CLAP_SLOT, CLAP),
+      planAssignSound(project, BASS_PAD, CLAP_SLOT, CLAP, NO_TUNING_DATA),
     );
     await undoRestore();
     expect(app.sampler.soundSlots()).toContain(CLAP_SLOT);

@@ -95,15 +95,40 @@ describe('the root of a slice', () => {
   });
 });
 
-test('a chopped pad with notes keeps its root, so that they are not transposed', async () => {
-  const { app, sound } = await openRamp();
-  app.sampler.record('A', 1, [{ pad: WHOLE_PAD.pad, tick: 0 }]);
-  await prepareSave(
-    app,
-    [sound],
-    createChopDestination([WHOLE_PAD, PADS[0]]),
-  )();
-  expect(app.sampler.pad(1, WHOLE_PAD)).toMatchObject({ slot: 8, root: 64 });
+describe('a chop over a pad with a recorded hit', () => {
+  const OLD_ROOT = 64;
+  const SLICE_ROOT = 57;
+
+  async function chopOverHit() {
+    const { app, sound } = await openRamp();
+    app.sampler.record('A', 1, [
+      { pad: WHOLE_PAD.pad, tick: 0, pitch: OLD_ROOT },
+    ]);
+    const destination = createChopDestination([WHOLE_PAD, PADS[0]]);
+    const assignment = { ...destination.assignment, roots: [SLICE_ROOT, 62] };
+    await prepareSave(app, [sound], { ...destination, assignment })();
+    return app;
+  }
+
+  test('moves the pad and the hit to the root of the slice', async () => {
+    const { sampler } = await chopOverHit();
+    expect(sampler.pad(1, WHOLE_PAD).root).toBe(SLICE_ROOT);
+    expect(sampler.storedNotes(1, 'A', 1)).toMatchObject([
+      { pitch: SLICE_ROOT },
+    ]);
+  });
+
+  test('is undone without losing a later hit in the same pattern', async () => {
+    const app = await chopOverHit();
+    app.sampler.record('A', 1, [
+      { pad: WHOLE_PAD.pad, tick: 96, pitch: SLICE_ROOT },
+    ]);
+    await app.run(undoFromToast());
+    expect(app.sampler.storedNotes(1, 'A', 1)).toMatchObject([
+      { tick: 0, pitch: OLD_ROOT },
+      { tick: 96, pitch: OLD_ROOT },
+    ]);
+  });
 });
 
 test('Undo of a chop restores the pads and removes the sound', async () => {

@@ -6,13 +6,14 @@ import {
   planInsertPosition,
   planMovePositions,
 } from '../../../src/music/arrange/songEdits';
+import type { Edit } from '../../../src/music/edits/edit';
+import { countPadNotes } from '../../../src/music/edits/padEvents';
 import { numbersUpTo } from '../../../src/music/limits';
-import { countPadNotes } from '../../../src/music/padEdits/padEvents';
 import { planPadOperation } from '../../../src/music/padEdits/padOperation';
 import { ALL_PADS } from '../../../src/music/pads';
 import { isNote } from '../../../src/music/patterns';
 import type { Project } from '../../../src/music/project';
-import type { Edit } from '../../../src/music/edits/edit';
+import { NO_TUNING_DATA } from '../../../src/music/tuning/padTrack';
 import type { PadId } from '../../../src/types/ids';
 import { anyProject } from '../../support/projects/arbitraries';
 import {
@@ -38,7 +39,7 @@ function movePad(project: Project, from: PadId, to: PadId) {
     planPadOperation(
       project,
       { kind: 'move', from, to, includesNotes: true },
-      {},
+      NO_TUNING_DATA,
     ),
   );
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { readTar } from '../../../dev/sampler/archive/tar';
 import { checkProject } from '../../../src/formats/project/checkProject';
 import { encodeProject } from '../../../src/formats/project/encodeProject';
 import {
@@ -12,7 +13,7 @@ import type { EventsChange } from '../../../src/music/edits/edit';
 import {
   planClearPattern,
   planCopyPattern,
-} from '../../../src/music/edits/patternEdits';
+} from '../../../src/music/notes/patternEdits';
 import { isNote } from '../../../src/music/patterns';
 import type { Project } from '../../../src/music/project';
 import {
@@ -22,6 +23,7 @@ import {
 import { findNearestStep } from '../../../src/music/steps/stepGrid';
 import { planStroke } from '../../../src/music/steps/stroke';
 import { FOUR_FOUR } from '../../../src/music/time';
+import { NO_TUNING_DATA } from '../../../src/music/tuning/padTrack';
 import { selectCanUndo } from '../../../src/state/projects/history';
 import type { EditPlan } from '../../../src/state/projects/planning';
 import { undo } from '../../../src/state/projects/staging';
@@ -35,7 +37,6 @@ import {
   noteAt,
 } from '../../support/projects/arbitraries';
 import { fileOf, projectWith, TARGETS } from '../../support/projects/builders';
-import { readTar } from '../../../dev/sampler/archive/tar';
 
 const TARGET = { patternId: 'A01', signature: FOUR_FOUR } as const;
 const HEADER_SIZE = 4;
@@ -99,7 +100,7 @@ const anyPlans = fc.array(
     anyPatternId.map(
       (id): EditPlan =>
         project =>
-          planCopyPattern(project, 'A01', id),
+          planCopyPattern(project, 'A01', id, NO_TUNING_DATA),
     ),
     anyPatternId.map(
       (id): EditPlan =>

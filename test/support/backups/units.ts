@@ -18,6 +18,7 @@ export function createUnit({
     firmware: '2.5.1',
     projects: { ...Object.fromEntries(unused), ...projects },
     sounds,
+    tuning: { sounds, templates: [] },
     capacityBytes,
     freeBytes: getNumberedEntries(sounds).reduce(
       (free, [, { size }]) => free - memoryCost(size),

@@ -1,13 +1,13 @@
 import { writeWav } from '../../../src/formats/wav/writeWav';
+import { createIdentityMap } from '../../../src/music/frameMap';
 import { listKitGroups } from '../../../src/music/kit';
-import { BUILT_IN_TEMPLATES } from '../../../src/music/padEdits/noteTemplates';
 import type { PadOperation } from '../../../src/music/padEdits/padOperation';
 import type { Pad } from '../../../src/music/project';
 import type { RestoreRequest } from '../../../src/music/restore/request';
 import { sliceAudio } from '../../../src/music/sampleEdit/clip';
-import { createIdentityMap } from '../../../src/music/frameMap';
 import type { EditableSound } from '../../../src/music/sampleEdit/SampleEdit';
 import type { Sound } from '../../../src/music/sound';
+import { BUILT_IN_TEMPLATES } from '../../../src/music/tuning/noteTemplates';
 import { selectBackups } from '../../../src/state/backups/slice';
 import { recordTake } from '../../../src/state/bounce/thunks';
 import { saveNewKit } from '../../../src/state/kits/thunks';
@@ -451,7 +451,9 @@ const SOUND_WRITES: WriteKind[] = [
           { from: 0, to: 50 },
           { from: 50, to: 100 },
         ],
-        pads: [SNARE_PAD, EMPTY_PAD],
+        pads: [KICK_PAD, EMPTY_PAD],
+        // The kick's stored and staged notes must follow its new root.
+        roots: [57, 62],
         inMuteGroup: true,
       };
       return prepareSave(sound, {

@@ -10,11 +10,11 @@ import {
 } from '../../../src/music/arrange/sceneSettingEdits';
 import { planInsertPosition } from '../../../src/music/arrange/songEdits';
 import { planBars } from '../../../src/music/bars/planBars';
+import { PROJECT_COUNT } from '../../../src/music/limits';
 import {
   planClearPattern,
   planCopyPattern,
-} from '../../../src/music/edits/patternEdits';
-import { PROJECT_COUNT } from '../../../src/music/limits';
+} from '../../../src/music/notes/patternEdits';
 import type { PadOperation } from '../../../src/music/padEdits/padOperation';
 import { padName } from '../../../src/music/pads';
 import { patternId } from '../../../src/music/patterns';
@@ -24,6 +24,7 @@ import {
   planEraseSteps,
 } from '../../../src/music/steps/stepEdits';
 import { FOUR_FOUR } from '../../../src/music/time';
+import { NO_TUNING_DATA } from '../../../src/music/tuning/padTrack';
 import { exportProject } from '../../../src/state/backups/exporting';
 import {
   assignLocalPadSound,
@@ -72,7 +73,8 @@ function pickEditPlan(user: RandomUser): EditPlan {
   return user.pickItem<EditPlan>([
     project => planAddSteps(project, target, steps),
     project => planEraseSteps(project, target, steps),
-    project => planCopyPattern(project, patternId(group, 1), id),
+    project =>
+      planCopyPattern(project, patternId(group, 1), id, NO_TUNING_DATA),
     project => planClearPattern(project, id),
     project => planChoosePattern(project, scene, id),
     project => planSetTempo(project, 60 + user.pickNumber(120)),

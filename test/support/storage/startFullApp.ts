@@ -1,5 +1,5 @@
 import { planSetTempo } from '../../../src/music/arrange/sceneSettingEdits';
-import { BUILT_IN_TEMPLATES } from '../../../src/music/padEdits/noteTemplates';
+import { BUILT_IN_TEMPLATES } from '../../../src/music/tuning/noteTemplates';
 import { startImport } from '../../../src/state/backups/importing';
 import { saveNewKit } from '../../../src/state/kits/thunks';
 import { changePlaySettings, setUpPad } from '../../../src/state/play/thunks';

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { useSubmission } from '../../../hooks/useSubmission';
-import type { NoteTemplate } from '../../../music/padEdits/noteTemplates';
 import { formatPadList } from '../../../music/padEdits/padOperation';
 import {
   buildBulkUpdates,
@@ -11,6 +10,7 @@ import {
 } from '../../../music/padEdits/padUpdates';
 import { BLANK_PAD, padAt } from '../../../music/pads';
 import type { Pad } from '../../../music/project';
+import type { NoteTemplate } from '../../../music/tuning/noteTemplates';
 import { capitalize } from '../../../text/sentences';
 import { needsProjectWrite } from '../../../workflows/pads/liveFields';
 import { EnvelopeFields, MidiFields, SoundFields } from '../fields/PadFields';

@@ -6,11 +6,11 @@ import { IconButton } from '../../../components/IconButton';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useWorkflows } from '../../../hooks/useWorkflows';
+import { padKey } from '../../../music/pads';
 import {
   BUILT_IN_TEMPLATES,
   type NoteTemplate,
-} from '../../../music/padEdits/noteTemplates';
-import { padKey } from '../../../music/pads';
+} from '../../../music/tuning/noteTemplates';
 import type { MidiPitch } from '../../../types/units';
 import { newId } from '../../../workflows/stamps';
 import { Keypad } from '../fields/Keypad';

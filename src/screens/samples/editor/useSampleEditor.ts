@@ -11,10 +11,7 @@ import {
   redoEdit,
   undoEdit,
 } from '../../../music/sampleEdit/history';
-import {
-  buildOutputSettings,
-  getExplicitRoot,
-} from '../../../music/sampleEdit/outputSettings';
+import { buildOutputSettings } from '../../../music/sampleEdit/outputSettings';
 import type { RenderPlan } from '../../../music/sampleEdit/renderPlan';
 import type {
   EditableSound,
@@ -24,6 +21,7 @@ import {
   getReliableKey,
   type SoundKey,
 } from '../../../music/sampleEdit/soundKey';
+import { getExplicitRoot } from '../../../music/soundPad';
 import type { MidiPitch } from '../../../types/units';
 import type { WorkOptions } from '../../../types/work';
 import {

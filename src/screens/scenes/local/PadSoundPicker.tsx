@@ -4,7 +4,8 @@ import { Button } from '../../../components/Button';
 import { useDraft, useProjectRecord } from '../../../hooks/useProject';
 import { useStage } from '../../../hooks/useStage';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { planClearPad } from '../../../music/edits/padSoundEdits';
+import { useTuningData } from '../../../hooks/useTuningData';
+import { planClearPad } from '../../../music/padEdits/padSoundEdits';
 import { padAt, padName } from '../../../music/pads';
 import { assignLocalPadSound } from '../../../state/localProjects/thunks';
 import type { PadId } from '../../../types/ids';
@@ -22,6 +23,7 @@ export function PadSoundPicker({ pad, onClose }: Props): ReactElement {
   const stageEdit = useStage();
   const draft = useDraft();
   const record = useProjectRecord();
+  const tuning = useTuningData();
   const ownSounds = record?.sounds;
   const extraCatalogs = useMemo(
     () =>
@@ -40,7 +42,7 @@ export function PadSoundPicker({ pad, onClose }: Props): ReactElement {
 
   function clearPad(): void {
     onClose();
-    stageEdit(project => planClearPad(project, pad));
+    stageEdit(project => planClearPad(project, pad, tuning));
   }
 
   return (

@@ -5,8 +5,7 @@ import { useConnection } from '../../../../hooks/useConnection';
 import { useKits } from '../../../../hooks/useKits';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { hasAssignedSlices } from '../../../../music/chop/slicePads';
-import { padAt, padName } from '../../../../music/pads';
-import { changePlaySettings, setPadRoot } from '../../../../state/play/thunks';
+import { changePlaySettings } from '../../../../state/play/thunks';
 import type { SaveResult } from '../../../../state/sampleEditor/SaveRequest';
 import { selectLibraryProjects } from '../../../../state/samples/selectors';
 import type { PadId } from '../../../../types/ids';
@@ -86,18 +85,6 @@ export function useSavedChop(
       return {
         message: `${location} Open it on the sampler to play them.`,
         nextAction: null,
-      };
-    }
-    // A chop keeps the root of a pad that has notes, which would put its chords in the wrong key.
-    const sliceRoot = assignment.roots?.[sliceIndex];
-    if (sliceRoot !== undefined && sliceRoot !== padAt(project, pad).root) {
-      const home = { serial: unit.serial, number: projectNumber };
-      return {
-        message: `${location} For chords, tune the pad of slice ${sliceIndex + 1}, or pick another. Its recorded notes will sound the same.`,
-        nextAction: {
-          label: `Tune pad ${padName(pad)}`,
-          onPress: () => dispatch(setPadRoot(home, pad, sliceRoot)),
-        },
       };
     }
     return {

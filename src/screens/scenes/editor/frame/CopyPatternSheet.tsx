@@ -3,7 +3,8 @@ import { GroupPicker } from '../../../../components/GroupPicker';
 import { Sheet } from '../../../../components/Sheet';
 import type { EditorTarget } from '../../../../hooks/useEditorTarget';
 import { useStageWithToast } from '../../../../hooks/useStage';
-import { planCopyPattern } from '../../../../music/edits/patternEdits';
+import { useTuningData } from '../../../../hooks/useTuningData';
+import { planCopyPattern } from '../../../../music/notes/patternEdits';
 import type { PatternId } from '../../../../types/ids';
 import { PatternList } from './PatternList';
 
@@ -15,12 +16,13 @@ interface Props {
 export function CopyPatternSheet({ target, onClose }: Props): ReactElement {
   const { draft, patternId } = target;
   const stageWithToast = useStageWithToast();
+  const tuning = useTuningData();
   const [group, setGroup] = useState(target.group);
 
   function copyPattern(destination: PatternId): void {
     onClose();
     stageWithToast(
-      project => planCopyPattern(project, patternId, destination),
+      project => planCopyPattern(project, patternId, destination, tuning),
       `Copied ${patternId} to ${destination}`,
     );
   }

@@ -3,8 +3,8 @@ import { useStage, useStageWithToast } from '../../../../hooks/useStage';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { planMakeUnique } from '../../../../music/arrange/makeUnique';
 import { scenesOf } from '../../../../music/blankProject';
-import { planClearPattern } from '../../../../music/edits/patternEdits';
 import { clamp } from '../../../../music/limits';
+import { planClearPattern } from '../../../../music/notes/patternEdits';
 import { editorMoved } from '../../../../state/editor';
 
 interface SceneCommands {

@@ -1,7 +1,7 @@
 import type { Group, PadId, PadNumber } from '../../types/ids';
-import { withPattern } from '../edits/applyEdit';
 import { isNote, listRecordedPatterns, patternAt } from '../patterns';
-import type { PatternEvent, Project } from '../project';
+import type { Note, PatternEvent, Project } from '../project';
+import { withPattern } from './applyEdit';
 
 // The first data byte of a recorded MIDI message holds its pad above three kind bits.
 const KIND_COUNT = 8;
@@ -56,8 +56,17 @@ export function listRecordedEvents(
   );
 }
 
-export function countPadNotes(project: Project, { group, pad }: PadId): number {
-  return listRecordedEvents(project, group).filter(
-    event => isNote(event) && event.pad === pad,
-  ).length;
+export function listPadNotes(project: Project, { group, pad }: PadId): Note[] {
+  return listRecordedEvents(project, group)
+    .filter(isNote)
+    .filter(note => note.pad === pad);
+}
+
+export function countPadNotes(project: Project, id: PadId): number {
+  return listPadNotes(project, id).length;
+}
+
+/** Omits the pattern, so that a note is still recognized in a copy of it. */
+export function getRhythmKey({ tick, length, velocity }: Note): string {
+  return `${tick}/${length}/${velocity}`;
 }

@@ -1,0 +1,61 @@
+import equal from 'fast-deep-equal';
+import type { Group, PatternId } from '../../types/ids';
+import { changeEvents, changePattern } from '../edits/changes';
+import type { Edit } from '../edits/edit';
+import { PAD_NUMBERS } from '../pads';
+import { groupOfPattern, patternAt } from '../patterns';
+import type { Pattern, Project } from '../project';
+import { chooseNoteShift } from '../tuning/noteShift';
+import { getPadTrack, type TuningData } from '../tuning/padTrack';
+import { shiftPadNotes } from '../tuning/shiftNotes';
+
+/** Pattern `id`, with its notes shifted to suit the pads of `group`. */
+function adaptPattern(
+  project: Project,
+  id: PatternId,
+  group: Group,
+  tuning: TuningData,
+): Pattern {
+  let shifted = project;
+  for (const pad of PAD_NUMBERS) {
+    const sourcePad = { group: groupOfPattern(id), pad };
+    const semitones = chooseNoteShift(
+      getPadTrack(project, sourcePad, tuning),
+      getPadTrack(project, { group, pad }, tuning),
+    );
+    shifted = shiftPadNotes(shifted, sourcePad, semitones);
+  }
+  return patternAt(shifted, id);
+}
+
+/** Replaces `destination` with the length and events of `source`. */
+export function planCopyPattern(
+  project: Project,
+  source: PatternId,
+  destination: PatternId,
+  tuning: TuningData,
+): Edit | null {
+  const group = groupOfPattern(destination);
+  const pattern = adaptPattern(project, source, group, tuning);
+  if (equal(pattern, patternAt(project, destination))) {
+    return null;
+  }
+  return {
+    title: 'Copied a pattern',
+    detail: `${source} to ${destination}`,
+    changes: [changePattern(project, destination, pattern)],
+  };
+}
+
+/** Removes only the current events, so that notes recorded on the unit before Commit survive. */
+export function planClearPattern(project: Project, id: PatternId): Edit | null {
+  const { events } = patternAt(project, id);
+  if (events.length === 0) {
+    return null;
+  }
+  return {
+    title: 'Cleared a pattern',
+    detail: id,
+    changes: [changeEvents(project, id, events, [])],
+  };
+}
