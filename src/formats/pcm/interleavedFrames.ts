@@ -6,7 +6,7 @@ import type { AudioFile } from './AudioFile';
 import type { SampleEncoding } from './sampleEncodings';
 
 /** Fits a processor's cache. */
-const STREAM_CHUNK_SIZE: ByteCount = 256 * 1024;
+export const STREAM_CHUNK_SIZE: ByteCount = 256 * 1024;
 /** Shorter ranges, such as a preview's, gain more from the cache behind `read`. */
 const MIN_STREAM_LENGTH: ByteCount = 512 * 1024;
 
