@@ -15,7 +15,6 @@ import { formatReopenAdvice } from '../../text/reopenAdvice';
 import { AppError } from '../../types/errors';
 import type { Job } from '../../workflows/jobs/Job';
 import { needsProjectWrite } from '../../workflows/pads/liveFields';
-import { clearPadEffects } from '../../workflows/pads/padEffects';
 import {
   rewritePads,
   undoPadRewrite,
@@ -171,7 +170,7 @@ export function changeUnitPads(
       return dispatch(saveLiveUpdates(home, operation.updates, false));
     }
     const rewrite = await dispatch(writeOperation(home, operation));
-    await clearPadEffects(padOverrides, home, listReplacedPads(operation));
+    await padOverrides.clearReplacedPads(home, listReplacedPads(operation));
     dispatch(
       showToast(
         describePadOperation(operation) + formatReopenAdvice(rewrite.leftShut),

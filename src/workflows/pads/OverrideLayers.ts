@@ -11,6 +11,8 @@ export interface OverrideLayer {
   pads: readonly PadId[];
   /** Compared by identity: pass the same function again, and pads that stay in the layer are not touched. */
   override: PadOverride;
+  /** A pad leaves the layer when it gets another sound. */
+  isBoundToSound?: boolean;
 }
 
 /** The overrides that are requested, and those that the unit is known to have. */
@@ -49,6 +51,15 @@ export class OverrideLayers {
             this.appliedByKey.get(getPadKey(target))?.overrides,
           ),
       );
+  }
+
+  removeReplacedPads(home: ProjectHome, replacedPads: readonly PadId[]): void {
+    for (const [name, layer] of this.layersByName) {
+      if (layer.isBoundToSound && isEqual(layer.home, home)) {
+        const pads = layer.pads.filter(id => !hasPad(replacedPads, id));
+        this.layersByName.set(name, { ...layer, pads });
+      }
+    }
   }
 
   markUnknown(addresses: readonly PadAddress[]): void {

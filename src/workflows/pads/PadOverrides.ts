@@ -82,6 +82,14 @@ export class PadOverrides {
     return result;
   }
 
+  /** Removes `pads` from the layers that are bound to a sound. Never rejects, like `clearLayer`. */
+  clearReplacedPads(home: ProjectHome, pads: readonly PadId[]): Promise<void> {
+    this.layers.removeReplacedPads(home, pads);
+    const result = this.trySyncPads();
+    this.changes.emit();
+    return result;
+  }
+
   clearAllLayers(): Promise<void> {
     this.layers.layersByName.clear();
     return this.trySyncPads();

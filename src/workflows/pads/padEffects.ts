@@ -75,23 +75,11 @@ export async function setPadEffect(
       home,
       pads: layerPads,
       override: OVERRIDES[effect],
+      isBoundToSound: true,
     });
   } catch (error) {
     // A refused value would otherwise be retried, and fail, with every later effect.
     await overrides.clearLayer(name);
     throw error;
   }
-}
-
-/** Never rejects: `setPadEffect` leaves an effect off after a failure. */
-export async function clearPadEffects(
-  overrides: PadOverrides,
-  home: ProjectHome,
-  pads: readonly PadId[],
-): Promise<void> {
-  await Promise.allSettled(
-    PAD_EFFECTS.map(effect =>
-      setPadEffect(overrides, home, effect, pads, false),
-    ),
-  );
 }

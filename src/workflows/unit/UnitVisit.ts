@@ -28,6 +28,7 @@ import { writeTargetOf } from '../drafts/writeTarget';
 import type { Job } from '../jobs/Job';
 import { timeNow } from '../stamps';
 import { adoptReading } from './adoptReading';
+import { clearStaleEffects } from './clearStaleEffects';
 import type { ProjectSwitch } from './ProjectSwitch';
 
 export const UNFINISHED_WRITE: Failure = {
@@ -121,6 +122,10 @@ export class UnitVisit {
       job.part(0.3, 0.45, `Reading Project ${number}`),
     );
     await this.write(fresh, produce(fresh), job.part(0.45, 1));
+    if (fresh.file) {
+      const home = { serial: this.unit.serial, number };
+      clearStaleEffects(this.context, home, fresh.file.project);
+    }
   }
 
   private async read(number: ProjectNumber, job: Job): Promise<FreshProject> {

@@ -1,8 +1,17 @@
 import { padAt } from '../../../src/music/pads';
+import { restoreVersion } from '../../../src/state/projects/earlierVersions';
+import { moveSamples } from '../../../src/state/samples/library';
 import type { PadId } from '../../../src/types/ids';
 import { setPadEffect } from '../../../src/workflows/pads/padEffects';
 import { refreshPads } from '../../../src/workflows/pads/storedPads';
+import { listEarlierVersions } from '../../../src/workflows/projects/earlierVersions';
 import type { TestApp } from '../../support/app/TestApp';
+import {
+  createProjectUsingSlot,
+  runRestore,
+  storeSource,
+} from '../../support/backups/apps';
+import { noiseSound } from '../../support/backups/sounds';
 import {
   connectPadsApp,
   EMPTY_ID,
@@ -49,6 +58,37 @@ test('swapping a muted pad does not mute the other sound', async () => {
   });
   await app.settle();
   expect(listVolumes([KICK_ID, SNARE_ID])).toEqual([100, 80]);
+});
+
+test('a restored sound does not inherit the mute of its pad', async () => {
+  const source = await storeSource(
+    app,
+    {
+      projects: { 1: createProjectUsingSlot(9) },
+      sounds: { 9: noiseSound(9) },
+    },
+    'ep40',
+  );
+  await runRestore(app, source, { kind: 'project', from: 1, to: 1 });
+  await app.settle();
+  expect(listVolumes([KICK_ID])).toEqual([100]);
+});
+
+test('the sound of an earlier version does not inherit the mute of its pad', async () => {
+  await runOperation(app, { kind: 'copy', from: KICK_ID, to: [SNARE_ID] });
+  await mutePad(SNARE_ID);
+  const [version] = await listEarlierVersions(app.context);
+  await app.run(restoreVersion(version));
+  await app.settle();
+  expect(listVolumes([KICK_ID, SNARE_ID])).toEqual([0, 100]);
+});
+
+test('a pad stays muted when its sound moves to another slot', async () => {
+  await app.run(
+    moveSamples(app.record.home!.serial, { slots: [1], firstSlot: 300 }),
+  );
+  await app.settle();
+  expect(app.sampler.pad(1, KICK_ID)).toMatchObject({ slot: 300, volume: 0 });
 });
 
 test('a copied pad stays muted, and its copy has the true volume', async () => {
