@@ -1,6 +1,7 @@
 import { firmwareAtLeast, type Target } from '../../music/models';
 import { BLANK_PAD, isSupertone } from '../../music/pads';
 import type { Pad } from '../../music/project';
+import { convertLoopToOneShot } from '../../music/soundPad';
 
 /** Something that a pad can do on some units only. */
 interface PadFeature {
@@ -28,12 +29,7 @@ const PAD_FEATURES: readonly PadFeature[] = [
     needs: 'an EP-40',
     isOn: ({ model }) => model === 'ep40',
     isUsedBy: pad => pad.playMode === 'loop',
-    // A one-shot fades from its start, so a loop's short release would cut it to a click.
-    remove: pad => ({
-      ...pad,
-      playMode: 'oneshot',
-      release: BLANK_PAD.release,
-    }),
+    remove: convertLoopToOneShot,
     outcome: 'play once',
   },
   {

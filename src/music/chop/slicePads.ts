@@ -81,6 +81,8 @@ export function assignSlices(
       ...soundPad,
       trimStart: from,
       trimLength: to - from,
+      // A slice is shorter than the bars that the whole sound is stretched to.
+      timeMode: soundPad.timeMode === 'bars' ? 'off' : soundPad.timeMode,
       inMuteGroup,
       root: roots?.[sliceIndex] ?? soundPad.root,
       midiChannel: padAt(project, id).midiChannel,

@@ -1,5 +1,6 @@
 import { type BackupContents, getNumberedEntries } from '../backup';
 import { isSameSound } from '../compare/isSameSound';
+import { replaceUnsupportedModes } from '../replaceUnsupportedModes';
 import { framesOf, type SoundInfo } from '../sound';
 import {
   sanitizeSoundName,
@@ -25,7 +26,7 @@ export function getUnsupportedReason(
   return sound.size === 0 ? 'empty' : null;
 }
 
-/** Removes unsupported sounds and sanitizes names, so that no upload is refused mid-restore. */
+/** Removes unsupported sounds and modes, and sanitizes names, so that no upload is refused mid-restore. */
 export function adaptToUnit(
   backup: BackupContents,
   unit: UnitContents,
@@ -38,7 +39,10 @@ export function adaptToUnit(
     )
     .map(([slot, sound]) => [
       slot,
-      { ...sound, name: sanitizeSoundName(sound.name) },
+      {
+        ...replaceUnsupportedModes(sound, unit),
+        name: sanitizeSoundName(sound.name),
+      },
     ]);
   const adapted = { ...backup, sounds: Object.fromEntries(sounds) };
   return hasMultiSamples(unit.model) ? adapted : flattenMultiSamples(adapted);

@@ -1,6 +1,7 @@
 import { KEY_MODE_RELEASE } from '../envelopeTimes';
 import { includeTail, mapToOutput, type FrameMap } from '../frameMap';
 import { POSITION_KEYS, type SoundSettings } from '../sound';
+import { isCropped } from './clip';
 import { buildRegions, readLoop, writeLoop } from './regions';
 import type { RenderPlan } from './renderPlan';
 import type { SampleEdit } from './SampleEdit';
@@ -19,6 +20,13 @@ export function omitPositions(settings: SoundSettings): SoundSettings {
       ([key]) => !POSITION_AND_ZONE_KEYS.includes(key),
     ),
   );
+}
+
+/** A stretch to bars suits only the length that it was set for. */
+function omitBarStretch(settings: SoundSettings): SoundSettings {
+  return settings['time.mode'] === 'bar'
+    ? { ...settings, 'time.mode': 'off' }
+    : settings;
 }
 
 function mapDefaultTrim(
@@ -53,10 +61,12 @@ export function buildOutputSettings(
       regions: buildRegions(zones, parts),
     };
   }
-  const [{ frameMap }] = parts;
+  const [{ clip, frameMap }] = parts;
   const loop = readLoop(source);
+  const hasOtherDuration =
+    isCropped(clip) || frameMap.totalLength > frameMap.bodyLength;
   return {
-    ...omitPositions(source),
+    ...omitPositions(hasOtherDuration ? omitBarStretch(source) : source),
     ...(loop && writeLoop(mapToOutput(frameMap, loop))),
     ...mapDefaultTrim(source, frameMap),
   };

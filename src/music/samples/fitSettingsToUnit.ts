@@ -1,6 +1,7 @@
-import { firmwareAtLeast, type Target } from '../models';
+import type { Target } from '../models';
+import { replaceUnsupportedModes } from '../replaceUnsupportedModes';
 import { framesOf, type SoundInfo, type SoundSettings } from '../sound';
-import { buildSoundPad } from '../soundPad';
+import { readSoundPad } from '../soundPad';
 import { convertToSoundSettings } from './defaultPadSettings';
 import { remapSettings } from './remapSettings';
 
@@ -12,28 +13,25 @@ const RANGES_BY_KEY = {
   'sample.end': { min: 0, max: Infinity },
 };
 const LOOP_KEYS = ['sound.loopstart', 'sound.loopend'] as const;
+const ACTIVE_TIME_MODES = ['bpm', 'bar', 'rev'];
 
-/** Returns the settings of `sound` within the ranges of `target`, since one invalid value makes a unit refuse them all. */
+/** Returns the settings of `source` within the ranges of `target`, since one invalid value makes a unit refuse them all. */
 export function fitSettingsToUnit(
-  sound: SoundInfo,
-  { model, firmware }: Target,
+  source: SoundInfo,
+  target: Target,
 ): SoundSettings {
-  const pad = buildSoundPad(0, sound);
-  const isLooping =
-    model === 'ep40' && sound.settings['sound.playmode'] === 'loop';
+  const sound = replaceUnsupportedModes(source, target);
+  const pad = readSoundPad(0, sound);
   const settings: SoundSettings = {
     ...remapSettings(sound.settings, {
       startFrame: 0,
       rateRatio: 1,
       frameCount: framesOf(sound),
     }),
-    ...convertToSoundSettings(isLooping ? { ...pad, playMode: 'loop' } : pad),
+    ...convertToSoundSettings(pad),
     'sound.rootnote': pad.root,
   };
-  const timeModes = firmwareAtLeast(firmware, 2, 5)
-    ? ['bpm', 'bar', 'rev']
-    : ['bpm', 'bar'];
-  if (!timeModes.includes(settings['time.mode'] ?? '')) {
+  if (!ACTIVE_TIME_MODES.includes(settings['time.mode'] ?? '')) {
     delete settings['time.mode'];
   }
   for (const [key, { min, max }] of Object.entries(RANGES_BY_KEY)) {

@@ -98,6 +98,23 @@ test.each(MODEL_PAIRS)(
   },
 );
 
+test.each([{ 'sound.playmode': 'loop' }, { 'time.mode': 'rev' }])(
+  'a sound with %j keeps its other settings on a unit without that mode',
+  async mode => {
+    const app = await TestApp.connected({ model: 'ep1320' });
+    const settings = {
+      'sound.rootnote': 45,
+      'sound.loopstart': 2,
+      'sound.loopend': 30,
+    };
+    await app.run(startNewProject('Night bus', 'ep40'));
+    await assignSound(app, { ...TONE, settings: { ...settings, ...mode } });
+    await commitToSlot(app, 6);
+    const { slot } = app.sampler.pad(6, PAD_ID);
+    expect(app.sampler.soundMetadata(slot)).toMatchObject(settings);
+  },
+);
+
 test('Commit uploads a sound to a free slot when its own is taken', async () => {
   const app = await createBeat(
     await TestApp.connected({ contents: createContents() }),
@@ -203,6 +220,9 @@ test('any sound settings give a pad that can be stored', () => {
     'envelope.release',
     'sound.rootnote',
     'sound.playmode',
+    'sound.bpm',
+    'sound.bars',
+    'time.mode',
   ];
   fc.assert(
     fc.property(
