@@ -1,4 +1,5 @@
 import type { BySlot } from '../music/backup';
+import type { FrameMap } from '../music/frameMap';
 import type { KeptByApp } from '../music/keptByApp';
 import type { JournalKind } from '../music/restore/journalWording';
 import type { ProjectPad } from '../music/restore/plan';
@@ -34,12 +35,20 @@ export interface SoundChange {
   after: StoredSound | null;
 }
 
+/** How both versions of a replaced sound relate to one source. Null stands for a multi-sample. */
+export interface FrameMapChange {
+  before: FrameMap | null;
+  after: FrameMap | null;
+}
+
 /** Both versions of everything that a restore changes. Stored before the first write. */
 export interface RestoreJournal {
   projects: ProjectChange[];
   sounds: SoundChange[];
   /** By slot in `sounds`, the pads that referenced it before the restore. */
   priorReferences: BySlot<ProjectPad[]>;
+  /** Only for a `replace`, and absent from those that version 0.4.0 or older stored. */
+  frameMaps?: FrameMapChange;
 }
 
 export type RestoreDirection = 'apply' | 'revert';
@@ -103,6 +112,20 @@ export class RestoreStore {
     return stored
       .map(record => record.summary)
       .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  }
+
+  /** The summaries of the same unit that are newer than `summary`, oldest first. */
+  async readLaterSummaries(summary: RestoreSummary): Promise<RestoreSummary[]> {
+    const oldestFirst = (await this.readSummaries()).reverse();
+    return oldestFirst
+      .slice(oldestFirst.findIndex(({ id }) => id === summary.id) + 1)
+      .filter(({ serial }) => serial === summary.serial);
+  }
+
+  /** Empty if there is no record `id`. */
+  async readSoundChanges(id: string): Promise<SoundChange[]> {
+    const record = await this.readRecord(id);
+    return record ? (await this.readJournal(record)).sounds : [];
   }
 
   readRecord(id: string): Promise<RestoreRecord | null> {

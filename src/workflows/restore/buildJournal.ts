@@ -3,6 +3,7 @@ import { keptOf } from '../../music/keptByApp';
 import type { ProjectWrite, RestorePlan } from '../../music/restore/plan';
 import { getRetainedReferences } from '../../music/restore/slotReferences';
 import type {
+  FrameMapChange,
   ProjectChange,
   RestoreJournal,
   SoundChange,
@@ -102,9 +103,9 @@ export async function buildJournal(
   };
 }
 
-function invertChange<Change extends ProjectChange | SoundChange>(
-  change: Change,
-): Change {
+function invertChange<
+  Change extends ProjectChange | SoundChange | FrameMapChange,
+>(change: Change): Change {
   return { ...change, before: change.after, after: change.before };
 }
 
@@ -120,5 +121,6 @@ export function invertJournal(
     ...journal,
     projects: projects.map(invertChange),
     sounds: journal.sounds.map(invertChange),
+    frameMaps: journal.frameMaps && invertChange(journal.frameMaps),
   };
 }

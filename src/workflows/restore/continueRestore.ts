@@ -3,6 +3,7 @@ import {
   RestoreStore,
   type RestoreDirection,
   type RestoreJournal,
+  type RestoreRecord,
   type RestoreSummary,
 } from '../../storage/RestoreStore';
 import { AppError } from '../../types/errors';
@@ -23,6 +24,8 @@ import {
 } from './createSafetyBackup';
 import { planSteps } from './planSteps';
 import { readLaterMoves } from './readLaterMoves';
+import { rebaseReplace } from './rebaseReplace';
+import { requireUndoOrder } from './requireUndoOrder';
 import { RestoreRun } from './RestoreRun';
 import type { FinishedRestore } from './startRestore';
 
@@ -75,6 +78,28 @@ function formatBackupName({
     : `Before finishing a ${noun}`;
 }
 
+/** Converts between a stored journal and the one that `summary` executes, in either direction. */
+function orientJournal(
+  journal: RestoreJournal,
+  { direction, startedProjects }: RestoreSummary,
+): RestoreJournal {
+  return direction === 'apply'
+    ? journal
+    : invertJournal(journal, startedProjects);
+}
+
+/** `record` with `journal`, which is in the direction of its summary, in place of its own. */
+async function replaceJournal(
+  store: RestoreStore,
+  record: RestoreRecord,
+  journal: RestoreJournal,
+): Promise<RestoreRecord> {
+  const startedProjects = journal.projects.map(({ number }) => number);
+  const summary = { ...record.summary, startedProjects };
+  const forward = orientJournal(journal, summary);
+  return { ...record, ...(await store.buildRecord(summary, forward)) };
+}
+
 /** Brings the unit to one side of a stored journal, from any state in between. */
 export async function continueRestore(
   context: Context,
@@ -87,19 +112,26 @@ export async function continueRestore(
   if (!stored) {
     throw new AppError('storage', 'That restore is no longer in Padloft.');
   }
-  const forward = await store.readJournal(stored);
-  const journal =
-    direction === 'apply'
-      ? forward
-      : invertJournal(forward, stored.summary.startedProjects);
+  const isFinished = stored.summary.status === 'finished';
+  const summary = { ...stored.summary, direction };
+  let record = { ...stored, summary };
+  let journal = orientJournal(await store.readJournal(stored), summary);
+  if (isFinished) {
+    await requireUndoOrder(store, summary, journal);
+  }
   const unit = await readUnit(
     context,
     visit,
     journal,
     job.part(0, 0.1, 'Checking the sampler'),
   );
-  const summary = { ...stored.summary, direction };
-  const slotMoves = await readLaterMoves(store, restoreId, journal, unit);
+  const isReversal = isFinished && direction !== stored.summary.direction;
+  const rebased = isReversal && (await rebaseReplace(context, journal, unit));
+  if (rebased) {
+    journal = rebased;
+    record = await replaceJournal(store, record, rebased);
+  }
+  const slotMoves = await readLaterMoves(store, summary, journal, unit);
   const { metadataChecksums } = stored;
   const steps = await planSteps(
     context,
@@ -129,7 +161,6 @@ export async function continueRestore(
     unit: pinBackedUpSounds(unit, slots, sounds),
   };
 
-  const record = { ...stored, summary };
   const run = await new RestoreRun(
     context,
     visit,

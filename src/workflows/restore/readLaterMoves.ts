@@ -15,8 +15,7 @@ async function readMove(
   { id, status, direction }: RestoreSummary,
   unit: UnitSnapshot,
 ): Promise<SlotMoves> {
-  const record = await store.readRecord(id);
-  const changes = record ? (await store.readJournal(record)).sounds : [];
+  const changes = await store.readSoundChanges(id);
   const sources = changes.filter(({ before }) => before !== null);
   const destinations = changes.filter(({ after }) => after !== null);
   const moves = new Map<Slot, Slot>();
@@ -31,21 +30,19 @@ async function readMove(
 }
 
 /**
- * Returns the net effect of the moves made after the restore `restoreId`, whose journals expire after
+ * Returns the net effect of the moves made after the restore `summary`, whose journals expire after
  * its own. It omits the slots of `journal`, since the restore decides what those hold.
  */
 export async function readLaterMoves(
   store: RestoreStore,
-  restoreId: string,
+  summary: RestoreSummary,
   journal: RestoreJournal,
   unit: UnitSnapshot,
 ): Promise<SlotMoves> {
-  const oldestFirst = (await store.readSummaries()).reverse();
   const moves = await Promise.all(
-    oldestFirst
-      .slice(oldestFirst.findIndex(({ id }) => id === restoreId) + 1)
-      .filter(({ kind, serial }) => kind === 'move' && serial === unit.serial)
-      .map(summary => readMove(store, summary, unit)),
+    (await store.readLaterSummaries(summary))
+      .filter(({ kind }) => kind === 'move')
+      .map(move => readMove(store, move, unit)),
   );
   const journalSlots = new Set(journal.sounds.map(({ slot }) => slot));
   const netMoves = new Map<Slot, Slot>();

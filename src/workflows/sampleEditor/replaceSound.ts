@@ -5,8 +5,8 @@ import { framesOf } from '../../music/sound';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
+import { buildPadChanges } from '../restore/buildPadChanges';
 import type { FinishedRestore } from '../restore/startRestore';
-import { buildPadChanges } from '../samples/buildPadChanges';
 import { runJournal } from '../samples/runJournal';
 import { scanSlots } from '../samples/scanSlots';
 import { fetchSounds, requireAllSounds } from '../sounds/fetchSounds';
@@ -57,6 +57,7 @@ export async function replaceSound(
     projects,
     sounds: [{ slot, before, after }],
     priorReferences: {},
+    frameMaps: { before: mapping.previous, after: mapping.next },
   };
   target.addVersion(after.info, frameMap);
   return runJournal(

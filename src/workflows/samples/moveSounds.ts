@@ -9,10 +9,10 @@ import type { Slot } from '../../types/ids';
 import type { UnitSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
+import { buildPadChanges } from '../restore/buildPadChanges';
 import type { FinishedRestore } from '../restore/startRestore';
 import { fetchSounds, requireAllSounds } from '../sounds/fetchSounds';
 import type { UnitVisit } from '../unit/UnitVisit';
-import { buildPadChanges } from './buildPadChanges';
 import { formatSubject, runJournal } from './runJournal';
 import { allocateSlots, scanSlots } from './scanSlots';
 
