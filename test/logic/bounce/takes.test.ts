@@ -1,6 +1,11 @@
+import {
+  planSetSignature,
+  planSetTempo,
+} from '../../../src/music/arrange/sceneSettingEdits';
 import { selectLastFullBackup } from '../../../src/state/backups/backUp';
 import { answerBackupOffer } from '../../../src/state/backups/backupOffer';
 import { recordTake } from '../../../src/state/bounce/thunks';
+import { moveSamples } from '../../../src/state/samples/library';
 import type { BounceOptions } from '../../../src/storage/BounceRecord';
 import { listPendingTakes } from '../../../src/workflows/bounce/takes/saveTake';
 import type { TestApp } from '../../support/app/TestApp';
@@ -20,6 +25,7 @@ import {
   readStemAudio,
   startBounceApp,
 } from '../../support/bounce/bounceApp';
+import { KICK_ID, runOperation, SNARE_ID } from '../pads/scenario';
 
 const BAR_MS = 2000;
 const ORIGINAL_VOLUMES = { A7: 90, A8: 110, B7: 100, C7: 100 };
@@ -371,6 +377,52 @@ test('recording resumes after a restart with the passes that are left', async ()
   expect(
     listPendingTakes((await getSavedBounce()).stems).map(stem => stem.label),
   ).toEqual(['A8', 'B7']);
+});
+
+describe('after the project has changed', () => {
+  beforeEach(() => createRealTimeBounce());
+
+  test.each([
+    ['tempo', project => planSetTempo(project, 90)],
+    [
+      'length',
+      project => planSetSignature(project, 1, { numerator: 7, denominator: 8 }),
+    ],
+  ])('a pass with another %s is refused', async (property, planEdit) => {
+    await app.stage(planEdit);
+    await app.commit();
+    await expect(recordPass('A7')).rejects.toThrow(`The ${property}`);
+  });
+
+  test('a pass of a pad that has another sound is refused', async () => {
+    await runOperation(app, {
+      kind: 'move',
+      from: KICK_ID,
+      to: SNARE_ID,
+      includesNotes: true,
+    });
+    await expect(recordPass('A7')).rejects.toThrow('The sound on pad A7');
+  });
+
+  test('a pass of a sound that moved to another slot is recorded', async () => {
+    await app.run(
+      moveSamples(app.record.home!.serial, { slots: [1], firstSlot: 300 }),
+    );
+    expect(await recordPass('A7')).toMatchObject({ warnings: [] });
+  });
+
+  test('a pass is recorded while another tempo is only staged', async () => {
+    await app.stage(project => planSetTempo(project, 90));
+    expect(await recordPass('A7')).toMatchObject({ warnings: [] });
+  });
+});
+
+test('a Supertone take joins a bounce whose staged tempo was committed since', async () => {
+  await createRealTimeBounce({ isRealTime: false }, SUPERTONE_BEAT);
+  await app.stage(project => planSetTempo(project, 133.3));
+  await bounceScene(app);
+  await app.commit();
+  expect(await recordPass('B8')).toMatchObject({ warnings: [] });
 });
 
 test('a Supertone take joins a rendered bounce', async () => {
