@@ -125,13 +125,35 @@ export function suggestMelodyMapping(
   return { kind: 'melody', pad, transposition: 0 };
 }
 
+/** Whether `track` is from a file that the app wrote, and `pad` has no other sound than it had then. */
+function returnsToOwnSound(
+  track: MidiTrack,
+  pad: PadNumber,
+  soundNames: PadSoundNames,
+): boolean {
+  const soundName = soundNames[pad - 1];
+  return (
+    findNamedPad(track) !== undefined &&
+    (soundName === null || track.name.endsWith(` ${soundName}`))
+  );
+}
+
 export function suggestMapping(
   track: MidiTrack,
   soundNames: PadSoundNames,
 ): TrackMapping {
-  return isDrumTrack(track)
-    ? suggestDrumMapping(track, soundNames)
-    : suggestMelodyMapping(track, soundNames);
+  if (isDrumTrack(track)) {
+    return suggestDrumMapping(track, soundNames);
+  }
+  const melody = suggestMelodyMapping(track, soundNames);
+  const { pitch } = track.notes[0];
+  const isSingleDrum =
+    findFamilyByName(track.name) !== undefined &&
+    track.notes.every(note => note.pitch === pitch);
+  // The pitch of a drum's hits was the root of another sound, and would detune this one.
+  return isSingleDrum && !returnsToOwnSound(track, melody.pad, soundNames)
+    ? { kind: 'drums', padsByPitch: { [pitch]: melody.pad } }
+    : melody;
 }
 
 /** One group's tracks of a file that the app wrote. Otherwise one track: drums for group A, a melody for the rest. */

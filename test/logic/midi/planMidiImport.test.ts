@@ -40,6 +40,22 @@ function applyImport(changes = {}, project = PROJECT) {
   return applyEdit(project, planImport(changes, project).edit);
 }
 
+test.each([
+  ['Kick', 60],
+  ['A7 808 kick', 60],
+  ['A7 soft kick', 36],
+  ['A7 bass', 36],
+])(
+  'the C2 of track “%s” plays the sound “soft kick” at pitch %i',
+  (name, expectedPitch) => {
+    const track = { name, channel: 1, notes: [note({ pitch: 36 })] };
+    const mapping = suggestMapping(track, ['soft kick', ...NO_SOUNDS.slice(1)]);
+    expect(planImport({ tracks: [{ track, mapping }] }).notes).toMatchObject([
+      { pad: 1, pitch: expectedPitch },
+    ]);
+  },
+);
+
 test('drums go to the pads whose sounds are named like them', () => {
   const soundNames = Object.assign(
     [...NO_SOUNDS],
