@@ -1,6 +1,8 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { EMPTY_BANK } from '../../src/screens/pads/PadBank';
 import { usePadEditor } from '../../src/screens/pads/usePadEditor';
+import { createProjectUsingSlot } from '../support/backups/apps';
+import { noiseSound } from '../support/backups/sounds';
 
 function renderEditor() {
   return renderHook(
@@ -36,4 +38,26 @@ test('a late close of one sheet leaves the next sheet open', () => {
   act(() => result.current.setSheet({ kind: 'bulk' }));
   act(closeMenu);
   expect(result.current.sheet).toEqual({ kind: 'bulk' });
+});
+
+test('only the trim of unsaved changes lapses when the sound is replaced', () => {
+  const id = { group: 'A', pad: 1 } as const;
+  const project = createProjectUsingSlot(1);
+  const { result, rerender } = renderHook(
+    (seed: number) =>
+      usePadEditor(
+        { ...EMPTY_BANK, project, soundInfos: { 1: noiseSound(seed) } },
+        false,
+      ),
+    { initialProps: 1 },
+  );
+  act(() =>
+    result.current.setUnsavedChanges(id, {
+      trimStart: 20,
+      trimLength: 30,
+      pan: 4,
+    }),
+  );
+  rerender(2);
+  expect(result.current.getUnsavedChanges(id)).toEqual({ pan: 4 });
 });

@@ -17,6 +17,8 @@ export type PadSheet =
 /** Unsaved Pad Detail changes. They lapse when the pad gets another sound. */
 interface PadDraft {
   slot: Slot;
+  /** The CRC of the audio whose frames the trim in `changes` counts. */
+  crc: number | undefined;
   changes: Partial<Pad>;
 }
 
@@ -73,13 +75,21 @@ export function usePadEditor(bank: PadBank, hasInspector: boolean): PadEditor {
     getUnsavedChanges(id) {
       const pad = padAt(bank.project, id);
       const draft = draftsByName[padName(id)];
-      return draft?.slot === pad.slot ? diffPadFields(pad, draft.changes) : {};
+      if (draft?.slot !== pad.slot) {
+        return {};
+      }
+      const changes = diffPadFields(pad, draft.changes);
+      if (draft.crc !== bank.soundInfos[pad.slot]?.crc) {
+        delete changes.trimStart;
+        delete changes.trimLength;
+      }
+      return changes;
     },
     setUnsavedChanges(id, changes) {
       const { slot } = padAt(bank.project, id);
       setDraftsByName(drafts => ({
         ...drafts,
-        [padName(id)]: { slot, changes },
+        [padName(id)]: { slot, crc: bank.soundInfos[slot]?.crc, changes },
       }));
     },
   };
