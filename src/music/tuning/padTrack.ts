@@ -50,7 +50,7 @@ export function hasSimilarTrim(first: Pad, second: Pad): boolean {
   return distance <= Math.min(first.trimLength, second.trimLength) / 2;
 }
 
-function isSlice(project: Project, id: PadId): boolean {
+export function isSlice(project: Project, id: PadId): boolean {
   const pad = padAt(project, id);
   return project.pads[id.group].some(
     other => other.slot === pad.slot && !hasSimilarTrim(other, pad),

@@ -2,19 +2,19 @@ import { openProject } from '../../formats/project/projectFile';
 import { getNumberedEntries } from '../../music/backup';
 import { slotsUsed } from '../../music/pads';
 import {
-  replayTrimChange,
-  type TrimChange,
-} from '../../music/sampleEdit/replayTrimChange';
+  replayPadChange,
+  type ProjectVersions,
+} from '../../music/sampleEdit/replayPadChange';
 import { framesOf } from '../../music/sound';
 import type { ProjectChange, RestoreJournal } from '../../storage/RestoreStore';
 import type { UnitSnapshot } from '../backups/readUnitContents';
 import type { Context } from '../Context';
 import { buildPadChanges } from './buildPadChanges';
 
-async function loadTrimChange(
+async function loadProjectVersions(
   { content }: Context,
   change: ProjectChange | undefined,
-): Promise<TrimChange | null> {
+): Promise<ProjectVersions | null> {
   if (!change?.before || !change.after) {
     return null;
   }
@@ -25,7 +25,7 @@ async function loadTrimChange(
 }
 
 /**
- * Plans the trims of a `replace` journal again, for the pads that use its sound now. No part of
+ * Plans the trims and roots of a `replace` journal again, for the pads that use its sound now. No part of
  * `journal` may have been executed. Null for other journals, and if the slot holds another sound.
  */
 export async function rebaseReplace(
@@ -51,12 +51,12 @@ export async function rebaseReplace(
     .map(([number]) => number);
   const projects: ProjectChange[] = [];
   for (const number of numbers) {
-    const trimChange = await loadTrimChange(
+    const versions = await loadProjectVersions(
       context,
       journal.projects.find(change => change.number === number),
     );
     const changes = await buildPadChanges(context, unit, [number], project =>
-      replayTrimChange(project, slot, mapping, trimChange),
+      replayPadChange(project, slot, mapping, versions),
     );
     projects.push(...changes);
   }

@@ -1,6 +1,7 @@
 import { getNumberedKeys } from '../../music/backup';
 import type { FrameMap } from '../../music/frameMap';
 import { remapPadTrims } from '../../music/sampleEdit/padTrims';
+import { retunePads } from '../../music/sampleEdit/retunePads';
 import { framesOf } from '../../music/sound';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { Context } from '../Context';
@@ -21,7 +22,7 @@ export interface ReplaceRequest {
 }
 
 /**
- * Puts `sound` in the target's slot and adapts the trims of its pads in all projects. A verified
+ * Puts `sound` in the target's slot and adapts the trims and roots of its pads in all projects. A verified
  * copy of the old sound is in the durable journal before the unit is changed.
  */
 export async function replaceSound(
@@ -51,7 +52,10 @@ export async function replaceSound(
     context,
     unit,
     getNumberedKeys(unit.files),
-    project => remapPadTrims(project, slot, mapping),
+    project => {
+      const retuned = retunePads(project, slot, before.info, after.info);
+      return remapPadTrims(retuned, slot, mapping);
+    },
   );
   const journal = {
     projects,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createIdentityMap } from '../../../src/music/frameMap';
 import { remapPadTrims } from '../../../src/music/sampleEdit/padTrims';
-import { replayTrimChange } from '../../../src/music/sampleEdit/replayTrimChange';
+import { replayPadChange } from '../../../src/music/sampleEdit/replayPadChange';
 import type { SampleEdit } from '../../../src/music/sampleEdit/SampleEdit';
 import { changeUnitPads } from '../../../src/state/pads/changeUnitPads';
 import { resumeRestore } from '../../../src/state/restore/thunks';
@@ -145,7 +145,7 @@ test('any trim returns exactly through any crop', () => {
         next: cropped,
         frameCount: 333,
       });
-      const reverted = replayTrimChange(
+      const reverted = replayPadChange(
         replaced,
         SLOT,
         { previous: cropped, next: whole, frameCount: 2000 },

@@ -29,7 +29,7 @@ function ReplaceSummary({
   const references = getRetainedReferences(projects, []).get(slot) ?? [];
   const projectNumbers = [...new Set(references.map(({ project }) => project))];
   const padEffect = frameMap
-    ? 'Trims follow the edit, and a pad whose part was cropped away gets the whole sound.'
+    ? 'Trims and root notes follow the edit, and a pad whose part was cropped away gets the whole sound.'
     : 'Trims are reset, and recorded notes take their pitch from the zones.';
   const sentences = [
     references.length > 0 &&

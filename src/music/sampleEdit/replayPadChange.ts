@@ -1,11 +1,13 @@
 import equal from 'fast-deep-equal';
 import type { PadId, Slot } from '../../types/ids';
-import { ALL_PADS, padAt, replacePads } from '../pads';
+import type { MidiPitch } from '../../types/units';
+import { applyPadUpdates } from '../padEdits/padUpdates';
+import { ALL_PADS, padAt } from '../pads';
 import type { Pad, Project } from '../project';
 import { mapPlayedAudio, remapPadTrims, type TrimMapping } from './padTrims';
 
-/** A project with the trims for either version of a replaced sound. */
-export interface TrimChange {
+/** A project with the pads for either version of a replaced sound. */
+export interface ProjectVersions {
   before: Project;
   after: Project;
 }
@@ -26,27 +28,40 @@ function findOriginId(
     : ALL_PADS.find(other => equal(padAt(project, other), pad));
 }
 
+function convertRoot(
+  { slot, root }: Pad,
+  originId: PadId,
+  { before, after }: ProjectVersions,
+): MidiPitch {
+  const origin = padAt(before, originId);
+  const hasOriginRoot = origin.slot === slot && origin.root === root;
+  return hasOriginRoot ? padAt(after, originId).root : root;
+}
+
 /**
  * Converts the trims of the pads of `project` that use `slot`. A trim from `change.before` becomes
- * exactly that of `change.after`, and any other keeps its audio through `mapping`.
+ * exactly that of `change.after`, and any other keeps its audio through `mapping`. A root from
+ * `change.before` is converted too, with the pad's notes.
  */
-export function replayTrimChange(
+export function replayPadChange(
   project: Project,
   slot: Slot,
   mapping: TrimMapping,
-  change: TrimChange | null,
+  change: ProjectVersions | null,
 ): Project {
   const remapped = remapPadTrims(project, slot, mapping, mapPlayedAudio);
   if (!change) {
     return remapped;
   }
   const ids = ALL_PADS.filter(id => padAt(project, id).slot === slot);
-  return replacePads(project, ids, id => {
+  const updates = ids.map(id => {
     const pad = padAt(project, id);
     const originId = findOriginId(change.before, id, pad);
     const { trimStart, trimLength } = originId
       ? padAt(change.after, originId)
       : padAt(remapped, id);
-    return { ...pad, trimStart, trimLength };
+    const root = convertRoot(pad, originId ?? id, change);
+    return { pad: id, changes: { trimStart, trimLength, root } };
   });
+  return applyPadUpdates(project, updates, {});
 }
