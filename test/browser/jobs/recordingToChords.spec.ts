@@ -2,6 +2,7 @@ import { listPadsInNoteOrder } from '../../../src/music/chop/slicePads';
 import { pressButton } from '../../support/browser/actions';
 import {
   FILE_INPUT_LAUNCH,
+  INPUT_FREQUENCY,
   writeInputFile,
 } from '../../support/browser/fileInput';
 import { expect, test } from '../../support/browser/fixtures';
@@ -17,9 +18,28 @@ import {
   recordTake,
 } from '../../support/browser/samples';
 import { listNoteOns } from '../../support/play/playProject';
+import {
+  archiveOf,
+  note,
+  projectWith,
+  scene,
+} from '../../support/projects/builders';
 
 const SLICE_PADS = listPadsInNoteOrder('A').slice(0, 8);
+const CHORD_PAD = SLICE_PADS[7];
 const C_MINOR = [60, 63, 67];
+const C_MINOR_FREQUENCIES = [262, 311, 392];
+
+/** `CHORD_PAD` has one plain hit, at the default root. */
+const PROJECT = projectWith({
+  patterns: { A01: { bars: 1, events: [note({ pad: CHORD_PAD.pad })] } },
+  scenes: [scene()],
+});
+
+/** The frequency at which a pad with `root` plays the recorded tone. */
+function getFrequency(pitch: number, root: number) {
+  return Math.round(INPUT_FREQUENCY * 2 ** ((pitch - root) / 12));
+}
 
 test.use({ launchOptions: FILE_INPUT_LAUNCH, permissions: ['microphone'] });
 test.beforeAll(writeInputFile);
@@ -28,7 +48,9 @@ test('a recording becomes a chopped kit that is played with chords', async ({
   page,
   bridge,
 }) => {
-  const sampler = bridge.plugSampler({});
+  const sampler = bridge.plugSampler({
+    contents: { projects: { 1: archiveOf(PROJECT) }, sounds: {} },
+  });
   await connectAndOpenSamples(page);
 
   await test.step('record a take and chop it to pads', async () => {
@@ -67,7 +89,14 @@ test('a recording becomes a chopped kit that is played with chords', async ({
     })),
   );
   await expect
-    .poll(() => listNoteOns(sampler).flatMap(note => note.hits))
-    .toEqual(C_MINOR.map(pitch => ({ ...SLICE_PADS[7], pitch })));
+    .poll(() => listNoteOns(sampler).flatMap(noteOn => noteOn.hits))
+    .toEqual(C_MINOR.map(pitch => ({ ...CHORD_PAD, pitch })));
   await expect.poll(() => sampler.hangingNotes).toEqual([]);
+
+  const { root } = sampler.pad(1, CHORD_PAD);
+  expect(C_MINOR.map(pitch => getFrequency(pitch, root))).toEqual(
+    C_MINOR_FREQUENCIES,
+  );
+  const [recordedHit] = sampler.storedNotes(1, 'A', 1);
+  expect(getFrequency(recordedHit.pitch, root)).toBe(INPUT_FREQUENCY);
 });
