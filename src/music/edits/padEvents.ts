@@ -1,6 +1,12 @@
-import type { Group, PadId, PadNumber } from '../../types/ids';
+import {
+  GROUPS,
+  type Group,
+  type PadId,
+  type PadNumber,
+} from '../../types/ids';
+import { PAD_NUMBERS } from '../pads';
 import { isNote, listRecordedPatterns, patternAt } from '../patterns';
-import type { Note, PatternEvent, Project } from '../project';
+import type { Note, Pattern, PatternEvent, Project } from '../project';
 import { withPattern } from './applyEdit';
 
 // The first data byte of a recorded MIDI message holds its pad above three kind bits.
@@ -56,10 +62,28 @@ export function listRecordedEvents(
   );
 }
 
+export function filterPadNotes({ events }: Pattern, pad: PadNumber): Note[] {
+  return events.filter(
+    (event): event is Note => isNote(event) && event.pad === pad,
+  );
+}
+
 export function listPadNotes(project: Project, { group, pad }: PadId): Note[] {
-  return listRecordedEvents(project, group)
-    .filter(isNote)
-    .filter(note => note.pad === pad);
+  return listRecordedPatterns(project, group).flatMap(id =>
+    filterPadNotes(patternAt(project, id), pad),
+  );
+}
+
+/** The `listPadNotes` of every pad, by pad index, in one pass. */
+export function groupNotesByPad(project: Project): Note[][] {
+  return GROUPS.flatMap(group => {
+    const notesByPad = PAD_NUMBERS.map((): Note[] => []);
+    for (const id of listRecordedPatterns(project, group)) {
+      const notes = patternAt(project, id).events.filter(isNote);
+      notes.forEach(note => notesByPad[note.pad - 1].push(note));
+    }
+    return notesByPad;
+  });
 }
 
 export function countPadNotes(project: Project, id: PadId): number {

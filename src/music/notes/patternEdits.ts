@@ -2,12 +2,12 @@ import equal from 'fast-deep-equal';
 import type { Group, PatternId } from '../../types/ids';
 import { changeEvents, changePattern } from '../edits/changes';
 import type { Edit } from '../edits/edit';
-import { PAD_NUMBERS } from '../pads';
+import { getPadIndex } from '../pads';
 import { groupOfPattern, patternAt } from '../patterns';
 import type { Pattern, Project } from '../project';
 import { chooseNoteShift } from '../tuning/noteShift';
-import { getPadTrack, type TuningData } from '../tuning/padTrack';
-import { shiftPadNotes } from '../tuning/shiftNotes';
+import { listPadTracks, type TuningData } from '../tuning/padTrack';
+import { shiftNotes } from '../tuning/shiftNotes';
 
 /** Pattern `id`, with its notes shifted to suit the pads of `group`. */
 function adaptPattern(
@@ -16,15 +16,15 @@ function adaptPattern(
   group: Group,
   tuning: TuningData,
 ): Pattern {
-  let shifted = project;
-  for (const pad of PAD_NUMBERS) {
-    const sourcePad = { group: groupOfPattern(id), pad };
-    const semitones = chooseNoteShift(
-      getPadTrack(project, sourcePad, tuning),
-      getPadTrack(project, { group, pad }, tuning),
-    );
-    shifted = shiftPadNotes(shifted, sourcePad, semitones);
-  }
+  const tracks = listPadTracks(project, tuning);
+  // A note of another pattern must not fail the range check.
+  const isolated = { ...project, patterns: { [id]: patternAt(project, id) } };
+  const shifted = shiftNotes(isolated, sourcePad =>
+    chooseNoteShift(
+      tracks[getPadIndex(sourcePad)],
+      tracks[getPadIndex({ ...sourcePad, group })],
+    ),
+  );
   return patternAt(shifted, id);
 }
 

@@ -3,7 +3,7 @@ import type { PadId, Slot } from '../../types/ids';
 import { BLANK_PROJECT } from '../blankProject';
 import type { Edit } from '../edits/edit';
 import { editsBetween } from '../edits/editsBetween';
-import { padAt, padName, replacePads, withPad } from '../pads';
+import { getPadIndex, padAt, padName, replacePads, withPad } from '../pads';
 import type { Pad, Project } from '../project';
 import type { SoundInfo } from '../sound';
 import { buildSoundPad, getExplicitRoot } from '../soundPad';
@@ -93,7 +93,8 @@ export function applyPadOperation(
       );
     case 'move': {
       const { from, to } = operation;
-      const getOtherId = (id: PadId): PadId => (id === from ? to : from);
+      const getOtherId = (id: PadId): PadId =>
+        getPadIndex(id) === getPadIndex(from) ? to : from;
       if (operation.includesNotes) {
         return replacePads(swapPadNotes(project, from, to), [from, to], id =>
           padAt(project, getOtherId(id)),

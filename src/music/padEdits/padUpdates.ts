@@ -6,7 +6,7 @@ import type { Pad, Project } from '../project';
 import type { SoundInfo } from '../sound';
 import type { NoteTemplate } from '../tuning/noteTemplates';
 import { isMultiSample } from '../tuning/padTrack';
-import { shiftPadNotes } from '../tuning/shiftNotes';
+import { shiftNotes } from '../tuning/shiftNotes';
 
 export interface PadUpdate {
   pad: PadId;
@@ -62,14 +62,13 @@ export function applyPadUpdates(
   updates: readonly PadUpdate[],
   sounds: BySlot<SoundInfo>,
 ): Project {
-  let result = project;
+  let updated = project;
   for (const { pad: id, changes } of updates) {
-    const before = padAt(result, id);
-    const after = { ...before, ...changes };
-    result = replacePads(result, [id], () => after);
-    if (after.root !== before.root && !isMultiSample(sounds[after.slot])) {
-      result = shiftPadNotes(result, id, after.root - before.root);
-    }
+    const pad = { ...padAt(updated, id), ...changes };
+    updated = replacePads(updated, [id], () => pad);
   }
-  return result;
+  return shiftNotes(updated, id => {
+    const { slot, root } = padAt(updated, id);
+    return isMultiSample(sounds[slot]) ? 0 : root - padAt(project, id).root;
+  });
 }

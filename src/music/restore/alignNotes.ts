@@ -1,9 +1,9 @@
 import type { PadId } from '../../types/ids';
-import { ALL_PADS, hasPad } from '../pads';
+import { ALL_PADS, getPadIndex, hasPad } from '../pads';
 import type { Project } from '../project';
 import { getNoteShift } from '../tuning/noteShift';
-import { getPadTrack } from '../tuning/padTrack';
-import { shiftPadNotes } from '../tuning/shiftNotes';
+import { listPadTracks } from '../tuning/padTrack';
+import { shiftNotes } from '../tuning/shiftNotes';
 import type { PlanInput } from './request';
 
 interface ProjectPair {
@@ -23,27 +23,28 @@ interface AlignedProjects extends ProjectPair {
  */
 export function alignNotes(
   { backup, unit }: PlanInput,
-  projects: ProjectPair,
+  { source, target }: ProjectPair,
   restoredPads: readonly PadId[],
   playedPads: readonly PadId[],
 ): AlignedProjects {
   const sourceTuning = { ...unit.tuning, sounds: backup.sounds };
-  let { source, target } = projects;
-  const shiftedPads: PadId[] = [];
-  for (const id of ALL_PADS) {
-    const sourceTrack = getPadTrack(projects.source, id, sourceTuning);
-    const targetTrack = getPadTrack(projects.target, id, unit.tuning);
-    let semitones = 0;
-    if (hasPad(restoredPads, id)) {
-      semitones = getNoteShift(targetTrack, sourceTrack);
-      target = shiftPadNotes(target, id, semitones);
-    } else if (hasPad(playedPads, id)) {
-      semitones = getNoteShift(sourceTrack, targetTrack);
-      source = shiftPadNotes(source, id, semitones);
-    }
-    if (semitones !== 0) {
-      shiftedPads.push(id);
-    }
-  }
-  return { source, target, shiftedPads };
+  const sourceTracks = listPadTracks(source, sourceTuning);
+  const targetTracks = listPadTracks(target, unit.tuning);
+  const targetShifts = ALL_PADS.map((id, index) =>
+    hasPad(restoredPads, id)
+      ? getNoteShift(targetTracks[index], sourceTracks[index])
+      : 0,
+  );
+  const sourceShifts = ALL_PADS.map((id, index) =>
+    hasPad(playedPads, id) && !hasPad(restoredPads, id)
+      ? getNoteShift(sourceTracks[index], targetTracks[index])
+      : 0,
+  );
+  return {
+    source: shiftNotes(source, id => sourceShifts[getPadIndex(id)]),
+    target: shiftNotes(target, id => targetShifts[getPadIndex(id)]),
+    shiftedPads: ALL_PADS.filter(
+      (_, index) => sourceShifts[index] !== 0 || targetShifts[index] !== 0,
+    ),
+  };
 }

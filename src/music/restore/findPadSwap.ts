@@ -1,8 +1,7 @@
 import equal from 'fast-deep-equal';
-import { GROUPS, type PadId } from '../../types/ids';
-import { getRhythmKey, listRecordedEvents } from '../edits/padEvents';
+import type { PadId } from '../../types/ids';
+import { getRhythmKey, groupNotesByPad } from '../edits/padEvents';
 import { ALL_PADS, getPadIndex, padAt } from '../pads';
-import { isNote } from '../patterns';
 import type { Project } from '../project';
 
 // In the app, a swap of pads can take their notes along. On the unit, or in a restore, it does
@@ -24,11 +23,8 @@ export interface PadSwap {
 function collectRhythmKeys(projects: readonly Project[]): Set<string>[] {
   const keysByPad = ALL_PADS.map(() => new Set<string>());
   for (const project of projects) {
-    for (const group of GROUPS) {
-      for (const note of listRecordedEvents(project, group).filter(isNote)) {
-        const padIndex = getPadIndex({ group, pad: note.pad });
-        keysByPad[padIndex].add(getRhythmKey(note));
-      }
+    for (const [padIndex, notes] of groupNotesByPad(project).entries()) {
+      notes.forEach(note => keysByPad[padIndex].add(getRhythmKey(note)));
     }
   }
   return keysByPad;

@@ -11,14 +11,20 @@ import {
   replacePads,
 } from '../pads';
 import type { Project } from '../project';
+import { findAppliedShift } from '../tuning/findAppliedShift';
 import {
   chooseNoteShift,
   findNoteShift,
   getNoteShift,
+  hasMelody,
   hasSameTuning,
 } from '../tuning/noteShift';
-import { getPadTrack, type TuningData } from '../tuning/padTrack';
-import { shiftPadNotes } from '../tuning/shiftNotes';
+import {
+  getPadTrack,
+  listPadTracks,
+  type TuningData,
+} from '../tuning/padTrack';
+import { shiftNotes } from '../tuning/shiftNotes';
 import { findPadSwap, type MergeVersions, type PadSwap } from './findPadSwap';
 import { mergeScenes } from './mergeScenes';
 
@@ -30,7 +36,7 @@ export interface MergeResult {
 
 interface Merge extends MergeVersions {
   tuning: TuningData;
-  /** By pad index, the `findNoteShift` from `base` to `target`. */
+  /** By pad index, the `findAppliedShift` from `base` to `target`. */
   noteShifts: readonly (number | null)[];
   /** The patterns that differ between `base` and `target` by more than `noteShifts`. */
   changedPatterns: readonly PatternId[];
@@ -41,16 +47,14 @@ const MAX_SWAP_COUNT = ALL_PADS.length;
 
 function createMerge(versions: MergeVersions, tuning: TuningData): Merge {
   const { base, target } = versions;
-  const noteShifts = ALL_PADS.map(id =>
-    findNoteShift(
-      getPadTrack(base, id, tuning),
-      getPadTrack(target, id, tuning),
-    ),
+  const baseTracks = listPadTracks(base, tuning);
+  const targetTracks = listPadTracks(target, tuning);
+  const noteShifts = ALL_PADS.map((id, index) =>
+    hasSameTuning(baseTracks[index], targetTracks[index])
+      ? 0
+      : findAppliedShift(base, target, id),
   );
-  const { patterns } = ALL_PADS.reduce(
-    (project, id, index) => shiftPadNotes(project, id, noteShifts[index] ?? 0),
-    base,
-  );
+  const { patterns } = shiftNotes(base, id => noteShifts[getPadIndex(id)] ?? 0);
   const ids = Object.keys({ ...patterns, ...target.patterns }) as PatternId[];
   const changedPatterns = ids.filter(
     id => !equal(patterns[id], target.patterns[id]),
@@ -116,7 +120,10 @@ function getShiftToTarget(merge: Merge, id: PadId): number {
   if (hasSameTuning(current, target)) {
     return 0;
   }
-  const shiftToBase = findNoteShift(current, base);
+  // An edited melody needs the shift of the original, even if none of its notes is recognized.
+  const shiftsLikeBase =
+    hasSameTuning(current, base) && hasMelody(current) === hasMelody(base);
+  const shiftToBase = shiftsLikeBase ? 0 : findNoteShift(current, base);
   const shiftFromBase = merge.noteShifts[getPadIndex(id)];
   return shiftToBase !== null && shiftFromBase !== null
     ? shiftToBase + shiftFromBase
@@ -134,17 +141,22 @@ function getShiftToCurrent(merge: Merge, id: PadId): number {
 /** Each pad comes from either `current` or `target`, and the notes from the other are shifted to suit it. */
 function mergePadsAndPatterns(merge: Merge): Project {
   const changedPads = listChangedPads(merge.base, merge.target);
-  let { current, target } = merge;
-  for (const id of listChangedPads(current, target)) {
-    if (hasPad(changedPads, id)) {
-      current = shiftPadNotes(current, id, getShiftToTarget(merge, id));
-    } else if (merge.changedPatterns.length > 0) {
-      target = shiftPadNotes(target, id, getShiftToCurrent(merge, id));
-    }
+  const current = shiftNotes(merge.current, id =>
+    hasPad(changedPads, id) ? getShiftToTarget(merge, id) : 0,
+  );
+  const merged = replacePads(current, changedPads, id =>
+    padAt(merge.target, id),
+  );
+  if (merge.changedPatterns.length === 0) {
+    return merged;
   }
+  const editedPads = listChangedPads(merged, merge.target);
+  const target = shiftNotes(merge.target, id =>
+    hasPad(editedPads, id) ? getShiftToCurrent(merge, id) : 0,
+  );
   return merge.changedPatterns.reduce(
     (project, id) => withPattern(project, id, target.patterns[id] ?? null),
-    replacePads(current, changedPads, id => padAt(target, id)),
+    merged,
   );
 }
 

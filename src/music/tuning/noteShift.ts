@@ -25,6 +25,10 @@ function hasOnlyPitch({ notes }: PadTrack, pitch: MidiPitch): boolean {
   return notes.every(note => note.pitch === pitch);
 }
 
+export function hasMelody(track: PadTrack): boolean {
+  return !hasOnlyPitch(track, track.pad.root);
+}
+
 /** Infinite if a shifted note leaves the MIDI range. */
 function sumRootDistances(
   notes: readonly Note[],
@@ -58,7 +62,7 @@ export function chooseNoteShift(from: PadTrack, to: PadTrack): number {
   if (isMultiSample(to.sound)) {
     return to.rootOffset - from.rootOffset;
   }
-  if (hasOnlyPitch(from, from.pad.root) || hasSameAudio(from, to)) {
+  if (!hasMelody(from) || hasSameAudio(from, to)) {
     return to.pad.root - from.pad.root;
   }
   return chooseMelodyShift(from, to);
@@ -75,8 +79,8 @@ function collectNoteKeys({ notes }: PadTrack, shift: number): Set<string> {
  * when it changes a pad and the unit does not. Returns null if most of the notes differ.
  */
 export function findNoteShift(from: PadTrack, to: PadTrack): number | null {
-  if (hasSameTuning(from, to)) {
-    return 0;
+  if (to.notes.length === 0) {
+    return null;
   }
   const candidates = new Set([
     chooseNoteShift(from, to),
@@ -86,12 +90,13 @@ export function findNoteShift(from: PadTrack, to: PadTrack): number | null {
   ]);
   const expectedKeys = collectNoteKeys(to, 0);
   let bestShift: number | null = null;
-  let bestCount =
-    Math.min(collectNoteKeys(from, 0).size, expectedKeys.size) / 2;
+  let bestCount = 0;
   for (const shift of candidates) {
     const keys = [...collectNoteKeys(from, shift)];
     const matchCount = keys.filter(key => expectedKeys.has(key)).length;
-    if (matchCount > bestCount) {
+    const isMajority =
+      matchCount > Math.min(keys.length, expectedKeys.size) / 2;
+    if (isMajority && matchCount > bestCount) {
       bestShift = shift;
       bestCount = matchCount;
     }
@@ -101,5 +106,10 @@ export function findNoteShift(from: PadTrack, to: PadTrack): number | null {
 
 /** For tracks that may or may not be versions of each other. */
 export function getNoteShift(from: PadTrack, to: PadTrack): number {
+  const hasSameRoot =
+    from.pad.root === to.pad.root && from.rootOffset === to.rootOffset;
+  if (hasSameRoot) {
+    return 0;
+  }
   return findNoteShift(from, to) ?? chooseNoteShift(from, to);
 }

@@ -1,7 +1,7 @@
 import type { PadId, Slot } from '../../types/ids';
 import type { BySlot } from '../backup';
-import { listPadNotes } from '../edits/padEvents';
-import { BLANK_PAD, isSupertone, PAD_NUMBERS, padAt } from '../pads';
+import { groupNotesByPad, listPadNotes } from '../edits/padEvents';
+import { ALL_PADS, BLANK_PAD, isSupertone, PAD_NUMBERS, padAt } from '../pads';
 import type { Note, Pad, Project } from '../project';
 import { getZones, type SoundInfo } from '../sound';
 import { getExplicitRoot } from '../soundPad';
@@ -101,16 +101,35 @@ function getRootOffset(
     : 0;
 }
 
-export function getPadTrack(
+function buildPadTrack(
   project: Project,
   id: PadId,
+  notes: readonly Note[],
   tuning: TuningData,
 ): PadTrack {
   const pad = padAt(project, id);
   return {
     pad,
     sound: tuning.sounds[pad.slot],
-    notes: listPadNotes(project, id),
+    notes,
     rootOffset: getRootOffset(project, id, tuning),
   };
+}
+
+export function getPadTrack(
+  project: Project,
+  id: PadId,
+  tuning: TuningData,
+): PadTrack {
+  return buildPadTrack(project, id, listPadNotes(project, id), tuning);
+}
+
+/** The `getPadTrack` of every pad, by pad index, in one pass over the notes. */
+export function listPadTracks(
+  project: Project,
+  tuning: TuningData,
+): PadTrack[] {
+  return groupNotesByPad(project).map((notes, padIndex) =>
+    buildPadTrack(project, ALL_PADS[padIndex], notes, tuning),
+  );
 }

@@ -1,40 +1,41 @@
 import { AppError } from '../../types/errors';
-import type { PadId } from '../../types/ids';
+import { GROUPS, type Group, type PadId } from '../../types/ids';
 import { mapGroupEvents } from '../edits/padEvents';
 import { MAX_PITCH } from '../limits';
-import { padName, replacePads } from '../pads';
+import { hasPad, PAD_NUMBERS, padName, replacePads } from '../pads';
 import { isNote } from '../patterns';
-import type { PatternEvent, Project } from '../project';
+import type { Note, Project } from '../project';
 import { chooseNoteShift } from './noteShift';
 import { getPadTrack, type PadTrack, type TuningData } from './padTrack';
 
-/** Returns `event` itself unless it is a note of pad `id`. Throws `limit` if it would leave the MIDI range. */
-export function shiftEvent(
-  event: PatternEvent,
-  id: PadId,
-  semitones: number,
-): PatternEvent {
-  if (semitones === 0 || !isNote(event) || event.pad !== id.pad) {
-    return event;
-  }
-  const pitch = event.pitch + semitones;
+function shiftNote(note: Note, group: Group, semitones: number): Note {
+  const pitch = note.pitch + semitones;
   if (pitch < 0 || pitch > MAX_PITCH) {
     throw new AppError(
       'limit',
-      `Pad ${padName(id)} has recorded notes too ${semitones < 0 ? 'low' : 'high'} to follow its new MIDI note. Nothing was changed.`,
+      `Pad ${padName({ group, pad: note.pad })} has recorded notes too ${semitones < 0 ? 'low' : 'high'} to follow its new MIDI note. Nothing was changed.`,
     );
   }
-  return { ...event, pitch };
+  return { ...note, pitch };
 }
 
-export function shiftPadNotes(
+/** Adds `getShift(id)` semitones to the notes of each pad. Throws `limit` if one would leave the MIDI range. */
+export function shiftNotes(
   project: Project,
-  id: PadId,
-  semitones: number,
+  getShift: (id: PadId) => number,
 ): Project {
-  return mapGroupEvents(project, id.group, event =>
-    shiftEvent(event, id, semitones),
-  );
+  let result = project;
+  for (const group of GROUPS) {
+    const shifts = PAD_NUMBERS.map(pad => getShift({ group, pad }));
+    if (shifts.some(semitones => semitones !== 0)) {
+      result = mapGroupEvents(result, group, event =>
+        isNote(event) && shifts[event.pad - 1]
+          ? shiftNote(event, group, shifts[event.pad - 1])
+          : event,
+      );
+    }
+  }
+  return result;
 }
 
 /** Gives each of `ids` the pad of another track, and shifts its own notes to suit that pad. */
@@ -44,12 +45,10 @@ export function replacePadSounds(
   getReplacement: (id: PadId) => PadTrack,
   tuning: TuningData,
 ): Project {
-  let result = project;
-  for (const id of ids) {
-    const track = getPadTrack(project, id, tuning);
-    const replacement = getReplacement(id);
-    result = replacePads(result, [id], () => replacement.pad);
-    result = shiftPadNotes(result, id, chooseNoteShift(track, replacement));
-  }
-  return result;
+  const shifted = shiftNotes(project, id =>
+    hasPad(ids, id)
+      ? chooseNoteShift(getPadTrack(project, id, tuning), getReplacement(id))
+      : 0,
+  );
+  return replacePads(shifted, ids, id => getReplacement(id).pad);
 }

@@ -1,20 +1,48 @@
 import equal from 'fast-deep-equal';
-import type { PadId } from '../../types/ids';
+import { GROUPS, type Group } from '../../types/ids';
+import { OCTAVE } from '../chords/chords';
 import type { Draft } from '../edits/draft';
-import type { Change, StagedEdit } from '../edits/edit';
-import { listChangedPads } from '../pads';
-import { groupOfPattern } from '../patterns';
+import type { Change, Edit } from '../edits/edit';
+import { editsBetween } from '../edits/editsBetween';
+import { mapGroupEvents } from '../edits/padEvents';
+import { MAX_PITCH } from '../limits';
+import { getPadIndex, listChangedPads } from '../pads';
+import { groupOfPattern, isNote } from '../patterns';
 import type { Pattern, PatternEvent, Project } from '../project';
-import { chooseNoteShift, findNoteShift } from './noteShift';
+import { findAppliedShift } from './findAppliedShift';
+import { chooseNoteShift, hasMelody, hasSameTuning } from './noteShift';
 import { getPadTrack, type TuningData } from './padTrack';
-import { shiftEvent } from './shiftNotes';
 
-function shiftChange(change: Change, id: PadId, semitones: number): Change {
-  if (!('pattern' in change) || groupOfPattern(change.pattern) !== id.group) {
+/** Semitones by pad index. */
+type Shifts = Map<number, number>;
+
+/** The unit has been written by now, so a note that would leave the MIDI range changes octave instead. */
+function shiftEvent(
+  event: PatternEvent,
+  group: Group,
+  shifts: Shifts,
+): PatternEvent {
+  if (!isNote(event)) {
+    return event;
+  }
+  const semitones = shifts.get(getPadIndex({ group, pad: event.pad })) ?? 0;
+  if (semitones === 0) {
+    return event;
+  }
+  let pitch = event.pitch + semitones;
+  while (pitch < 0 || pitch > MAX_PITCH) {
+    pitch += pitch < 0 ? OCTAVE : -OCTAVE;
+  }
+  return { ...event, pitch };
+}
+
+function shiftChange(change: Change, shifts: Shifts): Change {
+  if (!('pattern' in change)) {
     return change;
   }
+  const group = groupOfPattern(change.pattern);
   const shiftEvents = (events: readonly PatternEvent[]): PatternEvent[] =>
-    events.map(event => shiftEvent(event, id, semitones));
+    events.map(event => shiftEvent(event, group, shifts));
   const shiftPattern = (pattern: Pattern | null): Pattern | null =>
     pattern && { ...pattern, events: shiftEvents(pattern.events) };
 
@@ -36,25 +64,67 @@ function shiftChange(change: Change, id: PadId, semitones: number): Change {
   }
 }
 
+function shiftEdits(edits: readonly Edit[], shifts: Shifts): Edit[] {
+  return edits.map(edit => ({
+    ...edit,
+    changes: edit.changes.map(change => shiftChange(change, shifts)),
+  }));
+}
+
+function shiftProject(project: Project, shifts: Shifts): Project {
+  return GROUPS.reduce(
+    (result, group) =>
+      mapGroupEvents(result, group, event => shiftEvent(event, group, shifts)),
+    project,
+  );
+}
+
+/** A pad's two shifts differ only if the edits turn its plain hits into a melody, or the reverse. */
+function findShifts(
+  draft: Draft,
+  written: Project,
+  tuning: TuningData,
+): { storedShifts: Shifts; stagedShifts: Shifts } {
+  const storedShifts: Shifts = new Map();
+  const stagedShifts: Shifts = new Map();
+  for (const id of listChangedPads(draft.stored, written)) {
+    const storedTrack = getPadTrack(draft.stored, id, tuning);
+    const stagedTrack = getPadTrack(draft.staged, id, tuning);
+    const writtenTrack = getPadTrack(written, id, tuning);
+    if (hasSameTuning(storedTrack, writtenTrack)) {
+      continue;
+    }
+    const chosenShift = chooseNoteShift(stagedTrack, writtenTrack);
+    const storedShift =
+      findAppliedShift(draft.stored, written, id) ?? chosenShift;
+    const needsOwnShift =
+      stagedTrack.notes.length > 0 &&
+      hasMelody(stagedTrack) !== hasMelody(storedTrack);
+    storedShifts.set(getPadIndex(id), storedShift);
+    stagedShifts.set(
+      getPadIndex(id),
+      needsOwnShift ? chosenShift : storedShift,
+    );
+  }
+  return { storedShifts, stagedShifts };
+}
+
 /**
  * Shifts the notes in the edits of `draft` to suit the pads of `written`, which replaces its stored
- * project. Returns `draft.edits` itself if no note changes.
+ * project. Returns their net effect if they need another shift than the stored notes got.
  */
 export function shiftStagedNotes(
   draft: Draft,
   written: Project,
   tuning: TuningData,
-): readonly StagedEdit[] {
-  let { edits } = draft;
-  for (const id of listChangedPads(draft.stored, written)) {
-    const writtenTrack = getPadTrack(written, id, tuning);
-    const semitones =
-      findNoteShift(getPadTrack(draft.stored, id, tuning), writtenTrack) ??
-      chooseNoteShift(getPadTrack(draft.staged, id, tuning), writtenTrack);
-    edits = edits.map(edit => ({
-      ...edit,
-      changes: edit.changes.map(change => shiftChange(change, id, semitones)),
-    }));
+): Edit[] {
+  const { storedShifts, stagedShifts } = findShifts(draft, written, tuning);
+  if (equal([...storedShifts], [...stagedShifts])) {
+    return shiftEdits(draft.edits, storedShifts);
   }
-  return equal(edits, draft.edits) ? draft.edits : edits;
+  const netEdits = editsBetween(
+    shiftProject(draft.stored, storedShifts),
+    shiftProject(draft.staged, stagedShifts),
+  );
+  return [...netEdits, ...shiftEdits(draft.conflicts, storedShifts)];
 }

@@ -9,6 +9,7 @@ import {
 } from '../../music/padEdits/padOperation';
 import { mergeParts } from '../../music/restore/mergeParts';
 import type { TuningData } from '../../music/tuning/padTrack';
+import { shiftStagedNotes } from '../../music/tuning/shiftStagedNotes';
 import { idOfHome, type ProjectHome } from '../../storage/ProjectStore';
 import { AppError } from '../../types/errors';
 import type { ProjectNumber } from '../../types/ids';
@@ -17,7 +18,6 @@ import { getUnitTuningData } from '../drafts/getTuningData';
 import type { Job } from '../jobs/Job';
 import { withNewId } from '../stamps';
 import { requireWritableUnit } from '../unit/connectedUnit';
-import { buildEditReplacement, restageEdits } from '../unit/editReplacement';
 import { requireReadableFile } from '../unit/UnitVisit';
 import { visitUnit } from '../unit/visitUnit';
 
@@ -29,7 +29,11 @@ export interface PadRewrite {
   leftShut: ProjectNumber | null;
 }
 
-type DraftPlan = Pick<Draft, 'stored' | 'edits'>;
+interface DraftPlan {
+  stored: Draft['stored'];
+  /** Without them, the write only shifts the notes of the staged edits. */
+  replacementEdits?: Draft['edits'];
+}
 
 /** Staged edits stay separate if they still give the right result. Otherwise their net effect is staged. */
 function planOperation(
@@ -45,12 +49,13 @@ function planOperation(
   }
   const stored = applyPadOperation(draft.stored, operation, tuning);
   const expected = applyPadOperation(draft.staged, operation, tuning);
-  const edits = restageEdits(draft, stored, tuning);
-  const replayed = draftOf(stored, edits);
+  const shiftedEdits = shiftStagedNotes(draft, stored, tuning);
+  const replayed = draftOf(stored, shiftedEdits.map(withNewId));
   if (replayed.conflicts.length === 0 && equal(replayed.staged, expected)) {
-    return { stored, edits };
+    return { stored };
   }
-  return { stored, edits: editsBetween(stored, expected).map(withNewId) };
+  const replacementEdits = editsBetween(stored, expected).map(withNewId);
+  return { stored, replacementEdits };
 }
 
 function planUndo(
@@ -65,7 +70,7 @@ function planUndo(
       'The project has changed since, so nothing was undone. Earlier versions has it as it was.',
     );
   }
-  return { stored: merged.project, edits: before.edits };
+  return { stored: merged.project, replacementEdits: before.edits };
 }
 
 async function rewriteDraft(
@@ -92,12 +97,13 @@ async function rewriteDraft(
           const file = requireReadableFile(fresh);
           before = drafts.current(id).draft;
           const tuning = getUnitTuningData(context, home.serial);
-          const { stored, edits } = buildPlan(before, tuning);
+          const { stored, replacementEdits } = buildPlan(before, tuning);
           return {
             bytes: encodeProject(stored, file, visit.target),
             original: file.bytes,
             reason,
-            ...buildEditReplacement(before, edits),
+            editIds: replacementEdits && before.edits.map(edit => edit.id),
+            replacementEdits,
           };
         },
       );

@@ -12,7 +12,6 @@ import type { ContentId } from '../../types/ids';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { requireWritableUnit } from '../unit/connectedUnit';
-import { buildShiftedEdits } from '../unit/editReplacement';
 import { visitUnit, type VisitOutcome } from '../unit/visitUnit';
 
 /** The versions of every unit, newest first. */
@@ -62,7 +61,6 @@ export async function restoreEarlierVersion(
           original: file.bytes,
           reason: 'Earlier version brought back',
           kept,
-          ...buildShiftedEdits(context, home, project),
         };
       },
     );

@@ -16,7 +16,6 @@ import type { ProjectNumber, Slot } from '../../types/ids';
 import type { Context } from '../Context';
 import type { Job } from '../jobs/Job';
 import { requireWritableUnit } from '../unit/connectedUnit';
-import { buildShiftedEdits } from '../unit/editReplacement';
 import type { UnitVisit } from '../unit/UnitVisit';
 import { buildSoundOperations } from './buildSoundOperations';
 import { storeCommitResult } from './localCommit';
@@ -164,11 +163,8 @@ export class RestoreRun {
             `Project ${number} changed on the sampler meanwhile, so it was left as it is.`,
           );
         }
-        const home = { serial: this.steps.unit.serial, number };
-        const edits = buildShiftedEdits(this.context, home, file.project);
-        const { bytes } = file;
         isWriteStarted = true;
-        return { bytes, original: bytes, reason, kept, ...edits };
+        return { bytes: file.bytes, original: file.bytes, reason, kept };
       });
     } finally {
       if (!isWriteStarted) {

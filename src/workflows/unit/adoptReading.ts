@@ -12,6 +12,7 @@ import { hasSyncHistory } from '../../storage/SyncIndex';
 import type { ProjectNumber } from '../../types/ids';
 import type { Context } from '../Context';
 import { loadedFrom, type LoadedProject } from '../drafts/Drafts';
+import { getUnitTuningData } from '../drafts/getTuningData';
 import { rebaseProject } from '../drafts/rebaseProject';
 import { timeNow } from '../stamps';
 import { settlePendingWrite, type Reading } from './settlePendingWrite';
@@ -116,7 +117,14 @@ export async function beginAdoption(
   } else if (known.pending) {
     const intended = await content.get(known.pending.intended);
     const unsettled = drafts.current(id);
-    project = settlePendingWrite(unsettled, known.pending, intended, found);
+    const tuning = getUnitTuningData(context, unit.serial);
+    project = settlePendingWrite(
+      unsettled,
+      known.pending,
+      intended,
+      found,
+      tuning,
+    );
     // Settling can merge an archive that is neither the stored nor the found one.
     const settledContent = await content.put(project.file.bytes);
     if (drafts.current(id) !== unsettled) {

@@ -8,6 +8,7 @@ import {
   openProject,
   type ProjectFile,
 } from '../../formats/project/projectFile';
+import type { Draft } from '../../music/edits/draft';
 import type { StagedEdit } from '../../music/edits/edit';
 import { alreadyHolds, editsBetween } from '../../music/edits/editsBetween';
 import {
@@ -16,6 +17,8 @@ import {
 } from '../../music/edits/recordedSince';
 import { withKept } from '../../music/keptByApp';
 import type { Project } from '../../music/project';
+import type { TuningData } from '../../music/tuning/padTrack';
+import { shiftStagedNotes } from '../../music/tuning/shiftStagedNotes';
 import type { PendingWrite } from '../../storage/ProjectStore';
 import type { ContentId } from '../../types/ids';
 import { loadedFrom, type LoadedProject } from '../drafts/Drafts';
@@ -35,11 +38,26 @@ function hasEditsToRetry(
   return edits.length > 0 && !pending.operation;
 }
 
+/** The edits of `draft`, with their notes shifted to suit the pads of `intended`. */
+function restageEdits(
+  draft: Draft,
+  intended: Uint8Array,
+  tuning: TuningData,
+): readonly StagedEdit[] {
+  if (draft.edits.length === 0) {
+    return [];
+  }
+  const edits = shiftStagedNotes(draft, openProject(intended).project, tuning);
+  return equal(edits, draft.edits) ? draft.edits : edits.map(withNewId);
+}
+
 /** The write went through: its edits are no longer staged, and later ones still are. */
 function settleAsWritten(
   project: LoadedProject,
   pending: PendingWrite,
+  intended: Uint8Array,
   found: Reading,
+  tuning: TuningData,
 ): LoadedProject {
   const { edits, staged } = project.draft;
   const file = openProject(found.bytes);
@@ -51,9 +69,13 @@ function settleAsWritten(
     notWritten: null,
   };
   if (pending.editIds.every((id, index) => edits[index]?.id === id)) {
+    const remainingEdits =
+      pending.editIds.length === 0
+        ? restageEdits(project.draft, intended, tuning)
+        : edits.slice(pending.editIds.length);
     return loadedFrom(record, file, [
       ...(pending.replacementEdits ?? []),
-      ...edits.slice(pending.editIds.length),
+      ...remainingEdits,
     ]);
   }
   // Some were undone meanwhile, so stage what it takes to get from the unit's to the user's.
@@ -131,10 +153,11 @@ export function settlePendingWrite(
   pending: PendingWrite,
   intended: Uint8Array,
   found: Reading,
+  tuning: TuningData,
 ): LoadedProject {
   const { record, file, draft } = project;
   if (holdsSameProject(intended, found.bytes)) {
-    return settleAsWritten(project, pending, found);
+    return settleAsWritten(project, pending, intended, found, tuning);
   }
   if (holdsSameProject(file.bytes, found.bytes)) {
     const notWritten = hasEditsToRetry(pending, draft.edits)
@@ -162,13 +185,12 @@ export function settlePendingWrite(
   // A project that the user has started in an emptied slot is not mixed with the old one.
   const isNewProject =
     !cut?.hasIntactPad && hasOwnSoundsOrScenes(newer.project, ours);
-  // The unit has the moved pads, so the staged edits must follow them despite the newer music.
-  if (
-    !cut &&
-    pending.replacementEdits &&
-    equal(newer.project.pads, ours.pads)
-  ) {
-    return settleAsWritten(project, pending, found);
+  const changesPads =
+    pending.replacementEdits !== undefined ||
+    (pending.operation !== undefined && !equal(file.project.pads, ours.pads));
+  // The unit has the new pads, so the staged edits must follow them despite the newer music.
+  if (!cut && changesPads && equal(newer.project.pads, ours.pads)) {
+    return settleAsWritten(project, pending, intended, found, tuning);
   }
   if (!cut || isNewProject) {
     return settleAsSuperseded(project, pending, newer, found.content);

@@ -4,6 +4,7 @@ import { buildBulkUpdates } from '../../../src/music/padEdits/padUpdates';
 import { padAt, withPad } from '../../../src/music/pads';
 import { BUILT_IN_TEMPLATES } from '../../../src/music/tuning/noteTemplates';
 import { restoreVersion } from '../../../src/state/projects/earlierVersions';
+import { undo } from '../../../src/state/projects/staging';
 import type { PadId } from '../../../src/types/ids';
 import { createPadSource } from '../../../src/workflows/kits/kitSources';
 import { listEarlierVersions } from '../../../src/workflows/projects/earlierVersions';
@@ -85,12 +86,12 @@ function applyDrumTemplate() {
   return runOperation(app, { kind: 'settings', updates });
 }
 
-function stageHit(id: PadId) {
+function stageHit(id: PadId, interval = 0) {
   return app.stage(project => {
     const hit = note({
       pad: id.pad,
       tick: 300,
-      pitch: padAt(project, id).root,
+      pitch: padAt(project, id).root + interval,
     });
     const changes = [changeEvents(project, 'A01', [], [hit])];
     return { title: 'Added a note', detail: '', changes };
@@ -197,12 +198,66 @@ describe('a staged edit', () => {
     },
   );
 
+  test('that makes a melody of plain hits keeps its key after a kit load', async () => {
+    await stageHit(DRUM_PAD, 3);
+    await loadKit();
+    expect(listPitches(DRUM_PAD, app.draft.staged)).toEqual([36, 36, 39]);
+  });
+
+  test('that makes a melody of plain hits has its old pitches after Undo', async () => {
+    await stageHit(DRUM_PAD, 3);
+    await loadKit();
+    await continueLatestRestore(app, 'revert');
+    expect(listPitches(DRUM_PAD, app.draft.staged)).toEqual([60, 60, 63]);
+  });
+
+  test('whose note would leave the MIDI range changes its octave', async () => {
+    await stageHit(MELODY_PAD, -40);
+    await loadKit();
+    expect(listPitches(MELODY_PAD, app.draft.staged)).toEqual([8, 36, 39]);
+  });
+
   test('follows the roots of an earlier version', async () => {
     await applyDrumTemplate();
     await stageHit(DRUM_PAD);
     const [version] = await listEarlierVersions(app.context);
     await app.run(restoreVersion(version));
     expect(listPitches(DRUM_PAD, app.draft.staged)).toEqual([60, 60, 60]);
+  });
+});
+
+describe('a kit load that was written but not read back', () => {
+  beforeEach(async () => {
+    await stageHit(UNPLAYED_PAD);
+    interruptAtStep(app, 'Checking Project 1', () =>
+      app.cable.unplug(app.sampler),
+    );
+    await loadKit();
+  });
+
+  test('stages nothing if the staged edit is undone before the reconnect', async () => {
+    await app.run(undo());
+    await app.reconnect();
+    expect(app.draft.edits).toEqual([]);
+  });
+
+  test('shifts a hit that is staged before the reconnect', async () => {
+    await stageHit(DRUM_PAD);
+    await app.reconnect();
+    expect(listPitches(DRUM_PAD, app.draft.staged)).toEqual(
+      Array(3).fill(KIT_DRUM_ROOT),
+    );
+  });
+
+  test('shifts a staged hit although the unit has a newer take', async () => {
+    app.sampler.switchProject(1);
+    app.sampler.record('A', 2, [{ pad: MELODY_PAD.pad, tick: 96, pitch: 43 }]);
+    app.sampler.saveNow();
+    await app.reconnect();
+    expect(listPitches(MELODY_PAD)).toEqual([36, 39, 43]);
+    expect(listPitches(UNPLAYED_PAD, app.draft.staged)).toEqual([
+      KIT_UNPLAYED_ROOT,
+    ]);
   });
 });
 
