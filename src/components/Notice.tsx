@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, SPACE, withAlpha } from '../theme';
 import { Button, type Action } from './Button';
@@ -28,6 +28,7 @@ interface Props {
   onDismiss?: () => void;
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 /** Says what happened, that nothing was lost if so, and what to do. */
@@ -39,12 +40,14 @@ export function Notice({
   onDismiss,
   children,
   style,
+  ref,
 }: Props): ReactElement {
   const styles = useStyles();
   const urgent = tone === 'warning' || tone === 'bad';
   useAnnouncement(urgent ? spokenName(title, message) : null);
   return (
     <View
+      ref={ref}
       role={urgent ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.notice, styles[tone], style]}

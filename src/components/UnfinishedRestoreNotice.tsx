@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { View } from 'react-native';
 import { useConnection } from '../hooks/useConnection';
+import { useDismissDuplicateToast } from '../hooks/useDismissDuplicateToast';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { getJournalWording } from '../music/restore/journalWording';
 import {
@@ -7,6 +9,7 @@ import {
   selectUnfinishedRestore,
   selectUnverifiedProject,
 } from '../state/restore/selectors';
+import { RESTORE_JOB } from '../state/restore/slice';
 import { dismissRestore, resumeRestore } from '../state/restore/thunks';
 import type { RestoreDirection } from '../storage/RestoreStore';
 import { formatConnectionFailure } from '../text/connectionErrors';
@@ -30,6 +33,11 @@ export function UnfinishedRestoreNotice({
   const restore = useAppSelector(selectUnfinishedRestore);
   const unverifiedProject = useAppSelector(selectUnverifiedProject);
   const isRunning = useAppSelector(selectIsRestoring);
+  const viewRef = useRef<View>(null);
+  useDismissDuplicateToast(isRunning ? null : restore?.failure?.message, {
+    jobKind: RESTORE_JOB,
+    viewRef,
+  });
   if (!restore || isRunning) {
     return null;
   }
@@ -74,6 +82,7 @@ export function UnfinishedRestoreNotice({
   const runActions = isUndo ? [resumeAction] : [resumeAction, undoAction];
   return (
     <Notice
+      ref={viewRef}
       tone="warning"
       title={isUndo ? 'Undo not finished' : `${capitalize(noun)} not finished`}
       message={sentences.filter(Boolean).join(' ')}

@@ -31,10 +31,11 @@ export function undoFromToast(): Thunk {
 }
 
 export function showFailure(error: unknown): Thunk<void> {
-  return dispatch => {
+  return (dispatch, _getState, { jobs }) => {
     const { code, message } = toFailure(error);
     if (code !== 'cancelled') {
-      dispatch(toastShown({ message, tone: 'bad', canUndo: false }));
+      const jobKind = jobs.getFailedJobKind(error);
+      dispatch(toastShown({ message, tone: 'bad', canUndo: false, jobKind }));
     }
   };
 }

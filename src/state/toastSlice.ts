@@ -5,6 +5,8 @@ export interface ToastMessage {
   message: string;
   tone: 'info' | 'bad';
   canUndo: boolean;
+  /** The kind of the job whose failure this reports, if any. */
+  jobKind?: string;
 }
 
 interface ToastState {

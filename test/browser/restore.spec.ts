@@ -3,7 +3,11 @@ import { buildPak } from '../support/backups/files';
 import { BASS, BEAT, KICK, SNARE } from '../support/backups/music';
 import { getSamplerState } from '../support/backups/samplerState';
 import { noiseSound } from '../support/backups/sounds';
-import { openAppAndConnect, pressButton } from '../support/browser/actions';
+import {
+  openAppAndConnect,
+  openTab,
+  pressButton,
+} from '../support/browser/actions';
 import { importFiles } from '../support/browser/backupActions';
 import { expect, test } from '../support/browser/fixtures';
 import { archiveOf } from '../support/projects/builders';
@@ -63,6 +67,32 @@ test.describe('on a phone', () => {
       .click();
     await expect(page.getByText('Restore undone.')).toBeVisible();
     expect(getSamplerState(sampler)).toEqual(before);
+  });
+
+  test('a failed Resume is reported only by the notice', async ({
+    page,
+    bridge,
+  }) => {
+    const sampler = bridge.plugSampler({ contents: UNIT });
+    await openRestorePlan(page);
+    sampler.faults.cutAtRequest('writePage', 1);
+    await pressButton(page, 'Restore');
+    await page.getByRole('dialog').getByText('Restore not finished').waitFor();
+    await pressButton(page, 'Close');
+    await openTab(page, 'Device');
+    sampler.restart();
+    bridge.cable.plug(sampler);
+    await pressButton(page, 'Restarted');
+    sampler.faults.cutAtRequest('writePage', 1);
+
+    await pressButton(page, 'Resume');
+
+    const screen = page.getByRole('main');
+    await expect(screen).toContainText('Connect the sampler to go on.');
+    // The timeout is shorter than the toast's own.
+    await expect(
+      screen.getByRole('status').filter({ hasText: 'was disconnected' }),
+    ).toHaveCount(0, { timeout: 3000 });
   });
 });
 

@@ -31,6 +31,7 @@ export class JobRunner {
   private readonly wakeUps = new Listeners();
   private lastId = 0;
   private isSuspended = false;
+  private lastFailure: { kind: string; error: unknown } | null = null;
 
   readonly onChange = this.changes.add;
 
@@ -70,6 +71,9 @@ export class JobRunner {
     this.publish();
     try {
       return await work(this.createJob(running, 0, 1));
+    } catch (error) {
+      this.lastFailure = { kind, error };
+      throw error;
     } finally {
       releaseWakeLock();
       this.running.delete(id);
@@ -84,6 +88,12 @@ export class JobRunner {
       this.update(running, { cancelling: true });
       this.wakeUps.emit();
     }
+  }
+
+  /** Returns the kind of the job that has just failed with `error`, or undefined if `error` came from elsewhere. */
+  getFailedJobKind(error: unknown): string | undefined {
+    const failure = this.lastFailure;
+    return failure && failure.error === error ? failure.kind : undefined;
   }
 
   isBusy(): boolean {
