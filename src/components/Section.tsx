@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { SPACE } from '../theme';
+import { SPACE, TOUCH_TARGET, TYPE } from '../theme';
 import { Button, type Action } from './Button';
 import { Text } from './Text';
 
@@ -29,7 +29,14 @@ export function Section({
         >
           {title}
         </Text>
-        {action && <Button variant="link" style={styles.action} {...action} />}
+        {action && (
+          <Button
+            variant="link"
+            style={styles.action}
+            highlightStyle={styles.actionHighlight}
+            {...action}
+          />
+        )}
       </View>
       {children}
     </View>
@@ -38,9 +45,14 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: SPACE.s },
-  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, zIndex: 1 },
   title: { flex: 1 },
-  // The target reaches into the gaps above and below, so that the caption stays near its content.
+  // The target overflows the caption's line, so that captions with and without an action line up.
   // A link's negative right margin would overflow a list, which then scrolls sideways on focus.
-  action: { marginVertical: -SPACE.s, marginRight: 0, paddingHorizontal: 0 },
+  action: {
+    marginVertical: (TYPE.caption.lineHeight - TOUCH_TARGET) / 2,
+    marginRight: 0,
+    paddingHorizontal: 0,
+  },
+  actionHighlight: { marginVertical: SPACE.s },
 });

@@ -51,7 +51,7 @@ function expectSong(page: Page, sceneNumbers: number[]) {
 async function openThreeScenes(
   page: Page,
   bridge: MidiBridge,
-  song = [1, 2, 3],
+  song: number[] | null = [1, 2, 3],
 ) {
   const createPattern = (velocity: number) => ({
     bars: 1,
@@ -278,4 +278,23 @@ test('the song summary on the Scenes tab is reordered by its handles', async ({
 
   await expectSong(page, [2, 1, 3]);
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Scenes');
+});
+
+test('a tablet lines up the captions beside an empty song', async ({
+  page,
+  bridge,
+  isMobile,
+}) => {
+  test.skip(!isMobile, 'Sets its own size');
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await openThreeScenes(page, bridge, null);
+  await pressButton(page, 'Edit song');
+
+  const [paletteCaption, listCaption] = await Promise.all(
+    ['Add scenes', 'Positions'].map(name =>
+      getPoint(page.getByRole('heading', { name })),
+    ),
+  );
+
+  expect(listCaption.y).toBe(paletteCaption.y);
 });

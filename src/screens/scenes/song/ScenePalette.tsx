@@ -88,7 +88,7 @@ export const ScenePalette = memo(function SceneList({
     <Section
       title={positionCount < MAX_SONG_POSITIONS ? 'Add scenes' : 'Song is full'}
       action={{ label: 'All in order', onPress: () => stage(planAddAllScenes) }}
-      style={!horizontal && styles.fill}
+      style={horizontal ? styles.horizontalSection : styles.fill}
     >
       <View style={horizontal ? { height: cardHeight } : styles.fill}>
         <FlashList
@@ -111,6 +111,7 @@ export const ScenePalette = memo(function SceneList({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  horizontalSection: { marginTop: SPACE.s },
   horizontalCell: { width: 112, paddingRight: SPACE.s },
   verticalCell: { paddingBottom: SPACE.s },
   horizontalFooter: { flex: 1, width: 104 },

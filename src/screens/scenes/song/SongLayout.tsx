@@ -100,7 +100,10 @@ function WideLayout({
         <Section
           title="Positions"
           action={timeline ? toggleListAction : undefined}
-          style={showsList && styles.fill}
+          style={[
+            showsList && styles.fill,
+            timeline ? styles.belowTimeline : null,
+          ]}
         >
           {showsList && list}
         </Section>
@@ -124,5 +127,6 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: SPACE.s, paddingBottom: SPACE.s },
   row: { flex: 1, flexDirection: 'row', gap: SPACE.m, paddingBottom: SPACE.s },
   sidebar: { width: INSPECTOR_WIDTH, gap: SPACE.s },
+  belowTimeline: { marginTop: SPACE.s },
   palette: { width: 196 },
 });
