@@ -11,6 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Partial<Omit<TouchableProps, 'children'>> {
   title: string;
+  maxTitleLineCount?: number;
   tone?: Tone;
   /** Figures after the title, such as "2 bars · 8 notes". */
   figures?: string;
@@ -30,6 +31,7 @@ interface Props extends Partial<Omit<TouchableProps, 'children'>> {
 
 export function Row({
   title,
+  maxTitleLineCount = 2,
   tone,
   figures,
   detail,
@@ -57,7 +59,7 @@ export function Row({
       {leading}
       {icon && <IconTile icon={icon} tone={iconTone} />}
       <View style={styles.words}>
-        <Text variant="strong" tone={tone} numberOfLines={2}>
+        <Text variant="strong" tone={tone} numberOfLines={maxTitleLineCount}>
           {title}
           {figures ? (
             <Text variant="mono" tone="soft">{` ${figures}`}</Text>

@@ -7,6 +7,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { spokenName } from '../../components/spokenName';
+import { useLayout } from '../../hooks/useLayout';
 import { useDraft, useProjectRecord } from '../../hooks/useProject';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { formatTempoAndKey } from '../../music/scales';
@@ -27,6 +28,7 @@ export function ProjectChooser({ actions }: Props): ReactElement {
   const chosen = useAppSelector(state => state.projects.chosen);
   const record = useProjectRecord();
   const draft = useDraft();
+  const { low } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
   const title = chosen
     ? formatProjectTitle(chosen.home, record?.name)
@@ -49,6 +51,7 @@ export function ProjectChooser({ actions }: Props): ReactElement {
         <Row
           label={spokenName('Choose project', title)}
           title={title ?? 'Choose project'}
+          maxTitleLineCount={low ? 1 : 2}
           detail={draft ? formatTempoAndKey(draft.staged) : unreadDetail}
           detailVariant="mono"
           trailing={<Icon icon={ChevronsUpDown} size={18} />}

@@ -1,6 +1,11 @@
 import equal from 'fast-deep-equal';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { DragPreview } from '../../../components/drag/DragPreview';
 import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
@@ -29,14 +34,23 @@ interface Props {
 }
 
 const MIN_GROUP_WIDTH = 290;
+/** Two groups must fit the smallest phone on its side, which has no height for the group tabs. */
+const MIN_SHORT_GROUP_WIDTH = 260;
 const MAX_GROUP_HEIGHT = 560;
+/** What four rows of regular tiles need, at a font scale of 1. */
+const MIN_REGULAR_GROUP_HEIGHT = 300;
 const CAPTION_HEIGHT = 24;
 
 /** How many groups fit side by side: 1, 2 or 4. With 1, only one group is shown. */
-function getColumnCount(width: number, groupCount: number): number {
+function getColumnCount(
+  width: number,
+  groupCount: number,
+  isShort: boolean,
+): number {
+  const minGroupWidth = isShort ? MIN_SHORT_GROUP_WIDTH : MIN_GROUP_WIDTH;
   return (
     [4, 2].find(
-      columns => columns <= groupCount && width >= columns * MIN_GROUP_WIDTH,
+      columns => columns <= groupCount && width >= columns * minGroupWidth,
     ) ?? 1
   );
 }
@@ -45,16 +59,25 @@ function getColumnCount(width: number, groupCount: number): number {
 export function PadBoard({ editor, header, overlay }: Props): ReactElement {
   const { bank, selection } = editor;
   const handlePress = usePadPress(editor);
+  const { short } = useLayout();
   const size = useSize();
   // The tiles mount in time slices, between which the link can request the names of their sounds.
   const width = useDeferredValue(size.width);
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useDeferredValue(
+    size.height < MIN_REGULAR_GROUP_HEIGHT * fontScale,
+  );
   const isChosen = bank.status !== 'notChosen';
   const drag = usePadDrag(editor);
 
-  const columnCount = getColumnCount(width + 2 * SPACE.xs, bank.groups.length);
+  const columnCount = getColumnCount(
+    width + 2 * SPACE.xs,
+    bank.groups.length,
+    short,
+  );
   const isWide = columnCount > 1;
   // A short window has room for one more row of pads without it.
-  const scrollsHeader = useLayout().short && isWide && !overlay;
+  const scrollsHeader = short && isWide && !overlay;
   const groups = isWide ? bank.groups : [selection.group];
 
   function renderTile(id: PadId): ReactElement {
@@ -72,6 +95,7 @@ export function PadBoard({ editor, header, overlay }: Props): ReactElement {
         isSelected={selection.pads.includes(id)}
         isEdited={hasUnsavedChanges || !equal(pad, storedPad)}
         canHaveEffects={supportsEffects(storedPad)}
+        isCompact={isCompact}
         drag={drag}
         onPress={handlePress}
       />
@@ -110,9 +134,9 @@ export function PadBoard({ editor, header, overlay }: Props): ReactElement {
   );
 
   return (
-    <View onLayout={size.onLayout} style={styles.fill}>
+    <View style={styles.fill}>
       {!scrollsHeader && controls}
-      <View style={styles.fill}>
+      <View onLayout={size.onLayout} style={styles.fill}>
         {width > 0 && (
           <ScrollView
             aria-hidden={Boolean(overlay)}

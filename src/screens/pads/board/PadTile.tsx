@@ -29,6 +29,8 @@ export interface PadTileProps {
   /** Has staged or unsaved changes. */
   isEdited: boolean;
   canHaveEffects: boolean;
+  /** Reduces the spacing, so that four rows fit on a small phone. */
+  isCompact: boolean;
   drag: PadDrag;
   onPress: (id: PadId) => void;
 }
@@ -45,6 +47,7 @@ function PadTileView({
   isSelected,
   isEdited,
   canHaveEffects,
+  isCompact,
   drag,
   onPress,
 }: PadTileProps): ReactElement {
@@ -59,6 +62,7 @@ function PadTileView({
   const isEmpty = pad.slot === 0;
   const name = formatSoundName(pad, info);
   const length = formatPadLength(pad, info);
+  const textStyle = isCompact && styles.compactText;
   const label = spokenName(
     `Pad ${padName(id)}`,
     isPlaceholder ? 'loading' : name,
@@ -78,13 +82,18 @@ function PadTileView({
       onPress={() => !session.shouldIgnorePress() && onPress(id)}
       style={[
         styles.tile,
+        isCompact && styles.compactTile,
         isEmpty && !isSelected && styles.empty,
         isEdited && styles.edited,
         isDropTarget && styles.dropTarget,
       ]}
     >
       <View style={styles.row}>
-        <Text variant="strong" tone={isEmpty ? 'soft' : id.group}>
+        <Text
+          variant="strong"
+          tone={isEmpty ? 'soft' : id.group}
+          style={textStyle}
+        >
           {padKey(id.pad)}
         </Text>
         {isSelected && <Icon icon={Check} tone="accent" size={14} />}
@@ -92,7 +101,7 @@ function PadTileView({
           variant="mono"
           tone="soft"
           numberOfLines={1}
-          style={styles.length}
+          style={[styles.length, textStyle]}
         >
           {length}
         </Text>
@@ -101,7 +110,7 @@ function PadTileView({
         owner={owner}
         pad={pad}
         info={info}
-        minHeight={12}
+        minHeight={isCompact ? 6 : 12}
         tone={effects.includes('mute') ? 'soft' : id.group}
       >
         {info && <View style={styles.baseline} />}
@@ -117,7 +126,7 @@ function PadTileView({
           variant="small"
           tone={info || isSupertone(pad) ? 'text' : 'soft'}
           numberOfLines={1}
-          style={styles.name}
+          style={[styles.name, textStyle]}
         >
           {isEmpty ? NO_BREAK_SPACE : name}
         </Text>
@@ -136,7 +145,7 @@ function PadTileView({
 
 export const PadTile = memo(PadTileView);
 
-const useStyles = makeStyles(({ colours }) => ({
+const useStyles = makeStyles(({ colours, radius }) => ({
   tile: {
     flex: 1,
     margin: SPACE.xs,
@@ -148,6 +157,14 @@ const useStyles = makeStyles(({ colours }) => ({
     // The children can unmount during a drag, so none may be the touch's target.
     pointerEvents: 'box-only',
   },
+  compactTile: {
+    marginVertical: 3,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    gap: 0,
+    borderRadius: radius.inner,
+  },
+  compactText: { lineHeight: 16 },
   empty: { borderColor: colours.line },
   edited: { borderStyle: 'dashed', borderColor: colours.text },
   dropTarget: {

@@ -37,8 +37,9 @@ export function StepTools({
   children,
 }: Props): ReactElement {
   const { tool, setTool } = editor;
-  const { narrow } = useLayout();
-  const InspectButton = narrow ? IconButton : Chip;
+  const { size, short, narrow } = useLayout();
+  const isCrowded = narrow || (size === 'phone' && short);
+  const InspectButton = isCrowded ? IconButton : Chip;
   return (
     <View style={styles.toolbar}>
       <View style={styles.tools}>
