@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCancelJob } from '../hooks/useJobs';
 import { formatDuration } from '../text/quantities';
-import { makeStyles, SPACE } from '../theme';
+import { makeStyles, MAX_BAR_FONT_SCALE, SPACE } from '../theme';
 import type { JobStatus } from '../workflows/jobs/Job';
 import { Button } from './Button';
 import { ProgressBar } from './ProgressBar';
@@ -31,11 +31,20 @@ export function JobProgress({ job, hasCard = false }: Props): ReactElement {
     <View style={[styles.container, hasCard && styles.card]}>
       <View style={styles.header}>
         <View style={styles.labels}>
-          <Text variant="strong" numberOfLines={1}>
+          <Text
+            variant="strong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {job.title}
           </Text>
           {detail !== '' && (
-            <Text variant="small" tone="soft" numberOfLines={1}>
+            <Text
+              variant="small"
+              tone="soft"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {detail}
             </Text>
           )}
@@ -45,6 +54,7 @@ export function JobProgress({ job, hasCard = false }: Props): ReactElement {
           variant="link"
           disabled={job.cancelling}
           onPress={() => cancelJob(job.id)}
+          style={styles.cancelButton}
         />
       </View>
       <ProgressBar label={job.title} value={job.done} />
@@ -56,8 +66,10 @@ const useStyles = makeStyles(({ colours, radius }) => ({
   container: { gap: SPACE.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   labels: { flex: 1 },
+  // No higher than the two labels, so that the whole fits in a header or a one-row footer.
+  cancelButton: { marginVertical: -3 },
   card: {
-    paddingTop: SPACE.xs,
+    paddingTop: SPACE.s,
     paddingBottom: 12,
     paddingHorizontal: SPACE.m,
     borderWidth: 1,

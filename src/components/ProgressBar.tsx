@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { clamp } from '../music/limits';
@@ -11,12 +11,16 @@ interface Props {
   /** From 0 to 1, or null while the length of the work is unknown. */
   value: number | null;
   tone?: Tone;
+  height?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function ProgressBar({
   label,
   value,
   tone = 'accent',
+  height = METER_HEIGHT,
+  style,
 }: Props): ReactElement {
   const { colours } = useTheme();
   const moves = !useReducedMotion();
@@ -29,6 +33,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={value === null ? undefined : Math.round(done * 100)}
+      style={style}
     >
       <Bar
         progress={done}
@@ -36,9 +41,9 @@ export function ProgressBar({
         // Jobs report ten times a second, and a spring between reports slows the job itself.
         animated={false}
         width={null}
-        height={METER_HEIGHT}
+        height={height}
         borderWidth={0}
-        borderRadius={METER_HEIGHT / 2}
+        borderRadius={height / 2}
         color={colours[tone]}
         unfilledColor={colours.line}
       />

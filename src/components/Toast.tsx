@@ -1,13 +1,20 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles, SPACE, withAlpha } from '../theme';
+import {
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useLayout } from '../hooks/useLayout';
+import { makeStyles, MAX_BAR_FONT_SCALE, SPACE, withAlpha } from '../theme';
 import type { Milliseconds } from '../types/units';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
@@ -18,6 +25,8 @@ interface Props {
   /** Such as Undo. Its handler must dismiss the toast; `onDismiss` is not called. */
   action?: Action;
   onDismiss: () => void;
+  /** Makes the toast fit in a header: `message` is truncated, and a press on it calls this. */
+  onExpand?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,9 +41,12 @@ export function Toast({
   isError = false,
   action,
   onDismiss,
+  onExpand,
   style,
 }: Props): ReactElement {
   const styles = useStyles();
+  const { size, short, narrow } = useLayout();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   const [held, setHeld] = useState(false);
   const expire = useEffectEvent(onDismiss);
   const lifetime = action || isError ? TIME_TO_ACT : TIME_TO_READ;
@@ -59,14 +71,46 @@ export function Toast({
       onPointerLeave={() => setHeld(false)}
       onFocus={() => setHeld(true)}
       onBlur={() => setHeld(false)}
-      style={[styles.toast, isError && styles.error, style]}
+      style={[
+        styles.toast,
+        isError && styles.error,
+        onExpand && styles.compact,
+        style,
+      ]}
     >
-      {isError && <Icon icon={CircleAlert} tone="bad" />}
-      <Text variant="label" style={styles.message}>
-        {message}
-      </Text>
+      {isError && !(onExpand && narrow) && (
+        <Icon icon={CircleAlert} tone="bad" />
+      )}
+      {onExpand ? (
+        <Touchable
+          label={message}
+          accessibilityHint="Shows the whole message"
+          onPress={onExpand}
+          style={styles.expandButton}
+        >
+          <Text
+            variant="label"
+            numberOfLines={short || hasLargeText ? 2 : 3}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.compactMessage}
+          >
+            {message}
+          </Text>
+        </Touchable>
+      ) : (
+        <Text variant="label" style={styles.message}>
+          {message}
+        </Text>
+      )}
       {action && <Button {...action} variant="link" />}
-      <IconButton icon={X} label="Dismiss" onPress={onDismiss} />
+      {(!onExpand || size === 'desktop') && (
+        <IconButton
+          icon={X}
+          label="Dismiss"
+          onPress={onDismiss}
+          style={styles.dismissButton}
+        />
+      )}
     </View>
   );
 }
@@ -77,6 +121,7 @@ const useStyles = makeStyles(({ colours, radius }) => ({
     alignItems: 'center',
     gap: SPACE.s,
     paddingLeft: SPACE.m,
+    paddingRight: SPACE.s,
     borderWidth: 1,
     borderColor: colours.soft,
     borderRadius: radius.card,
@@ -92,4 +137,8 @@ const useStyles = makeStyles(({ colours, radius }) => ({
     paddingVertical: SPACE.s,
     paddingRight: SPACE.xs,
   },
+  dismissButton: { marginRight: -SPACE.s },
+  compact: { paddingLeft: 10, borderRadius: radius.inner },
+  expandButton: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  compactMessage: { fontSize: 13, lineHeight: 15, marginVertical: 1 },
 }));

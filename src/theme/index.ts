@@ -2,6 +2,7 @@ export { makeStyles } from './makeStyles';
 export {
   DISABLED_OPACITY,
   FONTS,
+  MAX_BAR_FONT_SCALE,
   SPACE,
   TOUCH_TARGET,
   TYPE,

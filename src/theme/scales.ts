@@ -5,6 +5,9 @@ export const SPACE = { xs: 4, s: 8, m: 16, l: 24, xl: 32, xxl: 48 } as const;
 /** The least width and height of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 
+/** The limit of the user's text scale in a header or bar, which cannot grow with its text. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 export const DISABLED_OPACITY = 0.4;
 
 /** PostScript names, which are also the file names. Each is one weight: never set `fontWeight`. */

@@ -125,14 +125,58 @@ test('a toast ends above the project row', async ({ page }) => {
   expect(toastBox.y + toastBox.height).toBeLessThanOrEqual(rowBox.y);
 });
 
-test('pads stay where they are when a toast closes', async ({ page }) => {
-  const toast = await showSwapToast(page);
-  const boxWithToast = await getPad(page, 'A7').boundingBox();
+test('a toast does not move the pads', async ({ page }) => {
+  const expectedBox = await getPad(page, 'A0').boundingBox();
 
-  await pressButton(page, 'Dismiss');
+  await showSwapToast(page);
 
-  await expect(toast).toBeHidden();
-  expect(await getPad(page, 'A7').boundingBox()).toEqual(boxWithToast);
+  expect(await getPad(page, 'A0').boundingBox()).toEqual(expectedBox);
+});
+
+test.describe('on a 320 by 568 phone', () => {
+  test.skip(({ isMobile }) => !isMobile);
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('all four rows of pads are in view', async ({ page }) => {
+    for (const padName of ['A7', 'A0']) {
+      await expect(getPad(page, padName)).toBeInViewport({ ratio: 1 });
+    }
+  });
+
+  test('the first row of pads is in view in landscape', async ({ page }) => {
+    await page.setViewportSize({ width: 568, height: 320 });
+    await expect(getPad(page, 'B7')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a toast lies between Back and the other header buttons', async ({
+    page,
+  }) => {
+    const getButton = (name: string) =>
+      page.getByRole('button', { name, exact: true });
+    const toast = await showSwapToast(page);
+
+    const toastStart = await getPoint(toast, 0);
+    const toastEnd = await getPoint(toast, 1);
+    const backEnd = await getPoint(getButton('Back'), 1);
+    expect(backEnd.x).toBeLessThanOrEqual(toastStart.x);
+    for (const name of ['Save as a kit or snapshot', 'Settings']) {
+      const buttonStart = await getPoint(getButton(name), 0);
+      expect(buttonStart.x).toBeGreaterThanOrEqual(toastEnd.x);
+    }
+  });
+
+  test('a press on a toast opens its message and Undo in a sheet', async ({
+    page,
+  }) => {
+    await showSwapToast(page);
+
+    await pressButton(page, 'Moved pad A2 to A1');
+
+    const sheet = page.getByRole('dialog', { name: 'Activity' });
+    await expect(sheet).toContainText('Moved pad A2 to A1');
+    await sheet.getByRole('button', { name: 'Undo' }).click();
+    await expect(page.getByText('Undone')).toBeVisible();
+  });
 });
 
 test('a group captured as a kit loads onto another group', async ({

@@ -72,6 +72,7 @@ function ListLayout({
       title="Backups"
       scrolls={false}
       hasStatusArea={!target}
+      hasFixedControls={target?.kind === 'kit'}
       actions={target && buttons}
       footer={
         !target && (

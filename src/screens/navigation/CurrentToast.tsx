@@ -1,15 +1,14 @@
-import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import type { ComponentProps, ReactElement } from 'react';
 import { Toast } from '../../components/Toast';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { undoFromToast } from '../../state/toast';
 import { toastDismissed } from '../../state/toastSlice';
 
-interface Props {
-  style?: StyleProp<ViewStyle>;
-}
+type Props = Pick<ComponentProps<typeof Toast>, 'onExpand' | 'style'>;
 
-export function CurrentToast({ style }: Props): ReactElement | null {
+export function CurrentToast(props: Props): ReactElement | null {
+  const isFocused = useIsFocused();
   const dispatch = useAppDispatch();
   const {
     id: toastId,
@@ -20,17 +19,18 @@ export function CurrentToast({ style }: Props): ReactElement | null {
     label: 'Undo',
     onPress: () => dispatch(undoFromToast()),
   };
+  if (!toast || !isFocused) {
+    return null;
+  }
   return (
-    toast && (
-      <Toast
-        key={toastId}
-        message={toast.message}
-        shownTime={shownTime}
-        isError={toast.tone === 'bad'}
-        action={toast.canUndo ? undoAction : undefined}
-        onDismiss={() => dispatch(toastDismissed())}
-        style={style}
-      />
-    )
+    <Toast
+      key={toastId}
+      message={toast.message}
+      shownTime={shownTime}
+      isError={toast.tone === 'bad'}
+      action={toast.canUndo ? undoAction : undefined}
+      onDismiss={() => dispatch(toastDismissed())}
+      {...props}
+    />
   );
 }

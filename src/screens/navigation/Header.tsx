@@ -2,37 +2,50 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE, TOUCH_TARGET } from '../../theme';
-import { HeaderStatus } from './HeaderStatus';
+import { ConnectionPill } from './ConnectionPill';
+import { CurrentToast } from './CurrentToast';
+import { HeaderActivity } from './HeaderActivity';
+import { HeaderTitle } from './HeaderTitle';
+import { SettingsButton } from './SettingsButton';
 import { ShortcutsHelp } from './ShortcutsHelp';
 import { useGoBack } from './useGoBack';
+import { useHasWideHeader } from './useHasWideHeader';
 
 export interface HeaderProps {
   title: string;
   /** Follows the title softly, as in "Night bus / Scene 3". On a phone it goes beneath. */
   subtitle?: string;
-  /** Buttons before the connection pill. A phone has room for one or two icons. */
+  /** The screen's own buttons. A phone has room for one or two icons. */
   actions?: ReactNode;
+  /** Kinds of job whose progress this screen renders itself, so that its frame omits them. */
+  inlineJobKinds?: readonly string[];
+  /** True where pads, keys or an editor fill the screen. The toast and the jobs then show in the header, so they resize nothing. */
+  hasFixedControls?: boolean;
 }
 
 export function Header({
   title,
   subtitle,
   actions,
-  toast,
-}: HeaderProps & { toast?: ReactNode }): ReactElement {
+  inlineJobKinds,
+  hasFixedControls,
+}: HeaderProps): ReactElement {
   const goBack = useGoBack();
   const { size, short, low, narrow } = useLayout();
-  const stacked = size === 'phone' && Boolean(subtitle);
-  const isCrowded = narrow && Boolean(goBack || actions);
-  const titleSize = (stacked || short || isCrowded) && styles.smallTitle;
+  const isWide = useHasWideHeader();
+  const isPhone = size === 'phone';
+  // On a small phone on its side, an editor's pickers take most of the header.
+  const isFull = isPhone && short && hasFixedControls;
+  const isCrowded = isFull || (narrow && Boolean(goBack || actions));
+  const titleProps = { title, subtitle, isSmall: short || isCrowded };
+  const connectionPill = <ConnectionPill isCompact={isCrowded} />;
   return (
     <View
       style={[
         styles.header,
-        low && !stacked && styles.low,
+        low && !subtitle && styles.low,
         short && styles.slim,
       ]}
     >
@@ -45,44 +58,24 @@ export function Header({
           style={styles.back}
         />
       )}
-      <View style={styles.words}>
-        <Text
-          variant="title"
-          role="heading"
-          aria-level={1}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={titleSize}
-        >
-          {title}
-          {subtitle && !stacked ? (
-            <Text
-              variant="title"
-              tone="soft"
-              maxFontSizeMultiplier={1.3}
-              style={titleSize}
-            >{` / ${subtitle}`}</Text>
-          ) : null}
-        </Text>
-        {stacked && (
-          <Text
-            variant="small"
-            tone="soft"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
-            {subtitle}
-          </Text>
+      {/* A toast can cover this view. On a phone it needs the width of the pill too. */}
+      <View style={styles.labels}>
+        {hasFixedControls ? (
+          <HeaderActivity {...titleProps} inlineJobKinds={inlineJobKinds} />
+        ) : (
+          <>
+            <HeaderTitle {...titleProps} />
+            {isWide && <CurrentToast style={styles.toast} />}
+          </>
         )}
+        {isPhone && connectionPill}
       </View>
-      {toast}
-      {actions ? (
-        <View style={[styles.actions, size !== 'phone' && styles.spaced]}>
-          {actions}
-        </View>
-      ) : null}
-      <ShortcutsHelp />
-      <HeaderStatus isCompact={isCrowded} />
+      <View style={[styles.buttons, !isPhone && styles.spaced]}>
+        {actions}
+        <ShortcutsHelp />
+        {!isPhone && connectionPill}
+      </View>
+      {!isFull && <SettingsButton />}
     </View>
   );
 }
@@ -91,15 +84,20 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.s,
     minHeight: 64,
     paddingHorizontal: SPACE.m,
   },
   low: { minHeight: 52 },
-  slim: { minHeight: TOUCH_TARGET, paddingTop: SPACE.xs },
-  back: { marginLeft: -12, marginRight: -SPACE.s },
-  words: { flex: 1 },
-  smallTitle: { fontSize: 20, lineHeight: 26 },
-  actions: { flexDirection: 'row', alignItems: 'center' },
-  spaced: { gap: SPACE.s },
+  slim: { minHeight: TOUCH_TARGET, paddingTop: SPACE.xs, gap: SPACE.xs },
+  back: { marginLeft: -12 },
+  labels: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+  },
+  toast: { flexShrink: 1, minWidth: 320, maxWidth: '70%' },
+  buttons: { flexDirection: 'row', alignItems: 'center' },
+  spaced: { gap: SPACE.s, marginLeft: SPACE.s },
 });

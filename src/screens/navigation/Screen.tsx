@@ -18,9 +18,7 @@ import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE } from '../../theme';
 import { Header, type HeaderProps } from './Header';
-import { InlineHeaderToast, OverlaidHeaderToast } from './HeaderToast';
 import { StatusArea } from './StatusArea';
-import { useToastPlacement } from './useToastPlacement';
 
 interface Props extends HeaderProps {
   /** False for an editor or a FlashList, which then fills the screen. */
@@ -29,12 +27,8 @@ interface Props extends HeaderProps {
   width?: 'column' | 'wide' | 'full';
   /** Stays in view below the content, from edge to edge. Usually a `FooterBar`. */
   footer?: ReactNode;
-  /** Kinds of job whose progress this screen renders itself. `StatusArea` omits them. */
-  inlineJobKinds?: readonly string[];
   /** False for a split view whose pane renders the `StatusArea` above its own footer. */
   hasStatusArea?: boolean;
-  /** True where pads, keys or an editor fill the screen. A toast then takes none of their space, and jobs show above them. */
-  hasFixedControls?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -54,9 +48,7 @@ export function Screen({
   scrolls = true,
   width = scrolls ? 'wide' : 'full',
   footer,
-  inlineJobKinds,
   hasStatusArea = true,
-  hasFixedControls = false,
   contentStyle,
   children,
   ...header
@@ -64,41 +56,29 @@ export function Screen({
   const navigation = useNavigation();
   const title = [header.title, header.subtitle].filter(Boolean).join(' / ');
   const content = [styles.content, styles[width], contentStyle];
-  const toastPlacement = useToastPlacement(hasFixedControls);
-  const statusArea = hasStatusArea && (
-    <StatusArea
-      inlineJobKinds={inlineJobKinds}
-      hasFixedControls={hasFixedControls}
-    />
-  );
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <SafeAreaView role="main" edges={useOpenEdges()} style={styles.fill}>
+        <Header {...header} />
         <View style={styles.fill}>
-          <Header
-            {...header}
-            toast={toastPlacement === 'inHeader' && <InlineHeaderToast />}
-          />
-          {hasFixedControls && statusArea}
-          <View style={styles.fill}>
-            {scrolls ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.scrolled, content]}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.fixed, content]}>{children}</View>
-            )}
-          </View>
-          {!hasFixedControls && statusArea}
-          {footer}
-          {toastPlacement === 'overHeader' && <OverlaidHeaderToast />}
+          {scrolls ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.scrolled, content]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fixed, content]}>{children}</View>
+          )}
         </View>
+        {hasStatusArea && !header.hasFixedControls && (
+          <StatusArea inlineJobKinds={header.inlineJobKinds} />
+        )}
+        {footer}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

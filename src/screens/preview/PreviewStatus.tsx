@@ -65,19 +65,26 @@ export function PreviewStatus({ isCompact }: Props): ReactElement | null {
     <View style={isCompact && styles.compact}>
       <SoundCheckPrompt usesUnit={routing?.obstacle === null} />
       <View style={styles.row}>
-        <View style={styles.status}>
-          <Text variant={variant} tone="soft" aria-live="polite">
-            {isCompact && mix.version === 'stored' && (
-              <Text variant={variant} tone="accent">
-                {'Stored version · '}
-              </Text>
-            )}
-            {formatRouting(state, { isBrief: isCompact })}
-          </Text>
-          {fetchProgress !== null && (
-            <ProgressBar label="Fetching sounds" value={fetchProgress} />
+        <Text
+          variant={variant}
+          tone="soft"
+          aria-live="polite"
+          style={styles.status}
+        >
+          {isCompact && mix.version === 'stored' && (
+            <Text variant={variant} tone="accent">
+              {'Stored version · '}
+            </Text>
           )}
-        </View>
+          {formatRouting(state, { isBrief: isCompact })}
+        </Text>
+        {fetchProgress !== null && (
+          <ProgressBar
+            label="Fetching sounds"
+            value={fetchProgress}
+            style={styles.progress}
+          />
+        )}
         {!isCompact && <PreviewControls isCompact={false} />}
       </View>
       {warning !== '' && (
@@ -92,5 +99,6 @@ export function PreviewStatus({ isCompact }: Props): ReactElement | null {
 const styles = StyleSheet.create({
   compact: { marginBottom: -SPACE.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  status: { flex: 1, gap: SPACE.xs },
+  status: { flex: 1 },
+  progress: { width: '25%' },
 });

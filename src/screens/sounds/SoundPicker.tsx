@@ -113,7 +113,11 @@ export function SoundPicker({
           />
         )}
         {progress !== null && (
-          <ProgressBar label="Fetching the sound" value={progress} />
+          <ProgressBar
+            label="Fetching the sound"
+            value={progress}
+            style={styles.progress}
+          />
         )}
         {failure && <Notice tone="bad" message={failure.message} />}
       </View>
@@ -133,6 +137,8 @@ export function SoundPicker({
 
 const styles = StyleSheet.create({
   controls: { gap: SPACE.s },
+  // In the gap above the list, so that the rows do not move.
+  progress: { position: 'absolute', left: 0, right: 0, bottom: -12 },
   sources: { flexDirection: 'row', gap: SPACE.s },
   fill: { flex: 1 },
 });

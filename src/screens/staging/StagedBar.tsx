@@ -11,6 +11,7 @@ import { useJob } from '../../hooks/useJobs';
 import { useLayout } from '../../hooks/useLayout';
 import { useDraft, useProjectRecord } from '../../hooks/useProject';
 import { useShortcuts } from '../../hooks/useShortcuts';
+import { useSize } from '../../hooks/useSize';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useWorkflows } from '../../hooks/useWorkflows';
 import { hasMusic } from '../../music/backup';
@@ -18,7 +19,7 @@ import { playPreview } from '../../state/preview';
 import { COMMIT_JOB } from '../../state/projects/committing';
 import { selectCanRedo, selectCanUndo } from '../../state/projects/history';
 import { discard, redo, undo } from '../../state/projects/staging';
-import { SPACE } from '../../theme';
+import { SPACE, TOUCH_TARGET } from '../../theme';
 import type { PreviewTarget } from '../../workflows/preview/PreviewState';
 import { PreviewButton } from '../preview/PreviewButton';
 import { PreviewControls } from '../preview/PreviewControls';
@@ -31,6 +32,8 @@ import { StagedSummary } from './StagedSummary';
 
 /** Pass this as `inlineJobKinds` to the `Screen` whose footer is a `StagedBar`. */
 export const STAGED_BAR_JOB_KINDS = [COMMIT_JOB];
+
+const STACKED_CONTROLS_HEIGHT = 86;
 
 /** The footer of every screen that edits the chosen project. Its props say what Preview plays. */
 export function StagedBar(previewTarget: PreviewTarget): ReactElement | null {
@@ -45,6 +48,13 @@ export function StagedBar(previewTarget: PreviewTarget): ReactElement | null {
   const canUndo = useAppSelector(selectCanUndo);
   const canRedo = useAppSelector(selectCanRedo);
   const [isReviewOpen, setIsReviewOpen] = useState(false);
+  // One for each layout, because a phone can rotate during a commit.
+  const stackedSize = useSize();
+  const inlineSize = useSize();
+  const controlsSize = isStacked ? stackedSize : inlineSize;
+  // A bar that mounts during a commit has not measured its controls.
+  const controlsHeight =
+    controlsSize.height || (isStacked ? STACKED_CONTROLS_HEIGHT : TOUCH_TARGET);
   const openReview = (): void => setIsReviewOpen(true);
 
   function togglePreview(): void {
@@ -85,7 +95,10 @@ export function StagedBar(previewTarget: PreviewTarget): ReactElement | null {
   return (
     <FooterBar>
       {commitJob ? (
-        <JobProgress job={commitJob} />
+        // As high as the controls that it replaces, so that the editor above keeps its size.
+        <View style={[styles.progress, { height: controlsHeight }]}>
+          <JobProgress job={commitJob} />
+        </View>
       ) : (
         <>
           {record.home && (
@@ -97,7 +110,10 @@ export function StagedBar(previewTarget: PreviewTarget): ReactElement | null {
             />
           )}
           <PreviewStatus isCompact={isCompact} />
-          <View style={!isStacked && styles.row}>
+          <View
+            onLayout={controlsSize.onLayout}
+            style={!isStacked && styles.row}
+          >
             <View
               style={[
                 styles.history,
@@ -154,6 +170,7 @@ export function StagedBar(previewTarget: PreviewTarget): ReactElement | null {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  progress: { justifyContent: 'center' },
   history: { flexDirection: 'row', alignItems: 'center' },
   stackedHistory: { marginTop: -6, marginBottom: SPACE.xs },
   inlineHistory: { flex: 1 },

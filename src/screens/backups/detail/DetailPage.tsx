@@ -29,6 +29,7 @@ interface Props {
   /** A side column. Pass it only if `useHasInspector` is true. */
   inspector?: ReactNode;
   footer?: ReactNode;
+  /** As for `Screen`. In the split view, the enclosing `Screen` needs it too. */
   hasFixedControls?: boolean;
   /** Must scroll by itself. */
   children?: ReactNode;
@@ -104,7 +105,7 @@ export function DetailPage({
         {actions}
       </View>
       <View style={styles.body}>{columns}</View>
-      <StatusArea inlineJobKinds={INLINE_JOB_KINDS} />
+      {!hasFixedControls && <StatusArea inlineJobKinds={INLINE_JOB_KINDS} />}
       {footer}
     </View>
   );

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import type { PlayheadValue } from '../../../components/timeline/Playhead';
 import type { Viewport } from '../../../components/timeline/useAxis';
 import { ZoomButtons } from '../../../components/timeline/ZoomButtons';
+import { WaveformProgress } from '../../../components/waveform/WaveformProgress';
 import { ZoomableWaveform } from '../../../components/waveform/ZoomableWaveform';
 import { useLayout } from '../../../hooks/useLayout';
 import { usePeakLevels } from '../../../hooks/usePeakLevels';
@@ -93,6 +93,9 @@ export function PadWaveform({
           playhead={playhead}
           viewportRef={viewportRef}
         />
+        {progress !== null && (
+          <WaveformProgress label="Fetching the sound" value={progress} />
+        )}
       </View>
       <View style={styles.toolbar}>
         <Text
@@ -116,9 +119,6 @@ export function PadWaveform({
         <Text variant="small" tone="soft">
           {`A multi-sample with ${count(zoneCount, 'zone')}. Trim each zone in the Sample Editor.`}
         </Text>
-      )}
-      {progress !== null && (
-        <ProgressBar label="Fetching the sound" value={progress} />
       )}
       {failure && <Notice tone="bad" message={failure.message} />}
     </View>

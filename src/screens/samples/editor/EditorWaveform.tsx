@@ -7,11 +7,11 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import type { Option } from '../../../components/Option';
-import { ProgressBar } from '../../../components/ProgressBar';
 import { Segmented } from '../../../components/Segmented';
 import type { Viewport } from '../../../components/timeline/useAxis';
 import { ZoomButtons } from '../../../components/timeline/ZoomButtons';
 import type { WaveformHandle } from '../../../components/waveform/WaveformHandle';
+import { WaveformProgress } from '../../../components/waveform/WaveformProgress';
 import { ZoomableWaveform } from '../../../components/waveform/ZoomableWaveform';
 import { useLayout } from '../../../hooks/useLayout';
 import { usePeakLevels } from '../../../hooks/usePeakLevels';
@@ -74,12 +74,10 @@ export function EditorWaveform({
           <Card variant="well" style={styles.fill} />
         )}
         {rendered.isPending && (
-          <View style={styles.progress}>
-            <ProgressBar
-              label="Processing the sound"
-              value={rendered.progress}
-            />
-          </View>
+          <WaveformProgress
+            label="Processing the sound"
+            value={rendered.progress}
+          />
         )}
       </View>
       <View style={styles.transport}>
@@ -115,13 +113,6 @@ export function EditorWaveform({
 const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACE.s },
   fill: { flex: 1 },
-  progress: {
-    position: 'absolute',
-    left: SPACE.m,
-    right: SPACE.m,
-    bottom: SPACE.s,
-    pointerEvents: 'none',
-  },
   transport: { flexDirection: 'row', alignItems: 'center' },
   loop: { marginHorizontal: SPACE.xs },
   versions: { width: 160, flexShrink: 1, marginRight: 'auto' },
