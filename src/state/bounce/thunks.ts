@@ -12,7 +12,6 @@ import {
   shareDawProject,
   shareMidiFile,
 } from '../../workflows/bounce/exportScore';
-import { requireMatchingProject } from '../../workflows/bounce/requireMatchingProject';
 import {
   shareStems,
   type ShareRequest,
@@ -72,7 +71,6 @@ export function recordTake(
 ): Thunk<Promise<Stem>> {
   return async (dispatch, _getState, context) => {
     const { jobs, player, preview, takeRecorder } = context;
-    await requireMatchingProject(context, record, stem);
     // A solo writes the other pads' volumes.
     if (needsSolo(stem.pads)) {
       await dispatch(confirmFirstBackup());

@@ -9,7 +9,7 @@ import type {
 } from '../../storage/BounceRecord';
 import type { Slot } from '../../types/ids';
 import type { ByteCount, Frames } from '../../types/units';
-import type { Context } from '../Context';
+import type { CoreContext } from '../CoreContext';
 import type { SoundOwner } from '../sounds/ProjectSounds';
 import { newId, timeNow } from '../stamps';
 import { isUnitConnected } from '../unit/connectedUnit';
@@ -54,7 +54,7 @@ export function estimateBounceSize(
 
 /** The slots whose audio a bounce could load now. It downloads nothing. */
 export async function listAvailableSlots(
-  { link, soundCache }: Context,
+  { link, soundCache }: CoreContext,
   { home, sounds }: SoundOwner,
 ): Promise<Set<Slot>> {
   if (!home) {
@@ -69,7 +69,7 @@ export async function listAvailableSlots(
 }
 
 export async function saveBounce(
-  { bounces, content }: Context,
+  { bounces, content }: CoreContext,
   { score, soundOwner, stagedEditCount, options }: BounceRequest,
   { stems, gain }: Pick<BounceRecord, 'stems' | 'gain'>,
 ): Promise<BounceRecord> {
@@ -94,7 +94,7 @@ export async function saveBounce(
 
 /** The score that `record` was made from, under the bounce's current name. */
 export async function loadBounceScore(
-  { content }: Context,
+  { content }: Pick<CoreContext, 'content'>,
   record: BounceRecord,
 ): Promise<Score> {
   const score = await content.getJson<Score>(record.score);

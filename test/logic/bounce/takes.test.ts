@@ -417,6 +417,38 @@ describe('after the project has changed', () => {
   });
 });
 
+describe('with a tempo that the app has not read', () => {
+  beforeEach(() => createRealTimeBounce());
+
+  async function setUnitTempo(tempo: number) {
+    app.sampler.setClock(tempo);
+    await app.clock.advance(BAR_MS);
+  }
+
+  test("a pass is refused if the unit's clock is 1 BPM faster", async () => {
+    await setUnitTempo(121);
+    await expect(recordPass('A7')).rejects.toThrow('The tempo');
+  });
+
+  test('a pass is recorded despite a measurement error of 0.3 BPM', async () => {
+    await setUnitTempo(120.3);
+    expect(await recordPass('A7')).toMatchObject({ warnings: [] });
+  });
+
+  test('a pass is recorded once the tempo is set back on the unit', async () => {
+    await app.stage(project => planSetTempo(project, 90));
+    await app.commit();
+    await setUnitTempo(120);
+    expect(await recordPass('A7')).toMatchObject({ warnings: [] });
+  });
+
+  test('the tempo of another open project is not reported', async () => {
+    app.sampler.switchProject(2);
+    await setUnitTempo(90);
+    await expect(recordPass('A7')).rejects.toThrow('Open Project 1');
+  });
+});
+
 test('a Supertone take joins a bounce whose staged tempo was committed since', async () => {
   await createRealTimeBounce({ isRealTime: false }, SUPERTONE_BEAT);
   await app.stage(project => planSetTempo(project, 133.3));

@@ -14,6 +14,10 @@ import { requireFreeSpace } from '../../files/requireFreeSpace';
 import type { Job } from '../../jobs/Job';
 import { BlockQueue } from '../../recording/BlockQueue';
 import { BOUNCE_SAMPLE_RATE, WavFileWriter } from '../WavFileWriter';
+import {
+  requireMatchingProject,
+  type MatchContext,
+} from '../requireMatchingProject';
 import { captureTake } from './captureTake';
 import { requireOpenProject } from './requireOpenProject';
 import { saveTake, type RecordedTake } from './saveTake';
@@ -37,7 +41,8 @@ export interface TakeStatus {
 type TakeContext = Pick<
   CoreContext,
   'bounces' | 'inputMonitor' | 'link' | 'padOverrides' | 'services'
->;
+> &
+  MatchContext;
 
 /** Records one real-time pass at a time into a stem of a saved bounce. */
 export class TakeRecorder {
@@ -92,10 +97,8 @@ export class TakeRecorder {
     this.trigger?.stopManually();
   }
 
-  private async prepareUnit(
-    { home, frameCount, bitDepth }: BounceRecord,
-    stem: Stem,
-  ): Promise<void> {
+  private async prepareUnit(record: BounceRecord, stem: Stem): Promise<void> {
+    const { home, frameCount, bitDepth } = record;
     if (!home) {
       throw new AppError(
         'refused',
@@ -103,6 +106,7 @@ export class TakeRecorder {
       );
     }
     await requireOpenProject(this.context.link, home);
+    await requireMatchingProject(this.context, home, record, stem);
     await requireFreeSpace(
       this.context.services.files,
       frameCount * getFrameSize(bitDepth),
