@@ -1,10 +1,11 @@
 import { KEY_MODE_RELEASE } from '../envelopeTimes';
+import { getFrameCount } from '../floatAudio';
 import { includeTail, mapToOutput, type FrameMap } from '../frameMap';
+import type { FrameRange } from '../frameRange';
 import { POSITION_KEYS, type SoundSettings } from '../sound';
-import { isCropped } from './clip';
 import { buildRegions, readLoop, writeLoop } from './regions';
 import type { RenderPlan } from './renderPlan';
-import type { SampleEdit } from './SampleEdit';
+import type { EditableSound, SampleEdit } from './SampleEdit';
 
 const POSITION_AND_ZONE_KEYS = [...POSITION_KEYS, 'sample.mode', 'regions'];
 
@@ -23,10 +24,20 @@ export function omitPositions(settings: SoundSettings): SoundSettings {
 }
 
 /** A stretch to bars suits only the length that it was set for. */
-function omitBarStretch(settings: SoundSettings): SoundSettings {
+export function omitBarStretch(settings: SoundSettings): SoundSettings {
   return settings['time.mode'] === 'bar'
     ? { ...settings, 'time.mode': 'off' }
     : settings;
+}
+
+/** The settings of `source` that also suit the audio in its `range`. */
+export function buildRangeSettings(
+  source: EditableSound,
+  range: FrameRange,
+): SoundSettings {
+  const settings = omitPositions(source.settings);
+  const isCropped = range.to - range.from < getFrameCount(source.audio);
+  return isCropped ? omitBarStretch(settings) : settings;
 }
 
 function mapDefaultTrim(
@@ -47,27 +58,29 @@ function mapDefaultTrim(
   };
 }
 
-/** The `source` settings, with every position moved to where `plan` renders it. */
+/** The settings of `source`, with every position moved to where `plan` renders it. */
 export function buildOutputSettings(
-  source: SoundSettings,
+  source: EditableSound,
   { zones }: SampleEdit,
   { parts }: RenderPlan,
 ): SoundSettings {
+  const [{ clip, frameMap }] = parts;
+  const rangeSettings = buildRangeSettings(source, clip.range);
+  const isExtended =
+    parts.length > 1 || frameMap.totalLength > frameMap.bodyLength;
+  const settings = isExtended ? omitBarStretch(rangeSettings) : rangeSettings;
   if (zones.length > 0) {
     return {
-      ...omitPositions(source),
-      ...(source['sound.playmode'] !== 'key' && KEY_MODE),
+      ...settings,
+      ...(settings['sound.playmode'] !== 'key' && KEY_MODE),
       'sample.mode': 'multi',
       regions: buildRegions(zones, parts),
     };
   }
-  const [{ clip, frameMap }] = parts;
-  const loop = readLoop(source);
-  const hasOtherDuration =
-    isCropped(clip) || frameMap.totalLength > frameMap.bodyLength;
+  const loop = readLoop(source.settings);
   return {
-    ...omitPositions(hasOtherDuration ? omitBarStretch(source) : source),
+    ...settings,
     ...(loop && writeLoop(mapToOutput(frameMap, loop))),
-    ...mapDefaultTrim(source, frameMap),
+    ...mapDefaultTrim(source.settings, frameMap),
   };
 }

@@ -1,3 +1,4 @@
+import { omitBarStretch } from '../../music/sampleEdit/outputSettings';
 import { getReliableKey } from '../../music/sampleEdit/soundKey';
 import {
   applyDefaultPadSettings,
@@ -42,10 +43,15 @@ export async function importSoundRange(
   const { services } = context;
   const { signal } = options;
   const audio = await readAudio(services.clock, source, { ...options, range });
-  const fileSettings = remapSettings(source.settings, {
+  const frameCount = range.to - range.from;
+  const sourceSettings =
+    frameCount < source.frameCount
+      ? omitBarStretch(source.settings)
+      : source.settings;
+  const fileSettings = remapSettings(sourceSettings, {
     startFrame: range.from,
     rateRatio: 1,
-    frameCount: range.to - range.from,
+    frameCount,
   });
   const { defaultPadSettings } = await context.settings.load();
   const detected = await services.audioEngine.detectKey(audio, { signal });

@@ -56,7 +56,7 @@ export async function renderSound(
   const edit = { ...createSampleEdit(sound), ...changes };
   const plan = planRender(edit);
   const { audio } = await app.clock.run(renderEdit(app.context, plan));
-  const settings = buildOutputSettings(sound.settings, edit, plan);
+  const settings = buildOutputSettings(sound, edit, plan);
   const frameMap = edit.zones.length > 0 ? null : plan.parts[0].frameMap;
   return { result: { ...sound, audio, settings }, frameMap, plan };
 }

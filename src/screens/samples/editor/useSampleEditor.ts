@@ -81,7 +81,7 @@ export function useSampleEditor(original: EditableSound): SampleEditor {
     detectedKey.current?.pitch?.rootNote ??
     BLANK_PAD.root;
   const settings = {
-    ...buildOutputSettings(original.settings, edit, plan),
+    ...buildOutputSettings(original, edit, plan),
     'sound.rootnote': rootNote,
   };
   const audio = detectedKey.isPending ? undefined : rendered.current?.audio;

@@ -1,6 +1,9 @@
 import type { FrameRange } from '../../../../music/frameRange';
 import { createClip, getClipAudio } from '../../../../music/sampleEdit/clip';
-import { omitPositions } from '../../../../music/sampleEdit/outputSettings';
+import {
+  buildRangeSettings,
+  omitPositions,
+} from '../../../../music/sampleEdit/outputSettings';
 import type { EditableSound } from '../../../../music/sampleEdit/SampleEdit';
 import { appendStemName } from '../../../../music/sampleEdit/soundNames';
 import { splitMultiSample } from '../../../../music/sampleEdit/splitMultiSample';
@@ -62,7 +65,7 @@ export function createStemsSubject(
         ...createClip(audio, extraction?.range.from),
         range: edit.clip.range,
       }),
-      settings: omitPositions(original.settings),
+      settings: buildRangeSettings(original, edit.clip.range),
     })),
     newKitName: `${original.name} stems`.trim(),
     includesEdits: false,
