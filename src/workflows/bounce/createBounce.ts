@@ -16,6 +16,7 @@ import {
   type BounceRequest,
 } from './BounceRequest';
 import { classifyPads, planStems } from './planStems';
+import { rebaseRequest } from './rebaseRequest';
 import { renderStems, type StemRender } from './renderStems';
 import { MAX_FRAME_COUNT } from './WavFileWriter';
 
@@ -124,27 +125,27 @@ export async function createBounce(
   const { jobs } = context;
   const title = `Bouncing ${request.score.title}`;
   if (request.options.isRealTime) {
-    return jobs.run(BOUNCE_JOB, title, job =>
-      saveRealTimeBounce(context, request, job),
+    return jobs.run(BOUNCE_JOB, title, async job =>
+      saveRealTimeBounce(context, await rebaseRequest(context, request), job),
     );
   }
   // Two jobs, because the cable's speed says nothing about the render's remaining time.
-  const sounds = await jobs.run(BOUNCE_JOB, 'Loading sounds', async job => {
-    listener.onPlan(await planBounce(context, request));
-    const loadedSounds = await loadSounds(
-      context,
-      request,
-      job.part(0, 1, 'The bounce follows'),
-    );
-    await job.checkpoint();
-    return loadedSounds;
-  });
+  const loadedRequest = await jobs.run(
+    BOUNCE_JOB,
+    'Loading sounds',
+    async job => {
+      const currentRequest = await rebaseRequest(context, request);
+      listener.onPlan(await planBounce(context, currentRequest));
+      const sounds = await loadSounds(
+        context,
+        currentRequest,
+        job.part(0, 1, 'The bounce follows'),
+      );
+      await job.checkpoint();
+      return { ...updateSoundNames(context, currentRequest), sounds };
+    },
+  );
   return jobs.run(BOUNCE_JOB, title, job =>
-    renderBounce(
-      context,
-      { ...updateSoundNames(context, request), sounds },
-      listener,
-      job,
-    ),
+    renderBounce(context, loadedRequest, listener, job),
   );
 }

@@ -4,6 +4,7 @@ import {
   renameBounce,
   runBounce,
 } from '../../../src/state/bounce/thunks';
+import { moveSamples } from '../../../src/state/samples/library';
 import type { BounceRecord } from '../../../src/storage/BounceRecord';
 import { openStemAudio } from '../../../src/workflows/bounce/openStemAudio';
 import type { TestApp } from '../../support/app/TestApp';
@@ -218,6 +219,31 @@ describe('a pad that cannot be rendered', () => {
     });
   });
 });
+
+test.each([
+  [false, 'render'],
+  [true, 'take'],
+])(
+  'a bounce includes a sound that is being moved (isRealTime: %s)',
+  async (isRealTime, expectedOrigin) => {
+    const app = await startBounceApp();
+    const request = createBounceRequest(app, { isRealTime });
+    // The move holds the link when it caches the sound.
+    const bounce = new Promise<BounceRecord>(resolve => {
+      const unsubscribe = app.context.soundCache.onChange(() => {
+        unsubscribe();
+        resolve(app.running.store.dispatch(runBounce(request)));
+      });
+    });
+    await app.run(
+      moveSamples(app.record.home!.serial, { slots: [1], firstSlot: 300 }),
+    );
+    expect(getStem(await app.clock.run(bounce), 'A7')).toMatchObject({
+      origin: expectedOrigin,
+      soundName: 'kick',
+    });
+  },
+);
 
 describe('a bounce that does not finish', () => {
   /** Calls `callback` when the second stem's file is created. */
