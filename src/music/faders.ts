@@ -73,3 +73,11 @@ export function convertToFaderValue(level: number): number {
     ? MAX_FADER_VALUE
     : Math.max(0, level) * VALUES_PER_LEVEL;
 }
+
+/** The resting position as the value of a `FaderPoint`. */
+export function getRestingValue(
+  fader: Fader,
+  parameter: FaderParameter,
+): number {
+  return Math.round(getRestingPosition(fader, parameter) * MAX_FADER_VALUE);
+}

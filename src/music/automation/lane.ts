@@ -1,6 +1,5 @@
 import type { Ticks } from '../../types/units';
-import { getRestingPosition } from '../faders';
-import { MAX_FADER_VALUE } from '../limits';
+import { getRestingValue } from '../faders';
 import { indexPattern } from '../notes/patternIndex';
 import { indexAtTick } from '../patterns';
 import type { Fader, FaderParameter, FaderPoint, Pattern } from '../project';
@@ -21,9 +20,7 @@ export function getLane(
   return {
     parameter,
     points: indexPattern(pattern).pointsByParameter[parameter],
-    restingValue: Math.round(
-      getRestingPosition(fader, parameter) * MAX_FADER_VALUE,
-    ),
+    restingValue: getRestingValue(fader, parameter),
   };
 }
 

@@ -1,6 +1,8 @@
 import type { Bars, Ticks } from '../../types/units';
+import { getRestingValue } from '../faders';
 import { eventsBetween, isFaderPoint, isNote } from '../patterns';
 import type {
+  Fader,
   FaderParameter,
   FaderPoint,
   Pattern,
@@ -31,22 +33,58 @@ function trimEventsBefore(
   });
 }
 
+/** Each parameter's last point from `from` up to, but excluding, `to`. */
+function listLastPoints(
+  events: readonly PatternEvent[],
+  from: Ticks,
+  to: Ticks,
+): FaderPoint[] {
+  const lastPoints = new Map<FaderParameter, FaderPoint>();
+  for (const point of eventsBetween(events, from, to).filter(isFaderPoint)) {
+    lastPoints.set(point.parameter, point);
+  }
+  return [...lastPoints.values()];
+}
+
 /** Points at `from` that give each fader the value that the range `from` to `to` leaves it with. */
 function carryFaderValues(
   events: readonly PatternEvent[],
   from: Ticks,
   to: Ticks,
 ): FaderPoint[] {
-  const lastPoints = new Map<FaderParameter, FaderPoint>();
-  for (const point of eventsBetween(events, from, to + 1).filter(
-    isFaderPoint,
-  )) {
-    lastPoints.set(point.parameter, point);
-  }
   // A point at `to` survives the cut and sets the value itself.
-  return [...lastPoints.values()]
+  return listLastPoints(events, from, to + 1)
     .filter(point => point.tick < to)
     .map(point => ({ ...point, tick: from }));
+}
+
+/**
+ * A looping pattern holds its final value until its first point. Returns a resting point at tick 0
+ * for each parameter whose final value changes when the last bar, `from` to `to`, is removed.
+ */
+function resetFaderValues(
+  events: readonly PatternEvent[],
+  from: Ticks,
+  to: Ticks,
+  fader: Fader,
+): FaderPoint[] {
+  const remainingPoints = eventsBetween(events, 0, from).filter(isFaderPoint);
+  return listLastPoints(events, from, to)
+    .filter(({ parameter, value }) => {
+      const points = remainingPoints.filter(
+        point => point.parameter === parameter,
+      );
+      return (
+        points.length > 0 &&
+        points[0].tick > 0 &&
+        points[points.length - 1].value !== value
+      );
+    })
+    .map(point => ({
+      ...point,
+      tick: 0,
+      value: getRestingValue(fader, point.parameter),
+    }));
 }
 
 /** Writes out the pattern's repeats up to `bars`, which is at least `pattern.bars`. */
@@ -94,6 +132,7 @@ export function removeBar(
   { bars, events }: Pattern,
   barIndex: number,
   barTicks: Ticks,
+  fader: Fader,
 ): Pattern {
   const from = barIndex * barTicks;
   const to = from + barTicks;
@@ -101,6 +140,7 @@ export function removeBar(
   return {
     bars: bars - 1,
     events: [
+      ...(isLastBar ? resetFaderValues(events, from, to, fader) : []),
       ...trimEventsBefore(events, from, to),
       ...(isLastBar ? [] : carryFaderValues(events, from, to)),
       ...shiftEvents(eventsBetween(events, to, Infinity), -barTicks),

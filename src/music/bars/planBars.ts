@@ -8,7 +8,7 @@ import {
 } from '../arrange/makeUnique';
 import type { Edit } from '../edits/edit';
 import { eventsBetween, indexAtTick, isNote } from '../patterns';
-import type { Pattern, Project } from '../project';
+import type { Fader, Pattern, Project } from '../project';
 import { getScene, getScenePattern } from '../scenes';
 import { ticksPerBar } from '../time';
 import { sceneBars } from '../timeline';
@@ -62,6 +62,7 @@ function applyOperation(
   pattern: Pattern,
   operation: BarsOperation,
   barTicks: Ticks,
+  fader: Fader,
 ): Pattern {
   switch (operation.kind) {
     case 'extend':
@@ -71,7 +72,7 @@ function applyOperation(
     case 'insert':
       return insertBar(pattern, operation.barIndex, barTicks);
     case 'remove':
-      return removeBar(pattern, operation.barIndex, barTicks);
+      return removeBar(pattern, operation.barIndex, barTicks, fader);
   }
 }
 
@@ -112,7 +113,12 @@ export function planBars(
     const pattern = getScenePattern(project, scene, group);
     const fullLengthPattern =
       pattern.bars < bars ? repeatPattern(pattern, bars, barTicks) : pattern;
-    const replacement = applyOperation(fullLengthPattern, operation, barTicks);
+    const replacement = applyOperation(
+      fullLengthPattern,
+      operation,
+      barTicks,
+      project.faders[group],
+    );
     // A pattern that is already over a limit can still be shortened.
     if (replacement.bars > pattern.bars) {
       assertPatternFits(replacement, group, scene.signature);

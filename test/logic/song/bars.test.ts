@@ -6,7 +6,7 @@ import {
   getTargetBars,
   planBars,
 } from '../../../src/music/bars/planBars';
-import { numbersUpTo } from '../../../src/music/limits';
+import { MAX_FADER_VALUE, numbersUpTo } from '../../../src/music/limits';
 import type { PatternEvent, Project } from '../../../src/music/project';
 import { ticksPerBar } from '../../../src/music/time';
 import {
@@ -200,6 +200,20 @@ describe('a cut', () => {
     expect(editPattern(3, points, removeSecondBar).events).toEqual([
       faderPoint({ tick: BAR, value: 2 }),
     ]);
+  });
+
+  test("resets a fader at tick 0 when the last bar's removal changes its final value", () => {
+    const mute = faderPoint({ tick: 288, value: 0 });
+    const points = [mute, faderPoint({ tick: BAR, value: MAX_FADER_VALUE })];
+    expect(editPattern(2, points, removeSecondBar).events).toEqual([
+      faderPoint({ tick: 0, value: MAX_FADER_VALUE }),
+      mute,
+    ]);
+  });
+
+  test('leaves no point of a fader that moved only in the removed last bar', () => {
+    const points = [faderPoint({ tick: BAR + 6, value: 0 })];
+    expect(editPattern(2, points, removeSecondBar).events).toEqual([]);
   });
 
   test('moves a recorded message with its bar', () => {
