@@ -65,6 +65,16 @@ function repointWrite(
   return { ...draft, result, repointed };
 }
 
+/** Ignores the scene labels, and an app-only song that `result` lacks, because a backup file holds neither. */
+function isUnchanged(
+  { to, result }: ProjectWrite,
+  unit: UnitContents,
+): boolean {
+  const project = unit.projects[to];
+  const song = unit.hasSongs || result.song ? project?.song : null;
+  return equal({ ...project, song, sceneLabels: result.sceneLabels }, result);
+}
+
 /** True if `write` must be carried out although its music equals the unit's. */
 type WritePredicate = (write: ProjectWrite) => boolean;
 
@@ -82,10 +92,8 @@ function analyzeRestore(
   const sounds = planSounds(input, drafts);
   const slots = buildSlotMapping(sounds);
   const projects = drafts.map(draft => repointWrite(draft, slots));
-  const isUnchanged = ({ to, result }: ProjectWrite): boolean =>
-    equal({ ...unit.projects[to], sceneLabels: result.sceneLabels }, result);
   const writes = projects.filter(
-    write => !isUnchanged(write) || isWriteForced(write),
+    write => !isUnchanged(write, unit) || isWriteForced(write),
   );
   const analysis = {
     ...sounds,

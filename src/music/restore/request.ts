@@ -23,6 +23,7 @@ import type { TuningData } from '../tuning/padTrack';
  * `filterBySourceSizes` need full metadata; the others need only `size`.
  */
 export interface UnitContents extends Contents<KnownSound>, Target {
+  hasSongs: boolean;
   freeBytes: ByteCount;
   capacityBytes: ByteCount;
   tuning: TuningData;

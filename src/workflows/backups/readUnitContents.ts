@@ -27,7 +27,6 @@ const PROJECTS_FRACTION = 0.6;
 /** A unit's projects and sound metadata at one point in time. Damaged projects are omitted. */
 export interface UnitSnapshot extends UnitContents {
   serial: Serial;
-  hasSongs: boolean;
   files: ByProject<ProjectFile>;
   /** Projects that an interrupted write corrupted on the unit; `files` has their stored versions. */
   corruptedProjects: ProjectNumber[];

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import { checkProject } from '../../formats/project/checkProject';
 import {
   holdsSameProject,
@@ -158,15 +159,19 @@ export class UnitVisit {
       original: write.original,
     });
     throwIfCancelled(job.signal);
-    if (holdsSameProject(write.bytes, fresh.found)) {
-      await this.storeIntent(fresh, write);
+    const isOnUnit = holdsSameProject(write.bytes, fresh.found);
+    const currentKept = this.context.drafts.record(this.idOf(number))?.kept;
+    const replacesKept = write.kept && !equal(write.kept, currentKept);
+    if (!isOnUnit || replacesKept) {
+      for (const bytes of listReplacedVersions(fresh, write)) {
+        await this.storeEarlierVersion(number, bytes, write.reason);
+      }
+    }
+    const pending = await this.storeIntent(fresh, write);
+    if (isOnUnit) {
       await adoptReading(this.context, this.unit, number, fresh.found);
       return;
     }
-    for (const bytes of listReplacedVersions(fresh, write)) {
-      await this.storeEarlierVersion(number, bytes, write.reason);
-    }
-    const pending = await this.storeIntent(fresh, write);
 
     const writing = job.part(0, 0.7, `Writing Project ${number}`);
     await this.files.write(

@@ -1,0 +1,51 @@
+import { planAddAllScenes } from '../../../src/music/arrange/songEdits';
+import { restoreVersion } from '../../../src/state/projects/earlierVersions';
+import { listEarlierVersions } from '../../../src/workflows/projects/earlierVersions';
+import { TestApp } from '../../support/app/TestApp';
+import { runRestore } from '../../support/backups/apps';
+import { note, oldFormArchive } from '../../support/projects/builders';
+import { add } from '../commit/scenario';
+
+const SONG = [1, 2, 3];
+
+function connectUnitWithoutSongs() {
+  return TestApp.connected({
+    model: 'ep1320',
+    contents: { projects: { 1: oldFormArchive() }, sounds: {} },
+  });
+}
+
+async function commitSong(app: TestApp) {
+  await app.stage(planAddAllScenes);
+  await app.commit();
+}
+
+test('restoring a backup file of the same project preserves the app-only song', async () => {
+  const app = await connectUnitWithoutSongs();
+  await commitSong(app);
+  const content = await app.context.content.put(app.sampler.projectBytes(1));
+  const source = {
+    title: 'Imported',
+    model: 'ep1320',
+    projects: [{ number: 1, content }],
+    sounds: [],
+  };
+
+  await runRestore(app, source, { kind: 'everything' });
+
+  expect(app.draft.stored.song).toEqual(SONG);
+});
+
+test('an earlier version with the same archive stores the app-only song that it replaces', async () => {
+  const app = await connectUnitWithoutSongs();
+  await app.stage(add(note({ tick: 24 })));
+  await app.commit();
+  const [version] = await listEarlierVersions(app.context);
+  await app.run(restoreVersion(version));
+  await commitSong(app);
+
+  await app.run(restoreVersion(version));
+
+  const versions = await listEarlierVersions(app.context);
+  expect(versions.map(({ kept }) => kept.song)).toContainEqual(SONG);
+});
