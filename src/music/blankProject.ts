@@ -30,6 +30,6 @@ const ONLY_SCENE: readonly Scene[] = [
 ];
 
 /** The scenes to show and play. A project that stores none plays each group's first pattern. */
-export function scenesOf(project: Project): readonly Scene[] {
+export function scenesOf(project: Pick<Project, 'scenes'>): readonly Scene[] {
   return project.scenes.length > 0 ? project.scenes : ONLY_SCENE;
 }

@@ -64,7 +64,10 @@ export function patternAt(project: Project, id: PatternId): Pattern {
   );
 }
 
-export function scenesUsing(project: Project, id: PatternId): SceneNumber[] {
+export function scenesUsing(
+  project: Pick<Project, 'scenes'>,
+  id: PatternId,
+): SceneNumber[] {
   const group = groupOfPattern(id);
   const number = numberOfPattern(id);
   return scenesOf(project).flatMap((scene, index) =>

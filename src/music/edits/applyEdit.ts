@@ -4,6 +4,7 @@ import { padAt, withPad } from '../pads';
 import { patternAt } from '../patterns';
 import type { Pattern, Project } from '../project';
 import { buildTimeline } from '../timeline';
+import { findAllocationConflicts } from './allocatedPatterns';
 import type { Change, Edit, EventsChange } from './edit';
 import { replaceEvents } from './eventLists';
 import { arrangementOf, mergeArrangement } from './mergeArrangement';
@@ -127,5 +128,8 @@ export function applyEdit(project: Project, edit: Edit): Project | null {
     return null;
   }
   const result = applyChanges(project, edit.changes);
-  return result && putsPatternsBesideLiveLoops(project, result) ? null : result;
+  if (!result || putsPatternsBesideLiveLoops(project, result)) {
+    return null;
+  }
+  return findAllocationConflicts(result, edit).length === 0 ? result : null;
 }

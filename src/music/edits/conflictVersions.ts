@@ -1,4 +1,5 @@
 import equal from 'fast-deep-equal';
+import { hasCode } from '../../types/errors';
 import type { Project } from '../project';
 import type { Passage } from '../timeline';
 import { applyEdit } from './applyEdit';
@@ -33,11 +34,23 @@ function findEditedPassage({ changes }: Edit): Passage {
   return { kind: 'song' };
 }
 
+/** Returns `project` if a limit prevents `edit`. Keep mine reports that limit. */
+function forceEdit(draft: Draft, project: Project, edit: Edit): Project {
+  try {
+    return applyEdit(project, refitEdit(project, edit, draft.edits)) ?? project;
+  } catch (error) {
+    if (hasCode(error, 'limit')) {
+      return project;
+    }
+    throw error;
+  }
+}
+
 export function buildConflictVersions(
   draft: Draft,
   edit: StagedEdit,
 ): ConflictVersions {
   const theirs = projectBefore(draft, edit.id);
-  const ours = applyEdit(theirs, refitEdit(theirs, edit)) ?? theirs;
+  const ours = forceEdit(draft, theirs, edit);
   return { theirs, ours, passage: findEditedPassage(edit) };
 }

@@ -1,4 +1,6 @@
+import type { PatternId } from '../../types/ids';
 import type { Project } from '../project';
+import { listAllocatedPatterns } from './allocatedPatterns';
 import { applyEdit } from './applyEdit';
 import type { StagedEdit } from './edit';
 
@@ -33,21 +35,32 @@ export function draftOf(stored: Project, edits: readonly StagedEdit[]): Draft {
   return { stored, edits, staged, conflicts };
 }
 
-/** Drops an edit, and with it the later ones that were built on it. */
+/** Drops edit `id`, and each later edit that then no longer fits or changes a pattern that a dropped edit allocated. */
 export function withoutEdit(draft: Draft, id: string): Draft {
-  const trial = draftOf(
-    draft.stored,
-    draft.edits.filter(edit => edit.id !== id),
-  );
-  const orphans = trial.conflicts.filter(
-    edit => !draft.conflicts.includes(edit),
-  );
-  const survives = (edit: StagedEdit): boolean => !orphans.includes(edit);
-  return {
-    ...trial,
-    edits: trial.edits.filter(survives),
-    conflicts: trial.conflicts.filter(survives),
-  };
+  const edits: StagedEdit[] = [];
+  const conflicts: StagedEdit[] = [];
+  const droppedPatterns = new Set<PatternId>();
+  let staged = draft.stored;
+  for (const edit of draft.edits) {
+    const result = applyEdit(staged, edit);
+    const isNewConflict = !result && !draft.conflicts.includes(edit);
+    const changesDroppedPattern = edit.changes.some(
+      change => 'pattern' in change && droppedPatterns.has(change.pattern),
+    );
+    if (edit.id === id || isNewConflict || changesDroppedPattern) {
+      for (const pattern of listAllocatedPatterns(edit)) {
+        droppedPatterns.add(pattern.id);
+      }
+      continue;
+    }
+    edits.push(edit);
+    if (result) {
+      staged = result;
+    } else {
+      conflicts.push(edit);
+    }
+  }
+  return { stored: draft.stored, edits, staged, conflicts };
 }
 
 /** The project that this edit meets, with the edits before it applied. */

@@ -1,6 +1,6 @@
 import equal from 'fast-deep-equal';
 import type { SceneNumber } from '../../types/ids';
-import { clamp, MAX_SCENES, MAX_SONG_POSITIONS } from '../limits';
+import { clamp, MAX_SCENES, MAX_SONG_POSITIONS, numbersUpTo } from '../limits';
 import type { Project, Scene, SceneLabels } from '../project';
 import type { Arrangement, ArrangementChange } from './edit';
 
@@ -132,6 +132,44 @@ export function sameButForSelection(a: Arrangement, b: Arrangement): boolean {
   return equal({ ...a, selectedScene: 1 }, { ...b, selectedScene: 1 });
 }
 
+/** The scenes that `change` adds to the song or labels. */
+function listReferencedScenes({
+  before,
+  after,
+}: ArrangementChange): SceneNumber[] {
+  const { inserted } = spliceBetween(before.song ?? [], after.song ?? []);
+  const labelledScenes = numbersUpTo(after.scenes.length).filter(
+    number => !equal(before.sceneLabels[number], after.sceneLabels[number]),
+  );
+  return [...inserted, ...labelledScenes];
+}
+
+/** Scenes have no ids, so scene `number` of `from` is recognized in `to` by its pattern numbers. */
+function hasSceneMoved(
+  from: readonly Scene[],
+  to: readonly Scene[],
+  number: SceneNumber,
+): boolean {
+  const scene = from[number - 1];
+  return (
+    !equal(scene, to[number - 1]) &&
+    to.some((other, index) => equal(other, scene) && !equal(other, from[index]))
+  );
+}
+
+/** Whether a scene number in `change` belongs to another scene in `scenes`. */
+function referencesRenumberedScene(
+  change: ArrangementChange,
+  scenes: readonly Scene[],
+): boolean {
+  const expectedScenes = change.after.scenes;
+  return listReferencedScenes(change).some(
+    number =>
+      hasSceneMoved(expectedScenes, scenes, number) ||
+      hasSceneMoved(scenes, expectedScenes, number),
+  );
+}
+
 /** Lays a change over an arrangement that may have moved on. Null when the two clash. */
 export function mergeArrangement(
   current: Arrangement,
@@ -143,7 +181,11 @@ export function mergeArrangement(
   }
   const scenes = mergeScenes(before.scenes, after.scenes, current.scenes);
   const song = mergeSongs(before.song, after.song, current.song);
-  if (scenes === undefined || song === undefined) {
+  if (
+    scenes === undefined ||
+    song === undefined ||
+    referencesRenumberedScene(change, scenes)
+  ) {
     return null;
   }
   const sceneCount = Math.max(1, scenes.length);
@@ -166,20 +208,39 @@ export function mergeArrangement(
   };
 }
 
-/** The scenes of `after` where the change sets them, and otherwise those of `current`. */
+/** The scenes and labels of `after` where the change sets them, and otherwise those of `current`. */
 function forceScenes(
-  current: readonly Scene[],
+  current: Arrangement,
   { before, after, renumbers }: ArrangementChange,
-): Scene[] {
+): Pick<Arrangement, 'scenes' | 'sceneLabels'> {
   if (renumbers || after.scenes.length < before.scenes.length) {
     // A project without stored scenes has an implicit scene 1.
-    const addedScenes = current.slice(Math.max(1, before.scenes.length));
-    return [...after.scenes, ...addedScenes].slice(0, MAX_SCENES);
+    const knownCount = Math.max(1, before.scenes.length);
+    const addedScenes = current.scenes
+      .slice(knownCount)
+      .slice(0, MAX_SCENES - after.scenes.length);
+    const addedLabels = numbersUpTo(addedScenes.length).flatMap(offset => {
+      const label = current.sceneLabels[knownCount + offset];
+      return label ? [[after.scenes.length + offset, label] as const] : [];
+    });
+    return {
+      scenes: [...after.scenes, ...addedScenes],
+      sceneLabels: { ...after.sceneLabels, ...Object.fromEntries(addedLabels) },
+    };
   }
   const scenes = after.scenes.map((scene, index) =>
-    equal(scene, before.scenes[index]) ? (current[index] ?? scene) : scene,
+    equal(scene, before.scenes[index])
+      ? (current.scenes[index] ?? scene)
+      : scene,
   );
-  return [...scenes, ...current.slice(scenes.length)];
+  return {
+    scenes: [...scenes, ...current.scenes.slice(scenes.length)],
+    sceneLabels: mergeLabels(
+      before.sceneLabels,
+      after.sceneLabels,
+      current.sceneLabels,
+    ),
+  };
 }
 
 /** Like `mergeArrangement`, but `change` wins each conflict. What it does not touch stays as in `current`. */
@@ -188,7 +249,7 @@ export function forceArrangement(
   change: ArrangementChange,
 ): Arrangement {
   const { before, after, renumbers } = change;
-  const scenes = forceScenes(current.scenes, change);
+  const { scenes, sceneLabels } = forceScenes(current, change);
   const mergedSong = renumbers
     ? null
     : mergeSongs(before.song, after.song, current.song);
@@ -196,5 +257,5 @@ export function forceArrangement(
     mergedSong && isPlayable(mergedSong, scenes.length)
       ? mergedSong
       : after.song;
-  return { ...after, scenes, song };
+  return { ...after, scenes, sceneLabels, song };
 }

@@ -1,11 +1,25 @@
+import type { PatternId } from '../../types/ids';
+import { scenesOf } from '../blankProject';
 import { padAt } from '../pads';
-import { patternAt } from '../patterns';
+import {
+  findFreePatternNumber,
+  groupOfPattern,
+  numberOfPattern,
+  patternAt,
+  patternId,
+} from '../patterns';
 import type { Project } from '../project';
+import {
+  findAllocationConflicts,
+  getReservedPatterns,
+} from './allocatedPatterns';
 import {
   applyChanges,
   fallsPastTheEnd,
   putsPatternsBesideLiveLoops,
 } from './applyEdit';
+import { chainChanges } from './chainChanges';
+import { changeArrangement, changePattern } from './changes';
 import type { Change, Edit, EventsChange } from './edit';
 import { sameSpot, subtractEvents } from './eventLists';
 import { END_LIVE_LOOPS } from './liveLoops';
@@ -54,18 +68,72 @@ function refitChange(project: Project, change: Change): Change[] {
   }
 }
 
-/** Rewrites an edit that no longer fits so that it wins over what the project now holds. */
-export function refitEdit(project: Project, edit: Edit): Edit {
+function refitChanges(
+  project: Project,
+  originalChanges: readonly Change[],
+): { changes: Change[]; result: Project } {
   const changes: Change[] = [];
-  let current = project;
-  for (const change of edit.changes) {
-    const fitting = applyChanges(current, [change])
+  let result = project;
+  for (const change of originalChanges) {
+    const fitting = applyChanges(result, [change])
       ? [change]
-      : refitChange(current, change);
-    current = applyChanges(current, fitting) ?? current;
+      : refitChange(result, change);
+    result = applyChanges(result, fitting) ?? result;
     changes.push(...fitting);
   }
-  if (putsPatternsBesideLiveLoops(project, current)) {
+  return { changes, result };
+}
+
+/** The patterns that `refitEdit` moves to free numbers, because `edit` allocates them and other scenes play them now. */
+export function listRelocatedPatterns(
+  project: Project,
+  edit: Edit,
+): PatternId[] {
+  const { result } = refitChanges(project, edit.changes);
+  return findAllocationConflicts(result, edit);
+}
+
+/** Copies pattern `id` to a free number, and makes its scenes play the copy. */
+function relocatePattern(
+  project: Project,
+  id: PatternId,
+  reservedIds: ReadonlySet<PatternId>,
+): Change[] {
+  const group = groupOfPattern(id);
+  const freeNumber = findFreePatternNumber(project, group, reservedIds);
+  const scenes = scenesOf(project).map(scene =>
+    scene.patterns[group] === numberOfPattern(id)
+      ? { ...scene, patterns: { ...scene.patterns, [group]: freeNumber } }
+      : scene,
+  );
+  const pattern = project.patterns[id] ?? null;
+  return [
+    changePattern(project, patternId(group, freeNumber), pattern),
+    changeArrangement(project, { scenes }),
+  ];
+}
+
+/**
+ * Rewrites an edit that no longer fits so that it wins over what the project now holds. Throws
+ * `limit` if a pattern must be relocated and every number is in use by `project` or `stagedEdits`.
+ */
+export function refitEdit(
+  project: Project,
+  edit: Edit,
+  stagedEdits: readonly Edit[] = [edit],
+): Edit {
+  const relocations = chainChanges(
+    project,
+    listRelocatedPatterns(project, edit).map(
+      id => current =>
+        relocatePattern(current, id, getReservedPatterns(stagedEdits)),
+    ),
+  );
+  const { changes, result } = refitChanges(project, [
+    ...relocations,
+    ...edit.changes,
+  ]);
+  if (putsPatternsBesideLiveLoops(project, result)) {
     changes.push(END_LIVE_LOOPS);
   }
   const { title, detail, barsRequest } = edit;

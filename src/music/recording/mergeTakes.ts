@@ -3,18 +3,18 @@ import type { PatternId } from '../../types/ids';
 import type { BarsRequest } from '../edits/BarsRequest';
 import { planBars } from '../bars/planBars';
 import { scenesOf } from '../blankProject';
+import { getReservedPatterns } from '../edits/allocatedPatterns';
 import { changePattern } from '../edits/changes';
 import { projectBefore, type Draft } from '../edits/draft';
-import type { Change, Edit, StagedEdit } from '../edits/edit';
+import type { Edit, StagedEdit } from '../edits/edit';
 import { subtractEvents } from '../edits/eventLists';
-import { refitEdit } from '../edits/refitEdit';
+import { listRelocatedPatterns, refitEdit } from '../edits/refitEdit';
 import {
   eventsBetween,
   findFreePatternNumber,
   groupOfPattern,
   patternAt,
   patternId,
-  patternsOfScene,
 } from '../patterns';
 import type { PatternEvent, Project } from '../project';
 import { getScene } from '../scenes';
@@ -38,8 +38,9 @@ export function listOverwrittenTakes(
   project: Project,
   edit: Edit,
 ): OverwrittenTake[] {
+  const relocatedIds = listRelocatedPatterns(project, edit);
   return edit.changes.flatMap(change => {
-    if (change.target !== 'pattern') {
+    if (change.target !== 'pattern' || relocatedIds.includes(change.pattern)) {
       return [];
     }
     const { pattern, before, after } = change;
@@ -67,11 +68,22 @@ function removesTakeEvents(
   );
 }
 
-function listReferencedPatterns(change: Change): PatternId[] {
-  if (change.target === 'arrangement') {
-    return change.after.scenes.flatMap(patternsOfScene);
-  }
-  return 'pattern' in change ? [change.pattern] : [];
+function listChangedPatterns({ changes }: Edit): PatternId[] {
+  return changes.flatMap(change => ('pattern' in change ? change.pattern : []));
+}
+
+/** Whether an edit after `edit` changes a pattern that `edit` writes and `replanned` does not. */
+function breaksLaterEdits(
+  draft: Draft,
+  edit: StagedEdit,
+  replanned: Edit,
+): boolean {
+  const laterEdits = draft.edits.slice(draft.edits.indexOf(edit) + 1);
+  const laterIds = laterEdits.flatMap(listChangedPatterns);
+  const replannedIds = listChangedPatterns(replanned);
+  return listChangedPatterns(edit).some(
+    id => laterIds.includes(id) && !replannedIds.includes(id),
+  );
 }
 
 /** Forces `edit`, and copies each overwritten pattern to a number that no edit of `draft` uses. */
@@ -81,11 +93,7 @@ function copyTakes(
   edit: Edit,
   takes: readonly OverwrittenTake[],
 ): TakeMerge {
-  const reservedIds = new Set(
-    draft.edits.flatMap(({ changes }) =>
-      changes.flatMap(listReferencedPatterns),
-    ),
-  );
+  const reservedIds = getReservedPatterns(draft.edits);
   const copies = takes.map(({ pattern: from }) => {
     const group = groupOfPattern(from);
     const to = patternId(
@@ -98,12 +106,13 @@ function copyTakes(
   const copyChanges = copies.map(({ from, to }) =>
     changePattern(project, to, patternAt(project, from)),
   );
+  const { changes } = refitEdit(project, edit, draft.edits);
   return {
     copies,
     edit: {
       title: edit.title,
       detail: `${edit.detail} · take kept in ${copies.map(({ to }) => to).join(', ')}`,
-      changes: [...refitEdit(project, edit).changes, ...copyChanges],
+      changes: [...changes, ...copyChanges],
     },
   };
 }
@@ -125,7 +134,7 @@ export function mergeTakes(draft: Draft, edit: StagedEdit): TakeMerge | null {
       request.target.scene <= scenesOf(project).length &&
       !removesTakeEvents(project, request, takes) &&
       planBars(project, request.target, request.operation);
-    return replanned
+    return replanned && !breaksLaterEdits(draft, edit, replanned)
       ? { edit: refitEdit(project, replanned), copies: [] }
       : copyTakes(draft, project, edit, takes);
   } catch (error) {

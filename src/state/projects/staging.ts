@@ -85,7 +85,9 @@ export function stage(edit: Edit): Thunk {
 
 export function keepMine(editId: string): Thunk {
   return runUndoableStep((drafts, id) =>
-    resolveConflict(drafts, id, editId, refitEdit),
+    resolveConflict(drafts, id, editId, (project, edit) =>
+      refitEdit(project, edit, drafts.getEdits(id)),
+    ),
   );
 }
 

@@ -1,4 +1,7 @@
-import { planMoveScene } from '../../../src/music/arrange/sceneEdits';
+import {
+  planDeleteScene,
+  planMoveScene,
+} from '../../../src/music/arrange/sceneEdits';
 import { planChoosePattern } from '../../../src/music/arrange/sceneSettingEdits';
 import { planInsertPosition } from '../../../src/music/arrange/songEdits';
 import { applyEdit } from '../../../src/music/edits/applyEdit';
@@ -40,4 +43,29 @@ test('keeping my scene order preserves a scene added on the unit', () => {
   expect(
     forceConflictingEdit(planMoveScene(ORIGINAL, 1, 2)!, unitChanges),
   ).toMatchObject({ scenes: [VERSE, INTRO, UNIT_SCENE], song: [2] });
+});
+
+describe('the label of a scene that was restored meanwhile', () => {
+  const label = { name: 'Hook', colour: null };
+  const unitChanges = {
+    scenes: [INTRO, VERSE, UNIT_SCENE],
+    sceneLabels: { 3: label },
+    song: [1, 3],
+  };
+
+  test('is preserved by keeping my song', () => {
+    const edit = planInsertPosition(ORIGINAL, 1, 2)!;
+
+    expect(forceConflictingEdit(edit, unitChanges)?.sceneLabels).toEqual({
+      3: label,
+    });
+  });
+
+  test('is renumbered by keeping my deletion', () => {
+    const edit = planDeleteScene(ORIGINAL, 1);
+
+    expect(forceConflictingEdit(edit, unitChanges)?.sceneLabels).toEqual({
+      2: label,
+    });
+  });
 });
