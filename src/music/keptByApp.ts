@@ -25,9 +25,11 @@ export function withKept(project: Project, kept: KeptByApp): Project {
   const labels = Object.entries(kept.sceneLabels).filter(
     ([scene]) => Number(scene) <= sceneCount,
   );
+  // After an update to an OS with songs, a project can be saved with a song of one position.
+  const hasOwnSong = project.song !== null && project.song.length > 1;
   return {
     ...project,
     sceneLabels: Object.fromEntries(labels),
-    song: project.song ?? (keptSong.length > 0 ? keptSong : null),
+    song: hasOwnSong || keptSong.length === 0 ? project.song : keptSong,
   };
 }

@@ -1,8 +1,10 @@
 import { planAddAllScenes } from '../../../src/music/arrange/songEdits';
+import { NOTHING_KEPT, withKept } from '../../../src/music/keptByApp';
 import { restoreVersion } from '../../../src/state/projects/earlierVersions';
 import { listEarlierVersions } from '../../../src/workflows/projects/earlierVersions';
 import { TestApp } from '../../support/app/TestApp';
 import { runRestore } from '../../support/backups/apps';
+import { BEAT } from '../../support/backups/music';
 import { note, oldFormArchive } from '../../support/projects/builders';
 import { add } from '../commit/scenario';
 
@@ -48,4 +50,16 @@ test('an earlier version with the same archive stores the app-only song that it 
 
   const versions = await listEarlierVersions(app.context);
   expect(versions.map(({ kept }) => kept.song)).toContainEqual(SONG);
+});
+
+describe('after an update to an OS with songs', () => {
+  const kept = { ...NOTHING_KEPT, song: SONG };
+
+  test('the default song does not hide the app-only song', () => {
+    expect(withKept({ ...BEAT, song: [1] }, kept).song).toEqual(SONG);
+  });
+
+  test('a song that was made on the unit replaces the app-only song', () => {
+    expect(withKept({ ...BEAT, song: [3, 1] }, kept).song).toEqual([3, 1]);
+  });
 });
