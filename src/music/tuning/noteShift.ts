@@ -14,7 +14,9 @@ function hasSameAudio(from: PadTrack, to: PadTrack): boolean {
     from.sound || to.sound
       ? isSameSound(from.sound, to.sound)
       : from.pad.slot === to.pad.slot;
-  return hasSameSound && hasSimilarTrim(from.pad, to.pad);
+  const isOtherSlice =
+    (from.isSlice || to.isSlice) && !hasSimilarTrim(from.pad, to.pad);
+  return hasSameSound && !isOtherSlice;
 }
 
 export function hasSameTuning(from: PadTrack, to: PadTrack): boolean {

@@ -31,6 +31,7 @@ export function addTuningSound(
 export interface PadTrack {
   pad: Pad;
   sound: SoundInfo | undefined;
+  isSlice: boolean;
   notes: readonly Note[];
   /** A note sounds this many semitones below its stored pitch. */
   rootOffset: number;
@@ -111,6 +112,7 @@ function buildPadTrack(
   return {
     pad,
     sound: tuning.sounds[pad.slot],
+    isSlice: isSlice(project, id),
     notes,
     rootOffset: getRootOffset(project, id, tuning),
   };

@@ -1,9 +1,22 @@
+import { changeEvents } from '../../../src/music/edits/changes';
 import type { TestApp } from '../../support/app/TestApp';
 import { connectApp, continueLatestRestore } from '../../support/backups/apps';
 import { hits } from '../../support/backups/music';
 import { getSamplerState } from '../../support/backups/samplerState';
-import { padsWith, projectWith, scene } from '../../support/projects/builders';
-import { openSlot, prepareSave, RAMP, renderSound, SLOT } from './scenario';
+import {
+  note,
+  padsWith,
+  projectWith,
+  scene,
+} from '../../support/projects/builders';
+import {
+  createCrop,
+  openSlot,
+  prepareSave,
+  RAMP,
+  renderSound,
+  SLOT,
+} from './scenario';
 
 const NEW_ROOT = 57;
 const PLAYED_PAD = { group: 'A', pad: 1 } as const;
@@ -18,6 +31,7 @@ const PROJECT = projectWith({
       1: { slot: SLOT, trimLength: 1000 },
       2: { slot: SLOT, trimStart: 1000, trimLength: 1000 },
     },
+    C: { 1: { slot: SLOT, trimStart: 1200, trimLength: 600 } },
   }),
   patterns: { A01: hits(PLAYED_PAD.pad, 0) },
   scenes: [scene()],
@@ -32,9 +46,13 @@ beforeEach(async () => {
   });
 });
 
-async function replaceRoot() {
+async function replaceRoot(cropStart = 0) {
   const { sound, replaceTarget: target } = await openSlot(app);
-  const { result, frameMap } = await renderSound(app, sound);
+  const { result, frameMap } = await renderSound(
+    app,
+    sound,
+    createCrop(sound, cropStart, 2000),
+  );
   const settings = { ...result.settings, 'sound.rootnote': NEW_ROOT };
   await prepareSave(app, [{ ...result, settings }], {
     kind: 'replace',
@@ -79,4 +97,16 @@ describe('a Replace with a new root note', () => {
     await continueLatestRestore(app, 'revert');
     expect(listRecordedPitches()).toEqual([60, 60]);
   });
+});
+
+test('the Undo of a crop with a new root note gives a staged melody its old pitches', async () => {
+  const melody = [60, 64].map((pitch, tick) => note({ pad: 1, tick, pitch }));
+  await app.stage(project => ({
+    title: 'Added notes',
+    detail: '',
+    changes: [changeEvents(project, 'C01', [], melody)],
+  }));
+  await replaceRoot(1200);
+  await continueLatestRestore(app, 'revert');
+  expect(app.draft.staged.patterns.C01!.events).toEqual(melody);
 });
