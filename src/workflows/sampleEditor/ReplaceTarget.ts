@@ -34,15 +34,16 @@ export class ReplaceTarget {
 
   /** Throws `conflict` if `current` is none of the known versions. */
   getFrameMap(current: SoundInfo): FrameMap | null {
-    const version = this.versions.find(
+    const matches = this.versions.filter(
       ({ info }) => info.crc === current.crc && info.size === current.size,
     );
-    if (!version) {
+    if (matches.length === 0) {
       throw new AppError(
         'conflict',
         `Slot ${formatSlot(this.slot)} now holds another sound, so it was left as it is. Save to a new slot instead.`,
       );
     }
-    return version.frameMap;
+    // A multi-sample can have the same audio as a plain version, whose map suits both.
+    return matches.find(({ frameMap }) => frameMap !== null)?.frameMap ?? null;
   }
 }

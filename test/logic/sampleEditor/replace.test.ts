@@ -1,3 +1,5 @@
+import { createClip } from '../../../src/music/sampleEdit/clip';
+import { distributeZones } from '../../../src/music/sampleEdit/zones';
 import { RESTORE_JOB } from '../../../src/state/restore/slice';
 import { undoFromToast } from '../../../src/state/toast';
 import { getSamplerState } from '../../support/backups/samplerState';
@@ -14,8 +16,8 @@ import {
   WHOLE_PAD,
 } from './scenario';
 
-async function prepareCropReplace(changes = {}) {
-  const app = await connectEditorApp();
+async function prepareCropReplace(changes = {}, model = 'ep133') {
+  const app = await connectEditorApp(model);
   const source = await openSlot(app);
   const replace = await prepareReplace(app, source, {
     ...createCrop(source.sound, 500, 1500),
@@ -77,6 +79,20 @@ test('a second Replace converts the trims that the first one wrote', async () =>
   expect(app.sampler.pad(1, WHOLE_PAD)).toMatchObject({
     trimStart: 0,
     trimLength: 1800,
+  });
+});
+
+test('a Replace converts trims after the Undo of a multi-sample with the same audio', async () => {
+  const { app, source, replace } = await prepareCropReplace({}, 'ep40');
+  const clip = createClip(source.sound.audio);
+  const zones = distributeZones([{ name: 'note', clip, root: 48, loop: null }]);
+  const replaceWithZones = await prepareReplace(app, source, { zones });
+  await replaceWithZones();
+  await app.run(undoFromToast());
+  await replace();
+  expect(app.sampler.pad(5, TRIMMED_PAD)).toMatchObject({
+    trimStart: 300,
+    trimLength: 400,
   });
 });
 
