@@ -7,6 +7,7 @@ import {
   type UploadFormat,
 } from '../../music/samples/uploadFormat';
 import type { Sound } from '../../music/sound';
+import { SoundKeyStore } from '../../storage/SoundKeyStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import {
   AppError,
@@ -137,7 +138,7 @@ class UploadBatch {
     stored: StoredSound,
     { signal }: Job,
   ): Promise<Sound> {
-    const { services, sounds } = this.context;
+    const { records, services, sounds } = this.context;
     const { format } = this;
     let sound = await sounds.get(stored);
     if (getConvertedSize(sound, format) < sound.size) {
@@ -149,6 +150,10 @@ class UploadBatch {
         { ...sound, audio, format },
         { signal },
       );
+      // The conversion changes the fingerprint by which the key is stored.
+      const keyStore = new SoundKeyStore(records);
+      const key = await keyStore.readKey(stored.info);
+      await keyStore.writeKeyIfAbsent(sound, key);
     }
     return { ...sound, settings: fitSettingsToUnit(sound, this.visit.target) };
   }

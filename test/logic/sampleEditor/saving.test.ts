@@ -179,27 +179,35 @@ test('a corrected key is there when the saved sound is opened again', async () =
   expect((await openSlot(app, 100)).sound.key).toEqual(key);
 });
 
-test('the key of an uploaded chord is detected and stored', async () => {
-  const app = await connectEditorApp();
-  const chord = createSound(
-    1,
-    time =>
-      [220, 261.63, 329.63].reduce(
-        (sum, hertz) => sum + getSineSample(hertz, time) / 2,
-        0,
-      ),
-    { sampleRate: 8000 },
-  );
-  const bytes = writeWav(chord);
-  const read = async (offset, length) =>
-    bytes.subarray(offset, offset + length);
-  await app.run(queueFiles([{ name: 'chord.wav', size: bytes.length, read }]));
-  await app.run(startUpload());
-  expect((await openSlot(app, 1)).sound.key).toMatchObject({
-    key: 9,
-    mode: 'minor',
-  });
-});
+test.each([8000, 4000])(
+  'the key of a chord that is uploaded at %i Hz is stored',
+  async maxSampleRate => {
+    const app = await connectEditorApp();
+    app.context.uploadQueue.updateState({
+      format: { isMono: false, maxSampleRate },
+    });
+    const chord = createSound(
+      1,
+      time =>
+        [220, 261.63, 329.63].reduce(
+          (sum, hertz) => sum + getSineSample(hertz, time) / 2,
+          0,
+        ),
+      { sampleRate: 8000 },
+    );
+    const bytes = writeWav(chord);
+    const read = async (offset, length) =>
+      bytes.subarray(offset, offset + length);
+    await app.run(
+      queueFiles([{ name: 'chord.wav', size: bytes.length, read }]),
+    );
+    await app.run(startUpload());
+    expect((await openSlot(app, 1)).sound.key).toMatchObject({
+      key: 9,
+      mode: 'minor',
+    });
+  },
+);
 
 describe('without a unit', () => {
   async function openOffline() {
