@@ -1,6 +1,11 @@
 import { KEY_MODE_RELEASE } from '../envelopeTimes';
 import { getFrameCount } from '../floatAudio';
-import { includeTail, mapToOutput, type FrameMap } from '../frameMap';
+import {
+  createIdentityMap,
+  includeTail,
+  mapToOutput,
+  type FrameMap,
+} from '../frameMap';
 import type { FrameRange } from '../frameRange';
 import { POSITION_KEYS, type SoundSettings } from '../sound';
 import { buildRegions, readLoop, writeLoop } from './regions';
@@ -31,7 +36,7 @@ export function omitBarStretch(settings: SoundSettings): SoundSettings {
 }
 
 /** The settings of `source` that also suit the audio in its `range`. */
-export function buildRangeSettings(
+function buildRangeSettings(
   source: EditableSound,
   range: FrameRange,
 ): SoundSettings {
@@ -58,6 +63,32 @@ function mapDefaultTrim(
   };
 }
 
+function mapPositions(
+  settings: SoundSettings,
+  frameMap: FrameMap,
+): SoundSettings {
+  const loop = readLoop(settings);
+  return {
+    ...(loop && writeLoop(mapToOutput(frameMap, loop))),
+    ...mapDefaultTrim(settings, frameMap),
+  };
+}
+
+/** The settings of `source` for a stem of its `range`. */
+export function buildStemSettings(
+  source: EditableSound,
+  range: FrameRange,
+): SoundSettings {
+  const frameMap = {
+    ...createIdentityMap(range.to - range.from),
+    sourceRange: range,
+  };
+  return {
+    ...buildRangeSettings(source, range),
+    ...mapPositions(source.settings, frameMap),
+  };
+}
+
 /** The settings of `source`, with every position moved to where `plan` renders it. */
 export function buildOutputSettings(
   source: EditableSound,
@@ -77,10 +108,5 @@ export function buildOutputSettings(
       regions: buildRegions(zones, parts),
     };
   }
-  const loop = readLoop(source.settings);
-  return {
-    ...settings,
-    ...(loop && writeLoop(mapToOutput(frameMap, loop))),
-    ...mapDefaultTrim(source.settings, frameMap),
-  };
+  return { ...settings, ...mapPositions(source.settings, frameMap) };
 }

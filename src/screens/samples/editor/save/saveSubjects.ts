@@ -1,7 +1,7 @@
 import type { FrameRange } from '../../../../music/frameRange';
 import { createClip, getClipAudio } from '../../../../music/sampleEdit/clip';
 import {
-  buildRangeSettings,
+  buildStemSettings,
   omitPositions,
 } from '../../../../music/sampleEdit/outputSettings';
 import type { EditableSound } from '../../../../music/sampleEdit/SampleEdit';
@@ -52,11 +52,15 @@ export function createSplitSubject(result: EditableSound): SaveSubject {
   };
 }
 
-/** The selected stems with the current crop, channel count and sample rate, but no other edit. */
+/** The selected stems with the current crop, channel count, sample rate, root note and key, but no other edit. */
 export function createStemsSubject(
   { original, edit, plan }: SampleEditor,
   { extraction, selectedStems }: StemControls,
 ): SaveSubject {
+  const settings = {
+    ...buildStemSettings(original, edit.clip.range),
+    ...(edit.rootNote !== null && { 'sound.rootnote': edit.rootNote }),
+  };
   return {
     title: 'Save stems',
     sounds: selectedStems.map(({ name, audio }) => ({
@@ -65,7 +69,8 @@ export function createStemsSubject(
         ...createClip(audio, extraction?.range.from),
         range: edit.clip.range,
       }),
-      settings: buildRangeSettings(original, edit.clip.range),
+      settings,
+      key: edit.key ?? undefined,
     })),
     newKitName: `${original.name} stems`.trim(),
     includesEdits: false,
