@@ -1,7 +1,7 @@
 import equal from 'fast-deep-equal';
 import { GROUPS, type Group } from '../../types/ids';
 import { OCTAVE } from '../chords/chords';
-import type { Draft } from '../edits/draft';
+import { draftOf, type Draft } from '../edits/draft';
 import type { Change, Edit } from '../edits/edit';
 import { editsBetween } from '../edits/editsBetween';
 import { mapGroupEvents } from '../edits/padEvents';
@@ -10,7 +10,12 @@ import { getPadIndex, listChangedPads } from '../pads';
 import { groupOfPattern, isNote } from '../patterns';
 import type { Pattern, PatternEvent, Project } from '../project';
 import { findAppliedShift } from './findAppliedShift';
-import { chooseNoteShift, hasMelody, hasSameTuning } from './noteShift';
+import {
+  chooseNoteShift,
+  findNoteShift,
+  hasMelody,
+  hasSameTuning,
+} from './noteShift';
 import { getPadTrack, type TuningData } from './padTrack';
 
 /** Semitones by pad index. */
@@ -64,7 +69,10 @@ function shiftChange(change: Change, shifts: Shifts): Change {
   }
 }
 
-function shiftEdits(edits: readonly Edit[], shifts: Shifts): Edit[] {
+function shiftEdits<Item extends Edit>(
+  edits: readonly Item[],
+  shifts: Shifts,
+): Item[] {
   return edits.map(edit => ({
     ...edit,
     changes: edit.changes.map(change => shiftChange(change, shifts)),
@@ -127,4 +135,39 @@ export function shiftStagedNotes(
     shiftProject(draft.staged, stagedShifts),
   );
   return [...netEdits, ...shiftEdits(draft.conflicts, storedShifts)];
+}
+
+/**
+ * Gives the notes of `draft` the shifts that they have in `found`, a later reading that another
+ * install may have written. A pad without stored notes gets the shift of a new sound.
+ */
+export function shiftDraftNotes(
+  draft: Draft,
+  found: Project,
+  tuning: TuningData,
+): Draft {
+  const shifts: Shifts = new Map();
+  for (const id of listChangedPads(draft.stored, found)) {
+    const storedTrack = getPadTrack(draft.stored, id, tuning);
+    const stagedTrack = getPadTrack(draft.staged, id, tuning);
+    const foundTrack = getPadTrack(found, id, tuning);
+    if (hasSameTuning(storedTrack, foundTrack)) {
+      continue;
+    }
+    const appliedShift =
+      findNoteShift(storedTrack, foundTrack) ??
+      findNoteShift(stagedTrack, foundTrack);
+    const defaultShift =
+      storedTrack.notes.length === 0
+        ? chooseNoteShift(stagedTrack, foundTrack)
+        : 0;
+    shifts.set(getPadIndex(id), appliedShift ?? defaultShift);
+  }
+  if (shifts.size === 0) {
+    return draft;
+  }
+  return draftOf(
+    shiftProject(draft.stored, shifts),
+    shiftEdits(draft.edits, shifts),
+  );
 }

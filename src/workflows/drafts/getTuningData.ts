@@ -2,10 +2,10 @@ import type { TuningData } from '../../music/tuning/padTrack';
 import type { ProjectRecord } from '../../storage/ProjectStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { Serial } from '../../types/ids';
-import type { Context } from '../Context';
+import type { CoreContext } from '../CoreContext';
 
 function buildTuningData(
-  { noteTemplates }: Context,
+  { noteTemplates }: CoreContext,
   sounds: readonly Pick<StoredSound, 'slot' | 'info'>[],
 ): TuningData {
   return {
@@ -16,7 +16,7 @@ function buildTuningData(
 
 /** Has the sounds as last seen, so describe the ones that matter first. */
 export function getUnitTuningData(
-  context: Context,
+  context: CoreContext,
   serial: Serial,
 ): TuningData {
   return buildTuningData(
@@ -26,7 +26,7 @@ export function getUnitTuningData(
 }
 
 export function getTuningData(
-  context: Context,
+  context: CoreContext,
   { home, sounds }: Pick<ProjectRecord, 'home' | 'sounds'>,
 ): TuningData {
   return home

@@ -6,7 +6,10 @@ import { markAmbiguousEdits } from '../../music/edits/markAmbiguousEdits';
 import type { ProjectRecord } from '../../storage/ProjectStore';
 import type { UnitStore } from '../../storage/UnitStore';
 import type { ContentId } from '../../types/ids';
+import type { CoreContext } from '../CoreContext';
 import { loadedFrom, type LoadedProject } from './Drafts';
+import { followPadChanges } from './followPadChanges';
+import { getTuningData } from './getTuningData';
 import { writeTargetOf } from './writeTarget';
 
 function isSongOnUnit(
@@ -25,13 +28,15 @@ function isSongOnUnit(
  * `updatedAt` stays, because a reading must not win a sync conflict.
  */
 export function rebaseProject(
-  units: UnitStore,
-  { record, draft }: LoadedProject,
+  context: CoreContext,
+  { record, draft: previousDraft }: LoadedProject,
   file: ProjectFile,
   content: ContentId,
   { isShared }: { isShared: boolean },
 ): LoadedProject {
-  const hasSongs = isSongOnUnit(units, record, file);
+  const tuning = getTuningData(context, record);
+  const draft = followPadChanges(previousDraft, file.project, tuning);
+  const hasSongs = isSongOnUnit(context.units, record, file);
   const writtenEdits = findWrittenEdits(draft, file.project, hasSongs);
   const { staged: committed } = draftOf(
     draft.stored,
@@ -41,8 +46,8 @@ export function rebaseProject(
   const edits = isShared
     ? markAmbiguousEdits(draft, writtenEdits, readings, hasSongs)
     : draft.edits.filter(edit => !writtenEdits.has(edit));
-  if (equal(edits, draft.edits)) {
-    return loadedFrom({ ...record, content }, file, draft.edits);
+  if (equal(edits, previousDraft.edits)) {
+    return loadedFrom({ ...record, content }, file, previousDraft.edits);
   }
 
   const kept = {
@@ -51,7 +56,7 @@ export function rebaseProject(
   };
   const statesBeforeClearing = [
     ...(record.statesBeforeClearing ?? []),
-    { kept: record.kept, edits: draft.edits },
+    { kept: record.kept, edits: previousDraft.edits },
   ];
   const notWritten = edits.length > 0 ? record.notWritten : null;
   return loadedFrom(

@@ -104,7 +104,7 @@ export async function beginAdoption(
   number: ProjectNumber,
   bytes: Uint8Array,
 ): Promise<Adoption> {
-  const { content, drafts, freshReadings, units } = context;
+  const { content, drafts, freshReadings } = context;
   const id = idOfHome({ serial: unit.serial, number });
   const found = { bytes, content: await content.put(bytes) };
   const isShared = await hasSharedEdits(context, id);
@@ -139,7 +139,7 @@ export async function beginAdoption(
     project = drafts.current(id);
   } else {
     const file = openProject(bytes);
-    project = rebaseProject(units, drafts.current(id), file, found.content, {
+    project = rebaseProject(context, drafts.current(id), file, found.content, {
       isShared,
     });
   }

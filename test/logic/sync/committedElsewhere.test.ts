@@ -8,7 +8,6 @@ import { planAddAllScenes } from '../../../src/music/arrange/songEdits';
 import { applyEdit } from '../../../src/music/edits/applyEdit';
 import { inTickOrder } from '../../../src/music/edits/eventLists';
 import type { Note, Project } from '../../../src/music/project';
-import { connect } from '../../../src/state/connection/thunks';
 import type { EditPlan } from '../../../src/state/projects/planning';
 import { chooseProject, refresh } from '../../../src/state/projects/reading';
 import { choiceOfHome } from '../../../src/state/projects/slice';
@@ -18,12 +17,11 @@ import {
   redo,
   undo,
 } from '../../../src/state/projects/staging';
-import { disableSync, enableSync } from '../../../src/state/sync';
 import type { PatternId } from '../../../src/types/ids';
 import type { TestApp } from '../../support/app/TestApp';
 import type { FakeUnitOptions } from '../../support/fakeUnit';
 import { archiveOf, note } from '../../support/projects/builders';
-import { startInstall, syncInstalls } from '../../support/sync/installs';
+import { startInstall } from '../../support/sync/installs';
 import {
   add,
   addToSong,
@@ -36,6 +34,7 @@ import {
   setTempo,
   SNARE,
 } from '../commit/scenario';
+import { startWithSharedEdits, syncOnce } from './scenario';
 
 const HAT = note({ tick: 24, pad: 4 });
 const CLAP = note({ tick: 288, pad: 5 });
@@ -45,47 +44,6 @@ function addNotes(...notes: Note[]): Partial<Project> {
   const pattern = BEAT.patterns.A01!;
   const events = inTickOrder([...pattern.events, ...notes]);
   return { patterns: { ...BEAT.patterns, A01: { ...pattern, events } } };
-}
-
-/** Runs one cycle on each of `apps`, and leaves sync off, so that no timer runs another. */
-async function syncOnce(...apps: TestApp[]) {
-  for (const app of apps) {
-    await app.run(enableSync());
-    await syncInstalls(app);
-    await app.run(disableSync());
-  }
-}
-
-/** Both installs have `plans` staged, and `desktop` has the unit. */
-async function startWithSharedEdits(
-  plans: EditPlan[],
-  options?: FakeUnitOptions,
-) {
-  const desktop = await appWithBeat(options);
-  for (const plan of plans) {
-    await desktop.stage(plan);
-  }
-  await syncOnce(desktop);
-  const { clock, sampler } = desktop;
-  const phone = await startInstall(desktop.syncStore, { clock });
-  phone.cable.unplug(phone.sampler);
-  await phone.run(disableSync());
-  await phone.run(chooseProject(desktop.record));
-
-  async function unplugUnit() {
-    desktop.cable.unplug(sampler);
-    phone.cable.unplug(sampler);
-    await desktop.settle();
-  }
-
-  async function moveUnitTo(app: TestApp) {
-    await unplugUnit();
-    app.cable.plug(sampler);
-    await app.run(connect());
-    await app.settle();
-  }
-
-  return { desktop, phone, sampler, moveUnitTo, unplugUnit };
 }
 
 /** `desktop` has committed `plans`, and `phone` has read the unit since without syncing. */

@@ -191,11 +191,11 @@ export class ProjectAdapter implements SyncAdapter<ProjectValue> {
     incoming: LoadedProject,
     { id, content, model, firmware }: ProjectRecord,
   ): Promise<LoadedProject> {
-    const { freshReadings, units } = this.context;
+    const { freshReadings } = this.context;
     const file = openProject(await this.context.content.get(content));
     const record = { ...incoming.record, model, firmware };
     const rebased = rebaseProject(
-      units,
+      this.context,
       { ...incoming, record },
       file,
       content,
