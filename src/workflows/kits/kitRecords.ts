@@ -8,6 +8,7 @@ import {
 } from '../../music/padEdits/padOperation';
 import { slotsUsed } from '../../music/pads';
 import type { SoundInfo } from '../../music/sound';
+import type { NoteTemplate } from '../../music/tuning/noteTemplates';
 import { NO_TUNING_DATA } from '../../music/tuning/padTrack';
 import type { KitRecord } from '../../storage/KitStore';
 import type { StoredSound } from '../../storage/SoundStore';
@@ -55,15 +56,16 @@ export function getKitSoundInfos({
   return Object.fromEntries(sounds.map(({ slot, info }) => [slot, info]));
 }
 
+/** Only an `assign` onto a pad that has a sound needs the user's `templates`. */
 export function applyKitOperation(
   kit: KitRecord,
   operation: PadOperation,
+  templates: readonly NoteTemplate[] = [],
 ): KitRecord {
-  const { pads } = applyPadOperation(
-    buildKitProject(kit),
-    operation,
-    NO_TUNING_DATA,
-  );
+  const { pads } = applyPadOperation(buildKitProject(kit), operation, {
+    ...NO_TUNING_DATA,
+    templates,
+  });
   return { ...kit, ...pruneSounds({ pads, sounds: kit.sounds }) };
 }
 
@@ -72,6 +74,7 @@ export function assignKitSound(
   kit: KitRecord,
   pad: PadId,
   sound: StoredSound,
+  templates: readonly NoteTemplate[] = [],
 ): KitRecord {
   const usedSlots = slotsUsed(buildKitProject(kit));
   const duplicate = kit.sounds.find(
@@ -85,5 +88,6 @@ export function assignKitSound(
   return applyKitOperation(
     { ...kit, sounds },
     { kind: 'assign', pad, slot, sound: sound.info },
+    templates,
   );
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { KIT_MANIFEST_PATH } from '../../../src/formats/kit/kitFile';
 import { planDuplicateScene } from '../../../src/music/arrange/sceneEdits';
-import { padAt } from '../../../src/music/pads';
+import { PAD_NUMBERS, padAt } from '../../../src/music/pads';
 import { startImport } from '../../../src/state/backups/importing';
 import {
   deleteKit,
@@ -102,6 +102,22 @@ describe('editing', () => {
     const expectedKit = app.context.kits.findRecord(id);
     await app.run(undoFromToast());
     expect(app.context.kits.findRecord(id)).toEqual(expectedKit);
+  });
+
+  test("replacing a sound keeps the MIDI note from the user's template", async () => {
+    const app = await startOfflineApp();
+    const notes = PAD_NUMBERS.map(pad => 20 + pad);
+    const templates = [{ id: 'low', name: 'Low', notes }];
+    const kit = applyKitOperation(await buildKit(app), {
+      kind: 'settings',
+      updates: PAD_NUMBERS.map(pad => ({
+        pad: { group: 'A', pad },
+        changes: { root: notes[pad - 1] },
+      })),
+    });
+    const sound = await app.clock.run(app.context.sounds.put(0, noiseSound(9)));
+    const { pads } = assignKitSound(kit, PAD_ID, sound, templates);
+    expect(pads.A.map(({ root }) => root)).toEqual(notes);
   });
 
   test('clearing a pad drops its sound from the kit', async () => {

@@ -20,7 +20,7 @@ import type { PadBank } from '../../pads/PadBank';
 export function useKitBank(kit: KitRecord): PadBank {
   const dispatch = useAppDispatch();
   const player = usePlayer();
-  const { projectSounds } = useWorkflows();
+  const { noteTemplates, projectSounds } = useWorkflows();
 
   return useMemo((): PadBank => {
     const project = buildKitProject(kit);
@@ -50,7 +50,7 @@ export function useKitBank(kit: KitRecord): PadBank {
         dispatch(
           toastingFailure(
             editKit(kit.id, message, current =>
-              assignKitSound(current, pad, sound),
+              assignKitSound(current, pad, sound, noteTemplates.listRecords()),
             ),
           ),
         );
@@ -63,5 +63,5 @@ export function useKitBank(kit: KitRecord): PadBank {
           return { kind: 'pad', project, pad, sounds };
         }),
     };
-  }, [dispatch, kit, player, projectSounds]);
+  }, [dispatch, kit, noteTemplates, player, projectSounds]);
 }
