@@ -1,9 +1,18 @@
+import fc from 'fast-check';
 import { BLANK_PROJECT } from '../../../src/music/blankProject';
+import { draftOf } from '../../../src/music/edits/draft';
 import { listPadNotes } from '../../../src/music/edits/padEvents';
-import { padAt, withPad } from '../../../src/music/pads';
+import {
+  applyPadOperation,
+  type PadOperation,
+} from '../../../src/music/padEdits/padOperation';
+import { ALL_PADS, padAt, withPad } from '../../../src/music/pads';
 import type { Project } from '../../../src/music/project';
+import { NO_TUNING_DATA } from '../../../src/music/tuning/padTrack';
 import { refresh } from '../../../src/state/projects/reading';
 import type { PadId } from '../../../src/types/ids';
+import { followPadChanges } from '../../../src/workflows/drafts/followPadChanges';
+import { withNewId } from '../../../src/workflows/stamps';
 import { archiveOf, note } from '../../support/projects/builders';
 import {
   add,
@@ -124,3 +133,38 @@ test.each<PadId>([UNPLAYED_PAD, { group: 'C', pad: 1 }])(
     expect(phone.draft.staged).toEqual(desktop.draft.staged);
   },
 );
+
+test('a staged note follows any move and any new root of its pad', () => {
+  const draft = draftOf(BEAT, [withNewId(addHit(SNARE_PAD)(BEAT))]);
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...ALL_PADS),
+      fc.integer({ min: 0, max: 127 }),
+      (destination, root) => {
+        const operations: PadOperation[] = [
+          {
+            kind: 'move',
+            from: SNARE_PAD,
+            to: destination,
+            includesNotes: true,
+          },
+          {
+            kind: 'settings',
+            updates: [{ pad: destination, changes: { root } }],
+          },
+        ];
+        const applyOperations = (project: Project) =>
+          operations.reduce(
+            (result, operation) =>
+              applyPadOperation(result, operation, NO_TUNING_DATA),
+            project,
+          );
+        const found = applyOperations(draft.stored);
+        const { edits } = followPadChanges(draft, found, NO_TUNING_DATA);
+        expect(draftOf(found, edits).staged).toEqual(
+          applyOperations(draft.staged),
+        );
+      },
+    ),
+  );
+});
