@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import { GROUPS, type Group } from '../../types/ids';
+import { GROUPS, type Group, type PadId } from '../../types/ids';
 import { OCTAVE } from '../chords/chords';
 import { draftOf, type Draft } from '../edits/draft';
 import type { Change, Edit } from '../edits/edit';
@@ -16,7 +16,7 @@ import {
   hasMelody,
   hasSameTuning,
 } from './noteShift';
-import { getPadTrack, type TuningData } from './padTrack';
+import { getPadTrack, type PadTrack, type TuningData } from './padTrack';
 
 /** Semitones by pad index. */
 type Shifts = Map<number, number>;
@@ -87,6 +87,31 @@ function shiftProject(project: Project, shifts: Shifts): Project {
   );
 }
 
+interface RetunedPad {
+  id: PadId;
+  storedTrack: PadTrack;
+  stagedTrack: PadTrack;
+  newTrack: PadTrack;
+}
+
+/** The pads whose root or sound differs between `draft.stored` and `project`. */
+function listRetunedPads(
+  draft: Draft,
+  project: Project,
+  tuning: TuningData,
+): RetunedPad[] {
+  return listChangedPads(draft.stored, project)
+    .map(id => ({
+      id,
+      storedTrack: getPadTrack(draft.stored, id, tuning),
+      stagedTrack: getPadTrack(draft.staged, id, tuning),
+      newTrack: getPadTrack(project, id, tuning),
+    }))
+    .filter(
+      ({ storedTrack, newTrack }) => !hasSameTuning(storedTrack, newTrack),
+    );
+}
+
 /** A pad's two shifts differ only if the edits turn its plain hits into a melody, or the reverse. */
 function findShifts(
   draft: Draft,
@@ -95,14 +120,9 @@ function findShifts(
 ): { storedShifts: Shifts; stagedShifts: Shifts } {
   const storedShifts: Shifts = new Map();
   const stagedShifts: Shifts = new Map();
-  for (const id of listChangedPads(draft.stored, written)) {
-    const storedTrack = getPadTrack(draft.stored, id, tuning);
-    const stagedTrack = getPadTrack(draft.staged, id, tuning);
-    const writtenTrack = getPadTrack(written, id, tuning);
-    if (hasSameTuning(storedTrack, writtenTrack)) {
-      continue;
-    }
-    const chosenShift = chooseNoteShift(stagedTrack, writtenTrack);
+  for (const pad of listRetunedPads(draft, written, tuning)) {
+    const { id, storedTrack, stagedTrack, newTrack } = pad;
+    const chosenShift = chooseNoteShift(stagedTrack, newTrack);
     const storedShift =
       findAppliedShift(draft.stored, written, id) ?? chosenShift;
     const needsOwnShift =
@@ -147,19 +167,14 @@ export function shiftDraftNotes(
   tuning: TuningData,
 ): Draft {
   const shifts: Shifts = new Map();
-  for (const id of listChangedPads(draft.stored, found)) {
-    const storedTrack = getPadTrack(draft.stored, id, tuning);
-    const stagedTrack = getPadTrack(draft.staged, id, tuning);
-    const foundTrack = getPadTrack(found, id, tuning);
-    if (hasSameTuning(storedTrack, foundTrack)) {
-      continue;
-    }
+  for (const pad of listRetunedPads(draft, found, tuning)) {
+    const { id, storedTrack, stagedTrack, newTrack } = pad;
     const appliedShift =
-      findNoteShift(storedTrack, foundTrack) ??
-      findNoteShift(stagedTrack, foundTrack);
+      findNoteShift(storedTrack, newTrack) ??
+      findNoteShift(stagedTrack, newTrack);
     const defaultShift =
       storedTrack.notes.length === 0
-        ? chooseNoteShift(stagedTrack, foundTrack)
+        ? chooseNoteShift(stagedTrack, newTrack)
         : 0;
     shifts.set(getPadIndex(id), appliedShift ?? defaultShift);
   }
