@@ -14,8 +14,8 @@ import { buildSoundUpdate } from '../../music/restore/planSounds';
 import { getRetainedReferences } from '../../music/restore/slotReferences';
 import type { SoundInfo } from '../../music/sound';
 import type {
-  RestoreDirection,
   RestoreJournal,
+  RestoreSummary,
 } from '../../storage/RestoreStore';
 import type { StoredSound } from '../../storage/SoundStore';
 import type { Slot } from '../../types/ids';
@@ -25,7 +25,7 @@ export interface SoundSteps {
   removals: Slot[];
   updates: SoundUpdate[];
   uploads: StoredSound[];
-  /** Slots in `removals` or `updates` with audio or edits of which the journal has no copy. */
+  /** Slots in `removals` or `updates` with audio, edits or pad references that are newer than the journal. */
   conflicts: Slot[];
   /** The slots that hold a sound of the journal once all steps have run. */
   filledSlots: Slot[];
@@ -99,7 +99,7 @@ function findAdoptedSlots(
 /** Returns the operations that bring each slot of `journal` from `unitSounds` to `after`. */
 export function planSoundSteps(
   journal: RestoreJournal,
-  direction: RestoreDirection,
+  { kind, direction, status }: RestoreSummary,
   unitSounds: BySlot<KnownSound>,
   { retainedProjects, stagedSlots, metadataChecksums }: SoundUsage,
 ): SoundSteps {
@@ -118,9 +118,13 @@ export function planSoundSteps(
     const isJournaled =
       current !== undefined &&
       (hasSameAudio(current, before) || hasSameAudio(current, after));
-    const isEdited = hasEditedMetadata(current, metadataChecksums[slot]);
+    const checksum = metadataChecksums[slot];
+    // The last run left the slot empty, so the metadata of `current` is not from this journal.
+    const isRefilled =
+      status === 'finished' && !before && checksum === undefined;
+    const isEdited = isRefilled || hasEditedMetadata(current, checksum);
+    const isInUse = adoptedSlots.has(slot) || stagedSlots.includes(slot);
     if (!after) {
-      const isInUse = adoptedSlots.has(slot) || stagedSlots.includes(slot);
       if (!isJournaled || isInUse) {
         continue;
       }
@@ -145,7 +149,10 @@ export function planSoundSteps(
     } else {
       steps.removals.push(slot);
       steps.uploads.push(after);
-      if (!isJournaled || isEdited) {
+      // A `replace` is meant to change every pad that references the slot.
+      const changesNewerPads =
+        kind === 'restore' && isInUse && !hasSameAudio(current, after);
+      if (!isJournaled || isEdited || changesNewerPads) {
         steps.conflicts.push(slot);
       }
     }

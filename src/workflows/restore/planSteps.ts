@@ -64,7 +64,7 @@ export async function planSteps(
   // In the other direction, the user chose the sounds to remove.
   const stagedSlots =
     summary.direction === 'revert' ? listStagedSlots(context, unit.serial) : [];
-  const sounds = planSoundSteps(journal, summary.direction, unit.sounds, {
+  const sounds = planSoundSteps(journal, summary, unit.sounds, {
     retainedProjects,
     stagedSlots,
     metadataChecksums,

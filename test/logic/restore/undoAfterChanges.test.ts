@@ -15,14 +15,21 @@ import type { TestApp } from '../../support/app/TestApp';
 import {
   connectApp,
   continueLatestRestore,
+  createProjectUsingSlot,
   interruptAfterAudio,
   interruptAtStep,
+  OTHER_UNIT,
   runRestore,
   storeSource,
 } from '../../support/backups/apps';
 import { BEAT, hits, KICK_PAD, SNARE_PAD } from '../../support/backups/music';
 import { noiseSound } from '../../support/backups/sounds';
-import { padsWith, projectWith, scene } from '../../support/projects/builders';
+import {
+  archiveOf,
+  padsWith,
+  projectWith,
+  scene,
+} from '../../support/projects/builders';
 import { runOperation, saveSettings } from '../pads/scenario';
 
 const CLAP_SLOT = 50;
@@ -148,6 +155,61 @@ test('the Redo of a delete asks before it removes a sound that was edited', asyn
   await changeClap({ 'sound.pan': 0 });
   await continueLatestRestore(app, 'apply');
   expect(app.state.restores.conflict).toMatchObject({ slots: [CLAP_SLOT] });
+});
+
+describe('the Undo of a delete whose sound was restored since', () => {
+  let deleteId: string;
+
+  function undoDelete() {
+    return app.run(resumeRestore({ restoreId: deleteId, direction: 'revert' }));
+  }
+
+  beforeEach(async () => {
+    await restoreSelection(PADS);
+    await app.run(deleteSamples(app.sampler.profile.serial, [CLAP_SLOT]));
+    deleteId = app.state.restores.summaries[0].id;
+    await restoreSelection({ kind: 'sounds', sounds: [CLAP_SLOT] });
+  });
+
+  test.each([
+    { 'sound.pan': 0 },
+    { 'sound.loopstart': 5, 'sound.loopend': 50 },
+  ])('asks before it replaces the edit %j', async changes => {
+    await changeClap(changes);
+    await undoDelete();
+    expect(app.state.restores.conflict).toMatchObject({ slots: [CLAP_SLOT] });
+  });
+
+  test('does not ask if the sound is unedited', async () => {
+    await undoDelete();
+    expect(app.state.restores.conflict).toBeNull();
+  });
+});
+
+describe('after Replace all gave a slot another sound', () => {
+  const REPLACED_SLOT = 100;
+
+  function useSlotInNewProject() {
+    app.sampler.setProject(5, archiveOf(createProjectUsingSlot(REPLACED_SLOT)));
+  }
+
+  beforeEach(async () => {
+    const source = await storeSource(app, OTHER_UNIT);
+    await runRestore(app, source, { kind: 'everything', replace: true });
+  });
+
+  test('Undo asks if a newer project uses it', async () => {
+    useSlotInNewProject();
+    await continueLatestRestore(app, 'revert');
+    expect(app.state.restores.conflict?.slots).toEqual([REPLACED_SLOT]);
+  });
+
+  test('Redo asks if a newer project uses the original', async () => {
+    await continueLatestRestore(app, 'revert');
+    useSlotInNewProject();
+    await continueLatestRestore(app, 'apply');
+    expect(app.state.restores.conflict?.slots).toEqual([REPLACED_SLOT]);
+  });
 });
 
 describe('after a change of root', () => {
