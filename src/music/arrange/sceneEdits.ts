@@ -196,6 +196,7 @@ export function planClearScene(
         title: 'Cleared a scene',
         detail: getSceneName(project, sceneNumber),
         changes,
+        targetScene: sceneNumber,
       }
     : null;
 }

@@ -129,6 +129,7 @@ export function planBars(
     title: formatBarsOperation(operation),
     detail: formatBarsTarget(target),
     changes: replaceScenePatterns(project, target.scene, replacements),
+    targetScene: target.scene,
     ...(operation.kind !== 'extend' && { barsRequest: { target, operation } }),
   };
 }

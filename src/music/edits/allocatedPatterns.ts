@@ -24,11 +24,20 @@ export function listAllocatedPatterns({ changes }: Edit): AllocatedPattern[] {
     .filter(({ sceneCount }) => sceneCount > 0);
 }
 
-/** The allocated patterns of `edit` that other scenes play too in `result`, the project after `edit`. */
+export function listChangedPatterns({ changes }: Edit): PatternId[] {
+  return changes.flatMap(change => ('pattern' in change ? change.pattern : []));
+}
+
+/** The patterns that `edit` needs for its own scenes, and that others play too in `result`, the project after `edit`. */
 export function findAllocationConflicts(
   result: Project,
   edit: Edit,
 ): PatternId[] {
+  if (edit.targetScene !== undefined) {
+    return listChangedPatterns(edit).filter(
+      id => scenesUsing(result, id).length > 1,
+    );
+  }
   return listAllocatedPatterns(edit)
     .filter(({ id, sceneCount }) => scenesUsing(result, id).length > sceneCount)
     .map(({ id }) => id);

@@ -84,6 +84,8 @@ export interface Edit {
   changes: readonly Change[];
   /** Present for a Double, Insert or Remove, which Keep both repeats on the unit's newer patterns. */
   barsRequest?: BarsRequest;
+  /** Present if the edit must change only this scene, so that it conflicts once another shares its patterns. */
+  targetScene?: SceneNumber;
   /** Another install seems to have committed it, so it is a conflict even where its changes fit. */
   mayBeCommitted?: boolean;
 }

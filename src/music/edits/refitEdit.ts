@@ -1,4 +1,4 @@
-import type { PatternId } from '../../types/ids';
+import type { PatternId, SceneNumber } from '../../types/ids';
 import { scenesOf } from '../blankProject';
 import { padAt } from '../pads';
 import {
@@ -84,7 +84,7 @@ function refitChanges(
   return { changes, result };
 }
 
-/** The patterns that `refitEdit` moves to free numbers, because `edit` allocates them and other scenes play them now. */
+/** The patterns that `refitEdit` moves to free numbers, because `edit` needs them and other scenes play them now. */
 export function listRelocatedPatterns(
   project: Project,
   edit: Edit,
@@ -93,16 +93,17 @@ export function listRelocatedPatterns(
   return findAllocationConflicts(result, edit);
 }
 
-/** Copies pattern `id` to a free number, and makes its scenes play the copy. */
+/** Copies pattern `id` to a free number, and makes its scenes other than `excludedScene` play the copy. */
 function relocatePattern(
   project: Project,
   id: PatternId,
   reservedIds: ReadonlySet<PatternId>,
+  excludedScene: SceneNumber | undefined,
 ): Change[] {
   const group = groupOfPattern(id);
   const freeNumber = findFreePatternNumber(project, group, reservedIds);
-  const scenes = scenesOf(project).map(scene =>
-    scene.patterns[group] === numberOfPattern(id)
+  const scenes = scenesOf(project).map((scene, index) =>
+    scene.patterns[group] === numberOfPattern(id) && index + 1 !== excludedScene
       ? { ...scene, patterns: { ...scene.patterns, [group]: freeNumber } }
       : scene,
   );
@@ -126,7 +127,12 @@ export function refitEdit(
     project,
     listRelocatedPatterns(project, edit).map(
       id => current =>
-        relocatePattern(current, id, getReservedPatterns(stagedEdits)),
+        relocatePattern(
+          current,
+          id,
+          getReservedPatterns(stagedEdits),
+          edit.targetScene,
+        ),
     ),
   );
   const { changes, result } = refitChanges(project, [

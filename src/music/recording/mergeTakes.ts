@@ -3,7 +3,11 @@ import type { PatternId } from '../../types/ids';
 import type { BarsRequest } from '../edits/BarsRequest';
 import { planBars } from '../bars/planBars';
 import { scenesOf } from '../blankProject';
-import { getReservedPatterns } from '../edits/allocatedPatterns';
+import {
+  getReservedPatterns,
+  listAllocatedPatterns,
+  listChangedPatterns,
+} from '../edits/allocatedPatterns';
 import { changePattern } from '../edits/changes';
 import { projectBefore, type Draft } from '../edits/draft';
 import type { Edit, StagedEdit } from '../edits/edit';
@@ -38,7 +42,11 @@ export function listOverwrittenTakes(
   project: Project,
   edit: Edit,
 ): OverwrittenTake[] {
-  const relocatedIds = listRelocatedPatterns(project, edit);
+  // A take in an allocated pattern belongs to the scenes that are relocated with it.
+  const allocatedIds = listAllocatedPatterns(edit).map(({ id }) => id);
+  const relocatedIds = listRelocatedPatterns(project, edit).filter(id =>
+    allocatedIds.includes(id),
+  );
   return edit.changes.flatMap(change => {
     if (change.target !== 'pattern' || relocatedIds.includes(change.pattern)) {
       return [];
@@ -66,10 +74,6 @@ function removesTakeEvents(
   return takes.some(
     ({ events }) => eventsBetween(events, from, from + barTicks).length > 0,
   );
-}
-
-function listChangedPatterns({ changes }: Edit): PatternId[] {
-  return changes.flatMap(change => ('pattern' in change ? change.pattern : []));
 }
 
 /** Whether an edit after `edit` changes a pattern that `edit` writes and `replanned` does not. */
