@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import type { SceneNumber } from '../types/ids';
 import { scenesOf } from './blankProject';
 import type { Project, SceneLabels } from './project';
@@ -16,6 +17,11 @@ export function keptOf(project: Project, unitHasSongs: boolean): KeptByApp {
     sceneLabels: project.sceneLabels,
     song: unitHasSongs ? null : project.song,
   };
+}
+
+/** The inverse of `withKept`: what `project` has beyond `decoded`, the project in its archive. */
+export function extractKept(project: Project, decoded: Project): KeptByApp {
+  return keptOf(project, equal(project.song, decoded.song));
 }
 
 /** Joins a project as read with what the app kept, leaving out scenes that have gone since. */

@@ -1,5 +1,5 @@
 import { formatSlot } from '../../music/backup';
-import { keptOf } from '../../music/keptByApp';
+import { extractKept, keptOf } from '../../music/keptByApp';
 import type { ProjectWrite, RestorePlan } from '../../music/restore/plan';
 import { getRetainedReferences } from '../../music/restore/slotReferences';
 import type {
@@ -69,7 +69,7 @@ async function buildProjectChange(
     file && project
       ? {
           content: await content.put(file.bytes),
-          kept: keptOf(project, hasSongs),
+          kept: extractKept(project, file.project),
         }
       : null;
   const after = {

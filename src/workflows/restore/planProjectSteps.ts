@@ -9,7 +9,7 @@ import {
   openProject,
   type ProjectFile,
 } from '../../formats/project/projectFile';
-import { keptOf, withKept, type KeptByApp } from '../../music/keptByApp';
+import { extractKept, withKept, type KeptByApp } from '../../music/keptByApp';
 import { repointPads } from '../../music/pads';
 import type { Project } from '../../music/project';
 import { mergeParts } from '../../music/restore/mergeParts';
@@ -70,9 +70,9 @@ function buildProject({ file, kept }: OpenedVersion): Project {
   return withKept(file.project, kept);
 }
 
-/** The inverse of `buildProject`. The app keeps the song only if `file` has none. */
+/** The inverse of `buildProject`. */
 function buildVersion(file: ProjectFile, project: Project): OpenedVersion {
-  return { file, kept: keptOf(project, file.project.song !== null) };
+  return { file, kept: extractKept(project, file.project) };
 }
 
 /** Opens `version` with its pads repointed through `slotMoves`. */

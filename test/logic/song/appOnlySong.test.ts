@@ -3,10 +3,14 @@ import { NOTHING_KEPT, withKept } from '../../../src/music/keptByApp';
 import { restoreVersion } from '../../../src/state/projects/earlierVersions';
 import { listEarlierVersions } from '../../../src/workflows/projects/earlierVersions';
 import { TestApp } from '../../support/app/TestApp';
-import { runRestore } from '../../support/backups/apps';
+import {
+  continueLatestRestore,
+  runRestore,
+  storeSource,
+} from '../../support/backups/apps';
 import { BEAT } from '../../support/backups/music';
 import { note, oldFormArchive } from '../../support/projects/builders';
-import { add } from '../commit/scenario';
+import { add, appWithBeat } from '../commit/scenario';
 
 const SONG = [1, 2, 3];
 
@@ -61,5 +65,18 @@ describe('after an update to an OS with songs', () => {
 
   test('a song that was made on the unit replaces the app-only song', () => {
     expect(withKept({ ...BEAT, song: [3, 1] }, kept).song).toEqual([3, 1]);
+  });
+
+  test('the Undo of a restored project returns the app-only song', async () => {
+    const app = await appWithBeat();
+    await app.context.drafts.saveRecord(app.record.id, {
+      kept: { ...NOTHING_KEPT, song: [2, 1] },
+    });
+    await app.reload();
+    await runRestore(app, await storeSource(app), { kind: 'project', from: 1 });
+
+    await continueLatestRestore(app, 'revert');
+
+    expect(app.draft.stored.song).toEqual([2, 1]);
   });
 });
