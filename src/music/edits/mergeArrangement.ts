@@ -163,6 +163,9 @@ function referencesRenumberedScene(
   scenes: readonly Scene[],
 ): boolean {
   const expectedScenes = change.after.scenes;
+  if (equal(scenes, expectedScenes)) {
+    return false;
+  }
   return listReferencedScenes(change).some(
     number =>
       hasSceneMoved(expectedScenes, scenes, number) ||
