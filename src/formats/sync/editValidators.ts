@@ -148,5 +148,6 @@ export const isEdit = matchObject({
     CHANGE_VALIDATORS.some(isValid => isValid(change)),
   ),
   barsRequest: allowUndefined(isBarsRequest),
+  targetScene: allowUndefined(isPositiveByte),
   mayBeCommitted: allowUndefined(isBoolean),
 });

@@ -39,6 +39,7 @@ export function buildProjectValue(source: ProjectValue): ProjectValue {
   const edits = source.edits.map(edit => ({
     ...selectRequiredFields(edit),
     ...(edit.barsRequest && { barsRequest: edit.barsRequest }),
+    ...(edit.targetScene && { targetScene: edit.targetScene }),
     ...(edit.mayBeCommitted && { mayBeCommitted: true }),
   }));
   return { name, model, firmware, content, kept, sounds, edits };
