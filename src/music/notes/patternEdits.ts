@@ -2,12 +2,12 @@ import equal from 'fast-deep-equal';
 import type { Group, PatternId } from '../../types/ids';
 import { changeEvents, changePattern } from '../edits/changes';
 import type { Edit } from '../edits/edit';
-import { getPadIndex } from '../pads';
-import { groupOfPattern, patternAt } from '../patterns';
+import { getPadIndex, PAD_NUMBERS } from '../pads';
+import { groupOfPattern, isNote, patternAt } from '../patterns';
 import type { Pattern, Project } from '../project';
 import { chooseNoteShift } from '../tuning/noteShift';
 import { listPadTracks, type TuningData } from '../tuning/padTrack';
-import { shiftNotes } from '../tuning/shiftNotes';
+import { shiftNoteWithinRange } from '../tuning/shiftNotes';
 
 /** Pattern `id`, with its notes shifted to suit the pads of `group`. */
 function adaptPattern(
@@ -17,15 +17,17 @@ function adaptPattern(
   tuning: TuningData,
 ): Pattern {
   const tracks = listPadTracks(project, tuning);
-  // A note of another pattern must not fail the range check.
-  const isolated = { ...project, patterns: { [id]: patternAt(project, id) } };
-  const shifted = shiftNotes(isolated, sourcePad =>
+  const shifts = PAD_NUMBERS.map(pad =>
     chooseNoteShift(
-      tracks[getPadIndex(sourcePad)],
-      tracks[getPadIndex({ ...sourcePad, group })],
+      tracks[getPadIndex({ group: groupOfPattern(id), pad })],
+      tracks[getPadIndex({ group, pad })],
     ),
   );
-  return patternAt(shifted, id);
+  const pattern = patternAt(project, id);
+  const events = pattern.events.map(event =>
+    isNote(event) ? shiftNoteWithinRange(event, shifts[event.pad - 1]) : event,
+  );
+  return { ...pattern, events };
 }
 
 /** Replaces `destination` with the length and events of `source`. */

@@ -1,5 +1,6 @@
 import { AppError } from '../../types/errors';
 import { GROUPS, type Group, type PadId } from '../../types/ids';
+import { OCTAVE } from '../chords/chords';
 import { mapGroupEvents } from '../edits/padEvents';
 import { MAX_PITCH } from '../limits';
 import { hasPad, PAD_NUMBERS, padName, replacePads } from '../pads';
@@ -15,6 +16,18 @@ function shiftNote(note: Note, group: Group, semitones: number): Note {
       'limit',
       `Pad ${padName({ group, pad: note.pad })} has recorded notes too ${semitones < 0 ? 'low' : 'high'} to follow its new MIDI note. Nothing was changed.`,
     );
+  }
+  return { ...note, pitch };
+}
+
+/** Changes the octave of a note that would leave the MIDI range. */
+export function shiftNoteWithinRange(note: Note, semitones: number): Note {
+  if (semitones === 0) {
+    return note;
+  }
+  let pitch = note.pitch + semitones;
+  while (pitch < 0 || pitch > MAX_PITCH) {
+    pitch += pitch < 0 ? OCTAVE : -OCTAVE;
   }
   return { ...note, pitch };
 }

@@ -1,11 +1,9 @@
 import equal from 'fast-deep-equal';
 import { GROUPS, type Group, type PadId } from '../../types/ids';
-import { OCTAVE } from '../chords/chords';
 import { draftOf, type Draft } from '../edits/draft';
 import type { Change, Edit } from '../edits/edit';
 import { editsBetween } from '../edits/editsBetween';
 import { mapGroupEvents } from '../edits/padEvents';
-import { MAX_PITCH } from '../limits';
 import { getPadIndex, listChangedPads } from '../pads';
 import { groupOfPattern, isNote } from '../patterns';
 import type { Pattern, PatternEvent, Project } from '../project';
@@ -17,11 +15,12 @@ import {
   hasSameTuning,
 } from './noteShift';
 import { getPadTrack, type PadTrack, type TuningData } from './padTrack';
+import { shiftNoteWithinRange } from './shiftNotes';
 
 /** Semitones by pad index. */
 type Shifts = Map<number, number>;
 
-/** The unit has been written by now, so a note that would leave the MIDI range changes octave instead. */
+/** The unit has been written by now, so the shift cannot be refused. */
 function shiftEvent(
   event: PatternEvent,
   group: Group,
@@ -31,14 +30,7 @@ function shiftEvent(
     return event;
   }
   const semitones = shifts.get(getPadIndex({ group, pad: event.pad })) ?? 0;
-  if (semitones === 0) {
-    return event;
-  }
-  let pitch = event.pitch + semitones;
-  while (pitch < 0 || pitch > MAX_PITCH) {
-    pitch += pitch < 0 ? OCTAVE : -OCTAVE;
-  }
-  return { ...event, pitch };
+  return shiftNoteWithinRange(event, semitones);
 }
 
 function shiftChange(change: Change, shifts: Shifts): Change {
