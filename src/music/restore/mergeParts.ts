@@ -1,7 +1,7 @@
 import equal from 'fast-deep-equal';
 import type { PadId, PatternId } from '../../types/ids';
 import { withPattern } from '../edits/applyEdit';
-import { applyPadOperation, type PadOperation } from '../padEdits/padOperation';
+import { applyPadOperation } from '../padEdits/padOperation';
 import {
   ALL_PADS,
   getPadIndex,
@@ -25,7 +25,7 @@ import {
   type TuningData,
 } from '../tuning/padTrack';
 import { shiftNotes } from '../tuning/shiftNotes';
-import { findPadSwap, type MergeVersions, type PadSwap } from './findPadSwap';
+import { listPadMoves, type MergeVersions, type PadMove } from './listPadMoves';
 import { mergeScenes } from './mergeScenes';
 
 export interface MergeResult {
@@ -41,9 +41,6 @@ interface Merge extends MergeVersions {
   /** The patterns that differ between `base` and `target` by more than `noteShifts`. */
   changedPatterns: readonly PatternId[];
 }
-
-/** Enough for any permutation of the pads. */
-const MAX_SWAP_COUNT = ALL_PADS.length;
 
 function createMerge(versions: MergeVersions, tuning: TuningData): Merge {
   const { base, target } = versions;
@@ -80,11 +77,10 @@ function hasOverlappingChanges(merge: Merge): boolean {
   );
 }
 
-function applySwap(merge: Merge, swap: PadSwap): Merge {
-  const move: PadOperation = { kind: 'move', ...swap, includesNotes: true };
+function applyMove(merge: Merge, move: PadMove): Merge {
   const noteShifts = [...merge.noteShifts];
-  noteShifts[getPadIndex(swap.from)] = merge.noteShifts[getPadIndex(swap.to)];
-  noteShifts[getPadIndex(swap.to)] = merge.noteShifts[getPadIndex(swap.from)];
+  noteShifts[getPadIndex(move.from)] = merge.noteShifts[getPadIndex(move.to)];
+  noteShifts[getPadIndex(move.to)] = merge.noteShifts[getPadIndex(move.from)];
   return {
     ...merge,
     base: applyPadOperation(merge.base, move, merge.tuning),
@@ -98,18 +94,12 @@ function applySwap(merge: Merge, swap: PadSwap): Merge {
  * if a swap between groups may have moved the notes of a changed pattern into other patterns.
  */
 function alignPadPositions(merge: Merge): Merge | null {
-  let aligned = merge;
-  for (let swapCount = 0; swapCount < MAX_SWAP_COUNT; swapCount++) {
-    const swap = findPadSwap(aligned);
-    if (!swap) {
-      break;
-    }
-    if (swap.from.group !== swap.to.group && changesArrangement(merge)) {
-      return null;
-    }
-    aligned = applySwap(aligned, swap);
+  const moves = listPadMoves(merge, merge.tuning);
+  const crossesGroups = moves.some(({ from, to }) => from.group !== to.group);
+  if (crossesGroups && changesArrangement(merge)) {
+    return null;
   }
-  return aligned;
+  return moves.reduce(applyMove, merge);
 }
 
 /** The note shift from `current` to `target`. Going through `base` gives its notes their exact pitches. */

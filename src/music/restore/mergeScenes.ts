@@ -4,7 +4,7 @@ import { changeSceneList, type SceneEntry } from '../arrange/sceneEdits';
 import type { Arrangement } from '../edits/edit';
 import { arrangementOf } from '../edits/mergeArrangement';
 import { numbersUpTo } from '../limits';
-import type { MergeVersions } from './findPadSwap';
+import type { MergeVersions } from './listPadMoves';
 
 function listChangedScenes({ base, target }: MergeVersions): SceneNumber[] {
   return numbersUpTo(Math.max(base.scenes.length, target.scenes.length)).filter(

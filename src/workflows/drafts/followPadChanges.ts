@@ -1,13 +1,9 @@
 import equal from 'fast-deep-equal';
 import { draftOf, type Draft } from '../../music/edits/draft';
 import { editsBetween } from '../../music/edits/editsBetween';
-import {
-  applyPadOperation,
-  type PadOperation,
-} from '../../music/padEdits/padOperation';
-import { ALL_PADS } from '../../music/pads';
+import { applyPadOperation } from '../../music/padEdits/padOperation';
 import type { Project } from '../../music/project';
-import { findPadSwap } from '../../music/restore/findPadSwap';
+import { listPadMoves } from '../../music/restore/listPadMoves';
 import type { TuningData } from '../../music/tuning/padTrack';
 import { shiftDraftNotes } from '../../music/tuning/shiftStagedNotes';
 import { hasCode } from '../../types/errors';
@@ -20,12 +16,8 @@ function repeatPadMoves(
   tuning: TuningData,
 ): Draft {
   let { stored, staged } = draft;
-  for (let moveCount = 0; moveCount < ALL_PADS.length; moveCount++) {
-    const swap = findPadSwap({ base: stored, target: stored, current: found });
-    if (!swap) {
-      break;
-    }
-    const move: PadOperation = { kind: 'move', ...swap, includesNotes: true };
+  const versions = { base: stored, target: stored, current: found };
+  for (const move of listPadMoves(versions, tuning)) {
     stored = applyPadOperation(stored, move, tuning);
     staged = applyPadOperation(staged, move, tuning);
   }

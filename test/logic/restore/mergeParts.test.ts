@@ -57,6 +57,10 @@ const ORIGINAL = projectWith({
   song: [1, 2, 3],
 });
 
+function mergeUndo(restored: Project, current: Project) {
+  return mergeParts(restored, ORIGINAL, current, NO_TUNING_DATA);
+}
+
 function applySteps(project: Project, steps: Step[]) {
   return steps.reduce((result, step) => step(result), project);
 }
@@ -200,9 +204,9 @@ describe.each([
     fc.assert(
       fc.property(anyRestored, anySteps, (restored, steps) => {
         const current = applySteps(restored, steps);
-        expect(
-          mergeParts(restored, ORIGINAL, current, NO_TUNING_DATA)?.project,
-        ).toEqual(applySteps(ORIGINAL, steps));
+        expect(mergeUndo(restored, current)?.project).toEqual(
+          applySteps(ORIGINAL, steps),
+        );
       }),
     ));
 
@@ -214,15 +218,8 @@ describe.each([
         anyRootChange,
         (restored, steps, rootChange) => {
           const current = applySteps(restored, [...steps, rootChange]);
-          const { project } = mergeParts(
-            restored,
-            ORIGINAL,
-            current,
-            NO_TUNING_DATA,
-          )!;
-          expect(
-            mergeParts(restored, ORIGINAL, project, NO_TUNING_DATA)?.project,
-          ).toEqual(project);
+          const { project } = mergeUndo(restored, current)!;
+          expect(mergeUndo(restored, project)?.project).toEqual(project);
         },
       ),
     ));
@@ -231,12 +228,7 @@ describe.each([
     fc.assert(
       fc.property(anyRestored, anySteps, (restored, steps) => {
         const current = applySteps(restored, steps);
-        const { project } = mergeParts(
-          restored,
-          ORIGINAL,
-          current,
-          NO_TUNING_DATA,
-        )!;
+        const { project } = mergeUndo(restored, current)!;
         expect(
           mergeParts(ORIGINAL, restored, project, NO_TUNING_DATA)?.project,
         ).toEqual(current);
@@ -328,9 +320,7 @@ test('a replaced scene is reverted at its new number', () => {
     scenes: [scene([1, 2, 1, 1]), ...ORIGINAL.scenes.slice(1)],
   };
   const moveScene = createEditStep(project => planMoveScene(project, 1, 3));
-  expect(
-    mergeParts(restored, ORIGINAL, moveScene(restored), NO_TUNING_DATA),
-  ).toEqual({
+  expect(mergeUndo(restored, moveScene(restored))).toEqual({
     project: moveScene(ORIGINAL),
     hasConflict: true,
   });
@@ -342,9 +332,7 @@ test('a restored scene that equals another is not merged after a renumbering', (
     scenes: [ORIGINAL.scenes[1], ...ORIGINAL.scenes.slice(1)],
   };
   const moveScene = createEditStep(project => planMoveScene(project, 1, 3));
-  expect(
-    mergeParts(restored, ORIGINAL, moveScene(restored), NO_TUNING_DATA),
-  ).toBeNull();
+  expect(mergeUndo(restored, moveScene(restored))).toBeNull();
 });
 
 test('a restored pattern is not merged after its notes moved to another group', () => {
@@ -354,5 +342,5 @@ test('a restored pattern is not merged after its notes moved to another group', 
     { kind: 'move', from: FIRST_PAD, to: B_PADS[0], includesNotes: true },
     NO_TUNING_DATA,
   );
-  expect(mergeParts(restored, ORIGINAL, current, NO_TUNING_DATA)).toBeNull();
+  expect(mergeUndo(restored, current)).toBeNull();
 });

@@ -4,11 +4,12 @@ import { Button } from '../../../components/Button';
 import { useDraft, useProjectRecord } from '../../../hooks/useProject';
 import { useStage } from '../../../hooks/useStage';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { useTuningData } from '../../../hooks/useTuningData';
+import { useWorkflows } from '../../../hooks/useWorkflows';
 import { planClearPad } from '../../../music/padEdits/padSoundEdits';
 import { padAt, padName } from '../../../music/pads';
 import { assignLocalPadSound } from '../../../state/localProjects/thunks';
 import type { PadId } from '../../../types/ids';
+import { getTuningData } from '../../../workflows/drafts/getTuningData';
 import { createStoredCatalog } from '../../../workflows/sounds/soundCatalogs';
 import { SoundPicker } from '../../sounds/SoundPicker';
 
@@ -23,7 +24,7 @@ export function PadSoundPicker({ pad, onClose }: Props): ReactElement {
   const stageEdit = useStage();
   const draft = useDraft();
   const record = useProjectRecord();
-  const tuning = useTuningData();
+  const context = useWorkflows();
   const ownSounds = record?.sounds;
   const extraCatalogs = useMemo(
     () =>
@@ -42,6 +43,10 @@ export function PadSoundPicker({ pad, onClose }: Props): ReactElement {
 
   function clearPad(): void {
     onClose();
+    const tuning = getTuningData(context, {
+      home: null,
+      sounds: ownSounds ?? [],
+    });
     stageEdit(project => planClearPad(project, pad, tuning));
   }
 

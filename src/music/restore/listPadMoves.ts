@@ -1,8 +1,10 @@
 import equal from 'fast-deep-equal';
 import type { PadId } from '../../types/ids';
 import { getRhythmKey, groupNotesByPad } from '../edits/padEvents';
+import { applyPadOperation, type PadOperation } from '../padEdits/padOperation';
 import { ALL_PADS, getPadIndex, padAt } from '../pads';
 import type { Project } from '../project';
+import type { TuningData } from '../tuning/padTrack';
 
 // In the app, a swap of pads can take their notes along. On the unit, or in a restore, it does
 // not. A project has no history, so only its notes tell the two cases apart.
@@ -14,10 +16,15 @@ export interface MergeVersions {
   current: Project;
 }
 
-export interface PadSwap {
+interface PadSwap {
   from: PadId;
   to: PadId;
 }
+
+export type PadMove = Extract<PadOperation, { kind: 'move' }>;
+
+/** Enough for any permutation of the pads. */
+const MAX_MOVE_COUNT = ALL_PADS.length;
 
 /** The rhythm keys of all notes in `projects`, by pad index. */
 function collectRhythmKeys(projects: readonly Project[]): Set<string>[] {
@@ -49,7 +56,7 @@ function hasMovedSound(
 }
 
 /** Returns two pads that `current` has swapped together with their notes. */
-export function findPadSwap(versions: MergeVersions): PadSwap | undefined {
+function findPadSwap(versions: MergeVersions): PadSwap | undefined {
   const { base, target, current } = versions;
   const earlierKeys = collectRhythmKeys([base, target]);
   const currentKeys = collectRhythmKeys([current]);
@@ -65,4 +72,24 @@ export function findPadSwap(versions: MergeVersions): PadSwap | undefined {
   return ALL_PADS.flatMap((from, index) =>
     ALL_PADS.slice(index + 1).map(to => ({ from, to })),
   ).find(swap => hasMovedSound(versions, swap) && hasMovedNotes(swap));
+}
+
+/** The moves of pads with their notes that, in order, put those of `base` and `target` where `current` has them. */
+export function listPadMoves(
+  versions: MergeVersions,
+  tuning: TuningData,
+): PadMove[] {
+  const moves: PadMove[] = [];
+  let { base, target } = versions;
+  while (moves.length < MAX_MOVE_COUNT) {
+    const swap = findPadSwap({ base, target, current: versions.current });
+    if (!swap) {
+      break;
+    }
+    const move: PadMove = { kind: 'move', ...swap, includesNotes: true };
+    base = applyPadOperation(base, move, tuning);
+    target = applyPadOperation(target, move, tuning);
+    moves.push(move);
+  }
+  return moves;
 }
