@@ -21,7 +21,8 @@ export function HeaderJob({ screenTitle, job, onPress }: Props): ReactElement {
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <HeaderTitle title={screenTitle} isSmall />
+        {/* With large text, the lowest header has room to scale only the job's line. */}
+        <HeaderTitle title={screenTitle} isSmall maxFontScale={1} />
       </View>
       <View style={styles.row}>
         <Text

@@ -8,12 +8,14 @@ export interface HeaderTitleProps {
   title: string;
   subtitle?: string;
   isSmall: boolean;
+  maxFontScale?: number;
 }
 
 export function HeaderTitle({
   title,
   subtitle,
   isSmall,
+  maxFontScale = MAX_BAR_FONT_SCALE,
 }: HeaderTitleProps): ReactElement {
   const isStacked = useLayout().size === 'phone' && Boolean(subtitle);
   const titleStyle = (isStacked || isSmall) && styles.smallTitle;
@@ -24,7 +26,7 @@ export function HeaderTitle({
         role="heading"
         aria-level={1}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         style={titleStyle}
       >
         {title}
@@ -32,7 +34,7 @@ export function HeaderTitle({
           <Text
             variant="title"
             tone="soft"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
             style={titleStyle}
           >{` / ${subtitle}`}</Text>
         ) : null}
@@ -42,7 +44,7 @@ export function HeaderTitle({
           variant="small"
           tone="soft"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
         >
           {subtitle}
         </Text>
