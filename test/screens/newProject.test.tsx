@@ -71,6 +71,15 @@ test('the Sounds screen fills a pad from a backup', async () => {
   expect(screen.getByLabelText('Pad A7, snare')).toBeOnTheScreen();
 });
 
+test('the Sounds screen clears a pad', async () => {
+  const app = await openNewProject();
+  await pressControls(app, 'Back', /^Sounds,/, /^Pad A7,/);
+  layOutAllViews(360, 400);
+  await pressControls(app, /^Use 006 snare/, 'Pad A7, snare', 'Clear this pad');
+
+  expect(app.draft.staged.pads.A[0].slot).toBe(0);
+});
+
 test('the project chooser tells an empty project from one with only pads', async () => {
   const pads = padsWith({ A: { 1: { slot: 1 } } });
   const projects = { 1: projectWith({ pads }), 2: projectWith({}) };
